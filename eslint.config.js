@@ -1,0 +1,77 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+
+const FEATURES = [
+  'exercises',
+  'history',
+  'import',
+  'onboarding',
+  'progress',
+  'recording',
+  'report',
+  'session',
+  'settings',
+  'subscription',
+  'training',
+];
+const PURE_DIRECTORIES = ['analysis', 'domain', 'exercises', 'figure', 'pose'];
+const IMPURE_DIRECTORIES = ['app', 'database', 'device', 'features', 'services', 'ui', 'useCases'];
+const TEST_FILES = ['**/*.test.{ts,tsx}'];
+
+const toSourcePath = (directory) => `./src/${directory}`;
+
+const IMPORT_ZONES = [
+  { target: ['./src', './index.tsx'], from: ['./dev', './test', './scripts'] },
+  { target: './src/!(device)/**/*', from: './src/device' },
+  { target: PURE_DIRECTORIES.map(toSourcePath), from: IMPURE_DIRECTORIES.map(toSourcePath) },
+  { target: ['database', 'services', 'ui', 'useCases'].map(toSourcePath), from: './src/features' },
+  { target: ['database', 'services', 'useCases'].map(toSourcePath), from: './src/ui' },
+  ...FEATURES.map((feature) => ({
+    target: `./src/features/${feature}`,
+    from: './src/features',
+    except: [`./${feature}`],
+  })),
+];
+
+const WATERMELON_IMPORTS = {
+  group: ['@nozbe/watermelondb', '@nozbe/watermelondb/**'],
+  message: 'Use a repository of src/database.',
+};
+const PLATFORM_IMPORTS = {
+  regex: '^(react|expo|@expo|@shopify|@tanstack)',
+  message: 'Pure directories import no React, React Native or Expo module.',
+};
+const RAW_PRIMITIVE_IMPORTS = {
+  name: 'react-native',
+  importNames: ['Text', 'Pressable', 'TouchableOpacity', 'Button', 'Switch', 'Alert'],
+  message: 'Use the themed component of src/ui.',
+};
+
+const restrictImports = (files, options) => ({
+  files,
+  ignores: TEST_FILES,
+  rules: { 'no-restricted-imports': ['error', options] },
+});
+
+module.exports = defineConfig([
+  { ignores: ['**/dist/', 'android/', 'ios/', '**/.expo/', '.cache/', 'dev/public/litert/'] },
+  expoConfig,
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['index.tsx', '{src,dev,scripts}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
+    },
+  },
+  restrictImports(['src/{app,services,ui,useCases}/**'], { patterns: [WATERMELON_IMPORTS] }),
+  restrictImports(['src/features/**'], {
+    paths: [RAW_PRIMITIVE_IMPORTS],
+    patterns: [WATERMELON_IMPORTS],
+  }),
+  restrictImports([`src/{${PURE_DIRECTORIES.join(',')}}/**`], {
+    patterns: [WATERMELON_IMPORTS, PLATFORM_IMPORTS],
+  }),
+]);

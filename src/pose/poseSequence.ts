@@ -1,0 +1,49 @@
+export const KEYPOINT_NAMES = [
+  'nose',
+  'leftEar',
+  'rightEar',
+  'leftShoulder',
+  'rightShoulder',
+  'leftElbow',
+  'rightElbow',
+  'leftWrist',
+  'rightWrist',
+  'leftHip',
+  'rightHip',
+  'leftKnee',
+  'rightKnee',
+  'leftAnkle',
+  'rightAnkle',
+  'leftToe',
+  'rightToe',
+] as const;
+
+export type KeypointName = (typeof KEYPOINT_NAMES)[number];
+
+export interface Keypoint {
+  /** Fraction of the upright, unmirrored frame's width. */
+  x: number;
+  /** Fraction of the frame's height, increasing downward. */
+  y: number;
+  /** Depth from the hip center in frame widths, negative toward the camera. */
+  z: number;
+  confidence: number;
+}
+
+export type Joints = Record<KeypointName, Keypoint>;
+
+export interface PoseFrame {
+  /** Milliseconds from the start of the video. */
+  t: number;
+  /** Null when no person is tracked. */
+  joints: Joints | null;
+}
+
+export interface FrameSize {
+  width: number;
+  height: number;
+}
+
+export interface PoseSequence extends FrameSize {
+  frames: PoseFrame[];
+}

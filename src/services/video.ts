@@ -1,0 +1,53 @@
+import type { PixelFrame } from '../pose/pixelFrame';
+
+export interface StoredVideo {
+  fileName: string;
+  byteCount: number;
+}
+
+/** Videos are addressed by file name because iOS moves the app's directory on an update. */
+export interface VideoStorage {
+  /** Resolves to null when the file does not exist. */
+  getUri(fileName: string): Promise<string | null>;
+  listVideos(): Promise<StoredVideo[]>;
+  /** Takes ownership of the picked video at sourceUri. */
+  importVideo(sourceUri: string, fileName: string): Promise<void>;
+  /** Does nothing when the file does not exist. */
+  deleteVideo(fileName: string): Promise<void>;
+  getFreeBytes(): Promise<number>;
+}
+
+export interface VideoInfo {
+  durationMs: number;
+}
+
+export interface DecodeRequest {
+  uri: string;
+  /** Ascending, and each below the video's duration. */
+  timesMs: readonly number[];
+  /** Upper bound of the longer side, in pixels. */
+  maxSize: number;
+  signal?: AbortSignal;
+}
+
+export interface VideoDecoder {
+  /** Rejects when uri is not a playable video. */
+  probeVideo(uri: string): Promise<VideoInfo>;
+  /** Awaits onFrame for each time in order. Resolves early when request.signal aborts. */
+  decodeFrames(
+    request: DecodeRequest,
+    onFrame: (frame: PixelFrame) => Promise<void>,
+  ): Promise<void>;
+}
+
+export interface PickedVideo {
+  uri: string;
+  byteCount: number;
+  /** Deletes the picker's temporary copy, unless importVideo took it. */
+  discard(): Promise<void>;
+}
+
+export interface VideoPicker {
+  /** Opens the system picker. Resolves to null when it is cancelled. */
+  pickVideo(): Promise<PickedVideo | null>;
+}
