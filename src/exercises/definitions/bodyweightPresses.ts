@@ -1,0 +1,66 @@
+import { defineRow, type Exercise } from '../exercise';
+
+const SHARED = {
+  area: 'chest',
+  pattern: 'bodyweightPress',
+  isLying: false,
+  workingLimb: null,
+  loadKind: 'bodyweight',
+  signal: { bodyPart: 'shoulder', origin: null, direction: 'down' },
+  anchor: 'wrist',
+  firstPhase: 'eccentric',
+  startWording: 'at the top',
+  turnaroundWording: 'at the bottom',
+  supportedAngles: ['side', 'front', 'oblique'],
+  recommendedAngles: ['side'],
+} as const satisfies Partial<Exercise>;
+
+export const PUSH_UP: Exercise = {
+  ...SHARED,
+  id: 'push-up',
+  name: 'Push-up',
+  posture: 'prone',
+  framingNotes: { all: 'Film in landscape, from about knee height.' },
+  rows: {
+    depth: defineRow('armElevation', 'turnaround', 'lower', 'side', 'oblique'),
+    trunk: defineRow('bodyLineAngle', 'turnaround', 'either', 'side', 'oblique'),
+    headNeck: defineRow('neckAngle', 'turnaround', 'higher', 'side'),
+    symmetry: defineRow('shoulderTilt', 'concentric', 'higher', 'front'),
+  },
+  focusPoints: [
+    { text: 'Chest to the same depth', metric: 'depth' },
+    { text: 'Straight from shoulders to ankles', metric: 'trunk' },
+    { text: 'Head in line with your body', metric: 'headNeck' },
+    { text: 'Elbows angled back', metric: null },
+  ],
+  faults: [
+    { label: 'Hips sagging', metric: 'trunk', change: 20, cue: 'Body straight' },
+    { label: 'Half reps', metric: 'depth', change: -30, cue: 'Chest lower' },
+    { label: 'Head dropping', metric: 'headNeck', change: 30, cue: 'Long neck' },
+  ],
+};
+
+export const DIPS: Exercise = {
+  ...SHARED,
+  id: 'dips',
+  name: 'Dips',
+  posture: 'hanging',
+  framingNotes: { all: 'Leave room above your head for the top of each rep.' },
+  rows: {
+    depth: defineRow('armElevation', 'turnaround', 'either', 'side', 'oblique'),
+    trunk: defineRow('trunkLean', 'turnaround', 'either', 'side', 'oblique'),
+    headNeck: defineRow('neckAngle', 'turnaround', 'higher', 'side'),
+    symmetry: defineRow('shoulderTilt', 'concentric', 'higher', 'front'),
+  },
+  focusPoints: [
+    { text: 'Same depth every rep', metric: 'depth' },
+    { text: 'Hold your lean', metric: 'trunk' },
+    { text: 'Lower under control', metric: 'tempo' },
+    { text: 'Shoulders away from your ears', metric: null },
+  ],
+  faults: [
+    { label: 'Half reps', metric: 'depth', change: -30, cue: 'Match your depth' },
+    { label: 'Tipping forward', metric: 'trunk', change: 20, cue: 'Hold your lean' },
+    { label: 'One shoulder dropping', metric: 'symmetry', change: 12, cue: 'Stay level' },
+  ],
+};

@@ -1,0 +1,85 @@
+import { defineRow, type Exercise } from '../exercise';
+
+const SHARED = {
+  area: 'chest',
+  pattern: 'lyingPress',
+  posture: 'supine',
+  isLying: true,
+  workingLimb: null,
+  signal: { bodyPart: 'wrist', origin: 'shoulder', direction: 'down' },
+  anchor: 'hip',
+  firstPhase: 'eccentric',
+  startWording: 'at the top',
+  turnaroundWording: 'at the bottom',
+  supportedAngles: ['side', 'oblique', 'foot'],
+  rows: {
+    depth: defineRow('armElevation', 'turnaround', 'higher', 'side', 'oblique', 'foot'),
+    trunk: defineRow('hipElevation', 'concentric', 'higher', 'side'),
+    footing: defineRow('footDisplacement', 'rep', 'higher', 'side', 'oblique', 'foot'),
+    headNeck: defineRow('neckAngle', 'turnaround', 'higher', 'side'),
+    symmetry: defineRow('wristTilt', 'concentric', 'higher', 'foot'),
+  },
+} as const satisfies Partial<Exercise>;
+
+export const DUMBBELL_BENCH_PRESS: Exercise = {
+  ...SHARED,
+  id: 'dumbbell-bench-press',
+  name: 'Dumbbell bench press',
+  loadKind: 'dumbbell',
+  recommendedAngles: ['foot'],
+  framingNotes: { foot: 'Put the lens about 1.2 m high, so that it sees over your knees.' },
+  focusPoints: [
+    { text: 'Same depth every rep', metric: 'depth' },
+    { text: 'Both arms rise together', metric: 'symmetry' },
+    { text: 'Feet stay planted', metric: 'footing' },
+    { text: 'Shoulder blades back and down', metric: null },
+  ],
+  faults: [
+    { label: 'Stopping short', metric: 'depth', change: 25, cue: 'Full range' },
+    { label: 'One arm lagging', metric: 'symmetry', change: 12, cue: 'Press together' },
+    { label: 'Feet moving', metric: 'footing', change: 30, cue: 'Feet planted' },
+  ],
+};
+
+export const INCLINE_DUMBBELL_PRESS: Exercise = {
+  ...SHARED,
+  id: 'incline-dumbbell-press',
+  name: 'Incline dumbbell press',
+  loadKind: 'dumbbell',
+  recommendedAngles: ['foot'],
+  framingNotes: { foot: 'Put the lens about 1.2 m high, so that it sees over your knees.' },
+  focusPoints: [
+    { text: 'Same depth every rep', metric: 'depth' },
+    { text: 'Both arms rise together', metric: 'symmetry' },
+    { text: 'Hips stay on the seat', metric: 'trunk' },
+    { text: 'Wrists over elbows', metric: null },
+  ],
+  faults: [
+    { label: 'Stopping short', metric: 'depth', change: 25, cue: 'Full range' },
+    { label: 'One arm lagging', metric: 'symmetry', change: 12, cue: 'Press together' },
+    { label: 'Hips off the seat', metric: 'trunk', change: 15, cue: 'Hips down' },
+  ],
+};
+
+export const BARBELL_BENCH_PRESS: Exercise = {
+  ...SHARED,
+  id: 'barbell-bench-press',
+  name: 'Barbell bench press',
+  loadKind: 'barbell',
+  recommendedAngles: ['foot', 'oblique'],
+  framingNotes: {
+    foot: 'Put the lens about 1.2 m high, so that it sees over your knees.',
+    side: 'Plates hide your arm from the side. With plates on, film from the foot end.',
+  },
+  focusPoints: [
+    { text: 'Same depth every rep', metric: 'depth' },
+    { text: 'Keep the bar level', metric: 'symmetry' },
+    { text: 'Feet stay planted', metric: 'footing' },
+    { text: 'Set the safeties or use a spotter', metric: null },
+  ],
+  faults: [
+    { label: 'Bar tilting', metric: 'symmetry', change: 10, cue: 'Press evenly' },
+    { label: 'Hips off the bench', metric: 'trunk', change: 15, cue: 'Hips down' },
+    { label: 'Dropping the bar fast', metric: 'tempo', change: -50, cue: 'Control it down' },
+  ],
+};

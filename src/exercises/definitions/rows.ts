@@ -1,0 +1,72 @@
+import { defineRow, type Exercise } from '../exercise';
+
+const SHARED = {
+  area: 'back',
+  pattern: 'row',
+  isLying: false,
+  anchor: 'hip',
+  firstPhase: 'concentric',
+  supportedAngles: ['side', 'oblique'],
+  recommendedAngles: ['side'],
+} as const satisfies Partial<Exercise>;
+
+export const SINGLE_ARM_ROW: Exercise = {
+  ...SHARED,
+  id: 'single-arm-row',
+  name: 'Single-arm row',
+  posture: 'bentOver',
+  workingLimb: 'arm',
+  loadKind: 'dumbbell',
+  signal: { bodyPart: 'elbow', origin: 'shoulder', direction: 'up' },
+  startWording: 'at the bottom',
+  turnaroundWording: 'at the top',
+  framingNotes: { all: 'Film one arm per set, with the working arm nearest the camera.' },
+  rows: {
+    depth: defineRow('shoulderExtension', 'turnaround', 'lower', 'side', 'oblique'),
+    trunk: defineRow('trunkRange', 'rep', 'higher', 'side', 'oblique'),
+    headNeck: defineRow('neckAngle', 'turnaround', 'either', 'side'),
+  },
+  focusPoints: [
+    { text: 'Pull your elbow all the way back', metric: 'depth' },
+    { text: 'No heaving', metric: 'trunk' },
+    { text: 'Lower under control', metric: 'tempo' },
+    { text: 'Shoulders square to the floor', metric: null },
+  ],
+  faults: [
+    { label: 'Heaving', metric: 'trunk', change: 18, cue: 'Body still' },
+    { label: 'Short pull', metric: 'depth', change: -25, cue: 'Elbow back' },
+    { label: 'Dropping the weight', metric: 'tempo', change: -50, cue: 'Control it down' },
+  ],
+};
+
+export const SEATED_CABLE_ROW: Exercise = {
+  ...SHARED,
+  id: 'seated-cable-row',
+  name: 'Seated cable row',
+  posture: 'seated',
+  workingLimb: null,
+  loadKind: 'machine',
+  signal: { bodyPart: 'wrist', origin: 'hip', direction: 'backward' },
+  startWording: 'at full reach',
+  turnaroundWording: 'at the end of the pull',
+  blockedAngles: {
+    front: 'The weight stack blocks the view, and the handle moves toward the camera.',
+  },
+  framingNotes: {},
+  rows: {
+    depth: defineRow('shoulderExtension', 'turnaround', 'lower', 'side', 'oblique'),
+    trunk: defineRow('trunkRange', 'rep', 'higher', 'side', 'oblique'),
+    headNeck: defineRow('neckAngle', 'turnaround', 'higher', 'side'),
+  },
+  focusPoints: [
+    { text: 'Pull all the way in', metric: 'depth' },
+    { text: 'No extra rocking', metric: 'trunk' },
+    { text: 'Return under control', metric: 'tempo' },
+    { text: 'Let your shoulder blades move', metric: null },
+  ],
+  faults: [
+    { label: 'Rocking', metric: 'trunk', change: 25, cue: 'Body still' },
+    { label: 'Short pull', metric: 'depth', change: -25, cue: 'Elbows back' },
+    { label: 'Chin poking forward', metric: 'headNeck', change: 25, cue: 'Chin back' },
+  ],
+};

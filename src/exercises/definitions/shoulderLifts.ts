@@ -1,0 +1,69 @@
+import { defineRow, type Exercise } from '../exercise';
+
+const SHARED = {
+  area: 'shoulders',
+  pattern: 'shoulderLift',
+  isLying: false,
+  workingLimb: null,
+  loadKind: 'dumbbell',
+  anchor: 'hip',
+  firstPhase: 'concentric',
+  startWording: 'at the bottom',
+  turnaroundWording: 'at the top',
+  recommendedAngles: ['front'],
+} as const satisfies Partial<Exercise>;
+
+export const LATERAL_RAISE: Exercise = {
+  ...SHARED,
+  id: 'lateral-raise',
+  name: 'Lateral raise',
+  posture: 'upright',
+  signal: { bodyPart: 'elbow', origin: 'shoulder', direction: 'up' },
+  supportedAngles: ['front', 'oblique'],
+  framingNotes: { all: 'Leave room for both arms at full reach.' },
+  rows: {
+    depth: defineRow('armElevation', 'turnaround', 'lower', 'front', 'oblique'),
+    trunk: defineRow('trunkRange', 'rep', 'higher', 'oblique'),
+    headNeck: defineRow('earClearance', 'turnaround', 'lower', 'front', 'oblique'),
+    symmetry: defineRow('wristTilt', 'turnaround', 'higher', 'front'),
+  },
+  focusPoints: [
+    { text: 'Same height every rep', metric: 'depth' },
+    { text: 'No shrugging', metric: 'headNeck' },
+    { text: 'Both arms rise together', metric: 'symmetry' },
+    { text: 'Keep a soft bend in your elbows', metric: null },
+  ],
+  faults: [
+    { label: 'Swinging', metric: 'trunk', change: 15, cue: 'Body still' },
+    { label: 'Shrugging', metric: 'headNeck', change: -12, cue: 'Shoulders down' },
+    { label: 'One arm low', metric: 'symmetry', change: 10, cue: 'Arms level' },
+  ],
+};
+
+export const SEATED_DUMBBELL_SHOULDER_PRESS: Exercise = {
+  ...SHARED,
+  id: 'seated-dumbbell-shoulder-press',
+  name: 'Seated dumbbell shoulder press',
+  posture: 'seated',
+  signal: { bodyPart: 'wrist', origin: 'shoulder', direction: 'up' },
+  supportedAngles: ['side', 'front', 'oblique'],
+  framingNotes: { all: 'Leave room for your hands at the top.' },
+  rows: {
+    depth: defineRow('armElevation', 'start', 'higher', 'side', 'front', 'oblique'),
+    trunk: defineRow('trunkLean', 'concentric', 'lower', 'side', 'oblique'),
+    footing: defineRow('footDisplacement', 'rep', 'higher', 'side', 'front', 'oblique'),
+    headNeck: defineRow('neckAngle', 'start', 'higher', 'side'),
+    symmetry: defineRow('wristTilt', 'concentric', 'higher', 'front'),
+  },
+  focusPoints: [
+    { text: 'Lower to the same point', metric: 'depth' },
+    { text: 'No extra lean back', metric: 'trunk' },
+    { text: 'Both arms rise together', metric: 'symmetry' },
+    { text: 'Wrists over elbows', metric: null },
+  ],
+  faults: [
+    { label: 'Leaning back', metric: 'trunk', change: -15, cue: 'Ribs down' },
+    { label: 'Half reps', metric: 'depth', change: 30, cue: 'Lower all the way' },
+    { label: 'One arm lagging', metric: 'symmetry', change: 12, cue: 'Press together' },
+  ],
+};

@@ -1,0 +1,102 @@
+import { defineRow, type Exercise } from '../exercise';
+
+const SHARED = {
+  area: 'legs',
+  pattern: 'squat',
+  posture: 'upright',
+  isLying: false,
+  signal: { bodyPart: 'hip', origin: null, direction: 'down' },
+  anchor: 'ankle',
+  firstPhase: 'eccentric',
+  startWording: 'at the top',
+  turnaroundWording: 'at the bottom',
+  supportedAngles: ['side', 'front', 'oblique'],
+} as const satisfies Partial<Exercise>;
+
+export const BODYWEIGHT_SQUAT: Exercise = {
+  ...SHARED,
+  id: 'bodyweight-squat',
+  name: 'Bodyweight squat',
+  workingLimb: null,
+  loadKind: 'bodyweight',
+  recommendedAngles: ['side'],
+  framingNotes: {},
+  rows: {
+    depth: defineRow('thighAngle', 'turnaround', 'higher', 'side', 'oblique'),
+    trunk: defineRow('trunkLean', 'earlyConcentric', 'higher', 'side', 'oblique'),
+    kneePath: defineRow('kneeNarrowing', 'earlyConcentric', 'higher', 'front', 'oblique'),
+    footing: defineRow('heelLift', 'turnaround', 'higher', 'side'),
+    headNeck: defineRow('neckAngle', 'turnaround', 'either', 'side'),
+    symmetry: defineRow('shoulderTilt', 'concentric', 'higher', 'front'),
+  },
+  focusPoints: [
+    { text: 'Same depth every rep', metric: 'depth' },
+    { text: 'Knees follow your toes', metric: 'kneePath' },
+    { text: 'Heels stay down', metric: 'footing' },
+    { text: 'Breathe in, then go down', metric: null },
+  ],
+  faults: [
+    { label: 'Stopping high', metric: 'depth', change: 25, cue: 'Deeper next rep' },
+    { label: 'Knees caving', metric: 'kneePath', change: 15, cue: 'Knees out' },
+    { label: 'Heels lifting', metric: 'footing', change: 20, cue: 'Heels down' },
+  ],
+};
+
+export const BULGARIAN_SPLIT_SQUAT: Exercise = {
+  ...SHARED,
+  id: 'bulgarian-split-squat',
+  name: 'Bulgarian split squat',
+  workingLimb: 'leg',
+  loadKind: 'dumbbell',
+  recommendedAngles: ['side'],
+  framingNotes: { all: 'Film one leg per set, with the front leg nearest the camera.' },
+  rows: {
+    depth: defineRow('thighAngle', 'turnaround', 'higher', 'side', 'oblique'),
+    trunk: defineRow('trunkLean', 'earlyConcentric', 'higher', 'side', 'oblique'),
+    kneePath: defineRow('kneeOffset', 'earlyConcentric', 'higher', 'front'),
+    footing: defineRow('heelLift', 'turnaround', 'higher', 'side'),
+    headNeck: defineRow('neckAngle', 'turnaround', 'either', 'side'),
+  },
+  focusPoints: [
+    { text: 'Same depth every rep', metric: 'depth' },
+    { text: 'Hold your trunk angle', metric: 'trunk' },
+    { text: 'Front knee over your foot', metric: 'kneePath' },
+    { text: 'The back leg only balances', metric: null },
+  ],
+  faults: [
+    { label: 'Folding forward', metric: 'trunk', change: 24, cue: 'Chest up' },
+    { label: 'Front knee drifting in', metric: 'kneePath', change: 18, cue: 'Knee over your foot' },
+    { label: 'Front heel lifting', metric: 'footing', change: 20, cue: 'Heel down' },
+  ],
+};
+
+export const BACK_SQUAT: Exercise = {
+  ...SHARED,
+  id: 'back-squat',
+  name: 'Back squat',
+  workingLimb: null,
+  loadKind: 'barbell',
+  recommendedAngles: ['oblique', 'side'],
+  framingNotes: {
+    side: 'Full-size plates hide your shoulder and ear from the side. With plates on, film from 45°.',
+  },
+  rows: {
+    depth: defineRow('thighAngle', 'turnaround', 'higher', 'side', 'oblique'),
+    trunk: defineRow('trunkLean', 'earlyConcentric', 'higher', 'side', 'oblique'),
+    kneePath: defineRow('kneeNarrowing', 'earlyConcentric', 'higher', 'front', 'oblique'),
+    footing: defineRow('heelLift', 'turnaround', 'higher', 'side'),
+    headNeck: defineRow('neckAngle', 'turnaround', 'either', 'side'),
+    symmetry: defineRow('wristTilt', 'concentric', 'higher', 'front'),
+  },
+  focusPoints: [
+    { text: 'Same depth every rep', metric: 'depth' },
+    { text: 'Chest and hips rise together', metric: 'trunk' },
+    { text: 'Knees follow your toes', metric: 'kneePath' },
+    { text: 'Brace before each rep', metric: null },
+  ],
+  faults: [
+    { label: 'Chest dropping', metric: 'trunk', change: 24, cue: 'Chest up' },
+    { label: 'Knees caving', metric: 'kneePath', change: 15, cue: 'Knees out' },
+    { label: 'Stopping high', metric: 'depth', change: 25, cue: 'Deeper next rep' },
+  ],
+};

@@ -1,0 +1,77 @@
+import { defineRow, type Exercise } from '../exercise';
+
+const SHARED = {
+  area: 'back',
+  pattern: 'verticalPull',
+  isLying: false,
+  workingLimb: null,
+  firstPhase: 'concentric',
+  supportedAngles: ['side', 'front', 'oblique'],
+  recommendedAngles: ['oblique'],
+} as const satisfies Partial<Exercise>;
+
+export const LAT_PULLDOWN: Exercise = {
+  ...SHARED,
+  id: 'lat-pulldown',
+  name: 'Lat pulldown',
+  posture: 'seated',
+  loadKind: 'machine',
+  signal: { bodyPart: 'wrist', origin: 'shoulder', direction: 'down' },
+  anchor: 'hip',
+  startWording: 'at the top',
+  turnaroundWording: 'at the bottom',
+  framingNotes: {
+    all: 'Keep your hands in frame at the top.',
+    front: 'If equipment blocks the front, film from behind.',
+  },
+  rows: {
+    depth: defineRow('pullDistance', 'turnaround', 'higher', 'side', 'front', 'oblique'),
+    trunk: defineRow('trunkLean', 'turnaround', 'lower', 'side', 'oblique'),
+    headNeck: defineRow('neckAngle', 'turnaround', 'higher', 'side'),
+    symmetry: defineRow('wristTilt', 'turnaround', 'higher', 'front'),
+  },
+  focusPoints: [
+    { text: 'Bar to the same point', metric: 'depth' },
+    { text: 'Hold your lean', metric: 'trunk' },
+    { text: 'Return under control', metric: 'tempo' },
+    { text: 'Start by drawing your shoulders down', metric: null },
+  ],
+  faults: [
+    { label: 'Leaning back', metric: 'trunk', change: -20, cue: 'Sit tall' },
+    { label: 'Stopping short', metric: 'depth', change: 25, cue: 'Finish the pull' },
+    { label: 'Uneven pull', metric: 'symmetry', change: 10, cue: 'Pull evenly' },
+  ],
+};
+
+export const PULL_UP: Exercise = {
+  ...SHARED,
+  id: 'pull-up',
+  name: 'Pull-up',
+  posture: 'hanging',
+  loadKind: 'bodyweight',
+  signal: { bodyPart: 'shoulder', origin: 'wrist', direction: 'up' },
+  anchor: 'wrist',
+  startWording: 'at the bottom',
+  turnaroundWording: 'at the top',
+  framingNotes: {
+    all: 'Keep your hands in frame, and leave room above the bar.',
+    front: 'If equipment blocks the front, film from behind.',
+  },
+  rows: {
+    depth: defineRow('pullDistance', 'turnaround', 'higher', 'side', 'front', 'oblique'),
+    trunk: defineRow('trunkRange', 'rep', 'higher', 'side', 'oblique'),
+    headNeck: defineRow('neckAngle', 'turnaround', 'either', 'side'),
+    symmetry: defineRow('shoulderTilt', 'turnaround', 'higher', 'front'),
+  },
+  focusPoints: [
+    { text: 'Same height every rep', metric: 'depth' },
+    { text: 'No swinging', metric: 'trunk' },
+    { text: 'Lower under control', metric: 'tempo' },
+    { text: 'Start from straight arms', metric: null },
+  ],
+  faults: [
+    { label: 'Stopping short', metric: 'depth', change: 30, cue: 'Pull higher' },
+    { label: 'Swinging', metric: 'trunk', change: 20, cue: 'Body still' },
+    { label: 'Dropping fast', metric: 'tempo', change: -50, cue: 'Control it down' },
+  ],
+};

@@ -1,0 +1,80 @@
+import type { BodyArea, CameraAngle, ExerciseId, Metric } from './identifiers';
+import type { BodyPart, PoseMeasurementId } from './measurements';
+
+/** The trunk's orientation during the set. */
+export type Posture = 'upright' | 'seated' | 'hanging' | 'bentOver' | 'prone' | 'supine';
+export type LoadKind = 'barbell' | 'dumbbell' | 'bodyweight' | 'machine';
+export type Pattern =
+  'squat' | 'hinge' | 'bodyweightPress' | 'lyingPress' | 'shoulderLift' | 'row' | 'verticalPull';
+export type Phase = 'start' | 'turnaround' | 'concentric' | 'earlyConcentric' | 'rep';
+export type FaultDirection = 'higher' | 'lower' | 'either';
+
+/** The rows that are read from poses. Tempo and consistency apply to every exercise. */
+export type PoseMetric = Exclude<Metric, 'tempo' | 'consistency'>;
+
+export interface RowDefinition {
+  measurementId: PoseMeasurementId;
+  phase: Phase;
+  faultDirection: FaultDirection;
+  visibleAngles: readonly CameraAngle[];
+}
+
+/** The path that reps are segmented on. It increases from the start to the turnaround. */
+export interface Signal {
+  bodyPart: BodyPart;
+  /** The keypoint that the path is relative to; null for the frame. */
+  origin: BodyPart | null;
+  direction: 'up' | 'down' | 'backward';
+}
+
+export interface FocusPoint {
+  text: string;
+  /** The row that checks it; null for a reminder. */
+  metric: Metric | null;
+}
+
+export interface Fault {
+  label: string;
+  metric: Metric;
+  /** Signed change from the clean demonstration, in the unit of the row's tolerance. */
+  change: number;
+  cue: string;
+}
+
+export interface Exercise {
+  id: ExerciseId;
+  name: string;
+  area: BodyArea;
+  pattern: Pattern;
+  posture: Posture;
+  isLying: boolean;
+  /** The limb that works alone in a one-sided exercise. */
+  workingLimb: 'leg' | 'arm' | null;
+  loadKind: LoadKind;
+  signal: Signal;
+  /** The keypoint that stays in position during a rep. */
+  anchor: BodyPart;
+  firstPhase: 'eccentric' | 'concentric';
+  startWording: string;
+  turnaroundWording: string;
+  /** Angles that show at least one row besides tempo and consistency. */
+  supportedAngles: readonly CameraAngle[];
+  /** The best angle comes first. */
+  recommendedAngles: readonly [CameraAngle, ...CameraAngle[]];
+  /** Angles that do not show the movement at all, with the reason. */
+  blockedAngles?: Partial<Record<CameraAngle, string>>;
+  /** Advice for the Framing Guide; `all` applies to every angle. */
+  framingNotes: Partial<Record<CameraAngle | 'all', string>>;
+  rows: Partial<Record<PoseMetric, RowDefinition>>;
+  focusPoints: readonly [FocusPoint, FocusPoint, FocusPoint, FocusPoint];
+  faults: readonly [Fault, Fault, Fault];
+}
+
+export function defineRow(
+  measurementId: PoseMeasurementId,
+  phase: Phase,
+  faultDirection: FaultDirection,
+  ...visibleAngles: CameraAngle[]
+): RowDefinition {
+  return { measurementId, phase, faultDirection, visibleAngles };
+}

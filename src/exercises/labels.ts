@@ -1,0 +1,74 @@
+import type { Exercise, LoadKind } from './exercise';
+import type { BodyArea, CameraAngle, Metric } from './identifiers';
+import { getMeasurement, type BodyPart, type MeasurementId } from './measurements';
+
+export const BODY_AREA_LABELS: Record<BodyArea, string> = {
+  legs: 'Legs',
+  chest: 'Chest',
+  shoulders: 'Shoulders',
+  back: 'Back',
+};
+
+export const CAMERA_ANGLE_LABELS: Record<CameraAngle, string> = {
+  side: 'Side',
+  oblique: '45°',
+  front: 'Front',
+  foot: 'Foot end',
+};
+
+/** Each completes "Film from …". */
+export const CAMERA_ANGLE_PHRASES: Record<CameraAngle, string> = {
+  side: 'the side',
+  oblique: '45°',
+  front: 'the front',
+  foot: 'the foot end',
+};
+
+/** What a logged weight means, where that is not the total load. */
+export const LOAD_QUALIFIERS: Record<LoadKind, string | null> = {
+  barbell: null,
+  dumbbell: 'per dumbbell',
+  bodyweight: 'added weight',
+  machine: null,
+};
+
+export const BODY_PART_LABELS: Record<BodyPart, string> = {
+  nose: 'head',
+  ear: 'head',
+  shoulder: 'shoulders',
+  elbow: 'elbows',
+  wrist: 'hands',
+  hip: 'hips',
+  knee: 'knees',
+  ankle: 'feet',
+  toe: 'feet',
+};
+
+const ROW_TITLES: Record<Metric, string> = {
+  depth: 'Range',
+  trunk: 'Trunk angle',
+  kneePath: 'Knee path',
+  footing: 'Footing',
+  headNeck: 'Head and neck',
+  symmetry: 'Symmetry',
+  tempo: 'Tempo',
+  consistency: 'Consistency',
+};
+
+export function getRowTitle(exercise: Exercise, metric: Metric): string {
+  return metric === 'depth' && exercise.pattern === 'squat' ? 'Depth' : ROW_TITLES[metric];
+}
+
+/** Null when the row does not apply to the exercise. */
+export function getRowMeasurementId(exercise: Exercise, metric: Metric): MeasurementId | null {
+  if (metric === 'tempo') return 'eccentricDuration';
+  if (metric === 'consistency') return 'rangeVariation';
+  return exercise.rows[metric]?.measurementId ?? null;
+}
+
+/** The exercise's own phrase for a row, else the measurement's default, else null. */
+export function getRowCue(exercise: Exercise, metric: Metric): string | null {
+  const fault = exercise.faults.find((candidate) => candidate.metric === metric);
+  const measurementId = getRowMeasurementId(exercise, metric);
+  return fault?.cue ?? (measurementId && getMeasurement(measurementId).cue);
+}

@@ -1,0 +1,187 @@
+export const BODY_PARTS = [
+  'nose',
+  'ear',
+  'shoulder',
+  'elbow',
+  'wrist',
+  'hip',
+  'knee',
+  'ankle',
+  'toe',
+] as const;
+
+export type BodyPart = (typeof BODY_PARTS)[number];
+export type MeasurementUnit = 'degree' | 'percent' | 'second';
+export type MeasurementPlane = 'sagittal' | 'frontal' | 'vertical' | 'image' | 'time';
+
+export interface Measurement {
+  /** The measurement's name in findings. */
+  name: string;
+  unit: MeasurementUnit;
+  plane: MeasurementPlane;
+  /** In `unit`, except that a duration's tolerance is a percentage. */
+  tolerance: number;
+  /** The keypoints that it reads, in order along the body. Each adjacent pair is a segment. */
+  bodyParts: readonly BodyPart[];
+  /** Null when it is never cued. */
+  cue: string | null;
+  /** What follows the amount in a finding, by the sign of the difference. */
+  wording: { higher: string; lower: string };
+}
+
+const MORE_OR_LESS = { higher: 'greater', lower: 'smaller' };
+const HIGHER_OR_LOWER = { higher: 'higher', lower: 'lower' };
+const FORWARD_OR_BACK = { higher: 'further forward', lower: 'further back' };
+
+const KNEE_TRAVEL = {
+  name: 'inward knee travel',
+  unit: 'percent',
+  plane: 'frontal',
+  tolerance: 5,
+  bodyParts: ['hip', 'knee', 'ankle'],
+  wording: MORE_OR_LESS,
+} as const;
+const SAGITTAL_ANGLE = { unit: 'degree', plane: 'sagittal' } as const;
+const TILT = { unit: 'degree', plane: 'frontal', tolerance: 6, wording: MORE_OR_LESS } as const;
+
+const MEASUREMENTS = {
+  thighAngle: {
+    ...SAGITTAL_ANGLE,
+    name: 'thigh angle',
+    tolerance: 10,
+    bodyParts: ['hip', 'knee'],
+    cue: 'Deeper next rep',
+    wording: HIGHER_OR_LOWER,
+  },
+  hipAngle: {
+    ...SAGITTAL_ANGLE,
+    name: 'hip angle',
+    tolerance: 10,
+    bodyParts: ['shoulder', 'hip', 'knee'],
+    cue: 'Stand tall',
+    wording: { higher: 'more open', lower: 'less open' },
+  },
+  armElevation: {
+    name: 'upper-arm angle',
+    unit: 'degree',
+    plane: 'vertical',
+    tolerance: 10,
+    bodyParts: ['shoulder', 'elbow'],
+    cue: 'Full range',
+    wording: HIGHER_OR_LOWER,
+  },
+  shoulderExtension: {
+    ...SAGITTAL_ANGLE,
+    name: 'elbow travel',
+    tolerance: 10,
+    bodyParts: ['hip', 'shoulder', 'elbow'],
+    cue: 'Elbow back',
+    wording: { higher: 'longer', lower: 'shorter' },
+  },
+  pullDistance: {
+    name: 'distance left to pull',
+    unit: 'percent',
+    plane: 'vertical',
+    tolerance: 10,
+    bodyParts: ['shoulder', 'elbow', 'wrist'],
+    cue: 'Finish the pull',
+    wording: MORE_OR_LESS,
+  },
+  trunkLean: {
+    ...SAGITTAL_ANGLE,
+    name: 'trunk lean',
+    tolerance: 8,
+    bodyParts: ['hip', 'shoulder'],
+    cue: 'Hold your position',
+    wording: FORWARD_OR_BACK,
+  },
+  trunkRange: {
+    ...SAGITTAL_ANGLE,
+    name: 'trunk swing',
+    tolerance: 8,
+    bodyParts: ['hip', 'shoulder'],
+    cue: 'Body still',
+    wording: { higher: 'wider', lower: 'narrower' },
+  },
+  bodyLineAngle: {
+    ...SAGITTAL_ANGLE,
+    name: 'hip line',
+    tolerance: 8,
+    bodyParts: ['shoulder', 'hip', 'ankle'],
+    cue: 'Body straight',
+    wording: { higher: 'lower', lower: 'higher' },
+  },
+  hipElevation: {
+    ...SAGITTAL_ANGLE,
+    name: 'hip lift',
+    tolerance: 8,
+    bodyParts: ['shoulder', 'hip'],
+    cue: 'Hips down',
+    wording: HIGHER_OR_LOWER,
+  },
+  kneeNarrowing: { ...KNEE_TRAVEL, cue: 'Knees out' },
+  kneeOffset: { ...KNEE_TRAVEL, cue: 'Knee over your foot' },
+  heelLift: {
+    ...SAGITTAL_ANGLE,
+    name: 'heel lift',
+    tolerance: 10,
+    bodyParts: ['ankle', 'toe'],
+    cue: 'Heels down',
+    wording: HIGHER_OR_LOWER,
+  },
+  footDisplacement: {
+    name: 'foot movement',
+    unit: 'percent',
+    plane: 'image',
+    tolerance: 15,
+    bodyParts: ['knee', 'ankle'],
+    cue: 'Feet planted',
+    wording: MORE_OR_LESS,
+  },
+  neckAngle: {
+    ...SAGITTAL_ANGLE,
+    name: 'head angle',
+    tolerance: 10,
+    bodyParts: ['hip', 'shoulder', 'ear'],
+    cue: null,
+    wording: FORWARD_OR_BACK,
+  },
+  earClearance: {
+    name: 'room between ears and shoulders',
+    unit: 'percent',
+    plane: 'vertical',
+    tolerance: 8,
+    bodyParts: ['shoulder', 'ear'],
+    cue: null,
+    wording: MORE_OR_LESS,
+  },
+  shoulderTilt: { ...TILT, name: 'shoulder tilt', bodyParts: ['shoulder'], cue: 'Stay level' },
+  wristTilt: { ...TILT, name: 'hand tilt', bodyParts: ['wrist'], cue: 'Both sides together' },
+  eccentricDuration: {
+    name: 'lowering time',
+    unit: 'second',
+    plane: 'time',
+    tolerance: 25,
+    bodyParts: [],
+    cue: null,
+    wording: { higher: 'longer', lower: 'shorter' },
+  },
+  rangeVariation: {
+    name: 'variation in range',
+    unit: 'percent',
+    plane: 'time',
+    tolerance: 15,
+    bodyParts: [],
+    cue: null,
+    wording: MORE_OR_LESS,
+  },
+} as const satisfies Record<string, Measurement>;
+
+export type MeasurementId = keyof typeof MEASUREMENTS;
+
+/** The measurements that are read from a pose, not from the signal's course. */
+export type PoseMeasurementId = Exclude<MeasurementId, 'eccentricDuration' | 'rangeVariation'>;
+
+export function getMeasurement(measurementId: MeasurementId): Measurement {
+  return MEASUREMENTS[measurementId];
+}

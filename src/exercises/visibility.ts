@@ -1,0 +1,106 @@
+import type { Exercise, PoseMetric, RowDefinition } from './exercise';
+import { CAMERA_ANGLES, METRICS, type CameraAngle, type Metric } from './identifiers';
+import { BODY_PARTS, getMeasurement, type BodyPart } from './measurements';
+
+export type RowVisibility =
+  | { state: 'visible' }
+  | { state: 'notApplicable' }
+  | { state: 'notVisible'; reason: string; suggestedAngle: CameraAngle };
+
+export interface VisibleRow extends RowDefinition {
+  metric: PoseMetric;
+}
+
+const ALONG_SIGHT_LINE = 'Forward and backward movement is along the camera’s line of sight.';
+
+const HIDDEN_REASONS: Record<PoseMetric, { other: string } & Partial<Record<CameraAngle, string>>> =
+  {
+    depth: { other: 'The bend points toward the camera.' },
+    trunk: {
+      side: 'Your near arm covers your trunk.',
+      oblique: 'Hip lift only shows from the side.',
+      other: ALONG_SIGHT_LINE,
+    },
+    kneePath: {
+      oblique: 'From here, forward and inward knee travel look the same.',
+      other: 'Inward knee travel is perpendicular to the camera.',
+    },
+    footing: { other: 'Heel lift only shows from the side.' },
+    headNeck: {
+      side: 'Your raised arm covers your neck.',
+      other: 'Head position only shows from the side.',
+    },
+    symmetry: { other: 'Your left and right sides need to be the same distance from the camera.' },
+  };
+
+/** In front of a lying lifter the camera is at the head of the bench. */
+const BEHIND_BENCH_REASON = 'From here, the bench and your head hide the rest of your body.';
+
+/** The angles that the Framing Guide offers. */
+export function getOfferedAngles(exercise: Exercise): CameraAngle[] {
+  return CAMERA_ANGLES.filter((angle) => angle !== 'foot' || exercise.isLying);
+}
+
+/** Whether cameraAngle can show a row. The Framing Guide and the report both ask here. */
+export function getRowVisibility(
+  exercise: Exercise,
+  metric: Metric,
+  cameraAngle: CameraAngle,
+): RowVisibility {
+  const blockedReason = exercise.blockedAngles?.[cameraAngle];
+  const [bestAngle] = exercise.recommendedAngles;
+  if (metric === 'tempo' || metric === 'consistency') {
+    return blockedReason
+      ? { state: 'notVisible', reason: blockedReason, suggestedAngle: bestAngle }
+      : { state: 'visible' };
+  }
+
+  const row = exercise.rows[metric];
+  if (!row) return { state: 'notApplicable' };
+  if (row.visibleAngles.includes(cameraAngle)) return { state: 'visible' };
+
+  const reasons = HIDDEN_REASONS[metric];
+  const isBehindBench = exercise.isLying && cameraAngle === 'front';
+  return {
+    state: 'notVisible',
+    reason:
+      blockedReason ??
+      (isBehindBench ? BEHIND_BENCH_REASON : (reasons[cameraAngle] ?? reasons.other)),
+    suggestedAngle: row.visibleAngles[0] ?? bestAngle,
+  };
+}
+
+/** The pose rows that cameraAngle shows, in display order. */
+export function getVisibleRows(exercise: Exercise, cameraAngle: CameraAngle): VisibleRow[] {
+  return METRICS.flatMap((metric) => {
+    if (metric === 'tempo' || metric === 'consistency') return [];
+    const row = exercise.rows[metric];
+    return row?.visibleAngles.includes(cameraAngle) ? [{ ...row, metric }] : [];
+  });
+}
+
+/** The keypoints that the signal and the visible rows read, from head to foot. */
+export function getRequiredBodyParts(exercise: Exercise, cameraAngle: CameraAngle): BodyPart[] {
+  const usedParts = new Set([
+    exercise.signal.bodyPart,
+    exercise.signal.origin,
+    ...getVisibleRows(exercise, cameraAngle).flatMap(
+      (row) => getMeasurement(row.measurementId).bodyParts,
+    ),
+  ]);
+  return BODY_PARTS.filter((bodyPart) => usedParts.has(bodyPart));
+}
+
+/** What the Framing Guide says about cameraAngle, most important first. */
+export function getFramingNotes(exercise: Exercise, cameraAngle: CameraAngle): string[] {
+  const blockedReason = exercise.blockedAngles?.[cameraAngle];
+  if (blockedReason) return [`Nothing can be measured from here. ${blockedReason}`];
+  const notes = [
+    exercise.supportedAngles.includes(cameraAngle)
+      ? undefined
+      : 'From here, only tempo and consistency can be measured.',
+    exercise.framingNotes[cameraAngle],
+    exercise.framingNotes.all,
+  ];
+  return notes.filter((note) => note !== undefined);
+}
