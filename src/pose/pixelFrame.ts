@@ -7,3 +7,6 @@ export interface PixelFrame extends FrameSize {
   channelCount: 3 | 4;
   data: Uint8Array;
 }
+
+/** Longer side, in pixels, that frames are scaled down to before tracking. */
+export const MAX_FRAME_SIZE = 640;

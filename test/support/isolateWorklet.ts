@@ -12,11 +12,12 @@ interface CompiledWorklet {
  * copies of its captured values.
  *
  * Stricter than the phone: a captured plain function or undefined value throws here even when its
- * branch never runs. Arguments and return values are not copied, so pass mocks of host objects as
- * arguments, or write their methods as worklets.
+ * branch never runs. Arguments and return values are not copied, and neither are sharedValues,
+ * which stand for what the phone shares between runtimes: host objects and remote callbacks.
  */
 export function isolateWorklet<Worklet extends (...parameters: never[]) => unknown>(
   worklet: Worklet,
+  sharedValues: readonly unknown[] = [],
 ): Worklet {
   const context = createContext({});
   // The phone evaluates each worklet once, but copies an object once per capture.
@@ -46,6 +47,7 @@ export function isolateWorklet<Worklet extends (...parameters: never[]) => unkno
         `${valuePath} was captured as undefined: check declaration order and import cycles.`,
       );
     }
+    if (sharedValues.includes(value)) return value;
     if (typeof value === 'function') return evaluateWorklet(value as CompiledWorklet, valuePath);
     if (typeof value !== 'object' || value === null) return value;
     if (Array.isArray(value)) {

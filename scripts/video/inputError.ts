@@ -1,0 +1,2 @@
+/** An unusable argument, file or environment. Its message is one line for the user. */
+export class InputError extends Error {}
