@@ -1,0 +1,76 @@
+import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useMemo } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import {
+  type CameraOrientation,
+  type CameraOutput,
+  NativePreviewView,
+  useOrientation,
+  usePreviewOutput,
+  useVideoOutput,
+} from 'react-native-vision-camera';
+
+import type { CameraViewProps } from '../../services/camera';
+import { createRecordingController } from './createRecordingController';
+import { CAMERA_RESOLUTION } from './loadTrackingResources';
+import { openCameraSession } from './openCameraSession';
+import { useTrackingOutput } from './useTrackingOutput';
+
+/** 30 MB a minute, against about 90 MB at the encoders' defaults for 720p. */
+const VIDEO_BITS_PER_SECOND = 4_000_000;
+
+function setOutputOrientation(outputs: CameraOutput[], orientation: CameraOrientation): void {
+  for (const output of outputs) output.outputOrientation = orientation;
+}
+
+function CameraPipeline({ ref, setup, facing, isActive, ...props }: CameraViewProps): ReactElement {
+  const previewOutput = usePreviewOutput();
+  const videoOutput = useVideoOutput({
+    targetResolution: CAMERA_RESOLUTION,
+    targetBitRate: VIDEO_BITS_PER_SECOND,
+    enableAudio: false,
+  });
+  const controller = useMemo(() => createRecordingController(videoOutput), [videoOutput]);
+  const trackingOutput = useTrackingOutput(
+    setup,
+    (frame) => props.onFrame(controller.toLiveFrame(frame)),
+    () => props.onFailure('modelUnavailable'),
+  );
+  useImperativeHandle(ref, () => controller, [controller]);
+
+  const orientation = useOrientation('interface');
+  useEffect(() => {
+    if (orientation) setOutputOrientation([videoOutput, trackingOutput], orientation);
+  }, [orientation, videoOutput, trackingOutput]);
+
+  const emitReady = useEffectEvent(props.onReady);
+  const emitFailure = useEffectEvent(props.onFailure);
+  useEffect(() => {
+    if (!isActive) return undefined;
+    return openCameraSession({
+      facing,
+      // The front preview acts as a mirror; a mirrored video or frame would swap left and right.
+      outputs: [
+        { output: videoOutput, mirrorMode: 'off' },
+        { output: trackingOutput, mirrorMode: 'off' },
+        { output: previewOutput, mirrorMode: 'auto' },
+      ],
+      onReady: () => emitReady(),
+      onFailure: (failure) => emitFailure(failure),
+    });
+  }, [isActive, facing, previewOutput, videoOutput, trackingOutput]);
+
+  return (
+    <NativePreviewView
+      style={StyleSheet.absoluteFill}
+      previewOutput={previewOutput}
+      resizeMode="cover"
+    />
+  );
+}
+
+export function DeviceCameraView(props: CameraViewProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  // On iOS VisionCamera rereads the interface orientation only when the phone itself turns, so it
+  // misses the rotation that follows an unlock. A new pipeline reads it afresh.
+  return <CameraPipeline key={width > height ? 'landscape' : 'portrait'} {...props} />;
+}

@@ -1,0 +1,46 @@
+import type { TfliteModel } from 'react-native-fast-tflite';
+import { CommonResolutions, HybridFrameConverter } from 'react-native-vision-camera';
+import { createResizer } from 'react-native-vision-camera-resizer';
+
+import type { FrameSize } from '../../pose/poseSequence';
+import { loadLiveInterpreter } from '../loadModel';
+import { logFailure } from '../logFailure';
+import { getScaledSize, type PixelReader, type SizedResizer } from './readFramePixels';
+
+/** Of both the video and the tracked frames, so that keypoints line up with the saved picture. */
+export const CAMERA_RESOLUTION = CommonResolutions.HD_16_9;
+
+export interface TrackingResources {
+  interpreter: TfliteModel;
+  pixelReader: PixelReader;
+}
+
+async function createSizedResizer(size: FrameSize): Promise<SizedResizer> {
+  const resizer = await createResizer({
+    ...size,
+    channelOrder: 'rgb',
+    dataType: 'uint8',
+    pixelLayout: 'interleaved',
+    scaleMode: 'stretch',
+  });
+  return { ...size, resizer };
+}
+
+/** One for portrait and one for landscape, or none on a phone whose GPU cannot run them. */
+async function createResizers(): Promise<SizedResizer[]> {
+  const { width, height } = getScaledSize(CAMERA_RESOLUTION);
+  try {
+    return [
+      await createSizedResizer({ width, height }),
+      await createSizedResizer({ width: height, height: width }),
+    ];
+  } catch (error) {
+    logFailure('createResizer')(error);
+    return [];
+  }
+}
+
+export async function loadTrackingResources(): Promise<TrackingResources> {
+  const [interpreter, resizers] = await Promise.all([loadLiveInterpreter(), createResizers()]);
+  return { interpreter, pixelReader: { resizers, converter: HybridFrameConverter } };
+}

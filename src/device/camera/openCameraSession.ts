@@ -1,0 +1,78 @@
+import {
+  type CameraOutputConfiguration,
+  type CameraSession,
+  type Constraint,
+  getDefaultCameraDevice,
+  VisionCamera,
+} from 'react-native-vision-camera';
+
+import type { CameraFacing, CameraViewProps } from '../../services/camera';
+import { logFailure } from '../logFailure';
+
+/** Stabilization crops and shifts the video but not the tracked frames, and delays them on iOS. */
+const CONSTRAINTS: Constraint[] = [
+  { fps: 30 },
+  { videoStabilizationMode: 'off' },
+  { previewStabilizationMode: 'off' },
+];
+
+interface CameraSessionOptions extends Pick<CameraViewProps, 'onReady' | 'onFailure'> {
+  facing: CameraFacing;
+  /** In descending order of their say in the sensor's resolution. */
+  outputs: CameraOutputConfiguration[];
+}
+
+/**
+ * Starts the camera and returns the function that releases it. VisionCamera's Camera component is
+ * not used because it takes one mirrorMode for all outputs.
+ */
+export function openCameraSession(options: CameraSessionOptions): () => void {
+  const { facing, outputs, onReady, onFailure } = options;
+  let session: CameraSession | null = null;
+  let subscriptions: { remove(): void }[] = [];
+  let isClosed = false;
+
+  function reportError(error: unknown): void {
+    if (isClosed) return;
+    logFailure(`The camera session with facing=${facing}`)(error);
+    onFailure('cameraUnavailable');
+  }
+
+  async function startSession(): Promise<void> {
+    const [device, createdSession] = await Promise.all([
+      getDefaultCameraDevice(facing),
+      VisionCamera.createCameraSession(false),
+    ]);
+    if (isClosed) return;
+    if (!device) return onFailure('noCamera');
+    session = createdSession;
+    subscriptions = [
+      session.addOnStartedListener(onReady),
+      session.addOnErrorListener(reportError),
+      // Both platforms resume by themselves when a call or another app gives the camera back.
+      session.addOnInterruptionStartedListener((reason) => {
+        if (reason !== 'video-device-not-available-in-background') onFailure('cameraUnavailable');
+      }),
+      session.addOnInterruptionEndedListener(onReady),
+    ];
+    const constraints = [
+      ...CONSTRAINTS,
+      ...outputs.map(({ output }) => ({ resolutionBias: output })),
+    ];
+    // Without the option iOS mutes the cue's haptic while it records.
+    await session.configure([{ input: device, outputs, constraints }], {
+      allowHapticsAndSystemSoundsPlayback: true,
+    });
+    if (!isClosed) await session.start();
+  }
+
+  startSession().catch(reportError);
+
+  return () => {
+    isClosed = true;
+    subscriptions.forEach((subscription) => subscription.remove());
+    // Both are queued now, ahead of the next session's configure, which reuses the outputs.
+    session?.stop().catch(logFailure('CameraSession.stop'));
+    session?.configure([]).catch(logFailure('CameraSession.configure([])'));
+  };
+}

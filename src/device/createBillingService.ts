@@ -1,0 +1,174 @@
+import {
+  ErrorCode,
+  fetchProducts,
+  finishTransaction,
+  getAvailablePurchases,
+  initConnection,
+  type Purchase,
+  purchaseErrorListener,
+  purchaseUpdatedListener,
+  requestPurchase,
+  restorePurchases,
+} from 'expo-iap';
+
+import type {
+  BillingService,
+  PurchaseResult,
+  RestoreResult,
+  StoreEntitlement,
+} from '../services/billing';
+import { logFailure } from './logFailure';
+
+/** The subscription's id in App Store Connect and in Play Console. */
+const PRO_PRODUCT_ID = 'pro_monthly';
+
+type FailureOutcome = 'cancelled' | 'refused' | 'deferred' | 'unreachable' | 'alreadyOwned';
+
+/** Every other code is a refusal. */
+const OUTCOMES_BY_ERROR_CODE = new Map<unknown, FailureOutcome>([
+  [ErrorCode.UserCancelled, 'cancelled'],
+  [ErrorCode.DeferredPayment, 'deferred'],
+  [ErrorCode.Pending, 'deferred'],
+  [ErrorCode.AlreadyOwned, 'alreadyOwned'],
+  [ErrorCode.DuplicatePurchase, 'alreadyOwned'],
+  [ErrorCode.ConnectionClosed, 'unreachable'],
+  [ErrorCode.InitConnection, 'unreachable'],
+  [ErrorCode.NetworkError, 'unreachable'],
+  [ErrorCode.NotPrepared, 'unreachable'],
+  [ErrorCode.QueryProduct, 'unreachable'],
+  [ErrorCode.RemoteError, 'unreachable'],
+  [ErrorCode.ServiceDisconnected, 'unreachable'],
+  [ErrorCode.ServiceError, 'unreachable'],
+  [ErrorCode.ServiceTimeout, 'unreachable'],
+]);
+
+interface Offer {
+  localizedPrice: string;
+  /** Only Google Play has one. */
+  offerToken: string | null;
+}
+
+function getFailureOutcome(error: unknown): FailureOutcome {
+  const code = typeof error === 'object' && error !== null && 'code' in error ? error.code : null;
+  return OUTCOMES_BY_ERROR_CODE.get(code) ?? 'refused';
+}
+
+/** Cheap when connected, and it reconnects after the Play Store's service has died. */
+async function connectToStore(): Promise<void> {
+  if (!(await initConnection())) throw new Error('initConnection returned false.');
+}
+
+async function fetchOffer(): Promise<Offer> {
+  await connectToStore();
+  const product = (await fetchProducts({ skus: [PRO_PRODUCT_ID], type: 'subs' }))?.[0];
+  if (product?.platform === 'ios') {
+    return { localizedPrice: product.displayPrice, offerToken: null };
+  }
+  // The base plan has one pricing phase; displayPrice may be that of a trial before it.
+  const basePlan = product?.subscriptionOffers?.find(
+    (offer) => offer.pricingPhasesAndroid?.pricingPhaseList.length === 1,
+  );
+  if (!basePlan?.offerTokenAndroid) {
+    throw new Error(`The store has no offer for productId=${PRO_PRODUCT_ID}.`);
+  }
+  return { localizedPrice: basePlan.displayPrice, offerToken: basePlan.offerTokenAndroid };
+}
+
+function isPaidPro(purchase: Purchase): boolean {
+  return purchase.productId === PRO_PRODUCT_ID && purchase.purchaseState === 'purchased';
+}
+
+function toEntitlement(purchase: Purchase): StoreEntitlement {
+  if (!('expirationDateIOS' in purchase) || !purchase.expirationDateIOS) {
+    return { isActive: true, expiresAtMs: null };
+  }
+  const graceEndMs = purchase.renewalInfoIOS?.gracePeriodExpirationDate ?? 0;
+  return { isActive: true, expiresAtMs: Math.max(purchase.expirationDateIOS, graceEndMs) };
+}
+
+/** The stores deliver an unfinished purchase again, so a failure here is retried and loses nothing. */
+function finishPurchase(purchase: Purchase): void {
+  if (!isPaidPro(purchase)) return;
+  if ('isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid) return;
+  finishTransaction({ purchase, isConsumable: false }).catch(logFailure('finishTransaction'));
+}
+
+async function getEntitlement(): Promise<StoreEntitlement> {
+  await connectToStore();
+  const purchase = (await getAvailablePurchases()).find(isPaidPro);
+  if (!purchase) return { isActive: false, expiresAtMs: null };
+  // Play sends no event for a payment that cleared while the app was closed, and refunds it after
+  // three days without an acknowledgement. StoreKit replays its unfinished transactions as events.
+  if (purchase.store !== 'apple') finishPurchase(purchase);
+  return toEntitlement(purchase);
+}
+
+/** The result arrives as an event, as the settled request, or as both; the first one counts. */
+function showPurchaseSheet({ offerToken }: Offer): Promise<Purchase> {
+  const subscriptions: { remove(): void }[] = [];
+  return new Promise<Purchase>((resolve, reject) => {
+    function acceptPurchase(purchase: Purchase | null): void {
+      if (purchase?.productId === PRO_PRODUCT_ID) resolve(purchase);
+    }
+    subscriptions.push(purchaseUpdatedListener(acceptPurchase), purchaseErrorListener(reject));
+    requestPurchase({
+      type: 'subs',
+      request: {
+        apple: { sku: PRO_PRODUCT_ID },
+        google: {
+          skus: [PRO_PRODUCT_ID],
+          subscriptionOffers: offerToken ? [{ sku: PRO_PRODUCT_ID, offerToken }] : null,
+        },
+      },
+    }).then((result) => [result].flat().forEach(acceptPurchase), reject);
+  }).finally(() => subscriptions.forEach((subscription) => subscription.remove()));
+}
+
+async function purchasePro(): Promise<PurchaseResult> {
+  // StoreKit reports a second purchase of an active subscription as a success.
+  const currentEntitlement = await getEntitlement();
+  if (currentEntitlement.isActive) {
+    return { outcome: 'alreadyOwned', entitlement: currentEntitlement };
+  }
+  const offer = await fetchOffer();
+  try {
+    const purchase = await showPurchaseSheet(offer);
+    if (isPaidPro(purchase)) return { outcome: 'purchased', entitlement: toEntitlement(purchase) };
+    return { outcome: purchase.purchaseState === 'pending' ? 'deferred' : 'refused' };
+  } catch (error) {
+    const outcome = getFailureOutcome(error);
+    if (outcome !== 'alreadyOwned') return { outcome };
+    // Play also calls a subscription owned while its payment is outstanding.
+    const entitlement = await getEntitlement();
+    return entitlement.isActive ? { outcome, entitlement } : { outcome: 'deferred' };
+  }
+}
+
+async function restorePro(): Promise<RestoreResult> {
+  let entitlement = await getEntitlement();
+  if (!entitlement.isActive) {
+    // On iOS this asks for the Apple Account's password, so it comes second.
+    await restorePurchases();
+    entitlement = await getEntitlement();
+  }
+  return entitlement.isActive
+    ? { outcome: 'restored', entitlement }
+    : { outcome: 'nothingToRestore' };
+}
+
+export function createBillingService(): BillingService {
+  // Renewals and approved deferred purchases arrive at any time, so this listener is never removed.
+  purchaseUpdatedListener(finishPurchase);
+  return {
+    async getProduct() {
+      const { localizedPrice } = await fetchOffer();
+      return { productId: PRO_PRODUCT_ID, localizedPrice };
+    },
+    purchase: () => purchasePro().catch(() => ({ outcome: 'unreachable' })),
+    restore: () =>
+      restorePro().catch((error: unknown) => ({
+        outcome: getFailureOutcome(error) === 'cancelled' ? 'cancelled' : 'unreachable',
+      })),
+    getEntitlement,
+  };
+}

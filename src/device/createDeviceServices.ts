@@ -1,0 +1,34 @@
+import type { Services } from '../services/services';
+import { cacheResult } from './cacheResult';
+import { cameraService } from './camera/cameraService';
+import { createBillingService } from './createBillingService';
+import { createCueOutput } from './createCueOutput';
+import { createDeviceDatabase } from './createDeviceDatabase';
+import { createDisplay } from './createDisplay';
+import { fileExchange } from './fileExchange';
+import { deleteTemporaryFiles } from './files';
+import { haptics } from './haptics';
+import { loadPoseModel } from './loadModel';
+import { logFailure } from './logFailure';
+import { videoDecoder } from './video/videoDecoder';
+import { videoPicker } from './video/videoPicker';
+import { videoStorage } from './video/videoStorage';
+
+/** Call once per launch. */
+export function createDeviceServices(): Services {
+  deleteTemporaryFiles().catch(logFailure('deleteTemporaryFiles'));
+  return {
+    billing: createBillingService(),
+    camera: cameraService,
+    clock: { getNowMs: () => Date.now() },
+    cueOutput: createCueOutput(),
+    database: createDeviceDatabase(),
+    display: createDisplay(),
+    fileExchange,
+    haptics,
+    loadPoseModel: cacheResult(loadPoseModel),
+    videoDecoder,
+    videoPicker,
+    videoStorage,
+  };
+}

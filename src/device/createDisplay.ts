@@ -1,0 +1,43 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import {
+  getOrientationAsync,
+  lockAsync,
+  lockPlatformAsync,
+  OrientationLock,
+} from 'expo-screen-orientation';
+import { PixelRatio } from 'react-native';
+
+import type { Display } from '../services/system';
+import { createTaskQueue } from './createTaskQueue';
+import { logFailure } from './logFailure';
+
+const KEEP_AWAKE_TAG = 'filming';
+/** ActivityInfo.SCREEN_ORIENTATION_LOCKED. */
+const ANDROID_LOCKED_ORIENTATION = 14;
+
+const ORIENTATION_LOCKERS = {
+  portrait: () => lockAsync(OrientationLock.PORTRAIT_UP),
+  // ALL includes upside down, which iOS rejects on a phone with a notch.
+  any: () => lockAsync(OrientationLock.DEFAULT),
+  // OrientationLock's left and right do not match Orientation's on both platforms.
+  current: async () =>
+    lockPlatformAsync({
+      screenOrientationArrayIOS: [await getOrientationAsync()],
+      screenOrientationConstantAndroid: ANDROID_LOCKED_ORIENTATION,
+    }),
+};
+
+export function createDisplay(): Display {
+  // 'current' takes two native calls, and must not land after a later mode.
+  const enqueueTask = createTaskQueue();
+  return {
+    getFontScale: () => PixelRatio.getFontScale(),
+    setOrientationMode(mode) {
+      enqueueTask(ORIENTATION_LOCKERS[mode]).catch(logFailure(`setOrientationMode(${mode})`));
+    },
+    setKeepAwake(isKeptAwake) {
+      const update = isKeptAwake ? activateKeepAwakeAsync : deactivateKeepAwake;
+      update(KEEP_AWAKE_TAG).catch(logFailure(`setKeepAwake(${isKeptAwake})`));
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { VideoStorage } from '../../services/video';
+import { deleteIfExists } from '../files';
+
+/** In the document directory, which the system never purges and the config plugin keeps out of backups. */
+function getVideoDirectory(): Directory {
+  return new Directory(Paths.document, 'videos');
+}
+
+export function getVideoFile(fileName: string): File {
+  return new File(getVideoDirectory(), fileName);
+}
+
+export const videoStorage: VideoStorage = {
+  async getUri(fileName) {
+    const file = getVideoFile(fileName);
+    return file.exists ? file.uri : null;
+  },
+  async listVideos() {
+    const directory = getVideoDirectory();
+    if (!directory.exists) return [];
+    return directory
+      .list()
+      .filter((entry) => entry instanceof File)
+      .map((file) => ({ fileName: file.name, byteCount: file.size }));
+  },
+  async importVideo(sourceUri, fileName) {
+    getVideoDirectory().create({ idempotent: true });
+    await new File(sourceUri).move(getVideoFile(fileName));
+  },
+  async deleteVideo(fileName) {
+    deleteIfExists(getVideoFile(fileName));
+  },
+  async getFreeBytes() {
+    return Paths.availableDiskSpace;
+  },
+};
