@@ -1,0 +1,64 @@
+import { addMonths } from 'date-fns';
+
+import type {
+  BillingService,
+  Product,
+  PurchaseResult,
+  RestoreResult,
+  StoreEntitlement,
+} from '../../src/services/billing';
+import type { Clock } from '../../src/services/system';
+
+/** A store whose answers are chosen through its fields. */
+export class FakeBillingService implements BillingService {
+  isReachable = true;
+  localizedPrice = '$4.99';
+  purchaseOutcome: PurchaseResult['outcome'] = 'purchased';
+  /** Null answers from entitlement. */
+  restoreOutcome: RestoreResult['outcome'] | null = null;
+  /** The store's own record. It does not renew by itself. */
+  entitlement: StoreEntitlement = { isActive: false, expiresAtMs: null };
+
+  constructor(private readonly clock: Clock) {}
+
+  async getProduct(): Promise<Product> {
+    this.assertReachable();
+    return { productId: 'pro_monthly', localizedPrice: this.localizedPrice };
+  }
+
+  async purchase(): Promise<PurchaseResult> {
+    const outcome = this.isReachable ? this.purchaseOutcome : 'unreachable';
+    if (outcome !== 'purchased' && outcome !== 'alreadyOwned') return { outcome };
+    return { outcome, entitlement: this.ensureSubscription() };
+  }
+
+  async restore(): Promise<RestoreResult> {
+    const recordedOutcome = this.isSubscribed() ? 'restored' : 'nothingToRestore';
+    const outcome = this.isReachable ? (this.restoreOutcome ?? recordedOutcome) : 'unreachable';
+    return outcome === 'restored'
+      ? { outcome, entitlement: this.ensureSubscription() }
+      : { outcome };
+  }
+
+  async getEntitlement(): Promise<StoreEntitlement> {
+    this.assertReachable();
+    return { ...this.entitlement, isActive: this.isSubscribed() };
+  }
+
+  private isSubscribed(): boolean {
+    const { isActive, expiresAtMs } = this.entitlement;
+    return isActive && (expiresAtMs === null || this.clock.getNowMs() <= expiresAtMs);
+  }
+
+  private ensureSubscription(): StoreEntitlement {
+    if (!this.isSubscribed()) {
+      const expiresAtMs = addMonths(this.clock.getNowMs(), 1).getTime();
+      this.entitlement = { isActive: true, expiresAtMs };
+    }
+    return this.entitlement;
+  }
+
+  private assertReachable(): void {
+    if (!this.isReachable) throw new Error('The store is unreachable: isReachable is false.');
+  }
+}

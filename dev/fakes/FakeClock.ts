@@ -1,0 +1,20 @@
+import type { Clock } from '../../src/services/system';
+
+/** Stands still when it is constructed with a time, and otherwise runs with the system clock. */
+export class FakeClock implements Clock {
+  private offsetMs = 0;
+
+  constructor(private readonly frozenAtMs?: number) {}
+
+  getNowMs(): number {
+    return (this.frozenAtMs ?? Date.now()) + this.offsetMs;
+  }
+
+  setNow(nowMs: number): void {
+    this.advance(nowMs - this.getNowMs());
+  }
+
+  advance(durationMs: number): void {
+    this.offsetMs += durationMs;
+  }
+}

@@ -1,0 +1,152 @@
+import type { CueReference } from '../analysis/cueReference';
+import type { SetReport } from '../analysis/setReport';
+import type { Draft } from '../domain/draft';
+import type { FormIssue } from '../domain/formIssue';
+import type { Session } from '../domain/session';
+import type { WeekTally } from '../domain/streak';
+import type { WorkoutSet } from '../domain/workoutSet';
+
+export interface Entity {
+  id: string;
+}
+
+type ColumnType = 'string' | 'number' | 'boolean' | 'json';
+
+/** Each field of Row is a nullable column of the same name. */
+export interface Table<Row extends Entity = Entity> {
+  name: string;
+  columns: Record<Exclude<keyof Row, 'id'>, ColumnType>;
+  /** Each index lists its columns in order. */
+  indexes: string[][];
+}
+
+export const sessionsTable: Table<Session> = {
+  name: 'sessions',
+  columns: {
+    localDate: 'string',
+    startedAtMs: 'number',
+    lastSetAtMs: 'number',
+    endedAtMs: 'number',
+    restTimer: 'json',
+  },
+  indexes: [['localDate'], ['startedAtMs'], ['endedAtMs']],
+};
+
+export const setsTable: Table<WorkoutSet> = {
+  name: 'sets',
+  columns: {
+    sessionId: 'string',
+    exerciseId: 'string',
+    localDate: 'string',
+    performedAtMs: 'number',
+    weight: 'json',
+    repCount: 'number',
+    status: 'string',
+    cameraAngle: 'string',
+    videoFileName: 'string',
+    videoDurationMs: 'number',
+    failureReason: 'string',
+    metricSummaries: 'json',
+    femurTibiaRatio: 'number',
+  },
+  indexes: [
+    ['sessionId'],
+    ['videoFileName'],
+    ['exerciseId', 'performedAtMs'],
+    ['exerciseId', 'status', 'performedAtMs'],
+  ],
+};
+
+/** The id is that of a set or a finished draft. See keypointRecord.ts for the format. */
+export const keypointsTable: Table<Entity & { record: string }> = {
+  name: 'keypoints',
+  columns: { record: 'string' },
+  indexes: [],
+};
+
+/** The id is that of an analysed or failed set. */
+export const reportsTable: Table<Entity & { report: SetReport }> = {
+  name: 'reports',
+  columns: { report: 'json' },
+  indexes: [],
+};
+
+/** The id is that of a filmed set. */
+export const cueReferencesTable: Table<Entity & { reference: CueReference }> = {
+  name: 'cue_references',
+  columns: { reference: 'json' },
+  indexes: [],
+};
+
+export const draftsTable: Table<Draft> = {
+  name: 'drafts',
+  columns: {
+    exerciseId: 'string',
+    cameraAngle: 'string',
+    source: 'string',
+    startedAtMs: 'number',
+    videoFileName: 'string',
+    durationMs: 'number',
+    isInterrupted: 'boolean',
+  },
+  indexes: [],
+};
+
+/** One row per autosave, so that an autosave costs the same in minute 5 as in minute 1. */
+export const draftChunksTable: Table<
+  Entity & { draftId: string; startMs: number; record: string }
+> = {
+  name: 'draft_chunks',
+  columns: { draftId: 'string', startMs: 'number', record: 'string' },
+  indexes: [['draftId']],
+};
+
+/** The id is the LocalDate of the week's Monday. */
+export const weeksTable: Table<Entity & Omit<WeekTally, 'weekStart'>> = {
+  name: 'weeks',
+  columns: { sessionCount: 'number', runLength: 'number' },
+  indexes: [],
+};
+
+export const formIssuesTable: Table<FormIssue> = {
+  name: 'form_issues',
+  columns: {
+    exerciseId: 'string',
+    metric: 'string',
+    firstFlaggedAtMs: 'number',
+    lastFlaggedAtMs: 'number',
+    lastFlaggedSetId: 'string',
+    okSetCount: 'number',
+    resolvedAtMs: 'number',
+  },
+  indexes: [],
+};
+
+/** The id is a LocalMonth. */
+export const analysisUsageTable: Table<Entity & { analysisCount: number }> = {
+  name: 'analysis_usage',
+  columns: { analysisCount: 'number' },
+  indexes: [],
+};
+
+/** Single values by key. See stateRepository.ts. */
+export const stateTable: Table<Entity & { value: unknown }> = {
+  name: 'app_state',
+  columns: { value: 'json' },
+  indexes: [],
+};
+
+/** The tables that a staged write may insert into. */
+export const STAGED_TABLES: Table[] = [sessionsTable, setsTable, keypointsTable, reportsTable];
+
+/** The tables that hold only the lifter's training. */
+export const TRAINING_TABLES: Table[] = [
+  ...STAGED_TABLES,
+  cueReferencesTable,
+  draftsTable,
+  draftChunksTable,
+  weeksTable,
+  formIssuesTable,
+];
+
+export const TABLES: Table[] = [...TRAINING_TABLES, analysisUsageTable, stateTable];

@@ -1,0 +1,35 @@
+import { getProExpiryMs, type Entitlement } from './entitlement';
+import { addLocalMonths, getFirstDay, getMonth, toLocalDate, type LocalDate } from './localDate';
+
+export const FREE_ANALYSES_PER_MONTH = 6;
+
+export interface Allowance {
+  isPro: boolean;
+  /** Analyses in the current local month, with or without Pro. */
+  usedCount: number;
+  /** Free analyses left in the current local month. */
+  remainingCount: number;
+  canAnalyze: boolean;
+  resetsOn: LocalDate;
+  proExpiresAtMs: number | null;
+  isInGracePeriod: boolean;
+}
+
+export function computeAllowance(
+  usedCount: number,
+  entitlement: Entitlement | null,
+  nowMs: number,
+): Allowance {
+  const proExpiresAtMs = getProExpiryMs(entitlement, nowMs);
+  const isPro = proExpiresAtMs !== null;
+  const remainingCount = Math.max(0, FREE_ANALYSES_PER_MONTH - usedCount);
+  return {
+    isPro,
+    usedCount,
+    remainingCount,
+    canAnalyze: isPro || remainingCount > 0,
+    resetsOn: getFirstDay(addLocalMonths(getMonth(toLocalDate(nowMs)), 1)),
+    proExpiresAtMs,
+    isInGracePeriod: isPro && nowMs > proExpiresAtMs,
+  };
+}

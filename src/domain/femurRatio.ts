@@ -1,0 +1,17 @@
+import { getUsableFemurTibiaRatio } from '../analysis/femurTibia';
+
+export interface FemurRatio {
+  sampleCount: number;
+  /** Null until there are enough samples to use it. */
+  mean: number | null;
+}
+
+export function summarizeFemurSamples(samples: number[]): FemurRatio {
+  return { sampleCount: samples.length, mean: getUsableFemurTibiaRatio(samples) };
+}
+
+/** Removes one occurrence of sample, since other sets may have measured the same value. */
+export function removeFemurSample(samples: number[], sample: number): number[] {
+  const sampleIndex = samples.indexOf(sample);
+  return samples.filter((_, index) => index !== sampleIndex);
+}

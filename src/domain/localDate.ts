@@ -1,0 +1,53 @@
+import { addDays, addMonths, lightFormat, startOfISOWeek } from 'date-fns';
+
+/** A calendar day as YYYY-MM-DD. Its text order is its time order. */
+export type LocalDate = string;
+/** A calendar month as YYYY-MM. */
+export type LocalMonth = string;
+
+export const DAYS_PER_WEEK = 7;
+
+const LOCAL_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+const NOON_HOUR = 12;
+
+/** Returns the calendar day of timeMs in the phone's current time zone. */
+export function toLocalDate(timeMs: number): LocalDate {
+  return lightFormat(timeMs, 'yyyy-MM-dd');
+}
+
+/** Returns local noon, because daylight saving skips or repeats midnight in some time zones. */
+export function toDate(date: LocalDate): Date {
+  const year = Number(date.slice(0, 4));
+  const monthIndex = Number(date.slice(5, 7)) - 1;
+  return new Date(year, monthIndex, Number(date.slice(8, 10)), NOON_HOUR);
+}
+
+export function isLocalDate(text: string): boolean {
+  return LOCAL_DATE_PATTERN.test(text) && toLocalDate(toDate(text).getTime()) === text;
+}
+
+export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
+  return toLocalDate(addDays(toDate(date), dayCount).getTime());
+}
+
+/** Returns the Monday of the week that contains date. */
+export function getWeekStart(date: LocalDate): LocalDate {
+  return toLocalDate(startOfISOWeek(toDate(date)).getTime());
+}
+
+/** Returns the Sunday of the week that contains date. */
+export function getWeekEnd(date: LocalDate): LocalDate {
+  return addLocalDays(getWeekStart(date), DAYS_PER_WEEK - 1);
+}
+
+export function getMonth(date: LocalDate): LocalMonth {
+  return date.slice(0, 7);
+}
+
+export function getFirstDay(month: LocalMonth): LocalDate {
+  return `${month}-01`;
+}
+
+export function addLocalMonths(month: LocalMonth, monthCount: number): LocalMonth {
+  return getMonth(toLocalDate(addMonths(toDate(getFirstDay(month)), monthCount).getTime()));
+}

@@ -1,0 +1,67 @@
+import type { MetricState, MetricUnit } from '../analysis/setReport';
+import { METRICS, type Metric } from '../exercises/identifiers';
+import type { LocalDate } from './localDate';
+import type { SetValues } from './setEntry';
+import { toKilograms } from './weight';
+import type { WorkoutSet } from './workoutSet';
+
+interface ChartPoint {
+  setId: string;
+  localDate: LocalDate;
+  timeMs: number;
+}
+
+export interface MetricPoint extends ChartPoint {
+  state: MetricState;
+  /** Null is a gap: the row was not measured in this set. */
+  deviation: number | null;
+  tolerance: number;
+}
+
+export interface MetricSeries {
+  metric: Metric;
+  unit: MetricUnit;
+  points: MetricPoint[];
+}
+
+export type TopWeightPoint = ChartPoint & SetValues;
+
+function toChartPoint({ id, localDate, performedAtMs }: WorkoutSet): ChartPoint {
+  return { setId: id, localDate, timeMs: performedAtMs };
+}
+
+/** Returns a series for each row that was measured in at least one of sets. */
+export function computeMetricSeries(sets: WorkoutSet[]): MetricSeries[] {
+  return METRICS.flatMap((metric) => {
+    const points: MetricPoint[] = [];
+    let unit: MetricUnit | null = null;
+    for (const set of sets) {
+      const summary = set.metricSummaries.find((candidate) => candidate.metric === metric);
+      if (!summary) continue;
+      const { state, tolerance } = summary;
+      const deviation = state === 'ok' || state === 'flagged' ? summary.deviation : null;
+      if (deviation !== null) unit = summary.unit;
+      points.push({ ...toChartPoint(set), state, deviation, tolerance });
+    }
+    return unit === null ? [] : [{ metric, unit, points }];
+  });
+}
+
+function compareEffort(first: SetValues, second: SetValues): number {
+  const getKilograms = ({ weight }: SetValues): number => (weight ? toKilograms(weight) : 0);
+  return getKilograms(first) - getKilograms(second) || first.repCount - second.repCount;
+}
+
+/** Returns each day's heaviest set, and among equals the one with the most reps. */
+export function computeTopWeights(sets: WorkoutSet[]): TopWeightPoint[] {
+  const topSets = new Map<LocalDate, WorkoutSet>();
+  for (const set of sets) {
+    const topSet = topSets.get(set.localDate);
+    if (!topSet || compareEffort(set, topSet) > 0) topSets.set(set.localDate, set);
+  }
+  return [...topSets.values()].map((set) => ({
+    ...toChartPoint(set),
+    weight: set.weight,
+    repCount: set.repCount,
+  }));
+}

@@ -1,0 +1,38 @@
+import { toLocalDate, type LocalDate } from './localDate';
+
+export const SESSION_TIMEOUT_MS = 3 * 60 * 60 * 1000;
+
+export interface RestTimer {
+  startedAtMs: number;
+  endsAtMs: number;
+}
+
+export interface Session {
+  id: string;
+  /** Fixed at the start, so that a change of time zone never moves a session. */
+  localDate: LocalDate;
+  startedAtMs: number;
+  /** Null while the session has no set. */
+  lastSetAtMs: number | null;
+  endedAtMs: number | null;
+  restTimer: RestTimer | null;
+}
+
+export function createSession(id: string, startedAtMs: number): Session {
+  const localDate = toLocalDate(startedAtMs);
+  return { id, localDate, startedAtMs, lastSetAtMs: null, endedAtMs: null, restTimer: null };
+}
+
+export function getLastActivityMs(session: Session): number {
+  return session.lastSetAtMs ?? session.startedAtMs;
+}
+
+/** The distance is absolute so that a clock set back cannot keep a session open. */
+export function isSessionActive(session: Session, nowMs: number): boolean {
+  const idleMs = Math.abs(nowMs - getLastActivityMs(session));
+  return session.endedAtMs === null && idleMs < SESSION_TIMEOUT_MS;
+}
+
+export function getSessionDurationMs(session: Session): number {
+  return Math.max(0, (session.endedAtMs ?? getLastActivityMs(session)) - session.startedAtMs);
+}

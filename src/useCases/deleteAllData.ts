@@ -1,0 +1,18 @@
+import { resetState } from '../database/stateRepository';
+import { TRAINING_TABLES } from '../database/tables';
+import type { Services } from '../services/services';
+import { deleteUnreferencedVideos } from './videoFiles';
+
+/** Returns the app to its first run. Pro and the count of analyses used are kept. */
+export async function deleteAllData(services: Services): Promise<void> {
+  const { database, videoStorage } = services;
+  const videos = await videoStorage.listVideos();
+  await database.discardStagedRows();
+  await database.write(async (transaction) => {
+    for (const table of TRAINING_TABLES)
+      transaction.delete(table, await transaction.listIds(table));
+    resetState(transaction, ['settings', 'targetHistory', 'femurSamples']);
+  });
+  const fileNames = videos.map(({ fileName }) => fileName);
+  await deleteUnreferencedVideos(services, fileNames);
+}

@@ -1,0 +1,112 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+
+import type { PixelFrame } from '../../src/pose/pixelFrame';
+import type {
+  DecodeRequest,
+  PickedVideo,
+  VideoDecoder,
+  VideoPicker,
+  VideoStorage,
+} from '../../src/services/video';
+
+/** What a fake video file holds. Null is a file that cannot be played. */
+type FakeVideoContent = { durationMs: number; byteCount?: number } | null;
+
+const BLANK_FRAME_SIZE = 16;
+
+function writeVideoFile(filePath: string, content: FakeVideoContent) {
+  const text = content ? JSON.stringify(content).padEnd(content.byteCount ?? 0) : 'truncated';
+  fs.writeFileSync(filePath, text);
+}
+
+/** Keeps real files in directory. */
+export class FakeVideoStorage implements VideoStorage {
+  freeBytes = 20e9;
+
+  constructor(private readonly directory: string) {
+    fs.mkdirSync(directory, { recursive: true });
+  }
+
+  /** Stands in for the camera's recorder. */
+  writeVideo(fileName: string, content: FakeVideoContent) {
+    writeVideoFile(this.getPath(fileName), content);
+  }
+
+  async getUri(fileName: string) {
+    const filePath = this.getPath(fileName);
+    return fs.existsSync(filePath) ? pathToFileURL(filePath).href : null;
+  }
+
+  async listVideos() {
+    return fs
+      .readdirSync(this.directory)
+      .map((fileName) => ({ fileName, byteCount: fs.statSync(this.getPath(fileName)).size }));
+  }
+
+  async importVideo(sourceUri: string, fileName: string) {
+    fs.renameSync(fileURLToPath(sourceUri), this.getPath(fileName));
+  }
+
+  async deleteVideo(fileName: string) {
+    fs.rmSync(this.getPath(fileName), { force: true });
+  }
+
+  async getFreeBytes() {
+    return this.freeBytes;
+  }
+
+  private getPath(fileName: string) {
+    return path.join(this.directory, fileName);
+  }
+}
+
+export class FakeVideoDecoder implements VideoDecoder {
+  requests: DecodeRequest[] = [];
+  /** The picture of every video. The default has no person in it. */
+  renderFrame = (timestampMs: number): PixelFrame => ({
+    timestampMs,
+    width: BLANK_FRAME_SIZE,
+    height: BLANK_FRAME_SIZE,
+    channelCount: 4,
+    data: new Uint8Array(BLANK_FRAME_SIZE ** 2 * 4),
+  });
+
+  async probeVideo(uri: string) {
+    const { durationMs } = JSON.parse(fs.readFileSync(fileURLToPath(uri), 'utf8'));
+    return { durationMs };
+  }
+
+  async decodeFrames(request: DecodeRequest, onFrame: (frame: PixelFrame) => Promise<void>) {
+    await this.probeVideo(request.uri);
+    this.requests.push(request);
+    for (const timeMs of request.timesMs) {
+      if (request.signal?.aborted) return;
+      await onFrame(this.renderFrame(timeMs));
+    }
+  }
+}
+
+export class FakeVideoPicker implements VideoPicker {
+  private selection: { content: FakeVideoContent } | null = null;
+
+  /** temporaryPath is where the picker's copy is written. */
+  constructor(readonly temporaryPath: string) {}
+
+  /** Sets what the next pick returns. With no selection, the picker is cancelled. */
+  selectVideo(content: FakeVideoContent) {
+    this.selection = { content };
+  }
+
+  async pickVideo(): Promise<PickedVideo | null> {
+    if (!this.selection) return null;
+    writeVideoFile(this.temporaryPath, this.selection.content);
+    this.selection = null;
+    return {
+      uri: pathToFileURL(this.temporaryPath).href,
+      byteCount: fs.statSync(this.temporaryPath).size,
+      discard: async () => fs.rmSync(this.temporaryPath, { force: true }),
+    };
+  }
+}

@@ -1,0 +1,73 @@
+import { logger } from '@nozbe/watermelondb/utils/common';
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+
+import { FakeBillingService } from '../../dev/fakes/FakeBillingService';
+import { FakeClock } from '../../dev/fakes/FakeClock';
+import { loadNodePoseModel } from '../../scripts/model/loadNodePoseModel';
+import { createDatabase } from '../../src/database/createDatabase';
+import { createSqliteAdapter } from '../../src/database/createSqliteAdapter';
+import type { CameraService } from '../../src/services/camera';
+import type { Services } from '../../src/services/services';
+import { DatabaseFaults } from '../fakes/DatabaseFaults';
+import { FakeDisplay } from '../fakes/FakeDisplay';
+import { FakeCueOutput, FakeHaptics } from '../fakes/FakeFeedback';
+import { FakeFileExchange } from '../fakes/FakeFileExchange';
+import { FakeVideoDecoder, FakeVideoPicker, FakeVideoStorage } from '../fakes/FakeVideo';
+
+const INERT_CAMERA: CameraService = {
+  getPermission: async () => 'granted',
+  requestPermission: async () => 'granted',
+  openSystemSettings: async () => undefined,
+  View: () => null,
+};
+
+logger.silence();
+
+const rootDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'formline-'));
+afterAll(() => fs.rmSync(rootDirectory, { recursive: true, force: true }));
+
+function createFakes(nowMs: number) {
+  const directory = fs.mkdtempSync(path.join(rootDirectory, 'phone-'));
+  const clock = new FakeClock(nowMs);
+  return {
+    directory,
+    databasePath: path.join(directory, 'formline.db'),
+    databaseFaults: new DatabaseFaults(),
+    billing: new FakeBillingService(clock),
+    camera: INERT_CAMERA,
+    clock,
+    cueOutput: new FakeCueOutput(),
+    display: new FakeDisplay(),
+    fileExchange: new FakeFileExchange(directory),
+    haptics: new FakeHaptics(),
+    loadPoseModel: loadNodePoseModel,
+    videoDecoder: new FakeVideoDecoder(),
+    videoPicker: new FakeVideoPicker(path.join(directory, 'picked.mp4')),
+    videoStorage: new FakeVideoStorage(path.join(directory, 'videos')),
+  };
+}
+
+type Fakes = ReturnType<typeof createFakes>;
+
+export interface TestServices extends Fakes {
+  database: Services['database'];
+  /** Returns services with a new database connection, on the same files and fakes. */
+  relaunch(): TestServices;
+}
+
+function launchServices(fakes: Fakes): TestServices {
+  const database = createDatabase(async (options) =>
+    fakes.databaseFaults.attach(await createSqliteAdapter(fakes.databasePath, options)),
+  );
+  return { ...fakes, database, relaunch: () => launchServices(fakes) };
+}
+
+/** Returns the services of a new phone. By default it is Wednesday 13 January 2027, 18:00. */
+export function createTestServices(
+  overrides: Partial<Services> = {},
+  { nowMs = new Date(2027, 0, 13, 18).getTime() } = {},
+): TestServices {
+  return launchServices({ ...createFakes(nowMs), ...overrides } as Fakes);
+}

@@ -1,0 +1,57 @@
+import { chargeAnalysis } from '../../src/database/allowanceRepository';
+import type { LocalDate } from '../../src/domain/localDate';
+import type { ExerciseId, FilmingSetup } from '../../src/exercises/identifiers';
+import type { PoseSequence } from '../../src/pose/poseSequence';
+import { analyzeSet } from '../../src/useCases/analyzeSet';
+import { createDraft, finishDraft } from '../../src/useCases/drafts';
+import { saveSet } from '../../src/useCases/sets';
+import { createSquatSequence } from '../fixtures/demonstrationSequences';
+import type { TestServices } from './createTestServices';
+
+interface SetOptions {
+  exerciseId?: ExerciseId;
+  weightKg?: number | null;
+  repCount?: number;
+}
+
+type FilmOptions = SetOptions & Partial<FilmingSetup> & { sequence?: PoseSequence };
+
+function toSetValues({ weightKg = 60, repCount = 5 }: SetOptions) {
+  return { weight: weightKg === null ? null : { value: weightKg, unit: 'kg' as const }, repCount };
+}
+
+export function logSet(services: TestServices, options: SetOptions & { date?: LocalDate } = {}) {
+  const { exerciseId = 'back-squat', date } = options;
+  return saveSet(services, { exerciseId, date, ...toSetValues(options) });
+}
+
+/** Returns a finished draft. By default it is five even bodyweight squats from the side. */
+export async function recordDraft(services: TestServices, options: FilmOptions = {}) {
+  const { exerciseId = 'bodyweight-squat', cameraAngle = 'side' } = options;
+  const sequence = options.sequence ?? createSquatSequence({ exerciseId, cameraAngle });
+  const durationMs = sequence.frames.at(-1)?.t ?? 1000;
+  const draft = await createDraft(services, { exerciseId, cameraAngle });
+  services.videoStorage.writeVideo(draft.videoFileName, { durationMs });
+  await finishDraft(services, { draftId: draft.id, sequence, durationMs, isInterrupted: false });
+  return draft;
+}
+
+/** Returns a pending set. */
+export async function filmSet(services: TestServices, options: FilmOptions = {}) {
+  const draft = await recordDraft(services, options);
+  return saveSet(services, { draftId: draft.id, ...toSetValues(options) });
+}
+
+/** Returns the set as it was before its analysis. */
+export async function filmAnalyzedSet(services: TestServices, options: FilmOptions = {}) {
+  const set = await filmSet(services, options);
+  expect(await analyzeSet(services, { setId: set.id })).toEqual({ outcome: 'analysed' });
+  return set;
+}
+
+/** Uses analysisCount of this month's allowance without adding a set. */
+export async function spendAnalyses({ database, clock }: TestServices, analysisCount: number) {
+  for (let index = 0; index < analysisCount; index++) {
+    await database.write((transaction) => chargeAnalysis(transaction, clock.getNowMs()));
+  }
+}
