@@ -1,0 +1,90 @@
+import { Paths } from 'expo-file-system';
+
+import { nativeVideo, resetNativeVideo } from '../../../test/device/nativeVideo';
+import { videoDecoder } from './videoDecoder';
+
+jest.mock('expo-video', () => jest.requireActual('../../../test/device/nativeVideo').expoVideo);
+jest.mock(
+  'expo-image-manipulator',
+  () => jest.requireActual('../../../test/device/nativeVideo').expoImageManipulator,
+);
+
+const URI = 'file:///mock/document/videos/set.mp4';
+const TIMES_MS = Array.from({ length: 20 }, (_, index) => index * 100);
+
+beforeEach(resetNativeVideo);
+afterEach(() => jest.useRealTimers());
+
+async function decodeFrames(request = {}, onFrame = () => {}) {
+  const frames = [];
+  await videoDecoder.decodeFrames(
+    { uri: URI, timesMs: TIMES_MS, maxSize: 32, ...request },
+    async (frame) => {
+      frames.push(frame);
+      onFrame();
+    },
+  );
+  return frames;
+}
+
+describe('probeVideo', () => {
+  test('returns the duration in milliseconds', async () => {
+    expect(await videoDecoder.probeVideo(URI)).toEqual({ durationMs: 2000 });
+  });
+
+  test('rejects a file that does not load', async () => {
+    nativeVideo.finalStatus = 'error';
+    await expect(videoDecoder.probeVideo(URI)).rejects.toThrow('Source error');
+  });
+
+  test('rejects a file with no picture', async () => {
+    nativeVideo.pictureDurationSec = 0;
+    await expect(videoDecoder.probeVideo(URI)).rejects.toThrow('Failed to generate thumbnail');
+  });
+
+  test('rejects a file that never finishes loading', async () => {
+    jest.useFakeTimers();
+    nativeVideo.finalStatus = 'loading';
+    const result = videoDecoder.probeVideo(URI);
+    jest.runAllTimers();
+    await expect(result).rejects.toThrow('within 15000 ms');
+  });
+});
+
+describe('decodeFrames', () => {
+  test('stamps the frames with the requested times', async () => {
+    expect((await decodeFrames()).map((frame) => frame.timestampMs)).toEqual(TIMES_MS);
+  });
+
+  test('returns the RGBA pixels of the requested time', async () => {
+    const [, frame] = await decodeFrames({ timesMs: [0, 1500] });
+    expect(frame).toMatchObject({ width: 18, height: 32, channelCount: 4 });
+    expect(frame.data).toHaveLength(18 * 32 * 4);
+    expect(Math.abs(frame.data[0] - 150)).toBeLessThan(3);
+  });
+
+  test('decodes to the end of a video whose sound outlasts its picture', async () => {
+    nativeVideo.pictureDurationSec = 1.9;
+    expect(await decodeFrames({ timesMs: [1800, 1999] })).toHaveLength(2);
+  });
+
+  test('stops at the frame where the signal aborts', async () => {
+    const controller = new AbortController();
+    const frames = await decodeFrames({ signal: controller.signal }, () => controller.abort());
+    expect(frames).toHaveLength(1);
+  });
+
+  test('leaves no native object or file behind', async () => {
+    await decodeFrames();
+    expect(nativeVideo.liveObjects.size).toBe(0);
+    expect(Paths.cache.list()).toEqual([]);
+  });
+
+  test('leaves no native object behind when onFrame fails', async () => {
+    const failInference = () => {
+      throw new Error('Inference failed.');
+    };
+    await expect(decodeFrames({}, failInference)).rejects.toThrow('Inference failed.');
+    expect(nativeVideo.liveObjects.size).toBe(0);
+  });
+});

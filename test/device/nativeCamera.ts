@@ -1,0 +1,102 @@
+import { EventEmitter } from 'node:events';
+
+import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+
+import { createMockResizer, mockConverter } from './nativeFrame';
+
+const isIos = Platform.OS === 'ios';
+const sessionEvents = new EventEmitter();
+
+/** What the native side of VisionCamera holds. */
+export const nativeCamera = {
+  hasDevice: true,
+  isRunning: false,
+  connections: [],
+  frameOptions: null,
+  recorder: null,
+  startError: null,
+  emit: (eventName, ...values) => sessionEvents.emit(eventName, ...values),
+};
+
+export function resetNativeCamera() {
+  Object.assign(nativeCamera, { hasDevice: true, recorder: null, startError: null });
+}
+
+/** Follows HybridVideoRecorder.swift and HybridVideoRecorder.kt. */
+function createRecorder({ filePath }) {
+  let callbacks = null;
+  function finish(callbackName, ...values) {
+    const callback = callbacks?.[callbackName];
+    callbacks = null;
+    setTimeout(() => callback?.(...values));
+  }
+  return {
+    filePath,
+    recordedDuration: isIos ? NaN : 0,
+    async startRecording(onFinished, onError) {
+      if (nativeCamera.startError) throw nativeCamera.startError;
+      callbacks = { onFinished, onError };
+    },
+    async stopRecording() {
+      if (!isIos && !callbacks) throw new Error('Not currently recording!');
+      if (!isIos) this.recordedDuration = 0;
+      finish('onFinished', filePath, 'stopped');
+    },
+    loseCamera() {
+      if (isIos) finish('onError', new Error('Recording Stopped'));
+      else finish('onFinished', filePath, 'stopped');
+    },
+  };
+}
+
+export const createVideoOutput = () => ({
+  name: 'video',
+  createRecorder: async (settings) => (nativeCamera.recorder = createRecorder(settings)),
+});
+
+const subscribeTo = (eventName) => (listener) => {
+  sessionEvents.on(eventName, listener);
+  return { remove: () => sessionEvents.off(eventName, listener) };
+};
+
+const createCameraSession = async () => ({
+  addOnStartedListener: subscribeTo('started'),
+  addOnErrorListener: subscribeTo('error'),
+  addOnInterruptionStartedListener: subscribeTo('interruptionStarted'),
+  addOnInterruptionEndedListener: subscribeTo('interruptionEnded'),
+  async configure(connections) {
+    nativeCamera.connections = connections;
+  },
+  async start() {
+    nativeCamera.isRunning = true;
+    nativeCamera.emit('started');
+  },
+  async stop() {
+    nativeCamera.isRunning = false;
+    nativeCamera.recorder?.loseCamera();
+  },
+});
+
+export const visionCamera = {
+  CommonResolutions: { HD_16_9: { width: 720, height: 1280 } },
+  HybridFrameConverter: mockConverter,
+  NativePreviewView: 'NativePreviewView',
+  VisionCamera: {
+    createCameraSession,
+    cameraPermissionStatus: 'not-determined',
+    requestCameraPermission: async () => false,
+  },
+  getDefaultCameraDevice: async (position) => (nativeCamera.hasDevice ? { position } : undefined),
+  useOrientation: () => 'left',
+  usePreviewOutput: () => useState({ name: 'preview' })[0],
+  useVideoOutput: () => useState(createVideoOutput)[0],
+  useFrameOutput(options) {
+    useEffect(() => {
+      nativeCamera.frameOptions = options;
+    });
+    return useState({ name: 'frame' })[0];
+  },
+};
+
+export const cameraResizer = { createResizer: jest.fn(async (size) => createMockResizer(size)) };
