@@ -1,0 +1,145 @@
+import { getExercise } from '../exercises/catalog';
+import type { Exercise } from '../exercises/exercise';
+import {
+  METRICS,
+  type CameraAngle,
+  type FilmingSetup,
+  type Metric,
+} from '../exercises/identifiers';
+import { getRowVisibility } from '../exercises/visibility';
+import type { PoseSequence } from '../pose/poseSequence';
+import type { Cycle } from './cycle';
+import { detectReps } from './detectReps';
+import { measureFemurTibiaSample } from './femurTibia';
+import { findMaximum } from './lists';
+import { createMeasuringContext } from './measureRow';
+import { measurePoseRows, type UnmeasuredRow } from './measureSet';
+import { measureLowering } from './measureTempo';
+import { createEmptyResult, createNotVisibleResult, createPoseResult } from './metricResults';
+import { sampleSequence } from './poseSampler';
+import { rankReps, type Ranking } from './ranking';
+import type { FailureReason, MetricResult, SetReport } from './setReport';
+import { createConsistencyResult, createTempoResult, createTempoRow } from './signalResults';
+
+export interface AnalysisOptions extends FilmingSetup {
+  /** The lifter's mean ratio, once getUsableFemurTibiaRatio gives one. */
+  femurTibiaRatio?: number | null;
+}
+
+/** About half a second. A tracker can mistake furniture for a person for a few frames. */
+const MIN_PERSON_SAMPLE_COUNT = 8;
+
+export function analyzeSequence(sequence: PoseSequence, options: AnalysisOptions): SetReport {
+  const { cameraAngle, femurTibiaRatio = null } = options;
+  const exercise = getExercise(options.exerciseId);
+  const samples = sampleSequence(sequence, exercise);
+  if (samples.length < MIN_PERSON_SAMPLE_COUNT) return createFailedReport('noPerson');
+
+  const { reps, unfinishedAttempt } = detectReps(samples, exercise);
+  const unfinishedAttemptMs = unfinishedAttempt?.start.timeMs ?? null;
+  if (reps.length === 0) {
+    const isBlocked = Boolean(exercise.blockedAngles?.[cameraAngle]);
+    return { ...createFailedReport(isBlocked ? 'noVisibleMetric' : 'noReps'), unfinishedAttemptMs };
+  }
+
+  const { metrics, scores, bestRepIndex, worstRepIndex } = compareReps(
+    exercise,
+    cameraAngle,
+    reps,
+    femurTibiaRatio,
+  );
+  const hasVisibleRow = metrics.some((row) => row.repValues.some((value) => value !== null));
+  return {
+    status: hasVisibleRow ? 'analysed' : 'failed',
+    failureReason: hasVisibleRow ? null : 'noVisibleMetric',
+    reps: reps.map(({ start, turnaround, end }, index) => ({
+      index,
+      startMs: start.timeMs,
+      bottomMs: turnaround.timeMs,
+      endMs: end.timeMs,
+      score: scores[index] ?? 0,
+    })),
+    bestRepIndex,
+    worstRepIndex,
+    metrics,
+    headlineMetric: selectHeadlineMetric(metrics, worstRepIndex),
+    unfinishedAttemptMs,
+    isApproximate: cameraAngle === 'oblique',
+    femurTibiaSample: measureFemurTibiaSample(exercise, cameraAngle, reps),
+  };
+}
+
+function createFailedReport(failureReason: FailureReason): SetReport {
+  return {
+    status: 'failed',
+    failureReason,
+    reps: [],
+    bestRepIndex: null,
+    worstRepIndex: null,
+    metrics: [],
+    headlineMetric: null,
+    unfinishedAttemptMs: null,
+    isApproximate: false,
+    femurTibiaSample: null,
+  };
+}
+
+function compareReps(
+  exercise: Exercise,
+  cameraAngle: CameraAngle,
+  reps: readonly Cycle[],
+  femurTibiaRatio: number | null,
+): Ranking & { metrics: MetricResult[] } {
+  const context = createMeasuringContext(exercise, cameraAngle, reps);
+  const poseRows = measurePoseRows(context, cameraAngle, reps, femurTibiaRatio);
+  const measuredRows = poseRows.filter((row) => row.state === 'measured');
+  const lowerings = reps.map((rep) => measureLowering(exercise, rep));
+  const ranking = rankReps(
+    measuredRows.length > 0 ? measuredRows : [createTempoRow(lowerings)],
+    reps.length,
+  );
+
+  const metrics = METRICS.map((metric) => {
+    const visibility = getRowVisibility(exercise, metric, cameraAngle);
+    if (visibility.state === 'notApplicable') return createEmptyResult(exercise, metric);
+    if (visibility.state === 'notVisible') {
+      return createNotVisibleResult(exercise, metric, { ...visibility, isDueToAngle: true });
+    }
+    const row = poseRows.find((candidate) => candidate.metric === metric);
+    if (row?.state === 'measured') return createPoseResult(exercise, row, reps, ranking.scores);
+    if (row) return createUnmeasuredResult(exercise, cameraAngle, row);
+    return metric === 'tempo'
+      ? createTempoResult(exercise, lowerings, ranking.scores)
+      : createConsistencyResult(exercise, reps, ranking.bestRepIndex);
+  });
+  return { ...ranking, metrics };
+}
+
+/** From the side, plates are what usually hides a keypoint, and the recommended angle avoids them. */
+function createUnmeasuredResult(
+  exercise: Exercise,
+  cameraAngle: CameraAngle,
+  { metric, reason, hiddenBodyPart }: UnmeasuredRow,
+): MetricResult {
+  const [bestAngle] = exercise.recommendedAngles;
+  const isBehindPlates =
+    hiddenBodyPart !== null && exercise.loadKind === 'barbell' && cameraAngle === 'side';
+  const isShownFromBestAngle = getRowVisibility(exercise, metric, bestAngle).state === 'visible';
+  const suggestedAngle = isBehindPlates && isShownFromBestAngle ? bestAngle : null;
+  return createNotVisibleResult(exercise, metric, { reason, suggestedAngle, isDueToAngle: false });
+}
+
+/** A pose before tempo and consistency, then a row of the set's worst rep, then the largest. */
+function selectHeadlineMetric(
+  metrics: readonly MetricResult[],
+  worstRepIndex: number | null,
+): Metric | null {
+  const prefer = (
+    rows: MetricResult[],
+    isPreferred: (row: MetricResult) => boolean,
+  ): MetricResult[] => (rows.some(isPreferred) ? rows.filter(isPreferred) : rows);
+  const flaggedRows = metrics.filter((row) => row.state === 'flagged');
+  const poseRows = prefer(flaggedRows, (row) => !['tempo', 'consistency'].includes(row.metric));
+  const candidates = prefer(poseRows, (row) => row.worstRepIndex === worstRepIndex);
+  return findMaximum(candidates, (row) => (row.deviation ?? 0) / row.tolerance)?.metric ?? null;
+}

@@ -1,0 +1,66 @@
+import { getExercise } from '../exercises/catalog';
+import type { FilmingSetup } from '../exercises/identifiers';
+import type { FrameSize, PoseSequence } from '../pose/poseSequence';
+import { mapBodyParts, type BodyPoints, type BodyPose, type Point } from './bodyPose';
+import {
+  computeSegmentLengths,
+  createBodyView,
+  resolvePose,
+  type BodyView,
+  type SegmentLengths,
+} from './bodyView';
+import { interpolatePoint } from './geometry';
+import { findTimeIndex, getItem, sliceSpan } from './lists';
+import { sampleSequence } from './poseSampler';
+import type { Rep } from './setReport';
+
+/** The poses that a set's report was measured on, for drawing. */
+export interface BodyTrack {
+  poses: BodyPose[];
+  lengths: SegmentLengths;
+  view: BodyView;
+  size: FrameSize;
+}
+
+export function createBodyTrack(
+  sequence: PoseSequence,
+  { exerciseId, cameraAngle }: FilmingSetup,
+  reps: readonly Rep[],
+): BodyTrack {
+  const exercise = getExercise(exerciseId);
+  const samples = sampleSequence(sequence, exercise);
+  const repSamples =
+    reps.length > 0
+      ? reps.flatMap((rep) => sliceSpan(samples, { fromMs: rep.startMs, toMs: rep.endMs }))
+      : samples;
+  const view = createBodyView(exercise, cameraAngle, repSamples);
+  return {
+    poses: samples.map((sample) => resolvePose(sample, view)),
+    lengths: computeSegmentLengths(repSamples, view),
+    view,
+    size: { width: sequence.width, height: sequence.height },
+  };
+}
+
+/** Interpolates between poses and holds the first and the last. track.poses must not be empty. */
+export function getPoseAt({ poses }: BodyTrack, timeMs: number): BodyPose {
+  const index = findTimeIndex(poses, timeMs);
+  const next = getItem(poses, Math.min(index, poses.length - 1));
+  const previous = poses[index - 1];
+  if (!previous || next.timeMs <= timeMs) return next;
+
+  const fraction = (timeMs - previous.timeMs) / (next.timeMs - previous.timeMs);
+  const interpolate = (from: BodyPoints, to: BodyPoints): BodyPoints =>
+    mapBodyParts((bodyPart) => interpolatePoint(from[bodyPart], to[bodyPart], fraction));
+  return {
+    timeMs,
+    left: interpolate(previous.left, next.left),
+    right: interpolate(previous.right, next.right),
+    center: interpolate(previous.center, next.center),
+  };
+}
+
+/** Where a point of the track is in the video, as fractions of the frame with y down. */
+export function toFramePosition({ view, size }: BodyTrack, point: Point): { x: number; y: number } {
+  return { x: point.x / view.xScale / size.width, y: 1 - point.y / size.height };
+}

@@ -1,0 +1,178 @@
+import type { Exercise } from '../exercises/exercise';
+import type { CameraAngle } from '../exercises/identifiers';
+import type { BodyPart } from '../exercises/measurements';
+import {
+  mapBodyParts,
+  type BodyPoints,
+  type BodyPose,
+  type Point,
+  type SidedPose,
+} from './bodyPose';
+import { computeDistance, getMidpoint, interpolatePoint } from './geometry';
+import { clamp, computeMean, computePercentile, computeSum } from './statistics';
+
+/** How frame pixels become the poses that measurements read. Decided once per set. */
+export interface BodyView {
+  /** Multiplies x: negative when the lifter faces the frame's left, and ±1.41 from 45°. */
+  xScale: number;
+  /** The right side's share of each center point; the left side has the rest. */
+  rightWeights: Record<BodyPart, number>;
+  /** In a split stance the front leg is found in each pose, since the model exchanges the legs. */
+  isSplitStance: boolean;
+}
+
+/** Projected lengths in pixels. */
+export interface SegmentLengths {
+  trunk: number;
+  thigh: number;
+  shin: number;
+  upperArm: number;
+  arm: number;
+}
+
+/** From 45°, a horizontal distance appears shorter by cos 45°. */
+const OBLIQUE_X_SCALE = 1.41;
+
+/** A side's weight rises from nothing to full between these mean confidences. */
+const UNUSED_CONFIDENCE = 0.3;
+const FULL_WEIGHT_CONFIDENCE = 0.55;
+
+/** When both sides are hidden, this small weight still prefers the more confident one. */
+const MIN_LIMB_WEIGHT = 0.01;
+
+/** High enough that foreshortening cannot shrink a length, and below the tracking glitches. */
+const LENGTH_PERCENTILE = 0.95;
+
+const ARM_PARTS: readonly BodyPart[] = ['elbow', 'wrist'];
+
+/** `poses` are those of the reps, so that a walk-in has no say. */
+export function createBodyView(
+  exercise: Exercise,
+  cameraAngle: CameraAngle,
+  poses: readonly SidedPose[],
+): BodyView {
+  const getRightWeight = (bodyPart: BodyPart): number => {
+    const isArm = ARM_PARTS.includes(bodyPart);
+    if (isArm && exercise.workingLimb === 'arm') return isRightArmWorking(poses) ? 1 : 0;
+    // Except from the side, one hip, shoulder or leg is far from the midline.
+    if (cameraAngle !== 'side' && !isArm && bodyPart !== 'ear') return 0.5;
+    const leftWeight = computeSideWeight(poses.map((pose) => pose.left[bodyPart].confidence));
+    const rightWeight = computeSideWeight(poses.map((pose) => pose.right[bodyPart].confidence));
+    return rightWeight / (leftWeight + rightWeight);
+  };
+  const facingSign = Math.sign(sumFacing(exercise, cameraAngle, poses)) || 1;
+  return {
+    xScale: facingSign * (cameraAngle === 'oblique' ? OBLIQUE_X_SCALE : 1),
+    rightWeights: mapBodyParts(getRightWeight),
+    isSplitStance: exercise.workingLimb === 'leg',
+  };
+}
+
+function computeSideWeight(confidences: readonly number[]): number {
+  const confidence = computeMean(confidences) || 0;
+  const weight = (confidence - UNUSED_CONFIDENCE) / (FULL_WEIGHT_CONFIDENCE - UNUSED_CONFIDENCE);
+  return clamp(weight, 0, 1) + MIN_LIMB_WEIGHT * (confidence + MIN_LIMB_WEIGHT);
+}
+
+/** The working elbow rises above the supporting one. */
+function isRightArmWorking(poses: readonly SidedPose[]): boolean {
+  const getPeakHeight = (side: 'left' | 'right'): number =>
+    computePercentile(
+      poses.map((pose) => pose[side].elbow.y - pose[side].shoulder.y),
+      0.9,
+    );
+  return getPeakHeight('right') > getPeakHeight('left');
+}
+
+/** The front shin is the more upright one, since the rear foot rests on a bench. */
+function isRightLegInFront({ left, right }: SidedPose): boolean {
+  return right.knee.y - right.ankle.y > left.knee.y - left.ankle.y;
+}
+
+/** Positive when forward is toward the frame's right. From the front, forward stands for inward. */
+function sumFacing(
+  exercise: Exercise,
+  cameraAngle: CameraAngle,
+  poses: readonly SidedPose[],
+): number {
+  const isSagittalView = cameraAngle === 'side' || cameraAngle === 'oblique';
+  return computeSum(
+    poses.map((pose) => {
+      const getX = (bodyPart: BodyPart): number => getMidpoint(pose, bodyPart).x;
+      if (!isSagittalView) {
+        const frontLeg = isRightLegInFront(pose) ? pose.right : pose.left;
+        return exercise.workingLimb === 'leg' ? getX('hip') - frontLeg.hip.x : 0;
+      }
+      if (exercise.posture === 'supine') return getX('hip') - getX('shoulder');
+      if (exercise.posture === 'prone' || exercise.posture === 'bentOver') {
+        return getX('shoulder') - getX('hip');
+      }
+      // The nose is ahead of the ears, and a knee bends forward even when plates hide the head.
+      return 2 * (getX('nose') - getX('ear')) + getX('knee') - (getX('hip') + getX('ankle')) / 2;
+    }),
+  );
+}
+
+export function resolvePose(pose: SidedPose, view: BodyView): BodyPose {
+  const left = scalePoints(pose.left, view.xScale);
+  const right = scalePoints(pose.right, view.xScale);
+  const weights = view.rightWeights;
+  const frontLegWeight = view.isSplitStance ? Number(isRightLegInFront(pose)) : null;
+
+  // A limb is attached by its own direction, which stays true when one side has all the weight.
+  const attach = (parent: Point, from: BodyPart, to: BodyPart, weight: number): Point => {
+    const origin = interpolatePoint(left[from], right[from], weight);
+    const point = interpolatePoint(left[to], right[to], weight);
+    point.x += parent.x - origin.x;
+    point.y += parent.y - origin.y;
+    return point;
+  };
+  const shoulder = interpolatePoint(left.shoulder, right.shoulder, weights.shoulder);
+  const hip = interpolatePoint(left.hip, right.hip, weights.hip);
+  const elbow = attach(shoulder, 'shoulder', 'elbow', weights.elbow);
+  const knee = attach(hip, 'hip', 'knee', frontLegWeight ?? weights.knee);
+  const ankle = attach(knee, 'knee', 'ankle', frontLegWeight ?? weights.ankle);
+  const center = {
+    nose: left.nose,
+    ear: interpolatePoint(left.ear, right.ear, weights.ear),
+    shoulder,
+    elbow,
+    wrist: attach(elbow, 'elbow', 'wrist', weights.wrist),
+    hip,
+    knee,
+    ankle,
+    toe: attach(ankle, 'ankle', 'toe', frontLegWeight ?? weights.toe),
+  };
+  return { timeMs: pose.timeMs, left, right, center };
+}
+
+function scalePoints(points: BodyPoints, xScale: number): BodyPoints {
+  if (xScale === 1) return points;
+  return mapBodyParts((bodyPart) => {
+    const { x, y, confidence } = points[bodyPart];
+    return { x: x * xScale, y, confidence };
+  });
+}
+
+/** `poses` are in frame pixels: the 45° correction would stretch a limb that points at neither axis. */
+export function computeSegmentLengths(poses: readonly SidedPose[], view: BodyView): SegmentLengths {
+  const getLength = (from: BodyPart, to: BodyPart): number => {
+    const weight = view.rightWeights[to];
+    return computePercentile(
+      poses.map(
+        ({ left, right }) =>
+          computeDistance(left[from], left[to]) * (1 - weight) +
+          computeDistance(right[from], right[to]) * weight,
+      ),
+      LENGTH_PERCENTILE,
+    );
+  };
+  const upperArm = getLength('shoulder', 'elbow');
+  return {
+    trunk: getLength('hip', 'shoulder'),
+    thigh: getLength('hip', 'knee'),
+    shin: getLength('knee', 'ankle'),
+    upperArm,
+    arm: upperArm + getLength('elbow', 'wrist'),
+  };
+}

@@ -1,0 +1,65 @@
+import { getExercise } from '../exercises/catalog';
+import type { CameraAngle, ExerciseId, FilmingSetup } from '../exercises/identifiers';
+import type { Joints, PoseSequence } from '../pose/poseSequence';
+import { detectReps } from './detectReps';
+import { DEGREES_PER_RADIAN } from './geometry';
+import { sampleSequence } from './poseSampler';
+import { computeMedian } from './statistics';
+
+interface ViewEstimate {
+  /** 0° from the front or the back, and 90° from the side. */
+  yawDeg: number;
+  cameraAngle: CameraAngle;
+}
+
+/** Yaw below the first is read as front, and above the second as side. */
+const OBLIQUE_YAW_RANGE_DEG = { from: 20, to: 66 };
+
+/** Yaws that may still be the picked angle. They overlap, so that only a clear case is asked about. */
+const ACCEPTED_YAW_RANGES_DEG: Record<CameraAngle, { from: number; to: number }> = {
+  front: { from: 0, to: 35 },
+  foot: { from: 0, to: 45 },
+  oblique: { from: 10, to: 78 },
+  side: { from: 50, to: 90 },
+};
+
+/** The angle that the set was most likely filmed from; null when nobody is in it. */
+export function detectCameraAngle(
+  sequence: PoseSequence,
+  exerciseId: ExerciseId,
+): CameraAngle | null {
+  return estimateView(sequence, exerciseId)?.cameraAngle ?? null;
+}
+
+/** The detected angle when the body is clearly not at setup.cameraAngle; otherwise null. */
+export function findAngleMismatch(sequence: PoseSequence, setup: FilmingSetup): CameraAngle | null {
+  const estimate = estimateView(sequence, setup.exerciseId);
+  const { from, to } = ACCEPTED_YAW_RANGES_DEG[setup.cameraAngle];
+  return estimate && (estimate.yawDeg < from || estimate.yawDeg > to) ? estimate.cameraAngle : null;
+}
+
+function estimateView(sequence: PoseSequence, exerciseId: ExerciseId): ViewEstimate | null {
+  const exercise = getExercise(exerciseId);
+  const { reps } = detectReps(sampleSequence(sequence, exercise), exercise);
+  const fromMs = reps[0]?.start.timeMs ?? -Infinity;
+  const toMs = reps[reps.length - 1]?.end.timeMs ?? Infinity;
+  const yawsDeg = sequence.frames.flatMap(({ t, joints }) =>
+    joints && t >= fromMs && t <= toMs ? computeYawDeg(joints) : [],
+  );
+  if (yawsDeg.length === 0) return null;
+
+  const yawDeg = computeMedian(yawsDeg);
+  if (yawDeg > OBLIQUE_YAW_RANGE_DEG.to) return { yawDeg, cameraAngle: 'side' };
+  if (yawDeg > OBLIQUE_YAW_RANGE_DEG.from) return { yawDeg, cameraAngle: 'oblique' };
+  return { yawDeg, cameraAngle: exercise.isLying ? 'foot' : 'front' };
+}
+
+/** The angle between the picture plane and the line across the shoulders and hips. */
+function computeYawDeg(joints: Joints): number {
+  const getSpan = (axis: 'x' | 'z'): number =>
+    joints.leftShoulder[axis] -
+    joints.rightShoulder[axis] +
+    joints.leftHip[axis] -
+    joints.rightHip[axis];
+  return Math.atan2(Math.abs(getSpan('z')), Math.abs(getSpan('x'))) * DEGREES_PER_RADIAN;
+}

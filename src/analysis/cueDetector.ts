@@ -1,0 +1,166 @@
+import { getExercise } from '../exercises/catalog';
+import type { Exercise } from '../exercises/exercise';
+import { getRowCue } from '../exercises/labels';
+import { getMeasurement } from '../exercises/measurements';
+import { getVisibleRows, type VisibleRow } from '../exercises/visibility';
+import { MIN_CONFIDENCE } from './bodyPose';
+import {
+  createCueTarget,
+  getFilmingPosition,
+  scaleLengths,
+  selectCueReference,
+  type CueTarget,
+} from './cueReference';
+import { getPhaseSamples, getProgress, type Cycle } from './cycle';
+import { getStance, isExerciseCycle, isSameStance } from './cycleChecks';
+import { getRowAllowanceDeg } from './femurTibia';
+import { findMaximum } from './lists';
+import type { LiveOptions } from './liveAnalyzer';
+import type { LiveAttempt, LiveRepTracker } from './liveRepTracker';
+import {
+  createMeasuringContext,
+  measureConfidence,
+  measureRow,
+  type MeasuringContext,
+  type Reading,
+} from './measureRow';
+import { measurePoseRows } from './measureSet';
+import { computeExcess } from './ranking';
+import type { Cue } from './setReport';
+
+export interface CueDetector {
+  /** Call after the tracker completes a rep. */
+  addRep(): void;
+  findCue(timeMs: number): Cue | null;
+}
+
+/** What the attempt in progress is measured with and compared with. */
+interface Comparison {
+  context: MeasuringContext;
+  targets: readonly CueTarget[];
+  /** Multiplies each tolerance. */
+  margin: number;
+}
+
+const MAX_CUE_DELAY_MS = 500;
+
+/** The comparison is rebuilt after each of this many opening reps, and then stays. */
+const OPENING_REP_COUNT = 4;
+
+/**
+ * By number of opening reps. A cue cannot be taken back, and a reference from few reps is itself
+ * uncertain, so a cue needs a larger difference than a flag.
+ */
+const OPENING_MARGINS = [1.75, 1.4];
+const DEFAULT_MARGIN = 1.25;
+
+/** A position is measured when the lifter leaves it, which is certain beyond this progress. */
+const POSITION_RANGE = 0.25;
+
+export function createCueDetector(options: LiveOptions, repTracker: LiveRepTracker): CueDetector {
+  const { cameraAngle, size, references = [], femurTibiaRatio = null } = options;
+  const exercise = getExercise(options.exerciseId);
+  const rows = getVisibleRows(exercise, cameraAngle).filter((row) => row.metric !== 'headNeck');
+  const expectedAmplitude = (references[0]?.amplitude ?? 0) * size.height;
+  let comparison: Comparison | null = null;
+  let firstAttemptStartMs: number | null = null;
+
+  function createComparison(cycles: readonly Cycle[], repCount: number): Comparison {
+    const context = createMeasuringContext(exercise, cameraAngle, cycles);
+    const reference = selectCueReference(references, getFilmingPosition(context, size));
+    if (reference) {
+      const lengths = scaleLengths(reference.lengths, size.height);
+      return {
+        context: { ...context, lengths },
+        targets: reference.targets,
+        margin: DEFAULT_MARGIN,
+      };
+    }
+    const targets = (repCount > 0 ? measurePoseRows(context, cameraAngle, cycles, null) : [])
+      .filter((row) => row.state === 'measured')
+      .map(createCueTarget);
+    return { context, targets, margin: OPENING_MARGINS[repCount - 1] ?? DEFAULT_MARGIN };
+  }
+
+  /** In tolerances; 0 when the row cannot be judged now. */
+  function measureDeviation(
+    { context, targets, margin }: Comparison,
+    row: VisibleRow,
+    attempt: LiveAttempt,
+    timeMs: number,
+  ): number {
+    const target = targets.find((candidate) => candidate.metric === row.metric);
+    if (!target || !hasReachedPhase(exercise, row, attempt)) return 0;
+    const reading = measureRow(context, row, attempt.cycle);
+    if (!reading) return 0;
+
+    const allowanceDeg = getRowAllowanceDeg(exercise, row, femurTibiaRatio);
+    const defaultTolerance = getMeasurement(row.measurementId).tolerance;
+    const tolerance = Math.max(target.tolerance, defaultTolerance + allowanceDeg) * margin;
+    const deviation =
+      computeExcess(reading.value, target.reference, row.faultDirection) / tolerance;
+    if (deviation <= 1 || timeMs - getMeasuredMs(row, attempt, reading) > MAX_CUE_DELAY_MS)
+      return 0;
+    const samples = getPhaseSamples(exercise, attempt.cycle, row.phase);
+    return measureConfidence(context, row, samples).mean >= MIN_CONFIDENCE ? deviation : 0;
+  }
+
+  function isPartOfSet({ cycle }: LiveAttempt): boolean {
+    const lastRep = repTracker.getRecentReps().slice(-1)[0];
+    const stance = getStance(cycle.end);
+    return (
+      isExerciseCycle(exercise, cycle) &&
+      (!lastRep ||
+        [lastRep.start, lastRep.turnaround].some((sample) =>
+          isSameStance(stance, getStance(sample)),
+        ))
+    );
+  }
+
+  return {
+    addRep() {
+      const repCount = repTracker.getRepCount();
+      if (repCount <= OPENING_REP_COUNT) {
+        comparison = createComparison(repTracker.getRecentReps(), repCount);
+      }
+    },
+
+    findCue(timeMs) {
+      const attempt = repTracker.getAttempt(expectedAmplitude);
+      if (!attempt) return null;
+      if (repTracker.getRepCount() === 0 && firstAttemptStartMs !== attempt.cycle.start.timeMs) {
+        firstAttemptStartMs = attempt.cycle.start.timeMs;
+        comparison = createComparison([attempt.cycle], 0);
+      }
+      const current = comparison;
+      if (!current) return null;
+
+      const worst = findMaximum(
+        rows.map((row) => ({ row, deviation: measureDeviation(current, row, attempt, timeMs) })),
+        ({ deviation }) => deviation,
+      );
+      if (!worst || worst.deviation === 0 || !isPartOfSet(attempt)) return null;
+      const { metric } = worst.row;
+      const text = getRowCue(exercise, metric);
+      return text ? { metric, timeMs, text } : null;
+    },
+  };
+}
+
+function hasReachedPhase(exercise: Exercise, { phase }: VisibleRow, attempt: LiveAttempt): boolean {
+  if (attempt.hasTurned || phase === 'start' || phase === 'rep') return true;
+  return phase !== 'turnaround' && exercise.firstPhase === 'concentric';
+}
+
+function getMeasuredMs({ phase }: VisibleRow, { cycle }: LiveAttempt, reading: Reading): number {
+  if (phase !== 'start' && phase !== 'turnaround') {
+    return Math.max(reading.sample.timeMs, reading.origin?.timeMs ?? 0);
+  }
+  const positionProgress = phase === 'start' ? 0 : 1;
+  const departure = cycle.samples.find(
+    (sample) =>
+      sample.timeMs > reading.sample.timeMs &&
+      Math.abs(getProgress(cycle, sample) - positionProgress) > POSITION_RANGE,
+  );
+  return (departure ?? cycle.end).timeMs;
+}

@@ -1,0 +1,106 @@
+import { getExercise } from '../exercises/catalog';
+import type { FilmingSetup, Metric } from '../exercises/identifiers';
+import type { FrameSize, PoseSequence } from '../pose/poseSequence';
+import type { SegmentLengths } from './bodyView';
+import { computeMedianStance } from './cycleChecks';
+import { detectReps } from './detectReps';
+import { findMaximum } from './lists';
+import { createMeasuringContext, type MeasuringContext } from './measureRow';
+import { measurePoseRows, type MeasuredRow } from './measureSet';
+import { sampleSequence } from './poseSampler';
+import { computeReference, rankReps } from './ranking';
+import { computeMean } from './statistics';
+
+/** What the live cue compares one row with. */
+export interface CueTarget {
+  metric: Metric;
+  reference: number;
+  /** Widened by tracking noise, and without the femur allowance. */
+  tolerance: number;
+}
+
+/** Where a set was filmed from. Distances are in frame heights. */
+export interface FilmingPosition {
+  hipX: number;
+  hipY: number;
+  trunkLength: number;
+  /** Differs between the two sides of a one-sided exercise, which are never compared. */
+  facingSign: number;
+}
+
+/** A finished set, reduced to what a later set's live cue needs. Distances are in frame heights. */
+export interface CueReference {
+  meanScore: number;
+  position: FilmingPosition;
+  amplitude: number;
+  lengths: SegmentLengths;
+  targets: CueTarget[];
+}
+
+const MIN_REFERENCE_REP_COUNT = 3;
+
+/** Of the trunk length. From further away, perspective alone changes the angles. */
+const MAX_POSITION_SHIFT = 0.1;
+
+/** Null when the set has too few reps, or no measured row, to be a reference. */
+export function summarizeCueReference(
+  sequence: PoseSequence,
+  { exerciseId, cameraAngle }: FilmingSetup,
+): CueReference | null {
+  const exercise = getExercise(exerciseId);
+  const { reps } = detectReps(sampleSequence(sequence, exercise), exercise);
+  if (reps.length < MIN_REFERENCE_REP_COUNT) return null;
+
+  const context = createMeasuringContext(exercise, cameraAngle, reps);
+  const rows = measurePoseRows(context, cameraAngle, reps, null).filter(
+    (row) => row.state === 'measured',
+  );
+  if (rows.length === 0) return null;
+  return {
+    meanScore: computeMean(rankReps(rows, reps.length).scores),
+    position: getFilmingPosition(context, sequence),
+    amplitude: computeMean(reps.map((rep) => rep.amplitude)) / sequence.height,
+    lengths: scaleLengths(context.lengths, 1 / sequence.height),
+    targets: rows.map(createCueTarget),
+  };
+}
+
+export function createCueTarget(row: MeasuredRow): CueTarget {
+  return { metric: row.metric, reference: computeReference(row), tolerance: row.tolerance };
+}
+
+export function scaleLengths(lengths: SegmentLengths, factor: number): SegmentLengths {
+  return {
+    trunk: lengths.trunk * factor,
+    thigh: lengths.thigh * factor,
+    shin: lengths.shin * factor,
+    upperArm: lengths.upperArm * factor,
+    arm: lengths.arm * factor,
+  };
+}
+
+export function getFilmingPosition(context: MeasuringContext, size: FrameSize): FilmingPosition {
+  const { hipX, hipY, scale } = computeMedianStance(context.starts);
+  return {
+    hipX: hipX / size.height,
+    hipY: hipY / size.height,
+    trunkLength: scale / size.height,
+    facingSign: Math.sign(context.view.xScale),
+  };
+}
+
+/** The set with the lowest mean rep score among those filmed from `position`. */
+export function selectCueReference(
+  references: readonly CueReference[],
+  position: FilmingPosition,
+): CueReference | null {
+  const candidates = references.filter(({ position: other }) => {
+    const maxShift = other.trunkLength * MAX_POSITION_SHIFT;
+    return (
+      other.facingSign === position.facingSign &&
+      Math.hypot(other.hipX - position.hipX, other.hipY - position.hipY) <= maxShift &&
+      Math.abs(other.trunkLength - position.trunkLength) <= maxShift
+    );
+  });
+  return findMaximum(candidates, (reference) => -reference.meanScore) ?? null;
+}

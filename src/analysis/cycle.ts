@@ -1,0 +1,132 @@
+import type { Exercise, Phase } from '../exercises/exercise';
+import { findTimeIndex, getItem, sliceSpan, type TimeSpan } from './lists';
+import type { Sample } from './poseSampler';
+
+/** One movement from the start position to the turnaround and back, as far as it was filmed. */
+export interface Cycle {
+  start: Sample;
+  turnaround: Sample;
+  end: Sample;
+  /** start to end. */
+  samples: Sample[];
+  /** Travel of the signal between the start position and the turnaround, in pixels. */
+  amplitude: number;
+}
+
+/** The turning points around a peak. A valley is null where the recording has none. */
+export interface CycleBounds {
+  valleyBefore: Sample | null;
+  peak: Sample;
+  valleyAfter: Sample | null;
+}
+
+/** The search for a cycle's ends starts where the signal is this fraction above its base. */
+const SLOPE_FRACTION = 0.2;
+
+/** The lifter is at rest when the signal falls by less than REST_FRACTION in REST_WINDOW_MS. */
+const REST_FRACTION = 0.02;
+const REST_WINDOW_MS = 300;
+
+/** A walk-in or a kick-up can start far beyond the start position; this much of it is kept. */
+const MAX_OVERSHOOT_FRACTION = 0.15;
+
+/** Samples within this fraction of the amplitude of an end count as being at that end. */
+const PLATEAU_FRACTION = 0.04;
+
+export function createCycle(
+  samples: readonly Sample[],
+  { valleyBefore, peak, valleyAfter }: CycleBounds,
+  typicalAmplitude: number,
+): Cycle {
+  const rise = peak.signal - (valleyBefore ?? peak).signal;
+  const fall = peak.signal - (valleyAfter ?? peak).signal;
+  const peakIndex = findTimeIndex(samples, peak.timeMs);
+  const startIndex = findRestIndex(
+    samples,
+    peakIndex,
+    valleyBefore ?? peak,
+    Math.min(rise, Math.max(fall, typicalAmplitude)),
+  );
+  const endIndex = findRestIndex(
+    samples,
+    peakIndex,
+    valleyAfter ?? peak,
+    Math.min(fall, Math.max(rise, typicalAmplitude)),
+  );
+  const start = getItem(samples, startIndex);
+  const end = getItem(samples, endIndex);
+  return {
+    start,
+    turnaround: peak,
+    end,
+    samples: samples.slice(startIndex, endIndex + 1),
+    amplitude: peak.signal - (valleyBefore ? start : end).signal,
+  };
+}
+
+/** Follows the signal from the peak toward `valley`, and stops where it levels off. */
+function findRestIndex(
+  samples: readonly Sample[],
+  peakIndex: number,
+  valley: Sample,
+  travel: number,
+): number {
+  const valleyIndex = findTimeIndex(samples, valley.timeMs);
+  const step = Math.sign(valleyIndex - peakIndex);
+  const baseSignal = getItem(samples, peakIndex).signal - travel;
+
+  let restIndex = peakIndex;
+  const slopeSignal = baseSignal + travel * SLOPE_FRACTION;
+  while (restIndex !== valleyIndex && getItem(samples, restIndex).signal > slopeSignal) {
+    restIndex += step;
+  }
+  for (let index = restIndex; index !== valleyIndex;) {
+    index += step;
+    const rest = getItem(samples, restIndex);
+    const candidate = getItem(samples, index);
+    if (candidate.signal < baseSignal - travel * MAX_OVERSHOOT_FRACTION) break;
+    if (candidate.signal < rest.signal - travel * REST_FRACTION) restIndex = index;
+    else if (Math.abs(candidate.timeMs - rest.timeMs) > REST_WINDOW_MS) break;
+  }
+  return restIndex;
+}
+
+/** 0 at the start position and 1 at the turnaround. */
+export function getProgress(cycle: Cycle, sample: Sample): number {
+  const baseSample = cycle.start === cycle.turnaround ? cycle.end : cycle.start;
+  return (sample.signal - baseSample.signal) / cycle.amplitude;
+}
+
+/** The samples in which a row with this phase is read; none where the phase was not filmed. */
+export function getPhaseSamples(exercise: Exercise, cycle: Cycle, phase: Phase): Sample[] {
+  switch (phase) {
+    case 'rep':
+      return cycle.samples;
+    case 'start':
+      return cycle.start === cycle.turnaround ? [] : [cycle.start];
+    case 'turnaround':
+      return cycle.samples.filter((sample) => getProgress(cycle, sample) >= 1 - PLATEAU_FRACTION);
+    case 'concentric':
+      return sliceSpan(cycle.samples, getHalfSpan(exercise, cycle, 'concentric'));
+    case 'earlyConcentric':
+      return getPhaseSamples(exercise, cycle, 'concentric').filter(
+        (sample) => getLiftedFraction(exercise, cycle, sample) <= 0.5,
+      );
+  }
+}
+
+/** 0 where the concentric phase begins and 1 where it ends. */
+export function getLiftedFraction(exercise: Exercise, cycle: Cycle, sample: Sample): number {
+  const progress = getProgress(cycle, sample);
+  return exercise.firstPhase === 'concentric' ? progress : 1 - progress;
+}
+
+export function getHalfSpan(
+  exercise: Exercise,
+  { start, turnaround, end }: Cycle,
+  half: Exercise['firstPhase'],
+): TimeSpan {
+  return half === exercise.firstPhase
+    ? { fromMs: start.timeMs, toMs: turnaround.timeMs }
+    : { fromMs: turnaround.timeMs, toMs: end.timeMs };
+}

@@ -1,0 +1,142 @@
+import type { Exercise } from '../exercises/exercise';
+import { MIN_CONFIDENCE, type Point } from './bodyPose';
+import { getProgress, type Cycle } from './cycle';
+import { computeDistance, getMidpoint } from './geometry';
+import type { Sample } from './poseSampler';
+import { computeMedian } from './statistics';
+
+/** Where the lifter is and how the trunk points. Distances are in pixels. */
+export interface Stance {
+  hipX: number;
+  hipY: number;
+  trunkX: number;
+  trunkY: number;
+  scale: number;
+}
+
+/** The middle of a cycle is judged, since its ends can run into a walk-in or a walk-out. */
+const CORE_PROGRESS = 0.35;
+
+// Distances below are in trunk lengths.
+
+/** How far the hips may end from where they began. A step is longer. */
+const MAX_HIP_DRIFT = 0.6;
+
+/** How far the anchor may move: this, or ANCHOR_AMPLITUDE_FRACTION of the amplitude if more. */
+const MIN_ANCHOR_LIMIT = 0.3;
+const ANCHOR_AMPLITUDE_FRACTION = 0.7;
+
+/** Least height of the shoulders over the hips in an exercise that is not done lying down. */
+const MIN_UPRIGHT_RISE = 0.2;
+
+/** Least height of the hands over the shoulders with the arms extended in a press or a pull. */
+const MIN_HAND_RISE = 0.2;
+
+/** How far the hips may be from where they were in the set's other reps. */
+const MAX_STANCE_SHIFT = 1.2;
+
+/** Equals a trunk turned by 47°, about twice the largest fault. */
+const MAX_TRUNK_SHIFT = 0.8;
+
+/** Walking toward the camera changes the body's size by more than this ratio; leaning does not. */
+const MAX_SCALE_RATIO = 1.45;
+
+export function getStance(sample: Sample): Stance {
+  const hip = getMidpoint(sample, 'hip');
+  const shoulder = getMidpoint(sample, 'shoulder');
+  const { scale } = sample;
+  return {
+    hipX: hip.x,
+    hipY: hip.y,
+    trunkX: shoulder.x - hip.x,
+    trunkY: shoulder.y - hip.y,
+    scale,
+  };
+}
+
+export function computeMedianStance(samples: readonly Sample[]): Stance {
+  const stances = samples.map(getStance);
+  const getMedian = (key: keyof Stance): number =>
+    computeMedian(stances.map((stance) => stance[key]));
+  return {
+    hipX: getMedian('hipX'),
+    hipY: getMedian('hipY'),
+    trunkX: getMedian('trunkX'),
+    trunkY: getMedian('trunkY'),
+    scale: getMedian('scale'),
+  };
+}
+
+export function isSameStance(stance: Stance, typical: Stance): boolean {
+  const hipShift = Math.hypot(stance.hipX - typical.hipX, stance.hipY - typical.hipY);
+  const trunkShift = Math.hypot(stance.trunkX - typical.trunkX, stance.trunkY - typical.trunkY);
+  return (
+    hipShift <= typical.scale * MAX_STANCE_SHIFT &&
+    trunkShift <= typical.scale * MAX_TRUNK_SHIFT &&
+    isSameScale(stance.scale, typical.scale)
+  );
+}
+
+function isSameScale(firstScale: number, secondScale: number): boolean {
+  return Math.max(firstScale / secondScale, secondScale / firstScale) <= MAX_SCALE_RATIO;
+}
+
+/** False for a cycle of the signal that walking, sitting down or mounting equipment produced. */
+export function isExerciseCycle(exercise: Exercise, cycle: Cycle): boolean {
+  const core = cycle.samples.filter((sample) => getProgress(cycle, sample) >= CORE_PROGRESS);
+  const entry = core[0] ?? cycle.turnaround;
+  const exit = core[core.length - 1] ?? cycle.turnaround;
+  const scale = computeMedian(cycle.samples.map((sample) => sample.scale));
+  const anchorLimit = Math.max(
+    scale * MIN_ANCHOR_LIMIT,
+    cycle.amplitude * ANCHOR_AMPLITUDE_FRACTION,
+  );
+  const hipDrift = Math.abs(getMidpoint(exit, 'hip').x - getMidpoint(entry, 'hip').x);
+  return (
+    hipDrift <= scale * MAX_HIP_DRIFT &&
+    isSameScale(entry.scale, exit.scale) &&
+    computeAnchorTravel(exercise, entry, cycle.turnaround) <= anchorLimit &&
+    computeAnchorTravel(exercise, exit, cycle.turnaround) <= anchorLimit &&
+    hasExercisePosture(exercise, cycle, scale) &&
+    hasJointMovement(exercise, cycle)
+  );
+}
+
+/** The lesser travel of the two sides, because the model moves a hidden limb about. */
+function computeAnchorTravel({ anchor }: Exercise, from: Sample, to: Sample): number {
+  const isTracked = (point: Point): boolean => point.confidence >= MIN_CONFIDENCE;
+  const travels = (['left', 'right'] as const)
+    .filter((side) => isTracked(from[side][anchor]) && isTracked(to[side][anchor]))
+    .map((side) => computeDistance(from[side][anchor], to[side][anchor]));
+  return travels.length > 0 ? Math.min(...travels) : 0;
+}
+
+function hasExercisePosture(exercise: Exercise, cycle: Cycle, scale: number): boolean {
+  const { posture, signal } = exercise;
+  const isTrunkUp = posture === 'upright' || posture === 'seated' || posture === 'hanging';
+  if (isTrunkUp && getStance(cycle.turnaround).trunkY < scale * MIN_UPRIGHT_RISE) return false;
+
+  const signalParts = [signal.bodyPart, signal.origin];
+  const isOverhead = signalParts.includes('wrist') && signalParts.includes('shoulder');
+  return (
+    !isOverhead ||
+    [cycle.start, cycle.turnaround, cycle.end].some(
+      (sample) =>
+        Math.max(sample.left.wrist.y, sample.right.wrist.y) - getMidpoint(sample, 'shoulder').y >=
+        scale * MIN_HAND_RISE,
+    )
+  );
+}
+
+/** Share of a frame-relative signal's travel that must remain when it is taken from the anchor. */
+const MIN_RELATIVE_TRAVEL = 0.35;
+
+/** A moving camera or a walk shifts the whole body; a rep moves it relative to its anchor. */
+function hasJointMovement({ signal, anchor }: Exercise, cycle: Cycle): boolean {
+  if (signal.origin) return true;
+  const getHeight = (sample: Sample): number =>
+    getMidpoint(sample, signal.bodyPart).y - getMidpoint(sample, anchor).y;
+  const base = cycle.start === cycle.turnaround ? cycle.end : cycle.start;
+  const rise = getHeight(cycle.turnaround) - getHeight(base);
+  return (signal.direction === 'up' ? rise : -rise) >= cycle.amplitude * MIN_RELATIVE_TRAVEL;
+}

@@ -1,0 +1,159 @@
+import { getExercise } from '../exercises/catalog';
+import type { Exercise } from '../exercises/exercise';
+import type { FilmingSetup } from '../exercises/identifiers';
+import type { PoseSequence } from '../pose/poseSequence';
+import { createCycle, getProgress, type Cycle, type CycleBounds } from './cycle';
+import { computeMedianStance, getStance, isExerciseCycle, isSameStance } from './cycleChecks';
+import { getItem } from './lists';
+import { sampleSequence, type Sample } from './poseSampler';
+import { computeMedian, computeSum } from './statistics';
+import { findTurningPoints } from './turningPoints';
+
+export interface RepDetection {
+  reps: Cycle[];
+  /** A last attempt that reached the turnaround and never returned. */
+  unfinishedAttempt: Cycle | null;
+}
+
+/** A rep travels at least this fraction of the trunk length, and of the set's typical amplitude. */
+const MIN_SCALE_FRACTION = 0.15;
+const MIN_AMPLITUDE_FRACTION = 0.4;
+
+/** A rep returns at least this fraction of its travel. */
+export const MIN_RETURN_FRACTION = 0.5;
+
+/** The fastest push-ups take longer, so anything shorter is a tracking glitch. */
+export const MIN_REP_PERIOD_MS = 600;
+const MIN_REP_DURATION_MS = 400;
+
+/** A half cycle at an end of the recording counts only when it is about as long as the others. */
+const MIN_HALF_CYCLE_FRACTION = 0.7;
+
+export function getMinimumTravel(scale: number, typicalAmplitude: number): number {
+  return Math.max(scale * MIN_SCALE_FRACTION, typicalAmplitude * MIN_AMPLITUDE_FRACTION);
+}
+
+export function countReps(sequence: PoseSequence, setup: FilmingSetup): number {
+  const exercise = getExercise(setup.exerciseId);
+  return detectReps(sampleSequence(sequence, exercise), exercise).reps.length;
+}
+
+/** A first pass finds the typical amplitude, which sets the threshold of the second. */
+export function detectReps(samples: readonly Sample[], exercise: Exercise): RepDetection {
+  const scale = computeMedian(samples.map((sample) => sample.scale));
+  const typicalAmplitude = computeTypicalAmplitude(
+    findCycles(samples, exercise, scale, 0).filter(hasOutboundHalf),
+  );
+  const cycles = removeOtherStances(findCycles(samples, exercise, scale, typicalAmplitude));
+  return selectReps(cycles, exercise, typicalAmplitude);
+}
+
+/** The median weighted by amplitude, so that many small jitters do not outvote the reps. */
+function computeTypicalAmplitude(cycles: readonly Cycle[]): number {
+  const amplitudes = removeOtherStances(cycles)
+    .map((cycle) => cycle.amplitude)
+    .sort((first, second) => first - second);
+  let remainingWeight = computeSum(amplitudes) / 2;
+  return amplitudes.find((amplitude) => (remainingWeight -= amplitude) <= 0) ?? 0;
+}
+
+function findCycles(
+  samples: readonly Sample[],
+  exercise: Exercise,
+  scale: number,
+  typicalAmplitude: number,
+): Cycle[] {
+  const minimumTravel = getMinimumTravel(scale, typicalAmplitude);
+  const points = findTurningPoints(samples, minimumTravel);
+  const boundsList = points.flatMap(({ kind, sample }, index) =>
+    kind === 'peak'
+      ? {
+          valleyBefore: points[index - 1]?.sample ?? null,
+          peak: sample,
+          valleyAfter: points[index + 1]?.sample ?? null,
+        }
+      : [],
+  );
+  return mergeDoublePeaks(boundsList, typicalAmplitude)
+    .map((bounds) => createCycle(samples, bounds, typicalAmplitude))
+    .filter((cycle) => isRepSized(cycle, minimumTravel) && isExerciseCycle(exercise, cycle));
+}
+
+export function isRepSized(cycle: Cycle, minimumTravel: number): boolean {
+  return (
+    cycle.amplitude >= minimumTravel && cycle.end.timeMs - cycle.start.timeMs >= MIN_REP_DURATION_MS
+  );
+}
+
+/** Joins two peaks when the signal does not return halfway between them, or returns only briefly. */
+function mergeDoublePeaks(
+  boundsList: readonly CycleBounds[],
+  typicalAmplitude: number,
+): CycleBounds[] {
+  const merged: CycleBounds[] = [];
+  for (const bounds of boundsList) {
+    const previous = merged[merged.length - 1];
+    if (!previous?.valleyAfter) {
+      merged.push({ ...bounds });
+      continue;
+    }
+    const { peak, valleyBefore, valleyAfter } = previous;
+    const rise = Math.min(peak.signal - (valleyBefore ?? peak).signal, typicalAmplitude);
+    const hasReturned = peak.signal - valleyAfter.signal >= rise * MIN_RETURN_FRACTION;
+    if (hasReturned && bounds.peak.timeMs - peak.timeMs >= MIN_REP_PERIOD_MS) {
+      merged.push({ ...bounds });
+      continue;
+    }
+    previous.valleyAfter = bounds.valleyAfter;
+    if (bounds.peak.signal > peak.signal) previous.peak = bounds.peak;
+  }
+  return merged;
+}
+
+/** Drops cycles at either end that were done elsewhere, such as a crouch at the phone. */
+function removeOtherStances(cycles: readonly Cycle[]): Cycle[] {
+  // Each cycle is compared with its inner neighbors, so that a drifting camera drops none.
+  const isAtSetStance = (cycle: Cycle, neighbors: readonly Cycle[]): boolean =>
+    neighbors.length < 2 ||
+    isSameStance(
+      getStance(cycle.turnaround),
+      computeMedianStance(neighbors.map((neighbor) => neighbor.turnaround)),
+    );
+  const kept = [...cycles];
+  while (kept.length > 0 && !isAtSetStance(getItem(kept, 0), kept.slice(0, 5))) kept.shift();
+  while (kept.length > 0 && !isAtSetStance(getItem(kept, kept.length - 1), kept.slice(-5))) {
+    kept.pop();
+  }
+  return kept;
+}
+
+function hasOutboundHalf(cycle: Cycle): boolean {
+  return cycle.start !== cycle.turnaround;
+}
+
+function hasReturned(cycle: Cycle): boolean {
+  return getProgress(cycle, cycle.end) <= 1 - MIN_RETURN_FRACTION;
+}
+
+/** A rep is counted by its concentric phase, at whichever end of the movement the set started. */
+function selectReps(cycles: Cycle[], exercise: Exercise, typicalAmplitude: number): RepDetection {
+  const isFullLength = (cycle: Cycle): boolean =>
+    cycle.amplitude >= typicalAmplitude * MIN_HALF_CYCLE_FRACTION;
+  const attempts = cycles.filter(hasOutboundHalf);
+
+  if (exercise.firstPhase === 'concentric') {
+    const reps = attempts.filter((cycle) => hasReturned(cycle) || isFullLength(cycle));
+    return { reps, unfinishedAttempt: null };
+  }
+
+  const reps = attempts.filter(hasReturned);
+  const [firstCycle] = cycles;
+  const lastAttempt = attempts[attempts.length - 1];
+  if (!firstCycle || !lastAttempt || hasReturned(lastAttempt) || !isFullLength(lastAttempt)) {
+    return { reps, unfinishedAttempt: null };
+  }
+  const isStartedAtTurnaround = !hasOutboundHalf(firstCycle) && isFullLength(firstCycle);
+  return isStartedAtTurnaround
+    ? { reps: [firstCycle, ...reps], unfinishedAttempt: null }
+    : { reps, unfinishedAttempt: lastAttempt };
+}

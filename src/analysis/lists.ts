@@ -1,0 +1,59 @@
+export interface Timed {
+  timeMs: number;
+}
+
+/** Both ends are included. */
+export interface TimeSpan {
+  fromMs: number;
+  toMs: number;
+}
+
+export function getItem<Item>(items: readonly Item[], index: number): Item {
+  const item = items[index];
+  if (item === undefined) throw new RangeError(`index is ${index}; length is ${items.length}`);
+  return item;
+}
+
+/** The first item with the highest key. */
+export function findMaximum<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => number,
+): Item | undefined {
+  let maximumItem: Item | undefined;
+  let maximumKey = -Infinity;
+  for (const item of items) {
+    const key = getKey(item);
+    if (maximumItem === undefined || key > maximumKey) {
+      maximumItem = item;
+      maximumKey = key;
+    }
+  }
+  return maximumItem;
+}
+
+/** The item with the middle key; of two middle items, the lower. */
+export function findMedianItem<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => number,
+): Item | undefined {
+  const sorted = [...items].sort((first, second) => getKey(first) - getKey(second));
+  return sorted[Math.floor((sorted.length - 1) / 2)];
+}
+
+/** Index of the first item at or after timeMs, or items.length. items are in time order. */
+export function findTimeIndex(items: readonly Timed[], timeMs: number): number {
+  let low = 0;
+  let high = items.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (getItem(items, middle).timeMs < timeMs) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+export function sliceSpan<Item extends Timed>(items: readonly Item[], span: TimeSpan): Item[] {
+  const lastIndex = findTimeIndex(items, span.toMs);
+  const endIndex = items[lastIndex]?.timeMs === span.toMs ? lastIndex + 1 : lastIndex;
+  return items.slice(findTimeIndex(items, span.fromMs), endIndex);
+}

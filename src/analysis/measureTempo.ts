@@ -1,0 +1,35 @@
+import type { Exercise } from '../exercises/exercise';
+import { getHalfSpan, type Cycle } from './cycle';
+import { getItem, sliceSpan, type TimeSpan } from './lists';
+import type { Sample } from './poseSampler';
+
+/** The slow first and last tenth of a lowering are left out, since their ends are vague. */
+const TIMED_RANGE = { from: 0.1, to: 0.9 };
+
+/** A lowering that covers less of the rep's amplitude than this is incomplete. */
+const MIN_LOWERED_FRACTION = 0.75;
+
+/** When the rep covered the middle 80% of its lowering; null when the lowering is incomplete. */
+export function measureLowering(exercise: Exercise, cycle: Cycle): TimeSpan | null {
+  const samples = sliceSpan(cycle.samples, getHalfSpan(exercise, cycle, 'eccentric'));
+  const firstSignal = getItem(samples, 0).signal;
+  const travel = getItem(samples, samples.length - 1).signal - firstSignal;
+  if (Math.abs(travel) < cycle.amplitude * MIN_LOWERED_FRACTION) return null;
+
+  const getFraction = (sample: Sample): number => (sample.signal - firstSignal) / travel;
+  const getCrossingMs = (index: number, fraction: number): number => {
+    const before = getItem(samples, index - 1);
+    const after = getItem(samples, index);
+    const share = (fraction - getFraction(before)) / (getFraction(after) - getFraction(before));
+    return before.timeMs + (after.timeMs - before.timeMs) * share;
+  };
+
+  // The first arrival and the last departure before it, so that a pause at either end is not timed.
+  const toIndex = samples.findIndex((sample) => getFraction(sample) >= TIMED_RANGE.to);
+  let fromIndex = toIndex;
+  while (getFraction(getItem(samples, fromIndex - 1)) > TIMED_RANGE.from) fromIndex--;
+  return {
+    fromMs: getCrossingMs(fromIndex, TIMED_RANGE.from),
+    toMs: getCrossingMs(toIndex, TIMED_RANGE.to),
+  };
+}

@@ -1,0 +1,104 @@
+import type { Exercise } from '../exercises/exercise';
+import type { CameraAngle, Metric } from '../exercises/identifiers';
+import { getRowMeasurementId } from '../exercises/labels';
+import { getMeasurement } from '../exercises/measurements';
+import { getLiftedFraction, type Cycle } from './cycle';
+import { roundValue } from './formatValue';
+import type { MeasuredRow } from './measureSet';
+import { compareRow, computeExcess } from './ranking';
+import {
+  createFinding,
+  formatMatchText,
+  formatNote,
+  formatNotVisibleText,
+  formatSingleValueText,
+  getPhaseLabel,
+  joinFinding,
+} from './rowText';
+import type { MetricResult } from './setReport';
+
+/** A row without values, which each other state starts from. */
+export function createEmptyResult(exercise: Exercise, metric: Metric): MetricResult {
+  const measurementId = getRowMeasurementId(exercise, metric);
+  const measurement = measurementId && getMeasurement(measurementId);
+  return {
+    metric,
+    measurementId,
+    state: 'notApplicable',
+    reason: null,
+    suggestedAngle: null,
+    phase: 'set',
+    unit: measurement?.unit ?? 'degree',
+    bestValue: null,
+    worstValue: null,
+    bestRepIndex: null,
+    worstRepIndex: null,
+    tolerance: measurement?.tolerance ?? 0,
+    deviation: null,
+    repValues: [],
+    repTimesMs: [],
+    repOriginTimesMs: [],
+    text: 'Does not apply to this exercise.',
+    finding: null,
+    note: null,
+  };
+}
+
+export function createNotVisibleResult(
+  exercise: Exercise,
+  metric: Metric,
+  cause: { reason: string; suggestedAngle: CameraAngle | null; isDueToAngle: boolean },
+): MetricResult {
+  const { reason, suggestedAngle, isDueToAngle } = cause;
+  return {
+    ...createEmptyResult(exercise, metric),
+    state: 'notVisible',
+    reason,
+    suggestedAngle,
+    text: formatNotVisibleText(reason, suggestedAngle, isDueToAngle),
+  };
+}
+
+export function createPoseResult(
+  exercise: Exercise,
+  row: MeasuredRow,
+  reps: readonly Cycle[],
+  scores: readonly number[],
+): MetricResult {
+  const { metric, measurementId, phase } = row.definition;
+  const comparison = compareRow(row, scores);
+  const quotedIndex = comparison?.worstRepIndex ?? 0;
+  const quotedRep = reps[quotedIndex];
+  const quotedSample = row.readings[quotedIndex]?.sample;
+  const phaseLabel = getPhaseLabel(
+    exercise,
+    phase,
+    quotedRep && quotedSample ? getLiftedFraction(exercise, quotedRep, quotedSample) : 0,
+  );
+  const result: MetricResult = {
+    ...createEmptyResult(exercise, metric),
+    phase: phaseLabel.name,
+    tolerance: row.tolerance,
+    repValues: row.values,
+    repTimesMs: row.readings.map((reading) => reading?.sample.timeMs ?? null),
+    repOriginTimesMs: row.readings.map((reading) => reading?.origin?.timeMs ?? null),
+    note: formatNote(row, measurementId),
+  };
+  if (!comparison) {
+    const value = row.values[0] ?? 0;
+    const text = formatSingleValueText(measurementId, phaseLabel.wording, value);
+    return { ...result, state: 'notCompared', bestValue: value, bestRepIndex: 0, text, note: null };
+  }
+
+  const { reference, ...pair } = comparison;
+  const { bestValue, worstValue } = pair;
+  const getExcess = (base: number): number => computeExcess(worstValue, base, row.faultDirection);
+  const excess = Math.min(getExcess(bestValue), getExcess(roundValue(reference, result.unit)));
+  if (excess <= row.tolerance) {
+    const text = formatMatchText(measurementId, phaseLabel.wording);
+    return { ...result, ...pair, state: 'ok', deviation: Math.max(0, excess), text };
+  }
+  const finding = createFinding(measurementId, phaseLabel.wording, bestValue, worstValue);
+  const deviation = getExcess(bestValue);
+  return { ...result, ...pair, state: 'flagged', deviation, finding, text: joinFinding(finding) };
+}

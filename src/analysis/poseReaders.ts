@@ -1,0 +1,109 @@
+import type { BodyPart, PoseMeasurementId } from '../exercises/measurements';
+import type { BodyPose, Point } from './bodyPose';
+import type { SegmentLengths } from './bodyView';
+import {
+  computeBendDeg,
+  computeDistance,
+  computeElevationDeg,
+  computeLeanDeg,
+  DEGREES_PER_RADIAN,
+} from './geometry';
+import { clamp } from './statistics';
+
+/**
+ * The pose that a value is a change from: the set's typical start, this rep's start, or the pose
+ * with the lowest value in the phase.
+ */
+export type Origin = 'setStart' | 'repStart' | 'minimum';
+
+export interface PoseReader {
+  /** `start` is the pose at the start of the same rep. */
+  read(pose: BodyPose, lengths: SegmentLengths, start: BodyPose): number;
+  origin?: Origin;
+  /** Whether a change from the origin counts the same in both directions. */
+  isUnsigned?: boolean;
+  /** Whether it reads the left and the right keypoints, and not the center ones. */
+  isTwoSided?: boolean;
+}
+
+function readTrunkLean({ center }: BodyPose): number {
+  return computeLeanDeg(center.hip, center.shoulder);
+}
+
+function createTiltReader(bodyPart: BodyPart): PoseReader {
+  return {
+    read: ({ left, right }) => {
+      // By position, so that an exchange of the model's left and right does not flip the sign.
+      const tiltDeg = computeElevationDeg(left[bodyPart], right[bodyPart]);
+      return left[bodyPart].x <= right[bodyPart].x ? tiltDeg : -tiltDeg;
+    },
+    origin: 'setStart',
+    isUnsigned: true,
+    isTwoSided: true,
+  };
+}
+
+function computeGap({ left, right }: BodyPose, bodyPart: BodyPart): number {
+  return Math.abs(left[bodyPart].x - right[bodyPart].x);
+}
+
+/** The model moves a hidden ankle about, so only a tracked one can have moved. */
+function computeTrackedTravel(from: Point, to: Point): number {
+  return Math.min(from.confidence, to.confidence) >= 0.5 ? computeDistance(from, to) : 0;
+}
+
+export const POSE_READERS: Record<PoseMeasurementId, PoseReader> = {
+  thighAngle: { read: ({ center }) => computeElevationDeg(center.knee, center.hip) },
+  hipAngle: {
+    read: ({ center }) => 180 - computeBendDeg(center.knee, center.hip, center.shoulder),
+  },
+  armElevation: {
+    read: ({ center }, lengths) =>
+      Math.asin(clamp((center.elbow.y - center.shoulder.y) / lengths.upperArm, -1, 1)) *
+      DEGREES_PER_RADIAN,
+  },
+  shoulderExtension: {
+    read: ({ center }) => {
+      const angleDeg =
+        computeLeanDeg(center.elbow, center.shoulder) - computeLeanDeg(center.hip, center.shoulder);
+      return angleDeg - 360 * Math.round(angleDeg / 360);
+    },
+  },
+  pullDistance: {
+    read: ({ center }, lengths) => (100 * (center.wrist.y - center.shoulder.y)) / lengths.arm,
+  },
+  trunkLean: { read: readTrunkLean },
+  trunkRange: { read: readTrunkLean, origin: 'minimum' },
+  bodyLineAngle: {
+    read: ({ center }) => -computeBendDeg(center.ankle, center.hip, center.shoulder),
+  },
+  hipElevation: { read: ({ center }) => computeElevationDeg(center.shoulder, center.hip) },
+  kneeNarrowing: {
+    read: (pose, lengths) =>
+      (100 * (computeGap(pose, 'ankle') - computeGap(pose, 'knee'))) / (2 * lengths.thigh),
+    isTwoSided: true,
+  },
+  kneeOffset: {
+    read: ({ center }, lengths) => (100 * (center.knee.x - center.ankle.x)) / lengths.thigh,
+  },
+  heelLift: {
+    read: ({ center }) => computeElevationDeg(center.toe, center.ankle),
+    origin: 'setStart',
+  },
+  footDisplacement: {
+    read: ({ left, right }, lengths, start) =>
+      (100 *
+        Math.max(
+          computeTrackedTravel(start.left.ankle, left.ankle),
+          computeTrackedTravel(start.right.ankle, right.ankle),
+        )) /
+      lengths.shin,
+    origin: 'repStart',
+  },
+  neckAngle: { read: ({ center }) => computeBendDeg(center.hip, center.shoulder, center.ear) },
+  earClearance: {
+    read: ({ center }, lengths) => (100 * (center.ear.y - center.shoulder.y)) / lengths.trunk,
+  },
+  shoulderTilt: createTiltReader('shoulder'),
+  wristTilt: createTiltReader('wrist'),
+};

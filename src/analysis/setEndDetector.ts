@@ -1,0 +1,59 @@
+import type { Cycle } from './cycle';
+import { getStance, isSameStance, type Stance } from './cycleChecks';
+import type { Sample } from './poseSampler';
+
+export interface SetEndDetector {
+  addRep(rep: Cycle): void;
+  addSample(sample: Sample): void;
+  isFinished(timeMs: number): boolean;
+}
+
+/** The lifter has been away from where the reps were done, or has sat up, for this long. */
+const AWAY_TIMEOUT_MS = 2500;
+
+/** Longer than AWAY_TIMEOUT_MS, because the tracker can lose a lifter who is still there. */
+const ABSENCE_TIMEOUT_MS = 6000;
+
+/** Longer than the breaths between the reps of a hard set, or a rest-pause. */
+const IDLE_TIMEOUT_MS = 20_000;
+
+/** Signal travel, as a fraction of the last rep's amplitude, that shows the set going on. */
+const ACTIVITY_FRACTION = 0.4;
+
+export function createSetEndDetector(): SetEndDetector {
+  let repStances: Stance[] = [];
+  let activityTravel = 0;
+  let lastActivity: Sample | null = null;
+  let lastSampleMs = 0;
+  let awayMs = 0;
+
+  return {
+    addRep(rep) {
+      repStances = [rep.start, rep.turnaround, rep.end].map(getStance);
+      activityTravel = rep.amplitude * ACTIVITY_FRACTION;
+      lastActivity = rep.end;
+      awayMs = 0;
+    },
+
+    addSample(sample) {
+      const elapsedMs = sample.timeMs - lastSampleMs;
+      lastSampleMs = sample.timeMs;
+      if (!lastActivity) return;
+      const stance = getStance(sample);
+      const isInPosition = repStances.some((repStance) => isSameStance(stance, repStance));
+      awayMs = isInPosition ? 0 : awayMs + Math.min(elapsedMs, AWAY_TIMEOUT_MS / 10);
+      if (isInPosition && Math.abs(sample.signal - lastActivity.signal) >= activityTravel) {
+        lastActivity = sample;
+      }
+    },
+
+    isFinished(timeMs) {
+      if (!lastActivity) return false;
+      return (
+        awayMs >= AWAY_TIMEOUT_MS ||
+        timeMs - lastSampleMs >= ABSENCE_TIMEOUT_MS ||
+        timeMs - lastActivity.timeMs >= IDLE_TIMEOUT_MS
+      );
+    },
+  };
+}

@@ -1,0 +1,31 @@
+/** Every function returns NaN for an empty list. */
+
+export function computeSum(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+export function computeMean(values: readonly number[]): number {
+  return computeSum(values) / values.length;
+}
+
+/** Interpolates between ranks. fraction is 0 to 1. */
+export function computePercentile(values: readonly number[], fraction: number): number {
+  const sorted = Float64Array.from(values).sort();
+  const rank = (sorted.length - 1) * fraction;
+  const lower = sorted[Math.floor(rank)] ?? NaN;
+  const upper = sorted[Math.ceil(rank)] ?? NaN;
+  return lower + (upper - lower) * (rank % 1);
+}
+
+export function computeMedian(values: readonly number[]): number {
+  return computePercentile(values, 0.5);
+}
+
+export function computeSampleStandardDeviation(values: readonly number[]): number {
+  const mean = computeMean(values);
+  return Math.sqrt(computeSum(values.map((value) => (value - mean) ** 2)) / (values.length - 1));
+}
+
+export function clamp(value: number, minimum: number, maximum: number): number {
+  return Math.min(maximum, Math.max(minimum, value));
+}
