@@ -1,0 +1,125 @@
+import { getExercise } from '../../src/exercises/catalog';
+import type { Exercise } from '../../src/exercises/exercise';
+import type { FilmingSetup } from '../../src/exercises/identifiers';
+import type { Deviation } from '../../src/figure/deviation';
+import { getExercisePose, sampleRepPoses } from '../../src/figure/exercisePose';
+import { getFaultDeviation } from '../../src/figure/faults';
+import { fitCamera } from '../../src/figure/fitCamera';
+import type { FigureCamera } from '../../src/figure/projection';
+import { DEMONSTRATION_REP_MS, getRepMoment, getRepTiming } from '../../src/figure/repTiming';
+import type { FigurePose } from '../../src/figure/skeleton';
+import { getCameraView } from '../../src/figure/views';
+import type { FrameSize } from '../../src/pose/poseSequence';
+
+/** One of the exercise's three catalog faults, or any deviation, on one rep. */
+export type RepFault = { repIndex: number } & ({ faultIndex: number } | { deviation: Deviation });
+
+export interface DemonstrationSetOptions extends FilmingSetup, Partial<FrameSize> {
+  repCount?: number;
+  faults?: readonly RepFault[];
+  /** Time held in the start position before the first rep and after the last. */
+  leadInMs?: number;
+  leadOutMs?: number;
+  /** The duration of a clean rep and its rest. */
+  repDurationMs?: number;
+  framesPerSecond?: number;
+}
+
+export interface DemonstrationSet extends FilmingSetup, FrameSize {
+  durationMs: number;
+  /** One for each frame. */
+  timestampsMs: number[];
+  reps: { startMs: number; turnaroundMs: number; endMs: number }[];
+  /** In pixels of the frame. */
+  camera: FigureCamera;
+  /** Outside the set, the figure holds its start position. */
+  getPose(timestampMs: number): FigurePose;
+}
+
+const PORTRAIT_SIZE: FrameSize = { width: 360, height: 640 };
+const LANDSCAPE_SIZE: FrameSize = { width: 640, height: 360 };
+/** The margin around the lifter, as fractions of the frame. */
+const MARGIN_FRACTIONS = { portrait: { x: 0.07, y: 0.17 }, landscape: { x: 0.12, y: 0.1 } };
+
+function getRepDeviation(options: DemonstrationSetOptions, repIndex: number): Deviation {
+  return (options.faults ?? [])
+    .filter((fault) => fault.repIndex === repIndex)
+    .map((fault) =>
+      'deviation' in fault
+        ? fault.deviation
+        : getFaultDeviation(options.exerciseId, fault.faultIndex),
+    )
+    .reduce((merged, deviation) => ({ ...merged, ...deviation }), {});
+}
+
+/** A rep returns to where the next one starts, so the rows that are read at the start take the next rep's values. */
+function getReturnDeviation(exercise: Exercise, current: Deviation, next: Deviation): Deviation {
+  const startEntries = Object.entries(exercise.rows)
+    .filter(([, row]) => row.phase === 'start')
+    .map(([metric]) => [metric, next[metric as keyof Deviation]]);
+  return { ...current, ...Object.fromEntries(startEntries) };
+}
+
+/** Frames the clean rep, so that faults do not move the camera. */
+function frameLifter({ exerciseId, cameraAngle }: FilmingSetup, size: FrameSize): FigureCamera {
+  const margins = MARGIN_FRACTIONS[size.width > size.height ? 'landscape' : 'portrait'];
+  const marginX = margins.x * size.width;
+  const marginY = margins.y * size.height;
+  const bodies = sampleRepPoses(exerciseId).map((pose) => ({ ...pose, equipment: [] }));
+  const camera = fitCamera(bodies, getCameraView(exerciseId, cameraAngle), {
+    width: size.width - 2 * marginX,
+    height: size.height - 2 * marginY,
+    padding: 0,
+  });
+  return { ...camera, originX: camera.originX + marginX, originY: camera.originY + marginY };
+}
+
+/** The figure doing a set in front of a still camera, as a function of the timestamp. */
+export function createDemonstrationSet(options: DemonstrationSetOptions): DemonstrationSet {
+  const { exerciseId, cameraAngle, repCount = 5, leadInMs = 1000, leadOutMs = 1000 } = options;
+  const { repDurationMs = DEMONSTRATION_REP_MS, framesPerSecond = 30 } = options;
+  const strayFault = options.faults?.find(({ repIndex }) => repIndex < 0 || repIndex >= repCount);
+  if (strayFault) {
+    throw new RangeError(`repIndex is ${strayFault.repIndex}; expected 0 to ${repCount - 1}`);
+  }
+  const exercise = getExercise(exerciseId);
+  const isHorizontal = exercise.posture === 'supine' || exercise.posture === 'prone';
+  const defaultSize = isHorizontal ? LANDSCAPE_SIZE : PORTRAIT_SIZE;
+  const { width = defaultSize.width, height = defaultSize.height } = options;
+
+  let nextStartMs = leadInMs;
+  const plans = Array.from({ length: repCount }, (_, repIndex) => {
+    const deviation = getRepDeviation(options, repIndex);
+    const next = getRepDeviation(options, repIndex + 1);
+    const timing = getRepTiming(exercise.firstPhase, repDurationMs, deviation.tempo ?? 0);
+    const startMs = nextStartMs;
+    nextStartMs += timing.durationMs;
+    return { startMs, timing, deviation, returning: getReturnDeviation(exercise, deviation, next) };
+  });
+  const durationMs = nextStartMs + leadOutMs;
+  const frameCount = Math.ceil((durationMs * framesPerSecond) / 1000);
+
+  return {
+    exerciseId,
+    cameraAngle,
+    width,
+    height,
+    durationMs,
+    timestampsMs: Array.from({ length: frameCount }, (_, index) =>
+      Math.round((index * 1000) / framesPerSecond),
+    ),
+    reps: plans.map(({ startMs, timing }) => ({
+      startMs,
+      turnaroundMs: startMs + timing.outboundMs + timing.holdMs / 2,
+      endMs: startMs + timing.outboundMs + timing.holdMs + timing.returnMs,
+    })),
+    camera: frameLifter(options, { width, height }),
+    getPose(timestampMs) {
+      const plan = plans.filter(({ startMs }) => startMs <= timestampMs).at(-1) ?? plans[0];
+      if (!plan) return getExercisePose(exerciseId, { progress: 0, isLifting: false });
+      const elapsedMs = timestampMs - plan.startMs;
+      const deviation = elapsedMs < plan.timing.outboundMs ? plan.deviation : plan.returning;
+      return getExercisePose(exerciseId, getRepMoment(plan.timing, elapsedMs), deviation);
+    },
+  };
+}

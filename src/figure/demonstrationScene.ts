@@ -1,0 +1,53 @@
+import { getExercise } from '../exercises/catalog';
+import type { ExerciseId } from '../exercises/identifiers';
+import { sampleRepPoses } from './exercisePose';
+import { getFaultDeviation, getRepVariant, type RepVariant } from './faults';
+import {
+  fitCameraToVolumes,
+  getFloorRadius,
+  getFloorVolume,
+  getPoseVolumes,
+  type FigureBox,
+} from './fitCamera';
+import type { FigureCamera } from './projection';
+import { DEMONSTRATION_REP_MS, getLiftingTimeMs, getRepTiming, type RepTiming } from './repTiming';
+import { getShowcaseView } from './views';
+
+/** Everything about a looping demonstration that stays the same from frame to frame. */
+export interface DemonstrationScene extends RepVariant {
+  exerciseId: ExerciseId;
+  timing: RepTiming;
+  /** The time in the loop at which the variant is plainest. */
+  peakTimeMs: number;
+  /** Its yaw is the initial one. */
+  camera: FigureCamera;
+  floorRadius: number;
+}
+
+const PITCH_DEG = 9;
+const FITTED_YAWS_DEG = Array.from({ length: 16 }, (_, index) => index * 22.5);
+
+/** The camera holds every fault from every side, so that neither choice rescales the figure. */
+export function createDemonstrationScene(
+  exerciseId: ExerciseId,
+  faultIndex: number | null,
+  box: FigureBox,
+): DemonstrationScene {
+  const { faults, firstPhase } = getExercise(exerciseId);
+  const poses = [{}, ...faults.map((_, index) => getFaultDeviation(exerciseId, index))].flatMap(
+    (deviation) => sampleRepPoses(exerciseId, deviation),
+  );
+  const floorRadius = getFloorRadius(poses);
+  const camera = fitCameraToVolumes(
+    [...poses.flatMap(getPoseVolumes), getFloorVolume(floorRadius)],
+    [
+      { yawDeg: getShowcaseView(exerciseId).yawDeg, pitchDeg: PITCH_DEG },
+      ...FITTED_YAWS_DEG.map((yawDeg) => ({ yawDeg, pitchDeg: PITCH_DEG })),
+    ],
+    box,
+  );
+  const variant = getRepVariant(exerciseId, faultIndex);
+  const timing = getRepTiming(firstPhase, DEMONSTRATION_REP_MS, variant.deviation.tempo ?? 0);
+  const peakTimeMs = getLiftingTimeMs(timing, variant.peakProgress);
+  return { ...variant, exerciseId, timing, peakTimeMs, camera, floorRadius };
+}

@@ -1,0 +1,94 @@
+import { getExercise } from '../exercises/catalog';
+import type { Exercise, Fault, Phase, RowDefinition } from '../exercises/exercise';
+import type { ExerciseId, Metric } from '../exercises/identifiers';
+import type { PoseMeasurementId } from '../exercises/measurements';
+import type { Deviation } from './deviation';
+import type { BodyPart } from './skeleton';
+import { getShowcaseProgress } from './views';
+
+/** A clean rep or one fault of an exercise, with all that is needed to draw it. */
+export interface RepVariant {
+  deviation: Deviation;
+  highlightedParts: BodyPart[];
+  /** The progress in the concentric phase at which the variant is plainest. */
+  peakProgress: number;
+}
+
+const THIGHS: BodyPart[] = ['leftThigh', 'rightThigh'];
+const LEGS: BodyPart[] = [...THIGHS, 'leftShin', 'rightShin'];
+const LOWER_LEGS: BodyPart[] = ['leftShin', 'rightShin', 'leftFoot', 'rightFoot'];
+const UPPER_ARMS: BodyPart[] = ['leftUpperArm', 'rightUpperArm'];
+const ARMS: BodyPart[] = [...UPPER_ARMS, 'leftForearm', 'rightForearm'];
+
+const MEASURED_PARTS: Record<PoseMeasurementId, BodyPart[]> = {
+  thighAngle: THIGHS,
+  hipAngle: ['trunk', 'pelvis', ...THIGHS],
+  armElevation: UPPER_ARMS,
+  shoulderExtension: UPPER_ARMS,
+  pullDistance: ARMS,
+  trunkLean: ['trunk'],
+  trunkRange: ['trunk'],
+  bodyLineAngle: ['trunk', 'pelvis', ...THIGHS],
+  hipElevation: ['trunk', 'pelvis'],
+  kneeNarrowing: LEGS,
+  kneeOffset: LEGS,
+  heelLift: LOWER_LEGS,
+  footDisplacement: LOWER_LEGS,
+  neckAngle: ['head', 'neck'],
+  earClearance: ['neck', ...UPPER_ARMS],
+  shoulderTilt: ['trunk', ...UPPER_ARMS],
+  wristTilt: ARMS,
+};
+
+const PEAK_PROGRESS: Record<Phase, number> = {
+  start: 0,
+  turnaround: 1,
+  concentric: 0.55,
+  earlyConcentric: 1,
+  rep: 1,
+};
+/** A lift from a dead stop has to leave the start before its early phase can differ. */
+const EARLY_LIFT_PROGRESS = 0.35;
+
+function getRow(exercise: Exercise, metric: Metric): RowDefinition | undefined {
+  return metric === 'tempo' || metric === 'consistency' ? undefined : exercise.rows[metric];
+}
+
+/** The parts that the row measures. Tempo and consistency color the limbs that set the range. */
+export function getHighlightedParts(exerciseId: ExerciseId, metric: Metric): BodyPart[] {
+  const exercise = getExercise(exerciseId);
+  const row = getRow(exercise, metric) ?? exercise.rows.depth;
+  const parts = row ? MEASURED_PARTS[row.measurementId] : [];
+  return exercise.workingLimb ? parts.filter((part) => !part.startsWith('left')) : parts;
+}
+
+function getFault(exerciseId: ExerciseId, faultIndex: number): Fault {
+  const { faults } = getExercise(exerciseId);
+  const fault = faults[faultIndex];
+  if (!fault)
+    throw new RangeError(`faultIndex is ${faultIndex}; expected 0 to ${faults.length - 1}`);
+  return fault;
+}
+
+export function getFaultDeviation(exerciseId: ExerciseId, faultIndex: number): Deviation {
+  const { metric, change } = getFault(exerciseId, faultIndex);
+  return { [metric]: change };
+}
+
+/** faultIndex null is the clean rep. */
+export function getRepVariant(exerciseId: ExerciseId, faultIndex: number | null): RepVariant {
+  const showcaseProgress = getShowcaseProgress(exerciseId);
+  if (faultIndex === null) {
+    return { deviation: {}, highlightedParts: [], peakProgress: showcaseProgress };
+  }
+  const exercise = getExercise(exerciseId);
+  const { metric } = getFault(exerciseId, faultIndex);
+  const phase = getRow(exercise, metric)?.phase;
+  const isEarlyLift = phase === 'earlyConcentric' && exercise.firstPhase === 'concentric';
+  const phaseProgress = phase ? PEAK_PROGRESS[phase] : showcaseProgress;
+  return {
+    deviation: getFaultDeviation(exerciseId, faultIndex),
+    highlightedParts: getHighlightedParts(exerciseId, metric),
+    peakProgress: isEarlyLift ? EARLY_LIFT_PROGRESS : phaseProgress,
+  };
+}

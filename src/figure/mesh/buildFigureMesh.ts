@@ -1,0 +1,77 @@
+'worklet';
+
+import { KEYPOINT_NAMES } from '../../pose/poseSequence';
+import { createViewTransform, type FigureView } from '../projection';
+import { SIDES, type BodyPart, type FigurePose } from '../skeleton';
+import { buildEquipmentParts } from './equipmentParts';
+import { fadeLimbEnd } from './limb';
+import { buildArmParts, buildLegParts } from './limbParts';
+import type { Joint, Part } from './part';
+import { buildSphere, type Materials, type Shape, type Sphere } from './shape';
+import { buildHeadParts, buildTrunkParts, createColorGetter, getTrunk } from './trunkParts';
+
+export interface MeshOptions {
+  materials: Materials;
+  highlightedParts?: readonly BodyPart[];
+  /** True by default. */
+  hasArms?: boolean;
+}
+
+/**
+ * Orders parts far to near. A joint's sphere is painted before the first part that meets there,
+ * and a later limb fades out where it enters that part.
+ */
+function flattenParts(parts: Part[]): Shape[] {
+  const sortedParts = [...parts].sort((a, b) => a.depth - b.depth);
+  const spheresById = new Map<string, Sphere>();
+  sortedParts.forEach((part) =>
+    part.joints.forEach(({ id, end }) => {
+      if (end && !spheresById.has(id)) spheresById.set(id, end.sphere);
+    }),
+  );
+  const paintedJoints = new Map<string, Joint>();
+  return sortedParts.flatMap((part) => {
+    const spheres: Sphere[] = [];
+    part.joints.forEach((joint) => {
+      const paintedJoint = paintedJoints.get(joint.id);
+      const sphere = spheresById.get(joint.id);
+      if (paintedJoint) {
+        if (joint.end) fadeLimbEnd(joint.end, paintedJoint.end?.direction);
+      } else if (sphere) {
+        paintedJoints.set(joint.id, joint);
+        spheres.push(sphere);
+      }
+    });
+    return spheres
+      .sort((a, b) => a.center.z - b.center.z)
+      .map(buildSphere)
+      .concat(part.shapes);
+  });
+}
+
+/** The shapes of the body and its equipment, in painting order. */
+export function buildFigureMesh(pose: FigurePose, view: FigureView, options: MeshOptions): Shape[] {
+  const { materials } = options;
+  const toView = createViewTransform(view);
+  const joints = { ...pose.joints };
+  KEYPOINT_NAMES.forEach((name) => {
+    joints[name] = toView(joints[name]);
+  });
+  const trunk = getTrunk(joints);
+  const getColor = createColorGetter(trunk, materials, options.highlightedParts ?? []);
+  const context = { joints, trunk, materials, getColor };
+  const headParts = buildHeadParts(joints, trunk, materials, getColor);
+  const bodyParts = [
+    ...buildTrunkParts(trunk, materials, getColor),
+    ...headParts,
+    ...SIDES.flatMap((side) => buildLegParts(context, side)),
+    ...(options.hasArms === false ? [] : SIDES).flatMap((side) =>
+      buildArmParts(context, side, pose.palms && toView(pose.palms[side])),
+    ),
+  ];
+  const equipmentContext = { toView, materials, trunk, headDepth: headParts[1].depth, bodyParts };
+  return flattenParts([
+    ...bodyParts,
+    ...pose.equipment.flatMap((item) => buildEquipmentParts(item, equipmentContext)),
+  ]);
+}

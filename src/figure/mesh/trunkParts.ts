@@ -1,0 +1,164 @@
+'worklet';
+
+import { BONE_LENGTHS, type BodyPart, type Skeleton } from '../skeleton';
+import {
+  addScaled,
+  clamp,
+  cross,
+  getDirection,
+  getLength,
+  getMidpoint,
+  lerp,
+  lerpVector,
+  normalize,
+  orthonormalize,
+  smoothstep,
+  subtract,
+  type Vector3,
+} from '../vector';
+import { buildLimb } from './limb';
+import { LIMB_PROFILES } from './limbProfiles';
+import { buildLoft } from './loft';
+import { LOWER_TRUNK_RINGS, UPPER_TRUNK_RINGS } from './loftProfiles';
+import type { Part } from './part';
+import { createColor, type Materials, type Rgb, type Shape } from './shape';
+
+/** The trunk's position and axes in view space, and the paint depths that other parts are ordered against. */
+export interface Trunk {
+  pelvis: Vector3;
+  chest: Vector3;
+  up: Vector3;
+  forward: Vector3;
+  hipAxis: Vector3;
+  shoulderAxis: Vector3;
+  chestDepth: number;
+}
+
+export type ColorGetter = (part: BodyPart, material: Rgb, depth: number) => Float32Array;
+
+/** Shorts take the highlight darker, so that their hem still shows. */
+const CLOTHED_HIGHLIGHT_BRIGHTNESS = 0.8;
+/** The face's view-space z below which the head is painted behind the trunk. */
+const FACING_AWAY_Z = -0.65;
+
+export function getTrunk(joints: Skeleton): Trunk {
+  const pelvis = getMidpoint(joints.leftHip, joints.rightHip);
+  const chest = getMidpoint(joints.leftShoulder, joints.rightShoulder);
+  const up = getDirection(pelvis, chest);
+  const hipAxis = getDirection(joints.rightHip, joints.leftHip);
+  return {
+    pelvis,
+    chest,
+    up,
+    forward: normalize(cross(hipAxis, up)),
+    hipAxis,
+    shoulderAxis: getDirection(joints.rightShoulder, joints.leftShoulder),
+    chestDepth: lerp(pelvis.z, chest.z, 0.8),
+  };
+}
+
+export function createColorGetter(
+  trunk: Trunk,
+  materials: Materials,
+  highlightedParts: readonly BodyPart[],
+): ColorGetter {
+  const centerDepth = (trunk.pelvis.z + trunk.chest.z) / 2;
+  return (part, material, depth) => {
+    const brightness = 1 - materials.depthDarkening * smoothstep(0, 0.3, centerDepth - depth);
+    if (!highlightedParts.includes(part)) return createColor(material, brightness, 1);
+    const shade = material === materials.shorts ? CLOTHED_HIGHLIGHT_BRIGHTNESS : 1;
+    return createColor(materials.highlight, brightness * shade, 1);
+  };
+}
+
+export function buildTrunkParts(trunk: Trunk, materials: Materials, getColor: ColorGetter): Part[] {
+  const { pelvis, chest, up } = trunk;
+  const extension = getLength(subtract(chest, pelvis)) - BONE_LENGTHS.trunk;
+  const buildRings = (rings: typeof LOWER_TRUNK_RINGS): Shape =>
+    buildLoft(
+      rings.map(({ vertices, height, isClothed }) => {
+        const fraction = clamp(height / BONE_LENGTHS.trunk, 0, 1);
+        const xAxis = normalize(lerpVector(trunk.hipAxis, trunk.shoulderAxis, fraction));
+        const origin = addScaled(pelvis, up, extension * fraction);
+        const depth = origin.z + up.z * height;
+        return {
+          vertices,
+          basis: { origin, xAxis, yAxis: up, zAxis: normalize(cross(xAxis, up)) },
+          color: isClothed
+            ? getColor('pelvis', materials.shorts, depth)
+            : getColor('trunk', materials.shirt, depth),
+        };
+      }),
+      up,
+    );
+  return [
+    {
+      depth: lerp(pelvis.z, chest.z, 0.2),
+      shapes: [buildRings(LOWER_TRUNK_RINGS)],
+      joints: [{ id: 'leftHip' }, { id: 'rightHip' }],
+      anchors: [pelvis],
+    },
+    {
+      depth: trunk.chestDepth,
+      shapes: [buildRings(UPPER_TRUNK_RINGS)],
+      joints: [{ id: 'leftShoulder' }, { id: 'rightShoulder' }, { id: 'neckBase' }],
+      anchors: [chest],
+    },
+  ];
+}
+
+export function buildHeadParts(
+  joints: Skeleton,
+  trunk: Trunk,
+  materials: Materials,
+  getColor: ColorGetter,
+): [neck: Part, head: Part] {
+  const center = getMidpoint(joints.leftEar, joints.rightEar);
+  const face = getDirection(center, joints.nose);
+  const lateralAxis = orthonormalize(trunk.shoulderAxis, face);
+  const headUp = cross(face, lateralAxis);
+  const getHeadPoint = (up: number, forward: number): Vector3 =>
+    addScaled(addScaled(center, headUp, up), face, forward);
+  const neck = buildLimb(
+    LIMB_PROFILES.neck,
+    addScaled(addScaled(trunk.chest, trunk.up, 0.025), trunk.forward, -0.018),
+    getHeadPoint(-0.035, -0.018),
+    lateralAxis,
+    (_, depth) => getColor('neck', materials.body, depth),
+  );
+  const head = buildLimb(
+    LIMB_PROFILES.head,
+    getHeadPoint(0.018, -0.002),
+    getHeadPoint(-0.072, 0.044),
+    lateralAxis,
+    (_, depth) => getColor('head', materials.body, depth),
+  );
+  // Seen from the feet, a lying figure's chest hides its chin although its face is not turned away.
+  const isBehindChest = face.z < FACING_AWAY_Z || trunk.up.z < FACING_AWAY_Z;
+  const neckDepth = trunk.chestDepth + (isBehindChest ? -0.002 : 0.001);
+  const headDepth =
+    face.z < FACING_AWAY_Z && trunk.up.z < -FACING_AWAY_Z
+      ? neckDepth - 0.001
+      : Math.max(isBehindChest ? -Infinity : center.z, neckDepth + 0.001);
+  return [
+    {
+      depth: neckDepth,
+      shapes: [neck.shape],
+      joints: [
+        { id: 'neckBase', end: neck.start },
+        { id: 'neckTop', end: neck.end },
+      ],
+      anchors: [],
+    },
+    {
+      depth: headDepth,
+      shapes: [head.shape],
+      joints: [
+        { id: 'cranium', end: head.start },
+        { id: 'chin', end: head.end },
+        { id: 'neckTop' },
+      ],
+      anchors: [center],
+    },
+  ];
+}

@@ -1,0 +1,115 @@
+'worklet';
+
+import type { Deviation } from '../deviation';
+import { createBarbell, PLATE, type Pad } from '../equipment';
+import {
+  assembleSkeleton,
+  createTorso,
+  extendBone,
+  getRemainingSpan,
+  mapSides,
+  plantFoot,
+  solveArm,
+  type Leg,
+  type Torso,
+} from '../kinematics';
+import {
+  BONE_LENGTHS,
+  GRIP_DISTANCE,
+  HALF_WIDTHS,
+  SIDE_SIGNS,
+  SIDES,
+  type FigurePose,
+  type Pair,
+} from '../skeleton';
+import { addScaled, createVector, lerp, smoothstep, X_AXIS, Y_AXIS, type Vector3 } from '../vector';
+import { getLiftWeight, type RepMoment } from './motion';
+
+interface HingeAngles {
+  shinLeanDeg: number;
+  thighLeanDeg: number;
+  leanDeg: number;
+  neckDeg: number;
+  heelLiftDeg: number;
+}
+
+const START: HingeAngles = {
+  shinLeanDeg: 4,
+  thighLeanDeg: -41,
+  leanDeg: 47,
+  neckDeg: -8,
+  heelLiftDeg: 0,
+};
+const LOCKOUT = { shinLeanDeg: 2, thighLeanDeg: 0, leanDeg: -1 };
+const HIP_TRAVEL_DEG =
+  START.leanDeg - START.thighLeanDeg - (LOCKOUT.leanDeg - LOCKOUT.thighLeanDeg);
+const ANKLE_Z = -0.04;
+const BAR_Z = ANKLE_Z + 0.125;
+const GRIP_X = 0.25;
+const ARM_REACH = BONE_LENGTHS.upperArm + BONE_LENGTHS.forearm - 0.001;
+
+function solveHinge(angles: HingeAngles): { torso: Torso; legs: Pair<Leg>; barCenter: Vector3 } {
+  const legs = mapSides((_, sign) => {
+    const foot = plantFoot(sign * 0.13, ANKLE_Z, 10, angles.heelLiftDeg);
+    const knee = extendBone(foot.ankle, BONE_LENGTHS.shin, sign * 0.12, angles.shinLeanDeg);
+    return { knee, ...foot };
+  });
+  const hip = extendBone(legs.left.knee, BONE_LENGTHS.thigh, HALF_WIDTHS.hip, angles.thighLeanDeg);
+  const torso = createTorso({ ...angles, pelvis: createVector(0, hip.y, hip.z) });
+  // The bar swings out after shoulders that pass in front of it.
+  const barZ = BAR_Z + 0.3 * Math.max(0, torso.chest.z - BAR_Z);
+  const levelSpan = Math.hypot(GRIP_X - HALF_WIDTHS.shoulder, barZ - torso.chest.z);
+  const barY = torso.chest.y - getRemainingSpan(ARM_REACH, levelSpan) - GRIP_DISTANCE;
+  return { torso, legs, barCenter: createVector(0, barY, barZ) };
+}
+
+function createBlocks(): Pad[] {
+  const { y, z } = solveHinge(START).barCenter;
+  const height = y - PLATE.radius;
+  return SIDES.map((side) => {
+    const x = (SIDE_SIGNS[side] * (PLATE.inner + PLATE.outer)) / 2;
+    return {
+      type: 'pad',
+      from: createVector(x, height, z - 0.13),
+      to: createVector(x, height, z + 0.13),
+      width: 0.16,
+      thickness: height,
+      supports: [],
+    };
+  });
+}
+
+const BLOCKS = createBlocks();
+
+export function getHalfDeadliftPose(moment: RepMoment, deviation: Required<Deviation>): FigurePose {
+  const { progress, isLifting } = moment;
+  const travel = progress * (1 + deviation.depth / HIP_TRAVEL_DEG);
+  const cleanLeanDeg = lerp(START.leanDeg, LOCKOUT.leanDeg, travel);
+  const cleanThighDeg = lerp(START.thighLeanDeg, LOCKOUT.thighLeanDeg, travel);
+  // The knees straighten first, which tips the trunk past its starting lean.
+  const hipRise =
+    isLifting && deviation.trunk !== 0
+      ? smoothstep(0, 0.3, progress) * (1 - smoothstep(0.4, 1, progress))
+      : 0;
+  const { torso, legs, barCenter } = solveHinge({
+    shinLeanDeg: lerp(lerp(START.shinLeanDeg, LOCKOUT.shinLeanDeg, travel), -6, hipRise),
+    thighLeanDeg: lerp(cleanThighDeg, -9, hipRise),
+    leanDeg: lerp(cleanLeanDeg, START.leanDeg + deviation.trunk, hipRise),
+    neckDeg:
+      lerp(START.neckDeg, 0, travel) + deviation.headNeck * (1 - smoothstep(0.1, 1, progress)),
+    heelLiftDeg: deviation.footing * getLiftWeight(moment),
+  });
+  const palms = mapSides((_, sign) => addScaled(barCenter, X_AXIS, sign * GRIP_X));
+  const arms = mapSides((side, sign) =>
+    solveArm(
+      torso.shoulders[side],
+      addScaled(palms[side], Y_AXIS, GRIP_DISTANCE),
+      createVector(sign * 0.5, 0, -1),
+    ),
+  );
+  return {
+    joints: assembleSkeleton(torso, legs, arms),
+    equipment: [...BLOCKS, createBarbell(barCenter, X_AXIS)],
+    palms,
+  };
+}

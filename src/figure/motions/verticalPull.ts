@@ -1,0 +1,119 @@
+'worklet';
+
+import type { Deviation } from '../deviation';
+import {
+  BENCH_HEIGHT,
+  createBar,
+  createBench,
+  createCable,
+  createFrameRod,
+  type Equipment,
+} from '../equipment';
+import {
+  assembleSkeleton,
+  createTorso,
+  getPelvisBelow,
+  mapSides,
+  solveArm,
+  type Arm,
+  type Torso,
+} from '../kinematics';
+import {
+  BONE_LENGTHS,
+  GRIP_DISTANCE,
+  SIDE_SIGNS,
+  SIDES,
+  type FigurePose,
+  type Pair,
+} from '../skeleton';
+import {
+  add,
+  addScaled,
+  cosDeg,
+  createVector,
+  lerp,
+  sinDeg,
+  subtract,
+  X_AXIS,
+  Y_AXIS,
+  type Vector3,
+} from '../vector';
+import { createHangingLegs, createSeatedLegs } from './limbs';
+import { getSwingWeight, type RepMoment } from './motion';
+
+const ARM_LENGTH = BONE_LENGTHS.upperArm + BONE_LENGTHS.forearm;
+const GRIP_X = 0.37;
+/** The wrists' height above the shoulders with the arms straight and at the end of the pull. */
+const WRIST_RISE = { start: 0.522, end: 0.02 };
+
+const SEAT = createBench(-0.3, 0.1, 0);
+const PULLEY = createVector(0, 1.82, -0.04);
+
+const PULL_UP_BAR = createVector(0, 2.12, 0.08);
+const PULL_UP_BAR_HALF_LENGTH = 0.6;
+const PULL_UP_RIG: Equipment[] = [
+  createBar(PULL_UP_BAR, X_AXIS, PULL_UP_BAR_HALF_LENGTH),
+  ...SIDES.map((side) => {
+    const end = addScaled(PULL_UP_BAR, X_AXIS, SIDE_SIGNS[side] * PULL_UP_BAR_HALF_LENGTH);
+    return createFrameRod(addScaled(end, Y_AXIS, -0.04), addScaled(end, Y_AXIS, 0.16));
+  }),
+];
+
+/** From the shoulders' midpoint to the middle of the bar, on a path that passes in front of the face. */
+function getBarOffset(progress: number, shortfallPercent: number): Vector3 {
+  const end = WRIST_RISE.end + (shortfallPercent / 100) * ARM_LENGTH;
+  const rise = lerp(WRIST_RISE.start, end, progress);
+  const travel = (WRIST_RISE.start - rise) / (WRIST_RISE.start - WRIST_RISE.end);
+  return createVector(0, rise + GRIP_DISTANCE, lerp(0.04, 0.17, sinDeg(90 * travel)));
+}
+
+function gripBar(
+  torso: Torso,
+  center: Vector3,
+  axis: Vector3,
+): { arms: Pair<Arm>; palms: Pair<Vector3> } {
+  const palms = mapSides((_, sign) => addScaled(center, axis, sign * GRIP_X));
+  const arms = mapSides((side, sign) =>
+    solveArm(
+      torso.shoulders[side],
+      addScaled(palms[side], Y_AXIS, -GRIP_DISTANCE),
+      createVector(sign * 0.7, -1, 0.3),
+    ),
+  );
+  return { arms, palms };
+}
+
+export function getLatPulldownPose(
+  { progress }: RepMoment,
+  deviation: Required<Deviation>,
+): FigurePose {
+  const torso = createTorso({
+    pelvis: createVector(0, BENCH_HEIGHT + 0.09, -0.1),
+    leanDeg: lerp(-4, -14 + deviation.trunk, progress),
+    neckDeg: (-2 + deviation.headNeck) * progress,
+  });
+  const tiltDeg = deviation.symmetry * progress;
+  const axis = createVector(cosDeg(tiltDeg), sinDeg(tiltDeg), 0);
+  const center = add(torso.chest, getBarOffset(progress, deviation.depth));
+  const { arms, palms } = gripBar(torso, center, axis);
+  const pulley = createFrameRod(addScaled(PULLEY, X_AXIS, -0.05), addScaled(PULLEY, X_AXIS, 0.05));
+  return {
+    joints: assembleSkeleton(torso, createSeatedLegs(torso, 0.31, 0), arms),
+    equipment: [SEAT, pulley, createCable(center, PULLEY), createBar(center, axis, 0.56)],
+    palms,
+  };
+}
+
+export function getPullUpPose({ progress }: RepMoment, deviation: Required<Deviation>): FigurePose {
+  const leanDeg = -8 + deviation.trunk * getSwingWeight(progress);
+  const chest = subtract(PULL_UP_BAR, getBarOffset(progress, deviation.depth));
+  const torso = createTorso({
+    pelvis: getPelvisBelow(chest, leanDeg),
+    leanDeg,
+    neckDeg: (-6 + deviation.headNeck) * progress,
+    tiltDeg: deviation.symmetry * progress,
+  });
+  const { arms, palms } = gripBar(torso, PULL_UP_BAR, X_AXIS);
+  const legs = createHangingLegs(torso, -4 - 1.6 * leanDeg, 42);
+  return { joints: assembleSkeleton(torso, legs, arms), equipment: PULL_UP_RIG, palms };
+}

@@ -1,0 +1,141 @@
+import { Canvas, Picture } from '@shopify/react-native-skia';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { View, type AccessibilityActionEvent } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import {
+  cancelAnimation,
+  Easing,
+  ReduceMotion,
+  useDerivedValue,
+  useSharedValue,
+  withDecay,
+  withRepeat,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import { getExercise } from '../../exercises/catalog';
+import type { ExerciseId } from '../../exercises/identifiers';
+import { createDemonstrationScene } from '../../figure/demonstrationScene';
+import { DEMONSTRATION_REP_MS } from '../../figure/repTiming';
+import { drawDemonstration } from './drawDemonstration';
+import { getFigureRenderer } from './getFigureRenderer';
+import { recordPicture } from './recordPicture';
+import { useFigurePalette } from './useFigurePalette';
+
+interface DemonstrationProps {
+  exerciseId: ExerciseId;
+  /** Null shows the clean rep. */
+  faultIndex: number | null;
+  /** The screen owns this state, and starts it as true under Reduce Motion. */
+  isPaused: boolean;
+  width: number;
+  height: number;
+}
+
+const PADDING = 8;
+const YAW_DEG_PER_POINT = 0.6;
+/** A drag rotates after this much horizontal travel, and leaves a vertical one to the scroll view. */
+const DRAG_THRESHOLD = 8;
+const SPIN_DECELERATION = 0.994;
+const ROTATION_STEP_DEG = 45;
+const ROTATE_ACTIONS = [
+  { name: 'rotateLeft', label: 'Rotate left' },
+  { name: 'rotateRight', label: 'Rotate right' },
+];
+
+/** Counts milliseconds while isPlaying. It moves to startMs whenever resetKey changes. */
+function useLoopClock(isPlaying: boolean, startMs: number, resetKey: string): SharedValue<number> {
+  const clockMs = useSharedValue(startMs);
+  useEffect(() => clockMs.set(startMs), [clockMs, startMs, resetKey]);
+  useEffect(() => {
+    if (!isPlaying) return undefined;
+    // Play is an explicit request for motion, so Reduce Motion does not stop it.
+    const reduceMotion = ReduceMotion.Never;
+    const loop = withTiming(clockMs.get() + DEMONSTRATION_REP_MS, {
+      duration: DEMONSTRATION_REP_MS,
+      easing: Easing.linear,
+      reduceMotion,
+    });
+    clockMs.set(withRepeat(loop, -1, false, undefined, reduceMotion));
+    return () => cancelAnimation(clockMs);
+  }, [clockMs, isPlaying, startMs, resetKey]);
+  return clockMs;
+}
+
+function describeDemonstration(exerciseId: ExerciseId, faultIndex: number | null): string {
+  const { name, faults } = getExercise(exerciseId);
+  const fault = faultIndex === null ? undefined : faults[faultIndex];
+  return `${name} demonstration, ${fault ? `showing the fault: ${fault.label}` : 'with no fault'}`;
+}
+
+/** The looping 3D demonstration. It animates and rotates on the UI thread, with no render per frame. */
+export function Demonstration({
+  exerciseId,
+  faultIndex,
+  isPaused,
+  width,
+  height,
+}: DemonstrationProps): ReactElement {
+  const renderer = getFigureRenderer();
+  const palette = useFigurePalette();
+  const isFocused = useIsFocused();
+  const scene = useMemo(
+    () => createDemonstrationScene(exerciseId, faultIndex, { width, height, padding: PADDING }),
+    [exerciseId, faultIndex, width, height],
+  );
+  const clockMs = useLoopClock(
+    isFocused && !isPaused,
+    scene.peakTimeMs,
+    `${exerciseId}:${faultIndex}`,
+  );
+  const rotationDeg = useSharedValue(0);
+
+  const picture = useDerivedValue(() => {
+    const frame = {
+      elapsedMs: clockMs.get() % DEMONSTRATION_REP_MS,
+      rotationDeg: rotationDeg.get(),
+    };
+    return recordPicture(renderer, { width, height }, (canvas) =>
+      drawDemonstration(canvas, renderer, scene, palette, frame),
+    );
+  });
+
+  const drag = useMemo(
+    () =>
+      Gesture.Pan()
+        .withTestId('demonstration-drag')
+        .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+        .failOffsetY([-2 * DRAG_THRESHOLD, 2 * DRAG_THRESHOLD])
+        .onBegin(() => cancelAnimation(rotationDeg))
+        .onChange(({ changeX }) => rotationDeg.set(rotationDeg.get() + changeX * YAW_DEG_PER_POINT))
+        .onEnd(({ velocityX }) => {
+          const velocity = velocityX * YAW_DEG_PER_POINT;
+          rotationDeg.set(withDecay({ velocity, deceleration: SPIN_DECELERATION }));
+        }),
+    [rotationDeg],
+  );
+
+  function rotateByAction({ nativeEvent }: AccessibilityActionEvent): void {
+    const sign = nativeEvent.actionName === 'rotateLeft' ? -1 : 1;
+    rotationDeg.set(withTiming(rotationDeg.get() + sign * ROTATION_STEP_DEG));
+  }
+
+  return (
+    <GestureDetector gesture={drag} touchAction="pan-y">
+      <View
+        accessible
+        role="img"
+        aria-label={describeDemonstration(exerciseId, faultIndex)}
+        accessibilityActions={ROTATE_ACTIONS}
+        onAccessibilityAction={rotateByAction}
+        collapsable={false}
+      >
+        <Canvas style={{ width, height }}>
+          <Picture picture={picture} />
+        </Canvas>
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,55 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+import type { ReactElement } from 'react';
+
+import type { FilmingSetup } from '../../exercises/identifiers';
+import { getExercisePose, sampleRepPoses } from '../../figure/exercisePose';
+import { fitCamera } from '../../figure/fitCamera';
+import { getCameraView } from '../../figure/views';
+import { CachedDrawing } from './CachedDrawing';
+import { drawFigureContour } from './drawFigure';
+import { parseColor } from './figurePalette';
+import type { FigureRenderer } from './figureRenderer';
+
+interface GuideFigureProps extends FilmingSetup {
+  width: number;
+  height: number;
+  /** #RRGGBB. */
+  color: string;
+  isMirrored?: boolean;
+}
+
+const CONTOUR_WIDTH = 2.4;
+
+/** The outline of the start position, at the size and place that keep the whole rep in the box. */
+export function GuideFigure({
+  exerciseId,
+  cameraAngle,
+  width,
+  height,
+  color,
+  isMirrored = false,
+}: GuideFigureProps): ReactElement {
+  function drawGuide(canvas: SkCanvas, renderer: FigureRenderer): void {
+    const bodies = sampleRepPoses(exerciseId).map((pose) => ({ ...pose, equipment: [] }));
+    const view = getCameraView(exerciseId, cameraAngle);
+    const camera = fitCamera(bodies, view, { width, height, padding: CONTOUR_WIDTH });
+    if (isMirrored) {
+      canvas.translate(width, 0);
+      canvas.scale(-1, 1);
+    }
+    const pose = getExercisePose(exerciseId, { progress: 0, isLifting: false });
+    drawFigureContour(canvas, renderer, pose, camera, {
+      color: parseColor(color),
+      contourWidth: CONTOUR_WIDTH,
+    });
+  }
+
+  return (
+    <CachedDrawing
+      cacheKey={JSON.stringify(['guide', exerciseId, cameraAngle, color, isMirrored])}
+      width={width}
+      height={height}
+      draw={drawGuide}
+    />
+  );
+}

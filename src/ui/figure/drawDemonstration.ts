@@ -1,0 +1,27 @@
+'worklet';
+
+import type { SkCanvas } from '@shopify/react-native-skia';
+
+import type { DemonstrationScene } from '../../figure/demonstrationScene';
+import { getExercisePose } from '../../figure/exercisePose';
+import { getRepMoment } from '../../figure/repTiming';
+import { drawFigure } from './drawFigure';
+import { drawFloorRing, drawFloorShadow } from './drawFloor';
+import type { FigurePalette } from './figurePalette';
+import type { FigureRenderer } from './figureRenderer';
+
+/** One frame of scene, elapsedMs into its loop and turned by rotationDeg from its initial yaw. */
+export function drawDemonstration(
+  canvas: SkCanvas,
+  renderer: FigureRenderer,
+  scene: DemonstrationScene,
+  palette: FigurePalette,
+  { elapsedMs, rotationDeg }: { elapsedMs: number; rotationDeg: number },
+): void {
+  const { exerciseId, timing, deviation, highlightedParts } = scene;
+  const pose = getExercisePose(exerciseId, getRepMoment(timing, elapsedMs), deviation);
+  const camera = { ...scene.camera, yawDeg: scene.camera.yawDeg + rotationDeg };
+  drawFloorRing(canvas, renderer, camera, palette, scene.floorRadius);
+  drawFloorShadow(canvas, renderer, pose, camera, palette);
+  drawFigure(canvas, renderer, pose, camera, { palette, highlightedParts });
+}

@@ -1,0 +1,98 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+
+import type { ExerciseId } from '../../exercises/identifiers';
+import { getExercisePose, getStandingPose } from '../../figure/exercisePose';
+import { getRepVariant } from '../../figure/faults';
+import {
+  fitCameraToVolumes,
+  getFloorRadius,
+  getFloorVolume,
+  getPoseVolumes,
+  type FigureBox,
+} from '../../figure/fitCamera';
+import type { FigureView } from '../../figure/projection';
+import type { BodyPart, FigurePose } from '../../figure/skeleton';
+import { getShowcaseView, STANDING_VIEW } from '../../figure/views';
+import { drawFigure, drawFigureContour } from './drawFigure';
+import { drawFloorRing, drawFloorShadow } from './drawFloor';
+import { parseColor, type FigurePalette } from './figurePalette';
+import type { FigureRenderer } from './figureRenderer';
+
+export interface StillOptions {
+  /** Without it the figure stands. */
+  exerciseId?: ExerciseId;
+  faultIndex?: number | null;
+  /** 0 is the start and 1 the turnaround. By default, the moment that shows the most. */
+  progress?: number;
+  view?: FigureView;
+  variant?: 'solid' | 'outline';
+  /** The outline's color as #RRGGBB; the accent by default. */
+  color?: string;
+  /** Shows the clean rep as a contour behind the fault. */
+  hasReference?: boolean;
+  floor?: 'none' | 'shadow' | 'ring';
+}
+
+interface Subject {
+  pose: FigurePose;
+  referencePose: FigurePose | null;
+  highlightedParts: BodyPart[];
+}
+
+const CONTOUR_WIDTH = 1.3;
+/** The visible core of the shadow, which has to fit in the box. */
+const SHADOW_CORE_RADIUS = 0.4;
+
+function getSubject({ exerciseId, faultIndex, progress, hasReference }: StillOptions): Subject {
+  if (!exerciseId) return { pose: getStandingPose(), referencePose: null, highlightedParts: [] };
+  const { deviation, highlightedParts, peakProgress } = getRepVariant(
+    exerciseId,
+    faultIndex ?? null,
+  );
+  const moment = { progress: progress ?? peakProgress, isLifting: true };
+  const pose = getExercisePose(exerciseId, moment, deviation);
+  if (!hasReference) return { pose, referencePose: null, highlightedParts };
+  return {
+    // Plates would cover the difference between the two reps.
+    pose: {
+      ...pose,
+      equipment: pose.equipment.map((item) =>
+        item.type === 'bar' ? { ...item, hasPlates: false } : item,
+      ),
+    },
+    referencePose: { ...getExercisePose(exerciseId, moment), equipment: [] },
+    highlightedParts,
+  };
+}
+
+/** Draws one pose as large as box allows. */
+export function drawStill(
+  canvas: SkCanvas,
+  renderer: FigureRenderer,
+  options: StillOptions,
+  box: FigureBox,
+  palette: FigurePalette,
+): void {
+  const { exerciseId, variant = 'solid', floor = 'shadow' } = options;
+  const { referencePose, highlightedParts, ...subject } = getSubject(options);
+  const pose = variant === 'solid' ? subject.pose : { ...subject.pose, equipment: [] };
+  const view = options.view ?? (exerciseId ? getShowcaseView(exerciseId) : STANDING_VIEW);
+  const floorRadius = floor === 'ring' ? getFloorRadius([pose]) : SHADOW_CORE_RADIUS;
+  const volumes = [
+    ...getPoseVolumes(pose),
+    ...(referencePose ? getPoseVolumes(referencePose) : []),
+    ...(floor === 'none' ? [] : [getFloorVolume(floorRadius)]),
+  ];
+  const camera = fitCameraToVolumes(volumes, [view], box);
+  const color = options.color ? parseColor(options.color) : palette.reference;
+  const contour = { color, contourWidth: CONTOUR_WIDTH };
+
+  if (floor === 'ring') drawFloorRing(canvas, renderer, camera, palette, floorRadius);
+  if (floor !== 'none') drawFloorShadow(canvas, renderer, pose, camera, palette);
+  if (referencePose) {
+    drawFigureContour(canvas, renderer, referencePose, camera, { ...contour, hasArms: false });
+  }
+  if (variant === 'solid')
+    drawFigure(canvas, renderer, pose, camera, { palette, highlightedParts });
+  else drawFigureContour(canvas, renderer, pose, camera, contour);
+}
