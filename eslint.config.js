@@ -11,6 +11,7 @@ const FEATURES = [
   'report',
   'session',
   'settings',
+  'shell',
   'subscription',
   'training',
 ];

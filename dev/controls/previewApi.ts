@@ -1,0 +1,23 @@
+import type { FigureVideoOptions } from '../camera/renderFigureVideo';
+import type { PreviewControls } from './previewControls';
+
+/** What the app's window offers to the workbench around it and to browser tests. */
+export interface PreviewApi {
+  getControls(): PreviewControls;
+  setControls(changes: Partial<PreviewControls>): void;
+  subscribeToControls(listener: () => void): () => void;
+  skipFirstRun(): Promise<void>;
+  addSampleHistory(): Promise<void>;
+  navigate(path: string): void;
+  /** Acts as Android Back. */
+  navigateBack(): void;
+  renderFigureVideo(options: FigureVideoOptions): Promise<Blob>;
+}
+
+export const PREVIEW_READY_MESSAGE = 'formline-preview-ready';
+
+declare global {
+  interface Window {
+    formlinePreview: PreviewApi;
+  }
+}

@@ -1,0 +1,51 @@
+import type { PurchaseResult } from '../../src/services/billing';
+import type { CameraFailure, CameraPermission } from '../../src/services/camera';
+import type { FigureScenario } from '../camera/figureScenarios';
+
+export const CONTROLS_STORAGE_KEY = 'formline-preview-controls';
+
+export interface PreviewControls {
+  cameraSource: 'figure' | 'file' | 'webcam' | 'empty';
+  /** The video that the camera shows when cameraSource is 'file'. A reload forgets it. */
+  sourceFile: File | null;
+  figureScenario: FigureScenario;
+  cameraPermission: CameraPermission;
+  cameraFailure: CameraFailure | null;
+  freeBytes: number;
+  dateOffsetMs: number;
+  storeOutcome: PurchaseResult['outcome'];
+  fontScale: number;
+  isDatabaseBroken: boolean;
+}
+
+const DEFAULT_CONTROLS: PreviewControls = {
+  cameraSource: 'figure',
+  sourceFile: null,
+  figureScenario: 'oneFault',
+  cameraPermission: 'undetermined',
+  cameraFailure: null,
+  freeBytes: 32e9,
+  dateOffsetMs: 0,
+  storeOutcome: 'purchased',
+  fontScale: 1,
+  isDatabaseBroken: false,
+};
+
+const listeners = new Set<() => void>();
+let controls: PreviewControls | undefined;
+
+export function getControls(): PreviewControls {
+  const readStored = (): object => JSON.parse(localStorage.getItem(CONTROLS_STORAGE_KEY) ?? '{}');
+  return (controls ??= { ...DEFAULT_CONTROLS, ...readStored() });
+}
+
+export function setControls(changes: Partial<PreviewControls>): void {
+  controls = { ...getControls(), ...changes };
+  localStorage.setItem(CONTROLS_STORAGE_KEY, JSON.stringify({ ...controls, sourceFile: null }));
+  listeners.forEach((listener) => listener());
+}
+
+export function subscribeToControls(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}

@@ -1,0 +1,26 @@
+import type { FileExchange } from '../../src/services/fileExchange';
+import { pickBrowserFile } from './pickBrowserFile';
+
+/** A download stands in for the share sheet, and a file input for the document picker. */
+export const browserFileExchange: FileExchange = {
+  async shareFile({ fileName, mimeType, writeContent }) {
+    const chunks: BlobPart[] = [];
+    await writeContent(async (chunk) => void chunks.push(chunk.slice()));
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob(chunks, { type: mimeType }));
+    link.download = fileName;
+    link.click();
+  },
+
+  async pickFile() {
+    const file = await pickBrowserFile('');
+    if (!file) return null;
+    return {
+      fileName: file.name,
+      byteCount: file.size,
+      readChunk: async (offset, byteCount) =>
+        new Uint8Array(await file.slice(offset, offset + byteCount).arrayBuffer()),
+      discard: async () => undefined,
+    };
+  },
+};

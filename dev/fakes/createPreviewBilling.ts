@@ -1,0 +1,29 @@
+import type { BillingService } from '../../src/services/billing';
+import type { Clock } from '../../src/services/system';
+import { getControls } from '../controls/previewControls';
+import { FakeBillingService } from './FakeBillingService';
+
+const STORE_RECORD_KEY = 'formline-preview-store';
+
+/** A store that answers as the controls say and, like a real one, outlives a reload. */
+export function createPreviewBilling(clock: Clock): BillingService {
+  async function callStore<Result>(
+    request: (store: BillingService) => Promise<Result>,
+  ): Promise<Result> {
+    const store = new FakeBillingService(clock);
+    const storedRecord = localStorage.getItem(STORE_RECORD_KEY);
+    if (storedRecord) store.entitlement = JSON.parse(storedRecord);
+    store.purchaseOutcome = getControls().storeOutcome;
+    store.isReachable = store.purchaseOutcome !== 'unreachable';
+    const result = await request(store);
+    localStorage.setItem(STORE_RECORD_KEY, JSON.stringify(store.entitlement));
+    return result;
+  }
+
+  return {
+    getProduct: () => callStore((store) => store.getProduct()),
+    purchase: () => callStore((store) => store.purchase()),
+    restore: () => callStore((store) => store.restore()),
+    getEntitlement: () => callStore((store) => store.getEntitlement()),
+  };
+}

@@ -1,0 +1,33 @@
+import { registerRootComponent } from 'expo';
+import { router } from 'expo-router';
+
+import { App } from '../src/App';
+import { DEFAULT_SETTINGS } from '../src/domain/settings';
+import { completeOnboarding } from '../src/useCases/settings';
+import { renderFigureVideo } from './camera/renderFigureVideo';
+import { PREVIEW_READY_MESSAGE } from './controls/previewApi';
+import { getControls, setControls, subscribeToControls } from './controls/previewControls';
+import { createPreviewServices } from './createPreviewServices';
+import { writeSampleHistory } from './sampleHistory/writeSampleHistory';
+
+const services = createPreviewServices();
+
+window.formlinePreview = {
+  getControls,
+  setControls,
+  subscribeToControls,
+  skipFirstRun: () => completeOnboarding(services, DEFAULT_SETTINGS),
+  addSampleHistory: () => writeSampleHistory(services),
+  navigate: (path) => router.navigate(path),
+  navigateBack: () => router.back(),
+  renderFigureVideo,
+};
+
+// The app reads the date and the store again on foreground, and the text size on a resize.
+subscribeToControls(() => {
+  document.dispatchEvent(new Event('visibilitychange'));
+  window.visualViewport?.dispatchEvent(new Event('resize'));
+});
+
+registerRootComponent(() => <App services={services} />);
+window.parent.postMessage(PREVIEW_READY_MESSAGE);

@@ -1,0 +1,65 @@
+import Flag from 'lucide-react-native/icons/flag';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import Rotate3d from 'lucide-react-native/icons/rotate-3d';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { Exercise } from '../../exercises/exercise';
+import { IconButton } from '../../ui/components/Button';
+import { ChipSelector, type Option } from '../../ui/components/Chip';
+import { Icon } from '../../ui/components/Icon';
+import { Row } from '../../ui/components/Stack';
+import { Text } from '../../ui/components/Text';
+import { Demonstration } from '../../ui/figure/Demonstration';
+import { GUTTER, SPACING } from '../../ui/theme/tokens';
+
+export function DemonstrationPanel({ exercise }: { exercise: Exercise }): ReactNode {
+  const { width, height } = useWindowDimensions();
+  const [isPaused, setIsPaused] = useState(useReducedMotion());
+  const [faultIndex, setFaultIndex] = useState<number | null>(null);
+  const faultOptions: Option<number | null>[] = [
+    { value: null, label: 'No fault' },
+    ...exercise.faults.map(({ label }, index) => ({ value: index, label, icon: Flag })),
+  ];
+
+  return (
+    <>
+      <View style={styles.stage}>
+        <Demonstration
+          exerciseId={exercise.id}
+          faultIndex={faultIndex}
+          isPaused={isPaused}
+          width={width}
+          height={Math.round(height * 0.385)}
+        />
+        <Row aria-hidden gap={5} style={styles.hint}>
+          <Icon icon={Rotate3d} size={16} color="textSecondary" />
+          <Text preset="caption" maxFontScale={1.2}>
+            Drag to rotate
+          </Text>
+        </Row>
+        <IconButton
+          isRepeatable
+          label={isPaused ? 'Play demonstration' : 'Pause demonstration'}
+          icon={isPaused ? Play : Pause}
+          onPress={() => setIsPaused(!isPaused)}
+          style={styles.pauseButton}
+        />
+      </View>
+      <ChipSelector
+        label="Common faults"
+        options={faultOptions}
+        value={faultIndex}
+        onChange={setFaultIndex}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { marginHorizontal: -GUTTER, marginBottom: SPACING.xs },
+  hint: { position: 'absolute', left: GUTTER, top: 0, pointerEvents: 'none' },
+  pauseButton: { position: 'absolute', right: SPACING.lg, bottom: SPACING.sm },
+});

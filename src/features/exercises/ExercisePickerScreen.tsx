@@ -1,0 +1,31 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { BODY_AREAS, type BodyArea, type ExerciseId } from '../../exercises/identifiers';
+import { BODY_AREA_LABELS } from '../../exercises/labels';
+import { ChipSelector, type Option } from '../../ui/components/Chip';
+import { ExerciseGrid } from '../../ui/components/ExerciseGrid';
+import { NavigationBar } from '../../ui/components/NavigationBar';
+import { Screen } from '../../ui/components/Screen';
+
+const AREA_OPTIONS: Option<BodyArea | null>[] = [
+  { value: null, label: 'All' },
+  ...BODY_AREAS.map((area) => ({ value: area, label: BODY_AREA_LABELS[area] })),
+];
+
+export function ExercisePickerScreen(): ReactNode {
+  const { purpose, date } = useLocalSearchParams<{ purpose?: string; date?: string }>();
+  const [area, setArea] = useState<BodyArea | null>(null);
+
+  function openExercise(exerciseId: ExerciseId): void {
+    if (purpose !== 'log') router.navigate(`/exercises/${exerciseId}`);
+    else router.navigate({ pathname: '/set-entry', params: { exerciseId, date } });
+  }
+
+  return (
+    <Screen header={<NavigationBar title="Choose an exercise" leading="close" />}>
+      <ChipSelector label="Body area" options={AREA_OPTIONS} value={area} onChange={setArea} />
+      <ExerciseGrid areas={area ? [area] : BODY_AREAS} onSelect={openExercise} />
+    </Screen>
+  );
+}

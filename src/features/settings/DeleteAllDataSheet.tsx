@@ -1,0 +1,36 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+
+import { BottomSheet } from '../../ui/components/BottomSheet';
+import { Button } from '../../ui/components/Button';
+import { Text } from '../../ui/components/Text';
+import { useAction } from '../../ui/hooks/useAction';
+import { deleteAllData } from '../../useCases/deleteAllData';
+
+export function DeleteAllDataSheet({ onClose }: { onClose(): void }): ReactNode {
+  // The root stack returns to the first run, which also closes this sheet.
+  const deletion = useAction(deleteAllData, 'Your data could not be deleted. Try again.');
+  return (
+    <BottomSheet
+      title="Delete all data?"
+      message="Every session, set, video, report and setting is removed from this phone. This cannot be undone."
+      onClose={onClose}
+      actions={
+        <>
+          <Button
+            variant="danger"
+            label="Delete everything"
+            icon={Trash}
+            isLoading={deletion.isPending}
+            onPress={deletion.run}
+          />
+          <Button variant="tonal" label="Keep my data" onPress={onClose} />
+        </>
+      }
+    >
+      <Text preset="caption">
+        Pro is kept, and analyses that you have used this month are not given back.
+      </Text>
+    </BottomSheet>
+  );
+}

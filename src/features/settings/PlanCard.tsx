@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { FREE_ANALYSES_PER_MONTH } from '../../domain/allowance';
+import { Button } from '../../ui/components/Button';
+import { ListCard } from '../../ui/components/Card';
+import { ListRow } from '../../ui/components/ListRow';
+import { Logo } from '../../ui/components/Logo';
+import { StoreOutcomeSheet } from '../../ui/components/StoreOutcomeSheet';
+import { useAppQuery } from '../../ui/hooks/useAppQuery';
+import { useStoreRequest } from '../../ui/hooks/useStoreRequest';
+import { useTheme } from '../../ui/theme/useTheme';
+import { getAllowance, restorePurchases } from '../../useCases/subscription';
+
+const openPaywall = (): void => router.navigate('/paywall');
+
+function PlanRow(): ReactNode {
+  const allowance = useAppQuery(['allowance'], getAllowance).data;
+  const logo = <Logo size={26} />;
+  if (!allowance) return <ListRow leading={logo} title="Your plan" subtitle=" " />;
+  if (allowance.isPro) {
+    const subtitle = allowance.isInGracePeriod ? 'Renewal not confirmed' : 'No limit on analyses';
+    return (
+      <ListRow leading={logo} title="Formline Pro" subtitle={subtitle} onPress={openPaywall} />
+    );
+  }
+  return (
+    <ListRow
+      leading={logo}
+      title="Free plan"
+      subtitle={`${allowance.remainingCount} of ${FREE_ANALYSES_PER_MONTH} analyses left`}
+      trailing={<Button isSmall label="Get Pro" onPress={openPaywall} />}
+    />
+  );
+}
+
+export function PlanCard(): ReactNode {
+  const { colors } = useTheme();
+  const storeRequest = useStoreRequest();
+  return (
+    <>
+      <ListCard>
+        <PlanRow />
+        <ListRow
+          title="Restore purchases"
+          trailing={
+            storeRequest.isPending ? <ActivityIndicator color={colors.accent} /> : undefined
+          }
+          onPress={() => storeRequest.run(restorePurchases)}
+        />
+      </ListCard>
+      <StoreOutcomeSheet {...storeRequest.sheetProps} />
+    </>
+  );
+}

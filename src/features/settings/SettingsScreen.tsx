@@ -1,0 +1,144 @@
+import { router } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import {
+  MAX_REST_DURATION_SEC,
+  MAX_WEEKLY_TARGET,
+  MIN_WEEKLY_TARGET,
+  type Settings,
+} from '../../domain/settings';
+import { formatBytes } from '../../domain/storage';
+import { WEIGHT_UNITS } from '../../domain/weight';
+import { ListCard } from '../../ui/components/Card';
+import { Icon } from '../../ui/components/Icon';
+import { Chevron, ListRow } from '../../ui/components/ListRow';
+import { LargeHeader } from '../../ui/components/NavigationBar';
+import { Screen } from '../../ui/components/Screen';
+import { SegmentedControl } from '../../ui/components/SegmentedControl';
+import { Row } from '../../ui/components/Stack';
+import { SwitchRow } from '../../ui/components/SwitchRow';
+import { Text } from '../../ui/components/Text';
+import { formatClockDuration } from '../../ui/format/formatDuration';
+import { useAction } from '../../ui/hooks/useAction';
+import { useAppQuery } from '../../ui/hooks/useAppQuery';
+import { useSettings } from '../../ui/hooks/useSettings';
+import { SPACING } from '../../ui/theme/tokens';
+import { updateSettings } from '../../useCases/settings';
+import { getVideoUsage } from '../../useCases/storage';
+import { DeleteAllDataSheet } from './DeleteAllDataSheet';
+import { PlanCard } from './PlanCard';
+import { StepperRow } from './StepperRow';
+
+const UNIT_OPTIONS = WEIGHT_UNITS.map((unit) => ({ value: unit, label: unit }));
+const REST_STEP_SEC = 15;
+
+function SettingsGroup({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  return (
+    <>
+      <Text preset="overline" role="heading" style={styles.groupTitle}>
+        {title}
+      </Text>
+      <ListCard>{children}</ListCard>
+    </>
+  );
+}
+
+function VideoUsageRow(): ReactNode {
+  const usage = useAppQuery(['videoUsage'], getVideoUsage, { isPreviousDataKept: true }).data;
+  return (
+    <ListRow
+      title="Videos on this phone"
+      onPress={() => router.navigate('/storage')}
+      trailing={
+        <Row gap={SPACING.xs}>
+          {usage && <Text color="textSecondary">{formatBytes(usage.byteCount)}</Text>}
+          <Chevron />
+        </Row>
+      }
+    />
+  );
+}
+
+export function SettingsScreen(): ReactNode {
+  const settings = useSettings();
+  const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
+  const update = useAction(
+    (services, changes: Partial<Settings>) => updateSettings(services, changes),
+    'That setting was not saved. Free some space and try again.',
+  ).run;
+
+  return (
+    <Screen isTab header={<LargeHeader title="Settings" />}>
+      <PlanCard />
+      <SettingsGroup title="Training">
+        <ListRow
+          title="Unit"
+          trailing={
+            <SegmentedControl
+              label="Weight unit"
+              options={UNIT_OPTIONS}
+              value={settings.unit}
+              onChange={(unit) => update({ unit })}
+              style={styles.unitControl}
+            />
+          }
+        />
+        <StepperRow
+          title="Weekly target"
+          subtitle="Sessions a week"
+          value={settings.weeklyTarget}
+          range={{ min: MIN_WEEKLY_TARGET, max: MAX_WEEKLY_TARGET, step: 1 }}
+          formatValue={String}
+          onChange={(weeklyTarget) => update({ weeklyTarget })}
+        />
+        <StepperRow
+          title="Rest timer"
+          subtitle="After each set"
+          value={settings.restDurationSec}
+          range={{ min: 0, max: MAX_REST_DURATION_SEC, step: REST_STEP_SEC }}
+          formatValue={(seconds) => (seconds === 0 ? 'Off' : formatClockDuration(seconds * 1000))}
+          onChange={(restDurationSec) => update({ restDurationSec })}
+        />
+      </SettingsGroup>
+      <SettingsGroup title="Live cue · once a set at most">
+        <SwitchRow
+          title="Voice cue"
+          isOn={settings.isVoiceCueEnabled}
+          onChange={(isVoiceCueEnabled) => update({ isVoiceCueEnabled })}
+        />
+        <SwitchRow
+          title="Haptics"
+          isOn={settings.isHapticsEnabled}
+          onChange={(isHapticsEnabled) => update({ isHapticsEnabled })}
+        />
+      </SettingsGroup>
+      <SettingsGroup title="Your data">
+        <VideoUsageRow />
+        <ListRow title="Backup and export" onPress={() => router.navigate('/backup')} />
+        <ListRow
+          title="Delete all data"
+          titleColor="danger"
+          trailing={<Icon icon={Trash} size={18} color="danger" />}
+          onPress={() => setIsDeleteSheetOpen(true)}
+        />
+      </SettingsGroup>
+      <Text preset="caption" style={styles.notice}>
+        A training aid, not a medical or diagnostic tool. All results are estimates.
+      </Text>
+      <SettingsGroup title="About">
+        <ListRow title="Terms of use" onPress={() => router.navigate('/legal/terms')} />
+        <ListRow title="Privacy" onPress={() => router.navigate('/legal/privacy')} />
+        <ListRow title="Credits" onPress={() => router.navigate('/legal/credits')} />
+      </SettingsGroup>
+      {isDeleteSheetOpen && <DeleteAllDataSheet onClose={() => setIsDeleteSheetOpen(false)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  groupTitle: { marginTop: 18, marginBottom: SPACING.sm, marginHorizontal: SPACING.lg },
+  unitControl: { width: 136 },
+  notice: { marginTop: 14, marginHorizontal: SPACING.lg },
+});

@@ -1,0 +1,68 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+
+import { IconButton } from '../../ui/components/Button';
+import { ListRow } from '../../ui/components/ListRow';
+import { Row } from '../../ui/components/Stack';
+import { Text } from '../../ui/components/Text';
+import { useHaptics } from '../../ui/hooks/useHaptics';
+
+interface StepperRowProps {
+  title: string;
+  subtitle: string;
+  value: number;
+  range: { min: number; max: number; step: number };
+  formatValue(value: number): string;
+  onChange(value: number): void;
+}
+
+export function StepperRow({
+  title,
+  subtitle,
+  value,
+  range: { min, max, step },
+  formatValue,
+  onChange,
+}: StepperRowProps): ReactNode {
+  const haptics = useHaptics();
+
+  function changeBy(difference: number): void {
+    haptics.playSelection();
+    onChange(Math.min(max, Math.max(min, value + difference)));
+  }
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      trailing={
+        <Row>
+          <IconButton
+            isRepeatable
+            label={`Decrease ${title.toLowerCase()}`}
+            icon={Minus}
+            isDisabled={value <= min}
+            onPress={() => changeBy(-step)}
+          />
+          <Text
+            preset="numeralS"
+            align="center"
+            aria-live="polite"
+            maxFontScale={1.2}
+            style={{ minWidth: 48 }}
+          >
+            {formatValue(value)}
+          </Text>
+          <IconButton
+            isRepeatable
+            label={`Increase ${title.toLowerCase()}`}
+            icon={Plus}
+            isDisabled={value >= max}
+            onPress={() => changeBy(step)}
+          />
+        </Row>
+      }
+    />
+  );
+}

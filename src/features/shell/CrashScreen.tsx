@@ -1,0 +1,29 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+
+import { Button } from '../../ui/components/Button';
+import { MessageView } from '../../ui/components/MessageView';
+import { Screen } from '../../ui/components/Screen';
+import { Text } from '../../ui/components/Text';
+import { ThemeProvider } from '../../ui/theme/ThemeProvider';
+
+/** Replaces the root layout, and so brings its own theme. */
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+  return (
+    <ThemeProvider>
+      <Screen footer={<Button label="Try again" icon={RotateCw} onPress={() => void retry()} />}>
+        <MessageView
+          icon={TriangleAlert}
+          iconColor="flagged"
+          title="Something went wrong"
+          message="This screen stopped working. Every set that you saved is still in your log."
+        />
+        <Text preset="caption" selectable>
+          {error.message}
+        </Text>
+      </Screen>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,40 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import Database from 'lucide-react-native/icons/database';
+import Download from 'lucide-react-native/icons/download';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+
+import { Button } from '../../ui/components/Button';
+import { MessageView } from '../../ui/components/MessageView';
+import { Screen } from '../../ui/components/Screen';
+
+const TIPS = [
+  { icon: HardDrive, text: 'Free some space, then restart your phone' },
+  { icon: Download, text: 'Update Formline to the latest version' },
+  { icon: TriangleAlert, text: 'Do not uninstall: that deletes your log' },
+];
+
+export function DatabaseErrorScreen({ query }: { query: UseQueryResult }): ReactNode {
+  return (
+    <Screen
+      footer={
+        <Button
+          label="Try again"
+          icon={RotateCw}
+          isLoading={query.isFetching}
+          onPress={() => void query.refetch()}
+        />
+      }
+    >
+      <MessageView
+        icon={Database}
+        iconColor="flagged"
+        title="Your log will not open"
+        message="Formline has not changed or deleted anything. If trying again does not help:"
+        tips={TIPS}
+      />
+    </Screen>
+  );
+}

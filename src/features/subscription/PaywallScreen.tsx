@@ -1,0 +1,87 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../ui/components/Button';
+import { NavigationBar } from '../../ui/components/NavigationBar';
+import { QueryFallback } from '../../ui/components/QueryFallback';
+import { Screen } from '../../ui/components/Screen';
+import { Column, Row } from '../../ui/components/Stack';
+import { StoreOutcomeSheet } from '../../ui/components/StoreOutcomeSheet';
+import { Text } from '../../ui/components/Text';
+import { useAppQuery } from '../../ui/hooks/useAppQuery';
+import { useStoreRequest } from '../../ui/hooks/useStoreRequest';
+import { navigateBack } from '../../ui/navigation';
+import { SPACING } from '../../ui/theme/tokens';
+import { getAllowance, purchasePro, restorePurchases } from '../../useCases/subscription';
+import { describePlan } from './describePlan';
+import { PaywallHero } from './PaywallHero';
+import { PlanComparison } from './PlanComparison';
+import { SubscribeButton } from './SubscribeButton';
+
+export function PaywallScreen(): ReactNode {
+  const allowanceQuery = useAppQuery(['allowance'], getAllowance);
+  const storeRequest = useStoreRequest();
+  const allowance = allowanceQuery.data;
+  if (!allowance) {
+    return <QueryFallback query={allowanceQuery} header={<NavigationBar leading="close" />} />;
+  }
+
+  const restoreButton = (
+    <Button
+      isSmall
+      variant="plain"
+      label="Restore"
+      isDisabled={storeRequest.isPending}
+      onPress={() => storeRequest.run(restorePurchases)}
+    />
+  );
+  const footer = (
+    <Column>
+      {allowance.isPro ? (
+        <Button label="Done" onPress={navigateBack} />
+      ) : (
+        <SubscribeButton
+          isPending={storeRequest.isPending}
+          onPress={() => storeRequest.run(purchasePro)}
+        />
+      )}
+      <Row justify="center" style={styles.links}>
+        <Button
+          isSmall
+          variant="plain"
+          label="Terms"
+          onPress={() => router.navigate('/legal/terms')}
+        />
+        <Button
+          isSmall
+          variant="plain"
+          label="Privacy"
+          onPress={() => router.navigate('/legal/privacy')}
+        />
+      </Row>
+    </Column>
+  );
+
+  return (
+    <Screen header={<NavigationBar leading="close" trailing={restoreButton} />} footer={footer}>
+      <PaywallHero />
+      <Column gap={6} style={styles.summary}>
+        <Text preset="overline" color="accent">
+          Formline Pro
+        </Text>
+        <Text preset="title1" role="heading">
+          {allowance.isPro ? 'You have Pro' : 'Analyse every set'}
+        </Text>
+        <Text color="textSecondary">{describePlan(allowance)}</Text>
+      </Column>
+      <PlanComparison />
+      <StoreOutcomeSheet {...storeRequest.sheetProps} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { marginBottom: 18 },
+  links: { marginBottom: -SPACING.sm },
+});
