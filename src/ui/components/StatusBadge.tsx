@@ -26,7 +26,7 @@ const STATUS_STYLES = {
   failed: { icon: TriangleAlert, label: 'Failed', color: 'danger' },
 } satisfies Record<string, { icon: Glyph; label: string; color: ColorName }>;
 
-interface StatusBadgeProps {
+export interface StatusBadgeProps {
   status: keyof typeof STATUS_STYLES;
   label?: string;
 }

@@ -8,3 +8,8 @@ export function formatClockDuration(durationMs: number): string {
   const seconds = padToTwoDigits(totalSeconds % 60);
   return hours > 0 ? `${hours}:${padToTwoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
 }
+
+/** Rounds up, so that "0:00" shows only when no time remains. */
+export function formatCountdown(remainingMs: number): string {
+  return formatClockDuration(Math.ceil(remainingMs / 1000) * 1000);
+}

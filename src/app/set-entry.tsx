@@ -1,0 +1,1 @@
+export { SetEntryScreen as default } from '../features/session/setEntry/SetEntryScreen';

@@ -1,0 +1,124 @@
+import { format } from 'date-fns';
+import { router, useLocalSearchParams } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import {
+  addLocalMonths,
+  getFirstDay,
+  getMonth,
+  isLocalDate,
+  toDate,
+  type LocalDate,
+  type LocalMonth,
+} from '../../domain/localDate';
+import type { Services } from '../../services/services';
+import { Button, IconButton } from '../../ui/components/Button';
+import { LargeHeader } from '../../ui/components/NavigationBar';
+import { QueryFallback } from '../../ui/components/QueryFallback';
+import { Screen } from '../../ui/components/Screen';
+import { Row } from '../../ui/components/Stack';
+import { Text } from '../../ui/components/Text';
+import { useAppQuery } from '../../ui/hooks/useAppQuery';
+import { useHaptics } from '../../ui/hooks/useHaptics';
+import { useToday } from '../../ui/hooks/useToday';
+import { SPACING } from '../../ui/theme/tokens';
+import { useTheme } from '../../ui/theme/useTheme';
+import {
+  getHistoryDay,
+  getHistoryMonth,
+  type HistoryDay,
+  type HistoryMonth,
+} from '../../useCases/history';
+import { DaySets } from './DaySets';
+import { MonthGrid } from './MonthGrid';
+
+/** Below this, "September 2026" does not fit beside the month buttons. */
+const MIN_FULL_TITLE_WIDTH = 385;
+
+/** Without a date, shows the month's latest training day, or else today or the month's first day. */
+async function loadHistory(
+  services: Services,
+  month: LocalMonth,
+  date: LocalDate | null,
+): Promise<{ history: HistoryMonth; day: HistoryDay }> {
+  const history = await getHistoryMonth(services, { month });
+  const latestTrainedDate = history.trainedDates
+    .filter((trainedDate) => getMonth(trainedDate) === month && trainedDate <= history.today)
+    .sort()
+    .at(-1);
+  const fallbackDate = getMonth(history.today) === month ? history.today : getFirstDay(month);
+  const day = await getHistoryDay(services, { date: date ?? latestTrainedDate ?? fallbackDate });
+  return { history, day };
+}
+
+export function HistoryScreen(): ReactNode {
+  const today = useToday();
+  const haptics = useHaptics();
+  const { fontScale } = useTheme();
+  const isTitleShort = useWindowDimensions().width / fontScale < MIN_FULL_TITLE_WIDTH;
+  const params = useLocalSearchParams<{ date?: string; month?: string }>();
+  const toPastDate = (text = ''): LocalDate | null =>
+    isLocalDate(text) && text <= today ? text : null;
+  const date = toPastDate(params.date);
+  const month = getMonth(date ?? toPastDate(`${params.month}-01`) ?? today);
+  const query = useAppQuery(
+    ['history', month, date],
+    (services) => loadHistory(services, month, date),
+    { isPreviousDataKept: true },
+  );
+
+  function showMonth(nextMonth: LocalMonth): void {
+    router.setParams({ date: undefined, month: nextMonth });
+  }
+
+  function showDate(nextDate: LocalDate): void {
+    haptics.playSelection();
+    router.setParams({ date: nextDate, month: undefined });
+  }
+
+  const firstDay = toDate(getFirstDay(month));
+  const isCurrentMonth = month === getMonth(today);
+  const header = (
+    <LargeHeader
+      title={
+        <>
+          {format(firstDay, isTitleShort ? 'MMM ' : 'MMMM ')}
+          <Text preset="title1" color="textSecondary">
+            {firstDay.getFullYear()}
+          </Text>
+        </>
+      }
+      trailing={
+        <Row gap={SPACING.sm}>
+          <IconButton
+            isRepeatable
+            label="Previous month"
+            icon={ChevronLeft}
+            onPress={() => showMonth(addLocalMonths(month, -1))}
+          />
+          <IconButton
+            isRepeatable
+            label="Next month"
+            icon={ChevronRight}
+            isDisabled={isCurrentMonth}
+            onPress={() => showMonth(addLocalMonths(month, 1))}
+          />
+        </Row>
+      }
+    />
+  );
+  if (!query.data) return <QueryFallback isTab query={query} header={header} />;
+  const { history, day } = query.data;
+  return (
+    <Screen isTab header={header}>
+      <MonthGrid history={history} selectedDate={day.date} onSelect={showDate} />
+      {!isCurrentMonth && (
+        <Button isSmall label="Back to today" variant="plain" onPress={() => showDate(today)} />
+      )}
+      <DaySets day={day} today={today} />
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+
+import { getExercise } from '../../exercises/catalog';
+import { Button } from '../../ui/components/Button';
+import { Chevron } from '../../ui/components/ListRow';
+import { Pressable } from '../../ui/components/Pressable';
+import { SetLoad } from '../../ui/components/SetLoad';
+import { getSetBadge, SetStatusBadge } from '../../ui/components/SetStatusBadge';
+import { Column, Row } from '../../ui/components/Stack';
+import { getDeleteActionProps, SwipeToDelete } from '../../ui/components/SwipeToDelete';
+import { Text } from '../../ui/components/Text';
+import { ExerciseThumbnail } from '../../ui/figure/ExerciseThumbnail';
+import { formatSet } from '../../ui/format/formatSet';
+import { useSettings } from '../../ui/hooks/useSettings';
+import { openSet } from '../../ui/openSet';
+import { SPACING } from '../../ui/theme/tokens';
+import { useTheme } from '../../ui/theme/useTheme';
+import type { NumberedSet } from '../../domain/workoutSet';
+
+export function HistorySetRow({
+  set,
+  setNumber,
+  onDelete,
+}: NumberedSet & { onDelete(): void }): ReactNode {
+  const { unit } = useSettings();
+  const { isLargeText } = useTheme();
+  const { name } = getExercise(set.exerciseId);
+  const hasButton = set.status === 'pending' || set.status === 'failed';
+  return (
+    <SwipeToDelete onDelete={onDelete}>
+      <Row canWrap={isLargeText} gap={SPACING.sm} style={styles.row}>
+        <Pressable
+          aria-label={`${name}, set ${setNumber}, ${formatSet(set, unit)}, ${getSetBadge(set).label}`}
+          onPress={() => openSet(set)}
+          style={[styles.summary, isLargeText && styles.fullWidth]}
+          {...getDeleteActionProps(onDelete)}
+        >
+          <ExerciseThumbnail exerciseId={set.exerciseId} size={48} />
+          <Column isFlexible>
+            <Row canWrap justify="space-between" style={styles.load}>
+              <SetLoad values={set} />
+              {!hasButton && <SetStatusBadge set={set} />}
+            </Row>
+            <Text preset="caption">
+              {`${name} · ${hasButton ? set.status : `set\u00A0${setNumber}`}`}
+            </Text>
+          </Column>
+          {!hasButton && <Chevron />}
+        </Pressable>
+        {set.status === 'pending' && (
+          <Button
+            isSmall
+            label="Analyse"
+            onPress={() => router.push(`/report/${set.id}?analyze=1`)}
+            style={isLargeText && styles.fullWidth}
+          />
+        )}
+        {set.status === 'failed' && (
+          <Button
+            isSmall
+            label="Retry"
+            variant="tonal"
+            onPress={() => openSet(set)}
+            style={isLargeText && styles.fullWidth}
+          />
+        )}
+      </Row>
+    </SwipeToDelete>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 10 },
+  summary: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
+  fullWidth: { flexBasis: '100%' },
+  load: { columnGap: SPACING.sm },
+});

@@ -1,0 +1,143 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { addLocalDays, getMonth, getWeekEnd, toDate, type LocalDate } from '../../domain/localDate';
+import type { WeekProgress } from '../../domain/streak';
+import { Icon } from '../../ui/components/Icon';
+import { Pressable } from '../../ui/components/Pressable';
+import { Row } from '../../ui/components/Stack';
+import { Text } from '../../ui/components/Text';
+import { formatDayAndMonth, formatLongDate, WEEKDAY_INITIALS } from '../../ui/format/formatDate';
+import type { ColorName } from '../../ui/theme/colors';
+import { GUTTER, MIN_TOUCH_SIZE, RADII, SPACING } from '../../ui/theme/tokens';
+import { useTheme } from '../../ui/theme/useTheme';
+import type { HistoryMonth } from '../../useCases/history';
+
+const MAX_CELL_SCALE = 1.2;
+const MAX_DISC_SIZE = 40;
+const COLUMN_COUNT = 8;
+
+interface DayCellProps {
+  date: LocalDate;
+  today: LocalDate;
+  isTrained: boolean;
+  isSelected: boolean;
+  discSize: number;
+  onPress(): void;
+}
+
+function getDayColors({ date, today, isTrained, isSelected }: DayCellProps): {
+  fill?: ColorName;
+  content: ColorName;
+} {
+  if (isSelected) return { fill: 'primary', content: 'onPrimary' };
+  if (isTrained) return { fill: 'accentSurface', content: 'accent' };
+  return { content: date === today ? 'textPrimary' : 'textSecondary' };
+}
+
+function DayCell(props: DayCellProps): ReactNode {
+  const { date, today, isTrained, isSelected, discSize, onPress } = props;
+  const { colors } = useTheme();
+  const { fill, content } = getDayColors(props);
+  const facts = [formatLongDate(date, today), date === today && 'today', isTrained && 'trained'];
+  return (
+    <Pressable
+      isRepeatable
+      aria-label={facts.filter(Boolean).join(', ')}
+      aria-selected={isSelected}
+      isDisabled={date > today}
+      onPress={onPress}
+      style={styles.cell}
+    >
+      <View
+        style={[
+          styles.disc,
+          { width: discSize, height: discSize, backgroundColor: fill && colors[fill] },
+          date === today && !isSelected && { borderWidth: 1.5, borderColor: colors[content] },
+        ]}
+      >
+        <Text preset="numeralS" color={content} maxFontScale={1} style={styles.dayNumber}>
+          {toDate(date).getDate()}
+        </Text>
+        {isTrained && <View style={[styles.dot, { backgroundColor: colors[content] }]} />}
+      </View>
+    </Pressable>
+  );
+}
+
+function WeekResult({ week }: { week: WeekProgress }): ReactNode {
+  const { weekStart, sessionCount, weeklyTarget, isTargetMet } = week;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Week of ${formatDayAndMonth(weekStart)}: ${sessionCount} of ${weeklyTarget} sessions`}
+      style={styles.cell}
+    >
+      {isTargetMet ? (
+        <Icon icon={Check} size={16} strokeWidth={2.5} color="accent" />
+      ) : (
+        <Text preset="caption" maxFontScale={MAX_CELL_SCALE}>
+          {`${sessionCount}/${weeklyTarget}`}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+interface MonthGridProps {
+  history: HistoryMonth;
+  selectedDate: LocalDate;
+  onSelect(date: LocalDate): void;
+}
+
+export function MonthGrid({ history, selectedDate, onSelect }: MonthGridProps): ReactNode {
+  const { month, today, weeks, trainedDates, firstDate } = history;
+  const columnWidth = (useWindowDimensions().width - 2 * (GUTTER - SPACING.sm)) / COLUMN_COUNT;
+  const discSize = Math.min(MAX_DISC_SIZE, Math.floor(columnWidth) - 2);
+  // A week before the first session, or one still to come, has missed no target.
+  const hasResult = ({ weekStart }: WeekProgress): boolean =>
+    weekStart <= today && getWeekEnd(weekStart) >= (firstDate ?? today);
+  return (
+    <View style={styles.grid}>
+      <Row aria-hidden style={styles.titles}>
+        {[...WEEKDAY_INITIALS, 'Week'].map((title, index) => (
+          <Text key={index} preset="overline" align="center" maxFontScale={1} style={styles.title}>
+            {title}
+          </Text>
+        ))}
+      </Row>
+      {weeks.map((week) => (
+        <Row key={week.weekStart}>
+          {WEEKDAY_INITIALS.map((_, index) => {
+            const date = addLocalDays(week.weekStart, index);
+            if (getMonth(date) !== month) return <View key={date} style={styles.cell} />;
+            return (
+              <DayCell
+                key={date}
+                date={date}
+                today={today}
+                isTrained={trainedDates.includes(date)}
+                isSelected={date === selectedDate}
+                discSize={discSize}
+                onPress={() => onSelect(date)}
+              />
+            );
+          })}
+          {hasResult(week) ? <WeekResult week={week} /> : <View style={styles.cell} />}
+        </Row>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { marginHorizontal: -SPACING.sm },
+  titles: { height: 24 },
+  title: { flex: 1, letterSpacing: 0 },
+  cell: { flex: 1, height: MIN_TOUCH_SIZE + 3, alignItems: 'center', justifyContent: 'center' },
+  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.round },
+  dayNumber: { fontSize: 18 },
+  dot: { position: 'absolute', bottom: 3, width: 4, height: 4, borderRadius: 2 },
+});

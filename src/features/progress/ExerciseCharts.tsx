@@ -1,0 +1,74 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getExercise } from '../../exercises/catalog';
+import type { ExerciseId } from '../../exercises/identifiers';
+import { Card } from '../../ui/components/Card';
+import { ChipSelector } from '../../ui/components/Chip';
+import { SegmentedControl } from '../../ui/components/SegmentedControl';
+import { useSettings } from '../../ui/hooks/useSettings';
+import { CARD_GAP, SPACING } from '../../ui/theme/tokens';
+import type { ProgressSeries } from '../../useCases/progress';
+import { listChartSeries, type SeriesKey } from './chartSeries';
+import { SeriesView } from './SeriesView';
+
+const PERIODS = [
+  { value: 1, label: 'Month' },
+  { value: 3, label: 'Quarter' },
+  { value: 12, label: 'Year' },
+  { value: null, label: 'All' },
+];
+
+interface ExerciseChartsProps {
+  exerciseId: ExerciseId;
+  progress: ProgressSeries;
+  /** Null is all time. */
+  monthCount: number | null;
+  onChangePeriod(monthCount: number | null): void;
+}
+
+export function ExerciseCharts({
+  exerciseId,
+  progress,
+  monthCount,
+  onChangePeriod,
+}: ExerciseChartsProps): ReactNode {
+  const { unit } = useSettings();
+  const [selectedKey, setSelectedKey] = useState<SeriesKey | null>(null);
+  const allSeries = useMemo(
+    () => listChartSeries(getExercise(exerciseId), progress, unit),
+    [exerciseId, progress, unit],
+  );
+  const [topSetSeries, firstMetricSeries] = allSeries;
+  const series =
+    allSeries.find(({ key }) => key === selectedKey) ?? firstMetricSeries ?? topSetSeries;
+  return (
+    <>
+      {firstMetricSeries && (
+        <ChipSelector
+          label="Chart"
+          options={allSeries.map(({ key, name }) => ({ value: key, label: name }))}
+          value={series.key}
+          onChange={setSelectedKey}
+          style={styles.chips}
+        />
+      )}
+      <Card style={styles.card}>
+        <SeriesView key={`${series.key}.${monthCount}`} series={series} />
+        <SegmentedControl
+          label="Period"
+          options={PERIODS}
+          value={monthCount}
+          onChange={onChangePeriod}
+          style={styles.periods}
+        />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { marginBottom: SPACING.md },
+  card: { marginBottom: CARD_GAP, paddingBottom: SPACING.md },
+  periods: { marginTop: SPACING.md, marginHorizontal: -SPACING.xs },
+});

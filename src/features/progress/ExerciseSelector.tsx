@@ -1,0 +1,89 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { getExercise } from '../../exercises/catalog';
+import type { ExerciseId } from '../../exercises/identifiers';
+import { BottomSheet } from '../../ui/components/BottomSheet';
+import { DividedList } from '../../ui/components/Card';
+import { Icon } from '../../ui/components/Icon';
+import { ListRow } from '../../ui/components/ListRow';
+import { Pressable } from '../../ui/components/Pressable';
+import { Text } from '../../ui/components/Text';
+import { ExerciseThumbnail } from '../../ui/figure/ExerciseThumbnail';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../ui/theme/tokens';
+import { useTheme } from '../../ui/theme/useTheme';
+import type { ProgressOverview } from '../../useCases/progress';
+
+/** The gutters, and the title that shares the row. */
+const RESERVED_WIDTH = 184;
+
+interface ExerciseSelectorProps {
+  overview: ProgressOverview;
+  value: ExerciseId;
+  onChange(exerciseId: ExerciseId): void;
+}
+
+export function ExerciseSelector({ overview, value, onChange }: ExerciseSelectorProps): ReactNode {
+  const { colors, isLargeText } = useTheme();
+  const maxWidth = useWindowDimensions().width - RESERVED_WIDTH;
+  const [isOpen, setIsOpen] = useState(false);
+  const { name } = getExercise(value);
+  return (
+    <>
+      <Pressable
+        aria-label={`Exercise: ${name}`}
+        onPress={() => setIsOpen(true)}
+        style={[
+          styles.button,
+          { backgroundColor: colors.surfaceRaised, maxWidth: isLargeText ? '100%' : maxWidth },
+        ]}
+      >
+        <Text
+          preset="label"
+          numberOfLines={2}
+          maxFontScale={1.4}
+          style={!isLargeText && styles.name}
+        >
+          {name}
+        </Text>
+        <Icon icon={ChevronDown} size={16} />
+      </Pressable>
+      <BottomSheet isVisible={isOpen} title="Your exercises" onClose={() => setIsOpen(false)}>
+        <View>
+          <DividedList>
+            {overview.exerciseIds.map((exerciseId) => (
+              <ListRow
+                key={exerciseId}
+                leading={<ExerciseThumbnail exerciseId={exerciseId} size={44} />}
+                title={getExercise(exerciseId).name}
+                subtitle={
+                  overview.analyzedExerciseIds.includes(exerciseId) ? 'Form and load' : 'Load only'
+                }
+                trailing={exerciseId === value && <Icon icon={Check} color="accent" />}
+                onPress={() => {
+                  setIsOpen(false);
+                  onChange(exerciseId);
+                }}
+              />
+            ))}
+          </DividedList>
+        </View>
+      </BottomSheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.md,
+    borderRadius: RADII.round,
+  },
+  name: { fontSize: 14, lineHeight: 17 },
+});

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { computeFemurAllowanceDeg, MIN_FEMUR_SAMPLE_COUNT } from '../../analysis/femurTibia';
+import type { FemurRatio } from '../../domain/femurRatio';
+import { Card } from '../../ui/components/Card';
+import { Column } from '../../ui/components/Stack';
+import { Text } from '../../ui/components/Text';
+import { formatCount } from '../../ui/format/formatCount';
+import { SPACING } from '../../ui/theme/tokens';
+import { useTheme } from '../../ui/theme/useTheme';
+
+function describeRatio({ mean, sampleCount }: FemurRatio): string {
+  if (mean === null) {
+    const noun = sampleCount > 0 ? 'more squat set' : 'squat set';
+    return `Film ${formatCount(MIN_FEMUR_SAMPLE_COUNT - sampleCount, noun)} from the side.`;
+  }
+  const allowanceDeg = computeFemurAllowanceDeg(mean);
+  const effect =
+    allowanceDeg > 0
+      ? `Adds ${allowanceDeg}° to your trunk tolerance.`
+      : 'Your trunk tolerance stays as it is.';
+  return `${effect} Measured from ${formatCount(sampleCount, 'squat set')}.`;
+}
+
+function BoneBars({ ratio }: { ratio: number }): ReactNode {
+  const { colors } = useTheme();
+  const toWidth = (length: number): `${number}%` => `${(100 * length) / Math.max(1, ratio)}%`;
+  return (
+    <Column gap={6} style={styles.bars}>
+      <View style={[styles.bar, { width: toWidth(ratio), backgroundColor: colors.accent }]} />
+      <View style={[styles.bar, { width: toWidth(1), backgroundColor: colors.outline }]} />
+    </Column>
+  );
+}
+
+export function FemurRatioCard({ ratio }: { ratio: FemurRatio }): ReactNode {
+  const { mean, sampleCount } = ratio;
+  return (
+    <Card accessible style={styles.card}>
+      <Text preset="overline">Femur to tibia</Text>
+      <Text preset="numeralL" style={styles.value}>
+        {mean?.toFixed(2) ?? sampleCount}
+        {mean === null && (
+          <Text preset="numeralM" color="textSecondary">{`/${MIN_FEMUR_SAMPLE_COUNT}`}</Text>
+        )}
+      </Text>
+      {mean !== null && <BoneBars ratio={mean} />}
+      <Text preset="caption">{describeRatio(ratio)}</Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  value: { marginVertical: SPACING.xs },
+  bars: { marginTop: SPACING.xs, marginBottom: SPACING.sm },
+  bar: { height: 5, borderRadius: 3 },
+});

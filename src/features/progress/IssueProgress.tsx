@@ -1,0 +1,34 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import type { ReactNode } from 'react';
+
+import { RESOLVING_SET_COUNT, type FormIssue } from '../../domain/formIssue';
+import { toLocalDate, type LocalDate } from '../../domain/localDate';
+import { Icon } from '../../ui/components/Icon';
+import { Row } from '../../ui/components/Stack';
+import { formatCalendarDate } from '../../ui/format/formatDate';
+import { SPACING } from '../../ui/theme/tokens';
+
+export function describeIssue({ okSetCount, resolvedAtMs }: FormIssue, today: LocalDate): string {
+  if (resolvedAtMs !== null) {
+    return `Resolved on ${formatCalendarDate(toLocalDate(resolvedAtMs), today)}`;
+  }
+  const remainingCount = RESOLVING_SET_COUNT - okSetCount;
+  if (remainingCount === 1) return 'One more unflagged set resolves this';
+  return `${remainingCount} ${okSetCount > 0 ? 'more ' : ''}unflagged sets resolve this`;
+}
+
+/** One circle for each unflagged set that resolves an issue. Decorative beside describeIssue. */
+export function IssueProgress({ issue }: { issue: FormIssue }): ReactNode {
+  return (
+    <Row gap={SPACING.xs}>
+      {Array.from({ length: RESOLVING_SET_COUNT }, (_, index) =>
+        index < issue.okSetCount ? (
+          <Icon key={index} icon={CircleCheck} size={18} color="accent" />
+        ) : (
+          <Icon key={index} icon={CircleDashed} size={18} color="textSecondary" />
+        ),
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,102 @@
+import Check from 'lucide-react-native/icons/check';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RESOLVING_SET_COUNT, type FormIssue } from '../../domain/formIssue';
+import { getExercise } from '../../exercises/catalog';
+import { getRowTitle } from '../../exercises/labels';
+import { BottomSheet } from '../../ui/components/BottomSheet';
+import { Card, DividedList } from '../../ui/components/Card';
+import { Icon } from '../../ui/components/Icon';
+import { Chevron, ListRow } from '../../ui/components/ListRow';
+import { Pressable } from '../../ui/components/Pressable';
+import { Row } from '../../ui/components/Stack';
+import { Text } from '../../ui/components/Text';
+import { useToday } from '../../ui/hooks/useToday';
+import { SPACING } from '../../ui/theme/tokens';
+import type { ProgressOverview } from '../../useCases/progress';
+import { describeIssue, IssueProgress } from './IssueProgress';
+
+const PREVIEW_COUNT = 2;
+const RULE_TEXT = `${RESOLVING_SET_COUNT} unflagged sets in a row resolve a flag.`;
+
+/** Returns "Back squat trunk angle". */
+function formatIssueName({ exerciseId, metric }: FormIssue): string {
+  const exercise = getExercise(exerciseId);
+  return `${exercise.name} ${getRowTitle(exercise, metric).toLowerCase()}`;
+}
+
+function IssueList({ title, issues }: { title: string; issues: readonly FormIssue[] }): ReactNode {
+  const today = useToday();
+  if (issues.length === 0) return null;
+  return (
+    <View>
+      <Text preset="overline" role="heading">
+        {title}
+      </Text>
+      <DividedList>
+        {issues.map((issue) => (
+          <ListRow
+            key={issue.id}
+            title={formatIssueName(issue)}
+            subtitle={describeIssue(issue, today)}
+            trailing={<IssueProgress issue={issue} />}
+          />
+        ))}
+      </DividedList>
+    </View>
+  );
+}
+
+export function ResolvedRowsCard({ overview }: { overview: ProgressOverview }): ReactNode {
+  const { resolvedIssues, openIssues } = overview;
+  const [isOpen, setIsOpen] = useState(false);
+  const hasIssues = resolvedIssues.length + openIssues.length > 0;
+  const hiddenCount = resolvedIssues.length - PREVIEW_COUNT;
+  const card = (
+    <Card style={styles.fill}>
+      <Text preset="overline">Rows resolved</Text>
+      <Row justify="space-between" style={styles.count}>
+        <Text preset="numeralL">{resolvedIssues.length}</Text>
+        {hasIssues && <Chevron />}
+      </Row>
+      {resolvedIssues.length === 0 && <Text preset="caption">{RULE_TEXT}</Text>}
+      {resolvedIssues.slice(0, PREVIEW_COUNT).map((issue) => (
+        <Row key={issue.id} align="flex-start" gap={5} style={styles.issue}>
+          <View style={styles.check}>
+            <Icon icon={Check} size={13} strokeWidth={3} color="accent" />
+          </View>
+          <Text preset="caption">{formatIssueName(issue)}</Text>
+        </Row>
+      ))}
+      {hiddenCount > 0 && (
+        <Text preset="caption" style={styles.more}>{`and ${hiddenCount} more`}</Text>
+      )}
+    </Card>
+  );
+  if (!hasIssues) return card;
+  return (
+    <>
+      <Pressable onPress={() => setIsOpen(true)} style={styles.fill}>
+        {card}
+      </Pressable>
+      <BottomSheet
+        isVisible={isOpen}
+        title="Flagged rows"
+        message={`${RULE_TEXT} A new flag opens it again.`}
+        onClose={() => setIsOpen(false)}
+      >
+        <IssueList title="Resolved" issues={resolvedIssues} />
+        <IssueList title="Still open" issues={openIssues} />
+      </BottomSheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  count: { marginVertical: SPACING.xs },
+  issue: { marginBottom: 2 },
+  check: { paddingTop: 3 },
+  more: { marginLeft: 18 },
+});

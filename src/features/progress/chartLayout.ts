@@ -1,0 +1,93 @@
+import { format } from 'date-fns';
+
+import { toDate } from '../../domain/localDate';
+import { lerp, smoothstep } from '../../figure/vector';
+import { isMeasured, type ChartPoint } from './chartPoints';
+
+export const PLOT_TOP = 10;
+export const PLOT_HEIGHT = 140;
+/** Keeps the first and last markers inside the plot. */
+const PLOT_INSET = 9;
+const MAX_INTERVAL_COUNT = 3;
+const TICK_STEPS = [1, 2, 5, 10, 20, 25, 50, 100, 200, 250, 500, 1000];
+const MIN_LABEL_SPACING = 52;
+
+export interface ChartLayout {
+  width: number;
+  /** Horizontal distance between neighboring points. */
+  spacing: number;
+  min: number;
+  max: number;
+  ticks: number[];
+  getX(index: number): number;
+  getY(value: number): number;
+}
+
+function listTicks(lowest: number, highest: number): number[] {
+  const countIntervals = (step: number): number =>
+    Math.max(1, Math.ceil(highest / step) - Math.floor(lowest / step));
+  const step = TICK_STEPS.find((size) => countIntervals(size) <= MAX_INTERVAL_COUNT) ?? highest;
+  const first = Math.floor(lowest / step) * step;
+  return Array.from({ length: countIntervals(step) + 1 }, (_, index) => first + index * step);
+}
+
+/** Points are evenly spaced, because the sets of one session would coincide on a time axis. */
+export function createChartLayout(points: readonly ChartPoint[], width: number): ChartLayout {
+  const values = points.filter(isMeasured).map(({ value }) => value);
+  const tolerances = points.map(({ tolerance }) => tolerance).filter((value) => value !== null);
+  // A deviation is read against zero and the tolerance; a weight against its own range.
+  const lowest = tolerances.length > 0 ? Math.min(0, ...values) : Math.min(...values) * 0.95;
+  const ticks = listTicks(lowest, Math.max(...values, ...tolerances.map((value) => value * 1.2)));
+  const min = Math.min(...ticks);
+  const max = Math.max(...ticks);
+  const isSingle = points.length === 1;
+  const spacing = isSingle ? width : (width - 2 * PLOT_INSET) / (points.length - 1);
+  return {
+    width,
+    spacing,
+    min,
+    max,
+    ticks,
+    getX: (index) => Math.round(isSingle ? width / 2 : PLOT_INSET + index * spacing),
+    getY: (value) => PLOT_TOP + (PLOT_HEIGHT * (max - value)) / (max - min),
+  };
+}
+
+export function findNearestIndex(layout: ChartLayout, pointCount: number, x: number): number {
+  const index = Math.round((x - layout.getX(0)) / layout.spacing);
+  return Math.min(pointCount - 1, Math.max(0, index));
+}
+
+/** One value per column from the first point to the last, easing between points without overshoot. */
+export function sampleCurve(points: readonly ChartPoint[], layout: ChartLayout): number[] {
+  // The line through a gap is covered, so any value in range will do there.
+  const values = points.map(({ value }) => value ?? layout.min);
+  return values.flatMap((value, index) => {
+    const nextValue = values[index + 1];
+    if (nextValue === undefined) return [value];
+    const columnCount = layout.getX(index + 1) - layout.getX(index);
+    return Array.from({ length: columnCount }, (_, column) => {
+      const fraction = column / columnCount;
+      return lerp(value, nextValue, (fraction + smoothstep(0, 1, fraction)) / 2);
+    });
+  });
+}
+
+/** Labels the first point of each day, month or year, whichever suits the span, where it fits. */
+export function listDateLabels(
+  points: readonly ChartPoint[],
+  layout: ChartLayout,
+): { x: number; text: string }[] {
+  const countDistinct = (prefixLength: number): number =>
+    new Set(points.map(({ localDate }) => localDate.slice(0, prefixLength))).size;
+  const monthPattern = countDistinct('yyyy-MM'.length) > 2 ? 'MMM' : 'd MMM';
+  const pattern = countDistinct('yyyy'.length) > 2 ? 'yyyy' : monthPattern;
+  const texts = points.map(({ localDate }) => format(toDate(localDate), pattern));
+  const labels: { x: number; text: string }[] = [];
+  texts.forEach((text, index) => {
+    const x = Math.max(0, layout.getX(index) - PLOT_INSET);
+    const hasRoom = x - (labels.at(-1)?.x ?? -Infinity) >= MIN_LABEL_SPACING;
+    if (text !== texts[index - 1] && hasRoom) labels.push({ x, text });
+  });
+  return labels;
+}

@@ -1,0 +1,89 @@
+import { formatValue } from '../../analysis/formatValue';
+import type { FormIssue } from '../../domain/formIssue';
+import type { TopWeightPoint } from '../../domain/progressSeries';
+import { convertWeight, type WeightUnit } from '../../domain/weight';
+import type { Exercise } from '../../exercises/exercise';
+import type { Metric } from '../../exercises/identifiers';
+import { getRowTitle, LOAD_QUALIFIERS } from '../../exercises/labels';
+import type { ProgressSeries } from '../../useCases/progress';
+import type { ChartPoint } from './chartPoints';
+
+export type SeriesKey = Metric | 'topSet';
+
+export interface ChartSeries {
+  key: SeriesKey;
+  name: string;
+  /** What the values are. */
+  heading: string;
+  points: ChartPoint[];
+  formatValue(value: number): string;
+  /** A word that follows the formatted value. */
+  unitLabel: string | null;
+  issue: FormIssue | null;
+}
+
+/** An exercise that was never loaded in the period progresses by reps instead. */
+function createTopSetSeries(
+  exercise: Exercise,
+  topWeights: readonly TopWeightPoint[],
+  unit: WeightUnit,
+): ChartSeries {
+  const hasWeight = topWeights.some(({ weight }) => weight !== null);
+  const qualifier = LOAD_QUALIFIERS[exercise.loadKind];
+  const weightHeading = qualifier ? `Heaviest set · ${qualifier}` : 'Heaviest set of the day';
+  return {
+    key: 'topSet',
+    name: hasWeight ? 'Top weight' : 'Most reps',
+    heading: hasWeight ? weightHeading : 'Longest set of the day',
+    points: topWeights.map(({ setId, localDate, weight, repCount }) => ({
+      setId,
+      localDate,
+      value: hasWeight ? weight && convertWeight(weight, unit) : repCount,
+      tolerance: null,
+      isFlagged: false,
+    })),
+    formatValue: String,
+    unitLabel: hasWeight ? unit : 'reps',
+    issue: null,
+  };
+}
+
+function createMetricSeries(
+  exercise: Exercise,
+  { metric, unit, points, issue }: ProgressSeries['metrics'][number],
+): ChartSeries {
+  // Tempo is measured in seconds and compared as a percentage.
+  const deviationUnit = unit === 'degree' ? 'degree' : 'percent';
+  return {
+    key: metric,
+    name: getRowTitle(exercise, metric),
+    heading: metric === 'consistency' ? 'Variation between reps' : 'Worst rep against best',
+    points: points.map(({ setId, localDate, deviation, tolerance, state }) => ({
+      setId,
+      localDate,
+      value: deviation,
+      tolerance: deviation === null ? null : tolerance,
+      isFlagged: state === 'flagged',
+    })),
+    formatValue: (value) => formatValue(value, deviationUnit),
+    unitLabel: null,
+    issue,
+  };
+}
+
+function rankIssue({ issue }: ChartSeries): number {
+  if (!issue) return 2;
+  return issue.resolvedAtMs === null ? 0 : 1;
+}
+
+/** The top set first, then the rows that are still flagged, the resolved ones, and the rest. */
+export function listChartSeries(
+  exercise: Exercise,
+  { metrics, topWeights }: ProgressSeries,
+  unit: WeightUnit,
+): [ChartSeries, ...ChartSeries[]] {
+  const metricSeries = metrics
+    .map((series) => createMetricSeries(exercise, series))
+    .sort((a, b) => rankIssue(a) - rankIssue(b));
+  return [createTopSetSeries(exercise, topWeights, unit), ...metricSeries];
+}

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Rotate3d from 'lucide-react-native/icons/rotate-3d';
+import Video from 'lucide-react-native/icons/video';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { getExercise } from '../../exercises/catalog';
+import { BottomSheet } from '../../ui/components/BottomSheet';
+import { DividedList } from '../../ui/components/Card';
+import { Icon } from '../../ui/components/Icon';
+import { ListRow } from '../../ui/components/ListRow';
+import type { SessionExercise } from '../../useCases/getActiveSession';
+import { chooseCameraAngle, logNextSet } from './nextSet';
+
+interface ExerciseMenuSheetProps {
+  entry: SessionExercise;
+  onClose(): void;
+}
+
+export function ExerciseMenuSheet({ entry, onClose }: ExerciseMenuSheetProps): ReactNode {
+  const items = [
+    { icon: Plus, title: 'Log another set', open: () => logNextSet(entry) },
+    {
+      icon: Video,
+      title: entry.cameraAngle ? 'Film from another angle' : 'Film a set',
+      open: () => chooseCameraAngle(entry),
+    },
+    {
+      icon: Rotate3d,
+      title: 'See the demonstration',
+      open: () => router.push(`/exercises/${entry.exerciseId}`),
+    },
+  ];
+  return (
+    <BottomSheet title={getExercise(entry.exerciseId).name} onClose={onClose}>
+      <View>
+        <DividedList>
+          {items.map(({ icon, title, open }) => (
+            <ListRow
+              key={title}
+              title={title}
+              leading={<Icon icon={icon} />}
+              onPress={() => {
+                onClose();
+                open();
+              }}
+            />
+          ))}
+        </DividedList>
+      </View>
+    </BottomSheet>
+  );
+}

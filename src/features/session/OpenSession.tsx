@@ -1,0 +1,110 @@
+import { router } from 'expo-router';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ExerciseId } from '../../exercises/identifiers';
+import { Button } from '../../ui/components/Button';
+import { DeleteSetSheet } from '../../ui/components/DeleteSetSheet';
+import { InterruptedRecordingCard } from '../../ui/components/InterruptedRecordingCard';
+import { MessageView } from '../../ui/components/MessageView';
+import { NavigationBar } from '../../ui/components/NavigationBar';
+import { Screen } from '../../ui/components/Screen';
+import { StillFigure } from '../../ui/figure/StillFigure';
+import { formatCount } from '../../ui/format/formatCount';
+import { formatClockDuration } from '../../ui/format/formatDuration';
+import { useHaptics } from '../../ui/hooks/useHaptics';
+import { useNowMs } from '../../ui/hooks/useNowMs';
+import { CARD_GAP } from '../../ui/theme/tokens';
+import type { ActiveSession, SessionExercise } from '../../useCases/getActiveSession';
+import type { NumberedSet } from '../../domain/workoutSet';
+import { ExerciseCard } from './ExerciseCard';
+import { ExerciseMenuSheet } from './ExerciseMenuSheet';
+import { SessionPanel } from './SessionPanel';
+import { useRevealedCard } from './useRevealedCard';
+
+interface OpenSessionProps {
+  active: ActiveSession;
+  onFinish(): void;
+}
+
+function SessionBar({ active, onFinish }: OpenSessionProps): ReactNode {
+  const elapsedMs = useNowMs(1000) - active.session.startedAtMs;
+  return (
+    <NavigationBar
+      leading="minimize"
+      title="Session"
+      subtitle={`${formatClockDuration(elapsedMs)} · ${formatCount(active.setCount, 'set')}`}
+      trailing={<Button isSmall label="Finish" variant="tonal" onPress={onFinish} />}
+    />
+  );
+}
+
+export function OpenSession({ active, onFinish }: OpenSessionProps): ReactNode {
+  const { session, exercises, lastSet } = active;
+  const haptics = useHaptics();
+  const [selection, setSelection] = useState<{ exerciseId: ExerciseId; lastSetId?: string }>();
+  const [menuEntry, setMenuEntry] = useState<SessionExercise | null>(null);
+  const [setToDelete, setSetToDelete] = useState<NumberedSet | null>(null);
+  // A selection holds until the next set is saved, whose exercise then becomes current.
+  const selectedId = selection?.lastSetId === lastSet?.id ? selection?.exerciseId : undefined;
+  const currentEntry =
+    exercises.find(({ exerciseId }) => exerciseId === selectedId) ??
+    exercises.find(({ exerciseId }) => exerciseId === lastSet?.exerciseId);
+  const { scrollRef, revealCard } = useRevealedCard();
+  const header = <SessionBar active={active} onFinish={onFinish} />;
+  const addExercise = {
+    label: 'Add exercise',
+    icon: Plus,
+    onPress: () => router.push('/exercises'),
+  };
+
+  if (!currentEntry) {
+    return (
+      <Screen header={header} footer={<Button {...addExercise} />}>
+        <InterruptedRecordingCard />
+        <MessageView
+          icon={Dumbbell}
+          renderIllustration={(size) => (
+            <StillFigure {...size} exerciseId="back-squat" padding={size.height / 10} />
+          )}
+          title="Ready when you are"
+          message="Choose an exercise, then film a set or log it by hand. A session without sets is not kept."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      header={header}
+      panel={<SessionPanel entry={currentEntry} restTimer={session.restTimer} />}
+      scrollRef={scrollRef}
+      contentStyle={styles.content}
+    >
+      <InterruptedRecordingCard />
+      {exercises.map((entry) => (
+        <ExerciseCard
+          key={entry.exerciseId}
+          entry={entry}
+          isCurrent={entry === currentEntry}
+          onSelect={() => {
+            haptics.playSelection();
+            setSelection({ exerciseId: entry.exerciseId, lastSetId: lastSet?.id });
+          }}
+          onOpenMenu={() => setMenuEntry(entry)}
+          onDeleteSet={setSetToDelete}
+          onLayout={(event) => entry === currentEntry && revealCard(event)}
+        />
+      ))}
+      <Button {...addExercise} isSmall variant="surface" style={styles.addButton} />
+      {menuEntry && <ExerciseMenuSheet entry={menuEntry} onClose={() => setMenuEntry(null)} />}
+      {setToDelete && <DeleteSetSheet {...setToDelete} onClose={() => setSetToDelete(null)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: CARD_GAP, paddingTop: CARD_GAP },
+  addButton: { minHeight: 52 },
+});

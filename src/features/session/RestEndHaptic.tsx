@@ -1,0 +1,39 @@
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+
+import { useServices } from '../../services/ServicesContext';
+import { useAppQuery } from '../../ui/hooks/useAppQuery';
+import { useHaptics } from '../../ui/hooks/useHaptics';
+import { getActiveSession } from '../../useCases/getActiveSession';
+
+const POLL_INTERVAL_MS = 250;
+/** An end noticed later than this passed while the app was in the background. */
+const MAX_DELAY_MS = 2000;
+
+/** Renders nothing. Plays the haptic that ends a rest, on any screen but the camera. */
+export function RestEndHaptic(): null {
+  const { clock } = useServices();
+  const haptics = useHaptics();
+  const pathname = usePathname();
+  const endsAtMs = useAppQuery(['activeSession'], getActiveSession).data?.session.restTimer
+    ?.endsAtMs;
+
+  const playHaptic = useEffectEvent(() => {
+    // While filming, a vibration means a cue, and it would shake the phone.
+    if (pathname !== '/camera') haptics.playSuccess();
+  });
+
+  useEffect(() => {
+    if (endsAtMs === undefined) return;
+    // Timers stop while the phone sleeps, so one timeout could fire long after the end.
+    const interval = setInterval(() => {
+      const delayMs = clock.getNowMs() - endsAtMs;
+      if (delayMs < 0) return;
+      clearInterval(interval);
+      if (delayMs <= MAX_DELAY_MS) playHaptic();
+    }, POLL_INTERVAL_MS);
+    return () => clearInterval(interval);
+  }, [clock, endsAtMs]);
+
+  return null;
+}

@@ -1,0 +1,56 @@
+import Video from 'lucide-react-native/icons/video';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Session } from '../../domain/session';
+import { Button } from '../../ui/components/Button';
+import { Column, Row } from '../../ui/components/Stack';
+import { CARD_GAP, GUTTER, RADII, SPACING } from '../../ui/theme/tokens';
+import { useTheme } from '../../ui/theme/useTheme';
+import type { SessionExercise } from '../../useCases/getActiveSession';
+import { filmNextSet, logNextSet } from './nextSet';
+import { RestTimer } from './RestTimer';
+
+interface SessionPanelProps {
+  entry: SessionExercise;
+  restTimer: Session['restTimer'];
+}
+
+export function SessionPanel({ entry, restTimer }: SessionPanelProps): ReactNode {
+  const { colors } = useTheme();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
+  return (
+    <Column
+      gap={SPACING.md}
+      style={[styles.panel, { backgroundColor: colors.surface, paddingBottom }]}
+    >
+      {restTimer && <RestTimer timer={restTimer} />}
+      <Row gap={CARD_GAP}>
+        <Button
+          label="Log set"
+          variant="tonal"
+          onPress={() => logNextSet(entry)}
+          style={styles.logButton}
+        />
+        <Button
+          label={`Film set ${entry.sets.length + 1}`}
+          icon={Video}
+          onPress={() => filmNextSet(entry)}
+          style={styles.filmButton}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    paddingHorizontal: GUTTER,
+    paddingTop: 14,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+  logButton: { flexGrow: 1 },
+  filmButton: { flexGrow: 3, flexShrink: 1 },
+});

@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '../../ui/components/Button';
+import { MessageView } from '../../ui/components/MessageView';
+import { NavigationBar } from '../../ui/components/NavigationBar';
+import { QueryFallback } from '../../ui/components/QueryFallback';
+import { Screen } from '../../ui/components/Screen';
+import { useAction } from '../../ui/hooks/useAction';
+import { useAppQuery } from '../../ui/hooks/useAppQuery';
+import { useHaptics } from '../../ui/hooks/useHaptics';
+import { getActiveSession, type ActiveSession } from '../../useCases/getActiveSession';
+import { finishSession } from '../../useCases/sessions';
+import { FinishedSession, type FinishedSessionProps } from './FinishedSession';
+import { OpenSession } from './OpenSession';
+
+export function SessionScreen(): ReactNode {
+  const haptics = useHaptics();
+  const query = useAppQuery(['activeSession'], getActiveSession);
+  // Held from the tap on Finish, because the query turns null as soon as the write lands.
+  const [closing, setClosing] = useState<ActiveSession | null>(null);
+  const [summary, setSummary] = useState<FinishedSessionProps | null>(null);
+
+  const finishing = useAction(async (services, finished: ActiveSession) => {
+    setClosing(finished);
+    try {
+      await finishSession(services);
+    } catch (error) {
+      setClosing(null);
+      throw error;
+    }
+    if (finished.setCount === 0) return router.dismissTo('/');
+    haptics.playSuccess();
+    setSummary({ finished, durationMs: services.clock.getNowMs() - finished.session.startedAtMs });
+  }, 'The session could not be finished. Your sets are saved, so try again.');
+
+  if (summary) return <FinishedSession {...summary} />;
+  const active = closing ?? query.data;
+  if (active) return <OpenSession active={active} onFinish={() => finishing.run(active)} />;
+
+  const header = <NavigationBar leading="minimize" title="Session" />;
+  // The cache can still hold the null from before this session began.
+  if (active === undefined || query.isFetching)
+    return <QueryFallback query={query} header={header} />;
+  return (
+    <Screen
+      header={header}
+      footer={<Button label="Go to Training" onPress={() => router.dismissTo('/')} />}
+    >
+      <MessageView
+        icon={CircleCheck}
+        iconColor="accent"
+        title="No session is open"
+        message="A session ends on its own after 3 hours without a set. Every set you saved is in History."
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import { compareEffort } from '../../domain/progressSeries';
+import type { SetValues } from '../../domain/setEntry';
+import { convertWeight, type WeightUnit } from '../../domain/weight';
+
+/** The heaviest set, and among equals the one with the most reps. */
+export function findTopSet(sets: readonly SetValues[]): SetValues | undefined {
+  return [...sets].sort(compareEffort).at(-1);
+}
+
+/** True when topSet is heavier than every one of previousSets, or as heavy with more reps. */
+export function isImprovement(topSet: SetValues, previousSets: readonly SetValues[]): boolean {
+  return previousSets.length > 0 && previousSets.every((set) => compareEffort(topSet, set) > 0);
+}
+
+/** The sum of logged weight times reps. */
+export function computeVolume(sets: readonly SetValues[], unit: WeightUnit): number {
+  const getVolume = ({ weight, repCount }: SetValues): number =>
+    weight ? convertWeight(weight, unit) * repCount : 0;
+  return Math.round(sets.reduce((sum, set) => sum + getVolume(set), 0));
+}

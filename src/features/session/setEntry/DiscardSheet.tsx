@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+
+import type { Services } from '../../../services/services';
+import { BottomSheet } from '../../../ui/components/BottomSheet';
+import { Button } from '../../../ui/components/Button';
+import { useAction } from '../../../ui/hooks/useAction';
+import type { LeaveGuard } from './useLeaveGuard';
+
+interface DiscardSheetProps {
+  guard: LeaveGuard;
+  title: string;
+  message: string;
+  /** Deletes what was stored for the unsaved set. */
+  discard?(services: Services): Promise<void>;
+}
+
+/** The question that guard asks before unsaved work is lost. */
+export function DiscardSheet({ guard, title, message, discard }: DiscardSheetProps): ReactNode {
+  const discarding = useAction(async (services, navigate: () => void) => {
+    await discard?.(services);
+    guard.leave(navigate);
+  }, 'It could not be discarded. Try again.');
+  const { blockedNavigation } = guard;
+  if (!blockedNavigation) return null;
+  return (
+    <BottomSheet
+      title={title}
+      message={message}
+      onClose={guard.cancelLeaving}
+      actions={
+        <>
+          <Button
+            label="Discard"
+            variant="danger"
+            onPress={() => discarding.run(blockedNavigation)}
+          />
+          <Button label="Keep editing" variant="tonal" onPress={guard.cancelLeaving} />
+        </>
+      }
+    />
+  );
+}

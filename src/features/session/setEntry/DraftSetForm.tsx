@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { getExercise } from '../../../exercises/catalog';
+import { Button } from '../../../ui/components/Button';
+import { useAppQuery } from '../../../ui/hooks/useAppQuery';
+import { discardDraft } from '../../../useCases/drafts';
+import { getAllowance } from '../../../useCases/subscription';
+import { DiscardSheet } from './DiscardSheet';
+import { DraftActions } from './DraftActions';
+import { DraftVideoCard } from './DraftVideoCard';
+import { getInitialValues } from './getInitialValues';
+import type { DraftSetEntry } from './loadSetEntry';
+import { SetFormScreen } from './SetFormScreen';
+import { useLeaveGuard } from './useLeaveGuard';
+import { useSaveSet } from './useSaveSet';
+import { useSetForm } from './useSetForm';
+
+export function DraftSetForm({ details, defaults, initialAllowance }: DraftSetEntry): ReactNode {
+  const { draft, detectedRepCount } = details;
+  const exercise = getExercise(draft.exerciseId);
+  // The lifter can subscribe from this screen and come back to it.
+  const allowance = useAppQuery(['allowance'], getAllowance).data ?? initialAllowance;
+  const initialValues = getInitialValues(defaults.previousSet, detectedRepCount);
+  const form = useSetForm(initialValues, exercise.loadKind);
+  const guard = useLeaveGuard(true);
+  const saving = useSaveSet(guard);
+  const { values } = form;
+
+  function saveDraft(isAnalysisRequested: boolean): void {
+    if (values) void saving.run({ ...values, draftId: draft.id }, { isAnalysisRequested });
+  }
+
+  function openCamera(): void {
+    router.replace(`/camera?exerciseId=${draft.exerciseId}&cameraAngle=${draft.cameraAngle}`);
+  }
+
+  const isImported = draft.source === 'library';
+  return (
+    <SetFormScreen
+      exercise={exercise}
+      subtitle={`Set ${defaults.setNumber}`}
+      form={form}
+      lastTimeValues={defaults.lastTimeSet}
+      isRepCountDetected={form.repCount.text === String(detectedRepCount)}
+      footer={
+        details.canAnalyze ? (
+          <DraftActions allowance={allowance} isDisabled={!values} onSave={saveDraft} />
+        ) : (
+          <Button label="Save set" isDisabled={!values} onPress={() => saveDraft(false)} />
+        )
+      }
+    >
+      <DraftVideoCard details={details} onRetake={() => guard.askToLeave(openCamera)} />
+      <DiscardSheet
+        guard={guard}
+        title={isImported ? 'Discard this set?' : 'Discard this recording?'}
+        message={
+          isImported
+            ? 'The set is not logged. The video stays in your library.'
+            : 'The recording is deleted from this phone and the set is not logged.'
+        }
+        discard={(services) => discardDraft(services, { draftId: draft.id })}
+      />
+    </SetFormScreen>
+  );
+}

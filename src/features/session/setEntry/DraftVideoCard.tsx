@@ -1,0 +1,82 @@
+import VideoOff from 'lucide-react-native/icons/video-off';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { CAMERA_ANGLE_LABELS } from '../../../exercises/labels';
+import { Button } from '../../../ui/components/Button';
+import { Icon } from '../../../ui/components/Icon';
+import { Column, Row } from '../../../ui/components/Stack';
+import { Text } from '../../../ui/components/Text';
+import { formatClockDuration } from '../../../ui/format/formatDuration';
+import { RADII, SPACING } from '../../../ui/theme/tokens';
+import { useTheme } from '../../../ui/theme/useTheme';
+import type { DraftDetails } from '../../../useCases/drafts';
+import { MIN_REGULAR_HEIGHT } from './SetFormScreen';
+import { VideoThumbnail } from './VideoThumbnail';
+
+function describeDraft(details: DraftDetails): { title: string; caption: string } {
+  const { draft, videoUri, durationMs, canAnalyze } = details;
+  if (videoUri === null) {
+    const caption = canAnalyze
+      ? 'The video was lost, but your movement was kept.'
+      : 'The video was lost. You can still log the set.';
+    return { title: 'Recording cut short', caption };
+  }
+  const facts = `${formatClockDuration(durationMs)} · ${CAMERA_ANGLE_LABELS[draft.cameraAngle]}`;
+  if (draft.isInterrupted)
+    return { title: 'Recording cut short', caption: `${facts} · video kept` };
+  const title = draft.source === 'library' ? 'Video imported' : 'Video saved';
+  return { title, caption: `${facts} · on this phone` };
+}
+
+interface DraftVideoCardProps {
+  details: DraftDetails;
+  onRetake(): void;
+}
+
+export function DraftVideoCard({ details, onRetake }: DraftVideoCardProps): ReactNode {
+  const { colors, isLargeText } = useTheme();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const { title, caption } = describeDraft(details);
+  const retakeButton = details.draft.source === 'camera' && (
+    <Button isSmall label="Retake" variant="tonal" onPress={onRetake} />
+  );
+  return (
+    <Row gap={SPACING.md} style={!isCompact && styles.regularCard}>
+      <View
+        aria-hidden
+        style={[
+          styles.thumbnail,
+          isCompact && styles.compactThumbnail,
+          { backgroundColor: colors.surfaceRaised },
+        ]}
+      >
+        {details.videoUri === null ? (
+          <Icon icon={VideoOff} size={24} color="textSecondary" />
+        ) : (
+          <VideoThumbnail uri={details.videoUri} timeMs={details.durationMs / 2} />
+        )}
+      </View>
+      <Column isFlexible align="flex-start" gap={isLargeText ? SPACING.xs : 0}>
+        <Text preset={isCompact ? 'labelStrong' : 'headline'}>{title}</Text>
+        <Text preset="caption">{caption}</Text>
+        {isLargeText && retakeButton}
+      </Column>
+      {!isLargeText && retakeButton}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  regularCard: { marginBottom: SPACING.sm },
+  thumbnail: {
+    width: 64,
+    height: 80,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.thumbnail,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  compactThumbnail: { width: 44, height: 52 },
+});

@@ -1,0 +1,73 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import type { SetValues } from '../../../domain/setEntry';
+import { getExercise } from '../../../exercises/catalog';
+import { Button, IconButton } from '../../../ui/components/Button';
+import { DeleteSetSheet } from '../../../ui/components/DeleteSetSheet';
+import { formatRelativeDate } from '../../../ui/format/formatDate';
+import { useAction } from '../../../ui/hooks/useAction';
+import { useHaptics } from '../../../ui/hooks/useHaptics';
+import { useToday } from '../../../ui/hooks/useToday';
+import { navigateBack } from '../../../ui/navigation';
+import { updateSet } from '../../../useCases/sets';
+import { DiscardSheet } from './DiscardSheet';
+import type { EditedSetEntry } from './loadSetEntry';
+import { SetFormScreen } from './SetFormScreen';
+import { useLeaveGuard } from './useLeaveGuard';
+import { SAVE_FAILURE_MESSAGE } from './useSaveSet';
+import { useSetForm } from './useSetForm';
+
+export function EditSetForm({ set, setNumber }: EditedSetEntry): ReactNode {
+  const exercise = getExercise(set.exerciseId);
+  const today = useToday();
+  const haptics = useHaptics();
+  const [isDeleting, setIsDeleting] = useState(false);
+  const form = useSetForm(set, exercise.loadKind);
+  const guard = useLeaveGuard(form.isChanged);
+  const saving = useAction(async (services, values: SetValues) => {
+    if (guard.isLeaving) return;
+    await updateSet(services, { setId: set.id, ...values });
+    haptics.playSuccess();
+    guard.leave(navigateBack);
+  }, SAVE_FAILURE_MESSAGE);
+  const { values } = form;
+
+  function askToDelete(): void {
+    Keyboard.dismiss();
+    setIsDeleting(true);
+  }
+
+  // A filmed set is edited from its report, which deletes it and would be left empty by this.
+  const canDelete = set.status === 'logged';
+  return (
+    <SetFormScreen
+      exercise={exercise}
+      subtitle={`Edit set ${setNumber} · ${formatRelativeDate(set.localDate, today)}`}
+      form={form}
+      trailing={canDelete && <IconButton label="Delete" icon={Trash} onPress={askToDelete} />}
+      footer={
+        <Button
+          label="Save changes"
+          isDisabled={!values}
+          onPress={() => values && saving.run(values)}
+        />
+      }
+    >
+      <DiscardSheet
+        guard={guard}
+        title="Discard your changes?"
+        message="The set keeps the weight and reps it had."
+      />
+      {isDeleting && !guard.isLeaving && (
+        <DeleteSetSheet
+          set={set}
+          setNumber={setNumber}
+          onClose={() => setIsDeleting(false)}
+          onDeleted={() => guard.leave(navigateBack)}
+        />
+      )}
+    </SetFormScreen>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+
+import { getExercise } from '../../../exercises/catalog';
+import { Button } from '../../../ui/components/Button';
+import { formatRelativeDate } from '../../../ui/format/formatDate';
+import { useToday } from '../../../ui/hooks/useToday';
+import { DiscardSheet } from './DiscardSheet';
+import { getInitialValues } from './getInitialValues';
+import type { NewSetEntry } from './loadSetEntry';
+import { SetFormScreen } from './SetFormScreen';
+import { useLeaveGuard } from './useLeaveGuard';
+import { useSaveSet } from './useSaveSet';
+import { useSetForm } from './useSetForm';
+
+export function NewSetForm({ exerciseId, date, defaults }: NewSetEntry): ReactNode {
+  const exercise = getExercise(exerciseId);
+  const today = useToday();
+  const form = useSetForm(getInitialValues(defaults.previousSet), exercise.loadKind);
+  const guard = useLeaveGuard(form.isChanged);
+  const saving = useSaveSet(guard);
+  const { values } = form;
+  const dateSuffix = date ? ` · ${formatRelativeDate(date, today)}` : '';
+  return (
+    <SetFormScreen
+      exercise={exercise}
+      subtitle={`Set ${defaults.setNumber}${dateSuffix}`}
+      form={form}
+      lastTimeValues={defaults.lastTimeSet}
+      footer={
+        <Button
+          label="Save set"
+          isDisabled={!values}
+          onPress={() =>
+            values &&
+            saving.run({ ...values, exerciseId, date }, { isFromHistory: date !== undefined })
+          }
+        />
+      }
+    >
+      <DiscardSheet
+        guard={guard}
+        title="Discard this set?"
+        message="The weight and reps you entered have not been saved."
+      />
+    </SetFormScreen>
+  );
+}

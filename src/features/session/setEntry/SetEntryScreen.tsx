@@ -1,0 +1,33 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { NavigationBar } from '../../../ui/components/NavigationBar';
+import { NotFoundScreen } from '../../../ui/components/NotFoundScreen';
+import { QueryFallback } from '../../../ui/components/QueryFallback';
+import { useAppQuery } from '../../../ui/hooks/useAppQuery';
+import { useExerciseParam } from '../../../ui/routeParams';
+import { DraftSetForm } from './DraftSetForm';
+import { EditSetForm } from './EditSetForm';
+import { loadSetEntry } from './loadSetEntry';
+import { NewSetForm } from './NewSetForm';
+
+export function SetEntryScreen(): ReactNode {
+  const { date, draftId, setId } = useLocalSearchParams<{
+    date?: string;
+    draftId?: string;
+    setId?: string;
+  }>();
+  const params = { exerciseId: useExerciseParam(), date, draftId, setId };
+  // Read once per visit: saving removes the draft, and must not change the form as it slides away.
+  const query = useAppQuery(['setEntry', params], (services) => loadSetEntry(services, params), {
+    isStatic: true,
+  });
+  const entry = query.data;
+  if (entry === undefined) {
+    return <QueryFallback query={query} header={<NavigationBar leading="close" />} />;
+  }
+  if (entry === null) return <NotFoundScreen />;
+  if (entry.kind === 'draft') return <DraftSetForm {...entry} />;
+  if (entry.kind === 'edit') return <EditSetForm {...entry} />;
+  return <NewSetForm {...entry} />;
+}

@@ -1,0 +1,58 @@
+import type { Allowance } from '../../../domain/allowance';
+import { isLocalDate, toLocalDate, type LocalDate } from '../../../domain/localDate';
+import type { WorkoutSet } from '../../../domain/workoutSet';
+import type { ExerciseId } from '../../../exercises/identifiers';
+import type { Services } from '../../../services/services';
+import { getDraftDetails, type DraftDetails } from '../../../useCases/drafts';
+import { getSetDetails } from '../../../useCases/getSetDetails';
+import { getSetEntryDefaults, type SetEntryDefaults } from '../../../useCases/getSetEntryDefaults';
+import { getAllowance } from '../../../useCases/subscription';
+
+export interface NewSetEntry {
+  kind: 'new';
+  exerciseId: ExerciseId;
+  date?: LocalDate;
+  defaults: SetEntryDefaults;
+}
+
+export interface DraftSetEntry {
+  kind: 'draft';
+  details: DraftDetails;
+  defaults: SetEntryDefaults;
+  initialAllowance: Allowance;
+}
+
+export interface EditedSetEntry {
+  kind: 'edit';
+  set: WorkoutSet;
+  setNumber: number;
+}
+
+interface SetEntryParams {
+  exerciseId: ExerciseId | null;
+  date?: string;
+  draftId?: string;
+  setId?: string;
+}
+
+/** Resolves to null when the route's parameters name nothing that can be logged. */
+export async function loadSetEntry(
+  services: Services,
+  { exerciseId, date, draftId, setId }: SetEntryParams,
+): Promise<NewSetEntry | DraftSetEntry | EditedSetEntry | null> {
+  if (setId !== undefined) {
+    const details = await getSetDetails(services, { setId });
+    return details && { kind: 'edit', set: details.set, setNumber: details.setNumber };
+  }
+  if (draftId !== undefined) {
+    const details = await getDraftDetails(services, { draftId });
+    if (!details) return null;
+    const defaults = await getSetEntryDefaults(services, { exerciseId: details.draft.exerciseId });
+    return { kind: 'draft', details, defaults, initialAllowance: await getAllowance(services) };
+  }
+  const today = toLocalDate(services.clock.getNowMs());
+  const isDateValid = date === undefined || (isLocalDate(date) && date <= today);
+  if (exerciseId === null || !isDateValid) return null;
+  const defaults = await getSetEntryDefaults(services, { exerciseId, date });
+  return { kind: 'new', exerciseId, date, defaults };
+}

@@ -1,0 +1,49 @@
+import { router, useNavigation } from 'expo-router';
+
+import type { WorkoutSet } from '../../../domain/workoutSet';
+import { useAction, type Action } from '../../../ui/hooks/useAction';
+import { useHaptics } from '../../../ui/hooks/useHaptics';
+import { getActiveSession } from '../../../useCases/getActiveSession';
+import { saveSet } from '../../../useCases/sets';
+import type { LeaveGuard } from './useLeaveGuard';
+
+export const SAVE_FAILURE_MESSAGE = 'The set could not be saved. Nothing is lost, so try again.';
+
+type NewSet = Parameters<typeof saveSet>[1];
+
+interface SaveOptions {
+  isAnalysisRequested?: boolean;
+  /** Returns to History even when the set joins the open session. */
+  isFromHistory?: boolean;
+}
+
+/** Saves a set, then unwinds the stack so that Back never returns to the camera or this form. */
+export function useSaveSet(guard: LeaveGuard): Action<[NewSet, SaveOptions]> {
+  const navigation = useNavigation();
+  const haptics = useHaptics();
+
+  function showSession(): void {
+    if (navigation.getState()?.routes.some(({ name }) => name === 'session')) {
+      router.dismissTo('/session');
+    } else {
+      router.dismissTo('/');
+      router.push('/session');
+    }
+  }
+
+  function showSet(set: WorkoutSet, isInSession: boolean, isAnalysisRequested = false): void {
+    if (isInSession) showSession();
+    else router.dismissTo(`/history?date=${set.localDate}`);
+    if (isAnalysisRequested) router.push(`/report/${set.id}?analyze=1`);
+  }
+
+  return useAction(async (services, newSet: NewSet, options: SaveOptions) => {
+    if (guard.isLeaving) return;
+    const set = await saveSet(services, newSet);
+    haptics.playSuccess();
+    // The set is stored by now, so a failed read must not be reported as a failed save.
+    const activeSession = await getActiveSession(services).catch(() => null);
+    const isInSession = !options.isFromHistory && activeSession?.session.id === set.sessionId;
+    guard.leave(() => showSet(set, isInSession, options.isAnalysisRequested));
+  }, SAVE_FAILURE_MESSAGE);
+}

@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Button } from '../../ui/components/Button';
+import { Card } from '../../ui/components/Card';
+import { Text } from '../../ui/components/Text';
+import { StillFigure } from '../../ui/figure/StillFigure';
+import { SPACING } from '../../ui/theme/tokens';
+
+const FIGURE_WIDTH = 240;
+const MAX_FIGURE_HEIGHT = 206;
+const MIN_FIGURE_HEIGHT = 96;
+/** Height of everything else on the tab. Below it the figure gives way to the text. */
+const RESERVED_HEIGHT = 590;
+
+export function EmptyTrainingCard(): ReactNode {
+  const figureHeight = Math.min(MAX_FIGURE_HEIGHT, useWindowDimensions().height - RESERVED_HEIGHT);
+  return (
+    <Card style={styles.card}>
+      {figureHeight >= MIN_FIGURE_HEIGHT && (
+        <StillFigure
+          width={FIGURE_WIDTH}
+          height={figureHeight}
+          view={{ yawDeg: 24, pitchDeg: 10 }}
+          floor="ring"
+        />
+      )}
+      <Text preset="title2" role="heading" align="center">
+        No sessions yet
+      </Text>
+      <Text color="textSecondary" align="center" style={styles.message}>
+        Start one or log a set.
+      </Text>
+      <Button
+        isSmall
+        label="Log a set"
+        icon={Plus}
+        variant="tonal"
+        onPress={() => router.push('/exercises?purpose=log')}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center' },
+  message: { marginTop: 2, marginBottom: SPACING.md },
+});

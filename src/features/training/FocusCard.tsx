@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import type { LocalDate } from '../../domain/localDate';
+import { getExercise } from '../../exercises/catalog';
+import { Card } from '../../ui/components/Card';
+import { Pressable } from '../../ui/components/Pressable';
+import { Column } from '../../ui/components/Stack';
+import { StatusBadge } from '../../ui/components/StatusBadge';
+import { Text } from '../../ui/components/Text';
+import { formatRelativeDate } from '../../ui/format/formatDate';
+import { CompactOverlay } from '../../ui/overlay/CompactOverlay';
+import { SPACING } from '../../ui/theme/tokens';
+import { useTheme } from '../../ui/theme/useTheme';
+import type { TrainingFocus } from '../../useCases/getTrainingSummary';
+import { formatFocusValues, getFocusAdvice } from './describeFocus';
+
+const OVERLAY_HEIGHT = 164;
+const MAX_OVERLAY_WIDTH = 140;
+const MIN_TEXT_WIDTH = 226;
+
+export function FocusCard({ focus, today }: { focus: TrainingFocus; today: LocalDate }): ReactNode {
+  const { isLargeText } = useTheme();
+  const overlayWidth = Math.min(MAX_OVERLAY_WIDTH, useWindowDimensions().width - MIN_TEXT_WIDTH);
+  const { set, result } = focus;
+  const exercise = getExercise(set.exerciseId);
+  return (
+    <Pressable
+      accessibilityHint="Opens the report"
+      onPress={() => router.push(`/report/${set.id}?metric=${result.metric}`)}
+    >
+      <Card style={styles.card}>
+        <Column isFlexible justify="space-between" gap={SPACING.md} style={styles.text}>
+          <Column gap={SPACING.xs}>
+            <Text preset="overline">Focus for today</Text>
+            <Text preset="title2" style={styles.advice}>
+              {getFocusAdvice(exercise, result)}
+            </Text>
+            <Text preset="caption">
+              {`${exercise.name} · ${formatRelativeDate(set.localDate, today)}`}
+            </Text>
+          </Column>
+          <StatusBadge status="flagged" label={formatFocusValues(exercise, result)} />
+        </Column>
+        {!isLargeText && (
+          <CompactOverlay
+            setId={set.id}
+            metric={result.metric}
+            width={overlayWidth}
+            height={OVERLAY_HEIGHT}
+          />
+        )}
+      </Card>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.xs, paddingLeft: 18 },
+  text: { alignSelf: 'stretch', paddingVertical: 14 },
+  advice: { marginTop: SPACING.xs },
+});

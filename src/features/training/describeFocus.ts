@@ -1,0 +1,28 @@
+import { formatValue } from '../../analysis/formatValue';
+import type { MetricResult } from '../../analysis/setReport';
+import type { Exercise } from '../../exercises/exercise';
+import type { Metric } from '../../exercises/identifiers';
+import { getRowCue, getRowTitle } from '../../exercises/labels';
+
+/** For the rows that have no live cue. */
+const FALLBACK_ADVICE: Partial<Record<Metric, string>> = {
+  headNeck: 'Keep your head steady',
+  tempo: 'Lower at an even pace',
+};
+
+/** What to think about in the next set: "Chest up at the bottom". */
+export function getFocusAdvice(exercise: Exercise, { metric, phase }: MetricResult): string {
+  // The live cue for depth speaks of the next rep, which makes no sense between sessions.
+  if (metric === 'depth') return `Match your best ${getRowTitle(exercise, metric).toLowerCase()}`;
+  const cue = getRowCue(exercise, metric);
+  if (cue === null) return FALLBACK_ADVICE[metric] ?? 'Make every rep the same';
+  return phase === 'bottom' || phase === 'top' ? `${cue} at the ${phase}` : cue;
+}
+
+/** Returns "Trunk angle 31° → 45°". */
+export function formatFocusValues(exercise: Exercise, result: MetricResult): string {
+  const values = [result.bestValue, result.worstValue]
+    .filter((value) => value !== null)
+    .map((value) => formatValue(value, result.unit));
+  return `${getRowTitle(exercise, result.metric)} ${values.join('\u00A0→\u00A0')}`;
+}

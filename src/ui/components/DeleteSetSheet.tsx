@@ -1,0 +1,65 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+
+import type { WorkoutSet } from '../../domain/workoutSet';
+import { getExercise } from '../../exercises/catalog';
+import { deleteSet } from '../../useCases/sets';
+import { formatDayAndMonth } from '../format/formatDate';
+import { useAction } from '../hooks/useAction';
+import { BottomSheet } from './BottomSheet';
+import { Button } from './Button';
+import { SetSummary } from './SetSummary';
+
+function describeDeletion({ status, videoFileName }: WorkoutSet): string {
+  const hasVideo = videoFileName !== null;
+  if (status === 'analysed') {
+    const subject = hasVideo ? 'Its video and report are' : 'Its report is';
+    return `${subject} removed from this phone, and the analysis is not refunded.`;
+  }
+  return hasVideo ? 'Its video is removed from this phone.' : 'It is removed from your log.';
+}
+
+interface DeleteSetSheetProps {
+  set: WorkoutSet;
+  setNumber: number;
+  onClose(): void;
+  /** Defaults to onClose. */
+  onDeleted?(): void;
+}
+
+export function DeleteSetSheet({
+  set,
+  setNumber,
+  onClose,
+  onDeleted = onClose,
+}: DeleteSetSheetProps): ReactNode {
+  const deletion = useAction(async (services) => {
+    await deleteSet(services, { setId: set.id });
+    onDeleted();
+  }, 'The set could not be deleted. It is still in your log.');
+  const exerciseName = getExercise(set.exerciseId).name;
+  return (
+    <BottomSheet
+      title="Delete this set?"
+      message={`${describeDeletion(set)} This cannot be undone.`}
+      onClose={onClose}
+      actions={
+        <>
+          <Button
+            label="Delete set"
+            icon={Trash}
+            variant="danger"
+            isLoading={deletion.isPending}
+            onPress={deletion.run}
+          />
+          <Button label="Keep it" variant="tonal" onPress={onClose} />
+        </>
+      }
+    >
+      <SetSummary
+        set={set}
+        caption={`${exerciseName} · set ${setNumber} · ${formatDayAndMonth(set.localDate)}`}
+      />
+    </BottomSheet>
+  );
+}
