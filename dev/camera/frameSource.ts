@@ -1,0 +1,14 @@
+import type { PixelFrame } from '../../src/pose/pixelFrame';
+
+/** What the preview's camera points at. */
+export interface FrameSource {
+  /** A live source moves before Record. Any other holds its first frame until then. */
+  isLive: boolean;
+  /** An earlier Stop takes effect at this video time, so that the report is always the same. */
+  minDurationMs: number;
+  /** The system ends the recording after the last frame. */
+  isInterrupted: boolean;
+  /** Yields RGBA frames, with timestamps from 0. */
+  readFrames(): AsyncGenerator<PixelFrame>;
+  dispose(): void;
+}

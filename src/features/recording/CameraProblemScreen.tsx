@@ -1,0 +1,83 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Lock from 'lucide-react-native/icons/lock';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
+import type { ReactNode } from 'react';
+
+import { getExercise } from '../../exercises/catalog';
+import type { ExerciseId } from '../../exercises/identifiers';
+import { Button } from '../../ui/components/Button';
+import { MessageView, type Tip } from '../../ui/components/MessageView';
+import { NavigationBar } from '../../ui/components/NavigationBar';
+import { Screen } from '../../ui/components/Screen';
+import { StillFigure } from '../../ui/figure/StillFigure';
+import { logWithoutCamera } from './logWithoutCamera';
+
+const LOGGING_TIP = { icon: NotebookPen, text: 'Logging works without it' };
+
+const PERMISSION_EXPLANATION = {
+  title: 'Camera access is off',
+  message: 'Formline needs the camera to film your set and measure how you moved.',
+  tips: [
+    { icon: Lock, text: 'Video never leaves this phone' },
+    { icon: EyeOff, text: 'No face recognition' },
+    LOGGING_TIP,
+  ],
+};
+
+const PROBLEMS = {
+  denied: { ...PERMISSION_EXPLANATION, fixLabel: 'Open system settings' },
+  // Android allows a second prompt after the first refusal.
+  undetermined: { ...PERMISSION_EXPLANATION, fixLabel: 'Allow camera' },
+  noCamera: {
+    title: 'No camera found',
+    message: 'This phone did not offer a camera to film with.',
+    tips: [LOGGING_TIP],
+    fixLabel: 'Try the other camera',
+  },
+  cameraUnavailable: {
+    title: 'The camera is busy',
+    message: 'It did not start. Another app may be using it, or the phone may be too hot.',
+    tips: [{ icon: PhoneOff, text: 'End any video call' }, LOGGING_TIP],
+    fixLabel: 'Try again',
+  },
+} satisfies Record<string, { title: string; message: string; tips: Tip[]; fixLabel: string }>;
+
+interface CameraProblemScreenProps {
+  problem: keyof typeof PROBLEMS;
+  exerciseId: ExerciseId;
+  onFix(): void;
+}
+
+/** Says why there is no picture, and offers the remedy and the plain log. */
+export function CameraProblemScreen({
+  problem,
+  exerciseId,
+  onFix,
+}: CameraProblemScreenProps): ReactNode {
+  const { fixLabel, ...explanation } = PROBLEMS[problem];
+  return (
+    <Screen
+      header={<NavigationBar title={getExercise(exerciseId).name} />}
+      footer={
+        <>
+          <Button label={fixLabel} onPress={onFix} />
+          <Button
+            label="Log without camera"
+            variant="tonal"
+            onPress={() => logWithoutCamera(exerciseId)}
+          />
+        </>
+      }
+    >
+      <MessageView
+        icon={CameraOff}
+        renderIllustration={(size) => (
+          <StillFigure {...size} exerciseId={exerciseId} padding={size.height * 0.12} />
+        )}
+        {...explanation}
+      />
+    </Screen>
+  );
+}

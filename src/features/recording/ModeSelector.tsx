@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Pressable } from '../../ui/components/Pressable';
+import { Row } from '../../ui/components/Stack';
+import { Text } from '../../ui/components/Text';
+import { useHaptics } from '../../ui/hooks/useHaptics';
+import { useSettings } from '../../ui/hooks/useSettings';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../ui/theme/tokens';
+import { useTheme } from '../../ui/theme/useTheme';
+import { useChangeSettings } from './useChangeSettings';
+
+const MODES = [
+  { isHandsFree: false, label: 'Manual', hint: 'You press Stop after the set.' },
+  {
+    isHandsFree: true,
+    label: 'Hands-free',
+    hint: 'Counts you in once you are in frame, and stops when you finish.',
+  },
+];
+
+/** Sits above the shutter, where a phone's own camera has its modes. */
+export function ModeSelector(): ReactNode {
+  const { colors } = useTheme();
+  const { isHandsFreeEnabled } = useSettings();
+  const haptics = useHaptics();
+  const changeSettings = useChangeSettings();
+  return (
+    <Row role="radiogroup" aria-label="Recording mode">
+      {MODES.map(({ isHandsFree, label, hint }) => {
+        const isSelected = isHandsFree === isHandsFreeEnabled;
+        return (
+          <Pressable
+            key={label}
+            role="radio"
+            aria-checked={isSelected}
+            accessibilityHint={hint}
+            onPress={() => {
+              haptics.playSelection();
+              changeSettings({ isHandsFreeEnabled: isHandsFree });
+            }}
+            style={styles.option}
+          >
+            <View style={[styles.pill, isSelected && { backgroundColor: colors.primary }]}>
+              <Text
+                preset="captionStrong"
+                color={isSelected ? 'onPrimary' : 'textPrimary'}
+                maxFontScale={1.5}
+              >
+                {label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { height: MIN_TOUCH_SIZE, minWidth: 100, justifyContent: 'center' },
+  pill: {
+    alignItems: 'center',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 5,
+    borderRadius: RADII.round,
+  },
+});

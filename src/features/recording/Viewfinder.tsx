@@ -1,0 +1,102 @@
+import { StatusBar } from 'expo-status-bar';
+import { useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { FilmingSetup } from '../../exercises/identifiers';
+import type { CameraHandle } from '../../services/camera';
+import { useServices } from '../../services/ServicesContext';
+import { useAction } from '../../ui/hooks/useAction';
+import { useAppQuery } from '../../ui/hooks/useAppQuery';
+import { useSettings } from '../../ui/hooks/useSettings';
+import { DARK_COLORS } from '../../ui/theme/colors';
+import { ThemeProvider } from '../../ui/theme/ThemeProvider';
+import { getStorageStatus } from '../../useCases/storage';
+import { CameraOverlay } from './CameraOverlay';
+import { CameraProblemScreen } from './CameraProblemScreen';
+import { RecordingController } from './RecordingController';
+import { RecordingExit } from './RecordingExit';
+import { StorageSheet } from './StorageSheet';
+import { useCameraConnection } from './useCameraConnection';
+import { useChangeSettings } from './useChangeSettings';
+import { useFilmingDisplay } from './useFilmingDisplay';
+
+/** The Camera screen once the permission is granted. */
+export function Viewfinder({ setup }: { setup: FilmingSetup }): ReactNode {
+  const services = useServices();
+  const settings = useSettings();
+  const changeSettings = useChangeSettings();
+  const cameraRef = useRef<CameraHandle>(null);
+  const [controller] = useState(() => new RecordingController(services, setup));
+  const state = useSyncExternalStore(controller.subscribe, controller.getState);
+  const connection = useCameraConnection(controller, settings.cameraFacing);
+  const { isFocused, canTrack } = connection;
+  const isIdle = state.phase === 'idle';
+  const problem = isIdle ? connection.failure : null;
+  useFilmingDisplay(isFocused && !problem, isIdle);
+
+  const storageQuery = useAppQuery(['storageStatus'], getStorageStatus);
+  const storage = storageQuery.data;
+  const [isWarningDismissed, setIsWarningDismissed] = useState(false);
+  const hasStorageMessage =
+    storage?.level === 'full' || (storage?.level === 'low' && !isWarningDismissed);
+
+  const record = useAction(async () => {
+    // Space may have run out since the screen opened; the new status shows the refusal.
+    const { data: currentStorage } = await storageQuery.refetch();
+    if (currentStorage?.level === 'full' || !cameraRef.current) return;
+    const isHandsFreeEnabled = settings.isHandsFreeEnabled && canTrack;
+    await controller.start(cameraRef.current, { ...settings, isHandsFreeEnabled });
+  }, 'Recording did not start. Try again.');
+
+  function fixProblem(): void {
+    if (problem === 'noCamera') {
+      changeSettings({ cameraFacing: settings.cameraFacing === 'back' ? 'front' : 'back' });
+    }
+    connection.reconnect();
+  }
+
+  return (
+    <View style={styles.screen}>
+      {/* It stays mounted behind a problem, to report when the camera is free again. */}
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <services.camera.View
+          key={connection.viewKey}
+          ref={cameraRef}
+          setup={setup}
+          facing={settings.cameraFacing}
+          isActive={connection.isActive}
+          onReady={connection.handleReady}
+          onFrame={(frame) => controller.handleFrame(frame)}
+          onFailure={connection.handleFailure}
+        />
+      </View>
+      {problem ? (
+        <CameraProblemScreen problem={problem} exerciseId={setup.exerciseId} onFix={fixProblem} />
+      ) : (
+        <ThemeProvider isAlwaysDark>
+          {isFocused && <StatusBar style="light" />}
+          <CameraOverlay
+            setup={setup}
+            state={state}
+            canTrack={canTrack}
+            isReady={connection.isReady}
+            onRecord={() => void record.run()}
+            onStop={() => controller.stop('lifter')}
+          />
+          <RecordingExit controller={controller} state={state} />
+          {isFocused && isIdle && hasStorageMessage && (
+            <StorageSheet
+              freeBytes={storage.freeBytes}
+              exerciseId={setup.exerciseId}
+              onWarningDismiss={() => setIsWarningDismissed(true)}
+            />
+          )}
+        </ThemeProvider>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: DARK_COLORS.background },
+});

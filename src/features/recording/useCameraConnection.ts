@@ -1,0 +1,64 @@
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+
+import type { CameraFacing, CameraFailure } from '../../services/camera';
+import type { RecordingController } from './RecordingController';
+import { useIsAppVisible } from './useIsAppVisible';
+
+interface CameraConnection {
+  /** Changes on reconnect, to mount the camera view again. */
+  viewKey: number;
+  isFocused: boolean;
+  isActive: boolean;
+  isReady: boolean;
+  /** Why the camera shows no picture. */
+  failure: Exclude<CameraFailure, 'modelUnavailable'> | null;
+  canTrack: boolean;
+  handleReady(): void;
+  handleFailure(failure: CameraFailure): void;
+  reconnect(): void;
+}
+
+/** The camera is held only while its screen has focus and the app is on screen. */
+export function useCameraConnection(
+  controller: RecordingController,
+  facing: CameraFacing,
+): CameraConnection {
+  const isFocused = useIsFocused();
+  const isActive = useIsAppVisible() && isFocused;
+  const [viewKey, setViewKey] = useState(0);
+  const [failure, setFailure] = useState<CameraConnection['failure']>(null);
+  const [canTrack, setCanTrack] = useState(true);
+
+  // Any change of these starts a new camera session, which reports onReady again.
+  const sessionKey = [viewKey, facing, isActive].join();
+  const [session, setSession] = useState({ key: sessionKey, isReady: false });
+  if (session.key !== sessionKey) setSession({ key: sessionKey, isReady: false });
+
+  return {
+    viewKey,
+    isFocused,
+    isActive,
+    isReady: session.isReady && !failure,
+    failure,
+    canTrack,
+    handleReady() {
+      setSession((current) => ({ ...current, isReady: true }));
+      setFailure(null);
+      controller.resetFraming();
+    },
+    handleFailure(newFailure) {
+      if (newFailure === 'modelUnavailable') {
+        setCanTrack(false);
+        controller.handleTrackingFailure();
+      } else {
+        setFailure(newFailure);
+        controller.stop('interrupted');
+      }
+    },
+    reconnect() {
+      setFailure(null);
+      setViewKey(viewKey + 1);
+    },
+  };
+}

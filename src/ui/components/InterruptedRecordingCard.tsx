@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { getExercise } from '../../exercises/catalog';
+import { CAMERA_ANGLE_LABELS } from '../../exercises/labels';
+import { discardDraft, listDrafts } from '../../useCases/drafts';
+import { ExerciseThumbnail } from '../figure/ExerciseThumbnail';
+import { useAction } from '../hooks/useAction';
+import { useAppQuery } from '../hooks/useAppQuery';
+import { SPACING } from '../theme/tokens';
+import { BottomSheet } from './BottomSheet';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+/** Offers the oldest recording that never became a set. Renders nothing when there is none. */
+export function InterruptedRecordingCard({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
+  const draft = useAppQuery(['drafts'], listDrafts).data?.[0];
+  const [confirmingDraftId, setConfirmingDraftId] = useState<string | null>(null);
+  const discard = useAction(discardDraft, 'The recording could not be discarded. Try again.');
+  if (!draft) return null;
+
+  const draftId = draft.id;
+  const isInterrupted = draft.isInterrupted || draft.durationMs === null;
+  const cancelDiscard = (): void => setConfirmingDraftId(null);
+  return (
+    <Card style={[styles.card, style]}>
+      <Row gap={SPACING.md}>
+        <ExerciseThumbnail exerciseId={draft.exerciseId} />
+        <Column isFlexible gap={2}>
+          <Text preset="overline" color="flagged" role="heading">
+            {isInterrupted ? 'Interrupted recording' : 'Unsaved video'}
+          </Text>
+          <Text preset="headline">{getExercise(draft.exerciseId).name}</Text>
+          <Text preset="caption">
+            {CAMERA_ANGLE_LABELS[draft.cameraAngle]} · Add weight and reps to keep it
+          </Text>
+        </Column>
+      </Row>
+      <Row canWrap gap={SPACING.sm}>
+        <Button
+          isSmall
+          label="Discard"
+          variant="tonal"
+          onPress={() => setConfirmingDraftId(draftId)}
+          style={styles.button}
+        />
+        <Button
+          isSmall
+          label="Review"
+          onPress={() => router.push({ pathname: '/set-entry', params: { draftId } })}
+          style={styles.button}
+        />
+      </Row>
+      <BottomSheet
+        isVisible={confirmingDraftId === draftId}
+        title="Discard this recording?"
+        message="It is removed from this phone. This cannot be undone."
+        onClose={cancelDiscard}
+        actions={
+          <>
+            <Button
+              label="Discard recording"
+              icon={Trash2}
+              variant="danger"
+              isLoading={discard.isPending}
+              onPress={() => void discard.run({ draftId })}
+            />
+            <Button label="Keep it" variant="tonal" onPress={cancelDiscard} />
+          </>
+        }
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,198 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { AppState, type AppStateStatus } from 'react-native';
+
+import { createDraft, listDrafts } from '../../src/useCases/drafts';
+import { getSettings } from '../../src/useCases/settings';
+import { createSquatSequence } from '../fixtures/demonstrationSequences';
+import { createCameraServices } from '../support/createCameraServices';
+import { startRecording } from '../support/filming';
+import { press, renderApp } from '../support/renderApp';
+
+const SETUP = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' } as const;
+const CAMERA_PATH = `/camera?${new URLSearchParams(SETUP)}`;
+
+const createStandingSequence = () => createSquatSequence({ repCount: 0 });
+const findSetEntry = () => screen.findByRole('button', { name: 'Save and analyse' });
+
+async function openCamera(services = createCameraServices()) {
+  await renderApp({ path: CAMERA_PATH, services });
+  return services;
+}
+
+async function openReadyCamera() {
+  const services = await openCamera();
+  await screen.findByRole('button', { name: 'Record', disabled: false });
+  return services;
+}
+
+let appStateListeners: Set<(state: AppStateStatus) => void>;
+beforeEach(() => {
+  const listeners = (appStateListeners = new Set());
+  AppState.currentState = 'active';
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
+    listeners.add(listener);
+    return { remove: () => void listeners.delete(listener) };
+  });
+});
+
+async function setAppState(state: AppStateStatus) {
+  AppState.currentState = state;
+  await act(async () => [...appStateListeners].forEach((listener) => listener(state)));
+}
+
+describe('camera permission', () => {
+  it('is requested when the screen first opens', async () => {
+    const services = createCameraServices();
+    services.camera.permission = 'undetermined';
+    await openCamera(services);
+    expect(await screen.findByRole('button', { name: 'Record' })).toBeOnTheScreen();
+  });
+
+  it('is read again on return from the system settings', async () => {
+    const services = createCameraServices();
+    services.camera.permission = 'denied';
+    await openCamera(services);
+    await press('Open system settings');
+    expect(services.camera.settingsOpenCount).toBe(1);
+    services.camera.permission = 'granted';
+    await setAppState('active');
+    expect(await screen.findByRole('button', { name: 'Record' })).toBeOnTheScreen();
+  });
+});
+
+describe('before recording', () => {
+  it('names the body part that is out of frame', async () => {
+    const { camera } = await openReadyCamera();
+    const sequence = createStandingSequence();
+    for (const { joints } of sequence.frames) {
+      Object.values(joints!).forEach((keypoint) => (keypoint.y += 0.2));
+    }
+    act(() => camera.play(sequence));
+    expect(screen.getByText('Your feet are out of frame')).toBeOnTheScreen();
+  });
+
+  it('hides the text after a tap, and shows it again', async () => {
+    const { camera } = await openReadyCamera();
+    act(() => camera.play(createStandingSequence()));
+    await press('Hide text');
+    expect(screen.queryByText('Body fully in frame')).toBeNull();
+    expect(await screen.findByText('Body fully in frame')).toBeOnTheScreen();
+  });
+
+  it('remembers the front camera', async () => {
+    const services = await openReadyCamera();
+    await press('Use the front camera');
+    await waitFor(() => expect(services.camera.facing).toBe('front'));
+    expect((await getSettings(services)).cameraFacing).toBe('front');
+  });
+
+  it('offers Record again once a busy camera is free', async () => {
+    const { camera } = await openReadyCamera();
+    act(() => camera.fail('cameraUnavailable'));
+    expect(screen.getByText('The camera is busy')).toBeOnTheScreen();
+    act(() => camera.listeners?.onReady());
+    expect(screen.getByRole('button', { name: 'Record' })).toBeEnabled();
+  });
+
+  it('warns below 500 MB, and still records', async () => {
+    const services = createCameraServices();
+    services.videoStorage.freeBytes = 420e6;
+    await openCamera(services);
+    expect(await screen.findByText('420 MB free')).toBeOnTheScreen();
+    await press('Film anyway');
+    await startRecording();
+    expect(services.camera.isRecording).toBe(true);
+  });
+
+  it('refuses Record when free space has fallen below 100 MB', async () => {
+    const services = await openReadyCamera();
+    services.videoStorage.freeBytes = 84e6;
+    await press('Record');
+    expect(await screen.findByText('Not enough space to film')).toBeOnTheScreen();
+    expect(await listDrafts(services)).toEqual([]);
+  });
+
+  it('releases the camera and the display when another screen covers it', async () => {
+    const { camera, display } = await openReadyCamera();
+    expect(display).toMatchObject({ isKeptAwake: true, orientationMode: 'any' });
+    await act(async () => router.push('/exercises'));
+    expect(camera.isActive).toBe(false);
+    expect(display).toMatchObject({ isKeptAwake: false, orientationMode: 'portrait' });
+  });
+});
+
+describe('while recording', () => {
+  it('locks the orientation', async () => {
+    const { display } = await openCamera();
+    await startRecording();
+    expect(display.orientationMode).toBe('current');
+  });
+
+  it('records a video although the model did not load', async () => {
+    const { camera } = await openReadyCamera();
+    act(() => camera.fail('modelUnavailable'));
+    await startRecording();
+    await press('Stop');
+    expect(await findSetEntry()).toBeOnTheScreen();
+  });
+
+  it('asks before Back leaves, and keeps recording', async () => {
+    const { camera } = await openCamera();
+    await startRecording();
+    await act(async () => router.back());
+    await press('Keep recording');
+    expect(camera.isRecording).toBe(true);
+  });
+
+  it('deletes the draft and its video on Discard', async () => {
+    const services = await openCamera();
+    await startRecording();
+    await act(async () => router.back());
+    await press('Discard recording');
+    await waitFor(async () => expect(await services.videoStorage.listVideos()).toEqual([]));
+    expect(await listDrafts(services)).toEqual([]);
+    expect(services.camera.isActive).toBe(false);
+  });
+
+  it('offers what was recorded when the app goes to the background', async () => {
+    const services = await openCamera();
+    await startRecording();
+    act(() => services.camera.play(createSquatSequence({ repCount: 2 })));
+    await setAppState('background');
+    await findSetEntry();
+    expect(screen.getByLabelText('Reps')).toHaveDisplayValue('2');
+  });
+
+  it('opens Set Entry by itself after a hands-free set', async () => {
+    const { camera } = await openReadyCamera();
+    await press('Hands-free', 'radio');
+    await screen.findByRole('radio', { name: 'Hands-free', checked: true });
+    await startRecording();
+    await act(async () => camera.play(createSquatSequence({ leadInMs: 7000, leadOutMs: 20_000 })));
+    expect(await findSetEntry()).toBeOnTheScreen();
+  });
+});
+
+describe('a draft left by a crash', () => {
+  async function openTrainingWithDraft() {
+    const services = createCameraServices();
+    await createDraft(services, SETUP);
+    await renderApp({ services });
+    return services;
+  }
+
+  it('opens in Set Entry from the Training tab', async () => {
+    await openTrainingWithDraft();
+    await press('Review');
+    expect(await screen.findByRole('button', { name: 'Save set' })).toBeOnTheScreen();
+  });
+
+  it('is deleted once Discard is confirmed', async () => {
+    const services = await openTrainingWithDraft();
+    await press('Discard');
+    await press('Discard recording');
+    await waitFor(() => expect(screen.queryByText('Interrupted recording')).toBeNull());
+    expect(await listDrafts(services)).toEqual([]);
+  });
+});
