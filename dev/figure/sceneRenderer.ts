@@ -1,7 +1,8 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
+import { buildFigureParts, flattenParts } from '../../src/figure/mesh/buildFigureMesh';
 import type { PixelFrame } from '../../src/pose/pixelFrame';
-import { drawFigure } from '../../src/ui/figure/drawFigure';
+import { drawShapes } from '../../src/ui/figure/drawFigure';
 import { drawFloorShadow } from '../../src/ui/figure/drawFloor';
 import {
   getFigurePalette,
@@ -11,6 +12,7 @@ import {
 import { createFigureRenderer, type SkiaApi } from '../../src/ui/figure/figureRenderer';
 import { ALPHA_TYPE_OPAQUE, COLOR_TYPE_RGBA, TILE_MODE_CLAMP } from '../../src/ui/figure/skiaEnums';
 import type { DemonstrationSet } from './demonstrationSet';
+import { buildFace } from './face';
 
 export interface SceneRenderer {
   /** Returns RGBA in a new buffer. */
@@ -72,7 +74,10 @@ export function createSceneRenderer(skia: SkiaApi, set: DemonstrationSet): Scene
       const pose = set.getPose(timestampMs);
       canvas.drawImage(room, 0, 0);
       drawFloorShadow(canvas, renderer, pose, camera, LIFTER_PALETTE);
-      drawFigure(canvas, renderer, pose, camera, { palette: LIFTER_PALETTE });
+      const parts = buildFigureParts(pose, camera, { materials: LIFTER_PALETTE });
+      const head = parts.find((part) => part.joints.some(({ id }) => id === 'cranium'));
+      head?.shapes.push(...buildFace(pose.joints, camera, LIFTER_PALETTE.body));
+      drawShapes(canvas, renderer, flattenParts(parts), camera, renderer.solidPaint);
       const data = canvas.readPixels(0, 0, imageInfo);
       if (!data) throw new Error('readPixels returned null; expected RGBA bytes');
       return { width, height, timestampMs, channelCount: 4, data: new Uint8Array(data.buffer) };

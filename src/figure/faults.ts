@@ -24,7 +24,7 @@ const MEASURED_PARTS: Record<PoseMeasurementId, BodyPart[]> = {
   thighAngle: THIGHS,
   hipAngle: ['trunk', 'pelvis', ...THIGHS],
   armElevation: UPPER_ARMS,
-  shoulderExtension: UPPER_ARMS,
+  shoulderExtension: ARMS,
   pullDistance: ARMS,
   trunkLean: ['trunk'],
   trunkRange: ['trunk'],

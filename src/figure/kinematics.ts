@@ -33,6 +33,8 @@ export interface TorsoOptions {
   leanDeg: number;
   /** The head's angle to the trunk, from neutral; positive is toward the chest. */
   neckDeg: number;
+  /** The face's turn beyond what neckDeg gives; negative lifts the chin. */
+  nodDeg?: number;
   /** Positive raises the left shoulder. */
   tiltDeg?: number;
   /** Meters by which the shoulders rise toward the ears. */
@@ -113,7 +115,14 @@ export function solveTwoBone(
   };
 }
 
-export function createTorso({ pelvis, leanDeg, neckDeg, tiltDeg, shrug }: TorsoOptions): Torso {
+export function createTorso({
+  pelvis,
+  leanDeg,
+  neckDeg,
+  nodDeg,
+  tiltDeg,
+  shrug,
+}: TorsoOptions): Torso {
   const up = getLeanDirection(leanDeg);
   const neckBase = addScaled(pelvis, up, BONE_LENGTHS.trunk);
   const chest = addScaled(neckBase, up, shrug ?? 0);
@@ -127,7 +136,7 @@ export function createTorso({ pelvis, leanDeg, neckDeg, tiltDeg, shrug }: TorsoO
     hips: mapSides((_, sign) => addScaled(pelvis, X_AXIS, sign * HALF_WIDTHS.hip)),
     shoulders: mapSides((_, sign) => addScaled(chest, shoulderAxis, sign * HALF_WIDTHS.shoulder)),
     head: addScaled(neckBase, neck, BONE_LENGTHS.neck),
-    face: getLeanDirection(leanDeg + 90 + FACE_TO_NECK_RATIO * neckDeg),
+    face: getLeanDirection(leanDeg + 90 + FACE_TO_NECK_RATIO * neckDeg + (nodDeg ?? 0)),
   };
 }
 

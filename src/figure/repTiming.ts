@@ -1,7 +1,7 @@
 'worklet';
 
 import type { Exercise } from '../exercises/exercise';
-import type { RepMoment } from './motions/motion';
+import { solveMonotonic, type RepMoment } from './motions/motion';
 import { clamp } from './vector';
 
 export interface RepTiming {
@@ -17,9 +17,11 @@ export interface RepTiming {
 export const DEMONSTRATION_REP_MS = 3000;
 
 /** Fractions of a clean rep's duration. The remainder is rest. */
-const LOWERING_FRACTION = 0.48;
-const LIFTING_FRACTION = 0.34;
-const HOLD_FRACTION = 0.06;
+const LOWERING_FRACTION = 0.51;
+const LIFTING_FRACTION = 0.33;
+const HOLD_FRACTION = 0.05;
+/** The fraction of a phase, at each end, in which the speed changes. A controlled rep is steady between. */
+const RAMP_FRACTION = 0.22;
 
 /** tempoPercent changes the lowering time alone; a faster rep rests for longer. */
 export function getRepTiming(
@@ -41,7 +43,11 @@ export function getRepTiming(
 }
 
 function ease(fraction: number): number {
-  return (1 - Math.cos(Math.PI * clamp(fraction, 0, 1))) / 2;
+  const fromEnd = clamp(Math.min(fraction, 1 - fraction), 0, 0.5);
+  const distance =
+    fromEnd < RAMP_FRACTION ? fromEnd ** 2 / (2 * RAMP_FRACTION) : fromEnd - RAMP_FRACTION / 2;
+  const eased = distance / (1 - RAMP_FRACTION);
+  return fraction < 0.5 ? eased : 1 - eased;
 }
 
 /** Before 0 and after the return, the moment is the start position. */
@@ -57,7 +63,7 @@ export function getRepMoment(timing: RepTiming, elapsedMs: number): RepMoment {
 
 /** The inverse of getRepMoment: when the concentric phase passes progress. */
 export function getLiftingTimeMs(timing: RepTiming, progress: number): number {
-  const fraction = Math.acos(1 - 2 * progress) / Math.PI;
+  const fraction = solveMonotonic(ease, progress, 0, 1);
   return timing.isLiftFirst
     ? fraction * timing.outboundMs
     : timing.outboundMs + timing.holdMs + (1 - fraction) * timing.returnMs;

@@ -4,7 +4,7 @@ import { KEYPOINT_NAMES } from '../../pose/poseSequence';
 import { createViewTransform, type FigureView } from '../projection';
 import { SIDES, type BodyPart, type FigurePose } from '../skeleton';
 import { buildEquipmentParts } from './equipmentParts';
-import { fadeLimbEnd } from './limb';
+import { fadeLimbEnd, type LimbEnd } from './limb';
 import { buildArmParts, buildLegParts } from './limbParts';
 import type { Joint, Part } from './part';
 import { buildSphere, type Materials, type Shape, type Sphere } from './shape';
@@ -21,12 +21,12 @@ export interface MeshOptions {
  * Orders parts far to near. A joint's sphere is painted before the first part that meets there,
  * and a later limb fades out where it enters that part.
  */
-function flattenParts(parts: Part[]): Shape[] {
+export function flattenParts(parts: Part[]): Shape[] {
   const sortedParts = [...parts].sort((a, b) => a.depth - b.depth);
-  const spheresById = new Map<string, Sphere>();
+  const endsById = new Map<string, LimbEnd>();
   sortedParts.forEach((part) =>
     part.joints.forEach(({ id, end }) => {
-      if (end && !spheresById.has(id)) spheresById.set(id, end.sphere);
+      if (end && !endsById.has(id)) endsById.set(id, end);
     }),
   );
   const paintedJoints = new Map<string, Joint>();
@@ -34,12 +34,13 @@ function flattenParts(parts: Part[]): Shape[] {
     const spheres: Sphere[] = [];
     part.joints.forEach((joint) => {
       const paintedJoint = paintedJoints.get(joint.id);
-      const sphere = spheresById.get(joint.id);
+      const end = endsById.get(joint.id);
       if (paintedJoint) {
         if (joint.end) fadeLimbEnd(joint.end, paintedJoint.end?.direction);
-      } else if (sphere) {
+      } else if (end) {
         paintedJoints.set(joint.id, joint);
-        spheres.push(sphere);
+        spheres.push(end.sphere);
+        if (!joint.end) spheres.push(end.innerSphere);
       }
     });
     return spheres
@@ -49,8 +50,7 @@ function flattenParts(parts: Part[]): Shape[] {
   });
 }
 
-/** The shapes of the body and its equipment, in painting order. */
-export function buildFigureMesh(pose: FigurePose, view: FigureView, options: MeshOptions): Shape[] {
+export function buildFigureParts(pose: FigurePose, view: FigureView, options: MeshOptions): Part[] {
   const { materials } = options;
   const toView = createViewTransform(view);
   const joints = { ...pose.joints };
@@ -70,8 +70,13 @@ export function buildFigureMesh(pose: FigurePose, view: FigureView, options: Mes
     ),
   ];
   const equipmentContext = { toView, materials, trunk, headDepth: headParts[1].depth, bodyParts };
-  return flattenParts([
+  return [
     ...bodyParts,
     ...pose.equipment.flatMap((item) => buildEquipmentParts(item, equipmentContext)),
-  ]);
+  ];
+}
+
+/** The shapes of the body and its equipment, in painting order. */
+export function buildFigureMesh(pose: FigurePose, view: FigureView, options: MeshOptions): Shape[] {
+  return flattenParts(buildFigureParts(pose, view, options));
 }

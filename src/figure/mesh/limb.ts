@@ -17,6 +17,8 @@ import { withAlpha, type Shape, type Sphere } from './shape';
 
 export interface LimbEnd {
   sphere: Sphere;
+  /** The sphere at the next station, which fills in under a fully faded end. */
+  innerSphere: Sphere;
   /** Unit vector from this end into the limb. */
   direction: Vector3;
   shape: Shape;
@@ -98,6 +100,7 @@ export function buildLimb(
   });
   const getEnd = (index: number, sign: number): LimbEnd => ({
     sphere: spheres[index]!,
+    innerSphere: spheres[index + sign]!,
     direction: scale(direction, sign),
     shape,
     firstVertexIndex: index * sampleCount,

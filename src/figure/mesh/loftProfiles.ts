@@ -15,7 +15,7 @@ type TrunkRow = [
 ];
 
 const TRUNK_ROWS: TrunkRow[] = [
-  [-94, 1, 1, 1, 0],
+  [-94, 0.1, 0.1, 0.1, 0],
   [-88, 60, 40, 45, 0],
   [-68, 118, 60, 88, 4],
   [-28, 148, 78, 114, 5],
@@ -66,14 +66,14 @@ export const UPPER_TRUNK_RINGS = TRUNK_RINGS.slice(WAIST_ROW_INDEX);
 type ShoeRow = [forwardOffset: number, halfWidth: number, height: number];
 
 const SHOE_ROWS: ShoeRow[] = [
-  [-64, 2, 30],
+  [-64, 0.01, 30],
   [-54, 29, 66],
   [-26, 40, 92],
   [36, 44, 82],
   [95, 48, 56],
   [150, 48, 41],
   [188, 33, 31],
-  [203, 2, 14],
+  [203, 0.01, 14],
 ];
 // prettier-ignore
 const SHOE_SECTION: [x: number, y: number][] = [

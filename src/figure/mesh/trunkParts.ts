@@ -16,7 +16,7 @@ import {
   subtract,
   type Vector3,
 } from '../vector';
-import { buildLimb } from './limb';
+import { buildLimb, fadeLimbEnd } from './limb';
 import { LIMB_PROFILES } from './limbProfiles';
 import { buildLoft } from './loft';
 import { LOWER_TRUNK_RINGS, UPPER_TRUNK_RINGS } from './loftProfiles';
@@ -136,27 +136,26 @@ export function buildHeadParts(
   // Seen from the feet, a lying figure's chest hides its chin although its face is not turned away.
   const isBehindChest = face.z < FACING_AWAY_Z || trunk.up.z < FACING_AWAY_Z;
   const neckDepth = trunk.chestDepth + (isBehindChest ? -0.002 : 0.001);
-  const headDepth =
-    face.z < FACING_AWAY_Z && trunk.up.z < -FACING_AWAY_Z
-      ? neckDepth - 0.001
-      : Math.max(isBehindChest ? -Infinity : center.z, neckDepth + 0.001);
+  const isBehindNeck = face.z < FACING_AWAY_Z && trunk.up.z < -FACING_AWAY_Z;
+  const frontDepth = isBehindChest ? neckDepth + 0.001 : Math.max(center.z, neckDepth + 0.001);
+  // From behind, the neck blends into the skull, where a sphere would show as a lump.
+  if (isBehindNeck) fadeLimbEnd(neck.end, undefined);
   return [
     {
       depth: neckDepth,
       shapes: [neck.shape],
       joints: [
         { id: 'neckBase', end: neck.start },
-        { id: 'neckTop', end: neck.end },
+        ...(isBehindNeck ? [] : [{ id: 'neckTop', end: neck.end }]),
       ],
       anchors: [],
     },
     {
-      depth: headDepth,
+      depth: isBehindNeck ? neckDepth - 0.001 : frontDepth,
       shapes: [head.shape],
       joints: [
         { id: 'cranium', end: head.start },
         { id: 'chin', end: head.end },
-        { id: 'neckTop' },
       ],
       anchors: [center],
     },

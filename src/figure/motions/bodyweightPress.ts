@@ -52,7 +52,7 @@ const PUSH_UP_HANDS: FixedHands = {
 const PUSH_UP_CHEST_HEIGHTS = { top: 0.583, bottom: 0.25 };
 const STRAIGHT_LEG_LENGTH = BONE_LENGTHS.thigh + BONE_LENGTHS.shin - 0.0005;
 
-const DIP_BAR = { x: 0.28, y: 1.06, backZ: -0.36, frontZ: 0.36 };
+const DIP_BAR = { x: 0.28, y: 0.98, backZ: -0.36, frontZ: 0.36 };
 const DIP_HANDS: FixedHands = {
   wrists: mapSides((_, sign) => createVector(sign * DIP_BAR.x, DIP_BAR.y + GRIP_DISTANCE, 0.02)),
   elbowPole: createVector(0.15, 0, -1),

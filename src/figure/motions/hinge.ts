@@ -1,7 +1,7 @@
 'worklet';
 
 import type { Deviation } from '../deviation';
-import { createBarbell, PLATE, type Pad } from '../equipment';
+import { createBarbell, createPad, createPost, PLATE, type Pad } from '../equipment';
 import {
   assembleSkeleton,
   createTorso,
@@ -35,8 +35,8 @@ interface HingeAngles {
 
 const START: HingeAngles = {
   shinLeanDeg: 4,
-  thighLeanDeg: -41,
-  leanDeg: 47,
+  thighLeanDeg: -47,
+  leanDeg: 42,
   neckDeg: -8,
   heelLiftDeg: 0,
 };
@@ -63,23 +63,23 @@ function solveHinge(angles: HingeAngles): { torso: Torso; legs: Pair<Leg>; barCe
   return { torso, legs, barCenter: createVector(0, barY, barZ) };
 }
 
-function createBlocks(): Pad[] {
+/** Slim stands under the plates: solid blocks would hide the shins from the side. */
+function createStands(): Pad[] {
   const { y, z } = solveHinge(START).barCenter;
   const height = y - PLATE.radius;
   return SIDES.map((side) => {
     const x = (SIDE_SIGNS[side] * (PLATE.inner + PLATE.outer)) / 2;
-    return {
-      type: 'pad',
-      from: createVector(x, height, z - 0.13),
-      to: createVector(x, height, z + 0.13),
-      width: 0.16,
-      thickness: height,
-      supports: [],
-    };
+    const post = createPost(createVector(x, height - 0.03, z));
+    const pad = createPad(
+      createVector(x, height, z - 0.12),
+      createVector(x, height, z + 0.12),
+      post,
+    );
+    return { ...pad, width: 0.14, thickness: 0.04 };
   });
 }
 
-const BLOCKS = createBlocks();
+const STANDS = createStands();
 
 export function getHalfDeadliftPose(moment: RepMoment, deviation: Required<Deviation>): FigurePose {
   const { progress, isLifting } = moment;
@@ -89,11 +89,11 @@ export function getHalfDeadliftPose(moment: RepMoment, deviation: Required<Devia
   // The knees straighten first, which tips the trunk past its starting lean.
   const hipRise =
     isLifting && deviation.trunk !== 0
-      ? smoothstep(0, 0.3, progress) * (1 - smoothstep(0.4, 1, progress))
+      ? smoothstep(0, 0.3, progress) * (1 - smoothstep(0.35, 1, progress))
       : 0;
   const { torso, legs, barCenter } = solveHinge({
-    shinLeanDeg: lerp(lerp(START.shinLeanDeg, LOCKOUT.shinLeanDeg, travel), -6, hipRise),
-    thighLeanDeg: lerp(cleanThighDeg, -9, hipRise),
+    shinLeanDeg: lerp(lerp(START.shinLeanDeg, LOCKOUT.shinLeanDeg, travel), -8, hipRise),
+    thighLeanDeg: lerp(cleanThighDeg, -7, hipRise),
     leanDeg: lerp(cleanLeanDeg, START.leanDeg + deviation.trunk, hipRise),
     neckDeg:
       lerp(START.neckDeg, 0, travel) + deviation.headNeck * (1 - smoothstep(0.1, 1, progress)),
@@ -109,7 +109,7 @@ export function getHalfDeadliftPose(moment: RepMoment, deviation: Required<Devia
   );
   return {
     joints: assembleSkeleton(torso, legs, arms),
-    equipment: [...BLOCKS, createBarbell(barCenter, X_AXIS)],
+    equipment: [...STANDS, createBarbell(barCenter, X_AXIS)],
     palms,
   };
 }

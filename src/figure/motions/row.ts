@@ -116,6 +116,8 @@ export function getCableRowPose(
     pelvis: SEATED_PELVIS,
     leanDeg,
     neckDeg: deviation.headNeck * progress,
+    // The eyes stay on the machine, so a head that moves forward pokes its chin.
+    nodDeg: -0.6 * leanDeg - 1.3 * deviation.headNeck * progress,
   });
   const legs = mapSides((side, sign) =>
     solveLeg(

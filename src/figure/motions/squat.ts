@@ -33,8 +33,8 @@ interface SquatStyle {
 const BODYWEIGHT_STYLE: SquatStyle = {
   ankleX: 0.18,
   ankleZ: -0.05,
-  toeOutDeg: 18,
-  kneeX: [0.135, 0.2],
+  toeOutDeg: 15,
+  kneeX: [0.135, 0.188],
   thighAngleDeg: [88, -3],
   shinLeanDeg: [3, 32],
   trunkLeanDeg: [1, 33],
@@ -42,7 +42,7 @@ const BODYWEIGHT_STYLE: SquatStyle = {
 const BARBELL_STYLE: SquatStyle = {
   ...BODYWEIGHT_STYLE,
   ankleX: 0.195,
-  kneeX: [0.143, 0.215],
+  kneeX: [0.143, 0.2],
   trunkLeanDeg: [6, 33],
 };
 const SPLIT_STYLE: SquatStyle = {

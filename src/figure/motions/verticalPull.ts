@@ -47,7 +47,7 @@ const GRIP_X = 0.37;
 const WRIST_RISE = { start: 0.522, end: 0.02 };
 
 const SEAT = createBench(-0.3, 0.1, 0);
-const PULLEY = createVector(0, 1.82, -0.04);
+const PULLEY = createVector(0, 1.72, -0.07);
 
 const PULL_UP_BAR = createVector(0, 2.12, 0.08);
 const PULL_UP_BAR_HALF_LENGTH = 0.6;

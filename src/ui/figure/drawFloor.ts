@@ -62,7 +62,10 @@ export function drawFloorShadow(
   palette: Pick<FigurePalette, 'shadowAlpha'>,
 ): void {
   drawFloorDisc(canvas, renderer, camera, {
-    center: getMidpoint(joints.leftHip, joints.rightShoulder),
+    center: getMidpoint(
+      getMidpoint(joints.leftHip, joints.rightHip),
+      getMidpoint(joints.leftShoulder, joints.rightShoulder),
+    ),
     radius: BODY_SHADOW_RADIUS,
     color: BLACK,
     alpha: palette.shadowAlpha * 0.7,

@@ -9,7 +9,8 @@ import {
   TILE_MODE_CLAMP,
 } from './skiaEnums';
 
-export type SkiaApi = typeof Skia;
+/** The headless build in Node declares its own, incompatible Recorder, which no drawing uses. */
+export type SkiaApi = Omit<typeof Skia, 'Recorder'>;
 
 /** The Skia objects that every drawing shares. A worklet can capture it. */
 export interface FigureRenderer {

@@ -5,7 +5,7 @@ import type { SkiaApi } from './figureRenderer';
 import { FILTER_MODE_LINEAR, MIPMAP_MODE_NONE } from './skiaEnums';
 
 /** Larger pictures are on dense screens, where aliasing does not show, and would be slow to draw twice the size. */
-const MAX_SUPERSAMPLED_PIXEL_COUNT = 420_000;
+const MAX_SUPERSAMPLED_PIXEL_COUNT = 260_000;
 
 function drawToImage(skia: SkiaApi, size: FrameSize, draw: (canvas: SkCanvas) => void): SkImage {
   // A CPU surface: a browser allows only about 16 WebGL contexts.

@@ -1,0 +1,74 @@
+import type { Exercise } from '../../exercises/exercise';
+import type { MeasurementId } from '../../exercises/measurements';
+import type { Skeleton } from '../skeleton';
+import { addScaled, cosDeg, createVector, sinDeg, type Vector3 } from '../vector';
+
+export type Line = readonly [Vector3, Vector3];
+
+/** The shaded area between two readings. Its outer edge is drawn bold, and it fades inward. */
+export interface Band {
+  inner: Vector3[];
+  outer: Vector3[];
+}
+
+export interface AnnotationLabel {
+  role: 'zero' | 'reference' | 'subject';
+  /** The label sits just beyond this point, along `direction`. */
+  position: Vector3;
+  direction: Vector3;
+}
+
+/** The measuring marks over the figures, in view-space meters. */
+export interface Annotation {
+  ticks: Line[];
+  zeroLines: Line[];
+  referenceLines: Line[];
+  subjectLines: Line[];
+  bands: Band[];
+  pivot: Vector3 | null;
+  labels: AnnotationLabel[];
+  /** True when the body would hide the marks if they were behind it. */
+  isInFront: boolean;
+}
+
+export interface AnnotatedRep {
+  /** In view space. */
+  rig: Skeleton;
+  value: number;
+}
+
+export interface AnnotationInput {
+  exercise: Exercise;
+  measurementId: MeasurementId;
+  isSideView: boolean;
+  subject: AnnotatedRep;
+  /** Subject's pose at the start of a change. */
+  originRig: Skeleton;
+  reference: AnnotatedRep | null;
+}
+
+export const EMPTY_ANNOTATION: Annotation = {
+  ticks: [],
+  zeroLines: [],
+  referenceLines: [],
+  subjectLines: [],
+  bands: [],
+  pivot: null,
+  labels: [],
+  isInFront: true,
+};
+
+export const TICK_LENGTHS = { minor: 0.021, major: 0.043 };
+
+export function getUnitVector(leanDeg: number): Vector3 {
+  return createVector(sinDeg(leanDeg), cosDeg(leanDeg), 0);
+}
+
+export function createTick(base: Vector3, direction: Vector3, isMajor: boolean): Line {
+  return [base, addScaled(base, direction, isMajor ? TICK_LENGTHS.major : TICK_LENGTHS.minor)];
+}
+
+/** The whole numbers from `first` to `last`. */
+export function listIntegers(first: number, last: number): number[] {
+  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
+}

@@ -1,0 +1,46 @@
+import type { Exercise } from '../../exercises/exercise';
+import type { Equipment } from '../equipment';
+import type { FigurePose, Side, Skeleton } from '../skeleton';
+import { add, getDirection, getLength, getMidpoint, subtract, type Vector3 } from '../vector';
+
+/** Leaves room for the annotation beside a barbell. */
+const MAX_BAR_HALF_LENGTH = 0.56;
+
+/**
+ * Returns `joints` with the template's equipment, moved with the hands. Plates would hide the body,
+ * and a machine would take its room, so both are left out.
+ */
+export function carryEquipment(
+  template: FigurePose,
+  joints: Skeleton,
+  exercise: Exercise,
+): FigurePose {
+  const getTravel = (side: Side): Vector3 =>
+    subtract(joints[`${side}Wrist`], template.joints[`${side}Wrist`]);
+  const getDistance = (point: Vector3, side: Side): number =>
+    getLength(subtract(point, template.joints[`${side}Wrist`]));
+  const areHandsFixed = exercise.anchor === 'wrist';
+
+  const equipment = template.equipment.flatMap((item): Equipment[] => {
+    if (item.type === 'pad' || areHandsFixed) return [item];
+    if (item.type === 'rod') return [];
+    if (item.type === 'dumbbell') {
+      const isLeft = getDistance(item.center, 'left') < getDistance(item.center, 'right');
+      return [{ ...item, center: add(item.center, getTravel(isLeft ? 'left' : 'right')) }];
+    }
+    return [
+      {
+        ...item,
+        center: add(item.center, getMidpoint(getTravel('left'), getTravel('right'))),
+        axis: getDirection(joints.rightWrist, joints.leftWrist),
+        halfLength: Math.min(item.halfLength, MAX_BAR_HALF_LENGTH),
+        hasPlates: false,
+      },
+    ];
+  });
+  const palms = template.palms && {
+    left: add(template.palms.left, getTravel('left')),
+    right: add(template.palms.right, getTravel('right')),
+  };
+  return { joints, equipment, palms };
+}

@@ -1,0 +1,100 @@
+import { getItem } from '../../analysis/lists';
+import type { MetricResult, Rep, SetReport } from '../../analysis/setReport';
+import type { Metric } from '../../exercises/identifiers';
+import type { MeasurementId } from '../../exercises/measurements';
+import { clamp, lerp } from '../vector';
+
+/** A rep is sampled at this many equal steps of phase: 0 starts it, 0.5 turns around and 1 ends it. */
+export const PHASE_STEP_COUNT = 20;
+export const TURNAROUND_PHASE = 0.5;
+
+export interface ComparedRep {
+  rep: Rep;
+  /** Null when the row could not be measured in this rep. */
+  value: number | null;
+  /** When the value was read. */
+  keyTimeMs: number;
+  /** For a value that is a change between two poses, the time of the first. */
+  originTimeMs: number;
+}
+
+export interface MeasuredResult extends MetricResult {
+  measurementId: MeasurementId;
+}
+
+/** One row of a report, and the reps that are shown for it. */
+export interface Comparison {
+  result: MeasuredResult;
+  /** The rep drawn solid. It is the row's worst unless the lifter picks another. */
+  subject: ComparedRep;
+  /** The best rep, drawn behind subject; null when subject is the best rep itself. */
+  reference: ComparedRep | null;
+  /** True when the row is flagged for subject. */
+  isFlagged: boolean;
+  /** The step of phase at which subject's value was read. */
+  keyStep: number;
+}
+
+export function isMeasured(result: MetricResult): result is MeasuredResult {
+  return result.state !== 'notVisible' && result.state !== 'notApplicable';
+}
+
+/** Rows whose angle is the easiest to read on a figure come first. */
+const OPENING_METRICS: readonly Metric[] = ['trunk', 'depth'];
+
+/** The row of `metric` when it was measured, and otherwise the row that opens the report. */
+export function selectResult(report: SetReport, metric?: Metric): MeasuredResult {
+  const results = report.metrics.filter(isMeasured);
+  const preferred = [metric, report.headlineMetric, ...OPENING_METRICS].flatMap((candidate) =>
+    results.filter((result) => result.metric === candidate),
+  );
+  return getItem([...preferred, ...results], 0);
+}
+
+export function getComparedRep(
+  report: SetReport,
+  result: MetricResult,
+  repIndex: number,
+): ComparedRep {
+  const rep = getItem(report.reps, repIndex);
+  // A lowering time spans the movement, so its reps are shown at the turnaround.
+  const readTimeMs = result.unit === 'second' ? null : result.repTimesMs[repIndex];
+  return {
+    rep,
+    value: result.repValues[repIndex] ?? null,
+    keyTimeMs: readTimeMs ?? rep.bottomMs,
+    originTimeMs: result.repOriginTimesMs[repIndex] ?? rep.startMs,
+  };
+}
+
+export function getPhaseTimeMs({ startMs, bottomMs, endMs }: Rep, phase: number): number {
+  return phase <= TURNAROUND_PHASE
+    ? lerp(startMs, bottomMs, phase / TURNAROUND_PHASE)
+    : lerp(bottomMs, endMs, phase / TURNAROUND_PHASE - 1);
+}
+
+function getPhase({ startMs, bottomMs, endMs }: Rep, timeMs: number): number {
+  const halfDurationMs = timeMs < bottomMs ? bottomMs - startMs : endMs - bottomMs;
+  return TURNAROUND_PHASE * (1 + clamp((timeMs - bottomMs) / (halfDurationMs || 1), -1, 1));
+}
+
+export function listPhaseSteps(): number[] {
+  return Array.from({ length: PHASE_STEP_COUNT + 1 }, (_, step) => step);
+}
+
+export function createComparison(
+  report: SetReport,
+  result: MeasuredResult,
+  repIndex?: number,
+): Comparison {
+  const bestIndex = result.bestRepIndex ?? report.bestRepIndex ?? 0;
+  const subjectIndex = repIndex ?? result.worstRepIndex ?? report.worstRepIndex ?? bestIndex;
+  const subject = getComparedRep(report, result, subjectIndex);
+  return {
+    result,
+    subject,
+    reference: subjectIndex === bestIndex ? null : getComparedRep(report, result, bestIndex),
+    isFlagged: result.state === 'flagged' && subjectIndex === result.worstRepIndex,
+    keyStep: Math.round(getPhase(subject.rep, subject.keyTimeMs) * PHASE_STEP_COUNT),
+  };
+}

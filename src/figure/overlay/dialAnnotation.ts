@@ -1,0 +1,155 @@
+import type { MeasurementId } from '../../exercises/measurements';
+import type { Skeleton } from '../skeleton';
+import { addScaled, lerp, sinDeg, type Vector3 } from '../vector';
+import {
+  createTick,
+  getUnitVector,
+  listIntegers,
+  type Annotation,
+  type AnnotationInput,
+  type AnnotationLabel,
+  type Line,
+} from './annotation';
+import { WORKING_SIDE } from './retargetPose';
+import { getJoint, getLeanDeg, type PairedPart } from './rig';
+
+/** A protractor that reads the direction from `pivot` to `tip`. */
+interface Dial {
+  pivot: PairedPart;
+  /** The same part as pivot for the line between its left and right. */
+  tip: PairedPart;
+  /** Where 0° points. 'origin' is the same line when the change began. */
+  zero: 'up' | 'level' | 'origin' | readonly [from: PairedPart, to: PairedPart];
+  /** For a zero that does not settle it: -1 when values rise counterclockwise. */
+  sign?: 1 | -1;
+  /** In meters. */
+  radius: number;
+}
+
+const TRUNK = { pivot: 'hip', tip: 'shoulder', radius: 0.95 } as const;
+
+const DIALS: Partial<Record<MeasurementId, Dial>> = {
+  trunkLean: { ...TRUNK, zero: 'up' },
+  trunkRange: { ...TRUNK, zero: 'origin' },
+  hipAngle: { ...TRUNK, zero: ['hip', 'knee'], sign: -1 },
+  bodyLineAngle: { ...TRUNK, zero: ['ankle', 'hip'], sign: -1 },
+  hipElevation: { pivot: 'shoulder', tip: 'hip', zero: 'level', radius: 1.12 },
+  thighAngle: { pivot: 'knee', tip: 'hip', zero: 'level', radius: 0.72 },
+  armElevation: { pivot: 'shoulder', tip: 'elbow', zero: 'level', radius: 0.5 },
+  shoulderExtension: { pivot: 'shoulder', tip: 'elbow', zero: ['shoulder', 'hip'], radius: 0.55 },
+  neckAngle: { pivot: 'shoulder', tip: 'ear', zero: ['hip', 'shoulder'], radius: 0.48 },
+  heelLift: { pivot: 'toe', tip: 'ankle', zero: 'origin', sign: 1, radius: 0.5 },
+  shoulderTilt: { pivot: 'shoulder', tip: 'shoulder', zero: 'origin', radius: 0.6 },
+  wristTilt: { pivot: 'wrist', tip: 'wrist', zero: 'origin', radius: 0.66 },
+};
+
+const MAJOR_TICK_DEG = 15;
+/** How far the scale runs past the readings. */
+const SCALE_MARGIN_DEG = 22;
+/** Closer to a reading than this, the zero's label would touch that reading's. */
+const MIN_ZERO_LABEL_DISTANCE = 0.2;
+const RAY_OVERSHOOT = 0.05;
+/** Keeps the scale clear of a hand that is on or beyond its line. */
+const HAND_CLEARANCE = 0.22;
+const ARC_STEP_COUNT = 12;
+
+/** The line that the dial of measurementId reads on a rig, from its pivot. */
+export function getMeasuredLine(
+  rig: Skeleton,
+  {
+    measurementId,
+    isSideView,
+    exercise,
+  }: Omit<AnnotationInput, 'subject' | 'originRig' | 'reference'>,
+): Line | null {
+  const dial = DIALS[measurementId];
+  if (!dial) return null;
+  if (dial.pivot === dial.tip) return [getJoint(rig, dial.pivot), getJoint(rig, dial.tip, 'left')];
+  const isLimb =
+    dial.tip === 'elbow' ||
+    (exercise.workingLimb === 'leg' && dial.pivot !== 'shoulder' && dial.tip !== 'shoulder');
+  const limbSide = isSideView ? WORKING_SIDE : 'left';
+  const side = isLimb ? limbSide : undefined;
+  return [getJoint(rig, dial.pivot, side), getJoint(rig, dial.tip, side)];
+}
+
+/** The lean of 0°, and the direction in which values rise from it. */
+function getOrientation(
+  { zero, sign }: Dial,
+  input: AnnotationInput,
+  line: Line,
+): { zeroDeg: number; sign: number } {
+  const leanDeg = getLeanDeg(...line);
+  if (zero === 'up') return { zeroDeg: 0, sign: 1 };
+  if (zero === 'level') return leanDeg < 0 ? { zeroDeg: -90, sign: 1 } : { zeroDeg: 90, sign: -1 };
+  if (zero === 'origin') {
+    const zeroDeg = getLeanDeg(...(getMeasuredLine(input.originRig, input) ?? line));
+    return { zeroDeg, sign: sign ?? (sinDeg(leanDeg - zeroDeg) < 0 ? -1 : 1) };
+  }
+  const { rig } = input.subject;
+  return { zeroDeg: getLeanDeg(getJoint(rig, zero[0]), getJoint(rig, zero[1])), sign: sign ?? 1 };
+}
+
+/** An arc with ticks, and a ray at each reported angle. Null unless the measurement is an angle. */
+export function createDialAnnotation(input: AnnotationInput): Annotation | null {
+  const { subject, reference, measurementId, isSideView, exercise } = input;
+  const dial = DIALS[measurementId];
+  const line = getMeasuredLine(subject.rig, input);
+  if (!dial || !line) return null;
+
+  const [pivot] = line;
+  const { zeroDeg, sign } = getOrientation(dial, input, line);
+  const handReach = Math.abs(subject.rig.leftWrist.x - pivot.x) + HAND_CLEARANCE;
+  const radius =
+    !isSideView && exercise.area !== 'legs' ? Math.max(dial.radius, handReach) : dial.radius;
+  const getDirection = (value: number): Vector3 => getUnitVector(zeroDeg + sign * value);
+  const getPoint = (value: number, distance = radius): Vector3 =>
+    addScaled(pivot, getDirection(value), distance);
+  // A tilt is a line through both sides of the body.
+  const rayStart = dial.pivot === dial.tip ? -radius * 0.8 : 0;
+  const createRay = (value: number): Line => [
+    getPoint(value, rayStart),
+    getPoint(value, radius + RAY_OVERSHOOT),
+  ];
+  const createLabel = (role: AnnotationLabel['role'], value: number): AnnotationLabel => ({
+    role,
+    position: getPoint(value, radius + RAY_OVERSHOOT),
+    direction: getDirection(value),
+  });
+
+  const values = reference ? [reference.value, subject.value] : [subject.value];
+  const firstDeg =
+    Math.floor((Math.min(...values) - SCALE_MARGIN_DEG) / MAJOR_TICK_DEG) * MAJOR_TICK_DEG;
+  const lastDeg =
+    Math.ceil((Math.max(...values) + SCALE_MARGIN_DEG) / MAJOR_TICK_DEG) * MAJOR_TICK_DEG;
+  const tickDeg = radius > 0.7 ? 2.5 : 5;
+  const hasZeroLabel =
+    firstDeg <= 0 &&
+    lastDeg >= 0 &&
+    values.every((value) => Math.abs(sinDeg(value)) * radius > MIN_ZERO_LABEL_DISTANCE);
+
+  const arcValues = listIntegers(0, ARC_STEP_COUNT).map((step) =>
+    lerp(reference?.value ?? subject.value, subject.value, step / ARC_STEP_COUNT),
+  );
+  const band = {
+    inner: arcValues.map((value) => getPoint(value, radius / 2)),
+    outer: arcValues.map((value) => getPoint(value)),
+  };
+  return {
+    ticks: listIntegers(firstDeg / tickDeg, lastDeg / tickDeg).map((index) => {
+      const value = index * tickDeg;
+      return createTick(getPoint(value), getDirection(value), value % MAJOR_TICK_DEG === 0);
+    }),
+    zeroLines: [[pivot, getPoint(0)]],
+    referenceLines: reference ? [createRay(reference.value)] : [],
+    subjectLines: [createRay(subject.value)],
+    bands: reference ? [band] : [],
+    pivot,
+    labels: [
+      ...(hasZeroLabel ? [createLabel('zero', 0)] : []),
+      ...(reference ? [createLabel('reference', reference.value)] : []),
+      createLabel('subject', subject.value),
+    ],
+    isInFront: dial.tip === 'elbow' || dial.pivot === dial.tip,
+  };
+}

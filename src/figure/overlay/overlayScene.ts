@@ -1,0 +1,83 @@
+import { getItem } from '../../analysis/lists';
+import { getHighlightedParts } from '../faults';
+import { createViewTransform, type FigureView } from '../projection';
+import type { BodyPart, FigurePose, Skeleton } from '../skeleton';
+import {
+  EMPTY_ANNOTATION,
+  type AnnotatedRep,
+  type Annotation,
+  type AnnotationInput,
+} from './annotation';
+import { listPhaseSteps, type ComparedRep, type Comparison } from './comparison';
+import { createDialAnnotation } from './dialAnnotation';
+import type { OverlaySource } from './overlaySource';
+import { MEASUREMENT_CHANNELS } from './posture';
+import { createRepPoser, SIDE_VIEW, transformSkeleton } from './repPoser';
+import { createRulerAnnotation, createTimelineAnnotation } from './rulerAnnotation';
+
+/** Everything that the overlay draws. It is plain data, so a worklet can capture it. */
+export interface OverlayScene {
+  view: FigureView;
+  /** At equal steps of phase. */
+  subjectPoses: FigurePose[];
+  referencePoses: FigurePose[] | null;
+  /** Index of the poses that the annotation measures. */
+  keyIndex: number;
+  /** Empty unless the row is flagged for the subject. */
+  highlightedParts: BodyPart[];
+  /** The reference's arms would only clutter a comparison of trunks or legs. */
+  hasReferenceArms: boolean;
+  annotation: Annotation;
+}
+
+function createAnnotation(input: AnnotationInput): Annotation {
+  if (input.measurementId === 'eccentricDuration') return createTimelineAnnotation(input);
+  return createDialAnnotation(input) ?? createRulerAnnotation(input);
+}
+
+/** With isStill, the scene holds the measured moment only. */
+export function createOverlayScene(
+  source: OverlaySource,
+  { result, subject, reference, isFlagged, keyStep }: Comparison,
+  isStill = false,
+): OverlayScene {
+  const { exercise } = source;
+  const { measurementId, metric } = result;
+  const poser = createRepPoser(source, measurementId);
+  const steps = isStill ? [keyStep] : listPhaseSteps();
+  const keyIndex = steps.indexOf(keyStep);
+  const listPoses = (rep: ComparedRep): FigurePose[] =>
+    steps.map((step) => poser.getPoseAtStep(rep, step, keyStep));
+  const subjectPoses = listPoses(subject);
+  const referencePoses = reference && listPoses(reference);
+
+  const toView = createViewTransform(poser.view);
+  const toRig = (pose: FigurePose): Skeleton => transformSkeleton(pose.joints, toView);
+  const annotateRep = (rep: ComparedRep | null, poses: FigurePose[] | null): AnnotatedRep | null =>
+    rep && poses && rep.value !== null
+      ? { rig: toRig(getItem(poses, keyIndex)), value: rep.value }
+      : null;
+  const annotatedSubject = annotateRep(subject, subjectPoses);
+  const annotation = annotatedSubject
+    ? createAnnotation({
+        exercise,
+        measurementId,
+        isSideView: poser.view === SIDE_VIEW,
+        subject: annotatedSubject,
+        originRig: toRig(poser.getPoseAtTime(subject, subject.originTimeMs)),
+        reference: annotateRep(reference, referencePoses),
+      })
+    : EMPTY_ANNOTATION;
+
+  const isTrunkRow =
+    MEASUREMENT_CHANNELS[measurementId].includes('trunkLean') && metric !== 'depth';
+  return {
+    view: poser.view,
+    subjectPoses,
+    referencePoses,
+    keyIndex,
+    highlightedParts: isFlagged ? getHighlightedParts(exercise.id, metric) : [],
+    hasReferenceArms: exercise.area !== 'legs' && exercise.pattern !== 'hinge' && !isTrunkRow,
+    annotation,
+  };
+}

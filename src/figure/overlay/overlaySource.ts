@@ -1,0 +1,45 @@
+import type { BodyPose } from '../../analysis/bodyPose';
+import { createBodyTrack, getPoseAt, type BodyTrack } from '../../analysis/bodyTrack';
+import { computeSignal } from '../../analysis/repSignal';
+import type { SetReport } from '../../analysis/setReport';
+import { computeMedian } from '../../analysis/statistics';
+import { getExercise } from '../../exercises/catalog';
+import type { Exercise } from '../../exercises/exercise';
+import type { CameraAngle, FilmingSetup } from '../../exercises/identifiers';
+import type { PoseSequence } from '../../pose/poseSequence';
+import { clamp } from '../vector';
+
+/** An analyzed set, with everything that does not depend on the row or the reps shown. */
+export interface OverlaySource {
+  exercise: Exercise;
+  cameraAngle: CameraAngle;
+  report: SetReport;
+  track: BodyTrack;
+  /** The pose at each rep's turnaround. */
+  turnarounds: BodyPose[];
+  /** The exercise's signal at a typical start and at the furthest turnaround. */
+  signalRange: { start: number; turnaround: number };
+}
+
+export function createOverlaySource(
+  sequence: PoseSequence,
+  setup: FilmingSetup,
+  report: SetReport,
+): OverlaySource {
+  const exercise = getExercise(setup.exerciseId);
+  const track = createBodyTrack(sequence, setup, report.reps);
+  const readSignal = (pose: BodyPose): number => computeSignal(exercise, pose);
+  const starts = report.reps.map((rep) => getPoseAt(track, rep.startMs));
+  const turnarounds = report.reps.map((rep) => getPoseAt(track, rep.bottomMs));
+  const signalRange = {
+    start: computeMedian(starts.map(readSignal)),
+    turnaround: Math.max(...turnarounds.map(readSignal)),
+  };
+  return { exercise, cameraAngle: setup.cameraAngle, report, track, turnarounds, signalRange };
+}
+
+/** How far pose is along the movement: 0 at the start, 1 at the set's furthest turnaround. */
+export function getProgress({ exercise, signalRange }: OverlaySource, pose: BodyPose): number {
+  const travel = computeSignal(exercise, pose) - signalRange.start;
+  return clamp(travel / (signalRange.turnaround - signalRange.start || 1), 0, 1);
+}

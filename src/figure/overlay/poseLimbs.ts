@@ -1,0 +1,105 @@
+import { BONE_LENGTHS, SIDE_SIGNS, SIDES, type Side, type Skeleton } from '../skeleton';
+import {
+  add,
+  addScaled,
+  cosDeg,
+  createVector,
+  getLength,
+  normalize,
+  sinDeg,
+  subtract,
+  type Vector3,
+} from '../vector';
+import type { Posture } from './posture';
+import {
+  aimBone,
+  ARM,
+  getJoint,
+  getJointName,
+  LEG,
+  listJoints,
+  moveJoints,
+  placeJoint,
+  reachTarget,
+  turnJoints,
+} from './rig';
+
+const ARM_LENGTH = BONE_LENGTHS.upperArm + BONE_LENGTHS.forearm;
+
+/** Moves a joint and its followers sideways. The bones' change of length hides in their depth. */
+function placeAtX(rig: Skeleton, side: Side, part: 'knee' | 'ankle', x: number): void {
+  const followers = part === 'ankle' ? listJoints([side], ['toe']) : [];
+  placeJoint(rig, getJointName(side, part), { ...getJoint(rig, part, side), x }, followers);
+}
+
+export function poseLeg(rig: Skeleton, side: Side, posture: Posture): void {
+  const { legLean, thighLean = legLean, shinLean = legLean, heelLift } = posture;
+  const [knee, ankle, toe] = [`${side}Knee`, `${side}Ankle`, `${side}Toe`] as const;
+  // The leans point up the leg, and the bones down.
+  if (thighLean !== undefined) {
+    aimBone(rig, getJoint(rig, 'hip', side), knee, thighLean + 180, [ankle, toe]);
+  }
+  if (shinLean !== undefined) aimBone(rig, rig[knee], ankle, shinLean + 180, [toe]);
+  if (heelLift !== undefined) turnJoints(rig, [toe], rig[ankle], heelLift);
+
+  const { halfStancePerThigh, workingKneeInsetPerThigh } = posture;
+  const { kneeInsetPerThigh = workingKneeInsetPerThigh } = posture;
+  const outwardThigh = SIDE_SIGNS[side] * BONE_LENGTHS.thigh;
+  if (halfStancePerThigh !== undefined) {
+    placeAtX(rig, side, 'ankle', halfStancePerThigh * outwardThigh);
+  }
+  if (kneeInsetPerThigh !== undefined) {
+    placeAtX(rig, side, 'knee', rig[ankle].x - kneeInsetPerThigh * outwardThigh);
+  }
+}
+
+export function shiftFoot(rig: Skeleton, side: Side, posture: Posture): void {
+  const { footShiftXPerShin: x, footShiftYPerShin: y } = posture;
+  if (x === undefined || y === undefined) return;
+  const ankle = getJoint(rig, 'ankle', side);
+  reachTarget(rig, LEG, side, addScaled(ankle, createVector(x, y, 0), BONE_LENGTHS.shin));
+}
+
+/** `heading` is the horizontal direction that the upper arm points in. */
+export function poseArm(rig: Skeleton, side: Side, posture: Posture, heading: Vector3): void {
+  const { upperArmLean, armElevation, wristRisePerArm, forearmLean, frontalForearmLean } = posture;
+  const shoulder = getJoint(rig, 'shoulder', side);
+  const [elbow, wrist] = [`${side}Elbow`, `${side}Wrist`] as const;
+  if (upperArmLean !== undefined) aimBone(rig, shoulder, elbow, upperArmLean + 180, [wrist]);
+  if (armElevation !== undefined) {
+    const rise = createVector(0, sinDeg(armElevation), 0);
+    const direction = addScaled(rise, normalize(heading), cosDeg(armElevation));
+    placeJoint(rig, elbow, addScaled(shoulder, direction, BONE_LENGTHS.upperArm), [wrist]);
+  }
+  if (forearmLean !== undefined) aimBone(rig, rig[elbow], wrist, forearmLean, []);
+  if (frontalForearmLean !== undefined) {
+    aimBone(rig, rig[elbow], wrist, frontalForearmLean * SIDE_SIGNS[side], []);
+  }
+  if (wristRisePerArm !== undefined) {
+    reachTarget(rig, ARM, side, { ...rig[wrist], y: shoulder.y + wristRisePerArm * ARM_LENGTH });
+  }
+}
+
+const REACH_STEP = 0.01;
+
+/** Lowers one hand until the line between the wrists has tiltDeg, which is positive with the left up. */
+export function tiltWrists(rig: Skeleton, tiltDeg: number): void {
+  const lowSide = tiltDeg > 0 ? 'right' : 'left';
+  const high = tiltDeg > 0 ? rig.leftWrist : rig.rightWrist;
+  const shoulder = getJoint(rig, 'shoulder', lowSide);
+  const slope = Math.abs(sinDeg(tiltDeg) / cosDeg(tiltDeg));
+  const getTarget = (span: number): Vector3 =>
+    add(high, createVector(SIDE_SIGNS[lowSide] * span, -slope * span, 0));
+  // A straight arm reaches a lower point of that line only further in.
+  let span = Math.abs(getJoint(rig, 'wrist', lowSide).x - high.x);
+  while (span > 0 && getLength(subtract(getTarget(span), shoulder)) > ARM_LENGTH)
+    span -= REACH_STEP;
+  reachTarget(rig, ARM, lowSide, getTarget(span));
+}
+
+/** Raises the shoulders and arms toward a head that stays where it is. */
+export function shrugShoulders(rig: Skeleton, earRisePerTrunk: number): void {
+  const earRise = getJoint(rig, 'ear').y - getJoint(rig, 'shoulder').y;
+  const lift = earRise - earRisePerTrunk * BONE_LENGTHS.trunk;
+  moveJoints(rig, listJoints(SIDES, ARM), createVector(0, lift, 0));
+}

@@ -1,0 +1,114 @@
+import { getPoseAt } from '../../analysis/bodyTrack';
+import { getMeasurement, type MeasurementId } from '../../exercises/measurements';
+import { KEYPOINT_NAMES } from '../../pose/poseSequence';
+import { getExercisePose } from '../exercisePose';
+import { createViewTransform, type FigureView, type ViewTransform } from '../projection';
+import type { FigurePose, Side, Skeleton } from '../skeleton';
+import { createVector, dot, subtract, X_AXIS, Y_AXIS, Z_AXIS, type Vector3 } from '../vector';
+import { carryEquipment } from './carryEquipment';
+import { getPhaseTimeMs, PHASE_STEP_COUNT, type ComparedRep } from './comparison';
+import { getProgress, type OverlaySource } from './overlaySource';
+import {
+  MEASUREMENT_CHANNELS,
+  readPosture,
+  selectChannels,
+  type OverlayPlane,
+  type Posture,
+} from './posture';
+import { retargetPose } from './retargetPose';
+import { getJoint } from './rig';
+
+export const SIDE_VIEW: FigureView = { yawDeg: 90, pitchDeg: 3 };
+const FRONT_VIEW: FigureView = { yawDeg: 0, pitchDeg: 3 };
+/** High enough to see the chest over the knees. */
+const FOOT_END_VIEW: FigureView = { yawDeg: 0, pitchDeg: 18 };
+
+/** Steps of phase over which a segment eases into the angle that was reported for it. */
+const EASING_STEP_COUNT = 4;
+
+/** Poses the figure as the lifter was, for one row. */
+export interface RepPoser {
+  view: FigureView;
+  /** The pose at the moment that a value was read from. */
+  getPoseAtTime(rep: ComparedRep, timeMs: number): FigurePose;
+  /**
+   * The pose at a step of phase. Two reps rarely reach their extremes at the same phase, so at
+   * keyStep the measured segments take the angles that they had when the rep's value was read.
+   */
+  getPoseAtStep(rep: ComparedRep, step: number, keyStep: number): FigurePose;
+}
+
+/** From 45°, a row is drawn in the plane that it is measured in, so that its angle is true. */
+function selectPlane(source: OverlaySource, measurementId: MeasurementId): OverlayPlane {
+  const { cameraAngle, exercise } = source;
+  if (cameraAngle !== 'oblique') return cameraAngle === 'side' ? 'sagittal' : 'frontal';
+  const { plane } = getMeasurement(measurementId);
+  if (plane === 'sagittal' || plane === 'frontal') return plane;
+  const isRangeFrontal = exercise.rows.depth?.visibleAngles.includes('front');
+  return isRangeFrontal && plane !== 'image' ? 'frontal' : 'sagittal';
+}
+
+export function transformSkeleton(skeleton: Skeleton, transform: ViewTransform): Skeleton {
+  const result = { ...skeleton };
+  for (const name of KEYPOINT_NAMES) result[name] = transform(skeleton[name]);
+  return result;
+}
+
+function invertRotation(rotate: ViewTransform): ViewTransform {
+  const [x, y, z] = [rotate(X_AXIS), rotate(Y_AXIS), rotate(Z_AXIS)];
+  return (point) => createVector(dot(x, point), dot(y, point), dot(z, point));
+}
+
+export function createRepPoser(source: OverlaySource, measurementId: MeasurementId): RepPoser {
+  const { exercise, track } = source;
+  const plane = selectPlane(source, measurementId);
+  const frontalView = exercise.isLying ? FOOT_END_VIEW : FRONT_VIEW;
+  const view = plane === 'sagittal' ? SIDE_VIEW : frontalView;
+  const toView = createViewTransform(view);
+  const toWorld = invertRotation(toView);
+  const channels = selectChannels(source, measurementId, plane);
+
+  const midway = getExercisePose(exercise.id, { progress: 0.6, isLifting: true });
+  const midwayRig = transformSkeleton(midway.joints, toView);
+  function getArmHeading(side: Side): Vector3 {
+    const { x, z } = subtract(
+      getJoint(midwayRig, 'elbow', side),
+      getJoint(midwayRig, 'shoulder', side),
+    );
+    // An arm that points out of the picture would be drawn at a steeper angle than its own.
+    return createVector(x, 0, measurementId === 'armElevation' ? 0 : z);
+  }
+
+  function createPose({ rep }: ComparedRep, timeMs: number, posture: Posture): FigurePose {
+    const template = getExercisePose(exercise.id, {
+      progress: getProgress(source, getPoseAt(track, timeMs)),
+      isLifting: timeMs >= rep.bottomMs === (exercise.firstPhase === 'eccentric'),
+    });
+    const templateRig = transformSkeleton(template.joints, toView);
+    const rig = retargetPose(templateRig, posture, exercise, getArmHeading);
+    return carryEquipment(template, transformSkeleton(rig, toWorld), exercise);
+  }
+
+  const readAt = (rep: ComparedRep, timeMs: number): Posture =>
+    readPosture(source, channels, timeMs, rep.originTimeMs);
+
+  function getPoseAtStep(rep: ComparedRep, step: number, keyStep: number): FigurePose {
+    const timeMs = getPhaseTimeMs(rep.rep, step / PHASE_STEP_COUNT);
+    const posture = readAt(rep, timeMs);
+    const weight = 1 - Math.abs(step - keyStep) / EASING_STEP_COUNT;
+    if (weight > 0) {
+      const reported = readAt(rep, rep.keyTimeMs);
+      const synchronized = readAt(rep, getPhaseTimeMs(rep.rep, keyStep / PHASE_STEP_COUNT));
+      for (const channel of MEASUREMENT_CHANNELS[measurementId]) {
+        posture[channel]! += weight * (reported[channel]! - synchronized[channel]!);
+      }
+    }
+    return createPose(rep, timeMs, posture);
+  }
+
+  return {
+    view,
+    getPoseAtTime: (rep, timeMs) => createPose(rep, timeMs, readAt(rep, timeMs)),
+    getPoseAtStep,
+  };
+}
