@@ -29,6 +29,8 @@ const SCALE_POINT_INDEX = 34;
 const REGION_SIZE_PER_RADIUS = 2.5;
 
 const MIN_POSE_FLAG = 0.5;
+/** The pose flag drops when the head is hidden; a score this high shows a body without it. */
+const MIN_UNFLAGGED_SCORE = 0.5;
 /** Shoulders, elbows, wrists, hips, knees and ankles. */
 const LIMB_INDICES = [11, 12, 13, 14, 15, 16, 23, 24, 25, 26, 27, 28];
 /** With fewer limb joints than this in the frame, the missing ones count as 0 in the score. */
@@ -95,13 +97,15 @@ export function decodePose(
   frameSize: FrameSize,
 ): PoseEstimate | null {
   'worklet';
-  if (!(outputs.poseFlag[0]! >= MIN_POSE_FLAG)) return null;
-
   const landmarks = KEYPOINT_NAMES.map((name) => {
     const index = LANDMARK_INDICES[name];
     return { name, index, ...readLandmark(outputs, sampledRegion, index) };
   });
   const limbs = landmarks.filter(({ index }) => LIMB_INDICES.includes(index));
+  const score = computeScore(limbs, frameSize);
+  const hasBody = outputs.poseFlag[0]! >= MIN_POSE_FLAG || score >= MIN_UNFLAGGED_SCORE;
+  if (!hasBody) return null;
+
   // The z of the image landmarks is too noisy to use, so depth comes from the world landmarks.
   const pixelsPerMeter = computePixelsPerMeter(limbs, outputs.worldLandmarks);
 
@@ -118,6 +122,6 @@ export function decodePose(
   return {
     joints,
     region: computeBodyRegion(outputs, sampledRegion),
-    score: computeScore(limbs, frameSize),
+    score,
   };
 }

@@ -9,4 +9,4 @@ export interface PixelFrame extends FrameSize {
 }
 
 /** Longer side, in pixels, that frames are scaled down to before tracking. */
-export const MAX_FRAME_SIZE = 640;
+export const MAX_FRAME_SIZE = 512;

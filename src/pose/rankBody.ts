@@ -1,32 +1,49 @@
+import type { PoseEstimate } from './decodePose';
 import type { FrameSize } from './poseSequence';
-import type { Region } from './region';
-import type { SearchPlan } from './searchPlan';
+import type { TrackingPlan } from './trackingPlan';
 
+/** Above this score a body is real. More would favor a bystander over a lifter behind a plate. */
+const FULL_SCORE = 0.65;
 /** A body whose region is at least this fraction of the frame's longer side is in the foreground. */
-const FOREGROUND_SIZE = 0.6;
+const FOREGROUND_SIZE = 0.65;
 /** Share of the rank that a body loses at the frame's left or right edge. */
-const EDGE_PENALTY = 0.6;
-/** Share of the rank that a body loses when its tilt does not occur in the exercise. */
+const EDGE_PENALTY = 0.8;
+/** Share of the rank that a body loses when its posture does not occur in the exercise. */
 const POSTURE_PENALTY = 0.6;
+/** How far a lying lifter's hands appear below the shoulders at most, in region sizes. */
+const MAX_SUPINE_HAND_DROP = 0.05;
+
+function isInPosture(
+  { region, joints }: PoseEstimate,
+  plan: TrackingPlan,
+  height: number,
+): boolean {
+  'worklet';
+  const tiltDeg = (Math.abs(region.rotation) * 180) / Math.PI;
+  if (tiltDeg < plan.minTiltDeg || tiltDeg > plan.maxTiltDeg) return false;
+  // From the foot end a spotter has the lifter's tilt, but holds their hands low.
+  const wristY = Math.min(joints.leftWrist.y, joints.rightWrist.y);
+  const shoulderY = Math.max(joints.leftShoulder.y, joints.rightShoulder.y);
+  return !plan.isSupine || (wristY - shoulderY) * height <= MAX_SUPINE_HAND_DROP * region.size;
+}
 
 /**
  * Returns how likely a body is to be the lifter, in 0..1. A lifter frames their own set, so they are
  * large, central and in the exercise's posture; a bystander or a spotter is seldom all three.
  */
 export function rankBody(
-  { region, score }: { region: Region; score: number },
-  plan: SearchPlan,
+  estimate: PoseEstimate,
+  plan: TrackingPlan,
   { width, height }: FrameSize,
 ): number {
   'worklet';
-  const sizeFactor = Math.min(1, region.size / (FOREGROUND_SIZE * Math.max(width, height)));
+  const { region, score } = estimate;
+  const relativeSize = Math.min(1, region.size / (FOREGROUND_SIZE * Math.max(width, height)));
   const edgeProximity = Math.min(1, Math.abs((2 * region.centerX) / width - 1));
-  const tiltDeg = (Math.abs(region.rotation) * 180) / Math.PI;
-  const isInPosture = tiltDeg >= plan.minTiltDeg && tiltDeg <= plan.maxTiltDeg;
   return (
-    score *
-    sizeFactor *
-    (1 - EDGE_PENALTY * edgeProximity * edgeProximity) *
-    (isInPosture ? 1 : 1 - POSTURE_PENALTY)
+    Math.min(1, score / FULL_SCORE) *
+    relativeSize ** 2 *
+    (1 - EDGE_PENALTY * edgeProximity ** 2) *
+    (isInPosture(estimate, plan, height) ? 1 : 1 - POSTURE_PENALTY)
   );
 }

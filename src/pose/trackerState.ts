@@ -1,89 +1,103 @@
 import type { FilmingSetup } from '../exercises/identifiers';
 import type { PoseEstimate } from './decodePose';
+import { extendTrack, type LifterTrack, startTrack } from './lifterTrack';
+import type { PixelFrame } from './pixelFrame';
 import type { FrameSize, Joints } from './poseSequence';
 import { rankBody } from './rankBody';
-import { computeRegionOffset, computeSizeRatio, type Region } from './region';
-import { getSearchPlan, listSeedRegions, type SearchPlan } from './searchPlan';
+import { areRegionsAligned, computeRegionOffset, type Region } from './region';
+import { listSeedRegions, refineSearch, type Search, startSearch } from './search';
+import { getTrackingPlan, type TrackingPlan } from './trackingPlan';
 
+/** The pose flag alone accepts a third of empty scenes; their scores stay below this. */
 const MIN_ACQUISITION_SCORE = 0.4;
-const MIN_FOLLOWING_SCORE = 0.25;
-const CONFIDENT_RANK = 0.6;
+/** A tracked body may be partly hidden for a moment. */
+const MIN_FOLLOWING_SCORE = 0.3;
+
+/** A body of this rank ends a search at once. */
+const CERTAIN_RANK = 0.9;
+/** While the tracked body ranks below this, the foreground is searched for a better one. */
+const SETTLED_RANK = 0.75;
+/** Factor by which another body must outrank the tracked one, so that noise causes no switch. */
 const SWITCH_MARGIN = 1.2;
-const MAX_REFINEMENT_COUNT = 2;
-const LOSS_TIMEOUT_MS = 1500;
-const MIN_SEARCH_INTERVAL_MS = 1000;
-const MAX_SEARCH_INTERVAL_MS = 8000;
+/** A body this far from its anchor, in region sizes, may be a passer-by who took the track along. */
+const DEPARTURE_OFFSET = 0.2;
 
-interface Lifter {
-  region: Region;
-  rank: number;
-  seenAtMs: number;
-}
+/** Over this time a lost lifter's claim fades, until any body may replace them. */
+const LOSS_TIMEOUT_MS = 4000;
+const LOST_SEARCH_INTERVAL_MS = 500;
+const DEPARTED_SEARCH_INTERVAL_MS = 500;
+const UNSETTLED_SEARCH_INTERVAL_MS = 3000;
 
-interface Search {
-  seedIndex: number;
-  region: Region;
-  refinementCount: number;
-}
-
+/**
+ * Each frame takes one inference that follows the track, if there is one, and then up to
+ * searchBudget inferences of the current search.
+ */
 export interface TrackerState {
-  plan: SearchPlan;
+  plan: TrackingPlan;
   frameSize: FrameSize;
-  timestampMs: number;
-  joints: Joints | null;
-  lifter: Lifter | null;
-  isFollowPending: boolean;
+  track: LifterTrack | null;
   search: Search | null;
+  searchStartMs: number;
+
+  // The current frame.
+  timestampMs: number;
+  isFollowPending: boolean;
   searchBudget: number;
-  searchedAtMs: number;
-  searchIntervalMs: number;
+  joints: Joints | null;
 }
 
-function createInitialState(plan: SearchPlan, frameSize: FrameSize): TrackerState {
+function createInitialState(plan: TrackingPlan, frameSize: FrameSize): TrackerState {
   'worklet';
   return {
     plan,
     frameSize,
-    timestampMs: -Infinity,
-    joints: null,
-    lifter: null,
-    isFollowPending: false,
+    track: null,
     search: null,
+    searchStartMs: -Infinity,
+    timestampMs: -Infinity,
+    isFollowPending: false,
     searchBudget: 0,
-    searchedAtMs: -Infinity,
-    searchIntervalMs: MIN_SEARCH_INTERVAL_MS,
+    joints: null,
   };
 }
 
 export function createTrackerState(setup: FilmingSetup): TrackerState {
-  return createInitialState(getSearchPlan(setup), { width: 0, height: 0 });
+  return createInitialState(getTrackingPlan(setup), { width: 0, height: 0 });
 }
 
-function moveToSeed(state: TrackerState, seedIndex: number): TrackerState {
+/** Returns the rank of the tracked body, fading while it is lost. */
+function rankTrack({ track, timestampMs }: TrackerState): number {
   'worklet';
-  const region = listSeedRegions(state.plan, state.frameSize)[seedIndex];
-  return { ...state, search: region ? { seedIndex, region, refinementCount: 0 } : null };
+  if (!track) return 0;
+  return track.rank * (1 - (timestampMs - track.seenAtMs) / LOSS_TIMEOUT_MS);
 }
 
-function isConfident({ lifter, joints }: TrackerState): boolean {
+/** Returns the seeds of the search that is due on this frame, if any. */
+function listDueSeeds(state: TrackerState): Region[] {
   'worklet';
-  return joints !== null && lifter !== null && lifter.rank >= CONFIDENT_RANK;
+  const { track, plan, frameSize } = state;
+  const elapsedMs = state.timestampMs - state.searchStartMs;
+  if (!track || !state.joints) {
+    if (elapsedMs < LOST_SEARCH_INTERVAL_MS) return [];
+    return [...(track ? [track.anchor] : []), ...listSeedRegions(plan, frameSize, 'wholeFrame')];
+  }
+  if (elapsedMs >= UNSETTLED_SEARCH_INTERVAL_MS && rankTrack(state) < SETTLED_RANK) {
+    return listSeedRegions(plan, frameSize, 'foreground');
+  }
+  const hasDeparted = computeRegionOffset(track.region, track.anchor) > DEPARTURE_OFFSET;
+  return hasDeparted && elapsedMs >= DEPARTED_SEARCH_INTERVAL_MS ? [track.anchor] : [];
 }
 
 function scheduleSearch(state: TrackerState): TrackerState {
   'worklet';
-  if (isConfident(state)) {
-    return { ...state, search: null, searchIntervalMs: MIN_SEARCH_INTERVAL_MS };
-  }
-  const intervalMs = state.joints ? state.searchIntervalMs : MIN_SEARCH_INTERVAL_MS;
-  if (state.search || state.timestampMs - state.searchedAtMs < intervalMs) return state;
-  const searchIntervalMs = Math.min(2 * intervalMs, MAX_SEARCH_INTERVAL_MS);
-  return moveToSeed({ ...state, searchedAtMs: state.timestampMs, searchIntervalMs }, 0);
+  const search = state.search ? null : startSearch(listDueSeeds(state));
+  return search ? { ...state, search, searchStartMs: state.timestampMs } : state;
 }
 
+/** Begins a frame. Tracking starts over when the frame's size changes or time runs backward. */
 export function startFrame(
   previous: TrackerState,
-  { width, height, timestampMs }: FrameSize & { timestampMs: number },
+  { width, height, timestampMs }: Pick<PixelFrame, 'width' | 'height' | 'timestampMs'>,
   searchBudget: number,
 ): TrackerState {
   'worklet';
@@ -92,65 +106,74 @@ export function startFrame(
     height === previous.frameSize.height &&
     timestampMs >= previous.timestampMs;
   const base = isSameStream ? previous : createInitialState(previous.plan, { width, height });
-  const lifter = base.lifter;
-  const state = { ...base, timestampMs, searchBudget, joints: null, isFollowPending: !!lifter };
-  return lifter ? state : scheduleSearch(state);
+  const isFollowPending = base.track !== null;
+  const state = { ...base, timestampMs, isFollowPending, searchBudget, joints: null };
+  return isFollowPending ? state : scheduleSearch(state);
 }
 
+/** Returns the region of the frame's next inference, or null when the frame needs no more. */
 export function getNextRegion(state: TrackerState): Region | null {
   'worklet';
-  if (state.isFollowPending && state.lifter) return state.lifter.region;
+  if (state.isFollowPending && state.track) return state.track.region;
   return state.search && state.searchBudget > 0 ? state.search.region : null;
 }
 
-function adoptEstimate(state: TrackerState, estimate: PoseEstimate): TrackerState {
+function updateTrack(
+  state: TrackerState,
+  track: LifterTrack,
+  estimate: PoseEstimate | null,
+): TrackerState {
   'worklet';
-  const rank = rankBody(estimate, state.plan, state.frameSize);
-  const lifter = { region: estimate.region, rank, seenAtMs: state.timestampMs };
-  return { ...state, joints: estimate.joints, lifter };
-}
-
-function isNear(first: Region, second: Region): boolean {
-  'worklet';
-  return computeRegionOffset(first, second) < 0.2 && computeSizeRatio(first, second) < 1.5;
-}
-
-function updateLifter(state: TrackerState, estimate: PoseEstimate | null): TrackerState {
-  'worklet';
-  const followed = { ...state, isFollowPending: false };
   if (estimate && estimate.score >= MIN_FOLLOWING_SCORE) {
-    return scheduleSearch(adoptEstimate(followed, estimate));
+    const body = { region: estimate.region, rank: rankBody(estimate, state.plan, state.frameSize) };
+    const extendedTrack = extendTrack(track, body, state.timestampMs, state.plan);
+    return { ...state, track: extendedTrack, joints: estimate.joints };
   }
-  const isRemembered = state.lifter && state.timestampMs - state.lifter.seenAtMs < LOSS_TIMEOUT_MS;
-  return scheduleSearch(isRemembered ? followed : { ...followed, lifter: null });
+  return state.timestampMs - track.seenAtMs < LOSS_TIMEOUT_MS ? state : { ...state, track: null };
 }
 
-function isBetterCandidate(state: TrackerState, estimate: PoseEstimate): boolean {
+function canReplaceTrack(state: TrackerState, candidate: PoseEstimate, rank: number): boolean {
   'worklet';
-  const { lifter } = state;
-  if (estimate.score < MIN_ACQUISITION_SCORE) return false;
-  if (!lifter || (!state.joints && isNear(estimate.region, lifter.region))) return true;
-  return rankBody(estimate, state.plan, state.frameSize) > lifter.rank * SWITCH_MARGIN;
+  const { track } = state;
+  if (candidate.score < MIN_ACQUISITION_SCORE) return false;
+  if (!track) return true;
+  // A body where the set has been taking place needs no margin: the track may have left the lifter.
+  const isAtAnchor = areRegionsAligned(candidate.region, track.anchor);
+  if (isAtAnchor && !state.joints) return true;
+  const margin = isAtAnchor ? 1 : SWITCH_MARGIN;
+  return rank > rankTrack(state) * margin;
 }
 
 function updateSearch(
-  previous: TrackerState,
+  state: TrackerState,
   search: Search,
   estimate: PoseEstimate | null,
 ): TrackerState {
   'worklet';
-  const state = { ...previous, searchBudget: previous.searchBudget - 1 };
-  if (!estimate) return moveToSeed(state, search.seedIndex + 1);
-  if (search.refinementCount < MAX_REFINEMENT_COUNT) {
-    const refinementCount = search.refinementCount + 1;
-    return { ...state, search: { ...search, region: estimate.region, refinementCount } };
+  const stateAtNextSeed = { ...state, search: startSearch(search.remainingSeeds) };
+  if (!estimate) return stateAtNextSeed;
+  const isTrackedBody =
+    state.joints && state.track && areRegionsAligned(estimate.region, state.track.region);
+  if (isTrackedBody) {
+    return rankTrack(state) >= CERTAIN_RANK ? { ...state, search: null } : stateAtNextSeed;
   }
-  const next = isBetterCandidate(state, estimate) ? adoptEstimate(state, estimate) : state;
-  return isConfident(next) ? { ...next, search: null } : moveToSeed(next, search.seedIndex + 1);
+
+  const refinedSearch = refineSearch(search, estimate);
+  if (refinedSearch) return { ...state, search: refinedSearch };
+  const rank = rankBody(estimate, state.plan, state.frameSize);
+  if (!canReplaceTrack(state, estimate, rank)) return stateAtNextSeed;
+
+  const track = startTrack({ region: estimate.region, rank }, state.timestampMs);
+  const nextSearch = rank >= CERTAIN_RANK ? null : stateAtNextSeed.search;
+  return { ...state, track, joints: estimate.joints, search: nextSearch };
 }
 
+/** Takes the result of an inference on getNextRegion(state); estimate is null for no body. */
 export function updateTracker(state: TrackerState, estimate: PoseEstimate | null): TrackerState {
   'worklet';
-  if (state.isFollowPending) return updateLifter(state, estimate);
-  return state.search ? updateSearch(state, state.search, estimate) : state;
+  if (state.isFollowPending && state.track) {
+    return scheduleSearch(updateTrack({ ...state, isFollowPending: false }, state.track, estimate));
+  }
+  if (!state.search) return state;
+  return updateSearch({ ...state, searchBudget: state.searchBudget - 1 }, state.search, estimate);
 }

@@ -1,0 +1,69 @@
+import type { PoseEstimate } from './decodePose';
+import type { FrameSize } from './poseSequence';
+import type { Region } from './region';
+import type { TrackingPlan } from './trackingPlan';
+
+/**
+ * Sizes, and offsets along the frame's longer side, as fractions of that side. They start where the
+ * guide figure stands, and are symmetric so that a mirrored picture is searched alike.
+ */
+const FOREGROUND_PLACEMENTS = [
+  { size: 0.8, offset: 0 },
+  { size: 1.2, offset: 0 },
+  { size: 0.6, offset: 0.17 },
+  { size: 0.6, offset: -0.17 },
+];
+const ALL_PLACEMENTS = [
+  ...FOREGROUND_PLACEMENTS,
+  { size: 0.45, offset: 0 },
+  { size: 0.5, offset: 0.33 },
+  { size: 0.5, offset: -0.33 },
+  { size: 0.35, offset: 0.15 },
+  { size: 0.35, offset: -0.15 },
+];
+
+/** A seed is re-centered on the body that it found for as long as the score rises by this much. */
+const MIN_SCORE_GAIN = 0.03;
+
+/** One pass over the seed regions, one inference at a time. */
+export interface Search {
+  region: Region;
+  /** Score of the estimate that region came from; null while region is a seed. */
+  score: number | null;
+  remainingSeeds: Region[];
+}
+
+export function listSeedRegions(
+  plan: TrackingPlan,
+  { width, height }: FrameSize,
+  scope: 'foreground' | 'wholeFrame',
+): Region[] {
+  'worklet';
+  const longerSide = Math.max(width, height);
+  const rotations = plan.seedTiltsDeg
+    .flatMap((tiltDeg) => (tiltDeg === 0 ? [0] : [tiltDeg, -tiltDeg]))
+    .map((tiltDeg) => (tiltDeg * Math.PI) / 180);
+  const placements = scope === 'foreground' ? FOREGROUND_PLACEMENTS : ALL_PLACEMENTS;
+  return placements.flatMap(({ size, offset }) =>
+    rotations.map((rotation) => ({
+      centerX: width / 2 + (width > height ? offset * longerSide : 0),
+      centerY: height / 2 + (width > height ? 0 : offset * longerSide),
+      size: size * longerSide,
+      rotation,
+    })),
+  );
+}
+
+/** Returns null when seeds is empty. */
+export function startSearch(seeds: Region[]): Search | null {
+  'worklet';
+  const region = seeds[0];
+  return region ? { region, score: null, remainingSeeds: seeds.slice(1) } : null;
+}
+
+/** Returns the search re-centered on estimate, or null when its seed has converged. */
+export function refineSearch(search: Search, estimate: PoseEstimate): Search | null {
+  'worklet';
+  if (search.score !== null && estimate.score < search.score + MIN_SCORE_GAIN) return null;
+  return { ...search, region: estimate.region, score: estimate.score };
+}
