@@ -1,0 +1,69 @@
+import { getProgress, type Cycle } from '../../src/analysis/cycle';
+import { detectReps } from '../../src/analysis/detectReps';
+import { findTimeIndex, getItem } from '../../src/analysis/lists';
+import { createMeasuringContext } from '../../src/analysis/measureRow';
+import { sampleSequence, type Sample } from '../../src/analysis/poseSampler';
+import { clamp } from '../../src/analysis/statistics';
+import { getExercise } from '../../src/exercises/catalog';
+import type { Exercise, RowDefinition } from '../../src/exercises/exercise';
+import type { FilmingSetup } from '../../src/exercises/identifiers';
+import { getMeasurement } from '../../src/exercises/measurements';
+import type { PoseSequence } from '../../src/pose/poseSequence';
+import { POSE_EDITS } from './poseEdits';
+import { createJoints, mapJoints } from './sequenceTransforms';
+
+const FAULT_TOLERANCES = 2;
+
+/** The fault is complete over this last part of the way to the end at which its row is read. */
+const FULL_FAULT_FRACTION = 0.1;
+
+export type FaultAdder = (row: RowDefinition, repIndices: readonly number[]) => PoseSequence;
+
+/** Moves real keypoints so that a row changes by twice its default tolerance in the chosen reps. */
+export function createFaultAdder(sequence: PoseSequence, setup: FilmingSetup): FaultAdder {
+  const exercise = getExercise(setup.exerciseId);
+  const samples = sampleSequence(sequence, exercise);
+  const { reps } = detectReps(samples, exercise);
+  const { view, lengths } = createMeasuringContext(exercise, setup.cameraAngle, reps);
+  const xFactor = sequence.width * view.xScale;
+
+  return (row, repIndices) => {
+    const sign = row.faultDirection === 'lower' ? -1 : 1;
+    const fullAmount = sign * FAULT_TOLERANCES * getMeasurement(row.measurementId).tolerance;
+    return mapJoints(sequence, (joints, timeMs) => {
+      const sample = getItem(samples, Math.min(findTimeIndex(samples, timeMs), samples.length - 1));
+      const weight = Math.max(
+        ...repIndices.map((repIndex) => getFaultWeight(exercise, row, reps, repIndex, sample)),
+      );
+      if (weight === 0) return joints;
+
+      const points = createJoints((name) => {
+        const keypoint = joints[name];
+        return { ...keypoint, x: keypoint.x * xFactor, y: -keypoint.y * sequence.height };
+      });
+      POSE_EDITS[row.measurementId]?.(points, fullAmount * weight, lengths);
+      return createJoints((name) => {
+        const point = points[name];
+        return { ...point, x: point.x / xFactor, y: -point.y / sequence.height };
+      });
+    });
+  };
+}
+
+/** Blends the fault in toward the end of the movement at which the row is read. */
+function getFaultWeight(
+  exercise: Exercise,
+  { phase }: RowDefinition,
+  reps: readonly Cycle[],
+  repIndex: number,
+  sample: Sample,
+): number {
+  const rep = getItem(reps, repIndex);
+  const isReadAtStart =
+    phase === 'start' || (phase === 'earlyConcentric' && exercise.firstPhase === 'concentric');
+  const fromMs = isReadAtStart ? (reps[repIndex - 1]?.turnaround.timeMs ?? 0) : rep.start.timeMs;
+  const toMs = (isReadAtStart ? rep.turnaround : rep.end).timeMs;
+  if (sample.timeMs < fromMs || sample.timeMs > toMs) return 0;
+  const progress = getProgress(rep, sample);
+  return clamp((isReadAtStart ? 1 - progress : progress) / (1 - FULL_FAULT_FRACTION), 0, 1);
+}

@@ -1,0 +1,71 @@
+import { createBodyTrack, getPoseAt } from '../../src/analysis/bodyTrack';
+import { POSE_READERS } from '../../src/analysis/poseReaders';
+import { computeMean } from '../../src/analysis/statistics';
+import type { Clip, Measure, MeasureResult } from './clip';
+
+interface ErrorSeries {
+  name: string;
+  /** Measured minus true, one per rep. */
+  errorsDeg: number[];
+}
+
+/** Trunk and thigh errors at the bottom of each rep, from the angles that show them. */
+function measureErrors(clip: Clip): ErrorSeries[] {
+  const { sequence, setup, report, referenceReps } = clip;
+  if (!referenceReps || setup.cameraAngle === 'front') return [];
+  const track = createBodyTrack(sequence, setup, report.reps);
+  const pairs = referenceReps.flatMap((reference) => {
+    const rep = report.reps.find(
+      ({ startMs, endMs }) => startMs <= reference.bottomMs && reference.bottomMs <= endMs,
+    );
+    return rep ? { reference, pose: getPoseAt(track, rep.bottomMs) } : [];
+  });
+  return (['trunkLean', 'thighAngle'] as const)
+    .filter((measurementId) =>
+      report.metrics.some(
+        (row) => row.measurementId === measurementId && row.state !== 'notVisible',
+      ),
+    )
+    .map((measurementId) => ({
+      name: `${clip.name}: ${measurementId}`,
+      errorsDeg: pairs.map(
+        ({ reference, pose }) =>
+          POSE_READERS[measurementId].read(pose, track.lengths, pose) -
+          reference[`${measurementId}Deg`],
+      ),
+    }));
+}
+
+function summarizeErrors(series: readonly ErrorSeries[], limitDeg: number): MeasureResult | null {
+  if (series.length === 0) return null;
+  const getMeanDeg = (errorsDeg: number[]): number => computeMean(errorsDeg.map(Math.abs));
+  const meanDeg = getMeanDeg(series.flatMap(({ errorsDeg }) => errorsDeg));
+  return {
+    figure: `${meanDeg.toFixed(1)}°`,
+    isMet: meanDeg <= limitDeg,
+    misses: series
+      .filter(({ errorsDeg }) => getMeanDeg(errorsDeg) > limitDeg)
+      .map(({ name, errorsDeg }) => `${name}: ${getMeanDeg(errorsDeg).toFixed(1)}°`),
+  };
+}
+
+export const ANGLE_ERROR: Measure = {
+  title: 'Mean error of trunk and thigh angle at the bottom',
+  target: 'under 4.8°',
+  evaluate: (clips) => summarizeErrors(clips.flatMap(measureErrors), 4.8),
+};
+
+export const DIFFERENCE_ERROR: Measure = {
+  title: 'Mean error of the difference between two reps',
+  target: '2° or less',
+  evaluate: (clips) =>
+    summarizeErrors(
+      clips.flatMap(measureErrors).map(({ name, errorsDeg }) => ({
+        name,
+        errorsDeg: errorsDeg.flatMap((errorDeg, index) =>
+          errorsDeg.slice(index + 1).map((laterErrorDeg) => laterErrorDeg - errorDeg),
+        ),
+      })),
+      2,
+    ),
+};

@@ -1,0 +1,48 @@
+import type { DemonstrationSetOptions } from '../../dev/figure/demonstrationSet';
+import { EXERCISES } from '../../src/exercises/catalog';
+import type { Exercise } from '../../src/exercises/exercise';
+import type { CameraAngle, Metric } from '../../src/exercises/identifiers';
+import { getRowVisibility } from '../../src/exercises/visibility';
+
+export interface DemonstrationCase {
+  name: string;
+  options: DemonstrationSetOptions;
+  /** The row that FAULT_REP_INDEX must flag; null for a clean set. */
+  faultMetric: Metric | null;
+}
+
+export const FAULT_REP_INDEX = 2;
+
+/** Short sets, since each rendered frame costs an inference. */
+const SET_OPTIONS = { repCount: 4, repDurationMs: 2600, leadInMs: 600, leadOutMs: 200 };
+
+/** The angle that the Framing Guide would lead to for this row. */
+function getShowingAngle(exercise: Exercise, metric: Metric): CameraAngle {
+  const [bestAngle] = exercise.recommendedAngles;
+  const visibility = getRowVisibility(exercise, metric, bestAngle);
+  return visibility.state === 'notVisible' ? visibility.suggestedAngle : bestAngle;
+}
+
+export function createCleanCase(exercise: Exercise, cameraAngle: CameraAngle): DemonstrationCase {
+  const options = { ...SET_OPTIONS, exerciseId: exercise.id, cameraAngle };
+  return { name: `${exercise.id} ${cameraAngle} clean`, options, faultMetric: null };
+}
+
+export const FAULT_CASES: readonly DemonstrationCase[] = EXERCISES.flatMap((exercise) =>
+  exercise.faults.map(({ label, metric }, faultIndex) => {
+    const cameraAngle = getShowingAngle(exercise, metric);
+    const { options } = createCleanCase(exercise, cameraAngle);
+    return {
+      name: `${exercise.id} ${cameraAngle} "${label}"`,
+      options: { ...options, faults: [{ repIndex: FAULT_REP_INDEX, faultIndex }] },
+      faultMetric: metric,
+    };
+  }),
+);
+
+/** Each exercise from its recommended angles, and each squat from both angles that show its depth. */
+export const CLEAN_CASES: readonly DemonstrationCase[] = EXERCISES.flatMap((exercise) => {
+  const squatAngles = exercise.pattern === 'squat' ? exercise.rows.depth?.visibleAngles : [];
+  const angles = new Set([exercise.recommendedAngles[0], ...(squatAngles ?? [])]);
+  return [...angles].map((cameraAngle) => createCleanCase(exercise, cameraAngle));
+});

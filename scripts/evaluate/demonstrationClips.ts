@@ -1,0 +1,92 @@
+import { createDemonstrationSet, type DemonstrationSet } from '../../dev/figure/demonstrationSet';
+import { loadNodeSkia } from '../../dev/figure/loadNodeSkia';
+import { projectSet } from '../../dev/figure/projectSet';
+import { createSceneRenderer } from '../../dev/figure/sceneRenderer';
+import { measureSkeleton } from '../../dev/figure/trueMeasurements';
+import { analyzeSequence } from '../../src/analysis/analyzeSequence';
+import { getExercise } from '../../src/exercises/catalog';
+import type { PoseSequence } from '../../src/pose/poseSequence';
+import { trackVideo } from '../../src/pose/trackVideo';
+import { loadNodePoseModel } from '../model/loadNodePoseModel';
+import type { Clip, ReferenceRep, Source } from './clip';
+import {
+  CLEAN_CASES,
+  FAULT_CASES,
+  FAULT_REP_INDEX,
+  type DemonstrationCase,
+} from './demonstrationCases';
+import {
+  hashSources,
+  loadCachedKeypoints,
+  RENDERER_DIRECTORIES,
+  TRACKER_DIRECTORIES,
+} from './keypointCache';
+
+const CASES = [...CLEAN_CASES, ...FAULT_CASES];
+
+export function createProjectedClips(): Clip[] {
+  return CASES.map((demonstration) => {
+    const set = createDemonstrationSet(demonstration.options);
+    return createClip(demonstration, set, 'figure keypoints', projectSet(set));
+  });
+}
+
+export async function loadRenderedClips(): Promise<Clip[]> {
+  const sourceHash = hashSources([...TRACKER_DIRECTORIES, ...RENDERER_DIRECTORIES]);
+  const clips: Clip[] = [];
+  for (const demonstration of CASES) {
+    const { name, options } = demonstration;
+    const set = createDemonstrationSet(options);
+    const sequence = await loadCachedKeypoints(name, [sourceHash, JSON.stringify(options)], () =>
+      trackRenderedSet(set),
+    );
+    clips.push(createClip(demonstration, set, 'rendered video', sequence));
+  }
+  return clips;
+}
+
+async function trackRenderedSet(set: DemonstrationSet): Promise<PoseSequence> {
+  const renderer = createSceneRenderer(await loadNodeSkia(), set);
+  try {
+    return await trackVideo({
+      setup: { exerciseId: set.exerciseId, cameraAngle: set.cameraAngle },
+      model: await loadNodePoseModel(),
+      durationMs: set.durationMs,
+      async decodeFrames({ timesMs }, onFrame) {
+        for (const timeMs of timesMs) await onFrame(renderer.renderFrame(timeMs));
+      },
+    });
+  } finally {
+    renderer.dispose();
+  }
+}
+
+export function createClip(
+  { name, faultMetric }: DemonstrationCase,
+  set: DemonstrationSet,
+  source: Source,
+  sequence: PoseSequence,
+): Clip {
+  const setup = { exerciseId: set.exerciseId, cameraAngle: set.cameraAngle };
+  const { pattern, workingLimb } = getExercise(set.exerciseId);
+  return {
+    name,
+    source,
+    setup,
+    sequence,
+    report: analyzeSequence(sequence, setup),
+    repCount: set.reps.length,
+    repCountTolerance: 0,
+    isCameraMoving: false,
+    isUniform: faultMetric === null,
+    faults: faultMetric ? [{ metric: faultMetric, repNumbers: [FAULT_REP_INDEX + 1] }] : [],
+    referenceReps: pattern === 'squat' && !workingLimb ? getReferenceReps(set) : undefined,
+  };
+}
+
+function getReferenceReps(set: DemonstrationSet): ReferenceRep[] {
+  return set.reps.map(({ turnaroundMs }) => {
+    const { trunkLean, thighAngle } = measureSkeleton(set.getPose(turnaroundMs).joints);
+    return { bottomMs: turnaroundMs, trunkLeanDeg: trunkLean, thighAngleDeg: thighAngle };
+  });
+}

@@ -1,0 +1,53 @@
+import { ADDED_FAULTS, CUED_FAULTS } from './addedFaultMeasures';
+import { ANGLE_ERROR, DIFFERENCE_ERROR } from './angleMeasures';
+import { SOURCES, type Clip, type Measure } from './clip';
+import {
+  ANGLE_QUESTIONS,
+  FALSE_FLAGS,
+  LABELED_FAULTS,
+  MEASURED_ROWS,
+  NEGATIVES,
+  REP_COUNT,
+} from './labelMeasures';
+import { EARLY_ENDS, FALSE_CUES, INVARIANCE_MEASURES } from './replayMeasures';
+
+const MEASURES: readonly Measure[] = [
+  REP_COUNT,
+  NEGATIVES,
+  FALSE_FLAGS,
+  MEASURED_ROWS,
+  LABELED_FAULTS,
+  ADDED_FAULTS,
+  ANGLE_ERROR,
+  DIFFERENCE_ERROR,
+  FALSE_CUES,
+  CUED_FAULTS,
+  EARLY_ENDS,
+  ANGLE_QUESTIONS,
+  ...INVARIANCE_MEASURES,
+];
+
+function formatTableRow(cells: readonly string[]): string {
+  return `| ${cells.join(' | ')} |`;
+}
+
+/** A Markdown table with one column per source, followed by every miss. */
+export function formatEvaluation(clips: readonly Clip[]): string {
+  const sources = SOURCES.filter((source) => clips.some((clip) => clip.source === source));
+  const header = ['Measure', 'Target', ...sources];
+  const tableLines = [formatTableRow(header), formatTableRow(header.map(() => '---'))];
+  const missLines: string[] = [];
+
+  for (const { title, target, evaluate } of MEASURES) {
+    const cells = sources.map((source) => {
+      const result = evaluate(clips.filter((clip) => clip.source === source));
+      if (!result) return '–';
+      if (result.misses.length > 0) {
+        missLines.push('', `${title} (${source})`, ...result.misses.map((miss) => `- ${miss}`));
+      }
+      return result.isMet ? result.figure : `**${result.figure}, missed**`;
+    });
+    tableLines.push(formatTableRow([title, target, ...cells]));
+  }
+  return [...tableLines, ...missLines].join('\n');
+}

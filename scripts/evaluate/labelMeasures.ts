@@ -1,0 +1,120 @@
+import { findAngleMismatch } from '../../src/analysis/cameraAngle';
+import { getExercise } from '../../src/exercises/catalog';
+import { METRICS } from '../../src/exercises/identifiers';
+import { getRowVisibility } from '../../src/exercises/visibility';
+import { getFlaggedMetrics, summarizeHits, summarizeMisses, type Clip, type Measure } from './clip';
+
+function hasReps(clip: Clip): boolean {
+  return clip.repCount > 0;
+}
+
+function getCountError({ report, repCount }: Clip): number {
+  return Math.abs(report.reps.length - repCount);
+}
+
+export const REP_COUNT: Measure = {
+  title: 'Rep count within the label’s tolerance',
+  target: '96% or more, none off by more than one',
+  evaluate(clips) {
+    const outcomes = clips.map((clip) => ({
+      isMiss: getCountError(clip) > clip.repCountTolerance,
+      description: `${clip.name}: ${clip.report.reps.length} reps; expected ${clip.repCount}`,
+    }));
+    const result = summarizeHits(outcomes, 0.96);
+    const isNear = clips.every(
+      (clip) => getCountError(clip) <= Math.max(1, clip.repCountTolerance),
+    );
+    return result && { ...result, isMet: result.isMet && isNear };
+  },
+};
+
+export const NEGATIVES: Measure = {
+  title: 'Reps or a report from a clip with no reps',
+  target: 'none',
+  evaluate: (clips) =>
+    summarizeMisses(
+      clips
+        .filter((clip) => !hasReps(clip))
+        .map(({ name, report }) => ({
+          isMiss: report.reps.length > 0 || report.status === 'analysed',
+          description: `${name}: ${report.reps.length} reps`,
+        })),
+      0,
+    ),
+};
+
+export const FALSE_FLAGS: Measure = {
+  title: 'Uniform sets with any flag',
+  target: '10% or fewer',
+  evaluate: (clips) =>
+    summarizeMisses(
+      clips
+        .filter((clip) => clip.isUniform)
+        .map(({ name, report }) => ({
+          isMiss: getFlaggedMetrics(report).length > 0,
+          description: `${name}: ${report.metrics
+            .filter((row) => row.state === 'flagged')
+            .map((row) => row.text)
+            .join('; ')}`,
+        })),
+      0.1,
+    ),
+};
+
+export const MEASURED_ROWS: Measure = {
+  title: 'Rows that the angle should show and that are measured, with a still camera',
+  target: '85% or more',
+  evaluate: (clips) =>
+    summarizeHits(
+      clips
+        .filter((clip) => hasReps(clip) && !clip.isCameraMoving)
+        .flatMap(({ name, setup, report }) => {
+          const exercise = getExercise(setup.exerciseId);
+          return METRICS.filter(
+            (metric) => getRowVisibility(exercise, metric, setup.cameraAngle).state === 'visible',
+          ).map((metric) => {
+            const row = report.metrics.find((candidate) => candidate.metric === metric);
+            return {
+              isMiss: !row || row.state === 'notVisible',
+              description: `${name}: ${metric}: ${row?.reason ?? report.failureReason}`,
+            };
+          });
+        }),
+      0.85,
+    ),
+};
+
+export const LABELED_FAULTS: Measure = {
+  title: 'Labelled and demonstration faults flagged on a labelled rep',
+  target: 'all; rendered: 90% or more, and the rest not visible',
+  evaluate(clips) {
+    const cases = clips.flatMap(({ name, faults, report }) =>
+      faults.map(({ metric, repNumbers }) => {
+        const row = report.metrics.find((candidate) => candidate.metric === metric);
+        const repNumber = (row?.worstRepIndex ?? NaN) + 1;
+        return {
+          state: row?.state,
+          isMiss: row?.state !== 'flagged' || !repNumbers.includes(repNumber),
+          description: `${name}: ${metric} is ${row?.state ?? report.failureReason} [${row?.repValues ?? ''}]`,
+        };
+      }),
+    );
+    const result = summarizeHits(cases, clips[0]?.source === 'rendered video' ? 0.9 : 1);
+    return (
+      result && { ...result, isMet: result.isMet && cases.every(({ state }) => state !== 'ok') }
+    );
+  },
+};
+
+export const ANGLE_QUESTIONS: Measure = {
+  title: 'Sets asked about although the picked angle is right',
+  target: '5% or fewer',
+  evaluate: (clips) =>
+    summarizeMisses(
+      clips.filter(hasReps).map(({ name, sequence, setup }) => {
+        const detectedAngle = findAngleMismatch(sequence, setup);
+        return { isMiss: detectedAngle !== null, description: `${name}: read as ${detectedAngle}` };
+      }),
+      0.05,
+    ),
+};

@@ -1,0 +1,94 @@
+import type { SegmentLengths } from '../../src/analysis/bodyView';
+import { DEGREES_PER_RADIAN } from '../../src/analysis/geometry';
+import { clamp } from '../../src/analysis/statistics';
+import type { PoseMeasurementId } from '../../src/exercises/measurements';
+import { KEYPOINT_NAMES, type Joints, type Keypoint } from '../../src/pose/poseSequence';
+
+/** Changes `points`, which are in pixels with y up and +x forward, by `amount` of a measurement. */
+type PoseEdit = (points: Joints, amount: number, lengths: SegmentLengths) => void;
+
+interface Position {
+  x: number;
+  y: number;
+}
+
+const SIDES = ['left', 'right'] as const;
+
+function selectPoints(points: Joints, pattern: RegExp): Keypoint[] {
+  return KEYPOINT_NAMES.filter((name) => pattern.test(name)).map((name) => points[name]);
+}
+
+const UPPER_BODY = /nose|Ear|Shoulder|Elbow|Wrist/;
+
+function getCenter(first: Position, second: Position): Position {
+  return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
+}
+
+/** Positive angleDeg turns a point above the pivot forward. */
+function rotatePoints(moved: readonly Position[], pivot: Position, angleDeg: number): void {
+  const sine = Math.sin(angleDeg / DEGREES_PER_RADIAN);
+  const cosine = Math.cos(angleDeg / DEGREES_PER_RADIAN);
+  for (const point of moved) {
+    const dx = point.x - pivot.x;
+    const dy = point.y - pivot.y;
+    point.x = pivot.x + dx * cosine + dy * sine;
+    point.y = pivot.y - dx * sine + dy * cosine;
+  }
+}
+
+function shiftPoints(moved: readonly Position[], dx: number, dy: number): void {
+  for (const point of moved) {
+    point.x += dx;
+    point.y += dy;
+  }
+}
+
+const leanTrunk: PoseEdit = (points, angleDeg) =>
+  rotatePoints(
+    selectPoints(points, UPPER_BODY),
+    getCenter(points.leftHip, points.rightHip),
+    angleDeg,
+  );
+
+function createTiltEdit(bodyPart: 'Shoulder' | 'Wrist'): PoseEdit {
+  return (points, angleDeg) => {
+    const pair = [points[`left${bodyPart}`], points[`right${bodyPart}`]] as const;
+    rotatePoints(pair, getCenter(...pair), angleDeg);
+  };
+}
+
+/** The lean, depth, knee path and symmetry faults that can be added to real keypoints. */
+export const POSE_EDITS: Partial<Record<PoseMeasurementId, PoseEdit>> = {
+  trunkLean: leanTrunk,
+  hipAngle: (points, angleDeg, lengths) => leanTrunk(points, -angleDeg, lengths),
+  thighAngle: (points, angleDeg) => {
+    const hip = getCenter(points.leftHip, points.rightHip);
+    const raisedHip = { ...hip };
+    rotatePoints([raisedHip], getCenter(points.leftKnee, points.rightKnee), angleDeg);
+    const moved = [...selectPoints(points, UPPER_BODY), points.leftHip, points.rightHip];
+    shiftPoints(moved, raisedHip.x - hip.x, raisedHip.y - hip.y);
+  },
+  armElevation: (points, angleDeg, { upperArm }) => {
+    for (const side of SIDES) {
+      const elbow = points[`${side}Elbow`];
+      const sine = clamp((elbow.y - points[`${side}Shoulder`].y) / upperArm, -1, 1);
+      const dy = (Math.sin(Math.asin(sine) + angleDeg / DEGREES_PER_RADIAN) - sine) * upperArm;
+      shiftPoints([elbow, points[`${side}Wrist`]], 0, dy);
+    }
+  },
+  shoulderExtension: (points, angleDeg) => {
+    for (const side of SIDES) {
+      const arm = [points[`${side}Elbow`], points[`${side}Wrist`]];
+      rotatePoints(arm, points[`${side}Shoulder`], angleDeg);
+    }
+  },
+  pullDistance: (points, percent, { arm }) =>
+    shiftPoints(selectPoints(points, /Elbow|Wrist/), 0, (arm * percent) / 100),
+  kneeNarrowing: ({ leftKnee, rightKnee }, percent, { thigh }) => {
+    const dx = (Math.sign(rightKnee.x - leftKnee.x) * thigh * percent) / 100;
+    shiftPoints([leftKnee], dx, 0);
+    shiftPoints([rightKnee], -dx, 0);
+  },
+  shoulderTilt: createTiltEdit('Shoulder'),
+  wristTilt: createTiltEdit('Wrist'),
+};
