@@ -1,5 +1,13 @@
-import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useMemo } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { addOrientationChangeListener } from 'expo-screen-orientation';
+import {
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useState,
+} from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import {
   type CameraOrientation,
   type CameraOutput,
@@ -15,7 +23,7 @@ import { CAMERA_RESOLUTION } from './loadTrackingResources';
 import { openCameraSession } from './openCameraSession';
 import { useTrackingOutput } from './useTrackingOutput';
 
-/** 30 MB a minute, against about 90 MB at the encoders' defaults for 720p. */
+/** 30 MB a minute. */
 const VIDEO_BITS_PER_SECOND = 4_000_000;
 
 function setOutputOrientation(outputs: CameraOutput[], orientation: CameraOrientation): void {
@@ -69,8 +77,13 @@ function CameraPipeline({ ref, setup, facing, isActive, ...props }: CameraViewPr
 }
 
 export function DeviceCameraView(props: CameraViewProps): ReactElement {
-  const { width, height } = useWindowDimensions();
   // On iOS VisionCamera rereads the interface orientation only when the phone itself turns, so it
-  // misses the rotation that follows an unlock. A new pipeline reads it afresh.
-  return <CameraPipeline key={width > height ? 'landscape' : 'portrait'} {...props} />;
+  // misses the rotation that follows an unlock. A pipeline mounted after the rotation reads it afresh.
+  const [rotationCount, setRotationCount] = useState(0);
+  useEffect(() => {
+    if (Platform.OS !== 'ios') return undefined;
+    const subscription = addOrientationChangeListener(() => setRotationCount((count) => count + 1));
+    return () => subscription.remove();
+  }, []);
+  return <CameraPipeline key={rotationCount} {...props} />;
 }

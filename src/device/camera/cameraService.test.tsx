@@ -1,4 +1,5 @@
 import { act, render } from '@testing-library/react-native';
+import { addOrientationChangeListener } from 'expo-screen-orientation';
 import { createRef } from 'react';
 import { loadTensorflowModel } from 'react-native-fast-tflite';
 import { VisionCamera } from 'react-native-vision-camera';
@@ -10,9 +11,10 @@ import {
   createSolidPicture,
   undisposedObjects,
 } from '../../../test/device/nativeFrame';
-import { flushPromises, silenceWarnings } from '../../../test/device/platformTests';
+import { flushPromises, silenceWarnings, testOn } from '../../../test/device/platformTests';
 import { cameraService } from './cameraService';
 import { loadTrackingResources } from './loadTrackingResources';
+import { getScaledSize } from './readFramePixels';
 
 jest.mock(
   'react-native-vision-camera',
@@ -27,6 +29,9 @@ jest.mock(
   () => jest.requireActual('../../../test/device/nativeModel').fastTflite,
 );
 jest.mock('expo-asset', () => jest.requireActual('../../../test/device/nativeModel').expoAsset);
+jest.mock('expo-screen-orientation', () => ({
+  addOrientationChangeListener: jest.fn(() => ({ remove() {} })),
+}));
 
 const PICTURE = createSolidPicture(720, 1280);
 
@@ -96,7 +101,7 @@ test('a camera frame arrives as a live frame', async () => {
   const { onFrame } = await renderCamera();
   await deliverFrame();
   expect(onFrame.mock.calls).toEqual([
-    [{ size: { width: 360, height: 640 }, poseFrame: { t: 0, joints: null }, isRecorded: false }],
+    [{ size: getScaledSize(PICTURE), poseFrame: { t: 0, joints: null }, isRecorded: false }],
   ]);
 });
 
@@ -116,6 +121,15 @@ test('the video and the frames follow the interface orientation', async () => {
     video: 'left',
     frame: 'left',
   });
+});
+
+testOn('ios', 'a rotation replaces the session', async () => {
+  await renderCamera();
+  const [previousConnection] = nativeCamera.connections;
+  await runAndSettle(() => addOrientationChangeListener.mock.lastCall[0]());
+  await runAndSettle();
+  expect(nativeCamera.isRunning).toBe(true);
+  expect(nativeCamera.connections[0]).not.toBe(previousConnection);
 });
 
 test('a render with new callbacks keeps the session and the tracker', async () => {
