@@ -8,6 +8,7 @@ import { renderFigureVideo } from './camera/renderFigureVideo';
 import { PREVIEW_READY_MESSAGE } from './controls/previewApi';
 import { getControls, setControls, subscribeToControls } from './controls/previewControls';
 import { createPreviewServices } from './createPreviewServices';
+import { attachPlaceholderVideos } from './sampleHistory/attachPlaceholderVideos';
 import { writeSampleHistory } from './sampleHistory/writeSampleHistory';
 
 const services = createPreviewServices();
@@ -18,6 +19,7 @@ window.formlinePreview = {
   subscribeToControls,
   skipFirstRun: () => completeOnboarding(services, DEFAULT_SETTINGS),
   addSampleHistory: () => writeSampleHistory(services),
+  attachPlaceholderVideos: () => attachPlaceholderVideos(services),
   navigate: (path) => router.navigate(path),
   navigateBack: () => router.back(),
   renderFigureVideo,

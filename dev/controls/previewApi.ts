@@ -8,6 +8,7 @@ export interface PreviewApi {
   subscribeToControls(listener: () => void): () => void;
   skipFirstRun(): Promise<void>;
   addSampleHistory(): Promise<void>;
+  attachPlaceholderVideos(): Promise<void>;
   navigate(path: string): void;
   /** Acts as Android Back. */
   navigateBack(): void;

@@ -8,10 +8,19 @@ const NEW_FILE_VERSION = 0;
 const MAX_VERSION = 2 ** 31 - 1;
 
 /**
- * WatermelonDB has no call that reads a file's version, and it reports a newer file in the same
- * way as a new one. An adapter that asks for MAX_VERSION is told the stored version in order to
- * migrate it; this one returns that version instead of changing the file.
+ * SQLiteAdapter erases the file and sets it up again when it is newer than the schema, when a
+ * migration is missing, and on iOS when its version cannot be read. It has no option against that.
+ * All three go through _setUpWithSchema, which here creates the tables as a migration instead:
+ * that succeeds on an empty file, and fails and rolls back on any other.
  */
+class NonResettingAdapter extends SQLiteAdapter {
+  override _setUpWithSchema(callback: Parameters<SQLiteAdapter['_setUpWithSchema']>[0]): void {
+    const parameters = [this.dbName, this._encodedSchema(), NEW_FILE_VERSION, this.schema.version];
+    this._dispatcher.call('setUpWithMigrations', parameters, callback);
+  }
+}
+
+/** An adapter that asks for MAX_VERSION is told the stored version in order to migrate from it. */
 function readStoredVersion(dbName: string): Promise<number> {
   return new Promise((resolve, reject) => {
     class VersionProbe extends SQLiteAdapter {
@@ -28,11 +37,12 @@ function readStoredVersion(dbName: string): Promise<number> {
   });
 }
 
-/** Rejects for a file that SQLiteAdapter would erase: a newer one, or one with no migration. */
+/** Opens, creates or migrates the file. It rejects, and leaves the file as it is, in any other case. */
 export async function createSqliteAdapter(
   dbName: string,
   options: AdapterOptions,
 ): Promise<SQLiteAdapter> {
+  // Checked first because iOS answers a migration from the wrong version with a native exception.
   const storedVersion = await readStoredVersion(dbName);
   const { version } = options.schema;
   const { minVersion, maxVersion } = options.migrations;
@@ -41,7 +51,7 @@ export async function createSqliteAdapter(
   if (storedVersion !== NEW_FILE_VERSION && storedVersion !== version && !canMigrate) {
     throw new Error(`storedVersion is ${storedVersion}; no migration leads to version ${version}.`);
   }
-  const adapter = new SQLiteAdapter({ ...options, dbName, jsi: false });
+  const adapter = new NonResettingAdapter({ ...options, dbName, jsi: false });
   await adapter.initializingPromise;
   return adapter;
 }

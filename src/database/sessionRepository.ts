@@ -9,7 +9,7 @@ import type { Transaction } from './transaction';
 const HAS_SETS = Q.where('lastSetAtMs', Q.notEq(null));
 
 /** Returns the session that has not been ended, even when it has timed out. */
-function findOpenSession(reader: Reader): Promise<Session | null> {
+export function findOpenSession(reader: Reader): Promise<Session | null> {
   return reader.findFirst(sessionsTable, Q.where('endedAtMs', null));
 }
 

@@ -47,7 +47,7 @@ export function computeMetricSeries(sets: WorkoutSet[]): MetricSeries[] {
   });
 }
 
-function compareEffort(first: SetValues, second: SetValues): number {
+export function compareEffort(first: SetValues, second: SetValues): number {
   const getKilograms = ({ weight }: SetValues): number => (weight ? toKilograms(weight) : 0);
   return getKilograms(first) - getKilograms(second) || first.repCount - second.repCount;
 }

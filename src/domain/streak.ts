@@ -48,6 +48,18 @@ export function changeWeeklyTarget(
   return [...earlierChanges, { fromWeek, weeklyTarget }];
 }
 
+/** Uses restoredHistory for the weeks before ownHistory begins. */
+export function mergeTargetHistories(
+  restoredHistory: TargetChange[],
+  ownHistory: TargetChange[],
+): TargetChange[] {
+  const [firstOwnChange] = ownHistory;
+  const earlierChanges = restoredHistory.filter(
+    ({ fromWeek }) => !firstOwnChange || fromWeek < firstOwnChange.fromWeek,
+  );
+  return [...earlierChanges, ...ownHistory];
+}
+
 export function getWeekProgress(
   weekStart: LocalDate,
   weeks: WeekCount[],

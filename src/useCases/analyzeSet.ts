@@ -41,16 +41,13 @@ async function obtainKeypoints(
   input: AnalyzeSetInput & { setup: FilmingSetup },
 ): Promise<Keypoints | KeypointFailure> {
   const stored = await services.database.read((reader) => readKeypoints(reader, set.id));
-  const isTrusted =
-    stored !== null &&
-    set.status !== 'failed' &&
-    set.exerciseId === input.setup.exerciseId &&
-    !isTrackingSparse(stored, set.videoDurationMs ?? 0);
-  if (isTrusted) return { sequence: stored, isNew: false };
+  const isUsable = stored !== null && !isTrackingSparse(stored, set.videoDurationMs ?? 0);
+  const usable = isUsable ? { sequence: stored, isNew: false } : null;
+  // The tracker's search depends on the exercise, so a correction is worth decoding again.
+  const isRetry = set.status === 'failed' || set.exerciseId !== input.setup.exerciseId;
+  if (usable && !isRetry) return usable;
   const uri = await findVideoUri(services, set.videoFileName);
-  if (uri === null) {
-    return stored?.frames.length ? { sequence: stored, isNew: false } : 'videoMissing';
-  }
+  if (uri === null) return usable ?? 'videoMissing';
   const result = await trackSavedVideo(services, { ...input, uri });
   return result.outcome === 'tracked' ? { sequence: result.sequence, isNew: true } : result.outcome;
 }

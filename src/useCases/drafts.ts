@@ -7,6 +7,7 @@ import {
 } from '../database/keypointRepository';
 import { draftChunksTable, draftsTable, keypointsTable } from '../database/tables';
 import type { Draft } from '../domain/draft';
+import { isTrackingSparse } from '../domain/trackingDensity';
 import type { FilmingSetup } from '../exercises/identifiers';
 import type { PoseSequence } from '../pose/poseSequence';
 import type { Services } from '../services/services';
@@ -28,7 +29,7 @@ interface DraftContent {
   /** Null when the video is missing or unplayable. */
   videoUri: string | null;
   durationMs: number;
-  /** False when there is neither a tracked frame nor a playable video. */
+  /** False when there are neither usable keypoints nor a playable video. */
   canAnalyze: boolean;
 }
 
@@ -140,12 +141,14 @@ export async function loadDraftContent(
     uri !== null && draft.isInterrupted ? await probeDurationMs(services, uri) : draft.durationMs;
   const videoUri = videoDurationMs === null ? null : uri;
   const frames = sequence?.frames ?? [];
+  const hasPerson = frames.some(({ joints }) => joints !== null);
+  const hasUsableKeypoints = sequence !== null && hasPerson && !isTrackingSparse(sequence, 0);
   return {
     draft,
     sequence,
     videoUri,
     durationMs: videoDurationMs ?? frames.at(-1)?.t ?? 0,
-    canAnalyze: videoUri !== null || frames.some(({ joints }) => joints !== null),
+    canAnalyze: videoUri !== null || hasUsableKeypoints,
   };
 }
 

@@ -3,7 +3,7 @@ import { setsTable } from '../database/tables';
 import { getStorageLevel, type StorageLevel } from '../domain/storage';
 import type { WorkoutSet } from '../domain/workoutSet';
 import type { Services } from '../services/services';
-import { classifyVideos, deleteUnreferencedVideos } from './videoFiles';
+import { classifyVideos } from './videoFiles';
 
 export interface StorageStatus {
   freeBytes: number;
@@ -49,17 +49,22 @@ export async function listSetVideos({ database, videoStorage }: Services): Promi
   });
 }
 
-/** Deletes the videos of setIds. The sets, their keypoints and their reports stay. */
+/**
+ * Deletes the videos of setIds. The sets, their keypoints and their reports stay. Files go first,
+ * because a full disk has no room for the write; a set whose file is gone shows as having no video.
+ */
 export async function deleteSetVideos(
-  services: Services,
+  { database, videoStorage }: Services,
   { setIds }: { setIds: string[] },
 ): Promise<void> {
-  const fileNames = await services.database.write(async (transaction) => {
-    const sets = await transaction.listByIds(setsTable, setIds);
-    for (const set of sets) transaction.update(setsTable, { ...set, videoFileName: null });
-    return sets.flatMap((set) => set.videoFileName ?? []);
+  for (const set of await database.read((reader) => reader.listByIds(setsTable, setIds))) {
+    if (set.videoFileName !== null) await videoStorage.deleteVideo(set.videoFileName);
+  }
+  await database.write(async (transaction) => {
+    for (const set of await transaction.listByIds(setsTable, setIds)) {
+      transaction.update(setsTable, { ...set, videoFileName: null });
+    }
   });
-  await deleteUnreferencedVideos(services, fileNames);
 }
 
 export function deleteSetVideo(services: Services, { setId }: { setId: string }): Promise<void> {

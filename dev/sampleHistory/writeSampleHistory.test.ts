@@ -1,0 +1,36 @@
+import { setsTable } from '../../src/database/tables';
+import { SET_STATUSES } from '../../src/domain/workoutSet';
+import { countSets } from '../../src/useCases/backup/forEachSession';
+import { getTrainingSummary } from '../../src/useCases/getTrainingSummary';
+import { getProgressOverview } from '../../src/useCases/progress';
+import { createTestServices } from '../../test/support/createTestServices';
+import { writeSampleHistory } from './writeSampleHistory';
+
+const services = createTestServices();
+beforeAll(() => writeSampleHistory(services));
+
+test('has sets of every status', async () => {
+  const sets = await services.database.read((reader) => reader.list(setsTable));
+  expect(new Set(sets.map((set) => set.status))).toEqual(new Set(SET_STATUSES));
+});
+
+test('gives the Training tab a streak, a focus and two free analyses', async () => {
+  expect(await getTrainingSummary(services)).toMatchObject({
+    streakWeekCount: 8,
+    focus: { issue: { exerciseId: 'back-squat', metric: 'trunk' } },
+    allowance: { isPro: false, remainingCount: 2 },
+  });
+});
+
+test('resolves a row of each filmed exercise', async () => {
+  const { resolvedIssues } = await getProgressOverview(services);
+  expect(resolvedIssues.map((issue) => issue.id)).toEqual(
+    expect.arrayContaining(['back-squat.depth', 'barbell-bench-press.symmetry', 'pull-up.tempo']),
+  );
+});
+
+test('adds nothing when it is written again', async () => {
+  const setCount = await countSets(services);
+  await writeSampleHistory(services);
+  expect(await countSets(services)).toBe(setCount);
+});

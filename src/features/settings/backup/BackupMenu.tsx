@@ -1,0 +1,100 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Check from 'lucide-react-native/icons/check';
+import Share from 'lucide-react-native/icons/share';
+import Sheet from 'lucide-react-native/icons/sheet';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../../ui/components/Button';
+import { Card, ListCard } from '../../../ui/components/Card';
+import { Icon } from '../../../ui/components/Icon';
+import { ListRow } from '../../../ui/components/ListRow';
+import { TipList } from '../../../ui/components/MessageView';
+import { NavigationBar } from '../../../ui/components/NavigationBar';
+import { QueryFallback } from '../../../ui/components/QueryFallback';
+import { Screen } from '../../../ui/components/Screen';
+import { Row } from '../../../ui/components/Stack';
+import { Text } from '../../../ui/components/Text';
+import { selectPlural } from '../../../ui/format/formatCount';
+import { useAppQuery } from '../../../ui/hooks/useAppQuery';
+import { CARD_GAP, SPACING } from '../../../ui/theme/tokens';
+import { countSets } from '../../../useCases/backup/forEachSession';
+import type { BackupFlow } from './useBackupFlow';
+
+const CONTENTS = [
+  { icon: Check, text: 'Every session and set' },
+  { icon: Check, text: 'Reports and tracked movement' },
+  { icon: Check, text: 'Your settings and weekly targets' },
+];
+
+function ContentsCard({ setCount }: { setCount: number }): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <Text preset="overline">In your backup</Text>
+      <Row accessible canWrap align="baseline" gap={SPACING.sm}>
+        <Text preset="numeralL">{setCount.toLocaleString('en-GB')}</Text>
+        <Text color="textSecondary">{selectPlural(setCount, 'set')} on this phone</Text>
+      </Row>
+      <TipList tips={CONTENTS} />
+      <Row gap={CARD_GAP}>
+        <Icon icon={VideoOff} size={18} color="textSecondary" />
+        <Text color="textSecondary">Videos are not included</Text>
+      </Row>
+    </Card>
+  );
+}
+
+export function BackupMenu({ flow }: { flow: BackupFlow }): ReactNode {
+  const query = useAppQuery(['setCount'], countSets);
+  const header = <NavigationBar title="Backup and export" />;
+  if (query.data === undefined) return <QueryFallback query={query} header={header} />;
+  const hasSets = query.data > 0;
+
+  return (
+    <Screen
+      header={header}
+      contentStyle={styles.content}
+      footer={
+        hasSets ? (
+          <Button label="Back up now" icon={Share} onPress={flow.backUp} />
+        ) : (
+          <Button label="Restore a backup" icon={ArchiveRestore} onPress={flow.chooseFile} />
+        )
+      }
+    >
+      <Text preset="title1" role="heading" style={styles.title}>
+        {hasSets ? 'Take your log with you' : 'Bring your log with you'}
+      </Text>
+      <Text color="textSecondary" style={styles.introduction}>
+        {hasSets
+          ? 'Formline keeps nothing in the cloud. Save a backup file somewhere safe, and restore it on your next phone.'
+          : 'There is nothing to back up yet. Coming from another phone? Make a backup there, send the file to this one and restore it.'}
+      </Text>
+      <ContentsCard setCount={query.data} />
+      {hasSets && (
+        <ListCard>
+          <ListRow
+            title="Restore a backup"
+            subtitle="Adds the sets that this phone lacks"
+            leading={<Icon icon={ArchiveRestore} />}
+            onPress={flow.chooseFile}
+          />
+          <ListRow
+            title="Export as CSV"
+            subtitle="One row a set, for a spreadsheet"
+            leading={<Icon icon={Sheet} />}
+            onPress={flow.exportCsv}
+          />
+        </ListCard>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: CARD_GAP },
+  title: { marginTop: SPACING.md },
+  introduction: { marginBottom: SPACING.sm },
+  card: { gap: CARD_GAP },
+});

@@ -1,0 +1,75 @@
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useServices } from '../../../services/ServicesContext';
+import { Button } from '../../../ui/components/Button';
+import { NavigationBar } from '../../../ui/components/NavigationBar';
+import { Screen } from '../../../ui/components/Screen';
+import { Row } from '../../../ui/components/Stack';
+import { Text } from '../../../ui/components/Text';
+import { TickGauge } from '../../../ui/components/TickGauge';
+import { GUTTER, SPACING } from '../../../ui/theme/tokens';
+import type { BackupTask } from './useBackupFlow';
+
+const MAX_GAUGE_WIDTH = 300;
+
+const TASK_TEXTS: Record<BackupTask, { title: string; message: string }> = {
+  backUp: { title: 'Writing your backup', message: 'Next, choose where to keep it.' },
+  exportCsv: { title: 'Writing your spreadsheet', message: 'Next, choose where to send it.' },
+  inspect: { title: 'Checking the backup', message: 'Nothing is added until you say so.' },
+  restore: { title: 'Restoring your log', message: 'If you cancel, nothing is added.' },
+};
+
+interface BackupProgressProps {
+  task: BackupTask;
+  percent: number;
+  onCancel(): void;
+}
+
+export function BackupProgress({ task, percent, onCancel }: BackupProgressProps): ReactNode {
+  const { display } = useServices();
+  useEffect(() => {
+    display.setKeepAwake(true);
+    return () => display.setKeepAwake(false);
+  }, [display]);
+  const width = Math.min(MAX_GAUGE_WIDTH, useWindowDimensions().width - 2 * GUTTER);
+  const { title, message } = TASK_TEXTS[task];
+
+  return (
+    <Screen
+      header={<NavigationBar title="Backup and export" onLeadingPress={onCancel} />}
+      contentStyle={styles.content}
+      footer={<Button label="Cancel" variant="tonal" onPress={onCancel} />}
+    >
+      <View
+        accessible
+        role="progressbar"
+        aria-label={title}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        style={styles.gauge}
+      >
+        <TickGauge width={width} sectorCount={1} filledCount={percent / 100} />
+        <Row align="baseline" style={styles.numeral}>
+          <Text preset="numeralXL">{percent}</Text>
+          <Text preset="numeralM" color="textSecondary">
+            %
+          </Text>
+        </Row>
+      </View>
+      <Text preset="title2" role="heading" align="center">
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {message}
+      </Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+  gauge: { marginBottom: SPACING.xxl },
+  numeral: { position: 'absolute', bottom: -SPACING.md, alignSelf: 'center' },
+});

@@ -1,0 +1,128 @@
+import { useEffect, useRef, useState } from 'react';
+
+import type { PickedFile } from '../../../services/fileExchange';
+import { useServices } from '../../../services/ServicesContext';
+import { useHaptics } from '../../../ui/hooks/useHaptics';
+import type {
+  BackupProblem,
+  BackupResult,
+  TransferOptions,
+} from '../../../useCases/backup/backupError';
+import { inspectBackup, type BackupSummary } from '../../../useCases/backup/inspectBackup';
+import { restoreBackup } from '../../../useCases/backup/restoreBackup';
+import { shareBackup } from '../../../useCases/backup/shareBackup';
+import { shareCsv } from '../../../useCases/backup/shareCsv';
+
+export type BackupTask = 'backUp' | 'exportCsv' | 'inspect' | 'restore';
+
+/** writeFailed and shareFailed stand for any error that the use cases do not name. */
+export type BackupFailure =
+  Exclude<BackupProblem, { cause: 'cancelled' }> | { cause: 'writeFailed' | 'shareFailed' };
+
+export type BackupStep =
+  | { name: 'menu' }
+  | { name: 'working'; task: BackupTask; percent: number }
+  | { name: 'review'; summary: BackupSummary }
+  | { name: 'restored'; summary: BackupSummary }
+  | { name: 'failed'; failure: BackupFailure };
+
+export interface BackupFlow {
+  step: BackupStep;
+  backUp(): Promise<void>;
+  exportCsv(): Promise<void>;
+  chooseFile(): Promise<void>;
+  restore(summary: BackupSummary): Promise<void>;
+  /** Cancels a running task, which then returns to the menu by itself. */
+  returnToMenu(): void;
+}
+
+const UNNAMED_FAILURES: Record<BackupTask, BackupFailure> = {
+  backUp: { cause: 'shareFailed' },
+  exportCsv: { cause: 'shareFailed' },
+  inspect: { cause: 'unreadable' },
+  restore: { cause: 'writeFailed' },
+};
+
+export function useBackupFlow(): BackupFlow {
+  const services = useServices();
+  const haptics = useHaptics();
+  const [step, setStep] = useState<BackupStep>({ name: 'menu' });
+  const runningTask = useRef<AbortController | null>(null);
+  const pickedFile = useRef<PickedFile | null>(null);
+
+  useEffect(
+    () => () => {
+      runningTask.current?.abort();
+      pickedFile.current?.discard().catch(() => undefined);
+    },
+    [],
+  );
+
+  function showStep(nextStep: BackupStep): void {
+    setStep(nextStep);
+    if (nextStep.name === 'review') return;
+    // The picker's copy is in the cache, which the system clears when this fails.
+    pickedFile.current?.discard().catch(() => undefined);
+    pickedFile.current = null;
+  }
+
+  async function runTask<Value>(
+    task: BackupTask,
+    work: (options: TransferOptions) => Promise<BackupResult<Value>>,
+    getNextStep: (value: Value) => BackupStep,
+  ): Promise<void> {
+    if (runningTask.current) return;
+    const controller = new AbortController();
+    runningTask.current = controller;
+    let shownPercent = -1;
+    function onProgress(fraction: number): void {
+      const percent = Math.floor(fraction * 100);
+      if (percent !== shownPercent) setStep({ name: 'working', task, percent });
+      shownPercent = percent;
+    }
+    onProgress(0);
+    const result = await work({ onProgress, signal: controller.signal }).catch(() => null);
+    runningTask.current = null;
+    if (!result) showStep({ name: 'failed', failure: UNNAMED_FAILURES[task] });
+    else if (!result.problem) showStep(getNextStep(result.value));
+    else if (result.problem.cause === 'cancelled') showStep({ name: 'menu' });
+    else showStep({ name: 'failed', failure: result.problem });
+  }
+
+  async function chooseFile(): Promise<void> {
+    const file = await services.fileExchange.pickFile().catch(() => {
+      showStep({ name: 'failed', failure: UNNAMED_FAILURES.inspect });
+    });
+    if (!file) return;
+    pickedFile.current = file;
+    await runTask(
+      'inspect',
+      (options) => inspectBackup(services, { file, ...options }),
+      (summary) => ({ name: 'review', summary }),
+    );
+  }
+
+  async function restore(summary: BackupSummary): Promise<void> {
+    const file = pickedFile.current;
+    if (!file) return;
+    await runTask(
+      'restore',
+      (options) => restoreBackup(services, { file, ...options }),
+      () => {
+        haptics.playSuccess();
+        return { name: 'restored', summary };
+      },
+    );
+  }
+
+  const getMenuStep = (): BackupStep => ({ name: 'menu' });
+  return {
+    step,
+    backUp: () => runTask('backUp', (options) => shareBackup(services, options), getMenuStep),
+    exportCsv: () => runTask('exportCsv', (options) => shareCsv(services, options), getMenuStep),
+    chooseFile,
+    restore,
+    returnToMenu: () =>
+      runningTask.current ? runningTask.current.abort() : showStep(getMenuStep()),
+  };
+}

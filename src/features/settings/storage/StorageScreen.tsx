@@ -1,0 +1,129 @@
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { formatBytes } from '../../../domain/storage';
+import { Button } from '../../../ui/components/Button';
+import { Card } from '../../../ui/components/Card';
+import { ChipSelector } from '../../../ui/components/Chip';
+import { MessageView } from '../../../ui/components/MessageView';
+import { NavigationBar } from '../../../ui/components/NavigationBar';
+import { QueryFallback } from '../../../ui/components/QueryFallback';
+import { Screen } from '../../../ui/components/Screen';
+import { SectionHeader } from '../../../ui/components/SectionHeader';
+import { Text } from '../../../ui/components/Text';
+import { formatCount } from '../../../ui/format/formatCount';
+import { useAppQuery } from '../../../ui/hooks/useAppQuery';
+import { useToday } from '../../../ui/hooks/useToday';
+import { navigateBack } from '../../../ui/navigation';
+import { GUTTER, SPACING } from '../../../ui/theme/tokens';
+import {
+  getStorageStatus,
+  listSetVideos,
+  sumVideoUsage,
+  type SetVideo,
+  type StorageStatus,
+} from '../../../useCases/storage';
+import { DeleteVideosSheet } from './DeleteVideosSheet';
+import { UsageCard } from './UsageCard';
+import { chooseInitialAge, selectOlderVideos, VIDEO_AGES, type VideoAge } from './videoAges';
+import { VideoRow } from './VideoRow';
+
+const AGE_OPTIONS = VIDEO_AGES.map((age) => ({ value: age, label: age.label }));
+const HEADER = <NavigationBar title="Free up space" />;
+
+function NoVideosView({ status }: { status: StorageStatus }): ReactNode {
+  const advice = status.level === 'ok' ? '' : ' To make room, remove other apps or photos.';
+  return (
+    <Screen header={HEADER} footer={<Button label="Done" variant="tonal" onPress={navigateBack} />}>
+      <MessageView
+        icon={HardDrive}
+        iconColor="accent"
+        title="No videos to delete"
+        message={`Your sets and reports take very little space. This phone has ${formatBytes(status.freeBytes)} free.${advice}`}
+      />
+    </Screen>
+  );
+}
+
+function VideoList({ videos, status }: { videos: SetVideo[]; status: StorageStatus }): ReactNode {
+  const today = useToday();
+  const [age, setAge] = useState<VideoAge>(() => chooseInitialAge(videos, today));
+  const [videosToDelete, setVideosToDelete] = useState<SetVideo[] | null>(null);
+  const olderVideos = selectOlderVideos(videos, age, today);
+  const { videoCount, byteCount } = sumVideoUsage(olderVideos);
+
+  return (
+    <Screen
+      header={HEADER}
+      isScrollable={false}
+      footer={
+        <Button
+          label={
+            videoCount > 0
+              ? `Delete ${formatCount(videoCount, 'video')} · ${formatBytes(byteCount)}`
+              : 'Delete videos'
+          }
+          icon={Trash}
+          isDisabled={videoCount === 0}
+          onPress={() => setVideosToDelete(olderVideos)}
+        />
+      }
+    >
+      <FlatList
+        data={olderVideos}
+        keyExtractor={({ set }) => set.id}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <>
+            <UsageCard usage={sumVideoUsage(videos)} status={status} />
+            <SectionHeader title="Videos older than" detail="Reports are kept" />
+            <ChipSelector
+              label="Videos older than"
+              options={AGE_OPTIONS}
+              value={age}
+              onChange={setAge}
+              style={styles.ages}
+            />
+          </>
+        }
+        ListEmptyComponent={
+          <Card>
+            <Text preset="label">No video is older than {age.label}</Text>
+            <Text preset="caption">Choose Any age to see them all.</Text>
+          </Card>
+        }
+        renderItem={({ item, index }) => (
+          <VideoRow
+            video={item}
+            today={today}
+            isFirst={index === 0}
+            isLast={index === videoCount - 1}
+            onDelete={() => setVideosToDelete([item])}
+          />
+        )}
+      />
+      {videosToDelete && (
+        <DeleteVideosSheet videos={videosToDelete} onClose={() => setVideosToDelete(null)} />
+      )}
+    </Screen>
+  );
+}
+
+export function StorageScreen(): ReactNode {
+  const query = useAppQuery(['setVideos'], async (services) => ({
+    videos: await listSetVideos(services),
+    status: await getStorageStatus(services),
+  }));
+  if (!query.data) return <QueryFallback query={query} header={HEADER} />;
+  const { videos, status } = query.data;
+  if (videos.length === 0) return <NoVideosView status={status} />;
+  return <VideoList videos={videos} status={status} />;
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER, paddingTop: SPACING.xs, paddingBottom: SPACING.xxl },
+  ages: { marginBottom: SPACING.md },
+});

@@ -1,0 +1,32 @@
+import { subMonths, subWeeks } from 'date-fns';
+
+import { toDate, toLocalDate, type LocalDate } from '../../../domain/localDate';
+import type { SetVideo } from '../../../useCases/storage';
+
+export interface VideoAge {
+  label: string;
+  /** Returns the oldest day that is kept. Null keeps none. */
+  getCutoff: ((today: Date) => Date) | null;
+}
+
+const ANY_AGE: VideoAge = { label: 'Any age', getCutoff: null };
+const ONE_MONTH: VideoAge = { label: '1 month', getCutoff: (today) => subMonths(today, 1) };
+
+export const VIDEO_AGES: VideoAge[] = [
+  ANY_AGE,
+  { label: '1 week', getCutoff: (today) => subWeeks(today, 1) },
+  ONE_MONTH,
+  { label: '3 months', getCutoff: (today) => subMonths(today, 3) },
+  { label: '1 year', getCutoff: (today) => subMonths(today, 12) },
+];
+
+export function selectOlderVideos(videos: SetVideo[], age: VideoAge, today: LocalDate): SetVideo[] {
+  if (!age.getCutoff) return videos;
+  const cutoff = toLocalDate(age.getCutoff(toDate(today)).getTime());
+  return videos.filter(({ set }) => set.localDate < cutoff);
+}
+
+/** Opens on a list that is not empty. */
+export function chooseInitialAge(videos: SetVideo[], today: LocalDate): VideoAge {
+  return selectOlderVideos(videos, ONE_MONTH, today).length > 0 ? ONE_MONTH : ANY_AGE;
+}
