@@ -2,8 +2,8 @@ import { getExercise } from '../../src/exercises/catalog';
 import type { Exercise } from '../../src/exercises/exercise';
 import type { FilmingSetup } from '../../src/exercises/identifiers';
 import type { Deviation } from '../../src/figure/deviation';
-import { getExercisePose, sampleRepPoses } from '../../src/figure/exercisePose';
-import { getFaultDeviation } from '../../src/figure/faults';
+import { getExercisePose } from '../../src/figure/exercisePose';
+import { getFaultDeviation, sampleVariantPoses } from '../../src/figure/faults';
 import { fitCamera } from '../../src/figure/fitCamera';
 import type { FigureCamera } from '../../src/figure/projection';
 import { DEMONSTRATION_REP_MS, getRepMoment, getRepTiming } from '../../src/figure/repTiming';
@@ -60,12 +60,12 @@ function getReturnDeviation(exercise: Exercise, current: Deviation, next: Deviat
   return { ...current, ...Object.fromEntries(startEntries) };
 }
 
-/** Frames the clean rep, so that faults do not move the camera. */
+/** The framing depends on setup alone, so two sets are filmed from the same position. */
 function frameLifter({ exerciseId, cameraAngle }: FilmingSetup, size: FrameSize): FigureCamera {
   const margins = MARGIN_FRACTIONS[size.width > size.height ? 'landscape' : 'portrait'];
   const marginX = margins.x * size.width;
   const marginY = margins.y * size.height;
-  const bodies = sampleRepPoses(exerciseId).map((pose) => ({ ...pose, equipment: [] }));
+  const bodies = sampleVariantPoses(exerciseId).map((pose) => ({ ...pose, equipment: [] }));
   const camera = fitCamera(bodies, getCameraView(exerciseId, cameraAngle), {
     width: size.width - 2 * marginX,
     height: size.height - 2 * marginY,

@@ -1,7 +1,7 @@
 import { getExercise } from '../exercises/catalog';
 import type { ExerciseId } from '../exercises/identifiers';
-import { sampleRepPoses } from './exercisePose';
-import { getFaultDeviation, getRepVariant, type RepVariant } from './faults';
+
+import { getRepVariant, sampleVariantPoses, type RepVariant } from './faults';
 import {
   fitCameraToVolumes,
   getFloorRadius,
@@ -33,10 +33,8 @@ export function createDemonstrationScene(
   faultIndex: number | null,
   box: FigureBox,
 ): DemonstrationScene {
-  const { faults, firstPhase } = getExercise(exerciseId);
-  const poses = [{}, ...faults.map((_, index) => getFaultDeviation(exerciseId, index))].flatMap(
-    (deviation) => sampleRepPoses(exerciseId, deviation),
-  );
+  const { firstPhase } = getExercise(exerciseId);
+  const poses = sampleVariantPoses(exerciseId);
   const floorRadius = getFloorRadius(poses);
   const camera = fitCameraToVolumes(
     [...poses.flatMap(getPoseVolumes), getFloorVolume(floorRadius)],

@@ -3,7 +3,8 @@ import type { Exercise, Fault, Phase, RowDefinition } from '../exercises/exercis
 import type { ExerciseId, Metric } from '../exercises/identifiers';
 import type { PoseMeasurementId } from '../exercises/measurements';
 import type { Deviation } from './deviation';
-import type { BodyPart } from './skeleton';
+import { sampleRepPoses } from './exercisePose';
+import type { BodyPart, FigurePose } from './skeleton';
 import { getShowcaseProgress } from './views';
 
 /** A clean rep or one fault of an exercise, with all that is needed to draw it. */
@@ -73,6 +74,14 @@ function getFault(exerciseId: ExerciseId, faultIndex: number): Fault {
 export function getFaultDeviation(exerciseId: ExerciseId, faultIndex: number): Deviation {
   const { metric, change } = getFault(exerciseId, faultIndex);
   return { [metric]: change };
+}
+
+/** Poses that span the clean rep and every fault, for fitting one camera to them all. */
+export function sampleVariantPoses(exerciseId: ExerciseId): FigurePose[] {
+  const deviations = getExercise(exerciseId).faults.map((_, index) =>
+    getFaultDeviation(exerciseId, index),
+  );
+  return [{}, ...deviations].flatMap((deviation) => sampleRepPoses(exerciseId, deviation));
 }
 
 /** faultIndex null is the clean rep. */

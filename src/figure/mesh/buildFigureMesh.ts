@@ -51,18 +51,18 @@ export function flattenParts(parts: Part[]): Shape[] {
 }
 
 export function buildFigureParts(pose: FigurePose, view: FigureView, options: MeshOptions): Part[] {
-  const { materials } = options;
+  const { materials, highlightedParts = [] } = options;
   const toView = createViewTransform(view);
   const joints = { ...pose.joints };
   KEYPOINT_NAMES.forEach((name) => {
     joints[name] = toView(joints[name]);
   });
   const trunk = getTrunk(joints);
-  const getColor = createColorGetter(trunk, materials, options.highlightedParts ?? []);
+  const getColor = createColorGetter(trunk, materials, highlightedParts);
   const context = { joints, trunk, materials, getColor };
   const headParts = buildHeadParts(joints, trunk, materials, getColor);
   const bodyParts = [
-    ...buildTrunkParts(trunk, materials, getColor),
+    ...buildTrunkParts(trunk, materials, getColor, highlightedParts),
     ...headParts,
     ...SIDES.flatMap((side) => buildLegParts(context, side)),
     ...(options.hasArms === false ? [] : SIDES).flatMap((side) =>

@@ -51,6 +51,8 @@ export interface Disc {
   indices: number[];
 }
 
+export const WHITE: Rgb = { red: 1, green: 1, blue: 1 };
+
 export function createColor(color: Rgb, brightness: number, alpha: number): Float32Array {
   // Skia on a phone paints a color black when any channel exceeds 1.
   const channels = new Float32Array(4);

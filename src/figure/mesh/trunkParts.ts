@@ -38,6 +38,8 @@ export type ColorGetter = (part: BodyPart, material: Rgb, depth: number) => Floa
 
 /** Shorts take the highlight darker, so that their hem still shows. */
 const CLOTHED_HIGHLIGHT_BRIGHTNESS = 0.8;
+/** Meters above the hips. */
+const COLLAR_HEIGHT = 0.5;
 /** The face's view-space z below which the head is painted behind the trunk. */
 const FACING_AWAY_Z = -0.65;
 
@@ -71,7 +73,14 @@ export function createColorGetter(
   };
 }
 
-export function buildTrunkParts(trunk: Trunk, materials: Materials, getColor: ColorGetter): Part[] {
+export function buildTrunkParts(
+  trunk: Trunk,
+  materials: Materials,
+  getColor: ColorGetter,
+  highlightedParts: readonly BodyPart[],
+): Part[] {
+  // The collar shows a highlighted neck from the sides where the trunk hides it.
+  const collarPart = highlightedParts.includes('neck') ? 'neck' : 'trunk';
   const { pelvis, chest, up } = trunk;
   const extension = getLength(subtract(chest, pelvis)) - BONE_LENGTHS.trunk;
   const buildRings = (rings: typeof LOWER_TRUNK_RINGS): Shape =>
@@ -86,7 +95,7 @@ export function buildTrunkParts(trunk: Trunk, materials: Materials, getColor: Co
           basis: { origin, xAxis, yAxis: up, zAxis: normalize(cross(xAxis, up)) },
           color: isClothed
             ? getColor('pelvis', materials.shorts, depth)
-            : getColor('trunk', materials.shirt, depth),
+            : getColor(height > COLLAR_HEIGHT ? collarPart : 'trunk', materials.shirt, depth),
         };
       }),
       up,

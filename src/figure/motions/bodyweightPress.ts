@@ -49,7 +49,7 @@ const PUSH_UP_HANDS: FixedHands = {
   wrists: mapSides((_, sign) => createVector(sign * 0.27, 0.036, 0.46)),
   elbowPole: createVector(0.75, 0.25, -1),
 };
-const PUSH_UP_CHEST_HEIGHTS = { top: 0.583, bottom: 0.25 };
+const PUSH_UP_CHEST_HEIGHTS = { top: 0.579, bottom: 0.25 };
 const STRAIGHT_LEG_LENGTH = BONE_LENGTHS.thigh + BONE_LENGTHS.shin - 0.0005;
 
 const DIP_BAR = { x: 0.28, y: 0.98, backZ: -0.36, frontZ: 0.36 };

@@ -114,6 +114,6 @@ export function getPullUpPose({ progress }: RepMoment, deviation: Required<Devia
     tiltDeg: deviation.symmetry * progress,
   });
   const { arms, palms } = gripBar(torso, PULL_UP_BAR, X_AXIS);
-  const legs = createHangingLegs(torso, -4 - 1.6 * leanDeg, 42);
+  const legs = createHangingLegs(torso, -1 - 1.2 * leanDeg, 42);
   return { joints: assembleSkeleton(torso, legs, arms), equipment: PULL_UP_RIG, palms };
 }

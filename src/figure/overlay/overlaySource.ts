@@ -1,6 +1,6 @@
 import type { BodyPose } from '../../analysis/bodyPose';
 import { createBodyTrack, getPoseAt, type BodyTrack } from '../../analysis/bodyTrack';
-import { computeSignal } from '../../analysis/repSignal';
+import { createSignalReader } from '../../analysis/repSignal';
 import type { SetReport } from '../../analysis/setReport';
 import { computeMedian } from '../../analysis/statistics';
 import { getExercise } from '../../exercises/catalog';
@@ -19,6 +19,11 @@ export interface OverlaySource {
   turnarounds: BodyPose[];
   /** The exercise's signal at a typical start and at the furthest turnaround. */
   signalRange: { start: number; turnaround: number };
+}
+
+function computeSignal(exercise: Exercise, pose: BodyPose): number {
+  // A reader remembers earlier poses, and the overlay reads them in any order.
+  return createSignalReader(exercise)(pose);
 }
 
 export function createOverlaySource(

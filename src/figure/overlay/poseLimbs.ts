@@ -42,27 +42,27 @@ export function poseLeg(rig: Skeleton, side: Side, posture: Posture): void {
   if (shinLean !== undefined) aimBone(rig, rig[knee], ankle, shinLean + 180, [toe]);
   if (heelLift !== undefined) turnJoints(rig, [toe], rig[ankle], heelLift);
 
-  const { halfStancePerThigh, workingKneeInsetPerThigh } = posture;
-  const { kneeInsetPerThigh = workingKneeInsetPerThigh } = posture;
-  const outwardThigh = SIDE_SIGNS[side] * BONE_LENGTHS.thigh;
-  if (halfStancePerThigh !== undefined) {
-    placeAtX(rig, side, 'ankle', halfStancePerThigh * outwardThigh);
+  const { halfStance } = posture;
+  const kneeInset = posture.kneeNarrowing ?? posture.kneeOffset;
+  const outwardPercent = (SIDE_SIGNS[side] * BONE_LENGTHS.thigh) / 100;
+  if (halfStance !== undefined) {
+    placeAtX(rig, side, 'ankle', halfStance * outwardPercent);
   }
-  if (kneeInsetPerThigh !== undefined) {
-    placeAtX(rig, side, 'knee', rig[ankle].x - kneeInsetPerThigh * outwardThigh);
+  if (kneeInset !== undefined) {
+    placeAtX(rig, side, 'knee', rig[ankle].x - kneeInset * outwardPercent);
   }
 }
 
 export function shiftFoot(rig: Skeleton, side: Side, posture: Posture): void {
-  const { footShiftXPerShin: x, footShiftYPerShin: y } = posture;
+  const { footShiftX: x, footShiftY: y } = posture;
   if (x === undefined || y === undefined) return;
   const ankle = getJoint(rig, 'ankle', side);
-  reachTarget(rig, LEG, side, addScaled(ankle, createVector(x, y, 0), BONE_LENGTHS.shin));
+  reachTarget(rig, LEG, side, addScaled(ankle, createVector(x, y, 0), BONE_LENGTHS.shin / 100));
 }
 
 /** `heading` is the horizontal direction that the upper arm points in. */
 export function poseArm(rig: Skeleton, side: Side, posture: Posture, heading: Vector3): void {
-  const { upperArmLean, armElevation, wristRisePerArm, forearmLean, frontalForearmLean } = posture;
+  const { upperArmLean, armElevation, pullDistance, forearmLean, frontalForearmLean } = posture;
   const shoulder = getJoint(rig, 'shoulder', side);
   const [elbow, wrist] = [`${side}Elbow`, `${side}Wrist`] as const;
   if (upperArmLean !== undefined) aimBone(rig, shoulder, elbow, upperArmLean + 180, [wrist]);
@@ -75,8 +75,11 @@ export function poseArm(rig: Skeleton, side: Side, posture: Posture, heading: Ve
   if (frontalForearmLean !== undefined) {
     aimBone(rig, rig[elbow], wrist, frontalForearmLean * SIDE_SIGNS[side], []);
   }
-  if (wristRisePerArm !== undefined) {
-    reachTarget(rig, ARM, side, { ...rig[wrist], y: shoulder.y + wristRisePerArm * ARM_LENGTH });
+  if (pullDistance !== undefined) {
+    reachTarget(rig, ARM, side, {
+      ...rig[wrist],
+      y: shoulder.y + (pullDistance * ARM_LENGTH) / 100,
+    });
   }
 }
 
@@ -98,8 +101,8 @@ export function tiltWrists(rig: Skeleton, tiltDeg: number): void {
 }
 
 /** Raises the shoulders and arms toward a head that stays where it is. */
-export function shrugShoulders(rig: Skeleton, earRisePerTrunk: number): void {
+export function shrugShoulders(rig: Skeleton, earClearance: number): void {
   const earRise = getJoint(rig, 'ear').y - getJoint(rig, 'shoulder').y;
-  const lift = earRise - earRisePerTrunk * BONE_LENGTHS.trunk;
+  const lift = earRise - (earClearance * BONE_LENGTHS.trunk) / 100;
   moveJoints(rig, listJoints(SIDES, ARM), createVector(0, lift, 0));
 }

@@ -1,14 +1,10 @@
-import { MIN_CONFIDENCE, type BodyPose, type Point, type Side } from '../../analysis/bodyPose';
+import { MIN_CONFIDENCE, type BodyPose } from '../../analysis/bodyPose';
 import { getPoseAt } from '../../analysis/bodyTrack';
-import {
-  computeDistance,
-  computeElevationDeg,
-  computeLeanDeg,
-  getMidpoint,
-} from '../../analysis/geometry';
+import { computeDistance, computeLeanDeg } from '../../analysis/geometry';
+import { POSE_READERS } from '../../analysis/poseReaders';
 import { computeMean, computeMedian } from '../../analysis/statistics';
-import type { BodyPart, MeasurementId } from '../../exercises/measurements';
-import { clamp, toDegrees } from '../vector';
+import type { BodyPart, MeasurementId, PoseMeasurementId } from '../../exercises/measurements';
+import { toDegrees } from '../vector';
 import { isMeasured } from './comparison';
 import type { OverlaySource } from './overlaySource';
 
@@ -22,80 +18,70 @@ interface Reading {
   origin: BodyPose;
 }
 
-const readLean = (from: BodyPart, to: BodyPart) => (reading: Reading) =>
-  computeLeanDeg(reading.pose.center[from], reading.pose.center[to]);
+type ChannelReader = (reading: Reading) => number;
 
-const readElevationChange = (getLine: (pose: BodyPose) => [Point, Point]) => (reading: Reading) =>
-  computeElevationDeg(...getLine(reading.pose)) - computeElevationDeg(...getLine(reading.origin));
-
-/** Positive when the lifter's left side has risen. */
-const readTilt = (bodyPart: BodyPart): ((reading: Reading) => number) =>
-  readElevationChange((pose) => [pose.right[bodyPart], pose.left[bodyPart]]);
-
-const getRise = ({ center }: BodyPose, bodyPart: BodyPart): number =>
-  center[bodyPart].y - center.shoulder.y;
-
-/** The sign of x toward the lifter's left, which a mirrored video reverses. */
-function getLeftSign({ turnarounds }: OverlaySource): number {
-  const widths = turnarounds.map(({ left, right }) => left.shoulder.x - right.shoulder.x);
-  return Math.sign(computeMedian(widths)) || 1;
+function createLeanReader(from: BodyPart, to: BodyPart): ChannelReader {
+  return ({ pose }) => computeLeanDeg(pose.center[from], pose.center[to]);
 }
 
-/** Distance of a point from the middle of a pair toward `side`, in pixels. */
-function getSpread({ source, pose }: Reading, bodyPart: BodyPart): number {
-  return ((pose.left[bodyPart].x - pose.right[bodyPart].x) * getLeftSign(source)) / 2;
+/** Reads a measurement as the report does, but keeps its sign. */
+function createValueReader(measurementId: PoseMeasurementId): ChannelReader {
+  const reader = POSE_READERS[measurementId];
+  return ({ source, pose, origin }) => {
+    const readValue = (target: BodyPose): number =>
+      reader.read(target, source.track.lengths, origin);
+    return readValue(pose) - (reader.origin ? readValue(origin) : 0);
+  };
 }
 
-function readHalfStance(reading: Reading): number {
-  const { turnarounds, track } = reading.source;
-  const spreads = turnarounds.map((pose) => getSpread({ ...reading, pose }, 'ankle'));
-  return computeMedian(spreads) / track.lengths.thigh;
+function getHalfGap({ left, right }: BodyPose, bodyPart: BodyPart): number {
+  return Math.abs(left[bodyPart].x - right[bodyPart].x) / 2;
 }
 
-function readWorkingKneeInset({ source, pose }: Reading): number {
-  const { knee } = pose.center;
-  const isLeft = computeDistance(knee, pose.left.knee) < computeDistance(knee, pose.right.knee);
-  const ankleX = computeMedian(source.turnarounds.map(({ center }) => center.ankle.x));
-  return ((ankleX - knee.x) * getLeftSign(source) * (isLeft ? 1 : -1)) / source.track.lengths.thigh;
+function readHalfStance({ source: { turnarounds, track } }: Reading): number {
+  const halfGap = computeMedian(turnarounds.map((pose) => getHalfGap(pose, 'ankle')));
+  return (100 * halfGap) / track.lengths.thigh;
 }
 
 function readFootShift({ source, pose, origin }: Reading, axis: 'x' | 'y'): number {
-  const getTravel = (side: Side): number => computeDistance(origin[side].ankle, pose[side].ankle);
+  const getTravel = (side: 'left' | 'right'): number =>
+    Math.min(origin[side].ankle.confidence, pose[side].ankle.confidence) < MIN_CONFIDENCE
+      ? 0
+      : computeDistance(origin[side].ankle, pose[side].ankle);
   const side = getTravel('left') > getTravel('right') ? 'left' : 'right';
-  return (pose[side].ankle[axis] - origin[side].ankle[axis]) / source.track.lengths.shin;
+  if (getTravel(side) === 0) return 0;
+  return (100 * (pose[side].ankle[axis] - origin[side].ankle[axis])) / source.track.lengths.shin;
 }
 
-function readFrontalForearmLean(reading: Reading): number {
-  const rise = getMidpoint(reading.pose, 'wrist').y - getMidpoint(reading.pose, 'elbow').y;
-  return toDegrees(Math.atan2(getSpread(reading, 'wrist') - getSpread(reading, 'elbow'), rise));
+function readFrontalForearmLean({ pose }: Reading): number {
+  const outward = getHalfGap(pose, 'wrist') - getHalfGap(pose, 'elbow');
+  return toDegrees(Math.atan2(outward, pose.center.wrist.y - pose.center.elbow.y));
 }
 
-/** A lean is in degrees clockwise from straight up; a distance is a fraction of the named bone. */
+/** A lean is in degrees clockwise from straight up. A distance is a percentage of a bone. */
 const CHANNEL_READERS = {
-  trunkLean: readLean('hip', 'shoulder'),
-  neckLean: readLean('shoulder', 'ear'),
-  thighLean: readLean('knee', 'hip'),
-  shinLean: readLean('ankle', 'knee'),
+  trunkLean: createLeanReader('hip', 'shoulder'),
+  neckLean: createLeanReader('shoulder', 'ear'),
+  thighLean: createLeanReader('knee', 'hip'),
+  shinLean: createLeanReader('ankle', 'knee'),
   /** A straight leg. */
-  legLean: readLean('ankle', 'hip'),
-  upperArmLean: readLean('elbow', 'shoulder'),
-  forearmLean: readLean('elbow', 'wrist'),
+  legLean: createLeanReader('ankle', 'hip'),
+  upperArmLean: createLeanReader('elbow', 'shoulder'),
+  forearmLean: createLeanReader('elbow', 'wrist'),
   /** Positive is outward. */
   frontalForearmLean: readFrontalForearmLean,
-  armElevation: ({ source, pose }) =>
-    toDegrees(Math.asin(clamp(getRise(pose, 'elbow') / source.track.lengths.upperArm, -1, 1))),
-  wristRisePerArm: ({ source, pose }) => getRise(pose, 'wrist') / source.track.lengths.arm,
-  earRisePerTrunk: ({ source, pose }) => getRise(pose, 'ear') / source.track.lengths.trunk,
-  heelLift: readElevationChange(({ center }) => [center.toe, center.ankle]),
-  shoulderTilt: readTilt('shoulder'),
-  wristTilt: readTilt('wrist'),
-  halfStancePerThigh: readHalfStance,
-  kneeInsetPerThigh: (reading) =>
-    readHalfStance(reading) - getSpread(reading, 'knee') / reading.source.track.lengths.thigh,
-  workingKneeInsetPerThigh: readWorkingKneeInset,
-  footShiftXPerShin: (reading) => readFootShift(reading, 'x'),
-  footShiftYPerShin: (reading) => readFootShift(reading, 'y'),
-} satisfies Record<string, (reading: Reading) => number>;
+  halfStance: readHalfStance,
+  footShiftX: (reading) => readFootShift(reading, 'x'),
+  footShiftY: (reading) => readFootShift(reading, 'y'),
+  armElevation: createValueReader('armElevation'),
+  pullDistance: createValueReader('pullDistance'),
+  earClearance: createValueReader('earClearance'),
+  kneeNarrowing: createValueReader('kneeNarrowing'),
+  kneeOffset: createValueReader('kneeOffset'),
+  heelLift: createValueReader('heelLift'),
+  shoulderTilt: createValueReader('shoulderTilt'),
+  wristTilt: createValueReader('wristTilt'),
+} satisfies Record<string, ChannelReader>;
 
 export type Channel = keyof typeof CHANNEL_READERS;
 
@@ -108,17 +94,17 @@ export const MEASUREMENT_CHANNELS: Record<MeasurementId, readonly Channel[]> = {
   hipAngle: ['thighLean', 'trunkLean'],
   armElevation: ['armElevation'],
   shoulderExtension: ['trunkLean', 'upperArmLean'],
-  pullDistance: ['wristRisePerArm'],
+  pullDistance: ['pullDistance'],
   trunkLean: ['trunkLean'],
   trunkRange: ['trunkLean'],
   bodyLineAngle: ['legLean', 'trunkLean'],
   hipElevation: ['trunkLean'],
-  kneeNarrowing: ['halfStancePerThigh', 'kneeInsetPerThigh'],
-  kneeOffset: ['workingKneeInsetPerThigh'],
+  kneeNarrowing: ['halfStance', 'kneeNarrowing'],
+  kneeOffset: ['kneeOffset'],
   heelLift: ['heelLift'],
-  footDisplacement: ['footShiftXPerShin', 'footShiftYPerShin'],
+  footDisplacement: ['footShiftX', 'footShiftY'],
   neckAngle: ['trunkLean', 'neckLean'],
-  earClearance: ['earRisePerTrunk'],
+  earClearance: ['earClearance'],
   shoulderTilt: ['shoulderTilt'],
   wristTilt: ['wristTilt'],
   eccentricDuration: [],
@@ -137,15 +123,9 @@ const SHARED_CHANNELS: Record<OverlayPlane, readonly Channel[]> = {
     'legLean',
     'upperArmLean',
     'armElevation',
-    'wristRisePerArm',
+    'pullDistance',
   ],
-  frontal: [
-    'armElevation',
-    'wristRisePerArm',
-    'halfStancePerThigh',
-    'kneeInsetPerThigh',
-    'workingKneeInsetPerThigh',
-  ],
+  frontal: ['armElevation', 'pullDistance', 'halfStance', 'kneeNarrowing', 'kneeOffset'],
 };
 
 /** The channels to draw from keypoints. A limb without one is posed as in the demonstration. */

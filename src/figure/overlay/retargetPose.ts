@@ -40,7 +40,7 @@ function turnUpperBody(rig: Skeleton, exercise: Exercise, pivot: Vector3, turnDe
 }
 
 function poseSpine(rig: Skeleton, exercise: Exercise, posture: Posture): void {
-  const { trunkLean, neckLean, earRisePerTrunk } = posture;
+  const { trunkLean, neckLean, earClearance } = posture;
   if (trunkLean !== undefined) {
     const hip = getJoint(rig, 'hip');
     const turnDeg = trunkLean - getLeanDeg(hip, getJoint(rig, 'shoulder'));
@@ -51,7 +51,7 @@ function poseSpine(rig: Skeleton, exercise: Exercise, posture: Posture): void {
     const shoulder = getJoint(rig, 'shoulder');
     turnJoints(rig, HEAD_JOINTS, shoulder, neckLean - getLeanDeg(shoulder, getJoint(rig, 'ear')));
   }
-  if (earRisePerTrunk !== undefined) shrugShoulders(rig, earRisePerTrunk);
+  if (earClearance !== undefined) shrugShoulders(rig, earClearance);
 }
 
 /** Moves the rig so that what rests on the floor, the bench or the bar is where the template has it. */

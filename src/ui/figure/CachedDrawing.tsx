@@ -14,6 +14,8 @@ interface CachedDrawingProps extends FrameSize {
   cacheKey: string;
   /** Works in points. */
   draw: Draw;
+  /** Recolors the image without drawing it again. */
+  tintColor?: string;
   /** Without it the drawing is decorative. */
   accessibilityLabel?: string;
 }
@@ -47,6 +49,7 @@ export function CachedDrawing({
   width,
   height,
   draw,
+  tintColor,
   accessibilityLabel,
 }: CachedDrawingProps): ReactElement {
   const imageKey = `${cacheKey}@${width}x${height}`;
@@ -65,7 +68,13 @@ export function CachedDrawing({
       style={{ width, height, pointerEvents: 'none' }}
     >
       {uri !== undefined && (
-        <Image source={{ uri }} fadeDuration={0} resizeMode="contain" style={{ width, height }} />
+        <Image
+          source={{ uri }}
+          tintColor={tintColor}
+          fadeDuration={0}
+          resizeMode="contain"
+          style={{ width, height }}
+        />
       )}
     </View>
   );

@@ -4,23 +4,24 @@ import type { ReactElement } from 'react';
 import type { FilmingSetup } from '../../exercises/identifiers';
 import { getExercisePose, sampleRepPoses } from '../../figure/exercisePose';
 import { fitCamera } from '../../figure/fitCamera';
+import { WHITE } from '../../figure/mesh/shape';
 import { getCameraView } from '../../figure/views';
 import { CachedDrawing } from './CachedDrawing';
 import { drawFigureContour } from './drawFigure';
-import { parseColor } from './figurePalette';
+
 import type { FigureRenderer } from './figureRenderer';
 
 interface GuideFigureProps extends FilmingSetup {
   width: number;
   height: number;
-  /** #RRGGBB. */
+
   color: string;
   isMirrored?: boolean;
 }
 
 const CONTOUR_WIDTH = 2.4;
 
-/** The outline of the start position, at the size and place that keep the whole rep in the box. */
+/** The outline of the start position, at the size and position that keep the whole rep in the box. */
 export function GuideFigure({
   exerciseId,
   cameraAngle,
@@ -39,14 +40,15 @@ export function GuideFigure({
     }
     const pose = getExercisePose(exerciseId, { progress: 0, isLifting: false });
     drawFigureContour(canvas, renderer, pose, camera, {
-      color: parseColor(color),
+      color: WHITE,
       contourWidth: CONTOUR_WIDTH,
     });
   }
 
   return (
     <CachedDrawing
-      cacheKey={JSON.stringify(['guide', exerciseId, cameraAngle, color, isMirrored])}
+      cacheKey={JSON.stringify(['guide', exerciseId, cameraAngle, isMirrored])}
+      tintColor={color}
       width={width}
       height={height}
       draw={drawGuide}

@@ -3,7 +3,7 @@
 import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 
 import { buildFigureMesh } from '../../figure/mesh/buildFigureMesh';
-import type { Materials, Rgb, Shape } from '../../figure/mesh/shape';
+import { WHITE, type Materials, type Rgb, type Shape } from '../../figure/mesh/shape';
 import type { FigureCamera } from '../../figure/projection';
 import type { BodyPart, FigurePose } from '../../figure/skeleton';
 import type { FigureRenderer } from './figureRenderer';
@@ -22,7 +22,6 @@ export interface ContourStyle {
   hasArms?: boolean;
 }
 
-const WHITE = { red: 1, green: 1, blue: 1 };
 const WHITE_MATERIALS: Materials = {
   body: WHITE,
   shirt: WHITE,

@@ -1,0 +1,160 @@
+import { measureSkeleton } from '../../dev/figure/trueMeasurements';
+import { EXERCISES } from '../exercises/catalog';
+import { BENCH_HEIGHT } from './equipment';
+import { getExercisePose } from './exercisePose';
+import { getFaultDeviation } from './faults';
+import { DEMONSTRATION_REP_MS, getRepMoment, getRepTiming } from './repTiming';
+import { BONE_LENGTHS, SIDES, TOE_OFFSET, ANKLE_HEIGHT } from './skeleton';
+import { cross, getLength, getMidpoint, subtract } from './vector';
+
+const FRAME_MS = 50;
+const MILLIMETER = 0.001;
+
+const VARIANTS = EXERCISES.flatMap((exercise) => [
+  { exercise, name: `${exercise.id} without a fault`, deviation: {} },
+  ...exercise.faults.map((fault, faultIndex) => ({
+    exercise,
+    name: `${exercise.id} with "${fault.label}"`,
+    deviation: getFaultDeviation(exercise.id, faultIndex),
+    fault,
+  })),
+]);
+
+function sampleRep(exercise, deviation) {
+  const timing = getRepTiming(exercise.firstPhase, DEMONSTRATION_REP_MS, 0);
+  return Array.from({ length: DEMONSTRATION_REP_MS / FRAME_MS + 1 }, (_, index) => {
+    const moment = getRepMoment(timing, index * FRAME_MS);
+    return { ...moment, ...getExercisePose(exercise.id, moment, deviation) };
+  });
+}
+
+const getDistance = (a, b) => getLength(subtract(a, b));
+const getMaxTravel = (poses, name) =>
+  Math.max(...poses.map(({ joints }) => getDistance(joints[name], poses[0].joints[name])));
+const selectVariants = (...exerciseIds) =>
+  VARIANTS.filter(({ exercise }) => exerciseIds.includes(exercise.id));
+
+describe('getExercisePose', () => {
+  test.each(VARIANTS)('keeps the length of every limb bone: $name', ({ exercise, deviation }) => {
+    const bones = [
+      ['Shoulder', 'Elbow', BONE_LENGTHS.upperArm],
+      ['Elbow', 'Wrist', BONE_LENGTHS.forearm],
+      ['Hip', 'Knee', BONE_LENGTHS.thigh],
+      ['Knee', 'Ankle', BONE_LENGTHS.shin],
+      ['Ankle', 'Toe', BONE_LENGTHS.foot],
+    ];
+    const errors = sampleRep(exercise, deviation).flatMap(({ joints }) =>
+      SIDES.flatMap((side) =>
+        bones.map(([from, to, length]) =>
+          Math.abs(getDistance(joints[side + from], joints[side + to]) - length),
+        ),
+      ),
+    );
+
+    expect(Math.max(...errors)).toBeLessThan(MILLIMETER);
+  });
+
+  test.each(VARIANTS)('moves no joint abruptly: $name', ({ exercise, deviation }) => {
+    const poses = sampleRep(exercise, deviation);
+    const steps = poses.flatMap(({ joints }, index) =>
+      Object.keys(joints).map((name) =>
+        getDistance(joints[name], poses.at(index - 1).joints[name]),
+      ),
+    );
+
+    const maxMetersPerSecond = 2.5;
+    expect((Math.max(...steps) * 1000) / FRAME_MS).toBeLessThan(maxMetersPerSecond);
+  });
+
+  test.each(
+    VARIANTS.filter(
+      ({ exercise, fault }) =>
+        !['dips', 'pull-up'].includes(exercise.id) && fault?.label !== 'Feet moving',
+    ),
+  )('keeps both toes in position: $name', ({ exercise, deviation }) => {
+    const poses = sampleRep(exercise, deviation);
+
+    expect(getMaxTravel(poses, 'leftToe')).toBeLessThan(MILLIMETER);
+    expect(getMaxTravel(poses, 'rightToe')).toBeLessThan(MILLIMETER);
+  });
+
+  test.each(EXERCISES.filter(({ id }) => !['dips', 'pull-up', 'seated-cable-row'].includes(id)))(
+    'stands the right foot on the floor: $id',
+    ({ id }) => {
+      const { joints } = getExercisePose(id, { progress: 0.5, isLifting: true });
+
+      expect(joints.rightToe.y).toBeCloseTo(ANKLE_HEIGHT - TOE_OFFSET.down, 3);
+    },
+  );
+
+  test.each(selectVariants('push-up', 'dips', 'pull-up', 'single-arm-row'))(
+    'keeps the supporting hand in position: $name',
+    ({ exercise, deviation }) => {
+      expect(getMaxTravel(sampleRep(exercise, deviation), 'leftWrist')).toBeLessThan(
+        2 * MILLIMETER,
+      );
+    },
+  );
+
+  test.each(
+    selectVariants(
+      'back-squat',
+      'half-deadlift',
+      'barbell-bench-press',
+      'seated-cable-row',
+      'lat-pulldown',
+      'pull-up',
+    ),
+  )('keeps the bar in both hands: $name', ({ exercise, deviation }) => {
+    const distances = sampleRep(exercise, deviation).flatMap(({ joints, equipment }) => {
+      const bar = equipment.find(({ type }) => type === 'bar');
+      return [joints.leftWrist, joints.rightWrist].map((wrist) =>
+        getLength(cross(subtract(wrist, bar.center), bar.axis)),
+      );
+    });
+
+    expect(Math.max(...distances)).toBeLessThan(BONE_LENGTHS.hand);
+  });
+
+  test.each(selectVariants('dumbbell-bench-press', 'barbell-bench-press'))(
+    'keeps the shoulders on the bench: $name',
+    ({ exercise, deviation }) => {
+      const heights = sampleRep(exercise, deviation).map(
+        ({ joints }) => getMidpoint(joints.leftShoulder, joints.rightShoulder).y - BENCH_HEIGHT,
+      );
+
+      expect(Math.min(...heights)).toBeGreaterThan(0.1);
+      expect(Math.max(...heights)).toBeLessThan(0.125);
+    },
+  );
+});
+
+function readRow(exercise, { measurementId, phase, faultDirection }, deviation) {
+  const poses = sampleRep(exercise, deviation);
+  const liftedFraction = ({ progress }) =>
+    exercise.firstPhase === 'concentric' ? progress : 1 - progress;
+  const isInPhase = {
+    start: (pose) => pose.progress === 0,
+    turnaround: (pose) => pose.progress === 1,
+    concentric: (pose) => pose.isLifting || pose.progress === 1,
+    earlyConcentric: (pose) => pose.isLifting && liftedFraction(pose) <= 0.5,
+    rep: () => true,
+  }[phase];
+  const name = measurementId === 'trunkRange' ? 'trunkLean' : measurementId;
+  const values = poses
+    .filter(isInPhase)
+    .map(({ joints }) => measureSkeleton(joints, poses[0].joints)[name]);
+  if (measurementId === 'trunkRange') return Math.max(...values) - Math.min(...values);
+  return faultDirection === 'lower' ? Math.min(...values) : Math.max(...values);
+}
+
+test.each(VARIANTS.filter(({ fault }) => fault && fault.metric !== 'tempo'))(
+  "a fault changes its row's measurement by the catalog's amount: $name",
+  ({ exercise, deviation, fault }) => {
+    const row = exercise.rows[fault.metric];
+
+    const change = readRow(exercise, row, deviation) - readRow(exercise, row, {});
+
+    expect(change).toBeCloseTo(fault.change, 0);
+  },
+);
