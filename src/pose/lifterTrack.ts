@@ -10,8 +10,13 @@ const RANK_TIME_CONSTANT_MS = 500;
 const SUPPORTED_REGION_TIME_CONSTANT_MS = 700;
 /** A body that is this far off, in region sizes, has really moved, and is followed at once. */
 const CATCH_UP_OFFSET = 0.15;
-/** Long enough to span a rep, so that the average marks where the set takes place. */
-const ANCHOR_TIME_CONSTANT_MS = 3000;
+
+/** Longer than a rep, so that the anchor stays where the set takes place. */
+const ANCHOR_TIME_CONSTANT_MS = 4000;
+/** Sideways distance from the anchor, in region sizes, that the hips seldom reach within a rep. */
+const DEPARTURE_OFFSET = 0.13;
+/** After this long away from the anchor, the body has changed its position for good. */
+const DEPARTURE_TIMEOUT_MS = 3000;
 
 interface RankedBody {
   region: Region;
@@ -22,11 +27,12 @@ interface RankedBody {
 export interface LifterTrack {
   /** Where the next frame is sampled. */
   region: Region;
-  /** Moving average of region. */
-  anchor: Region;
   /** Moving average of the body's rank. */
   rank: number;
   seenAtMs: number;
+  /** Where the body has been staying. A passer-by can take the track away, but not the anchor. */
+  anchor: Region;
+  anchorVisitedAtMs: number;
 }
 
 function computeAveragingWeight(elapsedMs: number, timeConstantMs: number): number {
@@ -36,7 +42,23 @@ function computeAveragingWeight(elapsedMs: number, timeConstantMs: number): numb
 
 export function startTrack({ region, rank }: RankedBody, timestampMs: number): LifterTrack {
   'worklet';
-  return { region, anchor: region, rank, seenAtMs: timestampMs };
+  return { region, rank, seenAtMs: timestampMs, anchor: region, anchorVisitedAtMs: timestampMs };
+}
+
+export function isAtAnchor({ anchor }: LifterTrack, region: Region): boolean {
+  'worklet';
+  return Math.abs(region.centerX - anchor.centerX) <= DEPARTURE_OFFSET * anchor.size;
+}
+
+function updateAnchor(track: LifterTrack, region: Region, timestampMs: number): LifterTrack {
+  'worklet';
+  if (isAtAnchor(track, region)) {
+    const weight = computeAveragingWeight(timestampMs - track.seenAtMs, ANCHOR_TIME_CONSTANT_MS);
+    const anchor = interpolateRegion(track.anchor, region, weight);
+    return { ...track, anchor, anchorVisitedAtMs: timestampMs };
+  }
+  if (timestampMs - track.anchorVisitedAtMs < DEPARTURE_TIMEOUT_MS) return track;
+  return { ...track, anchor: region, anchorVisitedAtMs: timestampMs };
 }
 
 export function extendTrack(
@@ -52,11 +74,10 @@ export function extendTrack(
     Math.min(1, (computeRegionOffset(track.region, body.region) / CATCH_UP_OFFSET) ** 2),
   );
   const regionWeight = plan.isTrunkSupported ? supportedWeight : 1;
-  const anchorWeight = computeAveragingWeight(elapsedMs, ANCHOR_TIME_CONSTANT_MS);
   const rankWeight = computeAveragingWeight(elapsedMs, RANK_TIME_CONSTANT_MS);
   return {
+    ...updateAnchor(track, body.region, timestampMs),
     region: interpolateRegion(track.region, body.region, regionWeight),
-    anchor: interpolateRegion(track.anchor, body.region, anchorWeight),
     rank: track.rank + rankWeight * (body.rank - track.rank),
     seenAtMs: timestampMs,
   };

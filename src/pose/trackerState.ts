@@ -1,10 +1,10 @@
 import type { FilmingSetup } from '../exercises/identifiers';
 import type { PoseEstimate } from './decodePose';
-import { extendTrack, type LifterTrack, startTrack } from './lifterTrack';
+import { extendTrack, isAtAnchor, type LifterTrack, startTrack } from './lifterTrack';
 import type { PixelFrame } from './pixelFrame';
 import type { FrameSize, Joints } from './poseSequence';
 import { rankBody } from './rankBody';
-import { areRegionsAligned, computeRegionOffset, type Region } from './region';
+import { areRegionsAligned, type Region } from './region';
 import { listSeedRegions, refineSearch, type Search, startSearch } from './search';
 import { getTrackingPlan, type TrackingPlan } from './trackingPlan';
 
@@ -19,13 +19,13 @@ const CERTAIN_RANK = 0.9;
 const SETTLED_RANK = 0.75;
 /** Factor by which another body must outrank the tracked one, so that noise causes no switch. */
 const SWITCH_MARGIN = 1.2;
-/** A body this far from its anchor, in region sizes, may be a passer-by who took the track along. */
-const DEPARTURE_OFFSET = 0.2;
+/** The same factor for a body that stayed at the anchor while the track left with someone else. */
+const RETURN_MARGIN = 0.6;
 
 /** Over this time a lost lifter's claim fades, until any body may replace them. */
 const LOSS_TIMEOUT_MS = 4000;
 const LOST_SEARCH_INTERVAL_MS = 500;
-const DEPARTED_SEARCH_INTERVAL_MS = 500;
+const DEPARTED_SEARCH_INTERVAL_MS = 250;
 const UNSETTLED_SEARCH_INTERVAL_MS = 3000;
 
 /**
@@ -84,7 +84,7 @@ function listDueSeeds(state: TrackerState): Region[] {
   if (elapsedMs >= UNSETTLED_SEARCH_INTERVAL_MS && rankTrack(state) < SETTLED_RANK) {
     return listSeedRegions(plan, frameSize, 'foreground');
   }
-  const hasDeparted = computeRegionOffset(track.region, track.anchor) > DEPARTURE_OFFSET;
+  const hasDeparted = !isAtAnchor(track, track.region);
   return hasDeparted && elapsedMs >= DEPARTED_SEARCH_INTERVAL_MS ? [track.anchor] : [];
 }
 
@@ -137,11 +137,9 @@ function canReplaceTrack(state: TrackerState, candidate: PoseEstimate, rank: num
   const { track } = state;
   if (candidate.score < MIN_ACQUISITION_SCORE) return false;
   if (!track) return true;
-  // A body where the set has been taking place needs no margin: the track may have left the lifter.
-  const isAtAnchor = areRegionsAligned(candidate.region, track.anchor);
-  if (isAtAnchor && !state.joints) return true;
-  const margin = isAtAnchor ? 1 : SWITCH_MARGIN;
-  return rank > rankTrack(state) * margin;
+  const hasLeftAnchor = !state.joints || !isAtAnchor(track, track.region);
+  const isReturn = hasLeftAnchor && isAtAnchor(track, candidate.region);
+  return rank > rankTrack(state) * (isReturn ? RETURN_MARGIN : SWITCH_MARGIN);
 }
 
 function updateSearch(

@@ -19,7 +19,7 @@ export interface TrackingPlan extends Orientation {
 }
 
 // The model confirms whatever rotation it is given, so the search offers only plausible ones.
-const VERTICAL: Orientation = { seedTiltsDeg: [0], minTiltDeg: 0, maxTiltDeg: 70 };
+const VERTICAL: Orientation = { seedTiltsDeg: [0], minTiltDeg: 0, maxTiltDeg: 90 };
 const HINGED: Orientation = { seedTiltsDeg: [0, 60], minTiltDeg: 0, maxTiltDeg: 110 };
 /** Tilt 0 finds the lifter before they lie down. */
 const HORIZONTAL: Orientation = { seedTiltsDeg: [70, 0], minTiltDeg: 20, maxTiltDeg: 130 };
