@@ -1,0 +1,136 @@
+import { router } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import Film from 'lucide-react-native/icons/film';
+import Images from 'lucide-react-native/icons/images';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+
+import { getExercise } from '../../exercises/catalog';
+import type { ExerciseId } from '../../exercises/identifiers';
+import { AnalysisProgress } from '../../ui/components/AnalysisProgress';
+import { Button } from '../../ui/components/Button';
+import { ExerciseGrid } from '../../ui/components/ExerciseGrid';
+import { MessageView } from '../../ui/components/MessageView';
+import { NavigationBar } from '../../ui/components/NavigationBar';
+import { Screen } from '../../ui/components/Screen';
+import { Text } from '../../ui/components/Text';
+import { TripodGlyph } from '../../ui/components/TripodGlyph';
+import { StillFigure } from '../../ui/figure/StillFigure';
+import { formatClockDuration } from '../../ui/format/formatDuration';
+import { useExerciseParam } from '../../ui/routeParams';
+import { SPACING } from '../../ui/theme/tokens';
+import { AngleConfirmation } from './AngleConfirmation';
+import { describeRefusal, MAX_DURATION_TEXT } from './refusals';
+import { useImportFlow } from './useImportFlow';
+
+const TIPS = [
+  { icon: Clock, text: `One set, up to ${MAX_DURATION_TEXT}` },
+  { icon: TripodGlyph, text: 'A still camera, with you in frame' },
+  { icon: Lock, text: 'Formline sees only the video you pick' },
+];
+
+function renderHeader(exerciseId: ExerciseId | null): ReactNode {
+  const subtitle = exerciseId ? getExercise(exerciseId).name : undefined;
+  return <NavigationBar leading="close" title="Analyse a video" subtitle={subtitle} />;
+}
+
+export function ImportScreen(): ReactNode {
+  const presetExerciseId = useExerciseParam();
+  const { step, picking, confirmation, startTracking, cancelTracking } =
+    useImportFlow(presetExerciseId);
+  const pickButton = (
+    <Button
+      label={step.name === 'pick' ? 'Choose a video' : 'Choose another video'}
+      icon={Images}
+      isLoading={picking.isPending}
+      onPress={picking.run}
+    />
+  );
+
+  switch (step.name) {
+    case 'pick':
+      return (
+        <Screen header={renderHeader(presetExerciseId)} footer={pickButton}>
+          <MessageView
+            icon={Film}
+            title="Already filmed a set?"
+            message="Pick it from your library and get the same report. It stays on this phone."
+            tips={TIPS}
+            renderIllustration={(size) => (
+              <StillFigure
+                {...size}
+                exerciseId={presetExerciseId ?? 'bodyweight-squat'}
+                padding={size.height * 0.1}
+              />
+            )}
+          />
+        </Screen>
+      );
+    case 'refused': {
+      const { icon, title, reason } = describeRefusal(step.refusal);
+      const storageButton = step.refusal.outcome === 'noSpace' && (
+        <Button label="Free up space" variant="tonal" onPress={() => router.push('/storage')} />
+      );
+      return (
+        <Screen
+          header={renderHeader(presetExerciseId)}
+          footer={
+            <>
+              {pickButton}
+              {storageButton}
+            </>
+          }
+        >
+          <MessageView
+            icon={icon}
+            iconColor="flagged"
+            title={title}
+            message={`${reason} No analysis was used.`}
+          />
+        </Screen>
+      );
+    }
+    case 'exercise':
+      return (
+        <Screen key={step.name} header={renderHeader(null)}>
+          <Text preset="title2" role="heading" style={{ marginTop: SPACING.sm }}>
+            Which exercise is it?
+          </Text>
+          <Text color="textSecondary">
+            Your video runs {formatClockDuration(step.video.durationMs)}.
+          </Text>
+          <ExerciseGrid onSelect={(exerciseId) => void startTracking(step.video, exerciseId)} />
+        </Screen>
+      );
+    case 'tracking':
+      return (
+        <Screen
+          header={renderHeader(step.exerciseId)}
+          footer={<Button label="Cancel" variant="tonal" onPress={cancelTracking} />}
+        >
+          <AnalysisProgress
+            exerciseId={step.exerciseId}
+            percent={step.percent}
+            steps={[
+              { text: 'Opened your video', state: 'done' },
+              { text: 'Following your movement', state: step.percent < 100 ? 'active' : 'done' },
+              {
+                text: 'Finding the camera angle',
+                state: step.percent < 100 ? 'waiting' : 'active',
+              },
+            ]}
+          />
+        </Screen>
+      );
+    case 'angle':
+      return (
+        <AngleConfirmation
+          header={renderHeader(step.draft.exerciseId)}
+          draft={step.draft}
+          detectedAngle={step.detectedAngle}
+          isSaving={confirmation.isPending}
+          onConfirm={(cameraAngle) => void confirmation.run(step.draft, cameraAngle)}
+        />
+      );
+  }
+}

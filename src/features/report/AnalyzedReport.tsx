@@ -1,0 +1,118 @@
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { SetReport } from '../../analysis/setReport';
+import { getExercise } from '../../exercises/catalog';
+import type { Metric } from '../../exercises/identifiers';
+import { createComparison, selectResult } from '../../figure/overlay/comparison';
+import { createOverlaySource } from '../../figure/overlay/overlaySource';
+import { Screen } from '../../ui/components/Screen';
+import { Text } from '../../ui/components/Text';
+import { useHaptics } from '../../ui/hooks/useHaptics';
+import { useSetKeypoints } from '../../ui/overlay/useSetQueries';
+import { SPACING } from '../../ui/theme/tokens';
+import { Breakdown } from './Breakdown';
+import { ComparisonPanel } from './comparison/ComparisonPanel';
+import { RepStrip } from './comparison/RepStrip';
+import type { FilmedSet } from './filmedSet';
+import { Headline } from './Headline';
+import { LeaveButton } from './LeaveButton';
+import { ReportHeader } from './ReportHeader';
+import { describeComparison, listReportNotes } from './reportText';
+import { VideoSection } from './video/VideoSection';
+
+interface Selection {
+  metric?: Metric;
+  /** The rep to compare with the best one, in place of the row's worst. */
+  repIndex?: number;
+}
+
+interface AnalyzedReportProps {
+  filmedSet: FilmedSet;
+  report: SetReport;
+  initialMetric?: Metric;
+}
+
+export function AnalyzedReport({
+  filmedSet,
+  report,
+  initialMetric,
+}: AnalyzedReportProps): ReactNode {
+  const { exerciseId, cameraAngle } = filmedSet.setup;
+  const exercise = getExercise(exerciseId);
+  const haptics = useHaptics();
+  const isMotionReduced = useReducedMotion();
+  const scrollRef = useRef<ScrollView>(null);
+
+  const keypoints = useSetKeypoints(filmedSet.set);
+  const sequence = keypoints.data;
+  const source = useMemo(
+    () => (sequence ? createOverlaySource(sequence, { exerciseId, cameraAngle }, report) : null),
+    [sequence, exerciseId, cameraAngle, report],
+  );
+
+  // Null until the lifter picks a row or a rep.
+  const [selection, setSelection] = useState<Selection | null>(null);
+  const metric = selection?.metric ?? initialMetric;
+  const comparison = useMemo(
+    () => createComparison(report, selectResult(report, metric), selection?.repIndex),
+    [report, metric, selection],
+  );
+  const seekRequest = useMemo(
+    () => (selection ? { timeMs: comparison.subject.keyTimeMs } : undefined),
+    [selection, comparison],
+  );
+
+  function selectRow(rowMetric: Metric): void {
+    haptics.playSelection();
+    setSelection({ metric: rowMetric });
+    scrollRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
+    const shown = createComparison(report, selectResult(report, rowMetric));
+    AccessibilityInfo.announceForAccessibility(describeComparison(exercise, shown));
+  }
+
+  function selectRep(repIndex: number): void {
+    haptics.playSelection();
+    setSelection({ metric, repIndex });
+  }
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      header={<ReportHeader filmedSet={filmedSet} />}
+      footer={<LeaveButton filmedSet={filmedSet} />}
+    >
+      <Headline report={report} result={comparison.result} isRowSelected={metric !== undefined} />
+      {(source || keypoints.isPending) && (
+        <ComparisonPanel
+          exercise={exercise}
+          source={source}
+          comparison={comparison}
+          videoUri={filmedSet.videoUri}
+        />
+      )}
+      {report.reps.length > 1 && (
+        <RepStrip
+          setId={filmedSet.set.id}
+          report={report}
+          source={source}
+          comparison={comparison}
+          onSelect={selectRep}
+        />
+      )}
+      <Breakdown
+        exercise={exercise}
+        report={report}
+        selectedMetric={comparison.result.metric}
+        onSelect={selectRow}
+      />
+      <VideoSection filmedSet={filmedSet} comparison={comparison} seekRequest={seekRequest} />
+      <Text preset="caption" align="center" style={styles.notes}>
+        {listReportNotes(filmedSet.set, report).join('\n')}
+      </Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ notes: { marginTop: SPACING.lg } });

@@ -1,0 +1,140 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { MetricResult, SetReport } from '../../analysis/setReport';
+import type { Exercise } from '../../exercises/exercise';
+import type { Metric } from '../../exercises/identifiers';
+import { getRowTitle } from '../../exercises/labels';
+import { isMeasured } from '../../figure/overlay/comparison';
+import { ArrowText } from '../../ui/components/ArrowText';
+import { ListCard } from '../../ui/components/Card';
+import { Pressable } from '../../ui/components/Pressable';
+import { SectionHeader } from '../../ui/components/SectionHeader';
+import { Row } from '../../ui/components/Stack';
+import { StatusBadge } from '../../ui/components/StatusBadge';
+import { Text } from '../../ui/components/Text';
+import { CARD_GAP, SPACING } from '../../ui/theme/tokens';
+import { useTheme } from '../../ui/theme/useTheme';
+import { formatRowSentence, formatRowValues, formatTolerance, summarizeRows } from './reportText';
+
+const METER = { width: 84, height: 14, barHeight: 4, toleranceFraction: 0.65 };
+
+function ToleranceMeter({ result }: { result: MetricResult }): ReactNode {
+  const { colors } = useTheme();
+  const ratio = (result.deviation ?? 0) / result.tolerance;
+  const width = Math.min(1, ratio * METER.toleranceFraction) * METER.width;
+  const backgroundColor = result.state === 'flagged' ? colors.flagged : colors.accent;
+  return (
+    <View aria-hidden style={styles.meter}>
+      <View style={[styles.bar, { width: METER.width, backgroundColor: colors.divider }]} />
+      <View style={[styles.bar, { width: Math.max(METER.barHeight, width), backgroundColor }]} />
+      <View style={[styles.toleranceMark, { backgroundColor: colors.textPrimary }]} />
+    </View>
+  );
+}
+
+interface MetricRowProps {
+  title: string;
+  result: MetricResult;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+function MetricRow({ title, result, isSelected, onPress }: MetricRowProps): ReactNode {
+  const { state } = result;
+  const values = formatRowValues(result);
+  const isCompared = state === 'ok' || state === 'flagged';
+  const isSingleValue = !isCompared && values !== null;
+  const content = (
+    <>
+      <Row canWrap justify="space-between" style={styles.spread}>
+        <Text preset="headline" color={values === null ? 'textSecondary' : 'textPrimary'}>
+          {title}
+        </Text>
+        {isSingleValue ? <Text preset="numeralS">{values}</Text> : <StatusBadge status={state} />}
+      </Row>
+      {state !== 'notApplicable' && !isSingleValue && (
+        <Text preset="caption" style={styles.sentence}>
+          {formatRowSentence(result)}
+        </Text>
+      )}
+      {isCompared && values !== null && (
+        <Row canWrap justify="space-between" style={[styles.spread, styles.values]}>
+          <ArrowText preset="numeralS" arrowColor="textSecondary">
+            {values}
+          </ArrowText>
+          <Row gap={CARD_GAP}>
+            <Text preset="caption">{formatTolerance(result)}</Text>
+            <ToleranceMeter result={result} />
+          </Row>
+        </Row>
+      )}
+    </>
+  );
+  const testID = `row-${result.metric}`;
+  if (!isMeasured(result) || values === null) {
+    return (
+      <View accessible testID={testID} style={styles.row}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      testID={testID}
+      aria-selected={isSelected}
+      accessibilityHint="Shows these reps above and in the video"
+      onPress={onPress}
+      style={styles.row}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+interface BreakdownProps {
+  exercise: Exercise;
+  report: SetReport;
+  selectedMetric: Metric;
+  onSelect(metric: Metric): void;
+}
+
+export function Breakdown({
+  exercise,
+  report,
+  selectedMetric,
+  onSelect,
+}: BreakdownProps): ReactNode {
+  return (
+    <>
+      <SectionHeader title="Breakdown" detail={summarizeRows(report)} />
+      <ListCard>
+        {report.metrics.map((result) => (
+          <MetricRow
+            key={result.metric}
+            title={getRowTitle(exercise, result.metric)}
+            result={result}
+            isSelected={result.metric === selectedMetric}
+            onPress={() => onSelect(result.metric)}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 14 },
+  spread: { columnGap: SPACING.sm, rowGap: 2 },
+  sentence: { marginTop: 3 },
+  values: { marginTop: SPACING.sm },
+  meter: { width: METER.width, height: METER.height, justifyContent: 'center' },
+  bar: { position: 'absolute', height: METER.barHeight, borderRadius: METER.barHeight / 2 },
+  toleranceMark: {
+    position: 'absolute',
+    left: METER.width * METER.toleranceFraction,
+    width: 1.5,
+    height: METER.height,
+    borderRadius: 1,
+  },
+});

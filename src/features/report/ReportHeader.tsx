@@ -1,0 +1,126 @@
+import { router } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash-2';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import { useState, type ReactNode } from 'react';
+
+import { getExercise } from '../../exercises/catalog';
+import { CAMERA_ANGLE_LABELS } from '../../exercises/labels';
+import { BottomSheet } from '../../ui/components/BottomSheet';
+import { Button, IconButton } from '../../ui/components/Button';
+import { DividedList } from '../../ui/components/Card';
+import { DeleteSetSheet } from '../../ui/components/DeleteSetSheet';
+import { Icon } from '../../ui/components/Icon';
+import { ListRow } from '../../ui/components/ListRow';
+import { NavigationBar } from '../../ui/components/NavigationBar';
+import { Column } from '../../ui/components/Stack';
+import { useShowToast } from '../../ui/components/Toast';
+import { formatSet } from '../../ui/format/formatSet';
+import { useAction } from '../../ui/hooks/useAction';
+import { useSettings } from '../../ui/hooks/useSettings';
+import { navigateBack } from '../../ui/navigation';
+import { deleteSetVideo } from '../../useCases/storage';
+import type { FilmedSet } from './filmedSet';
+
+type MenuPage = 'actions' | 'deleteVideo' | 'deleteSet';
+
+function SetMenu({ filmedSet, onClose }: { filmedSet: FilmedSet; onClose(): void }): ReactNode {
+  const { set, setNumber } = filmedSet;
+  const [page, setPage] = useState<MenuPage>('actions');
+  const showToast = useShowToast();
+  const videoDeletion = useAction(async (services) => {
+    await deleteSetVideo(services, { setId: set.id });
+    onClose();
+    showToast({ message: 'Video deleted', tone: 'success' });
+  }, 'The video could not be deleted. It is still on this phone.');
+
+  if (page === 'deleteSet') {
+    const leaveReport = (): void => {
+      onClose();
+      navigateBack();
+    };
+    return (
+      <DeleteSetSheet set={set} setNumber={setNumber} onClose={onClose} onDeleted={leaveReport} />
+    );
+  }
+
+  if (page === 'deleteVideo') {
+    const keptPart = set.status === 'analysed' ? 'its report' : 'your tracked movement';
+    return (
+      <BottomSheet
+        title="Delete this video?"
+        message={`The set and ${keptPart} stay in your log. This cannot be undone.`}
+        onClose={onClose}
+        actions={
+          <>
+            <Button
+              label="Delete video"
+              icon={VideoOff}
+              variant="danger"
+              isLoading={videoDeletion.isPending}
+              onPress={videoDeletion.run}
+            />
+            <Button label="Keep it" variant="tonal" onPress={onClose} />
+          </>
+        }
+      />
+    );
+  }
+
+  const editSet = (): void => {
+    onClose();
+    router.push({ pathname: '/set-entry', params: { setId: set.id } });
+  };
+  return (
+    <BottomSheet title={`${getExercise(set.exerciseId).name}, set ${setNumber}`} onClose={onClose}>
+      <Column>
+        <DividedList>
+          <ListRow
+            title="Edit weight and reps"
+            leading={<Icon icon={Pencil} />}
+            onPress={editSet}
+          />
+          {set.videoFileName !== null && (
+            <ListRow
+              title="Delete video only"
+              subtitle="Frees up space and keeps the set"
+              leading={<Icon icon={VideoOff} />}
+              onPress={() => setPage('deleteVideo')}
+            />
+          )}
+          <ListRow
+            title="Delete this set"
+            titleColor="danger"
+            leading={<Icon icon={Trash} color="danger" />}
+            onPress={() => setPage('deleteSet')}
+          />
+        </DividedList>
+      </Column>
+    </BottomSheet>
+  );
+}
+
+interface ReportHeaderProps {
+  filmedSet: FilmedSet;
+  hasMenu?: boolean;
+}
+
+export function ReportHeader({ filmedSet, hasMenu = true }: ReportHeaderProps): ReactNode {
+  const { set, setup, setNumber } = filmedSet;
+  const { unit } = useSettings();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  return (
+    <>
+      <NavigationBar
+        leading="close"
+        title={getExercise(setup.exerciseId).name}
+        subtitle={`Set ${setNumber} · ${formatSet(set, unit)} · ${CAMERA_ANGLE_LABELS[setup.cameraAngle]}`}
+        trailing={
+          hasMenu && <IconButton label="More" icon={Ellipsis} onPress={() => setIsMenuOpen(true)} />
+        }
+      />
+      {isMenuOpen && <SetMenu filmedSet={filmedSet} onClose={() => setIsMenuOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import FileX from 'lucide-react-native/icons/file-x';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import type { ReactNode } from 'react';
+
+import { METRICS } from '../../exercises/identifiers';
+import { Button } from '../../ui/components/Button';
+import { MessageView } from '../../ui/components/MessageView';
+import { NavigationBar } from '../../ui/components/NavigationBar';
+import { QueryFallback } from '../../ui/components/QueryFallback';
+import { Screen } from '../../ui/components/Screen';
+import { navigateBack } from '../../ui/navigation';
+import { useSetDetails } from '../../ui/overlay/useSetQueries';
+import { AnalyzedReport } from './AnalyzedReport';
+import { UnanalyzedReport } from './status/UnanalyzedReport';
+
+export function ReportScreen(): ReactNode {
+  const params = useLocalSearchParams<{ setId: string; analyze?: string; metric?: string }>();
+  const { setId } = params;
+  const query = useSetDetails(setId);
+  const details = query.data;
+  const header = <NavigationBar leading="close" />;
+  if (details === undefined) return <QueryFallback query={query} header={header} />;
+
+  if (details === null) {
+    return (
+      <Screen header={header} footer={<Button label="Done" onPress={navigateBack} />}>
+        <MessageView
+          icon={FileX}
+          title="This set is gone"
+          message="It was deleted, along with its video and report. The rest of your log is unchanged."
+        />
+      </Screen>
+    );
+  }
+
+  const { exerciseId, cameraAngle, status } = details.set;
+  if (cameraAngle === null || status === 'logged') {
+    const editSet = (): void => router.replace({ pathname: '/set-entry', params: { setId } });
+    return (
+      <Screen header={header} footer={<Button label="Edit set" onPress={editSet} />}>
+        <MessageView
+          icon={NotebookPen}
+          title="Logged without video"
+          message="This set is in your log with its weight and reps. Film a set to get a report."
+        />
+      </Screen>
+    );
+  }
+
+  const filmedSet = { ...details, setup: { exerciseId, cameraAngle } };
+  if (status === 'analysed' && details.report) {
+    const initialMetric = METRICS.find((metric) => metric === params.metric);
+    return (
+      <AnalyzedReport
+        key={setId}
+        filmedSet={filmedSet}
+        report={details.report}
+        initialMetric={initialMetric}
+      />
+    );
+  }
+  return (
+    <UnanalyzedReport
+      key={setId}
+      filmedSet={filmedSet}
+      isStartedAtMount={params.analyze === '1'}
+      refreshSet={query.refetch}
+    />
+  );
+}

@@ -1,0 +1,134 @@
+import Pause from 'lucide-react-native/icons/pause';
+import PersonStanding from 'lucide-react-native/icons/person-standing';
+import Play from 'lucide-react-native/icons/play';
+import Video from 'lucide-react-native/icons/video';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { Exercise } from '../../../exercises/exercise';
+import type { Comparison } from '../../../figure/overlay/comparison';
+import { createOverlayScene } from '../../../figure/overlay/overlayScene';
+import type { OverlaySource } from '../../../figure/overlay/overlaySource';
+import { clamp } from '../../../figure/vector';
+import { IconButton } from '../../../ui/components/Button';
+import { Column, Row } from '../../../ui/components/Stack';
+import { Text } from '../../../ui/components/Text';
+import { RepOverlay } from '../../../ui/overlay/RepOverlay';
+import { ThemeProvider } from '../../../ui/theme/ThemeProvider';
+import { GUTTER, MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/tokens';
+import { useTheme } from '../../../ui/theme/useTheme';
+import { describeComparison } from '../reportText';
+import { FrameBlend } from './FrameBlend';
+import { Legend } from './Legend';
+import { PhaseScrubber } from './PhaseScrubber';
+import { usePhaseControl } from './usePhaseControl';
+
+const STAGE_HEIGHT_RANGE = { min: 250, max: 400 };
+/** What the bars, headline, scrubber and rep strip take of the first screenful. */
+const RESERVED_HEIGHT = 474;
+/** A lifter who lies down needs less height. */
+const LYING_HEIGHT_RATIO = 0.86;
+const LEGEND_SIZE = { width: GUTTER + 60, height: 124 };
+
+interface ComparisonPanelProps {
+  exercise: Exercise;
+  /** Null while the keypoints load. */
+  source: OverlaySource | null;
+  comparison: Comparison;
+  videoUri: string | null;
+}
+
+/** The two reps as figures or as frames of the video, on one scrubber. */
+export function ComparisonPanel({
+  exercise,
+  source,
+  comparison,
+  videoUri,
+}: ComparisonPanelProps): ReactNode {
+  const { isLargeText } = useTheme();
+  const { width, height: windowHeight } = useWindowDimensions();
+  const control = usePhaseControl(comparison);
+  const { phase, focus, isPlaying } = control;
+  const [isVideoChosen, setIsVideoChosen] = useState(false);
+  const isVideoShown = isVideoChosen && videoUri !== null;
+  const scene = useMemo(
+    () => source && createOverlayScene(source, comparison),
+    [source, comparison],
+  );
+
+  const isLying = exercise.isLying || exercise.posture === 'prone';
+  const { min, max } = STAGE_HEIGHT_RANGE;
+  const height = Math.round(
+    clamp((windowHeight - RESERVED_HEIGHT) * (isLying ? LYING_HEIGHT_RATIO : 1), min, max),
+  );
+  const hasLegend = comparison.result.repValues.length > 1;
+  const hasCornerLegend = hasLegend && !isLargeText;
+
+  return (
+    <>
+      {hasLegend && isLargeText && (
+        <Legend isInline comparison={comparison} style={styles.inlineLegend} />
+      )}
+      <View style={[styles.stage, { height }]}>
+        {source && isVideoShown ? (
+          <ThemeProvider isAlwaysDark>
+            <FrameBlend
+              width={width - 2 * GUTTER}
+              height={height - 2 * SPACING.sm}
+              uri={videoUri}
+              source={source}
+              comparison={comparison}
+              phase={phase}
+              hasLegend={hasCornerLegend}
+            />
+          </ThemeProvider>
+        ) : (
+          <View accessible role="img" aria-label={describeComparison(exercise, comparison)}>
+            {scene && (
+              <RepOverlay
+                width={width}
+                height={height}
+                scene={scene}
+                comparison={comparison}
+                legendSize={hasCornerLegend ? LEGEND_SIZE : undefined}
+                phase={phase}
+                focus={focus}
+              />
+            )}
+            {hasCornerLegend && (
+              <Legend isInline={false} comparison={comparison} style={styles.cornerLegend} />
+            )}
+          </View>
+        )}
+      </View>
+      <Row align="flex-start" gap={14}>
+        <IconButton
+          isRepeatable
+          label={isPlaying ? 'Pause the rep' : 'Play the rep'}
+          icon={isPlaying ? Pause : Play}
+          onPress={isPlaying ? control.pause : control.play}
+        />
+        <PhaseScrubber exercise={exercise} control={control} />
+        {videoUri !== null && (
+          <Column align="center" style={styles.switch}>
+            <IconButton
+              label={isVideoShown ? 'Show the figure' : 'Show both reps on video'}
+              icon={isVideoShown ? PersonStanding : Video}
+              onPress={() => setIsVideoChosen(!isVideoShown)}
+            />
+            <Text aria-hidden preset="caption" maxFontScale={1}>
+              {isVideoShown ? 'Figure' : 'Video'}
+            </Text>
+          </Column>
+        )}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { alignItems: 'center', justifyContent: 'center', marginHorizontal: -GUTTER },
+  inlineLegend: { marginTop: SPACING.sm },
+  cornerLegend: { position: 'absolute', left: GUTTER, top: SPACING.xl },
+  switch: { width: MIN_TOUCH_SIZE },
+});

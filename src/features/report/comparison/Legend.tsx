@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+
+import type { ComparedRep, Comparison } from '../../../figure/overlay/comparison';
+import { Column, Row } from '../../../ui/components/Stack';
+import { Text } from '../../../ui/components/Text';
+import { getSubjectColor } from '../../../ui/overlay/overlayStyle';
+import type { ColorName } from '../../../ui/theme/colors';
+import { SPACING } from '../../../ui/theme/tokens';
+import { useTheme } from '../../../ui/theme/useTheme';
+import { getSubjectLabel } from '../reportText';
+
+interface LegendEntryProps {
+  label: string;
+  comparedRep: ComparedRep;
+  color: ColorName;
+  isDashed?: boolean;
+  isInline: boolean;
+}
+
+function LegendEntry({
+  label,
+  comparedRep,
+  color,
+  isDashed,
+  isInline,
+}: LegendEntryProps): ReactNode {
+  const { colors } = useTheme();
+  const Stack = isInline ? Row : Column;
+  return (
+    <Stack gap={isInline ? 6 : 0}>
+      <Svg width={22} height={8}>
+        <Line
+          x1={1}
+          y1={4}
+          x2={21}
+          y2={4}
+          stroke={colors[color]}
+          strokeWidth={2}
+          strokeLinecap="round"
+          strokeDasharray={isDashed ? [4, 4] : undefined}
+        />
+      </Svg>
+      <Text preset="captionStrong" color={color}>
+        {label}
+      </Text>
+      <Text preset="caption">Rep {comparedRep.rep.index + 1}</Text>
+    </Stack>
+  );
+}
+
+interface LegendProps {
+  comparison: Comparison;
+  /** In a row, and not in a column. */
+  isInline: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Legend({ comparison, isInline, style }: LegendProps): ReactNode {
+  const { subject, reference } = comparison;
+  const entries = (
+    <>
+      {reference && (
+        <LegendEntry
+          isDashed
+          isInline={isInline}
+          label="Best"
+          color="accent"
+          comparedRep={reference}
+        />
+      )}
+      <LegendEntry
+        isInline={isInline}
+        label={getSubjectLabel(comparison)}
+        color={getSubjectColor(comparison)}
+        comparedRep={subject}
+      />
+    </>
+  );
+  return isInline ? (
+    <Row aria-hidden canWrap style={[{ columnGap: SPACING.lg }, style]}>
+      {entries}
+    </Row>
+  ) : (
+    <Column aria-hidden gap={SPACING.md} style={style}>
+      {entries}
+    </Column>
+  );
+}

@@ -1,0 +1,146 @@
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { formatValue } from '../../../analysis/formatValue';
+import type { Rep, SetReport } from '../../../analysis/setReport';
+import type { Comparison } from '../../../figure/overlay/comparison';
+import type { OverlaySource } from '../../../figure/overlay/overlaySource';
+import { Pressable } from '../../../ui/components/Pressable';
+import { Text } from '../../../ui/components/Text';
+import type { ColorName } from '../../../ui/theme/colors';
+import { GUTTER, SPACING } from '../../../ui/theme/tokens';
+import { useTheme } from '../../../ui/theme/useTheme';
+import { createThumbnailPoser, RepThumbnail } from './RepThumbnail';
+
+const TILE_GAP = 6;
+const MIN_TILE_WIDTH = 50;
+const MAX_VISIBLE_TILE_COUNT = 5;
+const THUMBNAIL_HEIGHT = 56;
+const MAX_TEXT_SCALE = 1.5;
+
+interface TileLook {
+  rank: 'Best' | 'Worst' | null;
+  fill: ColorName;
+  color?: ColorName;
+}
+
+function getTileLook({ result }: Comparison, repIndex: number): TileLook {
+  if (repIndex === result.bestRepIndex) {
+    return { rank: 'Best', fill: 'accentSurface', color: 'accent' };
+  }
+  if (repIndex !== result.worstRepIndex) return { rank: null, fill: 'surface' };
+  return result.state === 'flagged'
+    ? { rank: 'Worst', fill: 'flaggedSurface', color: 'flagged' }
+    : { rank: 'Worst', fill: 'surfaceRaised', color: 'textPrimary' };
+}
+
+/** Tiles share the row when all fit. Otherwise half of the next one shows, as a sign of more. */
+function getTileWidth(rowWidth: number, repCount: number, textScale: number): number {
+  const fittingCount = Math.floor((rowWidth + TILE_GAP) / (MIN_TILE_WIDTH * textScale + TILE_GAP));
+  const wholeCount = Math.min(MAX_VISIBLE_TILE_COUNT, fittingCount);
+  if (repCount <= wholeCount) return (rowWidth + TILE_GAP) / repCount - TILE_GAP;
+  return Math.max(MIN_TILE_WIDTH * textScale, (rowWidth + GUTTER) / (wholeCount + 0.5) - TILE_GAP);
+}
+
+interface RepStripProps {
+  setId: string;
+  report: SetReport;
+  source: OverlaySource | null;
+  comparison: Comparison;
+  onSelect(repIndex: number): void;
+}
+
+/** Every rep's value in the selected row. Tapping a rep compares it with the best. */
+export function RepStrip({
+  setId,
+  report,
+  source,
+  comparison,
+  onSelect,
+}: RepStripProps): ReactNode {
+  const { result, subject } = comparison;
+  const { colors, fontScale } = useTheme();
+  const rowWidth = useWindowDimensions().width - 2 * GUTTER;
+  const textScale = Math.max(1, Math.min(fontScale, MAX_TEXT_SCALE));
+  const tileWidth = getTileWidth(rowWidth, report.reps.length, textScale);
+  const stride = tileWidth + TILE_GAP;
+  const poser = useMemo(() => source && createThumbnailPoser(source, result), [source, result]);
+
+  const listRef = useRef<FlatList<Rep>>(null);
+  const maxOffset = Math.max(0, report.reps.length * stride - TILE_GAP - rowWidth);
+  const centeredOffset = (result.worstRepIndex ?? 0) * stride - (rowWidth - tileWidth) / 2;
+  const offset = Math.max(0, Math.min(maxOffset, centeredOffset));
+  const scrollToWorst = (): void => listRef.current?.scrollToOffset({ offset, animated: false });
+  useEffect(scrollToWorst, [offset]);
+
+  function renderTile({ item: { index } }: { item: Rep }): ReactElement {
+    const { rank, fill, color } = getTileLook(comparison, index);
+    const value = result.repValues[index] ?? null;
+    const valueText = value === null ? null : formatValue(value, result.unit);
+    const isShown = index === subject.rep.index;
+    const isOutlined = isShown && index !== result.worstRepIndex;
+    return (
+      <Pressable
+        aria-label={[`Rep ${index + 1}`, valueText ?? 'not measured', rank]
+          .filter(Boolean)
+          .join(', ')}
+        aria-selected={isShown}
+        onPress={() => onSelect(index)}
+        style={[
+          styles.tile,
+          { width: tileWidth, backgroundColor: colors[fill] },
+          isOutlined && { borderColor: colors[color ?? 'textPrimary'] },
+        ]}
+      >
+        <View style={styles.thumbnail}>
+          {poser && (
+            <RepThumbnail
+              cacheKey={`${setId}:${result.metric}`}
+              poser={poser}
+              repIndex={index}
+              width={Math.min(Math.floor(tileWidth) - SPACING.xs, 1.5 * THUMBNAIL_HEIGHT)}
+              height={THUMBNAIL_HEIGHT}
+            />
+          )}
+        </View>
+        <Text preset="numeralS" color={color} maxFontScale={MAX_TEXT_SCALE}>
+          {valueText ?? '–'}
+        </Text>
+        <Text preset="footnote" color={color ?? 'textSecondary'} maxFontScale={MAX_TEXT_SCALE}>
+          {rank ? `${index + 1} · ${rank}` : `Rep ${index + 1}`}
+        </Text>
+      </Pressable>
+    );
+  }
+
+  return (
+    <FlatList
+      ref={listRef}
+      horizontal
+      data={report.reps}
+      keyExtractor={({ index }) => String(index)}
+      renderItem={renderTile}
+      getItemLayout={(_, index) => ({ index, length: stride, offset: GUTTER + index * stride })}
+      initialNumToRender={MAX_VISIBLE_TILE_COUNT + 1}
+      windowSize={3}
+      onContentSizeChange={scrollToWorst}
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0, marginTop: SPACING.md, marginHorizontal: -GUTTER },
+  content: { paddingLeft: GUTTER, paddingRight: GUTTER - TILE_GAP },
+  tile: {
+    alignItems: 'center',
+    marginRight: TILE_GAP,
+    paddingVertical: 5,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+    borderRadius: SPACING.lg,
+  },
+  thumbnail: { height: THUMBNAIL_HEIGHT },
+});

@@ -1,0 +1,100 @@
+import { AlphaType, ColorType, Skia, type SkImage } from '@shopify/react-native-skia';
+import { useEffect, useState } from 'react';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
+
+import { MAX_FRAME_SIZE, type PixelFrame } from '../../../pose/pixelFrame';
+import { useServices } from '../../../services/ServicesContext';
+
+const RGBA_CHANNEL_COUNT = 4;
+
+/** By timestamp in milliseconds. */
+export type FrameImages = Record<number, SkImage>;
+
+export interface FrameRequest {
+  uri: string;
+  /** Decoded in this order, so that the first batch can show while the others follow. */
+  batchesMs: readonly (readonly number[])[];
+}
+
+export interface DecodedFrames {
+  images: SharedValue<FrameImages>;
+  /** From 0 to 1. */
+  progress: number;
+  hasFailed: boolean;
+}
+
+function toRgba({ data, channelCount, width, height }: PixelFrame): Uint8Array {
+  if (channelCount === RGBA_CHANNEL_COUNT) return data;
+  const rgba = new Uint8Array(width * height * RGBA_CHANNEL_COUNT).fill(255);
+  for (let index = 0; index < data.length; index++) {
+    rgba[index + Math.floor(index / channelCount)] = data[index] ?? 0;
+  }
+  return rgba;
+}
+
+function createImage(frame: PixelFrame): SkImage {
+  const { width, height } = frame;
+  const info = { width, height, alphaType: AlphaType.Opaque, colorType: ColorType.RGBA_8888 };
+  const data = Skia.Data.fromBytes(toRgba(frame));
+  const image = Skia.Image.MakeImage(info, data, width * RGBA_CHANNEL_COUNT);
+  data.dispose();
+  if (!image) throw new Error(`Skia could not create a ${width}×${height} image`);
+  return image;
+}
+
+/** Holds one request's frames at a time: for two reps, 42 images of at most 640 px, about 40 MB. */
+export function useDecodedFrames(request: FrameRequest): DecodedFrames {
+  const { videoDecoder } = useServices();
+  const images = useSharedValue<FrameImages>({});
+  const [status, setStatus] = useState({ request, progress: 0, hasFailed: false });
+
+  useEffect(() => {
+    const controller = new AbortController();
+    const { signal } = controller;
+    const decoded: FrameImages = {};
+    const totalCount = new Set(request.batchesMs.flat()).size;
+
+    async function decodeBatches(): Promise<void> {
+      const { uri } = request;
+      const { durationMs } = await videoDecoder.probeVideo(uri);
+      for (const batchMs of request.batchesMs) {
+        const pendingMs = [...new Set(batchMs)].filter((timeMs) => !decoded[timeMs]);
+        pendingMs.sort((first, second) => first - second);
+        // The last keypoints of a recording can be stamped just after its last frame.
+        const timesMs = pendingMs.map((timeMs) => Math.min(timeMs, durationMs - 1));
+        if (signal.aborted) return;
+        await videoDecoder.decodeFrames(
+          { uri, timesMs, maxSize: MAX_FRAME_SIZE, signal },
+          (frame) => {
+            const timeMs = pendingMs.shift();
+            if (signal.aborted || timeMs === undefined) return Promise.resolve();
+            decoded[timeMs] = createImage(frame);
+            images.set({ ...decoded });
+            setStatus({
+              request,
+              progress: Object.keys(decoded).length / totalCount,
+              hasFailed: false,
+            });
+            return Promise.resolve();
+          },
+        );
+      }
+    }
+    decodeBatches().catch(() => {
+      if (!signal.aborted) setStatus({ request, progress: 0, hasFailed: true });
+    });
+
+    return () => {
+      controller.abort();
+      const staleImages = Object.values(decoded);
+      images.set({});
+      // On the UI thread, behind the write above, so that nothing can still be drawing them.
+      scheduleOnUI(() => staleImages.forEach((image) => image.dispose()));
+    };
+  }, [videoDecoder, request, images]);
+
+  return status.request === request
+    ? { ...status, images }
+    : { images, progress: 0, hasFailed: false };
+}

@@ -1,0 +1,7 @@
+import type { FilmingSetup } from '../../exercises/identifiers';
+import type { SetDetails } from '../../useCases/getSetDetails';
+
+/** What every state of the report screen knows about its set. */
+export interface FilmedSet extends SetDetails {
+  setup: FilmingSetup;
+}

@@ -1,0 +1,92 @@
+import { formatValue } from '../../analysis/formatValue';
+import type { MetricResult, MetricState, SetReport } from '../../analysis/setReport';
+import type { WorkoutSet } from '../../domain/workoutSet';
+import type { Exercise } from '../../exercises/exercise';
+import { getRowTitle } from '../../exercises/labels';
+import type { ComparedRep, Comparison } from '../../figure/overlay/comparison';
+import { getHighlightedParts } from '../../figure/faults';
+import type { BodyPart } from '../../figure/skeleton';
+import { formatCount } from '../../ui/format/formatCount';
+import { formatClockDuration } from '../../ui/format/formatDuration';
+
+const SUMMARY_LABELS: [MetricState, string][] = [
+  ['flagged', 'flagged'],
+  ['ok', 'OK'],
+  ['notVisible', 'not visible'],
+];
+
+const PART_NAMES: Record<string, string> = {
+  UpperArm: 'upper arms',
+  Forearm: 'forearms',
+  Thigh: 'thighs',
+  Shin: 'shins',
+  Foot: 'feet',
+  pelvis: 'hips',
+};
+
+export function countRows(report: SetReport, state: MetricState): number {
+  return report.metrics.filter((result) => result.state === state).length;
+}
+
+/** "2 flagged · 4 OK · 2 not visible" */
+export function summarizeRows(report: SetReport): string {
+  return SUMMARY_LABELS.filter(([state]) => countRows(report, state) > 0)
+    .map(([state, label]) => `${countRows(report, state)} ${label}`)
+    .join(' · ');
+}
+
+/** "31° → 45°", a single value, or null for a row without values. */
+export function formatRowValues({ bestValue, worstValue, unit }: MetricResult): string | null {
+  const values = [bestValue, worstValue].filter((value) => value !== null);
+  return values.map((value) => formatValue(value, unit)).join(' → ') || null;
+}
+
+/** A row's sentence without the values, which the row shows beneath it. */
+export function formatRowSentence({ finding, text, note }: MetricResult): string {
+  const hasValuesInDetail = finding?.detail.includes('→');
+  const sentence = finding
+    ? `${hasValuesInDetail ? finding.lead + finding.emphasis : text}.`
+    : text;
+  return note ? `${sentence} ${note}` : sentence;
+}
+
+export function formatTolerance({ tolerance, unit }: MetricResult): string {
+  return `Tolerance ${formatValue(tolerance, unit === 'second' ? 'percent' : unit)}`;
+}
+
+/** What the legend calls the rep that is drawn solid. */
+export function getSubjectLabel({ result, subject, reference }: Comparison): string {
+  if (!reference) return 'Best';
+  return subject.rep.index === result.worstRepIndex ? 'Worst' : 'Selected';
+}
+
+function describeParts(parts: readonly BodyPart[]): string {
+  const kinds = new Set(parts.map((part) => part.replace(/^(left|right)/, '')));
+  return [...kinds].map((kind) => PART_NAMES[kind] ?? kind).join(', ');
+}
+
+/** The overlay in words. */
+export function describeComparison(exercise: Exercise, comparison: Comparison): string {
+  const { result, subject, reference, isFlagged } = comparison;
+  const describeRep = ({ rep, value }: ComparedRep): string =>
+    `rep ${rep.index + 1}, ${value === null ? 'not measured' : formatValue(value, result.unit)}`;
+  const title = getRowTitle(exercise, result.metric);
+  if (!reference) return `${title} in ${describeRep(subject)}.`;
+  const highlight = isFlagged
+    ? `Highlighted: ${describeParts(getHighlightedParts(exercise.id, result.metric))}.`
+    : 'Nothing is highlighted.';
+  return `${title}, two reps overlaid. Best: ${describeRep(reference)}. ${getSubjectLabel(comparison)}: ${describeRep(subject)}. ${highlight}`;
+}
+
+/** The small print under a report, one line each. */
+export function listReportNotes(set: WorkoutSet, report: SetReport): string[] {
+  const { reps, unfinishedAttemptMs, isApproximate } = report;
+  return [
+    reps.length !== set.repCount &&
+      `You logged ${formatCount(set.repCount, 'rep')}; the video shows ${reps.length}.`,
+    unfinishedAttemptMs !== null &&
+      `The attempt at ${formatClockDuration(unfinishedAttemptMs)} was not finished, so it is not compared.`,
+    isApproximate && 'From 45°, values are approximate.',
+    'Estimates from video. Not medical advice.',
+  ].filter((note) => note !== false);
+}

@@ -1,0 +1,69 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useState, type ReactNode } from 'react';
+
+import { MessageView, type Size } from '../../../ui/components/MessageView';
+import { Screen } from '../../../ui/components/Screen';
+import { StillFigure } from '../../../ui/figure/StillFigure';
+import { useTheme } from '../../../ui/theme/useTheme';
+import type { FilmedSet } from '../filmedSet';
+import { LeaveButton } from '../LeaveButton';
+import { ReportHeader } from '../ReportHeader';
+import type { AnalysisRequest } from '../useAnalysis';
+import { VideoSection } from '../video/VideoSection';
+import { AnalyzeButton } from './AnalyzeButton';
+import { FAILURES, type FailureCause } from './failures';
+import { RetrySheet } from './RetrySheet';
+
+interface FailedReportProps {
+  filmedSet: FilmedSet;
+  cause: FailureCause;
+  onRetry(request?: AnalysisRequest): void;
+}
+
+export function FailedReport({ filmedSet, cause, onRetry }: FailedReportProps): ReactNode {
+  const { colors } = useTheme();
+  const [isCorrecting, setIsCorrecting] = useState(false);
+  const { retry, ...message } = FAILURES[cause];
+  const renderIllustration = (size: Size): ReactNode =>
+    cause === 'noPerson' ? (
+      <StillFigure
+        {...size}
+        variant="outline"
+        color={colors.textSecondary}
+        floor="none"
+        padding={size.height * 0.08}
+      />
+    ) : (
+      <StillFigure {...size} exerciseId={filmedSet.setup.exerciseId} padding={size.height * 0.1} />
+    );
+
+  return (
+    <Screen
+      header={<ReportHeader filmedSet={filmedSet} />}
+      footer={
+        <>
+          {retry && (
+            <AnalyzeButton
+              label="Retry analysis"
+              icon={RotateCw}
+              onPress={() => (retry === 'corrected' ? setIsCorrecting(true) : onRetry())}
+            />
+          )}
+          <LeaveButton filmedSet={filmedSet} />
+        </>
+      }
+    >
+      <MessageView {...message} iconColor="flagged" renderIllustration={renderIllustration} />
+      {filmedSet.videoUri !== null && cause !== 'videoUnreadable' && (
+        <VideoSection filmedSet={filmedSet} />
+      )}
+      {isCorrecting && (
+        <RetrySheet
+          initialSetup={filmedSet.setup}
+          onClose={() => setIsCorrecting(false)}
+          onRetry={(setup) => onRetry({ setup })}
+        />
+      )}
+    </Screen>
+  );
+}

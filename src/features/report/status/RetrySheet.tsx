@@ -1,0 +1,58 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useState, type ReactNode } from 'react';
+
+import { getExercise } from '../../../exercises/catalog';
+import type { ExerciseId, FilmingSetup } from '../../../exercises/identifiers';
+import { getOfferedAngles } from '../../../exercises/visibility';
+import { BottomSheet } from '../../../ui/components/BottomSheet';
+import { Button } from '../../../ui/components/Button';
+import { CameraAngleTiles } from '../../../ui/components/CameraAngleTiles';
+import { ExerciseGrid } from '../../../ui/components/ExerciseGrid';
+import { ListRow } from '../../../ui/components/ListRow';
+import { ExerciseThumbnail } from '../../../ui/figure/ExerciseThumbnail';
+
+interface RetrySheetProps {
+  initialSetup: FilmingSetup;
+  onClose(): void;
+  onRetry(setup: FilmingSetup): void;
+}
+
+export function RetrySheet({ initialSetup, onClose, onRetry }: RetrySheetProps): ReactNode {
+  const [setup, setSetup] = useState(initialSetup);
+  const [isChoosingExercise, setIsChoosingExercise] = useState(false);
+
+  function selectExercise(exerciseId: ExerciseId): void {
+    const exercise = getExercise(exerciseId);
+    const isAngleOffered = getOfferedAngles(exercise).includes(setup.cameraAngle);
+    const cameraAngle = isAngleOffered ? setup.cameraAngle : exercise.recommendedAngles[0];
+    setSetup({ exerciseId, cameraAngle });
+    setIsChoosingExercise(false);
+  }
+
+  if (isChoosingExercise) {
+    return (
+      <BottomSheet title="Which exercise?" onClose={() => setIsChoosingExercise(false)}>
+        <ExerciseGrid onSelect={selectExercise} />
+      </BottomSheet>
+    );
+  }
+  return (
+    <BottomSheet
+      title="Is this what you filmed?"
+      message="A wrong exercise or angle can hide your reps."
+      onClose={onClose}
+      actions={<Button label="Analyse again" icon={RotateCw} onPress={() => onRetry(setup)} />}
+    >
+      <ListRow
+        title={getExercise(setup.exerciseId).name}
+        subtitle="Change exercise"
+        leading={<ExerciseThumbnail exerciseId={setup.exerciseId} size={48} />}
+        onPress={() => setIsChoosingExercise(true)}
+      />
+      <CameraAngleTiles
+        {...setup}
+        onChange={(cameraAngle) => setSetup({ ...setup, cameraAngle })}
+      />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,103 @@
+import Cpu from 'lucide-react-native/icons/cpu';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import FileWarning from 'lucide-react-native/icons/file-exclamation-point';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import MoveVertical from 'lucide-react-native/icons/move-vertical';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Scan from 'lucide-react-native/icons/scan';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Sun from 'lucide-react-native/icons/sun';
+import VideoOff from 'lucide-react-native/icons/video-off';
+
+import type { FailureReason } from '../../../analysis/setReport';
+import type { WorkoutSet } from '../../../domain/workoutSet';
+import type { Glyph } from '../../../ui/components/Icon';
+import type { Tip } from '../../../ui/components/MessageView';
+import { TripodGlyph } from '../../../ui/components/TripodGlyph';
+import type { AnalysisOutcome } from '../useAnalysis';
+
+export type FailureCause =
+  FailureReason | 'videoMissing' | 'videoUnreadable' | 'modelUnavailable' | 'notSaved';
+
+interface Failure {
+  icon: Glyph;
+  title: string;
+  message: string;
+  tips?: Tip[];
+  /** 'corrected' first asks whether the exercise and the angle are right. */
+  retry: 'corrected' | 'direct' | null;
+}
+
+const NOTHING_LOST = 'Your set is saved and no analysis was used.';
+const FRAME_TIP = { icon: Scan, text: 'Keep head and feet in frame' };
+const LIGHT_TIP = { icon: Sun, text: 'Put the light in front of you' };
+
+export const FAILURES: Record<FailureCause, Failure> = {
+  noPerson: {
+    icon: SearchX,
+    title: 'No person found',
+    message: `We could not see anyone in this video. ${NOTHING_LOST} Next time:`,
+    tips: [FRAME_TIP, LIGHT_TIP, { icon: Ruler, text: 'Stand about 3 m from the phone' }],
+    retry: 'corrected',
+  },
+  noReps: {
+    icon: Repeat,
+    title: 'No reps found',
+    message: `We saw you, but no complete rep of this exercise. ${NOTHING_LOST}`,
+    tips: [
+      { icon: Dumbbell, text: 'Check that the exercise is the right one' },
+      { icon: MoveVertical, text: 'Film each rep from start to finish' },
+      { icon: TripodGlyph, text: 'Keep the phone still' },
+    ],
+    retry: 'corrected',
+  },
+  noVisibleMetric: {
+    icon: EyeOff,
+    title: 'Too little to measure',
+    message: `We found your reps, but could not see enough of you to compare them. ${NOTHING_LOST}`,
+    tips: [FRAME_TIP, { icon: EyeOff, text: 'Keep plates and racks out of the way' }, LIGHT_TIP],
+    retry: 'corrected',
+  },
+  videoMissing: {
+    icon: VideoOff,
+    title: 'Video not found',
+    message: `This set’s video is no longer on this phone, so there is nothing to analyse. ${NOTHING_LOST}`,
+    retry: null,
+  },
+  videoUnreadable: {
+    icon: FileWarning,
+    title: 'Video will not open',
+    message: `The file may have been damaged when the recording was cut short. ${NOTHING_LOST}`,
+    retry: 'direct',
+  },
+  modelUnavailable: {
+    icon: Cpu,
+    title: 'Analysis did not start',
+    message: `Body tracking would not load. Close other apps, or restart Formline, and try again. ${NOTHING_LOST}`,
+    retry: 'direct',
+  },
+  notSaved: {
+    icon: HardDrive,
+    title: 'Report not saved',
+    message: `The report could not be written to this phone. Check that it has free space. ${NOTHING_LOST}`,
+    retry: 'direct',
+  },
+};
+
+/** What stopped the latest attempt, or else why the stored analysis failed. */
+export function getFailureCause(
+  set: WorkoutSet,
+  result: AnalysisOutcome | null,
+): FailureCause | null {
+  switch (result?.outcome) {
+    case 'videoMissing':
+    case 'videoUnreadable':
+    case 'modelUnavailable':
+    case 'notSaved':
+      return result.outcome;
+    default:
+      return set.failureReason;
+  }
+}

@@ -1,0 +1,141 @@
+import Maximize from 'lucide-react-native/icons/maximize';
+import Minimize from 'lucide-react-native/icons/minimize';
+import Pause from 'lucide-react-native/icons/pause';
+import PersonStanding from 'lucide-react-native/icons/person-standing';
+import Play from 'lucide-react-native/icons/play';
+import SkipBack from 'lucide-react-native/icons/skip-back';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Rep } from '../../../analysis/setReport';
+import { IconButton } from '../../../ui/components/Button';
+import { Pressable } from '../../../ui/components/Pressable';
+import { Row } from '../../../ui/components/Stack';
+import { Text } from '../../../ui/components/Text';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../../ui/theme/tokens';
+import { useTheme } from '../../../ui/theme/useTheme';
+import type { PlayerContent, PlayerOptions } from './playerContent';
+import { RepTimeline } from './RepTimeline';
+import type { Playback } from './usePlayback';
+import { findNextRep, findPreviousRep } from './videoTimeline';
+
+const SPEEDS = [
+  { rate: 1, text: '1×', name: 'normal' },
+  { rate: 0.5, text: '½×', name: 'half' },
+  { rate: 0.25, text: '¼×', name: 'quarter' },
+] as const;
+
+interface PlayerControlsProps {
+  content: PlayerContent;
+  playback: Playback;
+  options: PlayerOptions;
+  onOptionsChange(options: PlayerOptions): void;
+  isFullScreen: boolean;
+  /** Puts everything in one row, where height is scarce. */
+  isSingleRow: boolean;
+  onToggleFullScreen(): void;
+}
+
+export function PlayerControls({
+  content,
+  playback,
+  options,
+  onOptionsChange,
+  isFullScreen,
+  isSingleRow,
+  onToggleFullScreen,
+}: PlayerControlsProps): ReactNode {
+  const { colors } = useTheme();
+  const { reps, sequence } = content;
+  const { isPlaying } = playback;
+  const speedIndex = SPEEDS.findIndex(({ rate }) => rate === options.playbackRate);
+  const speed = SPEEDS[speedIndex] ?? SPEEDS[0];
+  const nextSpeed = SPEEDS[speedIndex + 1] ?? SPEEDS[0];
+  const isSlow = speed.rate < 1;
+
+  function jumpTo(rep: Rep | undefined): void {
+    if (rep) playback.seek(rep.startMs);
+  }
+
+  const timeline = <RepTimeline {...content} playback={playback} />;
+  return (
+    <View style={styles.controls}>
+      {!isSingleRow && <Row style={styles.timelineRow}>{timeline}</Row>}
+      <Row justify="space-between" gap={isSingleRow ? SPACING.lg : 0}>
+        <Row>
+          {reps.length > 1 && (
+            <IconButton
+              isRepeatable
+              variant="plain"
+              label="Previous rep"
+              icon={SkipBack}
+              onPress={() => jumpTo(findPreviousRep(reps, playback.getTimeMs()) ?? reps[0])}
+            />
+          )}
+          <IconButton
+            isRepeatable
+            label={isPlaying ? 'Pause video' : 'Play video'}
+            icon={isPlaying ? Pause : Play}
+            onPress={playback.togglePlaying}
+          />
+          {reps.length > 1 && (
+            <IconButton
+              isRepeatable
+              variant="plain"
+              label="Next rep"
+              icon={SkipForward}
+              onPress={() => jumpTo(findNextRep(reps, playback.getTimeMs()))}
+            />
+          )}
+        </Row>
+        {isSingleRow && timeline}
+        <Row>
+          <Pressable
+            isRepeatable
+            aria-label={`Speed: ${speed.name}`}
+            onPress={() => onOptionsChange({ ...options, playbackRate: nextSpeed.rate })}
+            style={[styles.speed, isSlow && { backgroundColor: colors.primary }]}
+          >
+            <Text
+              preset="labelStrong"
+              color={isSlow ? 'onPrimary' : 'textPrimary'}
+              maxFontScale={1.2}
+            >
+              {speed.text}
+            </Text>
+          </Pressable>
+          {sequence && (
+            <IconButton
+              isRepeatable
+              role="switch"
+              aria-checked={options.hasSkeleton}
+              variant={options.hasSkeleton ? 'primary' : 'plain'}
+              label="Skeleton"
+              icon={PersonStanding}
+              onPress={() => onOptionsChange({ ...options, hasSkeleton: !options.hasSkeleton })}
+            />
+          )}
+          <IconButton
+            variant="plain"
+            label={isFullScreen ? 'Exit full screen' : 'Full screen'}
+            icon={isFullScreen ? Minimize : Maximize}
+            onPress={onToggleFullScreen}
+          />
+        </Row>
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
+  timelineRow: { paddingHorizontal: SPACING.sm },
+  speed: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.round,
+  },
+});

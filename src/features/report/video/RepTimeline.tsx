@@ -1,0 +1,117 @@
+import { useSyncExternalStore, type ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import type { Rep } from '../../../analysis/setReport';
+import { clamp } from '../../../figure/vector';
+import { Row } from '../../../ui/components/Stack';
+import { Text } from '../../../ui/components/Text';
+import { formatClockDuration } from '../../../ui/format/formatDuration';
+import { useMeasuredWidth } from '../../../ui/hooks/useMeasuredWidth';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/tokens';
+import { useTheme } from '../../../ui/theme/useTheme';
+import type { Playback } from './usePlayback';
+import { findRepAt, listSegments, toTimelineFraction, toTimeMs } from './videoTimeline';
+
+/** The timeline renders at this interval of video time, and not at each of the player's updates. */
+const RESOLUTION_MS = 100;
+const DRAG_THRESHOLD = 6;
+const DENSE_SEGMENT_COUNT = 12;
+const ACCESSIBILITY_STEP_MS = 2000;
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface RepTimelineProps {
+  playback: Playback;
+  reps: readonly Rep[];
+  flaggedRepIndex: number | null;
+  durationMs: number;
+}
+
+/** The video's progress as one segment per rep, and the rep and time that it is at. */
+export function RepTimeline({
+  playback,
+  reps,
+  flaggedRepIndex,
+  durationMs,
+}: RepTimelineProps): ReactNode {
+  const { colors } = useTheme();
+  const [width, onLayout] = useMeasuredWidth();
+  const timeMs = useSyncExternalStore(
+    playback.subscribeToTime,
+    () => Math.round(playback.getTimeMs() / RESOLUTION_MS) * RESOLUTION_MS,
+  );
+  const segments = listSegments(reps, durationMs);
+  const position = toTimelineFraction(segments, timeMs) * segments.length;
+  const rep = findRepAt(reps, timeMs);
+  const positionText = `${rep ? `Rep ${rep.index + 1} · ` : ''}${formatClockDuration(timeMs)}`;
+
+  const seekTo = ({ x }: { x: number }): void => playback.seek(toTimeMs(segments, x / width));
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .failOffsetY([-2 * DRAG_THRESHOLD, 2 * DRAG_THRESHOLD])
+    .onUpdate(seekTo);
+  const tap = Gesture.Tap().runOnJS(true).onStart(seekTo);
+
+  function stepTime({ nativeEvent }: AccessibilityActionEvent): void {
+    const sign = nativeEvent.actionName === 'increment' ? 1 : -1;
+    playback.seek(clamp(timeMs + sign * ACCESSIBILITY_STEP_MS, 0, durationMs));
+  }
+
+  return (
+    <Row isFlexible gap={SPACING.md}>
+      <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+        <View
+          accessible
+          role="slider"
+          aria-label="Video position"
+          aria-valuemin={0}
+          aria-valuemax={Math.round(durationMs / 1000)}
+          aria-valuenow={Math.floor(timeMs / 1000)}
+          aria-valuetext={positionText}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={stepTime}
+          collapsable={false}
+          onLayout={onLayout}
+          style={[styles.track, { gap: segments.length > DENSE_SEGMENT_COUNT ? 1 : 3 }]}
+        >
+          {segments.map(({ startMs }, index) => {
+            const isFlagged = index === flaggedRepIndex;
+            const backgroundColor = isFlagged ? colors.flagged : colors.outline;
+            return (
+              <View
+                key={startMs}
+                style={[styles.segment, { backgroundColor, height: index === rep?.index ? 10 : 4 }]}
+              >
+                <View
+                  style={{
+                    width: `${100 * clamp(position - index, 0, 1)}%`,
+                    backgroundColor: colors.textPrimary,
+                    opacity: isFlagged ? 0.45 : 1,
+                  }}
+                />
+              </View>
+            );
+          })}
+        </View>
+      </GestureDetector>
+      <Text
+        aria-hidden
+        preset="captionStrong"
+        align="right"
+        maxFontScale={1.3}
+        style={[styles.time, reps.length > 0 && styles.repTime]}
+      >
+        {positionText}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flex: 1, height: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
+  segment: { flex: 1, flexDirection: 'row', borderRadius: 3, overflow: 'hidden' },
+  time: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+  // Wide enough for "Rep 10 · 0:00", so that the track keeps its width as the text changes.
+  repTime: { minWidth: 88 },
+});

@@ -1,0 +1,112 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import type { Comparison } from '../../../figure/overlay/comparison';
+import { Card } from '../../../ui/components/Card';
+import { SectionHeader } from '../../../ui/components/SectionHeader';
+import { useSetKeypoints } from '../../../ui/overlay/useSetQueries';
+import { ThemeProvider } from '../../../ui/theme/ThemeProvider';
+import { GUTTER } from '../../../ui/theme/tokens';
+import type { FilmedSet } from '../filmedSet';
+import { FullScreenPlayer } from './FullScreenPlayer';
+import type { PlayerContent, PlayerOptions } from './playerContent';
+import { SetPlayer } from './SetPlayer';
+import type { SeekRequest } from './usePlayback';
+import { VideoNotice } from './VideoNotice';
+
+/** A portrait video is shown no taller than this share of the window, with bars at its sides. */
+const MAX_STAGE_HEIGHT_RATIO = 0.4;
+
+interface VideoCardProps {
+  content: PlayerContent;
+  /** Overrides the opening position, which is the first rep. */
+  seekRequest?: SeekRequest;
+}
+
+function VideoCard({ content, seekRequest }: VideoCardProps): ReactNode {
+  const window = useWindowDimensions();
+  const [options, setOptions] = useState<PlayerOptions>({ playbackRate: 1, hasSkeleton: false });
+  // The card's own position holds until the report asks for another.
+  const [position, setPosition] = useState({
+    request: seekRequest ?? { timeMs: content.reps[0]?.startMs ?? 0 },
+    replacedRequest: seekRequest,
+  });
+  const [fullScreenRequest, setFullScreenRequest] = useState<SeekRequest | null>(null);
+  const isOverridden = seekRequest && seekRequest !== position.replacedRequest;
+
+  function exitFullScreen(timeMs: number): void {
+    setFullScreenRequest(null);
+    setPosition({ request: { timeMs }, replacedRequest: seekRequest });
+  }
+
+  const { sequence } = content;
+  const stageWidth = window.width - 2 * GUTTER;
+  const pictureHeight = sequence ? (stageWidth * sequence.height) / sequence.width : Infinity;
+  const sharedProps = { content, options, onOptionsChange: setOptions };
+  return (
+    <ThemeProvider isAlwaysDark>
+      <Card style={styles.card}>
+        <SetPlayer
+          {...sharedProps}
+          seekRequest={isOverridden ? seekRequest : position.request}
+          stageHeight={Math.round(Math.min(pictureHeight, window.height * MAX_STAGE_HEIGHT_RATIO))}
+          onToggleFullScreen={(timeMs) => setFullScreenRequest({ timeMs })}
+        />
+      </Card>
+      {fullScreenRequest && (
+        <FullScreenPlayer
+          {...sharedProps}
+          seekRequest={fullScreenRequest}
+          onToggleFullScreen={exitFullScreen}
+        />
+      )}
+    </ThemeProvider>
+  );
+}
+
+interface VideoSectionProps {
+  filmedSet: FilmedSet;
+  /** Its flagged rep is marked on the timeline. */
+  comparison?: Comparison;
+  seekRequest?: SeekRequest;
+}
+
+export function VideoSection({ filmedSet, comparison, seekRequest }: VideoSectionProps): ReactNode {
+  const { set, report, videoUri } = filmedSet;
+  const sequence = useSetKeypoints(set).data;
+
+  if (videoUri === null) {
+    return (
+      <>
+        <SectionHeader title="Video" />
+        <Card style={styles.card}>
+          <VideoNotice
+            title={set.videoFileName === null ? 'No video on this phone' : 'Video file not found'}
+            message={
+              set.videoFileName === null
+                ? 'It was deleted, or left out of a backup. Everything else about the set is kept.'
+                : 'It is no longer in Formline’s storage. Everything else about the set is kept.'
+            }
+          />
+        </Card>
+      </>
+    );
+  }
+
+  const content = {
+    uri: videoUri,
+    durationMs: set.videoDurationMs ?? 0,
+    reps: report?.reps ?? [],
+    flaggedRepIndex:
+      comparison?.result.state === 'flagged' ? comparison.result.worstRepIndex : null,
+    sequence: sequence?.frames.some(({ joints }) => joints) ? sequence : null,
+  };
+  return (
+    <>
+      <SectionHeader title="Video" detail="Stored on this phone" />
+      <VideoCard key={videoUri} content={content} seekRequest={seekRequest} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: 0 } });

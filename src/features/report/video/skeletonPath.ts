@@ -1,0 +1,66 @@
+import { MIN_CONFIDENCE } from '../../../analysis/bodyPose';
+import { findTimeIndex } from '../../../analysis/lists';
+import type { Size } from '../../../figure/overlay/overlayLayout';
+import { lerp } from '../../../figure/vector';
+import type { Joints, KeypointName, PoseSequence } from '../../../pose/poseSequence';
+
+/** Further than this from a tracked frame, the skeleton is not drawn. */
+const MAX_FRAME_DISTANCE_MS = 200;
+
+const BONES: readonly (readonly [KeypointName, KeypointName])[] = [
+  ['leftShoulder', 'rightShoulder'],
+  ['leftHip', 'rightHip'],
+  ...(['left', 'right'] as const).flatMap(
+    (side) =>
+      [
+        [`${side}Ear`, `${side}Shoulder`],
+        [`${side}Shoulder`, `${side}Elbow`],
+        [`${side}Elbow`, `${side}Wrist`],
+        [`${side}Shoulder`, `${side}Hip`],
+        [`${side}Hip`, `${side}Knee`],
+        [`${side}Knee`, `${side}Ankle`],
+        [`${side}Ankle`, `${side}Toe`],
+      ] as const,
+  ),
+];
+
+export interface SkeletonPaths {
+  bones: string;
+  /** Zero-length lines, which a round cap draws as dots. */
+  joints: string;
+}
+
+/** The largest size with the picture's shape that fits in box: what contentFit "contain" shows. */
+export function fitPicture(picture: Size, box: Size): Size {
+  const scale = Math.min(box.width / picture.width, box.height / picture.height);
+  return { width: picture.width * scale, height: picture.height * scale };
+}
+
+/** Returns a function from a time to SVG path data, for a picture that is shown at `size`. */
+export function createSkeletonTracer(
+  sequence: PoseSequence,
+  size: Size,
+): (timeMs: number) => SkeletonPaths {
+  const frames = sequence.frames.flatMap(({ t, joints }) => (joints ? { timeMs: t, joints } : []));
+  return (timeMs) => {
+    const index = findTimeIndex(frames, timeMs);
+    const [first, second = first] = frames
+      .slice(Math.max(0, index - 1), index + 1)
+      .filter((frame) => Math.abs(frame.timeMs - timeMs) <= MAX_FRAME_DISTANCE_MS);
+    if (!first || !second) return { bones: '', joints: '' };
+
+    const fraction =
+      first === second ? 0 : (timeMs - first.timeMs) / (second.timeMs - first.timeMs);
+    const interpolate = (name: keyof Joints, field: 'x' | 'y' | 'confidence'): number =>
+      lerp(first.joints[name][field], second.joints[name][field], fraction);
+    const formatPoint = (name: KeypointName): string =>
+      `${(interpolate(name, 'x') * size.width).toFixed(1)} ${(interpolate(name, 'y') * size.height).toFixed(1)}`;
+    const bones = BONES.filter((bone) =>
+      bone.every((name) => interpolate(name, 'confidence') >= MIN_CONFIDENCE),
+    );
+    return {
+      bones: bones.map(([from, to]) => `M${formatPoint(from)}L${formatPoint(to)}`).join(''),
+      joints: [...new Set(bones.flat())].map((name) => `M${formatPoint(name)}h0.01`).join(''),
+    };
+  };
+}

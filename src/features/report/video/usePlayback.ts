@@ -1,0 +1,103 @@
+import { useEventListener } from 'expo';
+import { useIsFocused } from 'expo-router';
+import { useVideoPlayer, type VideoPlayer, type VideoPlayerStatus } from 'expo-video';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+
+/** Often enough for the skeleton to stay on the picture. */
+const TIME_UPDATE_INTERVAL_SEC = 1 / 30;
+const END_TOLERANCE_MS = 100;
+
+/** A new object asks for a new seek, also to the same time. */
+export interface SeekRequest {
+  timeMs: number;
+}
+
+export interface Playback {
+  player: VideoPlayer;
+  isPlaying: boolean;
+  hasFailed: boolean;
+  getTimeMs(): number;
+  /** Calls listener during playback and after each seek. Returns the unsubscribe function. */
+  subscribeToTime(listener: () => void): () => void;
+  seek(timeMs: number): void;
+  togglePlaying(): void;
+}
+
+// The player is a native object that is driven by assignment.
+function configurePlayer(player: VideoPlayer, properties: Partial<VideoPlayer>): void {
+  Object.assign(player, properties);
+}
+
+/** Keeps the time outside React, so that only what shows it renders as the video plays. */
+function createTimeStore(initialTimeMs: number): Pick<Playback, 'getTimeMs' | 'subscribeToTime'> & {
+  setTimeMs(timeMs: number): void;
+} {
+  const listeners = new Set<() => void>();
+  let currentTimeMs = initialTimeMs;
+  return {
+    getTimeMs: () => currentTimeMs,
+    subscribeToTime(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    setTimeMs(timeMs) {
+      currentTimeMs = timeMs;
+      listeners.forEach((listener) => listener());
+    },
+  };
+}
+
+export function usePlayback(uri: string, seekRequest: SeekRequest, playbackRate: number): Playback {
+  const player = useVideoPlayer(uri, (newPlayer) =>
+    // Any other mode would stop the lifter's music.
+    configurePlayer(newPlayer, { muted: true, audioMixingMode: 'mixWithOthers' }),
+  );
+  const [{ setTimeMs, ...timeStore }] = useState(() => createTimeStore(seekRequest.timeMs));
+  const [isPlaying, setIsPlaying] = useState(false);
+  const [status, setStatus] = useState<VideoPlayerStatus>(player.status);
+  const hasLoaded = useRef(false);
+
+  function seek(timeMs: number): void {
+    configurePlayer(player, { currentTime: timeMs / 1000 });
+    setTimeMs(timeMs);
+  }
+
+  useEventListener(player, 'statusChange', (event) => {
+    setStatus(event.status);
+    // A seek may be dropped while the file is still being opened.
+    if (event.status === 'readyToPlay' && !hasLoaded.current) seek(timeStore.getTimeMs());
+    hasLoaded.current ||= event.status === 'readyToPlay';
+  });
+  useEventListener(player, 'playingChange', (event) => {
+    setIsPlaying(event.isPlaying);
+    if (!event.isPlaying) setTimeMs(player.currentTime * 1000);
+  });
+  useEventListener(player, 'timeUpdate', (event) => setTimeMs(event.currentTime * 1000));
+
+  // A layout effect, because the player is released before passive effects are cleaned up.
+  useLayoutEffect(() => {
+    if (!isPlaying) return;
+    configurePlayer(player, { timeUpdateEventInterval: TIME_UPDATE_INTERVAL_SEC });
+    return () => configurePlayer(player, { timeUpdateEventInterval: 0 });
+  }, [player, isPlaying]);
+  useEffect(() => configurePlayer(player, { playbackRate }), [player, playbackRate]);
+  useEffect(() => {
+    player.pause();
+    configurePlayer(player, { currentTime: seekRequest.timeMs / 1000 });
+    setTimeMs(seekRequest.timeMs);
+  }, [player, seekRequest, setTimeMs]);
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) player.pause();
+  }, [player, isFocused]);
+
+  function togglePlaying(): void {
+    if (isPlaying) return player.pause();
+    // Neither phone's player starts again from its end.
+    const remainingMs = player.duration * 1000 - timeStore.getTimeMs();
+    if (player.duration > 0 && remainingMs < END_TOLERANCE_MS) seek(0);
+    player.play();
+  }
+
+  return { ...timeStore, player, isPlaying, hasFailed: status === 'error', seek, togglePlaying };
+}

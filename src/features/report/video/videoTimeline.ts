@@ -1,0 +1,47 @@
+import type { Rep } from '../../../analysis/setReport';
+
+/** Just after a rep starts, Previous goes to the rep before and not to this one's start again. */
+const RESTART_WINDOW_MS = 600;
+/** A player reports a time a little short of the one that it was sent to. */
+const SEEK_TOLERANCE_MS = 50;
+
+/** The latest rep that has started by timeMs; undefined before the first. */
+export function findRepAt(reps: readonly Rep[], timeMs: number): Rep | undefined {
+  return reps.filter((rep) => rep.startMs <= timeMs + SEEK_TOLERANCE_MS).at(-1);
+}
+
+export function findNextRep(reps: readonly Rep[], timeMs: number): Rep | undefined {
+  return reps[(findRepAt(reps, timeMs)?.index ?? -1) + 1];
+}
+
+export function findPreviousRep(reps: readonly Rep[], timeMs: number): Rep | undefined {
+  return findRepAt(reps, timeMs - RESTART_WINDOW_MS);
+}
+
+export interface TimelineSegment {
+  startMs: number;
+  endMs: number;
+}
+
+/** One segment per rep, each lasting until the next; without reps, one for the whole video. */
+export function listSegments(reps: readonly Rep[], durationMs: number): TimelineSegment[] {
+  if (reps.length === 0) return [{ startMs: 0, endMs: durationMs }];
+  return reps.map(({ index, startMs, endMs }) => ({
+    startMs,
+    endMs: reps[index + 1]?.startMs ?? endMs,
+  }));
+}
+
+/** Segments are drawn equally wide, so a time maps to the timeline through its segment. */
+export function toTimelineFraction(segments: readonly TimelineSegment[], timeMs: number): number {
+  const getPlayedFraction = ({ startMs, endMs }: TimelineSegment): number =>
+    Math.max(0, Math.min(1, (timeMs - startMs) / (endMs - startMs || 1)));
+  return segments.reduce((sum, segment) => sum + getPlayedFraction(segment), 0) / segments.length;
+}
+
+export function toTimeMs(segments: readonly TimelineSegment[], fraction: number): number {
+  const position = Math.max(0, Math.min(1, fraction)) * segments.length;
+  const index = Math.min(segments.length - 1, Math.floor(position));
+  const { startMs = 0, endMs = 0 } = segments[index] ?? {};
+  return startMs + (position - index) * (endMs - startMs);
+}

@@ -1,0 +1,90 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import LoaderCircle from 'lucide-react-native/icons/loader-circle';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { ExerciseId } from '../../exercises/identifiers';
+import { useServices } from '../../services/ServicesContext';
+import { StillFigure } from '../figure/StillFigure';
+import { CARD_GAP, GUTTER, SPACING } from '../theme/tokens';
+import { Icon } from './Icon';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+import { TickGauge } from './TickGauge';
+
+const MAX_GAUGE_WIDTH = 350;
+/** Height of the bars, numeral and steps around the gauge. */
+const RESERVED_HEIGHT = 400;
+const ILLUSTRATION_ASPECT_RATIO = 350 / 290;
+
+const STEP_STYLES = {
+  done: { icon: CircleCheck, color: 'accent' },
+  active: { icon: LoaderCircle, color: 'textPrimary' },
+  waiting: { icon: CircleDashed, color: 'textSecondary' },
+} as const;
+
+interface AnalysisProgressProps {
+  exerciseId: ExerciseId;
+  percent: number;
+  steps: readonly { text: string; state: keyof typeof STEP_STYLES }[];
+}
+
+/** The content of a Screen while a video is read. It keeps the phone awake, which would pause that. */
+export function AnalysisProgress({ exerciseId, percent, steps }: AnalysisProgressProps): ReactNode {
+  const { display } = useServices();
+  useEffect(() => {
+    display.setKeepAwake(true);
+    return () => display.setKeepAwake(false);
+  }, [display]);
+
+  const window = useWindowDimensions();
+  const width = Math.min(
+    MAX_GAUGE_WIDTH,
+    window.width - 2 * GUTTER,
+    (window.height - RESERVED_HEIGHT) * ILLUSTRATION_ASPECT_RATIO,
+  );
+  const height = width / ILLUSTRATION_ASPECT_RATIO;
+  return (
+    <Column align="center" justify="space-evenly" gap={SPACING.md} style={styles.container}>
+      <View style={{ width, height }}>
+        <TickGauge width={width} sectorCount={1} filledCount={percent / 100} />
+        <View style={styles.figure}>
+          <StillFigure exerciseId={exerciseId} width={width * 0.64} height={height * 0.8} />
+        </View>
+      </View>
+      <Column
+        accessible
+        role="progressbar"
+        aria-label="Analysing on this phone"
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        align="center"
+      >
+        <Row align="baseline">
+          <Text preset="numeralXL">{percent}</Text>
+          <Text preset="numeralM" color="textSecondary">
+            %
+          </Text>
+        </Row>
+        <Text color="textSecondary" align="center">
+          Analysing on this phone
+        </Text>
+      </Column>
+      <Column gap={CARD_GAP}>
+        {steps.map(({ text, state }) => (
+          <Row key={text} gap={CARD_GAP}>
+            <Icon {...STEP_STYLES[state]} size={18} />
+            <Text color={state === 'waiting' ? 'textSecondary' : 'textPrimary'}>{text}</Text>
+          </Row>
+        ))}
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  figure: { position: 'absolute', bottom: 0, alignSelf: 'center' },
+});

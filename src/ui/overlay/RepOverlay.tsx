@@ -1,0 +1,140 @@
+import { Canvas, Picture } from '@shopify/react-native-skia';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import { formatValue } from '../../analysis/formatValue';
+import type { AnnotationLabel } from '../../figure/overlay/annotation';
+import type { Comparison } from '../../figure/overlay/comparison';
+import { layOutOverlay, type Size } from '../../figure/overlay/overlayLayout';
+import type { OverlayScene } from '../../figure/overlay/overlayScene';
+import { clamp, smoothstep } from '../../figure/vector';
+import { Text } from '../components/Text';
+import { getFigureRenderer } from '../figure/getFigureRenderer';
+import { recordPicture } from '../figure/recordPicture';
+import { useFigurePalette } from '../figure/useFigurePalette';
+import { useTheme } from '../theme/useTheme';
+import { drawOverlay } from './drawOverlay';
+import { createAnnotationStyle, getSubjectColor } from './overlayStyle';
+
+const SEPARATION_DURATION_MS = 600;
+const SWEEP_DURATION_MS = 350;
+/** Below this width the values use the smaller numerals. */
+const MIN_LARGE_LABEL_WIDTH = 350;
+const CHARACTER_SIZES = {
+  numeralM: { width: 15, height: 36 },
+  numeralS: { width: 10, height: 24 },
+  footnote: { width: 7, height: 14 },
+};
+/** The text box is wider than its estimated text by this much on each side, so that it never wraps. */
+const LABEL_SLACK = 12;
+
+type LabelRole = AnnotationLabel['role'];
+
+function formatLabel({ result, subject, reference }: Comparison, role: LabelRole): string {
+  const value = { zero: 0, subject: subject.value, reference: reference?.value }[role];
+  return formatValue(value ?? 0, result.unit);
+}
+
+function getLabelPreset(role: LabelRole, width: number): keyof typeof CHARACTER_SIZES {
+  if (role === 'zero') return 'footnote';
+  return width < MIN_LARGE_LABEL_WIDTH ? 'numeralS' : 'numeralM';
+}
+
+interface RepOverlayProps extends Size {
+  scene: OverlayScene;
+  comparison: Comparison;
+  /** The top left corner to keep clear. */
+  legendSize?: Size;
+  phase: SharedValue<number>;
+  focus: SharedValue<number>;
+}
+
+/** Both reps with their annotation. It animates on the UI thread, with no render per frame. */
+export function RepOverlay({
+  scene,
+  comparison,
+  width,
+  height,
+  legendSize,
+  phase,
+  focus,
+}: RepOverlayProps): ReactNode {
+  const renderer = getFigureRenderer();
+  const palette = useFigurePalette();
+  const { colors } = useTheme();
+  const subjectColor = getSubjectColor(comparison);
+  const drawing = useMemo(() => {
+    const getLabelSize = (role: LabelRole): Size => {
+      const character = CHARACTER_SIZES[getLabelPreset(role, width)];
+      return { ...character, width: character.width * formatLabel(comparison, role).length };
+    };
+    const layout = layOutOverlay(scene, { width, height, legendSize, getLabelSize });
+    return { scene, layout, palette, style: createAnnotationStyle(colors, subjectColor) };
+  }, [scene, comparison, width, height, legendSize, palette, colors, subjectColor]);
+
+  // Under Reduce Motion, Reanimated jumps to the end.
+  const entranceMs = useSharedValue(0);
+  useEffect(() => {
+    const duration = SEPARATION_DURATION_MS + SWEEP_DURATION_MS;
+    entranceMs.set(0);
+    entranceMs.set(withTiming(duration, { duration, easing: Easing.linear }));
+  }, [entranceMs, scene]);
+  const sweep = useDerivedValue(() =>
+    clamp((entranceMs.get() - SEPARATION_DURATION_MS) / SWEEP_DURATION_MS, 0, 1),
+  );
+
+  const picture = useDerivedValue(() => {
+    const motion = {
+      phase: phase.get(),
+      focus: focus.get(),
+      separation: smoothstep(0, SEPARATION_DURATION_MS, entranceMs.get()),
+      sweep: sweep.get(),
+    };
+    return recordPicture(renderer, { width, height }, (canvas) =>
+      drawOverlay(canvas, renderer, drawing, motion),
+    );
+  });
+  const labelStyle = useAnimatedStyle(() => ({
+    opacity: sweep.get() * smoothstep(0.8, 1, focus.get()),
+  }));
+
+  const labelColors = {
+    zero: 'textSecondary',
+    reference: 'accent',
+    subject: subjectColor,
+  } as const;
+  return (
+    <View aria-hidden style={{ width, height, pointerEvents: 'none' }}>
+      <Canvas style={{ width, height }}>
+        <Picture picture={picture} />
+      </Canvas>
+      <Animated.View style={[StyleSheet.absoluteFill, labelStyle]}>
+        {drawing.layout.labels.map(({ role, left, top, width: labelWidth }) => (
+          <Text
+            key={role}
+            preset={getLabelPreset(role, width)}
+            color={labelColors[role]}
+            align="center"
+            maxFontScale={1}
+            style={{
+              position: 'absolute',
+              top,
+              left: left - LABEL_SLACK,
+              width: labelWidth + 2 * LABEL_SLACK,
+            }}
+          >
+            {formatLabel(comparison, role)}
+          </Text>
+        ))}
+      </Animated.View>
+    </View>
+  );
+}

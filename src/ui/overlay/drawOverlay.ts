@@ -1,0 +1,74 @@
+'worklet';
+
+import type { SkCanvas } from '@shopify/react-native-skia';
+
+import { getPoseAtPhase, interpolatePoses } from '../../figure/overlay/interpolatePoses';
+import type { OverlayLayout } from '../../figure/overlay/overlayLayout';
+import type { OverlayScene } from '../../figure/overlay/overlayScene';
+import type { FigureCamera } from '../../figure/projection';
+import { lerp } from '../../figure/vector';
+import { drawFigure, drawFigureContour } from '../figure/drawFigure';
+import { drawFloorShadow } from '../figure/drawFloor';
+import type { FigurePalette } from '../figure/figurePalette';
+import type { FigureRenderer } from '../figure/figureRenderer';
+import { drawAccents, drawMarks, type AnnotationStyle } from './drawAnnotation';
+
+export interface OverlayDrawing {
+  scene: OverlayScene;
+  layout: OverlayLayout;
+  palette: FigurePalette;
+  style: AnnotationStyle;
+}
+
+/** Each value runs from 0 to 1. */
+export interface OverlayMotion {
+  phase: number;
+  /** 1 is close up on the measured moment, with its annotation; 0 shows the whole rep, without. */
+  focus: number;
+  /** How far the subject has moved from the reference into its own pose. */
+  separation: number;
+  /** How much of the annotation has been drawn. */
+  sweep: number;
+}
+
+export const STILL_MOTION: OverlayMotion = { phase: 0, focus: 1, separation: 1, sweep: 1 };
+
+const CONTOUR_WIDTH = 1.3;
+
+function getCamera({ wideCamera, closeCamera }: OverlayLayout, focus: number): FigureCamera {
+  return {
+    ...closeCamera,
+    originX: lerp(wideCamera.originX, closeCamera.originX, focus),
+    originY: lerp(wideCamera.originY, closeCamera.originY, focus),
+    pointsPerMeter: lerp(wideCamera.pointsPerMeter, closeCamera.pointsPerMeter, focus),
+  };
+}
+
+export function drawOverlay(
+  canvas: SkCanvas,
+  renderer: FigureRenderer,
+  { scene, layout, palette, style }: OverlayDrawing,
+  { phase, focus, separation, sweep }: OverlayMotion,
+): void {
+  const { annotation, highlightedParts } = scene;
+  const camera = getCamera(layout, focus);
+  const reference = scene.referencePoses && getPoseAtPhase(scene.referencePoses, phase);
+  const ownPose = getPoseAtPhase(scene.subjectPoses, phase);
+  const subject =
+    reference && separation < 1 ? interpolatePoses(reference, ownPose, separation) : ownPose;
+  const opacity = focus * focus * Math.min(1, 2 * sweep);
+  const pen = { canvas, skia: renderer.skia, camera, style, opacity, sweep };
+
+  drawFloorShadow(canvas, renderer, subject, camera, palette);
+  if (opacity > 0 && !annotation.isInFront) drawMarks(pen, annotation);
+  if (reference) {
+    drawFigureContour(canvas, renderer, reference, camera, {
+      color: palette.reference,
+      contourWidth: CONTOUR_WIDTH,
+      hasArms: scene.hasReferenceArms,
+    });
+  }
+  drawFigure(canvas, renderer, subject, camera, { palette, highlightedParts });
+  if (opacity > 0 && annotation.isInFront) drawMarks(pen, annotation);
+  if (opacity > 0) drawAccents(pen, annotation);
+}

@@ -1,0 +1,27 @@
+import type { Comparison } from '../../figure/overlay/comparison';
+import { parseColor } from '../figure/figurePalette';
+import { DARK_COLORS, type ColorName, type ThemeColors } from '../theme/colors';
+import type { AnnotationStyle } from './drawAnnotation';
+
+/** Orange is kept for a flagged rep. The best rep is mint, also when it is shown alone. */
+export function getSubjectColor({ isFlagged, reference }: Comparison): ColorName {
+  if (isFlagged) return 'flagged';
+  return reference ? 'textPrimary' : 'accent';
+}
+
+export function createAnnotationStyle(
+  colors: ThemeColors,
+  subjectColor: ColorName,
+): AnnotationStyle {
+  const isFlagged = subjectColor === 'flagged';
+  return {
+    scale: parseColor(colors.outline),
+    reference: parseColor(colors.accent),
+    subject: parseColor(colors[subjectColor]),
+    // The pivot lies on the figure, whose colors barely change with the theme.
+    pivotFill: parseColor(DARK_COLORS.background),
+    pivotRing: parseColor(DARK_COLORS.textPrimary),
+    bandAlpha: isFlagged ? 0.38 : 0.16,
+    edgeWidth: isFlagged ? 4 : 2,
+  };
+}
