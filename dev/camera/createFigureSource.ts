@@ -1,85 +1,33 @@
 import { Skia } from '@shopify/react-native-skia';
 
-import { getExercise } from '../../src/exercises/catalog';
-import type { FilmingSetup } from '../../src/exercises/identifiers';
-import { getRowVisibility } from '../../src/exercises/visibility';
-import { COUNTDOWN_DURATION_MS } from '../../src/features/recording/recordingState';
-import { sampleRepPoses } from '../../src/figure/exercisePose';
-import { fitCamera } from '../../src/figure/fitCamera';
 import { planVideoSampling } from '../../src/pose/trackVideo';
-import { createDemonstrationSet, type DemonstrationSet } from '../figure/demonstrationSet';
 import { createSceneRenderer } from '../figure/sceneRenderer';
-import type { FigureScript } from './figureScenarios';
+import { createFigureSet, type FigureSetOptions } from './createFigureSet';
 import type { FrameSource } from './frameSource';
 
-const PAUSE_MS = 1000;
-const REP_DURATION_MS = 2400;
-/** Longer than the app waits before it ends a hands-free set. */
-const HANDS_FREE_LEAD_OUT_MS = 20_000;
-
-/** Each box, in frame pixels, is where a 390 × 844 screen draws its guide figure. */
-const LAYOUTS = {
-  portrait: { width: 360, height: 640, box: { x: 47, y: 156, width: 266, height: 330 } },
-  landscape: { width: 640, height: 360, box: { x: 60, y: 112, width: 450, height: 170 } },
-};
-/** Puts the ankles of a standing figure below the frame. */
-const TOO_CLOSE_HEIGHT_RATIO = 1.15;
-
-export interface FigureSourceOptions {
-  setup: FilmingSetup;
-  /** Null for an empty room. */
-  script: FigureScript | null;
-  isLandscape: boolean;
-  /** The figure then waits for the countdown, and stays after its last rep. */
-  isHandsFree: boolean;
-}
-
-function listFaults(
-  { exerciseId, cameraAngle }: FilmingSetup,
-  repIndex: number | undefined,
-): { repIndex: number; faultIndex: number }[] {
-  const exercise = getExercise(exerciseId);
-  const faultIndex = exercise.faults.findIndex(
-    ({ metric }) => getRowVisibility(exercise, metric, cameraAngle).state === 'visible',
-  );
-  return repIndex === undefined || faultIndex < 0 ? [] : [{ repIndex, faultIndex }];
-}
-
-function positionFigure(set: DemonstrationSet, options: FigureSourceOptions): DemonstrationSet {
-  const { width, height, box: guideBox } = LAYOUTS[options.isLandscape ? 'landscape' : 'portrait'];
-  const closeHeight = height * TOO_CLOSE_HEIGHT_RATIO - guideBox.y;
-  const closeBox = { x: -width, y: guideBox.y, width: 3 * width, height: closeHeight };
-  const box = options.script?.isTooClose ? closeBox : guideBox;
-  const poses = sampleRepPoses(set.exerciseId).map((pose) => ({ ...pose, equipment: [] }));
-  const camera = fitCamera(poses, set.camera, { ...box, padding: 0 });
-  const originX = options.script ? camera.originX + box.x : -10 * width;
-  return { ...set, width, height, camera: { ...camera, originX, originY: camera.originY + box.y } };
-}
+/** The room is empty for longer than the app waits before it ends a hands-free set. */
+const HANDS_FREE_LEAD_OUT_MS = 25_000;
 
 /** Films the app's own figure. Each frame depends on its timestamp alone. */
-export function createFigureSource(options: FigureSourceOptions): FrameSource {
-  const { setup, script, isHandsFree } = options;
-  const otherAngle = setup.cameraAngle === 'side' ? 'front' : 'side';
-  const isInterrupted = script?.isInterrupted ?? false;
-  const set = createDemonstrationSet({
-    exerciseId: setup.exerciseId,
-    cameraAngle: script?.isAngleWrong ? otherAngle : setup.cameraAngle,
-    repCount: script?.repCount ?? 0,
-    faults: listFaults(setup, script?.faultyRepIndex),
-    leadInMs: isHandsFree ? COUNTDOWN_DURATION_MS + 2 * PAUSE_MS : PAUSE_MS,
-    leadOutMs: PAUSE_MS,
-    repDurationMs: REP_DURATION_MS,
-  });
-  const renderer = createSceneRenderer(Skia, positionFigure(set, options));
-  const leadOutMs = isHandsFree && !isInterrupted ? HANDS_FREE_LEAD_OUT_MS : 0;
+export function createFigureSource(options: FigureSetOptions): FrameSource {
+  const set = createFigureSet(options);
+  const renderer = createSceneRenderer(Skia, set);
+  const roomRenderer = createSceneRenderer(Skia, createFigureSet({ ...options, script: null }));
+  const isInterrupted = options.script?.isInterrupted ?? false;
+  const leadOutMs = options.isHandsFree && !isInterrupted ? HANDS_FREE_LEAD_OUT_MS : 0;
   const { timesMs } = planVideoSampling(set.durationMs + leadOutMs);
   return {
     isLive: false,
     minDurationMs: set.durationMs,
     isInterrupted,
     async *readFrames() {
-      for (const timeMs of timesMs) yield renderer.renderFrame(timeMs);
+      for (const timeMs of timesMs) {
+        yield (timeMs < set.durationMs ? renderer : roomRenderer).renderFrame(timeMs);
+      }
     },
-    dispose: () => renderer.dispose(),
+    dispose() {
+      renderer.dispose();
+      roomRenderer.dispose();
+    },
   };
 }

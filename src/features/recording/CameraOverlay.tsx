@@ -14,7 +14,7 @@ import { CameraControls, type CameraControlsProps } from './CameraControls';
 import { getCaption } from './caption';
 import { ControlScrim } from './ControlScrim';
 import { FadeView } from './FadeView';
-import { GuideArea } from './GuideArea';
+import { GuideArea, isGuideNeeded } from './GuideArea';
 import { ModeSelector } from './ModeSelector';
 import { useTextHiding } from './useTextHiding';
 
@@ -23,6 +23,8 @@ const BANNER_HEIGHT_RATIO = 0.17;
 const MAX_BANNER_WIDTH = 420;
 const CONTROL_COLUMN_WIDTH = 116;
 const ROUNDED_SCREEN_RADIUS = 46;
+/** Dims the picture, so that the pale guide shows against a white wall. */
+const GUIDE_BACKDROP_COLOR = '#00000059';
 
 interface CameraOverlayProps extends CameraControlsProps {
   setup: FilmingSetup;
@@ -39,7 +41,7 @@ function InFrameBorder({ isVisible }: { isVisible: boolean }): ReactNode {
       pointerEvents="none"
       style={[
         StyleSheet.absoluteFill,
-        { borderRadius, borderWidth: 7, borderColor: colors.accent },
+        { zIndex: 2, borderRadius, borderWidth: 7, borderColor: colors.accent },
       ]}
     />
   );
@@ -64,30 +66,28 @@ export function CameraOverlay({ setup, canTrack, ...controls }: CameraOverlayPro
   const bottomPadding = Math.max(insets.bottom, SPACING.md);
   const banner = getBannerContent(state, { exerciseId: setup.exerciseId, canTrack });
 
-  const captionAndMode = (
-    <FadeView
-      isVisible={!isTextHidden}
-      style={
-        isLandscape
-          ? [styles.captionBar, { backgroundColor: colors.background, marginBottom: bottomPadding }]
-          : styles.captionColumn
-      }
+  const isGuideVisible = isGuideNeeded(state);
+  const canSelectMode = state.phase === 'idle' && canTrack;
+
+  const caption = (
+    <Text
+      preset="caption"
+      color="textPrimary"
+      align="center"
+      maxFontScale={isLandscape ? 1.15 : 1.3}
+      style={styles.caption}
     >
-      <Text
-        preset="caption"
-        color="textPrimary"
-        align="center"
-        maxFontScale={1.3}
-        style={styles.caption}
-      >
-        {getCaption(state, { setup, isHandsFree, isLandscape })}
-      </Text>
-      {state.phase === 'idle' && canTrack && <ModeSelector />}
-    </FadeView>
+      {getCaption(state, { setup, isHandsFree, isLandscape })}
+    </Text>
   );
 
   return (
     <View style={[StyleSheet.absoluteFill, isLandscape && styles.row]}>
+      <FadeView
+        isVisible={isGuideVisible}
+        pointerEvents="none"
+        style={[StyleSheet.absoluteFill, { backgroundColor: GUIDE_BACKDROP_COLOR }]}
+      />
       <Pressable aria-label="Hide text" onPress={hideText} style={StyleSheet.absoluteFill} />
       <View
         pointerEvents="box-none"
@@ -109,8 +109,23 @@ export function CameraOverlay({ setup, canTrack, ...controls }: CameraOverlayPro
             />
           )}
         </FadeView>
-        <GuideArea setup={setup} state={state} />
-        {isLandscape && captionAndMode}
+        <GuideArea setup={setup} state={state} isGuideVisible={isGuideVisible} />
+        {isLandscape ? (
+          <FadeView
+            isVisible={!isTextHidden}
+            style={[
+              styles.captionBar,
+              { backgroundColor: colors.background, marginBottom: bottomPadding },
+            ]}
+          >
+            {caption}
+            {canSelectMode && <ModeSelector />}
+          </FadeView>
+        ) : (
+          <FadeView isVisible={canSelectMode && !isTextHidden} style={styles.modeSlot}>
+            <ModeSelector />
+          </FadeView>
+        )}
       </View>
       <View
         pointerEvents="box-none"
@@ -120,8 +135,14 @@ export function CameraOverlay({ setup, canTrack, ...controls }: CameraOverlayPro
             : { paddingHorizontal: SPACING.sm, paddingBottom: bottomPadding + SPACING.xs }
         }
       >
-        <ControlScrim fadingEdge={isLandscape ? 'left' : 'top'} />
-        {!isLandscape && captionAndMode}
+        <FadeView isVisible={!isTextHidden} pointerEvents="none" style={StyleSheet.absoluteFill}>
+          <ControlScrim fadingEdge={isLandscape ? 'left' : 'top'} />
+        </FadeView>
+        {!isLandscape && (
+          <FadeView isVisible={!isTextHidden} pointerEvents="none" style={styles.captionLine}>
+            {caption}
+          </FadeView>
+        )}
         <CameraControls {...controls} isLandscape={isLandscape} isTextHidden={isTextHidden} />
       </View>
       <InFrameBorder isVisible={banner?.kind === 'inFrame' || banner?.kind === 'go'} />
@@ -131,14 +152,15 @@ export function CameraOverlay({ setup, canTrack, ...controls }: CameraOverlayPro
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  stage: { flex: 1, alignItems: 'center', paddingHorizontal: GUTTER },
-  captionColumn: { alignItems: 'center', marginBottom: SPACING.xs },
+  stage: { flex: 1, zIndex: 1, alignItems: 'center', paddingHorizontal: GUTTER },
+  modeSlot: { marginTop: -SPACING.sm },
+  captionLine: { marginBottom: SPACING.sm },
   captionBar: {
     minHeight: MIN_TOUCH_SIZE,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADII.round,
   },
   caption: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },

@@ -6,7 +6,7 @@ import { useTheme } from '../../ui/theme/useTheme';
 
 const FADE_LENGTH = 36;
 /** Text keeps its contrast over a white wall. */
-const OPACITY = 0.88;
+const OPACITY = 0.92;
 
 const EDGES = {
   top: {
@@ -25,7 +25,7 @@ export function ControlScrim({ fadingEdge }: { fadingEdge: keyof typeof EDGES })
   const gradientId = useId();
   const { direction, position } = EDGES[fadingEdge];
   return (
-    <View aria-hidden pointerEvents="none" style={StyleSheet.absoluteFill}>
+    <>
       <View style={[StyleSheet.absoluteFill, { backgroundColor: background, opacity: OPACITY }]} />
       <View style={{ position: 'absolute', ...position }}>
         <Svg width="100%" height="100%">
@@ -38,6 +38,6 @@ export function ControlScrim({ fadingEdge }: { fadingEdge: keyof typeof EDGES })
           <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
         </Svg>
       </View>
-    </View>
+    </>
   );
 }

@@ -15,15 +15,16 @@ const MAX_COUNTDOWN_SIZE = 320;
 interface GuideAreaProps {
   setup: FilmingSetup;
   state: RecordingState;
+  isGuideVisible: boolean;
 }
 
-function isGuideNeeded({ phase, framing, hasRep }: RecordingState): boolean {
+export function isGuideNeeded({ phase, framing, hasRep }: RecordingState): boolean {
   if (phase === 'lifting') return !hasRep && framing !== null && framing.state !== 'inFrame';
   return phase === 'idle' || phase === 'starting' || phase === 'positioning';
 }
 
 /** The space between the banner and the controls, so that neither covers a lying figure. */
-export function GuideArea({ setup, state }: GuideAreaProps): ReactNode {
+export function GuideArea({ setup, state, isGuideVisible }: GuideAreaProps): ReactNode {
   const { colors } = useTheme();
   const [size, setSize] = useState<Size | null>(null);
   const color = state.framing?.state === 'inFrame' ? colors.accent : colors.primary;
@@ -38,7 +39,7 @@ export function GuideArea({ setup, state }: GuideAreaProps): ReactNode {
       style={styles.area}
     >
       {size && (
-        <FadeView isVisible={isGuideNeeded(state)} style={styles.layer}>
+        <FadeView isVisible={isGuideVisible} style={styles.layer}>
           <GuideFigure {...setup} {...size} color={color} />
         </FadeView>
       )}

@@ -26,7 +26,8 @@ export function ModeSelector(): ReactNode {
   const haptics = useHaptics();
   const changeSettings = useChangeSettings();
   return (
-    <Row role="radiogroup" aria-label="Recording mode">
+    <Row role="radiogroup" aria-label="Recording mode" style={styles.group}>
+      <View style={[styles.track, { backgroundColor: colors.background }]} />
       {MODES.map(({ isHandsFree, label, hint }) => {
         const isSelected = isHandsFree === isHandsFreeEnabled;
         return (
@@ -45,7 +46,7 @@ export function ModeSelector(): ReactNode {
               <Text
                 preset="captionStrong"
                 color={isSelected ? 'onPrimary' : 'textPrimary'}
-                maxFontScale={1.5}
+                maxFontScale={1.3}
               >
                 {label}
               </Text>
@@ -58,11 +59,15 @@ export function ModeSelector(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  group: { paddingHorizontal: 3 },
+  // The track is slimmer than the touch targets, to cover less of the picture.
+  track: { position: 'absolute', top: 5, bottom: 5, left: 0, right: 0, borderRadius: RADII.round },
   option: { height: MIN_TOUCH_SIZE, minWidth: 100, justifyContent: 'center' },
   pill: {
     alignItems: 'center',
     paddingHorizontal: SPACING.md,
-    paddingVertical: 5,
+    height: 28,
+    justifyContent: 'center',
     borderRadius: RADII.round,
   },
 });

@@ -16,11 +16,12 @@ export function getCaption(
 ): string {
   const { name, posture } = getExercise(setup.exerciseId);
   if (stopReason) return 'Saving your set';
-  if (phase === 'positioning') return 'Recording · The countdown starts once you are in frame';
+  if (phase === 'positioning') return 'Recording · Counts you in once you are in frame';
   if (phase === 'countdown' || phase === 'lifting') return `Recording · ${name}`;
-  if (isHandsFree) return 'Press Record and walk in. It stops when you finish.';
+  if (isHandsFree) return 'Press Record and walk in. It stops by itself.';
 
   const isBodyWide = (posture === 'prone' || posture === 'supine') && setup.cameraAngle === 'side';
-  const hint = isBodyWide && !isLandscape ? 'Turn the phone sideways' : 'Tap anywhere to hide text';
-  return `${name} · ${CAMERA_ANGLE_LABELS[setup.cameraAngle]} · ${hint}`;
+  const hint = isBodyWide && !isLandscape ? 'Turn the phone sideways' : 'Tap to hide text';
+  const unbrokenHint = hint.replace(/ /g, '\u00A0');
+  return `${name} · ${CAMERA_ANGLE_LABELS[setup.cameraAngle]} · ${unbrokenHint}`;
 }
