@@ -1,7 +1,7 @@
 import { getProgress, type Cycle } from '../../src/analysis/cycle';
 import { detectReps } from '../../src/analysis/detectReps';
 import { findTimeIndex, getItem } from '../../src/analysis/lists';
-import { createMeasuringContext } from '../../src/analysis/measureRow';
+import { createMeasuringContext } from '../../src/analysis/measuringContext';
 import { sampleSequence, type Sample } from '../../src/analysis/poseSampler';
 import { clamp } from '../../src/analysis/statistics';
 import { getExercise } from '../../src/exercises/catalog';
@@ -24,8 +24,8 @@ export function createFaultAdder(sequence: PoseSequence, setup: FilmingSetup): F
   const exercise = getExercise(setup.exerciseId);
   const samples = sampleSequence(sequence, exercise);
   const { reps } = detectReps(samples, exercise);
-  const { view, lengths } = createMeasuringContext(exercise, setup.cameraAngle, reps);
-  const xFactor = sequence.width * view.xScale;
+  const context = createMeasuringContext(exercise, setup.cameraAngle, reps);
+  const xFactor = sequence.width * context.view.xScale;
 
   return (row, repIndices) => {
     const sign = row.faultDirection === 'lower' ? -1 : 1;
@@ -41,7 +41,7 @@ export function createFaultAdder(sequence: PoseSequence, setup: FilmingSetup): F
         const keypoint = joints[name];
         return { ...keypoint, x: keypoint.x * xFactor, y: -keypoint.y * sequence.height };
       });
-      POSE_EDITS[row.measurementId]?.(points, fullAmount * weight, lengths);
+      POSE_EDITS[row.measurementId]?.(points, fullAmount * weight, context);
       return createJoints((name) => {
         const point = points[name];
         return { ...point, x: point.x / xFactor, y: -point.y / sequence.height };

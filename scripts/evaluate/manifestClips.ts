@@ -32,7 +32,7 @@ export async function loadManifestClips(manifestPath: string): Promise<Clip[]> {
   assertReadableFile(manifestPath);
   const entries = parseManifest(readFileSync(manifestPath, 'utf8'));
   if (entries instanceof type.errors) {
-    throw new InputError(`${manifestPath} is not a manifest: ${entries[0]?.message}`);
+    throw new InputError(`${manifestPath} is not a manifest: ${entries.summary.split('\n')[0]}`);
   }
 
   const trackerHash = hashSources(TRACKER_DIRECTORIES);

@@ -1,11 +1,11 @@
-import type { SegmentLengths } from '../../src/analysis/bodyView';
 import { DEGREES_PER_RADIAN } from '../../src/analysis/geometry';
+import type { MeasuringContext } from '../../src/analysis/measuringContext';
 import { clamp } from '../../src/analysis/statistics';
 import type { PoseMeasurementId } from '../../src/exercises/measurements';
 import { KEYPOINT_NAMES, type Joints, type Keypoint } from '../../src/pose/poseSequence';
 
 /** Changes `points`, which are in pixels with y up and +x forward, by `amount` of a measurement. */
-type PoseEdit = (points: Joints, amount: number, lengths: SegmentLengths) => void;
+type PoseEdit = (points: Joints, amount: number, context: MeasuringContext) => void;
 
 interface Position {
   x: number;
@@ -60,15 +60,18 @@ function createTiltEdit(bodyPart: 'Shoulder' | 'Wrist'): PoseEdit {
 /** The lean, depth, knee path and symmetry faults that can be added to real keypoints. */
 export const POSE_EDITS: Partial<Record<PoseMeasurementId, PoseEdit>> = {
   trunkLean: leanTrunk,
-  hipAngle: (points, angleDeg, lengths) => leanTrunk(points, -angleDeg, lengths),
-  thighAngle: (points, angleDeg) => {
+  hipAngle: (points, angleDeg, context) => leanTrunk(points, -angleDeg, context),
+  thighAngle: (points, angleDeg, { view: { isSplitStance } }) => {
     const hip = getCenter(points.leftHip, points.rightHip);
     const raisedHip = { ...hip };
-    rotatePoints([raisedHip], getCenter(points.leftKnee, points.rightKnee), angleDeg);
+    // In a split stance the thigh that is measured is that of the front leg.
+    const { leftKnee, rightKnee } = points;
+    const frontKnee = leftKnee.y > rightKnee.y ? leftKnee : rightKnee;
+    rotatePoints([raisedHip], isSplitStance ? frontKnee : getCenter(leftKnee, rightKnee), angleDeg);
     const moved = [...selectPoints(points, UPPER_BODY), points.leftHip, points.rightHip];
     shiftPoints(moved, raisedHip.x - hip.x, raisedHip.y - hip.y);
   },
-  armElevation: (points, angleDeg, { upperArm }) => {
+  armElevation: (points, angleDeg, { lengths: { upperArm } }) => {
     for (const side of SIDES) {
       const elbow = points[`${side}Elbow`];
       const sine = clamp((elbow.y - points[`${side}Shoulder`].y) / upperArm, -1, 1);
@@ -82,9 +85,9 @@ export const POSE_EDITS: Partial<Record<PoseMeasurementId, PoseEdit>> = {
       rotatePoints(arm, points[`${side}Shoulder`], angleDeg);
     }
   },
-  pullDistance: (points, percent, { arm }) =>
+  pullDistance: (points, percent, { lengths: { arm } }) =>
     shiftPoints(selectPoints(points, /Elbow|Wrist/), 0, (arm * percent) / 100),
-  kneeNarrowing: ({ leftKnee, rightKnee }, percent, { thigh }) => {
+  kneeNarrowing: ({ leftKnee, rightKnee }, percent, { lengths: { thigh } }) => {
     const dx = (Math.sign(rightKnee.x - leftKnee.x) * thigh * percent) / 100;
     shiftPoints([leftKnee], dx, 0);
     shiftPoints([rightKnee], -dx, 0);

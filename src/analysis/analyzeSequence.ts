@@ -8,18 +8,23 @@ import {
 } from '../exercises/identifiers';
 import { getRowVisibility } from '../exercises/visibility';
 import type { PoseSequence } from '../pose/poseSequence';
-import type { Cycle } from './cycle';
-import { detectReps } from './detectReps';
+
+import { detectReps, type RepDetection } from './detectReps';
 import { measureFemurTibiaSample } from './femurTibia';
 import { findMaximum } from './lists';
-import { createMeasuringContext } from './measureRow';
+
 import { measurePoseRows, type UnmeasuredRow } from './measureSet';
-import { measureLowering } from './measureTempo';
-import { createEmptyResult, createNotVisibleResult, createPoseResult } from './metricResults';
+import { createMeasuringContext } from './measuringContext';
+import {
+  createEmptyResult,
+  createNotVisibleResult,
+  createPoseResult,
+  createUntrackedResult,
+} from './metricResults';
 import { sampleSequence } from './poseSampler';
 import { rankReps, type Ranking } from './ranking';
 import type { FailureReason, MetricResult, SetReport } from './setReport';
-import { createConsistencyResult, createTempoResult, createTempoRow } from './signalResults';
+import { createConsistencyResult, createTempoResult, measureTempoRow } from './signalResults';
 
 export interface AnalysisOptions extends FilmingSetup {
   /** The lifter's mean ratio, once getUsableFemurTibiaRatio gives one. */
@@ -35,7 +40,8 @@ export function analyzeSequence(sequence: PoseSequence, options: AnalysisOptions
   const samples = sampleSequence(sequence, exercise);
   if (samples.length < MIN_PERSON_SAMPLE_COUNT) return createFailedReport('noPerson');
 
-  const { reps, unfinishedAttempt } = detectReps(samples, exercise);
+  const detection = detectReps(samples, exercise);
+  const { reps, unfinishedAttempt } = detection;
   const unfinishedAttemptMs = unfinishedAttempt?.start.timeMs ?? null;
   if (reps.length === 0) {
     const isBlocked = Boolean(exercise.blockedAngles?.[cameraAngle]);
@@ -45,7 +51,7 @@ export function analyzeSequence(sequence: PoseSequence, options: AnalysisOptions
   const { metrics, scores, bestRepIndex, worstRepIndex } = compareReps(
     exercise,
     cameraAngle,
-    reps,
+    detection,
     femurTibiaRatio,
   );
   const hasVisibleRow = metrics.some((row) => row.repValues.some((value) => value !== null));
@@ -87,17 +93,14 @@ function createFailedReport(failureReason: FailureReason): SetReport {
 function compareReps(
   exercise: Exercise,
   cameraAngle: CameraAngle,
-  reps: readonly Cycle[],
+  { reps, noisePercent }: RepDetection,
   femurTibiaRatio: number | null,
 ): Ranking & { metrics: MetricResult[] } {
   const context = createMeasuringContext(exercise, cameraAngle, reps);
   const poseRows = measurePoseRows(context, cameraAngle, reps, femurTibiaRatio);
   const measuredRows = poseRows.filter((row) => row.state === 'measured');
-  const lowerings = reps.map((rep) => measureLowering(exercise, rep));
-  const ranking = rankReps(
-    measuredRows.length > 0 ? measuredRows : [createTempoRow(lowerings)],
-    reps.length,
-  );
+  const tempoRow = measureTempoRow(exercise, reps);
+  const ranking = rankReps(measuredRows.length > 0 ? measuredRows : [tempoRow], reps.length);
 
   const metrics = METRICS.map((metric) => {
     const visibility = getRowVisibility(exercise, metric, cameraAngle);
@@ -106,11 +109,11 @@ function compareReps(
       return createNotVisibleResult(exercise, metric, { ...visibility, isDueToAngle: true });
     }
     const row = poseRows.find((candidate) => candidate.metric === metric);
-    if (row?.state === 'measured') return createPoseResult(exercise, row, reps, ranking.scores);
+    if (row?.state === 'measured') return createPoseResult(exercise, row, ranking.scores);
     if (row) return createUnmeasuredResult(exercise, cameraAngle, row);
     return metric === 'tempo'
-      ? createTempoResult(exercise, lowerings, ranking.scores)
-      : createConsistencyResult(exercise, reps, ranking.bestRepIndex);
+      ? createTempoResult(exercise, tempoRow, ranking.scores, noisePercent)
+      : createConsistencyResult(exercise, reps, ranking.scores, noisePercent);
   });
   return { ...ranking, metrics };
 }
@@ -119,14 +122,14 @@ function compareReps(
 function createUnmeasuredResult(
   exercise: Exercise,
   cameraAngle: CameraAngle,
-  { metric, reason, hiddenBodyPart }: UnmeasuredRow,
+  { metric, hiddenBodyPart }: UnmeasuredRow,
 ): MetricResult {
   const [bestAngle] = exercise.recommendedAngles;
   const isBehindPlates =
     hiddenBodyPart !== null && exercise.loadKind === 'barbell' && cameraAngle === 'side';
   const isShownFromBestAngle = getRowVisibility(exercise, metric, bestAngle).state === 'visible';
   const suggestedAngle = isBehindPlates && isShownFromBestAngle ? bestAngle : null;
-  return createNotVisibleResult(exercise, metric, { reason, suggestedAngle, isDueToAngle: false });
+  return createUntrackedResult(exercise, metric, hiddenBodyPart, suggestedAngle);
 }
 
 /** A pose before tempo and consistency, then a row of the set's worst rep, then the largest. */

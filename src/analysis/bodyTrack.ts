@@ -1,7 +1,7 @@
 import { getExercise } from '../exercises/catalog';
 import type { FilmingSetup } from '../exercises/identifiers';
 import type { FrameSize, PoseSequence } from '../pose/poseSequence';
-import { mapBodyParts, type BodyPoints, type BodyPose, type Point } from './bodyPose';
+import type { BodyPose, Point } from './bodyPose';
 import {
   computeSegmentLengths,
   createBodyView,
@@ -9,7 +9,7 @@ import {
   type BodyView,
   type SegmentLengths,
 } from './bodyView';
-import { interpolatePoint } from './geometry';
+import { interpolatePose } from './geometry';
 import { findTimeIndex, getItem, sliceSpan } from './lists';
 import { sampleSequence } from './poseSampler';
 import type { Rep } from './setReport';
@@ -47,17 +47,7 @@ export function getPoseAt({ poses }: BodyTrack, timeMs: number): BodyPose {
   const index = findTimeIndex(poses, timeMs);
   const next = getItem(poses, Math.min(index, poses.length - 1));
   const previous = poses[index - 1];
-  if (!previous || next.timeMs <= timeMs) return next;
-
-  const fraction = (timeMs - previous.timeMs) / (next.timeMs - previous.timeMs);
-  const interpolate = (from: BodyPoints, to: BodyPoints): BodyPoints =>
-    mapBodyParts((bodyPart) => interpolatePoint(from[bodyPart], to[bodyPart], fraction));
-  return {
-    timeMs,
-    left: interpolate(previous.left, next.left),
-    right: interpolate(previous.right, next.right),
-    center: interpolate(previous.center, next.center),
-  };
+  return previous && timeMs < next.timeMs ? interpolatePose(previous, next, timeMs) : next;
 }
 
 /** Where a point of the track is in the video, as fractions of the frame with y down. */

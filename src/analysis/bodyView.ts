@@ -19,6 +19,7 @@ export interface BodyView {
   rightWeights: Record<BodyPart, number>;
   /** In a split stance the front leg is found in each pose, since the model exchanges the legs. */
   isSplitStance: boolean;
+  isSideView: boolean;
 }
 
 /** Projected lengths in pixels. */
@@ -65,6 +66,7 @@ export function createBodyView(
     xScale: facingSign * (cameraAngle === 'oblique' ? OBLIQUE_X_SCALE : 1),
     rightWeights: mapBodyParts(getRightWeight),
     isSplitStance: exercise.workingLimb === 'leg',
+    isSideView: cameraAngle === 'side',
   };
 }
 
@@ -129,6 +131,11 @@ export function resolvePose(pose: SidedPose, view: BodyView): BodyPose {
   };
   const shoulder = interpolatePoint(left.shoulder, right.shoulder, weights.shoulder);
   const hip = interpolatePoint(left.hip, right.hip, weights.hip);
+  if (view.isSideView) {
+    // The far hip and shoulder are always hidden from the side, and follow from the near ones.
+    shoulder.confidence = Math.max(left.shoulder.confidence, right.shoulder.confidence);
+    hip.confidence = Math.max(left.hip.confidence, right.hip.confidence);
+  }
   const elbow = attach(shoulder, 'shoulder', 'elbow', weights.elbow);
   const knee = attach(hip, 'hip', 'knee', frontLegWeight ?? weights.knee);
   const ankle = attach(knee, 'knee', 'ankle', frontLegWeight ?? weights.ankle);

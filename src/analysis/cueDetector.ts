@@ -4,6 +4,7 @@ import { getRowCue } from '../exercises/labels';
 import { getMeasurement } from '../exercises/measurements';
 import { getVisibleRows, type VisibleRow } from '../exercises/visibility';
 import { MIN_CONFIDENCE } from './bodyPose';
+import { keepSustainedExcesses } from './checkpoints';
 import {
   createCueTarget,
   getFilmingPosition,
@@ -11,22 +12,19 @@ import {
   selectCueReference,
   type CueTarget,
 } from './cueReference';
-import { getPhaseSamples, getProgress, type Cycle } from './cycle';
+import { getProgress, type Cycle } from './cycle';
 import { getStance, isExerciseCycle, isSameStance } from './cycleChecks';
 import { getRowAllowanceDeg } from './femurTibia';
 import { findMaximum } from './lists';
 import type { LiveOptions } from './liveAnalyzer';
 import type { LiveAttempt, LiveRepTracker } from './liveRepTracker';
-import {
-  createMeasuringContext,
-  measureConfidence,
-  measureRow,
-  type MeasuringContext,
-  type Reading,
-} from './measureRow';
-import { measurePoseRows } from './measureSet';
+import { getCheckpoints, measureCheckpoint, type Reading } from './measureRow';
+import { isSteadyRep, measurePoseRows } from './measureSet';
+import { createMeasuringContext, type MeasuringContext } from './measuringContext';
+import { POSE_READERS } from './poseReaders';
 import { computeExcess } from './ranking';
 import type { Cue } from './setReport';
+import { getPhasePoses, isTrustedPose, measureConfidence, measureJitter } from './trackingQuality';
 
 export interface CueDetector {
   /** Call after the tracker completes a rep. */
@@ -78,11 +76,11 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
     }
     const targets = (repCount > 0 ? measurePoseRows(context, cameraAngle, cycles, null) : [])
       .filter((row) => row.state === 'measured')
-      .map(createCueTarget);
+      .map((row) => createCueTarget(row, size));
     return { context, targets, margin: OPENING_MARGINS[repCount - 1] ?? DEFAULT_MARGIN };
   }
 
-  /** In tolerances; 0 when the row cannot be judged now. */
+  /** In tolerances; 0 unless the row has just been measured beyond its tolerance. */
   function measureDeviation(
     { context, targets, margin }: Comparison,
     row: VisibleRow,
@@ -91,18 +89,36 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
   ): number {
     const target = targets.find((candidate) => candidate.metric === row.metric);
     if (!target || !hasReachedPhase(exercise, row, attempt)) return 0;
-    const reading = measureRow(context, row, attempt.cycle);
-    if (!reading) return 0;
+    const { cycle } = attempt;
+    const isUnsigned = POSE_READERS[row.measurementId].origin === 'typicalRep';
+    const readings = getCheckpoints(row.phase).map((liftedFraction) =>
+      measureCheckpoint(context, row, cycle, liftedFraction),
+    );
+    const excesses = readings.map((reading, index) => {
+      const expected = target.checkpoints[index];
+      if (!reading || !expected) return 0;
+      const boneLengths = expected.boneLengths.map((length) => length * size.height);
+      if (!isTrustedPose(row, reading.pose, boneLengths)) return 0;
+      return computeExcess(
+        reading.value,
+        expected.value,
+        isUnsigned ? 'either' : row.faultDirection,
+      );
+    });
+    const recentExcesses = keepSustainedExcesses(excesses).filter((_, index) => {
+      const reading = readings[index];
+      return reading && timeMs - getMeasuredMs(row, cycle, reading, index) <= MAX_CUE_DELAY_MS;
+    });
 
-    const allowanceDeg = getRowAllowanceDeg(exercise, row, femurTibiaRatio);
     const defaultTolerance = getMeasurement(row.measurementId).tolerance;
+    const allowanceDeg = getRowAllowanceDeg(exercise, row, femurTibiaRatio);
     const tolerance = Math.max(target.tolerance, defaultTolerance + allowanceDeg) * margin;
-    const deviation =
-      computeExcess(reading.value, target.reference, row.faultDirection) / tolerance;
-    if (deviation <= 1 || timeMs - getMeasuredMs(row, attempt, reading) > MAX_CUE_DELAY_MS)
-      return 0;
-    const samples = getPhaseSamples(exercise, attempt.cycle, row.phase);
-    return measureConfidence(context, row, samples).mean >= MIN_CONFIDENCE ? deviation : 0;
+    const deviation = Math.max(...recentExcesses) / tolerance;
+    const isCertain =
+      deviation > 1 &&
+      measureConfidence(row, getPhasePoses(context, row, cycle)).mean >= MIN_CONFIDENCE &&
+      isSteadyRep(measureJitter(context, row, cycle), defaultTolerance);
+    return isCertain ? deviation : 0;
   }
 
   function isPartOfSet({ cycle }: LiveAttempt): boolean {
@@ -152,14 +168,17 @@ function hasReachedPhase(exercise: Exercise, { phase }: VisibleRow, attempt: Liv
   return phase !== 'turnaround' && exercise.firstPhase === 'concentric';
 }
 
-function getMeasuredMs({ phase }: VisibleRow, { cycle }: LiveAttempt, reading: Reading): number {
-  if (phase !== 'start' && phase !== 'turnaround') {
-    return Math.max(reading.sample.timeMs, reading.origin?.timeMs ?? 0);
-  }
-  const positionProgress = phase === 'start' ? 0 : 1;
+function getMeasuredMs(
+  { phase }: VisibleRow,
+  cycle: Cycle,
+  { pose, origin }: Reading,
+  checkpointIndex: number,
+): number {
+  if (phase === 'rep' || checkpointIndex > 0) return Math.max(pose.timeMs, origin?.timeMs ?? 0);
+  const positionProgress = pose.timeMs === cycle.start.timeMs ? 0 : 1;
   const departure = cycle.samples.find(
     (sample) =>
-      sample.timeMs > reading.sample.timeMs &&
+      sample.timeMs > pose.timeMs &&
       Math.abs(getProgress(cycle, sample) - positionProgress) > POSITION_RANGE,
   );
   return (departure ?? cycle.end).timeMs;

@@ -5,16 +5,19 @@ import type { SegmentLengths } from './bodyView';
 import { computeMedianStance } from './cycleChecks';
 import { detectReps } from './detectReps';
 import { findMaximum } from './lists';
-import { createMeasuringContext, type MeasuringContext } from './measureRow';
-import { measurePoseRows, type MeasuredRow } from './measureSet';
+import { createMeasuringContext, type MeasuringContext } from './measuringContext';
+import { hasEnoughValues, measurePoseRows, type MeasuredRow } from './measureSet';
+import { POSE_READERS } from './poseReaders';
 import { sampleSequence } from './poseSampler';
 import { computeReference, rankReps } from './ranking';
 import { computeMean } from './statistics';
+import { computeTypicalBoneLengths } from './trackingQuality';
 
 /** What the live cue compares one row with. */
 export interface CueTarget {
   metric: Metric;
-  reference: number;
+  /** One per checkpoint of the row; null where too few reps were measured. */
+  checkpoints: ({ value: number; boneLengths: number[] } | null)[];
   /** Widened by tracking noise, and without the femur allowance. */
   tolerance: number;
 }
@@ -61,12 +64,32 @@ export function summarizeCueReference(
     position: getFilmingPosition(context, sequence),
     amplitude: computeMean(reps.map((rep) => rep.amplitude)) / sequence.height,
     lengths: scaleLengths(context.lengths, 1 / sequence.height),
-    targets: rows.map(createCueTarget),
+    targets: rows.map((row) => createCueTarget(row, sequence)),
   };
 }
 
-export function createCueTarget(row: MeasuredRow): CueTarget {
-  return { metric: row.metric, reference: computeReference(row), tolerance: row.tolerance };
+export function createCueTarget(row: MeasuredRow, size: FrameSize): CueTarget {
+  const isUnsigned = POSE_READERS[row.definition.measurementId].origin === 'typicalRep';
+  const checkpoints = row.checkpoints.map(({ readings }) => {
+    if (!hasEnoughValues(readings)) return null;
+    const measured = readings.filter((reading) => reading !== null);
+    const values = measured.map((reading) => reading.value);
+    const poses = measured.map((reading) => reading.pose);
+    return {
+      // Of two reps the report takes the better as its reference; a cue gives both their say.
+      value:
+        values.length === 2
+          ? computeMean(values)
+          : computeReference({
+              values,
+              faultDirection: isUnsigned ? 'either' : row.faultDirection,
+            }),
+      boneLengths: computeTypicalBoneLengths(row.definition, poses).map(
+        (length) => length / size.height,
+      ),
+    };
+  });
+  return { metric: row.metric, checkpoints, tolerance: row.tolerance };
 }
 
 export function scaleLengths(lengths: SegmentLengths, factor: number): SegmentLengths {

@@ -11,6 +11,7 @@ export interface Cycle {
   samples: Sample[];
   /** Travel of the signal between the start position and the turnaround, in pixels. */
   amplitude: number;
+  bounds: CycleBounds;
 }
 
 /** The turning points around a peak. A valley is null where the recording has none. */
@@ -18,6 +19,9 @@ export interface CycleBounds {
   valleyBefore: Sample | null;
   peak: Sample;
   valleyAfter: Sample | null;
+  /** True when that valley is shared with another rep, so that no walk-in or walk-out is in it. */
+  isAfterRep?: boolean;
+  isBeforeRep?: boolean;
 }
 
 /** The search for a cycle's ends starts where the signal is this fraction above its base. */
@@ -35,9 +39,10 @@ const PLATEAU_FRACTION = 0.04;
 
 export function createCycle(
   samples: readonly Sample[],
-  { valleyBefore, peak, valleyAfter }: CycleBounds,
+  bounds: CycleBounds,
   typicalAmplitude: number,
 ): Cycle {
+  const { valleyBefore, peak, valleyAfter } = bounds;
   const rise = peak.signal - (valleyBefore ?? peak).signal;
   const fall = peak.signal - (valleyAfter ?? peak).signal;
   const peakIndex = findTimeIndex(samples, peak.timeMs);
@@ -45,13 +50,13 @@ export function createCycle(
     samples,
     peakIndex,
     valleyBefore ?? peak,
-    Math.min(rise, Math.max(fall, typicalAmplitude)),
+    bounds.isAfterRep ? rise : Math.min(rise, Math.max(fall, typicalAmplitude)),
   );
   const endIndex = findRestIndex(
     samples,
     peakIndex,
     valleyAfter ?? peak,
-    Math.min(fall, Math.max(rise, typicalAmplitude)),
+    bounds.isBeforeRep ? fall : Math.min(fall, Math.max(rise, typicalAmplitude)),
   );
   const start = getItem(samples, startIndex);
   const end = getItem(samples, endIndex);
@@ -61,6 +66,7 @@ export function createCycle(
     end,
     samples: samples.slice(startIndex, endIndex + 1),
     amplitude: peak.signal - (valleyBefore ? start : end).signal,
+    bounds,
   };
 }
 

@@ -1,4 +1,4 @@
-import type { Exercise } from '../exercises/exercise';
+import type { Exercise, Posture } from '../exercises/exercise';
 import { MIN_CONFIDENCE, type Point } from './bodyPose';
 import { getProgress, type Cycle } from './cycle';
 import { computeDistance, getMidpoint } from './geometry';
@@ -12,6 +12,7 @@ export interface Stance {
   trunkX: number;
   trunkY: number;
   scale: number;
+  shinLength: number;
 }
 
 /** The middle of a cycle is judged, since its ends can run into a walk-in or a walk-out. */
@@ -19,15 +20,22 @@ const CORE_PROGRESS = 0.35;
 
 // Distances below are in trunk lengths.
 
-/** How far the hips may end from where they began. A step is longer. */
-const MAX_HIP_DRIFT = 0.6;
+/** How far the trunk may end from where it began. A step is longer. */
+const MAX_DRIFT = 0.6;
 
 /** How far the anchor may move: this, or ANCHOR_AMPLITUDE_FRACTION of the amplitude if more. */
 const MIN_ANCHOR_LIMIT = 0.3;
 const ANCHOR_AMPLITUDE_FRACTION = 0.7;
 
-/** Least height of the shoulders over the hips in an exercise that is not done lying down. */
-const MIN_UPRIGHT_RISE = 0.2;
+/** Height of the shoulders over the hips at the turnaround. An incline bench can show any. */
+const TRUNK_RISE_RANGES: Record<Posture, { from: number; to: number }> = {
+  upright: { from: 0.2, to: Infinity },
+  seated: { from: 0.2, to: Infinity },
+  hanging: { from: 0.2, to: Infinity },
+  bentOver: { from: -Infinity, to: 0.97 },
+  prone: { from: -Infinity, to: 0.75 },
+  supine: { from: -Infinity, to: Infinity },
+};
 
 /** Least height of the hands over the shoulders with the arms extended in a press or a pull. */
 const MIN_HAND_RISE = 0.2;
@@ -38,19 +46,24 @@ const MAX_STANCE_SHIFT = 1.2;
 /** Equals a trunk turned by 47°, about twice the largest fault. */
 const MAX_TRUNK_SHIFT = 0.8;
 
-/** Walking toward the camera changes the body's size by more than this ratio; leaning does not. */
-const MAX_SCALE_RATIO = 1.45;
+/** Two steps toward a camera that is 3 m away change the body's size by more than this ratio. */
+const MAX_SCALE_RATIO = 1.35;
 
 export function getStance(sample: Sample): Stance {
   const hip = getMidpoint(sample, 'hip');
   const shoulder = getMidpoint(sample, 'shoulder');
-  const { scale } = sample;
+  const { scale, left, right } = sample;
+  const shinLength = Math.max(
+    computeDistance(left.knee, left.ankle),
+    computeDistance(right.knee, right.ankle),
+  );
   return {
     hipX: hip.x,
     hipY: hip.y,
     trunkX: shoulder.x - hip.x,
     trunkY: shoulder.y - hip.y,
     scale,
+    shinLength,
   };
 }
 
@@ -64,6 +77,7 @@ export function computeMedianStance(samples: readonly Sample[]): Stance {
     trunkX: getMedian('trunkX'),
     trunkY: getMedian('trunkY'),
     scale: getMedian('scale'),
+    shinLength: getMedian('shinLength'),
   };
 }
 
@@ -73,12 +87,17 @@ export function isSameStance(stance: Stance, typical: Stance): boolean {
   return (
     hipShift <= typical.scale * MAX_STANCE_SHIFT &&
     trunkShift <= typical.scale * MAX_TRUNK_SHIFT &&
-    isSameScale(stance.scale, typical.scale)
+    isSameSize(stance, typical)
   );
 }
 
-function isSameScale(firstScale: number, secondScale: number): boolean {
-  return Math.max(firstScale / secondScale, secondScale / firstScale) <= MAX_SCALE_RATIO;
+/** A lean foreshortens the trunk alone, and a change of distance scales the shins as well. */
+function isSameSize(first: Stance, second: Stance): boolean {
+  const ratios = [first.scale / second.scale, first.shinLength / second.shinLength];
+  return !(
+    ratios.every((ratio) => ratio > MAX_SCALE_RATIO) ||
+    ratios.every((ratio) => ratio < 1 / MAX_SCALE_RATIO)
+  );
 }
 
 /** False for a cycle of the signal that walking, sitting down or mounting equipment produced. */
@@ -91,10 +110,15 @@ export function isExerciseCycle(exercise: Exercise, cycle: Cycle): boolean {
     scale * MIN_ANCHOR_LIMIT,
     cycle.amplitude * ANCHOR_AMPLITUDE_FRACTION,
   );
-  const hipDrift = Math.abs(getMidpoint(exit, 'hip').x - getMidpoint(entry, 'hip').x);
+  // The model guesses hips that are out of frame, and a lift that has not returned moves the shoulders.
+  const drift = Math.min(
+    ...(['hip', 'shoulder'] as const).map((bodyPart) =>
+      Math.abs(getMidpoint(exit, bodyPart).x - getMidpoint(entry, bodyPart).x),
+    ),
+  );
   return (
-    hipDrift <= scale * MAX_HIP_DRIFT &&
-    isSameScale(entry.scale, exit.scale) &&
+    drift <= scale * MAX_DRIFT &&
+    isSameSize(getStance(entry), getStance(exit)) &&
     computeAnchorTravel(exercise, entry, cycle.turnaround) <= anchorLimit &&
     computeAnchorTravel(exercise, exit, cycle.turnaround) <= anchorLimit &&
     hasExercisePosture(exercise, cycle, scale) &&
@@ -113,8 +137,9 @@ function computeAnchorTravel({ anchor }: Exercise, from: Sample, to: Sample): nu
 
 function hasExercisePosture(exercise: Exercise, cycle: Cycle, scale: number): boolean {
   const { posture, signal } = exercise;
-  const isTrunkUp = posture === 'upright' || posture === 'seated' || posture === 'hanging';
-  if (isTrunkUp && getStance(cycle.turnaround).trunkY < scale * MIN_UPRIGHT_RISE) return false;
+  const trunkRise = getStance(cycle.turnaround).trunkY / cycle.turnaround.scale;
+  const { from, to } = TRUNK_RISE_RANGES[posture];
+  if (trunkRise < from || trunkRise > to) return false;
 
   const signalParts = [signal.bodyPart, signal.origin];
   const isOverhead = signalParts.includes('wrist') && signalParts.includes('shoulder');

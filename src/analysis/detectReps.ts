@@ -4,15 +4,18 @@ import type { FilmingSetup } from '../exercises/identifiers';
 import type { PoseSequence } from '../pose/poseSequence';
 import { createCycle, getProgress, type Cycle, type CycleBounds } from './cycle';
 import { computeMedianStance, getStance, isExerciseCycle, isSameStance } from './cycleChecks';
-import { getItem } from './lists';
+import { getItem, sliceSpan } from './lists';
 import { sampleSequence, type Sample } from './poseSampler';
-import { computeMedian, computeSum } from './statistics';
+import { measureSignalNoise, smoothNoisySignal } from './signalNoise';
+import { computeMean, computeMedian, computeSum } from './statistics';
 import { findTurningPoints } from './turningPoints';
 
 export interface RepDetection {
   reps: Cycle[];
   /** A last attempt that reached the turnaround and never returned. */
   unfinishedAttempt: Cycle | null;
+  /** The signal's noise during the reps, as a percentage of their amplitude. */
+  noisePercent: number;
 }
 
 /** A rep travels at least this fraction of the trunk length, and of the set's typical amplitude. */
@@ -29,6 +32,9 @@ const MIN_REP_DURATION_MS = 400;
 /** A half cycle at an end of the recording counts only when it is about as long as the others. */
 const MIN_HALF_CYCLE_FRACTION = 0.7;
 
+/** Of the lift's top speed. Faster than this, the turnaround was still to come. */
+const MAX_FINAL_SPEED_FRACTION = 0.5;
+
 export function getMinimumTravel(scale: number, typicalAmplitude: number): number {
   return Math.max(scale * MIN_SCALE_FRACTION, typicalAmplitude * MIN_AMPLITUDE_FRACTION);
 }
@@ -39,13 +45,25 @@ export function countReps(sequence: PoseSequence, setup: FilmingSetup): number {
 }
 
 /** A first pass finds the typical amplitude, which sets the threshold of the second. */
-export function detectReps(samples: readonly Sample[], exercise: Exercise): RepDetection {
-  const scale = computeMedian(samples.map((sample) => sample.scale));
+export function detectReps(rawSamples: readonly Sample[], exercise: Exercise): RepDetection {
+  const scale = computeMedian(rawSamples.map((sample) => sample.scale));
+  const samples = smoothNoisySignal(rawSamples, scale);
   const typicalAmplitude = computeTypicalAmplitude(
     findCycles(samples, exercise, scale, 0).filter(hasOutboundHalf),
   );
-  const cycles = removeOtherStances(findCycles(samples, exercise, scale, typicalAmplitude));
-  return selectReps(cycles, exercise, typicalAmplitude);
+  const cycles = removeOtherStances(findCycles(samples, exercise, scale, typicalAmplitude)).map(
+    ({ bounds }, index, kept) => {
+      const isAfterRep = kept[index - 1]?.bounds.valleyAfter === bounds.valleyBefore;
+      const isBeforeRep = kept[index + 1]?.bounds.valleyBefore === bounds.valleyAfter;
+      return createCycle(samples, { ...bounds, isAfterRep, isBeforeRep }, typicalAmplitude);
+    },
+  );
+  const { reps, unfinishedAttempt } = selectReps(cycles, exercise, typicalAmplitude);
+  const noisePercents = reps.map(({ start, end, amplitude }) => {
+    const repSamples = sliceSpan(rawSamples, { fromMs: start.timeMs, toMs: end.timeMs });
+    return (100 * measureSignalNoise(repSamples)) / amplitude;
+  });
+  return { reps, unfinishedAttempt, noisePercent: computeMean(noisePercents) || 0 };
 }
 
 /** The median weighted by amplitude, so that many small jitters do not outvote the reps. */
@@ -135,14 +153,29 @@ function hasReturned(cycle: Cycle): boolean {
   return getProgress(cycle, cycle.end) <= 1 - MIN_RETURN_FRACTION;
 }
 
+/** False when the recording ended in the middle of the lift. */
+function hasSlowedDown({ samples, turnaround, end }: Cycle): boolean {
+  const steps = samples
+    .slice(2)
+    .map((sample, index) => sample.signal - getItem(samples, index).signal);
+  const lastStep = steps[steps.length - 1] ?? 0;
+  return end !== turnaround || lastStep <= Math.max(...steps) * MAX_FINAL_SPEED_FRACTION;
+}
+
 /** A rep is counted by its concentric phase, at whichever end of the movement the set started. */
-function selectReps(cycles: Cycle[], exercise: Exercise, typicalAmplitude: number): RepDetection {
+function selectReps(
+  cycles: Cycle[],
+  exercise: Exercise,
+  typicalAmplitude: number,
+): Omit<RepDetection, 'noisePercent'> {
   const isFullLength = (cycle: Cycle): boolean =>
     cycle.amplitude >= typicalAmplitude * MIN_HALF_CYCLE_FRACTION;
   const attempts = cycles.filter(hasOutboundHalf);
 
   if (exercise.firstPhase === 'concentric') {
-    const reps = attempts.filter((cycle) => hasReturned(cycle) || isFullLength(cycle));
+    const reps = attempts.filter(
+      (cycle) => hasReturned(cycle) || (isFullLength(cycle) && hasSlowedDown(cycle)),
+    );
     return { reps, unfinishedAttempt: null };
   }
 

@@ -1,5 +1,11 @@
 import type { BodyPart } from '../exercises/measurements';
-import type { Point, SidedPose } from './bodyPose';
+import {
+  mapBodyParts,
+  type BodyPoints,
+  type BodyPose,
+  type Point,
+  type SidedPose,
+} from './bodyPose';
 
 export const DEGREES_PER_RADIAN = 180 / Math.PI;
 
@@ -36,4 +42,16 @@ export function interpolatePoint(first: Point, second: Point, fraction: number):
 
 export function getMidpoint(pose: SidedPose, bodyPart: BodyPart): Point {
   return interpolatePoint(pose.left[bodyPart], pose.right[bodyPart], 0.5);
+}
+
+export function interpolatePose(previous: BodyPose, next: BodyPose, timeMs: number): BodyPose {
+  const fraction = (timeMs - previous.timeMs) / (next.timeMs - previous.timeMs);
+  const interpolate = (from: BodyPoints, to: BodyPoints): BodyPoints =>
+    mapBodyParts((bodyPart) => interpolatePoint(from[bodyPart], to[bodyPart], fraction));
+  return {
+    timeMs,
+    left: interpolate(previous.left, next.left),
+    right: interpolate(previous.right, next.right),
+    center: interpolate(previous.center, next.center),
+  };
 }

@@ -107,7 +107,11 @@ export function createLiveRepTracker(exercise: Exercise): LiveRepTracker {
     const peak = isDeparting ? sample : state.highest;
     if (!valleyBefore) return null;
 
-    const cycle = createCycle(samples, { valleyBefore, peak, valleyAfter: sample }, amplitude);
+    const cycle = createCycle(
+      samples,
+      { valleyBefore, peak, valleyAfter: sample, isAfterRep: repCount > 0 },
+      amplitude,
+    );
     const hasTurned = peak.signal - sample.signal >= amplitude * TURN_FRACTION;
     if (cycle.amplitude < amplitude * DEPARTURE_FRACTION) return null;
     if (!hasTurned) cycle.amplitude = Math.max(cycle.amplitude, amplitude);

@@ -1,146 +1,103 @@
-import type { Exercise, RowDefinition } from '../exercises/exercise';
-import type { CameraAngle } from '../exercises/identifiers';
-import { getMeasurement, type BodyPart } from '../exercises/measurements';
+import type { Phase, RowDefinition } from '../exercises/exercise';
 import type { BodyPose, SidedPose } from './bodyPose';
-import {
-  computeSegmentLengths,
-  createBodyView,
-  resolvePose,
-  type BodyView,
-  type SegmentLengths,
-} from './bodyView';
-import { getPhaseSamples, type Cycle } from './cycle';
+import { getLiftedFraction, getPhaseSamples, type Cycle } from './cycle';
+import { interpolatePose } from './geometry';
 import { findMaximum, findMedianItem, getItem } from './lists';
+import type { MeasuringContext } from './measuringContext';
 import { POSE_READERS } from './poseReaders';
-import type { Sample } from './poseSampler';
-import { computeMean } from './statistics';
+import { computeMedianOfThree } from './statistics';
 
-/** What all reps of a set are measured with. */
-export interface MeasuringContext {
-  exercise: Exercise;
-  view: BodyView;
-  lengths: SegmentLengths;
-  /** The start of each rep that the context was made from. */
-  starts: Sample[];
-  getPose(pose: SidedPose): BodyPose;
-}
-
-/** A row's value in one rep. It is the value of a single pose, so that a drawing can equal it. */
+/** A row's value in a single pose, so that a drawing of that pose can equal it. */
 export interface Reading {
   value: number;
-  sample: Sample;
-  origin: Sample | null;
+  pose: BodyPose;
+  /** The pose that `value` is a change from. */
+  origin: BodyPose | null;
 }
 
-export interface Confidence {
-  /** The least confident of the keypoints that the row reads. */
-  bodyPart: BodyPart;
-  mean: number;
+/**
+ * The fractions of the lift at which reps are compared. Comparing like with like finds a fault that
+ * the extreme of the whole phase would hide, such as knees that cave only at the bottom.
+ */
+const LIFT_CHECKPOINTS: Partial<Record<Phase, readonly number[]>> = {
+  earlyConcentric: [0, 0.15, 0.3, 0.45],
+  concentric: [0, 0.15, 0.3, 0.45, 0.6, 0.75, 0.9],
+};
+
+/** A phase outside the lift has one checkpoint, with fraction 0. */
+export function getCheckpoints(phase: Phase): readonly number[] {
+  return LIFT_CHECKPOINTS[phase] ?? [0];
 }
 
-export function createMeasuringContext(
-  exercise: Exercise,
-  cameraAngle: CameraAngle,
-  cycles: readonly Cycle[],
-): MeasuringContext {
-  const samples = cycles.flatMap((cycle) => cycle.samples);
-  const view = createBodyView(exercise, cameraAngle, samples);
-  const resolvedPoses = new WeakMap<SidedPose, BodyPose>();
-  return {
-    exercise,
-    view,
-    lengths: computeSegmentLengths(samples, view),
-    starts: cycles.map((cycle) => cycle.start),
-    getPose(pose) {
-      let resolvedPose = resolvedPoses.get(pose);
-      if (!resolvedPose) resolvedPoses.set(pose, (resolvedPose = resolvePose(pose, view)));
-      return resolvedPose;
-    },
-  };
-}
-
-type ValueReader = (pose: SidedPose) => number;
-
-function createValueReader(
+export function createValueReader(
   context: MeasuringContext,
   row: RowDefinition,
   cycle: Cycle,
-): ValueReader {
+): (pose: BodyPose) => number {
   const { read } = POSE_READERS[row.measurementId];
   const start = context.getPose(cycle.start);
-  return (pose) => read(context.getPose(pose), context.lengths, start);
+  return (pose) => read(pose, context.lengths, start);
 }
 
-/** Null when the row's phase was not filmed in this cycle. */
-export function measureRow(
+/** The reading at one of getCheckpoints(row.phase); null when the cycle does not reach it. */
+export function measureCheckpoint(
   context: MeasuringContext,
   row: RowDefinition,
   cycle: Cycle,
+  liftedFraction: number,
 ): Reading | null {
-  const samples = getPhaseSamples(context.exercise, cycle, row.phase);
-  if (samples.length === 0) return null;
-  const reader = POSE_READERS[row.measurementId];
+  const { exercise } = context;
   const readValue = createValueReader(context, row, cycle);
-  const isPosition = row.phase === 'start' || row.phase === 'turnaround';
+  const toReading = (pose: BodyPose): Reading => ({ value: readValue(pose), pose, origin: null });
+  const readSamples = (samples: readonly SidedPose[]): Reading[] =>
+    samples.map((sample) => toReading(context.getPose(sample)));
 
-  const readings = samples.map((sample) => ({ value: readValue(sample), sample }));
-  const candidates = isPosition
-    ? [findMedianItem(readings, (reading) => reading.value) ?? getItem(readings, 0)]
-    : keepSustained(readings);
-
-  const origin = {
-    none: () => undefined,
-    setStart: () => findMedianItem(context.starts, readValue),
-    repStart: () => cycle.start,
-    minimum: () => findMaximum(candidates, (reading) => -reading.value)?.sample,
-  }[reader.origin ?? 'none']();
-  const originValue = origin ? readValue(origin) : 0;
-  const getChange = ({ value }: { value: number }): number =>
-    reader.isUnsigned ? Math.abs(value - originValue) : value - originValue;
-
-  const faultSign = row.faultDirection === 'lower' ? -1 : 1;
-  const extreme = findMaximum(candidates, (reading) => faultSign * getChange(reading));
-  return extreme
-    ? { value: getChange(extreme), sample: extreme.sample, origin: origin ?? null }
-    : null;
+  if (row.phase === 'rep') return measureExtent(row, readSamples(cycle.samples));
+  if (liftedFraction > 0) {
+    const pose = findLiftedPose(context, cycle, liftedFraction);
+    return pose && toReading(pose);
+  }
+  const liftStart = exercise.firstPhase === 'concentric' ? 'start' : 'turnaround';
+  const position = row.phase in LIFT_CHECKPOINTS ? liftStart : row.phase;
+  const readings = readSamples(getPhaseSamples(exercise, cycle, position));
+  return findMedianItem(readings, (reading) => reading.value) ?? null;
 }
 
-/** The median of each three neighbors, so that the extreme of a span is no single glitch. */
-function keepSustained<Item extends { value: number }>(readings: readonly Item[]): Item[] {
-  if (readings.length < 3) return [...readings];
+/** Interpolated, since a fast lift covers a fifth of its range between two samples. */
+function findLiftedPose(
+  context: MeasuringContext,
+  cycle: Cycle,
+  liftedFraction: number,
+): BodyPose | null {
+  const samples = getPhaseSamples(context.exercise, cycle, 'concentric');
+  const fractions = samples.map((sample) => getLiftedFraction(context.exercise, cycle, sample));
+  const index = fractions.findIndex((fraction) => fraction >= liftedFraction);
+  if (index < 1) return null;
+  const [before, after] = [getItem(samples, index - 1), getItem(samples, index)];
+  const [fromFraction, toFraction] = [getItem(fractions, index - 1), getItem(fractions, index)];
+  const share = (liftedFraction - fromFraction) / (toFraction - fromFraction);
+  const timeMs = Math.round(before.timeMs + (after.timeMs - before.timeMs) * share);
+  return interpolatePose(context.getPose(before), context.getPose(after), timeMs);
+}
+
+/** How far the value moved during the rep, from its start or from its lowest. */
+function measureExtent(row: RowDefinition, readings: readonly Reading[]): Reading | null {
+  const sustained = keepSustained(readings);
+  const highest = findMaximum(sustained, (reading) => reading.value);
+  const origin =
+    POSE_READERS[row.measurementId].origin === 'minimum'
+      ? findMaximum(sustained, (reading) => -reading.value)
+      : readings[0];
+  if (!highest || !origin) return null;
+  return { value: highest.value - origin.value, pose: highest.pose, origin: origin.pose };
+}
+
+/** The median of each three neighbors, so that an extreme is no single glitch. */
+function keepSustained(readings: readonly Reading[]): Reading[] {
   return readings.slice(2).map((third, index) => {
     const first = getItem(readings, index);
     const second = getItem(readings, index + 1);
-    if ((first.value - second.value) * (second.value - third.value) >= 0) return second;
-    return (second.value - first.value) * (first.value - third.value) >= 0 ? first : third;
+    const median = computeMedianOfThree(first.value, second.value, third.value);
+    return [second, first].find((reading) => reading.value === median) ?? third;
   });
-}
-
-/** Mean confidence in `samples` of the weakest keypoint that the row reads. */
-export function measureConfidence(
-  context: MeasuringContext,
-  row: RowDefinition,
-  samples: readonly Sample[],
-): Confidence {
-  const { isTwoSided } = POSE_READERS[row.measurementId];
-  const poses = samples.map(context.getPose);
-  const confidences = getMeasurement(row.measurementId).bodyParts.map((bodyPart) => {
-    const getMean = (side: 'left' | 'right' | 'center'): number =>
-      computeMean(poses.map((pose) => pose[side][bodyPart].confidence)) || 0;
-    const mean = isTwoSided ? Math.min(getMean('left'), getMean('right')) : getMean('center');
-    return { bodyPart, mean };
-  });
-  return findMaximum(confidences, ({ mean }) => -mean) ?? getItem(confidences, 0);
-}
-
-/** How far the filter moved the row's value in each sample of the phase. */
-export function measureJitter(
-  context: MeasuringContext,
-  row: RowDefinition,
-  cycle: Cycle,
-): number[] {
-  const readValue = createValueReader(context, row, cycle);
-  return getPhaseSamples(context.exercise, cycle, row.phase).map((sample) =>
-    Math.abs(readValue(sample.unfiltered) - readValue(sample)),
-  );
 }

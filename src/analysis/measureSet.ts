@@ -1,30 +1,36 @@
-import type { FaultDirection, RowDefinition } from '../exercises/exercise';
+import type { FaultDirection } from '../exercises/exercise';
 import type { CameraAngle, Metric } from '../exercises/identifiers';
-import { BODY_PART_LABELS } from '../exercises/labels';
 import { getMeasurement, type BodyPart } from '../exercises/measurements';
 import { getVisibleRows, type VisibleRow } from '../exercises/visibility';
 import { MIN_CONFIDENCE } from './bodyPose';
-import { getPhaseSamples, type Cycle } from './cycle';
+import { selectCheckpoint, type Checkpoint } from './checkpoints';
+import type { Cycle } from './cycle';
 import { getRowAllowanceDeg } from './femurTibia';
 import { roundValue } from './formatValue';
+import { getCheckpoints, measureCheckpoint, type Reading } from './measureRow';
+import type { MeasuringContext } from './measuringContext';
+import { computeMedian } from './statistics';
 import {
+  computeTypicalBoneLengths,
+  getPhasePoses,
+  isTrustedPose,
   measureConfidence,
   measureJitter,
-  measureRow,
-  type MeasuringContext,
-  type Reading,
-} from './measureRow';
-import { computeMean } from './statistics';
+  widenTolerance,
+} from './trackingQuality';
 
 export interface MeasuredRow {
   state: 'measured';
   metric: Metric;
   definition: VisibleRow;
-  readings: (Reading | null)[];
-  /** The readings, rounded as the report shows them. */
+  /** Every checkpoint's readings, before any origin is subtracted. */
+  checkpoints: Checkpoint[];
+  /** The checkpoint that the report quotes. */
+  quoted: Checkpoint;
+  /** The quoted readings, rounded as the report shows them. */
   values: (number | null)[];
   faultDirection: FaultDirection;
-  /** The default plus allowanceDeg, widened by noiseWidening. */
+  /** The default plus allowanceDeg and noiseWidening. */
   tolerance: number;
   allowanceDeg: number;
   noiseWidening: number;
@@ -33,22 +39,18 @@ export interface MeasuredRow {
 export interface UnmeasuredRow {
   state: 'unmeasured';
   metric: Metric;
-  reason: string;
+  /** Null when the keypoints were seen, but too unsteadily. */
   hiddenBodyPart: BodyPart | null;
 }
 
-/** In a row whose keypoints are tracked on average, one rep below this is still left out. */
-export const MIN_REP_CONFIDENCE = 0.4;
+/** On real footage, the values of alike reps stay within about this many times their jitter. */
+const TOLERANCE_PER_JITTER = 4;
 
-/** A tolerance is at least this many times the mean jitter of its row. */
-const TOLERANCE_PER_JITTER = 5;
-const MAX_NOISE_WIDENING = 1.5;
+/** With fewer of its reps measured, an OK would say too little about the set. */
+const MIN_MEASURED_FRACTION = 0.6;
 
-export const NOISE_REASON = 'Tracking was too unsteady to compare your reps.';
-
-export function formatHiddenReason(bodyPart: BodyPart): string {
-  const label = BODY_PART_LABELS[bodyPart];
-  return `Your ${label} ${label === 'head' ? 'was' : 'were'} hidden or out of frame.`;
+export function hasEnoughValues(values: readonly unknown[]): boolean {
+  return values.filter((value) => value !== null).length >= values.length * MIN_MEASURED_FRACTION;
 }
 
 /** Measures every pose row that cameraAngle shows. */
@@ -69,52 +71,64 @@ function measurePoseRow(
   reps: readonly Cycle[],
   femurTibiaRatio: number | null,
 ): MeasuredRow | UnmeasuredRow {
-  const { exercise } = context;
-  const { metric } = row;
-  const phaseSamples = reps.flatMap((rep) => getPhaseSamples(exercise, rep, row.phase));
-  const confidence = measureConfidence(context, row, phaseSamples);
-  const readings = reps.map((rep) => measureTrackedRow(context, row, rep));
-  const measuredCount = readings.filter((reading) => reading !== null).length;
-  if (confidence.mean < MIN_CONFIDENCE || measuredCount < Math.min(2, reps.length)) {
-    const hiddenBodyPart = confidence.bodyPart;
-    return {
-      state: 'unmeasured',
-      metric,
-      reason: formatHiddenReason(hiddenBodyPart),
-      hiddenBodyPart,
-    };
+  const { metric, faultDirection } = row;
+  const phasePoses = reps.flatMap((rep) => getPhasePoses(context, row, rep));
+  const confidence = measureConfidence(row, phasePoses);
+  if (confidence.mean < MIN_CONFIDENCE) {
+    return { state: 'unmeasured', metric, hiddenBodyPart: confidence.bodyPart };
   }
 
   const { tolerance: defaultTolerance, unit } = getMeasurement(row.measurementId);
-  const jitter = computeMean(reps.flatMap((rep) => measureJitter(context, row, rep)));
-  const noiseTolerance = Math.round(jitter * TOLERANCE_PER_JITTER);
-  if (noiseTolerance > defaultTolerance * MAX_NOISE_WIDENING) {
-    return { state: 'unmeasured', metric, reason: NOISE_REASON, hiddenBodyPart: null };
-  }
+  const jitters = reps.map((rep) => measureJitter(context, row, rep));
+  const noiseTolerance = widenTolerance(
+    defaultTolerance,
+    computeMedian(jitters) * TOLERANCE_PER_JITTER,
+  );
+  if (noiseTolerance === null) return { state: 'unmeasured', metric, hiddenBodyPart: null };
 
-  const allowanceDeg = getRowAllowanceDeg(exercise, row, femurTibiaRatio);
-  const noiseWidening = Math.max(0, noiseTolerance - defaultTolerance - allowanceDeg);
+  const allowanceDeg = getRowAllowanceDeg(context.exercise, row, femurTibiaRatio);
+  const tolerance = Math.max(defaultTolerance + allowanceDeg, noiseTolerance);
+  const checkpoints = getCheckpoints(row.phase).map((liftedFraction) => {
+    const readings = reps.map((rep, repIndex) =>
+      isSteadyRep(jitters[repIndex] ?? 0, defaultTolerance)
+        ? measureCheckpoint(context, row, rep, liftedFraction)
+        : null,
+    );
+    return { liftedFraction, readings: keepTrusted(row, readings) };
+  });
+  const quoted = selectCheckpoint(
+    context,
+    row,
+    checkpoints.filter(({ readings }) => hasEnoughValues(readings)),
+    tolerance,
+  );
+  if (!quoted) return { state: 'unmeasured', metric, hiddenBodyPart: null };
+
   return {
     state: 'measured',
     metric,
     definition: row,
-    readings,
-    values: readings.map((reading) => reading && roundValue(reading.value, unit)),
-    faultDirection: row.faultDirection,
-    tolerance: defaultTolerance + allowanceDeg + noiseWidening,
+    checkpoints,
+    quoted,
+    values: quoted.readings.map((reading) => reading && roundValue(reading.value, unit)),
+    faultDirection,
+    tolerance,
     allowanceDeg,
-    noiseWidening,
+    noiseWidening: tolerance - defaultTolerance - allowanceDeg,
   };
 }
 
-/** The row's reading in one cycle, or null when its keypoints were hidden there. */
-export function measureTrackedRow(
-  context: MeasuringContext,
-  row: RowDefinition,
-  cycle: Cycle,
-): Reading | null {
-  const reading = measureRow(context, row, cycle);
-  if (!reading) return null;
-  const samples = getPhaseSamples(context.exercise, cycle, row.phase);
-  return measureConfidence(context, row, samples).mean >= MIN_REP_CONFIDENCE ? reading : null;
+/** Of the default tolerance. A rep that jitters more had a glitch, whatever the others did. */
+const MAX_REP_JITTER_FRACTION = 0.6;
+
+export function isSteadyRep(jitter: number, defaultTolerance: number): boolean {
+  return jitter <= defaultTolerance * MAX_REP_JITTER_FRACTION;
+}
+
+function keepTrusted(row: VisibleRow, readings: readonly (Reading | null)[]): (Reading | null)[] {
+  const poses = readings.flatMap((reading) => reading?.pose ?? []);
+  const boneLengths = computeTypicalBoneLengths(row, poses);
+  return readings.map((reading) =>
+    reading && isTrustedPose(row, reading.pose, boneLengths) ? reading : null,
+  );
 }

@@ -1,8 +1,8 @@
 import type { Exercise } from '../exercises/exercise';
 import type { CameraAngle, Metric } from '../exercises/identifiers';
 import { getRowMeasurementId } from '../exercises/labels';
-import { getMeasurement } from '../exercises/measurements';
-import { getLiftedFraction, type Cycle } from './cycle';
+import { getMeasurement, type BodyPart } from '../exercises/measurements';
+
 import { roundValue } from './formatValue';
 import type { MeasuredRow } from './measureSet';
 import { compareRow, computeExcess } from './ranking';
@@ -12,6 +12,7 @@ import {
   formatNote,
   formatNotVisibleText,
   formatSingleValueText,
+  formatUntrackedReason,
   getPhaseLabel,
   joinFinding,
 } from './rowText';
@@ -59,29 +60,34 @@ export function createNotVisibleResult(
   };
 }
 
+/** hiddenBodyPart is null when the keypoints were seen, but too unsteadily. */
+export function createUntrackedResult(
+  exercise: Exercise,
+  metric: Metric,
+  hiddenBodyPart: BodyPart | null,
+  suggestedAngle: CameraAngle | null = null,
+): MetricResult {
+  const reason = formatUntrackedReason(hiddenBodyPart);
+  return createNotVisibleResult(exercise, metric, { reason, suggestedAngle, isDueToAngle: false });
+}
+
 export function createPoseResult(
   exercise: Exercise,
   row: MeasuredRow,
-  reps: readonly Cycle[],
+
   scores: readonly number[],
 ): MetricResult {
   const { metric, measurementId, phase } = row.definition;
   const comparison = compareRow(row, scores);
-  const quotedIndex = comparison?.worstRepIndex ?? 0;
-  const quotedRep = reps[quotedIndex];
-  const quotedSample = row.readings[quotedIndex]?.sample;
-  const phaseLabel = getPhaseLabel(
-    exercise,
-    phase,
-    quotedRep && quotedSample ? getLiftedFraction(exercise, quotedRep, quotedSample) : 0,
-  );
+  const { liftedFraction, readings } = row.quoted;
+  const phaseLabel = getPhaseLabel(exercise, phase, liftedFraction);
   const result: MetricResult = {
     ...createEmptyResult(exercise, metric),
     phase: phaseLabel.name,
     tolerance: row.tolerance,
     repValues: row.values,
-    repTimesMs: row.readings.map((reading) => reading?.sample.timeMs ?? null),
-    repOriginTimesMs: row.readings.map((reading) => reading?.origin?.timeMs ?? null),
+    repTimesMs: readings.map((reading) => reading?.pose.timeMs ?? null),
+    repOriginTimesMs: readings.map((reading) => reading?.origin?.timeMs ?? null),
     note: formatNote(row, measurementId),
   };
   if (!comparison) {

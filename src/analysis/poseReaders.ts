@@ -1,5 +1,5 @@
 import type { BodyPart, PoseMeasurementId } from '../exercises/measurements';
-import type { BodyPose, Point } from './bodyPose';
+import { MIN_CONFIDENCE, type BodyPose, type Point } from './bodyPose';
 import type { SegmentLengths } from './bodyView';
 import {
   computeBendDeg,
@@ -11,17 +11,16 @@ import {
 import { clamp } from './statistics';
 
 /**
- * The pose that a value is a change from: the set's typical start, this rep's start, or the pose
- * with the lowest value in the phase.
+ * The pose that a value is a change from: the set's typical start, the typical rep at the same
+ * point of the movement (in either direction), or the pose with the rep's lowest value.
  */
-export type Origin = 'setStart' | 'repStart' | 'minimum';
+type Origin = 'setStart' | 'typicalRep' | 'minimum';
 
 export interface PoseReader {
   /** `start` is the pose at the start of the same rep. */
   read(pose: BodyPose, lengths: SegmentLengths, start: BodyPose): number;
   origin?: Origin;
-  /** Whether a change from the origin counts the same in both directions. */
-  isUnsigned?: boolean;
+
   /** Whether it reads the left and the right keypoints, and not the center ones. */
   isTwoSided?: boolean;
 }
@@ -37,8 +36,7 @@ function createTiltReader(bodyPart: BodyPart): PoseReader {
       const tiltDeg = computeElevationDeg(left[bodyPart], right[bodyPart]);
       return left[bodyPart].x <= right[bodyPart].x ? tiltDeg : -tiltDeg;
     },
-    origin: 'setStart',
-    isUnsigned: true,
+    origin: 'typicalRep',
     isTwoSided: true,
   };
 }
@@ -49,7 +47,7 @@ function computeGap({ left, right }: BodyPose, bodyPart: BodyPart): number {
 
 /** The model moves a hidden ankle about, so only a tracked one can have moved. */
 function computeTrackedTravel(from: Point, to: Point): number {
-  return Math.min(from.confidence, to.confidence) >= 0.5 ? computeDistance(from, to) : 0;
+  return Math.min(from.confidence, to.confidence) >= MIN_CONFIDENCE ? computeDistance(from, to) : 0;
 }
 
 export const POSE_READERS: Record<PoseMeasurementId, PoseReader> = {
@@ -98,7 +96,6 @@ export const POSE_READERS: Record<PoseMeasurementId, PoseReader> = {
           computeTrackedTravel(start.right.ankle, right.ankle),
         )) /
       lengths.shin,
-    origin: 'repStart',
   },
   neckAngle: { read: ({ center }) => computeBendDeg(center.hip, center.shoulder, center.ear) },
   earClearance: {

@@ -2,8 +2,8 @@ import type { Exercise } from '../exercises/exercise';
 import type { FrameSize, PoseFrame, PoseSequence } from '../pose/poseSequence';
 import { mapBodyParts, type BodyPoints, type SidedPose } from './bodyPose';
 import { alignSides, createFramePose } from './framePose';
-import { getItem } from './lists';
-import { computeBodyScale, computeSignal } from './repSignal';
+import { computeBodyScale, createSignalReader } from './repSignal';
+import { computeMedianOfThree } from './statistics';
 
 /** A median-filtered pose in frame pixels, with what segmentation reads from it. */
 export interface Sample extends SidedPose {
@@ -15,63 +15,53 @@ export interface Sample extends SidedPose {
 }
 
 export interface PoseSampler {
-  /** Calls onSample at most 22 times per second of video, one filter radius behind the frames. */
+  /** Calls onSample about 15 times per second of video, one sample behind the frames. */
   addFrame(frame: PoseFrame): void;
-  /** Emits the samples that were waiting for later frames. */
+  /** Emits the last sample. */
   flush(): void;
 }
 
-/** Each side of the median extends to the first frame this far away: 133 ms in all at 15 to 60 fps. */
-const FILTER_RADIUS_MS = 55;
+/** The rate at which saved videos are tracked, so that frame rate changes neither result nor cost. */
+const SAMPLE_INTERVAL_MS = 1000 / 15;
 
-/** Faster frames feed the filter but add no samples, so that cost does not grow with frame rate. */
-const MIN_SAMPLE_INTERVAL_MS = 45;
+/** A frame this much ahead of its time is still taken, since timestamps jitter. */
+const EARLY_MARGIN_MS = 8;
 
-/** Frames further apart than this say nothing about each other. */
-const MAX_FRAME_GAP_MS = 300;
-
-/** Frames kept before the next one to filter; a filter radius at 120 fps. */
-const HISTORY_LENGTH = 7;
+/** A neighbor further away than this would make the median cut off the turnaround. */
+const MAX_NEIGHBOR_GAP_MS = 150;
 
 export function createPoseSampler(
   exercise: Exercise,
   size: FrameSize,
   onSample: (sample: Sample) => void,
 ): PoseSampler {
-  const poses: SidedPose[] = [];
-  let centerIndex = 0;
-  let lastSampleMs = -Infinity;
-  let lastPose: SidedPose | null = null;
+  const readSignal = createSignalReader(exercise);
+  let previous: SidedPose | null = null;
+  let current: SidedPose | null = null;
+  let dueMs = -Infinity;
 
-  function emitSamples(untilMs: number): void {
-    for (; (poses[centerIndex]?.timeMs ?? Infinity) <= untilMs; centerIndex++) {
-      const { timeMs } = getItem(poses, centerIndex);
-      if (timeMs - lastSampleMs < MIN_SAMPLE_INTERVAL_MS) continue;
-      lastSampleMs = timeMs;
-      onSample(createSample(exercise, getFilterWindow(poses, centerIndex)));
-    }
-    for (; centerIndex > HISTORY_LENGTH; centerIndex--) poses.shift();
-  }
-
-  function flush(): void {
-    emitSamples(lastPose?.timeMs ?? -Infinity);
-    poses.length = 0;
-    centerIndex = 0;
+  function emitSample(next: SidedPose | null): void {
+    if (!current) return;
+    const pose = previous && next ? filterPose(previous, current, next) : current;
+    const { timeMs, left, right } = pose;
+    const scale = computeBodyScale(pose);
+    onSample({ timeMs, left, right, signal: readSignal(pose), scale, unfiltered: current });
   }
 
   function addFrame({ t, joints }: PoseFrame): void {
-    if (!joints || (lastPose && t <= lastPose.timeMs)) return;
-    const pose = createFramePose(t, joints, size);
-    if (lastPose) {
-      if (t - lastPose.timeMs > MAX_FRAME_GAP_MS) flush();
-      alignSides(pose, lastPose);
-    }
-    lastPose = pose;
-    poses.push(pose);
-    emitSamples(t - FILTER_RADIUS_MS);
+    if (!joints || t < dueMs - EARLY_MARGIN_MS) return;
+    // Keeping to the schedule gives 15 samples a second from 20 or 24 frames too.
+    const isOnSchedule = t > dueMs && t - dueMs < SAMPLE_INTERVAL_MS * 0.6;
+    dueMs = (isOnSchedule ? dueMs : t) + SAMPLE_INTERVAL_MS;
+
+    const next = createFramePose(t, joints, size);
+    if (current) alignSides(next, current);
+    emitSample(next);
+    previous = current;
+    current = next;
   }
 
-  return { addFrame, flush };
+  return { addFrame, flush: () => emitSample(null) };
 }
 
 export function sampleSequence(sequence: PoseSequence, exercise: Exercise): Sample[] {
@@ -82,50 +72,25 @@ export function sampleSequence(sequence: PoseSequence, exercise: Exercise): Samp
   return samples;
 }
 
-/** The window is symmetric, so that the median does not shift a steady movement in time. */
-function getFilterWindow(poses: readonly SidedPose[], centerIndex: number): SidedPose[] {
-  const centerMs = getItem(poses, centerIndex).timeMs;
-  const maxRadius = Math.min(centerIndex, poses.length - 1 - centerIndex);
-  let radius = 0;
-  while (
-    radius < maxRadius &&
-    getItem(poses, centerIndex + radius).timeMs - centerMs < FILTER_RADIUS_MS
-  ) {
-    radius++;
-  }
-  return poses.slice(centerIndex - radius, centerIndex + radius + 1);
+function filterPose(previous: SidedPose, current: SidedPose, next: SidedPose): SidedPose {
+  const gapMs = Math.max(current.timeMs - previous.timeMs, next.timeMs - current.timeMs);
+  if (gapMs > MAX_NEIGHBOR_GAP_MS) return current;
+  return {
+    timeMs: current.timeMs,
+    left: filterPoints(previous.left, current.left, next.left),
+    right: filterPoints(previous.right, current.right, next.right),
+  };
 }
 
-function createSample(exercise: Exercise, window: readonly SidedPose[]): Sample {
-  const unfiltered = getItem(window, window.length >> 1);
-  const { timeMs } = unfiltered;
-  const left = filterPoints(window.map((pose) => pose.left));
-  const right = filterPoints(window.map((pose) => pose.right));
-  const pose = { timeMs, left, right };
-  const signal = computeSignal(exercise, pose);
-  return { timeMs, left, right, signal, scale: computeBodyScale(pose), unfiltered };
-}
-
-function filterPoints(window: readonly BodyPoints[]): BodyPoints {
-  const count = window.length;
-  const middle = count >> 1;
-  const xs: number[] = [];
-  const ys: number[] = [];
+function filterPoints(previous: BodyPoints, current: BodyPoints, next: BodyPoints): BodyPoints {
   return mapBodyParts((bodyPart) => {
-    let confidenceSum = 0;
-    for (let index = 0; index < count; index++) {
-      const point = window[index]![bodyPart];
-      insertSorted(xs, index, point.x);
-      insertSorted(ys, index, point.y);
-      confidenceSum += point.confidence;
-    }
-    return { x: xs[middle]!, y: ys[middle]!, confidence: confidenceSum / count };
+    const first = previous[bodyPart];
+    const second = current[bodyPart];
+    const third = next[bodyPart];
+    return {
+      x: computeMedianOfThree(first.x, second.x, third.x),
+      y: computeMedianOfThree(first.y, second.y, third.y),
+      confidence: (first.confidence + second.confidence + third.confidence) / 3,
+    };
   });
-}
-
-/** One step of an insertion sort, which on Hermes beats Array.sort for a few values. */
-function insertSorted(values: number[], sortedCount: number, value: number): void {
-  let index = sortedCount;
-  for (; index > 0 && values[index - 1]! > value; index--) values[index] = values[index - 1]!;
-  values[index] = value;
 }

@@ -1,9 +1,9 @@
 import type { Exercise, Phase } from '../exercises/exercise';
 import type { CameraAngle } from '../exercises/identifiers';
-import { CAMERA_ANGLE_PHRASES } from '../exercises/labels';
-import { getMeasurement, type MeasurementId } from '../exercises/measurements';
+import { BODY_PART_LABELS, CAMERA_ANGLE_PHRASES } from '../exercises/labels';
+import { getMeasurement, type BodyPart, type MeasurementId } from '../exercises/measurements';
 import { formatValue } from './formatValue';
-import type { Finding } from './setReport';
+import type { Finding, MetricUnit } from './setReport';
 
 export interface PhaseLabel {
   /** The value of MetricResult.phase. */
@@ -96,6 +96,18 @@ export function formatSingleValueText(
   return `${capitalize(joinWords(name, phaseWording))} was ${formatValue(value, unit)}.`;
 }
 
+export function formatUntrackedReason(hiddenBodyPart: BodyPart | null): string {
+  if (!hiddenBodyPart) return 'Tracking was too unsteady to compare your reps.';
+  const label = BODY_PART_LABELS[hiddenBodyPart];
+  return `Your ${label} ${label === 'head' ? 'was' : 'were'} hidden or out of frame.`;
+}
+
+export function formatNoiseNote(widening: number, unit: MetricUnit): string | null {
+  return widening > 0
+    ? `Unsteady tracking adds ${formatValue(widening, unit)} of tolerance.`
+    : null;
+}
+
 export function formatNotVisibleText(
   reason: string,
   suggestedAngle: CameraAngle | null,
@@ -118,9 +130,7 @@ export function formatNote(
   return (
     joinWords(
       row.allowanceDeg > 0 ? `Your longer femur adds ${row.allowanceDeg}° of tolerance.` : null,
-      row.noiseWidening > 0
-        ? `Unsteady tracking adds ${formatValue(row.noiseWidening, unit)} of tolerance.`
-        : null,
+      formatNoiseNote(row.noiseWidening, unit),
       repNumbers.length > 0
         ? `${repNumbers.length > 1 ? 'Reps' : 'Rep'} ${repNumbers.join(', ')} could not be measured.`
         : null,

@@ -2,53 +2,92 @@ import type { Exercise } from '../exercises/exercise';
 import { getMeasurement } from '../exercises/measurements';
 import type { Cycle } from './cycle';
 import { formatValue, roundValue } from './formatValue';
-import type { TimeSpan } from './lists';
-import { createEmptyResult } from './metricResults';
+import { sliceSpan, type TimeSpan } from './lists';
+import { hasEnoughValues } from './measureSet';
+import { measureLowering } from './measureTempo';
+import { createEmptyResult, createUntrackedResult } from './metricResults';
+import type { Sample } from './poseSampler';
 import { compareRow, computeReference, type RankedRow } from './ranking';
-import { createFinding, formatMatchText, formatSingleValueText, joinFinding } from './rowText';
+import { getSignalConfidence } from './repSignal';
+import {
+  createFinding,
+  formatMatchText,
+  formatNoiseNote,
+  formatSingleValueText,
+  joinFinding,
+} from './rowText';
 import type { MetricResult } from './setReport';
 import { computeMean, computeSampleStandardDeviation } from './statistics';
+import { MIN_REP_CONFIDENCE, widenTolerance } from './trackingQuality';
 
 /** A difference in lowering time must also exceed this, since 25% of a quick rep is a few frames. */
 const MIN_TEMPO_DIFFERENCE_TENTHS = 3;
 
 const MIN_CONSISTENCY_REP_COUNT = 3;
 
-export function createTempoRow(lowerings: readonly (TimeSpan | null)[]): RankedRow {
+/** Tolerance, in percent, that each percent of the signal's noise over its amplitude requires. */
+const TEMPO_TOLERANCE_PER_NOISE = 25;
+const RANGE_TOLERANCE_PER_NOISE = 16;
+
+export interface TempoRow extends RankedRow {
+  lowerings: (TimeSpan | null)[];
+  isHidden: boolean;
+}
+
+function isSignalTracked(exercise: Exercise, samples: readonly Sample[]): boolean {
+  const confidences = samples.map((sample) => getSignalConfidence(exercise, sample));
+  return !(computeMean(confidences) < MIN_REP_CONFIDENCE);
+}
+
+export function measureTempoRow(exercise: Exercise, reps: readonly Cycle[]): TempoRow {
+  const spans = reps.map((rep) => measureLowering(exercise, rep));
+  const lowerings = reps.map((rep, repIndex) => {
+    const span = spans[repIndex];
+    return span && isSignalTracked(exercise, sliceSpan(rep.samples, span)) ? span : null;
+  });
   const values = lowerings.map(
     (span) => span && Math.max(0.1, roundValue((span.toMs - span.fromMs) / 1000, 'second')),
   );
   const reference = computeReference({ values, faultDirection: 'either' });
-  const tolerance = (reference * getMeasurement('eccentricDuration').tolerance) / 100;
-  return { values, faultDirection: 'either', tolerance };
+  return {
+    values,
+    faultDirection: 'either',
+    tolerance: (reference * getMeasurement('eccentricDuration').tolerance) / 100,
+    lowerings,
+    isHidden: !hasEnoughValues(lowerings.filter((_, repIndex) => spans[repIndex])),
+  };
 }
 
+/** noisePercent is the signal's noise as a percentage of its amplitude. */
 export function createTempoResult(
   exercise: Exercise,
-  lowerings: readonly (TimeSpan | null)[],
+  row: TempoRow,
   scores: readonly number[],
+  noisePercent: number,
 ): MetricResult {
-  const row = createTempoRow(lowerings);
+  if (row.isHidden) return createUntrackedResult(exercise, 'tempo', exercise.signal.bodyPart);
+  const empty = createEmptyResult(exercise, 'tempo');
+  const tolerance = widenTolerance(empty.tolerance, noisePercent * TEMPO_TOLERANCE_PER_NOISE);
+  if (tolerance === null) return createUntrackedResult(exercise, 'tempo', null);
+
   const result: MetricResult = {
-    ...createEmptyResult(exercise, 'tempo'),
+    ...empty,
     phase: 'descent',
+    tolerance,
     repValues: [...row.values],
-    repTimesMs: lowerings.map((span) => span && Math.round(span.toMs)),
-    repOriginTimesMs: lowerings.map((span) => span && Math.round(span.fromMs)),
+    repTimesMs: row.lowerings.map((span) => span && Math.round(span.toMs)),
+    repOriginTimesMs: row.lowerings.map((span) => span && Math.round(span.fromMs)),
+    note: formatNoiseNote(tolerance - empty.tolerance, 'percent'),
   };
   const comparison = compareRow(row, scores);
   if (!comparison) {
-    const repIndex = row.values.findIndex((value) => value !== null);
-    const value = row.values[repIndex] ?? null;
-    return value === null
-      ? { ...result, state: 'notCompared', text: 'No complete lowering was filmed.' }
-      : {
-          ...result,
-          state: 'notCompared',
-          bestValue: value,
-          bestRepIndex: repIndex,
-          text: formatSingleValueText('eccentricDuration', null, value),
-        };
+    const bestRepIndex = row.values.findIndex((value) => value !== null);
+    const bestValue = row.values[bestRepIndex] ?? null;
+    if (bestValue === null) {
+      return { ...result, state: 'notCompared', text: 'No complete lowering was filmed.' };
+    }
+    const text = formatSingleValueText('eccentricDuration', null, bestValue);
+    return { ...result, state: 'notCompared', bestValue, bestRepIndex, text };
   }
 
   const { reference, ...pair } = comparison;
@@ -56,10 +95,10 @@ export function createTempoResult(
   const getPercent = (base: number): number =>
     Math.round((100 * Math.abs(worstValue - base)) / base);
   const isBeyond = (base: number): boolean =>
-    getPercent(base) > result.tolerance &&
+    getPercent(base) > tolerance &&
     Math.round(Math.abs(worstValue - base) * 10) > MIN_TEMPO_DIFFERENCE_TENTHS;
   if (!isBeyond(bestValue) || !isBeyond(reference)) {
-    const deviation = Math.min(getPercent(bestValue), getPercent(reference), result.tolerance);
+    const deviation = Math.min(getPercent(bestValue), getPercent(reference), tolerance);
     const text = formatMatchText('eccentricDuration', null);
     return { ...result, ...pair, state: 'ok', deviation, text };
   }
@@ -72,38 +111,51 @@ export function createTempoResult(
 export function createConsistencyResult(
   exercise: Exercise,
   reps: readonly Cycle[],
-  bestRepIndex: number,
+  scores: readonly number[],
+  noisePercent: number,
 ): MetricResult {
-  const result = createEmptyResult(exercise, 'consistency');
+  const empty = createEmptyResult(exercise, 'consistency');
   if (reps.length < MIN_CONSISTENCY_REP_COUNT) {
-    return { ...result, state: 'notCompared', text: 'Needs three or more reps.' };
+    return { ...empty, state: 'notCompared', text: 'Needs three or more reps.' };
   }
-
-  const meanAmplitude = computeMean(reps.map((rep) => rep.amplitude));
-  const ranges = reps.map((rep) => (100 * rep.amplitude) / meanAmplitude);
-  const variation = Math.round(computeSampleStandardDeviation(ranges));
-  const repValues = ranges.map(Math.round);
-  const pair = compareRow(
-    { values: repValues, faultDirection: 'either', tolerance: result.tolerance },
-    reps.map((_, repIndex) => (repIndex === bestRepIndex ? 0 : 1)),
+  const amplitudes = reps.map((rep) =>
+    [rep.start, rep.turnaround].every((end) => isSignalTracked(exercise, [end]))
+      ? rep.amplitude
+      : null,
   );
-  const measured: MetricResult = {
-    ...result,
+  const measured = amplitudes.filter((amplitude) => amplitude !== null);
+  if (measured.length < MIN_CONSISTENCY_REP_COUNT || !hasEnoughValues(amplitudes)) {
+    return createUntrackedResult(exercise, 'consistency', exercise.signal.bodyPart);
+  }
+  const tolerance = widenTolerance(empty.tolerance, noisePercent * RANGE_TOLERANCE_PER_NOISE);
+  if (tolerance === null) return createUntrackedResult(exercise, 'consistency', null);
+
+  const toPercent = (amplitude: number): number =>
+    Math.round((100 * amplitude) / computeMean(measured));
+  const variation = toPercent(computeSampleStandardDeviation(measured));
+  const repValues = amplitudes.map((amplitude) =>
+    amplitude === null ? null : toPercent(amplitude),
+  );
+  const pair = compareRow({ values: repValues, faultDirection: 'either', tolerance }, scores);
+  const result: MetricResult = {
+    ...empty,
+    tolerance,
     worstValue: variation,
     deviation: variation,
-    bestRepIndex,
+    bestRepIndex: pair?.bestRepIndex ?? null,
     worstRepIndex: pair?.worstRepIndex ?? null,
     repValues,
     repTimesMs: reps.map((rep) => rep.turnaround.timeMs),
     repOriginTimesMs: reps.map(() => null),
+    note: formatNoiseNote(tolerance - empty.tolerance, 'percent'),
   };
-  if (variation <= result.tolerance) {
-    return { ...measured, state: 'ok', text: 'Your range of motion was similar on every rep.' };
+  if (variation <= tolerance) {
+    return { ...result, state: 'ok', text: 'Your range of motion was similar on every rep.' };
   }
   const finding = {
     lead: 'Your range of motion ',
     emphasis: `varied by ${formatValue(variation, 'percent')}`,
     detail: ' from rep to rep',
   };
-  return { ...measured, state: 'flagged', finding, text: joinFinding(finding) };
+  return { ...result, state: 'flagged', finding, text: joinFinding(finding) };
 }

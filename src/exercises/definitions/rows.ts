@@ -17,7 +17,7 @@ export const SINGLE_ARM_ROW: Exercise = {
   posture: 'bentOver',
   workingLimb: 'arm',
   loadKind: 'dumbbell',
-  signal: { bodyPart: 'elbow', origin: 'shoulder', direction: 'up' },
+  signal: { bodyPart: 'elbow', origin: 'hip', direction: 'up' },
   startWording: 'at the bottom',
   turnaroundWording: 'at the top',
   framingNotes: { all: 'Film one arm per set, with the working arm nearest the camera.' },
