@@ -19,7 +19,7 @@ const HEIGHT = 242;
 const SIDE_DISTANCE = 146;
 const CONE_LENGTH = 250;
 const CONE_HALF_WIDTH = 76;
-const VIEW_FROM_ABOVE = { yawDeg: 0, pitchDeg: 58 };
+const VIEW_FROM_ABOVE = { yawDeg: 0, pitchDeg: 52 };
 
 /** bearingsDeg are clockwise from the top of the diagram, where the lifter faces the bottom. */
 const UPRIGHT_LAYOUT = {
@@ -152,6 +152,7 @@ export function FramingDiagram({ exercise, cameraAngle }: FramingDiagramProps): 
         >
           <StillFigure
             exerciseId={exercise.id}
+            progress={0}
             view={VIEW_FROM_ABOVE}
             width={figureSize * scale}
             height={figureSize * scale}

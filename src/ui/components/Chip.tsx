@@ -41,7 +41,7 @@ export function Chip({ label, icon, isSelected, isSegment, onPress, style }: Chi
         preset={isSelected ? 'labelStrong' : 'label'}
         color={color}
         align="center"
-        maxFontScale={isSegment ? 1.3 : undefined}
+        maxFontScale={isSegment ? 1.3 : 1.6}
       >
         {label}
       </Text>
@@ -103,9 +103,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACING.md,
     borderRadius: RADII.round,
   },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER },
-  scrollerContent: { gap: SPACING.sm, paddingHorizontal: GUTTER },
+  scrollerContent: { gap: 6, paddingHorizontal: GUTTER },
 });

@@ -35,5 +35,5 @@ export function SegmentedControl<Value>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', padding: 3, borderRadius: RADII.round },
-  segment: { flex: 1, paddingHorizontal: SPACING.xs },
+  segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.xs },
 });

@@ -38,6 +38,10 @@ export async function captureScreenshots(page: Page, name: string, options: Capt
 
   async function saveVariant(variant: string) {
     await page.waitForTimeout(SETTLE_DURATION_MS);
+    // Thumbnails are drawn one after another, and a repeating animation may never leave idle time.
+    await page.evaluate(
+      () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 4000 })),
+    );
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${variant}.png` });
   }
 

@@ -1,10 +1,14 @@
 import type { Page } from '@playwright/test';
 
-// Each comes from the browser or from a library's web build, and none can occur on a phone.
+// Each comes from the browser or from a library, not from the app.
 const THIRD_PARTY_MESSAGES = [
   /GL Driver Message|Automatic fallback to software WebGL/,
   /No available adapters|Failed to create (default )?WebGPU/,
   /props\.pointerEvents is deprecated/,
+  // LokiJS, while it creates a new database.
+  /Deleting database failed because it's blocked/,
+  // react-native-graph builds its line with Skia's mutable path API.
+  /SkPath\.\w+\(\) is deprecated/,
   /Reduced motion setting is enabled/,
 ];
 
