@@ -4,7 +4,22 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useSettings } from '../../ui/hooks/useSettings';
 import { useTheme } from '../../ui/theme/useTheme';
+import { RestEndHaptic } from './RestEndHaptic';
 import { useEntitlementRefresh } from './useEntitlementRefresh';
+
+const PUSHED_ROUTES = [
+  'backup',
+  'camera',
+  'exercises/index',
+  'exercises/[exerciseId]',
+  'framing',
+  'import',
+  'legal/[document]',
+  'report/[setId]',
+  'set-entry',
+  'storage',
+];
+const RAISED_ROUTES = ['paywall', 'session'];
 
 export function RootStack(): ReactNode {
   const { colors } = useTheme();
@@ -12,19 +27,32 @@ export function RootStack(): ReactNode {
   const isMotionReduced = useReducedMotion();
   useEntitlementRefresh();
   return (
-    <Stack
-      screenOptions={{
-        headerShown: false,
-        animation: isMotionReduced ? 'fade' : 'default',
-        contentStyle: { backgroundColor: colors.background },
-      }}
-    >
-      <Stack.Protected guard={isOnboarded}>
-        <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
-      </Stack.Protected>
-      <Stack.Protected guard={!isOnboarded}>
-        <Stack.Screen name="welcome" options={{ animation: 'fade' }} />
-      </Stack.Protected>
-    </Stack>
+    <>
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'fade' : 'default',
+          contentStyle: { backgroundColor: colors.background },
+        }}
+      >
+        <Stack.Protected guard={isOnboarded}>
+          <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
+          {PUSHED_ROUTES.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
+          {RAISED_ROUTES.map((name) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              options={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
+            />
+          ))}
+        </Stack.Protected>
+        <Stack.Protected guard={!isOnboarded}>
+          <Stack.Screen name="welcome" options={{ animation: 'fade' }} />
+        </Stack.Protected>
+      </Stack>
+      <RestEndHaptic />
+    </>
   );
 }

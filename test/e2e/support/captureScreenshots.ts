@@ -40,7 +40,7 @@ export async function captureScreenshots(page: Page, name: string, options: Capt
     await page.waitForTimeout(SETTLE_DURATION_MS);
     // Thumbnails are drawn one after another, and a repeating animation may never leave idle time.
     await page.evaluate(
-      () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 4000 })),
+      () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2500 })),
     );
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${variant}.png` });
   }
