@@ -25,6 +25,13 @@ export function DaySets({ day, today }: { day: HistoryDay; today: LocalDate }): 
     isSmall: true,
     onPress: () => router.push(`/exercises?purpose=log&date=${date}`),
   };
+
+  function askToDelete(entry: NumberedSet): void {
+    // Otherwise deleting the last set of the default day would switch to another day.
+    router.setParams({ date });
+    setSetToDelete(entry);
+  }
+
   const isEmpty = sets.length === 0;
   return (
     <>
@@ -47,7 +54,7 @@ export function DaySets({ day, today }: { day: HistoryDay; today: LocalDate }): 
         <>
           <ListCard>
             {sets.map((entry) => (
-              <HistorySetRow key={entry.set.id} {...entry} onDelete={() => setSetToDelete(entry)} />
+              <HistorySetRow key={entry.set.id} {...entry} onDelete={() => askToDelete(entry)} />
             ))}
           </ListCard>
           <Button {...addSet} variant="surface" style={styles.addButton} />

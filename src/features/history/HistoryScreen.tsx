@@ -116,7 +116,13 @@ export function HistoryScreen(): ReactNode {
     <Screen isTab header={header}>
       <MonthGrid history={history} selectedDate={day.date} onSelect={showDate} />
       {!isCurrentMonth && (
-        <Button isSmall label="Back to today" variant="plain" onPress={() => showDate(today)} />
+        <Button
+          isSmall
+          label="Back to today"
+          variant="surface"
+          onPress={() => showDate(today)}
+          style={{ alignSelf: 'center', marginTop: SPACING.xs }}
+        />
       )}
       <DaySets day={day} today={today} />
     </Screen>

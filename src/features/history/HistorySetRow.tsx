@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { ReactNode } from 'react';
 
 import { getExercise } from '../../exercises/catalog';
@@ -19,6 +19,8 @@ import { SPACING } from '../../ui/theme/tokens';
 import { useTheme } from '../../ui/theme/useTheme';
 import type { NumberedSet } from '../../domain/workoutSet';
 
+const MIN_REGULAR_WIDTH = 360;
+
 export function HistorySetRow({
   set,
   setNumber,
@@ -28,6 +30,8 @@ export function HistorySetRow({
   const { isLargeText } = useTheme();
   const { name } = getExercise(set.exerciseId);
   const hasButton = set.status === 'pending' || set.status === 'failed';
+  const isBadgeStacked = useWindowDimensions().width < MIN_REGULAR_WIDTH || isLargeText;
+  const badge = set.status === 'analysed' && <SetStatusBadge set={set} />;
   return (
     <SwipeToDelete onDelete={onDelete}>
       <Row canWrap={isLargeText} gap={SPACING.sm} style={styles.row}>
@@ -39,15 +43,18 @@ export function HistorySetRow({
         >
           <ExerciseThumbnail exerciseId={set.exerciseId} size={48} />
           <Column isFlexible>
-            <Row canWrap justify="space-between" style={styles.load}>
-              <SetLoad values={set} />
-              {!hasButton && <SetStatusBadge set={set} />}
-            </Row>
+            <SetLoad values={set} />
             <Text preset="caption">
               {`${name} · ${hasButton ? set.status : `set\u00A0${setNumber}`}`}
             </Text>
+            {isBadgeStacked && badge}
           </Column>
-          {!hasButton && <Chevron />}
+          {!hasButton && (
+            <Row gap={2}>
+              {!isBadgeStacked && badge}
+              <Chevron />
+            </Row>
+          )}
         </Pressable>
         {set.status === 'pending' && (
           <Button
@@ -82,5 +89,4 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
   },
   fullWidth: { flexBasis: '100%' },
-  load: { columnGap: SPACING.sm },
 });

@@ -2,7 +2,14 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { addLocalDays, getMonth, getWeekEnd, toDate, type LocalDate } from '../../domain/localDate';
+import {
+  addLocalDays,
+  DAYS_PER_WEEK,
+  getMonth,
+  getWeekEnd,
+  toDate,
+  type LocalDate,
+} from '../../domain/localDate';
 import type { WeekProgress } from '../../domain/streak';
 import { Icon } from '../../ui/components/Icon';
 import { Pressable } from '../../ui/components/Pressable';
@@ -16,7 +23,9 @@ import type { HistoryMonth } from '../../useCases/history';
 
 const MAX_CELL_SCALE = 1.2;
 const MAX_DISC_SIZE = 40;
-const COLUMN_COUNT = 8;
+// The grid reaches into the gutter, and its last column is narrow, to keep the days wide.
+const GRID_MARGIN = SPACING.sm;
+const RESULT_WIDTH = 36;
 
 interface DayCellProps {
   date: LocalDate;
@@ -73,7 +82,7 @@ function WeekResult({ week }: { week: WeekProgress }): ReactNode {
       accessible
       role="img"
       aria-label={`Week of ${formatDayAndMonth(weekStart)}: ${sessionCount} of ${weeklyTarget} sessions`}
-      style={styles.cell}
+      style={styles.result}
     >
       {isTargetMet ? (
         <Icon icon={Check} size={16} strokeWidth={2.5} color="accent" />
@@ -94,19 +103,22 @@ interface MonthGridProps {
 
 export function MonthGrid({ history, selectedDate, onSelect }: MonthGridProps): ReactNode {
   const { month, today, weeks, trainedDates, firstDate } = history;
-  const columnWidth = (useWindowDimensions().width - 2 * (GUTTER - SPACING.sm)) / COLUMN_COUNT;
-  const discSize = Math.min(MAX_DISC_SIZE, Math.floor(columnWidth) - 2);
+  const daysWidth = useWindowDimensions().width - 2 * GRID_MARGIN - RESULT_WIDTH;
+  const discSize = Math.min(MAX_DISC_SIZE, Math.floor(daysWidth / DAYS_PER_WEEK) - 2);
   // A week before the first session, or one still to come, has missed no target.
   const hasResult = ({ weekStart }: WeekProgress): boolean =>
     weekStart <= today && getWeekEnd(weekStart) >= (firstDate ?? today);
   return (
     <View style={styles.grid}>
       <Row aria-hidden style={styles.titles}>
-        {[...WEEKDAY_INITIALS, 'Week'].map((title, index) => (
+        {WEEKDAY_INITIALS.map((title, index) => (
           <Text key={index} preset="overline" align="center" maxFontScale={1} style={styles.title}>
             {title}
           </Text>
         ))}
+        <Text preset="overline" align="center" maxFontScale={1} style={styles.resultTitle}>
+          Week
+        </Text>
       </Row>
       {weeks.map((week) => (
         <Row key={week.weekStart}>
@@ -125,7 +137,7 @@ export function MonthGrid({ history, selectedDate, onSelect }: MonthGridProps): 
               />
             );
           })}
-          {hasResult(week) ? <WeekResult week={week} /> : <View style={styles.cell} />}
+          {hasResult(week) ? <WeekResult week={week} /> : <View style={styles.result} />}
         </Row>
       ))}
     </View>
@@ -133,10 +145,12 @@ export function MonthGrid({ history, selectedDate, onSelect }: MonthGridProps): 
 }
 
 const styles = StyleSheet.create({
-  grid: { marginHorizontal: -SPACING.sm },
+  grid: { marginHorizontal: GRID_MARGIN - GUTTER },
   titles: { height: 24 },
-  title: { flex: 1, letterSpacing: 0 },
+  title: { flex: 1 },
   cell: { flex: 1, height: MIN_TOUCH_SIZE + 3, alignItems: 'center', justifyContent: 'center' },
+  result: { width: RESULT_WIDTH, alignItems: 'center' },
+  resultTitle: { width: RESULT_WIDTH, letterSpacing: 0 },
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.round },
   dayNumber: { fontSize: 18 },
   dot: { position: 'absolute', bottom: 3, width: 4, height: 4, borderRadius: 2 },

@@ -1,4 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { LineGraph } from 'react-native-graph';
 
 import { useTheme } from '../../ui/theme/useTheme';
@@ -7,6 +8,9 @@ import type { ChartPoint } from './chartPoints';
 
 /** LineGraph also pads each edge by its line thickness. */
 const LINE_THICKNESS = 2;
+/** LineGraph rounds positions to whole points, so it is drawn larger and scaled down. */
+const SUPERSAMPLING = 2;
+const MS_PER_COLUMN = 100;
 
 interface ChartLineProps {
   points: readonly ChartPoint[];
@@ -22,23 +26,24 @@ export function ChartLine({ points, layout }: ChartLineProps): ReactNode {
   const graph = useMemo(() => {
     const samples = sampleCurve(points, layout);
     const lastColumn = samples.length - 1;
+    const endMs = lastColumn * MS_PER_COLUMN;
     return {
-      // LineGraph rounds a position down, so each date is the middle of its column.
+      // The added millisecond keeps a position from being rounded down into the previous column.
       points: samples.map((value, column) => ({
         value,
-        date: new Date(Math.min(2 * column + 1, 2 * lastColumn)),
+        date: new Date(Math.min(column * MS_PER_COLUMN + 1, endMs)),
       })),
       range: {
-        x: { min: new Date(0), max: new Date(2 * lastColumn) },
+        x: { min: new Date(0), max: new Date(endMs) },
         y: { min: layout.min, max: layout.max },
       },
-      style: {
-        position: 'absolute' as const,
-        left: layout.getX(0) - LINE_THICKNESS,
-        top: PLOT_TOP - LINE_THICKNESS,
-        width: lastColumn + 2 * LINE_THICKNESS,
-        height: PLOT_HEIGHT + 2 * LINE_THICKNESS,
-      },
+      style: [
+        styles.line,
+        {
+          left: layout.getX(0) - LINE_THICKNESS,
+          width: (lastColumn + 2 * LINE_THICKNESS) * SUPERSAMPLING,
+        },
+      ],
     };
   }, [points, layout]);
   if (points.length < 2) return null;
@@ -47,7 +52,17 @@ export function ChartLine({ points, layout }: ChartLineProps): ReactNode {
       {...graph}
       animated={false}
       color={colors.textPrimary}
-      lineThickness={LINE_THICKNESS}
+      lineThickness={LINE_THICKNESS * SUPERSAMPLING}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  line: {
+    position: 'absolute',
+    top: PLOT_TOP - LINE_THICKNESS,
+    height: (PLOT_HEIGHT + 2 * LINE_THICKNESS) * SUPERSAMPLING,
+    transform: [{ scale: 1 / SUPERSAMPLING }],
+    transformOrigin: 'left top',
+  },
+});

@@ -55,7 +55,9 @@ export function ResolvedRowsCard({ overview }: { overview: ProgressOverview }): 
   const hiddenCount = resolvedIssues.length - PREVIEW_COUNT;
   const card = (
     <Card style={styles.fill}>
-      <Text preset="overline">Rows resolved</Text>
+      <Text preset="overline" style={styles.title}>
+        Rows resolved
+      </Text>
       <Row justify="space-between" style={styles.count}>
         <Text preset="numeralL">{resolvedIssues.length}</Text>
         {hasIssues && <Chevron />}
@@ -95,6 +97,8 @@ export function ResolvedRowsCard({ overview }: { overview: ProgressOverview }): 
 
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
+  // Keeps the title on one line on a small phone.
+  title: { marginRight: -SPACING.sm },
   count: { marginVertical: SPACING.xs },
   issue: { marginBottom: 2 },
   check: { paddingTop: 3 },

@@ -67,16 +67,11 @@ export function SeriesView({ series }: { series: ChartSeries }): ReactNode {
         }
         style={styles.headline}
       >
-        <Row gap={SPACING.xs} style={styles.heading}>
-          <Column isFlexible>
-            <Text preset="overline">{series.heading}</Text>
-          </Column>
-          {isMetric && isMeasured(point) && (
-            <StatusBadge status={point.isFlagged ? 'flagged' : 'ok'} />
-          )}
+        <Row justify="space-between" gap={SPACING.xs}>
+          <Text preset="overline">{series.heading}</Text>
           <Chevron />
         </Row>
-        <Row align="baseline" gap={SPACING.sm}>
+        <Row align="flex-end" gap={SPACING.md}>
           <Text preset="numeralL" style={styles.value}>
             {point.value === null ? '–' : series.formatValue(point.value)}
             {point.value !== null && series.unitLabel !== null && (
@@ -85,9 +80,14 @@ export function SeriesView({ series }: { series: ChartSeries }): ReactNode {
               </Text>
             )}
           </Text>
-          <Text preset="caption">
-            {selectedPoint ? selectionText : describeChange(series, latestPoint, today)}
-          </Text>
+          <Column isFlexible style={styles.details}>
+            {isMetric && isMeasured(point) && (
+              <StatusBadge status={point.isFlagged ? 'flagged' : 'ok'} />
+            )}
+            <Text preset="caption">
+              {selectedPoint ? selectionText : describeChange(series, latestPoint, today)}
+            </Text>
+          </Column>
         </Row>
       </Pressable>
       <Chart
@@ -116,7 +116,7 @@ export function SeriesView({ series }: { series: ChartSeries }): ReactNode {
 const styles = StyleSheet.create({
   empty: { minHeight: HEADLINE_HEIGHT + CHART_HEIGHT },
   headline: { minHeight: HEADLINE_HEIGHT },
-  heading: { minHeight: 18 },
+  details: { paddingBottom: 6 },
   value: { flexShrink: 0 },
   issue: { marginTop: SPACING.md, paddingTop: SPACING.md, borderTopWidth: 1 },
 });

@@ -10,6 +10,8 @@ export const PLOT_HEIGHT = 140;
 const PLOT_INSET = 9;
 const MAX_INTERVAL_COUNT = 3;
 const TICK_STEPS = [1, 2, 5, 10, 20, 25, 50, 100, 200, 250, 500, 1000];
+const TOLERANCE_HEADROOM = 1.2;
+const LOAD_MARGIN = 0.03;
 const MIN_LABEL_SPACING = 52;
 
 export interface ChartLayout {
@@ -36,8 +38,13 @@ export function createChartLayout(points: readonly ChartPoint[], width: number):
   const values = points.filter(isMeasured).map(({ value }) => value);
   const tolerances = points.map(({ tolerance }) => tolerance).filter((value) => value !== null);
   // A deviation is read against zero and the tolerance; a weight against its own range.
-  const lowest = tolerances.length > 0 ? Math.min(0, ...values) : Math.min(...values) * 0.95;
-  const ticks = listTicks(lowest, Math.max(...values, ...tolerances.map((value) => value * 1.2)));
+  const ticks =
+    tolerances.length > 0
+      ? listTicks(
+          Math.min(0, ...values),
+          Math.max(...values, TOLERANCE_HEADROOM * Math.max(...tolerances)),
+        )
+      : listTicks(Math.min(...values) * (1 - LOAD_MARGIN), Math.max(...values) * (1 + LOAD_MARGIN));
   const min = Math.min(...ticks);
   const max = Math.max(...ticks);
   const isSingle = points.length === 1;

@@ -50,6 +50,8 @@ export function listChartNotes(
   interval: Interval | null,
 ): string[] {
   const notes: string[] = [];
+  if (points.length === 1)
+    notes.push(`One more ${isTopSet(series) ? 'training day' : 'analysed set'} starts the line.`);
   if (interval)
     notes.push(`Shows the ${isTopSet(series) ? 'top' : 'worst'} set of each ${interval}.`);
   if (!points.every(isMeasured)) {

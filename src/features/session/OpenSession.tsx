@@ -22,6 +22,7 @@ import type { NumberedSet } from '../../domain/workoutSet';
 import { ExerciseCard } from './ExerciseCard';
 import { ExerciseMenuSheet } from './ExerciseMenuSheet';
 import { SessionPanel } from './SessionPanel';
+import { SuggestedExercises } from './SuggestedExercises';
 import { useRevealedCard } from './useRevealedCard';
 
 interface OpenSessionProps {
@@ -52,7 +53,7 @@ export function OpenSession({ active, onFinish }: OpenSessionProps): ReactNode {
   const currentEntry =
     exercises.find(({ exerciseId }) => exerciseId === selectedId) ??
     exercises.find(({ exerciseId }) => exerciseId === lastSet?.exerciseId);
-  const { scrollRef, revealCard } = useRevealedCard();
+  const { screenProps, trackCard } = useRevealedCard(currentEntry?.exerciseId ?? null);
   const header = <SessionBar active={active} onFinish={onFinish} />;
   const addExercise = {
     label: 'Add exercise',
@@ -62,7 +63,7 @@ export function OpenSession({ active, onFinish }: OpenSessionProps): ReactNode {
 
   if (!currentEntry) {
     return (
-      <Screen header={header} footer={<Button {...addExercise} />}>
+      <Screen {...screenProps} header={header} footer={<Button {...addExercise} />}>
         <InterruptedRecordingCard />
         <MessageView
           icon={Dumbbell}
@@ -79,7 +80,7 @@ export function OpenSession({ active, onFinish }: OpenSessionProps): ReactNode {
     <Screen
       header={header}
       panel={<SessionPanel entry={currentEntry} restTimer={session.restTimer} />}
-      scrollRef={scrollRef}
+      {...screenProps}
       contentStyle={styles.content}
     >
       <InterruptedRecordingCard />
@@ -94,10 +95,11 @@ export function OpenSession({ active, onFinish }: OpenSessionProps): ReactNode {
           }}
           onOpenMenu={() => setMenuEntry(entry)}
           onDeleteSet={setSetToDelete}
-          onLayout={(event) => entry === currentEntry && revealCard(event)}
+          onLayout={trackCard(entry.exerciseId)}
         />
       ))}
       <Button {...addExercise} isSmall variant="surface" style={styles.addButton} />
+      <SuggestedExercises entries={exercises} />
       {menuEntry && <ExerciseMenuSheet entry={menuEntry} onClose={() => setMenuEntry(null)} />}
       {setToDelete && <DeleteSetSheet {...setToDelete} onClose={() => setSetToDelete(null)} />}
     </Screen>

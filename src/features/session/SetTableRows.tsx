@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { SetValues } from '../../domain/setEntry';
 import { formatWeightValue, type WeightUnit } from '../../domain/weight';
@@ -18,22 +18,25 @@ import { openSet } from '../../ui/openSet';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../ui/theme/tokens';
 import { useTheme } from '../../ui/theme/useTheme';
 
-const MIN_REGULAR_WIDTH = 370;
+const MIN_REGULAR_WIDTH = 375;
 const MAX_CELL_SCALE = 1.1;
 
-type ColumnStyles = Record<'number' | 'previous' | 'weight' | 'repCount', ViewStyle>;
+type ColumnStyles = Record<
+  'number' | 'previous' | 'weight' | 'repCount',
+  { width: number; fontSize?: number }
+>;
 
 const REGULAR_COLUMNS: ColumnStyles = {
   number: { width: 34 },
-  previous: { width: 86 },
+  previous: { width: 82 },
   weight: { width: 62 },
-  repCount: { width: 40 },
+  repCount: { width: 36 },
 };
 const NARROW_COLUMNS: ColumnStyles = {
-  number: { width: 20 },
-  previous: { width: 66 },
-  weight: { width: 52 },
-  repCount: { width: 32 },
+  number: { width: 19 },
+  previous: { width: 64 },
+  weight: { width: 52, fontSize: 18 },
+  repCount: { width: 29, fontSize: 18 },
 };
 
 function useColumns(): ColumnStyles {
@@ -50,11 +53,11 @@ export function SetTableHeader(): ReactNode {
   if (useTheme().isLargeText) return null;
   const isNarrow = columns === NARROW_COLUMNS;
   const titles = isNarrow ? ['#', 'Last', unit, 'Reps'] : ['Set', 'Previous', unit, 'Reps'];
-  const columnStyles = [columns.number, columns.previous, columns.weight, undefined];
+  const widths = [columns.number.width, columns.previous.width, columns.weight.width];
   return (
     <Row aria-hidden style={styles.header}>
       {titles.map((title, index) => (
-        <View key={title} style={columnStyles[index]}>
+        <View key={title} style={{ width: widths[index] }}>
           <Text preset="overline" maxFontScale={MAX_CELL_SCALE}>
             {title}
           </Text>
@@ -83,7 +86,9 @@ function SetCells({ setNumber, values, previousValues, isPlanned }: SetCellsProp
       <Column style={styles.stackedCells}>
         <SetLoad values={values} />
         <Text preset="caption">
-          {previousValues ? `Set ${setNumber} · last ${previousText}` : `Set ${setNumber}`}
+          {previousValues
+            ? `Set ${setNumber} · last ${previousText.replaceAll(' ', '\u00A0')}`
+            : `Set ${setNumber}`}
         </Text>
       </Column>
     );
@@ -172,13 +177,12 @@ const styles = StyleSheet.create({
   row: {
     minHeight: 46,
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    gap: 2,
     alignItems: 'center',
     justifyContent: 'space-between',
   },
   stackedCells: { flexShrink: 1, paddingVertical: SPACING.sm },
   nextRow: {
-    flexWrap: 'nowrap',
     marginHorizontal: -SPACING.sm,
     paddingLeft: SPACING.sm,
     borderRadius: RADII.thumbnail,

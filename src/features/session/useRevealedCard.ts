@@ -1,27 +1,38 @@
-import { useRef, type RefObject } from 'react';
-import { useWindowDimensions, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import type { LayoutChangeEvent, LayoutRectangle, ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-/** The navigation bar and the panel with its rest timer take about this much of the window. */
-const CHROME_HEIGHT = 270;
-const CHROME_WINDOW_FRACTION = 0.08;
+import { SPACING } from '../../ui/theme/tokens';
 
-interface RevealedCard {
-  scrollRef: RefObject<ScrollView | null>;
-  /** Call from the card's onLayout, which fires when it gains a row or becomes current. */
-  revealCard(event: LayoutChangeEvent): void;
+interface RevealedCard<Key> {
+  /** Spread on the Screen. */
+  screenProps: { scrollRef: RefObject<ScrollView | null>; onViewportResize(height: number): void };
+  /** Returns the onLayout of a card, which must be a direct child of the Screen. */
+  trackCard(key: Key): (event: LayoutChangeEvent) => void;
 }
 
-/** Keeps the end of the current exercise's card, where the next set is offered, above the panel. */
-export function useRevealedCard(): RevealedCard {
+/** Scrolls so that the end of the card revealedKey stays above the footer and the keyboard. */
+export function useRevealedCard<Key extends string>(revealedKey: Key | null): RevealedCard<Key> {
   const scrollRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
-  const visibleHeight = useWindowDimensions().height * (1 - CHROME_WINDOW_FRACTION) - CHROME_HEIGHT;
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [layouts, setLayouts] = useState<Partial<Record<Key, LayoutRectangle>>>({});
+  const layout = revealedKey === null ? undefined : layouts[revealedKey];
+  // A screen that another covers can report a height of 0.
+  const offsetY =
+    layout && viewportHeight > 0
+      ? Math.max(0, layout.y + layout.height + SPACING.xl - viewportHeight)
+      : null;
+
+  useEffect(() => {
+    if (offsetY !== null) scrollRef.current?.scrollTo({ y: offsetY, animated: !isMotionReduced });
+  }, [offsetY, isMotionReduced]);
+
   return {
-    scrollRef,
-    revealCard({ nativeEvent: { layout } }) {
-      const y = Math.max(0, layout.y + layout.height - visibleHeight);
-      scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
-    },
+    screenProps: { scrollRef, onViewportResize: setViewportHeight },
+    trackCard:
+      (key) =>
+      ({ nativeEvent }) =>
+        setLayouts((previous) => ({ ...previous, [key]: nativeEvent.layout })),
   };
 }

@@ -16,7 +16,7 @@ export function getFocusAdvice(exercise: Exercise, { metric, phase }: MetricResu
   if (metric === 'depth') return `Match your best ${getRowTitle(exercise, metric).toLowerCase()}`;
   const cue = getRowCue(exercise, metric);
   if (cue === null) return FALLBACK_ADVICE[metric] ?? 'Make every rep the same';
-  return phase === 'bottom' || phase === 'top' ? `${cue} at the ${phase}` : cue;
+  return phase === 'bottom' || phase === 'top' ? `${cue} at the\u00A0${phase}` : cue;
 }
 
 /** Returns "Trunk angle 31° → 45°". */

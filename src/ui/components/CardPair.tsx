@@ -2,16 +2,16 @@ import { Children, type ReactNode } from 'react';
 
 import { CARD_GAP } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
-import { Column, Row } from './Stack';
+import { Column } from './Stack';
 
 /** Gives its children equal widths side by side, and stacks them under large text. */
 export function CardPair({ children }: { children: ReactNode }): ReactNode {
-  if (useTheme().isLargeText) return <Column gap={CARD_GAP}>{children}</Column>;
+  const { isLargeText } = useTheme();
   return (
-    <Row gap={CARD_GAP} align="stretch">
+    <Column gap={CARD_GAP} style={!isLargeText && { flexDirection: 'row' }}>
       {Children.map(children, (child) => (
-        <Column isFlexible>{child}</Column>
+        <Column isFlexible={!isLargeText}>{child}</Column>
       ))}
-    </Row>
+    </Column>
   );
 }

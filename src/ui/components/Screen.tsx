@@ -26,6 +26,8 @@ interface ScreenProps {
   /** False for content that brings its own list; it then has no gutter. */
   isScrollable?: boolean;
   scrollRef?: Ref<ScrollView>;
+  /** Receives the height that the header, the footer and the keyboard leave for the content. */
+  onViewportResize?(height: number): void;
   contentStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -37,6 +39,7 @@ export function Screen({
   isTab = false,
   isScrollable = true,
   scrollRef,
+  onViewportResize,
   contentStyle,
   children,
 }: ScreenProps): ReactNode {
@@ -59,6 +62,7 @@ export function Screen({
       {isScrollable ? (
         <ScrollView
           ref={scrollRef}
+          onLayout={({ nativeEvent }) => onViewportResize?.(nativeEvent.layout.height)}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
           scrollEventThrottle={32}

@@ -57,7 +57,7 @@ export function WeekGauge({ week, streakWeekCount }: WeekGaugeProps): ReactNode 
         aria-label={`${streakWeekCount} week streak`}
         style={[styles.streak, { minWidth: contentWidth / 4 }]}
       >
-        <Text preset="numeralL" maxFontScale={1}>
+        <Text preset={streakWeekCount < 100 ? 'numeralL' : 'numeralM'} maxFontScale={1}>
           {streakWeekCount}
         </Text>
         <Text preset="caption" maxFontScale={MAX_CAPTION_SCALE} style={styles.caption}>

@@ -49,7 +49,7 @@ export function DraggableRuler({ onDragStart, onDrag }: DraggableRulerProps): Re
   }));
   return (
     <GestureDetector gesture={drag} touchAction="pan-y">
-      <View aria-hidden collapsable={false} style={styles.track}>
+      <View aria-hidden testID="ruler" collapsable={false} style={styles.track}>
         <Animated.View style={[styles.ticks, ticksStyle]}>
           <TickRuler intervalCount={INTERVAL_COUNT} />
         </Animated.View>

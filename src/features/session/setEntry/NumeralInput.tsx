@@ -31,9 +31,9 @@ export function NumeralInput({
 }: NumeralInputProps): ReactNode {
   const { colors, isDark } = useTheme();
   const [width, onLayout] = useMeasuredWidth(Infinity);
-  const hasUnit = unit !== undefined && value !== '';
-  const unitWidth = hasUnit ? UNIT_WIDTH : 0;
   const shownText = value || placeholder;
+  const hasUnit = unit !== undefined && shownText !== '';
+  const unitWidth = hasUnit ? UNIT_WIDTH : 0;
   const fittedSize = (width - unitWidth) / (Math.max(1, shownText.length) * DIGIT_WIDTH_EM);
   const fontSize = Math.min(FONT_SIZE, height, fittedSize);
   const { lineHeight, ...textStyle } = getTextStyle('numeralXL', fontSize / FONT_SIZE);
@@ -44,7 +44,7 @@ export function NumeralInput({
       {hasUnit && (
         <Row aria-hidden align="baseline" justify="center" style={styles.unitRow}>
           <Text numberOfLines={1} style={[textStyle, styles.copy, { lineHeight }]}>
-            {value}
+            {shownText}
           </Text>
           <Text preset="headline" color="textSecondary" maxFontScale={1} style={styles.unit}>
             {unit}

@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, type ScrollView } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { SetValues } from '../../../domain/setEntry';
 import { formatWeight } from '../../../domain/weight';
@@ -9,9 +9,9 @@ import { Chip } from '../../../ui/components/Chip';
 import { NavigationBar } from '../../../ui/components/NavigationBar';
 import { Screen } from '../../../ui/components/Screen';
 import { Row } from '../../../ui/components/Stack';
-import { useIsKeyboardVisible } from '../../../ui/hooks/useIsKeyboardVisible';
 import { useSettings } from '../../../ui/hooks/useSettings';
 import { CARD_GAP, SPACING } from '../../../ui/theme/tokens';
+import { useRevealedCard } from '../useRevealedCard';
 import { Stepper } from './Stepper';
 import type { SetForm } from './useSetForm';
 
@@ -50,27 +50,18 @@ export function SetFormScreen({
   children,
 }: SetFormScreenProps): ReactNode {
   const { unit } = useSettings();
-  const isKeyboardVisible = useIsKeyboardVisible();
   const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
-  const scrollRef = useRef<ScrollView>(null);
-  const fieldOffsets = useRef<Record<FieldName, number>>({ weight: 0, repCount: 0 });
   const [focusedField, setFocusedField] = useState<FieldName | null>(null);
+  // The system reveals only the caret's line, which would leave the error under the keyboard.
+  const { screenProps, trackCard } = useRevealedCard(focusedField);
 
-  // The system reveals only the caret's line, which would leave the label and the error covered.
-  useEffect(() => {
-    if (!isKeyboardVisible || !focusedField) return;
-    const frame = requestAnimationFrame(() =>
-      scrollRef.current?.scrollTo({ y: fieldOffsets.current[focusedField] - SPACING.xs }),
-    );
-    return () => cancelAnimationFrame(frame);
-  }, [isKeyboardVisible, focusedField]);
-
+  const isBodyweightLift = exercise.loadKind === 'bodyweight';
   const lastWeightText = lastTimeValues?.weight
     ? formatWeight(lastTimeValues.weight, unit)
     : 'bodyweight';
   return (
     <Screen
-      scrollRef={scrollRef}
+      {...screenProps}
       header={
         <NavigationBar
           leading="close"
@@ -86,15 +77,15 @@ export function SetFormScreen({
       <Stepper
         label="Weight"
         qualifier={LOAD_QUALIFIERS[exercise.loadKind]}
-        note={lastTimeValues && `Last time ${lastWeightText}`}
+        note={lastTimeValues ? `Last time ${lastWeightText}` : 'Tap to type'}
         field={form.weight}
         error={form.weightError}
-        unit={unit}
-        placeholder="BW"
+        unit={isBodyweightLift && form.weight.text === '' ? undefined : unit}
+        placeholder={isBodyweightLift ? 'BW' : '0'}
         keyboardType="decimal-pad"
         isCompact={isCompact}
         onFocus={() => setFocusedField('weight')}
-        onLayout={({ nativeEvent }) => (fieldOffsets.current.weight = nativeEvent.layout.y)}
+        onLayout={trackCard('weight')}
       />
       <Stepper
         label="Reps"
@@ -104,7 +95,7 @@ export function SetFormScreen({
         keyboardType="number-pad"
         isCompact={isCompact}
         onFocus={() => setFocusedField('repCount')}
-        onLayout={({ nativeEvent }) => (fieldOffsets.current.repCount = nativeEvent.layout.y)}
+        onLayout={trackCard('repCount')}
       />
       <Row canWrap gap={SPACING.sm}>
         {lastTimeValues && (

@@ -131,5 +131,5 @@ const styles = StyleSheet.create({
   card: { paddingTop: 14, paddingBottom: 2, paddingHorizontal: 14, borderWidth: 1.5 },
   compactCard: { paddingTop: 10, paddingBottom: 0 },
   heading: { minHeight: 18, columnGap: SPACING.sm, marginBottom: SPACING.xs },
-  error: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  error: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingBottom: SPACING.sm },
 });

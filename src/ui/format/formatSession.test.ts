@@ -1,0 +1,14 @@
+import { formatSessionTitle, formatSessionTotals } from './formatSession';
+
+test.each([
+  [['back-squat', 'bulgarian-split-squat'], 'Legs'],
+  [['push-up', 'lateral-raise'], 'Chest and shoulders'],
+  [['push-up', 'lateral-raise', 'pull-up'], 'Upper body'],
+  [['push-up', 'back-squat', 'pull-up'], 'Full body'],
+])('formatSessionTitle calls %j "%s"', (exerciseIds, expected) => {
+  expect(formatSessionTitle(exerciseIds)).toBe(expected);
+});
+
+test('formatSessionTotals omits the duration of a day that was filled in later', () => {
+  expect(formatSessionTotals(1, 0)).toBe('1 set');
+});

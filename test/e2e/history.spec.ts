@@ -1,0 +1,30 @@
+import { expect, test } from './support/preview';
+import { createDateControls, getButton, swipeLeft } from './support/workoutLog';
+
+test('History shows, adds and deletes the sets of past days', async ({ page, preview }) => {
+  await preview.open({ controls: createDateControls(), hasSampleHistory: true });
+  await page.getByRole('button', { name: /^Legs.* Monday/ }).click();
+  await expect(page.getByRole('heading', { name: 'Monday 25 January' })).toBeVisible();
+  await expect(getButton(page, 'Analyse')).toBeVisible();
+  await preview.capture('history', { isScrolled: true });
+
+  await swipeLeft(getButton(page, /^Back squat, set 2/), 120);
+  await expect(page.getByText('Delete this set?')).toBeVisible();
+  await preview.capture('history-delete');
+  await getButton(page, 'Delete set').click();
+  await expect(page.getByText(/^9 sets/)).toBeVisible();
+
+  await getButton(page, 'Saturday 23 January, trained').click();
+  await getButton(page, 'Retry').scrollIntoViewIfNeeded();
+  await preview.capture('history-failed-set');
+
+  await getButton(page, 'Previous month').click();
+  await getButton(page, 'Tuesday 15 December 2026').click();
+  await expect(page.getByText('Rest day')).toBeVisible();
+  await preview.capture('history-rest-day');
+  await getButton(page, 'Add a set').click();
+  await getButton(page, 'Push-up').click();
+  await getButton(page, 'Save set').click();
+  await expect(getButton(page, 'Tuesday 15 December 2026, trained')).toBeVisible();
+  await expect(getButton(page, 'Push-up, set 1, 10 reps, Logged')).toBeVisible();
+});

@@ -1,0 +1,203 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { createDraft, listDrafts } from '../../src/useCases/drafts';
+import { getHistoryDay } from '../../src/useCases/history';
+import { finishSession } from '../../src/useCases/sessions';
+import { updateSettings } from '../../src/useCases/settings';
+import { getAllowance } from '../../src/useCases/subscription';
+import { createSquatSequence } from '../fixtures/demonstrationSequences';
+import { createCameraServices } from '../support/createCameraServices';
+import { createTestServices, type TestServices } from '../support/createTestServices';
+import { press, renderApp } from '../support/renderApp';
+import { logSet, recordDraft, spendAnalyses } from '../support/setFixtures';
+
+const NEW_SET_PATH = '/set-entry?exerciseId=back-squat';
+
+const findField = (label: string) => screen.findByLabelText(label, { exact: true });
+const navigateBack = () => act(async () => router.back());
+
+async function typeInto(label: string, text: string) {
+  fireEvent.changeText(await findField(label), text);
+}
+
+async function listSets(services: TestServices, date = '2027-01-13') {
+  return (await getHistoryDay(services, { date })).sets.map(({ set }) => set);
+}
+
+async function renderDraft(services = createCameraServices()) {
+  const draft = await recordDraft(services, { sequence: createSquatSequence({ repCount: 3 }) });
+  return renderApp({ path: `/set-entry?draftId=${draft.id}`, services });
+}
+
+describe('a new set', () => {
+  test('is prefilled from the previous set', async () => {
+    const services = createTestServices();
+    await logSet(services, { weightKg: 77.5, repCount: 4 });
+    await renderApp({ path: NEW_SET_PATH, services });
+
+    expect(await findField('Weight')).toHaveDisplayValue('77.5');
+    expect(await findField('Reps')).toHaveDisplayValue('4');
+  });
+
+  test('accepts a decimal comma', async () => {
+    await renderApp({ path: NEW_SET_PATH });
+    await typeInto('Weight', ' 62,5 ');
+    await press('Save set');
+
+    expect(await screen.findByRole('button', { name: /^Set 1, 62.5 kg × 10/ })).toBeOnTheScreen();
+  });
+
+  test('shows the range and disables Save for a weight above the limit', async () => {
+    await renderApp({ path: NEW_SET_PATH });
+    await typeInto('Weight', '1001');
+
+    expect(screen.getByText('Enter 0 to 1000 kg, or leave it blank.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save set' })).toBeDisabled();
+  });
+
+  test('keeps its values after a failed save, and is saved by the next attempt', async () => {
+    const { services } = await renderApp({ path: NEW_SET_PATH });
+    await typeInto('Weight', '80');
+    services.databaseFaults.failWrites();
+    await press('Save set');
+    await screen.findByText(/The set could not be saved/);
+
+    services.databaseFaults.allowWrites();
+    // A press that follows the first too closely is ignored as a double tap.
+    await waitFor(async () => {
+      fireEvent.press(screen.getByRole('button', { name: 'Save set' }));
+      expect(await listSets(services)).toMatchObject([{ weight: { value: 80 } }]);
+    });
+  });
+
+  test('is saved once on a double tap', async () => {
+    const { services } = await renderApp({ path: NEW_SET_PATH });
+    const saveButton = await screen.findByRole('button', { name: 'Save set' });
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+    await screen.findByRole('button', { name: 'Finish' });
+
+    expect(await listSets(services)).toHaveLength(1);
+  });
+
+  test('keeps typed values when the lifter declines to leave', async () => {
+    await renderApp({ path: NEW_SET_PATH });
+    await typeInto('Reps', '7');
+    await navigateBack();
+    await press('Keep editing');
+
+    expect(await findField('Reps')).toHaveDisplayValue('7');
+  });
+
+  test('leaves only the tabs under the session once saved', async () => {
+    await renderApp();
+    await press('Log a set');
+    await press('Back squat');
+    await press('Save set');
+    await screen.findByRole('button', { name: 'Finish' });
+    await navigateBack();
+
+    expect(await screen.findByRole('button', { name: 'Resume session' })).toBeOnTheScreen();
+    expect(router.canDismiss()).toBe(false);
+  });
+
+  test('for a past day returns to that day in History', async () => {
+    await renderApp({ path: '/history?date=2027-01-05' });
+    await press('Add a set');
+    await press('Push-up');
+    await press('Save set');
+
+    expect(await screen.findByRole('button', { name: /^Push-up, set 1/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Tuesday 5 January, trained' })).toBeSelected();
+  });
+
+  test('for a future day is refused', async () => {
+    await renderApp({ path: `${NEW_SET_PATH}&date=2027-01-14` });
+
+    expect(await screen.findByText('Nothing here')).toBeOnTheScreen();
+  });
+});
+
+describe('an edit', () => {
+  test('of the reps leaves the weight in the unit it was entered in', async () => {
+    const services = createTestServices();
+    const set = await logSet(services, { weightKg: 80, repCount: 5 });
+    await finishSession(services);
+    await updateSettings(services, { unit: 'lb' });
+    await renderApp({ path: '/history', services });
+    await press(/^Back squat, set 1/);
+    await press('Increase reps');
+    await press('Save changes');
+    await screen.findByRole('button', { name: /^Back squat, set 1, 176.4 lb × 6/ });
+
+    expect(await listSets(services)).toMatchObject([{ weight: set.weight }]);
+  });
+});
+
+describe('a filmed set', () => {
+  test('is prefilled with the reps counted from its video', async () => {
+    await renderDraft();
+
+    expect(await findField('Reps')).toHaveDisplayValue('3');
+    expect(screen.getByText('Counted from video')).toBeOnTheScreen();
+  });
+
+  test('uses no analysis when it is saved for later', async () => {
+    const { services } = await renderDraft();
+    await press('Save for later');
+    await screen.findByRole('button', { name: 'Set 1, 3 reps, Pending' });
+
+    expect((await getAllowance(services)).usedCount).toBe(0);
+  });
+
+  test('opens its report over the session when it is analysed', async () => {
+    await renderDraft();
+    await press('Save and analyse');
+    await screen.findByText('Breakdown');
+    await navigateBack();
+
+    expect(await screen.findByRole('button', { name: 'Film set 2' })).toBeOnTheScreen();
+  });
+
+  test('offers Pro at the limit', async () => {
+    const services = createCameraServices();
+    await spendAnalyses(services, 6);
+    await renderDraft(services);
+
+    expect(await screen.findByRole('button', { name: 'See Pro' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Save and analyse' })).toBeNull();
+  });
+
+  test('is deleted on Back only after the lifter confirms', async () => {
+    const { services } = await renderDraft();
+    await findField('Reps');
+    await navigateBack();
+    await screen.findByText('Discard this recording?');
+    expect(await listDrafts(services)).toHaveLength(1);
+
+    await press('Discard');
+    await screen.findByRole('button', { name: 'Start session' });
+    expect(await services.videoStorage.listVideos()).toEqual([]);
+  });
+
+  test('returns to the camera on Retake', async () => {
+    const { services } = await renderDraft();
+    await press('Retake');
+    await press('Discard');
+
+    expect(await screen.findByRole('button', { name: 'Record' })).toBeOnTheScreen();
+    expect(await listDrafts(services)).toEqual([]);
+  });
+
+  test('is logged without a video when a crash left none that plays', async () => {
+    const services = createTestServices();
+    const draft = await createDraft(services, { exerciseId: 'back-squat', cameraAngle: 'side' });
+    services.videoStorage.writeVideo(draft.videoFileName, null);
+    await renderApp({ path: `/set-entry?draftId=${draft.id}`, services });
+    await screen.findByText('The video was lost. You can still log the set.');
+    await press('Save set');
+
+    expect(await screen.findByRole('button', { name: 'Set 1, 10 reps, Logged' })).toBeOnTheScreen();
+  });
+});
