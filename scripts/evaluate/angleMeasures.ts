@@ -1,6 +1,10 @@
-import { createBodyTrack, getPoseAt } from '../../src/analysis/bodyTrack';
-import { POSE_READERS } from '../../src/analysis/poseReaders';
+import { detectReps } from '../../src/analysis/detectReps';
+import { measureCheckpoint } from '../../src/analysis/measureRow';
+import { createMeasuringContext } from '../../src/analysis/measuringContext';
+import { sampleSequence } from '../../src/analysis/poseSampler';
 import { computeMean } from '../../src/analysis/statistics';
+import { getExercise } from '../../src/exercises/catalog';
+import { defineRow } from '../../src/exercises/exercise';
 import type { Clip, Measure, MeasureResult } from './clip';
 
 interface ErrorSeries {
@@ -13,13 +17,9 @@ interface ErrorSeries {
 function measureErrors(clip: Clip): ErrorSeries[] {
   const { sequence, setup, report, referenceReps } = clip;
   if (!referenceReps || setup.cameraAngle === 'front') return [];
-  const track = createBodyTrack(sequence, setup, report.reps);
-  const pairs = referenceReps.flatMap((reference) => {
-    const rep = report.reps.find(
-      ({ startMs, endMs }) => startMs <= reference.bottomMs && reference.bottomMs <= endMs,
-    );
-    return rep ? { reference, pose: getPoseAt(track, rep.bottomMs) } : [];
-  });
+  const exercise = getExercise(setup.exerciseId);
+  const { reps } = detectReps(sampleSequence(sequence, exercise), exercise);
+  const context = createMeasuringContext(exercise, setup.cameraAngle, reps);
   return (['trunkLean', 'thighAngle'] as const)
     .filter((measurementId) =>
       report.metrics.some(
@@ -28,11 +28,15 @@ function measureErrors(clip: Clip): ErrorSeries[] {
     )
     .map((measurementId) => ({
       name: `${clip.name}: ${measurementId}`,
-      errorsDeg: pairs.map(
-        ({ reference, pose }) =>
-          POSE_READERS[measurementId].read(pose, track.lengths, pose) -
-          reference[`${measurementId}Deg`],
-      ),
+      errorsDeg: referenceReps.flatMap((reference) => {
+        const { bottomMs } = reference;
+        const rep = reps.find(
+          ({ start, end }) => start.timeMs <= bottomMs && bottomMs <= end.timeMs,
+        );
+        const row = defineRow(measurementId, 'turnaround', 'higher');
+        const reading = rep && measureCheckpoint(context, row, rep, 0);
+        return reading ? reading.value - reference[`${measurementId}Deg`] : [];
+      }),
     }));
 }
 

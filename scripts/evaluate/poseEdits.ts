@@ -87,8 +87,9 @@ export const POSE_EDITS: Partial<Record<PoseMeasurementId, PoseEdit>> = {
   },
   pullDistance: (points, percent, { lengths: { arm } }) =>
     shiftPoints(selectPoints(points, /Elbow|Wrist/), 0, (arm * percent) / 100),
-  kneeNarrowing: ({ leftKnee, rightKnee }, percent, { lengths: { thigh } }) => {
-    const dx = (Math.sign(rightKnee.x - leftKnee.x) * thigh * percent) / 100;
+  kneeNarrowing: ({ leftKnee, rightKnee }, percent, { lengths, view }) => {
+    const travel = (lengths.thigh * percent) / 100 / view.lateralScale;
+    const dx = Math.sign(rightKnee.x - leftKnee.x) * travel;
     shiftPoints([leftKnee], dx, 0);
     shiftPoints([rightKnee], -dx, 0);
   },

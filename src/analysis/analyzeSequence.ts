@@ -93,13 +93,14 @@ function createFailedReport(failureReason: FailureReason): SetReport {
 function compareReps(
   exercise: Exercise,
   cameraAngle: CameraAngle,
-  { reps, noisePercent }: RepDetection,
+  detection: RepDetection,
   femurTibiaRatio: number | null,
 ): Ranking & { metrics: MetricResult[] } {
+  const { reps } = detection;
   const context = createMeasuringContext(exercise, cameraAngle, reps);
   const poseRows = measurePoseRows(context, cameraAngle, reps, femurTibiaRatio);
   const measuredRows = poseRows.filter((row) => row.state === 'measured');
-  const tempoRow = measureTempoRow(exercise, reps);
+  const tempoRow = measureTempoRow(exercise, detection);
   const ranking = rankReps(measuredRows.length > 0 ? measuredRows : [tempoRow], reps.length);
 
   const metrics = METRICS.map((metric) => {
@@ -112,8 +113,8 @@ function compareReps(
     if (row?.state === 'measured') return createPoseResult(exercise, row, ranking.scores);
     if (row) return createUnmeasuredResult(exercise, cameraAngle, row);
     return metric === 'tempo'
-      ? createTempoResult(exercise, tempoRow, ranking.scores, noisePercent)
-      : createConsistencyResult(exercise, reps, ranking.scores, noisePercent);
+      ? createTempoResult(exercise, tempoRow, ranking.scores)
+      : createConsistencyResult(exercise, detection, ranking.scores);
   });
   return { ...ranking, metrics };
 }

@@ -21,6 +21,8 @@ export interface SidedPose {
 export interface BodyPose extends SidedPose {
   /** The midline, with the limbs that are tracked well or that do the work. */
   center: BodyPoints;
+  /** Multiplies a horizontal distance between left and right to give its true length. */
+  lateralScale: number;
 }
 
 /** Below this mean confidence a keypoint counts as hidden. */

@@ -8,13 +8,16 @@ import {
   type Point,
   type SidedPose,
 } from './bodyPose';
-import { computeDistance, getMidpoint, interpolatePoint } from './geometry';
+import { computeDistance, DEGREES_PER_RADIAN, getMidpoint, interpolatePoint } from './geometry';
+import { computeMedianYawDeg, type Sample } from './poseSampler';
 import { clamp, computeMean, computePercentile, computeSum } from './statistics';
 
 /** How frame pixels become the poses that measurements read. Decided once per set. */
 export interface BodyView {
-  /** Multiplies x: negative when the lifter faces the frame's left, and ±1.41 from 45°. */
+  /** Multiplies x, so that forward is positive and, from 45°, has its true length. */
   xScale: number;
+  /** Multiplies a scaled distance between left and right, which 45° shortens by another factor. */
+  lateralScale: number;
   /** The right side's share of each center point; the left side has the rest. */
   rightWeights: Record<BodyPart, number>;
   /** In a split stance the front leg is found in each pose, since the model exchanges the legs. */
@@ -31,8 +34,11 @@ export interface SegmentLengths {
   arm: number;
 }
 
-/** From 45°, a horizontal distance appears shorter by cos 45°. */
-const OBLIQUE_X_SCALE = 1.41;
+/** Where a camera that the lifter calls 45° stands. A fixed 45° is 10° off in lean at either end. */
+const OBLIQUE_YAW_RANGE_DEG = { from: 30, to: 60 };
+
+/** A yaw this far from 45° says that the keypoints have no usable depth. */
+const MAX_OBLIQUE_YAW_ERROR_DEG = 30;
 
 /** A side's weight rises from nothing to full between these mean confidences. */
 const UNUSED_CONFIDENCE = 0.3;
@@ -50,7 +56,8 @@ const ARM_PARTS: readonly BodyPart[] = ['elbow', 'wrist'];
 export function createBodyView(
   exercise: Exercise,
   cameraAngle: CameraAngle,
-  poses: readonly SidedPose[],
+  poses: readonly Sample[],
+  yawDeg = computeMedianYawDeg(poses),
 ): BodyView {
   const getRightWeight = (bodyPart: BodyPart): number => {
     const isArm = ARM_PARTS.includes(bodyPart);
@@ -62,12 +69,22 @@ export function createBodyView(
     return rightWeight / (leftWeight + rightWeight);
   };
   const facingSign = Math.sign(sumFacing(exercise, cameraAngle, poses)) || 1;
+  const yawRadians = getObliqueYawDeg(yawDeg) / DEGREES_PER_RADIAN;
+  const isOblique = cameraAngle === 'oblique';
   return {
-    xScale: facingSign * (cameraAngle === 'oblique' ? OBLIQUE_X_SCALE : 1),
+    xScale: isOblique ? facingSign / Math.sin(yawRadians) : facingSign,
+    lateralScale: isOblique ? Math.tan(yawRadians) : 1,
     rightWeights: mapBodyParts(getRightWeight),
     isSplitStance: exercise.workingLimb === 'leg',
     isSideView: cameraAngle === 'side',
   };
+}
+
+function getObliqueYawDeg(measuredYawDeg: number): number {
+  const isUsable = Math.abs(measuredYawDeg - 45) <= MAX_OBLIQUE_YAW_ERROR_DEG;
+  return isUsable
+    ? clamp(measuredYawDeg, OBLIQUE_YAW_RANGE_DEG.from, OBLIQUE_YAW_RANGE_DEG.to)
+    : 45;
 }
 
 function computeSideWeight(confidences: readonly number[]): number {
@@ -121,27 +138,29 @@ export function resolvePose(pose: SidedPose, view: BodyView): BodyPose {
   const weights = view.rightWeights;
   const frontLegWeight = view.isSplitStance ? Number(isRightLegInFront(pose)) : null;
 
-  // A limb is attached by its own direction, which stays true when one side has all the weight.
-  const attach = (parent: Point, from: BodyPart, to: BodyPart, weight: number): Point => {
-    const origin = interpolatePoint(left[from], right[from], weight);
-    const point = interpolatePoint(left[to], right[to], weight);
-    point.x += parent.x - origin.x;
-    point.y += parent.y - origin.y;
+  const blend = (bodyPart: BodyPart, weight: number): Point => {
+    const point = interpolatePoint(left[bodyPart], right[bodyPart], weight);
+    // From the side the far keypoint is always partly hidden, and the near one vouches for both.
+    if (view.isSideView && weight > 0 && weight < 1) {
+      point.confidence = Math.max(left[bodyPart].confidence, right[bodyPart].confidence);
+    }
     return point;
   };
-  const shoulder = interpolatePoint(left.shoulder, right.shoulder, weights.shoulder);
-  const hip = interpolatePoint(left.hip, right.hip, weights.hip);
-  if (view.isSideView) {
-    // The far hip and shoulder are always hidden from the side, and follow from the near ones.
-    shoulder.confidence = Math.max(left.shoulder.confidence, right.shoulder.confidence);
-    hip.confidence = Math.max(left.hip.confidence, right.hip.confidence);
-  }
+  // A limb is attached by its own direction, which stays true when one side has all the weight.
+  const attach = (parent: Point, from: BodyPart, to: BodyPart, weight: number): Point => {
+    const point = blend(to, weight);
+    point.x += parent.x - left[from].x - (right[from].x - left[from].x) * weight;
+    point.y += parent.y - left[from].y - (right[from].y - left[from].y) * weight;
+    return point;
+  };
+  const shoulder = blend('shoulder', weights.shoulder);
+  const hip = blend('hip', weights.hip);
   const elbow = attach(shoulder, 'shoulder', 'elbow', weights.elbow);
   const knee = attach(hip, 'hip', 'knee', frontLegWeight ?? weights.knee);
   const ankle = attach(knee, 'knee', 'ankle', frontLegWeight ?? weights.ankle);
   const center = {
     nose: left.nose,
-    ear: interpolatePoint(left.ear, right.ear, weights.ear),
+    ear: blend('ear', weights.ear),
     shoulder,
     elbow,
     wrist: attach(elbow, 'elbow', 'wrist', weights.wrist),
@@ -150,7 +169,7 @@ export function resolvePose(pose: SidedPose, view: BodyView): BodyPose {
     ankle,
     toe: attach(ankle, 'ankle', 'toe', frontLegWeight ?? weights.toe),
   };
-  return { timeMs: pose.timeMs, left, right, center };
+  return { timeMs: pose.timeMs, left, right, center, lateralScale: view.lateralScale };
 }
 
 function scalePoints(points: BodyPoints, xScale: number): BodyPoints {

@@ -1,10 +1,8 @@
 import { getExercise } from '../exercises/catalog';
 import type { CameraAngle, ExerciseId, FilmingSetup } from '../exercises/identifiers';
-import type { Joints, PoseSequence } from '../pose/poseSequence';
+import type { PoseSequence } from '../pose/poseSequence';
 import { detectReps } from './detectReps';
-import { DEGREES_PER_RADIAN } from './geometry';
-import { sampleSequence } from './poseSampler';
-import { computeMedian } from './statistics';
+import { computeMedianYawDeg, sampleSequence } from './poseSampler';
 
 interface ViewEstimate {
   /** 0° from the front or the back, and 90° from the side. */
@@ -13,7 +11,7 @@ interface ViewEstimate {
 }
 
 /** Yaw below the first is read as front, and above the second as side. */
-const OBLIQUE_YAW_RANGE_DEG = { from: 20, to: 66 };
+const OBLIQUE_YAW_RANGE_DEG = { from: 20, to: 70 };
 
 /** Yaws that may still be the picked angle. They overlap, so that only a clear case is asked about. */
 const ACCEPTED_YAW_RANGES_DEG: Record<CameraAngle, { from: number; to: number }> = {
@@ -40,26 +38,13 @@ export function findAngleMismatch(sequence: PoseSequence, setup: FilmingSetup): 
 
 function estimateView(sequence: PoseSequence, exerciseId: ExerciseId): ViewEstimate | null {
   const exercise = getExercise(exerciseId);
-  const { reps } = detectReps(sampleSequence(sequence, exercise), exercise);
-  const fromMs = reps[0]?.start.timeMs ?? -Infinity;
-  const toMs = reps[reps.length - 1]?.end.timeMs ?? Infinity;
-  const yawsDeg = sequence.frames.flatMap(({ t, joints }) =>
-    joints && t >= fromMs && t <= toMs ? computeYawDeg(joints) : [],
+  const samples = sampleSequence(sequence, exercise);
+  if (samples.length === 0) return null;
+  const { reps } = detectReps(samples, exercise);
+  const yawDeg = computeMedianYawDeg(
+    reps.length > 0 ? reps.flatMap((rep) => rep.samples) : samples,
   );
-  if (yawsDeg.length === 0) return null;
-
-  const yawDeg = computeMedian(yawsDeg);
   if (yawDeg > OBLIQUE_YAW_RANGE_DEG.to) return { yawDeg, cameraAngle: 'side' };
   if (yawDeg > OBLIQUE_YAW_RANGE_DEG.from) return { yawDeg, cameraAngle: 'oblique' };
   return { yawDeg, cameraAngle: exercise.isLying ? 'foot' : 'front' };
-}
-
-/** The angle between the picture plane and the line across the shoulders and hips. */
-function computeYawDeg(joints: Joints): number {
-  const getSpan = (axis: 'x' | 'z'): number =>
-    joints.leftShoulder[axis] -
-    joints.rightShoulder[axis] +
-    joints.leftHip[axis] -
-    joints.rightHip[axis];
-  return Math.atan2(Math.abs(getSpan('z')), Math.abs(getSpan('x'))) * DEGREES_PER_RADIAN;
 }

@@ -11,15 +11,15 @@ export interface Checkpoint {
   readings: (Reading | null)[];
 }
 
-/** A difference at one checkpoint counts when its neighbor shows at least this share of it. */
-const SUSTAINED_FRACTION = 0.6;
+/** Differences within this share of the largest count as equal to it. */
+const EQUAL_EXCESS_FRACTION = 0.95;
 
-/** An excess at each checkpoint, capped by the larger one beside it, so that a blip does not count. */
-export function keepSustainedExcesses(excesses: readonly number[]): number[] {
-  if (excesses.length === 1) return [...excesses];
+/** One rep's excesses by checkpoint, with 0 unless it and a neighbor are both beyond tolerance. */
+export function keepSustainedExcesses(excesses: readonly number[], tolerance: number): number[] {
+  const isBeyond = (index: number): boolean => (excesses[index] ?? 0) > tolerance;
   return excesses.map((excess, index) => {
-    const neighborExcess = Math.max(excesses[index - 1] ?? 0, excesses[index + 1] ?? 0);
-    return Math.min(excess, neighborExcess / SUSTAINED_FRACTION);
+    const isConfirmed = excesses.length === 1 || isBeyond(index - 1) || isBeyond(index + 1);
+    return isBeyond(index) && isConfirmed ? excess : 0;
   });
 }
 
@@ -45,7 +45,10 @@ export function selectCheckpoint(
   });
 
   const sustainedByRep = (checkpoints[0]?.readings ?? []).map((_, repIndex) =>
-    keepSustainedExcesses(checkpoints.map(({ excesses }) => excesses[repIndex] ?? 0)),
+    keepSustainedExcesses(
+      checkpoints.map(({ excesses }) => excesses[repIndex] ?? 0),
+      tolerance,
+    ),
   );
   const ranked = checkpoints.map((checkpoint, index) => ({
     ...checkpoint,
@@ -60,8 +63,6 @@ export function selectCheckpoint(
     null
   );
 }
-
-const EQUAL_EXCESS_FRACTION = 0.95;
 
 function subtractOrigin(
   context: MeasuringContext,

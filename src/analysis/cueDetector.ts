@@ -3,7 +3,7 @@ import type { Exercise } from '../exercises/exercise';
 import { getRowCue } from '../exercises/labels';
 import { getMeasurement } from '../exercises/measurements';
 import { getVisibleRows, type VisibleRow } from '../exercises/visibility';
-import { MIN_CONFIDENCE } from './bodyPose';
+
 import { keepSustainedExcesses } from './checkpoints';
 import {
   createCueTarget,
@@ -24,7 +24,7 @@ import { createMeasuringContext, type MeasuringContext } from './measuringContex
 import { POSE_READERS } from './poseReaders';
 import { computeExcess } from './ranking';
 import type { Cue } from './setReport';
-import { getPhasePoses, isTrustedPose, measureConfidence, measureJitter } from './trackingQuality';
+import { isTrustedPose, measureJitter } from './trackingQuality';
 
 export interface CueDetector {
   /** Call after the tracker completes a rep. */
@@ -68,8 +68,9 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
     const reference = selectCueReference(references, getFilmingPosition(context, size));
     if (reference) {
       const lengths = scaleLengths(reference.lengths, size.height);
+      const calibration = { yawDeg: reference.yawDeg, lengths };
       return {
-        context: { ...context, lengths },
+        context: createMeasuringContext(exercise, cameraAngle, cycles, calibration),
         targets: reference.targets,
         margin: DEFAULT_MARGIN,
       };
@@ -105,20 +106,19 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
         isUnsigned ? 'either' : row.faultDirection,
       );
     });
-    const recentExcesses = keepSustainedExcesses(excesses).filter((_, index) => {
-      const reading = readings[index];
-      return reading && timeMs - getMeasuredMs(row, cycle, reading, index) <= MAX_CUE_DELAY_MS;
-    });
 
     const defaultTolerance = getMeasurement(row.measurementId).tolerance;
     const allowanceDeg = getRowAllowanceDeg(exercise, row, femurTibiaRatio);
     const tolerance = Math.max(target.tolerance, defaultTolerance + allowanceDeg) * margin;
-    const deviation = Math.max(...recentExcesses) / tolerance;
-    const isCertain =
-      deviation > 1 &&
-      measureConfidence(row, getPhasePoses(context, row, cycle)).mean >= MIN_CONFIDENCE &&
-      isSteadyRep(measureJitter(context, row, cycle), defaultTolerance);
-    return isCertain ? deviation : 0;
+    const recentExcesses = keepSustainedExcesses(excesses, tolerance).filter((excess, index) => {
+      const reading = readings[index];
+      if (!reading || excess === 0) return false;
+      return timeMs - getMeasuredMs(row, cycle, reading, index) <= MAX_CUE_DELAY_MS;
+    });
+    return recentExcesses.length > 0 &&
+      isSteadyRep(measureJitter(context, row, cycle), defaultTolerance)
+      ? Math.max(...recentExcesses) / tolerance
+      : 0;
   }
 
   function isPartOfSet({ cycle }: LiveAttempt): boolean {

@@ -5,7 +5,11 @@ import type { SegmentLengths } from './bodyView';
 import { computeMedianStance } from './cycleChecks';
 import { detectReps } from './detectReps';
 import { findMaximum } from './lists';
-import { createMeasuringContext, type MeasuringContext } from './measuringContext';
+import {
+  createMeasuringContext,
+  type Calibration,
+  type MeasuringContext,
+} from './measuringContext';
 import { hasEnoughValues, measurePoseRows, type MeasuredRow } from './measureSet';
 import { POSE_READERS } from './poseReaders';
 import { sampleSequence } from './poseSampler';
@@ -32,11 +36,10 @@ export interface FilmingPosition {
 }
 
 /** A finished set, reduced to what a later set's live cue needs. Distances are in frame heights. */
-export interface CueReference {
+export interface CueReference extends Calibration {
   meanScore: number;
   position: FilmingPosition;
   amplitude: number;
-  lengths: SegmentLengths;
   targets: CueTarget[];
 }
 
@@ -63,6 +66,7 @@ export function summarizeCueReference(
     meanScore: computeMean(rankReps(rows, reps.length).scores),
     position: getFilmingPosition(context, sequence),
     amplitude: computeMean(reps.map((rep) => rep.amplitude)) / sequence.height,
+    yawDeg: context.yawDeg,
     lengths: scaleLengths(context.lengths, 1 / sequence.height),
     targets: rows.map((row) => createCueTarget(row, sequence)),
   };

@@ -12,6 +12,8 @@ export interface Cycle {
   /** Travel of the signal between the start position and the turnaround, in pixels. */
   amplitude: number;
   bounds: CycleBounds;
+  /** True for a rep that was counted by the set's rhythm, and whose poses cannot be trusted. */
+  isMistracked?: boolean;
 }
 
 /** The turning points around a peak. A valley is null where the recording has none. */
@@ -23,6 +25,9 @@ export interface CycleBounds {
   isAfterRep?: boolean;
   isBeforeRep?: boolean;
 }
+
+/** A rep returns at least this fraction of its travel. */
+export const MIN_RETURN_FRACTION = 0.5;
 
 /** The search for a cycle's ends starts where the signal is this fraction above its base. */
 const SLOPE_FRACTION = 0.2;
@@ -97,10 +102,23 @@ function findRestIndex(
   return restIndex;
 }
 
+/** False when the recording, or the set, began at the turnaround. */
+export function hasOutboundHalf(cycle: Cycle): boolean {
+  return cycle.start !== cycle.turnaround;
+}
+
+export function hasReturned(cycle: Cycle): boolean {
+  return getProgress(cycle, cycle.end) <= 1 - MIN_RETURN_FRACTION;
+}
+
+/** The end of the cycle that is at the start position. */
+export function getBaseSample(cycle: Cycle): Sample {
+  return hasOutboundHalf(cycle) ? cycle.start : cycle.end;
+}
+
 /** 0 at the start position and 1 at the turnaround. */
 export function getProgress(cycle: Cycle, sample: Sample): number {
-  const baseSample = cycle.start === cycle.turnaround ? cycle.end : cycle.start;
-  return (sample.signal - baseSample.signal) / cycle.amplitude;
+  return (sample.signal - getBaseSample(cycle).signal) / cycle.amplitude;
 }
 
 /** The samples in which a row with this phase is read; none where the phase was not filmed. */
@@ -109,7 +127,7 @@ export function getPhaseSamples(exercise: Exercise, cycle: Cycle, phase: Phase):
     case 'rep':
       return cycle.samples;
     case 'start':
-      return cycle.start === cycle.turnaround ? [] : [cycle.start];
+      return hasOutboundHalf(cycle) ? [cycle.start] : [];
     case 'turnaround':
       return cycle.samples.filter((sample) => getProgress(cycle, sample) >= 1 - PLATEAU_FRACTION);
     case 'concentric':

@@ -1,6 +1,6 @@
 import type { Exercise, Posture } from '../exercises/exercise';
 import { MIN_CONFIDENCE, type Point } from './bodyPose';
-import { getProgress, type Cycle } from './cycle';
+import { getBaseSample, getProgress, type Cycle } from './cycle';
 import { computeDistance, getMidpoint } from './geometry';
 import type { Sample } from './poseSampler';
 import { computeMedian } from './statistics';
@@ -126,12 +126,16 @@ export function isExerciseCycle(exercise: Exercise, cycle: Cycle): boolean {
   );
 }
 
-/** The lesser travel of the two sides, because the model moves a hidden limb about. */
+/** The least travel of either side and their midpoint, since the model moves and swaps limbs. */
 function computeAnchorTravel({ anchor }: Exercise, from: Sample, to: Sample): number {
-  const isTracked = (point: Point): boolean => point.confidence >= MIN_CONFIDENCE;
-  const travels = (['left', 'right'] as const)
-    .filter((side) => isTracked(from[side][anchor]) && isTracked(to[side][anchor]))
-    .map((side) => computeDistance(from[side][anchor], to[side][anchor]));
+  const pairs: [Point, Point][] = [
+    [from.left[anchor], to.left[anchor]],
+    [from.right[anchor], to.right[anchor]],
+    [getMidpoint(from, anchor), getMidpoint(to, anchor)],
+  ];
+  const travels = pairs
+    .filter((pair) => pair.every((point) => point.confidence >= MIN_CONFIDENCE))
+    .map((pair) => computeDistance(...pair));
   return travels.length > 0 ? Math.min(...travels) : 0;
 }
 
@@ -161,7 +165,7 @@ function hasJointMovement({ signal, anchor }: Exercise, cycle: Cycle): boolean {
   if (signal.origin) return true;
   const getHeight = (sample: Sample): number =>
     getMidpoint(sample, signal.bodyPart).y - getMidpoint(sample, anchor).y;
-  const base = cycle.start === cycle.turnaround ? cycle.end : cycle.start;
-  const rise = getHeight(cycle.turnaround) - getHeight(base);
+
+  const rise = getHeight(cycle.turnaround) - getHeight(getBaseSample(cycle));
   return (signal.direction === 'up' ? rise : -rise) >= cycle.amplitude * MIN_RELATIVE_TRAVEL;
 }

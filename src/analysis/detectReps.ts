@@ -2,28 +2,33 @@ import { getExercise } from '../exercises/catalog';
 import type { Exercise } from '../exercises/exercise';
 import type { FilmingSetup } from '../exercises/identifiers';
 import type { PoseSequence } from '../pose/poseSequence';
-import { createCycle, getProgress, type Cycle, type CycleBounds } from './cycle';
-import { computeMedianStance, getStance, isExerciseCycle, isSameStance } from './cycleChecks';
+import {
+  createCycle,
+  hasOutboundHalf,
+  hasReturned,
+  MIN_RETURN_FRACTION,
+  type Cycle,
+  type CycleBounds,
+} from './cycle';
+import { isExerciseCycle } from './cycleChecks';
 import { getItem, sliceSpan } from './lists';
 import { sampleSequence, type Sample } from './poseSampler';
+import { addMistrackedReps, removeOtherStances } from './setMembership';
 import { measureSignalNoise, smoothNoisySignal } from './signalNoise';
-import { computeMean, computeMedian, computeSum } from './statistics';
+import { computeMedian, computeSum } from './statistics';
 import { findTurningPoints } from './turningPoints';
 
 export interface RepDetection {
   reps: Cycle[];
   /** A last attempt that reached the turnaround and never returned. */
   unfinishedAttempt: Cycle | null;
-  /** The signal's noise during the reps, as a percentage of their amplitude. */
-  noisePercent: number;
+  /** The signal's noise during each rep, as a percentage of the rep's amplitude. */
+  noisePercents: number[];
 }
 
 /** A rep travels at least this fraction of the trunk length, and of the set's typical amplitude. */
 const MIN_SCALE_FRACTION = 0.15;
 const MIN_AMPLITUDE_FRACTION = 0.4;
-
-/** A rep returns at least this fraction of its travel. */
-export const MIN_RETURN_FRACTION = 0.5;
 
 /** The fastest push-ups take longer, so anything shorter is a tracking glitch. */
 export const MIN_REP_PERIOD_MS = 600;
@@ -48,14 +53,18 @@ export function countReps(sequence: PoseSequence, setup: FilmingSetup): number {
 export function detectReps(rawSamples: readonly Sample[], exercise: Exercise): RepDetection {
   const scale = computeMedian(rawSamples.map((sample) => sample.scale));
   const samples = smoothNoisySignal(rawSamples, scale);
+  const keepExerciseCycles = (cycles: readonly Cycle[]): Cycle[] =>
+    removeOtherStances(cycles.filter((cycle) => isExerciseCycle(exercise, cycle)));
   const typicalAmplitude = computeTypicalAmplitude(
-    findCycles(samples, exercise, scale, 0).filter(hasOutboundHalf),
+    keepExerciseCycles(findCycles(samples, scale, 0).filter(hasOutboundHalf)),
   );
-  const cycles = removeOtherStances(findCycles(samples, exercise, scale, typicalAmplitude)).map(
-    ({ bounds }, index, kept) => {
+  const candidates = findCycles(samples, scale, typicalAmplitude);
+  const cycles = addMistrackedReps(candidates, keepExerciseCycles(candidates)).map(
+    ({ bounds, isMistracked }, index, kept) => {
       const isAfterRep = kept[index - 1]?.bounds.valleyAfter === bounds.valleyBefore;
       const isBeforeRep = kept[index + 1]?.bounds.valleyBefore === bounds.valleyAfter;
-      return createCycle(samples, { ...bounds, isAfterRep, isBeforeRep }, typicalAmplitude);
+      const cycle = createCycle(samples, { ...bounds, isAfterRep, isBeforeRep }, typicalAmplitude);
+      return { ...cycle, isMistracked };
     },
   );
   const { reps, unfinishedAttempt } = selectReps(cycles, exercise, typicalAmplitude);
@@ -63,24 +72,17 @@ export function detectReps(rawSamples: readonly Sample[], exercise: Exercise): R
     const repSamples = sliceSpan(rawSamples, { fromMs: start.timeMs, toMs: end.timeMs });
     return (100 * measureSignalNoise(repSamples)) / amplitude;
   });
-  return { reps, unfinishedAttempt, noisePercent: computeMean(noisePercents) || 0 };
+  return { reps, unfinishedAttempt, noisePercents };
 }
 
 /** The median weighted by amplitude, so that many small jitters do not outvote the reps. */
 function computeTypicalAmplitude(cycles: readonly Cycle[]): number {
-  const amplitudes = removeOtherStances(cycles)
-    .map((cycle) => cycle.amplitude)
-    .sort((first, second) => first - second);
+  const amplitudes = cycles.map((cycle) => cycle.amplitude).sort((first, second) => first - second);
   let remainingWeight = computeSum(amplitudes) / 2;
   return amplitudes.find((amplitude) => (remainingWeight -= amplitude) <= 0) ?? 0;
 }
 
-function findCycles(
-  samples: readonly Sample[],
-  exercise: Exercise,
-  scale: number,
-  typicalAmplitude: number,
-): Cycle[] {
+function findCycles(samples: readonly Sample[], scale: number, typicalAmplitude: number): Cycle[] {
   const minimumTravel = getMinimumTravel(scale, typicalAmplitude);
   const points = findTurningPoints(samples, minimumTravel);
   const boundsList = points.flatMap(({ kind, sample }, index) =>
@@ -94,7 +96,7 @@ function findCycles(
   );
   return mergeDoublePeaks(boundsList, typicalAmplitude)
     .map((bounds) => createCycle(samples, bounds, typicalAmplitude))
-    .filter((cycle) => isRepSized(cycle, minimumTravel) && isExerciseCycle(exercise, cycle));
+    .filter((cycle) => isRepSized(cycle, minimumTravel));
 }
 
 export function isRepSized(cycle: Cycle, minimumTravel: number): boolean {
@@ -117,8 +119,8 @@ function mergeDoublePeaks(
     }
     const { peak, valleyBefore, valleyAfter } = previous;
     const rise = Math.min(peak.signal - (valleyBefore ?? peak).signal, typicalAmplitude);
-    const hasReturned = peak.signal - valleyAfter.signal >= rise * MIN_RETURN_FRACTION;
-    if (hasReturned && bounds.peak.timeMs - peak.timeMs >= MIN_REP_PERIOD_MS) {
+    const isReturned = peak.signal - valleyAfter.signal >= rise * MIN_RETURN_FRACTION;
+    if (isReturned && bounds.peak.timeMs - peak.timeMs >= MIN_REP_PERIOD_MS) {
       merged.push({ ...bounds });
       continue;
     }
@@ -126,31 +128,6 @@ function mergeDoublePeaks(
     if (bounds.peak.signal > peak.signal) previous.peak = bounds.peak;
   }
   return merged;
-}
-
-/** Drops cycles at either end that were done elsewhere, such as a crouch at the phone. */
-function removeOtherStances(cycles: readonly Cycle[]): Cycle[] {
-  // Each cycle is compared with its inner neighbors, so that a drifting camera drops none.
-  const isAtSetStance = (cycle: Cycle, neighbors: readonly Cycle[]): boolean =>
-    neighbors.length < 2 ||
-    isSameStance(
-      getStance(cycle.turnaround),
-      computeMedianStance(neighbors.map((neighbor) => neighbor.turnaround)),
-    );
-  const kept = [...cycles];
-  while (kept.length > 0 && !isAtSetStance(getItem(kept, 0), kept.slice(0, 5))) kept.shift();
-  while (kept.length > 0 && !isAtSetStance(getItem(kept, kept.length - 1), kept.slice(-5))) {
-    kept.pop();
-  }
-  return kept;
-}
-
-function hasOutboundHalf(cycle: Cycle): boolean {
-  return cycle.start !== cycle.turnaround;
-}
-
-function hasReturned(cycle: Cycle): boolean {
-  return getProgress(cycle, cycle.end) <= 1 - MIN_RETURN_FRACTION;
 }
 
 /** False when the recording ended in the middle of the lift. */
@@ -167,7 +144,7 @@ function selectReps(
   cycles: Cycle[],
   exercise: Exercise,
   typicalAmplitude: number,
-): Omit<RepDetection, 'noisePercent'> {
+): Omit<RepDetection, 'noisePercents'> {
   const isFullLength = (cycle: Cycle): boolean =>
     cycle.amplitude >= typicalAmplitude * MIN_HALF_CYCLE_FRACTION;
   const attempts = cycles.filter(hasOutboundHalf);

@@ -1,7 +1,12 @@
 import type { BodyPart } from '../exercises/measurements';
 import type { FrameSize, Joints, Keypoint } from '../pose/poseSequence';
 import type { BodyPoints, Point, SidedPose } from './bodyPose';
-import { computeDistance } from './geometry';
+import { computeDistance, DEGREES_PER_RADIAN } from './geometry';
+
+export interface FramePose extends SidedPose {
+  /** 0° when the lifter faces the camera or away from it, and 90° from the side. */
+  yawDeg: number;
+}
 
 /** Further outside the frame than this fraction, a keypoint is the model's guess. */
 const OUTSIDE_MARGIN = 0.04;
@@ -15,7 +20,7 @@ const LIMBS: readonly (readonly BodyPart[])[] = [
 ];
 
 /** Converts to pixels with y up, since angles in normalized coordinates depend on the aspect ratio. */
-export function createFramePose(timeMs: number, joints: Joints, size: FrameSize): SidedPose {
+export function createFramePose(timeMs: number, joints: Joints, size: FrameSize): FramePose {
   const toPoint = ({ x, y, confidence }: Keypoint): Point => ({
     x: x * size.width,
     y: (1 - y) * size.height,
@@ -24,6 +29,7 @@ export function createFramePose(timeMs: number, joints: Joints, size: FrameSize)
   const nose = toPoint(joints.nose);
   return {
     timeMs,
+    yawDeg: computeYawDeg(joints),
     left: {
       nose,
       ear: toPoint(joints.leftEar),
@@ -47,6 +53,13 @@ export function createFramePose(timeMs: number, joints: Joints, size: FrameSize)
       toe: toPoint(joints.rightToe),
     },
   };
+}
+
+/** The angle between the picture plane and the line across the shoulders and hips. */
+function computeYawDeg({ leftShoulder, rightShoulder, leftHip, rightHip }: Joints): number {
+  const width = leftShoulder.x - rightShoulder.x + leftHip.x - rightHip.x;
+  const depth = leftShoulder.z - rightShoulder.z + leftHip.z - rightHip.z;
+  return Math.atan2(Math.abs(depth), Math.abs(width)) * DEGREES_PER_RADIAN;
 }
 
 function isOutside(fraction: number): boolean {

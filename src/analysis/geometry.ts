@@ -53,5 +53,6 @@ export function interpolatePose(previous: BodyPose, next: BodyPose, timeMs: numb
     left: interpolate(previous.left, next.left),
     right: interpolate(previous.right, next.right),
     center: interpolate(previous.center, next.center),
+    lateralScale: next.lateralScale,
   };
 }

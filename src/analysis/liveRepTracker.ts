@@ -1,7 +1,7 @@
 import type { Exercise } from '../exercises/exercise';
-import { createCycle, type Cycle } from './cycle';
+import { createCycle, MIN_RETURN_FRACTION, type Cycle } from './cycle';
 import { getStance, isExerciseCycle, isSameStance } from './cycleChecks';
-import { getMinimumTravel, isRepSized, MIN_REP_PERIOD_MS, MIN_RETURN_FRACTION } from './detectReps';
+import { getMinimumTravel, isRepSized, MIN_REP_PERIOD_MS } from './detectReps';
 import type { Sample } from './poseSampler';
 import { computeMedian } from './statistics';
 import { createTurningState, updateTurningState, type TurningState } from './turningPoints';
@@ -25,6 +25,9 @@ export interface LiveRepTracker {
 /** No rep lasts this long, and a bounded buffer keeps the cost per frame flat. */
 const BUFFER_DURATION_MS = 20_000;
 const RECENT_REP_COUNT = 5;
+
+/** A single movement this long before the next is more likely the setup than a first rep. */
+const MAX_FIRST_PAUSE_MS = 8000;
 
 // Fractions of the amplitude.
 const DEPARTURE_FRACTION = 0.3;
@@ -54,9 +57,13 @@ export function createLiveRepTracker(exercise: Exercise): LiveRepTracker {
 
     // A rep is complete when it is back at the start, or when the next one begins short of that.
     const valleyAfter = point?.kind === 'valley' ? lowest : sample;
-    const rise = Math.min(peak.signal - valleyBefore.signal, typicalAmplitude || Infinity);
-    const requiredFraction = point?.kind === 'valley' ? MIN_RETURN_FRACTION : COMPLETION_FRACTION;
-    if (peak.signal - valleyAfter.signal < rise * requiredFraction) {
+    // The valley before a first rep can lie in the walk-in, far beyond the start position.
+    const rise = peak.signal - valleyBefore.signal;
+    const requiredFall =
+      point?.kind === 'valley'
+        ? Math.min(rise, typicalAmplitude) * MIN_RETURN_FRACTION
+        : Math.min(rise, typicalAmplitude || rise) * COMPLETION_FRACTION;
+    if (peak.signal - valleyAfter.signal < requiredFall) {
       valley = valleyBefore;
       return null;
     }
@@ -84,7 +91,8 @@ export function createLiveRepTracker(exercise: Exercise): LiveRepTracker {
       if (cycle.turnaround.timeMs - previous.turnaround.timeMs < MIN_REP_PERIOD_MS) return null;
       const isSameMovement =
         isSameStance(getStance(cycle.turnaround), getStance(previous.turnaround)) &&
-        typicalAmplitude >= getMinimumTravel(0, cycle.amplitude);
+        typicalAmplitude >= getMinimumTravel(0, cycle.amplitude) &&
+        (repCount > 1 || cycle.start.timeMs - previous.end.timeMs <= MAX_FIRST_PAUSE_MS);
       if (!isSameMovement && repCount > 2) return null;
       // What came before was the setup, such as an unrack or picking up the dumbbells.
       if (!isSameMovement) [recentReps, repCount] = [[], 0];

@@ -47,7 +47,7 @@ export interface UnmeasuredRow {
 const TOLERANCE_PER_JITTER = 4;
 
 /** With fewer of its reps measured, an OK would say too little about the set. */
-const MIN_MEASURED_FRACTION = 0.6;
+const MIN_MEASURED_FRACTION = 0.75;
 
 export function hasEnoughValues(values: readonly unknown[]): boolean {
   return values.filter((value) => value !== null).length >= values.length * MIN_MEASURED_FRACTION;
@@ -90,7 +90,7 @@ function measurePoseRow(
   const tolerance = Math.max(defaultTolerance + allowanceDeg, noiseTolerance);
   const checkpoints = getCheckpoints(row.phase).map((liftedFraction) => {
     const readings = reps.map((rep, repIndex) =>
-      isSteadyRep(jitters[repIndex] ?? 0, defaultTolerance)
+      !rep.isMistracked && isSteadyRep(jitters[repIndex] ?? 0, defaultTolerance)
         ? measureCheckpoint(context, row, rep, liftedFraction)
         : null,
     );

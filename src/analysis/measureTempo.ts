@@ -4,7 +4,10 @@ import { getItem, sliceSpan, type TimeSpan } from './lists';
 import type { Sample } from './poseSampler';
 
 /** The slow first and last tenth of a lowering are left out, since their ends are vague. */
-const TIMED_RANGE = { from: 0.1, to: 0.9 };
+const UNTIMED_MARGIN = 0.1;
+
+/** A smooth lowering takes 1.6 to 1.8 times as long as its middle half. More is settling into it. */
+const MAX_MIDDLE_HALF_RATIO = 1.9;
 
 /** A lowering that covers less of the rep's amplitude than this is incomplete. */
 const MIN_LOWERED_FRACTION = 0.75;
@@ -25,11 +28,14 @@ export function measureLowering(exercise: Exercise, cycle: Cycle): TimeSpan | nu
   };
 
   // The first arrival and the last departure before it, so that a pause at either end is not timed.
-  const toIndex = samples.findIndex((sample) => getFraction(sample) >= TIMED_RANGE.to);
-  let fromIndex = toIndex;
-  while (getFraction(getItem(samples, fromIndex - 1)) > TIMED_RANGE.from) fromIndex--;
-  return {
-    fromMs: getCrossingMs(fromIndex, TIMED_RANGE.from),
-    toMs: getCrossingMs(toIndex, TIMED_RANGE.to),
+  const timeRange = (margin: number): TimeSpan => {
+    const toIndex = samples.findIndex((sample) => getFraction(sample) >= 1 - margin);
+    let fromIndex = toIndex;
+    while (getFraction(getItem(samples, fromIndex - 1)) > margin) fromIndex--;
+    return { fromMs: getCrossingMs(fromIndex, margin), toMs: getCrossingMs(toIndex, 1 - margin) };
   };
+  const { fromMs, toMs } = timeRange(UNTIMED_MARGIN);
+  const middleHalf = timeRange(0.25);
+  const maxDurationMs = (middleHalf.toMs - middleHalf.fromMs) * MAX_MIDDLE_HALF_RATIO;
+  return { fromMs: Math.max(fromMs, toMs - maxDurationMs), toMs };
 }

@@ -9,13 +9,18 @@ import {
   type SegmentLengths,
 } from './bodyView';
 import type { Cycle } from './cycle';
-import type { Sample } from './poseSampler';
+import { computeMedianYawDeg, type Sample } from './poseSampler';
+
+/** The estimates that scale a set's values. Two sets compare only under the same ones. */
+export interface Calibration {
+  yawDeg: number;
+  lengths: SegmentLengths;
+}
 
 /** What all reps of a set are measured with. */
-export interface MeasuringContext {
+export interface MeasuringContext extends Calibration {
   exercise: Exercise;
   view: BodyView;
-  lengths: SegmentLengths;
   /** The start of each rep that the context was made from. */
   starts: Sample[];
   getPose(pose: SidedPose): BodyPose;
@@ -25,14 +30,17 @@ export function createMeasuringContext(
   exercise: Exercise,
   cameraAngle: CameraAngle,
   cycles: readonly Cycle[],
+  calibration?: Calibration,
 ): MeasuringContext {
   const samples = cycles.flatMap((cycle) => cycle.samples);
-  const view = createBodyView(exercise, cameraAngle, samples);
+  const yawDeg = calibration?.yawDeg ?? computeMedianYawDeg(samples);
+  const view = createBodyView(exercise, cameraAngle, samples, yawDeg);
   const resolvedPoses = new WeakMap<SidedPose, BodyPose>();
   return {
     exercise,
     view,
-    lengths: computeSegmentLengths(samples, view),
+    yawDeg,
+    lengths: calibration?.lengths ?? computeSegmentLengths(samples, view),
     starts: cycles.map((cycle) => cycle.start),
     getPose(pose) {
       const resolvedPose = resolvedPoses.get(pose) ?? resolvePose(pose, view);

@@ -41,8 +41,8 @@ function createTiltReader(bodyPart: BodyPart): PoseReader {
   };
 }
 
-function computeGap({ left, right }: BodyPose, bodyPart: BodyPart): number {
-  return Math.abs(left[bodyPart].x - right[bodyPart].x);
+function computeGap({ left, right, lateralScale }: BodyPose, bodyPart: BodyPart): number {
+  return Math.abs(left[bodyPart].x - right[bodyPart].x) * lateralScale;
 }
 
 /** The model moves a hidden ankle about, so only a tracked one can have moved. */

@@ -1,9 +1,9 @@
 import type { Exercise } from '../exercises/exercise';
 import type { FrameSize, PoseFrame, PoseSequence } from '../pose/poseSequence';
 import { mapBodyParts, type BodyPoints, type SidedPose } from './bodyPose';
-import { alignSides, createFramePose } from './framePose';
+import { alignSides, createFramePose, type FramePose } from './framePose';
 import { computeBodyScale, createSignalReader } from './repSignal';
-import { computeMedianOfThree } from './statistics';
+import { computeMedian, computeMedianOfThree } from './statistics';
 
 /** A median-filtered pose in frame pixels, with what segmentation reads from it. */
 export interface Sample extends SidedPose {
@@ -11,7 +11,7 @@ export interface Sample extends SidedPose {
   /** Estimated trunk length in pixels. */
   scale: number;
   /** The pose before filtering, from which tracking noise is measured. */
-  unfiltered: SidedPose;
+  unfiltered: FramePose;
 }
 
 export interface PoseSampler {
@@ -36,8 +36,8 @@ export function createPoseSampler(
   onSample: (sample: Sample) => void,
 ): PoseSampler {
   const readSignal = createSignalReader(exercise);
-  let previous: SidedPose | null = null;
-  let current: SidedPose | null = null;
+  let previous: FramePose | null = null;
+  let current: FramePose | null = null;
   let dueMs = -Infinity;
 
   function emitSample(next: SidedPose | null): void {
@@ -70,6 +70,10 @@ export function sampleSequence(sequence: PoseSequence, exercise: Exercise): Samp
   sequence.frames.forEach(sampler.addFrame);
   sampler.flush();
   return samples;
+}
+
+export function computeMedianYawDeg(samples: readonly Sample[]): number {
+  return computeMedian(samples.map((sample) => sample.unfiltered.yawDeg));
 }
 
 function filterPose(previous: SidedPose, current: SidedPose, next: SidedPose): SidedPose {

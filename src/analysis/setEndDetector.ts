@@ -20,6 +20,9 @@ const IDLE_TIMEOUT_MS = 20_000;
 /** Signal travel, as a fraction of the last rep's amplitude, that shows the set going on. */
 const ACTIVITY_FRACTION = 0.4;
 
+/** Both ends of the last four reps, so that one mistracked rep does not make the lifter seem away. */
+const STANCE_COUNT = 8;
+
 export function createSetEndDetector(): SetEndDetector {
   let repStances: Stance[] = [];
   let activityTravel = 0;
@@ -29,7 +32,9 @@ export function createSetEndDetector(): SetEndDetector {
 
   return {
     addRep(rep) {
-      repStances = [rep.start, rep.turnaround, rep.end].map(getStance);
+      repStances = [...repStances, getStance(rep.start), getStance(rep.turnaround)].slice(
+        -STANCE_COUNT,
+      );
       activityTravel = rep.amplitude * ACTIVITY_FRACTION;
       lastActivity = rep.end;
       awayMs = 0;

@@ -78,7 +78,7 @@ export interface SetReport {
   headlineMetric: Metric | null;
   /** Start of an attempt that never returned. It is not in `reps`. */
   unfinishedAttemptMs: number | null;
-  /** True from 45°, where horizontal distances are corrected by a fixed factor. */
+  /** True from 45°, where horizontal distances are corrected for the camera's estimated yaw. */
   isApproximate: boolean;
   /** Null unless this is a two-legged squat from the side with both leg segments in view. */
   femurTibiaSample: number | null;

@@ -1,6 +1,7 @@
 import type { Exercise } from '../exercises/exercise';
 import { getMeasurement } from '../exercises/measurements';
-import type { Cycle } from './cycle';
+import { getBaseSample } from './cycle';
+import type { RepDetection } from './detectReps';
 import { formatValue, roundValue } from './formatValue';
 import { sliceSpan, type TimeSpan } from './lists';
 import { hasEnoughValues } from './measureSet';
@@ -17,7 +18,7 @@ import {
   joinFinding,
 } from './rowText';
 import type { MetricResult } from './setReport';
-import { computeMean, computeSampleStandardDeviation } from './statistics';
+import { computeMean, computeMedian, computeSampleStandardDeviation } from './statistics';
 import { MIN_REP_CONFIDENCE, widenTolerance } from './trackingQuality';
 
 /** A difference in lowering time must also exceed this, since 25% of a quick rep is a few frames. */
@@ -26,12 +27,21 @@ const MIN_TEMPO_DIFFERENCE_TENTHS = 3;
 const MIN_CONSISTENCY_REP_COUNT = 3;
 
 /** Tolerance, in percent, that each percent of the signal's noise over its amplitude requires. */
-const TEMPO_TOLERANCE_PER_NOISE = 25;
-const RANGE_TOLERANCE_PER_NOISE = 16;
+const TEMPO_TOLERANCE_PER_NOISE = 45;
+const RANGE_TOLERANCE_PER_NOISE = 25;
+
+/** Above this, a glitch has moved the rep's ends, and with them its time and its range. */
+const MAX_REP_NOISE_PERCENT = 1;
 
 export interface TempoRow extends RankedRow {
   lowerings: (TimeSpan | null)[];
-  isHidden: boolean;
+  /** False when too few of the filmed lowerings could be timed. */
+  isMeasured: boolean;
+  noisePercent: number;
+}
+
+function isSteadySignal({ reps, noisePercents }: RepDetection, repIndex: number): boolean {
+  return !reps[repIndex]?.isMistracked && (noisePercents[repIndex] ?? 0) <= MAX_REP_NOISE_PERCENT;
 }
 
 function isSignalTracked(exercise: Exercise, samples: readonly Sample[]): boolean {
@@ -39,11 +49,13 @@ function isSignalTracked(exercise: Exercise, samples: readonly Sample[]): boolea
   return !(computeMean(confidences) < MIN_REP_CONFIDENCE);
 }
 
-export function measureTempoRow(exercise: Exercise, reps: readonly Cycle[]): TempoRow {
+export function measureTempoRow(exercise: Exercise, detection: RepDetection): TempoRow {
+  const { reps } = detection;
   const spans = reps.map((rep) => measureLowering(exercise, rep));
   const lowerings = reps.map((rep, repIndex) => {
     const span = spans[repIndex];
-    return span && isSignalTracked(exercise, sliceSpan(rep.samples, span)) ? span : null;
+    if (!span || !isSteadySignal(detection, repIndex)) return null;
+    return isSignalTracked(exercise, sliceSpan(rep.samples, span)) ? span : null;
   });
   const values = lowerings.map(
     (span) => span && Math.max(0.1, roundValue((span.toMs - span.fromMs) / 1000, 'second')),
@@ -54,21 +66,19 @@ export function measureTempoRow(exercise: Exercise, reps: readonly Cycle[]): Tem
     faultDirection: 'either',
     tolerance: (reference * getMeasurement('eccentricDuration').tolerance) / 100,
     lowerings,
-    isHidden: !hasEnoughValues(lowerings.filter((_, repIndex) => spans[repIndex])),
+    isMeasured: hasEnoughValues(lowerings.filter((_, repIndex) => spans[repIndex])),
+    noisePercent: computeMedian(detection.noisePercents),
   };
 }
 
-/** noisePercent is the signal's noise as a percentage of its amplitude. */
 export function createTempoResult(
   exercise: Exercise,
   row: TempoRow,
   scores: readonly number[],
-  noisePercent: number,
 ): MetricResult {
-  if (row.isHidden) return createUntrackedResult(exercise, 'tempo', exercise.signal.bodyPart);
   const empty = createEmptyResult(exercise, 'tempo');
-  const tolerance = widenTolerance(empty.tolerance, noisePercent * TEMPO_TOLERANCE_PER_NOISE);
-  if (tolerance === null) return createUntrackedResult(exercise, 'tempo', null);
+  const tolerance = widenTolerance(empty.tolerance, row.noisePercent * TEMPO_TOLERANCE_PER_NOISE);
+  if (tolerance === null || !row.isMeasured) return createUntrackedResult(exercise, 'tempo', null);
 
   const result: MetricResult = {
     ...empty,
@@ -110,25 +120,26 @@ export function createTempoResult(
 /** Each rep's value is its range as a percentage of the mean range. */
 export function createConsistencyResult(
   exercise: Exercise,
-  reps: readonly Cycle[],
+  detection: RepDetection,
   scores: readonly number[],
-  noisePercent: number,
 ): MetricResult {
+  const { reps, noisePercents } = detection;
   const empty = createEmptyResult(exercise, 'consistency');
   if (reps.length < MIN_CONSISTENCY_REP_COUNT) {
     return { ...empty, state: 'notCompared', text: 'Needs three or more reps.' };
   }
-  const amplitudes = reps.map((rep) =>
-    [rep.start, rep.turnaround].every((end) => isSignalTracked(exercise, [end]))
+  const amplitudes = reps.map((rep, repIndex) =>
+    isSteadySignal(detection, repIndex) &&
+    [getBaseSample(rep), rep.turnaround].every((end) => isSignalTracked(exercise, [end]))
       ? rep.amplitude
       : null,
   );
   const measured = amplitudes.filter((amplitude) => amplitude !== null);
-  if (measured.length < MIN_CONSISTENCY_REP_COUNT || !hasEnoughValues(amplitudes)) {
-    return createUntrackedResult(exercise, 'consistency', exercise.signal.bodyPart);
-  }
-  const tolerance = widenTolerance(empty.tolerance, noisePercent * RANGE_TOLERANCE_PER_NOISE);
-  if (tolerance === null) return createUntrackedResult(exercise, 'consistency', null);
+  const noiseTolerance = computeMedian(noisePercents) * RANGE_TOLERANCE_PER_NOISE;
+  const tolerance = widenTolerance(empty.tolerance, noiseTolerance);
+  const hasEnoughReps = measured.length >= MIN_CONSISTENCY_REP_COUNT && hasEnoughValues(amplitudes);
+  if (tolerance === null || !hasEnoughReps)
+    return createUntrackedResult(exercise, 'consistency', null);
 
   const toPercent = (amplitude: number): number =>
     Math.round((100 * amplitude) / computeMean(measured));

@@ -66,13 +66,14 @@ export function measureJitter(context: MeasuringContext, row: RowDefinition, cyc
   return computeMean(changes) || 0;
 }
 
-/** The lengths of the segments of a sagittal row, which no fault of that row changes. */
-export function measureBoneLengths(row: RowDefinition, { center }: BodyPose): number[] {
+/** The trunk and the segments of a sagittal row, whose lengths no fault of that row changes. */
+function measureBoneLengths(row: RowDefinition, { center }: BodyPose): number[] {
   const { plane, bodyParts } = getMeasurement(row.measurementId);
   if (plane !== 'sagittal') return [];
-  return bodyParts
+  const segmentLengths = bodyParts
     .slice(1)
     .map((bodyPart, index) => computeDistance(center[getItem(bodyParts, index)], center[bodyPart]));
+  return [computeDistance(center.hip, center.shoulder), ...segmentLengths];
 }
 
 export function computeTypicalBoneLengths(
