@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { requireContext } from 'expo-router/internal/testing';
@@ -12,6 +13,9 @@ const ROUTES_DIRECTORY = nodePath.resolve(__dirname, '../../src/app');
 
 // The first render of a screen also transforms its modules.
 configure({ asyncUtilTimeout: 30_000 });
+
+// A query's result arrives between the steps of a test.
+notifyManager.setNotifyFunction((notify) => void act(notify));
 
 interface RenderOptions<Services> {
   path?: string;
