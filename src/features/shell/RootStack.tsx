@@ -31,6 +31,8 @@ export function RootStack(): ReactNode {
       <Stack
         screenOptions={{
           headerShown: false,
+          // On iOS 26 a swipe anywhere goes back, which would take drags from rulers and the figure.
+          fullScreenGestureEnabled: false,
           animation: isMotionReduced ? 'fade' : 'default',
           contentStyle: { backgroundColor: colors.background },
         }}
