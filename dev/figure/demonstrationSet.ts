@@ -66,12 +66,8 @@ function frameLifter({ exerciseId, cameraAngle }: FilmingSetup, size: FrameSize)
   const marginX = margins.x * size.width;
   const marginY = margins.y * size.height;
   const bodies = sampleVariantPoses(exerciseId).map((pose) => ({ ...pose, equipment: [] }));
-  const camera = fitCamera(bodies, getCameraView(exerciseId, cameraAngle), {
-    width: size.width - 2 * marginX,
-    height: size.height - 2 * marginY,
-    padding: 0,
-  });
-  return { ...camera, originX: camera.originX + marginX, originY: camera.originY + marginY };
+  const box = { ...size, padding: marginY, sideMargin: marginX - marginY };
+  return fitCamera(bodies, getCameraView(exerciseId, cameraAngle), box);
 }
 
 /** The figure doing a set in front of a still camera, as a function of the timestamp. */
@@ -84,7 +80,8 @@ export function createDemonstrationSet(options: DemonstrationSetOptions): Demons
   }
   const exercise = getExercise(exerciseId);
   const isHorizontal = exercise.posture === 'supine' || exercise.posture === 'prone';
-  const defaultSize = isHorizontal ? LANDSCAPE_SIZE : PORTRAIT_SIZE;
+  const isSeenAlongBody = cameraAngle === 'foot' || cameraAngle === 'front';
+  const defaultSize = isHorizontal && !isSeenAlongBody ? LANDSCAPE_SIZE : PORTRAIT_SIZE;
   const { width = defaultSize.width, height = defaultSize.height } = options;
 
   let nextStartMs = leadInMs;

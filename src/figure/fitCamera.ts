@@ -10,6 +10,8 @@ export interface FigureBox {
   width: number;
   height: number;
   padding: number;
+  /** Added to padding on the left and the right. */
+  sideMargin?: number;
 }
 
 /** A sphere, or a disc when it has an axis, that encloses part of the scene. */
@@ -110,7 +112,7 @@ export function fitCameraToVolumes(
     }
   });
   const pointsPerMeter = Math.min(
-    (box.width - 2 * box.padding) / (bounds.right - bounds.left),
+    (box.width - 2 * (box.padding + (box.sideMargin ?? 0))) / (bounds.right - bounds.left),
     (box.height - 2 * box.padding) / (bounds.top - bounds.bottom),
   );
   return {

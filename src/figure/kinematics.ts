@@ -37,7 +37,7 @@ export interface TorsoOptions {
   nodDeg?: number;
   /** Positive raises the left shoulder. */
   tiltDeg?: number;
-  /** Meters by which the shoulders rise toward the ears. */
+  /** Meters by which the shoulders and the ears close: the shoulders rise and the head sinks. */
   shrug?: number;
 }
 
@@ -124,8 +124,10 @@ export function createTorso({
   shrug,
 }: TorsoOptions): Torso {
   const up = getLeanDirection(leanDeg);
-  const neckBase = addScaled(pelvis, up, BONE_LENGTHS.trunk);
-  const chest = addScaled(neckBase, up, shrug ?? 0);
+  const halfShrug = (shrug ?? 0) / 2;
+  const chest = addScaled(pelvis, up, BONE_LENGTHS.trunk + halfShrug);
+  const neckBase = addScaled(pelvis, up, BONE_LENGTHS.trunk - halfShrug);
+
   const shoulderAxis = createVector(cosDeg(tiltDeg ?? 0), sinDeg(tiltDeg ?? 0), 0);
   const neck = getLeanDirection(leanDeg + NEUTRAL_NECK_DEG + neckDeg);
   return {
@@ -137,6 +139,26 @@ export function createTorso({
     shoulders: mapSides((_, sign) => addScaled(chest, shoulderAxis, sign * HALF_WIDTHS.shoulder)),
     head: addScaled(neckBase, neck, BONE_LENGTHS.neck),
     face: getLeanDirection(leanDeg + 90 + FACE_TO_NECK_RATIO * neckDeg + (nodDeg ?? 0)),
+  };
+}
+
+/** Tips the whole torso sideways about the chest. A positive rollDeg raises the left shoulder. */
+export function rollTorso(torso: Torso, rollDeg: number): Torso {
+  const cos = cosDeg(rollDeg);
+  const sin = sinDeg(rollDeg);
+  const rotate = ({ x, y, z }: Vector3): Vector3 =>
+    createVector(x * cos - y * sin, x * sin + y * cos, z);
+  const rotatePoint = (point: Vector3): Vector3 =>
+    add(torso.chest, rotate(subtract(point, torso.chest)));
+  return {
+    chest: torso.chest,
+    up: rotate(torso.up),
+    forward: rotate(torso.forward),
+    shoulderAxis: rotate(torso.shoulderAxis),
+    hips: mapSides((side) => rotatePoint(torso.hips[side])),
+    shoulders: mapSides((side) => rotatePoint(torso.shoulders[side])),
+    head: rotatePoint(torso.head),
+    face: rotate(torso.face),
   };
 }
 

@@ -10,6 +10,7 @@ import {
   getRemainingSpan,
   mapSides,
   plantFoot,
+  rollTorso,
   solveArm,
   solveLeg,
   type Arm,
@@ -66,6 +67,8 @@ const DIP_STATION: Rod[] = SIDES.flatMap((side) => {
     createFrameRod(createVector(x, DIP_BAR.y, DIP_BAR.backZ), corner),
   ];
 });
+/** A body that hangs from its shoulders takes this much of their tilt. */
+const HANGING_ROLL_FRACTION = 0.7;
 /** How far beyond the clean bottom a rep can go. */
 const MAX_TRAVEL = 1.3;
 
@@ -143,12 +146,13 @@ export function getDipsPose(moment: RepMoment, deviation: Required<Deviation>): 
   const travel = progress * solveTravel(getDipChest, DIP_HANDS, deviation.depth);
   const leanDeg = lerp(14, 26 + deviation.trunk, progress);
   const tiltDeg = deviation.symmetry * getLiftWeight(moment);
-  const torso = createTorso({
+  const uprightTorso = createTorso({
     pelvis: getPelvisBelow(dropShoulder(getDipChest(travel), tiltDeg), leanDeg),
     leanDeg,
     neckDeg: -6 + deviation.headNeck * progress,
-    tiltDeg,
+    tiltDeg: tiltDeg * (1 - HANGING_ROLL_FRACTION),
   });
+  const torso = rollTorso(uprightTorso, tiltDeg * HANGING_ROLL_FRACTION);
   const legs = createHangingLegs(torso, 22 - 0.6 * leanDeg, 72);
   return {
     joints: assembleSkeleton(torso, legs, solveFixedArms(torso, DIP_HANDS)),

@@ -39,8 +39,18 @@ export function createSeatedLegs(torso: Torso, ankleZ: number, stepPercent: numb
 /** Legs off the floor. thighDeg is the hip's flexion from vertical, and kneeDeg the knee's bend. */
 export function createHangingLegs(torso: Torso, thighDeg: number, kneeDeg: number): Pair<Leg> {
   return mapSides((side, sign) => {
-    const knee = extendBone(torso.hips[side], BONE_LENGTHS.thigh, sign * 0.095, 180 - thighDeg);
-    const ankle = extendBone(knee, BONE_LENGTHS.shin, sign * 0.075, 180 - thighDeg + kneeDeg);
+    const knee = extendBone(
+      torso.hips[side],
+      BONE_LENGTHS.thigh,
+      torso.hips[side].x + sign * 0.007,
+      180 - thighDeg,
+    );
+    const ankle = extendBone(
+      knee,
+      BONE_LENGTHS.shin,
+      knee.x - sign * 0.02,
+      180 - thighDeg + kneeDeg,
+    );
     return { knee, ...createFoot(ankle, kneeDeg - thighDeg + 28) };
   });
 }

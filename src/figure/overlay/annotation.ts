@@ -58,7 +58,9 @@ export const EMPTY_ANNOTATION: Annotation = {
   isInFront: true,
 };
 
-export const TICK_LENGTHS = { minor: 0.021, major: 0.043 };
+/** How far the line at a reading runs past its scale. */
+export const LINE_OVERSHOOT = 0.05;
+const TICK_LENGTHS = { minor: 0.021, major: 0.043 };
 
 export function getUnitVector(leanDeg: number): Vector3 {
   return createVector(sinDeg(leanDeg), cosDeg(leanDeg), 0);

@@ -22,7 +22,9 @@ export function carryEquipment(
   const areHandsFixed = exercise.anchor === 'wrist';
 
   const equipment = template.equipment.flatMap((item): Equipment[] => {
-    if (item.type === 'pad' || areHandsFixed) return [item];
+    if (areHandsFixed) return [item];
+    // A hinge's pads are the blocks under its plates.
+    if (item.type === 'pad') return exercise.pattern === 'hinge' ? [] : [item];
     if (item.type === 'rod') return [];
     if (item.type === 'dumbbell') {
       const isLeft = getDistance(item.center, 'left') < getDistance(item.center, 'right');

@@ -2,11 +2,6 @@ import { getItem } from '../../analysis/lists';
 import type { MetricResult, Rep, SetReport } from '../../analysis/setReport';
 import type { Metric } from '../../exercises/identifiers';
 import type { MeasurementId } from '../../exercises/measurements';
-import { clamp, lerp } from '../vector';
-
-/** A rep is sampled at this many equal steps of phase: 0 starts it, 0.5 turns around and 1 ends it. */
-export const PHASE_STEP_COUNT = 20;
-export const TURNAROUND_PHASE = 0.5;
 
 export interface ComparedRep {
   rep: Rep;
@@ -31,8 +26,6 @@ export interface Comparison {
   reference: ComparedRep | null;
   /** True when the row is flagged for subject. */
   isFlagged: boolean;
-  /** The step of phase at which subject's value was read. */
-  keyStep: number;
 }
 
 export function isMeasured(result: MetricResult): result is MeasuredResult {
@@ -67,21 +60,6 @@ export function getComparedRep(
   };
 }
 
-export function getPhaseTimeMs({ startMs, bottomMs, endMs }: Rep, phase: number): number {
-  return phase <= TURNAROUND_PHASE
-    ? lerp(startMs, bottomMs, phase / TURNAROUND_PHASE)
-    : lerp(bottomMs, endMs, phase / TURNAROUND_PHASE - 1);
-}
-
-function getPhase({ startMs, bottomMs, endMs }: Rep, timeMs: number): number {
-  const halfDurationMs = timeMs < bottomMs ? bottomMs - startMs : endMs - bottomMs;
-  return TURNAROUND_PHASE * (1 + clamp((timeMs - bottomMs) / (halfDurationMs || 1), -1, 1));
-}
-
-export function listPhaseSteps(): number[] {
-  return Array.from({ length: PHASE_STEP_COUNT + 1 }, (_, step) => step);
-}
-
 export function createComparison(
   report: SetReport,
   result: MeasuredResult,
@@ -95,6 +73,5 @@ export function createComparison(
     subject,
     reference: subjectIndex === bestIndex ? null : getComparedRep(report, result, bestIndex),
     isFlagged: result.state === 'flagged' && subjectIndex === result.worstRepIndex,
-    keyStep: Math.round(getPhase(subject.rep, subject.keyTimeMs) * PHASE_STEP_COUNT),
   };
 }

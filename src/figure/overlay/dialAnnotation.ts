@@ -1,9 +1,10 @@
 import type { MeasurementId } from '../../exercises/measurements';
 import type { Skeleton } from '../skeleton';
-import { addScaled, lerp, sinDeg, type Vector3 } from '../vector';
+import { addScaled, lerp, sinDeg, toDegrees, type Vector3 } from '../vector';
 import {
   createTick,
   getUnitVector,
+  LINE_OVERSHOOT,
   listIntegers,
   type Annotation,
   type AnnotationInput,
@@ -38,52 +39,40 @@ const DIALS: Partial<Record<MeasurementId, Dial>> = {
   armElevation: { pivot: 'shoulder', tip: 'elbow', zero: 'level', radius: 0.5 },
   shoulderExtension: { pivot: 'shoulder', tip: 'elbow', zero: ['shoulder', 'hip'], radius: 0.55 },
   neckAngle: { pivot: 'shoulder', tip: 'ear', zero: ['hip', 'shoulder'], radius: 0.48 },
-  heelLift: { pivot: 'toe', tip: 'ankle', zero: 'origin', sign: 1, radius: 0.5 },
+  heelLift: { pivot: 'toe', tip: 'ankle', zero: 'origin', sign: 1, radius: 0.4 },
   shoulderTilt: { pivot: 'shoulder', tip: 'shoulder', zero: 'origin', radius: 0.6 },
   wristTilt: { pivot: 'wrist', tip: 'wrist', zero: 'origin', radius: 0.66 },
 };
 
 const MAJOR_TICK_DEG = 15;
-/** How far the scale runs past the readings. */
-const SCALE_MARGIN_DEG = 22;
+/** How far the scale runs past the readings at least, in meters along its arc. */
+const SCALE_MARGIN = 0.18;
 /** Closer to a reading than this, the zero's label would touch that reading's. */
 const MIN_ZERO_LABEL_DISTANCE = 0.2;
-const RAY_OVERSHOOT = 0.05;
+
 /** Keeps the scale clear of a hand that is on or beyond its line. */
 const HAND_CLEARANCE = 0.22;
 const ARC_STEP_COUNT = 12;
 
-/** The line that the dial of measurementId reads on a rig, from its pivot. */
-export function getMeasuredLine(
-  rig: Skeleton,
-  {
-    measurementId,
-    isSideView,
-    exercise,
-  }: Omit<AnnotationInput, 'subject' | 'originRig' | 'reference'>,
-): Line | null {
-  const dial = DIALS[measurementId];
-  if (!dial) return null;
-  if (dial.pivot === dial.tip) return [getJoint(rig, dial.pivot), getJoint(rig, dial.tip, 'left')];
-  const isLimb =
-    dial.tip === 'elbow' ||
-    (exercise.workingLimb === 'leg' && dial.pivot !== 'shoulder' && dial.tip !== 'shoulder');
-  const limbSide = isSideView ? WORKING_SIDE : 'left';
-  const side = isLimb ? limbSide : undefined;
-  return [getJoint(rig, dial.pivot, side), getJoint(rig, dial.tip, side)];
+/** The line that a dial reads on a rig, from its pivot. */
+function getMeasuredLine(rig: Skeleton, { pivot, tip }: Dial, input: AnnotationInput): Line {
+  if (pivot === tip) return [getJoint(rig, pivot), getJoint(rig, tip, 'left')];
+  const isOnLeg = pivot === 'knee' || pivot === 'toe';
+  const isOneSided = tip === 'elbow' || (isOnLeg && input.exercise.workingLimb === 'leg');
+  // From the front, the figure's left is away from the legend.
+  const visibleSide = input.isSideView ? WORKING_SIDE : 'left';
+  const side = isOneSided ? visibleSide : undefined;
+  return [getJoint(rig, pivot, side), getJoint(rig, tip, side)];
 }
 
 /** The lean of 0°, and the direction in which values rise from it. */
-function getOrientation(
-  { zero, sign }: Dial,
-  input: AnnotationInput,
-  line: Line,
-): { zeroDeg: number; sign: number } {
-  const leanDeg = getLeanDeg(...line);
+function getOrientation(dial: Dial, input: AnnotationInput): { zeroDeg: number; sign: number } {
+  const { zero, sign } = dial;
+  const leanDeg = getLeanDeg(...getMeasuredLine(input.subject.rig, dial, input));
   if (zero === 'up') return { zeroDeg: 0, sign: 1 };
   if (zero === 'level') return leanDeg < 0 ? { zeroDeg: -90, sign: 1 } : { zeroDeg: 90, sign: -1 };
   if (zero === 'origin') {
-    const zeroDeg = getLeanDeg(...(getMeasuredLine(input.originRig, input) ?? line));
+    const zeroDeg = getLeanDeg(...getMeasuredLine(input.originRig, dial, input));
     return { zeroDeg, sign: sign ?? (sinDeg(leanDeg - zeroDeg) < 0 ? -1 : 1) };
   }
   const { rig } = input.subject;
@@ -94,11 +83,10 @@ function getOrientation(
 export function createDialAnnotation(input: AnnotationInput): Annotation | null {
   const { subject, reference, measurementId, isSideView, exercise } = input;
   const dial = DIALS[measurementId];
-  const line = getMeasuredLine(subject.rig, input);
-  if (!dial || !line) return null;
+  if (!dial) return null;
 
-  const [pivot] = line;
-  const { zeroDeg, sign } = getOrientation(dial, input, line);
+  const [pivot] = getMeasuredLine(subject.rig, dial, input);
+  const { zeroDeg, sign } = getOrientation(dial, input);
   const handReach = Math.abs(subject.rig.leftWrist.x - pivot.x) + HAND_CLEARANCE;
   const radius =
     !isSideView && exercise.area !== 'legs' ? Math.max(dial.radius, handReach) : dial.radius;
@@ -109,19 +97,20 @@ export function createDialAnnotation(input: AnnotationInput): Annotation | null 
   const rayStart = dial.pivot === dial.tip ? -radius * 0.8 : 0;
   const createRay = (value: number): Line => [
     getPoint(value, rayStart),
-    getPoint(value, radius + RAY_OVERSHOOT),
+    getPoint(value, radius + LINE_OVERSHOOT),
   ];
   const createLabel = (role: AnnotationLabel['role'], value: number): AnnotationLabel => ({
     role,
-    position: getPoint(value, radius + RAY_OVERSHOOT),
+    position: getPoint(value, radius + LINE_OVERSHOOT),
     direction: getDirection(value),
   });
 
   const values = reference ? [reference.value, subject.value] : [subject.value];
-  const firstDeg =
-    Math.floor((Math.min(...values) - SCALE_MARGIN_DEG) / MAJOR_TICK_DEG) * MAJOR_TICK_DEG;
-  const lastDeg =
-    Math.ceil((Math.max(...values) + SCALE_MARGIN_DEG) / MAJOR_TICK_DEG) * MAJOR_TICK_DEG;
+  const marginDeg = toDegrees(SCALE_MARGIN / radius);
+  const scaleEnds = values.flatMap((value) => [value - marginDeg, value + marginDeg]);
+  if (dial.zero === 'up') scaleEnds.push(0);
+  const firstDeg = Math.floor(Math.min(...scaleEnds) / MAJOR_TICK_DEG) * MAJOR_TICK_DEG;
+  const lastDeg = Math.ceil(Math.max(...scaleEnds) / MAJOR_TICK_DEG) * MAJOR_TICK_DEG;
   const tickDeg = radius > 0.7 ? 2.5 : 5;
   const hasZeroLabel =
     firstDeg <= 0 &&

@@ -40,7 +40,7 @@ export interface OverlayLayout {
   labels: PlacedLabel[];
 }
 
-const PADDING = 10;
+const PADDING = 12;
 const LABEL_GAP = 3;
 /** The labels' size in meters depends on the scale, which depends on them; this many rounds settle both. */
 const FIT_ROUND_COUNT = 4;

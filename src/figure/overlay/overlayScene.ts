@@ -4,16 +4,19 @@ import { createViewTransform, type FigureView } from '../projection';
 import type { BodyPart, FigurePose, Skeleton } from '../skeleton';
 import {
   EMPTY_ANNOTATION,
+  listIntegers,
   type AnnotatedRep,
   type Annotation,
   type AnnotationInput,
 } from './annotation';
-import { listPhaseSteps, type ComparedRep, type Comparison } from './comparison';
+import type { ComparedRep, Comparison } from './comparison';
 import { createDialAnnotation } from './dialAnnotation';
 import type { OverlaySource } from './overlaySource';
+import { getKeyStep, PHASE_STEP_COUNT } from './phaseMap';
 import { MEASUREMENT_CHANNELS } from './posture';
 import { createRepPoser, SIDE_VIEW, transformSkeleton } from './repPoser';
-import { createRulerAnnotation, createTimelineAnnotation } from './rulerAnnotation';
+import { createRulerAnnotation } from './rulerAnnotation';
+import { createScaleAnnotation } from './scaleAnnotation';
 
 /** Everything that the overlay draws. It is plain data, so a worklet can capture it. */
 export interface OverlayScene {
@@ -30,26 +33,29 @@ export interface OverlayScene {
   annotation: Annotation;
 }
 
+const SECONDS = { major: 1, tickCount: 10 };
+const PERCENTAGES = { major: 25, tickCount: 5 };
+
 function createAnnotation(input: AnnotationInput): Annotation {
-  if (input.measurementId === 'eccentricDuration') return createTimelineAnnotation(input);
+  if (input.measurementId === 'eccentricDuration') return createScaleAnnotation(input, SECONDS);
+  if (input.measurementId === 'rangeVariation') return createScaleAnnotation(input, PERCENTAGES);
   return createDialAnnotation(input) ?? createRulerAnnotation(input);
 }
 
 /** With isStill, the scene holds the measured moment only. */
 export function createOverlayScene(
   source: OverlaySource,
-  { result, subject, reference, isFlagged, keyStep }: Comparison,
+  { result, subject, reference, isFlagged }: Comparison,
   isStill = false,
 ): OverlayScene {
   const { exercise } = source;
   const { measurementId, metric } = result;
   const poser = createRepPoser(source, measurementId);
-  const steps = isStill ? [keyStep] : listPhaseSteps();
+  const keyStep = getKeyStep(source, subject);
+  const steps = isStill ? [keyStep] : listIntegers(0, PHASE_STEP_COUNT);
   const keyIndex = steps.indexOf(keyStep);
-  const listPoses = (rep: ComparedRep): FigurePose[] =>
-    steps.map((step) => poser.getPoseAtStep(rep, step, keyStep));
-  const subjectPoses = listPoses(subject);
-  const referencePoses = reference && listPoses(reference);
+  const subjectPoses = poser.listPoses(subject, steps, keyStep);
+  const referencePoses = reference && poser.listPoses(reference, steps, keyStep);
 
   const toView = createViewTransform(poser.view);
   const toRig = (pose: FigurePose): Skeleton => transformSkeleton(pose.joints, toView);

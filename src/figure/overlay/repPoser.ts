@@ -1,4 +1,5 @@
 import { getPoseAt } from '../../analysis/bodyTrack';
+import { getItem } from '../../analysis/lists';
 import { getMeasurement, type MeasurementId } from '../../exercises/measurements';
 import { KEYPOINT_NAMES } from '../../pose/poseSequence';
 import { getExercisePose } from '../exercisePose';
@@ -6,8 +7,9 @@ import { createViewTransform, type FigureView, type ViewTransform } from '../pro
 import type { FigurePose, Side, Skeleton } from '../skeleton';
 import { createVector, dot, subtract, X_AXIS, Y_AXIS, Z_AXIS, type Vector3 } from '../vector';
 import { carryEquipment } from './carryEquipment';
-import { getPhaseTimeMs, PHASE_STEP_COUNT, type ComparedRep } from './comparison';
+import type { ComparedRep } from './comparison';
 import { getProgress, type OverlaySource } from './overlaySource';
+import { listStepTimesMs } from './phaseMap';
 import {
   MEASUREMENT_CHANNELS,
   readPosture,
@@ -32,10 +34,10 @@ export interface RepPoser {
   /** The pose at the moment that a value was read from. */
   getPoseAtTime(rep: ComparedRep, timeMs: number): FigurePose;
   /**
-   * The pose at a step of phase. Two reps rarely reach their extremes at the same phase, so at
+   * The poses at steps of phase. Two reps rarely reach their extremes at the same phase, so at
    * keyStep the measured segments take the angles that they had when the rep's value was read.
    */
-  getPoseAtStep(rep: ComparedRep, step: number, keyStep: number): FigurePose;
+  listPoses(rep: ComparedRep, steps: readonly number[], keyStep: number): FigurePose[];
 }
 
 /** From 45°, a row is drawn in the plane that it is measured in, so that its angle is true. */
@@ -92,23 +94,24 @@ export function createRepPoser(source: OverlaySource, measurementId: Measurement
   const readAt = (rep: ComparedRep, timeMs: number): Posture =>
     readPosture(source, channels, timeMs, rep.originTimeMs);
 
-  function getPoseAtStep(rep: ComparedRep, step: number, keyStep: number): FigurePose {
-    const timeMs = getPhaseTimeMs(rep.rep, step / PHASE_STEP_COUNT);
-    const posture = readAt(rep, timeMs);
-    const weight = 1 - Math.abs(step - keyStep) / EASING_STEP_COUNT;
-    if (weight > 0) {
-      const reported = readAt(rep, rep.keyTimeMs);
-      const synchronized = readAt(rep, getPhaseTimeMs(rep.rep, keyStep / PHASE_STEP_COUNT));
+  function listPoses(rep: ComparedRep, steps: readonly number[], keyStep: number): FigurePose[] {
+    const timesMs = listStepTimesMs(source, rep.rep);
+    const reported = readAt(rep, rep.keyTimeMs);
+    const synchronized = readAt(rep, getItem(timesMs, keyStep));
+    return steps.map((step) => {
+      const timeMs = getItem(timesMs, step);
+      const posture = readAt(rep, timeMs);
+      const weight = Math.max(0, 1 - Math.abs(step - keyStep) / EASING_STEP_COUNT);
       for (const channel of MEASUREMENT_CHANNELS[measurementId]) {
         posture[channel]! += weight * (reported[channel]! - synchronized[channel]!);
       }
-    }
-    return createPose(rep, timeMs, posture);
+      return createPose(rep, timeMs, posture);
+    });
   }
 
   return {
     view,
     getPoseAtTime: (rep, timeMs) => createPose(rep, timeMs, readAt(rep, timeMs)),
-    getPoseAtStep,
+    listPoses,
   };
 }

@@ -1,18 +1,10 @@
 import { KEYPOINT_NAMES } from '../../pose/poseSequence';
 import { SIDES, type Side, type Skeleton } from '../skeleton';
-import {
-  addScaled,
-  createVector,
-  dot,
-  scale,
-  subtract,
-  X_AXIS,
-  Y_AXIS,
-  type Vector3,
-} from '../vector';
+import { addScaled, dot, scale, subtract, X_AXIS, Y_AXIS, type Vector3 } from '../vector';
 import {
   createTick,
   EMPTY_ANNOTATION,
+  LINE_OVERSHOOT,
   listIntegers,
   type Annotation,
   type AnnotationInput,
@@ -27,7 +19,7 @@ const MAJOR_TICK_INTERVAL = 4;
 const TICK_MARGIN_COUNT = 4;
 /** From the outermost joint to the ruler. */
 const BODY_CLEARANCE = 0.2;
-const LINE_OVERSHOOT = 0.05;
+
 const BAND_DEPTH = 0.3;
 
 /** A straight scale along `axis`, which reads where a joint is in each rep. */
@@ -39,7 +31,7 @@ interface Ruler {
 }
 
 function selectRuler({ measurementId, exercise, subject, originRig }: AnnotationInput): Ruler {
-  const middle = [exercise.workingLimb ? WORKING_SIDE : undefined];
+  const middle = [undefined];
   switch (measurementId) {
     case 'kneeNarrowing':
       return { part: 'knee', sides: SIDES, axis: 'x' };
@@ -52,12 +44,9 @@ function selectRuler({ measurementId, exercise, subject, originRig }: Annotation
       const { x, y } = subtract(getAnkle(subject.rig), getAnkle(originRig));
       return { part: 'ankle', sides: [WORKING_SIDE], axis: Math.abs(x) > Math.abs(y) ? 'x' : 'y' };
     }
-    default: {
-      // The range of the movement, at the joint that travels.
-      const { bodyPart, direction } = exercise.signal;
-      const part = bodyPart === 'nose' ? 'ear' : bodyPart;
-      return { part, sides: middle, axis: direction === 'backward' ? 'x' : 'y' };
-    }
+    default:
+      // What travels in a pull: the body toward a fixed bar, or the hands toward the body.
+      return { part: exercise.anchor === 'wrist' ? 'shoulder' : 'wrist', sides: middle, axis: 'y' };
   }
 }
 
@@ -103,53 +92,6 @@ export function createRulerAnnotation(input: AnnotationInput): Annotation {
     labels: [
       ...createLabel('reference', referenceJoints.at(-1)),
       ...createLabel('subject', subjectJoints[0]),
-    ],
-  };
-}
-
-const TIMELINE_LENGTH = 0.8;
-const TIMELINE_TICKS_PER_SECOND = 10;
-const MAX_TIMELINE_TICK_COUNT = 40;
-
-/** A scale of seconds that runs down beside the body, as the lowering does, with a mark per rep. */
-export function createTimelineAnnotation({ subject, reference }: AnnotationInput): Annotation {
-  const joints = KEYPOINT_NAMES.map((name) => subject.rig[name]);
-  const x = Math.max(...joints.map((joint) => joint.x)) + 2 * BODY_CLEARANCE;
-  const top = Math.max(TIMELINE_LENGTH, ...joints.map((joint) => joint.y));
-  const totalSeconds = Math.ceil(Math.max(subject.value, reference?.value ?? 0) * 1.1) || 1;
-  const getPoint = (seconds: number, distance = 0): Vector3 =>
-    createVector(x + distance, top - (TIMELINE_LENGTH * seconds) / totalSeconds, 0);
-  const createMark = (seconds: number): Line => [
-    getPoint(seconds, -BODY_CLEARANCE),
-    getPoint(seconds, LINE_OVERSHOOT),
-  ];
-  const createLabel = (role: AnnotationLabel['role'], seconds: number): AnnotationLabel => ({
-    role,
-    position: getPoint(seconds, LINE_OVERSHOOT),
-    direction: X_AXIS,
-  });
-
-  const isFine = totalSeconds * TIMELINE_TICKS_PER_SECOND <= MAX_TIMELINE_TICK_COUNT;
-  const ticksPerSecond = isFine ? TIMELINE_TICKS_PER_SECOND : 2;
-  const ends = reference ? [reference.value, subject.value] : [];
-  const band = {
-    inner: ends.map((seconds) => getPoint(seconds, -BODY_CLEARANCE)),
-    outer: ends.map((seconds) => getPoint(seconds)),
-  };
-  const hasZeroLabel = Math.min(subject.value, ...ends) > totalSeconds / 5;
-  return {
-    ...EMPTY_ANNOTATION,
-    ticks: listIntegers(0, totalSeconds * ticksPerSecond).map((index) =>
-      createTick(getPoint(index / ticksPerSecond), X_AXIS, index % ticksPerSecond === 0),
-    ),
-    zeroLines: [createMark(0)],
-    referenceLines: reference ? [createMark(reference.value)] : [],
-    subjectLines: [createMark(subject.value)],
-    bands: reference ? [band] : [],
-    labels: [
-      ...(hasZeroLabel ? [createLabel('zero', 0)] : []),
-      ...(reference ? [createLabel('reference', reference.value)] : []),
-      createLabel('subject', subject.value),
     ],
   };
 }

@@ -35,6 +35,8 @@ interface DemonstrationProps {
 }
 
 const PADDING = 8;
+/** Keeps a wide floor ring clear of the screen's edges and of controls in the corners. */
+const SIDE_MARGIN = 26;
 const YAW_DEG_PER_POINT = 0.6;
 /** A drag rotates after this much horizontal travel, and leaves a vertical one to the scroll view. */
 const DRAG_THRESHOLD = 8;
@@ -82,7 +84,13 @@ export function Demonstration({
   const palette = useFigurePalette();
   const isFocused = useIsFocused();
   const scene = useMemo(
-    () => createDemonstrationScene(exerciseId, faultIndex, { width, height, padding: PADDING }),
+    () =>
+      createDemonstrationScene(exerciseId, faultIndex, {
+        width,
+        height,
+        padding: PADDING,
+        sideMargin: SIDE_MARGIN,
+      }),
     [exerciseId, faultIndex, width, height],
   );
   const clockMs = useLoopClock(

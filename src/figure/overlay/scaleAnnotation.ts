@@ -1,0 +1,96 @@
+import { KEYPOINT_NAMES } from '../../pose/poseSequence';
+import { addScaled, createVector, scale, X_AXIS, Y_AXIS, type Vector3 } from '../vector';
+import {
+  createTick,
+  EMPTY_ANNOTATION,
+  LINE_OVERSHOOT,
+  listIntegers,
+  type Annotation,
+  type AnnotationInput,
+  type AnnotationLabel,
+  type Line,
+} from './annotation';
+
+/** In the unit of the values: a major tick for each `major`, and tickCount ticks within it. */
+export interface Graduation {
+  major: number;
+  tickCount: number;
+}
+
+const BODY_CLEARANCE = 0.22;
+const MARK_LENGTH = 0.16;
+const UPRIGHT_LENGTH = 0.9;
+const MAX_TICK_COUNT = 40;
+const HEADROOM = 1.1;
+/** Nearer to zero than this fraction of the scale, a value's label would touch the zero's. */
+const MIN_ZERO_LABEL_FRACTION = 0.25;
+
+interface Placement {
+  start: Vector3;
+  /** From start to the end of the scale. */
+  span: Vector3;
+  outward: Vector3;
+}
+
+/** Under a body that is wider than it is tall, and otherwise beside it, running down. */
+function placeScale({ subject }: AnnotationInput): Placement {
+  const xs = KEYPOINT_NAMES.map((name) => subject.rig[name].x);
+  const [left, right] = [Math.min(...xs), Math.max(...xs)];
+  const top = Math.max(...KEYPOINT_NAMES.map((name) => subject.rig[name].y));
+  if (right - left > top) {
+    const start = createVector(left, -BODY_CLEARANCE - MARK_LENGTH / 2, 0);
+    return { start, span: scale(X_AXIS, right - left), outward: scale(Y_AXIS, -1) };
+  }
+  const start = createVector(
+    right + BODY_CLEARANCE + MARK_LENGTH,
+    Math.max(top, UPRIGHT_LENGTH),
+    0,
+  );
+  return { start, span: scale(Y_AXIS, -UPRIGHT_LENGTH), outward: X_AXIS };
+}
+
+/** A free-standing scale from zero, for a value that no single pose shows: a time or a range. */
+export function createScaleAnnotation(input: AnnotationInput, graduation: Graduation): Annotation {
+  const { subject, reference } = input;
+  const { start, span, outward } = placeScale(input);
+  const values = reference ? [reference.value, subject.value] : [subject.value];
+  const majorCount = Math.ceil((Math.max(...values) * HEADROOM) / graduation.major) || 1;
+  const total = majorCount * graduation.major;
+  const tickCount = majorCount * graduation.tickCount > MAX_TICK_COUNT ? 2 : graduation.tickCount;
+
+  const getPoint = (value: number, distance = 0): Vector3 =>
+    addScaled(addScaled(start, span, value / total), outward, distance);
+  const createMark = (value: number): Line => [
+    getPoint(value, -MARK_LENGTH),
+    getPoint(value, LINE_OVERSHOOT),
+  ];
+  const createLabel = (role: AnnotationLabel['role'], value: number): AnnotationLabel => ({
+    role,
+    position: getPoint(value, LINE_OVERSHOOT),
+    direction: outward,
+  });
+  const band = {
+    inner: values.map((value) => getPoint(value, -MARK_LENGTH)),
+    outer: values.map((value) => getPoint(value)),
+  };
+  const hasZeroLabel = Math.min(...values) > total * MIN_ZERO_LABEL_FRACTION;
+  return {
+    ...EMPTY_ANNOTATION,
+    ticks: listIntegers(0, majorCount * tickCount).map((index) =>
+      createTick(
+        getPoint((index * graduation.major) / tickCount),
+        outward,
+        index % tickCount === 0,
+      ),
+    ),
+    zeroLines: [createMark(0)],
+    referenceLines: reference ? [createMark(reference.value)] : [],
+    subjectLines: [createMark(subject.value)],
+    bands: reference ? [band] : [],
+    labels: [
+      ...(hasZeroLabel ? [createLabel('zero', 0)] : []),
+      ...(reference ? [createLabel('reference', reference.value)] : []),
+      createLabel('subject', subject.value),
+    ],
+  };
+}
