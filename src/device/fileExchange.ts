@@ -40,7 +40,11 @@ export const fileExchange: FileExchange = {
     return {
       fileName: asset.name,
       byteCount: copy.size,
-      readChunk: async (offset, byteCount) => readFileChunk(copy, offset, byteCount),
+      async readChunk(offset, byteCount) {
+        // The read is synchronous, so a loop of them would hold up progress and Cancel to its end.
+        await new Promise((resolve) => setTimeout(resolve));
+        return readFileChunk(copy, offset, byteCount);
+      },
       discard: async () => deleteIfExists(copy),
     };
   },

@@ -127,4 +127,13 @@ describe('pickFile', () => {
     const file = await fileExchange.pickFile();
     expect([...(await file.readChunk(3, 10))]).toEqual([4, 5]);
   });
+
+  test('lets other events run before a chunk is read', async () => {
+    pickNext(getDocumentAsync, 'DocumentPicker/a');
+    const file = await fileExchange.pickFile();
+    const handleEvent = jest.fn();
+    setTimeout(handleEvent);
+    await file.readChunk(0, 1);
+    expect(handleEvent).toHaveBeenCalled();
+  });
 });

@@ -9,7 +9,7 @@ import type { TrackedFrame } from './createFrameWorklet';
 /** Time zero is estimated in this opening part only, so that a later stall cannot shift it. */
 const CALIBRATION_DURATION_MS = 1000;
 
-export interface RecordingController extends CameraHandle {
+interface RecordingController extends CameraHandle {
   /** Puts the frame on the video's clock while a recording runs. */
   toLiveFrame(frame: TrackedFrame): LiveFrame;
 }
