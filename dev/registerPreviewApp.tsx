@@ -9,6 +9,7 @@ import { PREVIEW_READY_MESSAGE } from './controls/previewApi';
 import { getControls, setControls, subscribeToControls } from './controls/previewControls';
 import { createPreviewServices } from './createPreviewServices';
 import { attachPlaceholderVideos } from './sampleHistory/attachPlaceholderVideos';
+import { writeFigureSet } from './sampleHistory/writeFigureSet';
 import { writeSampleHistory } from './sampleHistory/writeSampleHistory';
 
 const services = createPreviewServices();
@@ -19,6 +20,7 @@ window.formlinePreview = {
   subscribeToControls,
   skipFirstRun: () => completeOnboarding(services, DEFAULT_SETTINGS),
   addSampleHistory: () => writeSampleHistory(services),
+  addFigureSet: (request) => writeFigureSet(services, request),
   attachPlaceholderVideos: () => attachPlaceholderVideos(services),
   navigate: (path) => router.navigate(path),
   navigateBack: () => router.back(),

@@ -1,4 +1,5 @@
 import type { FigureVideoOptions } from '../camera/renderFigureVideo';
+import type { FigureSetRequest } from '../sampleHistory/writeFigureSet';
 import type { PreviewControls } from './previewControls';
 
 /** What the app's window offers to the workbench around it and to browser tests. */
@@ -8,6 +9,7 @@ export interface PreviewApi {
   subscribeToControls(listener: () => void): () => void;
   skipFirstRun(): Promise<void>;
   addSampleHistory(): Promise<void>;
+  addFigureSet(request: FigureSetRequest): Promise<string>;
   attachPlaceholderVideos(): Promise<void>;
   navigate(path: string): void;
   /** Acts as Android Back. */

@@ -10,7 +10,7 @@ export const VideoView = 'VideoView';
 export class FakeVideoPlayer {
   currentTime = 0;
   duration = 0;
-  playbackRate = 1;
+  rate = 1;
   playing = false;
   muted = false;
   audioMixingMode = 'auto';
@@ -19,6 +19,12 @@ export class FakeVideoPlayer {
   private readonly emitter = new EventEmitter();
 
   constructor(readonly uri: string) {}
+
+  /** As on iOS, setting the rate starts playback. */
+  set playbackRate(rate: number) {
+    this.rate = rate;
+    this.setPlaying(true);
+  }
 
   set timeUpdateEventInterval(_seconds: number) {
     this.assertNotReleased();

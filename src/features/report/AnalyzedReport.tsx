@@ -7,6 +7,7 @@ import { getExercise } from '../../exercises/catalog';
 import type { Metric } from '../../exercises/identifiers';
 import { createComparison, selectResult } from '../../figure/overlay/comparison';
 import { createOverlaySource } from '../../figure/overlay/overlaySource';
+import { QueryFallback } from '../../ui/components/QueryFallback';
 import { Screen } from '../../ui/components/Screen';
 import { Text } from '../../ui/components/Text';
 import { useHaptics } from '../../ui/hooks/useHaptics';
@@ -77,20 +78,13 @@ export function AnalyzedReport({
     setSelection({ metric, repIndex });
   }
 
+  const header = <ReportHeader filmedSet={filmedSet} />;
+  if (keypoints.isPending) return <QueryFallback query={keypoints} header={header} />;
   return (
-    <Screen
-      scrollRef={scrollRef}
-      header={<ReportHeader filmedSet={filmedSet} />}
-      footer={<LeaveButton filmedSet={filmedSet} />}
-    >
+    <Screen scrollRef={scrollRef} header={header} footer={<LeaveButton filmedSet={filmedSet} />}>
       <Headline report={report} result={comparison.result} isRowSelected={metric !== undefined} />
-      {(source || keypoints.isPending) && (
-        <ComparisonPanel
-          exercise={exercise}
-          source={source}
-          comparison={comparison}
-          videoUri={filmedSet.videoUri}
-        />
+      {source && (
+        <ComparisonPanel source={source} comparison={comparison} videoUri={filmedSet.videoUri} />
       )}
       {report.reps.length > 1 && (
         <RepStrip

@@ -10,7 +10,7 @@ import { CAMERA_ANGLE_LABELS } from '../../exercises/labels';
 import { BottomSheet } from '../../ui/components/BottomSheet';
 import { Button, IconButton } from '../../ui/components/Button';
 import { DividedList } from '../../ui/components/Card';
-import { DeleteSetSheet } from '../../ui/components/DeleteSetSheet';
+import { useDeleteSetSheet } from '../../ui/components/DeleteSetSheet';
 import { Icon } from '../../ui/components/Icon';
 import { ListRow } from '../../ui/components/ListRow';
 import { NavigationBar } from '../../ui/components/NavigationBar';
@@ -35,15 +35,13 @@ function SetMenu({ filmedSet, onClose }: { filmedSet: FilmedSet; onClose(): void
     showToast({ message: 'Video deleted', tone: 'success' });
   }, 'The video could not be deleted. It is still on this phone.');
 
-  if (page === 'deleteSet') {
-    const leaveReport = (): void => {
-      onClose();
-      navigateBack();
-    };
-    return (
-      <DeleteSetSheet set={set} setNumber={setNumber} onClose={onClose} onDeleted={leaveReport} />
-    );
-  }
+  const leaveReport = (): void => {
+    onClose();
+    navigateBack();
+  };
+  const deleteSetSheet = useDeleteSetSheet({ set, setNumber, onClose, onDeleted: leaveReport });
+
+  if (page === 'deleteSet') return <BottomSheet {...deleteSetSheet} />;
 
   if (page === 'deleteVideo') {
     const keptPart = set.status === 'analysed' ? 'its report' : 'your tracked movement';

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
 import type { WorkoutSet } from '../../domain/workoutSet';
 import { getExercise } from '../../exercises/catalog';
@@ -27,39 +27,43 @@ interface DeleteSetSheetProps {
   onDeleted?(): void;
 }
 
-export function DeleteSetSheet({
+/** For a sheet that is open already, since iOS cannot swap one Modal for another at once. */
+export function useDeleteSetSheet({
   set,
   setNumber,
   onClose,
   onDeleted = onClose,
-}: DeleteSetSheetProps): ReactNode {
+}: DeleteSetSheetProps): ComponentProps<typeof BottomSheet> {
   const deletion = useAction(async (services) => {
     await deleteSet(services, { setId: set.id });
     onDeleted();
   }, 'The set could not be deleted. It is still in your log.');
   const exerciseName = getExercise(set.exerciseId).name;
-  return (
-    <BottomSheet
-      title="Delete this set?"
-      message={`${describeDeletion(set)} This cannot be undone.`}
-      onClose={onClose}
-      actions={
-        <>
-          <Button
-            label="Delete set"
-            icon={Trash}
-            variant="danger"
-            isLoading={deletion.isPending}
-            onPress={deletion.run}
-          />
-          <Button label="Keep it" variant="tonal" onPress={onClose} />
-        </>
-      }
-    >
+  return {
+    title: 'Delete this set?',
+    message: `${describeDeletion(set)} This cannot be undone.`,
+    onClose,
+    children: (
       <SetSummary
         set={set}
         caption={`${exerciseName} · set ${setNumber} · ${formatDayAndMonth(set.localDate)}`}
       />
-    </BottomSheet>
-  );
+    ),
+    actions: (
+      <>
+        <Button
+          label="Delete set"
+          icon={Trash}
+          variant="danger"
+          isLoading={deletion.isPending}
+          onPress={deletion.run}
+        />
+        <Button label="Keep it" variant="tonal" onPress={onClose} />
+      </>
+    ),
+  };
+}
+
+export function DeleteSetSheet(props: DeleteSetSheetProps): ReactNode {
+  return <BottomSheet {...useDeleteSetSheet(props)} />;
 }

@@ -20,6 +20,7 @@ import { Text } from '../components/Text';
 import { getFigureRenderer } from '../figure/getFigureRenderer';
 import { recordPicture } from '../figure/recordPicture';
 import { useFigurePalette } from '../figure/useFigurePalette';
+import { getTextStyle, type TextPresetName } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 import { drawOverlay } from './drawOverlay';
 import { createAnnotationStyle, getSubjectColor } from './overlayStyle';
@@ -28,13 +29,14 @@ const SEPARATION_DURATION_MS = 600;
 const SWEEP_DURATION_MS = 350;
 /** Below this width the values use the smaller numerals. */
 const MIN_LARGE_LABEL_WIDTH = 350;
-const CHARACTER_SIZES = {
-  numeralM: { width: 15, height: 36 },
-  numeralS: { width: 10, height: 24 },
-  footnote: { width: 7, height: 14 },
-};
-/** The text box is wider than its estimated text by this much on each side, so that it never wraps. */
+/** Advance widths of the display typeface, in ems. Digits and the minus sign take the default. */
+const GLYPH_WIDTHS: Record<string, number> = { '%': 0.8, '°': 0.38, '.': 0.25, ' ': 0.2, s: 0.44 };
+const DEFAULT_GLYPH_WIDTH = 0.5;
+const LABEL_PADDING = 3;
+/** A label's box is wider than its estimated text by this much on each side, so that it never wraps. */
 const LABEL_SLACK = 12;
+/** A label can fall on the figure, where it needs a ground. */
+const LABEL_GROUND_ALPHA = 'D9';
 
 type LabelRole = AnnotationLabel['role'];
 
@@ -43,9 +45,18 @@ function formatLabel({ result, subject, reference }: Comparison, role: LabelRole
   return formatValue(value ?? 0, result.unit);
 }
 
-function getLabelPreset(role: LabelRole, width: number): keyof typeof CHARACTER_SIZES {
+function getLabelPreset(role: LabelRole, width: number): TextPresetName {
   if (role === 'zero') return 'footnote';
   return width < MIN_LARGE_LABEL_WIDTH ? 'numeralS' : 'numeralM';
+}
+
+function estimateLabelSize(text: string, preset: TextPresetName): Size {
+  const { fontSize = 0, lineHeight = 0 } = getTextStyle(preset, 1);
+  const ems = [...text].reduce(
+    (sum, glyph) => sum + (GLYPH_WIDTHS[glyph] ?? DEFAULT_GLYPH_WIDTH),
+    0,
+  );
+  return { width: ems * fontSize + 2 * LABEL_PADDING, height: lineHeight };
 }
 
 interface RepOverlayProps extends Size {
@@ -72,10 +83,8 @@ export function RepOverlay({
   const { colors } = useTheme();
   const subjectColor = getSubjectColor(comparison);
   const drawing = useMemo(() => {
-    const getLabelSize = (role: LabelRole): Size => {
-      const character = CHARACTER_SIZES[getLabelPreset(role, width)];
-      return { ...character, width: character.width * formatLabel(comparison, role).length };
-    };
+    const getLabelSize = (role: LabelRole): Size =>
+      estimateLabelSize(formatLabel(comparison, role), getLabelPreset(role, width));
     const layout = layOutOverlay(scene, { width, height, legendSize, getLabelSize });
     return { scene, layout, palette, style: createAnnotationStyle(colors, subjectColor) };
   }, [scene, comparison, width, height, legendSize, palette, colors, subjectColor]);
@@ -118,23 +127,29 @@ export function RepOverlay({
       </Canvas>
       <Animated.View style={[StyleSheet.absoluteFill, labelStyle]}>
         {drawing.layout.labels.map(({ role, left, top, width: labelWidth }) => (
-          <Text
+          <View
             key={role}
-            preset={getLabelPreset(role, width)}
-            color={labelColors[role]}
-            align="center"
-            maxFontScale={1}
-            style={{
-              position: 'absolute',
-              top,
-              left: left - LABEL_SLACK,
-              width: labelWidth + 2 * LABEL_SLACK,
-            }}
+            style={[
+              styles.labelBox,
+              { top, left: left - LABEL_SLACK, width: labelWidth + 2 * LABEL_SLACK },
+            ]}
           >
-            {formatLabel(comparison, role)}
-          </Text>
+            <Text
+              preset={getLabelPreset(role, width)}
+              color={labelColors[role]}
+              maxFontScale={1}
+              style={[styles.label, { backgroundColor: colors.background + LABEL_GROUND_ALPHA }]}
+            >
+              {formatLabel(comparison, role)}
+            </Text>
+          </View>
         ))}
       </Animated.View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  labelBox: { position: 'absolute', alignItems: 'center' },
+  label: { paddingHorizontal: LABEL_PADDING, borderRadius: 8, overflow: 'hidden' },
+});

@@ -5,7 +5,6 @@ import Video from 'lucide-react-native/icons/video';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { Exercise } from '../../../exercises/exercise';
 import type { Comparison } from '../../../figure/overlay/comparison';
 import { createOverlayScene } from '../../../figure/overlay/overlayScene';
 import type { OverlaySource } from '../../../figure/overlay/overlaySource';
@@ -31,30 +30,21 @@ const LYING_HEIGHT_RATIO = 0.86;
 const LEGEND_SIZE = { width: GUTTER + 60, height: 124 };
 
 interface ComparisonPanelProps {
-  exercise: Exercise;
-  /** Null while the keypoints load. */
-  source: OverlaySource | null;
+  source: OverlaySource;
   comparison: Comparison;
   videoUri: string | null;
 }
 
 /** The two reps as figures or as frames of the video, on one scrubber. */
-export function ComparisonPanel({
-  exercise,
-  source,
-  comparison,
-  videoUri,
-}: ComparisonPanelProps): ReactNode {
+export function ComparisonPanel({ source, comparison, videoUri }: ComparisonPanelProps): ReactNode {
   const { isLargeText } = useTheme();
   const { width, height: windowHeight } = useWindowDimensions();
-  const control = usePhaseControl(comparison);
+  const { exercise } = source;
+  const scene = useMemo(() => createOverlayScene(source, comparison), [source, comparison]);
+  const control = usePhaseControl(comparison, scene.keyIndex);
   const { phase, focus, isPlaying } = control;
   const [isVideoChosen, setIsVideoChosen] = useState(false);
   const isVideoShown = isVideoChosen && videoUri !== null;
-  const scene = useMemo(
-    () => source && createOverlayScene(source, comparison),
-    [source, comparison],
-  );
 
   const isLying = exercise.isLying || exercise.posture === 'prone';
   const { min, max } = STAGE_HEIGHT_RANGE;
@@ -70,7 +60,7 @@ export function ComparisonPanel({
         <Legend isInline comparison={comparison} style={styles.inlineLegend} />
       )}
       <View style={[styles.stage, { height }]}>
-        {source && isVideoShown ? (
+        {isVideoShown ? (
           <ThemeProvider isAlwaysDark>
             <FrameBlend
               width={width - 2 * GUTTER}
@@ -84,17 +74,15 @@ export function ComparisonPanel({
           </ThemeProvider>
         ) : (
           <View accessible role="img" aria-label={describeComparison(exercise, comparison)}>
-            {scene && (
-              <RepOverlay
-                width={width}
-                height={height}
-                scene={scene}
-                comparison={comparison}
-                legendSize={hasCornerLegend ? LEGEND_SIZE : undefined}
-                phase={phase}
-                focus={focus}
-              />
-            )}
+            <RepOverlay
+              width={width}
+              height={height}
+              scene={scene}
+              comparison={comparison}
+              legendSize={hasCornerLegend ? LEGEND_SIZE : undefined}
+              phase={phase}
+              focus={focus}
+            />
             {hasCornerLegend && (
               <Legend isInline={false} comparison={comparison} style={styles.cornerLegend} />
             )}

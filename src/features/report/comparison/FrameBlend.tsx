@@ -4,9 +4,10 @@ import { useMemo, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
-import { PHASE_STEP_COUNT, type Comparison } from '../../../figure/overlay/comparison';
+import type { Comparison } from '../../../figure/overlay/comparison';
 import type { Size } from '../../../figure/overlay/overlayLayout';
 import type { OverlaySource } from '../../../figure/overlay/overlaySource';
+import { getKeyStep, PHASE_STEP_COUNT } from '../../../figure/overlay/phaseMap';
 import { Icon } from '../../../ui/components/Icon';
 import { Column, Row } from '../../../ui/components/Stack';
 import { Text } from '../../../ui/components/Text';
@@ -44,7 +45,7 @@ export function FrameBlend({
   const { colors } = useTheme();
   const renderer = getFigureRenderer();
   const height = totalHeight - (hasLegend ? LEGEND_HEIGHT : 0);
-  const { keyStep } = comparison;
+  const keyStep = useMemo(() => getKeyStep(source, comparison.subject), [source, comparison]);
 
   const layers = useMemo(() => {
     const { subject, reference } = comparison;

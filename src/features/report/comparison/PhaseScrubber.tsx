@@ -5,7 +5,7 @@ import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-re
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Exercise } from '../../../exercises/exercise';
-import { TURNAROUND_PHASE } from '../../../figure/overlay/comparison';
+import { TURNAROUND_PHASE } from '../../../figure/overlay/phaseMap';
 import { clamp } from '../../../figure/vector';
 import { Row } from '../../../ui/components/Stack';
 import { Text } from '../../../ui/components/Text';

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { getItem } from '../../../analysis/lists';
 import { getHighlightedParts } from '../../../figure/faults';
 import { fitCamera } from '../../../figure/fitCamera';
 import {
@@ -9,6 +10,7 @@ import {
 } from '../../../figure/overlay/comparison';
 import type { Size } from '../../../figure/overlay/overlayLayout';
 import type { OverlaySource } from '../../../figure/overlay/overlaySource';
+import { getKeyStep } from '../../../figure/overlay/phaseMap';
 import { createRepPoser } from '../../../figure/overlay/repPoser';
 import type { FigureView } from '../../../figure/projection';
 import type { BodyPart, FigurePose } from '../../../figure/skeleton';
@@ -31,10 +33,11 @@ export function createThumbnailPoser(
   result: MeasuredResult,
 ): ThumbnailPoser {
   const { report, exercise } = source;
-  const { subject, reference, keyStep, isFlagged } = createComparison(report, result);
+  const { subject, reference, isFlagged } = createComparison(report, result);
+  const keyStep = getKeyStep(source, subject);
   const poser = createRepPoser(source, result.measurementId);
   const getPose = (repIndex: number): FigurePose =>
-    poser.getPoseAtStep(getComparedRep(report, result, repIndex), keyStep, keyStep);
+    getItem(poser.listPoses(getComparedRep(report, result, repIndex), [keyStep], keyStep), 0);
   return {
     view: poser.view,
     extremePoses: [subject, reference ?? subject].map(({ rep }) => getPose(rep.index)),

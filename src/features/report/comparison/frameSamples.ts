@@ -1,15 +1,10 @@
 import type { BodyPose, Point } from '../../../analysis/bodyPose';
 import { getPoseAt, toFramePosition } from '../../../analysis/bodyTrack';
 import { BODY_PARTS, getMeasurement, type BodyPart } from '../../../exercises/measurements';
-import {
-  getPhaseTimeMs,
-  listPhaseSteps,
-  PHASE_STEP_COUNT,
-  type ComparedRep,
-  type Comparison,
-} from '../../../figure/overlay/comparison';
+import type { ComparedRep, Comparison } from '../../../figure/overlay/comparison';
 import type { Size } from '../../../figure/overlay/overlayLayout';
 import type { OverlaySource } from '../../../figure/overlay/overlaySource';
+import { getKeyStep, listStepTimesMs } from '../../../figure/overlay/phaseMap';
 import { clamp } from '../../../figure/vector';
 import type { ScreenPoint } from '../../../ui/polarPoint';
 
@@ -49,9 +44,9 @@ export function listFrameSamples(
   comparedRep: ComparedRep,
 ): FrameSample[] {
   const { track } = source;
-  return listPhaseSteps().map((step) => {
-    const phaseTimeMs = getPhaseTimeMs(comparedRep.rep, step / PHASE_STEP_COUNT);
-    const isMeasuredMoment = step === comparison.keyStep && comparedRep === comparison.subject;
+  const keyStep = getKeyStep(source, comparison.subject);
+  return listStepTimesMs(source, comparedRep.rep).map((phaseTimeMs, step) => {
+    const isMeasuredMoment = step === keyStep && comparedRep === comparison.subject;
     const timeMs = isMeasuredMoment ? comparedRep.keyTimeMs : phaseTimeMs;
     const chains = listChains(source, comparison, getPoseAt(track, timeMs));
     return {

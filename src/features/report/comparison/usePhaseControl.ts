@@ -12,7 +12,8 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { PHASE_STEP_COUNT, type Comparison } from '../../../figure/overlay/comparison';
+import type { Comparison } from '../../../figure/overlay/comparison';
+import { PHASE_STEP_COUNT } from '../../../figure/overlay/phaseMap';
 import { clamp } from '../../../figure/vector';
 
 const FOCUS_DURATION_MS = 260;
@@ -30,8 +31,8 @@ export interface PhaseControl {
 }
 
 /** The phase that the overlay shows. Play runs the rep once, and goes on to the measured moment. */
-export function usePhaseControl(comparison: Comparison): PhaseControl {
-  const keyPhase = comparison.keyStep / PHASE_STEP_COUNT;
+export function usePhaseControl(comparison: Comparison, keyStep: number): PhaseControl {
+  const keyPhase = keyStep / PHASE_STEP_COUNT;
   const phase = useSharedValue(keyPhase);
   const focus = useSharedValue(1);
   const isScrubbing = useSharedValue(false);

@@ -80,7 +80,12 @@ export function usePlayback(uri: string, seekRequest: SeekRequest, playbackRate:
     configurePlayer(player, { timeUpdateEventInterval: TIME_UPDATE_INTERVAL_SEC });
     return () => configurePlayer(player, { timeUpdateEventInterval: 0 });
   }, [player, isPlaying]);
-  useEffect(() => configurePlayer(player, { playbackRate }), [player, playbackRate]);
+  useEffect(() => {
+    const wasPlaying = player.playing;
+    configurePlayer(player, { playbackRate });
+    // On iOS, setting the rate starts a paused video.
+    if (!wasPlaying) player.pause();
+  }, [player, playbackRate]);
   useEffect(() => {
     player.pause();
     configurePlayer(player, { currentTime: seekRequest.timeMs / 1000 });

@@ -1,0 +1,45 @@
+import type { Services } from '../../src/services/services';
+import { createDraft, finishDraft } from '../../src/useCases/drafts';
+import { saveSet } from '../../src/useCases/sets';
+import { createFigureSet } from '../camera/createFigureSet';
+import { FIGURE_SCRIPTS } from '../camera/figureScenarios';
+import { renderFigureVideo, type FigureVideoOptions } from '../camera/renderFigureVideo';
+import { projectSet } from '../figure/projectSet';
+
+const DAMAGED_BYTE_COUNT = 1000;
+
+export interface FigureSetRequest extends FigureVideoOptions {
+  video: 'playable' | 'damaged' | 'missing';
+  /** False stores no keypoints, as when live tracking saw nobody. */
+  isTracked?: boolean;
+}
+
+/** Saves a pending set with the figure's exact keypoints, without the model. Resolves to its id. */
+export async function writeFigureSet(
+  services: Services,
+  { video, isTracked = true, ...options }: FigureSetRequest,
+): Promise<string> {
+  const { scenario, isLandscape = false, ...setup } = options;
+  const script = FIGURE_SCRIPTS[scenario];
+  const set = createFigureSet({ setup, script, isLandscape, isHandsFree: false });
+  const projected = projectSet(set);
+  const frames = projected.frames.map((frame) => (isTracked ? frame : { ...frame, joints: null }));
+
+  const { id: draftId, videoFileName } = await createDraft(services, setup);
+  if (video !== 'missing') {
+    const damagedFile = new Blob([new Uint8Array(DAMAGED_BYTE_COUNT)]);
+    const file = video === 'playable' ? await renderFigureVideo(options) : damagedFile;
+    const uri = URL.createObjectURL(file);
+    await services.videoStorage.importVideo(uri, videoFileName);
+    URL.revokeObjectURL(uri);
+  }
+  const sequence = { ...projected, frames };
+  await finishDraft(services, {
+    draftId,
+    sequence,
+    durationMs: set.durationMs,
+    isInterrupted: false,
+  });
+  const values = { weight: { value: 60, unit: 'kg' }, repCount: script.repCount || 5 } as const;
+  return (await saveSet(services, { draftId, ...values })).id;
+}
