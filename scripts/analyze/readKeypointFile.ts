@@ -18,7 +18,15 @@ export async function readKeypointFile(filePath: string): Promise<PoseSequence> 
   assertReadableFile(filePath);
   const sequence = parseSequence(await readFile(filePath, 'utf8'));
   if (sequence instanceof type.errors) {
-    throw new InputError(`${filePath} is not a keypoint file: ${sequence[0]?.message}`);
+    const [firstError] = sequence.summary.split('\n');
+    throw new InputError(`${filePath} is not a keypoint file: ${firstError}`);
+  }
+  const { frames } = sequence;
+  const unorderedIndex = frames.findIndex(({ t }, index) => t < (frames[index - 1]?.t ?? t));
+  if (unorderedIndex >= 0) {
+    throw new InputError(
+      `${filePath} is not a keypoint file: frames[${unorderedIndex}].t is before the previous frame's.`,
+    );
   }
   return sequence;
 }

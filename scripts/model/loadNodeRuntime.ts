@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { TextDecoder } from 'node:util';
 
-const WASM_DIRECTORY = path.join(
+export const WASM_DIRECTORY = path.join(
   path.dirname(require.resolve('@litertjs/core/package.json')),
   'wasm',
 );

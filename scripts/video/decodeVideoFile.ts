@@ -60,11 +60,12 @@ export async function decodeVideoFile(
   const { child, exitCode } = await startFfmpegProcess('ffmpeg', [
     ...['-hide_banner', '-nostats', ...createInputArguments(video.filePath), '-map', '0:V:0'],
     ...['-vf', createFilterGraph(video, maxSize), '-fps_mode', 'passthrough'],
-    ...['-f', 'rawvideo', 'pipe:1'],
+    ...['-flush_packets', '1', '-f', 'rawvideo', 'pipe:1'],
   ]);
   const chunks: AsyncIterator<Buffer> = child.stdout[Symbol.asyncIterator]();
   let pending: Buffer = Buffer.alloc(0);
   let lastLogLine = '';
+  let hasFrame = false;
   try {
     for await (const line of createInterface({ input: child.stderr })) {
       const match = FRAME_LOG_LINE.exec(line);
@@ -76,10 +77,11 @@ export async function decodeVideoFile(
       if (pending.length < byteCount) continue;
       const data = pending.subarray(0, byteCount);
       pending = pending.subarray(byteCount);
+      hasFrame = true;
       const timestampMs = Math.round(1000 * time);
       await onFrame({ width, height, timestampMs, channelCount: CHANNEL_COUNT, data });
     }
-    if ((await exitCode) !== 0) {
+    if ((await exitCode) !== 0 || !hasFrame) {
       throw new InputError(`ffmpeg cannot decode ${video.filePath}: ${lastLogLine}`);
     }
   } finally {

@@ -8,7 +8,9 @@ import { InputError } from './inputError';
 const HDR_TRANSFERS = ['smpte2084', 'arib-std-b67'];
 /** ffprobe presents still images and text files as video streams. */
 const NON_VIDEO_FORMAT = /^(image2|tty|\w+_pipe)$/;
-const TRUNCATION_MESSAGE = /moov atom not found|partial file|ended prematurely|end of file/i;
+const TRUNCATION_MESSAGE = /moov atom not found|partial file|ended prematurely/i;
+/** ffprobe recognized nothing in the content, and took the format from the file name. */
+const GUESSED_FORMAT_MESSAGE = /detected only with low score/;
 
 interface ProbeOutput {
   format?: { format_name: string };
@@ -40,12 +42,12 @@ function computeDurationMs(packets: NonNullable<ProbeOutput['packets']>): number
 export async function probeVideoFile(filePath: string): Promise<VideoFile> {
   assertReadableFile(filePath);
   const { child, exitCode } = await startFfmpegProcess('ffprobe', [
-    ...['-loglevel', 'error', '-select_streams', 'V:0', '-of', 'json', '-show_entries'],
+    ...['-loglevel', 'warning', '-select_streams', 'V:0', '-of', 'json', '-show_entries'],
     'format=format_name:stream=color_transfer:packet=pts_time,dts_time,duration_time,flags',
     ...createInputArguments(filePath),
   ]);
   const [output, errors] = await Promise.all([text(child.stdout), text(child.stderr)]);
-  if (TRUNCATION_MESSAGE.test(errors)) {
+  if (TRUNCATION_MESSAGE.test(errors) && !GUESSED_FORMAT_MESSAGE.test(errors)) {
     throw new InputError(`${filePath} is truncated: the end of the video is missing.`);
   }
   const probe = (await exitCode) === 0 ? (JSON.parse(output) as ProbeOutput) : {};

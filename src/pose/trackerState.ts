@@ -3,8 +3,8 @@ import type { PoseEstimate } from './decodePose';
 import { extendTrack, isAtAnchor, type LifterTrack, startTrack } from './lifterTrack';
 import type { PixelFrame } from './pixelFrame';
 import type { FrameSize, Joints } from './poseSequence';
-import { rankBody } from './rankBody';
-import { areRegionsAligned, type Region } from './region';
+import { isSameBody, rankBody } from './compareBodies';
+import type { Region } from './region';
 import { listSeedRegions, refineSearch, type Search, startSearch } from './search';
 import { getTrackingPlan, type TrackingPlan } from './trackingPlan';
 
@@ -24,6 +24,8 @@ const RETURN_MARGIN = 0.6;
 
 /** Over this time a lost lifter's claim fades, until any body may replace them. */
 const LOSS_TIMEOUT_MS = 4000;
+/** A lifter who is lost for a frame or two comes back in the same region, without a search. */
+const LOST_SEARCH_DELAY_MS = 150;
 const LOST_SEARCH_INTERVAL_MS = 500;
 const DEPARTED_SEARCH_INTERVAL_MS = 250;
 const UNSETTLED_SEARCH_INTERVAL_MS = 3000;
@@ -78,7 +80,8 @@ function listDueSeeds(state: TrackerState): Region[] {
   const { track, plan, frameSize } = state;
   const elapsedMs = state.timestampMs - state.searchStartMs;
   if (!track || !state.joints) {
-    if (elapsedMs < LOST_SEARCH_INTERVAL_MS) return [];
+    const isJustLost = track && state.timestampMs - track.seenAtMs < LOST_SEARCH_DELAY_MS;
+    if (isJustLost || elapsedMs < LOST_SEARCH_INTERVAL_MS) return [];
     return [...(track ? [track.anchor] : []), ...listSeedRegions(plan, frameSize, 'wholeFrame')];
   }
   if (elapsedMs >= UNSETTLED_SEARCH_INTERVAL_MS && rankTrack(state) < SETTLED_RANK) {
@@ -150,9 +153,7 @@ function updateSearch(
   'worklet';
   const stateAtNextSeed = { ...state, search: startSearch(search.remainingSeeds) };
   if (!estimate) return stateAtNextSeed;
-  const isTrackedBody =
-    state.joints && state.track && areRegionsAligned(estimate.region, state.track.region);
-  if (isTrackedBody) {
+  if (state.joints && isSameBody(estimate, state.joints, state.frameSize)) {
     return rankTrack(state) >= CERTAIN_RANK ? { ...state, search: null } : stateAtNextSeed;
   }
 

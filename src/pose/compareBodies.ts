@@ -1,5 +1,5 @@
 import type { PoseEstimate } from './decodePose';
-import type { FrameSize } from './poseSequence';
+import type { FrameSize, Joints, KeypointName } from './poseSequence';
 import type { TrackingPlan } from './trackingPlan';
 
 /** Above this score a body is real. More would favor a bystander over a lifter behind a plate. */
@@ -12,6 +12,9 @@ const EDGE_PENALTY = 0.8;
 const POSTURE_PENALTY = 0.6;
 /** How far a lying lifter's hands appear below the shoulders at most, in region sizes. */
 const MAX_SUPINE_HAND_DROP = 0.05;
+
+/** Estimates of one body agree on the shoulders and the hips within this, in region sizes. */
+const MAX_SAME_BODY_DISTANCE = 0.06;
 
 function isInPosture(
   { region, joints }: PoseEstimate,
@@ -45,5 +48,21 @@ export function rankBody(
     relativeSize ** 2 *
     (1 - EDGE_PENALTY * edgeProximity ** 2) *
     (isInPosture(estimate, plan, height) ? 1 : 1 - POSTURE_PENALTY)
+  );
+}
+
+/** Returns whether estimate shows the body that has joints. */
+export function isSameBody(estimate: PoseEstimate, joints: Joints, size: FrameSize): boolean {
+  'worklet';
+  // Midpoints, because the model may swap left and right.
+  const isMidpointShared = (left: KeypointName, right: KeypointName): boolean => {
+    const other = estimate.joints;
+    const deltaX = (other[left].x + other[right].x - joints[left].x - joints[right].x) / 2;
+    const deltaY = (other[left].y + other[right].y - joints[left].y - joints[right].y) / 2;
+    const distance = Math.hypot(deltaX * size.width, deltaY * size.height);
+    return distance <= MAX_SAME_BODY_DISTANCE * estimate.region.size;
+  };
+  return (
+    isMidpointShared('leftShoulder', 'rightShoulder') && isMidpointShared('leftHip', 'rightHip')
   );
 }

@@ -1,0 +1,60 @@
+import { useTemporaryDirectory } from '../../test/cli/support';
+import { createSquatSequence } from '../../test/fixtures/demonstrationSequences';
+import { analyzeFile } from './analyzeFile';
+import { formatReport } from './formatReport';
+
+const { directory, getPath, writeFile } = useTemporaryDirectory();
+const SETUP = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' };
+
+const toKeypointJson = (frames) => JSON.stringify({ width: 288, height: 512, frames });
+
+async function formatSquats(options) {
+  const filePath = writeFile('set.json', JSON.stringify(createSquatSequence(options)));
+  return formatReport(await analyzeFile(filePath, SETUP), SETUP);
+}
+
+describe('the readable report', () => {
+  test('names the flagged row and numbers its rep from 1', async () => {
+    const text = await formatSquats({ faults: [{ repIndex: 3, trunkLeanDeg: 20 }] });
+    expect(text).toMatch(/^Trunk angle +FLAGGED +rep 4 +At the bottom, trunk lean was/m);
+  });
+
+  test('says that the reps were alike when no row is flagged', async () => {
+    expect(await formatSquats({})).toContain('The 5 reps were alike');
+  });
+
+  test('says that one rep cannot be compared', async () => {
+    expect(await formatSquats({ repCount: 1 })).toContain(
+      'One rep, so there is nothing to compare',
+    );
+  });
+
+  test('gives the reason for a failed analysis', async () => {
+    expect(await formatSquats({ repCount: 0 })).toContain('A person was found, but no reps');
+  });
+
+  test('suggests the angle that the set was filmed from', async () => {
+    expect(await formatSquats({ cameraAngle: 'front' })).toContain('Try --angle front.');
+  });
+});
+
+describe('an unusable file', () => {
+  test.each([
+    ['a missing video', () => getPath('missing.mp4'), 'missing.mp4 does not exist.'],
+    ['a directory', () => directory, 'is not a file.'],
+    ['an empty video', () => writeFile('empty.mp4', ''), 'empty.mp4 is empty.'],
+    ['truncated JSON', () => writeFile('a.json', '{"width":'), /is not a keypoint file: .*JSON/],
+    [
+      'a frame without its keypoints',
+      () => writeFile('b.json', toKeypointJson([{ t: 0, joints: {} }])),
+      /is not a keypoint file: .*frames\[0\]\.joints/,
+    ],
+    [
+      'frames out of order',
+      () => writeFile('c.json', toKeypointJson([9, 3].map((t) => ({ t, joints: null })))),
+      "frames[1].t is before the previous frame's.",
+    ],
+  ])('is refused with its cause: %s', async (_, createFile, message) => {
+    await expect(analyzeFile(createFile(), SETUP)).rejects.toThrow(message);
+  });
+});

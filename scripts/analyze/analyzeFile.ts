@@ -1,0 +1,41 @@
+import path from 'node:path';
+
+import { analyzeSequence } from '../../src/analysis/analyzeSequence';
+import { findAngleMismatch } from '../../src/analysis/cameraAngle';
+import { replayLiveCue } from '../../src/analysis/liveAnalyzer';
+import type { Cue, SetReport } from '../../src/analysis/setReport';
+import type { CameraAngle, FilmingSetup } from '../../src/exercises/identifiers';
+import type { PoseSequence } from '../../src/pose/poseSequence';
+import { trackVideoFile } from '../video/trackVideoFile';
+import { readKeypointFile } from './readKeypointFile';
+
+export interface FileReport extends SetReport {
+  /** What the live cue would have said. */
+  cue: Cue | null;
+  /** The detected angle when the body is clearly not at the given one; otherwise null. */
+  angleMismatch: CameraAngle | null;
+}
+
+/** Reads a .json file as keypoints and tracks any other file as a video. */
+function loadSequence(
+  filePath: string,
+  setup: FilmingSetup,
+  onProgress?: (fraction: number) => void,
+): Promise<PoseSequence> {
+  return path.extname(filePath).toLowerCase() === '.json'
+    ? readKeypointFile(filePath)
+    : trackVideoFile(filePath, setup, onProgress);
+}
+
+export async function analyzeFile(
+  filePath: string,
+  setup: FilmingSetup,
+  onProgress?: (fraction: number) => void,
+): Promise<FileReport> {
+  const sequence = await loadSequence(filePath, setup, onProgress);
+  return {
+    ...analyzeSequence(sequence, setup),
+    cue: replayLiveCue(sequence, setup),
+    angleMismatch: findAngleMismatch(sequence, setup),
+  };
+}

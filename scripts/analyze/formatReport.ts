@@ -1,0 +1,100 @@
+import { formatValue } from '../../src/analysis/formatValue';
+import type { FailureReason, MetricState } from '../../src/analysis/setReport';
+import { getExercise } from '../../src/exercises/catalog';
+import type { Exercise } from '../../src/exercises/exercise';
+import type { FilmingSetup } from '../../src/exercises/identifiers';
+import { CAMERA_ANGLE_PHRASES, getRowTitle } from '../../src/exercises/labels';
+import type { FileReport } from './analyzeFile';
+import { formatTable } from './formatTable';
+
+const FAILURE_TEXTS: Record<FailureReason, string> = {
+  noPerson: 'No person was found.',
+  noReps: 'A person was found, but no reps of this exercise.',
+  noVisibleMetric: 'Reps were found, but nothing could be measured.',
+};
+
+const STATE_LABELS: Record<MetricState, string> = {
+  ok: 'OK',
+  flagged: 'FLAGGED',
+  notVisible: 'Not visible',
+  notApplicable: 'Not applicable',
+  notCompared: 'Not compared',
+};
+
+function formatTime(timeMs: number): string {
+  return formatValue(timeMs / 1000, 'second');
+}
+
+function formatHeadline(report: FileReport): string {
+  if (report.failureReason) return FAILURE_TEXTS[report.failureReason];
+  if (report.reps.length === 1) return 'One rep, so there is nothing to compare it with.';
+  const row = report.metrics.find(({ metric }) => metric === report.headlineMetric);
+  if (!row) return `The ${report.reps.length} reps were alike in every row that was measured.`;
+  if (row.worstRepIndex === null || row.bestRepIndex === null) return row.text;
+  return `Rep ${row.worstRepIndex + 1} against rep ${row.bestRepIndex + 1}: ${row.text}`;
+}
+
+function formatRows(report: FileReport, exercise: Exercise): string[] {
+  return formatTable(
+    report.metrics.map(({ metric, state, worstRepIndex, text, note }) => [
+      getRowTitle(exercise, metric),
+      STATE_LABELS[state],
+      state === 'flagged' && worstRepIndex !== null ? `rep ${worstRepIndex + 1}` : '',
+      note ? `${text} ${note}` : text,
+    ]),
+  );
+}
+
+function formatReps(report: FileReport, exercise: Exercise): string[] {
+  if (report.reps.length === 0) return [];
+  const rows = report.metrics.filter((row) => row.repValues.some((value) => value !== null));
+  const getRankLabel = (index: number): string => {
+    if (report.worstRepIndex === null) return '';
+    if (index === report.bestRepIndex) return 'best';
+    return index === report.worstRepIndex ? 'worst' : '';
+  };
+  return formatTable([
+    ['Rep', 'Start', 'End', ...rows.map(({ metric }) => getRowTitle(exercise, metric))],
+    ...report.reps.map(({ index, startMs, endMs }) => [
+      String(index + 1),
+      formatTime(startMs),
+      formatTime(endMs),
+      ...rows.map(({ repValues, unit }) => {
+        const value = repValues[index] ?? null;
+        return value === null ? '-' : formatValue(value, unit);
+      }),
+      getRankLabel(index),
+    ]),
+  ]);
+}
+
+function formatNotes({
+  angleMismatch,
+  isApproximate,
+  cue,
+  unfinishedAttemptMs,
+}: FileReport): string[] {
+  return [
+    angleMismatch &&
+      `This looks filmed from ${CAMERA_ANGLE_PHRASES[angleMismatch]}. Try --angle ${angleMismatch}.`,
+    isApproximate && 'Angles measured from 45° are approximate.',
+    unfinishedAttemptMs !== null &&
+      `An attempt at ${formatTime(unfinishedAttemptMs)} was not finished and is not counted.`,
+    cue && `Live cue at ${formatTime(cue.timeMs)}: "${cue.text}"`,
+  ].filter((note) => typeof note === 'string');
+}
+
+/** Numbers the reps from 1, as the app does. */
+export function formatReport(report: FileReport, setup: FilmingSetup): string {
+  const exercise = getExercise(setup.exerciseId);
+  const sections = [
+    [`${exercise.name} from ${CAMERA_ANGLE_PHRASES[setup.cameraAngle]}`, formatHeadline(report)],
+    formatRows(report, exercise),
+    formatReps(report, exercise),
+    formatNotes(report),
+  ];
+  return sections
+    .filter((lines) => lines.length > 0)
+    .map((lines) => lines.join('\n'))
+    .join('\n\n');
+}
