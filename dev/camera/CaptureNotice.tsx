@@ -6,7 +6,7 @@ const NOTICE_STYLE: CSSProperties = {
   position: 'absolute',
   top: '46%',
   alignSelf: 'center',
-  maxWidth: '75%',
+  maxWidth: 240,
   padding: '10px 14px',
   border: '1px dashed #F3F1EA',
   borderRadius: 8,

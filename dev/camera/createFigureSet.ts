@@ -12,7 +12,7 @@ const REP_DURATION_MS = 2400;
 
 /** Each box, in frame pixels, is where a 390 × 844 screen draws its guide figure. */
 const LAYOUTS = {
-  portrait: { width: 360, height: 640, box: { x: 47, y: 156, width: 266, height: 320 } },
+  portrait: { width: 360, height: 640, box: { x: 47, y: 156, width: 266, height: 326 } },
   landscape: { width: 640, height: 360, box: { x: 56, y: 111, width: 440, height: 158 } },
 };
 /** Puts the ankles of a standing figure below the frame. */

@@ -122,13 +122,29 @@ test('each camera problem is explained', async ({ page, preview }) => {
   await expect(page.getByText('Video only')).toBeVisible();
   await preview.capture('camera-model-failed');
 
-  await preview.setControls({ freeBytes: 420e6 });
+  await preview.setControls({ cameraFailure: null, freeBytes: 420e6 });
   await expect(page.getByText('Space is running low')).toBeVisible();
   await preview.capture('camera-storage-low');
 
   await preview.setControls({ freeBytes: 84e6 });
   await expect(page.getByText('Not enough space to film')).toBeVisible();
   await preview.capture('camera-storage-full');
+});
+
+test('a recording that the lifter did not stop is offered', async ({ page, preview }) => {
+  await preview.open({ path: SQUAT_PATH, controls: { figureScenario: 'interrupted' } });
+  await startRecording(page);
+  await waitForSetEntry(page);
+  await expect(page.getByText('Recording cut short')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Reps' })).toHaveValue('2');
+  await preview.capture('camera-interrupted');
+
+  await preview.setControls({ figureScenario: 'oneRep' });
+  await getButton(page, 'Retake').click();
+  await getButton(page, 'Discard').click();
+  await startRecording(page);
+  await preview.setControls({ freeBytes: 84e6 });
+  await expect(page.getByText(/phone is nearly full/)).toBeVisible(WHILE_FILMING);
 });
 
 test('Back is guarded, and a recording survives a crash', async ({ page, preview }) => {

@@ -123,6 +123,15 @@ describe('before recording', () => {
 });
 
 describe('while recording', () => {
+  it('is not stopped by a double tap on Record', async () => {
+    const { camera } = await openReadyCamera();
+    const clock = jest.spyOn(performance, 'now').mockReturnValue(performance.now());
+    await press('Record');
+    await press('Stop');
+    clock.mockRestore();
+    expect(camera.isRecording).toBe(true);
+  });
+
   it('locks the orientation', async () => {
     const { display } = await openCamera();
     await startRecording();
@@ -160,6 +169,19 @@ describe('while recording', () => {
     await startRecording();
     act(() => services.camera.play(createSquatSequence({ repCount: 2 })));
     await setAppState('background');
+    await findSetEntry();
+    expect(screen.getByLabelText('Reps')).toHaveDisplayValue('2');
+  });
+
+  it('offers to try again when the last write fails', async () => {
+    const { camera, databaseFaults } = await openCamera();
+    await startRecording();
+    databaseFaults.failWrites();
+    await act(async () => camera.play(createSquatSequence({ repCount: 2 })));
+    await press('Stop');
+    await screen.findByText('Your set is not saved yet');
+    databaseFaults.allowWrites();
+    await press('Try again');
     await findSetEntry();
     expect(screen.getByLabelText('Reps')).toHaveDisplayValue('2');
   });

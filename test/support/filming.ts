@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { PoseSequence } from '../../src/pose/poseSequence';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/ui/components/Pressable';
 import type { CameraServices } from './createCameraServices';
 import { press } from './renderApp';
 
@@ -9,6 +10,8 @@ export async function startRecording() {
   await screen.findByRole('button', { name: 'Record', disabled: false });
   await press('Record');
   await screen.findByRole('button', { name: 'Stop', disabled: false });
+  // Record and Stop are one button, which ignores the second tap of a double tap.
+  await act(() => new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS)));
 }
 
 /** Films sequence on the Camera screen, and resolves once Set Entry has replaced it. */

@@ -38,7 +38,6 @@ function InFrameBorder({ isVisible }: { isVisible: boolean }): ReactNode {
   return (
     <FadeView
       isVisible={isVisible}
-      pointerEvents="none"
       style={[
         StyleSheet.absoluteFill,
         { zIndex: 2, borderRadius, borderWidth: 7, borderColor: colors.accent },
@@ -85,12 +84,10 @@ export function CameraOverlay({ setup, canTrack, ...controls }: CameraOverlayPro
     <View style={[StyleSheet.absoluteFill, isLandscape && styles.row]}>
       <FadeView
         isVisible={isGuideVisible}
-        pointerEvents="none"
         style={[StyleSheet.absoluteFill, { backgroundColor: GUIDE_BACKDROP_COLOR }]}
       />
       <Pressable aria-label="Hide text" onPress={hideText} style={StyleSheet.absoluteFill} />
       <View
-        pointerEvents="box-none"
         style={[
           styles.stage,
           { paddingTop: Math.max(insets.top + 6, SPACING.lg), marginLeft: insets.left },
@@ -98,7 +95,6 @@ export function CameraOverlay({ setup, canTrack, ...controls }: CameraOverlayPro
       >
         <FadeView
           isVisible={banner !== null && (!isTextHidden || banner.kind === 'cue')}
-          pointerEvents="none"
           style={{ height: bannerHeight }}
         >
           {banner && (
@@ -112,6 +108,7 @@ export function CameraOverlay({ setup, canTrack, ...controls }: CameraOverlayPro
         <GuideArea setup={setup} state={state} isGuideVisible={isGuideVisible} />
         {isLandscape ? (
           <FadeView
+            isInteractive
             isVisible={!isTextHidden}
             style={[
               styles.captionBar,
@@ -122,24 +119,28 @@ export function CameraOverlay({ setup, canTrack, ...controls }: CameraOverlayPro
             {canSelectMode && <ModeSelector />}
           </FadeView>
         ) : (
-          <FadeView isVisible={canSelectMode && !isTextHidden} style={styles.modeSlot}>
+          <FadeView
+            isInteractive
+            isVisible={canSelectMode && !isTextHidden}
+            style={styles.modeSlot}
+          >
             <ModeSelector />
           </FadeView>
         )}
       </View>
       <View
-        pointerEvents="box-none"
-        style={
+        style={[
+          styles.controls,
           isLandscape
             ? { width: columnWidth, paddingRight: insets.right, paddingVertical: bottomPadding }
-            : { paddingHorizontal: SPACING.sm, paddingBottom: bottomPadding + SPACING.xs }
-        }
+            : { paddingHorizontal: SPACING.sm, paddingBottom: bottomPadding + SPACING.xs },
+        ]}
       >
-        <FadeView isVisible={!isTextHidden} pointerEvents="none" style={StyleSheet.absoluteFill}>
+        <FadeView isVisible={!isTextHidden} style={StyleSheet.absoluteFill}>
           <ControlScrim fadingEdge={isLandscape ? 'left' : 'top'} />
         </FadeView>
         {!isLandscape && (
-          <FadeView isVisible={!isTextHidden} pointerEvents="none" style={styles.captionLine}>
+          <FadeView isVisible={!isTextHidden} style={styles.captionLine}>
             {caption}
           </FadeView>
         )}
@@ -152,7 +153,14 @@ export function CameraOverlay({ setup, canTrack, ...controls }: CameraOverlayPro
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  stage: { flex: 1, zIndex: 1, alignItems: 'center', paddingHorizontal: GUTTER },
+  stage: {
+    flex: 1,
+    zIndex: 1,
+    alignItems: 'center',
+    paddingHorizontal: GUTTER,
+    pointerEvents: 'box-none',
+  },
+  controls: { pointerEvents: 'box-none' },
   modeSlot: { marginTop: -SPACING.sm },
   captionLine: { marginBottom: SPACING.sm },
   captionBar: {

@@ -74,7 +74,7 @@ export function CameraProblemScreen({
       <MessageView
         icon={CameraOff}
         renderIllustration={(size) => (
-          <StillFigure {...size} exerciseId={exerciseId} padding={size.height * 0.12} />
+          <StillFigure {...size} exerciseId={exerciseId} padding={size.height * 0.07} />
         )}
         {...explanation}
       />

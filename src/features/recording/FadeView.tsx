@@ -1,28 +1,33 @@
 import type { ReactNode } from 'react';
-import type { ViewProps } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 const FADE_DURATION_MS = 200;
 
+interface FadeViewProps {
+  isVisible: boolean;
+  /** Otherwise a tap passes through to the picture. */
+  isInteractive?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
 /** Keeps its space while hidden, so that the guide figure does not move. */
-export function FadeView({
-  isVisible,
-  style,
-  ...props
-}: ViewProps & { isVisible: boolean }): ReactNode {
+export function FadeView({ isVisible, isInteractive, style, children }: FadeViewProps): ReactNode {
   return (
     <Animated.View
       aria-hidden={!isVisible}
-      pointerEvents={isVisible ? 'box-none' : 'none'}
       style={[
         style,
         {
+          pointerEvents: isVisible && isInteractive ? 'auto' : 'none',
           opacity: isVisible ? 1 : 0,
           transitionProperty: 'opacity',
           transitionDuration: FADE_DURATION_MS,
         },
       ]}
-      {...props}
-    />
+    >
+      {children}
+    </Animated.View>
   );
 }

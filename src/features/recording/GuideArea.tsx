@@ -30,7 +30,6 @@ export function GuideArea({ setup, state, isGuideVisible }: GuideAreaProps): Rea
   const color = state.framing?.state === 'inFrame' ? colors.accent : colors.primary;
   return (
     <View
-      pointerEvents="none"
       onLayout={({ nativeEvent: { layout } }) => {
         // A screen that is covered by another can report 0.
         if (layout.height < 1) return;
@@ -56,6 +55,6 @@ export function GuideArea({ setup, state, isGuideVisible }: GuideAreaProps): Rea
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, alignSelf: 'stretch', marginVertical: SPACING.md },
+  area: { flex: 1, alignSelf: 'stretch', marginVertical: SPACING.md, pointerEvents: 'none' },
   layer: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
 });

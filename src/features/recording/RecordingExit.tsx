@@ -64,11 +64,11 @@ export function RecordingExit({ controller, state }: RecordingExitProps): ReactN
     <BottomSheet
       isVisible={isConfirming && isRecording(state)}
       title="Still recording"
-      message="Stop and keep this set, or discard it?"
+      message="Leaving ends the recording."
       onClose={() => setIsConfirming(false)}
       actions={
         <>
-          <Button label="Stop and keep" onPress={() => controller.stop('lifter')} />
+          <Button label="Stop and save" onPress={() => controller.stop('lifter')} />
           <Button label="Keep recording" variant="tonal" onPress={() => setIsConfirming(false)} />
           <Button
             label="Discard recording"

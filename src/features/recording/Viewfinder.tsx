@@ -66,7 +66,7 @@ export function Viewfinder({ setup }: { setup: FilmingSetup }): ReactNode {
           facing={settings.cameraFacing}
           isActive={connection.isActive}
           onReady={connection.handleReady}
-          onFrame={(frame) => controller.handleFrame(frame)}
+          onFrame={connection.handleFrame}
           onFailure={connection.handleFailure}
         />
       </View>

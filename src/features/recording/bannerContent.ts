@@ -14,7 +14,7 @@ export interface BannerContent {
 const NO_TRACKING: BannerContent = {
   kind: 'noTracking',
   title: 'Video only',
-  detail: 'Body tracking did not start. You can still record.',
+  detail: 'Body tracking did not start',
 };
 
 /** From the first rep on, nothing but the cue competes for the lifter's attention. */

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
-import type { CameraFacing, CameraFailure } from '../../services/camera';
+import type { CameraFacing, CameraFailure, LiveFrame } from '../../services/camera';
 import type { RecordingController } from './RecordingController';
 import { useIsAppVisible } from './useIsAppVisible';
 
@@ -15,6 +15,7 @@ interface CameraConnection {
   failure: Exclude<CameraFailure, 'modelUnavailable'> | null;
   canTrack: boolean;
   handleReady(): void;
+  handleFrame(frame: LiveFrame): void;
   handleFailure(failure: CameraFailure): void;
   reconnect(): void;
 }
@@ -46,6 +47,11 @@ export function useCameraConnection(
       setSession((current) => ({ ...current, isReady: true }));
       setFailure(null);
       controller.resetFraming();
+    },
+    handleFrame(frame) {
+      // Each new camera session tries the model again.
+      if (!canTrack) setCanTrack(true);
+      controller.handleFrame(frame);
     },
     handleFailure(newFailure) {
       if (newFailure === 'modelUnavailable') {

@@ -3,12 +3,14 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { toLocalDate } from '../../domain/localDate';
 import { getExercise } from '../../exercises/catalog';
-import { CAMERA_ANGLE_LABELS } from '../../exercises/labels';
 import { discardDraft, listDrafts } from '../../useCases/drafts';
 import { ExerciseThumbnail } from '../figure/ExerciseThumbnail';
+import { formatRelativeDate } from '../format/formatDate';
 import { useAction } from '../hooks/useAction';
 import { useAppQuery } from '../hooks/useAppQuery';
+import { useToday } from '../hooks/useToday';
 import { SPACING } from '../theme/tokens';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
@@ -19,6 +21,7 @@ import { Text } from './Text';
 /** Offers the oldest recording that never became a set. Renders nothing when there is none. */
 export function InterruptedRecordingCard({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   const draft = useAppQuery(['drafts'], listDrafts).data?.[0];
+  const today = useToday();
   const [confirmingDraftId, setConfirmingDraftId] = useState<string | null>(null);
   const discard = useAction(discardDraft, 'The recording could not be discarded. Try again.');
   if (!draft) return null;
@@ -36,7 +39,7 @@ export function InterruptedRecordingCard({ style }: { style?: StyleProp<ViewStyl
           </Text>
           <Text preset="headline">{getExercise(draft.exerciseId).name}</Text>
           <Text preset="caption">
-            {CAMERA_ANGLE_LABELS[draft.cameraAngle]} · Add weight and reps to keep it
+            {formatRelativeDate(toLocalDate(draft.startedAtMs), today)} · not in your log yet
           </Text>
         </Column>
       </Row>

@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
+export const DOUBLE_TAP_INTERVAL_MS = 400;
 const PRESSED_SCALE = 0.97;
 const PRESS_DURATION_MS = 100;
 
