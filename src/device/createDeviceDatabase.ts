@@ -21,7 +21,7 @@ function hasJournal(): boolean {
   });
 }
 
-/** Android's SQLite deletes a damaged file on opening it, and WatermelonDB on iOS takes it for new. */
+/** WatermelonDB on iOS takes a damaged file for a new one. */
 function assertUndamaged(file: File): void {
   if (!file.exists || file.size === 0) return;
   const header = readFileChunk(file, 0, HEADER_LENGTH);
