@@ -16,6 +16,6 @@ export function isTrackingSparse({ frames }: PoseSequence, durationMs: number): 
   const hasGap = frames.some(
     (frame, index) => frame.t - (frames[index - 1]?.t ?? frame.t) > MAX_GAP_MS,
   );
-  const isRateLow = frames.length < ((lastMs - firstMs) / 1000) * MIN_FRAMES_PER_SECOND;
+  const isRateLow = frames.length - 1 < ((lastMs - firstMs) / 1000) * MIN_FRAMES_PER_SECOND;
   return isRateLow || hasGap || edgeGapMs > MAX_GAP_MS + EDGE_ALLOWANCE_MS;
 }

@@ -38,9 +38,9 @@ interface Keypoints {
 async function obtainKeypoints(
   services: Services,
   set: WorkoutSet,
+  stored: PoseSequence | null,
   input: AnalyzeSetInput & { setup: FilmingSetup },
 ): Promise<Keypoints | KeypointFailure> {
-  const stored = await services.database.read((reader) => readKeypoints(reader, set.id));
   const isUsable = stored !== null && !isTrackingSparse(stored, set.videoDurationMs ?? 0);
   const usable = isUsable ? { sequence: stored, isNew: false } : null;
   // The tracker's search depends on the exercise, so a correction is worth decoding again.
@@ -76,8 +76,9 @@ export async function analyzeSet(
   input: AnalyzeSetInput,
 ): Promise<AnalysisResult> {
   const { database, clock } = services;
-  const { set, allowance, femurRatio } = await database.read(async (reader) => ({
+  const { set, storedSequence, allowance, femurRatio } = await database.read(async (reader) => ({
     set: await reader.find(setsTable, input.setId),
+    storedSequence: await readKeypoints(reader, input.setId),
     allowance: await readAllowance(reader, clock.getNowMs()),
     femurRatio: await readFemurRatio(reader),
   }));
@@ -88,7 +89,7 @@ export async function analyzeSet(
 
   const { exerciseId = set.exerciseId, cameraAngle = set.cameraAngle } = input.setup ?? {};
   const setup = { exerciseId, cameraAngle };
-  const keypoints = await obtainKeypoints(services, set, { ...input, setup });
+  const keypoints = await obtainKeypoints(services, set, storedSequence, { ...input, setup });
   if (typeof keypoints === 'string') return { outcome: keypoints };
   const { sequence, isNew } = keypoints;
   const detectedAngle = input.isAngleConfirmed ? null : findAngleMismatch(sequence, setup);

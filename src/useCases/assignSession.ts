@@ -4,7 +4,7 @@ import { readState } from '../database/stateRepository';
 import { sessionsTable } from '../database/tables';
 import type { Transaction } from '../database/transaction';
 import { changeSessionCount } from '../database/weekRepository';
-import { toDate, toLocalDate, type LocalDate } from '../domain/localDate';
+import { addLocalDays, toDate, toLocalDate, type LocalDate } from '../domain/localDate';
 import { createSession, SESSION_TIMEOUT_MS, type Session } from '../domain/session';
 import type { WorkoutSet } from '../domain/workoutSet';
 import type { Services } from '../services/services';
@@ -25,8 +25,18 @@ export async function findSessionToJoin(
   date: LocalDate | undefined,
 ): Promise<Session | null> {
   if (date === undefined || activeSession?.localDate === date) return activeSession;
-  const sessions = await listSessions(reader, date, date);
-  return sessions.at(-1) ?? null;
+  const session = (await listSessions(reader, date, date)).at(-1);
+  // One that has timed out may not have its end stored yet.
+  return session ? { ...session, endedAtMs: session.endedAtMs ?? session.lastSetAtMs } : null;
+}
+
+/** Returns the session that was running during a recording and has been finished since. */
+async function findFinishedSession(reader: Reader, recordedAtMs: number): Promise<Session | null> {
+  const date = toLocalDate(recordedAtMs);
+  const sessions = await listSessions(reader, addLocalDays(date, -1), date);
+  const wasRunning = ({ startedAtMs, endedAtMs }: Session): boolean =>
+    startedAtMs <= recordedAtMs && endedAtMs !== null && recordedAtMs <= endedAtMs;
+  return sessions.find(wasRunning) ?? null;
 }
 
 /** Finds or creates the session of a new set, and updates that session and its week. */
@@ -46,7 +56,10 @@ export async function assignSession(
   const timeMs = recordedAtMs ?? (isLive ? nowMs : toDate(date ?? today).getTime());
 
   const activeSession = await expireSession(transaction, nowMs);
-  const joinedSession = await findSessionToJoin(transaction, activeSession, date);
+  const finishedSession =
+    recordedAtMs === undefined ? null : await findFinishedSession(transaction, recordedAtMs);
+  const joinedSession =
+    finishedSession ?? (await findSessionToJoin(transaction, activeSession, date));
   const canOpenSession = isLive && activeSession === null;
   const session = joinedSession ?? {
     ...createSession(database.createId(), timeMs),

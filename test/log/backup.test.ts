@@ -1,0 +1,239 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { parse } from 'papaparse';
+
+import { writeLongHistory } from '../../scripts/benchmark/writeLongHistory';
+import { analyzeSet } from '../../src/useCases/analyzeSet';
+import { countSets } from '../../src/useCases/backup/forEachSession';
+import { inspectBackup } from '../../src/useCases/backup/inspectBackup';
+import { restoreBackup } from '../../src/useCases/backup/restoreBackup';
+import { shareCsv } from '../../src/useCases/backup/shareCsv';
+import { getHistoryDay } from '../../src/useCases/history';
+import { prepareLaunch } from '../../src/useCases/prepareLaunch';
+import { finishSession } from '../../src/useCases/sessions';
+import { deleteSet, saveSet } from '../../src/useCases/sets';
+import { completeOnboarding, getSettings, updateSettings } from '../../src/useCases/settings';
+import { getAllowance, purchasePro } from '../../src/useCases/subscription';
+import { createSquatSequence } from '../fixtures/demonstrationSequences';
+import { openBackup, writeBackupFile } from '../support/backupFixtures';
+import { createTestServices } from '../support/createTestServices';
+import { readAllRows } from '../support/readAllRows';
+import { filmAnalyzedSet, filmSet, logSet, spendAnalyses } from '../support/setFixtures';
+
+const oldPhone = createTestServices();
+let backupPath;
+let pendingSet;
+let newPhone;
+
+beforeAll(async () => {
+  await completeOnboarding(oldPhone, { unit: 'lb', weeklyTarget: 1 });
+  await purchasePro(oldPhone);
+  await saveSet(oldPhone, {
+    exerciseId: 'dips',
+    date: '2027-01-05',
+    weight: { value: 22.5, unit: 'lb' },
+    repCount: 8,
+  });
+  await updateSettings(oldPhone, { weeklyTarget: 2 });
+  const sequence = createSquatSequence({
+    faults: [{ repIndex: 3, trunkLeanDeg: 20, thighAngleDeg: 25 }],
+  });
+  await filmAnalyzedSet(oldPhone, { sequence, weightKg: null });
+  const failedSet = await filmSet(oldPhone, { sequence: createSquatSequence({ repCount: 0 }) });
+  await analyzeSet(oldPhone, { setId: failedSet.id });
+  pendingSet = await filmSet(oldPhone, { cameraAngle: 'oblique' });
+  await finishSession(oldPhone);
+  backupPath = await writeBackupFile(oldPhone);
+});
+
+beforeEach(() => {
+  newPhone = createTestServices();
+});
+
+const restore = async (services, filePath = backupPath, options = {}) =>
+  restoreBackup(services, { file: await openBackup(services, filePath), ...options });
+const inspect = async (services, filePath = backupPath) =>
+  inspectBackup(services, { file: await openBackup(services, filePath) });
+
+function writeChangedBackup(change) {
+  const filePath = path.join(newPhone.directory, 'changed.jsonl');
+  fs.writeFileSync(filePath, change(fs.readFileSync(backupPath, 'utf8')));
+  return filePath;
+}
+
+describe('a restored phone', () => {
+  beforeEach(() => restore(newPhone));
+
+  test.each(['sessions', 'keypoints', 'reports', 'weeks', 'form_issues'])(
+    'has the same %s',
+    async (tableName) => {
+      const expectedRows = (await readAllRows(oldPhone))[tableName];
+      expect(expectedRows).not.toEqual([]);
+      expect((await readAllRows(newPhone))[tableName]).toEqual(expectedRows);
+    },
+  );
+
+  test('has the same sets, without videos', async () => {
+    const { sets } = await readAllRows(oldPhone);
+    expect((await readAllRows(newPhone)).sets).toEqual(
+      sets.map((set) => ({ ...set, videoFileName: null })),
+    );
+  });
+
+  test('has the same settings, target history and femur samples', async () => {
+    const expectedRows = (await readAllRows(oldPhone)).app_state.filter(
+      ({ id }) => id !== 'entitlement',
+    );
+    expect((await readAllRows(newPhone)).app_state).toEqual(expectedRows);
+  });
+
+  test('can analyse a pending set', async () => {
+    expect(await analyzeSet(newPhone, { setId: pendingSet.id })).toEqual({ outcome: 'analysed' });
+  });
+
+  test('is unchanged by restoring again', async () => {
+    const expectedRows = await readAllRows(newPhone);
+    await restore(newPhone);
+    expect(await readAllRows(newPhone)).toEqual(expectedRows);
+  });
+
+  test('gets back only a set that was deleted since', async () => {
+    const expectedRows = await readAllRows(newPhone);
+    await deleteSet(newPhone, { setId: pendingSet.id });
+    expect((await inspect(newPhone)).value).toMatchObject({ newSetCount: 1, existingSetCount: 3 });
+    await restore(newPhone);
+    expect(await readAllRows(newPhone)).toEqual(expectedRows);
+  });
+});
+
+test('a restore neither grants Pro nor resets the allowance', async () => {
+  await spendAnalyses(newPhone, 6);
+  await restore(newPhone);
+  expect(await getAllowance(newPhone)).toMatchObject({ isPro: false, remainingCount: 0 });
+});
+
+test('a phone with sets keeps them and its settings', async () => {
+  await logSet(newPhone);
+  await restore(newPhone);
+  expect([await countSets(newPhone), (await getSettings(newPhone)).unit]).toEqual([5, 'kg']);
+});
+
+test('a set restored into its emptied session survives finishing that session', async () => {
+  const set = await logSet(newPhone);
+  const filePath = await writeBackupFile(newPhone);
+  await deleteSet(newPhone, { setId: set.id });
+  await restore(newPhone, filePath);
+  await finishSession(newPhone);
+  expect((await getHistoryDay(newPhone, { date: set.localDate })).sets).toMatchObject([{ set }]);
+});
+
+test('inspectBackup says what would be added and adds nothing', async () => {
+  expect((await inspect(newPhone)).value).toMatchObject({
+    newSetCount: 4,
+    sessionCount: 2,
+    newReportCount: 1,
+    dateRange: { first: '2027-01-05', last: '2027-01-13' },
+    isRestoringSettings: true,
+  });
+  expect(await countSets(newPhone)).toBe(0);
+});
+
+test.each([
+  ['an empty file', 'foreign', () => ''],
+  ['another app’s file', 'foreign', () => 'Date,Exercise\r\n'.repeat(10)],
+  ['a later version', 'newer', (text) => text.replace('"version":1', '"version":2')],
+  ['a file cut inside a record', 'damaged', (text) => text.slice(0, -500)],
+  ['a file cut between records', 'damaged', (text) => text.replace(/[^\n]*\n$/, '')],
+  ['a changed digit', 'damaged', (text) => text.replace('22.5', '32.5')],
+  ['a value out of range', 'damaged', (text) => text.replace('"repCount":8', '"repCount":800')],
+  ['two backups in one file', 'damaged', (text) => text + text],
+  ['a record over 10 MB', 'recordTooLarge', (text) => text.replace('dips', 'x'.repeat(10_000_001))],
+])('inspectBackup refuses %s as %s', async (_description, cause, change) => {
+  expect((await inspect(newPhone, writeChangedBackup(change))).problem).toEqual({ cause });
+});
+
+test('inspectBackup refuses a backup that will not fit', async () => {
+  newPhone.videoStorage.freeBytes = 5e6;
+  expect((await inspect(newPhone)).problem).toMatchObject({ cause: 'noSpace', freeBytes: 5e6 });
+});
+
+test('inspectBackup reports a file that cannot be read', async () => {
+  const file = { byteCount: 100, readChunk: () => Promise.reject(new Error('offline')) };
+  expect((await inspectBackup(newPhone, { file })).problem).toEqual({ cause: 'unreadable' });
+});
+
+describe('a restore of several pages adds nothing', () => {
+  let longBackupPath;
+  let expectedRows;
+
+  beforeAll(async () => {
+    const services = createTestServices();
+    await writeLongHistory(services.database, { setCount: 440, today: '2027-01-13' });
+    longBackupPath = await writeBackupFile(services);
+  });
+
+  beforeEach(async () => {
+    await logSet(newPhone);
+    expectedRows = await readAllRows(newPhone);
+  });
+
+  test('when the file turns out to be damaged at its end', async () => {
+    const filePath = writeChangedBackup(() => fs.readFileSync(longBackupPath).subarray(0, -5));
+    expect((await restore(newPhone, filePath)).problem).toEqual({ cause: 'damaged' });
+    expect(await readAllRows(newPhone)).toEqual(expectedRows);
+  });
+
+  test('when it is cancelled', async () => {
+    const controller = new AbortController();
+    const options = { signal: controller.signal, onProgress: () => controller.abort() };
+    expect((await restore(newPhone, longBackupPath, options)).problem).toEqual({
+      cause: 'cancelled',
+    });
+    expect(await readAllRows(newPhone)).toEqual(expectedRows);
+  });
+
+  test.each([0, 1, 2, 3, 4])('when the app stops after %d batches', async (batchCount) => {
+    newPhone.databaseFaults.failWrites(batchCount);
+    await expect(restore(newPhone, longBackupPath)).rejects.toBeDefined();
+    expect(await countSets(newPhone)).toBe(1);
+    expect(await countSets(newPhone.relaunch())).toBe(1);
+
+    newPhone.databaseFaults.allowWrites();
+    const relaunchedPhone = newPhone.relaunch();
+    await prepareLaunch(relaunchedPhone);
+    expect(await readAllRows(relaunchedPhone)).toEqual(expectedRows);
+  });
+});
+
+describe('the CSV', () => {
+  let text;
+  beforeAll(async () => {
+    await shareCsv(oldPhone);
+    text = fs.readFileSync(oldPhone.fileExchange.sharedFiles.at(-1).path, 'utf8');
+  });
+
+  test('starts with a byte order mark and ends its rows with CRLF', () => {
+    expect(text).toMatch(/^\uFEFFDate,[^\n]+\r\n/);
+    expect(text).not.toMatch(/[^\r]\n/);
+  });
+
+  test('has one row for each set, with the weight as entered', () => {
+    expect(parse(text, { skipEmptyLines: true }).data.slice(1)).toEqual([
+      ['2027-01-05', '1', 'Dips', '1', '22.5', 'lb', '8', 'Logged', '', ''],
+      [
+        '2027-01-13',
+        '2',
+        'Bodyweight squat',
+        '1',
+        '',
+        '',
+        '5',
+        'Analysed',
+        'Side',
+        expect.stringContaining('Depth, Trunk'),
+      ],
+      ['2027-01-13', '2', 'Bodyweight squat', '2', '60', 'kg', '5', 'Analysis failed', 'Side', ''],
+      ['2027-01-13', '2', 'Bodyweight squat', '3', '60', 'kg', '5', 'Pending analysis', '45°', ''],
+    ]);
+  });
+});

@@ -1,0 +1,70 @@
+import Sqlite from 'better-sqlite3';
+
+import { LOG_OPERATION_DATE, LOG_OPERATIONS } from '../../scripts/benchmark/logOperations';
+import { writeLongHistory } from '../../scripts/benchmark/writeLongHistory';
+import { toDate } from '../../src/domain/localDate';
+import { countSets } from '../../src/useCases/backup/forEachSession';
+import { restoreBackup } from '../../src/useCases/backup/restoreBackup';
+import { getTrainingSummary } from '../../src/useCases/getTrainingSummary';
+import { openBackup, writeBackupFile } from '../support/backupFixtures';
+import { createTestServices } from '../support/createTestServices';
+
+const createServices = () =>
+  createTestServices({}, { nowMs: toDate(LOG_OPERATION_DATE).getTime() });
+
+const small = createServices();
+const large = createServices();
+
+beforeAll(async () => {
+  await writeLongHistory(small.database, { setCount: 200, today: LOG_OPERATION_DATE });
+  await writeLongHistory(large.database, { setCount: 20_000, today: LOG_OPERATION_DATE });
+});
+
+async function countReadRows(services, run) {
+  services.databaseFaults.readRowCount = 0;
+  await run(services);
+  return services.databaseFaults.readRowCount;
+}
+
+/** Returns SQLite's plan for each query that run makes on the tables that grow with the log. */
+async function listPlanSteps(services, run) {
+  const prepare = jest.spyOn(Sqlite.prototype, 'prepare');
+  await run(services);
+  const queries = prepare.mock.calls
+    .map(([sql]) => sql)
+    .filter((sql) => /^select .* from "(sets|sessions|weeks)"/.test(sql));
+  prepare.mockRestore();
+  const sqlite = new Sqlite(services.databasePath, { readonly: true });
+  const steps = queries.flatMap((sql) => sqlite.prepare(`explain query plan ${sql}`).all());
+  sqlite.close();
+  return steps.map((step) => step.detail);
+}
+
+test('a streak of 500 weeks is counted', async () => {
+  expect((await getTrainingSummary(large)).streakWeekCount).toBe(500);
+});
+
+test('20,000 sets are backed up and restored in small pieces', async () => {
+  const newPhone = createServices();
+  const file = await openBackup(newPhone, await writeBackupFile(large));
+  const readChunk = jest.spyOn(file, 'readChunk');
+  expect((await restoreBackup(newPhone, { file })).problem).toBeNull();
+
+  expect(await countSets(newPhone)).toBe(20_000);
+  expect((await getTrainingSummary(newPhone)).streakWeekCount).toBe(500);
+  expect(large.fileExchange.sharedFiles[0].maxChunkBytes).toBeLessThan(300_000);
+  expect(Math.max(...readChunk.mock.calls.map(([, byteCount]) => byteCount))).toBeLessThan(300_000);
+  expect(newPhone.databaseFaults.largestBatchSize).toBeLessThan(1000);
+});
+
+describe.each(LOG_OPERATIONS)('$name', ({ run }) => {
+  test('reads as many rows with 20,000 sets as with 200', async () => {
+    expect(await countReadRows(large, run)).toBe(await countReadRows(small, run));
+  });
+
+  test('neither scans nor sorts a whole table', async () => {
+    const steps = await listPlanSteps(large, run);
+    expect(steps).not.toEqual([]);
+    expect(steps.filter((step) => /^SCAN \w+$|TEMP B-TREE|__status/.test(step))).toEqual([]);
+  });
+});
