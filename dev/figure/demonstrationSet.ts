@@ -12,7 +12,7 @@ import { getCameraView } from '../../src/figure/views';
 import type { FrameSize } from '../../src/pose/poseSequence';
 
 /** One of the exercise's three catalog faults, or any deviation, on one rep. */
-export type RepFault = { repIndex: number } & ({ faultIndex: number } | { deviation: Deviation });
+type RepFault = { repIndex: number } & ({ faultIndex: number } | { deviation: Deviation });
 
 export interface DemonstrationSetOptions extends FilmingSetup, Partial<FrameSize> {
   repCount?: number;

@@ -14,7 +14,7 @@ import { ALPHA_TYPE_OPAQUE, COLOR_TYPE_RGBA, TILE_MODE_CLAMP } from '../../src/u
 import type { DemonstrationSet } from './demonstrationSet';
 import { buildFace } from './face';
 
-export interface SceneRenderer {
+interface SceneRenderer {
   /** Returns RGBA in a new buffer. */
   renderFrame(timestampMs: number): PixelFrame;
   dispose(): void;

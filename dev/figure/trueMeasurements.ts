@@ -3,7 +3,7 @@ import { BONE_LENGTHS, type Skeleton } from '../../src/figure/skeleton';
 import { getMidpoint, toDegrees, type Vector3 } from '../../src/figure/vector';
 
 /** A swing is a range of trunkLean over a rep, so a single pose has no value for it. */
-export type TrueMeasurements = Record<Exclude<PoseMeasurementId, 'trunkRange'>, number>;
+type TrueMeasurements = Record<Exclude<PoseMeasurementId, 'trunkRange'>, number>;
 
 function getLeanDeg(from: Vector3, to: Vector3): number {
   return toDegrees(Math.atan2(to.z - from.z, to.y - from.y));

@@ -1,7 +1,7 @@
 import type { Metric } from '../exercises/identifiers';
 
 /** A row that a single rep can deviate in. */
-export type RepMetric = Exclude<Metric, 'consistency'>;
+type RepMetric = Exclude<Metric, 'consistency'>;
 
 /**
  * The signed change of each row's measurement from the clean rep, in the row's own unit. Tempo is

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { solveTwoBone } from './kinematics';
 import { createVector, getLength, subtract, Z_AXIS } from './vector';

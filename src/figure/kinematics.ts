@@ -27,7 +27,7 @@ import {
   type Vector3,
 } from './vector';
 
-export interface TorsoOptions {
+interface TorsoOptions {
   pelvis: Vector3;
   /** From vertical; positive is forward. */
   leanDeg: number;

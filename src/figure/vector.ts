@@ -78,7 +78,7 @@ export function smoothstep(lowerEdge: number, upperEdge: number, value: number):
   return fraction * fraction * (3 - 2 * fraction);
 }
 
-export function toRadians(degrees: number): number {
+function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
 

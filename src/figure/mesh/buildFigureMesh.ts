@@ -10,7 +10,7 @@ import type { Joint, Part } from './part';
 import { buildSphere, type Materials, type Shape, type Sphere } from './shape';
 import { buildHeadParts, buildTrunkParts, createColorGetter, getTrunk } from './trunkParts';
 
-export interface MeshOptions {
+interface MeshOptions {
   materials: Materials;
   highlightedParts?: readonly BodyPart[];
   /** True by default. */

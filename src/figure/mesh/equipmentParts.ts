@@ -28,7 +28,7 @@ import type { Materials, Rgb, Shape } from './shape';
 import { buildBox, buildCylinder, type FaceBand } from './solids';
 import type { Trunk } from './trunkParts';
 
-export interface EquipmentContext {
+interface EquipmentContext {
   toView: ViewTransform;
   materials: Materials;
   trunk: Trunk;

@@ -27,7 +27,7 @@ import type { Part } from './part';
 import { buildSphere, withAlpha, type Materials } from './shape';
 import type { ColorGetter, Trunk } from './trunkParts';
 
-export interface BodyContext {
+interface BodyContext {
   /** In view space. */
   joints: Skeleton;
   trunk: Trunk;

@@ -1,7 +1,7 @@
 'worklet';
 
 /** A circular cross-section of a limb. Distances are in meters. */
-export interface Station {
+interface Station {
   /** 0 at the start of the bone and 1 at its end. */
   position: number;
   radius: number;

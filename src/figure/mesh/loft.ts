@@ -3,7 +3,7 @@
 import { cross, normalize, subtract, type Vector3 } from '../vector';
 import type { Point, Shape } from './shape';
 
-export interface LoftVertex {
+interface LoftVertex {
   position: Vector3;
   normal: Vector3;
 }
@@ -16,7 +16,7 @@ export interface Basis {
   zAxis: Vector3;
 }
 
-export interface PlacedRing {
+interface PlacedRing {
   vertices: LoftVertex[];
   basis: Basis;
   color: Float32Array;

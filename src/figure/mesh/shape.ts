@@ -46,7 +46,7 @@ export interface Sphere {
 }
 
 /** The unit circle as a triangle fan around vertex 0. */
-export interface Disc {
+interface Disc {
   points: Point[];
   indices: number[];
 }

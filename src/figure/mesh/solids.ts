@@ -23,7 +23,7 @@ export interface FaceBand {
   alpha?: number;
 }
 
-export interface Cylinder {
+interface Cylinder {
   from: Vector3;
   to: Vector3;
   radius: number;

@@ -42,6 +42,8 @@ const CLOTHED_HIGHLIGHT_BRIGHTNESS = 0.8;
 const COLLAR_HEIGHT = 0.5;
 /** The face's view-space z below which the head is painted behind the trunk. */
 const FACING_AWAY_Z = -0.65;
+/** The face's view-space z above which the chin is never behind the chest. */
+const FACING_VIEWER_Z = 0.42;
 
 export function getTrunk(joints: Skeleton): Trunk {
   const pelvis = getMidpoint(joints.leftHip, joints.rightHip);
@@ -133,17 +135,18 @@ export function buildHeadParts(
     addScaled(addScaled(trunk.chest, trunk.up, 0.025), trunk.forward, -0.018),
     getHeadPoint(-0.035, -0.018),
     lateralAxis,
-    (_, depth) => getColor('neck', materials.body, depth),
+    () => getColor('neck', materials.body, trunk.chestDepth),
   );
   const head = buildLimb(
     LIMB_PROFILES.head,
     getHeadPoint(0.018, -0.002),
     getHeadPoint(-0.072, 0.044),
     lateralAxis,
-    (_, depth) => getColor('head', materials.body, depth),
+    () => getColor('head', materials.body, trunk.chestDepth),
   );
   // Seen from the feet, a lying figure's chest hides its chin although its face is not turned away.
-  const isBehindChest = face.z < FACING_AWAY_Z || trunk.up.z < FACING_AWAY_Z;
+  const isBehindChest =
+    face.z < FACING_AWAY_Z || (trunk.up.z < FACING_AWAY_Z && face.z < FACING_VIEWER_Z);
   const neckDepth = trunk.chestDepth + (isBehindChest ? -0.002 : 0.001);
   const isBehindNeck = face.z < FACING_AWAY_Z && trunk.up.z < -FACING_AWAY_Z;
   const frontDepth = isBehindChest ? neckDepth + 0.001 : Math.max(center.z, neckDepth + 0.001);

@@ -41,8 +41,8 @@ const START: HingeAngles = {
   heelLiftDeg: 0,
 };
 const LOCKOUT = { shinLeanDeg: 2, thighLeanDeg: 0, leanDeg: -1 };
-const HIP_TRAVEL_DEG =
-  START.leanDeg - START.thighLeanDeg - (LOCKOUT.leanDeg - LOCKOUT.thighLeanDeg);
+/** A lifter who stops short of lockout is mostly stooped; the thighs take the rest of the hip's bend. */
+const STOOP_FRACTION = 0.75;
 const ANKLE_Z = -0.04;
 const BAR_Z = ANKLE_Z + 0.125;
 const GRIP_X = 0.25;
@@ -83,20 +83,24 @@ const STANDS = createStands();
 
 export function getHalfDeadliftPose(moment: RepMoment, deviation: Required<Deviation>): FigurePose {
   const { progress, isLifting } = moment;
-  const travel = progress * (1 + deviation.depth / HIP_TRAVEL_DEG);
-  const cleanLeanDeg = lerp(START.leanDeg, LOCKOUT.leanDeg, travel);
-  const cleanThighDeg = lerp(START.thighLeanDeg, LOCKOUT.thighLeanDeg, travel);
+  const topLeanDeg = LOCKOUT.leanDeg - STOOP_FRACTION * deviation.depth;
+  const topThighDeg = LOCKOUT.thighLeanDeg + (1 - STOOP_FRACTION) * deviation.depth;
+
   // The knees straighten first, which tips the trunk past its starting lean.
   const hipRise =
     isLifting && deviation.trunk !== 0
       ? smoothstep(0, 0.3, progress) * (1 - smoothstep(0.35, 1, progress))
       : 0;
   const { torso, legs, barCenter } = solveHinge({
-    shinLeanDeg: lerp(lerp(START.shinLeanDeg, LOCKOUT.shinLeanDeg, travel), -8, hipRise),
-    thighLeanDeg: lerp(cleanThighDeg, -7, hipRise),
-    leanDeg: lerp(cleanLeanDeg, START.leanDeg + deviation.trunk, hipRise),
+    shinLeanDeg: lerp(lerp(START.shinLeanDeg, LOCKOUT.shinLeanDeg, progress), -8, hipRise),
+    thighLeanDeg: lerp(lerp(START.thighLeanDeg, topThighDeg, progress), -7, hipRise),
+    leanDeg: lerp(
+      lerp(START.leanDeg, topLeanDeg, progress),
+      START.leanDeg + deviation.trunk,
+      hipRise,
+    ),
     neckDeg:
-      lerp(START.neckDeg, 0, travel) + deviation.headNeck * (1 - smoothstep(0.1, 1, progress)),
+      lerp(START.neckDeg, 0, progress) + deviation.headNeck * (1 - smoothstep(0.1, 1, progress)),
     heelLiftDeg: deviation.footing * getLiftWeight(moment),
   });
   const palms = mapSides((_, sign) => addScaled(barCenter, X_AXIS, sign * GRIP_X));

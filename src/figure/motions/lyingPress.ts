@@ -86,6 +86,7 @@ function solveLyingPress(
     pelvis: getPelvisBelow(chest, leanDeg),
     leanDeg,
     neckDeg: -10 + hipLiftDeg + deviation.headNeck * progress,
+    nodDeg: 13,
   });
   const getArm = (side: Side, armProgress: number): Arm => {
     const [topDeg, bottomDeg] = style.elevationDeg;

@@ -16,7 +16,6 @@ interface GuideFigureProps extends FilmingSetup {
   height: number;
 
   color: string;
-  isMirrored?: boolean;
 }
 
 const CONTOUR_WIDTH = 2.4;
@@ -28,16 +27,11 @@ export function GuideFigure({
   width,
   height,
   color,
-  isMirrored = false,
 }: GuideFigureProps): ReactElement {
   function drawGuide(canvas: SkCanvas, renderer: FigureRenderer): void {
     const bodies = sampleRepPoses(exerciseId).map((pose) => ({ ...pose, equipment: [] }));
     const view = getCameraView(exerciseId, cameraAngle);
     const camera = fitCamera(bodies, view, { width, height, padding: CONTOUR_WIDTH });
-    if (isMirrored) {
-      canvas.translate(width, 0);
-      canvas.scale(-1, 1);
-    }
     const pose = getExercisePose(exerciseId, { progress: 0, isLifting: false });
     drawFigureContour(canvas, renderer, pose, camera, {
       color: WHITE,
@@ -47,7 +41,7 @@ export function GuideFigure({
 
   return (
     <CachedDrawing
-      cacheKey={JSON.stringify(['guide', exerciseId, cameraAngle, isMirrored])}
+      cacheKey={JSON.stringify(['guide', exerciseId, cameraAngle])}
       tintColor={color}
       width={width}
       height={height}

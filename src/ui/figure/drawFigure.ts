@@ -9,12 +9,12 @@ import type { BodyPart, FigurePose } from '../../figure/skeleton';
 import type { FigureRenderer } from './figureRenderer';
 import { BLEND_MODE_MODULATE, VERTEX_MODE_TRIANGLES } from './skiaEnums';
 
-export interface SolidStyle {
+interface SolidStyle {
   palette: Materials;
   highlightedParts?: readonly BodyPart[];
 }
 
-export interface ContourStyle {
+interface ContourStyle {
   color: Rgb;
   /** In points, inside the silhouette. */
   contourWidth: number;

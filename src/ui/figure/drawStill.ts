@@ -28,14 +28,11 @@ export interface StillOptions {
   variant?: 'solid' | 'outline';
   /** The outline's color as #RRGGBB; the accent by default. */
   color?: string;
-  /** Shows the clean rep as a contour behind the fault. */
-  hasReference?: boolean;
   floor?: 'none' | 'shadow' | 'ring';
 }
 
 interface Subject {
   pose: FigurePose;
-  referencePose: FigurePose | null;
   highlightedParts: BodyPart[];
 }
 
@@ -43,26 +40,15 @@ const CONTOUR_WIDTH = 1.3;
 /** The visible core of the shadow, which has to fit in the box. */
 const SHADOW_CORE_RADIUS = 0.4;
 
-function getSubject({ exerciseId, faultIndex, progress, hasReference }: StillOptions): Subject {
-  if (!exerciseId) return { pose: getStandingPose(), referencePose: null, highlightedParts: [] };
+function getSubject({ exerciseId, faultIndex, progress }: StillOptions): Subject {
+  if (!exerciseId) return { pose: getStandingPose(), highlightedParts: [] };
   const { deviation, highlightedParts, peakProgress } = getRepVariant(
     exerciseId,
     faultIndex ?? null,
   );
   const moment = { progress: progress ?? peakProgress, isLifting: true };
   const pose = getExercisePose(exerciseId, moment, deviation);
-  if (!hasReference) return { pose, referencePose: null, highlightedParts };
-  return {
-    // Plates would cover the difference between the two reps.
-    pose: {
-      ...pose,
-      equipment: pose.equipment.map((item) =>
-        item.type === 'bar' ? { ...item, hasPlates: false } : item,
-      ),
-    },
-    referencePose: { ...getExercisePose(exerciseId, moment), equipment: [] },
-    highlightedParts,
-  };
+  return { pose, highlightedParts };
 }
 
 /** Draws one pose as large as box allows. */
@@ -74,25 +60,21 @@ export function drawStill(
   palette: FigurePalette,
 ): void {
   const { exerciseId, variant = 'solid', floor = 'shadow' } = options;
-  const { referencePose, highlightedParts, ...subject } = getSubject(options);
+  const { highlightedParts, ...subject } = getSubject(options);
   const pose = variant === 'solid' ? subject.pose : { ...subject.pose, equipment: [] };
   const view = options.view ?? (exerciseId ? getShowcaseView(exerciseId) : STANDING_VIEW);
   const floorRadius = floor === 'ring' ? getFloorRadius([pose]) : SHADOW_CORE_RADIUS;
   const volumes = [
     ...getPoseVolumes(pose),
-    ...(referencePose ? getPoseVolumes(referencePose) : []),
     ...(floor === 'none' ? [] : [getFloorVolume(floorRadius)]),
   ];
   const camera = fitCameraToVolumes(volumes, [view], box);
   const color = options.color ? parseColor(options.color) : palette.reference;
-  const contour = { color, contourWidth: CONTOUR_WIDTH };
 
   if (floor === 'ring') drawFloorRing(canvas, renderer, camera, palette, floorRadius);
   if (floor !== 'none') drawFloorShadow(canvas, renderer, pose, camera, palette);
-  if (referencePose) {
-    drawFigureContour(canvas, renderer, referencePose, camera, { ...contour, hasArms: false });
-  }
+
   if (variant === 'solid')
     drawFigure(canvas, renderer, pose, camera, { palette, highlightedParts });
-  else drawFigureContour(canvas, renderer, pose, camera, contour);
+  else drawFigureContour(canvas, renderer, pose, camera, { color, contourWidth: CONTOUR_WIDTH });
 }

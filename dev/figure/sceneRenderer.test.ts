@@ -1,0 +1,32 @@
+import { loadNodePoseModel } from '../../scripts/model/loadNodePoseModel';
+import { KEYPOINT_NAMES } from '../../src/pose/poseSequence';
+import { trackVideo } from '../../src/pose/trackVideo';
+import { createDemonstrationSet } from './demonstrationSet';
+import { loadNodeSkia } from './loadNodeSkia';
+import { projectFrame } from './projectSet';
+import { createSceneRenderer } from './sceneRenderer';
+
+test('the pose model finds each keypoint of the rendered figure within 8 cm, on the correct side', async () => {
+  const setup = { exerciseId: 'lateral-raise', cameraAngle: 'front' };
+  const set = createDemonstrationSet(setup);
+  const scene = createSceneRenderer(await loadNodeSkia(), set);
+
+  const { frames } = await trackVideo({
+    setup,
+    model: await loadNodePoseModel(),
+    durationMs: 200,
+    async decodeFrames({ timesMs }, onFrame) {
+      for (const timeMs of timesMs) await onFrame(scene.renderFrame(timeMs));
+    },
+  });
+
+  const tracked = frames.at(-1).joints;
+  const expected = projectFrame(set, 0).joints;
+  const errorsPx = KEYPOINT_NAMES.map((name) =>
+    Math.hypot(
+      (tracked[name].x - expected[name].x) * set.width,
+      (tracked[name].y - expected[name].y) * set.height,
+    ),
+  );
+  expect(Math.max(...errorsPx) / set.camera.pointsPerMeter).toBeLessThan(0.08);
+});
