@@ -9,6 +9,7 @@ import {
   getMidpoint,
   scale,
   subtract,
+  Y_AXIS,
   type Vector3,
 } from '../vector';
 import type { AnnotationLabel } from './annotation';
@@ -49,6 +50,10 @@ const LEGEND_MARGINS = [0, 0.25, 0.5, 0.75, 1].flatMap((fraction) => [
   { left: fraction, top: 0 },
   { left: 0, top: fraction },
 ]);
+/** A larger margin has to gain this much scale to be worth moving the figure off center. */
+const MIN_SCALE_GAIN = 1.02;
+/** Under the toes, for the floor's shadow. */
+const SHADOW_DEPTH = 0.05;
 const LEVEL_VIEW = { yawDeg: 0, pitchDeg: 0 };
 
 interface LabelBox extends Size {
@@ -92,16 +97,19 @@ function placeLabels(scene: OverlayScene, frame: OverlayFrame, pointsPerMeter: n
   return boxes;
 }
 
+const toVolume = (center: Vector3): BoundingVolume => ({ center, radius: 0 });
+
 function listBodyVolumes(scene: OverlayScene, poses: readonly FigurePose[]): BoundingVolume[] {
   const toView = createViewTransform(scene.view);
-  return poses.flatMap(getPoseVolumes).map(({ center, radius, axis }) => ({
+  const shadows = poses.map(({ joints }) =>
+    toVolume(addScaled(joints.rightToe, Y_AXIS, -SHADOW_DEPTH)),
+  );
+  return [...poses.flatMap(getPoseVolumes), ...shadows].map(({ center, radius, axis }) => ({
     center: toView(center),
     radius,
     axis: axis && toView(axis),
   }));
 }
-
-const toVolume = (center: Vector3): BoundingVolume => ({ center, radius: 0 });
 
 function listLabelCorners({ center, width, height }: LabelBox): Vector3[] {
   return [-0.5, 0.5].flatMap((x) =>
@@ -127,7 +135,7 @@ function fitAroundLegend(volumes: readonly BoundingVolume[], frame: OverlayFrame
     );
   const clearCameras = cameras.filter(isClear);
   return (clearCameras.length > 0 ? clearCameras : cameras).reduce((largest, camera) =>
-    camera.pointsPerMeter > largest.pointsPerMeter ? camera : largest,
+    camera.pointsPerMeter > largest.pointsPerMeter * MIN_SCALE_GAIN ? camera : largest,
   );
 }
 

@@ -69,6 +69,7 @@ export function ComparisonPanel({ source, comparison, videoUri }: ComparisonPane
               source={source}
               comparison={comparison}
               phase={phase}
+              focus={focus}
               hasLegend={hasCornerLegend}
             />
           </ThemeProvider>

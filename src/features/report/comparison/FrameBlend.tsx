@@ -4,6 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
+import { getItem } from '../../../analysis/lists';
 import type { Comparison } from '../../../figure/overlay/comparison';
 import type { Size } from '../../../figure/overlay/overlayLayout';
 import type { OverlaySource } from '../../../figure/overlay/overlaySource';
@@ -29,6 +30,7 @@ interface FrameBlendProps extends Size {
   source: OverlaySource;
   comparison: Comparison;
   phase: SharedValue<number>;
+  focus: SharedValue<number>;
   hasLegend: boolean;
 }
 
@@ -38,6 +40,7 @@ export function FrameBlend({
   source,
   comparison,
   phase,
+  focus,
   hasLegend,
   width,
   height: totalHeight,
@@ -65,16 +68,23 @@ export function FrameBlend({
   }, [uri, layers, keyStep]);
   const blend = useMemo(() => {
     const allSamples = layers.flatMap(({ samples }) => samples);
-    return { layers, keyStep, frame: placeFrame(source, allSamples, { width, height }) };
+    const keySamples = layers.map(({ samples }) => getItem(samples, keyStep));
+    const closeFrame = placeFrame(source, keySamples, { width, height });
+    return {
+      layers,
+      keyStep,
+      closeFrame,
+      wideFrame: placeFrame(source, allSamples, { width, height }),
+    };
   }, [layers, keyStep, source, width, height]);
 
   const { images, progress, hasFailed } = useDecodedFrames(request);
   const step = useDerivedValue(() => Math.round(phase.get() * PHASE_STEP_COUNT));
   const picture = useDerivedValue(() => {
     const decodedImages = images.get();
-    const shownStep = step.get();
+    const motion = { step: step.get(), focus: focus.get() };
     return recordPicture(renderer, { width, height }, (canvas) =>
-      drawFrameBlend(canvas, renderer.skia, blend, decodedImages, shownStep),
+      drawFrameBlend(canvas, renderer.skia, blend, decodedImages, motion),
     );
   });
 

@@ -1,5 +1,5 @@
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatValue } from '../../../analysis/formatValue';
 import type { Rep, SetReport } from '../../../analysis/setReport';
@@ -16,6 +16,8 @@ const TILE_GAP = 6;
 const MIN_TILE_WIDTH = 50;
 const MAX_VISIBLE_TILE_COUNT = 5;
 const THUMBNAIL_HEIGHT = 56;
+/** A long set draws its figures only this many tiles beyond those in view. */
+const THUMBNAIL_MARGIN_COUNT = 3;
 const MAX_TEXT_SCALE = 1.5;
 
 interface TileLook {
@@ -66,21 +68,26 @@ export function RepStrip({
   const stride = tileWidth + TILE_GAP;
   const poser = useMemo(() => source && createThumbnailPoser(source, result), [source, result]);
 
-  const listRef = useRef<FlatList<Rep>>(null);
+  const scrollRef = useRef<ScrollView>(null);
   const maxOffset = Math.max(0, report.reps.length * stride - TILE_GAP - rowWidth);
   const centeredOffset = (result.worstRepIndex ?? 0) * stride - (rowWidth - tileWidth) / 2;
   const offset = Math.max(0, Math.min(maxOffset, centeredOffset));
-  const scrollToWorst = (): void => listRef.current?.scrollToOffset({ offset, animated: false });
+  const scrollToWorst = (): void => scrollRef.current?.scrollTo({ x: offset, animated: false });
   useEffect(scrollToWorst, [offset]);
+  const [firstVisibleIndex, setFirstVisibleIndex] = useState(Math.floor(offset / stride));
 
-  function renderTile({ item: { index } }: { item: Rep }): ReactElement {
+  function renderTile({ index }: Rep): ReactNode {
     const { rank, fill, color } = getTileLook(comparison, index);
     const value = result.repValues[index] ?? null;
     const valueText = value === null ? null : formatValue(value, result.unit);
+    const isNearView =
+      index >= firstVisibleIndex - THUMBNAIL_MARGIN_COUNT &&
+      index <= firstVisibleIndex + MAX_VISIBLE_TILE_COUNT + THUMBNAIL_MARGIN_COUNT;
     const isShown = index === subject.rep.index;
     const isOutlined = isShown && index !== result.worstRepIndex;
     return (
       <Pressable
+        key={index}
         aria-label={[`Rep ${index + 1}`, valueText ?? 'not measured', rank]
           .filter(Boolean)
           .join(', ')}
@@ -93,7 +100,7 @@ export function RepStrip({
         ]}
       >
         <View style={styles.thumbnail}>
-          {poser && (
+          {poser && isNearView && (
             <RepThumbnail
               cacheKey={`${setId}:${result.metric}`}
               poser={poser}
@@ -114,20 +121,20 @@ export function RepStrip({
   }
 
   return (
-    <FlatList
-      ref={listRef}
+    <ScrollView
+      ref={scrollRef}
       horizontal
-      data={report.reps}
-      keyExtractor={({ index }) => String(index)}
-      renderItem={renderTile}
-      getItemLayout={(_, index) => ({ index, length: stride, offset: GUTTER + index * stride })}
-      initialNumToRender={MAX_VISIBLE_TILE_COUNT + 1}
-      windowSize={3}
       onContentSizeChange={scrollToWorst}
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) =>
+        setFirstVisibleIndex(Math.floor(nativeEvent.contentOffset.x / stride))
+      }
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.content}
-    />
+    >
+      {report.reps.map(renderTile)}
+    </ScrollView>
   );
 }
 

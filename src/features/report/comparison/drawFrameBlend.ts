@@ -2,8 +2,11 @@
 
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
+import { lerp } from '../../../figure/vector';
 import type { SkiaApi } from '../../../ui/figure/figureRenderer';
 import {
+  FILTER_MODE_LINEAR,
+  MIPMAP_MODE_NONE,
   PAINT_STYLE_STROKE,
   POINT_MODE_LINES,
   STROKE_CAP_ROUND,
@@ -20,7 +23,9 @@ export interface BlendLayer {
 export interface Blend {
   /** From back to front. */
   layers: BlendLayer[];
-  frame: Rectangle;
+  /** Where the picture goes to show the measured moment, and to show the whole rep. */
+  closeFrame: Rectangle;
+  wideFrame: Rectangle;
   keyStep: number;
 }
 
@@ -39,12 +44,12 @@ function drawImage(
 ): void {
   const paint = skia.Paint();
   paint.setAlphaf(alpha);
-  canvas.drawImageRectCubic(
+  canvas.drawImageRectOptions(
     image,
     skia.XYWHRect(0, 0, image.width(), image.height()),
     skia.XYWHRect(frame.x, frame.y, frame.width, frame.height),
-    1 / 3,
-    1 / 3,
+    FILTER_MODE_LINEAR,
+    MIPMAP_MODE_NONE,
     paint,
   );
   paint.dispose();
@@ -83,10 +88,16 @@ function drawChains(
 export function drawFrameBlend(
   canvas: SkCanvas,
   skia: SkiaApi,
-  { layers, frame, keyStep }: Blend,
+  { layers, closeFrame, wideFrame, keyStep }: Blend,
   images: FrameImages,
-  step: number,
+  { step, focus }: { step: number; focus: number },
 ): void {
+  const frame = {
+    x: lerp(wideFrame.x, closeFrame.x, focus),
+    y: lerp(wideFrame.y, closeFrame.y, focus),
+    width: lerp(wideFrame.width, closeFrame.width, focus),
+    height: lerp(wideFrame.height, closeFrame.height, focus),
+  };
   const isDecoded = (candidate: number): boolean =>
     layers.every(({ samples }) => images[samples[candidate]!.timeMs] !== undefined);
   const shownStep = isDecoded(step) ? step : keyStep;

@@ -9,7 +9,7 @@ import { clamp } from '../../../figure/vector';
 import type { ScreenPoint } from '../../../ui/polarPoint';
 
 /** Room around the keypoints for the head, the hands and the weights, as a fraction of their extent. */
-const CROP_MARGIN = 0.16;
+const CROP_MARGIN = 0.18;
 
 /** A rep at one step of phase. */
 export interface FrameSample {

@@ -52,34 +52,33 @@ export function useDecodedFrames(request: FrameRequest): DecodedFrames {
   useEffect(() => {
     const controller = new AbortController();
     const { signal } = controller;
+    const { uri, batchesMs } = request;
     const decoded: FrameImages = {};
-    const totalCount = new Set(request.batchesMs.flat()).size;
+    const totalCount = new Set(batchesMs.flat()).size;
+    const reportProgress = (decodedCount: number): void =>
+      setStatus({ request, progress: decodedCount / totalCount, hasFailed: false });
+
+    async function decodeBatch(batchMs: readonly number[], durationMs: number): Promise<void> {
+      const pendingMs = [...new Set(batchMs)].filter((timeMs) => !decoded[timeMs]);
+      pendingMs.sort((first, second) => first - second);
+      // The last keypoints of a recording can be stamped just after its last frame.
+      const timesMs = pendingMs.map((timeMs) => Math.min(timeMs, durationMs - 1));
+      const sampling = { uri, timesMs, maxSize: MAX_FRAME_SIZE, signal };
+      await videoDecoder.decodeFrames(sampling, async (frame) => {
+        const timeMs = pendingMs.shift();
+        if (signal.aborted || timeMs === undefined) return;
+        reportProgress(Object.keys(decoded).length);
+        decoded[timeMs] = createImage(frame);
+      });
+    }
 
     async function decodeBatches(): Promise<void> {
-      const { uri } = request;
       const { durationMs } = await videoDecoder.probeVideo(uri);
-      for (const batchMs of request.batchesMs) {
-        const pendingMs = [...new Set(batchMs)].filter((timeMs) => !decoded[timeMs]);
-        pendingMs.sort((first, second) => first - second);
-        // The last keypoints of a recording can be stamped just after its last frame.
-        const timesMs = pendingMs.map((timeMs) => Math.min(timeMs, durationMs - 1));
-        if (signal.aborted) return;
-        await videoDecoder.decodeFrames(
-          { uri, timesMs, maxSize: MAX_FRAME_SIZE, signal },
-          (frame) => {
-            const timeMs = pendingMs.shift();
-            if (signal.aborted || timeMs === undefined) return Promise.resolve();
-            decoded[timeMs] = createImage(frame);
-            images.set({ ...decoded });
-            setStatus({
-              request,
-              progress: Object.keys(decoded).length / totalCount,
-              hasFailed: false,
-            });
-            return Promise.resolve();
-          },
-        );
+      for (const batchMs of batchesMs) {
+        if (!signal.aborted) await decodeBatch(batchMs, durationMs);
+        if (!signal.aborted) images.set({ ...decoded });
       }
+      if (!signal.aborted) reportProgress(totalCount);
     }
     decodeBatches().catch(() => {
       if (!signal.aborted) setStatus({ request, progress: 0, hasFailed: true });

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { FREE_ANALYSES_PER_MONTH, type Allowance } from '../../../domain/allowance';
 import { Screen } from '../../../ui/components/Screen';
 import { Column } from '../../../ui/components/Stack';
-import { StatusBadge } from '../../../ui/components/StatusBadge';
+
 import { Text } from '../../../ui/components/Text';
 import { formatCount } from '../../../ui/format/formatCount';
 import { formatDayAndMonth } from '../../../ui/format/formatDate';
@@ -45,7 +45,6 @@ export function PendingReport({ filmedSet, onAnalyze }: PendingReportProps): Rea
       {allowance && (
         <>
           <Column gap={6} style={{ marginTop: SPACING.sm }}>
-            <StatusBadge status="pending" />
             <Text preset="title2" role="heading">
               {allowance.canAnalyze ? 'Ready to analyse' : 'Saved for later'}
             </Text>

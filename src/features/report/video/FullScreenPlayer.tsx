@@ -7,12 +7,27 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { useServices } from '../../../services/ServicesContext';
 import { useTheme } from '../../../ui/theme/useTheme';
 import { SetPlayer, type SetPlayerProps } from './SetPlayer';
+import { usePlayback, type SeekRequest } from './usePlayback';
+
+interface FullScreenPlayerProps extends Pick<
+  SetPlayerProps,
+  'content' | 'options' | 'onOptionsChange'
+> {
+  seekRequest: SeekRequest;
+  onClose(timeMs: number): void;
+}
 
 /**
  * The system's full screen would cover the skeleton and the rep controls. This one has a player of
  * its own, because Android shows a player in only one view.
  */
-export function FullScreenPlayer(props: Omit<SetPlayerProps, 'stageHeight'>): ReactNode {
+export function FullScreenPlayer({
+  seekRequest,
+  onClose,
+  ...props
+}: FullScreenPlayerProps): ReactNode {
+  const playback = usePlayback(props.content.uri, seekRequest, props.options.playbackRate);
+  const close = (): void => onClose(playback.getTimeMs());
   const { colors } = useTheme();
   const { display } = useServices();
   useEffect(() => {
@@ -25,13 +40,13 @@ export function FullScreenPlayer(props: Omit<SetPlayerProps, 'stageHeight'>): Re
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={() => props.onToggleFullScreen(props.seekRequest.timeMs)}
+      onRequestClose={close}
     >
       <StatusBar style="light" />
       <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.background }]}>
         <SafeAreaProvider>
           <SafeAreaView style={styles.fill}>
-            <SetPlayer {...props} />
+            <SetPlayer {...props} playback={playback} onToggleFullScreen={close} />
           </SafeAreaView>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -32,7 +32,7 @@ interface PlayerControlsProps {
   options: PlayerOptions;
   onOptionsChange(options: PlayerOptions): void;
   isFullScreen: boolean;
-  /** Puts everything in one row, where height is scarce. */
+
   isSingleRow: boolean;
   onToggleFullScreen(): void;
 }
@@ -60,9 +60,9 @@ export function PlayerControls({
 
   const timeline = <RepTimeline {...content} playback={playback} />;
   return (
-    <View style={styles.controls}>
+    <View style={[styles.controls, isSingleRow && styles.singleRow]}>
       {!isSingleRow && <Row style={styles.timelineRow}>{timeline}</Row>}
-      <Row justify="space-between" gap={isSingleRow ? SPACING.lg : 0}>
+      <Row justify="space-between" gap={isSingleRow ? SPACING.md : 0}>
         <Row>
           {reps.length > 1 && (
             <IconButton
@@ -130,6 +130,7 @@ export function PlayerControls({
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
+  singleRow: { paddingTop: SPACING.sm },
   timelineRow: { paddingHorizontal: SPACING.sm },
   speed: {
     width: MIN_TOUCH_SIZE,

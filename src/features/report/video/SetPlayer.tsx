@@ -1,54 +1,39 @@
 import { VideoView } from 'expo-video';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { useTheme } from '../../../ui/theme/useTheme';
 import type { PlayerContent, PlayerOptions } from './playerContent';
 import { PlayerControls } from './PlayerControls';
 import { SkeletonLayer } from './SkeletonLayer';
-import { usePlayback, type SeekRequest } from './usePlayback';
-import { VideoNotice } from './VideoNotice';
+import type { Playback } from './usePlayback';
+
+/** The window widths from which the timeline fits between the buttons. */
+const SINGLE_ROW_WIDTHS = { withReps: 560, withoutReps: 375 };
 
 export interface SetPlayerProps {
   content: PlayerContent;
-  seekRequest: SeekRequest;
+  playback: Playback;
   options: PlayerOptions;
   onOptionsChange(options: PlayerOptions): void;
   /** The picture's height in a card. Without it, the player fills the screen. */
   stageHeight?: number;
-  onToggleFullScreen(timeMs: number): void;
+  onToggleFullScreen(): void;
 }
 
-export function SetPlayer({
-  content,
-  seekRequest,
-  stageHeight,
-  onToggleFullScreen,
-  ...optionProps
-}: SetPlayerProps): ReactNode {
-  const { colors } = useTheme();
-  const window = useWindowDimensions();
-  const { playbackRate, hasSkeleton } = optionProps.options;
-  const playback = usePlayback(content.uri, seekRequest, playbackRate);
+export function SetPlayer({ stageHeight, ...props }: SetPlayerProps): ReactNode {
+  const { content, playback, options } = props;
+  const { width } = useWindowDimensions();
   const [stage, setStage] = useState({ width: 0, height: 0 });
   const isFullScreen = stageHeight === undefined;
+  const singleRowWidth = SINGLE_ROW_WIDTHS[content.reps.length > 0 ? 'withReps' : 'withoutReps'];
+  const tap = Gesture.Tap().runOnJS(true).onStart(playback.togglePlaying);
 
-  if (playback.hasFailed && !isFullScreen) {
-    return (
-      <VideoNotice
-        title="This video will not play"
-        message="Its file may be damaged. The set itself is safe."
-      />
-    );
-  }
   return (
     <>
       <View
         onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}
-        style={[
-          isFullScreen ? styles.fill : { height: stageHeight },
-          { backgroundColor: colors.background },
-        ]}
+        style={isFullScreen ? styles.fill : { height: stageHeight }}
       >
         <VideoView
           playsInline
@@ -60,20 +45,17 @@ export function SetPlayer({
           surfaceType="textureView"
           style={styles.video}
         />
-        {hasSkeleton && content.sequence && (
+        {options.hasSkeleton && content.sequence && (
           <SkeletonLayer sequence={content.sequence} playback={playback} stage={stage} />
         )}
+        <GestureDetector gesture={tap} touchAction="pan-y">
+          <View collapsable={false} style={StyleSheet.absoluteFill} />
+        </GestureDetector>
       </View>
       <PlayerControls
-        {...optionProps}
-        content={content}
-        playback={playback}
+        {...props}
         isFullScreen={isFullScreen}
-        isSingleRow={isFullScreen && window.width > window.height}
-        onToggleFullScreen={() => {
-          playback.player.pause();
-          onToggleFullScreen(playback.getTimeMs());
-        }}
+        isSingleRow={width >= singleRowWidth}
       />
     </>
   );

@@ -11,11 +11,11 @@ import type { FilmedSet } from '../filmedSet';
 import { FullScreenPlayer } from './FullScreenPlayer';
 import type { PlayerContent, PlayerOptions } from './playerContent';
 import { SetPlayer } from './SetPlayer';
-import type { SeekRequest } from './usePlayback';
+import { usePlayback, type SeekRequest } from './usePlayback';
 import { VideoNotice } from './VideoNotice';
 
-/** A portrait video is shown no taller than this share of the window, with bars at its sides. */
-const MAX_STAGE_HEIGHT_RATIO = 0.4;
+/** A portrait video is shown no taller than this share of its card's width, with bars at its sides. */
+const MAX_STAGE_ASPECT_RATIO = 0.96;
 
 interface VideoCardProps {
   content: PlayerContent;
@@ -24,23 +24,33 @@ interface VideoCardProps {
 }
 
 function VideoCard({ content, seekRequest }: VideoCardProps): ReactNode {
-  const window = useWindowDimensions();
+  const stageWidth = useWindowDimensions().width - 2 * GUTTER;
   const [options, setOptions] = useState<PlayerOptions>({ playbackRate: 1, hasSkeleton: false });
-  // The card's own position holds until the report asks for another.
-  const [position, setPosition] = useState({
-    request: seekRequest ?? { timeMs: content.reps[0]?.startMs ?? 0 },
-    replacedRequest: seekRequest,
-  });
+  const [openingRequest] = useState({ timeMs: content.reps[0]?.startMs ?? 0 });
+  const playback = usePlayback(content.uri, seekRequest ?? openingRequest, options.playbackRate);
   const [fullScreenRequest, setFullScreenRequest] = useState<SeekRequest | null>(null);
-  const isOverridden = seekRequest && seekRequest !== position.replacedRequest;
+
+  function enterFullScreen(): void {
+    playback.player.pause();
+    setFullScreenRequest({ timeMs: playback.getTimeMs() });
+  }
 
   function exitFullScreen(timeMs: number): void {
     setFullScreenRequest(null);
-    setPosition({ request: { timeMs }, replacedRequest: seekRequest });
+    playback.seek(timeMs);
+  }
+
+  if (playback.hasFailed) {
+    return (
+      <VideoNotice
+        title="This video will not play"
+        message="Its file may be damaged. The set itself is safe."
+      />
+    );
   }
 
   const { sequence } = content;
-  const stageWidth = window.width - 2 * GUTTER;
+
   const pictureHeight = sequence ? (stageWidth * sequence.height) / sequence.width : Infinity;
   const sharedProps = { content, options, onOptionsChange: setOptions };
   return (
@@ -48,16 +58,16 @@ function VideoCard({ content, seekRequest }: VideoCardProps): ReactNode {
       <Card style={styles.card}>
         <SetPlayer
           {...sharedProps}
-          seekRequest={isOverridden ? seekRequest : position.request}
-          stageHeight={Math.round(Math.min(pictureHeight, window.height * MAX_STAGE_HEIGHT_RATIO))}
-          onToggleFullScreen={(timeMs) => setFullScreenRequest({ timeMs })}
+          playback={playback}
+          stageHeight={Math.round(Math.min(pictureHeight, stageWidth * MAX_STAGE_ASPECT_RATIO))}
+          onToggleFullScreen={enterFullScreen}
         />
       </Card>
       {fullScreenRequest && (
         <FullScreenPlayer
           {...sharedProps}
           seekRequest={fullScreenRequest}
-          onToggleFullScreen={exitFullScreen}
+          onClose={exitFullScreen}
         />
       )}
     </ThemeProvider>
@@ -79,16 +89,14 @@ export function VideoSection({ filmedSet, comparison, seekRequest }: VideoSectio
     return (
       <>
         <SectionHeader title="Video" />
-        <Card style={styles.card}>
-          <VideoNotice
-            title={set.videoFileName === null ? 'No video on this phone' : 'Video file not found'}
-            message={
-              set.videoFileName === null
-                ? 'It was deleted, or left out of a backup. Everything else about the set is kept.'
-                : 'It is no longer in Formline’s storage. Everything else about the set is kept.'
-            }
-          />
-        </Card>
+        <VideoNotice
+          title={set.videoFileName === null ? 'No video on this phone' : 'Video file not found'}
+          message={
+            set.videoFileName === null
+              ? 'It was deleted, or left out of a backup. Everything else about the set is kept.'
+              : 'It is no longer in Formline’s storage. Everything else about the set is kept.'
+          }
+        />{' '}
       </>
     );
   }

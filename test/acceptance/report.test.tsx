@@ -1,0 +1,52 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { createSquatSequence } from '../fixtures/demonstrationSequences';
+import { createCameraServices } from '../support/createCameraServices';
+import { filmThroughCamera } from '../support/filming';
+import { press, renderApp } from '../support/renderApp';
+import { spendAnalyses } from '../support/setFixtures';
+
+const CAMERA_PATH = '/camera?exerciseId=bodyweight-squat&cameraAngle=side';
+
+async function filmAndAnalyze(sequence = createSquatSequence(), services = createCameraServices()) {
+  await renderApp({ path: CAMERA_PATH, services });
+  await filmThroughCamera(services, sequence);
+  await press('Save and analyse');
+  await screen.findByRole('heading', { name: 'Breakdown' });
+}
+
+test('check 3: the sixth free analysis gives a report and leaves none', async () => {
+  const services = createCameraServices();
+  await spendAnalyses(services, 5);
+
+  await filmAndAnalyze(createSquatSequence(), services);
+
+  expect(screen.getByRole('heading', { name: 'Your reps matched' })).toBeOnTheScreen();
+  await press('Next set');
+  await press('Minimise');
+  expect(await screen.findByText('0 analyses left')).toBeOnTheScreen();
+});
+
+test('check 6: from the side, knee path is not visible with a reason, and not OK', async () => {
+  await filmAndAnalyze();
+
+  const row = within(screen.getByTestId('row-kneePath'));
+  expect(
+    row.getByText(
+      /not visible from this angle: inward knee travel is perpendicular to the camera/i,
+    ),
+  ).toBeOnTheScreen();
+  expect(row.queryByText('OK')).toBeNull();
+});
+
+test('check 8: one deeply leaning rep highlights the trunk and gives both angles', async () => {
+  await filmAndAnalyze(createSquatSequence({ faults: [{ repIndex: 3, trunkLeanDeg: 20 }] }));
+
+  const row = within(screen.getByTestId('row-trunk'));
+  expect(row.getByText('Flagged')).toBeOnTheScreen();
+  expect(row.getByText(/^\d+° → \d+°$/)).toBeOnTheScreen();
+  expect(
+    screen.getByRole('heading', { name: /trunk lean was 20°\sfurther forward \(\d+°\s→\s\d+°\)/ }),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('img', { name: /Worst: rep 4.*Highlighted: trunk\./ })).toBeOnTheScreen();
+});
