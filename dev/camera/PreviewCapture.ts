@@ -40,12 +40,15 @@ export class PreviewCapture implements CameraHandle {
     const writer = await VideoFileWriter.open();
     this.isStopRequested = false;
     this.setStatus('recording');
-    this.activity = this.activity.then(async () => {
-      await this.record(writer);
-      await this.options.videoStorage.writeVideo(fileName, await writer.finish());
-      onFinished({ durationMs: writer.durationMs, isInterrupted: !this.isStopRequested });
-      this.setStatus('standby');
-    });
+    this.activity = this.activity
+      .then(() => this.record(writer))
+      .then(async () => this.options.videoStorage.writeVideo(fileName, await writer.finish()))
+      // A phone also reports the end of a recording whose file failed.
+      .catch(console.error)
+      .then(() => {
+        onFinished({ durationMs: writer.durationMs, isInterrupted: !this.isStopRequested });
+        this.setStatus('standby');
+      });
   }
 
   async stopRecording(): Promise<void> {

@@ -33,8 +33,8 @@ interface CameraOverlayProps extends CameraControlsProps {
 
 function InFrameBorder({ isVisible }: { isVisible: boolean }): ReactNode {
   const { colors } = useTheme();
-  // Phones with a home bar have rounded corners.
-  const borderRadius = useSafeAreaInsets().bottom > 0 ? ROUNDED_SCREEN_RADIUS : 0;
+  // Phones with a home bar have deeply rounded corners.
+  const borderRadius = useSafeAreaInsets().bottom > 0 ? ROUNDED_SCREEN_RADIUS : RADII.tile;
   return (
     <FadeView
       isVisible={isVisible}

@@ -215,6 +215,15 @@ describe('RecordingController in hands-free mode', () => {
     expect((await getDraftDetails(services, { draftId }))?.detectedRepCount).toBe(5);
   });
 
+  it('stops by itself although the feet were never in frame', async () => {
+    const { services, camera, start } = openCamera();
+    const sequence = createHandsFreeSet();
+    for (const { joints } of sequence.frames) joints!.leftToe.y = joints!.rightToe.y = 1;
+    await start(HANDS_FREE);
+    camera.play(sequence);
+    expect(services.cueOutput.setupSounds).toEqual(['stop']);
+  });
+
   it('still gives the cue after the setup sounds', async () => {
     const { services, camera, start } = openCamera();
     await start(HANDS_FREE);

@@ -119,7 +119,7 @@ export class RecordingController {
     recording.writer.addFrame(frame);
     recording.originMs = this.services.clock.getNowMs() - timeMs;
     this.advanceTime(recording, timeMs);
-    if (this.state.phase === 'lifting') this.analyzeFrame(recording, frame);
+    if (isRecording(this.state)) this.analyzeFrame(recording, frame);
   }
 
   /** Forgets the framing of a picture that is no longer shown. */
@@ -167,7 +167,10 @@ export class RecordingController {
   private advanceTime(recording: ActiveRecording, timeMs: number): void {
     const elapsedMs = Math.max(recording.elapsedMs, timeMs);
     recording.elapsedMs = elapsedMs;
+    const previousPhase = this.state.phase;
     this.dispatch({ type: 'timeAdvanced', elapsedMs });
+    // Movements before the end of the countdown are setup, and must not end the set.
+    if (previousPhase === 'countdown' && this.state.phase === 'lifting') recording.analyzer = null;
     if (elapsedMs >= MAX_VIDEO_DURATION_MS) this.stop('timeLimit');
     if (elapsedMs - recording.autosavedAtMs < AUTOSAVE_INTERVAL_MS) return;
     recording.autosavedAtMs = elapsedMs;
@@ -183,8 +186,9 @@ export class RecordingController {
     recording.analyzer ??= createLiveAnalyzer({ ...this.setup, ...recording.cueContext, size });
     const { analyzer } = recording;
     const cue = analyzer.addFrame(poseFrame);
+    this.dispatch({ type: 'repsCounted', repCount: analyzer.getRepCount() });
+    if (this.state.phase !== 'lifting') return;
     if (cue) this.giveCue(recording, cue);
-    if (analyzer.getRepCount() > 0) this.dispatch({ type: 'repCounted' });
     if (this.state.isHandsFree && analyzer.isSetFinished()) this.stop('setFinished');
   }
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   COUNTDOWN_DURATION_MS,
@@ -59,6 +59,7 @@ describe('reduceRecording', () => {
         NO_PERSON,
         giveCue('Chest up'),
         { type: 'trackingFailed' },
+        { type: 'repsCounted', repCount: 3 },
         { type: 'saveFailed' },
         { type: 'saved' },
       ),
@@ -96,6 +97,13 @@ describe('reduceRecording in hands-free mode', () => {
   it('restarts the countdown after the lifter leaves the frame', () => {
     const leaving = [IN_FRAME, advanceTo(0), NO_PERSON, advanceTo(3000)];
     expect(reduceAll(...start(true), ...leaving, IN_FRAME, advanceTo(4000)).countdownSec).toBe(5);
+  });
+
+  it.each([
+    [1, 'positioning'],
+    [2, 'lifting'],
+  ])('after %i reps out of frame is in phase %s', (repCount, phase) => {
+    expect(reduceAll(...start(true), { type: 'repsCounted', repCount }).phase).toBe(phase);
   });
 
   it('becomes a manual recording when tracking fails', () => {

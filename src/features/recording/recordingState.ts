@@ -4,6 +4,8 @@ import type { SetupSound } from '../../services/feedback';
 
 export const COUNTDOWN_DURATION_MS = 5000;
 export const CUE_VISIBLE_DURATION_MS = 2500;
+/** This many reps start a hands-free set without its countdown. One may be the setup. */
+const UNANNOUNCED_SET_REP_COUNT = 2;
 
 /** The camera records in positioning, countdown and lifting; only hands-free has the first two. */
 export type RecordingPhase =
@@ -34,7 +36,7 @@ export type RecordingEvent =
   | { type: 'framingChanged'; framing: Framing | null }
   | { type: 'trackingFailed' }
   | { type: 'timeAdvanced'; elapsedMs: number }
-  | { type: 'repCounted' }
+  | { type: 'repsCounted'; repCount: number }
   | { type: 'cueGiven'; cue: Cue; elapsedMs: number }
   | { type: 'stopRequested'; reason: StopReason }
   | { type: 'saveRetried' | 'saveFailed' | 'saved' | 'cancelled' };
@@ -95,8 +97,11 @@ function getChanges(state: RecordingState, event: RecordingEvent): Partial<Recor
         ...(elapsedMs >= (state.cueEndsAtMs ?? Infinity) && { cueEndsAtMs: null }),
       };
     }
-    case 'repCounted':
-      return { hasRep: true };
+    case 'repsCounted': {
+      const minRepCount = state.phase === 'lifting' ? 1 : UNANNOUNCED_SET_REP_COUNT;
+      const isUnderWay = isRecording(state) && event.repCount >= minRepCount;
+      return isUnderWay ? { phase: 'lifting', hasRep: true, ...NO_COUNTDOWN } : {};
+    }
     case 'cueGiven':
       return state.phase === 'lifting' && !state.cue
         ? { cue: event.cue, cueEndsAtMs: event.elapsedMs + CUE_VISIBLE_DURATION_MS }
@@ -129,6 +134,6 @@ export function getSetupSound(previous: RecordingState, next: RecordingState): S
   }
   if (!next.isHandsFree) return null;
   if (next.phase === 'countdown') return 'inFrame';
-  if (next.phase === 'lifting') return 'start';
+  if (next.phase === 'lifting') return next.hasRep ? null : 'start';
   return isRecording(previous) && next.phase === 'saving' ? 'stop' : null;
 }
