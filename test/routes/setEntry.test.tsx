@@ -187,7 +187,7 @@ describe('a filmed set', () => {
     await press('Discard');
 
     expect(await screen.findByRole('button', { name: 'Record' })).toBeOnTheScreen();
-    expect(await listDrafts(services)).toEqual([]);
+    await waitFor(async () => expect(await listDrafts(services)).toEqual([]));
   });
 
   test('is logged without a video when a crash left none that plays', async () => {

@@ -157,7 +157,7 @@ describe('the rest timer', () => {
     await renderSession();
     await press('Skip rest');
 
-    await waitFor(() => expect(screen.queryByRole('timer')).toBeNull());
+    await waitFor(() => expect(screen.queryByRole('timer')).not.toBeOnTheScreen());
   });
 
   test('plays one haptic at its end', async () => {

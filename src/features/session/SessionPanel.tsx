@@ -23,7 +23,10 @@ export function SessionPanel({ entry, restTimer }: SessionPanelProps): ReactNode
   return (
     <Column
       gap={SPACING.md}
-      style={[styles.panel, { backgroundColor: colors.surface, paddingBottom }]}
+      style={[
+        styles.panel,
+        { backgroundColor: colors.surface, borderColor: colors.divider, paddingBottom },
+      ]}
     >
       {restTimer && <RestTimer timer={restTimer} />}
       <Row gap={CARD_GAP}>
@@ -48,6 +51,10 @@ const styles = StyleSheet.create({
   panel: {
     paddingHorizontal: GUTTER,
     paddingTop: 14,
+    // The border separates the panel from a card that scrolls under it. Its sides are off screen.
+    marginHorizontal: -1,
+    borderWidth: 1,
+    borderBottomWidth: 0,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },

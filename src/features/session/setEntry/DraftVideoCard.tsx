@@ -14,7 +14,10 @@ import type { DraftDetails } from '../../../useCases/drafts';
 import { MIN_REGULAR_HEIGHT } from './SetFormScreen';
 import { VideoThumbnail } from './VideoThumbnail';
 
-function describeDraft(details: DraftDetails): { title: string; caption: string } {
+function describeDraft(
+  details: DraftDetails,
+  isCompact: boolean,
+): { title: string; caption: string } {
   const { draft, videoUri, durationMs, canAnalyze } = details;
   if (videoUri === null) {
     const caption = canAnalyze
@@ -23,10 +26,9 @@ function describeDraft(details: DraftDetails): { title: string; caption: string 
     return { title: 'Recording cut short', caption };
   }
   const facts = `${formatClockDuration(durationMs)} · ${CAMERA_ANGLE_LABELS[draft.cameraAngle]}`;
-  if (draft.isInterrupted)
-    return { title: 'Recording cut short', caption: `${facts} · video kept` };
-  const title = draft.source === 'library' ? 'Video imported' : 'Video saved';
-  return { title, caption: `${facts} · on this phone` };
+  const caption = isCompact ? facts : `${facts} · on this phone`;
+  if (draft.isInterrupted) return { title: 'Recording cut short', caption };
+  return { title: draft.source === 'library' ? 'Video imported' : 'Video saved', caption };
 }
 
 interface DraftVideoCardProps {
@@ -37,7 +39,7 @@ interface DraftVideoCardProps {
 export function DraftVideoCard({ details, onRetake }: DraftVideoCardProps): ReactNode {
   const { colors, isLargeText } = useTheme();
   const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
-  const { title, caption } = describeDraft(details);
+  const { title, caption } = describeDraft(details, isCompact);
   const retakeButton = details.draft.source === 'camera' && (
     <Button isSmall label="Retake" variant="tonal" onPress={onRetake} />
   );

@@ -10,7 +10,7 @@ import { useTheme } from '../../../ui/theme/useTheme';
 const FONT_SIZE = 88;
 const MAX_LENGTH = 8;
 /** Advance of a tabular digit of the numeral typeface, as a fraction of the font size. */
-const DIGIT_WIDTH_EM = 0.53;
+const DIGIT_WIDTH_EM = 0.5;
 const UNIT_WIDTH = 24;
 
 interface NumeralInputProps extends Omit<TextInputProps, 'style'> {
@@ -34,7 +34,9 @@ export function NumeralInput({
   const shownText = value || placeholder;
   const hasUnit = unit !== undefined && shownText !== '';
   const unitWidth = hasUnit ? UNIT_WIDTH : 0;
-  const fittedSize = (width - unitWidth) / (Math.max(1, shownText.length) * DIGIT_WIDTH_EM);
+  // A decimal separator is about half as wide as a digit.
+  const digitCount = Math.max(1, shownText.length - (/[.,]/.test(shownText) ? 0.5 : 0));
+  const fittedSize = (width - unitWidth) / (digitCount * DIGIT_WIDTH_EM);
   const fontSize = Math.min(FONT_SIZE, height, fittedSize);
   const { lineHeight, ...textStyle } = getTextStyle('numeralXL', fontSize / FONT_SIZE);
 
