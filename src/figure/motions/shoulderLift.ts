@@ -26,6 +26,8 @@ import { getLiftWeight, getSwingWeight, type RepMoment } from './motion';
 
 const RAISE_ELEVATION_DEG = { bottom: -78, top: -2 };
 const PRESS_ELEVATION_DEG = { bottom: -24, top: 76 };
+/** The stronger arm of an uneven raise passes its usual height, in progress per degree of tilt. */
+const OVERSHOOT_PER_TILT_DEG = 0.01;
 const SEAT = createBench(-0.34, 0.06, 0);
 
 /** A unit vector elevationDeg above level, in the vertical plane forwardDeg ahead of straight out. */
@@ -62,7 +64,8 @@ export function getLateralRaisePose(
     const elbow = addScaled(torso.shoulders[side], upperArm, BONE_LENGTHS.upperArm);
     return { elbow, wrist: addScaled(elbow, forearm, BONE_LENGTHS.forearm) };
   };
-  const arms = createTrailingArms(getArm, progress, 0, deviation.symmetry * progress ** 2);
+  const tiltDeg = deviation.symmetry * progress ** 2;
+  const arms = createTrailingArms(getArm, progress + OVERSHOOT_PER_TILT_DEG * tiltDeg, 0, tiltDeg);
   return {
     joints: assembleSkeleton(torso, createStandingLegs(torso), arms),
     equipment: createDumbbells(arms, Z_AXIS),

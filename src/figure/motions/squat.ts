@@ -51,8 +51,8 @@ const SPLIT_STYLE: SquatStyle = {
   toeOutDeg: 4,
   kneeX: [0.11, 0.11],
   thighAngleDeg: [68, 3],
-  shinLeanDeg: [-7, 16],
-  trunkLeanDeg: [8, 16],
+  shinLeanDeg: [-7, 20],
+  trunkLeanDeg: [10, 24],
 };
 
 const BAR_GRIP_X = 0.41;
@@ -131,7 +131,7 @@ export function getSplitSquatPose(moment: RepMoment, deviation: Required<Deviati
   const { torso, leftLeg } = solveSquat(SPLIT_STYLE, moment, { ...deviation, symmetry: 0 });
   const rearFoot = createFoot(createVector(0.1, BENCH_HEIGHT + 0.075, -0.44), 142);
   const legs = {
-    left: solveLeg(torso.hips.left, rearFoot, createVector(0, -1, 0.3)),
+    left: solveLeg(torso.hips.left, rearFoot, createVector(0.15, -1, 0.3)),
     right: mirrorLeg(leftLeg),
   };
   const arms = mapSides((side) => createRelaxedArm(torso, side, -3, 5));
