@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createSquatSequence } from '../../test/fixtures/demonstrationSequences';
 import { analyzeSequence } from '../analysis/analyzeSequence';

@@ -11,7 +11,7 @@ interface ChartPoint {
   timeMs: number;
 }
 
-export interface MetricPoint extends ChartPoint {
+interface MetricPoint extends ChartPoint {
   state: MetricState;
   /** Null is a gap: the row was not measured in this set. */
   deviation: number | null;

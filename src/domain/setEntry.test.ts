@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parseSetEntry } from './setEntry';
 import { convertWeight, formatWeightValue, toKilograms, WEIGHT_UNITS } from './weight';

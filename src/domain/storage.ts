@@ -2,7 +2,7 @@ const KILOBYTE = 1e3;
 export const MEGABYTE = 1e6;
 const GIGABYTE = 1e9;
 
-export const LOW_STORAGE_BYTES = 500 * MEGABYTE;
+const LOW_STORAGE_BYTES = 500 * MEGABYTE;
 export const MIN_RECORDING_BYTES = 100 * MEGABYTE;
 
 export type StorageLevel = 'ok' | 'low' | 'full';

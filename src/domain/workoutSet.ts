@@ -8,10 +8,7 @@ export const SET_STATUSES = ['logged', 'pending', 'analysed', 'failed'] as const
 export type SetStatus = (typeof SET_STATUSES)[number];
 
 /** The part of a report row that lists and charts need. */
-export type MetricSummary = Pick<
-  MetricResult,
-  'metric' | 'state' | 'unit' | 'deviation' | 'tolerance'
->;
+type MetricSummary = Pick<MetricResult, 'metric' | 'state' | 'unit' | 'deviation' | 'tolerance'>;
 
 /** What an analysis leaves on its set. */
 interface SetOutcome {

@@ -19,8 +19,6 @@ import { compareSets, listExerciseIds, type WorkoutSet } from '../domain/workout
 import { EXERCISE_IDS, type ExerciseId } from '../exercises/identifiers';
 import type { Services } from '../services/services';
 
-export type { MetricPoint } from '../domain/progressSeries';
-
 /** Each list starts with the most recent. */
 export interface ProgressOverview {
   exerciseIds: ExerciseId[];

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createTestServices } from '../../test/support/createTestServices';
 import { logSet, spendAnalyses } from '../../test/support/setFixtures';

@@ -53,7 +53,7 @@ test('a lifter backs up, exports and restores onto an empty phone', async ({ pag
   await getButton(page, 'Continue').click();
   await page.getByRole('tab', { name: 'Training' }).waitFor();
   await preview.navigate('/backup');
-  await expect(getHeading(page, 'Bring your log with you')).toBeVisible();
+  await expect(getHeading(page, 'Moving phones?')).toBeVisible();
   await preview.capture('backup-empty');
 
   await preview.setControls({ freeBytes: 12e6 });
@@ -96,5 +96,5 @@ test('each unusable backup gets a message that names the cause', async ({ page, 
     await preview.capture(`backup-${name}`);
   }
   await page.evaluate(() => window.formlinePreview.navigateBack());
-  await expect(getHeading(page, 'Bring your log with you')).toBeVisible();
+  await expect(getHeading(page, 'Moving phones?')).toBeVisible();
 });

@@ -100,7 +100,11 @@ describe('a restored phone', () => {
   test('gets back only a set that was deleted since', async () => {
     const expectedRows = await readAllRows(newPhone);
     await deleteSet(newPhone, { setId: pendingSet.id });
-    expect((await inspect(newPhone)).value).toMatchObject({ newSetCount: 1, existingSetCount: 3 });
+    expect((await inspect(newPhone)).value).toMatchObject({
+      newSetCount: 1,
+      newSessionCount: 0,
+      existingSetCount: 3,
+    });
     await restore(newPhone);
     expect(await readAllRows(newPhone)).toEqual(expectedRows);
   });
@@ -130,7 +134,7 @@ test('a set restored into its emptied session survives finishing that session', 
 test('inspectBackup says what would be added and adds nothing', async () => {
   expect((await inspect(newPhone)).value).toMatchObject({
     newSetCount: 4,
-    sessionCount: 2,
+    newSessionCount: 2,
     newReportCount: 1,
     dateRange: { first: '2027-01-05', last: '2027-01-13' },
     isRestoringSettings: true,

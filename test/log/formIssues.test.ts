@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { analyzeSet } from '../../src/useCases/analyzeSet';
 import { getProgressOverview } from '../../src/useCases/progress';

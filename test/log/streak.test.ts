@@ -1,5 +1,5 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.js */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { addLocalDays, getWeekStart, toLocalDate } from '../../src/domain/localDate';
 import { getTrainingSummary } from '../../src/useCases/getTrainingSummary';

@@ -1,6 +1,6 @@
 import type { Reader } from '../../database/reader';
 import { findFirstSession } from '../../database/sessionRepository';
-import { setsTable } from '../../database/tables';
+import { sessionsTable, setsTable } from '../../database/tables';
 import type { LocalDate } from '../../domain/localDate';
 import { MEGABYTE } from '../../domain/storage';
 import type { PickedFile } from '../../services/fileExchange';
@@ -21,8 +21,7 @@ const STORAGE_RESERVE_BYTES = 20 * MEGABYTE;
 export interface BackupSummary {
   createdAtMs: number;
   newSetCount: number;
-  /** Sessions that gain at least one set. */
-  sessionCount: number;
+  newSessionCount: number;
   newReportCount: number;
   /** Sets that this phone already has. They are left as they are. */
   existingSetCount: number;
@@ -42,22 +41,29 @@ export async function selectNewEntries(
   return entries.filter(({ set }) => !knownIds.has(set.id) && knownIds.add(set.id));
 }
 
+export function findStoredSessionIds(reader: Reader, entries: BackupEntry[]): Promise<Set<string>> {
+  const sessionIds = entries.map(({ session }) => session.id);
+  return reader.findStoredIds(sessionsTable, sessionIds);
+}
+
 async function summarizeBackup(
   { database, videoStorage }: Services,
   file: PickedFile,
   options: TransferOptions,
 ): Promise<BackupSummary> {
-  const counts = { newSetCount: 0, sessionCount: 0, newReportCount: 0, existingSetCount: 0 };
+  const counts = { newSetCount: 0, newSessionCount: 0, newReportCount: 0, existingSetCount: 0 };
   const dates = new Set<LocalDate>();
   let lastSessionId: string | undefined;
   let newByteCount = 0;
 
   async function countPage(entries: BackupEntry[]): Promise<void> {
     const newEntries = await database.read((reader) => selectNewEntries(reader, entries));
+    const storedSessionIds = await database.read((reader) => findStoredSessionIds(reader, entries));
     counts.newSetCount += newEntries.length;
     counts.existingSetCount += entries.length - newEntries.length;
     for (const { session, set, byteCount } of newEntries) {
-      if (session.id !== lastSessionId) counts.sessionCount++;
+      if (session.id !== lastSessionId && !storedSessionIds.has(session.id))
+        counts.newSessionCount++;
       if (set.report?.status === 'analysed') counts.newReportCount++;
       lastSessionId = session.id;
       dates.add(session.localDate);

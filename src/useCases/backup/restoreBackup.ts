@@ -17,7 +17,7 @@ import {
   type TransferOptions,
 } from './backupError';
 import type { SettingsRecord } from './backupFormat';
-import { selectNewEntries } from './inspectBackup';
+import { findStoredSessionIds, selectNewEntries } from './inspectBackup';
 import { readBackup, type BackupEntry } from './readBackup';
 
 /** How the staged rows change the values that are derived from the log. */
@@ -45,8 +45,7 @@ async function stagePage(
   entries: BackupEntry[],
   { sessionCountChanges, analyzedExerciseIds, femurSamples }: Additions,
 ): Promise<void> {
-  const sessionIds = entries.map(({ session }) => session.id);
-  const knownSessionIds = await transaction.findStoredIds(sessionsTable, sessionIds);
+  const knownSessionIds = await findStoredSessionIds(transaction, entries);
   for (const entry of await selectNewEntries(transaction, entries)) {
     const { session } = entry;
     if (!knownSessionIds.has(session.id)) {

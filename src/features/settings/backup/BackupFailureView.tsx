@@ -52,7 +52,7 @@ function describeFailure(failure: BackupFailure): { icon: Glyph; title: string; 
       return {
         icon: HardDrive,
         title: 'Not enough space',
-        message: `This backup needs ${formatBytes(failure.requiredBytes)}, and this phone has ${formatBytes(failure.freeBytes)} free.`,
+        message: `This backup needs ${formatBytes(failure.requiredBytes)}, and only ${formatBytes(failure.freeBytes)} is free.`,
       };
     case 'writeFailed':
       return {

@@ -2,6 +2,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Check from 'lucide-react-native/icons/check';
 import Share from 'lucide-react-native/icons/share';
 import Sheet from 'lucide-react-native/icons/sheet';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,12 +11,13 @@ import { Button } from '../../../ui/components/Button';
 import { Card, ListCard } from '../../../ui/components/Card';
 import { Icon } from '../../../ui/components/Icon';
 import { ListRow } from '../../../ui/components/ListRow';
-import { TipList } from '../../../ui/components/MessageView';
+import { MessageView, TipList } from '../../../ui/components/MessageView';
 import { NavigationBar } from '../../../ui/components/NavigationBar';
 import { QueryFallback } from '../../../ui/components/QueryFallback';
 import { Screen } from '../../../ui/components/Screen';
 import { Row } from '../../../ui/components/Stack';
 import { Text } from '../../../ui/components/Text';
+import { StillFigure } from '../../../ui/figure/StillFigure';
 import { selectPlural } from '../../../ui/format/formatCount';
 import { useAppQuery } from '../../../ui/hooks/useAppQuery';
 import { CARD_GAP, SPACING } from '../../../ui/theme/tokens';
@@ -25,8 +27,14 @@ import type { BackupFlow } from './useBackupFlow';
 const CONTENTS = [
   { icon: Check, text: 'Every session and set' },
   { icon: Check, text: 'Reports and tracked movement' },
-  { icon: Check, text: 'Your settings and weekly targets' },
+  { icon: Check, text: 'Settings and weekly targets' },
 ];
+const MOVING_STEPS = [
+  { icon: Smartphone, text: 'Make a backup on that phone' },
+  { icon: Share, text: 'Send the file to this one' },
+  { icon: ArchiveRestore, text: 'Restore it here' },
+];
+const HEADER = <NavigationBar title="Backup and export" />;
 
 function ContentsCard({ setCount }: { setCount: number }): ReactNode {
   return (
@@ -45,49 +53,55 @@ function ContentsCard({ setCount }: { setCount: number }): ReactNode {
   );
 }
 
+function EmptyLogView({ flow }: { flow: BackupFlow }): ReactNode {
+  return (
+    <Screen
+      header={HEADER}
+      footer={<Button label="Restore a backup" icon={ArchiveRestore} onPress={flow.chooseFile} />}
+    >
+      <MessageView
+        icon={ArchiveRestore}
+        renderIllustration={(size) => <StillFigure {...size} floor="ring" padding={SPACING.md} />}
+        title="Moving phones?"
+        message="There is nothing to back up here yet. To bring your log from another phone:"
+        tips={MOVING_STEPS}
+      />
+    </Screen>
+  );
+}
+
 export function BackupMenu({ flow }: { flow: BackupFlow }): ReactNode {
   const query = useAppQuery(['setCount'], countSets);
-  const header = <NavigationBar title="Backup and export" />;
-  if (query.data === undefined) return <QueryFallback query={query} header={header} />;
-  const hasSets = query.data > 0;
+  if (query.data === undefined) return <QueryFallback query={query} header={HEADER} />;
+  if (query.data === 0) return <EmptyLogView flow={flow} />;
 
   return (
     <Screen
-      header={header}
+      header={HEADER}
       contentStyle={styles.content}
-      footer={
-        hasSets ? (
-          <Button label="Back up now" icon={Share} onPress={flow.backUp} />
-        ) : (
-          <Button label="Restore a backup" icon={ArchiveRestore} onPress={flow.chooseFile} />
-        )
-      }
+      footer={<Button label="Back up now" icon={Share} onPress={flow.backUp} />}
     >
       <Text preset="title1" role="heading" style={styles.title}>
-        {hasSets ? 'Take your log with you' : 'Bring your log with you'}
+        Keep your log safe
       </Text>
       <Text color="textSecondary" style={styles.introduction}>
-        {hasSets
-          ? 'Formline keeps nothing in the cloud. Save a backup file somewhere safe, and restore it on your next phone.'
-          : 'There is nothing to back up yet. Coming from another phone? Make a backup there, send the file to this one and restore it.'}
+        Formline keeps nothing in the cloud. Save a backup file, and restore it on your next phone.
       </Text>
       <ContentsCard setCount={query.data} />
-      {hasSets && (
-        <ListCard>
-          <ListRow
-            title="Restore a backup"
-            subtitle="Adds the sets that this phone lacks"
-            leading={<Icon icon={ArchiveRestore} />}
-            onPress={flow.chooseFile}
-          />
-          <ListRow
-            title="Export as CSV"
-            subtitle="One row a set, for a spreadsheet"
-            leading={<Icon icon={Sheet} />}
-            onPress={flow.exportCsv}
-          />
-        </ListCard>
-      )}
+      <ListCard>
+        <ListRow
+          title="Restore a backup"
+          subtitle="Adds the sets that this phone lacks"
+          leading={<Icon icon={ArchiveRestore} />}
+          onPress={flow.chooseFile}
+        />
+        <ListRow
+          title="Export as CSV"
+          subtitle="One row a set, for a spreadsheet"
+          leading={<Icon icon={Sheet} />}
+          onPress={flow.exportCsv}
+        />
+      </ListCard>
     </Screen>
   );
 }

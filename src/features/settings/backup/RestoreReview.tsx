@@ -16,6 +16,7 @@ import { MessageView, TipList, type Tip } from '../../../ui/components/MessageVi
 import { NavigationBar } from '../../../ui/components/NavigationBar';
 import { Screen } from '../../../ui/components/Screen';
 import { Text } from '../../../ui/components/Text';
+import { StillFigure } from '../../../ui/figure/StillFigure';
 import { formatCount, selectPlural } from '../../../ui/format/formatCount';
 import { formatCalendarDate } from '../../../ui/format/formatDate';
 import { useToday } from '../../../ui/hooks/useToday';
@@ -43,7 +44,7 @@ function listNotes({ existingSetCount, isRestoringSettings }: BackupSummary): Ti
         : 'This phone keeps its settings',
     },
     { icon: VideoOff, text: 'Reports come without their videos' },
-    { icon: Lock, text: 'Pro and your free analyses do not change' },
+    { icon: Lock, text: 'Pro and free analyses are unchanged' },
   ];
 }
 
@@ -96,7 +97,7 @@ export function RestoreReview({
       <Text color="textSecondary">{describeContents(summary, today)}</Text>
       <ListCard style={styles.counts}>
         <CountRow title="Sets" count={summary.newSetCount} />
-        <CountRow title="Sessions" count={summary.sessionCount} />
+        <CountRow title="Sessions" count={summary.newSessionCount} />
         <CountRow title="Reports" count={summary.newReportCount} />
       </ListCard>
       <TipList tips={listNotes(summary)} />
@@ -117,6 +118,9 @@ export function RestoredView({ summary: { newSetCount } }: { summary: BackupSumm
     >
       <MessageView
         icon={CircleCheck}
+        renderIllustration={(size) => (
+          <StillFigure {...size} exerciseId="back-squat" padding={SPACING.md} />
+        )}
         iconColor="accent"
         title="Backup restored"
         message={

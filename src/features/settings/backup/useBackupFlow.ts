@@ -19,7 +19,7 @@ export type BackupTask = 'backUp' | 'exportCsv' | 'inspect' | 'restore';
 export type BackupFailure =
   Exclude<BackupProblem, { cause: 'cancelled' }> | { cause: 'writeFailed' | 'shareFailed' };
 
-export type BackupStep =
+type BackupStep =
   | { name: 'menu' }
   | { name: 'working'; task: BackupTask; percent: number }
   | { name: 'review'; summary: BackupSummary }

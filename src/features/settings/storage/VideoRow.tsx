@@ -17,7 +17,7 @@ import type { SetVideo } from '../../../useCases/storage';
 
 export function describeVideo({ set, byteCount }: SetVideo, today: LocalDate): string {
   const date = formatCalendarDate(set.localDate, today);
-  return `${getExercise(set.exerciseId).name} · ${date} · ${formatBytes(byteCount)}`;
+  return `${getExercise(set.exerciseId).name} · ${formatBytes(byteCount)}\n${date}`;
 }
 
 interface VideoRowProps {
