@@ -1,4 +1,4 @@
-import { filmSet, startRecording, waitForSetEntry } from './support/filming';
+import { FILMING_TIMEOUT_MS, filmSet, startRecording, waitForSetEntry } from './support/filming';
 import { expect, test } from './support/preview';
 import { createDateControls, getButton, getField, swipeLeft } from './support/workoutLog';
 
@@ -133,4 +133,19 @@ test('filmed sets use up the allowance and are then saved for later', async ({ p
   await getButton(page, 'Save for later').click();
   await expect(getButton(page, /^Set 3,.*Pending$/)).toBeVisible();
   await preview.capture('session-filmed');
+});
+
+test('a recording whose video a crash destroyed can still be saved', async ({ page, preview }) => {
+  await preview.open({
+    controls: { cameraPermission: 'granted', figureScenario: 'thirtyReps' },
+    path: '/camera?exerciseId=back-squat&cameraAngle=side',
+  });
+  await startRecording(page);
+  await page.getByText('0:02').waitFor({ timeout: FILMING_TIMEOUT_MS });
+  await page.goto('/');
+  await getButton(page, 'Review').click();
+  await expect(page.getByText(/^The video was lost/)).toBeVisible();
+  await preview.capture('set-entry-video-lost');
+  await getButton(page, /^Save (set|for later)$/).click();
+  await expect(getButton(page, /^Set 1,/)).toBeVisible();
 });

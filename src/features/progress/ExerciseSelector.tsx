@@ -18,6 +18,8 @@ import type { ProgressOverview } from '../../useCases/progress';
 
 /** The gutters, and the title that shares the row. */
 const RESERVED_WIDTH = 184;
+/** Fits the longest name on two lines. With less, a long name moves under the title. */
+const MIN_SHARED_ROW_WIDTH = 170;
 
 interface ExerciseSelectorProps {
   overview: ProgressOverview;
@@ -27,7 +29,8 @@ interface ExerciseSelectorProps {
 
 export function ExerciseSelector({ overview, value, onChange }: ExerciseSelectorProps): ReactNode {
   const { colors, isLargeText } = useTheme();
-  const maxWidth = useWindowDimensions().width - RESERVED_WIDTH;
+  const sharedRowWidth = useWindowDimensions().width - RESERVED_WIDTH;
+  const maxWidth = isLargeText || sharedRowWidth < MIN_SHARED_ROW_WIDTH ? '100%' : sharedRowWidth;
   const [isOpen, setIsOpen] = useState(false);
   const { name } = getExercise(value);
   return (
@@ -35,10 +38,7 @@ export function ExerciseSelector({ overview, value, onChange }: ExerciseSelector
       <Pressable
         aria-label={`Exercise: ${name}`}
         onPress={() => setIsOpen(true)}
-        style={[
-          styles.button,
-          { backgroundColor: colors.surfaceRaised, maxWidth: isLargeText ? '100%' : maxWidth },
-        ]}
+        style={[styles.button, { backgroundColor: colors.surfaceRaised, maxWidth }]}
       >
         <Text
           preset="label"

@@ -1,13 +1,11 @@
-import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Button } from '../../ui/components/Button';
 import { Card } from '../../ui/components/Card';
 import { Text } from '../../ui/components/Text';
 import { StillFigure } from '../../ui/figure/StillFigure';
 import { SPACING } from '../../ui/theme/tokens';
+import { LogSetButton } from './LogSetButton';
 
 const FIGURE_WIDTH = 240;
 const MAX_FIGURE_HEIGHT = 206;
@@ -33,13 +31,7 @@ export function EmptyTrainingCard(): ReactNode {
       <Text color="textSecondary" align="center" style={styles.message}>
         Start one or log a set.
       </Text>
-      <Button
-        isSmall
-        label="Log a set"
-        icon={Plus}
-        variant="tonal"
-        onPress={() => router.push('/exercises?purpose=log')}
-      />
+      <LogSetButton variant="tonal" />
     </Card>
   );
 }

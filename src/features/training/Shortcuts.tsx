@@ -1,26 +1,17 @@
 import { router } from 'expo-router';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../ui/components/Button';
 import { Row } from '../../ui/components/Stack';
 import { CARD_GAP, SPACING } from '../../ui/theme/tokens';
+import { LogSetButton } from './LogSetButton';
 
 export function Shortcuts({ hasLogButton }: { hasLogButton: boolean }): ReactNode {
   return (
     <Row canWrap gap={CARD_GAP}>
-      {hasLogButton && (
-        <Button
-          isSmall
-          label="Log a set"
-          icon={Plus}
-          variant="surface"
-          onPress={() => router.push('/exercises?purpose=log')}
-          style={styles.button}
-        />
-      )}
+      {hasLogButton && <LogSetButton variant="surface" style={styles.button} />}
       <Button
         isSmall
         label="Analyse a video"

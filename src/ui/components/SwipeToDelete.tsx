@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { RADII, SPACING } from '../theme/tokens';
@@ -28,11 +28,14 @@ interface SwipeToDeleteProps {
 /** For a row of a Card. */
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactNode {
   const { colors } = useTheme();
+  const { width } = useWindowDimensions();
   const swipeable = useRef<SwipeableMethods>(null);
   return (
     <Swipeable
       ref={swipeable}
       overshootFriction={8}
+      // Leaves a drag to the right to the system's back gesture.
+      dragOffsetFromLeftEdge={width}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
       onSwipeableWillOpen={() => {
         swipeable.current?.close();

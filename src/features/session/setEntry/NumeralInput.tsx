@@ -11,6 +11,8 @@ const FONT_SIZE = 88;
 const MAX_LENGTH = 8;
 /** Advance of a tabular digit of the numeral typeface, as a fraction of the font size. */
 const DIGIT_WIDTH_EM = 0.5;
+/** A native input clips and scrolls a line that is taller than itself. */
+const INPUT_HEIGHT_EM = 1.25;
 const UNIT_WIDTH = 24;
 
 interface NumeralInputProps extends Omit<TextInputProps, 'style'> {
@@ -69,6 +71,7 @@ export function NumeralInput({
         style={[
           textStyle,
           styles.input,
+          { height: height * INPUT_HEIGHT_EM },
           { paddingRight: unitWidth, color: isInvalid ? colors.danger : colors.textPrimary },
         ]}
         {...props}
@@ -85,7 +88,6 @@ const styles = StyleSheet.create({
   input: {
     position: 'absolute',
     width: '100%',
-    height: '100%',
     paddingVertical: 0,
     paddingLeft: 0,
     textAlign: 'center',

@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -73,6 +74,8 @@ export function SetFormScreen({
       footer={footer}
       contentStyle={[styles.content, !isCompact && styles.regularContent]}
     >
+      {/* From iOS 26 a drag anywhere goes back, which would compete with the rulers. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       {children}
       <Stepper
         label="Weight"
@@ -101,7 +104,9 @@ export function SetFormScreen({
         {lastTimeValues && (
           <Chip label="Same as last time" onPress={() => form.setValues(lastTimeValues)} />
         )}
-        <Chip label="Bodyweight" onPress={() => form.weight.setText('')} />
+        {form.weight.text !== '' && (
+          <Chip label="Bodyweight" onPress={() => form.weight.setText('')} />
+        )}
       </Row>
     </Screen>
   );

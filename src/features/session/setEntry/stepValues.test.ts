@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parseSetEntry } from '../../../domain/setEntry';
 import { stepRepCount, stepWeight } from './stepValues';
