@@ -1,5 +1,6 @@
 import { loadNodeSkia } from '../../../dev/figure/loadNodeSkia';
 import { isolateWorklet } from '../../../test/support/isolateWorklet';
+import { countOrangePixels, readCanvasPixels } from '../../../test/support/readCanvasPixels';
 import { EXERCISES } from '../../exercises/catalog';
 import { createDemonstrationScene } from '../../figure/demonstrationScene';
 import { getStandingPose } from '../../figure/exercisePose';
@@ -25,28 +26,11 @@ beforeAll(async () => {
   renderer = createFigureRenderer(await loadNodeSkia());
 });
 
-function readPixels(draw) {
-  const surface = renderer.skia.Surface.Make(SIZE, SIZE);
-  const canvas = surface.getCanvas();
-  canvas.clear(renderer.skia.Color('transparent'));
-  draw(canvas);
-  const info = surface.makeImageSnapshot().getImageInfo();
-  const pixels = canvas.readPixels(0, 0, info);
-  surface.dispose();
-  return Buffer.from(pixels);
-}
+const readPixels = (draw) => readCanvasPixels(renderer.skia, SIZE, draw);
 
 function drawPeak(scene, rotationDeg, draw = drawDemonstration) {
   const frame = { elapsedMs: scene.peakTimeMs, rotationDeg };
   return readPixels((canvas) => draw(canvas, renderer, scene, PALETTE, frame));
-}
-
-function countOrangePixels(pixels) {
-  let count = 0;
-  for (let offset = 0; offset < pixels.length; offset += 4) {
-    if (pixels[offset] > pixels[offset + 2] + 40) count++;
-  }
-  return count;
 }
 
 const getAlpha = (pixels, x, y) => pixels[4 * (Math.round(y) * SIZE + Math.round(x)) + 3];
