@@ -16,6 +16,8 @@ export interface PreviewControls {
   storeOutcome: PurchaseResult['outcome'];
   fontScale: number;
   isDatabaseBroken: boolean;
+  /** Holds the video decoder halfway through each request, to show its progress. */
+  isDecodingPaused: boolean;
 }
 
 const DEFAULT_CONTROLS: PreviewControls = {
@@ -29,6 +31,7 @@ const DEFAULT_CONTROLS: PreviewControls = {
   storeOutcome: 'purchased',
   fontScale: 1,
   isDatabaseBroken: false,
+  isDecodingPaused: false,
 };
 
 const listeners = new Set<() => void>();

@@ -1,9 +1,22 @@
-import type { VideoDecoder, VideoPicker } from '../../src/services/video';
+import type { DecodeRequest, VideoDecoder, VideoPicker } from '../../src/services/video';
+import { getControls } from '../controls/previewControls';
 import { pickBrowserFile } from '../fakes/pickBrowserFile';
 import { PreviewVideoStorage } from './PreviewVideoStorage';
 import { readVideoDurationMs, readVideoFrames } from './readVideoFile';
 
+const PAUSE_POLL_INTERVAL_MS = 100;
+
 const readBlob = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
+
+async function waitWhilePaused(
+  { timesMs, signal }: DecodeRequest,
+  timestampMs: number,
+): Promise<void> {
+  const isPastMiddle = timestampMs > (timesMs[timesMs.length >> 1] ?? 0);
+  while (isPastMiddle && getControls().isDecodingPaused && !signal?.aborted) {
+    await new Promise((resolve) => setTimeout(resolve, PAUSE_POLL_INTERVAL_MS));
+  }
+}
 
 const videoDecoder: VideoDecoder = {
   async probeVideo(uri) {
@@ -13,6 +26,7 @@ const videoDecoder: VideoDecoder = {
     for await (const frame of readVideoFrames(await readBlob(request.uri), request)) {
       // Inference blocks the page, so each frame first lets it draw and handle input.
       await new Promise((resolve) => setTimeout(resolve));
+      await waitWhilePaused(request, frame.timestampMs);
       if (request.signal?.aborted) return;
       await onFrame(frame);
     }

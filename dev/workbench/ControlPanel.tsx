@@ -63,6 +63,7 @@ export function ControlPanel({ api }: { api: PreviewApi }): ReactNode {
         {renderSelect('freeBytes', 'Free space')}
         {renderSelect('fontScale', 'Text size')}
         {renderSelect('storeOutcome', 'Store')}
+        {renderSelect('isDecodingPaused', 'Video decoder')}
         {renderSelect('isDatabaseBroken', 'Database, at launch')}
       </fieldset>
       <button disabled={isAddingHistory} onClick={() => startAddingHistory(api.addSampleHistory)}>

@@ -42,6 +42,10 @@ export const CONTROL_OPTIONS = {
     ['alreadyOwned', 'Already owned'],
     ['unreachable', 'Unreachable'],
   ],
+  isDecodingPaused: [
+    [false, 'Runs'],
+    [true, 'Waits halfway'],
+  ],
   isDatabaseBroken: [
     [false, 'Opens'],
     [true, 'Does not open'],

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { FigureSetRequest } from '../../dev/sampleHistory/writeFigureSet';
+import { FILMING_TIMEOUT_MS } from './support/filming';
 import { expect, test, type Preview } from './support/preview';
 
 const SIDE_SQUAT = { exerciseId: 'back-squat', cameraAngle: 'side', video: 'missing' } as const;
@@ -140,9 +141,21 @@ test('each kind of set gets a fitting report', async ({ page, preview }) => {
 test('a failed analysis says why, and Retry reads the video again', async ({ page, preview }) => {
   await preview.open();
 
-  await openSet({ page, preview }, { scenario: 'noReps' });
+  await openSet({ page, preview }, { scenario: 'noReps', video: 'damaged' });
   await expectHeading(page, 'No reps found');
   await preview.capture('report-no-reps');
+  await getButton(page, 'Retry analysis').click();
+  await getButton(page, 'Analyse again').click();
+  await expectHeading(page, 'Video will not open');
+  await preview.capture('report-video-unreadable');
+  await getButton(page, 'Close').click();
+
+  await openSet(
+    { page, preview },
+    { scenario: 'twoReps', exerciseId: 'seated-cable-row', cameraAngle: 'front' },
+  );
+  await expectHeading(page, 'Too little to measure');
+  await preview.capture('report-nothing-visible');
   await getButton(page, 'Close').click();
 
   await openSet({ page, preview }, { scenario: 'twoReps', video: 'playable', isTracked: false });
@@ -150,10 +163,19 @@ test('a failed analysis says why, and Retry reads the video again', async ({ pag
   await preview.capture('report-no-person');
   await getButton(page, 'Retry analysis').click();
   await preview.capture('report-retry');
+  await getButton(page, /Change exercise/).click();
+  await preview.capture('report-retry-exercise');
+  await getButton(page, 'Back squat').click();
+  await preview.setControls({ isDecodingPaused: true });
   await getButton(page, 'Analyse again').click();
-  await expect(page.getByRole('progressbar', { name: 'Analysing on this phone' })).toBeVisible();
+  const progress = page.getByRole('progressbar', { name: 'Analysing on this phone' });
+  await expect(progress).toHaveAttribute('aria-valuenow', /^[45]\d$/, {
+    timeout: FILMING_TIMEOUT_MS,
+  });
+  await preview.capture('report-analysing');
+  await preview.setControls({ isDecodingPaused: false });
   await expect(page.getByRole('heading', { name: /trunk lean was/ })).toBeVisible({
-    timeout: 300_000,
+    timeout: FILMING_TIMEOUT_MS,
   });
   await getButton(page, 'Close').click();
 

@@ -9,7 +9,7 @@ import { getHistoryDay } from '../../src/useCases/history';
 import { finishSession } from '../../src/useCases/sessions';
 import { getAllowance } from '../../src/useCases/subscription';
 import { videoPlayers } from '../fakes/FakeExpoVideo';
-import { createSquatSequence } from '../fixtures/demonstrationSequences';
+import { createExerciseSequence, createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createTestServices } from '../support/createTestServices';
 import { press, renderApp } from '../support/renderApp';
 import { filmSet, logSet, spendAnalyses } from '../support/setFixtures';
@@ -80,6 +80,20 @@ describe('a set without a report', () => {
     await openSet({ sequence: createSquatSequence({ repCount: 0 }) });
 
     expect(await findHeading('No reps found')).toBeOnTheScreen();
+  });
+
+  test('says what hid the movement when no row is visible', async () => {
+    const services = createTestServices();
+    const setup = { exerciseId: 'seated-cable-row', cameraAngle: 'front' } as const;
+    const set = await filmSet(services, {
+      ...setup,
+      sequence: createExerciseSequence({ ...setup, repCount: 2 }),
+    });
+
+    await renderApp({ path: `/report/${set.id}?analyze=1`, services });
+
+    await findHeading('Too little to measure');
+    expect(screen.getByText(/weight stack/)).toBeOnTheScreen();
   });
 
   test('is retried from its video with a corrected exercise and angle', async () => {

@@ -1,21 +1,19 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Draft } from '../../domain/draft';
 import type { CameraAngle } from '../../exercises/identifiers';
 import { CAMERA_ANGLE_PHRASES } from '../../exercises/labels';
-import { getCameraView } from '../../figure/views';
+
 import { Button } from '../../ui/components/Button';
 import { CameraAngleTiles } from '../../ui/components/CameraAngleTiles';
+import { Card } from '../../ui/components/Card';
 import { Screen } from '../../ui/components/Screen';
-import { Column } from '../../ui/components/Stack';
-import { Text } from '../../ui/components/Text';
-import { StillFigure } from '../../ui/figure/StillFigure';
-import { GUTTER, SPACING } from '../../ui/theme/tokens';
 
-/** Height of the bars, text and tiles around the figure. */
-const RESERVED_HEIGHT = 440;
-const FIGURE_HEIGHT_RANGE = { min: 110, max: 320 };
+import { Text } from '../../ui/components/Text';
+import { VideoThumbnail } from '../../ui/components/VideoThumbnail';
+import { useAppQuery } from '../../ui/hooks/useAppQuery';
+import { SPACING } from '../../ui/theme/tokens';
 
 interface AngleConfirmationProps {
   header: ReactNode;
@@ -27,14 +25,16 @@ interface AngleConfirmationProps {
 
 export function AngleConfirmation({
   header,
-  draft: { exerciseId, cameraAngle: initialAngle },
+  draft: { exerciseId, cameraAngle: initialAngle, videoFileName, durationMs },
   detectedAngle,
   isSaving,
   onConfirm,
 }: AngleConfirmationProps): ReactNode {
-  const window = useWindowDimensions();
+  const uri = useAppQuery(['videoUri', videoFileName], ({ videoStorage }) =>
+    videoStorage.getUri(videoFileName),
+  ).data;
   const [cameraAngle, setCameraAngle] = useState(initialAngle);
-  const { min, max } = FIGURE_HEIGHT_RANGE;
+
   return (
     <Screen
       header={header}
@@ -42,14 +42,11 @@ export function AngleConfirmation({
         <Button label="Continue" isLoading={isSaving} onPress={() => onConfirm(cameraAngle)} />
       }
     >
-      <Column isFlexible align="center" justify="center">
-        <StillFigure
-          exerciseId={exerciseId}
-          view={getCameraView(exerciseId, cameraAngle)}
-          width={window.width - 2 * GUTTER}
-          height={Math.max(min, Math.min(max, window.height - RESERVED_HEIGHT))}
-        />
-      </Column>
+      <Card accessible role="img" aria-label="A frame from your video" style={styles.picture}>
+        <View style={StyleSheet.absoluteFill}>
+          {uri && <VideoThumbnail uri={uri} timeMs={(durationMs ?? 0) / 2} contentFit="contain" />}
+        </View>
+      </Card>
       <Text preset="title2" role="heading">
         {detectedAngle
           ? `Filmed from ${CAMERA_ANGLE_PHRASES[detectedAngle]}?`
@@ -69,4 +66,7 @@ export function AngleConfirmation({
   );
 }
 
-const styles = StyleSheet.create({ message: { marginTop: SPACING.xs, marginBottom: SPACING.lg } });
+const styles = StyleSheet.create({
+  picture: { flexGrow: 1, minHeight: 110, marginTop: SPACING.xs, marginBottom: SPACING.lg },
+  message: { marginTop: SPACING.xs, marginBottom: SPACING.lg },
+});

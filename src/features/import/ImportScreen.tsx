@@ -26,7 +26,7 @@ import { useImportFlow } from './useImportFlow';
 const TIPS = [
   { icon: Clock, text: `One set, up to ${MAX_DURATION_TEXT}` },
   { icon: TripodGlyph, text: 'A still camera, with you in frame' },
-  { icon: Lock, text: 'Formline sees only the video you pick' },
+  { icon: Lock, text: 'No access to your other videos' },
 ];
 
 function renderHeader(exerciseId: ExerciseId | null): ReactNode {
@@ -53,7 +53,7 @@ export function ImportScreen(): ReactNode {
         <Screen header={renderHeader(presetExerciseId)} footer={pickButton}>
           <MessageView
             icon={Film}
-            title="Already filmed a set?"
+            title="Already filmed it?"
             message="Pick it from your library and get the same report. It stays on this phone."
             tips={TIPS}
             renderIllustration={(size) => (

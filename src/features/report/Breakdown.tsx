@@ -53,7 +53,7 @@ function MetricRow({ title, result, isSelected, onPress }: MetricRowProps): Reac
         </Text>
         {isSingleValue ? <Text preset="numeralS">{values}</Text> : <StatusBadge status={state} />}
       </Row>
-      {state !== 'notApplicable' && !isSingleValue && (
+      {state !== 'notApplicable' && (
         <Text preset="caption" style={styles.sentence}>
           {formatRowSentence(result)}
         </Text>
@@ -63,7 +63,7 @@ function MetricRow({ title, result, isSelected, onPress }: MetricRowProps): Reac
           <ArrowText preset="numeralS" arrowColor="textSecondary">
             {values}
           </ArrowText>
-          <Row gap={CARD_GAP}>
+          <Row gap={CARD_GAP} style={styles.tolerance}>
             <Text preset="caption">{formatTolerance(result)}</Text>
             <ToleranceMeter result={result} />
           </Row>
@@ -72,7 +72,7 @@ function MetricRow({ title, result, isSelected, onPress }: MetricRowProps): Reac
     </>
   );
   const testID = `row-${result.metric}`;
-  if (!isMeasured(result) || values === null) {
+  if (!isMeasured(result)) {
     return (
       <View accessible testID={testID} style={styles.row}>
         {content}
@@ -128,6 +128,7 @@ const styles = StyleSheet.create({
   spread: { columnGap: SPACING.sm, rowGap: 2 },
   sentence: { marginTop: 3 },
   values: { marginTop: SPACING.sm },
+  tolerance: { flexShrink: 1, marginLeft: 'auto' },
   meter: { width: METER.width, height: METER.height, justifyContent: 'center' },
   bar: { position: 'absolute', height: METER.barHeight, borderRadius: METER.barHeight / 2 },
   toleranceMark: {

@@ -41,8 +41,12 @@ export function formatRowValues({ bestValue, worstValue, unit }: MetricResult): 
   return values.map((value) => formatValue(value, unit)).join(' → ') || null;
 }
 
-/** A row's sentence without the values, which the row shows beneath it. */
-export function formatRowSentence({ finding, text, note }: MetricResult): string {
+/** A row's sentence without the values, which the row shows separately. */
+export function formatRowSentence(result: MetricResult): string {
+  const { finding, text, note } = result;
+  // "Thigh angle at the bottom was 4°." becomes the caption of the value beside it.
+  if (result.state === 'notCompared' && result.bestValue !== null)
+    return text.replace(/ was .*/, '');
   const hasValuesInDetail = finding?.detail.includes('→');
   const sentence = finding
     ? `${hasValuesInDetail ? finding.lead + finding.emphasis : text}.`

@@ -29,7 +29,7 @@ export interface Comparison {
 }
 
 export function isMeasured(result: MetricResult): result is MeasuredResult {
-  return result.state !== 'notVisible' && result.state !== 'notApplicable';
+  return result.repValues.some((value) => value !== null);
 }
 
 /** Rows whose angle is the easiest to read on a figure come first. */

@@ -11,7 +11,7 @@ import { ReportHeader } from '../ReportHeader';
 import type { AnalysisRequest } from '../useAnalysis';
 import { VideoSection } from '../video/VideoSection';
 import { AnalyzeButton } from './AnalyzeButton';
-import { FAILURES, type FailureCause } from './failures';
+import { describeFailure, type FailureCause } from './failures';
 import { RetrySheet } from './RetrySheet';
 
 interface FailedReportProps {
@@ -23,7 +23,7 @@ interface FailedReportProps {
 export function FailedReport({ filmedSet, cause, onRetry }: FailedReportProps): ReactNode {
   const { colors } = useTheme();
   const [isCorrecting, setIsCorrecting] = useState(false);
-  const { retry, ...message } = FAILURES[cause];
+  const { retry, ...message } = describeFailure(cause, filmedSet);
   const renderIllustration = (size: Size): ReactNode =>
     cause === 'noPerson' ? (
       <StillFigure

@@ -1,11 +1,14 @@
+import Clock from 'lucide-react-native/icons/clock';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
 
 import { FREE_ANALYSES_PER_MONTH, type Allowance } from '../../../domain/allowance';
+import { MessageView } from '../../../ui/components/MessageView';
 import { Screen } from '../../../ui/components/Screen';
 import { Column } from '../../../ui/components/Stack';
 
 import { Text } from '../../../ui/components/Text';
+import { StillFigure } from '../../../ui/figure/StillFigure';
 import { formatCount } from '../../../ui/format/formatCount';
 import { formatDayAndMonth } from '../../../ui/format/formatDate';
 import { SPACING } from '../../../ui/theme/tokens';
@@ -18,11 +21,49 @@ import { useAllowance } from './useAllowance';
 
 function describeAllowance({ isPro, canAnalyze, remainingCount, resetsOn }: Allowance): string {
   if (!canAnalyze) {
-    return `You have used this month’s ${FREE_ANALYSES_PER_MONTH} free analyses. Analyse this set from ${formatDayAndMonth(resetsOn)}, or now with Pro. Watching is always free.`;
+    return `You have used this month’s ${FREE_ANALYSES_PER_MONTH} free analyses. Analyse this set from ${formatDayAndMonth(resetsOn)}, or now with Pro.`;
   }
   const offer = 'See how your worst rep differed from your best.';
   if (isPro) return offer;
-  return `${offer} You have ${formatCount(remainingCount, 'free analysis', 'free analyses')} left this month. Watching is always free.`;
+  return `${offer} You have ${formatCount(remainingCount, 'free analysis', 'free analyses')}  left this month.`;
+}
+
+function PendingContent({
+  filmedSet,
+  allowance,
+}: {
+  filmedSet: FilmedSet;
+  allowance: Allowance;
+}): ReactNode {
+  const title = allowance.canAnalyze ? 'Ready to analyse' : 'Saved for later';
+  const message = describeAllowance(allowance);
+  if (filmedSet.videoUri === null) {
+    return (
+      <MessageView
+        icon={Clock}
+        title={title}
+        message={`${message} Its video is not on this phone.`}
+        renderIllustration={(size) => (
+          <StillFigure
+            {...size}
+            padding={size.height * 0.1}
+            exerciseId={filmedSet.setup.exerciseId}
+          />
+        )}
+      />
+    );
+  }
+  return (
+    <>
+      <Column gap={6} style={{ marginTop: SPACING.sm }}>
+        <Text preset="title2" role="heading">
+          {title}
+        </Text>
+        <Text color="textSecondary">{message} Watching is always free.</Text>
+      </Column>
+      <VideoSection filmedSet={filmedSet} />
+    </>
+  );
 }
 
 interface PendingReportProps {
@@ -42,17 +83,7 @@ export function PendingReport({ filmedSet, onAnalyze }: PendingReportProps): Rea
         </>
       }
     >
-      {allowance && (
-        <>
-          <Column gap={6} style={{ marginTop: SPACING.sm }}>
-            <Text preset="title2" role="heading">
-              {allowance.canAnalyze ? 'Ready to analyse' : 'Saved for later'}
-            </Text>
-            <Text color="textSecondary">{describeAllowance(allowance)}</Text>
-          </Column>
-          <VideoSection filmedSet={filmedSet} />
-        </>
-      )}
+      {allowance && <PendingContent filmedSet={filmedSet} allowance={allowance} />}
     </Screen>
   );
 }

@@ -13,9 +13,11 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 
 import type { FailureReason } from '../../../analysis/setReport';
 import type { WorkoutSet } from '../../../domain/workoutSet';
+import { getExercise } from '../../../exercises/catalog';
 import type { Glyph } from '../../../ui/components/Icon';
 import type { Tip } from '../../../ui/components/MessageView';
 import { TripodGlyph } from '../../../ui/components/TripodGlyph';
+import type { FilmedSet } from '../filmedSet';
 import type { AnalysisOutcome } from '../useAnalysis';
 
 export type FailureCause =
@@ -31,15 +33,17 @@ interface Failure {
 }
 
 const NOTHING_LOST = 'Your set is saved and no analysis was used.';
-const FRAME_TIP = { icon: Scan, text: 'Keep head and feet in frame' };
-const LIGHT_TIP = { icon: Sun, text: 'Put the light in front of you' };
 
-export const FAILURES: Record<FailureCause, Failure> = {
+const FAILURES: Record<FailureCause, Failure> = {
   noPerson: {
     icon: SearchX,
     title: 'No person found',
     message: `We could not see anyone in this video. ${NOTHING_LOST} Next time:`,
-    tips: [FRAME_TIP, LIGHT_TIP, { icon: Ruler, text: 'Stand about 3 m from the phone' }],
+    tips: [
+      { icon: Scan, text: 'Keep head and feet in frame' },
+      { icon: Sun, text: 'Put the light in front of you' },
+      { icon: Ruler, text: 'Stand about 3 m from the phone' },
+    ],
     retry: 'corrected',
   },
   noReps: {
@@ -47,7 +51,7 @@ export const FAILURES: Record<FailureCause, Failure> = {
     title: 'No reps found',
     message: `We saw you, but no complete rep of this exercise. ${NOTHING_LOST}`,
     tips: [
-      { icon: Dumbbell, text: 'Check that the exercise is the right one' },
+      { icon: Dumbbell, text: 'Check the exercise and the angle' },
       { icon: MoveVertical, text: 'Film each rep from start to finish' },
       { icon: TripodGlyph, text: 'Keep the phone still' },
     ],
@@ -56,8 +60,8 @@ export const FAILURES: Record<FailureCause, Failure> = {
   noVisibleMetric: {
     icon: EyeOff,
     title: 'Too little to measure',
-    message: `We found your reps, but could not see enough of you to compare them. ${NOTHING_LOST}`,
-    tips: [FRAME_TIP, { icon: EyeOff, text: 'Keep plates and racks out of the way' }, LIGHT_TIP],
+    message: `We could not see enough of the movement to compare your reps. ${NOTHING_LOST}`,
+
     retry: 'corrected',
   },
   videoMissing: {
@@ -85,6 +89,20 @@ export const FAILURES: Record<FailureCause, Failure> = {
     retry: 'direct',
   },
 };
+
+/** Why each row was hidden, without repeats. */
+function listHiddenReasons({ report, setup }: FilmedSet): Tip[] {
+  const blockedReason = getExercise(setup.exerciseId).blockedAngles?.[setup.cameraAngle];
+  const reasons = blockedReason
+    ? [blockedReason]
+    : (report?.metrics ?? []).flatMap(({ reason }) => reason ?? []);
+  return [...new Set(reasons)].map((text) => ({ icon: EyeOff, text }));
+}
+
+export function describeFailure(cause: FailureCause, filmedSet: FilmedSet): Failure {
+  const failure = FAILURES[cause];
+  return cause === 'noVisibleMetric' ? { ...failure, tips: listHiddenReasons(filmedSet) } : failure;
+}
 
 /** What stopped the latest attempt, or else why the stored analysis failed. */
 export function getFailureCause(

@@ -10,7 +10,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Rep } from '../../../analysis/setReport';
 import { IconButton } from '../../../ui/components/Button';
-import { Pressable } from '../../../ui/components/Pressable';
+import { Icon } from '../../../ui/components/Icon';
+import { Pressable, type PressableProps } from '../../../ui/components/Pressable';
 import { Row } from '../../../ui/components/Stack';
 import { Text } from '../../../ui/components/Text';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../../ui/theme/tokens';
@@ -25,6 +26,22 @@ const SPEEDS = [
   { rate: 0.5, text: '½×', name: 'half' },
   { rate: 0.25, text: '¼×', name: 'quarter' },
 ] as const;
+
+/** Its fill is smaller than its touch target, so that two active neighbors stay apart. */
+function OptionButton({
+  isActive,
+  children,
+  ...props
+}: PressableProps & { isActive: boolean }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Pressable isRepeatable style={styles.option} {...props}>
+      <View style={[styles.optionFill, isActive && { backgroundColor: colors.primary }]}>
+        {children}
+      </View>
+    </Pressable>
+  );
+}
 
 interface PlayerControlsProps {
   content: PlayerContent;
@@ -46,7 +63,7 @@ export function PlayerControls({
   isSingleRow,
   onToggleFullScreen,
 }: PlayerControlsProps): ReactNode {
-  const { colors } = useTheme();
+  const { hasSkeleton } = options;
   const { reps, sequence } = content;
   const { isPlaying } = playback;
   const speedIndex = SPEEDS.findIndex(({ rate }) => rate === options.playbackRate);
@@ -91,11 +108,10 @@ export function PlayerControls({
         </Row>
         {isSingleRow && timeline}
         <Row>
-          <Pressable
-            isRepeatable
+          <OptionButton
             aria-label={`Speed: ${speed.name}`}
+            isActive={isSlow}
             onPress={() => onOptionsChange({ ...options, playbackRate: nextSpeed.rate })}
-            style={[styles.speed, isSlow && { backgroundColor: colors.primary }]}
           >
             <Text
               preset="labelStrong"
@@ -104,17 +120,17 @@ export function PlayerControls({
             >
               {speed.text}
             </Text>
-          </Pressable>
+          </OptionButton>
           {sequence && (
-            <IconButton
-              isRepeatable
+            <OptionButton
               role="switch"
-              aria-checked={options.hasSkeleton}
-              variant={options.hasSkeleton ? 'primary' : 'plain'}
-              label="Skeleton"
-              icon={PersonStanding}
-              onPress={() => onOptionsChange({ ...options, hasSkeleton: !options.hasSkeleton })}
-            />
+              aria-label="Skeleton"
+              aria-checked={hasSkeleton}
+              isActive={hasSkeleton}
+              onPress={() => onOptionsChange({ ...options, hasSkeleton: !hasSkeleton })}
+            >
+              <Icon icon={PersonStanding} color={hasSkeleton ? 'onPrimary' : 'textPrimary'} />
+            </OptionButton>
           )}
           <IconButton
             variant="plain"
@@ -132,9 +148,9 @@ const styles = StyleSheet.create({
   controls: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
   singleRow: { paddingTop: SPACING.sm },
   timelineRow: { paddingHorizontal: SPACING.sm },
-  speed: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
+  option: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, padding: SPACING.xs },
+  optionFill: {
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.round,

@@ -7,12 +7,12 @@ import { Button } from '../../../ui/components/Button';
 import { Icon } from '../../../ui/components/Icon';
 import { Column, Row } from '../../../ui/components/Stack';
 import { Text } from '../../../ui/components/Text';
+import { VideoThumbnail } from '../../../ui/components/VideoThumbnail';
 import { formatClockDuration } from '../../../ui/format/formatDuration';
 import { RADII, SPACING } from '../../../ui/theme/tokens';
 import { useTheme } from '../../../ui/theme/useTheme';
 import type { DraftDetails } from '../../../useCases/drafts';
 import { MIN_REGULAR_HEIGHT } from './SetFormScreen';
-import { VideoThumbnail } from './VideoThumbnail';
 
 function describeDraft(
   details: DraftDetails,

@@ -2,8 +2,18 @@ import { useVideoPlayer, VideoView } from 'expo-video';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+interface VideoThumbnailProps {
+  uri: string;
+  timeMs: number;
+  contentFit?: 'cover' | 'contain';
+}
+
 /** Fills its parent with the video's frame at timeMs. */
-export function VideoThumbnail({ uri, timeMs }: { uri: string; timeMs: number }): ReactNode {
+export function VideoThumbnail({
+  uri,
+  timeMs,
+  contentFit = 'cover',
+}: VideoThumbnailProps): ReactNode {
   const player = useVideoPlayer(uri, (newPlayer) => {
     newPlayer.muted = true;
     newPlayer.audioMixingMode = 'mixWithOthers';
@@ -13,7 +23,7 @@ export function VideoThumbnail({ uri, timeMs }: { uri: string; timeMs: number })
     <VideoView
       player={player}
       nativeControls={false}
-      contentFit="cover"
+      contentFit={contentFit}
       allowsVideoFrameAnalysis={false}
       // Android cannot clip its default SurfaceView to rounded corners.
       surfaceType="textureView"
