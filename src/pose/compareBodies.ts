@@ -1,5 +1,5 @@
 import type { PoseEstimate } from './decodePose';
-import type { FrameSize, Joints, KeypointName } from './poseSequence';
+import type { FrameSize, KeypointName } from './poseSequence';
 import type { TrackingPlan } from './trackingPlan';
 
 /** Above this score a body is real. More would favor a bystander over a lifter behind a plate. */
@@ -51,16 +51,15 @@ export function rankBody(
   );
 }
 
-/** Returns whether estimate shows the body that has joints. */
-export function isSameBody(estimate: PoseEstimate, joints: Joints, size: FrameSize): boolean {
+export function isSameBody(first: PoseEstimate, second: PoseEstimate, size: FrameSize): boolean {
   'worklet';
   // Midpoints, because the model may swap left and right.
   const isMidpointShared = (left: KeypointName, right: KeypointName): boolean => {
-    const other = estimate.joints;
-    const deltaX = (other[left].x + other[right].x - joints[left].x - joints[right].x) / 2;
-    const deltaY = (other[left].y + other[right].y - joints[left].y - joints[right].y) / 2;
-    const distance = Math.hypot(deltaX * size.width, deltaY * size.height);
-    return distance <= MAX_SAME_BODY_DISTANCE * estimate.region.size;
+    const getDelta = (axis: 'x' | 'y'): number =>
+      (first.joints[left][axis] + first.joints[right][axis]) / 2 -
+      (second.joints[left][axis] + second.joints[right][axis]) / 2;
+    const distance = Math.hypot(getDelta('x') * size.width, getDelta('y') * size.height);
+    return distance <= MAX_SAME_BODY_DISTANCE * first.region.size;
   };
   return (
     isMidpointShared('leftShoulder', 'rightShoulder') && isMidpointShared('leftHip', 'rightHip')

@@ -29,6 +29,7 @@ export interface LifterTrack {
   region: Region;
   /** Moving average of the body's rank. */
   rank: number;
+  startMs: number;
   seenAtMs: number;
   /** Where the body has been staying. A passer-by can take the track away, but not the anchor. */
   anchor: Region;
@@ -42,7 +43,14 @@ function computeAveragingWeight(elapsedMs: number, timeConstantMs: number): numb
 
 export function startTrack({ region, rank }: RankedBody, timestampMs: number): LifterTrack {
   'worklet';
-  return { region, rank, seenAtMs: timestampMs, anchor: region, anchorVisitedAtMs: timestampMs };
+  return {
+    region,
+    rank,
+    startMs: timestampMs,
+    seenAtMs: timestampMs,
+    anchor: region,
+    anchorVisitedAtMs: timestampMs,
+  };
 }
 
 export function isAtAnchor({ anchor }: LifterTrack, region: Region): boolean {

@@ -17,7 +17,7 @@ async function trackLive(setup, frames, model?) {
   const tracker = createPoseTracker(setup);
   for (const frame of frames)
     await trackFrame(tracker, frame, model ?? (await loadNodePoseModel()));
-  return tracker.state.joints;
+  return tracker.state.estimate?.joints ?? null;
 }
 
 function expectOnFigure(joints, frame) {

@@ -7,6 +7,7 @@ import { sampleRegion } from './sampleRegion';
 import {
   createTrackerState,
   getNextRegion,
+  getPoseFrame,
   startFrame,
   type TrackerState,
   updateTracker,
@@ -57,7 +58,7 @@ export function trackFrameSync(
   for (let input = prepareInput(tracker, frame); input; input = prepareInput(tracker, frame)) {
     applyOutputs(tracker, runInference(input));
   }
-  return { t: frame.timestampMs, joints: tracker.state.joints };
+  return getPoseFrame(tracker.state);
 }
 
 /**
@@ -74,5 +75,5 @@ export async function trackFrame(
   for (let input = prepareInput(tracker, frame); input; input = prepareInput(tracker, frame)) {
     applyOutputs(tracker, await model.runInference(input));
   }
-  return { t: frame.timestampMs, joints: tracker.state.joints };
+  return getPoseFrame(tracker.state);
 }

@@ -3,17 +3,24 @@ import type { FrameSize } from './poseSequence';
 import type { Region } from './region';
 import type { TrackingPlan } from './trackingPlan';
 
-/**
- * Sizes, and offsets along the frame's longer side, as fractions of that side. They start where the
- * guide figure stands, and are symmetric so that a mirrored picture is searched alike.
- */
-const FOREGROUND_PLACEMENTS = [
+/** In fractions of the frame's longer side. */
+interface Placement {
+  size: number;
+  /** From the frame's center, along its longer side. */
+  offset: number;
+  /** Toward the feet. A close-up of the upper body has the hips at the frame's edge. */
+  footwardOffset?: number;
+}
+
+/** They start where the guide figure stands, and are symmetric so that mirroring changes nothing. */
+const FOREGROUND_PLACEMENTS: Placement[] = [
   { size: 0.8, offset: 0 },
   { size: 1.2, offset: 0 },
+  { size: 1.6, offset: 0, footwardOffset: 0.24 },
   { size: 0.6, offset: 0.17 },
   { size: 0.6, offset: -0.17 },
 ];
-const ALL_PLACEMENTS = [
+const ALL_PLACEMENTS: Placement[] = [
   ...FOREGROUND_PLACEMENTS,
   { size: 0.45, offset: 0 },
   { size: 0.5, offset: 0.33 },
@@ -44,13 +51,17 @@ export function listSeedRegions(
     .flatMap((tiltDeg) => (tiltDeg === 0 ? [0] : [tiltDeg, -tiltDeg]))
     .map((tiltDeg) => (tiltDeg * Math.PI) / 180);
   const placements = scope === 'foreground' ? FOREGROUND_PLACEMENTS : ALL_PLACEMENTS;
-  return placements.flatMap(({ size, offset }) =>
-    rotations.map((rotation) => ({
-      centerX: width / 2 + (width > height ? offset * longerSide : 0),
-      centerY: height / 2 + (width > height ? 0 : offset * longerSide),
-      size: size * longerSide,
-      rotation,
-    })),
+  return placements.flatMap(({ size, offset, footwardOffset = 0 }) =>
+    rotations.map((rotation) => {
+      const offsetX = (width > height ? offset : 0) - footwardOffset * Math.sin(rotation);
+      const offsetY = (width > height ? 0 : offset) + footwardOffset * Math.cos(rotation);
+      return {
+        centerX: width / 2 + offsetX * longerSide,
+        centerY: height / 2 + offsetY * longerSide,
+        size: size * longerSide,
+        rotation,
+      };
+    }),
   );
 }
 

@@ -36,7 +36,7 @@ function trackScene({ setup = SQUAT, durationMs = 100, searchBudget = Infinity, 
       state = updateTracker(state, findBody(bodies, region));
       inferenceCount++;
     }
-    const name = bodies.find(({ joints }) => joints === state.joints)?.name ?? null;
+    const name = state.estimate?.name ?? null;
     frames.push({ name, inferenceCount });
   }
   return { frames, state, names: frames.map(({ name }) => name) };
@@ -80,6 +80,20 @@ describe('finding the lifter', () => {
     const { names } = trackScene({ setup, getBodies: () => [createBody('lifter', { tiltDeg })] });
     expect(names).toEqual(['lifter']);
   });
+});
+
+test('the better of two orientations wins the first search, however close they are', () => {
+  const setup = { exerciseId: 'dumbbell-bench-press', cameraAngle: 'side' };
+  const bodies = [
+    createBody('reversed', { tiltDeg: 80, score: 0.45 }),
+    createBody('lifter', { x: 290, tiltDeg: -80, score: 0.5 }),
+  ];
+  expect(trackScene({ setup, getBodies: () => bodies }).names).toEqual(['lifter']);
+});
+
+test('a search does not restart the track on the body that it follows', () => {
+  const { state } = trackScene({ durationMs: 9000, getBodies: () => [bystander] });
+  expect(state.track.startMs).toBe(0);
 });
 
 describe('other people', () => {

@@ -2,7 +2,7 @@ import type { FilmingSetup } from '../exercises/identifiers';
 import type { PoseEstimate } from './decodePose';
 import { extendTrack, isAtAnchor, type LifterTrack, startTrack } from './lifterTrack';
 import type { PixelFrame } from './pixelFrame';
-import type { FrameSize, Joints } from './poseSequence';
+import type { FrameSize, PoseFrame } from './poseSequence';
 import { isSameBody, rankBody } from './compareBodies';
 import type { Region } from './region';
 import { listSeedRegions, refineSearch, type Search, startSearch } from './search';
@@ -45,7 +45,8 @@ export interface TrackerState {
   timestampMs: number;
   isFollowPending: boolean;
   searchBudget: number;
-  joints: Joints | null;
+  /** The lifter, when seen on this frame. */
+  estimate: PoseEstimate | null;
 }
 
 function createInitialState(plan: TrackingPlan, frameSize: FrameSize): TrackerState {
@@ -59,7 +60,7 @@ function createInitialState(plan: TrackingPlan, frameSize: FrameSize): TrackerSt
     timestampMs: -Infinity,
     isFollowPending: false,
     searchBudget: 0,
-    joints: null,
+    estimate: null,
   };
 }
 
@@ -79,7 +80,7 @@ function listDueSeeds(state: TrackerState): Region[] {
   'worklet';
   const { track, plan, frameSize } = state;
   const elapsedMs = state.timestampMs - state.searchStartMs;
-  if (!track || !state.joints) {
+  if (!track || !state.estimate) {
     const isJustLost = track && state.timestampMs - track.seenAtMs < LOST_SEARCH_DELAY_MS;
     if (isJustLost || elapsedMs < LOST_SEARCH_INTERVAL_MS) return [];
     return [...(track ? [track.anchor] : []), ...listSeedRegions(plan, frameSize, 'wholeFrame')];
@@ -110,7 +111,7 @@ export function startFrame(
     timestampMs >= previous.timestampMs;
   const base = isSameStream ? previous : createInitialState(previous.plan, { width, height });
   const isFollowPending = base.track !== null;
-  const state = { ...base, timestampMs, isFollowPending, searchBudget, joints: null };
+  const state = { ...base, timestampMs, isFollowPending, searchBudget, estimate: null };
   return isFollowPending ? state : scheduleSearch(state);
 }
 
@@ -130,41 +131,54 @@ function updateTrack(
   if (estimate && estimate.score >= MIN_FOLLOWING_SCORE) {
     const body = { region: estimate.region, rank: rankBody(estimate, state.plan, state.frameSize) };
     const extendedTrack = extendTrack(track, body, state.timestampMs, state.plan);
-    return { ...state, track: extendedTrack, joints: estimate.joints };
+    return { ...state, track: extendedTrack, estimate };
   }
   return state.timestampMs - track.seenAtMs < LOSS_TIMEOUT_MS ? state : { ...state, track: null };
 }
 
-function canReplaceTrack(state: TrackerState, candidate: PoseEstimate, rank: number): boolean {
+/** Returns the factor by which candidate must beat the track. */
+function getSwitchMargin(state: TrackerState, candidate: PoseEstimate): number {
   'worklet';
   const { track } = state;
-  if (candidate.score < MIN_ACQUISITION_SCORE) return false;
-  if (!track) return true;
-  const hasLeftAnchor = !state.joints || !isAtAnchor(track, track.region);
-  const isReturn = hasLeftAnchor && isAtAnchor(track, candidate.region);
-  return rank > rankTrack(state) * (isReturn ? RETURN_MARGIN : SWITCH_MARGIN);
+  // A track that this search started is only its best result so far.
+  if (!track || track.startMs >= state.searchStartMs) return 1;
+  const hasLeftAnchor = !state.estimate || !isAtAnchor(track, track.region);
+  return hasLeftAnchor && isAtAnchor(track, candidate.region) ? RETURN_MARGIN : SWITCH_MARGIN;
+}
+
+/** Returns whether candidate is the tracked body, and no clearer than on the track. */
+function isRedundant(state: TrackerState, candidate: PoseEstimate): boolean {
+  'worklet';
+  return (
+    state.estimate !== null &&
+    isSameBody(candidate, state.estimate, state.frameSize) &&
+    candidate.score < state.estimate.score * SWITCH_MARGIN
+  );
+}
+
+function moveToNextSeed(state: TrackerState, search: Search): TrackerState {
+  'worklet';
+  const isCertain = state.estimate !== null && rankTrack(state) >= CERTAIN_RANK;
+  return { ...state, search: isCertain ? null : startSearch(search.remainingSeeds) };
 }
 
 function updateSearch(
   state: TrackerState,
   search: Search,
-  estimate: PoseEstimate | null,
+  candidate: PoseEstimate | null,
 ): TrackerState {
   'worklet';
-  const stateAtNextSeed = { ...state, search: startSearch(search.remainingSeeds) };
-  if (!estimate) return stateAtNextSeed;
-  if (state.joints && isSameBody(estimate, state.joints, state.frameSize)) {
-    return rankTrack(state) >= CERTAIN_RANK ? { ...state, search: null } : stateAtNextSeed;
-  }
-
-  const refinedSearch = refineSearch(search, estimate);
+  if (!candidate || isRedundant(state, candidate)) return moveToNextSeed(state, search);
+  const refinedSearch = refineSearch(search, candidate);
   if (refinedSearch) return { ...state, search: refinedSearch };
-  const rank = rankBody(estimate, state.plan, state.frameSize);
-  if (!canReplaceTrack(state, estimate, rank)) return stateAtNextSeed;
 
-  const track = startTrack({ region: estimate.region, rank }, state.timestampMs);
-  const nextSearch = rank >= CERTAIN_RANK ? null : stateAtNextSeed.search;
-  return { ...state, track, joints: estimate.joints, search: nextSearch };
+  const rank = rankBody(candidate, state.plan, state.frameSize);
+  const isBetter =
+    candidate.score >= MIN_ACQUISITION_SCORE &&
+    rank > rankTrack(state) * getSwitchMargin(state, candidate);
+  if (!isBetter) return moveToNextSeed(state, search);
+  const track = startTrack({ region: candidate.region, rank }, state.timestampMs);
+  return moveToNextSeed({ ...state, track, estimate: candidate }, search);
 }
 
 /** Takes the result of an inference on getNextRegion(state); estimate is null for no body. */
@@ -175,4 +189,9 @@ export function updateTracker(state: TrackerState, estimate: PoseEstimate | null
   }
   if (!state.search) return state;
   return updateSearch({ ...state, searchBudget: state.searchBudget - 1 }, state.search, estimate);
+}
+
+export function getPoseFrame({ timestampMs, estimate }: TrackerState): PoseFrame {
+  'worklet';
+  return { t: timestampMs, joints: estimate ? estimate.joints : null };
 }

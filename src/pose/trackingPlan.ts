@@ -24,7 +24,7 @@ const HINGED: Orientation = { seedTiltsDeg: [0, 60], minTiltDeg: 0, maxTiltDeg: 
 /** Tilt 0 finds the lifter before they lie down. */
 const HORIZONTAL: Orientation = { seedTiltsDeg: [70, 0], minTiltDeg: 20, maxTiltDeg: 130 };
 /** Seen along its length, a lying body tilts as far as the camera is off its axis. */
-const FORESHORTENED: Orientation = { seedTiltsDeg: [0, 40], minTiltDeg: 0, maxTiltDeg: 180 };
+const FORESHORTENED: Orientation = { seedTiltsDeg: [0, 30], minTiltDeg: 0, maxTiltDeg: 180 };
 
 function selectOrientation(posture: Posture, cameraAngle: CameraAngle): Orientation {
   if (posture === 'bentOver') return HINGED;
