@@ -59,7 +59,13 @@ export function MessageView({
   // On a short screen the picture shrinks so that the explanation stays above the buttons.
   const height = Math.max(120, Math.min(270, (useWindowDimensions().height - 400) * 0.62));
   const size = { width: height * VIEWFINDER_ASPECT_RATIO, height };
-  const discColors = { backgroundColor: colors.surfaceRaised, borderColor: colors.background };
+  const discSize = Math.max(44, height * 0.24);
+  const discStyle = {
+    width: discSize,
+    height: discSize,
+    backgroundColor: colors.surfaceRaised,
+    borderColor: colors.background,
+  };
   return (
     <>
       <View aria-hidden style={[styles.viewfinder, size]}>
@@ -68,8 +74,8 @@ export function MessageView({
           <Path d={VIEWFINDER_CORNERS} fill="none" stroke={colors.outline} strokeWidth={2} />
         </Svg>
         {renderIllustration ? (
-          <View style={[styles.cornerDisc, discColors]}>
-            <Icon icon={icon} size={24} color={iconColor} />
+          <View style={[styles.cornerDisc, discStyle]}>
+            <Icon icon={icon} size={discSize * 0.4} color={iconColor} />
           </View>
         ) : (
           <Icon icon={icon} size={height * 0.3} strokeWidth={1.25} color={iconColor} />
@@ -98,8 +104,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: -SPACING.lg,
     bottom: -SPACING.lg,
-    width: 64,
-    height: 64,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 5,
