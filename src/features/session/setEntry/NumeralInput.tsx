@@ -9,8 +9,8 @@ import { useTheme } from '../../../ui/theme/useTheme';
 
 const FONT_SIZE = 88;
 const MAX_LENGTH = 8;
-/** Advance of a tabular digit of the numeral typeface, as a fraction of the font size. */
-const DIGIT_WIDTH_EM = 0.5;
+/** Advance of a tabular digit, with some margin, as a fraction of the font size. */
+const DIGIT_WIDTH_EM = 0.53;
 /** A native input clips and scrolls a line that is taller than itself. */
 const INPUT_HEIGHT_EM = 1.25;
 const UNIT_WIDTH = 24;
