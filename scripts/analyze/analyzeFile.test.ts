@@ -1,9 +1,9 @@
-import { useTemporaryDirectory } from '../../test/cli/support';
+import { createTemporaryDirectory } from '../../test/cli/support';
 import { createSquatSequence } from '../../test/fixtures/demonstrationSequences';
 import { analyzeFile } from './analyzeFile';
 import { formatReport } from './formatReport';
 
-const { directory, getPath, writeFile } = useTemporaryDirectory();
+const { directory, getPath, writeFile } = createTemporaryDirectory();
 const SETUP = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' };
 
 const toKeypointJson = (frames) => JSON.stringify({ width: 288, height: 512, frames });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { INPUT_LENGTH, INPUT_SIZE } from './poseModel';
 import { sampleRegion } from './sampleRegion';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { loadNodePoseModel } from '../../scripts/model/loadNodePoseModel';
 import { renderFrames } from '../../test/fixtures/renderedFrames';

@@ -1,7 +1,7 @@
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
-import { runAnalyze, useTemporaryDirectory } from './support';
+import { runAnalyze, createTemporaryDirectory } from './support';
 
-const { directory, writeFile } = useTemporaryDirectory();
+const { directory, writeFile } = createTemporaryDirectory();
 const SQUAT_OPTIONS = ['--exercise', 'bodyweight-squat', '--angle', 'side'];
 
 const leaningSet = createSquatSequence({ faults: [{ repIndex: 3, trunkLeanDeg: 20 }] });

@@ -1,7 +1,7 @@
 import { renderFrames } from '../fixtures/renderedFrames';
-import { encodeFrames, runAnalyze, runFfmpeg, useTemporaryDirectory } from './support';
+import { encodeFrames, runAnalyze, runFfmpeg, createTemporaryDirectory } from './support';
 
-const { getPath } = useTemporaryDirectory();
+const { getPath } = createTemporaryDirectory();
 const OPTIONS = ['--exercise', 'bodyweight-squat', '--angle', 'side', '--json'];
 
 describe('a video of four squats, of which the third leans', () => {

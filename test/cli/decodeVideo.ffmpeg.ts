@@ -3,9 +3,9 @@ import { readFileSync } from 'node:fs';
 import { decodeVideoFile } from '../../scripts/video/decodeVideoFile';
 import { probeVideoFile } from '../../scripts/video/probeVideoFile';
 import { renderFrames } from '../fixtures/renderedFrames';
-import { encodeFrames, runFfmpeg, useTemporaryDirectory } from './support';
+import { encodeFrames, runFfmpeg, createTemporaryDirectory } from './support';
 
-const { getPath, writeFile } = useTemporaryDirectory();
+const { getPath, writeFile } = createTemporaryDirectory();
 const MAX_SIZE = 320;
 const SDR_TAGS = 'setparams=colorspace=smpte170m:color_primaries=bt709:color_trc=bt709';
 const HEVC = '-c:v libx265 -preset ultrafast -crf 18 -tag:v hvc1';

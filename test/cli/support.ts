@@ -6,7 +6,7 @@ import path from 'node:path';
 const ANALYZE_SCRIPT_PATH = path.join(__dirname, '../../scripts/analyze/analyze.ts');
 
 /** Creates a directory that is removed after the test file. Call it at the top level. */
-export function useTemporaryDirectory() {
+export function createTemporaryDirectory() {
   const directory = mkdtempSync(path.join(tmpdir(), 'formline-cli-'));
   afterAll(() => rmSync(directory, { recursive: true }));
   const getPath = (fileName) => path.join(directory, fileName);
