@@ -57,7 +57,7 @@ test('a hands-free set counts in and stops by itself', async ({ page, preview })
   await preview.capture('camera-hands-free');
 
   await startRecording(page);
-  await page.getByRole('timer', { name: 'Starting in 3' }).waitFor(WHILE_FILMING);
+  await page.getByRole('timer', { name: /Starting in [1-3]/ }).waitFor(WHILE_FILMING);
   await holdRecording(page, () => preview.capture('camera-countdown'));
   await page.getByText('Recording stops when you finish').waitFor(WHILE_FILMING);
   await holdRecording(page, () => preview.capture('camera-go'));
@@ -96,10 +96,12 @@ test('a set is filmed in landscape, and an early Stop completes it', async ({ pa
   await preview.capture('camera-landscape', { isLandscape: true });
 
   await startRecording(page);
-  await page.getByText('0:02').waitFor(WHILE_FILMING);
+  await page.getByText(/^0:0[2-9]$/).waitFor(WHILE_FILMING);
   await holdRecording(page, async () => {
     await preview.capture('camera-landscape-recording', { isLandscape: true });
-    await getButton(page, 'Stop').click();
+    await page.evaluate(() => window.formlinePreview.navigateBack());
+    await preview.capture('camera-landscape-leave-guard', { isLandscape: true });
+    await getButton(page, 'Stop and save').click();
   });
   await waitForSetEntry(page);
   await expect(page.getByRole('textbox', { name: 'Reps' })).toHaveValue('2');
@@ -155,7 +157,8 @@ test('Back is guarded, and a recording survives a crash', async ({ page, preview
   await expect(page.getByText('Still recording')).toBeVisible();
   await holdRecording(page, () => preview.capture('camera-leave-guard'));
 
-  await page.getByText('0:12').waitFor();
+  // The autosave at 9 s holds both reps.
+  await page.getByText(/^0:(1[2-9]|[2-5]\d)$/).waitFor();
   await page.goto('/');
   await expect(page.getByText('Interrupted recording')).toBeVisible();
   await preview.capture('training-interrupted-recording');

@@ -1,5 +1,8 @@
 import { createSquatSequence } from '../../../test/fixtures/demonstrationSequences';
-import { createCameraServices } from '../../../test/support/createCameraServices';
+import {
+  createCameraServices,
+  type CameraServices,
+} from '../../../test/support/createCameraServices';
 import { filmSet } from '../../../test/support/setFixtures';
 import { MAX_VIDEO_DURATION_MS } from '../../domain/draft';
 import { DEFAULT_SETTINGS } from '../../domain/settings';
@@ -55,8 +58,11 @@ function openCamera(services = createCameraServices()) {
   };
 }
 
-/** Lets an autosave that has been requested reach the database. */
-const flushWrites = () => new Promise((resolve) => setTimeout(resolve, 50));
+/** A requested autosave joins the database's queue within a task, and a read waits behind it. */
+async function flushWrites({ database }: CameraServices) {
+  await new Promise((resolve) => setTimeout(resolve));
+  await database.read(async () => undefined);
+}
 
 describe('RecordingController draft', () => {
   it('holds every recorded frame after Stop', async () => {
@@ -82,7 +88,7 @@ describe('RecordingController draft', () => {
     const { services, camera, controller, start } = openCamera();
     await start();
     camera.play(createLeaningSet());
-    await flushWrites();
+    await flushWrites(services);
     const draftId = controller.getState().draftId!;
     expect(await getDraftDetails(services.relaunch(), { draftId })).toMatchObject({
       detectedRepCount: 5,
@@ -96,10 +102,10 @@ describe('RecordingController draft', () => {
     await start();
     services.databaseFaults.failWrites();
     camera.play(sliceSequence(sequence, 0, 4000));
-    await flushWrites();
+    await flushWrites(services);
     services.databaseFaults.allowWrites();
     camera.play(sliceSequence(sequence, 4000));
-    await flushWrites();
+    await flushWrites(services);
     expect((await readDraft())?.sequence?.frames).toHaveLength(sequence.frames.length);
   });
 

@@ -21,8 +21,8 @@ import {
   type StopReason,
 } from './recordingState';
 
-export const AUTOSAVE_INTERVAL_MS = 3000;
-export const TICK_INTERVAL_MS = 250;
+const AUTOSAVE_INTERVAL_MS = 3000;
+const TICK_INTERVAL_MS = 250;
 
 export type RecordingSettings = Pick<
   Settings,

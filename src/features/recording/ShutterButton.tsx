@@ -6,7 +6,7 @@ import { Pressable } from '../../ui/components/Pressable';
 import { RADII } from '../../ui/theme/tokens';
 import { useTheme } from '../../ui/theme/useTheme';
 
-export const SHUTTER_SIZE = 80;
+const SHUTTER_SIZE = 80;
 const MORPH_DURATION_MS = 200;
 
 const MODES = {

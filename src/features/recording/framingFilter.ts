@@ -1,7 +1,7 @@
 import type { Framing } from '../../analysis/framing';
 
 /** Longer than a tracking dropout or a step past the edge, and short enough to feel immediate. */
-export const FRAMING_SETTLE_DURATION_MS = 500;
+const FRAMING_SETTLE_DURATION_MS = 500;
 
 const getKey = (framing: Framing): string =>
   framing.state === 'cutOff' ? framing.detail : framing.state;

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-export const TEXT_HIDDEN_DURATION_MS = 4000;
+const TEXT_HIDDEN_DURATION_MS = 4000;
 
 /** Each call of hideText hides the text for the whole duration again. */
 export function useTextHiding(): { isTextHidden: boolean; hideText(): void } {
