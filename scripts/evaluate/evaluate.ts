@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 
+import { resolveUserPath, runCommand } from '../analyze/runCommand';
 import { InputError } from '../video/inputError';
 import { createProjectedClips, loadRenderedClips } from './demonstrationClips';
 import { formatEvaluation } from './formatEvaluation';
@@ -7,8 +8,9 @@ import { loadManifestClips } from './manifestClips';
 
 const USAGE = 'Usage: npm run evaluate -- <manifest.json> [--skip-rendered]';
 
-async function runEvaluation(): Promise<void> {
+async function runEvaluation(args: string[]): Promise<void> {
   const { values, positionals } = parseArgs({
+    args,
     options: { 'skip-rendered': { type: 'boolean' } },
     allowPositionals: true,
     strict: false,
@@ -18,14 +20,11 @@ async function runEvaluation(): Promise<void> {
   if (!manifestPath || positionals.length > 1 || hasUnknownOption) throw new InputError(USAGE);
 
   const clips = [
-    ...(await loadManifestClips(manifestPath)),
+    ...(await loadManifestClips(resolveUserPath(manifestPath))),
     ...(values['skip-rendered'] ? [] : await loadRenderedClips()),
     ...createProjectedClips(),
   ];
   console.log(formatEvaluation(clips));
 }
 
-runEvaluation().catch((error: unknown) => {
-  console.error(error instanceof InputError ? error.message : error);
-  process.exitCode = 1;
-});
+runCommand(runEvaluation);

@@ -11,6 +11,9 @@ const CACHE_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache/keypoints');
 export const TRACKER_DIRECTORIES = ['src/pose', 'scripts/video', 'assets/models'];
 export const RENDERER_DIRECTORIES = ['src/figure', 'src/ui/figure', 'dev/figure'];
 
+/** Tests, components and the report's overlay have no effect on a tracked frame. */
+const UNRELATED_FILES = /\.test\.|\.tsx$|overlay/i;
+
 /** A digest of the files under `directories`, so that a change to them invalidates the cache. */
 export function hashSources(directories: readonly string[]): string {
   const hash = createHash('sha256');
@@ -19,8 +22,9 @@ export function hashSources(directories: readonly string[]): string {
       recursive: true,
       withFileTypes: true,
     })
-      .filter((entry) => entry.isFile() && !/\.test\.|\.tsx$/.test(entry.name))
-      .map((entry) => path.join(entry.parentPath, entry.name));
+      .filter((entry) => entry.isFile())
+      .map((entry) => path.join(entry.parentPath, entry.name))
+      .filter((filePath) => !UNRELATED_FILES.test(path.relative(PROJECT_DIRECTORY, filePath)));
     for (const filePath of filePaths.sort()) hash.update(readFileSync(filePath));
   }
   return hash.digest('hex');

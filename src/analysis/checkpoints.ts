@@ -14,9 +14,28 @@ export interface Checkpoint {
 /** Differences within this share of the largest count as equal to it. */
 const EQUAL_EXCESS_FRACTION = 0.95;
 
-/** One rep's excesses by checkpoint, with 0 unless it and a neighbor are both beyond tolerance. */
-export function keepSustainedExcesses(excesses: readonly number[], tolerance: number): number[] {
-  const isBeyond = (index: number): boolean => (excesses[index] ?? 0) > tolerance;
+/** Two reps pass a checkpoint about this fraction of the lift apart, since their ends are vague. */
+const PROGRESS_ERROR = 0.06;
+
+/** By checkpoint: `tolerance`, plus what the typical value changes within the error of progress. */
+export function computeThresholds(
+  checkpoints: readonly { liftedFraction: number; reference: number }[],
+  tolerance: number,
+): number[] {
+  return checkpoints.map(({ liftedFraction, reference }, index) => {
+    const previous = checkpoints[index - 1];
+    if (!previous) return tolerance;
+    const slope = (reference - previous.reference) / (liftedFraction - previous.liftedFraction);
+    return tolerance + (Math.abs(slope) || 0) * PROGRESS_ERROR;
+  });
+}
+
+/** One rep's excesses by checkpoint, with 0 unless it and a neighbor are beyond their thresholds. */
+export function keepSustainedExcesses(
+  excesses: readonly number[],
+  thresholds: readonly number[],
+): number[] {
+  const isBeyond = (index: number): boolean => (excesses[index] ?? 0) > (thresholds[index] ?? 0);
   return excesses.map((excess, index) => {
     const isConfirmed = excesses.length === 1 || isBeyond(index - 1) || isBeyond(index + 1);
     return isBeyond(index) && isConfirmed ? excess : 0;
@@ -44,17 +63,18 @@ export function selectCheckpoint(
     return { liftedFraction: checkpoint.liftedFraction, readings, reference, excesses };
   });
 
+  const thresholds = computeThresholds(checkpoints, tolerance);
   const sustainedByRep = (checkpoints[0]?.readings ?? []).map((_, repIndex) =>
     keepSustainedExcesses(
       checkpoints.map(({ excesses }) => excesses[repIndex] ?? 0),
-      tolerance,
+      thresholds,
     ),
   );
   const ranked = checkpoints.map((checkpoint, index) => ({
     ...checkpoint,
     excess: Math.max(...sustainedByRep.map((excesses) => excesses[index] ?? 0)),
   }));
-  const deviating = ranked.filter(({ excess }) => excess > tolerance);
+  const deviating = ranked.filter(({ excess }) => excess > 0);
   const largestExcess = Math.max(...deviating.map(({ excess }) => excess));
   return (
     // Of about equal differences the earliest, which is where the fault began.

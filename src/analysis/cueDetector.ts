@@ -4,16 +4,17 @@ import { getRowCue } from '../exercises/labels';
 import { getMeasurement } from '../exercises/measurements';
 import { getVisibleRows, type VisibleRow } from '../exercises/visibility';
 
-import { keepSustainedExcesses } from './checkpoints';
+import { computeThresholds, keepSustainedExcesses } from './checkpoints';
 import {
   createCueTarget,
   getFilmingPosition,
   scaleLengths,
+  scaleTracking,
   selectCueReference,
   type CueTarget,
 } from './cueReference';
-import { getProgress, type Cycle } from './cycle';
-import { getStance, isExerciseCycle, isSameStance } from './cycleChecks';
+import type { Cycle } from './cycle';
+import { isExerciseCycle } from './cycleChecks';
 import { getRowAllowanceDeg } from './femurTibia';
 import { findMaximum } from './lists';
 import type { LiveOptions } from './liveAnalyzer';
@@ -24,6 +25,7 @@ import { createMeasuringContext, type MeasuringContext } from './measuringContex
 import { POSE_READERS } from './poseReaders';
 import { computeExcess } from './ranking';
 import type { Cue } from './setReport';
+import { getStance, isSameStance } from './stance';
 import { isTrustedPose, measureJitter } from './trackingQuality';
 
 export interface CueDetector {
@@ -36,8 +38,6 @@ export interface CueDetector {
 interface Comparison {
   context: MeasuringContext;
   targets: readonly CueTarget[];
-  /** Multiplies each tolerance. */
-  margin: number;
 }
 
 const MAX_CUE_DELAY_MS = 500;
@@ -46,11 +46,11 @@ const MAX_CUE_DELAY_MS = 500;
 const OPENING_REP_COUNT = 4;
 
 /**
- * By number of opening reps. A cue cannot be taken back, and a reference from few reps is itself
+ * Multiplies the tolerance, by the number of reps in the reference. A cue cannot be taken back, and a reference from few reps is itself
  * uncertain, so a cue needs a larger difference than a flag.
  */
-const OPENING_MARGINS = [1.75, 1.4];
-const DEFAULT_MARGIN = 1.25;
+const FEW_REP_MARGINS = [1.6, 1.3];
+const DEFAULT_MARGIN = 1.2;
 
 /** A position is measured when the lifter leaves it, which is certain beyond this progress. */
 const POSITION_RANGE = 0.25;
@@ -72,18 +72,17 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
       return {
         context: createMeasuringContext(exercise, cameraAngle, cycles, calibration),
         targets: reference.targets,
-        margin: DEFAULT_MARGIN,
       };
     }
     const targets = (repCount > 0 ? measurePoseRows(context, cameraAngle, cycles, null) : [])
       .filter((row) => row.state === 'measured')
       .map((row) => createCueTarget(row, size));
-    return { context, targets, margin: OPENING_MARGINS[repCount - 1] ?? DEFAULT_MARGIN };
+    return { context, targets };
   }
 
   /** In tolerances; 0 unless the row has just been measured beyond its tolerance. */
   function measureDeviation(
-    { context, targets, margin }: Comparison,
+    { context, targets }: Comparison,
     row: VisibleRow,
     attempt: LiveAttempt,
     timeMs: number,
@@ -98,8 +97,8 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
     const excesses = readings.map((reading, index) => {
       const expected = target.checkpoints[index];
       if (!reading || !expected) return 0;
-      const boneLengths = expected.boneLengths.map((length) => length * size.height);
-      if (!isTrustedPose(row, reading.pose, boneLengths)) return 0;
+      if (!isTrustedPose(row, reading.pose, scaleTracking(expected.tracking, size.height)))
+        return 0;
       return computeExcess(
         reading.value,
         expected.value,
@@ -109,8 +108,16 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
 
     const defaultTolerance = getMeasurement(row.measurementId).tolerance;
     const allowanceDeg = getRowAllowanceDeg(exercise, row, femurTibiaRatio);
+    const margin = FEW_REP_MARGINS[target.repCount - 1] ?? DEFAULT_MARGIN;
     const tolerance = Math.max(target.tolerance, defaultTolerance + allowanceDeg) * margin;
-    const recentExcesses = keepSustainedExcesses(excesses, tolerance).filter((excess, index) => {
+    const thresholds = computeThresholds(
+      getCheckpoints(row.phase).map((liftedFraction, index) => ({
+        liftedFraction,
+        reference: target.checkpoints[index]?.value ?? NaN,
+      })),
+      tolerance,
+    );
+    const recentExcesses = keepSustainedExcesses(excesses, thresholds).filter((excess, index) => {
       const reading = readings[index];
       if (!reading || excess === 0) return false;
       return timeMs - getMeasuredMs(row, cycle, reading, index) <= MAX_CUE_DELAY_MS;
@@ -163,9 +170,10 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
   };
 }
 
+/** A whole-rep row waits for the turn, since putting the weight down looks like a rep until then. */
 function hasReachedPhase(exercise: Exercise, { phase }: VisibleRow, attempt: LiveAttempt): boolean {
-  if (attempt.hasTurned || phase === 'start' || phase === 'rep') return true;
-  return phase !== 'turnaround' && exercise.firstPhase === 'concentric';
+  if (attempt.hasTurned || phase === 'start') return true;
+  return phase !== 'turnaround' && phase !== 'rep' && exercise.firstPhase === 'concentric';
 }
 
 function getMeasuredMs(
@@ -174,12 +182,13 @@ function getMeasuredMs(
   { pose, origin }: Reading,
   checkpointIndex: number,
 ): number {
-  if (phase === 'rep' || checkpointIndex > 0) return Math.max(pose.timeMs, origin?.timeMs ?? 0);
-  const positionProgress = pose.timeMs === cycle.start.timeMs ? 0 : 1;
+  if (checkpointIndex > 0) return pose.timeMs;
+  const isAtStart = phase !== 'rep' && pose.timeMs === cycle.start.timeMs;
+  const position = isAtStart ? cycle.start : cycle.turnaround;
   const departure = cycle.samples.find(
     (sample) =>
-      sample.timeMs > pose.timeMs &&
-      Math.abs(getProgress(cycle, sample) - positionProgress) > POSITION_RANGE,
+      sample.timeMs > position.timeMs &&
+      Math.abs(sample.signal - position.signal) > cycle.amplitude * POSITION_RANGE,
   );
-  return (departure ?? cycle.end).timeMs;
+  return Math.max((departure ?? cycle.end).timeMs, pose.timeMs, origin?.timeMs ?? 0);
 }

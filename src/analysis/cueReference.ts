@@ -2,7 +2,6 @@ import { getExercise } from '../exercises/catalog';
 import type { FilmingSetup, Metric } from '../exercises/identifiers';
 import type { FrameSize, PoseSequence } from '../pose/poseSequence';
 import type { SegmentLengths } from './bodyView';
-import { computeMedianStance } from './cycleChecks';
 import { detectReps } from './detectReps';
 import { findMaximum } from './lists';
 import {
@@ -14,16 +13,19 @@ import { hasEnoughValues, measurePoseRows, type MeasuredRow } from './measureSet
 import { POSE_READERS } from './poseReaders';
 import { sampleSequence } from './poseSampler';
 import { computeReference, rankReps } from './ranking';
+import { computeMedianStance } from './stance';
 import { computeMean } from './statistics';
-import { computeTypicalBoneLengths } from './trackingQuality';
+import { computeTypicalTracking, type TypicalTracking } from './trackingQuality';
 
 /** What the live cue compares one row with. */
 export interface CueTarget {
   metric: Metric;
   /** One per checkpoint of the row; null where too few reps were measured. */
-  checkpoints: ({ value: number; boneLengths: number[] } | null)[];
+  checkpoints: ({ value: number; tracking: TypicalTracking } | null)[];
   /** Widened by tracking noise, and without the femur allowance. */
   tolerance: number;
+  /** How many reps the values come from. */
+  repCount: number;
 }
 
 /** Where a set was filmed from. Distances are in frame heights. */
@@ -88,12 +90,19 @@ export function createCueTarget(row: MeasuredRow, size: FrameSize): CueTarget {
               values,
               faultDirection: isUnsigned ? 'either' : row.faultDirection,
             }),
-      boneLengths: computeTypicalBoneLengths(row.definition, poses).map(
-        (length) => length / size.height,
-      ),
+      tracking: scaleTracking(computeTypicalTracking(row.definition, poses), 1 / size.height),
     };
   });
-  return { metric: row.metric, checkpoints, tolerance: row.tolerance };
+  return {
+    metric: row.metric,
+    checkpoints,
+    tolerance: row.tolerance,
+    repCount: row.values.filter((value) => value !== null).length,
+  };
+}
+
+export function scaleTracking(tracking: TypicalTracking, factor: number): TypicalTracking {
+  return { ...tracking, boneLengths: tracking.boneLengths.map((length) => length * factor) };
 }
 
 export function scaleLengths(lengths: SegmentLengths, factor: number): SegmentLengths {

@@ -12,6 +12,10 @@ export interface Cycle {
   /** Travel of the signal between the start position and the turnaround, in pixels. */
   amplitude: number;
   bounds: CycleBounds;
+  /** Whether the recording, or the tracking, began after the lifter had left the start position. */
+  isStartMissing: boolean;
+  /** Whether it ended before the lifter had reached the turnaround. */
+  isTurnaroundMissing: boolean;
   /** True for a rep that was counted by the set's rhythm, and whose poses cannot be trusted. */
   isMistracked?: boolean;
 }
@@ -37,10 +41,16 @@ const REST_FRACTION = 0.02;
 const REST_WINDOW_MS = 300;
 
 /** A walk-in or a kick-up can start far beyond the start position; this much of it is kept. */
-const MAX_OVERSHOOT_FRACTION = 0.15;
+const MAX_OVERSHOOT_FRACTION = 0.05;
 
 /** Samples within this fraction of the amplitude of an end count as being at that end. */
 const PLATEAU_FRACTION = 0.04;
+
+/** An end of the movement can hide in a longer gap between samples. */
+const MAX_GAP_MS = 450;
+
+/** Of the top speed. Faster than this, the lifter was still on the way. */
+const MAX_END_SPEED = 0.2;
 
 export function createCycle(
   samples: readonly Sample[],
@@ -55,24 +65,42 @@ export function createCycle(
     samples,
     peakIndex,
     valleyBefore ?? peak,
-    bounds.isAfterRep ? rise : Math.min(rise, Math.max(fall, typicalAmplitude)),
+    bounds.isAfterRep ? rise : Math.min(rise, Math.max(fall, typicalAmplitude) || rise),
   );
   const endIndex = findRestIndex(
     samples,
     peakIndex,
     valleyAfter ?? peak,
-    bounds.isBeforeRep ? fall : Math.min(fall, Math.max(rise, typicalAmplitude)),
+    bounds.isBeforeRep ? fall : Math.min(fall, Math.max(rise, typicalAmplitude) || fall),
   );
   const start = getItem(samples, startIndex);
   const end = getItem(samples, endIndex);
+  const cycleSamples = samples.slice(startIndex, endIndex + 1);
+  // The last sample before a gap is not filtered, so an extreme beside it counts as well.
+  const isAtGap = (index: number, step: number): boolean =>
+    Math.abs((samples[index + 2 * step]?.timeMs ?? Infinity) - getItem(samples, index).timeMs) >
+    MAX_GAP_MS;
   return {
     start,
     turnaround: peak,
     end,
-    samples: samples.slice(startIndex, endIndex + 1),
+    samples: cycleSamples,
     amplitude: peak.signal - (valleyBefore ? start : end).signal,
     bounds,
+    isStartMissing:
+      isAtGap(startIndex, -1) && getRelativeSpeed(cycleSamples, 'first') > MAX_END_SPEED,
+    isTurnaroundMissing:
+      isAtGap(peakIndex, 1) &&
+      getRelativeSpeed(samples.slice(startIndex, peakIndex + 1), 'last') > MAX_END_SPEED,
   };
+}
+
+/** How fast the signal rises at one end of `samples`, as a fraction of its top speed. */
+export function getRelativeSpeed(samples: readonly Sample[], end: 'first' | 'last'): number {
+  const steps = samples
+    .slice(2)
+    .map((sample, index) => sample.signal - getItem(samples, index).signal);
+  return (steps[end === 'first' ? 0 : steps.length - 1] ?? 0) / Math.max(...steps) || 0;
 }
 
 /** Follows the signal from the peak toward `valley`, and stops where it levels off. */
@@ -127,8 +155,9 @@ export function getPhaseSamples(exercise: Exercise, cycle: Cycle, phase: Phase):
     case 'rep':
       return cycle.samples;
     case 'start':
-      return hasOutboundHalf(cycle) ? [cycle.start] : [];
+      return hasOutboundHalf(cycle) && !cycle.isStartMissing ? [cycle.start] : [];
     case 'turnaround':
+      if (cycle.isTurnaroundMissing) return [];
       return cycle.samples.filter((sample) => getProgress(cycle, sample) >= 1 - PLATEAU_FRACTION);
     case 'concentric':
       return sliceSpan(cycle.samples, getHalfSpan(exercise, cycle, 'concentric'));

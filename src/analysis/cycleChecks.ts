@@ -3,17 +3,8 @@ import { MIN_CONFIDENCE, type Point } from './bodyPose';
 import { getBaseSample, getProgress, type Cycle } from './cycle';
 import { computeDistance, getMidpoint } from './geometry';
 import type { Sample } from './poseSampler';
-import { computeMedian } from './statistics';
-
-/** Where the lifter is and how the trunk points. Distances are in pixels. */
-export interface Stance {
-  hipX: number;
-  hipY: number;
-  trunkX: number;
-  trunkY: number;
-  scale: number;
-  shinLength: number;
-}
+import { getStance, isSameSize } from './stance';
+import { computeMedian, computeMedianOfThree } from './statistics';
 
 /** The middle of a cycle is judged, since its ends can run into a walk-in or a walk-out. */
 const CORE_PROGRESS = 0.35;
@@ -40,65 +31,11 @@ const TRUNK_RISE_RANGES: Record<Posture, { from: number; to: number }> = {
 /** Least height of the hands over the shoulders with the arms extended in a press or a pull. */
 const MIN_HAND_RISE = 0.2;
 
-/** How far the hips may be from where they were in the set's other reps. */
-const MAX_STANCE_SHIFT = 1.2;
+/** How far the knees are ahead of the hips on a rowing seat, at the least. */
+const MIN_KNEE_REACH = 0.2;
 
-/** Equals a trunk turned by 47°, about twice the largest fault. */
-const MAX_TRUNK_SHIFT = 0.8;
-
-/** Two steps toward a camera that is 3 m away change the body's size by more than this ratio. */
-const MAX_SCALE_RATIO = 1.35;
-
-export function getStance(sample: Sample): Stance {
-  const hip = getMidpoint(sample, 'hip');
-  const shoulder = getMidpoint(sample, 'shoulder');
-  const { scale, left, right } = sample;
-  const shinLength = Math.max(
-    computeDistance(left.knee, left.ankle),
-    computeDistance(right.knee, right.ankle),
-  );
-  return {
-    hipX: hip.x,
-    hipY: hip.y,
-    trunkX: shoulder.x - hip.x,
-    trunkY: shoulder.y - hip.y,
-    scale,
-    shinLength,
-  };
-}
-
-export function computeMedianStance(samples: readonly Sample[]): Stance {
-  const stances = samples.map(getStance);
-  const getMedian = (key: keyof Stance): number =>
-    computeMedian(stances.map((stance) => stance[key]));
-  return {
-    hipX: getMedian('hipX'),
-    hipY: getMedian('hipY'),
-    trunkX: getMedian('trunkX'),
-    trunkY: getMedian('trunkY'),
-    scale: getMedian('scale'),
-    shinLength: getMedian('shinLength'),
-  };
-}
-
-export function isSameStance(stance: Stance, typical: Stance): boolean {
-  const hipShift = Math.hypot(stance.hipX - typical.hipX, stance.hipY - typical.hipY);
-  const trunkShift = Math.hypot(stance.trunkX - typical.trunkX, stance.trunkY - typical.trunkY);
-  return (
-    hipShift <= typical.scale * MAX_STANCE_SHIFT &&
-    trunkShift <= typical.scale * MAX_TRUNK_SHIFT &&
-    isSameSize(stance, typical)
-  );
-}
-
-/** A lean foreshortens the trunk alone, and a change of distance scales the shins as well. */
-function isSameSize(first: Stance, second: Stance): boolean {
-  const ratios = [first.scale / second.scale, first.shinLength / second.shinLength];
-  return !(
-    ratios.every((ratio) => ratio > MAX_SCALE_RATIO) ||
-    ratios.every((ratio) => ratio < 1 / MAX_SCALE_RATIO)
-  );
-}
+/** Share of a frame-relative signal's travel that must remain when it is taken from the anchor. */
+const MIN_RELATIVE_TRAVEL = 0.35;
 
 /** False for a cycle of the signal that walking, sitting down or mounting equipment produced. */
 export function isExerciseCycle(exercise: Exercise, cycle: Cycle): boolean {
@@ -145,6 +82,8 @@ function hasExercisePosture(exercise: Exercise, cycle: Cycle, scale: number): bo
   const { from, to } = TRUNK_RISE_RANGES[posture];
   if (trunkRise < from || trunkRise > to) return false;
 
+  if (signal.direction === 'backward' && !hasLegsAhead(cycle, scale)) return false;
+
   const signalParts = [signal.bodyPart, signal.origin];
   const isOverhead = signalParts.includes('wrist') && signalParts.includes('shoulder');
   return (
@@ -157,15 +96,29 @@ function hasExercisePosture(exercise: Exercise, cycle: Cycle, scale: number): bo
   );
 }
 
-/** Share of a frame-relative signal's travel that must remain when it is taken from the anchor. */
-const MIN_RELATIVE_TRAVEL = 0.35;
+/** The legs give a horizontal pull its direction, which a lifter on foot does not have. */
+function hasLegsAhead({ samples }: Cycle, scale: number): boolean {
+  const reaches = samples.map(
+    (sample) => getMidpoint(sample, 'knee').x - getMidpoint(sample, 'hip').x,
+  );
+  return Math.abs(computeMedian(reaches)) >= scale * MIN_KNEE_REACH;
+}
 
-/** A moving camera or a walk shifts the whole body; a rep moves it relative to its anchor. */
+/**
+ * A moving camera shifts the whole body, and a walk scales it. A rep changes its shape: the signal's
+ * keypoint moves relative to the anchor, by more than the body's size explains.
+ */
 function hasJointMovement({ signal, anchor }: Exercise, cycle: Cycle): boolean {
   if (signal.origin) return true;
   const getHeight = (sample: Sample): number =>
     getMidpoint(sample, signal.bodyPart).y - getMidpoint(sample, anchor).y;
-
-  const rise = getHeight(cycle.turnaround) - getHeight(getBaseSample(cycle));
+  const base = getBaseSample(cycle);
+  const [baseStance, turnaroundStance] = [getStance(base), getStance(cycle.turnaround)];
+  const zoom = computeMedianOfThree(
+    1,
+    turnaroundStance.scale / baseStance.scale,
+    turnaroundStance.shinLength / baseStance.shinLength,
+  );
+  const rise = getHeight(cycle.turnaround) - getHeight(base) * zoom;
   return (signal.direction === 'up' ? rise : -rise) >= cycle.amplitude * MIN_RELATIVE_TRAVEL;
 }

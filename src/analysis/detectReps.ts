@@ -4,6 +4,7 @@ import type { FilmingSetup } from '../exercises/identifiers';
 import type { PoseSequence } from '../pose/poseSequence';
 import {
   createCycle,
+  getRelativeSpeed,
   hasOutboundHalf,
   hasReturned,
   MIN_RETURN_FRACTION,
@@ -11,11 +12,11 @@ import {
   type CycleBounds,
 } from './cycle';
 import { isExerciseCycle } from './cycleChecks';
-import { getItem, sliceSpan } from './lists';
+import { sliceSpan } from './lists';
 import { sampleSequence, type Sample } from './poseSampler';
-import { addMistrackedReps, removeOtherStances } from './setMembership';
+import { addMistrackedReps, removeSetupCycles } from './setMembership';
 import { measureSignalNoise, smoothNoisySignal } from './signalNoise';
-import { computeMedian, computeSum } from './statistics';
+import { computeMedian, computePercentile, computeSum } from './statistics';
 import { findTurningPoints } from './turningPoints';
 
 export interface RepDetection {
@@ -37,8 +38,8 @@ const MIN_REP_DURATION_MS = 400;
 /** A half cycle at an end of the recording counts only when it is about as long as the others. */
 const MIN_HALF_CYCLE_FRACTION = 0.7;
 
-/** Of the lift's top speed. Faster than this, the turnaround was still to come. */
-const MAX_FINAL_SPEED_FRACTION = 0.5;
+/** Of the lift's top speed. A smooth lift is slower than this in its last 15%. */
+const MAX_FINAL_SPEED_FRACTION = 0.7;
 
 export function getMinimumTravel(scale: number, typicalAmplitude: number): number {
   return Math.max(scale * MIN_SCALE_FRACTION, typicalAmplitude * MIN_AMPLITUDE_FRACTION);
@@ -54,19 +55,17 @@ export function detectReps(rawSamples: readonly Sample[], exercise: Exercise): R
   const scale = computeMedian(rawSamples.map((sample) => sample.scale));
   const samples = smoothNoisySignal(rawSamples, scale);
   const keepExerciseCycles = (cycles: readonly Cycle[]): Cycle[] =>
-    removeOtherStances(cycles.filter((cycle) => isExerciseCycle(exercise, cycle)));
+    removeSetupCycles(
+      exercise,
+      cycles.filter((cycle) => isExerciseCycle(exercise, cycle)),
+    );
   const typicalAmplitude = computeTypicalAmplitude(
+    samples,
     keepExerciseCycles(findCycles(samples, scale, 0).filter(hasOutboundHalf)),
   );
   const candidates = findCycles(samples, scale, typicalAmplitude);
-  const cycles = addMistrackedReps(candidates, keepExerciseCycles(candidates)).map(
-    ({ bounds, isMistracked }, index, kept) => {
-      const isAfterRep = kept[index - 1]?.bounds.valleyAfter === bounds.valleyBefore;
-      const isBeforeRep = kept[index + 1]?.bounds.valleyBefore === bounds.valleyAfter;
-      const cycle = createCycle(samples, { ...bounds, isAfterRep, isBeforeRep }, typicalAmplitude);
-      return { ...cycle, isMistracked };
-    },
-  );
+  const members = addMistrackedReps(candidates, keepExerciseCycles(candidates));
+  const cycles = refitCycles(samples, members, typicalAmplitude);
   const { reps, unfinishedAttempt } = selectReps(cycles, exercise, typicalAmplitude);
   const noisePercents = reps.map(({ start, end, amplitude }) => {
     const repSamples = sliceSpan(rawSamples, { fromMs: start.timeMs, toMs: end.timeMs });
@@ -75,11 +74,50 @@ export function detectReps(rawSamples: readonly Sample[], exercise: Exercise): R
   return { reps, unfinishedAttempt, noisePercents };
 }
 
-/** The median weighted by amplitude, so that many small jitters do not outvote the reps. */
-function computeTypicalAmplitude(cycles: readonly Cycle[]): number {
-  const amplitudes = cycles.map((cycle) => cycle.amplitude).sort((first, second) => first - second);
-  let remainingWeight = computeSum(amplitudes) / 2;
-  return amplitudes.find((amplitude) => (remainingWeight -= amplitude) <= 0) ?? 0;
+/**
+ * Each cycle counts by its longer side, since a stall splits a rep into two lopsided cycles. The
+ * signal's range bounds that, since the longer side of a first or last rep can be a walk.
+ */
+function computeTypicalAmplitude(samples: readonly Sample[], cycles: readonly Cycle[]): number {
+  const travels = cycles
+    .map(({ bounds: { valleyBefore, peak, valleyAfter } }) => {
+      return peak.signal - Math.min((valleyBefore ?? peak).signal, (valleyAfter ?? peak).signal);
+    })
+    .sort((first, second) => first - second);
+  // The median is weighted by travel, so that many small jitters do not outvote the reps.
+  let remainingWeight = computeSum(travels) / 2;
+  const medianTravel = travels.find((travel) => (remainingWeight -= travel) <= 0) ?? 0;
+  const first = cycles[0];
+  const last = cycles[cycles.length - 1];
+  if (!first || !last) return 0;
+  const span = { fromMs: first.start.timeMs, toMs: last.end.timeMs };
+  const signals = sliceSpan(samples, span).map((sample) => sample.signal);
+  return Math.min(
+    medianTravel,
+    computePercentile(signals, 0.98) - computePercentile(signals, 0.02),
+  );
+}
+
+/** Now that the reps are known, an end that faces no other rep stops at the level of those that do. */
+function refitCycles(
+  samples: readonly Sample[],
+  cycles: readonly Cycle[],
+  typicalAmplitude: number,
+): Cycle[] {
+  const sharedValleys = cycles.map(({ bounds: { valleyAfter } }, index) =>
+    cycles[index + 1]?.bounds.valleyBefore === valleyAfter ? valleyAfter : null,
+  );
+  return cycles.map(({ bounds, isMistracked }, index) => {
+    const nearbyLevels = sharedValleys
+      .slice(Math.max(0, index - 2), index + 2)
+      .flatMap((valley) => valley?.signal ?? []);
+    const expectedAmplitude =
+      nearbyLevels.length > 0 ? bounds.peak.signal - Math.min(...nearbyLevels) : typicalAmplitude;
+    const isAfterRep = Boolean(sharedValleys[index - 1]);
+    const isBeforeRep = Boolean(sharedValleys[index]);
+    const cycle = createCycle(samples, { ...bounds, isAfterRep, isBeforeRep }, expectedAmplitude);
+    return { ...cycle, isMistracked };
+  });
 }
 
 function findCycles(samples: readonly Sample[], scale: number, typicalAmplitude: number): Cycle[] {
@@ -131,12 +169,8 @@ function mergeDoublePeaks(
 }
 
 /** False when the recording ended in the middle of the lift. */
-function hasSlowedDown({ samples, turnaround, end }: Cycle): boolean {
-  const steps = samples
-    .slice(2)
-    .map((sample, index) => sample.signal - getItem(samples, index).signal);
-  const lastStep = steps[steps.length - 1] ?? 0;
-  return end !== turnaround || lastStep <= Math.max(...steps) * MAX_FINAL_SPEED_FRACTION;
+function hasSlowedDown({ samples, isTurnaroundMissing }: Cycle): boolean {
+  return !isTurnaroundMissing || getRelativeSpeed(samples, 'last') <= MAX_FINAL_SPEED_FRACTION;
 }
 
 /** A rep is counted by its concentric phase, at whichever end of the movement the set started. */
@@ -162,7 +196,11 @@ function selectReps(
   if (!firstCycle || !lastAttempt || hasReturned(lastAttempt) || !isFullLength(lastAttempt)) {
     return { reps, unfinishedAttempt: null };
   }
-  const isStartedAtTurnaround = !hasOutboundHalf(firstCycle) && isFullLength(firstCycle);
+  // Dips end with a step down from the bars, which is no attempt.
+  if (exercise.posture === 'hanging') return { reps, unfinishedAttempt: null };
+  // Only a lifter who lies on the floor or a bench can rest at the turnaround before and after a set.
+  const isStartedAtTurnaround =
+    exercise.posture !== 'upright' && !hasOutboundHalf(firstCycle) && isFullLength(firstCycle);
   return isStartedAtTurnaround
     ? { reps: [firstCycle, ...reps], unfinishedAttempt: null }
     : { reps, unfinishedAttempt: lastAttempt };

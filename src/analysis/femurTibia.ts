@@ -10,6 +10,9 @@ export const MIN_FEMUR_SAMPLE_COUNT = 3;
 const ALLOWANCE_DEG_PER_RATIO = 20;
 const MAX_ALLOWANCE_DEG = 8;
 
+/** A ratio outside this is a misplaced keypoint. */
+const HUMAN_RATIO_RANGE = { from: 0.7, to: 1.6 };
+
 /** The mean of the sets' samples, or null until there are enough of them. */
 export function getUsableFemurTibiaRatio(samples: readonly number[]): number | null {
   return samples.length >= MIN_FEMUR_SAMPLE_COUNT ? computeMean(samples) : null;
@@ -39,7 +42,8 @@ export function measureFemurTibiaSample(
   const ratios = reps
     .flatMap(({ start, end }) => [start.left, start.right, end.left, end.right])
     .filter(isLegTracked)
-    .map(({ hip, knee, ankle }) => computeDistance(hip, knee) / computeDistance(knee, ankle));
+    .map(({ hip, knee, ankle }) => computeDistance(hip, knee) / computeDistance(knee, ankle))
+    .filter((ratio) => ratio >= HUMAN_RATIO_RANGE.from && ratio <= HUMAN_RATIO_RANGE.to);
   return ratios.length > 0 ? Math.round(computeMedian(ratios) * 1000) / 1000 : null;
 }
 

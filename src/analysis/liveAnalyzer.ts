@@ -23,10 +23,6 @@ export interface LiveAnalyzer {
   isSetFinished(): boolean;
 }
 
-/** One movement can be the setup, so a set is not ended by what follows it until it is this old. */
-const MIN_CERTAIN_REP_COUNT = 2;
-const SINGLE_REP_TIMEOUT_MS = 20_000;
-
 export function createLiveAnalyzer(options: LiveOptions): LiveAnalyzer {
   const exercise = getExercise(options.exerciseId);
   const repTracker = createLiveRepTracker(exercise);
@@ -39,26 +35,18 @@ export function createLiveAnalyzer(options: LiveOptions): LiveAnalyzer {
   const sampler = createPoseSampler(exercise, options.size, (sample) => {
     const rep = repTracker.addSample(sample);
     endDetector.addSample(sample);
-    if (rep) endDetector.addRep(rep);
+    if (rep) endDetector.addRep(rep, repTracker.getRepCount());
     if (cue) return;
     if (rep) cueDetector.addRep();
     cue = cueDetector.findCue(frameMs);
   });
-
-  function isCertainSet(): boolean {
-    const firstRepEndMs = repTracker.getRecentReps()[0]?.end.timeMs ?? Infinity;
-    return (
-      repTracker.getRepCount() >= MIN_CERTAIN_REP_COUNT ||
-      frameMs - firstRepEndMs >= SINGLE_REP_TIMEOUT_MS
-    );
-  }
 
   return {
     addFrame(frame) {
       const previousCue = cue;
       frameMs = frame.t;
       sampler.addFrame(frame);
-      isFinished ||= endDetector.isFinished(frameMs) && isCertainSet();
+      isFinished ||= endDetector.isFinished(frameMs);
       return previousCue ? null : cue;
     },
     getRepCount: repTracker.getRepCount,

@@ -1,8 +1,9 @@
 import type { Exercise } from '../exercises/exercise';
 import { createCycle, MIN_RETURN_FRACTION, type Cycle } from './cycle';
-import { getStance, isExerciseCycle, isSameStance } from './cycleChecks';
+import { isExerciseCycle } from './cycleChecks';
 import { getMinimumTravel, isRepSized, MIN_REP_PERIOD_MS } from './detectReps';
 import type { Sample } from './poseSampler';
+import { getStance, isSameStance } from './stance';
 import { computeMedian } from './statistics';
 import { createTurningState, updateTurningState, type TurningState } from './turningPoints';
 

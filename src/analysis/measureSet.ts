@@ -11,7 +11,7 @@ import { getCheckpoints, measureCheckpoint, type Reading } from './measureRow';
 import type { MeasuringContext } from './measuringContext';
 import { computeMedian } from './statistics';
 import {
-  computeTypicalBoneLengths,
+  computeTypicalTracking,
   getPhasePoses,
   isTrustedPose,
   measureConfidence,
@@ -46,11 +46,13 @@ export interface UnmeasuredRow {
 /** On real footage, the values of alike reps stay within about this many times their jitter. */
 const TOLERANCE_PER_JITTER = 4;
 
-/** With fewer of its reps measured, an OK would say too little about the set. */
-const MIN_MEASURED_FRACTION = 0.75;
+/** With more of its reps left out, and more than one, an OK would say too little about the set. */
+const MAX_UNMEASURED_FRACTION = 0.25;
 
 export function hasEnoughValues(values: readonly unknown[]): boolean {
-  return values.filter((value) => value !== null).length >= values.length * MIN_MEASURED_FRACTION;
+  const missingCount = values.filter((value) => value === null).length;
+  const maxMissingCount = Math.max(1, values.length * MAX_UNMEASURED_FRACTION);
+  return missingCount < values.length && missingCount <= maxMissingCount;
 }
 
 /** Measures every pose row that cameraAngle shows. */
@@ -127,8 +129,8 @@ export function isSteadyRep(jitter: number, defaultTolerance: number): boolean {
 
 function keepTrusted(row: VisibleRow, readings: readonly (Reading | null)[]): (Reading | null)[] {
   const poses = readings.flatMap((reading) => reading?.pose ?? []);
-  const boneLengths = computeTypicalBoneLengths(row, poses);
+  const typical = computeTypicalTracking(row, poses);
   return readings.map((reading) =>
-    reading && isTrustedPose(row, reading.pose, boneLengths) ? reading : null,
+    reading && isTrustedPose(row, reading.pose, typical) ? reading : null,
   );
 }

@@ -2,6 +2,7 @@ import type { Exercise } from '../exercises/exercise';
 import { getHalfSpan, type Cycle } from './cycle';
 import { getItem, sliceSpan, type TimeSpan } from './lists';
 import type { Sample } from './poseSampler';
+import { computeSum } from './statistics';
 
 /** The slow first and last tenth of a lowering are left out, since their ends are vague. */
 const UNTIMED_MARGIN = 0.1;
@@ -12,12 +13,23 @@ const MAX_MIDDLE_HALF_RATIO = 1.9;
 /** A lowering that covers less of the rep's amplitude than this is incomplete. */
 const MIN_LOWERED_FRACTION = 0.75;
 
-/** When the rep covered the middle 80% of its lowering; null when the lowering is incomplete. */
+/** A lowering that goes back up by this much was interrupted, or mistracked. */
+const MAX_REVERSAL_FRACTION = 0.3;
+
+/** When the rep covered the middle 80% of its lowering; null unless that was one whole movement. */
 export function measureLowering(exercise: Exercise, cycle: Cycle): TimeSpan | null {
+  const isStartNeeded = exercise.firstPhase === 'eccentric';
+  if (cycle.isTurnaroundMissing || (isStartNeeded && cycle.isStartMissing)) return null;
   const samples = sliceSpan(cycle.samples, getHalfSpan(exercise, cycle, 'eccentric'));
   const firstSignal = getItem(samples, 0).signal;
   const travel = getItem(samples, samples.length - 1).signal - firstSignal;
   if (Math.abs(travel) < cycle.amplitude * MIN_LOWERED_FRACTION) return null;
+
+  const steps = samples
+    .slice(1)
+    .map((sample, index) => sample.signal - getItem(samples, index).signal);
+  const reversal = (computeSum(steps.map(Math.abs)) - Math.abs(travel)) / 2;
+  if (reversal > Math.abs(travel) * MAX_REVERSAL_FRACTION) return null;
 
   const getFraction = (sample: Sample): number => (sample.signal - firstSignal) / travel;
   const getCrossingMs = (index: number, fraction: number): number => {

@@ -15,6 +15,8 @@ import {
   formatUntrackedReason,
   getPhaseLabel,
   joinFinding,
+  joinNotes,
+  NEAR_TYPICAL_NOTE,
 } from './rowText';
 import type { MetricResult } from './setReport';
 
@@ -91,9 +93,10 @@ export function createPoseResult(
     note: formatNote(row, measurementId),
   };
   if (!comparison) {
-    const value = row.values[0] ?? 0;
-    const text = formatSingleValueText(measurementId, phaseLabel.wording, value);
-    return { ...result, state: 'notCompared', bestValue: value, bestRepIndex: 0, text, note: null };
+    const bestRepIndex = row.values.findIndex((value) => value !== null);
+    const bestValue = row.values[bestRepIndex] ?? 0;
+    const text = formatSingleValueText(measurementId, phaseLabel.wording, bestValue);
+    return { ...result, state: 'notCompared', bestValue, bestRepIndex, text };
   }
 
   const { reference, ...pair } = comparison;
@@ -102,7 +105,11 @@ export function createPoseResult(
   const excess = Math.min(getExcess(bestValue), getExcess(roundValue(reference, result.unit)));
   if (excess <= row.tolerance) {
     const text = formatMatchText(measurementId, phaseLabel.wording);
-    return { ...result, ...pair, state: 'ok', deviation: Math.max(0, excess), text };
+    const note = joinNotes(
+      getExcess(bestValue) > row.tolerance ? NEAR_TYPICAL_NOTE : null,
+      result.note,
+    );
+    return { ...result, ...pair, state: 'ok', deviation: Math.max(0, excess), text, note };
   }
   const finding = createFinding(measurementId, phaseLabel.wording, bestValue, worstValue);
   const deviation = getExcess(bestValue);

@@ -1,5 +1,5 @@
 import type { BodyPart, PoseMeasurementId } from '../exercises/measurements';
-import { MIN_CONFIDENCE, type BodyPose, type Point } from './bodyPose';
+import { MIN_CONFIDENCE, type BodyPose, type Side } from './bodyPose';
 import type { SegmentLengths } from './bodyView';
 import {
   computeBendDeg,
@@ -45,9 +45,15 @@ function computeGap({ left, right, lateralScale }: BodyPose, bodyPart: BodyPart)
   return Math.abs(left[bodyPart].x - right[bodyPart].x) * lateralScale;
 }
 
-/** The model moves a hidden ankle about, so only a tracked one can have moved. */
-function computeTrackedTravel(from: Point, to: Point): number {
-  return Math.min(from.confidence, to.confidence) >= MIN_CONFIDENCE ? computeDistance(from, to) : 0;
+/** An ankle has moved when it is tracked, and has shifted both in the frame and against the hips. */
+function computeAnkleTravel(start: BodyPose, pose: BodyPose, side: Side): number {
+  const from = start[side].ankle;
+  const to = pose[side].ankle;
+  if (Math.min(from.confidence, to.confidence) < MIN_CONFIDENCE) return 0;
+  const hipShiftX = pose.center.hip.x - start.center.hip.x;
+  const hipShiftY = pose.center.hip.y - start.center.hip.y;
+  const relativeTravel = Math.hypot(to.x - from.x - hipShiftX, to.y - from.y - hipShiftY);
+  return Math.min(computeDistance(from, to), relativeTravel);
 }
 
 export const POSE_READERS: Record<PoseMeasurementId, PoseReader> = {
@@ -89,11 +95,11 @@ export const POSE_READERS: Record<PoseMeasurementId, PoseReader> = {
     origin: 'setStart',
   },
   footDisplacement: {
-    read: ({ left, right }, lengths, start) =>
+    read: (pose, lengths, start) =>
       (100 *
         Math.max(
-          computeTrackedTravel(start.left.ankle, left.ankle),
-          computeTrackedTravel(start.right.ankle, right.ankle),
+          computeAnkleTravel(start, pose, 'left'),
+          computeAnkleTravel(start, pose, 'right'),
         )) /
       lengths.shin,
   },

@@ -2,6 +2,7 @@ import type { Exercise } from '../exercises/exercise';
 import type { FrameSize, PoseFrame, PoseSequence } from '../pose/poseSequence';
 import { mapBodyParts, type BodyPoints, type SidedPose } from './bodyPose';
 import { alignSides, createFramePose, type FramePose } from './framePose';
+import { createGlitchDetector } from './glitchDetector';
 import { computeBodyScale, createSignalReader } from './repSignal';
 import { computeMedian, computeMedianOfThree } from './statistics';
 
@@ -38,6 +39,7 @@ export function createPoseSampler(
   const readSignal = createSignalReader(exercise);
   let previous: FramePose | null = null;
   let current: FramePose | null = null;
+  const isGlitch = createGlitchDetector(exercise);
   let dueMs = -Infinity;
 
   function emitSample(next: SidedPose | null): void {
@@ -50,6 +52,7 @@ export function createPoseSampler(
 
   function addFrame({ t, joints }: PoseFrame): void {
     if (!joints || t < dueMs - EARLY_MARGIN_MS) return;
+    if (isGlitch(t, joints)) return;
     // Keeping to the schedule gives 15 samples a second from 20 or 24 frames too.
     const isOnSchedule = t > dueMs && t - dueMs < SAMPLE_INTERVAL_MS * 0.6;
     dueMs = (isOnSchedule ? dueMs : t) + SAMPLE_INTERVAL_MS;

@@ -102,6 +102,13 @@ export function formatUntrackedReason(hiddenBodyPart: BodyPart | null): string {
   return `Your ${label} ${label === 'head' ? 'was' : 'were'} hidden or out of frame.`;
 }
 
+/** For an OK row whose quoted pair is further apart than its tolerance. */
+export const NEAR_TYPICAL_NOTE = 'No rep was that far from your typical one.';
+
+export function joinNotes(...notes: (string | null)[]): string | null {
+  return joinWords(...notes) || null;
+}
+
 export function formatNoiseNote(widening: number, unit: MetricUnit): string | null {
   return widening > 0
     ? `Unsteady tracking adds ${formatValue(widening, unit)} of tolerance.`
@@ -127,13 +134,11 @@ export function formatNote(
 ): string | null {
   const { unit } = getMeasurement(measurementId);
   const repNumbers = row.values.flatMap((value, index) => (value === null ? index + 1 : []));
-  return (
-    joinWords(
-      row.allowanceDeg > 0 ? `Your longer femur adds ${row.allowanceDeg}° of tolerance.` : null,
-      formatNoiseNote(row.noiseWidening, unit),
-      repNumbers.length > 0
-        ? `${repNumbers.length > 1 ? 'Reps' : 'Rep'} ${repNumbers.join(', ')} could not be measured.`
-        : null,
-    ) || null
+  return joinNotes(
+    row.allowanceDeg > 0 ? `Your longer femur adds ${row.allowanceDeg}° of tolerance.` : null,
+    formatNoiseNote(row.noiseWidening, unit),
+    repNumbers.length > 0
+      ? `${repNumbers.length > 1 ? 'Reps' : 'Rep'} ${repNumbers.join(', ')} could not be measured.`
+      : null,
   );
 }

@@ -1,9 +1,10 @@
 import type { Cycle } from './cycle';
-import { getStance, isSameStance, type Stance } from './cycleChecks';
 import type { Sample } from './poseSampler';
+import { getStance, isSameStance, type Stance } from './stance';
 
 export interface SetEndDetector {
-  addRep(rep: Cycle): void;
+  /** repCount starts again at 1 when the earlier movements turned out to be the setup. */
+  addRep(rep: Cycle, repCount: number): void;
   addSample(sample: Sample): void;
   isFinished(timeMs: number): boolean;
 }
@@ -16,6 +17,10 @@ const ABSENCE_TIMEOUT_MS = 6000;
 
 /** Longer than the breaths between the reps of a hard set, or a rest-pause. */
 const IDLE_TIMEOUT_MS = 20_000;
+const SINGLE_REP_TIMEOUT_MS = 30_000;
+
+/** A gap in tracking counts as no more than this toward being away. */
+const MAX_STEP_MS = 250;
 
 /** Signal travel, as a fraction of the last rep's amplitude, that shows the set going on. */
 const ACTIVITY_FRACTION = 0.4;
@@ -29,9 +34,12 @@ export function createSetEndDetector(): SetEndDetector {
   let lastActivity: Sample | null = null;
   let lastSampleMs = 0;
   let awayMs = 0;
+  let isSingleRep = true;
 
   return {
-    addRep(rep) {
+    addRep(rep, repCount) {
+      isSingleRep = repCount === 1;
+      if (isSingleRep) repStances = [];
       repStances = [...repStances, getStance(rep.start), getStance(rep.turnaround)].slice(
         -STANCE_COUNT,
       );
@@ -46,7 +54,7 @@ export function createSetEndDetector(): SetEndDetector {
       if (!lastActivity) return;
       const stance = getStance(sample);
       const isInPosition = repStances.some((repStance) => isSameStance(stance, repStance));
-      awayMs = isInPosition ? 0 : awayMs + Math.min(elapsedMs, AWAY_TIMEOUT_MS / 10);
+      awayMs = isInPosition ? 0 : awayMs + Math.min(elapsedMs, MAX_STEP_MS);
       if (isInPosition && Math.abs(sample.signal - lastActivity.signal) >= activityTravel) {
         lastActivity = sample;
       }
@@ -54,6 +62,8 @@ export function createSetEndDetector(): SetEndDetector {
 
     isFinished(timeMs) {
       if (!lastActivity) return false;
+      // One movement can be the setup, such as picking up dumbbells and carrying them to the bench.
+      if (isSingleRep) return timeMs - lastActivity.timeMs >= SINGLE_REP_TIMEOUT_MS;
       return (
         awayMs >= AWAY_TIMEOUT_MS ||
         timeMs - lastSampleMs >= ABSENCE_TIMEOUT_MS ||

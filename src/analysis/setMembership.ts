@@ -1,6 +1,9 @@
-import { getProgress, hasReturned, type Cycle } from './cycle';
-import { computeMedianStance, getStance, isSameStance } from './cycleChecks';
+import type { Exercise } from '../exercises/exercise';
+import { getProgress, hasOutboundHalf, hasReturned, type Cycle } from './cycle';
+import { computeDistance, getMidpoint } from './geometry';
 import { getItem } from './lists';
+import type { Sample } from './poseSampler';
+import { computeMedianStance, getStance, isSameStance } from './stance';
 import { computeMedian } from './statistics';
 
 /** Each end of the set is compared with this many cycles, so that a drifting camera drops none. */
@@ -10,25 +13,73 @@ const NEIGHBOR_COUNT = 5;
 const MAX_AMPLITUDE_RATIO = 1.6;
 const MAX_DURATION_RATIO = 1.7;
 
-/** Drops cycles at either end that were done elsewhere, such as a crouch at the phone. */
-export function removeOtherStances(cycles: readonly Cycle[]): Cycle[] {
-  const isAtSetStance = (cycle: Cycle, neighbors: readonly Cycle[]): boolean =>
-    neighbors.length < 3 ||
-    isSameStance(
-      getStance(cycle.turnaround),
-      computeMedianStance(neighbors.map((neighbor) => neighbor.turnaround)),
-    );
+/** Of the others' amplitude. A cycle that goes this much further is a reach, not a deep rep. */
+const MAX_OVERREACH_FRACTION = 0.5;
+
+/** In trunk lengths: how far the hands of a lift that never returned may end from the others'. */
+const MAX_HAND_SHIFT = 0.45;
+
+/** In trunk lengths per sample. No hip, shoulder or foot moves this fast, so the tracker jumped. */
+const MIN_JUMP_DISTANCE = 0.4;
+
+/** Drops cycles at either end that are unlike the rest, such as a crouch at the phone. */
+export function removeSetupCycles(exercise: Exercise, cycles: readonly Cycle[]): Cycle[] {
   const kept = [...cycles];
-  while (kept.length > 0 && !isAtSetStance(getItem(kept, 0), kept.slice(0, NEIGHBOR_COUNT))) {
+  while (kept[0] && !isLikeNeighbors(exercise, kept[0], kept.slice(0, NEIGHBOR_COUNT))) {
     kept.shift();
   }
   while (
     kept.length > 0 &&
-    !isAtSetStance(getItem(kept, kept.length - 1), kept.slice(-NEIGHBOR_COUNT))
+    !isLikeNeighbors(exercise, getItem(kept, kept.length - 1), kept.slice(-NEIGHBOR_COUNT))
   ) {
     kept.pop();
   }
   return kept;
+}
+
+/** `neighbors` includes `cycle`. Of two cycles, only one that is incomplete can be the odd one. */
+function isLikeNeighbors(exercise: Exercise, cycle: Cycle, neighbors: readonly Cycle[]): boolean {
+  const others = neighbors.filter((neighbor) => neighbor !== cycle);
+  const isComplete = hasOutboundHalf(cycle) && hasReturned(cycle);
+  const models = neighbors.length >= 3 ? neighbors : isComplete ? [] : others.filter(hasReturned);
+  if (models.length === 0) return true;
+
+  const turnarounds = models.map((model) => model.turnaround);
+  const getShift = (read: (sample: Sample) => number): number =>
+    read(cycle.turnaround) - computeMedian(turnarounds.map(read));
+  const amplitude = computeMedian(models.map((model) => model.amplitude));
+  const overreach = Math.min(
+    getShift((sample) => sample.signal),
+    cycle.amplitude - amplitude,
+  );
+  const [handShiftX = 0, handShiftY = 0] = (['x', 'y'] as const).map((axis) =>
+    getShift(
+      (sample) => getMidpoint(sample, 'wrist')[axis] - getMidpoint(sample, 'shoulder')[axis],
+    ),
+  );
+  // Letting go of a bar or a handle also raises the signal, but leaves the hands elsewhere.
+  const isRelease =
+    exercise.signal.bodyPart === 'wrist' &&
+    !hasReturned(cycle) &&
+    Math.hypot(handShiftX, handShiftY) > cycle.turnaround.scale * MAX_HAND_SHIFT;
+  return (
+    isSameStance(getStance(cycle.turnaround), computeMedianStance(turnarounds)) &&
+    overreach <= amplitude * MAX_OVERREACH_FRACTION &&
+    !isRelease
+  );
+}
+
+function hasTrackingJump({ samples }: Cycle): boolean {
+  return samples.slice(1).some((sample, index) => {
+    const previous = getItem(samples, index);
+    return (['left', 'right'] as const).some((side) =>
+      (['hip', 'shoulder', 'ankle'] as const).some(
+        (bodyPart) =>
+          computeDistance(previous.unfiltered[side][bodyPart], sample.unfiltered[side][bodyPart]) >
+          sample.scale * MIN_JUMP_DISTANCE,
+      ),
+    );
+  });
 }
 
 function getDurationMs({ start, end }: Cycle): number {
@@ -56,7 +107,7 @@ export function addMistrackedReps(
   for (const order of [candidates, [...candidates].reverse()]) {
     order.forEach((cycle, index) => {
       const neighbor = order[index - 1];
-      if (!neighbor || !members.has(neighbor)) return;
+      if (!neighbor || !members.has(neighbor) || members.has(cycle)) return;
       const restMs =
         Math.max(cycle.start.timeMs, neighbor.start.timeMs) -
         Math.min(cycle.end.timeMs, neighbor.end.timeMs);
@@ -65,7 +116,10 @@ export function addMistrackedReps(
         Math.abs(getProgress(cycle, cycle.end)) <= 1 - 1 / MAX_AMPLITUDE_RATIO &&
         isWithinRatio(cycle.amplitude, amplitude, MAX_AMPLITUDE_RATIO) &&
         isWithinRatio(getDurationMs(cycle), durationMs, MAX_DURATION_RATIO);
-      if (isInRhythm) members.add(cycle);
+      const isInterior =
+        accepted.some((rep) => rep.start.timeMs < cycle.start.timeMs) &&
+        accepted.some((rep) => rep.start.timeMs > cycle.start.timeMs);
+      if (isInRhythm && (isInterior || hasTrackingJump(cycle))) members.add(cycle);
     });
   }
   const trusted = new Set(accepted);

@@ -1,13 +1,13 @@
 import type { Exercise } from '../exercises/exercise';
-import { getMeasurement } from '../exercises/measurements';
-import { getBaseSample } from './cycle';
+import { getMeasurement, type BodyPart } from '../exercises/measurements';
+import { getBaseSample, type Cycle } from './cycle';
 import type { RepDetection } from './detectReps';
 import { formatValue, roundValue } from './formatValue';
-import { sliceSpan, type TimeSpan } from './lists';
+import type { TimeSpan } from './lists';
 import { hasEnoughValues } from './measureSet';
 import { measureLowering } from './measureTempo';
 import { createEmptyResult, createUntrackedResult } from './metricResults';
-import type { Sample } from './poseSampler';
+
 import { compareRow, computeReference, type RankedRow } from './ranking';
 import { getSignalConfidence } from './repSignal';
 import {
@@ -16,6 +16,8 @@ import {
   formatNoiseNote,
   formatSingleValueText,
   joinFinding,
+  joinNotes,
+  NEAR_TYPICAL_NOTE,
 } from './rowText';
 import type { MetricResult } from './setReport';
 import { computeMean, computeMedian, computeSampleStandardDeviation } from './statistics';
@@ -23,6 +25,7 @@ import { MIN_REP_CONFIDENCE, widenTolerance } from './trackingQuality';
 
 /** A difference in lowering time must also exceed this, since 25% of a quick rep is a few frames. */
 const MIN_TEMPO_DIFFERENCE_TENTHS = 3;
+const SMALL_DIFFERENCE_NOTE = 'A difference of up to 0.3 s is not flagged.';
 
 const MIN_CONSISTENCY_REP_COUNT = 3;
 
@@ -33,30 +36,48 @@ const RANGE_TOLERANCE_PER_NOISE = 25;
 /** Above this, a glitch has moved the rep's ends, and with them its time and its range. */
 const MAX_REP_NOISE_PERCENT = 1;
 
+/** The reps whose signal can be timed and measured. */
+interface TrackedReps {
+  /** Null for a rep that cannot. */
+  reps: (Cycle | null)[];
+  noisePercent: number;
+  /** The signal's keypoint, when it was hidden at an end of some rep. */
+  hiddenBodyPart: BodyPart | null;
+}
+
 export interface TempoRow extends RankedRow {
   lowerings: (TimeSpan | null)[];
-  /** False when too few of the filmed lowerings could be timed. */
-  isMeasured: boolean;
-  noisePercent: number;
+  tracked: TrackedReps;
 }
 
-function isSteadySignal({ reps, noisePercents }: RepDetection, repIndex: number): boolean {
-  return !reps[repIndex]?.isMistracked && (noisePercents[repIndex] ?? 0) <= MAX_REP_NOISE_PERCENT;
+function findTrackedReps(exercise: Exercise, { reps, noisePercents }: RepDetection): TrackedReps {
+  const isSeen = (rep: Cycle): boolean =>
+    [getBaseSample(rep), rep.turnaround].every(
+      (sample) => getSignalConfidence(exercise, sample) >= MIN_REP_CONFIDENCE,
+    );
+  return {
+    reps: reps.map((rep, repIndex) => {
+      const isSteady = !rep.isMistracked && (noisePercents[repIndex] ?? 0) <= MAX_REP_NOISE_PERCENT;
+      return isSteady && isSeen(rep) ? rep : null;
+    }),
+    noisePercent: computeMedian(noisePercents),
+    hiddenBodyPart: reps.every(isSeen) ? null : exercise.signal.bodyPart,
+  };
 }
 
-function isSignalTracked(exercise: Exercise, samples: readonly Sample[]): boolean {
-  const confidences = samples.map((sample) => getSignalConfidence(exercise, sample));
-  return !(computeMean(confidences) < MIN_REP_CONFIDENCE);
+/** Null when the row is not visible. */
+function getTolerance(
+  { reps, noisePercent }: TrackedReps,
+  defaultTolerance: number,
+  tolerancePerNoise: number,
+): number | null {
+  if (!hasEnoughValues(reps)) return null;
+  return widenTolerance(defaultTolerance, noisePercent * tolerancePerNoise);
 }
 
 export function measureTempoRow(exercise: Exercise, detection: RepDetection): TempoRow {
-  const { reps } = detection;
-  const spans = reps.map((rep) => measureLowering(exercise, rep));
-  const lowerings = reps.map((rep, repIndex) => {
-    const span = spans[repIndex];
-    if (!span || !isSteadySignal(detection, repIndex)) return null;
-    return isSignalTracked(exercise, sliceSpan(rep.samples, span)) ? span : null;
-  });
+  const tracked = findTrackedReps(exercise, detection);
+  const lowerings = tracked.reps.map((rep) => rep && measureLowering(exercise, rep));
   const values = lowerings.map(
     (span) => span && Math.max(0.1, roundValue((span.toMs - span.fromMs) / 1000, 'second')),
   );
@@ -66,8 +87,7 @@ export function measureTempoRow(exercise: Exercise, detection: RepDetection): Te
     faultDirection: 'either',
     tolerance: (reference * getMeasurement('eccentricDuration').tolerance) / 100,
     lowerings,
-    isMeasured: hasEnoughValues(lowerings.filter((_, repIndex) => spans[repIndex])),
-    noisePercent: computeMedian(detection.noisePercents),
+    tracked,
   };
 }
 
@@ -77,8 +97,9 @@ export function createTempoResult(
   scores: readonly number[],
 ): MetricResult {
   const empty = createEmptyResult(exercise, 'tempo');
-  const tolerance = widenTolerance(empty.tolerance, row.noisePercent * TEMPO_TOLERANCE_PER_NOISE);
-  if (tolerance === null || !row.isMeasured) return createUntrackedResult(exercise, 'tempo', null);
+  const tolerance = getTolerance(row.tracked, empty.tolerance, TEMPO_TOLERANCE_PER_NOISE);
+  if (tolerance === null)
+    return createUntrackedResult(exercise, 'tempo', row.tracked.hiddenBodyPart);
 
   const result: MetricResult = {
     ...empty,
@@ -110,7 +131,9 @@ export function createTempoResult(
   if (!isBeyond(bestValue) || !isBeyond(reference)) {
     const deviation = Math.min(getPercent(bestValue), getPercent(reference), tolerance);
     const text = formatMatchText('eccentricDuration', null);
-    return { ...result, ...pair, state: 'ok', deviation, text };
+    const exemption = isBeyond(bestValue) ? NEAR_TYPICAL_NOTE : SMALL_DIFFERENCE_NOTE;
+    const note = joinNotes(getPercent(bestValue) > tolerance ? exemption : null, result.note);
+    return { ...result, ...pair, state: 'ok', deviation, text, note };
   }
   const finding = createFinding('eccentricDuration', null, bestValue, worstValue);
   const deviation = getPercent(bestValue);
@@ -123,23 +146,21 @@ export function createConsistencyResult(
   detection: RepDetection,
   scores: readonly number[],
 ): MetricResult {
-  const { reps, noisePercents } = detection;
   const empty = createEmptyResult(exercise, 'consistency');
-  if (reps.length < MIN_CONSISTENCY_REP_COUNT) {
-    return { ...empty, state: 'notCompared', text: 'Needs three or more reps.' };
-  }
-  const amplitudes = reps.map((rep, repIndex) =>
-    isSteadySignal(detection, repIndex) &&
-    [getBaseSample(rep), rep.turnaround].every((end) => isSignalTracked(exercise, [end]))
-      ? rep.amplitude
-      : null,
+  const { reps } = detection;
+  const tracked = findTrackedReps(exercise, detection);
+  const tolerance = getTolerance(tracked, empty.tolerance, RANGE_TOLERANCE_PER_NOISE);
+  if (tolerance === null)
+    return createUntrackedResult(exercise, 'consistency', tracked.hiddenBodyPart);
+
+  const amplitudes = tracked.reps.map((rep) =>
+    rep && !rep.isStartMissing && !rep.isTurnaroundMissing ? rep.amplitude : null,
   );
   const measured = amplitudes.filter((amplitude) => amplitude !== null);
-  const noiseTolerance = computeMedian(noisePercents) * RANGE_TOLERANCE_PER_NOISE;
-  const tolerance = widenTolerance(empty.tolerance, noiseTolerance);
-  const hasEnoughReps = measured.length >= MIN_CONSISTENCY_REP_COUNT && hasEnoughValues(amplitudes);
-  if (tolerance === null || !hasEnoughReps)
-    return createUntrackedResult(exercise, 'consistency', null);
+  if (measured.length < MIN_CONSISTENCY_REP_COUNT) {
+    const text = `Needs three or more ${reps.length > measured.length ? 'whole reps in view' : 'reps'}.`;
+    return { ...empty, state: 'notCompared', text };
+  }
 
   const toPercent = (amplitude: number): number =>
     Math.round((100 * amplitude) / computeMean(measured));

@@ -1,13 +1,14 @@
 import type { RowDefinition } from '../exercises/exercise';
 import { getMeasurement, type BodyPart } from '../exercises/measurements';
-import type { BodyPose } from './bodyPose';
+import { MIN_CONFIDENCE, type BodyPose } from './bodyPose';
 import { getPhaseSamples, type Cycle } from './cycle';
 import { computeDistance } from './geometry';
-import { findMaximum, getItem } from './lists';
+import { findMaximum, findMedianItem, getItem } from './lists';
 import { createValueReader } from './measureRow';
 import type { MeasuringContext } from './measuringContext';
 import { POSE_READERS } from './poseReaders';
-import { computeMean, computeMedian } from './statistics';
+import { computeBodyScale } from './repSignal';
+import { clamp, computeMean, computeMedian } from './statistics';
 
 export interface Confidence {
   /** The least confident of the keypoints that the row reads. */
@@ -17,6 +18,9 @@ export interface Confidence {
 
 /** In a row whose keypoints are tracked on average, one rep below this is still left out. */
 export const MIN_REP_CONFIDENCE = 0.4;
+
+/** So is a rep below both MIN_CONFIDENCE and this share of the other reps' confidence. */
+const MIN_CONFIDENCE_RATIO = 0.8;
 
 /** Tracking noise widens a tolerance up to this factor; beyond it the row is not visible. */
 const MAX_NOISE_WIDENING = 1.5;
@@ -66,35 +70,56 @@ export function measureJitter(context: MeasuringContext, row: RowDefinition, cyc
   return computeMean(changes) || 0;
 }
 
-/** The trunk and the segments of a sagittal row, whose lengths no fault of that row changes. */
-function measureBoneLengths(row: RowDefinition, { center }: BodyPose): number[] {
+/** The lengths that no fault of the row changes: the trunk, and the segments of a sagittal row. */
+function measureBoneLengths(row: RowDefinition, pose: BodyPose): number[] {
+  const { center } = pose;
   const { plane, bodyParts } = getMeasurement(row.measurementId);
-  if (plane !== 'sagittal') return [];
+  if (plane !== 'sagittal') return [computeBodyScale(pose)];
   const segmentLengths = bodyParts
     .slice(1)
     .map((bodyPart, index) => computeDistance(center[getItem(bodyParts, index)], center[bodyPart]));
-  return [computeDistance(center.hip, center.shoulder), ...segmentLengths];
+  // A plate can hide the shoulders from a row that does not need them.
+  const isTrunkSeen = center.shoulder.confidence >= MIN_CONFIDENCE;
+  return [
+    ...segmentLengths,
+    ...(isTrunkSeen ? [computeDistance(center.hip, center.shoulder)] : []),
+  ];
 }
 
-export function computeTypicalBoneLengths(
+/** What a row's poses look like at one checkpoint, over the reps of a set. */
+export interface TypicalTracking {
+  confidence: number;
+  boneLengths: number[];
+}
+
+export function computeTypicalTracking(
   row: RowDefinition,
   poses: readonly BodyPose[],
-): number[] {
+): TypicalTracking {
   const lengthsByPose = poses.map((pose) => measureBoneLengths(row, pose));
-  return (lengthsByPose[0] ?? []).map((_, index) =>
-    computeMedian(lengthsByPose.map((lengths) => getItem(lengths, index))),
-  );
+  return {
+    confidence: computeMedian(poses.map((pose) => measureConfidence(row, [pose]).mean)),
+    boneLengths: (findMedianItem(lengthsByPose, (lengths) => lengths.length) ?? []).map(
+      (_, index) => computeMedian(lengthsByPose.flatMap((lengths) => lengths[index] ?? [])),
+    ),
+  };
 }
 
+/** A rep that differs from the others must not be one that was also tracked worse than they were. */
 export function isTrustedPose(
   row: RowDefinition,
   pose: BodyPose,
-  typicalBoneLengths: readonly number[],
+  typical: TypicalTracking,
 ): boolean {
+  const minConfidence = clamp(
+    typical.confidence * MIN_CONFIDENCE_RATIO,
+    MIN_REP_CONFIDENCE,
+    MIN_CONFIDENCE,
+  );
   return (
-    measureConfidence(row, [pose]).mean >= MIN_REP_CONFIDENCE &&
+    measureConfidence(row, [pose]).mean >= minConfidence &&
     measureBoneLengths(row, pose).every((length, index) => {
-      const ratio = length / (typicalBoneLengths[index] ?? length);
+      const ratio = length / (typical.boneLengths[index] ?? length);
       return Math.max(ratio, 1 / ratio) <= MAX_LENGTH_RATIO;
     })
   );

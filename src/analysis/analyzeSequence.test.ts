@@ -1,0 +1,188 @@
+import { getFlaggedMetrics } from '../../scripts/evaluate/clip';
+import { mapJoints } from '../../scripts/evaluate/sequenceTransforms';
+import {
+  createExerciseSequence,
+  createSquatSequence,
+} from '../../test/fixtures/demonstrationSequences';
+import { getRow } from '../../test/fixtures/reportRows';
+import { createRest, editKeypoints } from '../../test/fixtures/sequenceEdits';
+import { METRICS } from '../exercises/identifiers';
+import { analyzeSequence } from './analyzeSequence';
+
+const SIDE_SQUAT = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' };
+
+function analyzeSquats(options = {}, analysisOptions = {}) {
+  const setup = { ...SIDE_SQUAT, ...options };
+  return analyzeSequence(createSquatSequence(setup), { ...setup, ...analysisOptions });
+}
+
+describe('a set with one leaning rep', () => {
+  const report = analyzeSquats({ faults: [{ repIndex: 3, trunkLeanDeg: 20 }] });
+  const trunk = getRow(report, 'trunk');
+
+  test('has the eight rows in display order', () => {
+    expect(report.metrics.map((row) => row.metric)).toEqual(METRICS);
+  });
+
+  test('has that rep as its worst', () => {
+    expect(report.worstRepIndex).toBe(3);
+  });
+
+  test('opens with the trunk', () => {
+    expect(report.headlineMetric).toBe('trunk');
+  });
+
+  test('measures the added lean within 2°', () => {
+    expect(Math.abs(trunk.deviation - 20)).toBeLessThanOrEqual(2);
+  });
+
+  test('states the difference of the two rounded angles', () => {
+    const { bestValue, worstValue } = trunk;
+    expect(trunk.text).toBe(
+      `At the bottom, trunk lean was ${worstValue - bestValue}° further forward (${bestValue}° → ${worstValue}°)`,
+    );
+  });
+
+  test('emphasizes the difference alone', () => {
+    expect(trunk.finding.emphasis).toBe(`${trunk.deviation}° further forward`);
+  });
+
+  test('says why knee path is not visible', () => {
+    expect(getRow(report, 'kneePath').text).toBe(
+      'Not visible from this angle: inward knee travel is perpendicular to the camera. Film from the front.',
+    );
+  });
+
+  test('survives JSON', () => {
+    expect(JSON.parse(JSON.stringify(report))).toEqual(report);
+  });
+});
+
+describe('flags', () => {
+  test('a leaning rep and a shallow rep each flag their own row', () => {
+    const report = analyzeSquats({
+      faults: [
+        { repIndex: 1, trunkLeanDeg: 16 },
+        { repIndex: 3, thighAngleDeg: 20 },
+      ],
+    });
+    expect(getRow(report, 'trunk')).toMatchObject({ state: 'flagged', worstRepIndex: 1 });
+    expect(getRow(report, 'depth')).toMatchObject({ state: 'flagged', worstRepIndex: 3 });
+  });
+
+  test('a lean in the last 60% of the reps is flagged against an upright rep', () => {
+    const faults = [2, 3, 4].map((repIndex) => ({ repIndex, trunkLeanDeg: 16 }));
+    const trunk = getRow(analyzeSquats({ faults }), 'trunk');
+    expect(trunk.state).toBe('flagged');
+    expect(trunk.bestRepIndex).toBeLessThan(2);
+  });
+
+  test('a tilt in the last 60% of the reps is blamed on one of them', () => {
+    const faults = [2, 3, 4].map((repIndex) => ({ repIndex, shoulderTiltDeg: 12 }));
+    const symmetry = getRow(analyzeSquats({ cameraAngle: 'front', faults }), 'symmetry');
+    expect(symmetry.state).toBe('flagged');
+    expect(symmetry.worstRepIndex).toBeGreaterThanOrEqual(2);
+  });
+
+  test('a deeper rep does not flag depth', () => {
+    const report = analyzeSquats({ faults: [{ repIndex: 2, thighAngleDeg: -15 }] });
+    expect(getRow(report, 'depth').state).toBe('ok');
+  });
+
+  test('a difference within the tolerance flags nothing', () => {
+    const report = analyzeSquats({ faults: [{ repIndex: 2, trunkLeanDeg: 6 }] });
+    expect(getFlaggedMetrics(report)).toEqual([]);
+  });
+
+  test('a lowering that takes half as long flags tempo', () => {
+    const report = analyzeSquats({ faults: [{ repIndex: 2, loweringTimePercent: -50 }] });
+    expect(getRow(report, 'tempo').text).toMatch(/^Lowering time was 0\.\d s shorter \(/);
+  });
+
+  test('a difference in lowering time of 0.3 s or less is not flagged', () => {
+    const faults = [{ repIndex: 2, loweringTimePercent: 50 }];
+    expect(getRow(analyzeSquats({ repDurationMs: 1400, faults }), 'tempo').state).toBe('ok');
+  });
+
+  test('two half reps flag consistency', () => {
+    const faults = [3, 4].map((repIndex) => ({ repIndex, thighAngleDeg: 25 }));
+    expect(getRow(analyzeSquats({ faults }), 'consistency').state).toBe('flagged');
+  });
+});
+
+describe('the femur allowance', () => {
+  const faults = [{ repIndex: 2, trunkLeanDeg: 11 }];
+
+  test('widens the tolerance of a squat’s trunk row, and says so', () => {
+    expect(getRow(analyzeSquats({ faults }, { femurTibiaRatio: 1.25 }), 'trunk')).toMatchObject({
+      state: 'ok',
+      tolerance: 13,
+      note: 'Your longer femur adds 5° of tolerance.',
+    });
+  });
+
+  test('does not apply to a deadlift', () => {
+    const setup = { exerciseId: 'half-deadlift', cameraAngle: 'side' };
+    const report = analyzeSequence(createExerciseSequence(setup), {
+      ...setup,
+      femurTibiaRatio: 1.25,
+    });
+    expect(getRow(report, 'trunk').tolerance).toBe(8);
+  });
+
+  test('is sampled from a side squat', () => {
+    expect(analyzeSquats().femurTibiaSample).toBeCloseTo(0.44 / 0.43, 1);
+  });
+
+  test('is not sampled from the front', () => {
+    expect(analyzeSquats({ cameraAngle: 'front' }).femurTibiaSample).toBeNull();
+  });
+});
+
+describe('a set of one rep', () => {
+  const report = analyzeSquats({ repCount: 1 });
+
+  test('shows its values without a comparison', () => {
+    expect(getRow(report, 'trunk')).toMatchObject({
+      state: 'notCompared',
+      bestValue: expect.any(Number),
+      worstValue: null,
+    });
+  });
+
+  test('has no row that is OK', () => {
+    expect(report.metrics.filter((row) => row.state === 'ok')).toEqual([]);
+  });
+});
+
+describe('failures', () => {
+  const squats = createSquatSequence();
+
+  test('frames without a person give noPerson', () => {
+    const report = analyzeSequence(
+      mapJoints(squats, () => null),
+      SIDE_SQUAT,
+    );
+    expect(report).toMatchObject({ status: 'failed', failureReason: 'noPerson' });
+  });
+
+  test('a sequence without frames gives noPerson', () => {
+    expect(analyzeSequence({ ...squats, frames: [] }, SIDE_SQUAT).failureReason).toBe('noPerson');
+  });
+
+  test('a person who stands still gives noReps', () => {
+    expect(analyzeSequence(createRest(squats, 8000), SIDE_SQUAT).failureReason).toBe('noReps');
+  });
+
+  test('reps whose keypoints are all hidden give noVisibleMetric', () => {
+    const hidden = editKeypoints(squats, /./, () => ({ confidence: 0.2 }));
+    expect(analyzeSequence(hidden, SIDE_SQUAT).failureReason).toBe('noVisibleMetric');
+  });
+
+  test('a cable row from the front gives noVisibleMetric', () => {
+    const setup = { exerciseId: 'seated-cable-row', cameraAngle: 'front' };
+    expect(analyzeSequence(createExerciseSequence(setup), setup).failureReason).toBe(
+      'noVisibleMetric',
+    );
+  });
+});

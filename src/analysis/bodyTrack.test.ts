@@ -1,0 +1,48 @@
+import { createDemonstrationSet } from '../../dev/figure/demonstrationSet';
+import { projectSet } from '../../dev/figure/projectSet';
+import { measureSkeleton } from '../../dev/figure/trueMeasurements';
+import { mirrorSequence } from '../../scripts/evaluate/sequenceTransforms';
+import { createSquatSequence } from '../../test/fixtures/demonstrationSequences';
+import { getRow } from '../../test/fixtures/reportRows';
+import { addJitter } from '../../test/fixtures/sequenceEdits';
+import { analyzeSequence } from './analyzeSequence';
+import { createBodyTrack, getPoseAt, toFramePosition } from './bodyTrack';
+import { computeLeanDeg } from './geometry';
+
+test.each(['side', 'oblique'])(
+  'the pose at repTimesMs has the reported lean from %s',
+  (cameraAngle) => {
+    const setup = { exerciseId: 'bodyweight-squat', cameraAngle };
+    const faults = [{ repIndex: 3, trunkLeanDeg: 20 }];
+    const sequence = addJitter(createSquatSequence({ ...setup, faults }), 1.5);
+    const report = analyzeSequence(sequence, setup);
+    const track = createBodyTrack(sequence, setup, report.reps);
+    const { repTimesMs, repValues } = getRow(report, 'trunk');
+
+    const drawnValues = repTimesMs.map((timeMs) => {
+      const { hip, shoulder } = getPoseAt(track, timeMs).center;
+      return Math.round(computeLeanDeg(hip, shoulder));
+    });
+    expect(drawnValues).toEqual(repValues);
+  },
+);
+
+test.each([32, 45, 58])('a 45° view from %d° gives the true lean within 2°', (yawDeg) => {
+  const setup = { exerciseId: 'bodyweight-squat', cameraAngle: 'oblique' };
+  const set = createDemonstrationSet(setup);
+  const sequence = projectSet({ ...set, camera: { ...set.camera, yawDeg } });
+  const { repValues, repTimesMs } = getRow(analyzeSequence(sequence, setup), 'trunk');
+  const { trunkLean } = measureSkeleton(set.getPose(repTimesMs[0]).joints);
+  expect(Math.abs(repValues[0] - trunkLean)).toBeLessThanOrEqual(2);
+});
+
+test('toFramePosition undoes the facing and the 45° correction', () => {
+  const setup = { exerciseId: 'bodyweight-squat', cameraAngle: 'oblique' };
+  const sequence = mirrorSequence(createSquatSequence(setup));
+  const track = createBodyTrack(sequence, setup, analyzeSequence(sequence, setup).reps);
+  const { x, y } = sequence.frames[0].joints.leftKnee;
+  expect(toFramePosition(track, getPoseAt(track, 0).left.knee)).toEqual({
+    x: expect.closeTo(x),
+    y: expect.closeTo(y),
+  });
+});

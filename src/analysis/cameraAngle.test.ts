@@ -1,0 +1,37 @@
+import { mapJoints } from '../../scripts/evaluate/sequenceTransforms';
+import {
+  createExerciseSequence,
+  createSquatSequence,
+} from '../../test/fixtures/demonstrationSequences';
+import { createRest, joinSequences } from '../../test/fixtures/sequenceEdits';
+import { detectCameraAngle, findAngleMismatch } from './cameraAngle';
+
+const exerciseId = 'bodyweight-squat';
+
+test.each(['side', 'oblique', 'front'])('detectCameraAngle recognizes %s', (cameraAngle) => {
+  expect(detectCameraAngle(createSquatSequence({ cameraAngle }), exerciseId)).toBe(cameraAngle);
+});
+
+test('detectCameraAngle recognizes the foot end of a bench', () => {
+  const setup = { exerciseId: 'barbell-bench-press', cameraAngle: 'foot' };
+  expect(detectCameraAngle(createExerciseSequence(setup), setup.exerciseId)).toBe('foot');
+});
+
+test('detectCameraAngle ignores a long setup in which the lifter faces the phone', () => {
+  const setup = createRest(createSquatSequence({ cameraAngle: 'front' }), 30_000);
+  expect(detectCameraAngle(joinSequences(setup, createSquatSequence()), exerciseId)).toBe('side');
+});
+
+test('detectCameraAngle returns null without a person', () => {
+  expect(
+    detectCameraAngle(
+      mapJoints(createSquatSequence(), () => null),
+      exerciseId,
+    ),
+  ).toBeNull();
+});
+
+test('findAngleMismatch returns front for a front view that was picked as side', () => {
+  const sequence = createSquatSequence({ cameraAngle: 'front' });
+  expect(findAngleMismatch(sequence, { exerciseId, cameraAngle: 'side' })).toBe('front');
+});

@@ -1,0 +1,65 @@
+import { getFlaggedMetrics } from '../../scripts/evaluate/clip';
+import {
+  createCleanCase,
+  FAULT_CASES,
+  FAULT_REP_INDEX,
+} from '../../scripts/evaluate/demonstrationCases';
+import { createExerciseSequence } from '../../test/fixtures/demonstrationSequences';
+import { getRow } from '../../test/fixtures/reportRows';
+import { EXERCISES, getExercise } from '../exercises/catalog';
+import { getRowCue } from '../exercises/labels';
+import { analyzeSequence } from './analyzeSequence';
+import { findAngleMismatch } from './cameraAngle';
+import { replayLiveCue } from './liveAnalyzer';
+
+const CLEAN_CASES = EXERCISES.flatMap((exercise) =>
+  exercise.supportedAngles.map((cameraAngle) => createCleanCase(exercise, cameraAngle)),
+);
+
+function createSequence(options) {
+  return createExerciseSequence({ ...options, framesPerSecond: 15 });
+}
+
+describe.each(FAULT_CASES)('$name', ({ options, faultMetric }) => {
+  const sequence = createSequence(options);
+  const report = analyzeSequence(sequence, options);
+
+  test('flags its row on the faulty rep', () => {
+    expect(getRow(report, faultMetric)).toMatchObject({
+      state: 'flagged',
+      worstRepIndex: FAULT_REP_INDEX,
+    });
+  });
+
+  if (faultMetric === 'tempo' || faultMetric === 'headNeck') {
+    test('is not cued', () => {
+      expect(replayLiveCue(sequence, options)).toBeNull();
+    });
+  } else {
+    test('is cued inside the faulty rep', () => {
+      const { startMs, endMs } = report.reps[FAULT_REP_INDEX];
+      const cue = replayLiveCue(sequence, options);
+      expect(cue?.text).toBe(getRowCue(getExercise(options.exerciseId), faultMetric));
+      expect(cue.timeMs).toBeGreaterThan(startMs);
+      expect(cue.timeMs).toBeLessThan(endMs);
+    });
+  }
+});
+
+describe.each(CLEAN_CASES)('$name', ({ options }) => {
+  const sequence = createSequence(options);
+
+  test('has every rep and no flag', () => {
+    const report = analyzeSequence(sequence, options);
+    expect(report.reps).toHaveLength(options.repCount);
+    expect(getFlaggedMetrics(report)).toEqual([]);
+  });
+
+  test('is not cued', () => {
+    expect(replayLiveCue(sequence, options)).toBeNull();
+  });
+
+  test('is not taken for another angle', () => {
+    expect(findAngleMismatch(sequence, options)).toBeNull();
+  });
+});
