@@ -25,10 +25,10 @@ function getPlainHeadline({ report, result, isRowSelected }: HeadlineProps): [st
   }
   const okCount = countRows(report, 'ok');
   if (okCount === 0) return ['Too little to compare', 'The rows below say what was missing.'];
-  const subject = report.reps.length === 2 ? 'Both' : `All ${report.reps.length}`;
+
   return [
     'Your reps matched',
-    `${subject} were alike in the ${formatCount(okCount, 'row')} we could compare.`,
+    `None stood out in the ${formatCount(okCount, 'row')} we could compare.`,
   ];
 }
 

@@ -32,15 +32,15 @@ export function isMeasured(result: MetricResult): result is MeasuredResult {
   return result.repValues.some((value) => value !== null);
 }
 
-/** Rows whose angle is the easiest to read on a figure come first. */
-const OPENING_METRICS: readonly Metric[] = ['trunk', 'depth'];
-
 /** The row of `metric` when it was measured, and otherwise the row that opens the report. */
 export function selectResult(report: SetReport, metric?: Metric): MeasuredResult {
   const results = report.metrics.filter(isMeasured);
-  const preferred = [metric, report.headlineMetric, ...OPENING_METRICS].flatMap((candidate) =>
-    results.filter((result) => result.metric === candidate),
-  );
+  const preferred = [
+    results.filter((result) => result.metric === metric),
+    results.filter((result) => result.metric === report.headlineMetric),
+    // Without a finding, the angle that is the easiest to read on a figure.
+    results.filter((result) => result.measurementId === 'trunkLean'),
+  ].flat();
   return getItem([...preferred, ...results], 0);
 }
 

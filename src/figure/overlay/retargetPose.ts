@@ -13,6 +13,7 @@ import {
   moveJoints,
   reachTarget,
   turnJoints,
+  type PairedPart,
 } from './rig';
 
 /** The demonstrations work this side, which faces the viewer in a side view. */
@@ -54,13 +55,16 @@ function poseSpine(rig: Skeleton, exercise: Exercise, posture: Posture): void {
   if (earClearance !== undefined) shrugShoulders(rig, earClearance);
 }
 
-/** Moves the rig so that what rests on the floor, the bench or the bar is where the template has it. */
+/** The joint that rests on the floor, the bench or the bar, even in a faulty rep. */
+export function getFixedPart({ anchor, posture }: Exercise): PairedPart {
+  // A lifted hip leaves the bench, and a lifted heel the floor.
+  if (posture === 'supine') return 'shoulder';
+  return anchor === 'ankle' || anchor === 'nose' ? 'toe' : anchor;
+}
+
 function anchorRig(rig: Skeleton, template: Skeleton, exercise: Exercise): void {
-  const { anchor, posture, workingLimb } = exercise;
-  const fixedPart = anchor === 'ankle' || anchor === 'nose' ? 'toe' : anchor;
-  // A lifted hip leaves the bench, and the shoulders stay.
-  const part = posture === 'supine' ? 'shoulder' : fixedPart;
-  const side = workingLimb === 'leg' ? WORKING_SIDE : undefined;
+  const part = getFixedPart(exercise);
+  const side = exercise.workingLimb === 'leg' ? WORKING_SIDE : undefined;
   const offset = subtract(getJoint(template, part, side), getJoint(rig, part, side));
   moveJoints(rig, KEYPOINT_NAMES, offset);
 }

@@ -1,3 +1,4 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -5,6 +6,7 @@ import { formatValue } from '../../../analysis/formatValue';
 import type { Rep, SetReport } from '../../../analysis/setReport';
 import type { Comparison } from '../../../figure/overlay/comparison';
 import type { OverlaySource } from '../../../figure/overlay/overlaySource';
+import { Icon } from '../../../ui/components/Icon';
 import { Pressable } from '../../../ui/components/Pressable';
 import { Text } from '../../../ui/components/Text';
 import type { ColorName } from '../../../ui/theme/colors';
@@ -92,6 +94,7 @@ export function RepStrip({
           .filter(Boolean)
           .join(', ')}
         aria-selected={isShown}
+        isDisabled={value === null}
         onPress={() => onSelect(index)}
         style={[
           styles.tile,
@@ -100,7 +103,8 @@ export function RepStrip({
         ]}
       >
         <View style={styles.thumbnail}>
-          {poser && isNearView && (
+          {value === null && <Icon icon={EyeOff} color="textSecondary" />}
+          {value !== null && poser && isNearView && (
             <RepThumbnail
               cacheKey={`${setId}:${result.metric}`}
               poser={poser}
@@ -149,5 +153,5 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: SPACING.lg,
   },
-  thumbnail: { height: THUMBNAIL_HEIGHT },
+  thumbnail: { height: THUMBNAIL_HEIGHT, justifyContent: 'center' },
 });

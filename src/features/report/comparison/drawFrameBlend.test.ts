@@ -11,7 +11,7 @@ const CHAIN = [
 ];
 
 const createLayer = (timesMs: number[], isDashed: boolean) => ({
-  samples: timesMs.map((timeMs) => ({ timeMs, chains: [CHAIN] })),
+  samples: timesMs.map((timeMs) => ({ timeMs, chains: [CHAIN], shift: { x: 0, y: 0 } })),
   color: '#00FF00',
   isDashed,
 });

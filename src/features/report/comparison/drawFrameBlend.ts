@@ -102,9 +102,18 @@ export function drawFrameBlend(
     layers.every(({ samples }) => images[samples[candidate]!.timeMs] !== undefined);
   const shownStep = isDecoded(step) ? step : keyStep;
   if (!isDecoded(shownStep)) return;
-  // The second of two layers is half transparent, so that both weigh the same.
-  layers.forEach(({ samples }, index) =>
-    drawImage(canvas, skia, images[samples[shownStep]!.timeMs]!, frame, 1 / (index + 1)),
-  );
-  layers.forEach((layer) => drawChains(canvas, skia, layer, layer.samples[shownStep]!, frame));
+  const getShiftedFrame = ({ shift }: FrameSample): Rectangle => ({
+    ...frame,
+    x: frame.x + shift.x * frame.width,
+    y: frame.y + shift.y * frame.height,
+  });
+  // The front rep is never shifted, so its frame goes first, and the other half transparent over it.
+  [...layers].reverse().forEach(({ samples }, index) => {
+    const sample = samples[shownStep]!;
+    drawImage(canvas, skia, images[sample.timeMs]!, getShiftedFrame(sample), 1 / (index + 1));
+  });
+  layers.forEach((layer) => {
+    const sample = layer.samples[shownStep]!;
+    drawChains(canvas, skia, layer, sample, getShiftedFrame(sample));
+  });
 }

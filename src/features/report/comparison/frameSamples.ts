@@ -1,21 +1,29 @@
-import type { BodyPose, Point } from '../../../analysis/bodyPose';
+import { MIN_CONFIDENCE, type BodyPose, type Point } from '../../../analysis/bodyPose';
 import { getPoseAt, toFramePosition } from '../../../analysis/bodyTrack';
+import { computeDistance } from '../../../analysis/geometry';
+import { getItem } from '../../../analysis/lists';
 import { BODY_PARTS, getMeasurement, type BodyPart } from '../../../exercises/measurements';
 import type { ComparedRep, Comparison } from '../../../figure/overlay/comparison';
 import type { Size } from '../../../figure/overlay/overlayLayout';
 import type { OverlaySource } from '../../../figure/overlay/overlaySource';
 import { getKeyStep, listStepTimesMs } from '../../../figure/overlay/phaseMap';
+import { getFixedPart } from '../../../figure/overlay/retargetPose';
 import { clamp } from '../../../figure/vector';
 import type { ScreenPoint } from '../../../ui/polarPoint';
 
 /** Room around the keypoints for the head, the hands and the weights, as a fraction of their extent. */
-const CROP_MARGIN = 0.18;
+const CROP_MARGINS = { preferred: 0.18, minimum: 0.05 };
+
+/** Further apart than this, in trunk lengths, the lifter or the camera has moved between two reps. */
+const MIN_ALIGNED_DISTANCE = 0.15;
 
 /** A rep at one step of phase. */
 export interface FrameSample {
   timeMs: number;
   /** The measured segments as polylines, in fractions of the frame. */
   chains: ScreenPoint[][];
+  /** Moves the frame and its chains onto the other rep's, in fractions of the frame. */
+  shift: ScreenPoint;
 }
 
 export interface Rectangle extends Size, ScreenPoint {}
@@ -37,21 +45,41 @@ function listChains(source: OverlaySource, { result }: Comparison, pose: BodyPos
   return sides.map((points) => parts.map((part) => points[part]));
 }
 
-/** One sample per step of phase, so that equal indices of two reps are the same phase. */
+/**
+ * One sample per step of phase, so that equal indices of two reps are the same phase. Frames stay
+ * in place, which keeps the background sharp, unless that would put the two bodies apart.
+ */
 export function listFrameSamples(
   source: OverlaySource,
   comparison: Comparison,
   comparedRep: ComparedRep,
 ): FrameSample[] {
-  const { track } = source;
-  const keyStep = getKeyStep(source, comparison.subject);
-  return listStepTimesMs(source, comparedRep.rep).map((phaseTimeMs, step) => {
-    const isMeasuredMoment = step === keyStep && comparedRep === comparison.subject;
-    const timeMs = isMeasuredMoment ? comparedRep.keyTimeMs : phaseTimeMs;
+  const { track, exercise } = source;
+  const { subject } = comparison;
+  const keyStep = getKeyStep(source, subject);
+  const subjectTimesMs = listStepTimesMs(source, subject.rep);
+  subjectTimesMs[keyStep] = subject.keyTimeMs;
+  const timesMs =
+    comparedRep === subject ? subjectTimesMs : listStepTimesMs(source, comparedRep.rep);
+
+  const getAnchor = (repTimesMs: number[], step: number): Point =>
+    getPoseAt(track, getItem(repTimesMs, step)).center[getFixedPart(exercise)];
+  const [keyAnchor, subjectKeyAnchor] = [
+    getAnchor(timesMs, keyStep),
+    getAnchor(subjectTimesMs, keyStep),
+  ];
+  const isAligned =
+    Math.min(keyAnchor.confidence, subjectKeyAnchor.confidence) >= MIN_CONFIDENCE &&
+    computeDistance(keyAnchor, subjectKeyAnchor) > MIN_ALIGNED_DISTANCE * track.lengths.trunk;
+
+  return timesMs.map((timeMs, step) => {
     const chains = listChains(source, comparison, getPoseAt(track, timeMs));
+    const from = toFramePosition(track, getAnchor(timesMs, step));
+    const to = isAligned ? toFramePosition(track, getAnchor(subjectTimesMs, step)) : from;
     return {
       timeMs: Math.round(timeMs),
       chains: chains.map((chain) => chain.map((point) => toFramePosition(track, point))),
+      shift: { x: to.x - from.x, y: to.y - from.y },
     };
   });
 }
@@ -71,13 +99,17 @@ export function placeFrame(
   const getRange = (axis: 'x' | 'y'): { middle: number; extent: number } => {
     const values = positions.map((position) => clamp(position[axis], 0, 1));
     const [min, max] = [Math.min(...values), Math.max(...values)];
-    return { middle: (min + max) / 2, extent: Math.min(1, (max - min) * (1 + 2 * CROP_MARGIN)) };
+    return { middle: (min + max) / 2, extent: max - min };
   };
   const [xRange, yRange] = [getRange('x'), getRange('y')];
-  const scale = Math.min(
-    stage.width / (xRange.extent * track.size.width),
-    stage.height / (yRange.extent * track.size.height),
-  );
+  const getScale = (margin: number): number =>
+    Math.min(
+      stage.width / (Math.min(1, xRange.extent * (1 + 2 * margin)) * track.size.width),
+      stage.height / (Math.min(1, yRange.extent * (1 + 2 * margin)) * track.size.height),
+    );
+  // The margin gives way before the picture leaves bars beside it.
+  const coverScale = Math.max(stage.width / track.size.width, stage.height / track.size.height);
+  const scale = clamp(coverScale, getScale(CROP_MARGINS.preferred), getScale(CROP_MARGINS.minimum));
   const width = track.size.width * scale;
   const height = track.size.height * scale;
   const getOffset = (stageLength: number, frameLength: number, middle: number): number =>
