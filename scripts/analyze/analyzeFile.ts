@@ -4,6 +4,7 @@ import { analyzeSequence } from '../../src/analysis/analyzeSequence';
 import { findAngleMismatch } from '../../src/analysis/cameraAngle';
 import { replayLiveCue } from '../../src/analysis/liveAnalyzer';
 import type { Cue, SetReport } from '../../src/analysis/setReport';
+import { decodeKeypoints, encodeKeypoints } from '../../src/database/keypointRecord';
 import type { CameraAngle, FilmingSetup } from '../../src/exercises/identifiers';
 import type { PoseSequence } from '../../src/pose/poseSequence';
 import { trackVideoFile } from '../video/trackVideoFile';
@@ -32,7 +33,10 @@ export async function analyzeFile(
   setup: FilmingSetup,
   onProgress?: (fraction: number) => void,
 ): Promise<FileReport> {
-  const sequence = await loadSequence(filePath, setup, onProgress);
+  // The app analyzes keypoints at their stored precision, which can decide a close tie between reps.
+  const sequence = decodeKeypoints(
+    encodeKeypoints(await loadSequence(filePath, setup, onProgress)),
+  );
   return {
     ...analyzeSequence(sequence, setup),
     cue: replayLiveCue(sequence, setup),
