@@ -47,6 +47,15 @@ test('Pro lasts 3 days past its expiry while the store is unreachable', async ()
   expect(await getIsPro()).toBe(false);
 });
 
+test('an expiry in the store’s offline cache does not cut the grace period short', async () => {
+  await purchasePro(services);
+  services.clock.setNow(services.billing.entitlement.expiresAtMs + DAY_MS);
+  services.billing.isReachable = false;
+  services.billing.getEntitlement = async () => ({ isActive: false, expiresAtMs: null });
+  await refreshEntitlement(services);
+  expect(await getIsPro()).toBe(true);
+});
+
 test('an expiry that the store confirms ends Pro at once', async () => {
   await purchasePro(services);
   services.clock.setNow(services.billing.entitlement.expiresAtMs + 1);

@@ -35,6 +35,8 @@ export async function refreshEntitlement({ billing, clock, database }: Services)
   try {
     const initial = await database.read((reader) => readState(reader, 'entitlement'));
     const storeEntitlement = await billing.getEntitlement();
+    // Offline, that record lacks the latest renewal. The product request rejects in that case.
+    if (initial?.isActive && !storeEntitlement.isActive) await billing.getProduct();
     await database.write(async (transaction) => {
       const stored = await readState(transaction, 'entitlement');
       // Closing the purchase sheet foregrounds the app, so this answer may predate that purchase.

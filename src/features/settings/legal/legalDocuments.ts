@@ -59,7 +59,7 @@ export const LEGAL_DOCUMENTS: readonly LegalDocument[] = [
       },
       {
         heading: 'Sharing and deleting',
-        text: 'A backup or spreadsheet leaves the phone only when you send it, and it is not encrypted. Deleting a set removes its video and results. Delete all data, in Settings, removes everything except Pro and this month’s count of analyses.',
+        text: 'A backup or spreadsheet leaves the phone only when you send it, and it is not encrypted. Deleting a set removes its video and results. Delete all data, in Settings, removes everything except Pro and the number of analyses used each month.',
       },
     ],
   },
