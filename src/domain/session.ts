@@ -33,6 +33,15 @@ export function isSessionActive(session: Session, nowMs: number): boolean {
   return session.endedAtMs === null && idleMs < SESSION_TIMEOUT_MS;
 }
 
+/** For a session that is over at nowMs. One that timed out was active beyond its stored end. */
+export function wasSessionActive(session: Session, timeMs: number, nowMs: number): boolean {
+  const lastActivityMs = getLastActivityMs(session);
+  const endedAtMs = session.endedAtMs ?? lastActivityMs;
+  const timeoutAtMs = lastActivityMs + SESSION_TIMEOUT_MS;
+  const hasTimedOut = endedAtMs <= lastActivityMs && timeoutAtMs <= nowMs;
+  return session.startedAtMs <= timeMs && timeMs <= (hasTimedOut ? timeoutAtMs : endedAtMs);
+}
+
 export function getSessionDurationMs(session: Session): number {
   return Math.max(0, (session.endedAtMs ?? getLastActivityMs(session)) - session.startedAtMs);
 }

@@ -5,7 +5,12 @@ import { sessionsTable } from '../database/tables';
 import type { Transaction } from '../database/transaction';
 import { changeSessionCount } from '../database/weekRepository';
 import { addLocalDays, toDate, toLocalDate, type LocalDate } from '../domain/localDate';
-import { createSession, SESSION_TIMEOUT_MS, type Session } from '../domain/session';
+import {
+  createSession,
+  SESSION_TIMEOUT_MS,
+  wasSessionActive,
+  type Session,
+} from '../domain/session';
 import type { WorkoutSet } from '../domain/workoutSet';
 import type { Services } from '../services/services';
 
@@ -18,6 +23,11 @@ interface SetTiming {
 
 type SessionAssignment = Pick<WorkoutSet, 'sessionId' | 'localDate' | 'performedAtMs'>;
 
+/** A session that has timed out may not have its end stored yet. */
+function toEndedSession(session: Session): Session {
+  return { ...session, endedAtMs: session.endedAtMs ?? session.lastSetAtMs };
+}
+
 /** Returns the session that a set on date joins, or with no date a set done now. */
 export async function findSessionToJoin(
   reader: Reader,
@@ -26,17 +36,20 @@ export async function findSessionToJoin(
 ): Promise<Session | null> {
   if (date === undefined || activeSession?.localDate === date) return activeSession;
   const session = (await listSessions(reader, date, date)).at(-1);
-  // One that has timed out may not have its end stored yet.
-  return session ? { ...session, endedAtMs: session.endedAtMs ?? session.lastSetAtMs } : null;
+  return session ? toEndedSession(session) : null;
 }
 
-/** Returns the session that was running during a recording and has been finished since. */
-async function findFinishedSession(reader: Reader, recordedAtMs: number): Promise<Session | null> {
+/** Returns the session that was active when a recording ended. */
+async function findRecordingSession(
+  reader: Reader,
+  activeSession: Session | null,
+  { recordedAtMs, nowMs }: { recordedAtMs: number; nowMs: number },
+): Promise<Session | null> {
+  if (activeSession && activeSession.startedAtMs <= recordedAtMs) return activeSession;
   const date = toLocalDate(recordedAtMs);
   const sessions = await listSessions(reader, addLocalDays(date, -1), date);
-  const wasRunning = ({ startedAtMs, endedAtMs }: Session): boolean =>
-    startedAtMs <= recordedAtMs && endedAtMs !== null && recordedAtMs <= endedAtMs;
-  return sessions.find(wasRunning) ?? null;
+  const session = sessions.findLast((ended) => wasSessionActive(ended, recordedAtMs, nowMs));
+  return session ? toEndedSession(session) : null;
 }
 
 /** Finds or creates the session of a new set, and updates that session and its week. */
@@ -56,10 +69,12 @@ export async function assignSession(
   const timeMs = recordedAtMs ?? (isLive ? nowMs : toDate(date ?? today).getTime());
 
   const activeSession = await expireSession(transaction, nowMs);
-  const finishedSession =
-    recordedAtMs === undefined ? null : await findFinishedSession(transaction, recordedAtMs);
+  const recordingSession =
+    recordedAtMs === undefined
+      ? null
+      : await findRecordingSession(transaction, activeSession, { recordedAtMs, nowMs });
   const joinedSession =
-    finishedSession ?? (await findSessionToJoin(transaction, activeSession, date));
+    recordingSession ?? (await findSessionToJoin(transaction, activeSession, date));
   const canOpenSession = isLive && activeSession === null;
   const session = joinedSession ?? {
     ...createSession(database.createId(), timeMs),

@@ -94,3 +94,32 @@ test('a draft saved after Finish joins the session that it was recorded in', asy
   await finishSession(services);
   expect((await saveSet(services, { draftId, ...VALUES })).sessionId).toBe(sessionId);
 });
+
+describe('a draft saved after its session has timed out', () => {
+  async function recordAfterLoggedSet(loggedAt) {
+    services.clock.setNow(loggedAt.getTime());
+    const { sessionId } = await logSet(services);
+    services.clock.advance(600_000);
+    return { sessionId, draftId: (await recordDraft(services)).id };
+  }
+
+  test('joins that session when it was recorded after midnight', async () => {
+    const { sessionId, draftId } = await recordAfterLoggedSet(new Date(2027, 0, 13, 23, 55));
+    services.clock.setNow(new Date(2027, 0, 15, 9).getTime());
+    expect((await saveSet(services, { draftId, ...VALUES })).sessionId).toBe(sessionId);
+  });
+
+  test('joins that session rather than a later one of the same day', async () => {
+    const { sessionId, draftId } = await recordAfterLoggedSet(new Date(2027, 0, 14, 7));
+    services.clock.setNow(new Date(2027, 0, 14, 19).getTime());
+    await logSet(services);
+    expect((await saveSet(services, { draftId, ...VALUES })).sessionId).toBe(sessionId);
+  });
+
+  test('opens no second session when the recording is under 3 hours old', async () => {
+    const { draftId } = await recordAfterLoggedSet(new Date(2027, 0, 14, 7));
+    services.clock.setNow(new Date(2027, 0, 14, 10, 5).getTime());
+    await saveSet(services, { draftId, ...VALUES });
+    expect(await getActiveSession(services)).toBeNull();
+  });
+});
