@@ -5,13 +5,22 @@ import type { FilmingSetup } from '../exercises/identifiers';
 import type { PoseSequence } from '../pose/poseSequence';
 import { decodeKeypoints, encodeKeypoints } from './keypointRecord';
 import type { Reader } from './reader';
-import { cueReferencesTable, draftChunksTable, keypointsTable } from './tables';
+import { cueReferencesTable, draftChunksTable, keypointsTable, type Entity } from './tables';
 import type { Transaction } from './transaction';
 
-/** id is that of a set or a finished draft. */
+function decodeStoredRecord({ id, record }: Entity & { record: string }): PoseSequence | null {
+  try {
+    return decodeKeypoints(record);
+  } catch (error) {
+    console.warn(`The keypoint record with id=${id} is damaged.`, error);
+    return null;
+  }
+}
+
+/** id is that of a set or a finished draft. A damaged record reads as missing. */
 export async function readKeypoints(reader: Reader, id: string): Promise<PoseSequence | null> {
   const row = await reader.find(keypointsTable, id);
-  return row && decodeKeypoints(row.record);
+  return row && decodeStoredRecord(row);
 }
 
 /** Returns the draft's keypoints, or for an unfinished draft what was autosaved. */
@@ -26,7 +35,7 @@ export async function readDraftKeypoints(
     Q.where('draftId', draftId),
     Q.sortBy('startMs'),
   );
-  const chunks = rows.map((row) => decodeKeypoints(row.record));
+  const chunks = rows.map(decodeStoredRecord).filter((chunk) => chunk !== null);
   const [firstChunk] = chunks;
   return firstChunk ? { ...firstChunk, frames: chunks.flatMap((chunk) => chunk.frames) } : null;
 }

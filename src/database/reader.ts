@@ -20,9 +20,10 @@ export class Reader {
     private readonly hiddenStagingId: string | null,
   ) {}
 
+  /** Leaves out a damaged row, so that it cannot fail a whole screen or backup. */
   async list<Row extends Entity>(table: Table<Row>, ...clauses: Q.Clause[]): Promise<Row[]> {
     const raws = await this.createQuery(table, clauses).unsafeFetchRaw();
-    return raws.map((raw) => decodeRow(table, raw));
+    return raws.map((raw) => decodeRow(table, raw)).filter((row) => row !== null);
   }
 
   async findFirst<Row extends Entity>(

@@ -11,12 +11,18 @@ export function encodeRow<Row extends Entity>(table: Table<Row>, row: Row): Dirt
   return raw;
 }
 
-export function decodeRow<Row extends Entity>(table: Table<Row>, raw: DirtyRaw): Row {
+/** Returns null when a JSON column is damaged. */
+export function decodeRow<Row extends Entity>(table: Table<Row>, raw: DirtyRaw): Row | null {
   const row: DirtyRaw = { id: raw.id };
-  for (const [name, type] of Object.entries(table.columns)) {
-    const value = raw[name] ?? null;
-    if (type === 'boolean') row[name] = Boolean(value);
-    else row[name] = type === 'json' && value !== null ? JSON.parse(value) : value;
+  try {
+    for (const [name, type] of Object.entries(table.columns)) {
+      const value = raw[name] ?? null;
+      if (type === 'boolean') row[name] = Boolean(value);
+      else row[name] = type === 'json' && value !== null ? JSON.parse(value) : value;
+    }
+  } catch (error) {
+    console.warn(`The row of table=${table.name} with id=${raw.id} is damaged.`, error);
+    return null;
   }
   return row as Row;
 }

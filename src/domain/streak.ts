@@ -48,16 +48,20 @@ export function changeWeeklyTarget(
   return [...earlierChanges, { fromWeek, weeklyTarget }];
 }
 
-/** Uses restoredHistory for the weeks before ownHistory begins. */
+/** Uses restoredHistory until ownHistory has begun and this phone has a set, on firstOwnDate. */
 export function mergeTargetHistories(
   restoredHistory: TargetChange[],
   ownHistory: TargetChange[],
+  firstOwnDate: LocalDate,
 ): TargetChange[] {
   const [firstOwnChange] = ownHistory;
-  const earlierChanges = restoredHistory.filter(
-    ({ fromWeek }) => !firstOwnChange || fromWeek < firstOwnChange.fromWeek,
-  );
-  return [...earlierChanges, ...ownHistory];
+  if (!firstOwnChange) return restoredHistory;
+  const firstOwnWeek = getWeekStart(firstOwnDate);
+  const fromWeek = firstOwnWeek > firstOwnChange.fromWeek ? firstOwnWeek : firstOwnChange.fromWeek;
+  return [
+    ...changeWeeklyTarget(restoredHistory, getWeeklyTarget(ownHistory, fromWeek), fromWeek),
+    ...ownHistory.filter((change) => change.fromWeek > fromWeek),
+  ];
 }
 
 export function getWeekProgress(

@@ -1,9 +1,12 @@
+import { analyzeSequence } from '../analysis/analyzeSequence';
 import type { SetReport } from '../analysis/setReport';
 import { readKeypoints } from '../database/keypointRepository';
+import type { Reader } from '../database/reader';
 import { findActiveSession } from '../database/sessionRepository';
 import { listSessionExerciseSets } from '../database/setRepository';
+import { readFemurRatio } from '../database/stateRepository';
 import { reportsTable, setsTable } from '../database/tables';
-import type { NumberedSet } from '../domain/workoutSet';
+import type { NumberedSet, WorkoutSet } from '../domain/workoutSet';
 import type { PoseSequence } from '../pose/poseSequence';
 import type { Services } from '../services/services';
 import { findVideoUri } from './videoFiles';
@@ -16,6 +19,18 @@ export interface SetDetails extends NumberedSet {
   isInActiveSession: boolean;
 }
 
+/** An analysed set cannot be analysed again, so a damaged report is recomputed here, uncharged. */
+async function readReport(reader: Reader, set: WorkoutSet): Promise<SetReport | null> {
+  const { id, status, exerciseId, cameraAngle } = set;
+  const row = await reader.find(reportsTable, id);
+  if (row) return row.report;
+  const sequence = status === 'analysed' ? await readKeypoints(reader, id) : null;
+  if (!sequence || !cameraAngle) return null;
+  const { mean: femurTibiaRatio } = await readFemurRatio(reader);
+  const report = analyzeSequence(sequence, { exerciseId, cameraAngle, femurTibiaRatio });
+  return report.status === 'analysed' ? report : null;
+}
+
 export async function getSetDetails(
   services: Services,
   { setId }: { setId: string },
@@ -24,12 +39,11 @@ export async function getSetDetails(
     const set = await reader.find(setsTable, setId);
     if (!set) return null;
     const sets = await listSessionExerciseSets(reader, set.sessionId, set.exerciseId);
-    const reportRow = await reader.find(reportsTable, setId);
     const activeSession = await findActiveSession(reader, services.clock.getNowMs());
     return {
       set,
       setNumber: sets.findIndex(({ id }) => id === setId) + 1,
-      report: reportRow?.report ?? null,
+      report: await readReport(reader, set),
       isInActiveSession: activeSession?.id === set.sessionId,
     };
   });

@@ -7,9 +7,8 @@ import {
   listLatestSessions,
   listTrainedDates,
 } from '../database/sessionRepository';
-import { getSet } from '../database/setRepository';
 import { readState } from '../database/stateRepository';
-import { reportsTable } from '../database/tables';
+import { reportsTable, setsTable } from '../database/tables';
 import { listWeeks } from '../database/weekRepository';
 import type { Allowance } from '../domain/allowance';
 import type { FormIssue } from '../domain/formIssue';
@@ -51,7 +50,8 @@ async function readFocus(reader: Reader): Promise<TrainingFocus | null> {
   const openIssues = await listOpenIssues(reader);
   const [latestIssue] = openIssues;
   if (!latestIssue) return null;
-  const set = await getSet(reader, latestIssue.lastFlaggedSetId);
+  const set = await reader.find(setsTable, latestIssue.lastFlaggedSetId);
+  if (!set) return null;
   const report = (await reader.find(reportsTable, set.id))?.report;
   const headlineIssue = openIssues.find(
     (issue) => issue.lastFlaggedSetId === set.id && issue.metric === report?.headlineMetric,

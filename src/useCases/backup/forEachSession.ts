@@ -25,7 +25,7 @@ export async function forEachSession(
     for (const session of sessions) {
       throwIfCancelled(signal);
       const sets = pageSets.filter((set) => set.sessionId === session.id);
-      await onSession(session, sets);
+      if (sets.length > 0) await onSession(session, sets);
       setCount += sets.length;
       onProgress?.(setCount / totalSetCount);
     }

@@ -5,6 +5,7 @@ import { readState, writeState } from '../../database/stateRepository';
 import { keypointsTable, reportsTable, sessionsTable, setsTable } from '../../database/tables';
 import { FIRST_WEEK, updateWeeks } from '../../database/weekRepository';
 import { getWeekStart, type LocalDate } from '../../domain/localDate';
+import { getLastActivityMs } from '../../domain/session';
 import { mergeTargetHistories } from '../../domain/streak';
 import { summarizeReport, UNFILMED_SET_FIELDS, type WorkoutSet } from '../../domain/workoutSet';
 import type { ExerciseId } from '../../exercises/identifiers';
@@ -16,7 +17,7 @@ import {
   type BackupResult,
   type TransferOptions,
 } from './backupError';
-import type { SettingsRecord } from './backupFormat';
+import type { SessionRecord, SettingsRecord } from './backupFormat';
 import { findStoredSessionIds, selectNewEntries } from './inspectBackup';
 import { readBackup, type BackupEntry } from './readBackup';
 
@@ -25,6 +26,8 @@ interface Additions {
   sessionCountChanges: Map<LocalDate, number>;
   analyzedExerciseIds: Set<ExerciseId>;
   femurSamples: number[];
+  /** The backup's records of the sessions that were already stored and gain a set, by id. */
+  extendedSessions: Map<string, SessionRecord>;
 }
 
 function toWorkoutSet({ session, set }: BackupEntry): WorkoutSet {
@@ -43,13 +46,16 @@ function toWorkoutSet({ session, set }: BackupEntry): WorkoutSet {
 async function stagePage(
   transaction: StagedTransaction,
   entries: BackupEntry[],
-  { sessionCountChanges, analyzedExerciseIds, femurSamples }: Additions,
+  { sessionCountChanges, analyzedExerciseIds, femurSamples, extendedSessions }: Additions,
 ): Promise<void> {
-  const knownSessionIds = await findStoredSessionIds(transaction, entries);
+  const storedSessionIds = await findStoredSessionIds(transaction, entries);
+  const stagedSessionIds = new Set<string>();
   for (const entry of await selectNewEntries(transaction, entries)) {
     const { session } = entry;
-    if (!knownSessionIds.has(session.id)) {
-      knownSessionIds.add(session.id);
+    if (storedSessionIds.has(session.id)) {
+      extendedSessions.set(session.id, session);
+    } else if (!stagedSessionIds.has(session.id)) {
+      stagedSessionIds.add(session.id);
       transaction.stage(sessionsTable, { ...session, restTimer: null });
       const weekStart = getWeekStart(session.localDate);
       sessionCountChanges.set(weekStart, (sessionCountChanges.get(weekStart) ?? 0) + 1);
@@ -63,6 +69,18 @@ async function stagePage(
     if (set.femurTibiaRatio !== null) femurSamples.push(set.femurTibiaRatio);
   }
   await transaction.flush();
+}
+
+/** A session that an earlier backup caught unfinished now ends after the sets that it gains. */
+async function extendSessions(
+  transaction: StagedTransaction,
+  records: Iterable<SessionRecord>,
+): Promise<void> {
+  for (const { id, lastSetAtMs, endedAtMs } of records) {
+    const session = await transaction.find(sessionsTable, id);
+    if (!session || getLastActivityMs(session) >= lastSetAtMs) continue;
+    transaction.update(sessionsTable, { ...session, lastSetAtMs, endedAtMs, restTimer: null });
+  }
 }
 
 async function updateDerivedRows(
@@ -82,22 +100,25 @@ async function writeBackupRows(
   file: PickedFile,
   options: TransferOptions,
 ): Promise<void> {
-  const hadSets = (await findFirstSession(transaction)) !== null;
+  const firstOwnSession = await findFirstSession(transaction);
   const additions: Additions = {
     sessionCountChanges: new Map(),
     analyzedExerciseIds: new Set(),
     femurSamples: [],
+    extendedSessions: new Map(),
   };
   const backup = await readBackup(file, (page) => stagePage(transaction, page, additions), options);
   throwIfCancelled(options.signal);
-  const ownHistory = hadSets ? await readState(transaction, 'targetHistory') : [];
-  await updateDerivedRows(
-    transaction,
-    additions,
-    mergeTargetHistories(backup.targetHistory, ownHistory),
-  );
-  if (!hadSets)
+  await extendSessions(transaction, additions.extendedSessions.values());
+  let targetHistory = await readState(transaction, 'targetHistory');
+  if (!firstOwnSession) {
+    targetHistory = backup.targetHistory;
     await writeState(transaction, 'settings', { ...backup.settings, isOnboarded: true });
+  } else if (additions.sessionCountChanges.size > 0) {
+    const { localDate } = firstOwnSession;
+    targetHistory = mergeTargetHistories(backup.targetHistory, targetHistory, localDate);
+  }
+  await updateDerivedRows(transaction, additions, targetHistory);
 }
 
 /** Adds the sets that this phone lacks, all or none. It never touches Pro or the allowance. */

@@ -1,6 +1,7 @@
 import { buf as computeCrc32 } from 'crc-32';
 import { strToU8 } from 'fflate';
 
+import { isKeypointRecord } from '../../database/keypointRecord';
 import type { Reader } from '../../database/reader';
 import { readState } from '../../database/stateRepository';
 import { keypointsTable, reportsTable } from '../../database/tables';
@@ -18,6 +19,7 @@ import {
   type SettingsRecord,
 } from './backupFormat';
 import { forEachSession } from './forEachSession';
+import { reportSchema } from './reportSchema';
 
 const CHUNK_LENGTH = 256 * 1024;
 const HEADER = { format: BACKUP_FORMAT, version: BACKUP_VERSION, note: 'Videos are not included.' };
@@ -35,6 +37,7 @@ function toSessionRecord(session: Session): SessionRecord {
   };
 }
 
+/** Leaves out damaged keypoints or a damaged report, which would make a restore refuse the file. */
 async function readSetRecord(reader: Reader, set: WorkoutSet): Promise<SetRecord> {
   const { id, exerciseId, performedAtMs, weight, repCount, cameraAngle, videoDurationMs } = set;
   const isFilmed = set.status !== 'logged';
@@ -49,8 +52,8 @@ async function readSetRecord(reader: Reader, set: WorkoutSet): Promise<SetRecord
     repCount,
     cameraAngle,
     videoDurationMs,
-    keypoints: keypointsRow?.record ?? null,
-    report: reportRow?.report ?? null,
+    keypoints: keypointsRow && isKeypointRecord(keypointsRow.record) ? keypointsRow.record : null,
+    report: reportRow && reportSchema.allows(reportRow.report) ? reportRow.report : null,
   };
 }
 
