@@ -48,6 +48,12 @@ test('a lifter analyses a pending set and studies its report', async ({ page, pr
 
   await test.step('the scrubber moves through the rep', async () => {
     const scrubber = page.getByRole('slider', { name: 'Phase of the rep' });
+    const { x, y, width } = await scrubber.boundingBox();
+    await page.mouse.move(x + width / 2, y + 20);
+    await page.mouse.down();
+    await page.mouse.move(x + width - 10, y + 20, { steps: 6 });
+    await page.mouse.up();
+    await expect(scrubber).toHaveAttribute('aria-valuetext', 'Ascent');
     await scrubber.click({ position: { x: 20, y: 20 } });
     await expect(scrubber).toHaveAttribute('aria-valuetext', 'Descent');
     await preview.capture('report-scrubbed');
@@ -103,7 +109,11 @@ test('a lifter analyses a pending set and studies its report', async ({ page, pr
   });
 });
 
-test('each kind of set gets a fitting report', async ({ page, preview }) => {
+test('each kind of set gets a fitting report, also under Reduce Motion', async ({
+  page,
+  preview,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   await preview.open();
   const reports = [
     ['one-rep', { scenario: 'oneRep' }, 'One rep, nothing to compare yet'],

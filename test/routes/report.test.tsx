@@ -1,186 +1,18 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import fs from 'node:fs';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { toLocalDate } from '../../src/domain/localDate';
 import { analyzeSet } from '../../src/useCases/analyzeSet';
-import { listDrafts } from '../../src/useCases/drafts';
-import { getSetDetails } from '../../src/useCases/getSetDetails';
-import { getHistoryDay } from '../../src/useCases/history';
 import { finishSession } from '../../src/useCases/sessions';
-import { getAllowance } from '../../src/useCases/subscription';
 import { videoPlayers } from '../fakes/FakeExpoVideo';
-import { createExerciseSequence, createSquatSequence } from '../fixtures/demonstrationSequences';
+import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createTestServices } from '../support/createTestServices';
-import { press, renderApp } from '../support/renderApp';
-import { filmSet, logSet, spendAnalyses } from '../support/setFixtures';
-
-const LEANING_SET = createSquatSequence({
-  repCount: 4,
-  faults: [{ repIndex: 2, trunkLeanDeg: 20 }],
-});
-const EMPTY_ROOM = {
-  ...LEANING_SET,
-  frames: LEANING_SET.frames.slice(0, 30).map(({ t }) => ({ t, joints: null })),
-};
-const UNTRACKED = { ...LEANING_SET, frames: [] };
-
-const findHeading = (name: string | RegExp) => screen.findByRole('heading', { name });
-
-async function openSet({
-  sequence = LEANING_SET,
-  services = createTestServices(),
-  query = '?analyze=1',
-  prepare = async (_set) => undefined as unknown,
-} = {}) {
-  const set = await filmSet(services, { sequence });
-  await prepare(set);
-  await renderApp({ path: `/report/${set.id}${query}`, services });
-  return { services, getDetails: () => getSetDetails(services, { setId: set.id }) };
-}
+import { findHeading, openSet } from '../support/openSet';
+import { press } from '../support/renderApp';
 
 async function openReport(options: Parameters<typeof openSet>[0] = {}) {
   const opened = await openSet(options);
   await findHeading('Breakdown');
   return { ...opened, report: (await opened.getDetails()).report };
 }
-
-describe('a set without a report', () => {
-  test('can be watched without using an analysis', async () => {
-    const { services } = await openSet({ query: '' });
-
-    await press('Play video');
-
-    expect(videoPlayers[0].playing).toBe(true);
-    expect((await getAllowance(services)).usedCount).toBe(0);
-  });
-
-  test('offers Pro at the limit and stays pending', async () => {
-    const services = createTestServices();
-    await spendAnalyses(services, 6);
-
-    const { getDetails } = await openSet({ services });
-
-    await findHeading('Saved for later');
-    expect(screen.getByRole('button', { name: 'See Pro' })).toBeOnTheScreen();
-    expect((await getDetails()).set.status).toBe('pending');
-  });
-
-  test('is analysed from the angle that the lifter confirms', async () => {
-    const { getDetails } = await openSet({
-      sequence: createSquatSequence({ cameraAngle: 'front' }),
-    });
-
-    await press('Yes, from the front');
-
-    await findHeading('Breakdown');
-    expect((await getDetails()).set.cameraAngle).toBe('front');
-  });
-
-  test('says that no reps were found', async () => {
-    await openSet({ sequence: createSquatSequence({ repCount: 0 }) });
-
-    expect(await findHeading('No reps found')).toBeOnTheScreen();
-  });
-
-  test('says what hid the movement when no row is visible', async () => {
-    const services = createTestServices();
-    const setup = { exerciseId: 'seated-cable-row', cameraAngle: 'front' } as const;
-    const set = await filmSet(services, {
-      ...setup,
-      sequence: createExerciseSequence({ ...setup, repCount: 2 }),
-    });
-
-    await renderApp({ path: `/report/${set.id}?analyze=1`, services });
-
-    await findHeading('Too little to measure');
-    expect(screen.getByText(/weight stack/)).toBeOnTheScreen();
-  });
-
-  test('is retried from its video with a corrected exercise and angle', async () => {
-    const { services, getDetails } = await openSet({ sequence: EMPTY_ROOM });
-    await findHeading('No person found');
-    services.videoDecoder.requests = [];
-
-    await press('Retry analysis');
-    await press(/Change exercise/);
-    await press('Push-up');
-    await press('Front', 'radio');
-    await press('Analyse again');
-
-    await waitFor(async () =>
-      expect((await getDetails()).set).toMatchObject({
-        exerciseId: 'push-up',
-        cameraAngle: 'front',
-      }),
-    );
-    await findHeading('No person found');
-    expect(services.videoDecoder.requests).toHaveLength(1);
-  });
-
-  test('stays pending after "Analyse later"', async () => {
-    const services = createTestServices();
-    const { videoDecoder } = services;
-    videoDecoder.decodeFrames = async ({ signal }, onFrame) => {
-      await onFrame(videoDecoder.renderFrame(0));
-      await new Promise((resolve) => signal.addEventListener('abort', resolve));
-    };
-    const { getDetails } = await openSet({ services, sequence: UNTRACKED });
-
-    await press('Analyse later');
-
-    await findHeading('Ready to analyse');
-    expect((await getDetails()).set.status).toBe('pending');
-  });
-
-  test.each([
-    ['Video not found', (services, set) => services.videoStorage.deleteVideo(set.videoFileName)],
-    [
-      'Video will not open',
-      (services, set) => services.videoStorage.writeVideo(set.videoFileName, null),
-    ],
-    [
-      'Analysis did not start',
-      (services) => (services.loadPoseModel = () => Promise.reject(new Error('no model'))),
-    ],
-  ])('says "%s" when that stops the analysis', async (title, breakServices) => {
-    const services = createTestServices();
-
-    await openSet({
-      services,
-      sequence: UNTRACKED,
-      prepare: async (set) => breakServices(services, set),
-    });
-
-    expect(await findHeading(title)).toBeOnTheScreen();
-  });
-
-  test('can be retried when its report could not be saved', async () => {
-    const { services } = await openSet({ query: '' });
-    services.databaseFaults.failWrites();
-    await press('Analyse');
-    await findHeading('Report not saved');
-    services.databaseFaults.allowWrites();
-
-    await press('Retry analysis');
-
-    expect(await findHeading('Breakdown')).toBeOnTheScreen();
-  });
-
-  test('says so when it has been deleted', async () => {
-    await renderApp({ path: '/report/unknown' });
-
-    expect(await findHeading('This set is gone')).toBeOnTheScreen();
-  });
-
-  test('says so when it was only logged', async () => {
-    const services = createTestServices();
-    const set = await logSet(services);
-
-    await renderApp({ path: `/report/${set.id}`, services });
-
-    expect(await findHeading('Logged without video')).toBeOnTheScreen();
-  });
-});
 
 describe('a report', () => {
   test('of one rep compares nothing', async () => {
@@ -314,57 +146,5 @@ describe('the video of a report', () => {
     act(() => videoPlayers[0].setStatus('error'));
 
     expect(screen.getByText('This video will not play')).toBeOnTheScreen();
-  });
-});
-
-describe('importing a video', () => {
-  async function pickVideo(content, { services = createTestServices(), query = '' } = {}) {
-    services.videoPicker.selectVideo(content);
-    await renderApp({ path: `/import${query}`, services });
-    await press('Choose a video');
-    return services;
-  }
-
-  test.each([
-    [null, 'That file will not open'],
-    [{ durationMs: 372_000 }, 'That video is too long'],
-  ])('of %j is refused before any frame is decoded', async (content, title) => {
-    const services = await pickVideo(content);
-
-    await findHeading(title);
-    expect(services.videoDecoder.requests).toEqual([]);
-  });
-
-  test('leads to Set Entry with the confirmed angle', async () => {
-    const services = await pickVideo({ durationMs: 200 });
-    await press('Back squat');
-
-    await press('Front', 'radio');
-    await press('Continue');
-    await press('Save for later');
-
-    await waitFor(async () => expect(await listDrafts(services)).toEqual([]));
-    const { sets } = await getHistoryDay(services, {
-      date: toLocalDate(services.clock.getNowMs()),
-    });
-    expect(sets[0].set).toMatchObject({ exerciseId: 'back-squat', cameraAngle: 'front' });
-  });
-
-  test('leaves no file behind when the lifter closes it at the angle', async () => {
-    const services = await pickVideo({ durationMs: 200 }, { query: '?exerciseId=back-squat' });
-    await findHeading('Where was the camera?');
-
-    await press('Close');
-
-    await waitFor(async () => expect(await services.videoStorage.listVideos()).toEqual([]));
-  });
-
-  test('deletes the copy that the picker made when the lifter closes it', async () => {
-    const services = await pickVideo({ durationMs: 200 });
-    await findHeading('Which exercise is it?');
-
-    await press('Close');
-
-    await waitFor(() => expect(fs.existsSync(services.videoPicker.temporaryPath)).toBe(false));
   });
 });

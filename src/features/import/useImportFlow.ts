@@ -11,7 +11,7 @@ import type { Refusal } from './refusals';
 
 const UNREADABLE = { outcome: 'unreadable' } as const;
 
-export type ImportStep =
+type ImportStep =
   | { name: 'pick' }
   | { name: 'refused'; refusal: Refusal }
   | { name: 'exercise'; video: ImportableVideo }

@@ -27,7 +27,7 @@ export interface OverlayFrame extends Size {
   legendSize?: Size;
 }
 
-export interface PlacedLabel extends Size {
+interface PlacedLabel extends Size {
   role: AnnotationLabel['role'];
   left: number;
   top: number;

@@ -27,6 +27,7 @@ const STAGE_HEIGHT_RANGE = { min: 250, max: 400 };
 const RESERVED_HEIGHT = 474;
 /** A lifter who lies down needs less height. */
 const LYING_HEIGHT_RATIO = 0.86;
+const MAX_CORNER_LEGEND_FONT_SCALE = 1.1;
 const LEGEND_SIZE = { width: GUTTER + 60, height: 124 };
 
 interface ComparisonPanelProps {
@@ -37,7 +38,7 @@ interface ComparisonPanelProps {
 
 /** The two reps as figures or as frames of the video, on one scrubber. */
 export function ComparisonPanel({ source, comparison, videoUri }: ComparisonPanelProps): ReactNode {
-  const { isLargeText } = useTheme();
+  const isLargeText = useTheme().fontScale > MAX_CORNER_LEGEND_FONT_SCALE;
   const { width, height: windowHeight } = useWindowDimensions();
   const { exercise } = source;
   const scene = useMemo(() => createOverlayScene(source, comparison), [source, comparison]);

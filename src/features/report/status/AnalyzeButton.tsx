@@ -4,11 +4,15 @@ import type { ReactNode } from 'react';
 import { Button, type ButtonProps } from '../../../ui/components/Button';
 import { useAllowance } from './useAllowance';
 
+interface AnalyzeButtonProps extends ButtonProps {
+  limitLabel: string;
+}
+
 /** Leads to Pro instead once the month's free analyses are used. */
-export function AnalyzeButton(props: ButtonProps): ReactNode {
+export function AnalyzeButton({ limitLabel, ...props }: AnalyzeButtonProps): ReactNode {
   const allowance = useAllowance();
   if (allowance?.canAnalyze === false) {
-    return <Button label="See Pro" onPress={() => router.push('/paywall')} />;
+    return <Button label={limitLabel} onPress={() => router.push('/paywall')} />;
   }
   return <Button {...props} />;
 }

@@ -45,6 +45,7 @@ export function FailedReport({ filmedSet, cause, onRetry }: FailedReportProps): 
           {retry && (
             <AnalyzeButton
               label="Retry analysis"
+              limitLabel="No analyses left: see Pro"
               icon={RotateCw}
               onPress={() => (retry === 'corrected' ? setIsCorrecting(true) : onRetry())}
             />

@@ -25,7 +25,7 @@ function describeAllowance({ isPro, canAnalyze, remainingCount, resetsOn }: Allo
   }
   const offer = 'See how your worst rep differed from your best.';
   if (isPro) return offer;
-  return `${offer} You have ${formatCount(remainingCount, 'free analysis', 'free analyses')}  left this month.`;
+  return `${offer} You have ${formatCount(remainingCount, 'free analysis', 'free analyses')} left this month.`;
 }
 
 function PendingContent({
@@ -78,7 +78,7 @@ export function PendingReport({ filmedSet, onAnalyze }: PendingReportProps): Rea
       header={<ReportHeader filmedSet={filmedSet} />}
       footer={
         <>
-          <AnalyzeButton label="Analyse" icon={ScanLine} onPress={onAnalyze} />
+          <AnalyzeButton label="Analyse" limitLabel="See Pro" icon={ScanLine} onPress={onAnalyze} />
           <LeaveButton filmedSet={filmedSet} />
         </>
       }

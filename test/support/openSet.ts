@@ -1,0 +1,27 @@
+import { screen } from '@testing-library/react-native';
+
+import { getSetDetails } from '../../src/useCases/getSetDetails';
+import { createSquatSequence } from '../fixtures/demonstrationSequences';
+import { createTestServices } from './createTestServices';
+import { renderApp } from './renderApp';
+import { filmSet } from './setFixtures';
+
+export const LEANING_SET = createSquatSequence({
+  repCount: 4,
+  faults: [{ repIndex: 2, trunkLeanDeg: 20 }],
+});
+
+export const findHeading = (name: string | RegExp) => screen.findByRole('heading', { name });
+
+/** Films a set and opens its report route, by default starting the analysis. */
+export async function openSet({
+  sequence = LEANING_SET,
+  services = createTestServices(),
+  query = '?analyze=1',
+  prepare = async (_set) => undefined as unknown,
+} = {}) {
+  const set = await filmSet(services, { sequence });
+  await prepare(set);
+  await renderApp({ path: `/report/${set.id}${query}`, services });
+  return { services, getDetails: () => getSetDetails(services, { setId: set.id }) };
+}
