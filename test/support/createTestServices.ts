@@ -1,3 +1,4 @@
+import databaseBridge from '@nozbe/watermelondb/adapters/sqlite/sqlite-node/DatabaseBridge';
 import { logger } from '@nozbe/watermelondb/utils/common';
 import fs from 'node:fs';
 import os from 'node:os';
@@ -26,7 +27,13 @@ const INERT_CAMERA: CameraService = {
 logger.silence();
 
 const rootDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'formline-'));
-afterAll(() => fs.rmSync(rootDirectory, { recursive: true, force: true }));
+afterAll(() => {
+  // The adapter has no close method, and open connections make a worker exit too slowly for Jest.
+  for (const { driver } of Object.values(databaseBridge.connections)) {
+    driver.database?.instance.close();
+  }
+  fs.rmSync(rootDirectory, { recursive: true, force: true });
+});
 
 function createFakes(nowMs: number) {
   const directory = fs.mkdtempSync(path.join(rootDirectory, 'phone-'));
