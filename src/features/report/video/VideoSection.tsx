@@ -96,7 +96,7 @@ export function VideoSection({ filmedSet, comparison, seekRequest }: VideoSectio
               ? 'It was deleted, or left out of a backup. Everything else about the set is kept.'
               : 'It is no longer in Formline’s storage. Everything else about the set is kept.'
           }
-        />{' '}
+        />
       </>
     );
   }
