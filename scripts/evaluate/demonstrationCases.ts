@@ -14,7 +14,7 @@ export interface DemonstrationCase {
 export const FAULT_REP_INDEX = 2;
 
 /** Short sets, since each rendered frame costs an inference. */
-const SET_OPTIONS = { repCount: 4, leadInMs: 600, leadOutMs: 200 };
+const SET_OPTIONS = { repCount: 3, leadInMs: 600, leadOutMs: 0 };
 
 /** The angle that the Framing Guide would lead to for this row. */
 function getShowingAngle(exercise: Exercise, metric: Metric): CameraAngle {

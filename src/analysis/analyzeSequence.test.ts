@@ -5,7 +5,7 @@ import {
   createSquatSequence,
 } from '../../test/fixtures/demonstrationSequences';
 import { getRow } from '../../test/fixtures/reportRows';
-import { createRest, editKeypoints } from '../../test/fixtures/sequenceEdits';
+import { createRest, editKeypoints, getStartJoints } from '../../test/fixtures/sequenceEdits';
 import { METRICS } from '../exercises/identifiers';
 import { analyzeSequence } from './analyzeSequence';
 
@@ -89,6 +89,22 @@ describe('flags', () => {
     expect(getRow(report, 'depth').state).toBe('ok');
   });
 
+  test.each([0.6, 1.5])(
+    'a stance %d times as wide for one rep does not flag knee path',
+    (factor) => {
+      const setup = { ...SIDE_SQUAT, cameraAngle: 'front' };
+      const squats = createSquatSequence(setup);
+      const { startMs, endMs } = analyzeSequence(squats, setup).reps[2];
+      const { leftAnkle, rightAnkle } = getStartJoints(squats);
+      const shift = (Math.abs(leftAnkle.x - rightAnkle.x) * (factor - 1)) / 2;
+      // In a narrower stance the knees follow the feet; in a wider one they need not.
+      const pattern = factor < 1 ? /Knee|Ankle/ : /Ankle/;
+      const edit = ({ x }) => ({ x: x + shift * Math.sign(x - 0.5) });
+      const edited = editKeypoints(squats, pattern, edit, { fromMs: startMs, toMs: endMs });
+      expect(getRow(analyzeSequence(edited, setup), 'kneePath').state).toBe('ok');
+    },
+  );
+
   test('a difference within the tolerance flags nothing', () => {
     const report = analyzeSquats({ faults: [{ repIndex: 2, trunkLeanDeg: 6 }] });
     expect(getFlaggedMetrics(report)).toEqual([]);
@@ -99,9 +115,12 @@ describe('flags', () => {
     expect(getRow(report, 'tempo').text).toMatch(/^Lowering time was 0\.\d s shorter \(/);
   });
 
-  test('a difference in lowering time of 0.3 s or less is not flagged', () => {
+  test('a difference in lowering time of 0.3 s or less is not flagged, and a note says so', () => {
     const faults = [{ repIndex: 2, loweringTimePercent: 50 }];
-    expect(getRow(analyzeSquats({ repDurationMs: 1400, faults }), 'tempo').state).toBe('ok');
+    expect(getRow(analyzeSquats({ repDurationMs: 1400, faults }), 'tempo')).toMatchObject({
+      state: 'ok',
+      note: 'A difference of up to 0.3 s is not flagged.',
+    });
   });
 
   test('two half reps flag consistency', () => {

@@ -8,9 +8,10 @@ import {
   type Point,
   type SidedPose,
 } from './bodyPose';
-import { computeDistance, DEGREES_PER_RADIAN, getMidpoint, interpolatePoint } from './geometry';
+import { isRightLegInFront, measureForward, measureInward } from './facing';
+import { computeDistance, DEGREES_PER_RADIAN, interpolatePoint } from './geometry';
 import { computeMedianYawDeg, type Sample } from './poseSampler';
-import { clamp, computeMean, computePercentile, computeSum } from './statistics';
+import { clamp, computeMean, computeMedian, computePercentile, computeSum } from './statistics';
 
 /** How frame pixels become the poses that measurements read. Decided once per set. */
 export interface BodyView {
@@ -32,6 +33,8 @@ export interface SegmentLengths {
   shin: number;
   upperArm: number;
   arm: number;
+  /** The usual horizontal distance between the ankles. */
+  stanceWidth: number;
 }
 
 /** Where a camera that the lifter calls 45° stands. A fixed 45° is 10° off in lean at either end. */
@@ -68,7 +71,10 @@ export function createBodyView(
     const rightWeight = computeSideWeight(poses.map((pose) => pose.right[bodyPart].confidence));
     return rightWeight / (leftWeight + rightWeight);
   };
-  const facingSign = Math.sign(sumFacing(exercise, cameraAngle, poses)) || 1;
+  // From the front, a split stance takes the inward direction for forward.
+  const isSagittalView = cameraAngle === 'side' || cameraAngle === 'oblique';
+  const measureFacing = isSagittalView ? measureForward : measureInward;
+  const facingSign = Math.sign(computeSum(poses.map((pose) => measureFacing(exercise, pose)))) || 1;
   const yawRadians = getObliqueYawDeg(yawDeg) / DEGREES_PER_RADIAN;
   const isOblique = cameraAngle === 'oblique';
   return {
@@ -101,35 +107,6 @@ function isRightArmWorking(poses: readonly SidedPose[]): boolean {
       0.9,
     );
   return getPeakHeight('right') > getPeakHeight('left');
-}
-
-/** The front shin is the more upright one, since the rear foot rests on a bench. */
-function isRightLegInFront({ left, right }: SidedPose): boolean {
-  return right.knee.y - right.ankle.y > left.knee.y - left.ankle.y;
-}
-
-/** Positive when forward is toward the frame's right. From the front, forward stands for inward. */
-function sumFacing(
-  exercise: Exercise,
-  cameraAngle: CameraAngle,
-  poses: readonly SidedPose[],
-): number {
-  const isSagittalView = cameraAngle === 'side' || cameraAngle === 'oblique';
-  return computeSum(
-    poses.map((pose) => {
-      const getX = (bodyPart: BodyPart): number => getMidpoint(pose, bodyPart).x;
-      if (!isSagittalView) {
-        const frontLeg = isRightLegInFront(pose) ? pose.right : pose.left;
-        return exercise.workingLimb === 'leg' ? getX('hip') - frontLeg.hip.x : 0;
-      }
-      if (exercise.posture === 'supine') return getX('hip') - getX('shoulder');
-      if (exercise.posture === 'prone' || exercise.posture === 'bentOver') {
-        return getX('shoulder') - getX('hip');
-      }
-      // The nose is ahead of the ears, and a knee bends forward even when plates hide the head.
-      return 2 * (getX('nose') - getX('ear')) + getX('knee') - (getX('hip') + getX('ankle')) / 2;
-    }),
-  );
 }
 
 export function resolvePose(pose: SidedPose, view: BodyView): BodyPose {
@@ -194,11 +171,13 @@ export function computeSegmentLengths(poses: readonly SidedPose[], view: BodyVie
     );
   };
   const upperArm = getLength('shoulder', 'elbow');
+  const ankleGaps = poses.map(({ left, right }) => Math.abs(left.ankle.x - right.ankle.x));
   return {
     trunk: getLength('hip', 'shoulder'),
     thigh: getLength('hip', 'knee'),
     shin: getLength('knee', 'ankle'),
     upperArm,
     arm: upperArm + getLength('elbow', 'wrist'),
+    stanceWidth: computeMedian(ankleGaps) * Math.abs(view.xScale) * view.lateralScale,
   };
 }

@@ -30,15 +30,16 @@ export function computeThresholds(
   });
 }
 
-/** One rep's excesses by checkpoint, with 0 unless it and a neighbor are beyond their thresholds. */
+/** One rep's excesses, with 0 unless beyond the threshold and beside one that is beyond tolerance. */
 export function keepSustainedExcesses(
   excesses: readonly number[],
   thresholds: readonly number[],
 ): number[] {
-  const isBeyond = (index: number): boolean => (excesses[index] ?? 0) > (thresholds[index] ?? 0);
+  const tolerance = Math.min(...thresholds);
   return excesses.map((excess, index) => {
-    const isConfirmed = excesses.length === 1 || isBeyond(index - 1) || isBeyond(index + 1);
-    return isBeyond(index) && isConfirmed ? excess : 0;
+    const neighborExcess = Math.max(excesses[index - 1] ?? 0, excesses[index + 1] ?? 0);
+    const isConfirmed = excesses.length === 1 || neighborExcess > tolerance;
+    return excess > (thresholds[index] ?? tolerance) && isConfirmed ? excess : 0;
   });
 }
 

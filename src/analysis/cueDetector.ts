@@ -9,7 +9,6 @@ import {
   createCueTarget,
   getFilmingPosition,
   scaleLengths,
-  scaleTracking,
   selectCueReference,
   type CueTarget,
 } from './cueReference';
@@ -49,7 +48,7 @@ const OPENING_REP_COUNT = 4;
  * Multiplies the tolerance, by the number of reps in the reference. A cue cannot be taken back, and a reference from few reps is itself
  * uncertain, so a cue needs a larger difference than a flag.
  */
-const FEW_REP_MARGINS = [1.6, 1.3];
+const FEW_REP_MARGINS = [1.75, 1.3];
 const DEFAULT_MARGIN = 1.2;
 
 /** A position is measured when the lifter leaves it, which is certain beyond this progress. */
@@ -97,8 +96,8 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
     const excesses = readings.map((reading, index) => {
       const expected = target.checkpoints[index];
       if (!reading || !expected) return 0;
-      if (!isTrustedPose(row, reading.pose, scaleTracking(expected.tracking, size.height)))
-        return 0;
+      const boneLengths = expected.boneLengths.map((length) => length * size.height);
+      if (!isTrustedPose(row, reading.pose, boneLengths)) return 0;
       return computeExcess(
         reading.value,
         expected.value,

@@ -15,13 +15,13 @@ import { sampleSequence } from './poseSampler';
 import { computeReference, rankReps } from './ranking';
 import { computeMedianStance } from './stance';
 import { computeMean } from './statistics';
-import { computeTypicalTracking, type TypicalTracking } from './trackingQuality';
+import { computeTypicalBoneLengths } from './trackingQuality';
 
 /** What the live cue compares one row with. */
 export interface CueTarget {
   metric: Metric;
   /** One per checkpoint of the row; null where too few reps were measured. */
-  checkpoints: ({ value: number; tracking: TypicalTracking } | null)[];
+  checkpoints: ({ value: number; boneLengths: number[] } | null)[];
   /** Widened by tracking noise, and without the femur allowance. */
   tolerance: number;
   /** How many reps the values come from. */
@@ -90,19 +90,15 @@ export function createCueTarget(row: MeasuredRow, size: FrameSize): CueTarget {
               values,
               faultDirection: isUnsigned ? 'either' : row.faultDirection,
             }),
-      tracking: scaleTracking(computeTypicalTracking(row.definition, poses), 1 / size.height),
+      boneLengths: computeTypicalBoneLengths(row.definition, poses).map(
+        (length) => length / size.height,
+      ),
     };
   });
-  return {
-    metric: row.metric,
-    checkpoints,
-    tolerance: row.tolerance,
-    repCount: row.values.filter((value) => value !== null).length,
-  };
-}
-
-export function scaleTracking(tracking: TypicalTracking, factor: number): TypicalTracking {
-  return { ...tracking, boneLengths: tracking.boneLengths.map((length) => length * factor) };
+  const repCount = Math.max(
+    ...row.checkpoints.map(({ readings }) => readings.filter(Boolean).length),
+  );
+  return { metric: row.metric, checkpoints, tolerance: row.tolerance, repCount };
 }
 
 export function scaleLengths(lengths: SegmentLengths, factor: number): SegmentLengths {
@@ -112,6 +108,7 @@ export function scaleLengths(lengths: SegmentLengths, factor: number): SegmentLe
     shin: lengths.shin * factor,
     upperArm: lengths.upperArm * factor,
     arm: lengths.arm * factor,
+    stanceWidth: lengths.stanceWidth * factor,
   };
 }
 

@@ -3,8 +3,8 @@ import { MIN_CONFIDENCE, type Point } from './bodyPose';
 import { getBaseSample, getProgress, type Cycle } from './cycle';
 import { computeDistance, getMidpoint } from './geometry';
 import type { Sample } from './poseSampler';
-import { getStance, isSameSize } from './stance';
-import { computeMedian, computeMedianOfThree } from './statistics';
+import { computeZoom, getStance, isSameSize } from './stance';
+import { computeMedian } from './statistics';
 
 /** The middle of a cycle is judged, since its ends can run into a walk-in or a walk-out. */
 const CORE_PROGRESS = 0.35;
@@ -113,12 +113,6 @@ function hasJointMovement({ signal, anchor }: Exercise, cycle: Cycle): boolean {
   const getHeight = (sample: Sample): number =>
     getMidpoint(sample, signal.bodyPart).y - getMidpoint(sample, anchor).y;
   const base = getBaseSample(cycle);
-  const [baseStance, turnaroundStance] = [getStance(base), getStance(cycle.turnaround)];
-  const zoom = computeMedianOfThree(
-    1,
-    turnaroundStance.scale / baseStance.scale,
-    turnaroundStance.shinLength / baseStance.shinLength,
-  );
-  const rise = getHeight(cycle.turnaround) - getHeight(base) * zoom;
+  const rise = getHeight(cycle.turnaround) - getHeight(base) * computeZoom(base, cycle.turnaround);
   return (signal.direction === 'up' ? rise : -rise) >= cycle.amplitude * MIN_RELATIVE_TRAVEL;
 }

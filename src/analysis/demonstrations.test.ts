@@ -12,12 +12,13 @@ import { analyzeSequence } from './analyzeSequence';
 import { findAngleMismatch } from './cameraAngle';
 import { replayLiveCue } from './liveAnalyzer';
 
+const REP_COUNT = 4;
 const CLEAN_CASES = EXERCISES.flatMap((exercise) =>
   exercise.supportedAngles.map((cameraAngle) => createCleanCase(exercise, cameraAngle)),
 );
 
 function createSequence(options) {
-  return createExerciseSequence({ ...options, framesPerSecond: 15 });
+  return createExerciseSequence({ ...options, repCount: REP_COUNT, framesPerSecond: 15 });
 }
 
 describe.each(FAULT_CASES)('$name', ({ options, faultMetric }) => {
@@ -51,7 +52,7 @@ describe.each(CLEAN_CASES)('$name', ({ options }) => {
 
   test('has every rep and no flag', () => {
     const report = analyzeSequence(sequence, options);
-    expect(report.reps).toHaveLength(options.repCount);
+    expect(report.reps).toHaveLength(REP_COUNT);
     expect(getFlaggedMetrics(report)).toEqual([]);
   });
 

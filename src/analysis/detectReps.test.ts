@@ -1,5 +1,5 @@
 import { getFlaggedMetrics } from '../../scripts/evaluate/clip';
-import { createJoints, mapJoints } from '../../scripts/evaluate/sequenceTransforms';
+import { createJoints, mapJoints, mirrorSequence } from '../../scripts/evaluate/sequenceTransforms';
 import {
   createExerciseSequence,
   createSquatSequence,
@@ -55,6 +55,25 @@ describe('what is not a rep', () => {
     );
     const sequence = joinSequences(crouch, createWalk(squats, 'fromPhone'), squats);
     expect(countReps(sequence, SIDE_SQUAT)).toBe(5);
+  });
+
+  test('a single dip that is so small that it would only count in a row of three', () => {
+    const dip = createSquatSequence({ repCount: 1, faults: [{ repIndex: 0, thighAngleDeg: 55 }] });
+    const counts = [dip, joinSequences(dip, dip, dip)].map((dips) => countReps(dips, SIDE_SQUAT));
+    expect(counts).toEqual([0, 3]);
+  });
+
+  test.each(EXERCISE_IDS)('jitter of 25 px while standing is no %s', (exerciseId) => {
+    const sequence = addJitter(createRest(squats, 15_000), 25);
+    expect(countReps(sequence, { exerciseId, cameraAngle: 'side' })).toBe(0);
+  });
+
+  test('a bystander whom the tracker follows during a pause', () => {
+    const bystander = editKeypoints(createSquatSequence({ repCount: 1 }), /./, ({ x }) => ({
+      x: x - 0.5,
+    }));
+    const rest = createRest(squats, 2000);
+    expect(countReps(joinSequences(squats, rest, bystander, rest, squats), SIDE_SQUAT)).toBe(10);
   });
 
   test('the dip of an unrack', () => {
@@ -134,6 +153,17 @@ describe('the ends of a set', () => {
 
 describe('within a set', () => {
   const { reps } = createSet('bodyweight-squat');
+
+  test.each(['bulgarian-split-squat', 'single-arm-row'])(
+    '%s keeps one side when the lifter turns round',
+    (exerciseId) => {
+      const { setup, sequence } = createSet(exerciseId);
+      const otherSide = mirrorSequence(createExerciseSequence({ ...setup, repCount: 4 }));
+      const report = analyzeSequence(joinSequences(sequence, otherSide), setup);
+      expect(report.reps).toHaveLength(5);
+      expect(getFlaggedMetrics(report)).toEqual([]);
+    },
+  );
 
   test('a 15 s rest between reps loses none', () => {
     expect(countReps(joinSequences(squats, createRest(squats, 15_000), squats), SIDE_SQUAT)).toBe(

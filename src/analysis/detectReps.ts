@@ -14,7 +14,7 @@ import {
 import { isExerciseCycle } from './cycleChecks';
 import { sliceSpan } from './lists';
 import { sampleSequence, type Sample } from './poseSampler';
-import { addMistrackedReps, removeSetupCycles } from './setMembership';
+import { addMistrackedReps, keepOneSide, removeSetupCycles } from './setMembership';
 import { measureSignalNoise, smoothNoisySignal } from './signalNoise';
 import { computeMedian, computePercentile, computeSum } from './statistics';
 import { findTurningPoints } from './turningPoints';
@@ -41,6 +41,13 @@ const MIN_HALF_CYCLE_FRACTION = 0.7;
 /** Of the lift's top speed. A smooth lift is slower than this in its last 15%. */
 const MAX_FINAL_SPEED_FRACTION = 0.7;
 
+/** Fewer reps show no rhythm, so one of them must travel this fraction of the trunk length. */
+const MIN_RHYTHM_REP_COUNT = 3;
+const MIN_LONE_SCALE_FRACTION = 0.3;
+
+/** Reps with the arms hidden at one end have half as much noise; cycles of pure jitter have more. */
+const MAX_SET_NOISE_PERCENT = 8;
+
 export function getMinimumTravel(scale: number, typicalAmplitude: number): number {
   return Math.max(scale * MIN_SCALE_FRACTION, typicalAmplitude * MIN_AMPLITUDE_FRACTION);
 }
@@ -64,14 +71,30 @@ export function detectReps(rawSamples: readonly Sample[], exercise: Exercise): R
     keepExerciseCycles(findCycles(samples, scale, 0).filter(hasOutboundHalf)),
   );
   const candidates = findCycles(samples, scale, typicalAmplitude);
-  const members = addMistrackedReps(candidates, keepExerciseCycles(candidates));
+  const members = keepOneSide(
+    exercise,
+    addMistrackedReps(candidates, keepExerciseCycles(candidates)),
+  );
   const cycles = refitCycles(samples, members, typicalAmplitude);
   const { reps, unfinishedAttempt } = selectReps(cycles, exercise, typicalAmplitude);
   const noisePercents = reps.map(({ start, end, amplitude }) => {
     const repSamples = sliceSpan(rawSamples, { fromMs: start.timeMs, toMs: end.timeMs });
     return (100 * measureSignalNoise(repSamples)) / amplitude;
   });
-  return { reps, unfinishedAttempt, noisePercents };
+  return isConvincingSet(reps, noisePercents)
+    ? { reps, unfinishedAttempt, noisePercents }
+    : { reps: [], unfinishedAttempt: null, noisePercents: [] };
+}
+
+/** False for the cycles of a person who shifts their weight, or of keypoints that only jitter. */
+function isConvincingSet(reps: readonly Cycle[], noisePercents: readonly number[]): boolean {
+  if (reps.length === 0) return true;
+  const isLarge = (rep: Cycle): boolean =>
+    rep.amplitude >= rep.start.scale * MIN_LONE_SCALE_FRACTION;
+  return (
+    computeMedian(noisePercents) <= MAX_SET_NOISE_PERCENT &&
+    (reps.length >= MIN_RHYTHM_REP_COUNT || reps.some(isLarge))
+  );
 }
 
 /**

@@ -11,7 +11,7 @@ import { getCheckpoints, measureCheckpoint, type Reading } from './measureRow';
 import type { MeasuringContext } from './measuringContext';
 import { computeMedian } from './statistics';
 import {
-  computeTypicalTracking,
+  computeTypicalBoneLengths,
   getPhasePoses,
   isTrustedPose,
   measureConfidence,
@@ -129,8 +129,8 @@ export function isSteadyRep(jitter: number, defaultTolerance: number): boolean {
 
 function keepTrusted(row: VisibleRow, readings: readonly (Reading | null)[]): (Reading | null)[] {
   const poses = readings.flatMap((reading) => reading?.pose ?? []);
-  const typical = computeTypicalTracking(row, poses);
+  const boneLengths = computeTypicalBoneLengths(row, poses);
   return readings.map((reading) =>
-    reading && isTrustedPose(row, reading.pose, typical) ? reading : null,
+    reading && isTrustedPose(row, reading.pose, boneLengths) ? reading : null,
   );
 }

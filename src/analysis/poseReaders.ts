@@ -21,7 +21,7 @@ export interface PoseReader {
   read(pose: BodyPose, lengths: SegmentLengths, start: BodyPose): number;
   origin?: Origin;
 
-  /** Whether it reads the left and the right keypoints, and not the center ones. */
+  /** Whether each side must be tracked by itself, and not only their mean. */
   isTwoSided?: boolean;
 }
 
@@ -83,9 +83,11 @@ export const POSE_READERS: Record<PoseMeasurementId, PoseReader> = {
   },
   hipElevation: { read: ({ center }) => computeElevationDeg(center.shoulder, center.hip) },
   kneeNarrowing: {
-    read: (pose, lengths) =>
-      (100 * (computeGap(pose, 'ankle') - computeGap(pose, 'knee'))) / (2 * lengths.thigh),
-    isTwoSided: true,
+    read: (pose, lengths) => {
+      // Neither a narrower nor a wider stance than usual makes the knees count as inward.
+      const ankleGap = Math.min(computeGap(pose, 'ankle'), lengths.stanceWidth);
+      return (100 * (ankleGap - computeGap(pose, 'knee'))) / (2 * lengths.thigh);
+    },
   },
   kneeOffset: {
     read: ({ center }, lengths) => (100 * (center.knee.x - center.ankle.x)) / lengths.thigh,

@@ -1,5 +1,6 @@
 import type { Exercise } from '../exercises/exercise';
 import { getProgress, hasOutboundHalf, hasReturned, type Cycle } from './cycle';
+import { measureForward } from './facing';
 import { computeDistance, getMidpoint } from './geometry';
 import { getItem } from './lists';
 import type { Sample } from './poseSampler';
@@ -22,7 +23,10 @@ const MAX_HAND_SHIFT = 0.45;
 /** In trunk lengths per sample. No hip, shoulder or foot moves this fast, so the tracker jumped. */
 const MIN_JUMP_DISTANCE = 0.4;
 
-/** Drops cycles at either end that are unlike the rest, such as a crouch at the phone. */
+/** In trunk lengths. From the front, the measure of facing stays below this. */
+const MIN_CLEAR_FACING = 0.15;
+
+/** Drops cycles that are unlike the rest, such as a crouch at the phone. */
 export function removeSetupCycles(exercise: Exercise, cycles: readonly Cycle[]): Cycle[] {
   const kept = [...cycles];
   while (kept[0] && !isLikeNeighbors(exercise, kept[0], kept.slice(0, NEIGHBOR_COUNT))) {
@@ -34,7 +38,31 @@ export function removeSetupCycles(exercise: Exercise, cycles: readonly Cycle[]):
   ) {
     kept.pop();
   }
-  return kept;
+  // Between reps, a cycle at another stance is the tracker following someone else.
+  return kept.filter((cycle, index) => {
+    const neighbors = [kept[index - 1], kept[index + 1]];
+    const stance = getStance(cycle.turnaround);
+    return neighbors.some(
+      (neighbor) => !neighbor || isSameStance(stance, getStance(neighbor.turnaround)),
+    );
+  });
+}
+
+/** Keeps the side with more reps when the lifter turned round to work the other. */
+export function keepOneSide(exercise: Exercise, reps: readonly Cycle[]): readonly Cycle[] {
+  if (!exercise.workingLimb) return reps;
+  const facings = reps.map(
+    ({ turnaround }) => measureForward(exercise, turnaround) / turnaround.scale,
+  );
+  const firstSign = Math.sign(facings[0] ?? 0);
+  const turnIndex = facings.findIndex((facing) => facing * firstSign < 0);
+  const isTurn =
+    turnIndex > 0 &&
+    facings.every(
+      (facing, index) => facing * (index < turnIndex ? firstSign : -firstSign) >= MIN_CLEAR_FACING,
+    );
+  if (!isTurn) return reps;
+  return turnIndex >= reps.length / 2 ? reps.slice(0, turnIndex) : reps.slice(turnIndex);
 }
 
 /** `neighbors` includes `cycle`. Of two cycles, only one that is incomplete can be the odd one. */

@@ -1,6 +1,6 @@
 import { computeDistance, getMidpoint } from './geometry';
 import type { Sample } from './poseSampler';
-import { computeMedian } from './statistics';
+import { clamp, computeMedian } from './statistics';
 
 /** Where the lifter is and how the trunk points. Distances are in pixels. */
 export interface Stance {
@@ -85,4 +85,16 @@ export function isSameSize(stance: Stance, typical: Stance): boolean {
   return (
     !ratios.every((ratio) => ratio > maxRatio) && !ratios.every((ratio) => ratio < 1 / maxRatio)
   );
+}
+
+/** Shoulders closer than this, in trunk lengths, are seen from the side and show no size. */
+const MIN_SHOULDER_WIDTH = 0.25;
+
+/** How much nearer the lifter came: the least that all lengths changed, since a bend shortens some. */
+export function computeZoom(from: Sample, to: Sample): number {
+  const getWidth = ({ left, right }: Sample): number =>
+    computeDistance(left.shoulder, right.shoulder);
+  const ratios = [to.scale / from.scale, getStance(to).shinLength / getStance(from).shinLength];
+  if (getWidth(from) >= from.scale * MIN_SHOULDER_WIDTH) ratios.push(getWidth(to) / getWidth(from));
+  return clamp(1, Math.min(...ratios), Math.max(...ratios));
 }

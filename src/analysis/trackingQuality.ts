@@ -8,7 +8,7 @@ import { createValueReader } from './measureRow';
 import type { MeasuringContext } from './measuringContext';
 import { POSE_READERS } from './poseReaders';
 import { computeBodyScale } from './repSignal';
-import { clamp, computeMean, computeMedian } from './statistics';
+import { computeMean, computeMedian } from './statistics';
 
 export interface Confidence {
   /** The least confident of the keypoints that the row reads. */
@@ -18,9 +18,6 @@ export interface Confidence {
 
 /** In a row whose keypoints are tracked on average, one rep below this is still left out. */
 export const MIN_REP_CONFIDENCE = 0.4;
-
-/** So is a rep below both MIN_CONFIDENCE and this share of the other reps' confidence. */
-const MIN_CONFIDENCE_RATIO = 0.8;
 
 /** Tracking noise widens a tolerance up to this factor; beyond it the row is not visible. */
 const MAX_NOISE_WIDENING = 1.5;
@@ -86,40 +83,25 @@ function measureBoneLengths(row: RowDefinition, pose: BodyPose): number[] {
   ];
 }
 
-/** What a row's poses look like at one checkpoint, over the reps of a set. */
-export interface TypicalTracking {
-  confidence: number;
-  boneLengths: number[];
-}
-
-export function computeTypicalTracking(
+export function computeTypicalBoneLengths(
   row: RowDefinition,
   poses: readonly BodyPose[],
-): TypicalTracking {
+): number[] {
   const lengthsByPose = poses.map((pose) => measureBoneLengths(row, pose));
-  return {
-    confidence: computeMedian(poses.map((pose) => measureConfidence(row, [pose]).mean)),
-    boneLengths: (findMedianItem(lengthsByPose, (lengths) => lengths.length) ?? []).map(
-      (_, index) => computeMedian(lengthsByPose.flatMap((lengths) => lengths[index] ?? [])),
-    ),
-  };
+  return (findMedianItem(lengthsByPose, (lengths) => lengths.length) ?? []).map((_, index) =>
+    computeMedian(lengthsByPose.flatMap((lengths) => lengths[index] ?? [])),
+  );
 }
 
-/** A rep that differs from the others must not be one that was also tracked worse than they were. */
 export function isTrustedPose(
   row: RowDefinition,
   pose: BodyPose,
-  typical: TypicalTracking,
+  typicalBoneLengths: readonly number[],
 ): boolean {
-  const minConfidence = clamp(
-    typical.confidence * MIN_CONFIDENCE_RATIO,
-    MIN_REP_CONFIDENCE,
-    MIN_CONFIDENCE,
-  );
   return (
-    measureConfidence(row, [pose]).mean >= minConfidence &&
+    measureConfidence(row, [pose]).mean >= MIN_REP_CONFIDENCE &&
     measureBoneLengths(row, pose).every((length, index) => {
-      const ratio = length / (typical.boneLengths[index] ?? length);
+      const ratio = length / (typicalBoneLengths[index] ?? length);
       return Math.max(ratio, 1 / ratio) <= MAX_LENGTH_RATIO;
     })
   );
