@@ -1,0 +1,112 @@
+import Sqlite from 'better-sqlite3';
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { countReps } from '../../src/analysis/detectReps';
+import { decodeKeypoints } from '../../src/database/keypointRecord';
+import { settingsSchema } from '../../src/domain/settings';
+import { reportSchema } from '../../src/useCases/backup/reportSchema';
+import { restoreBackup } from '../../src/useCases/backup/restoreBackup';
+import { getSetDetails, getSetKeypoints } from '../../src/useCases/getSetDetails';
+import { getTrainingSummary } from '../../src/useCases/getTrainingSummary';
+import { getHistoryDay } from '../../src/useCases/history';
+import { prepareLaunch } from '../../src/useCases/prepareLaunch';
+import { getSettings } from '../../src/useCases/settings';
+import { getAllowance } from '../../src/useCases/subscription';
+import { openBackup } from '../support/backupFixtures';
+import { createTestServices } from '../support/createTestServices';
+import { logSet } from '../support/setFixtures';
+
+/*
+ * Lifters hold data in these formats, so a fixture never changes: add one for each new version.
+ * The database and the backup hold one logged set, and three squats of the app's own figure.
+ */
+const FILMED_SET_ID = 'id3';
+
+const getFixturePath = (fileName) => path.join(__dirname, '../fixtures/released', fileName);
+const readFixture = (fileName) => fs.readFileSync(getFixturePath(fileName), 'utf8');
+
+async function openDatabaseFixture(fileName) {
+  const services = createTestServices();
+  new Sqlite(services.databasePath).exec(readFixture(fileName)).close();
+  await prepareLaunch(services);
+  return services;
+}
+
+async function restoreBackupFixture(fileName) {
+  const services = createTestServices();
+  const file = await openBackup(services, getFixturePath(fileName));
+  expect((await restoreBackup(services, { file })).problem).toBeNull();
+  return services;
+}
+
+describe.each([
+  ['database-v1.sql', openDatabaseFixture],
+  ['backup-v1.jsonl', restoreBackupFixture],
+])('%s', (fileName, loadFixture) => {
+  let services;
+  beforeEach(async () => {
+    services = await loadFixture(fileName);
+  });
+
+  test('gives valid settings', async () => {
+    expect(settingsSchema.assert(await getSettings(services))).toMatchObject({
+      unit: 'lb',
+      weeklyTarget: 1,
+    });
+  });
+
+  test('gives the logged set', async () => {
+    expect((await getHistoryDay(services, { date: '2027-01-05' })).sets).toMatchObject([
+      { set: { exerciseId: 'dips', weight: { value: 22.5, unit: 'lb' }, repCount: 8 } },
+    ]);
+  });
+
+  test('gives the streak and the open flag', async () => {
+    expect(await getTrainingSummary(services)).toMatchObject({
+      streakWeekCount: 2,
+      focus: { set: { id: FILMED_SET_ID }, result: { metric: 'trunk' } },
+    });
+  });
+
+  test('gives a valid report', async () => {
+    const { report } = await getSetDetails(services, { setId: FILMED_SET_ID });
+    expect(reportSchema.assert(report)).toMatchObject({
+      headlineMetric: 'trunk',
+      worstRepIndex: 2,
+    });
+  });
+
+  test('gives keypoints with three reps', async () => {
+    const sequence = await getSetKeypoints(services, { setId: FILMED_SET_ID });
+    expect(countReps(sequence, { exerciseId: 'bodyweight-squat', cameraAngle: 'side' })).toBe(3);
+  });
+
+  test('takes a new set', async () => {
+    await logSet(services, { date: '2027-01-05' });
+    expect((await getHistoryDay(services, { date: '2027-01-05' })).sets).toHaveLength(2);
+  });
+});
+
+test('database-v1.sql gives Pro and the analyses used', async () => {
+  const services = await openDatabaseFixture('database-v1.sql');
+  expect(await getAllowance(services)).toMatchObject({ isPro: true, usedCount: 1 });
+});
+
+test('keypoints-v1.txt decodes to the recorded values', () => {
+  expect(decodeKeypoints(readFixture('keypoints-v1.txt'))).toMatchObject({
+    width: 360,
+    height: 640,
+    frames: [
+      { t: 0 },
+      { t: 67, joints: null },
+      {
+        t: 1667,
+        joints: {
+          leftKnee: { x: 0.4595, y: 0.63975, z: 0.124, confidence: 0.4 },
+          rightToe: { x: 0.4735, y: 0.8155, z: -0.12, confidence: 0.9 },
+        },
+      },
+    ],
+  });
+});
