@@ -17,7 +17,7 @@ export interface ReferenceRep {
   thighAngleDeg: number;
 }
 
-export interface Labels {
+interface Labels {
   repCount: number;
   repCountTolerance: number;
   isCameraMoving: boolean;

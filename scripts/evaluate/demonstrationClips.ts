@@ -61,7 +61,7 @@ async function trackRenderedSet(set: DemonstrationSet): Promise<PoseSequence> {
   }
 }
 
-export function createClip(
+function createClip(
   { name, faultMetric }: DemonstrationCase,
   set: DemonstrationSet,
   source: Source,

@@ -1,4 +1,5 @@
 import type { Exercise, Posture } from '../exercises/exercise';
+import type { BodyPart } from '../exercises/measurements';
 import { MIN_CONFIDENCE, type Point } from './bodyPose';
 import { getBaseSample, getProgress, type Cycle } from './cycle';
 import { computeDistance, getMidpoint } from './geometry';
@@ -23,7 +24,7 @@ const TRUNK_RISE_RANGES: Record<Posture, { from: number; to: number }> = {
   upright: { from: 0.2, to: Infinity },
   seated: { from: 0.2, to: Infinity },
   hanging: { from: 0.2, to: Infinity },
-  bentOver: { from: -Infinity, to: 0.97 },
+  bentOver: { from: -Infinity, to: 0.985 },
   prone: { from: -Infinity, to: 0.75 },
   supine: { from: -Infinity, to: Infinity },
 };
@@ -110,9 +111,18 @@ function hasLegsAhead({ samples }: Cycle, scale: number): boolean {
  */
 function hasJointMovement({ signal, anchor }: Exercise, cycle: Cycle): boolean {
   if (signal.origin) return true;
-  const getHeight = (sample: Sample): number =>
-    getMidpoint(sample, signal.bodyPart).y - getMidpoint(sample, anchor).y;
   const base = getBaseSample(cycle);
+  // The model drags a foot or a hand that is out of frame along with the body.
+  const candidates: BodyPart[] = [anchor, anchor === 'ankle' ? 'knee' : 'elbow'];
+  const reference =
+    candidates.find((bodyPart) =>
+      [base, cycle.turnaround].every(
+        ({ left, right }) =>
+          Math.max(left[bodyPart].confidence, right[bodyPart].confidence) >= MIN_CONFIDENCE,
+      ),
+    ) ?? anchor;
+  const getHeight = (sample: Sample): number =>
+    getMidpoint(sample, signal.bodyPart).y - getMidpoint(sample, reference).y;
   const rise = getHeight(cycle.turnaround) - getHeight(base) * computeZoom(base, cycle.turnaround);
   return (signal.direction === 'up' ? rise : -rise) >= cycle.amplitude * MIN_RELATIVE_TRAVEL;
 }

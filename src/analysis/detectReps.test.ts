@@ -203,6 +203,17 @@ describe('within a set', () => {
     expect(getFlaggedMetrics(report)).toEqual([]);
   });
 
+  test('feet that are out of frame and follow the hips lose no squat', () => {
+    const dragged = mapJoints(squats, (joints) =>
+      createJoints((name) =>
+        /Ankle|Toe/.test(name)
+          ? { ...joints[name], y: joints.leftHip.y + 0.35, confidence: 0 }
+          : joints[name],
+      ),
+    );
+    expect(countReps(dragged, SIDE_SQUAT)).toBe(5);
+  });
+
   test('wrists that jitter by 20 px add no bench press', () => {
     const { setup, sequence } = createSet('barbell-bench-press');
     expect(countReps(addJitter(sequence, 20, /Wrist/), setup)).toBe(5);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getFlaggedMetrics } from '../../scripts/evaluate/clip';
 import { FAULT_CASES, FAULT_REP_INDEX } from '../../scripts/evaluate/demonstrationCases';

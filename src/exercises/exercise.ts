@@ -4,7 +4,7 @@ import type { BodyPart, PoseMeasurementId } from './measurements';
 /** The trunk's orientation during the set. */
 export type Posture = 'upright' | 'seated' | 'hanging' | 'bentOver' | 'prone' | 'supine';
 export type LoadKind = 'barbell' | 'dumbbell' | 'bodyweight' | 'machine';
-export type Pattern =
+type Pattern =
   'squat' | 'hinge' | 'bodyweightPress' | 'lyingPress' | 'shoulderLift' | 'row' | 'verticalPull';
 export type Phase = 'start' | 'turnaround' | 'concentric' | 'earlyConcentric' | 'rep';
 export type FaultDirection = 'higher' | 'lower' | 'either';
@@ -27,7 +27,7 @@ export interface Signal {
   direction: 'up' | 'down' | 'backward';
 }
 
-export interface FocusPoint {
+interface FocusPoint {
   text: string;
   /** The row that checks it; null for a reminder. */
   metric: Metric | null;

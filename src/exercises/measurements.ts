@@ -12,7 +12,7 @@ export const BODY_PARTS = [
 
 export type BodyPart = (typeof BODY_PARTS)[number];
 export type MeasurementUnit = 'degree' | 'percent' | 'second';
-export type MeasurementPlane = 'sagittal' | 'frontal' | 'vertical' | 'image' | 'time';
+type MeasurementPlane = 'sagittal' | 'frontal' | 'vertical' | 'image' | 'time';
 
 export interface Measurement {
   /** The measurement's name in findings. */

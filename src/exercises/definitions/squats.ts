@@ -13,6 +13,13 @@ const SHARED = {
   supportedAngles: ['side', 'front', 'oblique'],
 } as const satisfies Partial<Exercise>;
 
+const SHARED_ROWS = {
+  depth: defineRow('thighAngle', 'turnaround', 'higher', 'side', 'oblique'),
+  trunk: defineRow('trunkLean', 'earlyConcentric', 'higher', 'side', 'oblique'),
+  footing: defineRow('heelLift', 'turnaround', 'higher', 'side'),
+  headNeck: defineRow('neckAngle', 'turnaround', 'either', 'side'),
+};
+
 export const BODYWEIGHT_SQUAT: Exercise = {
   ...SHARED,
   id: 'bodyweight-squat',
@@ -22,11 +29,8 @@ export const BODYWEIGHT_SQUAT: Exercise = {
   recommendedAngles: ['side'],
   framingNotes: {},
   rows: {
-    depth: defineRow('thighAngle', 'turnaround', 'higher', 'side', 'oblique'),
-    trunk: defineRow('trunkLean', 'earlyConcentric', 'higher', 'side', 'oblique'),
+    ...SHARED_ROWS,
     kneePath: defineRow('kneeNarrowing', 'earlyConcentric', 'higher', 'front', 'oblique'),
-    footing: defineRow('heelLift', 'turnaround', 'higher', 'side'),
-    headNeck: defineRow('neckAngle', 'turnaround', 'either', 'side'),
     symmetry: defineRow('shoulderTilt', 'concentric', 'higher', 'front'),
   },
   focusPoints: [
@@ -51,11 +55,8 @@ export const BULGARIAN_SPLIT_SQUAT: Exercise = {
   recommendedAngles: ['side'],
   framingNotes: { all: 'Film one leg per set, with the front leg nearest the camera.' },
   rows: {
-    depth: defineRow('thighAngle', 'turnaround', 'higher', 'side', 'oblique'),
-    trunk: defineRow('trunkLean', 'earlyConcentric', 'higher', 'side', 'oblique'),
+    ...SHARED_ROWS,
     kneePath: defineRow('kneeOffset', 'earlyConcentric', 'higher', 'front'),
-    footing: defineRow('heelLift', 'turnaround', 'higher', 'side'),
-    headNeck: defineRow('neckAngle', 'turnaround', 'either', 'side'),
   },
   focusPoints: [
     { text: 'Same depth every rep', metric: 'depth' },
@@ -81,11 +82,8 @@ export const BACK_SQUAT: Exercise = {
     side: 'Full-size plates hide your shoulder and ear from the side. With plates on, film from 45°.',
   },
   rows: {
-    depth: defineRow('thighAngle', 'turnaround', 'higher', 'side', 'oblique'),
-    trunk: defineRow('trunkLean', 'earlyConcentric', 'higher', 'side', 'oblique'),
+    ...SHARED_ROWS,
     kneePath: defineRow('kneeNarrowing', 'earlyConcentric', 'higher', 'front', 'oblique'),
-    footing: defineRow('heelLift', 'turnaround', 'higher', 'side'),
-    headNeck: defineRow('neckAngle', 'turnaround', 'either', 'side'),
     symmetry: defineRow('wristTilt', 'concentric', 'higher', 'front'),
   },
   focusPoints: [

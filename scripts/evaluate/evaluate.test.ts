@@ -1,0 +1,61 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { analyzeSequence } from '../../src/analysis/analyzeSequence';
+import { getExercise } from '../../src/exercises/catalog';
+import { createSquatSequence } from '../../test/fixtures/demonstrationSequences';
+import { getRow } from '../../test/fixtures/reportRows';
+import { createFaultAdder } from './addFault';
+import { formatEvaluation } from './formatEvaluation';
+import { loadManifestClips } from './manifestClips';
+
+const SIDE_SQUAT = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' };
+const directory = mkdtempSync(path.join(tmpdir(), 'formline-evaluate-'));
+const squats = createSquatSequence({ repCount: 3, framesPerSecond: 15 });
+
+afterAll(() => rmSync(directory, { recursive: true }));
+
+function writeManifest(labels) {
+  const entry = {
+    ...SIDE_SQUAT,
+    file: 'squats.json',
+    repCount: 3,
+    repCountTolerance: 0,
+    isCameraMoving: false,
+    isUniform: true,
+    faults: [],
+    ...labels,
+  };
+  const manifestPath = path.join(directory, 'manifest.json');
+  writeFileSync(path.join(directory, 'squats.json'), JSON.stringify(squats));
+  writeFileSync(manifestPath, JSON.stringify([entry]));
+  return manifestPath;
+}
+
+test('formatEvaluation marks no target as missed for a clean set with true labels', async () => {
+  const text = formatEvaluation(await loadManifestClips(writeManifest({})));
+  expect(text).toMatch(/Rep count.*1\/1 \(100%\)/);
+  expect(text).not.toContain('missed');
+});
+
+test('formatEvaluation names a clip whose count differs from its label', async () => {
+  const text = formatEvaluation(await loadManifestClips(writeManifest({ repCount: 4 })));
+  expect(text).toContain('- squats: 3 reps; expected 4');
+});
+
+test('loadManifestClips names the field of an invalid entry', async () => {
+  await expect(loadManifestClips(writeManifest({ repCount: -1 }))).rejects.toThrow(
+    /is not a manifest: .*repCount/,
+  );
+});
+
+test.each([
+  ['depth', 20],
+  ['trunk', 16],
+])('createFaultAdder changes %s by %d° in the chosen rep', (metric, expectedDeg) => {
+  const row = getExercise(SIDE_SQUAT.exerciseId).rows[metric];
+  const report = analyzeSequence(createFaultAdder(squats, SIDE_SQUAT)(row, [1]), SIDE_SQUAT);
+  const [cleanDeg, faultyDeg] = getRow(report, metric).repValues;
+  expect(Math.abs(faultyDeg - cleanDeg - expectedDeg)).toBeLessThanOrEqual(1);
+});
