@@ -1,8 +1,9 @@
 import { computeRegionOffset, interpolateRegion, type Region } from './region';
 import type { TrackingPlan } from './trackingPlan';
 
-/** One weak frame, such as an arm passing the face, should not change who is tracked. */
-const RANK_TIME_CONSTANT_MS = 500;
+const RANK_RISE_TIME_CONSTANT_MS = 500;
+/** A body is smaller and less clear at the bottom of a rep, which must not start a search. */
+const RANK_FALL_TIME_CONSTANT_MS = 4000;
 /**
  * The model echoes part of the region that it is given, so a region that follows every estimate
  * wanders, and the keypoints with it. A supported trunk lets the region be averaged.
@@ -82,7 +83,10 @@ export function extendTrack(
     Math.min(1, (computeRegionOffset(track.region, body.region) / CATCH_UP_OFFSET) ** 2),
   );
   const regionWeight = plan.isTrunkSupported ? supportedWeight : 1;
-  const rankWeight = computeAveragingWeight(elapsedMs, RANK_TIME_CONSTANT_MS);
+  const rankWeight = computeAveragingWeight(
+    elapsedMs,
+    body.rank > track.rank ? RANK_RISE_TIME_CONSTANT_MS : RANK_FALL_TIME_CONSTANT_MS,
+  );
   return {
     ...updateAnchor(track, body.region, timestampMs),
     region: interpolateRegion(track.region, body.region, regionWeight),

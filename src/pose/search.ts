@@ -16,12 +16,13 @@ interface Placement {
 const FOREGROUND_PLACEMENTS: Placement[] = [
   { size: 0.8, offset: 0 },
   { size: 1.2, offset: 0 },
-  { size: 1.6, offset: 0, footwardOffset: 0.24 },
   { size: 0.6, offset: 0.17 },
   { size: 0.6, offset: -0.17 },
 ];
 const ALL_PLACEMENTS: Placement[] = [
   ...FOREGROUND_PLACEMENTS,
+  // Not tried while a body is tracked: this seed can read a deep squat as a close-up.
+  { size: 1.6, offset: 0, footwardOffset: 0.24 },
   { size: 0.45, offset: 0 },
   { size: 0.5, offset: 0.33 },
   { size: 0.5, offset: -0.33 },

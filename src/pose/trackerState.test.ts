@@ -96,6 +96,13 @@ test('a search does not restart the track on the body that it follows', () => {
   expect(state.track.startMs).toBe(0);
 });
 
+test('a lifter who is smaller at the bottom of each rep starts no search', () => {
+  const crouchedLifter = createBody('lifter', { size: 260, score: 0.6 });
+  const getBodies = (timeMs) => [timeMs % 3000 < 1500 ? lifter : crouchedLifter];
+  const { state } = trackScene({ durationMs: 12_000, getBodies });
+  expect(state.searchStartMs).toBe(0);
+});
+
 describe('other people', () => {
   test('a partly hidden lifter is chosen over a clear bystander', () => {
     const hiddenLifter = createBody('lifter', { score: 0.5 });
