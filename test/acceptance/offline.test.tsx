@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createCameraServices } from '../support/createCameraServices';
 import { filmThroughCamera } from '../support/filming';
-import { press, renderApp } from '../support/renderApp';
+import { press, pressTab, renderApp } from '../support/renderApp';
 
 // renderApp fails a test that makes any network call; here the store is unreachable as well.
 function createOfflineServices() {
@@ -29,13 +29,13 @@ test('check 11: first run, filming, the report, History, Progress and Settings w
 
   await press('Close');
   await press('Minimise');
-  await press('History', 'tab');
+  await pressTab('History');
   expect(await screen.findByText(/Bodyweight squat · set 1/)).toBeOnTheScreen();
 
-  await press('Progress', 'tab');
+  await pressTab('Progress');
   expect(await screen.findByText('Worst rep against best')).toBeOnTheScreen();
 
-  await press('Settings', 'tab');
+  await pressTab('Settings');
   expect(await screen.findByText('5 of 6 analyses left')).toBeOnTheScreen();
 });
 

@@ -7,7 +7,7 @@ import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createCameraServices } from '../support/createCameraServices';
 import { createTestServices } from '../support/createTestServices';
 import { filmThroughCamera } from '../support/filming';
-import { press, renderApp } from '../support/renderApp';
+import { press, pressTab, renderApp } from '../support/renderApp';
 import { filmSet, logSet, spendAnalyses } from '../support/setFixtures';
 
 const getEveningMs = (month: number, day: number) => new Date(2027, month - 1, day, 18).getTime();
@@ -22,7 +22,7 @@ test('check 4: with 6 analyses used, a filmed set is saved as pending and Histor
   await press('Save for later');
   await screen.findByRole('button', { name: 'Set 1, 3 reps, Pending' });
   await press('Minimise');
-  await press('History', 'tab');
+  await pressTab('History');
 
   expect(await screen.findByRole('button', { name: 'Analyse' })).toBeOnTheScreen();
   expect(screen.getByText('Bodyweight squat · pending')).toBeOnTheScreen();

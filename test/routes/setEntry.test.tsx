@@ -160,6 +160,16 @@ describe('a filmed set', () => {
     expect(await screen.findByRole('button', { name: 'Film set 2' })).toBeOnTheScreen();
   });
 
+  test('from yesterday is numbered in the session that it joins', async () => {
+    const services = createCameraServices();
+    await logSet(services, { exerciseId: 'bodyweight-squat' });
+    const draft = await recordDraft(services);
+    services.clock.advance(24 * 60 * 60 * 1000);
+    await renderApp({ path: `/set-entry?draftId=${draft.id}`, services });
+
+    expect(await screen.findByText('Set 2 · Yesterday')).toBeOnTheScreen();
+  });
+
   test('offers Pro at the limit', async () => {
     const services = createCameraServices();
     await spendAnalyses(services, 6);

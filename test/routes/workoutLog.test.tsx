@@ -118,6 +118,14 @@ describe('the session', () => {
     expect(await screen.findByText('Ready when you are')).toBeOnTheScreen();
   });
 
+  test('closes its exercise menu on a tap outside', async () => {
+    await renderSession();
+    await press(/^More for/);
+    await press('Dismiss');
+
+    await waitFor(() => expect(screen.queryByText('Log another set')).not.toBeOnTheScreen());
+  });
+
   test('ends with its totals on Finish', async () => {
     const services = await renderSession();
     await press('Finish');
@@ -142,6 +150,15 @@ describe('the rest timer', () => {
     await logSet(services);
     services.clock.advance(50_000);
     await renderApp({ path: '/session', services: services.relaunch() });
+
+    expect(await screen.findByLabelText('0:40 of rest left')).toBeOnTheScreen();
+  });
+
+  test('catches up on return from a screen that covered it', async () => {
+    const services = await renderSession();
+    await press('Add exercise');
+    services.clock.advance(50_000);
+    await press('Close');
 
     expect(await screen.findByLabelText('0:40 of rest left')).toBeOnTheScreen();
   });
@@ -220,6 +237,14 @@ describe('Progress', () => {
     const name = /^Trunk angle chart of 1 set, 1 flagged. Latest (19|2\d)°/;
     expect(await screen.findByLabelText(name)).toBeOnTheScreen();
     expect(screen.getByText('Gaps could not be measured.')).toBeOnTheScreen();
+  });
+
+  test('lets VoiceOver adjust the chart', async () => {
+    const services = createTestServices();
+    await logSet(services, { weightKg: 80 });
+    await renderApp({ path: '/progress', services });
+
+    expect(await screen.findByRole('adjustable', { name: /^Top weight chart/ })).toBeOnTheScreen();
   });
 
   test('includes older sets under a longer period', async () => {

@@ -3,6 +3,7 @@ import { act, configure, fireEvent, render, screen } from '@testing-library/reac
 import { ExpoRoot } from 'expo-router';
 import { requireContext } from 'expo-router/internal/testing';
 import nodePath from 'node:path';
+import { Platform } from 'react-native';
 
 import { ServicesContext } from '../../src/services/ServicesContext';
 import { completeOnboarding, getSettings } from '../../src/useCases/settings';
@@ -48,3 +49,5 @@ export async function press(name: string | RegExp, role = 'button') {
   const control = await screen.findByRole(role, { name, disabled: false });
   await act(async () => fireEvent.press(control));
 }
+
+export const pressTab = (name: string) => press(name, Platform.OS === 'ios' ? 'button' : 'tab');

@@ -1,12 +1,15 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
+import { isLocalDate } from '../../domain/localDate';
 import { BODY_AREAS, type BodyArea, type ExerciseId } from '../../exercises/identifiers';
 import { BODY_AREA_LABELS } from '../../exercises/labels';
 import { ChipSelector, type Option } from '../../ui/components/Chip';
 import { ExerciseGrid } from '../../ui/components/ExerciseGrid';
 import { NavigationBar } from '../../ui/components/NavigationBar';
 import { Screen } from '../../ui/components/Screen';
+import { formatLongDate } from '../../ui/format/formatDate';
+import { useToday } from '../../ui/hooks/useToday';
 
 const AREA_OPTIONS: Option<BodyArea | null>[] = [
   { value: null, label: 'All' },
@@ -16,6 +19,8 @@ const AREA_OPTIONS: Option<BodyArea | null>[] = [
 export function ExercisePickerScreen(): ReactNode {
   const { purpose, date } = useLocalSearchParams<{ purpose?: string; date?: string }>();
   const [area, setArea] = useState<BodyArea | null>(null);
+  const today = useToday();
+  const subtitle = date && isLocalDate(date) ? formatLongDate(date, today) : undefined;
 
   function openExercise(exerciseId: ExerciseId): void {
     if (purpose !== 'log') router.navigate(`/exercises/${exerciseId}`);
@@ -23,7 +28,9 @@ export function ExercisePickerScreen(): ReactNode {
   }
 
   return (
-    <Screen header={<NavigationBar title="Choose an exercise" leading="close" />}>
+    <Screen
+      header={<NavigationBar title="Choose an exercise" subtitle={subtitle} leading="close" />}
+    >
       <ChipSelector label="Body area" options={AREA_OPTIONS} value={area} onChange={setArea} />
       <ExerciseGrid areas={area ? [area] : BODY_AREAS} onSelect={openExercise} />
     </Screen>

@@ -1,12 +1,13 @@
 import { useId, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Defs, G, LinearGradient, Path, Rect, Stop, Text as SvgText } from 'react-native-svg';
+import Svg, { G, Path, Rect, Text as SvgText } from 'react-native-svg';
 
 import type { Exercise } from '../../exercises/exercise';
 import type { CameraAngle } from '../../exercises/identifiers';
 import { CAMERA_ANGLE_LABELS, CAMERA_ANGLE_PHRASES } from '../../exercises/labels';
 import { getOfferedAngles } from '../../exercises/visibility';
 import { Card } from '../../ui/components/Card';
+import { OpacityGradient } from '../../ui/components/OpacityGradient';
 import { Text } from '../../ui/components/Text';
 import { StillFigure } from '../../ui/figure/StillFigure';
 import { getPolarPoint, type ScreenPoint } from '../../ui/polarPoint';
@@ -113,12 +114,13 @@ export function FramingDiagram({ exercise, cameraAngle }: FramingDiagramProps): 
     >
       <View>
         <Svg width={WIDTH * scale} height={HEIGHT * scale} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-          <Defs>
-            <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
-              <Stop offset="0" stopColor={colors.accent} stopOpacity={0.42} />
-              <Stop offset="1" stopColor={colors.accent} stopOpacity={0} />
-            </LinearGradient>
-          </Defs>
+          <OpacityGradient
+            id={gradientId}
+            direction="right"
+            color={colors.accent}
+            startOpacity={0.42}
+            endOpacity={0}
+          />
           <Path
             d={`M${arcStart.x} ${arcStart.y}A${SIDE_DISTANCE} ${endDistance} 0 0 0 ${arcEnd.x} ${arcEnd.y}`}
             fill="none"

@@ -12,12 +12,13 @@ import {
 } from '../../domain/localDate';
 import type { WeekProgress } from '../../domain/streak';
 import { Icon } from '../../ui/components/Icon';
+import { Pill } from '../../ui/components/Pill';
 import { Pressable } from '../../ui/components/Pressable';
 import { Row } from '../../ui/components/Stack';
 import { Text } from '../../ui/components/Text';
 import { formatDayAndMonth, formatLongDate, WEEKDAY_INITIALS } from '../../ui/format/formatDate';
 import type { ColorName } from '../../ui/theme/colors';
-import { GUTTER, MIN_TOUCH_SIZE, RADII, SPACING } from '../../ui/theme/tokens';
+import { GUTTER, MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/tokens';
 import { useTheme } from '../../ui/theme/useTheme';
 import type { HistoryMonth } from '../../useCases/history';
 
@@ -59,7 +60,7 @@ function DayCell(props: DayCellProps): ReactNode {
       onPress={onPress}
       style={styles.cell}
     >
-      <View
+      <Pill
         style={[
           styles.disc,
           { width: discSize, height: discSize, backgroundColor: fill && colors[fill] },
@@ -70,7 +71,7 @@ function DayCell(props: DayCellProps): ReactNode {
           {toDate(date).getDate()}
         </Text>
         {isTrained && <View style={[styles.dot, { backgroundColor: colors[content] }]} />}
-      </View>
+      </Pill>
     </Pressable>
   );
 }
@@ -151,7 +152,7 @@ const styles = StyleSheet.create({
   cell: { flex: 1, height: MIN_TOUCH_SIZE + 3, alignItems: 'center', justifyContent: 'center' },
   result: { width: RESULT_WIDTH, alignItems: 'center' },
   resultTitle: { width: RESULT_WIDTH, letterSpacing: 0 },
-  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.round },
+  disc: { alignItems: 'center', justifyContent: 'center' },
   dayNumber: { fontSize: 18 },
   dot: { position: 'absolute', bottom: 3, width: 4, height: 4, borderRadius: 2 },
 });

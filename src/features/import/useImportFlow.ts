@@ -37,26 +37,27 @@ interface Resources {
 export function useImportFlow(presetExerciseId: ExerciseId | null): ImportFlow {
   const services = useServices();
   const [step, setStep] = useState<ImportStep>({ name: 'pick' });
-  const resources = useRef<Resources>({});
+  const resourcesRef = useRef<Resources>({});
 
   // Failures are ignored: the system clears the picker's copy, and a draft is offered again.
   const discardVideo = (video?: ImportableVideo): void => void video?.discard().catch(() => null);
   useEffect(() => {
-    const held: Resources = (resources.current = {});
+    const resources: Resources = (resourcesRef.current = {});
     return () => {
-      held.isReleased = true;
-      held.controller?.abort();
+      resources.isReleased = true;
+      resources.controller?.abort();
       // While a video is tracked, startTracking cleans up once the decoder has let go of it.
-      if (!held.controller) discardVideo(held.video);
-      if (held.draftId) discardDraft(services, { draftId: held.draftId }).catch(() => null);
+      if (!resources.controller) discardVideo(resources.video);
+      if (resources.draftId)
+        discardDraft(services, { draftId: resources.draftId }).catch(() => null);
     };
   }, [services]);
 
   async function startTracking(video: ImportableVideo, exerciseId: ExerciseId): Promise<void> {
-    const held = resources.current;
-    if (held.controller) return;
-    held.controller = new AbortController();
-    const { signal } = held.controller;
+    const resources = resourcesRef.current;
+    if (resources.controller) return;
+    resources.controller = new AbortController();
+    const { signal } = resources.controller;
     const onProgress = (fraction: number): void => {
       const percent = Math.floor(fraction * 100);
       setStep((current) =>
@@ -69,15 +70,16 @@ export function useImportFlow(presetExerciseId: ExerciseId | null): ImportFlow {
     const result = await importVideo(services, { video, exerciseId, onProgress, signal }).catch(
       () => ({ outcome: 'notSaved' as const }),
     );
-    held.controller = undefined;
+    resources.controller = undefined;
 
     if (result.outcome === 'imported') {
       const { draft, detectedAngle } = result;
-      held.video = undefined;
-      held.draftId = draft.id;
-      if (held.isReleased) await discardDraft(services, { draftId: draft.id }).catch(() => null);
+      resources.video = undefined;
+      resources.draftId = draft.id;
+      if (resources.isReleased)
+        await discardDraft(services, { draftId: draft.id }).catch(() => null);
       setStep({ name: 'angle', draft, detectedAngle });
-    } else if (held.isReleased) {
+    } else if (resources.isReleased) {
       discardVideo(video);
     } else if (result.outcome === 'cancelled') {
       setStep(presetExerciseId ? { name: 'pick' } : { name: 'exercise', video });
@@ -87,17 +89,17 @@ export function useImportFlow(presetExerciseId: ExerciseId | null): ImportFlow {
   }
 
   const picking = useAction(async () => {
-    const held = resources.current;
+    const resources = resourcesRef.current;
     const result = await pickVideoForImport(services);
     if (result.outcome === 'cancelled') return;
-    discardVideo(held.video);
-    held.video = undefined;
+    discardVideo(resources.video);
+    resources.video = undefined;
     if (result.outcome !== 'picked') {
       const refusal = 'durationMs' in result || 'freeBytes' in result ? result : UNREADABLE;
       return setStep({ name: 'refused', refusal });
     }
-    if (held.isReleased) return discardVideo(result.video);
-    held.video = result.video;
+    if (resources.isReleased) return discardVideo(result.video);
+    resources.video = result.video;
     if (presetExerciseId) void startTracking(result.video, presetExerciseId);
     else setStep({ name: 'exercise', video: result.video });
   }, 'Your library could not be opened. Try again.');
@@ -105,7 +107,7 @@ export function useImportFlow(presetExerciseId: ExerciseId | null): ImportFlow {
   const confirmation = useAction(async (_, draft: Draft, cameraAngle: CameraAngle) => {
     const draftId = draft.id;
     await updateDraftSetup(services, { draftId, exerciseId: draft.exerciseId, cameraAngle });
-    resources.current.draftId = undefined;
+    resourcesRef.current.draftId = undefined;
     router.replace({ pathname: '/set-entry', params: { draftId } });
   }, 'The angle could not be saved. Try again.');
 
@@ -114,6 +116,6 @@ export function useImportFlow(presetExerciseId: ExerciseId | null): ImportFlow {
     picking,
     confirmation,
     startTracking,
-    cancelTracking: () => resources.current.controller?.abort(),
+    cancelTracking: () => resourcesRef.current.controller?.abort(),
   };
 }

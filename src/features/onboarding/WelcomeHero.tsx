@@ -8,13 +8,23 @@ import { ExampleOverlay } from '../../ui/overlay/ExampleOverlay';
 import { SPACING } from '../../ui/theme/tokens';
 
 const FIGURE_ASPECT_RATIO = 230 / 290;
+/** A shorter window gets a smaller hero, so that the choices below it stay in view. */
+const MIN_REGULAR_HEIGHT = 760;
 
 export function WelcomeHero(): ReactNode {
   const { width, height } = useWindowDimensions();
-  const figureHeight = Math.round(Math.min((width - 165) / FIGURE_ASPECT_RATIO, height * 0.34));
+  const isCompact = height < MIN_REGULAR_HEIGHT;
+  const maxHeight = isCompact ? Math.max(104, height - 510) : height * 0.34;
+  const figureHeight = Math.round(Math.min((width - 165) / FIGURE_ASPECT_RATIO, maxHeight));
   return (
-    <View style={[styles.hero, { minHeight: figureHeight + SPACING.md }]}>
-      <View style={styles.figure}>
+    <View
+      style={[
+        styles.hero,
+        { minHeight: figureHeight + SPACING.md },
+        isCompact && styles.compactHero,
+      ]}
+    >
+      <View style={[styles.figure, isCompact && styles.compactFigure]}>
         <ExampleOverlay width={figureHeight * FIGURE_ASPECT_RATIO} height={figureHeight} />
       </View>
       <Row gap={6}>
@@ -23,8 +33,8 @@ export function WelcomeHero(): ReactNode {
           Formline
         </Text>
       </Row>
-      <Text preset="title1" role="heading" maxFontScale={1.1}>
-        {'Lift like\nyour best\nrep.'}
+      <Text preset={isCompact ? 'title2' : 'title1'} role="heading" maxFontScale={1.1}>
+        {isCompact ? 'Lift like your\nbest rep.' : 'Lift like\nyour best\nrep.'}
       </Text>
     </View>
   );
@@ -32,5 +42,7 @@ export function WelcomeHero(): ReactNode {
 
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, justifyContent: 'space-between', paddingTop: 10, paddingBottom: SPACING.xl },
+  compactHero: { gap: SPACING.sm, paddingTop: 0, paddingBottom: SPACING.md },
   figure: { position: 'absolute', right: -SPACING.lg, bottom: SPACING.sm },
+  compactFigure: { right: 0 },
 });

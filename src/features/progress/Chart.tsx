@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Text } from '../../ui/components/Text';
+import { getSliderProps } from '../../ui/getSliderProps';
 import { useMeasuredWidth } from '../../ui/hooks/useMeasuredWidth';
 import { GUTTER, SPACING } from '../../ui/theme/tokens';
 import {
@@ -64,14 +65,9 @@ export function Chart({
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
-        accessible
-        role="slider"
+        {...getSliderProps(selectNeighbor)}
         aria-label={description}
         aria-valuetext={valueText}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          selectNeighbor(nativeEvent.actionName === 'increment' ? 1 : -1)
-        }
         onLayout={onLayout}
         style={styles.chart}
       >

@@ -1,7 +1,8 @@
 import { useId, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
+import { OpacityGradient } from '../../ui/components/OpacityGradient';
 import { useTheme } from '../../ui/theme/useTheme';
 import { PLOT_HEIGHT, PLOT_TOP, type ChartLayout } from './chartLayout';
 import type { ChartPoint } from './chartPoints';
@@ -54,12 +55,13 @@ export function ChartMarks({ points, layout, selectedIndex }: ChartMarksProps): 
   const tolerancePath = formatTolerancePath(points, layout);
   return (
     <Svg width={width} height={LAYER_HEIGHT} style={StyleSheet.absoluteFill}>
-      <Defs>
-        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={colors.accent} stopOpacity={0.16} />
-          <Stop offset="1" stopColor={colors.accent} stopOpacity={0.02} />
-        </LinearGradient>
-      </Defs>
+      <OpacityGradient
+        id={gradientId}
+        direction="down"
+        color={colors.accent}
+        startOpacity={0.16}
+        endOpacity={0.02}
+      />
       {/* LineGraph cannot lift its pen, and a canvas per run would be costly, so gaps are covered. */}
       {points.map(
         ({ setId, value }, index) =>

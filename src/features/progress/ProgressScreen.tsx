@@ -66,7 +66,7 @@ export function ProgressScreen(): ReactNode {
       isTab
       header={<LargeHeader title="Progress" trailing={selector} />}
       footer={
-        overview.analyzedExerciseIds.length === 0 && (
+        !chart && (
           <Button label="Film a set" icon={Video} onPress={() => router.push('/exercises')} />
         )
       }

@@ -10,6 +10,7 @@ import { Icon } from '../../ui/components/Icon';
 import { Row } from '../../ui/components/Stack';
 import { Text } from '../../ui/components/Text';
 import { formatClockDuration } from '../../ui/format/formatDuration';
+import { useChangeSettings } from '../../ui/hooks/useChangeSettings';
 import { useSettings } from '../../ui/hooks/useSettings';
 import { navigateBack } from '../../ui/navigation';
 import { RADII, SPACING } from '../../ui/theme/tokens';
@@ -17,7 +18,6 @@ import { useTheme } from '../../ui/theme/useTheme';
 import { FadeView } from './FadeView';
 import { isRecording, type RecordingState } from './recordingState';
 import { ShutterButton } from './ShutterButton';
-import { useChangeSettings } from './useChangeSettings';
 
 const SIDE_BUTTON_SIZE = 52;
 

@@ -1,7 +1,8 @@
 import { useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import Svg, { Rect } from 'react-native-svg';
 
+import { OpacityGradient } from '../../ui/components/OpacityGradient';
 import { useTheme } from '../../ui/theme/useTheme';
 
 const FADE_LENGTH = 36;
@@ -10,14 +11,14 @@ const OPACITY = 0.92;
 
 const EDGES = {
   top: {
-    direction: { x2: 0, y2: 1 },
+    direction: 'down',
     position: { top: -FADE_LENGTH, left: 0, right: 0, height: FADE_LENGTH },
   },
   left: {
-    direction: { x2: 1, y2: 0 },
+    direction: 'right',
     position: { left: -FADE_LENGTH, top: 0, bottom: 0, width: FADE_LENGTH },
   },
-};
+} as const;
 
 /** Darkens the picture behind its parent, and fades out beyond one edge. */
 export function ControlScrim({ fadingEdge }: { fadingEdge: keyof typeof EDGES }): ReactNode {
@@ -29,12 +30,13 @@ export function ControlScrim({ fadingEdge }: { fadingEdge: keyof typeof EDGES })
       <View style={[StyleSheet.absoluteFill, { backgroundColor: background, opacity: OPACITY }]} />
       <View style={{ position: 'absolute', ...position }}>
         <Svg width="100%" height="100%">
-          <Defs>
-            <LinearGradient id={gradientId} x1={0} y1={0} {...direction}>
-              <Stop offset={0} stopColor={background} stopOpacity={0} />
-              <Stop offset={1} stopColor={background} stopOpacity={OPACITY} />
-            </LinearGradient>
-          </Defs>
+          <OpacityGradient
+            id={gradientId}
+            direction={direction}
+            color={background}
+            startOpacity={0}
+            endOpacity={OPACITY}
+          />
           <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
         </Svg>
       </View>

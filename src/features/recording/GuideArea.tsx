@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { FilmingSetup } from '../../exercises/identifiers';
-import type { Size } from '../../ui/components/MessageView';
+import type { Size } from '../../figure/overlay/overlayLayout';
 import { GuideFigure } from '../../ui/figure/GuideFigure';
 import { SPACING } from '../../ui/theme/tokens';
 import { useTheme } from '../../ui/theme/useTheme';

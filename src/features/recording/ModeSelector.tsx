@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Pill } from '../../ui/components/Pill';
 import { Pressable } from '../../ui/components/Pressable';
 import { Row } from '../../ui/components/Stack';
 import { Text } from '../../ui/components/Text';
+import { useChangeSettings } from '../../ui/hooks/useChangeSettings';
 import { useHaptics } from '../../ui/hooks/useHaptics';
 import { useSettings } from '../../ui/hooks/useSettings';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../ui/theme/tokens';
 import { useTheme } from '../../ui/theme/useTheme';
-import { useChangeSettings } from './useChangeSettings';
 
 const MODES = [
   { isHandsFree: false, label: 'Manual', hint: 'You press Stop after the set.' },
@@ -42,7 +43,7 @@ export function ModeSelector(): ReactNode {
             }}
             style={styles.option}
           >
-            <View style={[styles.pill, isSelected && { backgroundColor: colors.primary }]}>
+            <Pill style={[styles.pill, isSelected && { backgroundColor: colors.primary }]}>
               <Text
                 preset="captionStrong"
                 color={isSelected ? 'onPrimary' : 'textPrimary'}
@@ -50,7 +51,7 @@ export function ModeSelector(): ReactNode {
               >
                 {label}
               </Text>
-            </View>
+            </Pill>
           </Pressable>
         );
       })}
@@ -68,6 +69,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     height: 28,
     justifyContent: 'center',
-    borderRadius: RADII.round,
   },
 });

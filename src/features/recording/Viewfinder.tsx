@@ -7,6 +7,7 @@ import type { CameraHandle } from '../../services/camera';
 import { useServices } from '../../services/ServicesContext';
 import { useAction } from '../../ui/hooks/useAction';
 import { useAppQuery } from '../../ui/hooks/useAppQuery';
+import { useChangeSettings } from '../../ui/hooks/useChangeSettings';
 import { useSettings } from '../../ui/hooks/useSettings';
 import { DARK_COLORS } from '../../ui/theme/colors';
 import { ThemeProvider } from '../../ui/theme/ThemeProvider';
@@ -17,7 +18,6 @@ import { RecordingController } from './RecordingController';
 import { RecordingExit } from './RecordingExit';
 import { StorageSheet } from './StorageSheet';
 import { useCameraConnection } from './useCameraConnection';
-import { useChangeSettings } from './useChangeSettings';
 import { useFilmingDisplay } from './useFilmingDisplay';
 
 /** The Camera screen once the permission is granted. */

@@ -11,7 +11,7 @@ import { QueryFallback } from '../../ui/components/QueryFallback';
 import { Screen } from '../../ui/components/Screen';
 import { Text } from '../../ui/components/Text';
 import { useHaptics } from '../../ui/hooks/useHaptics';
-import { useSetKeypoints } from '../../ui/overlay/useSetQueries';
+import { useSetKeypoints } from '../../ui/hooks/useSetQueries';
 import { SPACING } from '../../ui/theme/tokens';
 import { Breakdown } from './Breakdown';
 import { ComparisonPanel } from './comparison/ComparisonPanel';

@@ -8,9 +8,10 @@ import { useState, type ReactNode } from 'react';
 import { getExercise } from '../../exercises/catalog';
 import { CAMERA_ANGLE_LABELS } from '../../exercises/labels';
 import { BottomSheet } from '../../ui/components/BottomSheet';
-import { Button, IconButton } from '../../ui/components/Button';
+import { IconButton } from '../../ui/components/Button';
 import { DividedList } from '../../ui/components/Card';
 import { useDeleteSetSheet } from '../../ui/components/DeleteSetSheet';
+import { DeletionActions } from '../../ui/components/DeletionActions';
 import { Icon } from '../../ui/components/Icon';
 import { ListRow } from '../../ui/components/ListRow';
 import { NavigationBar } from '../../ui/components/NavigationBar';
@@ -51,16 +52,12 @@ function SetMenu({ filmedSet, onClose }: { filmedSet: FilmedSet; onClose(): void
         message={`The set and ${keptPart} stay in your log. This cannot be undone.`}
         onClose={onClose}
         actions={
-          <>
-            <Button
-              label="Delete video"
-              icon={VideoOff}
-              variant="danger"
-              isLoading={videoDeletion.isPending}
-              onPress={videoDeletion.run}
-            />
-            <Button label="Keep it" variant="tonal" onPress={onClose} />
-          </>
+          <DeletionActions
+            label="Delete video"
+            isPending={videoDeletion.isPending}
+            onDelete={videoDeletion.run}
+            onKeep={onClose}
+          />
         }
       />
     );

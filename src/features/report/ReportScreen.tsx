@@ -9,8 +9,8 @@ import { MessageView } from '../../ui/components/MessageView';
 import { NavigationBar } from '../../ui/components/NavigationBar';
 import { QueryFallback } from '../../ui/components/QueryFallback';
 import { Screen } from '../../ui/components/Screen';
+import { useSetDetails } from '../../ui/hooks/useSetQueries';
 import { navigateBack } from '../../ui/navigation';
-import { useSetDetails } from '../../ui/overlay/useSetQueries';
 import { AnalyzedReport } from './AnalyzedReport';
 import { UnanalyzedReport } from './status/UnanalyzedReport';
 

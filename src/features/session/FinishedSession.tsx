@@ -17,11 +17,10 @@ import { WeekGauge } from '../../ui/components/WeekGauge';
 import { ExerciseThumbnail } from '../../ui/figure/ExerciseThumbnail';
 import { formatCount, selectPlural } from '../../ui/format/formatCount';
 import { formatSessionTitle, toMinuteCount } from '../../ui/format/formatSession';
-import { useAppQuery } from '../../ui/hooks/useAppQuery';
 import { useSettings } from '../../ui/hooks/useSettings';
+import { useTrainingSummary } from '../../ui/hooks/useTrainingSummary';
 import { SPACING } from '../../ui/theme/tokens';
 import type { ActiveSession, SessionExercise } from '../../useCases/getActiveSession';
-import { getTrainingSummary } from '../../useCases/getTrainingSummary';
 import { computeVolume, findTopSet, isImprovement } from './sessionTotals';
 
 function describeWeek({ sessionCount, weeklyTarget, isTargetMet }: WeekProgress): string {
@@ -70,7 +69,7 @@ export interface FinishedSessionProps {
 
 export function FinishedSession({ finished, durationMs }: FinishedSessionProps): ReactNode {
   const { unit } = useSettings();
-  const summary = useAppQuery(['trainingSummary'], getTrainingSummary).data;
+  const summary = useTrainingSummary().data;
   const { exercises, setCount } = finished;
   const sets = exercises.flatMap((entry) => entry.sets);
   const volume = computeVolume(sets, unit);

@@ -33,10 +33,10 @@ const REGULAR_COLUMNS: ColumnStyles = {
   repCount: { width: 36 },
 };
 const NARROW_COLUMNS: ColumnStyles = {
-  number: { width: 19 },
+  number: { width: 18 },
   previous: { width: 64 },
-  weight: { width: 52, fontSize: 18 },
-  repCount: { width: 29, fontSize: 18 },
+  weight: { width: 56, fontSize: 18 },
+  repCount: { width: 27, fontSize: 18 },
 };
 
 function useColumns(): ColumnStyles {
@@ -85,7 +85,7 @@ function SetCells({ setNumber, values, previousValues, isPlanned }: SetCellsProp
     return (
       <Column style={styles.stackedCells}>
         <SetLoad values={values} />
-        <Text preset="caption">
+        <Text preset="caption" maxFontScale={1.5}>
           {previousValues
             ? `Set ${setNumber} · last ${previousText.replaceAll(' ', '\u00A0')}`
             : `Set ${setNumber}`}

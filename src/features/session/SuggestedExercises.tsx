@@ -10,10 +10,9 @@ import { ListRow } from '../../ui/components/ListRow';
 import { SectionHeader } from '../../ui/components/SectionHeader';
 import { ExerciseThumbnail } from '../../ui/figure/ExerciseThumbnail';
 import { formatRelativeDate } from '../../ui/format/formatDate';
-import { useAppQuery } from '../../ui/hooks/useAppQuery';
+import { useTrainingSummary } from '../../ui/hooks/useTrainingSummary';
 import { SPACING } from '../../ui/theme/tokens';
 import type { SessionExercise } from '../../useCases/getActiveSession';
-import { getTrainingSummary } from '../../useCases/getTrainingSummary';
 
 /** Offers the rest of the latest recent session that had an exercise in common with this one. */
 export function SuggestedExercises({
@@ -21,7 +20,7 @@ export function SuggestedExercises({
 }: {
   entries: readonly SessionExercise[];
 }): ReactNode {
-  const summary = useAppQuery(['trainingSummary'], getTrainingSummary).data;
+  const summary = useTrainingSummary().data;
   const doneIds = entries.map(({ exerciseId }) => exerciseId);
   const similar = summary?.recentSessions.find(({ exerciseIds }) =>
     exerciseIds.some((exerciseId) => doneIds.includes(exerciseId)),

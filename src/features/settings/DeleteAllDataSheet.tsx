@@ -1,8 +1,7 @@
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { BottomSheet } from '../../ui/components/BottomSheet';
-import { Button } from '../../ui/components/Button';
+import { DeletionActions } from '../../ui/components/DeletionActions';
 import { Text } from '../../ui/components/Text';
 import { useAction } from '../../ui/hooks/useAction';
 import { deleteAllData } from '../../useCases/deleteAllData';
@@ -16,16 +15,13 @@ export function DeleteAllDataSheet({ onClose }: { onClose(): void }): ReactNode 
       message="Every session, set, video, report and setting is removed from this phone. This cannot be undone."
       onClose={onClose}
       actions={
-        <>
-          <Button
-            variant="danger"
-            label="Delete everything"
-            icon={Trash}
-            isLoading={deletion.isPending}
-            onPress={deletion.run}
-          />
-          <Button variant="tonal" label="Keep my data" onPress={onClose} />
-        </>
+        <DeletionActions
+          label="Delete everything"
+          keepLabel="Keep my data"
+          isPending={deletion.isPending}
+          onDelete={deletion.run}
+          onKeep={onClose}
+        />
       }
     >
       <Text preset="caption">

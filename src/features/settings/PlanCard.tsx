@@ -8,15 +8,15 @@ import { ListCard } from '../../ui/components/Card';
 import { ListRow } from '../../ui/components/ListRow';
 import { Logo } from '../../ui/components/Logo';
 import { StoreOutcomeSheet } from '../../ui/components/StoreOutcomeSheet';
-import { useAppQuery } from '../../ui/hooks/useAppQuery';
+import { useAllowance } from '../../ui/hooks/useAllowance';
 import { useStoreRequest } from '../../ui/hooks/useStoreRequest';
 import { useTheme } from '../../ui/theme/useTheme';
-import { getAllowance, restorePurchases } from '../../useCases/subscription';
+import { restorePurchases } from '../../useCases/subscription';
 
 const openPaywall = (): void => router.navigate('/paywall');
 
 function PlanRow(): ReactNode {
-  const allowance = useAppQuery(['allowance'], getAllowance).data;
+  const allowance = useAllowance().data;
   const logo = <Logo size={26} />;
   if (!allowance) return <ListRow leading={logo} title="Your plan" subtitle=" " />;
   if (allowance.isPro) {

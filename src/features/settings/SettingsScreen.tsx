@@ -3,12 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import {
-  MAX_REST_DURATION_SEC,
-  MAX_WEEKLY_TARGET,
-  MIN_WEEKLY_TARGET,
-  type Settings,
-} from '../../domain/settings';
+import { MAX_REST_DURATION_SEC, MAX_WEEKLY_TARGET, MIN_WEEKLY_TARGET } from '../../domain/settings';
 import { formatBytes } from '../../domain/storage';
 import { WEIGHT_UNITS } from '../../domain/weight';
 import { ListCard } from '../../ui/components/Card';
@@ -21,11 +16,10 @@ import { Row } from '../../ui/components/Stack';
 import { SwitchRow } from '../../ui/components/SwitchRow';
 import { Text } from '../../ui/components/Text';
 import { formatClockDuration } from '../../ui/format/formatDuration';
-import { useAction } from '../../ui/hooks/useAction';
 import { useAppQuery } from '../../ui/hooks/useAppQuery';
+import { useChangeSettings } from '../../ui/hooks/useChangeSettings';
 import { useSettings } from '../../ui/hooks/useSettings';
 import { SPACING } from '../../ui/theme/tokens';
-import { updateSettings } from '../../useCases/settings';
 import { getVideoUsage } from '../../useCases/storage';
 import { DeleteAllDataSheet } from './DeleteAllDataSheet';
 import { PlanCard } from './PlanCard';
@@ -64,10 +58,7 @@ function VideoUsageRow(): ReactNode {
 export function SettingsScreen(): ReactNode {
   const settings = useSettings();
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
-  const update = useAction(
-    (services, changes: Partial<Settings>) => updateSettings(services, changes),
-    'That setting was not saved. Free some space and try again.',
-  ).run;
+  const changeSettings = useChangeSettings();
 
   return (
     <Screen isTab header={<LargeHeader title="Settings" />}>
@@ -80,7 +71,7 @@ export function SettingsScreen(): ReactNode {
               label="Weight unit"
               options={UNIT_OPTIONS}
               value={settings.unit}
-              onChange={(unit) => update({ unit })}
+              onChange={(unit) => changeSettings({ unit })}
               style={styles.unitControl}
             />
           }
@@ -91,7 +82,7 @@ export function SettingsScreen(): ReactNode {
           value={settings.weeklyTarget}
           range={{ min: MIN_WEEKLY_TARGET, max: MAX_WEEKLY_TARGET, step: 1 }}
           formatValue={String}
-          onChange={(weeklyTarget) => update({ weeklyTarget })}
+          onChange={(weeklyTarget) => changeSettings({ weeklyTarget })}
         />
         <StepperRow
           title="Rest timer"
@@ -99,19 +90,19 @@ export function SettingsScreen(): ReactNode {
           value={settings.restDurationSec}
           range={{ min: 0, max: MAX_REST_DURATION_SEC, step: REST_STEP_SEC }}
           formatValue={(seconds) => (seconds === 0 ? 'Off' : formatClockDuration(seconds * 1000))}
-          onChange={(restDurationSec) => update({ restDurationSec })}
+          onChange={(restDurationSec) => changeSettings({ restDurationSec })}
         />
       </SettingsGroup>
       <SettingsGroup title="Live cue · once a set at most">
         <SwitchRow
           title="Voice cue"
           isOn={settings.isVoiceCueEnabled}
-          onChange={(isVoiceCueEnabled) => update({ isVoiceCueEnabled })}
+          onChange={(isVoiceCueEnabled) => changeSettings({ isVoiceCueEnabled })}
         />
         <SwitchRow
           title="Haptics"
           isOn={settings.isHapticsEnabled}
-          onChange={(isHapticsEnabled) => update({ isHapticsEnabled })}
+          onChange={(isHapticsEnabled) => changeSettings({ isHapticsEnabled })}
         />
       </SettingsGroup>
       <SettingsGroup title="Your data">

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { RouteTouchBlocker } from '../../ui/components/TouchBlocker';
 import { useSettings } from '../../ui/hooks/useSettings';
 import { useTheme } from '../../ui/theme/useTheme';
 import { RestEndHaptic } from './RestEndHaptic';
@@ -55,6 +56,7 @@ export function RootStack(): ReactNode {
         </Stack.Protected>
       </Stack>
       <RestEndHaptic />
+      <RouteTouchBlocker />
     </>
   );
 }

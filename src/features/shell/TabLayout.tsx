@@ -4,7 +4,7 @@ import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../ui/components/Icon';
 import { Pressable } from '../../ui/components/Pressable';
@@ -19,6 +19,9 @@ const TABS = [
   { routeName: 'settings', label: 'Settings', icon: SlidersHorizontal },
 ];
 
+// iOS maps the tab role to no trait, so VoiceOver would read a tab as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { colors } = useTheme();
   const barStyle = { borderTopColor: colors.divider, paddingBottom: insets.bottom };
@@ -31,7 +34,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
           <Pressable
             key={routeName}
             isRepeatable
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(routeName)}
             style={styles.tab}

@@ -9,18 +9,18 @@ import { Screen } from '../../ui/components/Screen';
 import { Column, Row } from '../../ui/components/Stack';
 import { StoreOutcomeSheet } from '../../ui/components/StoreOutcomeSheet';
 import { Text } from '../../ui/components/Text';
-import { useAppQuery } from '../../ui/hooks/useAppQuery';
+import { useAllowance } from '../../ui/hooks/useAllowance';
 import { useStoreRequest } from '../../ui/hooks/useStoreRequest';
 import { navigateBack } from '../../ui/navigation';
 import { SPACING } from '../../ui/theme/tokens';
-import { getAllowance, purchasePro, restorePurchases } from '../../useCases/subscription';
+import { purchasePro, restorePurchases } from '../../useCases/subscription';
 import { describePlan } from './describePlan';
 import { PaywallHero } from './PaywallHero';
 import { PlanComparison } from './PlanComparison';
 import { SubscribeButton } from './SubscribeButton';
 
 export function PaywallScreen(): ReactNode {
-  const allowanceQuery = useAppQuery(['allowance'], getAllowance);
+  const allowanceQuery = useAllowance();
   const storeRequest = useStoreRequest();
   const allowance = allowanceQuery.data;
   if (!allowance) {

@@ -11,9 +11,8 @@ import { Screen } from '../../ui/components/Screen';
 import { Column } from '../../ui/components/Stack';
 import { WeekGauge } from '../../ui/components/WeekGauge';
 import { useAction } from '../../ui/hooks/useAction';
-import { useAppQuery } from '../../ui/hooks/useAppQuery';
+import { useTrainingSummary } from '../../ui/hooks/useTrainingSummary';
 import { CARD_GAP, SPACING } from '../../ui/theme/tokens';
-import { getTrainingSummary } from '../../useCases/getTrainingSummary';
 import { startSession } from '../../useCases/sessions';
 import { ActiveSessionCard } from './ActiveSessionCard';
 import { AllowanceChip } from './AllowanceChip';
@@ -25,7 +24,7 @@ import { Shortcuts } from './Shortcuts';
 import { WeekdayStrip } from './WeekdayStrip';
 
 export function TrainingScreen(): ReactNode {
-  const query = useAppQuery(['trainingSummary'], getTrainingSummary);
+  const query = useTrainingSummary();
   const opening = useAction(async (services) => {
     const session = await startSession(services);
     router.push('/session');

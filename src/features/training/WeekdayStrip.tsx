@@ -1,13 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { addLocalDays, type LocalDate } from '../../domain/localDate';
 import { Icon } from '../../ui/components/Icon';
+import { Pill } from '../../ui/components/Pill';
 import { Row } from '../../ui/components/Stack';
 import { Text } from '../../ui/components/Text';
 import { formatWeekday, WEEKDAY_INITIALS } from '../../ui/format/formatDate';
-import { RADII, SPACING } from '../../ui/theme/tokens';
+import { SPACING } from '../../ui/theme/tokens';
 import { useTheme } from '../../ui/theme/useTheme';
 
 interface WeekdayStripProps {
@@ -34,7 +35,7 @@ export function WeekdayStrip({ weekStart, today, trainedDates }: WeekdayStripPro
         const untrainedColor = date === today ? 'textPrimary' : 'textSecondary';
         const color = isTrained ? 'accent' : untrainedColor;
         return (
-          <View
+          <Pill
             key={date}
             style={[
               styles.day,
@@ -46,7 +47,7 @@ export function WeekdayStrip({ weekStart, today, trainedDates }: WeekdayStripPro
             <Text preset="captionStrong" color={color} maxFontScale={1.3}>
               {initial}
             </Text>
-          </View>
+          </Pill>
         );
       })}
     </Row>
@@ -63,6 +64,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    borderRadius: RADII.round,
   },
 });

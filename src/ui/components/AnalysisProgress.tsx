@@ -1,18 +1,20 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import LoaderCircle from 'lucide-react-native/icons/loader-circle';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ExerciseId } from '../../exercises/identifiers';
-import { useServices } from '../../services/ServicesContext';
 import { StillFigure } from '../figure/StillFigure';
+import { useKeepAwake } from '../hooks/useKeepAwake';
 import { CARD_GAP, GUTTER, SPACING } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { TickGauge } from './TickGauge';
 
+const MIN_GAUGE_WIDTH = 180;
 const MAX_GAUGE_WIDTH = 350;
 /** Height of the bars, numeral and steps around the gauge. */
 const RESERVED_HEIGHT = 400;
@@ -32,17 +34,14 @@ interface AnalysisProgressProps {
 
 /** The content of a Screen while a video is read. It keeps the phone awake, which would pause that. */
 export function AnalysisProgress({ exerciseId, percent, steps }: AnalysisProgressProps): ReactNode {
-  const { display } = useServices();
-  useEffect(() => {
-    display.setKeepAwake(true);
-    return () => display.setKeepAwake(false);
-  }, [display]);
+  useKeepAwake();
 
   const window = useWindowDimensions();
+  const freeHeight = window.height - RESERVED_HEIGHT * Math.max(1, useTheme().fontScale);
   const width = Math.min(
     MAX_GAUGE_WIDTH,
     window.width - 2 * GUTTER,
-    (window.height - RESERVED_HEIGHT) * ILLUSTRATION_ASPECT_RATIO,
+    Math.max(MIN_GAUGE_WIDTH, freeHeight * ILLUSTRATION_ASPECT_RATIO),
   );
   const height = width / ILLUSTRATION_ASPECT_RATIO;
   return (
@@ -85,6 +84,6 @@ export function AnalysisProgress({ exerciseId, percent, steps }: AnalysisProgres
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1 },
+  container: { flexGrow: 1, paddingTop: SPACING.sm },
   figure: { position: 'absolute', bottom: 0, alignSelf: 'center' },
 });

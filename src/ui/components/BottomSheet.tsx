@@ -1,7 +1,12 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -10,13 +15,15 @@ import { useTheme } from '../theme/useTheme';
 import { Column } from './Stack';
 import { Text } from './Text';
 import { ToastOutlet } from './Toast';
+import { TouchBlocker } from './TouchBlocker';
 
 const SPRING = { damping: 26, stiffness: 280, mass: 1, overshootClamping: true };
+const EXIT_DURATION_MS = 220;
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
 
 interface SheetProps {
-  /** Called on a tap outside, a drag down and Android Back. */
+  /** Called once a tap outside, a drag down or Android Back has slid the sheet away. */
   onClose(): void;
   /** Shown above the title. */
   badge?: ReactNode;
@@ -27,18 +34,34 @@ interface SheetProps {
   actions?: ReactNode;
 }
 
-function Sheet({ onClose, badge, title, message, children, actions }: SheetProps): ReactNode {
+interface SheetViewProps extends SheetProps {
+  isDismissing: boolean;
+}
+
+function SheetView({
+  isDismissing,
+  onClose,
+  badge,
+  title,
+  message,
+  children,
+  actions,
+}: SheetViewProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const offset = useSharedValue(height);
-  useEffect(() => offset.set(withSpring(0, SPRING)), [offset]);
+  useEffect(() => {
+    offset.set(
+      isDismissing ? withTiming(height, { duration: EXIT_DURATION_MS }) : withSpring(0, SPRING),
+    );
+  }, [offset, isDismissing, height]);
 
   const drag = Gesture.Pan()
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
     .onEnd(({ translationY, velocityY }) => {
       if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) scheduleOnRN(onClose);
-      offset.set(withSpring(0, SPRING));
+      else offset.set(withSpring(0, SPRING));
     });
   const sheetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / height }));
@@ -79,7 +102,35 @@ function Sheet({ onClose, badge, title, message, children, actions }: SheetProps
         )}
       </Animated.View>
       <ToastOutlet />
+      <TouchBlocker key={title} />
     </GestureHandlerRootView>
+  );
+}
+
+function SheetModal({ onClose, ...props }: SheetProps): ReactNode {
+  const [isDismissing, setIsDismissing] = useState(false);
+  const finishDismissal = useEffectEvent(() => {
+    onClose();
+    // A sheet that answers onClose with other content slides back in.
+    setIsDismissing(false);
+  });
+  useEffect(() => {
+    if (!isDismissing) return;
+    const timer = setTimeout(() => finishDismissal(), EXIT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isDismissing]);
+  const dismissSheet = (): void => setIsDismissing(true);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={dismissSheet}
+    >
+      <SheetView {...props} isDismissing={isDismissing} onClose={dismissSheet} />
+    </Modal>
   );
 }
 
@@ -88,18 +139,7 @@ export function BottomSheet({
   isVisible = true,
   ...props
 }: SheetProps & { isVisible?: boolean }): ReactNode {
-  if (!isVisible) return null;
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={props.onClose}
-    >
-      <Sheet {...props} />
-    </Modal>
-  );
+  return isVisible && <SheetModal {...props} />;
 }
 
 const styles = StyleSheet.create({

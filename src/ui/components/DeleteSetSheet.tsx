@@ -1,4 +1,3 @@
-import Trash from 'lucide-react-native/icons/trash-2';
 import type { ComponentProps, ReactNode } from 'react';
 
 import type { WorkoutSet } from '../../domain/workoutSet';
@@ -7,7 +6,7 @@ import { deleteSet } from '../../useCases/sets';
 import { formatDayAndMonth } from '../format/formatDate';
 import { useAction } from '../hooks/useAction';
 import { BottomSheet } from './BottomSheet';
-import { Button } from './Button';
+import { DeletionActions } from './DeletionActions';
 import { SetSummary } from './SetSummary';
 
 function describeDeletion({ status, videoFileName }: WorkoutSet): string {
@@ -50,16 +49,12 @@ export function useDeleteSetSheet({
       />
     ),
     actions: (
-      <>
-        <Button
-          label="Delete set"
-          icon={Trash}
-          variant="danger"
-          isLoading={deletion.isPending}
-          onPress={deletion.run}
-        />
-        <Button label="Keep it" variant="tonal" onPress={onClose} />
-      </>
+      <DeletionActions
+        label="Delete set"
+        isPending={deletion.isPending}
+        onDelete={deletion.run}
+        onKeep={onClose}
+      />
     ),
   };
 }

@@ -1,8 +1,9 @@
 import { useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import Svg, { Rect } from 'react-native-svg';
 
 import { useTheme } from '../theme/useTheme';
+import { OpacityGradient } from './OpacityGradient';
 
 const FADE_HEIGHT = 20;
 
@@ -13,12 +14,13 @@ export function EdgeFade(): ReactNode {
   return (
     <View aria-hidden style={styles.fade}>
       <Svg width="100%" height={FADE_HEIGHT}>
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={colors.background} stopOpacity={0} />
-            <Stop offset="1" stopColor={colors.background} stopOpacity={1} />
-          </LinearGradient>
-        </Defs>
+        <OpacityGradient
+          id={gradientId}
+          direction="down"
+          color={colors.background}
+          startOpacity={0}
+          endOpacity={1}
+        />
         <Rect width="100%" height={FADE_HEIGHT} fill={`url(#${gradientId})`} />
       </Svg>
     </View>

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -15,6 +14,7 @@ import { SPACING } from '../theme/tokens';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { Card } from './Card';
+import { DeletionActions } from './DeletionActions';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -64,16 +64,12 @@ export function InterruptedRecordingCard({ style }: { style?: StyleProp<ViewStyl
         message="It is removed from this phone. This cannot be undone."
         onClose={cancelDiscard}
         actions={
-          <>
-            <Button
-              label="Discard recording"
-              icon={Trash2}
-              variant="danger"
-              isLoading={discard.isPending}
-              onPress={() => void discard.run({ draftId })}
-            />
-            <Button label="Keep it" variant="tonal" onPress={cancelDiscard} />
-          </>
+          <DeletionActions
+            label="Discard recording"
+            isPending={discard.isPending}
+            onDelete={() => discard.run({ draftId })}
+            onKeep={cancelDiscard}
+          />
         }
       />
     </Card>

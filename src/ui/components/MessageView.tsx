@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import type { Size } from '../../figure/overlay/overlayLayout';
 import type { ColorName } from '../theme/colors';
 import { CARD_GAP, RADII, SPACING } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
@@ -9,14 +10,11 @@ import { Icon, type Glyph } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
+/** Height of the bars, the text and the buttons at the default text size. */
+const RESERVED_HEIGHT = 400;
 const VIEWFINDER_ASPECT_RATIO = 230 / 270;
 const VIEWFINDER_CORNERS =
   'M1 40V22Q1 1 22 1H40M190 1H208Q229 1 229 22V40M229 230V248Q229 269 208 269H190M40 269H22Q1 269 1 248V230';
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 export interface Tip {
   icon: Glyph;
@@ -55,9 +53,10 @@ export function MessageView({
   message,
   tips,
 }: MessageViewProps): ReactNode {
-  const { colors } = useTheme();
-  // On a short screen the picture shrinks so that the explanation stays above the buttons.
-  const height = Math.max(120, Math.min(270, (useWindowDimensions().height - 400) * 0.62));
+  const { colors, fontScale } = useTheme();
+  // On a short screen or under large text the picture shrinks, to keep the explanation in view.
+  const freeHeight = useWindowDimensions().height - RESERVED_HEIGHT * Math.max(1, fontScale);
+  const height = Math.max(120, Math.min(270, freeHeight * 0.62));
   const size = { width: height * VIEWFINDER_ASPECT_RATIO, height };
   const discSize = Math.max(44, height * 0.24);
   const discStyle = {

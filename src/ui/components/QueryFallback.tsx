@@ -17,10 +17,13 @@ export function LoadingView(): ReactNode {
   const { colors } = useTheme();
   return (
     <Animated.View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
       entering={FadeIn.delay(SPINNER_DELAY_MS)}
       style={{ flexGrow: 1, minHeight: 120, justifyContent: 'center' }}
     >
-      <ActivityIndicator aria-label="Loading" size="large" color={colors.accent} />
+      <ActivityIndicator aria-hidden size="large" color={colors.accent} />
     </Animated.View>
   );
 }

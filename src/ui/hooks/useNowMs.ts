@@ -1,14 +1,20 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 
 import { useServices } from '../../services/ServicesContext';
 
-/** Returns the clock's time, and renders again every intervalMs. */
+/** Returns the clock's time, and renders again every intervalMs while its screen has focus. */
 export function useNowMs(intervalMs: number): number {
   const { clock } = useServices();
   const [nowMs, setNowMs] = useState(() => clock.getNowMs());
-  useEffect(() => {
-    const timer = setInterval(() => setNowMs(clock.getNowMs()), intervalMs);
-    return () => clearInterval(timer);
-  }, [clock, intervalMs]);
+  // A session under the camera would otherwise take time from the frames.
+  useFocusEffect(
+    useCallback(() => {
+      const updateTime = (): void => setNowMs(clock.getNowMs());
+      updateTime();
+      const timer = setInterval(updateTime, intervalMs);
+      return () => clearInterval(timer);
+    }, [clock, intervalMs]),
+  );
   return nowMs;
 }

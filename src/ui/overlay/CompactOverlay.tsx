@@ -8,9 +8,9 @@ import { createComparison, selectResult } from '../../figure/overlay/comparison'
 import type { Size } from '../../figure/overlay/overlayLayout';
 import { createOverlayScene } from '../../figure/overlay/overlayScene';
 import { createOverlaySource } from '../../figure/overlay/overlaySource';
+import { useSetDetails, useSetKeypoints } from '../hooks/useSetQueries';
 import { getSubjectColor } from './overlayStyle';
 import { StillOverlay } from './StillOverlay';
-import { useSetDetails, useSetKeypoints } from './useSetQueries';
 
 interface RowOverlayProps extends Size {
   set: WorkoutSet;

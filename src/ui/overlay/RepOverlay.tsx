@@ -34,9 +34,9 @@ const GLYPH_WIDTHS: Record<string, number> = { '%': 0.8, '°': 0.38, '.': 0.25, 
 const DEFAULT_GLYPH_WIDTH = 0.5;
 const LABEL_PADDING = 3;
 /** A label's box is wider than its estimated text by this much on each side, so that it never wraps. */
-const LABEL_SLACK = 12;
-/** A label can fall on the figure, where it needs a ground. */
-const LABEL_GROUND_ALPHA = 'D9';
+const LABEL_BOX_MARGIN = 12;
+/** A label can fall on the figure, where it needs a background. */
+const LABEL_BACKGROUND_ALPHA = 'D9';
 
 type LabelRole = AnnotationLabel['role'];
 
@@ -131,14 +131,17 @@ export function RepOverlay({
             key={role}
             style={[
               styles.labelBox,
-              { top, left: left - LABEL_SLACK, width: labelWidth + 2 * LABEL_SLACK },
+              { top, left: left - LABEL_BOX_MARGIN, width: labelWidth + 2 * LABEL_BOX_MARGIN },
             ]}
           >
             <Text
               preset={getLabelPreset(role, width)}
               color={labelColors[role]}
               maxFontScale={1}
-              style={[styles.label, { backgroundColor: colors.background + LABEL_GROUND_ALPHA }]}
+              style={[
+                styles.label,
+                { backgroundColor: colors.background + LABEL_BACKGROUND_ALPHA },
+              ]}
             >
               {formatLabel(comparison, role)}
             </Text>

@@ -26,7 +26,7 @@ export interface AnnotationStyle {
   edgeWidth: number;
 }
 
-export interface AnnotationPen {
+export interface AnnotationContext {
   canvas: SkCanvas;
   skia: SkiaApi;
   camera: FigureCamera;
@@ -45,7 +45,7 @@ function toScreen({ originX, originY, pointsPerMeter }: FigureCamera, point: Vec
 }
 
 function strokeLines(
-  { canvas, skia, camera, opacity }: AnnotationPen,
+  { canvas, skia, camera, opacity }: AnnotationContext,
   lines: readonly Line[],
   stroke: { color: Rgb; width: number; dash?: number[] },
 ): void {
@@ -72,7 +72,7 @@ function trimPolyline(points: readonly Vector3[], fraction: number): Vector3[] {
 }
 
 function fillBand(
-  { canvas, skia, camera, style, opacity, sweep }: AnnotationPen,
+  { canvas, skia, camera, style, opacity, sweep }: AnnotationContext,
   band: Band,
 ): void {
   const inner = trimPolyline(band.inner, sweep);
@@ -98,24 +98,24 @@ function fillBand(
 }
 
 /** The scale, the bands and the lines at both readings. */
-export function drawMarks(pen: AnnotationPen, annotation: Annotation): void {
-  const { style } = pen;
-  strokeLines(pen, annotation.ticks, { color: style.scale, width: 1 });
-  strokeLines(pen, annotation.zeroLines, { color: style.scale, width: 1, dash: ZERO_DASH });
-  annotation.bands.forEach((band) => fillBand(pen, band));
+export function drawMarks(context: AnnotationContext, annotation: Annotation): void {
+  const { style } = context;
+  strokeLines(context, annotation.ticks, { color: style.scale, width: 1 });
+  strokeLines(context, annotation.zeroLines, { color: style.scale, width: 1, dash: ZERO_DASH });
+  annotation.bands.forEach((band) => fillBand(context, band));
   const referenceStroke = { color: style.reference, width: 1.5, dash: REFERENCE_DASH };
-  strokeLines(pen, annotation.referenceLines, referenceStroke);
-  strokeLines(pen, annotation.subjectLines, { color: style.subject, width: 1.5 });
+  strokeLines(context, annotation.referenceLines, referenceStroke);
+  strokeLines(context, annotation.subjectLines, { color: style.subject, width: 1.5 });
 }
 
 /** The bands' edges and the pivot, which are never hidden by the body. */
-export function drawAccents(pen: AnnotationPen, { bands, pivot }: Annotation): void {
-  const { canvas, skia, camera, style, opacity, sweep } = pen;
+export function drawAccents(context: AnnotationContext, { bands, pivot }: Annotation): void {
+  const { canvas, skia, camera, style, opacity, sweep } = context;
   const edges = bands.flatMap((band) => {
     const points = trimPolyline(band.outer, sweep);
     return points.slice(1).map((point, index): Line => [points[index]!, point]);
   });
-  if (sweep > 0) strokeLines(pen, edges, { color: style.subject, width: style.edgeWidth });
+  if (sweep > 0) strokeLines(context, edges, { color: style.subject, width: style.edgeWidth });
   if (!pivot) return;
   const { x, y } = toScreen(camera, pivot);
   const paint = skia.Paint();

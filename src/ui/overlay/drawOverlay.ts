@@ -57,10 +57,10 @@ export function drawOverlay(
   const subject =
     reference && separation < 1 ? interpolatePoses(reference, ownPose, separation) : ownPose;
   const opacity = focus * focus * Math.min(1, 2 * sweep);
-  const pen = { canvas, skia: renderer.skia, camera, style, opacity, sweep };
+  const context = { canvas, skia: renderer.skia, camera, style, opacity, sweep };
 
   drawFloorShadow(canvas, renderer, subject, camera, palette);
-  if (opacity > 0 && !annotation.isInFront) drawMarks(pen, annotation);
+  if (opacity > 0 && !annotation.isInFront) drawMarks(context, annotation);
   if (reference) {
     drawFigureContour(canvas, renderer, reference, camera, {
       color: palette.reference,
@@ -69,6 +69,6 @@ export function drawOverlay(
     });
   }
   drawFigure(canvas, renderer, subject, camera, { palette, highlightedParts });
-  if (opacity > 0 && annotation.isInFront) drawMarks(pen, annotation);
-  if (opacity > 0) drawAccents(pen, annotation);
+  if (opacity > 0 && annotation.isInFront) drawMarks(context, annotation);
+  if (opacity > 0) drawAccents(context, annotation);
 }

@@ -19,7 +19,7 @@ import { RADII, SPACING } from '../../../ui/theme/tokens';
 import { useTheme } from '../../../ui/theme/useTheme';
 import { describeComparison } from '../reportText';
 import { drawFrameBlend, type BlendLayer } from './drawFrameBlend';
-import { listFrameSamples, placeFrame } from './frameSamples';
+import { listFrameSamples, computeFrameBounds } from './frameSamples';
 import { Legend } from './Legend';
 import { useDecodedFrames } from './useDecodedFrames';
 
@@ -69,12 +69,12 @@ export function FrameBlend({
   const blend = useMemo(() => {
     const allSamples = layers.flatMap(({ samples }) => samples);
     const keySamples = layers.map(({ samples }) => getItem(samples, keyStep));
-    const closeFrame = placeFrame(source, keySamples, { width, height });
+    const closeFrame = computeFrameBounds(source, keySamples, { width, height });
     return {
       layers,
       keyStep,
       closeFrame,
-      wideFrame: placeFrame(source, allSamples, { width, height }),
+      wideFrame: computeFrameBounds(source, allSamples, { width, height }),
     };
   }, [layers, keyStep, source, width, height]);
 

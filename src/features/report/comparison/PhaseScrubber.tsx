@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -10,6 +10,7 @@ import { clamp } from '../../../figure/vector';
 import { Row } from '../../../ui/components/Stack';
 import { Text } from '../../../ui/components/Text';
 import { TickRuler } from '../../../ui/components/TickRuler';
+import { getSliderProps } from '../../../ui/getSliderProps';
 import { useHaptics } from '../../../ui/hooks/useHaptics';
 import { useMeasuredWidth } from '../../../ui/hooks/useMeasuredWidth';
 import { MIN_TOUCH_SIZE } from '../../../ui/theme/tokens';
@@ -24,7 +25,6 @@ const TURNAROUND_HALF_WIDTH = 0.08;
 const DRAG_THRESHOLD = 6;
 const WIDE_RULER_WIDTH = 200;
 const ACCESSIBILITY_STEP = 0.25;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 function listPhaseNames({ pattern, firstPhase, turnaroundWording }: Exercise): string[] {
   const turnaround = ['Bottom', 'Top'].find((name) =>
@@ -88,24 +88,20 @@ export function PhaseScrubber({ exercise, control }: PhaseScrubberProps): ReactN
   });
   const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: phase.get() * width }] }));
 
-  function stepPhase({ nativeEvent }: AccessibilityActionEvent): void {
-    const step = nativeEvent.actionName === 'increment' ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP;
+  function stepPhase(direction: number): void {
     pause();
-    phase.set(clamp(phase.get() + step, 0, 1));
+    phase.set(clamp(phase.get() + direction * ACCESSIBILITY_STEP, 0, 1));
   }
 
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View
-        accessible
-        role="slider"
+        {...getSliderProps(stepPhase)}
         aria-label="Phase of the rep"
         aria-valuemin={0}
         aria-valuemax={phaseNames.length - 1}
         aria-valuenow={zoneIndex}
         aria-valuetext={phaseNames[zoneIndex]}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={stepPhase}
         collapsable={false}
         onLayout={onLayout}
         style={styles.scrubber}

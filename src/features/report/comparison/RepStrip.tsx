@@ -22,13 +22,13 @@ const THUMBNAIL_HEIGHT = 56;
 const THUMBNAIL_MARGIN_COUNT = 3;
 const MAX_TEXT_SCALE = 1.5;
 
-interface TileLook {
+interface TileAppearance {
   rank: 'Best' | 'Worst' | null;
   fill: ColorName;
   color?: ColorName;
 }
 
-function getTileLook({ result }: Comparison, repIndex: number): TileLook {
+function getTileAppearance({ result }: Comparison, repIndex: number): TileAppearance {
   if (repIndex === result.bestRepIndex) {
     return { rank: 'Best', fill: 'accentSurface', color: 'accent' };
   }
@@ -79,7 +79,7 @@ export function RepStrip({
   const [firstVisibleIndex, setFirstVisibleIndex] = useState(Math.floor(offset / stride));
 
   function renderTile({ index }: Rep): ReactNode {
-    const { rank, fill, color } = getTileLook(comparison, index);
+    const { rank, fill, color } = getTileAppearance(comparison, index);
     const value = result.repValues[index] ?? null;
     const valueText = value === null ? null : formatValue(value, result.unit);
     const isNearView =

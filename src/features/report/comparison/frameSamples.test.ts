@@ -2,7 +2,7 @@ import { createSquatSequence } from '../../../../test/fixtures/demonstrationSequ
 import { analyzeSequence } from '../../../analysis/analyzeSequence';
 import { createComparison, selectResult } from '../../../figure/overlay/comparison';
 import { createOverlaySource } from '../../../figure/overlay/overlaySource';
-import { listFrameSamples, placeFrame } from './frameSamples';
+import { listFrameSamples, computeFrameBounds } from './frameSamples';
 
 const SETUP = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' } as const;
 const SEQUENCE = createSquatSequence({ repCount: 2, faults: [{ repIndex: 1, trunkLeanDeg: 20 }] });
@@ -35,7 +35,7 @@ test('the crop keeps the measured segments on the stage', () => {
   const { source, samples } = sampleBestRep(0);
   const stage = { width: 350, height: 300 };
 
-  const frame = placeFrame(source, samples, stage);
+  const frame = computeFrameBounds(source, samples, stage);
 
   for (const { x, y } of samples.flatMap(({ chains }) => chains.flat())) {
     expect(Math.abs(frame.x + x * frame.width - stage.width / 2)).toBeLessThan(stage.width / 2);

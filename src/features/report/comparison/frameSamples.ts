@@ -85,7 +85,7 @@ export function listFrameSamples(
 }
 
 /** Where the whole frame goes on the stage, so that the lifter is as large as samples allow. */
-export function placeFrame(
+export function computeFrameBounds(
   { track }: OverlaySource,
   samples: readonly FrameSample[],
   stage: Size,

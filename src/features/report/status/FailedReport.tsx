@@ -1,7 +1,8 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState, type ReactNode } from 'react';
 
-import { MessageView, type Size } from '../../../ui/components/MessageView';
+import type { Size } from '../../../figure/overlay/overlayLayout';
+import { MessageView } from '../../../ui/components/MessageView';
 import { Screen } from '../../../ui/components/Screen';
 import { StillFigure } from '../../../ui/figure/StillFigure';
 import { useTheme } from '../../../ui/theme/useTheme';

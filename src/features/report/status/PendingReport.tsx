@@ -11,13 +11,13 @@ import { Text } from '../../../ui/components/Text';
 import { StillFigure } from '../../../ui/figure/StillFigure';
 import { formatCount } from '../../../ui/format/formatCount';
 import { formatDayAndMonth } from '../../../ui/format/formatDate';
+import { useAllowance } from '../../../ui/hooks/useAllowance';
 import { SPACING } from '../../../ui/theme/tokens';
 import type { FilmedSet } from '../filmedSet';
 import { LeaveButton } from '../LeaveButton';
 import { ReportHeader } from '../ReportHeader';
 import { VideoSection } from '../video/VideoSection';
 import { AnalyzeButton } from './AnalyzeButton';
-import { useAllowance } from './useAllowance';
 
 function describeAllowance({ isPro, canAnalyze, remainingCount, resetsOn }: Allowance): string {
   if (!canAnalyze) {
@@ -72,7 +72,7 @@ interface PendingReportProps {
 }
 
 export function PendingReport({ filmedSet, onAnalyze }: PendingReportProps): ReactNode {
-  const allowance = useAllowance();
+  const allowance = useAllowance().data;
   return (
     <Screen
       header={<ReportHeader filmedSet={filmedSet} />}

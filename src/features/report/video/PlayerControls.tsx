@@ -11,10 +11,11 @@ import { StyleSheet, View } from 'react-native';
 import type { Rep } from '../../../analysis/setReport';
 import { IconButton } from '../../../ui/components/Button';
 import { Icon } from '../../../ui/components/Icon';
+import { Pill } from '../../../ui/components/Pill';
 import { Pressable, type PressableProps } from '../../../ui/components/Pressable';
 import { Row } from '../../../ui/components/Stack';
 import { Text } from '../../../ui/components/Text';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../../ui/theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/tokens';
 import { useTheme } from '../../../ui/theme/useTheme';
 import type { PlayerContent, PlayerOptions } from './playerContent';
 import { RepTimeline } from './RepTimeline';
@@ -36,9 +37,9 @@ function OptionButton({
   const { colors } = useTheme();
   return (
     <Pressable isRepeatable style={styles.option} {...props}>
-      <View style={[styles.optionFill, isActive && { backgroundColor: colors.primary }]}>
+      <Pill style={[styles.optionFill, isActive && { backgroundColor: colors.primary }]}>
         {children}
-      </View>
+      </Pill>
     </Pressable>
   );
 }
@@ -149,10 +150,5 @@ const styles = StyleSheet.create({
   singleRow: { paddingTop: SPACING.sm },
   timelineRow: { paddingHorizontal: SPACING.sm },
   option: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, padding: SPACING.xs },
-  optionFill: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.round,
-  },
+  optionFill: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

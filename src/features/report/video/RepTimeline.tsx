@@ -1,5 +1,5 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { Rep } from '../../../analysis/setReport';
@@ -7,6 +7,7 @@ import { clamp } from '../../../figure/vector';
 import { Row } from '../../../ui/components/Stack';
 import { Text } from '../../../ui/components/Text';
 import { formatClockDuration } from '../../../ui/format/formatDuration';
+import { getSliderProps } from '../../../ui/getSliderProps';
 import { useMeasuredWidth } from '../../../ui/hooks/useMeasuredWidth';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/tokens';
 import { useTheme } from '../../../ui/theme/useTheme';
@@ -18,7 +19,6 @@ const RESOLUTION_MS = 100;
 const DRAG_THRESHOLD = 6;
 const DENSE_SEGMENT_COUNT = 12;
 const ACCESSIBILITY_STEP_MS = 2000;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface RepTimelineProps {
   playback: Playback;
@@ -53,24 +53,20 @@ export function RepTimeline({
     .onUpdate(seekTo);
   const tap = Gesture.Tap().runOnJS(true).onStart(seekTo);
 
-  function stepTime({ nativeEvent }: AccessibilityActionEvent): void {
-    const sign = nativeEvent.actionName === 'increment' ? 1 : -1;
-    playback.seek(clamp(timeMs + sign * ACCESSIBILITY_STEP_MS, 0, durationMs));
+  function stepTime(direction: number): void {
+    playback.seek(clamp(timeMs + direction * ACCESSIBILITY_STEP_MS, 0, durationMs));
   }
 
   return (
     <Row isFlexible gap={SPACING.md}>
       <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
         <View
-          accessible
-          role="slider"
+          {...getSliderProps(stepTime)}
           aria-label="Video position"
           aria-valuemin={0}
           aria-valuemax={Math.round(durationMs / 1000)}
           aria-valuenow={Math.floor(timeMs / 1000)}
           aria-valuetext={positionText}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={stepTime}
           collapsable={false}
           onLayout={onLayout}
           style={[styles.track, { gap: segments.length > DENSE_SEGMENT_COUNT ? 1 : 3 }]}

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Comparison } from '../../../figure/overlay/comparison';
 import { Card } from '../../../ui/components/Card';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
-import { useSetKeypoints } from '../../../ui/overlay/useSetQueries';
+import { useSetKeypoints } from '../../../ui/hooks/useSetQueries';
 import { ThemeProvider } from '../../../ui/theme/ThemeProvider';
 import { GUTTER } from '../../../ui/theme/tokens';
 import type { FilmedSet } from '../filmedSet';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Services } from '../../../services/services';
 import { BottomSheet } from '../../../ui/components/BottomSheet';
-import { Button } from '../../../ui/components/Button';
+import { DeletionActions } from '../../../ui/components/DeletionActions';
 import { useAction } from '../../../ui/hooks/useAction';
 import type { LeaveGuard } from './useLeaveGuard';
 
@@ -28,14 +28,13 @@ export function DiscardSheet({ guard, title, message, discard }: DiscardSheetPro
       message={message}
       onClose={guard.cancelLeaving}
       actions={
-        <>
-          <Button
-            label="Discard"
-            variant="danger"
-            onPress={() => discarding.run(blockedNavigation)}
-          />
-          <Button label="Keep editing" variant="tonal" onPress={guard.cancelLeaving} />
-        </>
+        <DeletionActions
+          label="Discard"
+          keepLabel="Keep editing"
+          isPending={discarding.isPending}
+          onDelete={() => discarding.run(blockedNavigation)}
+          onKeep={guard.cancelLeaving}
+        />
       }
     />
   );

@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 
 import { getExercise } from '../../../exercises/catalog';
 import { Button } from '../../../ui/components/Button';
-import { useAppQuery } from '../../../ui/hooks/useAppQuery';
+import { useAllowance } from '../../../ui/hooks/useAllowance';
 import { discardDraft } from '../../../useCases/drafts';
-import { getAllowance } from '../../../useCases/subscription';
 import { DiscardSheet } from './DiscardSheet';
 import { DraftActions } from './DraftActions';
 import { DraftVideoCard } from './DraftVideoCard';
@@ -15,17 +14,24 @@ import { SetFormScreen } from './SetFormScreen';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useSaveSet } from './useSaveSet';
 import { useSetForm } from './useSetForm';
+import { useSetSubtitle } from './useSetSubtitle';
 
-export function DraftSetForm({ details, defaults, initialAllowance }: DraftSetEntry): ReactNode {
+export function DraftSetForm({
+  details,
+  date,
+  defaults,
+  initialAllowance,
+}: DraftSetEntry): ReactNode {
   const { draft, detectedRepCount } = details;
   const exercise = getExercise(draft.exerciseId);
   // The lifter can subscribe from this screen and come back to it.
-  const allowance = useAppQuery(['allowance'], getAllowance).data ?? initialAllowance;
+  const allowance = useAllowance().data ?? initialAllowance;
   const initialValues = getInitialValues(defaults.previousSet, detectedRepCount);
   const form = useSetForm(initialValues, exercise.loadKind);
   const guard = useLeaveGuard(true);
   const saving = useSaveSet(guard);
   const { values } = form;
+  const subtitle = useSetSubtitle(defaults.setNumber, date);
 
   function saveDraft(isAnalysisRequested: boolean): void {
     if (values) void saving.run({ ...values, draftId: draft.id }, { isAnalysisRequested });
@@ -39,7 +45,7 @@ export function DraftSetForm({ details, defaults, initialAllowance }: DraftSetEn
   return (
     <SetFormScreen
       exercise={exercise}
-      subtitle={`Set ${defaults.setNumber}`}
+      subtitle={subtitle}
       form={form}
       lastTimeValues={defaults.lastTimeSet}
       isRepCountDetected={form.repCount.text === String(detectedRepCount)}

@@ -39,7 +39,7 @@ interface DraftVideoCardProps {
 export function DraftVideoCard({ details, onRetake }: DraftVideoCardProps): ReactNode {
   const { colors, isLargeText } = useTheme();
   const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
-  const { title, caption } = describeDraft(details, isCompact);
+  const { title, caption } = describeDraft(details, isCompact || isLargeText);
   const retakeButton = details.draft.source === 'camera' && (
     <Button isSmall label="Retake" variant="tonal" onPress={onRetake} />
   );
@@ -60,7 +60,9 @@ export function DraftVideoCard({ details, onRetake }: DraftVideoCardProps): Reac
         )}
       </View>
       <Column isFlexible align="flex-start" gap={isLargeText ? SPACING.xs : 0}>
-        <Text preset={isCompact ? 'labelStrong' : 'headline'}>{title}</Text>
+        <Text preset={isCompact ? 'labelStrong' : 'headline'} maxFontScale={1.5}>
+          {title}
+        </Text>
         <Text preset="caption">{caption}</Text>
         {isLargeText && retakeButton}
       </Column>

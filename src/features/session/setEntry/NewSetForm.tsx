@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 
 import { getExercise } from '../../../exercises/catalog';
 import { Button } from '../../../ui/components/Button';
-import { formatRelativeDate } from '../../../ui/format/formatDate';
-import { useToday } from '../../../ui/hooks/useToday';
 import { DiscardSheet } from './DiscardSheet';
 import { getInitialValues } from './getInitialValues';
 import type { NewSetEntry } from './loadSetEntry';
@@ -11,19 +9,19 @@ import { SetFormScreen } from './SetFormScreen';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useSaveSet } from './useSaveSet';
 import { useSetForm } from './useSetForm';
+import { useSetSubtitle } from './useSetSubtitle';
 
 export function NewSetForm({ exerciseId, date, defaults }: NewSetEntry): ReactNode {
   const exercise = getExercise(exerciseId);
-  const today = useToday();
   const form = useSetForm(getInitialValues(defaults.previousSet), exercise.loadKind);
   const guard = useLeaveGuard(form.isChanged);
   const saving = useSaveSet(guard);
   const { values } = form;
-  const dateSuffix = date ? ` · ${formatRelativeDate(date, today)}` : '';
+  const subtitle = useSetSubtitle(defaults.setNumber, date);
   return (
     <SetFormScreen
       exercise={exercise}
-      subtitle={`Set ${defaults.setNumber}${dateSuffix}`}
+      subtitle={subtitle}
       form={form}
       lastTimeValues={defaults.lastTimeSet}
       footer={

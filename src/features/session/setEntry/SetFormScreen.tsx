@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -32,6 +31,12 @@ interface SetFormScreenProps {
   footer: ReactNode;
   /** Shown above the fields. */
   children?: ReactNode;
+}
+
+function getWeightHeading({ loadKind }: Exercise): string {
+  const qualifier = LOAD_QUALIFIERS[loadKind];
+  if (!qualifier) return 'Weight';
+  return loadKind === 'bodyweight' ? qualifier : `Weight · ${qualifier}`;
 }
 
 function describeRepCount(isDetected: boolean, lastTimeValues: SetValues | null): string | null {
@@ -74,12 +79,10 @@ export function SetFormScreen({
       footer={footer}
       contentStyle={[styles.content, !isCompact && styles.regularContent]}
     >
-      {/* From iOS 26 a drag anywhere goes back, which would compete with the rulers. */}
-      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       {children}
       <Stepper
         label="Weight"
-        qualifier={LOAD_QUALIFIERS[exercise.loadKind]}
+        heading={getWeightHeading(exercise)}
         note={lastTimeValues ? `Last time ${lastWeightText}` : 'Tap to type'}
         field={form.weight}
         error={form.weightError}

@@ -25,8 +25,8 @@ const COMPACT_SIZES = { button: 52, numeral: 60 };
 
 interface StepperProps {
   label: string;
-  /** What the value means, such as "per dumbbell". */
-  qualifier?: string | null;
+  /** Replaces label on screen to say what the value means, as "Weight · per dumbbell" does. */
+  heading?: string;
   note: string | null;
   field: SetFormField;
   error: string | null;
@@ -40,7 +40,7 @@ interface StepperProps {
 
 export function Stepper({
   label,
-  qualifier,
+  heading = label,
   note,
   field,
   error,
@@ -77,7 +77,7 @@ export function Stepper({
       ]}
     >
       <Row canWrap justify="space-between" style={styles.heading}>
-        <Text preset="overline">{qualifier ? `${label} · ${qualifier}` : label}</Text>
+        <Text preset="overline">{heading}</Text>
         {note !== null && <Text preset="caption">{note}</Text>}
       </Row>
       <Row gap={SPACING.xs}>

@@ -1,5 +1,6 @@
 import type { Allowance } from '../../../domain/allowance';
 import { isLocalDate, toLocalDate, type LocalDate } from '../../../domain/localDate';
+import { SESSION_TIMEOUT_MS } from '../../../domain/session';
 import type { WorkoutSet } from '../../../domain/workoutSet';
 import type { ExerciseId } from '../../../exercises/identifiers';
 import type { Services } from '../../../services/services';
@@ -18,6 +19,8 @@ export interface NewSetEntry {
 export interface DraftSetEntry {
   kind: 'draft';
   details: DraftDetails;
+  /** The day of a recording from an earlier session. */
+  date?: LocalDate;
   defaults: SetEntryDefaults;
   initialAllowance: Allowance;
 }
@@ -35,6 +38,18 @@ interface SetEntryParams {
   setId?: string;
 }
 
+async function loadDraftEntry(services: Services, draftId: string): Promise<DraftSetEntry | null> {
+  const details = await getDraftDetails(services, { draftId });
+  if (!details) return null;
+  const { exerciseId, source, startedAtMs } = details.draft;
+  const recordedAtMs = startedAtMs + details.durationMs;
+  const isOldRecording =
+    source === 'camera' && services.clock.getNowMs() - recordedAtMs >= SESSION_TIMEOUT_MS;
+  const date = isOldRecording ? toLocalDate(recordedAtMs) : undefined;
+  const defaults = await getSetEntryDefaults(services, { exerciseId, date });
+  return { kind: 'draft', details, date, defaults, initialAllowance: await getAllowance(services) };
+}
+
 /** Resolves to null when the route's parameters name nothing that can be logged. */
 export async function loadSetEntry(
   services: Services,
@@ -44,12 +59,7 @@ export async function loadSetEntry(
     const details = await getSetDetails(services, { setId });
     return details && { kind: 'edit', set: details.set, setNumber: details.setNumber };
   }
-  if (draftId !== undefined) {
-    const details = await getDraftDetails(services, { draftId });
-    if (!details) return null;
-    const defaults = await getSetEntryDefaults(services, { exerciseId: details.draft.exerciseId });
-    return { kind: 'draft', details, defaults, initialAllowance: await getAllowance(services) };
-  }
+  if (draftId !== undefined) return loadDraftEntry(services, draftId);
   const today = toLocalDate(services.clock.getNowMs());
   const isDateValid = date === undefined || (isLocalDate(date) && date <= today);
   if (exerciseId === null || !isDateValid) return null;

@@ -1,13 +1,13 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useServices } from '../../../services/ServicesContext';
 import { Button } from '../../../ui/components/Button';
 import { NavigationBar } from '../../../ui/components/NavigationBar';
 import { Screen } from '../../../ui/components/Screen';
 import { Row } from '../../../ui/components/Stack';
 import { Text } from '../../../ui/components/Text';
 import { TickGauge } from '../../../ui/components/TickGauge';
+import { useKeepAwake } from '../../../ui/hooks/useKeepAwake';
 import { GUTTER, SPACING } from '../../../ui/theme/tokens';
 import type { BackupTask } from './useBackupFlow';
 
@@ -27,11 +27,7 @@ interface BackupProgressProps {
 }
 
 export function BackupProgress({ task, percent, onCancel }: BackupProgressProps): ReactNode {
-  const { display } = useServices();
-  useEffect(() => {
-    display.setKeepAwake(true);
-    return () => display.setKeepAwake(false);
-  }, [display]);
+  useKeepAwake();
   const width = Math.min(MAX_GAUGE_WIDTH, useWindowDimensions().width - 2 * GUTTER);
   const { title, message } = TASK_TEXTS[task];
 

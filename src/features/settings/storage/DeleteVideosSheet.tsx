@@ -1,9 +1,8 @@
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { formatBytes } from '../../../domain/storage';
 import { BottomSheet } from '../../../ui/components/BottomSheet';
-import { Button } from '../../../ui/components/Button';
+import { DeletionActions } from '../../../ui/components/DeletionActions';
 import { SetSummary } from '../../../ui/components/SetSummary';
 import { useShowToast } from '../../../ui/components/Toast';
 import { formatCount } from '../../../ui/format/formatCount';
@@ -43,16 +42,13 @@ export function DeleteVideosSheet({ videos, onClose }: DeleteVideosSheetProps): 
       message={sentences.filter(Boolean).join(' ')}
       onClose={onClose}
       actions={
-        <>
-          <Button
-            label={singleVideo ? 'Delete video' : 'Delete videos'}
-            icon={Trash}
-            variant="danger"
-            isLoading={deletion.isPending}
-            onPress={deletion.run}
-          />
-          <Button label={singleVideo ? 'Keep it' : 'Keep them'} variant="tonal" onPress={onClose} />
-        </>
+        <DeletionActions
+          label={singleVideo ? 'Delete video' : 'Delete videos'}
+          keepLabel={singleVideo ? 'Keep it' : 'Keep them'}
+          isPending={deletion.isPending}
+          onDelete={deletion.run}
+          onKeep={onClose}
+        />
       }
     >
       {singleVideo && (

@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { WorkoutSet } from '../../domain/workoutSet';
 import type { PoseSequence } from '../../pose/poseSequence';
 import { getSetDetails, getSetKeypoints, type SetDetails } from '../../useCases/getSetDetails';
-import { useAppQuery } from '../hooks/useAppQuery';
+import { useAppQuery } from './useAppQuery';
 
 export function useSetDetails(setId: string): UseQueryResult<SetDetails | null> {
   return useAppQuery(['setDetails', setId], (services) => getSetDetails(services, { setId }));

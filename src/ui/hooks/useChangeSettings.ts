@@ -1,8 +1,11 @@
 import type { Settings } from '../../domain/settings';
-import { useAction } from '../../ui/hooks/useAction';
+import { useAction } from './useAction';
 import { updateSettings } from '../../useCases/settings';
 
 export function useChangeSettings(): (changes: Partial<Settings>) => void {
-  const { run } = useAction(updateSettings, 'That setting could not be saved. Try again.');
+  const { run } = useAction(
+    updateSettings,
+    'That setting was not saved. Free some space and try again.',
+  );
   return (changes) => void run(changes);
 }

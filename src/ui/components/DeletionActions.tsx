@@ -1,0 +1,34 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+
+import { Button } from './Button';
+
+interface DeletionActionsProps {
+  label: string;
+  keepLabel?: string;
+  isPending: boolean;
+  onDelete(): void;
+  onKeep(): void;
+}
+
+/** The actions of a BottomSheet that asks before something is lost. */
+export function DeletionActions({
+  label,
+  keepLabel = 'Keep it',
+  isPending,
+  onDelete,
+  onKeep,
+}: DeletionActionsProps): ReactNode {
+  return (
+    <>
+      <Button
+        label={label}
+        icon={Trash}
+        variant="danger"
+        isLoading={isPending}
+        onPress={onDelete}
+      />
+      <Button label={keepLabel} variant="tonal" onPress={onKeep} />
+    </>
+  );
+}
