@@ -16,6 +16,7 @@ export interface PreviewControls {
   storeOutcome: PurchaseResult['outcome'];
   fontScale: number;
   isDatabaseBroken: boolean;
+  databaseReadMode: 'normal' | 'waiting' | 'failing';
   /** Holds the video decoder halfway through each request, to show its progress. */
   isDecodingPaused: boolean;
 }
@@ -31,8 +32,11 @@ const DEFAULT_CONTROLS: PreviewControls = {
   storeOutcome: 'purchased',
   fontScale: 1,
   isDatabaseBroken: false,
+  databaseReadMode: 'normal',
   isDecodingPaused: false,
 };
+
+const POLL_INTERVAL_MS = 100;
 
 const listeners = new Set<() => void>();
 let controls: PreviewControls | undefined;
@@ -51,4 +55,8 @@ export function setControls(changes: Partial<PreviewControls>): void {
 export function subscribeToControls(listener: () => void): () => void {
   listeners.add(listener);
   return () => void listeners.delete(listener);
+}
+
+export async function waitWhile(isPaused: () => boolean): Promise<void> {
+  while (isPaused()) await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
 }

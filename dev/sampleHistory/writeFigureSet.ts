@@ -9,7 +9,8 @@ import { projectSet } from '../figure/projectSet';
 const DAMAGED_BYTE_COUNT = 1000;
 
 export interface FigureSetRequest extends FigureVideoOptions {
-  video: 'playable' | 'damaged' | 'missing';
+  /** 'lost' saves the set with a video, and then removes the file without the log's knowledge. */
+  video: 'playable' | 'damaged' | 'none' | 'lost';
   /** False stores no keypoints, as when live tracking saw nobody. */
   isTracked?: boolean;
 }
@@ -26,7 +27,7 @@ export async function writeFigureSet(
   const frames = projected.frames.map((frame) => (isTracked ? frame : { ...frame, joints: null }));
 
   const { id: draftId, videoFileName } = await createDraft(services, setup);
-  if (video !== 'missing') {
+  if (video !== 'none') {
     const damagedFile = new Blob([new Uint8Array(DAMAGED_BYTE_COUNT)]);
     const file = video === 'playable' ? await renderFigureVideo(options) : damagedFile;
     const uri = URL.createObjectURL(file);
@@ -41,5 +42,7 @@ export async function writeFigureSet(
     isInterrupted: false,
   });
   const values = { weight: { value: 60, unit: 'kg' }, repCount: script.repCount || 5 } as const;
-  return (await saveSet(services, { draftId, ...values })).id;
+  const { id } = await saveSet(services, { draftId, ...values });
+  if (video === 'lost') await services.videoStorage.deleteVideo(videoFileName);
+  return id;
 }

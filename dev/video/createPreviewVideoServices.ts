@@ -1,10 +1,8 @@
 import type { DecodeRequest, VideoDecoder, VideoPicker } from '../../src/services/video';
-import { getControls } from '../controls/previewControls';
+import { getControls, waitWhile } from '../controls/previewControls';
 import { pickBrowserFile } from '../fakes/pickBrowserFile';
 import { PreviewVideoStorage } from './PreviewVideoStorage';
 import { readVideoDurationMs, readVideoFrames } from './readVideoFile';
-
-const PAUSE_POLL_INTERVAL_MS = 100;
 
 const readBlob = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
 
@@ -13,9 +11,7 @@ async function waitWhilePaused(
   timestampMs: number,
 ): Promise<void> {
   const isPastMiddle = timestampMs > (timesMs[timesMs.length >> 1] ?? 0);
-  while (isPastMiddle && getControls().isDecodingPaused && !signal?.aborted) {
-    await new Promise((resolve) => setTimeout(resolve, PAUSE_POLL_INTERVAL_MS));
-  }
+  await waitWhile(() => isPastMiddle && getControls().isDecodingPaused && !signal?.aborted);
 }
 
 const videoDecoder: VideoDecoder = {

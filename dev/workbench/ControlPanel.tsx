@@ -65,6 +65,7 @@ export function ControlPanel({ api }: { api: PreviewApi }): ReactNode {
         {renderSelect('storeOutcome', 'Store')}
         {renderSelect('isDecodingPaused', 'Video decoder')}
         {renderSelect('isDatabaseBroken', 'Database, at launch')}
+        {renderSelect('databaseReadMode', 'Database reads')}
       </fieldset>
       <button disabled={isAddingHistory} onClick={() => startAddingHistory(api.addSampleHistory)}>
         {isAddingHistory ? 'Adding…' : 'Add sample history'}

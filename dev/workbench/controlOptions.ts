@@ -50,4 +50,9 @@ export const CONTROL_OPTIONS = {
     [false, 'Opens'],
     [true, 'Does not open'],
   ],
+  databaseReadMode: [
+    ['normal', 'Succeed'],
+    ['waiting', 'Wait'],
+    ['failing', 'Fail'],
+  ],
 } satisfies ControlOptions;

@@ -1,18 +1,16 @@
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
+import { getButton, getHeading, getTab } from './support/locators';
 import { expect, test } from './support/preview';
 
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
-const getHeading = (page: Page, name: string) => page.getByRole('heading', { name });
-
-async function downloadText(page: Page, buttonName: string) {
+async function downloadText(page: Page, buttonName: string | RegExp) {
   const download = page.waitForEvent('download');
   await getButton(page, buttonName).click();
   return readFile(await (await download).path(), 'utf8');
 }
 
-async function chooseFile(page: Page, buttonName: string, text: string) {
+async function chooseFile(page: Page, buttonName: string | RegExp, text: string) {
   const chooser = page.waitForEvent('filechooser');
   await getButton(page, buttonName).click();
   const file = { name: 'backup.jsonl', mimeType: 'text/plain', buffer: Buffer.from(text) };
@@ -40,9 +38,9 @@ test('a lifter backs up, exports and restores onto an empty phone', async ({ pag
   await expect(page.getByText('Videos are not included')).toBeVisible();
   await preview.capture('backup');
   const backup = await downloadText(page, 'Back up now');
-  const setCount = (await downloadText(page, 'Export as CSV')).trim().split('\r\n').length - 1;
+  const setCount = (await downloadText(page, /^Export as CSV/)).trim().split('\r\n').length - 1;
 
-  await chooseFile(page, 'Restore a backup', backup);
+  await chooseFile(page, /^Restore a backup/, backup);
   await expect(getHeading(page, 'Nothing to add')).toBeVisible();
   await preview.capture('backup-nothing-to-add');
   await getButton(page, 'Done').click();
@@ -51,19 +49,19 @@ test('a lifter backs up, exports and restores onto an empty phone', async ({ pag
   await getButton(page, 'Delete all data').click();
   await getButton(page, 'Delete everything').click();
   await getButton(page, 'Continue').click();
-  await page.getByRole('tab', { name: 'Training' }).waitFor();
+  await getTab(page, 'Training').waitFor();
   await preview.navigate('/backup');
   await expect(getHeading(page, 'Moving phones?')).toBeVisible();
   await preview.capture('backup-empty');
 
   await preview.setControls({ freeBytes: 12e6 });
-  await chooseFile(page, 'Restore a backup', backup);
+  await chooseFile(page, /^Restore a backup/, backup);
   await expect(getHeading(page, 'Not enough space')).toBeVisible();
   await preview.capture('backup-no-space');
   await getButton(page, 'Not now').click();
   await preview.setControls({ freeBytes: 20e9 });
 
-  await chooseFile(page, 'Restore a backup', backup);
+  await chooseFile(page, /^Restore a backup/, backup);
   await expect(getHeading(page, 'Ready to restore')).toBeVisible();
   await preview.capture('backup-review');
   await setFileReads(page, 'waiting');
@@ -75,7 +73,7 @@ test('a lifter backs up, exports and restores onto an empty phone', async ({ pag
   await preview.capture('backup-restored');
 
   await getButton(page, 'See your history').click();
-  await page.getByRole('tab', { name: 'Training' }).click();
+  await getTab(page, 'Training').click();
   await expect(page.getByText('Focus for today')).toBeVisible();
 });
 
@@ -91,7 +89,7 @@ test('each unusable backup gets a message that names the cause', async ({ page, 
   await preview.open({ path: '/backup' });
   for (const [name, text, title] of cases) {
     if (name === 'unreadable') await setFileReads(page, 'failing');
-    await chooseFile(page, name === 'foreign' ? 'Restore a backup' : 'Choose another file', text);
+    await chooseFile(page, name === 'foreign' ? /^Restore a backup/ : 'Choose another file', text);
     await expect(getHeading(page, title)).toBeVisible();
     await preview.capture(`backup-${name}`);
   }

@@ -6,12 +6,11 @@ import {
   startRecording,
   waitForSetEntry,
 } from './support/filming';
+import { getButton, getField } from './support/locators';
 import { expect, test } from './support/preview';
 
 const SQUAT_PATH = '/camera?exerciseId=back-squat&cameraAngle=side';
 const WHILE_FILMING = { timeout: FILMING_TIMEOUT_MS };
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 /** The stand-in and the recording time both follow Date.now, so a fixed date holds a passing state. */
 async function holdRecording(page: Page, action: () => Promise<void>) {
@@ -32,7 +31,7 @@ test('first run leads to a report of the default stand-in', async ({ page, previ
   await preview.open({ isFirstRun: true });
   await getButton(page, 'Continue').click();
   await getButton(page, 'Start session').click();
-  await page.getByRole('button', { name: /^Bodyweight squat/ }).click();
+  await getButton(page, /^Bodyweight squat/).click();
   await getButton(page, 'Film a set').click();
   await getButton(page, 'Open camera').click();
   await expect(page.getByText('Body fully in frame')).toBeVisible();
@@ -42,7 +41,7 @@ test('first run leads to a report of the default stand-in', async ({ page, previ
   await page.getByText(/changed on this rep/).waitFor(WHILE_FILMING);
   await holdRecording(page, () => preview.capture('camera-cue'));
   await finishRecording(page);
-  await expect(page.getByRole('textbox', { name: 'Reps' })).toHaveValue('5');
+  await expect(getField(page, 'Reps')).toHaveValue('5');
 
   await getButton(page, 'Save and analyse').click();
   await expect(page).toHaveURL(/report/);
@@ -62,7 +61,7 @@ test('a hands-free set counts in and stops by itself', async ({ page, preview })
   await page.getByText('Recording stops when you finish').waitFor(WHILE_FILMING);
   await holdRecording(page, () => preview.capture('camera-go'));
   await waitForSetEntry(page);
-  await expect(page.getByRole('textbox', { name: 'Reps' })).toHaveValue('2');
+  await expect(getField(page, 'Reps')).toHaveValue('2');
 });
 
 test('the banner and the guide follow what the camera sees', async ({ page, preview }) => {
@@ -104,7 +103,7 @@ test('a set is filmed in landscape, and an early Stop completes it', async ({ pa
     await getButton(page, 'Stop and save').click();
   });
   await waitForSetEntry(page);
-  await expect(page.getByRole('textbox', { name: 'Reps' })).toHaveValue('2');
+  await expect(getField(page, 'Reps')).toHaveValue('2');
 });
 
 test('each camera problem is explained', async ({ page, preview }) => {
@@ -138,7 +137,7 @@ test('a recording that the lifter did not stop is offered', async ({ page, previ
   await startRecording(page);
   await waitForSetEntry(page);
   await expect(page.getByText('Recording cut short')).toBeVisible();
-  await expect(page.getByRole('textbox', { name: 'Reps' })).toHaveValue('2');
+  await expect(getField(page, 'Reps')).toHaveValue('2');
   await preview.capture('camera-interrupted');
 
   await preview.setControls({ figureScenario: 'oneRep' });
@@ -163,5 +162,5 @@ test('Back is guarded, and a recording survives a crash', async ({ page, preview
   await expect(page.getByText('Interrupted recording')).toBeVisible();
   await preview.capture('training-interrupted-recording');
   await getButton(page, 'Review').click();
-  await expect(page.getByRole('textbox', { name: 'Reps' })).toHaveValue('2');
+  await expect(getField(page, 'Reps')).toHaveValue('2');
 });

@@ -1,17 +1,18 @@
+import { getButton } from './support/locators';
 import { expect, test } from './support/preview';
 
 test('a new lifter passes the notice and explores an exercise', async ({ page, preview }) => {
   await preview.open({ isFirstRun: true });
   await expect(page.getByText('A training aid, not medical advice')).toBeVisible();
   await preview.capture('first-run');
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await getButton(page, 'Continue').click();
 
-  await page.getByRole('button', { name: 'Start session' }).click();
-  await expect(page.getByRole('button', { name: 'Pull-up' })).toBeAttached();
+  await getButton(page, 'Start session').click();
+  await expect(getButton(page, 'Pull-up')).toBeAttached();
   await preview.capture('exercise-picker', { isScrolled: true });
 
-  await page.getByRole('button', { name: 'Back squat' }).click();
-  await page.getByRole('button', { name: 'Pause demonstration' }).click();
+  await getButton(page, 'Back squat').click();
+  await getButton(page, 'Pause demonstration').click();
   await page.getByRole('radio', { name: 'Chest dropping' }).click();
   await preview.capture('exercise-detail');
 
@@ -23,7 +24,7 @@ test('a new lifter passes the notice and explores an exercise', async ({ page, p
   await page.mouse.up();
   await expect.poll(() => demonstration.screenshot()).not.toEqual(pictureBeforeDrag);
 
-  await page.getByRole('button', { name: 'Film a set' }).click();
+  await getButton(page, 'Film a set').click();
   await page.getByRole('radio', { name: 'Side' }).click();
   await expect(page.getByRole('group', { name: 'It cannot see' })).toContainText('Knee path');
   await preview.capture('framing-guide', { isScrolled: true });

@@ -1,10 +1,11 @@
+import { getButton, getHeading } from './support/locators';
 import { expect, test } from './support/preview';
-import { createDateControls, getButton, swipeLeft } from './support/workoutLog';
+import { createDateControls, swipeLeft } from './support/workoutLog';
 
 test('History shows, adds and deletes the sets of past days', async ({ page, preview }) => {
   await preview.open({ controls: createDateControls(), hasSampleHistory: true });
-  await page.getByRole('button', { name: /^Legs.* Monday/ }).click();
-  await expect(page.getByRole('heading', { name: 'Monday 25 January' })).toBeVisible();
+  await getButton(page, /^Legs.* Monday/).click();
+  await expect(getHeading(page, 'Monday 25 January')).toBeVisible();
   await expect(getButton(page, 'Analyse')).toBeVisible();
   await preview.capture('history', { isScrolled: true });
 

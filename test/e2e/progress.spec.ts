@@ -1,11 +1,12 @@
+import { getButton, getHeading } from './support/locators';
 import { expect, test } from './support/preview';
-import { createDateControls, getButton, swipeLeft } from './support/workoutLog';
+import { createDateControls, swipeLeft } from './support/workoutLog';
 
 test('Progress charts form and load for each exercise', async ({ page, preview }) => {
   await preview.open({ controls: createDateControls(), hasSampleHistory: true, path: '/progress' });
   await getButton(page, /^Exercise:/).click();
   await preview.capture('progress-exercises');
-  await page.getByRole('button', { name: /^Back squat Form/ }).click();
+  await getButton(page, /^Back squat Form/).click();
   const chart = page.getByRole('slider');
   await expect(chart).toHaveAccessibleName(/^Trunk angle chart/);
   await preview.capture('progress', { isScrolled: true });
@@ -20,7 +21,7 @@ test('Progress charts form and load for each exercise', async ({ page, preview }
   await expect(chart).toHaveAccessibleName(/^Top weight chart of 13 days/);
   await preview.capture('progress-top-weight');
 
-  await page.getByRole('button', { name: /^Rows resolved/ }).click();
-  await expect(page.getByRole('heading', { name: 'Still open' })).toBeVisible();
+  await getButton(page, /^Rows resolved/).click();
+  await expect(getHeading(page, 'Still open')).toBeVisible();
   await preview.capture('progress-flagged-rows');
 });

@@ -2,14 +2,13 @@ import type { Page } from '@playwright/test';
 
 import type { FigureSetRequest } from '../../dev/sampleHistory/writeFigureSet';
 import { FILMING_TIMEOUT_MS } from './support/filming';
+import { getButton, getHeading } from './support/locators';
 import { expect, test, type Preview } from './support/preview';
 
-const SIDE_SQUAT = { exerciseId: 'back-squat', cameraAngle: 'side', video: 'missing' } as const;
+const SIDE_SQUAT = { exerciseId: 'back-squat', cameraAngle: 'side', video: 'none' } as const;
 
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const expectHeading = (page: Page, name: string | RegExp) =>
-  expect(page.getByRole('heading', { name })).toBeVisible();
+  expect(getHeading(page, name)).toBeVisible();
 const getVideoTime = (page: Page) =>
   page
     .locator('video')
@@ -148,6 +147,20 @@ test('each kind of set gets a fitting report, also under Reduce Motion', async (
   await preview.capture('report-limit');
 });
 
+test('a set whose video file is gone says so', async ({ page, preview }) => {
+  await preview.open();
+
+  await openSet({ page, preview }, { scenario: 'twoReps', video: 'lost' });
+  await page.getByText('Estimates from video').scrollIntoViewIfNeeded();
+  await expect(page.getByText('Video file not found')).toBeInViewport();
+  await preview.capture('report-video-missing', { isScrolled: true });
+  await getButton(page, 'Close').click();
+
+  await openSet({ page, preview }, { scenario: 'twoReps', video: 'lost', isTracked: false });
+  await expectHeading(page, 'Video not found');
+  await preview.capture('report-video-missing-untracked');
+});
+
 test('a failed analysis says why, and Retry reads the video again', async ({ page, preview }) => {
   await preview.open();
 
@@ -184,7 +197,7 @@ test('a failed analysis says why, and Retry reads the video again', async ({ pag
   });
   await preview.capture('report-analysing');
   await preview.setControls({ isDecodingPaused: false });
-  await expect(page.getByRole('heading', { name: /trunk lean was/ })).toBeVisible({
+  await expect(getHeading(page, /trunk lean was/)).toBeVisible({
     timeout: FILMING_TIMEOUT_MS,
   });
   await getButton(page, 'Close').click();

@@ -1,20 +1,21 @@
 import { FILMING_TIMEOUT_MS, filmSet, startRecording, waitForSetEntry } from './support/filming';
+import { getButton, getField, getHeading, getTab } from './support/locators';
 import { expect, test } from './support/preview';
-import { createDateControls, getButton, getField, swipeLeft } from './support/workoutLog';
+import { createDateControls, swipeLeft } from './support/workoutLog';
 
 test('a new lifter logs a first session without the camera', async ({ page, preview }) => {
   await preview.open({ controls: createDateControls() });
   await expect(page.getByText('No sessions yet')).toBeVisible();
   await preview.capture('training-empty');
 
-  await page.getByRole('tab', { name: 'History' }).click();
+  await getTab(page, 'History').click();
   await expect(page.getByText('Nothing logged yet')).toBeVisible();
   await preview.capture('history-empty');
-  await page.getByRole('tab', { name: 'Progress' }).click();
+  await getTab(page, 'Progress').click();
   await expect(page.getByText('Your chart starts with one analysed set')).toBeVisible();
   await preview.capture('progress-empty');
 
-  await page.getByRole('tab', { name: 'Training' }).click();
+  await getTab(page, 'Training').click();
   await getButton(page, 'Start session').click();
   await getButton(page, 'Close').click();
   await expect(page.getByText('Ready when you are')).toBeVisible();
@@ -48,7 +49,7 @@ test('a new lifter logs a first session without the camera', async ({ page, prev
   await getButton(page, 'Minimise').click();
   await expect(getButton(page, 'Resume session')).toBeVisible();
   await preview.capture('training-active-session');
-  await page.getByRole('tab', { name: 'Progress' }).click();
+  await getTab(page, 'Progress').click();
   await expect(page.getByRole('slider', { name: /^Top weight chart of 1 day/ })).toBeVisible();
   await preview.capture('progress-one-point');
 });
@@ -112,7 +113,7 @@ test('filmed sets use up the allowance and are then saved for later', async ({ p
   await preview.capture('set-entry-discard-recording');
   await getButton(page, 'Keep editing').click();
   await getButton(page, 'Save and analyse').click();
-  await page.getByRole('heading', { name: 'Breakdown' }).waitFor();
+  await getHeading(page, 'Breakdown').waitFor();
   await page.evaluate(() => window.formlinePreview.navigateBack());
 
   await preview.setControls({ figureScenario: 'oneRep' });
@@ -120,7 +121,7 @@ test('filmed sets use up the allowance and are then saved for later', async ({ p
   await filmSet(page);
   await expect(page.getByText('Uses your last free analysis this month')).toBeVisible();
   await getButton(page, 'Save and analyse').click();
-  await page.getByRole('heading', { name: 'Breakdown' }).waitFor();
+  await getHeading(page, 'Breakdown').waitFor();
   await page.evaluate(() => window.formlinePreview.navigateBack());
 
   await preview.setControls({ figureScenario: 'interrupted' });

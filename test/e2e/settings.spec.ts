@@ -1,3 +1,4 @@
+import { getButton, getHeading, getTab } from './support/locators';
 import { expect, test } from './support/preview';
 
 const UNSUCCESSFUL_OUTCOMES = [
@@ -11,11 +12,10 @@ test('a lifter meets each store outcome, gets Pro and deletes all data', async (
   page,
   preview,
 }) => {
-  const clickButton = (name: string | RegExp) =>
-    page.getByRole('button', { name, exact: true }).click({ delay: 400 });
+  const clickButton = (name: string | RegExp) => getButton(page, name).click();
 
   async function dismissOutcome(title: string, screenshotName: string) {
-    await expect(page.getByRole('heading', { name: title })).toBeVisible();
+    await expect(getHeading(page, title)).toBeVisible();
     await preview.capture(screenshotName);
     await clickButton('OK');
   }
@@ -53,10 +53,22 @@ test('a lifter meets each store outcome, gets Pro and deletes all data', async (
   await dismissOutcome('Pro restored', 'restore-restored');
   await preview.capture('settings-pro');
 
+  await getTab(page, 'Training').click();
+  await expect(getButton(page, 'Pro')).toBeVisible();
+  await preview.capture('training-pro');
+  await getTab(page, 'Settings').click();
+
   await clickButton('Delete all data');
   await preview.capture('delete-all-data');
   await clickButton('Delete everything');
   await expect(page.getByText('A training aid, not medical advice')).toBeVisible();
+});
+
+test('a store account that is already subscribed gets Pro', async ({ page, preview }) => {
+  await preview.open({ path: '/paywall', controls: { storeOutcome: 'alreadyOwned' } });
+  await getButton(page, /^Subscribe/).click();
+  await expect(getHeading(page, 'You already have Pro')).toBeVisible();
+  await preview.capture('purchase-already-owned');
 });
 
 test('a database that does not open shows an error until it opens', async ({ page, preview }) => {

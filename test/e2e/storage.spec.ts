@@ -1,36 +1,36 @@
+import { getButton, getHeading } from './support/locators';
 import { expect, test } from './support/preview';
 
 test('a lifter deletes one video, then old ones, and keeps the reports', async ({
   page,
   preview,
 }) => {
-  const getButton = (name: string | RegExp) => page.getByRole('button', { name });
   await preview.open({ hasSampleHistory: true, controls: { freeBytes: 320e6 } });
   await page.evaluate(() => window.formlinePreview.attachPlaceholderVideos());
   await preview.navigate('/storage');
   await expect(page.getByText('23 videos', { exact: true })).toBeVisible();
   await preview.capture('storage');
 
-  await getButton(/^Delete video:/)
+  await getButton(page, /^Delete video:/)
     .first()
     .click();
   await expect(page.getByText('Delete this video?')).toBeVisible();
   await preview.capture('storage-delete-one');
-  await page.getByRole('button', { name: 'Delete video', exact: true }).click();
+  await getButton(page, 'Delete video').click();
   await expect(page.getByText('22 videos', { exact: true })).toBeVisible();
 
-  await getButton(/^Delete \d+ videos/).click();
+  await getButton(page, /^Delete \d+ videos/).click();
   await preview.capture('storage-delete-older');
-  await getButton('Delete videos').click();
+  await getButton(page, 'Delete videos').click();
   await expect(page.getByText('No video is older than 1 month')).toBeVisible();
   await preview.capture('storage-none-older');
 
   await page.getByRole('radio', { name: 'Any age' }).click();
-  await getButton(/^Delete \d+ videos/).click();
-  await getButton('Delete videos').click();
-  await expect(page.getByRole('heading', { name: 'No videos to delete' })).toBeVisible();
+  await getButton(page, /^Delete \d+ videos/).click();
+  await getButton(page, 'Delete videos').click();
+  await expect(getHeading(page, 'No videos to delete')).toBeVisible();
   await preview.capture('storage-empty');
 
-  await getButton('Done').click();
+  await getButton(page, 'Done').click();
   await expect(page.getByText('Focus for today')).toBeVisible();
 });

@@ -2,13 +2,14 @@ import { expect, type Page } from '@playwright/test';
 
 import { CAPTURE_NOTICES } from '../../../dev/camera/captureStatus';
 import type { FigureVideoOptions } from '../../../dev/camera/renderFigureVideo';
+import { getButton } from './locators';
 
 /** The model runs on every frame of the set, however slow the machine is. */
 export const FILMING_TIMEOUT_MS = 480_000;
 
 export async function startRecording(page: Page) {
-  await page.getByRole('button', { name: 'Record', exact: true }).click();
-  await page.getByRole('button', { name: 'Stop', exact: true }).waitFor();
+  await getButton(page, 'Record').click();
+  await getButton(page, 'Stop').waitFor();
 }
 
 export async function waitForSetEntry(page: Page) {
@@ -18,7 +19,7 @@ export async function waitForSetEntry(page: Page) {
 /** Waits until the stand-in's set is over, and presses Stop. */
 export async function finishRecording(page: Page) {
   await page.getByText(CAPTURE_NOTICES.sourceEnded).waitFor({ timeout: FILMING_TIMEOUT_MS });
-  await page.getByRole('button', { name: 'Stop', exact: true }).click();
+  await getButton(page, 'Stop').click();
   await waitForSetEntry(page);
 }
 

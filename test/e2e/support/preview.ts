@@ -19,6 +19,7 @@ export class Preview {
   constructor(
     private readonly page: Page,
     private readonly isCapturing: boolean,
+    private readonly problems: string[],
   ) {}
 
   async open({ path, controls = {}, hasSampleHistory, isFirstRun }: OpenOptions = {}) {
@@ -44,6 +45,11 @@ export class Preview {
     return this.page.evaluate((values) => window.formlinePreview.setControls(values), changes);
   }
 
+  /** Returns the console problems so far, which then no longer fail the test. */
+  takeProblems() {
+    return this.problems.splice(0);
+  }
+
   /** Saves the current state under `npm run screenshots`, and does nothing otherwise. */
   async capture(name: string, options: CaptureOptions = {}) {
     if (this.isCapturing) await captureScreenshots(this.page, name, options);
@@ -61,7 +67,7 @@ export const test = baseTest.extend<PreviewOptions & { preview: Preview }>({
       // Fast Refresh would reload the app in the middle of a test when a file is saved.
       await page.routeWebSocket(/localhost/, () => undefined);
       const problems = watchForProblems(page);
-      await runTest(new Preview(page, isCapturing));
+      await runTest(new Preview(page, isCapturing, problems));
       expect(problems, 'console problems and requests beyond localhost').toEqual([]);
     },
     { auto: true },

@@ -1,15 +1,9 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 
 const THURSDAY_EVENING_MS = new Date(2027, 0, 28, 18).getTime();
 
 /** Controls that fix the date, on which the weekdays and months of the sample history depend. */
 export const createDateControls = () => ({ dateOffsetMs: THURSDAY_EVENING_MS - Date.now() });
-
-export const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-
-export const getField = (page: Page, name: string) =>
-  page.getByRole('textbox', { name, exact: true });
 
 /** Drags a finger left from the middle of target. */
 export async function swipeLeft(target: Locator, distance: number) {
