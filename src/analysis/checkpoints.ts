@@ -1,5 +1,5 @@
 import type { RowDefinition } from '../exercises/exercise';
-import { findMaximum, findMedianItem } from './lists';
+import { findMaximum, findMiddleItems } from './lists';
 import type { Reading } from './measureRow';
 import type { MeasuringContext } from './measuringContext';
 import { POSE_READERS } from './poseReaders';
@@ -80,7 +80,9 @@ export function selectCheckpoint(
   return (
     // Of about equal differences the earliest, which is where the fault began.
     deviating.find(({ excess }) => excess >= largestExcess * EQUAL_EXCESS_FRACTION) ??
-    findMaximum(ranked, ({ reference }) => (faultDirection === 'lower' ? -reference : reference)) ??
+    findMaximum(ranked, ({ reference }) =>
+      Math.round(faultDirection === 'lower' ? -reference : reference),
+    ) ??
     null
   );
 }
@@ -112,10 +114,7 @@ function findMiddleReading(
   readings: readonly Reading[],
   preferredValue: number,
 ): Reading | undefined {
-  const middles = [
-    findMedianItem(readings, (reading) => reading.value),
-    findMedianItem(readings, (reading) => -reading.value),
-  ].filter((reading) => reading !== undefined);
+  const middles = findMiddleItems(readings, (reading) => reading.value);
   return findMaximum(middles, (reading) => -Math.abs(reading.value - preferredValue));
 }
 

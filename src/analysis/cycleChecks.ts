@@ -10,6 +10,9 @@ import { computeMedian } from './statistics';
 /** The middle of a cycle is judged, since its ends can run into a walk-in or a walk-out. */
 const CORE_PROGRESS = 0.35;
 
+/** Samples at each end of that middle, so that one in which the model exchanged the legs is outvoted. */
+const END_SAMPLE_COUNT = 3;
+
 // Distances below are in trunk lengths.
 
 /** How far the trunk may end from where it began. A step is longer. */
@@ -35,8 +38,11 @@ const MIN_HAND_RISE = 0.2;
 /** How far the knees are ahead of the hips on a rowing seat, at the least. */
 const MIN_KNEE_REACH = 0.2;
 
-/** Share of a frame-relative signal's travel that must remain when it is taken from the anchor. */
+/** Share of the signal's travel that must remain without the camera's and the walk's part in it. */
 const MIN_RELATIVE_TRAVEL = 0.35;
+
+/** No rep takes the whole body this many times nearer to the camera, or further from it. */
+const MAX_ZOOM = 1.6;
 
 /** False for a cycle of the signal that walking, sitting down or mounting equipment produced. */
 export function isExerciseCycle(exercise: Exercise, cycle: Cycle): boolean {
@@ -54,11 +60,16 @@ export function isExerciseCycle(exercise: Exercise, cycle: Cycle): boolean {
       Math.abs(getMidpoint(exit, bodyPart).x - getMidpoint(entry, bodyPart).x),
     ),
   );
+  const isAnchored = (samples: readonly Sample[]): boolean =>
+    samples.length === 0 ||
+    samples.some(
+      (sample) => computeAnchorTravel(exercise, sample, cycle.turnaround) <= anchorLimit,
+    );
   return (
     drift <= scale * MAX_DRIFT &&
     isSameSize(getStance(entry), getStance(exit)) &&
-    computeAnchorTravel(exercise, entry, cycle.turnaround) <= anchorLimit &&
-    computeAnchorTravel(exercise, exit, cycle.turnaround) <= anchorLimit &&
+    isAnchored(core.slice(0, END_SAMPLE_COUNT)) &&
+    isAnchored(core.slice(-END_SAMPLE_COUNT)) &&
     hasExercisePosture(exercise, cycle, scale) &&
     hasJointMovement(exercise, cycle)
   );
@@ -109,20 +120,28 @@ function hasLegsAhead({ samples }: Cycle, scale: number): boolean {
  * A moving camera shifts the whole body, and a walk scales it. A rep changes its shape: the signal's
  * keypoint moves relative to the anchor, by more than the body's size explains.
  */
-function hasJointMovement({ signal, anchor }: Exercise, cycle: Cycle): boolean {
-  if (signal.origin) return true;
+function hasJointMovement({ signal, anchor, workingLimb }: Exercise, cycle: Cycle): boolean {
+  const { turnaround } = cycle;
   const base = getBaseSample(cycle);
+  const zoom = computeZoom(base, turnaround);
+
+  if (Math.max(zoom, 1 / zoom) > MAX_ZOOM) return false;
+  if (signal.origin) return true;
+
+  const isMovingAgainst = (bodyPart: BodyPart): boolean => {
+    // A split stance stands on the lower of its two feet.
+    const getHeight = (sample: Sample): number =>
+      getMidpoint(sample, signal.bodyPart).y -
+      (workingLimb && bodyPart === anchor
+        ? Math.min(sample.left[anchor].y, sample.right[anchor].y)
+        : getMidpoint(sample, bodyPart).y);
+    const rise = getHeight(turnaround) - getHeight(base) * zoom;
+    return (signal.direction === 'up' ? rise : -rise) >= cycle.amplitude * MIN_RELATIVE_TRAVEL;
+  };
   // The model drags a foot or a hand that is out of frame along with the body.
-  const candidates: BodyPart[] = [anchor, anchor === 'ankle' ? 'knee' : 'elbow'];
-  const reference =
-    candidates.find((bodyPart) =>
-      [base, cycle.turnaround].every(
-        ({ left, right }) =>
-          Math.max(left[bodyPart].confidence, right[bodyPart].confidence) >= MIN_CONFIDENCE,
-      ),
-    ) ?? anchor;
-  const getHeight = (sample: Sample): number =>
-    getMidpoint(sample, signal.bodyPart).y - getMidpoint(sample, reference).y;
-  const rise = getHeight(cycle.turnaround) - getHeight(base) * computeZoom(base, cycle.turnaround);
-  return (signal.direction === 'up' ? rise : -rise) >= cycle.amplitude * MIN_RELATIVE_TRAVEL;
+  const substitute = anchor === 'ankle' ? 'knee' : 'elbow';
+  return (
+    isMovingAgainst(anchor) ||
+    (!isTracked(anchor) && isTracked(substitute) && isMovingAgainst(substitute))
+  );
 }

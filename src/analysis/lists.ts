@@ -31,13 +31,14 @@ export function findMaximum<Item>(
   return maximumItem;
 }
 
-/** The item with the middle key; of two middle items, the lower. */
-export function findMedianItem<Item>(
+/** The one or two items with the middle key, in their original order, which negated keys keep. */
+export function findMiddleItems<Item>(
   items: readonly Item[],
   getKey: (item: Item) => number,
-): Item | undefined {
+): Item[] {
   const sorted = [...items].sort((first, second) => getKey(first) - getKey(second));
-  return sorted[Math.floor((sorted.length - 1) / 2)];
+  const middles = sorted.slice((sorted.length - 1) >> 1, (sorted.length >> 1) + 1);
+  return items.filter((item) => middles.includes(item));
 }
 
 /** Index of the first item at or after timeMs, or items.length. items are in time order. */

@@ -2,7 +2,7 @@ import type { Phase, RowDefinition } from '../exercises/exercise';
 import type { BodyPose, SidedPose } from './bodyPose';
 import { getLiftedFraction, getPhaseSamples, type Cycle } from './cycle';
 import { interpolatePose } from './geometry';
-import { findMaximum, findMedianItem, getItem } from './lists';
+import { findMaximum, findMiddleItems, getItem } from './lists';
 import type { MeasuringContext } from './measuringContext';
 import { POSE_READERS } from './poseReaders';
 import { computeMedianOfThree } from './statistics';
@@ -60,7 +60,7 @@ export function measureCheckpoint(
   const liftStart = exercise.firstPhase === 'concentric' ? 'start' : 'turnaround';
   const position = row.phase in LIFT_CHECKPOINTS ? liftStart : row.phase;
   const readings = readSamples(getPhaseSamples(exercise, cycle, position));
-  return findMedianItem(readings, (reading) => reading.value) ?? null;
+  return findMiddleItems(readings, (reading) => reading.value)[0] ?? null;
 }
 
 /** Interpolated, since a fast lift covers a fifth of its range between two samples. */

@@ -104,6 +104,9 @@ export function createPoseResult(
   const getExcess = (base: number): number => computeExcess(worstValue, base, row.faultDirection);
   const excess = Math.min(getExcess(bestValue), getExcess(roundValue(reference, result.unit)));
   if (excess <= row.tolerance) {
+    // Beyond what steady tracking would allow, the difference is either a fault or noise.
+    const isUndecided = excess > row.tolerance - row.noiseWidening;
+    if (isUndecided) return createUntrackedResult(exercise, metric, null);
     const text = formatMatchText(measurementId, phaseLabel.wording);
     const note = joinNotes(
       getExcess(bestValue) > row.tolerance ? NEAR_TYPICAL_NOTE : null,

@@ -90,11 +90,15 @@ export function isSameSize(stance: Stance, typical: Stance): boolean {
 /** Shoulders closer than this, in trunk lengths, are seen from the side and show no size. */
 const MIN_SHOULDER_WIDTH = 0.25;
 
+/** The model's lengths change by less than this ratio as a lifter bends in place. */
+const MIN_ZOOM = 1.2;
+
 /** How much nearer the lifter came: the least that all lengths changed, since a bend shortens some. */
 export function computeZoom(from: Sample, to: Sample): number {
   const getWidth = ({ left, right }: Sample): number =>
     computeDistance(left.shoulder, right.shoulder);
   const ratios = [to.scale / from.scale, getStance(to).shinLength / getStance(from).shinLength];
   if (getWidth(from) >= from.scale * MIN_SHOULDER_WIDTH) ratios.push(getWidth(to) / getWidth(from));
-  return clamp(1, Math.min(...ratios), Math.max(...ratios));
+  const zoom = clamp(1, Math.min(...ratios), Math.max(...ratios));
+  return Math.max(zoom, 1 / zoom) >= MIN_ZOOM ? zoom : 1;
 }

@@ -78,6 +78,14 @@ test('growing jitter first widens a tolerance, up to 1.5 times, and then hides t
   expect(rows.at(-1).reason).toBe('Tracking was too unsteady to compare your reps.');
 });
 
+test('a fault that only a widened tolerance would cover is never OK', () => {
+  const lifting = createSquatSequence({ faults: [{ repIndex: 2, heelLiftDeg: 14 }] });
+  const widenedRows = [3, 4, 5, 6, 7, 8]
+    .map((amplitudePx) => analyzeSequence(addJitter(lifting, amplitudePx, /Toe/), SIDE_SQUAT))
+    .map((report) => getRow(report, 'footing'));
+  expect(widenedRows.filter((row) => row.state === 'ok' && row.deviation > 10)).toEqual([]);
+});
+
 describe('no row is flagged for', () => {
   const expectNoFlag = (sequence, setup = SIDE_SQUAT) => {
     const report = analyzeSequence(sequence, setup);

@@ -3,7 +3,7 @@ import { getMeasurement, type BodyPart } from '../exercises/measurements';
 import { MIN_CONFIDENCE, type BodyPose } from './bodyPose';
 import { getPhaseSamples, type Cycle } from './cycle';
 import { computeDistance } from './geometry';
-import { findMaximum, findMedianItem, getItem } from './lists';
+import { findMaximum, findMiddleItems, getItem } from './lists';
 import { createValueReader } from './measureRow';
 import type { MeasuringContext } from './measuringContext';
 import { POSE_READERS } from './poseReaders';
@@ -88,7 +88,7 @@ export function computeTypicalBoneLengths(
   poses: readonly BodyPose[],
 ): number[] {
   const lengthsByPose = poses.map((pose) => measureBoneLengths(row, pose));
-  return (findMedianItem(lengthsByPose, (lengths) => lengths.length) ?? []).map((_, index) =>
+  return (findMiddleItems(lengthsByPose, (lengths) => lengths.length)[0] ?? []).map((_, index) =>
     computeMedian(lengthsByPose.flatMap((lengths) => lengths[index] ?? [])),
   );
 }
