@@ -126,7 +126,13 @@ function hasJointMovement({ signal, anchor, workingLimb }: Exercise, cycle: Cycl
   const zoom = computeZoom(base, turnaround);
 
   if (Math.max(zoom, 1 / zoom) > MAX_ZOOM) return false;
-  if (signal.origin) return true;
+  const isTracked = (bodyPart: BodyPart): boolean =>
+    [base, turnaround].every(
+      ({ left, right }) =>
+        Math.max(left[bodyPart].confidence, right[bodyPart].confidence) >= MIN_CONFIDENCE,
+    );
+  // A hidden origin is held in place, so that walking alone would move the signal.
+  if (signal.origin) return zoom === 1 || isTracked(signal.origin);
 
   const isMovingAgainst = (bodyPart: BodyPart): boolean => {
     // A split stance stands on the lower of its two feet.
