@@ -16,8 +16,8 @@ test('History shows, adds and deletes the sets of past days', async ({ page, pre
   await expect(page.getByText(/^9 sets/)).toBeVisible();
 
   await getButton(page, 'Saturday 23 January, trained').click();
-  await getButton(page, 'Retry').scrollIntoViewIfNeeded();
-  await preview.capture('history-failed-set');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await preview.capture('history-failed-set', { subject: getButton(page, 'Retry') });
 
   await getButton(page, 'Previous month').click();
   await getButton(page, 'Tuesday 15 December 2026').click();

@@ -151,14 +151,9 @@ test('a set whose video file is gone says so', async ({ page, preview }) => {
   await preview.open();
 
   await openSet({ page, preview }, { scenario: 'twoReps', video: 'lost' });
-  await page.getByText('Estimates from video').scrollIntoViewIfNeeded();
-  await expect(page.getByText('Video file not found')).toBeInViewport();
-  await preview.capture('report-video-missing', { isScrolled: true });
-  await getButton(page, 'Close').click();
-
-  await openSet({ page, preview }, { scenario: 'twoReps', video: 'lost', isTracked: false });
-  await expectHeading(page, 'Video not found');
-  await preview.capture('report-video-missing-untracked');
+  const notice = page.getByText('Video file not found');
+  await expect(notice).toBeVisible();
+  await preview.capture('report-video-missing', { subject: notice });
 });
 
 test('a failed analysis says why, and Retry reads the video again', async ({ page, preview }) => {

@@ -14,6 +14,12 @@ async function openReport(options: Parameters<typeof openSet>[0] = {}) {
   return { ...opened, report: (await opened.getDetails()).report };
 }
 
+function listStringsOutsideText(node): string[] {
+  if (typeof node === 'string') return [node];
+  if (Array.isArray(node)) return node.flatMap(listStringsOutsideText);
+  return node.type === 'Text' ? [] : listStringsOutsideText(node.children ?? []);
+}
+
 describe('a report', () => {
   test('of one rep compares nothing', async () => {
     await openReport({ sequence: createSquatSequence({ repCount: 1 }) });
@@ -55,6 +61,17 @@ describe('a report', () => {
     await screen.findByRole('img', { name: /^On video/, busy: false });
     const frameCount = services.videoDecoder.requests.flatMap(({ timesMs }) => timesMs).length;
     expect(frameCount).toBe(42);
+  });
+
+  test('without its video has no string outside Text, which a phone would reject', async () => {
+    const services = createTestServices();
+    await openSet({
+      services,
+      prepare: (set) => services.videoStorage.deleteVideo(set.videoFileName),
+    });
+    await screen.findByText('Video file not found');
+
+    expect(listStringsOutsideText(screen.toJSON())).toEqual([]);
   });
 
   test('stays when its video is deleted', async () => {

@@ -10,6 +10,12 @@ import { completeOnboarding, getSettings } from '../../src/useCases/settings';
 import { createTestServices, type TestServices } from './createTestServices';
 import './forbidNetwork';
 
+// Without hit testing it blocks nothing, and its timer would fire between the steps of a test.
+jest.mock('../../src/ui/components/TouchBlocker', () => ({
+  TouchBlocker: () => null,
+  RouteTouchBlocker: () => null,
+}));
+
 const ROUTES_DIRECTORY = nodePath.resolve(__dirname, '../../src/app');
 
 // The first render of a screen also transforms its modules.

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 // Longer than the gauge's and the sheet's animations.
@@ -11,6 +11,8 @@ export interface CaptureOptions {
   isLandscape?: boolean;
   /** Also saves the whole scrolled content, as <name>.<theme>.full.png. */
   isScrolled?: boolean;
+  /** Scrolled into view in each variant. */
+  subject?: Locator;
 }
 
 function measureScrollOverflow() {
@@ -42,6 +44,7 @@ export async function captureScreenshots(page: Page, name: string, options: Capt
     await page.evaluate(
       () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2500 })),
     );
+    await options.subject?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${variant}.png` });
   }
 

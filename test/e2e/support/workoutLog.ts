@@ -7,7 +7,8 @@ export const createDateControls = () => ({ dateOffsetMs: THURSDAY_EVENING_MS - D
 
 /** Drags a finger left from the middle of target. */
 export async function swipeLeft(target: Locator, distance: number) {
-  await target.scrollIntoViewIfNeeded();
+  // Scrolls to target, and waits until nothing covers it.
+  await target.hover({ trial: true });
   const box = (await target.boundingBox())!;
   const session = await target.page().context().newCDPSession(target.page());
   const getPoints = (fraction: number) => [
