@@ -84,13 +84,13 @@ export function removeModelOutput(model: Uint8Array, outputName: string): Uint8A
     buffer.__string(getFieldPosition(buffer, tensor, TENSOR_NAME)),
   );
   const outputs = readIntegers(buffer, subgraph, SUBGRAPH_OUTPUTS);
-  const keptOutputs = outputs.filter((tensor) => tensorNames[tensor] !== outputName);
-  if (keptOutputs.length === outputs.length) {
+  const retainedOutputs = outputs.filter((tensor) => tensorNames[tensor] !== outputName);
+  if (retainedOutputs.length === outputs.length) {
     throw new Error(`model has no output named ${outputName}.`);
   }
 
-  const keptOperators = findRequiredOperators(buffer, subgraph, keptOutputs);
-  writeIntegers(buffer, subgraph, SUBGRAPH_OUTPUTS, keptOutputs);
-  writeTables(buffer, subgraph, SUBGRAPH_OPERATORS, keptOperators);
+  const retainedOperators = findRequiredOperators(buffer, subgraph, retainedOutputs);
+  writeIntegers(buffer, subgraph, SUBGRAPH_OUTPUTS, retainedOutputs);
+  writeTables(buffer, subgraph, SUBGRAPH_OPERATORS, retainedOperators);
   return buffer.bytes();
 }

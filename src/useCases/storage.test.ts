@@ -9,11 +9,11 @@ import { deleteSetVideos, getVideoUsage, listSetVideos } from './storage';
 test('deleteSetVideos keeps the report and the other videos', async () => {
   const services = createTestServices();
   const { id } = await filmAnalyzedSet(services);
-  const keptSet = await filmSet(services);
+  const retainedSet = await filmSet(services);
   await deleteSetVideos(services, { setIds: [id] });
   const details = await getSetDetails(services, { setId: id });
   expect(details).toMatchObject({ videoUri: null, report: { status: 'analysed' } });
-  expect(await listSetVideos(services)).toMatchObject([{ set: keptSet }]);
+  expect(await listSetVideos(services)).toMatchObject([{ set: retainedSet }]);
 });
 
 test('deleteSetVideos frees the space although the disk is too full for a write', async () => {

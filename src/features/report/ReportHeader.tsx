@@ -45,11 +45,11 @@ function SetMenu({ filmedSet, onClose }: { filmedSet: FilmedSet; onClose(): void
   if (page === 'deleteSet') return <BottomSheet {...deleteSetSheet} />;
 
   if (page === 'deleteVideo') {
-    const keptPart = set.status === 'analysed' ? 'its report' : 'your tracked movement';
+    const retainedPart = set.status === 'analysed' ? 'its report' : 'your tracked movement';
     return (
       <BottomSheet
         title="Delete this video?"
-        message={`The set and ${keptPart} stay in your log. This cannot be undone.`}
+        message={`The set and ${retainedPart} stay in your log. This cannot be undone.`}
         onClose={onClose}
         actions={
           <DeletionActions

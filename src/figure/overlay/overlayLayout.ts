@@ -66,7 +66,11 @@ const getExtent = ({ width, height }: Size, direction: Vector3): number =>
   (Math.abs(direction.x) * width + Math.abs(direction.y) * height) / 2;
 
 /** Puts each label beyond its mark, and slides the two values apart where they would overlap. */
-function placeLabels(scene: OverlayScene, frame: OverlayFrame, pointsPerMeter: number): LabelBox[] {
+function layOutLabels(
+  scene: OverlayScene,
+  frame: OverlayFrame,
+  pointsPerMeter: number,
+): LabelBox[] {
   const { getLabelSize } = frame;
   if (!getLabelSize) return [];
   const { labels } = scene.annotation;
@@ -153,7 +157,7 @@ export function layOutOverlay(scene: OverlayScene, frame: OverlayFrame): Overlay
 
   let camera = fitAroundLegend(keyVolumes, frame);
   for (let round = 0; frame.getLabelSize && round < FIT_ROUND_COUNT; round++) {
-    const corners = placeLabels(scene, frame, camera.pointsPerMeter).flatMap(listLabelCorners);
+    const corners = layOutLabels(scene, frame, camera.pointsPerMeter).flatMap(listLabelCorners);
     camera = fitAroundLegend([...keyVolumes, ...corners.map(toVolume)], frame);
   }
   const wideCamera = fitAroundLegend(listBodyVolumes(scene, reps.flat()), frame);
@@ -161,7 +165,7 @@ export function layOutOverlay(scene: OverlayScene, frame: OverlayFrame): Overlay
   return {
     closeCamera: { ...camera, ...view },
     wideCamera: { ...wideCamera, ...view },
-    labels: placeLabels(scene, frame, pointsPerMeter).map(({ role, center, width, height }) => ({
+    labels: layOutLabels(scene, frame, pointsPerMeter).map(({ role, center, width, height }) => ({
       role,
       left: originX + (center.x - width / 2) * pointsPerMeter,
       top: originY - (center.y + height / 2) * pointsPerMeter,

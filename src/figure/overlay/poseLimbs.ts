@@ -19,7 +19,7 @@ import {
   LEG,
   listJoints,
   moveJoints,
-  placeJoint,
+  positionJoint,
   reachTarget,
   turnJoints,
 } from './rig';
@@ -27,9 +27,9 @@ import {
 const ARM_LENGTH = BONE_LENGTHS.upperArm + BONE_LENGTHS.forearm;
 
 /** Moves a joint and its followers sideways. The bones' change of length hides in their depth. */
-function placeAtX(rig: Skeleton, side: Side, part: 'knee' | 'ankle', x: number): void {
+function setJointX(rig: Skeleton, side: Side, part: 'knee' | 'ankle', x: number): void {
   const followers = part === 'ankle' ? listJoints([side], ['toe']) : [];
-  placeJoint(rig, getJointName(side, part), { ...getJoint(rig, part, side), x }, followers);
+  positionJoint(rig, getJointName(side, part), { ...getJoint(rig, part, side), x }, followers);
 }
 
 export function poseLeg(rig: Skeleton, side: Side, posture: Posture): void {
@@ -46,10 +46,10 @@ export function poseLeg(rig: Skeleton, side: Side, posture: Posture): void {
   const kneeInset = posture.kneeNarrowing ?? posture.kneeOffset;
   const outwardPercent = (SIDE_SIGNS[side] * BONE_LENGTHS.thigh) / 100;
   if (halfStance !== undefined) {
-    placeAtX(rig, side, 'ankle', halfStance * outwardPercent);
+    setJointX(rig, side, 'ankle', halfStance * outwardPercent);
   }
   if (kneeInset !== undefined) {
-    placeAtX(rig, side, 'knee', rig[ankle].x - kneeInset * outwardPercent);
+    setJointX(rig, side, 'knee', rig[ankle].x - kneeInset * outwardPercent);
   }
 }
 
@@ -69,7 +69,7 @@ export function poseArm(rig: Skeleton, side: Side, posture: Posture, heading: Ve
   if (armElevation !== undefined) {
     const rise = createVector(0, sinDeg(armElevation), 0);
     const direction = addScaled(rise, normalize(heading), cosDeg(armElevation));
-    placeJoint(rig, elbow, addScaled(shoulder, direction, BONE_LENGTHS.upperArm), [wrist]);
+    positionJoint(rig, elbow, addScaled(shoulder, direction, BONE_LENGTHS.upperArm), [wrist]);
   }
   if (forearmLean !== undefined) aimBone(rig, rig[elbow], wrist, forearmLean, []);
   if (frontalForearmLean !== undefined) {

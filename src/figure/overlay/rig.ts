@@ -72,7 +72,7 @@ export function turnJoints(
 }
 
 /** Sets a joint, and carries `followers` along without turning them. */
-export function placeJoint(
+export function positionJoint(
   rig: Skeleton,
   name: KeypointName,
   position: Vector3,
@@ -92,7 +92,7 @@ export function aimBone(
   const { x, y, z } = subtract(rig[name], root);
   const length = Math.hypot(x, y);
   const bone = createVector(length * sinDeg(leanDeg), length * cosDeg(leanDeg), z);
-  placeJoint(rig, name, add(root, bone), followers);
+  positionJoint(rig, name, add(root, bone), followers);
 }
 
 /** Bends a limb, the way it is bent already, so that it ends as near to target as it can. */
@@ -110,5 +110,5 @@ export function reachTarget(rig: Skeleton, limb: Limb, side: Side, target: Vecto
   );
   rig[getJointName(side, middlePart)] = solution.middle;
   const followers = limb === LEG ? listJoints([side], ['toe']) : [];
-  placeJoint(rig, getJointName(side, endPart), solution.end, followers);
+  positionJoint(rig, getJointName(side, endPart), solution.end, followers);
 }

@@ -25,7 +25,7 @@ const HEADROOM = 1.1;
 /** Nearer to zero than this fraction of the scale, a value's label would touch the zero's. */
 const MIN_ZERO_LABEL_FRACTION = 0.25;
 
-interface Placement {
+interface ScaleLayout {
   start: Vector3;
   /** From start to the end of the scale. */
   span: Vector3;
@@ -33,7 +33,7 @@ interface Placement {
 }
 
 /** Under a body that is wider than it is tall, and otherwise beside it, running down. */
-function placeScale({ subject }: AnnotationInput): Placement {
+function layOutScale({ subject }: AnnotationInput): ScaleLayout {
   const xs = KEYPOINT_NAMES.map((name) => subject.rig[name].x);
   const [left, right] = [Math.min(...xs), Math.max(...xs)];
   const top = Math.max(...KEYPOINT_NAMES.map((name) => subject.rig[name].y));
@@ -52,7 +52,7 @@ function placeScale({ subject }: AnnotationInput): Placement {
 /** A free-standing scale from zero, for a value that no single pose shows: a time or a range. */
 export function createScaleAnnotation(input: AnnotationInput, graduation: Graduation): Annotation {
   const { subject, reference } = input;
-  const { start, span, outward } = placeScale(input);
+  const { start, span, outward } = layOutScale(input);
   const values = reference ? [reference.value, subject.value] : [subject.value];
   const majorCount = Math.ceil((Math.max(...values) * HEADROOM) / graduation.major) || 1;
   const total = majorCount * graduation.major;
