@@ -4,7 +4,7 @@ import type { Region } from './region';
 import type { TrackingPlan } from './trackingPlan';
 
 /** In fractions of the frame's longer side. */
-interface ScaleLayout {
+interface Placement {
   size: number;
   /** From the frame's center, along its longer side. */
   offset: number;
@@ -13,13 +13,13 @@ interface ScaleLayout {
 }
 
 /** They start where the guide figure stands, and are symmetric so that mirroring changes nothing. */
-const FOREGROUND_PLACEMENTS: ScaleLayout[] = [
+const FOREGROUND_PLACEMENTS: Placement[] = [
   { size: 0.8, offset: 0 },
   { size: 1.2, offset: 0 },
   { size: 0.6, offset: 0.17 },
   { size: 0.6, offset: -0.17 },
 ];
-const ALL_PLACEMENTS: ScaleLayout[] = [
+const ALL_PLACEMENTS: Placement[] = [
   ...FOREGROUND_PLACEMENTS,
   // Not tried while a body is tracked: this seed can read a deep squat as a close-up.
   { size: 1.6, offset: 0, footwardOffset: 0.24 },
