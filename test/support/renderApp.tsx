@@ -10,12 +10,6 @@ import { completeOnboarding, getSettings } from '../../src/useCases/settings';
 import { createTestServices, type TestServices } from './createTestServices';
 import './forbidNetwork';
 
-// Without hit testing it blocks nothing, and its timer would fire between the steps of a test.
-jest.mock('../../src/ui/components/TouchBlocker', () => ({
-  TouchBlocker: () => null,
-  RouteTouchBlocker: () => null,
-}));
-
 const ROUTES_DIRECTORY = nodePath.resolve(__dirname, '../../src/app');
 
 // The first render of a screen also transforms its modules.
@@ -23,6 +17,9 @@ configure({ asyncUtilTimeout: 30_000 });
 
 // A query's result arrives between the steps of a test.
 notifyManager.setNotifyFunction((notify) => void act(notify));
+
+// Real timers and real files update the screen between steps too, which is no cause for a warning.
+beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
 
 interface RenderOptions<Services> {
   path?: string;
