@@ -8,11 +8,9 @@ import {
 } from '../exercises/identifiers';
 import { getRowVisibility } from '../exercises/visibility';
 import type { PoseSequence } from '../pose/poseSequence';
-
 import { detectReps, type RepDetection } from './detectReps';
 import { measureFemurTibiaSample } from './femurTibia';
 import { findMaximum } from './lists';
-
 import { measurePoseRows, type UnmeasuredRow } from './measureSet';
 import { createMeasuringContext } from './measuringContext';
 import {

@@ -50,6 +50,9 @@ const FULL_WEIGHT_CONFIDENCE = 0.55;
 /** When both sides are hidden, this small weight still prefers the more confident one. */
 const MIN_LIMB_WEIGHT = 0.01;
 
+/** An arm with less weight than this hardly moves the mean of both. */
+const MIN_SIGNIFICANT_WEIGHT = 0.25;
+
 /** High enough that foreshortening cannot shrink a length, and below the tracking glitches. */
 const LENGTH_PERCENTILE = 0.95;
 
@@ -120,6 +123,12 @@ export function resolvePose(pose: SidedPose, view: BodyView): BodyPose {
     // From the side the far keypoint is always partly hidden, and the near one vouches for both.
     if (view.isSideView && weight > 0 && weight < 1) {
       point.confidence = Math.max(left[bodyPart].confidence, right[bodyPart].confidence);
+    }
+    // From elsewhere both arms are in the value, and the model misplaces a lost one by far.
+    const isTwoArmed =
+      ARM_PARTS.includes(bodyPart) && Math.min(weight, 1 - weight) > MIN_SIGNIFICANT_WEIGHT;
+    if (!view.isSideView && isTwoArmed) {
+      point.confidence = Math.min(left[bodyPart].confidence, right[bodyPart].confidence);
     }
     return point;
   };

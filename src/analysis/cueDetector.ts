@@ -3,7 +3,6 @@ import type { Exercise } from '../exercises/exercise';
 import { getRowCue } from '../exercises/labels';
 import { getMeasurement } from '../exercises/measurements';
 import { getVisibleRows, type VisibleRow } from '../exercises/visibility';
-
 import { computeThresholds, keepSustainedExcesses } from './checkpoints';
 import {
   createCueTarget,
@@ -45,8 +44,8 @@ const MAX_CUE_DELAY_MS = 500;
 const OPENING_REP_COUNT = 4;
 
 /**
- * Multiplies the tolerance, by the number of reps in the reference. A cue cannot be taken back, and a reference from few reps is itself
- * uncertain, so a cue needs a larger difference than a flag.
+ * Multiplies the tolerance, by the number of reps in the reference. A cue cannot be taken back, and
+ * a reference from few reps is itself uncertain, so a cue needs a larger difference than a flag.
  */
 const FEW_REP_MARGINS = [1.75, 1.3];
 const DEFAULT_MARGIN = 1.2;

@@ -97,10 +97,11 @@ export function createCycle(
 
 /** How fast the signal rises at one end of `samples`, as a fraction of its top speed. */
 export function getRelativeSpeed(samples: readonly Sample[], end: 'first' | 'last'): number {
-  const steps = samples
-    .slice(2)
-    .map((sample, index) => sample.signal - getItem(samples, index).signal);
-  return (steps[end === 'first' ? 0 : steps.length - 1] ?? 0) / Math.max(...steps) || 0;
+  const speeds = samples.slice(2).map((sample, index) => {
+    const earlier = getItem(samples, index);
+    return (sample.signal - earlier.signal) / (sample.timeMs - earlier.timeMs);
+  });
+  return (speeds[end === 'first' ? 0 : speeds.length - 1] ?? 0) / Math.max(...speeds) || 0;
 }
 
 /** Follows the signal from the peak toward `valley`, and stops where it levels off. */
@@ -128,6 +129,10 @@ function findRestIndex(
     else if (Math.abs(candidate.timeMs - rest.timeMs) > REST_WINDOW_MS) break;
   }
   return restIndex;
+}
+
+export function getDurationMs({ start, end }: Cycle): number {
+  return end.timeMs - start.timeMs;
 }
 
 /** False when the recording, or the set, began at the turnaround. */

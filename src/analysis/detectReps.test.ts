@@ -1,5 +1,10 @@
 import { getFlaggedMetrics } from '../../scripts/evaluate/clip';
-import { createJoints, mapJoints, mirrorSequence } from '../../scripts/evaluate/sequenceTransforms';
+import {
+  createJoints,
+  mapJoints,
+  mirrorSequence,
+  resampleSequence,
+} from '../../scripts/evaluate/sequenceTransforms';
 import {
   createExerciseSequence,
   createSquatSequence,
@@ -129,6 +134,19 @@ describe('the ends of a set', () => {
     );
   });
 
+  test.each([
+    { startName: 'standing', startKey: 'bottomMs' },
+    { startName: 'from the pins', startKey: 'startMs' },
+  ])(
+    'deadlifts that start $startName and stop short of a fifth lockout are four',
+    ({ startKey }) => {
+      const { setup, sequence, reps } = createSet('half-deadlift');
+      const { startMs, bottomMs } = reps[4];
+      const cutMs = (startMs + bottomMs) / 2;
+      expect(countReps(trimSequence(sequence, reps[0][startKey], cutMs), setup)).toBe(4);
+    },
+  );
+
   test('a single deadlift counts at its lockout', () => {
     const { setup, sequence, reps } = createSet('half-deadlift');
     expect(countReps(trimSequence(sequence, 0, reps[0].bottomMs + 100), setup)).toBe(1);
@@ -212,6 +230,27 @@ describe('within a set', () => {
       ),
     );
     expect(countReps(dragged, SIDE_SQUAT)).toBe(5);
+  });
+
+  test('push-ups of 0.8 s each are not smoothed away at 8 fps', () => {
+    const setup = { exerciseId: 'push-up', cameraAngle: 'side' };
+    const options = { ...setup, repCount: 20, repDurationMs: 3000, framesPerSecond: 60 };
+    const slow = createExerciseSequence(options);
+    const slowReps = analyzeSequence(slow, setup).reps;
+    const speedFactor = (slowReps[1].bottomMs - slowReps[0].bottomMs) / 800;
+    const frames = slow.frames.map(({ t, joints }) => ({ t: t / speedFactor, joints }));
+    expect(countReps(resampleSequence({ ...slow, frames }, 8), setup)).toBe(20);
+  });
+
+  test('hands that the model briefly misplaces between two pulldowns add no rep', () => {
+    const { setup, sequence } = createSet('lat-pulldown');
+    const { leftWrist, leftShoulder } = getStartJoints(sequence);
+    const drop = ({ y }, timeMs) => ({
+      y: y + 0.55 * (leftShoulder.y - leftWrist.y) * Math.sin((Math.PI * (timeMs - 1000)) / 700),
+    });
+    const span = { fromMs: 1000, toMs: 1700 };
+    const rest = editKeypoints(createRest(sequence, 2700), /Wrist/, drop, span);
+    expect(countReps(joinSequences(sequence, rest, sequence), setup)).toBe(10);
   });
 
   test('wrists that jitter by 20 px add no bench press', () => {

@@ -4,6 +4,7 @@ import type { FilmingSetup } from '../exercises/identifiers';
 import type { PoseSequence } from '../pose/poseSequence';
 import {
   createCycle,
+  getDurationMs,
   getRelativeSpeed,
   hasOutboundHalf,
   hasReturned,
@@ -35,11 +36,14 @@ const MIN_AMPLITUDE_FRACTION = 0.4;
 export const MIN_REP_PERIOD_MS = 600;
 const MIN_REP_DURATION_MS = 400;
 
-/** A half cycle at an end of the recording counts only when it is about as long as the others. */
-const MIN_HALF_CYCLE_FRACTION = 0.7;
+/** Of the typical amplitude. A half cycle at an end of the recording counts only from this travel. */
+const FULL_LENGTH_FRACTION = 0.7;
 
-/** Of the lift's top speed. A smooth lift is slower than this in its last 15%. */
-const MAX_FINAL_SPEED_FRACTION = 0.7;
+/** Of the typical duration. A shorter cycle with less than full travel is a keypoint that slipped. */
+const MIN_PARTIAL_DURATION_FRACTION = 0.45;
+
+/** Of the lift's top speed. A smooth lift is slower than this in its last 7%. */
+const MAX_FINAL_SPEED_FRACTION = 0.5;
 
 /** Fewer reps show no rhythm, so one of them must travel this fraction of the trunk length. */
 const MIN_RHYTHM_REP_COUNT = 3;
@@ -81,13 +85,13 @@ export function detectReps(rawSamples: readonly Sample[], exercise: Exercise): R
     const repSamples = sliceSpan(rawSamples, { fromMs: start.timeMs, toMs: end.timeMs });
     return (100 * measureSignalNoise(repSamples)) / amplitude;
   });
-  return isConvincingSet(reps, noisePercents)
+  return isPlausibleSet(reps, noisePercents)
     ? { reps, unfinishedAttempt, noisePercents }
     : { reps: [], unfinishedAttempt: null, noisePercents: [] };
 }
 
 /** False for the cycles of a person who shifts their weight, or of keypoints that only jitter. */
-function isConvincingSet(reps: readonly Cycle[], noisePercents: readonly number[]): boolean {
+function isPlausibleSet(reps: readonly Cycle[], noisePercents: readonly number[]): boolean {
   if (reps.length === 0) return true;
   const isLarge = (rep: Cycle): boolean =>
     rep.amplitude >= rep.start.scale * MIN_LONE_SCALE_FRACTION;
@@ -155,15 +159,21 @@ function findCycles(samples: readonly Sample[], scale: number, typicalAmplitude:
         }
       : [],
   );
-  return mergeDoublePeaks(boundsList, typicalAmplitude)
+  const cycles = mergeDoublePeaks(boundsList, typicalAmplitude)
     .map((bounds) => createCycle(samples, bounds, typicalAmplitude))
     .filter((cycle) => isRepSized(cycle, minimumTravel));
+  const minDurationMs = computeMedian(cycles.map(getDurationMs)) * MIN_PARTIAL_DURATION_FRACTION;
+  return cycles.filter(
+    (cycle) => isFullLength(cycle, typicalAmplitude) || getDurationMs(cycle) >= minDurationMs,
+  );
+}
+
+function isFullLength(cycle: Cycle, typicalAmplitude: number): boolean {
+  return cycle.amplitude >= typicalAmplitude * FULL_LENGTH_FRACTION;
 }
 
 export function isRepSized(cycle: Cycle, minimumTravel: number): boolean {
-  return (
-    cycle.amplitude >= minimumTravel && cycle.end.timeMs - cycle.start.timeMs >= MIN_REP_DURATION_MS
-  );
+  return cycle.amplitude >= minimumTravel && getDurationMs(cycle) >= MIN_REP_DURATION_MS;
 }
 
 /** Joins two peaks when the signal does not return halfway between them, or returns only briefly. */
@@ -202,29 +212,31 @@ function selectReps(
   exercise: Exercise,
   typicalAmplitude: number,
 ): Omit<RepDetection, 'noisePercents'> {
-  const isFullLength = (cycle: Cycle): boolean =>
-    cycle.amplitude >= typicalAmplitude * MIN_HALF_CYCLE_FRACTION;
+  const hasFullTravel = (cycle: Cycle): boolean => isFullLength(cycle, typicalAmplitude);
   const attempts = cycles.filter(hasOutboundHalf);
+  const [firstCycle] = cycles;
+  if (!firstCycle) return { reps: [], unfinishedAttempt: null };
+  const isStartedAtTurnaround = !hasOutboundHalf(firstCycle) && hasFullTravel(firstCycle);
 
   if (exercise.firstPhase === 'concentric') {
+    // When the set began with a lowering, the last lift is a return and need not be filmed to its end.
     const reps = attempts.filter(
-      (cycle) => hasReturned(cycle) || (isFullLength(cycle) && hasSlowedDown(cycle)),
+      (cycle) =>
+        hasReturned(cycle) ||
+        (hasFullTravel(cycle) && (isStartedAtTurnaround || hasSlowedDown(cycle))),
     );
     return { reps, unfinishedAttempt: null };
   }
 
   const reps = attempts.filter(hasReturned);
-  const [firstCycle] = cycles;
   const lastAttempt = attempts[attempts.length - 1];
-  if (!firstCycle || !lastAttempt || hasReturned(lastAttempt) || !isFullLength(lastAttempt)) {
+  if (!lastAttempt || hasReturned(lastAttempt) || !hasFullTravel(lastAttempt)) {
     return { reps, unfinishedAttempt: null };
   }
   // Dips end with a step down from the bars, which is no attempt.
   if (exercise.posture === 'hanging') return { reps, unfinishedAttempt: null };
   // Only a lifter who lies on the floor or a bench can rest at the turnaround before and after a set.
-  const isStartedAtTurnaround =
-    exercise.posture !== 'upright' && !hasOutboundHalf(firstCycle) && isFullLength(firstCycle);
-  return isStartedAtTurnaround
+  return isStartedAtTurnaround && exercise.posture !== 'upright'
     ? { reps: [firstCycle, ...reps], unfinishedAttempt: null }
     : { reps, unfinishedAttempt: lastAttempt };
 }

@@ -49,6 +49,9 @@ const TOLERANCE_PER_JITTER = 4;
 /** With more of its reps left out, and more than one, an OK would say too little about the set. */
 const MAX_UNMEASURED_FRACTION = 0.25;
 
+/** Of the default tolerance. A rep that jitters more had a glitch, whatever the others did. */
+const MAX_REP_JITTER_FRACTION = 0.6;
+
 export function hasEnoughValues(values: readonly unknown[]): boolean {
   const missingCount = values.filter((value) => value === null).length;
   const maxMissingCount = Math.max(1, values.length * MAX_UNMEASURED_FRACTION);
@@ -120,9 +123,6 @@ function measurePoseRow(
   };
 }
 
-/** Of the default tolerance. A rep that jitters more had a glitch, whatever the others did. */
-const MAX_REP_JITTER_FRACTION = 0.6;
-
 export function isSteadyRep(jitter: number, defaultTolerance: number): boolean {
   return jitter <= defaultTolerance * MAX_REP_JITTER_FRACTION;
 }
@@ -130,7 +130,8 @@ export function isSteadyRep(jitter: number, defaultTolerance: number): boolean {
 function keepTrusted(row: VisibleRow, readings: readonly (Reading | null)[]): (Reading | null)[] {
   const poses = readings.flatMap((reading) => reading?.pose ?? []);
   const boneLengths = computeTypicalBoneLengths(row, poses);
-  return readings.map((reading) =>
-    reading && isTrustedPose(row, reading.pose, boneLengths) ? reading : null,
-  );
+  // A value is not finite when the segment that it is divided by has no length.
+  const isTrusted = ({ value, pose }: Reading): boolean =>
+    Number.isFinite(value) && isTrustedPose(row, pose, boneLengths);
+  return readings.map((reading) => (reading && isTrusted(reading) ? reading : null));
 }

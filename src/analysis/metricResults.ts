@@ -2,7 +2,6 @@ import type { Exercise } from '../exercises/exercise';
 import type { CameraAngle, Metric } from '../exercises/identifiers';
 import { getRowMeasurementId } from '../exercises/labels';
 import { getMeasurement, type BodyPart } from '../exercises/measurements';
-
 import { roundValue } from './formatValue';
 import type { MeasuredRow } from './measureSet';
 import { compareRow, computeExcess } from './ranking';
@@ -76,7 +75,6 @@ export function createUntrackedResult(
 export function createPoseResult(
   exercise: Exercise,
   row: MeasuredRow,
-
   scores: readonly number[],
 ): MetricResult {
   const { metric, measurementId, phase } = row.definition;

@@ -20,7 +20,6 @@ export interface PoseReader {
   /** `start` is the pose at the start of the same rep. */
   read(pose: BodyPose, lengths: SegmentLengths, start: BodyPose): number;
   origin?: Origin;
-
   /** Whether each side must be tracked by itself, and not only their mean. */
   isTwoSided?: boolean;
 }

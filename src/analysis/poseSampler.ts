@@ -28,8 +28,8 @@ const SAMPLE_INTERVAL_MS = 1000 / 15;
 /** A frame this much ahead of its time is still taken, since timestamps jitter. */
 const EARLY_MARGIN_MS = 8;
 
-/** A neighbor further away than this would make the median cut off the turnaround. */
-const MAX_NEIGHBOR_GAP_MS = 150;
+/** Spans two dropped frames. A neighbor further away would make the median cut off the turnaround. */
+const MAX_NEIGHBOR_GAP_MS = 220;
 
 export function createPoseSampler(
   exercise: Exercise,

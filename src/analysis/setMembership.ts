@@ -1,5 +1,5 @@
 import type { Exercise } from '../exercises/exercise';
-import { getProgress, hasOutboundHalf, hasReturned, type Cycle } from './cycle';
+import { getDurationMs, getProgress, hasOutboundHalf, hasReturned, type Cycle } from './cycle';
 import { measureForward } from './facing';
 import { computeDistance, getMidpoint } from './geometry';
 import { getItem } from './lists';
@@ -108,10 +108,6 @@ function hasTrackingJump({ samples }: Cycle): boolean {
       ),
     );
   });
-}
-
-function getDurationMs({ start, end }: Cycle): number {
-  return end.timeMs - start.timeMs;
 }
 
 function isWithinRatio(value: number, typical: number, maxRatio: number): boolean {

@@ -1,5 +1,6 @@
 import type { Exercise } from '../exercises/exercise';
 import { getMeasurement, type BodyPart } from '../exercises/measurements';
+import { MIN_CONFIDENCE } from './bodyPose';
 import { getBaseSample, type Cycle } from './cycle';
 import type { RepDetection } from './detectReps';
 import { formatValue, roundValue } from './formatValue';
@@ -7,7 +8,6 @@ import type { TimeSpan } from './lists';
 import { hasEnoughValues } from './measureSet';
 import { measureLowering } from './measureTempo';
 import { createEmptyResult, createUntrackedResult } from './metricResults';
-
 import { compareRow, computeReference, type RankedRow } from './ranking';
 import { getSignalConfidence } from './repSignal';
 import {
@@ -19,7 +19,7 @@ import {
   joinNotes,
   NEAR_TYPICAL_NOTE,
 } from './rowText';
-import type { MetricResult } from './setReport';
+import type { Finding, MetricResult } from './setReport';
 import { computeMean, computeMedian, computeSampleStandardDeviation } from './statistics';
 import { MIN_REP_CONFIDENCE, widenTolerance } from './trackingQuality';
 
@@ -28,6 +28,10 @@ const MIN_TEMPO_DIFFERENCE_TENTHS = 3;
 const SMALL_DIFFERENCE_NOTE = 'A difference of up to 0.3 s is not flagged.';
 
 const MIN_CONSISTENCY_REP_COUNT = 3;
+
+/** In trunk lengths. Ranges must also differ by this, since 15% of a short range is a few pixels. */
+const MIN_RANGE_DIFFERENCE = 0.2;
+const SMALL_RANGE_NOTE = 'A difference of up to about 10 cm is not flagged.';
 
 /** Tolerance, in percent, that each percent of the signal's noise over its amplitude requires. */
 const TEMPO_TOLERANCE_PER_NOISE = 45;
@@ -50,11 +54,28 @@ export interface TempoRow extends RankedRow {
   tracked: TrackedReps;
 }
 
+/** The lower confidence of the signal's keypoint at the two ends of the movement. */
+function getEndConfidence(exercise: Exercise, rep: Cycle): number {
+  const ends = [getBaseSample(rep), rep.turnaround];
+  return Math.min(...ends.map((sample) => getSignalConfidence(exercise, sample)));
+}
+
+/** Not visible below MIN_CONFIDENCE: such reps can agree with the others, but cannot be a finding. */
+function createFlaggedResult(
+  exercise: Exercise,
+  { reps }: TrackedReps,
+  result: MetricResult,
+  finding: Finding,
+): MetricResult {
+  const confidences = reps.map((rep) => (rep ? getEndConfidence(exercise, rep) : 0));
+  const worstConfidence = confidences[result.worstRepIndex ?? -1] ?? 0;
+  return Math.min(worstConfidence, computeMedian(confidences)) >= MIN_CONFIDENCE
+    ? { ...result, state: 'flagged', finding, text: joinFinding(finding) }
+    : createUntrackedResult(exercise, result.metric, exercise.signal.bodyPart);
+}
+
 function findTrackedReps(exercise: Exercise, { reps, noisePercents }: RepDetection): TrackedReps {
-  const isSeen = (rep: Cycle): boolean =>
-    [getBaseSample(rep), rep.turnaround].every(
-      (sample) => getSignalConfidence(exercise, sample) >= MIN_REP_CONFIDENCE,
-    );
+  const isSeen = (rep: Cycle): boolean => getEndConfidence(exercise, rep) >= MIN_REP_CONFIDENCE;
   return {
     reps: reps.map((rep, repIndex) => {
       const isSteady = !rep.isMistracked && (noisePercents[repIndex] ?? 0) <= MAX_REP_NOISE_PERCENT;
@@ -137,7 +158,7 @@ export function createTempoResult(
   }
   const finding = createFinding('eccentricDuration', null, bestValue, worstValue);
   const deviation = getPercent(bestValue);
-  return { ...result, ...pair, state: 'flagged', deviation, finding, text: joinFinding(finding) };
+  return createFlaggedResult(exercise, row.tracked, { ...result, ...pair, deviation }, finding);
 }
 
 /** Each rep's value is its range as a percentage of the mean range. */
@@ -181,13 +202,17 @@ export function createConsistencyResult(
     repOriginTimesMs: reps.map(() => null),
     note: formatNoiseNote(tolerance - empty.tolerance, 'percent'),
   };
-  if (variation <= tolerance) {
-    return { ...result, state: 'ok', text: 'Your range of motion was similar on every rep.' };
+  const text = 'Your range of motion was similar on every rep.';
+  if (variation <= tolerance) return { ...result, state: 'ok', text };
+  const scale = computeMedian(reps.map((rep) => rep.turnaround.scale));
+  if (Math.max(...measured) - Math.min(...measured) <= scale * MIN_RANGE_DIFFERENCE) {
+    const note = joinNotes(SMALL_RANGE_NOTE, result.note);
+    return { ...result, state: 'ok', deviation: tolerance, text, note };
   }
   const finding = {
     lead: 'Your range of motion ',
     emphasis: `varied by ${formatValue(variation, 'percent')}`,
     detail: ' from rep to rep',
   };
-  return { ...result, state: 'flagged', finding, text: joinFinding(finding) };
+  return createFlaggedResult(exercise, tracked, result, finding);
 }

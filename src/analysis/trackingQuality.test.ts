@@ -1,4 +1,5 @@
 import { getFlaggedMetrics } from '../../scripts/evaluate/clip';
+import { FAULT_CASES } from '../../scripts/evaluate/demonstrationCases';
 import {
   createJoints,
   getOppositeName,
@@ -113,6 +114,27 @@ describe('no row is flagged for', () => {
     expectNoFlag(editKeypoints(squats, /Shoulder|Ear/, edit, getBottomSpan(2, 1600)));
   });
 
+  test('one of two arms that the model loses for a rep', () => {
+    const setup = { exerciseId: 'lateral-raise', cameraAngle: 'front' };
+    const sequence = createExerciseSequence(setup);
+    const { startMs, endMs } = analyzeSequence(sequence, setup).reps[2];
+    const edit = ({ y }) => ({ y: y + 0.06, confidence: 0.2 });
+    expectNoFlag(
+      editKeypoints(sequence, /leftElbow/, edit, { fromMs: startMs, toMs: endMs }),
+      setup,
+    );
+  });
+
+  test('a range that varies by a few centimeters in shallow squats', () => {
+    const faults = [55, 49, 55, 47, 55].map((thighAngleDeg, repIndex) => ({
+      repIndex,
+      thighAngleDeg,
+    }));
+    const report = analyzeSequence(createSquatSequence({ faults }), SIDE_SQUAT);
+    expect(getRow(report, 'consistency').worstValue).toBeGreaterThan(15);
+    expect(getRow(report, 'consistency').state).toBe('ok');
+  });
+
   test('left and right that are exchanged every half second', () => {
     const setup = { ...SIDE_SQUAT, cameraAngle: 'front' };
     const swapped = mapJoints(createSquatSequence(setup), (joints, timeMs) =>
@@ -126,6 +148,28 @@ describe('no row is flagged for', () => {
     const drift = ({ x }, timeMs) => ({ x: x + 0.04 * Math.sin(timeMs / 1500) });
     expectNoFlag(editKeypoints(createExerciseSequence(setup), /./, drift), setup);
   });
+});
+
+test.each([
+  { confidence: 0.9, state: 'flagged' },
+  { confidence: 0.45, state: 'notVisible' },
+])('a fast lowering with hands at confidence $confidence is $state', ({ confidence, state }) => {
+  const { options } = FAULT_CASES.find(
+    ({ options, faultMetric }) =>
+      options.exerciseId === 'barbell-bench-press' && faultMetric === 'tempo',
+  );
+  const sequence = editKeypoints(createExerciseSequence(options), /Wrist/, () => ({ confidence }));
+  expect(getRow(analyzeSequence(sequence, options), 'tempo').state).toBe(state);
+});
+
+test('a hip that jumps for one sample after two dropped frames does not change depth', () => {
+  const sequence = createSquatSequence({ framesPerSecond: 15 });
+  const { bottomMs } = analyzeSequence(sequence, SIDE_SQUAT).reps[2];
+  const span = { fromMs: bottomMs, toMs: bottomMs };
+  const jumped = editKeypoints(sequence, /Hip/, ({ y }) => ({ y: y + 0.04 }), span);
+  const frames = jumped.frames.filter(({ t }) => t < bottomMs - 150 || t >= bottomMs);
+  const { repValues } = getRow(analyzeSequence({ ...jumped, frames }, SIDE_SQUAT), 'depth');
+  expect(Math.abs(repValues[2] - repValues[1])).toBeLessThanOrEqual(2);
 });
 
 test('a split squat is measured on the front leg while the model exchanges the legs', () => {
