@@ -14,6 +14,9 @@ export interface Checkpoint {
 /** Differences within this share of the largest count as equal to it. */
 const EQUAL_EXCESS_FRACTION = 0.95;
 
+/** A larger difference may fade to half a tolerance by the next checkpoint, as caving knees do. */
+const LARGE_EXCESS_TOLERANCES = 1.75;
+
 /** Two reps pass a checkpoint about this fraction of the lift apart, since their ends are vague. */
 const PROGRESS_ERROR = 0.06;
 
@@ -30,7 +33,7 @@ export function computeThresholds(
   });
 }
 
-/** One rep's excesses, with 0 unless beyond the threshold and beside one that is beyond tolerance. */
+/** One rep's excesses, with 0 unless beyond the threshold and confirmed by an adjacent checkpoint. */
 export function keepSustainedExcesses(
   excesses: readonly number[],
   thresholds: readonly number[],
@@ -38,7 +41,8 @@ export function keepSustainedExcesses(
   const tolerance = Math.min(...thresholds);
   return excesses.map((excess, index) => {
     const neighborExcess = Math.max(excesses[index - 1] ?? 0, excesses[index + 1] ?? 0);
-    const isConfirmed = excesses.length === 1 || neighborExcess > tolerance;
+    const requiredExcess = excess > tolerance * LARGE_EXCESS_TOLERANCES ? tolerance / 2 : tolerance;
+    const isConfirmed = excesses.length === 1 || neighborExcess > requiredExcess;
     return excess > (thresholds[index] ?? tolerance) && isConfirmed ? excess : 0;
   });
 }

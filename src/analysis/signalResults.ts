@@ -1,6 +1,6 @@
 import type { Exercise } from '../exercises/exercise';
 import { getMeasurement, type BodyPart } from '../exercises/measurements';
-import { MIN_CONFIDENCE } from './bodyPose';
+import { MIN_CONFIDENCE, type Side } from './bodyPose';
 import { getBaseSample, type Cycle } from './cycle';
 import type { RepDetection } from './detectReps';
 import { formatValue, roundValue } from './formatValue';
@@ -8,6 +8,7 @@ import type { TimeSpan } from './lists';
 import { hasEnoughValues } from './measureSet';
 import { measureLowering } from './measureTempo';
 import { createEmptyResult, createUntrackedResult } from './metricResults';
+import type { Sample } from './poseSampler';
 import { compareRow, computeReference, type RankedRow } from './ranking';
 import { getSignalConfidence } from './repSignal';
 import {
@@ -54,28 +55,35 @@ export interface TempoRow extends RankedRow {
   tracked: TrackedReps;
 }
 
-/** The lower confidence of the signal's keypoint at the two ends of the movement. */
-function getEndConfidence(exercise: Exercise, rep: Cycle): number {
-  const ends = [getBaseSample(rep), rep.turnaround];
-  return Math.min(...ends.map((sample) => getSignalConfidence(exercise, sample)));
-}
-
-/** Not visible below MIN_CONFIDENCE: such reps can agree with the others, but cannot be a finding. */
+/**
+ * Not visible unless the worst rep has every side that the typical rep tracks, and there is one. A
+ * half-tracked rep can agree with the others, but cannot be a finding.
+ */
 function createFlaggedResult(
   exercise: Exercise,
   { reps }: TrackedReps,
   result: MetricResult,
   finding: Finding,
 ): MetricResult {
-  const confidences = reps.map((rep) => (rep ? getEndConfidence(exercise, rep) : 0));
-  const worstConfidence = confidences[result.worstRepIndex ?? -1] ?? 0;
-  return Math.min(worstConfidence, computeMedian(confidences)) >= MIN_CONFIDENCE
+  const { bodyPart } = exercise.signal;
+  const isTracked = (rep: Cycle | null | undefined, side: Side): boolean =>
+    !!rep && getEnds(rep).every((end) => end[side][bodyPart].confidence >= MIN_CONFIDENCE);
+  const trackedSides = (['left', 'right'] as const).filter(
+    (side) => reps.filter((rep) => isTracked(rep, side)).length > reps.length / 2,
+  );
+  const worstRep = reps[result.worstRepIndex ?? -1];
+  return trackedSides.length > 0 && trackedSides.every((side) => isTracked(worstRep, side))
     ? { ...result, state: 'flagged', finding, text: joinFinding(finding) }
-    : createUntrackedResult(exercise, result.metric, exercise.signal.bodyPart);
+    : createUntrackedResult(exercise, result.metric, bodyPart);
+}
+
+function getEnds(rep: Cycle): Sample[] {
+  return [getBaseSample(rep), rep.turnaround];
 }
 
 function findTrackedReps(exercise: Exercise, { reps, noisePercents }: RepDetection): TrackedReps {
-  const isSeen = (rep: Cycle): boolean => getEndConfidence(exercise, rep) >= MIN_REP_CONFIDENCE;
+  const isSeen = (rep: Cycle): boolean =>
+    getEnds(rep).every((end) => getSignalConfidence(exercise, end) >= MIN_REP_CONFIDENCE);
   return {
     reps: reps.map((rep, repIndex) => {
       const isSteady = !rep.isMistracked && (noisePercents[repIndex] ?? 0) <= MAX_REP_NOISE_PERCENT;

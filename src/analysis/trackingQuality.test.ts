@@ -1,5 +1,5 @@
 import { getFlaggedMetrics } from '../../scripts/evaluate/clip';
-import { FAULT_CASES } from '../../scripts/evaluate/demonstrationCases';
+import { FAULT_CASES, FAULT_REP_INDEX } from '../../scripts/evaluate/demonstrationCases';
 import {
   createJoints,
   getOppositeName,
@@ -14,6 +14,10 @@ import { addJitter, editKeypoints } from '../../test/fixtures/sequenceEdits';
 import { analyzeSequence } from './analyzeSequence';
 
 const SIDE_SQUAT = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' };
+const FAST_BENCH_PRESS = FAULT_CASES.find(
+  ({ options, faultMetric }) =>
+    options.exerciseId === 'barbell-bench-press' && faultMetric === 'tempo',
+);
 const squats = createSquatSequence();
 const cleanReport = analyzeSequence(squats, SIDE_SQUAT);
 
@@ -154,10 +158,7 @@ test.each([
   { confidence: 0.9, state: 'flagged' },
   { confidence: 0.45, state: 'notVisible' },
 ])('a fast lowering with hands at confidence $confidence is $state', ({ confidence, state }) => {
-  const { options } = FAULT_CASES.find(
-    ({ options, faultMetric }) =>
-      options.exerciseId === 'barbell-bench-press' && faultMetric === 'tempo',
-  );
+  const { options } = FAST_BENCH_PRESS;
   const sequence = editKeypoints(createExerciseSequence(options), /Wrist/, () => ({ confidence }));
   expect(getRow(analyzeSequence(sequence, options), 'tempo').state).toBe(state);
 });
@@ -170,6 +171,16 @@ test('a hip that jumps for one sample after two dropped frames does not change d
   const frames = jumped.frames.filter(({ t }) => t < bottomMs - 150 || t >= bottomMs);
   const { repValues } = getRow(analyzeSequence({ ...jumped, frames }, SIDE_SQUAT), 'depth');
   expect(Math.abs(repValues[2] - repValues[1])).toBeLessThanOrEqual(2);
+});
+
+test('a fast lowering in which one hand was lost is not visible', () => {
+  const { options } = FAST_BENCH_PRESS;
+  const sequence = createExerciseSequence(options);
+  const { startMs, endMs } = analyzeSequence(sequence, options).reps[FAULT_REP_INDEX];
+  const tracked = editKeypoints(sequence, /Wrist/, () => ({ confidence: 0.9 }));
+  const span = { fromMs: startMs, toMs: endMs };
+  const lost = editKeypoints(tracked, /leftWrist/, () => ({ confidence: 0.2 }), span);
+  expect(getRow(analyzeSequence(lost, options), 'tempo').state).toBe('notVisible');
 });
 
 test('a split squat is measured on the front leg while the model exchanges the legs', () => {
