@@ -70,11 +70,11 @@ function isOutside(fraction: number): boolean {
 export function alignSides(pose: SidedPose, previous: SidedPose): void {
   const { left, right } = pose;
   for (const limb of LIMBS) {
-    const keptTravel =
+    const unswappedTravel =
       sumTravel(limb, previous.left, left) + sumTravel(limb, previous.right, right);
     const swappedTravel =
       sumTravel(limb, previous.left, right) + sumTravel(limb, previous.right, left);
-    if (swappedTravel >= keptTravel * SWAP_TRAVEL_RATIO) continue;
+    if (swappedTravel >= unswappedTravel * SWAP_TRAVEL_RATIO) continue;
     for (const bodyPart of limb) {
       [left[bodyPart], right[bodyPart]] = [right[bodyPart], left[bodyPart]];
     }

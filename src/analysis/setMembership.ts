@@ -28,19 +28,26 @@ const MIN_CLEAR_FACING = 0.15;
 
 /** Drops cycles that are unlike the rest, such as a crouch at the phone. */
 export function removeSetupCycles(exercise: Exercise, cycles: readonly Cycle[]): Cycle[] {
-  const kept = [...cycles];
-  while (kept[0] && !isLikeNeighbors(exercise, kept[0], kept.slice(0, NEIGHBOR_COUNT))) {
-    kept.shift();
+  const remainingCycles = [...cycles];
+  while (
+    remainingCycles[0] &&
+    !isLikeNeighbors(exercise, remainingCycles[0], remainingCycles.slice(0, NEIGHBOR_COUNT))
+  ) {
+    remainingCycles.shift();
   }
   while (
-    kept.length > 0 &&
-    !isLikeNeighbors(exercise, getItem(kept, kept.length - 1), kept.slice(-NEIGHBOR_COUNT))
+    remainingCycles.length > 0 &&
+    !isLikeNeighbors(
+      exercise,
+      getItem(remainingCycles, remainingCycles.length - 1),
+      remainingCycles.slice(-NEIGHBOR_COUNT),
+    )
   ) {
-    kept.pop();
+    remainingCycles.pop();
   }
   // Between reps, a cycle at another stance is the tracker following someone else.
-  return kept.filter((cycle, index) => {
-    const neighbors = [kept[index - 1], kept[index + 1]];
+  return remainingCycles.filter((cycle, index) => {
+    const neighbors = [remainingCycles[index - 1], remainingCycles[index + 1]];
     const stance = getStance(cycle.turnaround);
     return neighbors.some(
       (neighbor) => !neighbor || isSameStance(stance, getStance(neighbor.turnaround)),
