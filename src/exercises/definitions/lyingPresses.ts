@@ -1,5 +1,7 @@
 import { defineRow, type Exercise } from '../exercise';
 
+const FOOT_END_NOTE = 'Put the lens about 1.2 m high, so that it sees over your knees.';
+
 const SHARED = {
   area: 'chest',
   pattern: 'lyingPress',
@@ -27,7 +29,7 @@ export const DUMBBELL_BENCH_PRESS: Exercise = {
   name: 'Dumbbell bench press',
   loadKind: 'dumbbell',
   recommendedAngles: ['foot'],
-  framingNotes: { foot: 'Put the lens about 1.2 m high, so that it sees over your knees.' },
+  framingNotes: { foot: FOOT_END_NOTE },
   focusPoints: [
     { text: 'Same depth every rep', metric: 'depth' },
     { text: 'Both arms rise together', metric: 'symmetry' },
@@ -47,7 +49,7 @@ export const INCLINE_DUMBBELL_PRESS: Exercise = {
   name: 'Incline dumbbell press',
   loadKind: 'dumbbell',
   recommendedAngles: ['foot'],
-  framingNotes: { foot: 'Put the lens about 1.2 m high, so that it sees over your knees.' },
+  framingNotes: { foot: FOOT_END_NOTE },
   focusPoints: [
     { text: 'Same depth every rep', metric: 'depth' },
     { text: 'Both arms rise together', metric: 'symmetry' },
@@ -68,7 +70,7 @@ export const BARBELL_BENCH_PRESS: Exercise = {
   loadKind: 'barbell',
   recommendedAngles: ['foot', 'oblique'],
   framingNotes: {
-    foot: 'Put the lens about 1.2 m high, so that it sees over your knees.',
+    foot: FOOT_END_NOTE,
     side: 'Plates hide your arm from the side. With plates on, film from the foot end.',
   },
   focusPoints: [
