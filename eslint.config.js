@@ -15,7 +15,7 @@ const FEATURES = [
   'subscription',
   'training',
 ];
-const PURE_DIRECTORIES = ['analysis', 'domain', 'exercises', 'figure', 'pose'];
+const PURE_DIRECTORIES = ['analysis', 'domain', 'exercises', 'figure', 'math', 'pose'];
 const IMPURE_DIRECTORIES = ['app', 'database', 'device', 'features', 'services', 'ui', 'useCases'];
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 

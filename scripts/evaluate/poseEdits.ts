@@ -1,7 +1,7 @@
 import { DEGREES_PER_RADIAN } from '../../src/analysis/geometry';
 import type { MeasuringContext } from '../../src/analysis/measuringContext';
-import { clamp } from '../../src/analysis/statistics';
 import type { PoseMeasurementId } from '../../src/exercises/measurements';
+import { clamp } from '../../src/math/clamp';
 import { KEYPOINT_NAMES, type Joints, type Keypoint } from '../../src/pose/poseSequence';
 
 /** Changes `points`, which are in pixels with y up and +x forward, by `amount` of a measurement. */

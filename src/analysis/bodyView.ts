@@ -1,6 +1,7 @@
 import type { Exercise } from '../exercises/exercise';
 import type { CameraAngle } from '../exercises/identifiers';
 import type { BodyPart } from '../exercises/measurements';
+import { clamp } from '../math/clamp';
 import {
   mapBodyParts,
   type BodyPoints,
@@ -11,7 +12,7 @@ import {
 import { isRightLegInFront, measureForward, measureInward } from './facing';
 import { computeDistance, DEGREES_PER_RADIAN, interpolatePoint } from './geometry';
 import { computeMedianYawDeg, type Sample } from './poseSampler';
-import { clamp, computeMean, computeMedian, computePercentile, computeSum } from './statistics';
+import { computeMean, computeMedian, computePercentile, computeSum } from './statistics';
 
 /** How frame pixels become the poses that measurements read. Decided once per set. */
 export interface BodyView {

@@ -1,9 +1,10 @@
 import type { Exercise, RowDefinition } from '../exercises/exercise';
 import type { CameraAngle } from '../exercises/identifiers';
+import { clamp } from '../math/clamp';
 import { MIN_CONFIDENCE, type BodyPoints } from './bodyPose';
 import type { Cycle } from './cycle';
 import { computeDistance } from './geometry';
-import { clamp, computeMean, computeMedian } from './statistics';
+import { computeMean, computeMedian } from './statistics';
 
 export const MIN_FEMUR_SAMPLE_COUNT = 3;
 

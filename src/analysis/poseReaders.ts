@@ -1,4 +1,5 @@
 import type { BodyPart, PoseMeasurementId } from '../exercises/measurements';
+import { clamp } from '../math/clamp';
 import { MIN_CONFIDENCE, type BodyPose, type Side } from './bodyPose';
 import type { SegmentLengths } from './bodyView';
 import {
@@ -8,7 +9,6 @@ import {
   computeLeanDeg,
   DEGREES_PER_RADIAN,
 } from './geometry';
-import { clamp } from './statistics';
 
 /**
  * The pose that a value is a change from: the set's typical start, the typical rep at the same

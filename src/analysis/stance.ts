@@ -1,6 +1,7 @@
+import { clamp } from '../math/clamp';
 import { computeDistance, getMidpoint } from './geometry';
 import type { Sample } from './poseSampler';
-import { clamp, computeMedian } from './statistics';
+import { computeMedian } from './statistics';
 
 /** Where the lifter is and how the trunk points. Distances are in pixels. */
 export interface Stance {

@@ -26,10 +26,6 @@ export function computeSampleStandardDeviation(values: readonly number[]): numbe
   return Math.sqrt(computeSum(values.map((value) => (value - mean) ** 2)) / (values.length - 1));
 }
 
-export function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.min(maximum, Math.max(minimum, value));
-}
-
 export function computeMedianOfThree(first: number, second: number, third: number): number {
   if (first < second) return second < third ? second : first < third ? third : first;
   return first < third ? first : second < third ? third : second;

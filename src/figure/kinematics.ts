@@ -1,5 +1,6 @@
 'worklet';
 
+import { clamp } from '../math/clamp';
 import {
   ANKLE_HEIGHT,
   BONE_LENGTHS,
@@ -15,7 +16,6 @@ import {
 import {
   add,
   addScaled,
-  clamp,
   cosDeg,
   createVector,
   getDirection,

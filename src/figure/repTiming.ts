@@ -1,8 +1,8 @@
 'worklet';
 
 import type { Exercise } from '../exercises/exercise';
+import { clamp } from '../math/clamp';
 import { solveMonotonic, type RepMoment } from './motions/motion';
-import { clamp } from './vector';
 
 export interface RepTiming {
   isLiftFirst: boolean;

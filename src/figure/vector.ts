@@ -1,5 +1,7 @@
 'worklet';
 
+import { clamp } from '../math/clamp';
+
 /** An object and not a tuple: Hermes creates and reads objects faster than arrays. */
 export interface Vector3 {
   readonly x: number;
@@ -67,10 +69,6 @@ export function lerpVector(from: Vector3, to: Vector3, fraction: number): Vector
 
 export function getMidpoint(a: Vector3, b: Vector3): Vector3 {
   return lerpVector(a, b, 0.5);
-}
-
-export function clamp(value: number, min: number, max: number): number {
-  return value < min ? min : value > max ? max : value;
 }
 
 export function smoothstep(lowerEdge: number, upperEdge: number, value: number): number {

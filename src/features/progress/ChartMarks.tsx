@@ -2,6 +2,7 @@ import { useId, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
+import { clamp } from '../../math/clamp';
 import { OpacityGradient } from '../../ui/components/OpacityGradient';
 import { useTheme } from '../../ui/theme/useTheme';
 import { PLOT_HEIGHT, PLOT_TOP, type ChartLayout } from './chartLayout';
@@ -51,7 +52,7 @@ export function ChartMarks({ points, layout, selectedIndex }: ChartMarksProps): 
   const { colors } = useTheme();
   const gradientId = useId();
   const { width, spacing, ticks, getX, getY } = layout;
-  const radius = Math.min(MAX_MARKER_RADIUS, Math.max(MIN_MARKER_RADIUS, spacing * 0.36));
+  const radius = clamp(spacing * 0.36, MIN_MARKER_RADIUS, MAX_MARKER_RADIUS);
   const tolerancePath = formatTolerancePath(points, layout);
   return (
     <Svg width={width} height={LAYER_HEIGHT} style={StyleSheet.absoluteFill}>

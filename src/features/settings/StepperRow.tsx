@@ -2,6 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
+import { clamp } from '../../math/clamp';
 import { IconButton } from '../../ui/components/Button';
 import { ListRow } from '../../ui/components/ListRow';
 import { Row } from '../../ui/components/Stack';
@@ -29,7 +30,7 @@ export function StepperRow({
 
   function changeBy(difference: number): void {
     haptics.playSelection();
-    onChange(Math.min(max, Math.max(min, value + difference)));
+    onChange(clamp(value + difference, min, max));
   }
 
   return (

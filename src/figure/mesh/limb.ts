@@ -1,7 +1,7 @@
 'worklet';
 
+import { clamp } from '../../math/clamp';
 import {
-  clamp,
   cross,
   getLength,
   normalize,

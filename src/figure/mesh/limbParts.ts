@@ -1,5 +1,6 @@
 'worklet';
 
+import { clamp } from '../../math/clamp';
 import {
   BONE_LENGTHS,
   SIDE_SIGNS,
@@ -10,7 +11,6 @@ import {
 } from '../skeleton';
 import {
   addScaled,
-  clamp,
   cross,
   dot,
   getDirection,

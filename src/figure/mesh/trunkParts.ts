@@ -1,9 +1,9 @@
 'worklet';
 
+import { clamp } from '../../math/clamp';
 import { BONE_LENGTHS, type BodyPart, type Skeleton } from '../skeleton';
 import {
   addScaled,
-  clamp,
   cross,
   getDirection,
   getLength,

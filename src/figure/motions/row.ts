@@ -1,5 +1,6 @@
 'worklet';
 
+import { clamp } from '../../math/clamp';
 import type { Deviation } from '../deviation';
 import {
   BENCH_HEIGHT,
@@ -33,7 +34,6 @@ import {
 } from '../skeleton';
 import {
   addScaled,
-  clamp,
   cosDeg,
   createVector,
   getMidpoint,

@@ -1,9 +1,10 @@
 'worklet';
 
+import { clamp } from '../../math/clamp';
 import { KEYPOINT_NAMES } from '../../pose/poseSequence';
 import type { Equipment } from '../equipment';
 import type { FigurePose } from '../skeleton';
-import { clamp, lerpVector } from '../vector';
+import { lerpVector } from '../vector';
 
 function interpolateEquipment(
   from: Equipment,

@@ -6,8 +6,8 @@ import { computeMedian } from '../../analysis/statistics';
 import { getExercise } from '../../exercises/catalog';
 import type { Exercise } from '../../exercises/exercise';
 import type { CameraAngle, FilmingSetup } from '../../exercises/identifiers';
+import { clamp } from '../../math/clamp';
 import type { PoseSequence } from '../../pose/poseSequence';
-import { clamp } from '../vector';
 
 /** An analyzed set, with everything that does not depend on the row or the reps shown. */
 export interface OverlaySource {

@@ -1,7 +1,8 @@
 import { getPoseAt } from '../../analysis/bodyTrack';
 import { findTimeIndex, getItem, sliceSpan } from '../../analysis/lists';
 import type { Rep } from '../../analysis/setReport';
-import { clamp, lerp } from '../vector';
+import { clamp } from '../../math/clamp';
+import { lerp } from '../vector';
 import type { ComparedRep } from './comparison';
 import { getProgress, type OverlaySource } from './overlaySource';
 

@@ -1,7 +1,8 @@
 import type { Exercise } from '../../exercises/exercise';
+import { clamp } from '../../math/clamp';
 import { KEYPOINT_NAMES } from '../../pose/poseSequence';
 import { SIDES, type Side, type Skeleton } from '../skeleton';
-import { clamp, subtract, toDegrees, type Vector3 } from '../vector';
+import { subtract, toDegrees, type Vector3 } from '../vector';
 import { poseArm, poseLeg, shiftFoot, shrugShoulders, tiltWrists } from './poseLimbs';
 import type { Posture } from './posture';
 import {

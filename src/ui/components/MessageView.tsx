@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import type { Size } from '../../figure/overlay/overlayLayout';
+import { clamp } from '../../math/clamp';
 import type { ColorName } from '../theme/colors';
 import { CARD_GAP, RADII, SPACING } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
@@ -56,7 +57,7 @@ export function MessageView({
   const { colors, fontScale } = useTheme();
   // On a short screen or under large text the picture shrinks, to keep the explanation in view.
   const freeHeight = useWindowDimensions().height - RESERVED_HEIGHT * Math.max(1, fontScale);
-  const height = Math.max(120, Math.min(270, freeHeight * 0.62));
+  const height = clamp(freeHeight * 0.62, 120, 270);
   const size = { width: height * VIEWFINDER_ASPECT_RATIO, height };
   const discSize = Math.max(44, height * 0.24);
   const discStyle = {

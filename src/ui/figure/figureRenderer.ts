@@ -1,6 +1,7 @@
 import type { Skia, SkPaint } from '@shopify/react-native-skia';
 
-import { clamp, createVector, dot, normalize, smoothstep, type Vector3 } from '../../figure/vector';
+import { createVector, dot, normalize, smoothstep, type Vector3 } from '../../figure/vector';
+import { clamp } from '../../math/clamp';
 import {
   ALPHA_TYPE_OPAQUE,
   COLOR_TYPE_RGBA,

@@ -8,7 +8,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Comparison } from '../../../figure/overlay/comparison';
 import { createOverlayScene } from '../../../figure/overlay/overlayScene';
 import type { OverlaySource } from '../../../figure/overlay/overlaySource';
-import { clamp } from '../../../figure/vector';
+import { clamp } from '../../../math/clamp';
 import { IconButton } from '../../../ui/components/Button';
 import { Column, Row } from '../../../ui/components/Stack';
 import { Text } from '../../../ui/components/Text';

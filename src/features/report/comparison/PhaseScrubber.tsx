@@ -6,7 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Exercise } from '../../../exercises/exercise';
 import { TURNAROUND_PHASE } from '../../../figure/overlay/phaseMap';
-import { clamp } from '../../../figure/vector';
+import { clamp } from '../../../math/clamp';
 import { Row } from '../../../ui/components/Stack';
 import { Text } from '../../../ui/components/Text';
 import { TickRuler } from '../../../ui/components/TickRuler';

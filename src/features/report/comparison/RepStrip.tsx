@@ -6,6 +6,7 @@ import { formatValue } from '../../../analysis/formatValue';
 import type { Rep, SetReport } from '../../../analysis/setReport';
 import type { Comparison } from '../../../figure/overlay/comparison';
 import type { OverlaySource } from '../../../figure/overlay/overlaySource';
+import { clamp } from '../../../math/clamp';
 import { Icon } from '../../../ui/components/Icon';
 import { Pressable } from '../../../ui/components/Pressable';
 import { Text } from '../../../ui/components/Text';
@@ -65,7 +66,7 @@ export function RepStrip({
   const { result, subject } = comparison;
   const { colors, fontScale } = useTheme();
   const rowWidth = useWindowDimensions().width - 2 * GUTTER;
-  const textScale = Math.max(1, Math.min(fontScale, MAX_TEXT_SCALE));
+  const textScale = clamp(fontScale, 1, MAX_TEXT_SCALE);
   const tileWidth = getTileWidth(rowWidth, report.reps.length, textScale);
   const stride = tileWidth + TILE_GAP;
   const poser = useMemo(() => source && createThumbnailPoser(source, result), [source, result]);

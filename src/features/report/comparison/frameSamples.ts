@@ -8,7 +8,7 @@ import type { Size } from '../../../figure/overlay/overlayLayout';
 import type { OverlaySource } from '../../../figure/overlay/overlaySource';
 import { getKeyStep, listStepTimesMs } from '../../../figure/overlay/phaseMap';
 import { getFixedPart } from '../../../figure/overlay/retargetPose';
-import { clamp } from '../../../figure/vector';
+import { clamp } from '../../../math/clamp';
 import type { ScreenPoint } from '../../../ui/polarPoint';
 
 /** Room around the keypoints for the head, the hands and the weights, as a fraction of their extent. */

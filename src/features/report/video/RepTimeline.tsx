@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { Rep } from '../../../analysis/setReport';
-import { clamp } from '../../../figure/vector';
+import { clamp } from '../../../math/clamp';
 import { Row } from '../../../ui/components/Stack';
 import { Text } from '../../../ui/components/Text';
 import { formatClockDuration } from '../../../ui/format/formatDuration';

@@ -1,4 +1,5 @@
 import type { Rep } from '../../../analysis/setReport';
+import { clamp } from '../../../math/clamp';
 
 /** Just after a rep starts, Previous goes to the rep before and not to this one's start again. */
 const RESTART_WINDOW_MS = 600;
@@ -35,12 +36,12 @@ export function listSegments(reps: readonly Rep[], durationMs: number): Timeline
 /** Segments are drawn equally wide, so a time maps to the timeline through its segment. */
 export function toTimelineFraction(segments: readonly TimelineSegment[], timeMs: number): number {
   const getPlayedFraction = ({ startMs, endMs }: TimelineSegment): number =>
-    Math.max(0, Math.min(1, (timeMs - startMs) / (endMs - startMs || 1)));
+    clamp((timeMs - startMs) / (endMs - startMs || 1), 0, 1);
   return segments.reduce((sum, segment) => sum + getPlayedFraction(segment), 0) / segments.length;
 }
 
 export function toTimeMs(segments: readonly TimelineSegment[], fraction: number): number {
-  const position = Math.max(0, Math.min(1, fraction)) * segments.length;
+  const position = clamp(fraction, 0, 1) * segments.length;
   const index = Math.min(segments.length - 1, Math.floor(position));
   const { startMs = 0, endMs = 0 } = segments[index] ?? {};
   return startMs + (position - index) * (endMs - startMs);

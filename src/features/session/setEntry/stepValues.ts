@@ -1,6 +1,7 @@
 import { MAX_REP_COUNT, MAX_WEIGHT, MIN_REP_COUNT } from '../../../domain/setEntry';
 import type { WeightUnit } from '../../../domain/weight';
 import type { LoadKind } from '../../../exercises/exercise';
+import { clamp } from '../../../math/clamp';
 
 /** The smallest pair of plates, or the next dumbbell on a rack. */
 const PLATE_STEPS = { kg: 2.5, lb: 5 };
@@ -29,5 +30,5 @@ export function stepWeight(
 }
 
 export function stepRepCount(repCount: number, stepCount: number): number {
-  return Math.min(MAX_REP_COUNT, Math.max(MIN_REP_COUNT, repCount + stepCount));
+  return clamp(repCount + stepCount, MIN_REP_COUNT, MAX_REP_COUNT);
 }
