@@ -16,7 +16,16 @@ const FEATURES = [
   'training',
 ];
 const PURE_DIRECTORIES = ['analysis', 'domain', 'exercises', 'figure', 'math', 'pose'];
-const IMPURE_DIRECTORIES = ['app', 'database', 'device', 'features', 'services', 'ui', 'useCases'];
+const IMPURE_DIRECTORIES = [
+  'app',
+  'components',
+  'database',
+  'device',
+  'features',
+  'services',
+  'ui',
+  'useCases',
+];
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 
 const toSourcePath = (directory) => `./src/${directory}`;
@@ -25,7 +34,16 @@ const IMPORT_ZONES = [
   { target: ['./src', './index.tsx'], from: ['./dev', './test', './scripts'] },
   { target: './src/!(device)/**/*', from: './src/device' },
   { target: PURE_DIRECTORIES.map(toSourcePath), from: IMPURE_DIRECTORIES.map(toSourcePath) },
-  { target: ['database', 'services', 'ui', 'useCases'].map(toSourcePath), from: './src/features' },
+  {
+    target: ['components', 'database', 'services', 'ui', 'useCases'].map(toSourcePath),
+    from: './src/features',
+  },
+  {
+    target: ['database', 'services', 'ui', 'useCases'].map(toSourcePath),
+    from: './src/components',
+  },
+  { target: './src/ui', from: ['./src/database', './src/useCases'] },
+  { target: './src/math', from: './src', except: ['./math'] },
   { target: ['database', 'services', 'useCases'].map(toSourcePath), from: './src/ui' },
   ...FEATURES.map((feature) => ({
     target: `./src/features/${feature}`,
@@ -57,6 +75,19 @@ const restrictImports = (files, options) => ({
 module.exports = defineConfig([
   { ignores: ['**/dist/', 'android/', 'ios/', '**/.expo/', '.cache/', 'dev/public/litert/'] },
   expoConfig,
+  {
+    files: ['**/*.{ts,tsx}'],
+    settings: { 'import/internal-regex': '^@/' },
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], ['internal'], ['parent'], ['sibling']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['index.tsx', '{src,dev,scripts}/**/*.{ts,tsx}'],
@@ -68,7 +99,7 @@ module.exports = defineConfig([
     },
   },
   restrictImports(['src/{app,services,ui,useCases}/**'], { patterns: [WATERMELON_IMPORTS] }),
-  restrictImports(['src/features/**'], {
+  restrictImports(['src/{components,features}/**'], {
     paths: [RAW_PRIMITIVE_IMPORTS],
     patterns: [WATERMELON_IMPORTS],
   }),

@@ -1,6 +1,6 @@
 import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
 
-import { createDatabase, type Database } from '../src/database/createDatabase';
+import { createDatabase, type Database } from '@/database/createDatabase';
 import { getControls, waitWhile } from './controls/previewControls';
 
 export function createPreviewDatabase(): Database {

@@ -1,4 +1,4 @@
-import type { Services } from '../src/services/services';
+import type { Services } from '@/services/services';
 import { createPreviewCamera } from './camera/createPreviewCamera';
 import { getControls } from './controls/previewControls';
 import { createPreviewDatabase } from './createPreviewDatabase';

@@ -1,9 +1,9 @@
 import { registerRootComponent } from 'expo';
 import { router } from 'expo-router';
 
-import { App } from '../src/App';
-import { DEFAULT_SETTINGS } from '../src/domain/settings';
-import { completeOnboarding } from '../src/useCases/settings';
+import { App } from '@/App';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { completeOnboarding } from '@/useCases/settings';
 import { renderFigureVideo } from './camera/renderFigureVideo';
 import { PREVIEW_READY_MESSAGE } from './controls/previewApi';
 import { getControls, setControls, subscribeToControls } from './controls/previewControls';

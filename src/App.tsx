@@ -1,8 +1,8 @@
 import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import type { Services } from './services/services';
-import { ServicesContext } from './services/ServicesContext';
+import type { Services } from '@/services/services';
+import { ServicesContext } from '@/services/ServicesContext';
 
 const routeContext = require.context('./app', true, /\.tsx$/);
 

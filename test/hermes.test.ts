@@ -1,4 +1,4 @@
-import { runOnHermes } from '../scripts/benchmark/runOnHermes';
+import { runOnHermes } from '@/scripts/benchmark/runOnHermes';
 import { runPureModules } from './fixtures/pureModules';
 
 /** The engines' trigonometric functions differ in the last digits. */

@@ -9,9 +9,9 @@ import {
 } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import type { PixelFrame } from '../../src/pose/pixelFrame';
-import type { CameraViewProps } from '../../src/services/camera';
-import { useSettings } from '../../src/ui/hooks/useSettings';
+import { useSettings } from '@/components/hooks/useSettings';
+import type { PixelFrame } from '@/pose/pixelFrame';
+import type { CameraViewProps } from '@/services/camera';
 import { getControls, subscribeToControls } from '../controls/previewControls';
 import { loadBrowserPoseModel } from '../model/loadBrowserPoseModel';
 import { drawCanvasFrame } from '../video/canvasFrames';

@@ -1,9 +1,9 @@
-import type { FilmingSetup } from '../../src/exercises/identifiers';
-import type { PixelFrame } from '../../src/pose/pixelFrame';
-import type { PoseModel } from '../../src/pose/poseModel';
-import type { PoseFrame } from '../../src/pose/poseSequence';
-import { createPoseTracker, trackFrame } from '../../src/pose/poseTracker';
-import type { CameraHandle, LiveFrame, RecordingResult } from '../../src/services/camera';
+import type { FilmingSetup } from '@/exercises/identifiers';
+import type { PixelFrame } from '@/pose/pixelFrame';
+import type { PoseModel } from '@/pose/poseModel';
+import type { PoseFrame } from '@/pose/poseSequence';
+import { createPoseTracker, trackFrame } from '@/pose/poseTracker';
+import type { CameraHandle, LiveFrame, RecordingResult } from '@/services/camera';
 import type { PreviewVideoStorage } from '../video/PreviewVideoStorage';
 import { FRAME_INTERVAL_MS, VideoFileWriter } from '../video/VideoFileWriter';
 import type { CaptureStatus } from './captureStatus';

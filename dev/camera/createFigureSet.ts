@@ -1,9 +1,9 @@
-import { getExercise } from '../../src/exercises/catalog';
-import type { FilmingSetup } from '../../src/exercises/identifiers';
-import { getRowVisibility } from '../../src/exercises/visibility';
-import { COUNTDOWN_DURATION_MS } from '../../src/features/recording/recordingState';
-import { sampleRepPoses } from '../../src/figure/exercisePose';
-import { fitCamera } from '../../src/figure/fitCamera';
+import { getExercise } from '@/exercises/catalog';
+import type { FilmingSetup } from '@/exercises/identifiers';
+import { getRowVisibility } from '@/exercises/visibility';
+import { COUNTDOWN_DURATION_MS } from '@/features/recording/controller/recordingState';
+import { sampleRepPoses } from '@/figure/exercisePose';
+import { fitCamera } from '@/figure/fitCamera';
 import { createDemonstrationSet, type DemonstrationSet } from '../figure/demonstrationSet';
 import type { FigureScript } from './figureScenarios';
 

@@ -1,6 +1,6 @@
 import { Skia } from '@shopify/react-native-skia';
 
-import { planVideoSampling } from '../../src/pose/trackVideo';
+import { planVideoSampling } from '@/pose/trackVideo';
 import { createSceneRenderer } from '../figure/sceneRenderer';
 import { createFigureSet, type FigureSetOptions } from './createFigureSet';
 import type { FrameSource } from './frameSource';

@@ -1,4 +1,4 @@
-import type { CameraService } from '../../src/services/camera';
+import type { CameraService } from '@/services/camera';
 import { getControls, setControls } from '../controls/previewControls';
 import type { PreviewVideoStorage } from '../video/PreviewVideoStorage';
 import { PreviewCameraView } from './PreviewCameraView';

@@ -1,4 +1,4 @@
-import type { PixelFrame } from '../../src/pose/pixelFrame';
+import type { PixelFrame } from '@/pose/pixelFrame';
 
 /** What the preview's camera points at. */
 export interface FrameSource {

@@ -1,4 +1,4 @@
-import { planVideoSampling } from '../../src/pose/trackVideo';
+import { planVideoSampling } from '@/pose/trackVideo';
 import { readVideoDurationMs, readVideoFrames } from '../video/readVideoFile';
 import type { FrameSource } from './frameSource';
 

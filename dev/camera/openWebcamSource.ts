@@ -1,4 +1,4 @@
-import { MAX_FRAME_SIZE } from '../../src/pose/pixelFrame';
+import { MAX_FRAME_SIZE } from '@/pose/pixelFrame';
 import { createFrameContext, readCanvasFrame } from '../video/canvasFrames';
 import { FRAME_INTERVAL_MS } from '../video/VideoFileWriter';
 import type { FrameSource } from './frameSource';

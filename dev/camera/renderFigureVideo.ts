@@ -1,4 +1,4 @@
-import type { FilmingSetup } from '../../src/exercises/identifiers';
+import type { FilmingSetup } from '@/exercises/identifiers';
 import { VideoFileWriter } from '../video/VideoFileWriter';
 import { createFigureSource } from './createFigureSource';
 import { FIGURE_SCRIPTS, type FigureScenario } from './figureScenarios';

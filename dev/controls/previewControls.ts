@@ -1,5 +1,5 @@
-import type { PurchaseResult } from '../../src/services/billing';
-import type { CameraFailure, CameraPermission } from '../../src/services/camera';
+import type { PurchaseResult } from '@/services/billing';
+import type { CameraFailure, CameraPermission } from '@/services/camera';
 import type { FigureScenario } from '../camera/figureScenarios';
 
 export const CONTROLS_STORAGE_KEY = 'formline-preview-controls';

@@ -6,8 +6,8 @@ import type {
   PurchaseResult,
   RestoreResult,
   StoreEntitlement,
-} from '../../src/services/billing';
-import type { Clock } from '../../src/services/system';
+} from '@/services/billing';
+import type { Clock } from '@/services/system';
 
 /** A store whose answers are chosen through its fields. */
 export class FakeBillingService implements BillingService {

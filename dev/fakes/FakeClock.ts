@@ -1,4 +1,4 @@
-import type { Clock } from '../../src/services/system';
+import type { Clock } from '@/services/system';
 
 /** Stands still when it is constructed with a time, and otherwise runs with the system clock. */
 export class FakeClock implements Clock {

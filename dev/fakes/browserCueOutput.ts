@@ -1,4 +1,4 @@
-import type { CueOutput, SetupSound } from '../../src/services/feedback';
+import type { CueOutput, SetupSound } from '@/services/feedback';
 
 const SOUND_FREQUENCIES_HZ: Record<SetupSound, number> = {
   inFrame: 880,

@@ -1,4 +1,4 @@
-import type { FileExchange } from '../../src/services/fileExchange';
+import type { FileExchange } from '@/services/fileExchange';
 import { pickBrowserFile } from './pickBrowserFile';
 
 /** A download stands in for the share sheet, and a file input for the document picker. */

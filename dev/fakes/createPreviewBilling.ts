@@ -1,5 +1,5 @@
-import type { BillingService } from '../../src/services/billing';
-import type { Clock } from '../../src/services/system';
+import type { BillingService } from '@/services/billing';
+import type { Clock } from '@/services/system';
 import { getControls } from '../controls/previewControls';
 import { FakeBillingService } from './FakeBillingService';
 

@@ -1,5 +1,5 @@
-import { EXERCISES } from '../../src/exercises/catalog';
-import { getOfferedAngles } from '../../src/exercises/visibility';
+import { EXERCISES } from '@/exercises/catalog';
+import { getOfferedAngles } from '@/exercises/visibility';
 import { createDemonstrationSet } from './demonstrationSet';
 import { projectFrame, projectSet } from './projectSet';
 import { measureSkeleton } from './trueMeasurements';

@@ -1,15 +1,15 @@
-import { getExercise } from '../../src/exercises/catalog';
-import type { Exercise } from '../../src/exercises/exercise';
-import type { FilmingSetup } from '../../src/exercises/identifiers';
-import type { Deviation } from '../../src/figure/deviation';
-import { getExercisePose } from '../../src/figure/exercisePose';
-import { getFaultDeviation, sampleVariantPoses } from '../../src/figure/faults';
-import { fitCamera } from '../../src/figure/fitCamera';
-import type { FigureCamera } from '../../src/figure/projection';
-import { DEMONSTRATION_REP_MS, getRepMoment, getRepTiming } from '../../src/figure/repTiming';
-import type { FigurePose } from '../../src/figure/skeleton';
-import { getCameraView } from '../../src/figure/views';
-import type { FrameSize } from '../../src/pose/poseSequence';
+import { getExercise } from '@/exercises/catalog';
+import type { Exercise } from '@/exercises/exercise';
+import type { FilmingSetup } from '@/exercises/identifiers';
+import type { Deviation } from '@/figure/deviation';
+import { getExercisePose } from '@/figure/exercisePose';
+import { getFaultDeviation, sampleVariantPoses } from '@/figure/faults';
+import { fitCamera } from '@/figure/fitCamera';
+import type { FigureCamera } from '@/figure/projection';
+import { DEMONSTRATION_REP_MS, getRepMoment, getRepTiming } from '@/figure/repTiming';
+import type { FigurePose } from '@/figure/skeleton';
+import { getCameraView } from '@/figure/views';
+import type { FrameSize } from '@/pose/poseSequence';
 
 /** One of the exercise's three catalog faults, or any deviation, on one rep. */
 type RepFault = { repIndex: number } & ({ faultIndex: number } | { deviation: Deviation });

@@ -1,25 +1,24 @@
-import { addLoftNormals, buildLoft } from '../../src/figure/mesh/loft';
+import { addLoftNormals, buildLoft } from '@/figure/mesh/loft';
 import {
   buildSphere,
   createColor,
   createUnitCircle,
   type Rgb,
   type Shape,
-} from '../../src/figure/mesh/shape';
-import { buildCylinder } from '../../src/figure/mesh/solids';
-import { createViewTransform, type FigureView } from '../../src/figure/projection';
-import type { Skeleton } from '../../src/figure/skeleton';
+} from '@/figure/mesh/shape';
+import { buildCylinder } from '@/figure/mesh/solids';
+import { createViewTransform, type FigureView } from '@/figure/projection';
+import type { Skeleton } from '@/figure/skeleton';
+import { cosDeg, sinDeg } from '@/math/angles';
 import {
   addScaled,
-  cosDeg,
   createVector,
   cross,
   getDirection,
   getMidpoint,
-  sinDeg,
   type Vector3,
-} from '../../src/figure/vector';
-import { parseColor } from '../../src/ui/figure/figurePalette';
+} from '@/math/vector';
+import { parseColor } from '@/ui/figure/figurePalette';
 
 const HAIR_COLOR = parseColor('#3A2A20');
 const LIP_COLOR = parseColor('#B4645A');

@@ -1,12 +1,13 @@
-import { projectToScreen } from '../../src/figure/projection';
-import { getMidpoint, lerp, smoothstep } from '../../src/figure/vector';
+import { projectToScreen } from '@/figure/projection';
+import { lerp, smoothstep } from '@/math/interpolation';
+import { getMidpoint } from '@/math/vector';
 import {
   KEYPOINT_NAMES,
   type Joints,
   type KeypointName,
   type PoseFrame,
   type PoseSequence,
-} from '../../src/pose/poseSequence';
+} from '@/pose/poseSequence';
 import type { DemonstrationSet } from './demonstrationSet';
 
 /** Typical of the tracker on real footage. */

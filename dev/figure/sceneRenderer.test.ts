@@ -1,6 +1,6 @@
-import { loadNodePoseModel } from '../../scripts/model/loadNodePoseModel';
-import { KEYPOINT_NAMES } from '../../src/pose/poseSequence';
-import { trackVideo } from '../../src/pose/trackVideo';
+import { KEYPOINT_NAMES } from '@/pose/poseSequence';
+import { trackVideo } from '@/pose/trackVideo';
+import { loadNodePoseModel } from '@/scripts/model/loadNodePoseModel';
 import { createDemonstrationSet } from './demonstrationSet';
 import { loadNodeSkia } from './loadNodeSkia';
 import { projectFrame } from './projectSet';

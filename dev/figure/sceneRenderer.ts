@@ -1,16 +1,12 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import { buildFigureParts, flattenParts } from '../../src/figure/mesh/buildFigureMesh';
-import type { PixelFrame } from '../../src/pose/pixelFrame';
-import { drawShapes } from '../../src/ui/figure/drawFigure';
-import { drawFloorShadow } from '../../src/ui/figure/drawFloor';
-import {
-  getFigurePalette,
-  parseColor,
-  type FigurePalette,
-} from '../../src/ui/figure/figurePalette';
-import { createFigureRenderer, type SkiaApi } from '../../src/ui/figure/figureRenderer';
-import { ALPHA_TYPE_OPAQUE, COLOR_TYPE_RGBA, TILE_MODE_CLAMP } from '../../src/ui/figure/skiaEnums';
+import { buildFigureParts, flattenParts } from '@/figure/mesh/buildFigureMesh';
+import type { PixelFrame } from '@/pose/pixelFrame';
+import { drawShapes } from '@/ui/figure/drawFigure';
+import { drawFloorShadow } from '@/ui/figure/drawFloor';
+import { getFigurePalette, parseColor, type FigurePalette } from '@/ui/figure/figurePalette';
+import { createFigureRenderer, type SkiaApi } from '@/ui/figure/figureRenderer';
+import { ALPHA_TYPE_OPAQUE, COLOR_TYPE_RGBA, TILE_MODE_CLAMP } from '@/ui/figure/skiaEnums';
 import type { DemonstrationSet } from './demonstrationSet';
 import { buildFace } from './face';
 

@@ -1,6 +1,7 @@
-import type { PoseMeasurementId } from '../../src/exercises/measurements';
-import { BONE_LENGTHS, type Skeleton } from '../../src/figure/skeleton';
-import { getMidpoint, toDegrees, type Vector3 } from '../../src/figure/vector';
+import type { PoseMeasurementId } from '@/exercises/measurements';
+import { BONE_LENGTHS, type Skeleton } from '@/figure/skeleton';
+import { toDegrees } from '@/math/angles';
+import { getMidpoint, type Vector3 } from '@/math/vector';
 
 /** A swing is a range of trunkLean over a rep, so a single pose has no value for it. */
 type TrueMeasurements = Record<Exclude<PoseMeasurementId, 'trunkRange'>, number>;

@@ -1,6 +1,6 @@
 import { loadAndCompile, Tensor } from '@litertjs/core';
 
-import { INPUT_SIZE, type PoseModel, toPoseModelOutputs } from '../../src/pose/poseModel';
+import { INPUT_SIZE, type PoseModel, toPoseModelOutputs } from '@/pose/poseModel';
 
 const INPUT_SHAPE = [1, INPUT_SIZE, INPUT_SIZE, 3];
 

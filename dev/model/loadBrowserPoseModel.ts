@@ -1,7 +1,7 @@
 import { Asset } from 'expo-asset';
 
-import poseModelAssetId from '../../assets/models/pose_landmark_full.tflite';
-import type { PoseModel } from '../../src/pose/poseModel';
+import poseModelAssetId from '@/assets/models/pose_landmark_full.tflite';
+import type { PoseModel } from '@/pose/poseModel';
 import { compilePoseModel } from './compilePoseModel';
 import { loadBrowserRuntime } from './loadBrowserRuntime';
 

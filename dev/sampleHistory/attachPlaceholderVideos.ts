@@ -1,6 +1,6 @@
-import { setsTable } from '../../src/database/tables';
-import type { Services } from '../../src/services/services';
-import { getVideoFileName } from '../../src/useCases/videoFiles';
+import { setsTable } from '@/database/tables';
+import type { Services } from '@/services/services';
+import { getVideoFileName } from '@/useCases/filming/videoFiles';
 
 const BYTES_PER_REP = 600_000;
 

@@ -1,5 +1,5 @@
-import type { CameraAngle, ExerciseId } from '../../src/exercises/identifiers';
-import type { Deviation } from '../../src/figure/deviation';
+import type { CameraAngle, ExerciseId } from '@/exercises/identifiers';
+import type { Deviation } from '@/figure/deviation';
 
 export const SAMPLE_WEEK_COUNT = 12;
 

@@ -1,6 +1,6 @@
-import type { Services } from '../../src/services/services';
-import { createDraft, finishDraft } from '../../src/useCases/drafts';
-import { saveSet } from '../../src/useCases/sets';
+import type { Services } from '@/services/services';
+import { createDraft, finishDraft } from '@/useCases/filming/drafts';
+import { saveSet } from '@/useCases/log/sets';
 import { createFigureSet } from '../camera/createFigureSet';
 import { FIGURE_SCRIPTS } from '../camera/figureScenarios';
 import { renderFigureVideo, type FigureVideoOptions } from '../camera/renderFigureVideo';

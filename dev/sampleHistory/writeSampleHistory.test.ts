@@ -1,9 +1,9 @@
-import { setsTable } from '../../src/database/tables';
-import { SET_STATUSES } from '../../src/domain/workoutSet';
-import { countSets } from '../../src/useCases/backup/forEachSession';
-import { getTrainingSummary } from '../../src/useCases/getTrainingSummary';
-import { getProgressOverview } from '../../src/useCases/progress';
-import { createTestServices } from '../../test/support/createTestServices';
+import { setsTable } from '@/database/tables';
+import { SET_STATUSES } from '@/domain/workoutSet';
+import { createTestServices } from '@/test/support/createTestServices';
+import { getTrainingSummary } from '@/useCases/log/getTrainingSummary';
+import { getProgressOverview } from '@/useCases/progress/progress';
+import { countSets } from '@/useCases/transfer/forEachSession';
 import { writeSampleHistory } from './writeSampleHistory';
 
 const services = createTestServices();

@@ -1,9 +1,9 @@
 import { setHours } from 'date-fns';
 
-import { readState, writeState } from '../../src/database/stateRepository';
-import { analysisUsageTable } from '../../src/database/tables';
-import { FREE_ANALYSES_PER_MONTH } from '../../src/domain/allowance';
-import { confirmEntitlement } from '../../src/domain/entitlement';
+import { readState, writeState } from '@/database/repositories/stateRepository';
+import { analysisUsageTable } from '@/database/tables';
+import { FREE_ANALYSES_PER_MONTH } from '@/domain/allowance';
+import { confirmEntitlement } from '@/domain/entitlement';
 import {
   addLocalDays,
   DAYS_PER_WEEK,
@@ -12,15 +12,15 @@ import {
   toDate,
   toLocalDate,
   type LocalDate,
-} from '../../src/domain/localDate';
-import type { SetValues } from '../../src/domain/setEntry';
-import type { ExerciseId } from '../../src/exercises/identifiers';
-import type { Services } from '../../src/services/services';
-import { analyzeSet } from '../../src/useCases/analyzeSet';
-import { createDraft, finishDraft } from '../../src/useCases/drafts';
-import { getHistoryDay } from '../../src/useCases/history';
-import { finishSession } from '../../src/useCases/sessions';
-import { saveSet } from '../../src/useCases/sets';
+} from '@/domain/localDate';
+import type { SetValues } from '@/domain/setEntry';
+import type { ExerciseId } from '@/exercises/identifiers';
+import type { Services } from '@/services/services';
+import { analyzeSet } from '@/useCases/filming/analyzeSet';
+import { createDraft, finishDraft } from '@/useCases/filming/drafts';
+import { getHistoryDay } from '@/useCases/log/history';
+import { finishSession } from '@/useCases/log/sessions';
+import { saveSet } from '@/useCases/log/sets';
 import { FakeClock } from '../fakes/FakeClock';
 import { createDemonstrationSet } from '../figure/demonstrationSet';
 import { projectSet } from '../figure/projectSet';

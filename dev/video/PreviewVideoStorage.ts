@@ -1,4 +1,4 @@
-import type { StoredVideo, VideoStorage } from '../../src/services/video';
+import type { StoredVideo, VideoStorage } from '@/services/video';
 import { getControls } from '../controls/previewControls';
 
 async function openDirectory(): Promise<FileSystemDirectoryHandle> {

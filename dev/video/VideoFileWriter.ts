@@ -8,8 +8,8 @@ import {
   VideoSampleSource,
 } from 'mediabunny';
 
-import type { PixelFrame } from '../../src/pose/pixelFrame';
-import { SAVED_VIDEO_FRAME_RATE } from '../../src/pose/trackVideo';
+import type { PixelFrame } from '@/pose/pixelFrame';
+import { SAVED_VIDEO_FRAME_RATE } from '@/pose/trackVideo';
 
 export const FRAME_INTERVAL_MS = 1000 / SAVED_VIDEO_FRAME_RATE;
 

@@ -1,5 +1,5 @@
-import type { PixelFrame } from '../../src/pose/pixelFrame';
-import type { FrameSize } from '../../src/pose/poseSequence';
+import type { PixelFrame } from '@/pose/pixelFrame';
+import type { FrameSize } from '@/pose/poseSequence';
 
 /** Returns a canvas for a picture of sourceSize, with the even sides that H.264 requires. */
 export function createFrameContext(

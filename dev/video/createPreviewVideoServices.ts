@@ -1,4 +1,4 @@
-import type { DecodeRequest, VideoDecoder, VideoPicker } from '../../src/services/video';
+import type { DecodeRequest, VideoDecoder, VideoPicker } from '@/services/video';
 import { getControls, waitWhile } from '../controls/previewControls';
 import { pickBrowserFile } from '../fakes/pickBrowserFile';
 import { PreviewVideoStorage } from './PreviewVideoStorage';

@@ -1,7 +1,7 @@
 import { ALL_FORMATS, BlobSource, Input, VideoSampleSink, type InputVideoTrack } from 'mediabunny';
 
-import type { PixelFrame } from '../../src/pose/pixelFrame';
-import type { VideoSampling } from '../../src/pose/trackVideo';
+import type { PixelFrame } from '@/pose/pixelFrame';
+import type { VideoSampling } from '@/pose/trackVideo';
 import { createFrameContext, readCanvasFrame } from './canvasFrames';
 
 /** A requested time is rounded to 1 ms, so it can fall just before the frame that it means. */

@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { useState, useSyncExternalStore, useTransition, type ReactNode } from 'react';
 
-import { toDate, toLocalDate } from '../../src/domain/localDate';
+import { toDate, toLocalDate } from '@/domain/localDate';
 import type { PreviewApi } from '../controls/previewApi';
 import type { PreviewControls } from '../controls/previewControls';
 import { CONTROL_OPTIONS } from './controlOptions';

@@ -1,5 +1,5 @@
-import { createTemporaryDirectory } from '../../test/cli/support';
-import { createSquatSequence } from '../../test/fixtures/demonstrationSequences';
+import { createTemporaryDirectory } from '@/test/cli/support';
+import { createSquatSequence } from '@/test/fixtures/demonstrationSequences';
 import { analyzeFile } from './analyzeFile';
 import { formatReport } from './formatReport';
 

@@ -1,12 +1,12 @@
 import path from 'node:path';
 
-import { analyzeSequence } from '../../src/analysis/analyzeSequence';
-import { findAngleMismatch } from '../../src/analysis/cameraAngle';
-import { replayLiveCue } from '../../src/analysis/liveAnalyzer';
-import type { Cue, SetReport } from '../../src/analysis/setReport';
-import { decodeKeypoints, encodeKeypoints } from '../../src/database/keypointRecord';
-import type { CameraAngle, FilmingSetup } from '../../src/exercises/identifiers';
-import type { PoseSequence } from '../../src/pose/poseSequence';
+import { analyzeSequence } from '@/analysis/analyzeSequence';
+import { findAngleMismatch } from '@/analysis/cameraAngle';
+import { replayLiveCue } from '@/analysis/live/liveAnalyzer';
+import type { Cue, SetReport } from '@/analysis/setReport';
+import { decodeKeypoints, encodeKeypoints } from '@/database/keypointRecord';
+import type { CameraAngle, FilmingSetup } from '@/exercises/identifiers';
+import type { PoseSequence } from '@/pose/poseSequence';
 import { trackVideoFile } from '../video/trackVideoFile';
 import { readKeypointFile } from './readKeypointFile';
 

@@ -1,9 +1,9 @@
-import { formatValue } from '../../src/analysis/formatValue';
-import type { FailureReason, MetricState } from '../../src/analysis/setReport';
-import { getExercise } from '../../src/exercises/catalog';
-import type { Exercise } from '../../src/exercises/exercise';
-import type { FilmingSetup } from '../../src/exercises/identifiers';
-import { CAMERA_ANGLE_PHRASES, getRowTitle } from '../../src/exercises/labels';
+import { formatValue } from '@/analysis/comparison/formatValue';
+import type { FailureReason, MetricState } from '@/analysis/setReport';
+import { getExercise } from '@/exercises/catalog';
+import type { Exercise } from '@/exercises/exercise';
+import type { FilmingSetup } from '@/exercises/identifiers';
+import { CAMERA_ANGLE_PHRASES, getRowTitle } from '@/exercises/labels';
 import type { FileReport } from './analyzeFile';
 import { formatTable } from './formatTable';
 

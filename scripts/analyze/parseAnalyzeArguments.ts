@@ -1,8 +1,8 @@
 import { parseArgs } from 'node:util';
 
-import { getExercise } from '../../src/exercises/catalog';
-import { EXERCISE_IDS, type FilmingSetup } from '../../src/exercises/identifiers';
-import { getOfferedAngles } from '../../src/exercises/visibility';
+import { getExercise } from '@/exercises/catalog';
+import { EXERCISE_IDS, type FilmingSetup } from '@/exercises/identifiers';
+import { getOfferedAngles } from '@/exercises/visibility';
 import { InputError } from '../video/inputError';
 
 export const USAGE =

@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import { readFile } from 'node:fs/promises';
 
-import { KEYPOINT_NAMES, type PoseSequence } from '../../src/pose/poseSequence';
+import { KEYPOINT_NAMES, type PoseSequence } from '@/pose/poseSequence';
 import { assertReadableFile } from '../video/assertReadableFile';
 import { InputError } from '../video/inputError';
 

@@ -1,14 +1,14 @@
-import { getProgress, type Cycle } from '../../src/analysis/cycle';
-import { detectReps } from '../../src/analysis/detectReps';
-import { findTimeIndex, getItem } from '../../src/analysis/lists';
-import { createMeasuringContext } from '../../src/analysis/measuringContext';
-import { sampleSequence, type Sample } from '../../src/analysis/poseSampler';
-import { getExercise } from '../../src/exercises/catalog';
-import type { Exercise, RowDefinition } from '../../src/exercises/exercise';
-import type { FilmingSetup } from '../../src/exercises/identifiers';
-import { getMeasurement } from '../../src/exercises/measurements';
-import { clamp } from '../../src/math/clamp';
-import type { PoseSequence } from '../../src/pose/poseSequence';
+import { createMeasuringContext } from '@/analysis/measurement/measuringContext';
+import { sampleSequence, type Sample } from '@/analysis/sampling/poseSampler';
+import { getProgress, type Cycle } from '@/analysis/segmentation/cycle';
+import { detectReps } from '@/analysis/segmentation/detectReps';
+import { getExercise } from '@/exercises/catalog';
+import type { Exercise, RowDefinition } from '@/exercises/exercise';
+import type { FilmingSetup } from '@/exercises/identifiers';
+import { getMeasurement } from '@/exercises/measurements';
+import { findTimeIndex, getItem } from '@/math/arrays';
+import { clamp } from '@/math/clamp';
+import type { PoseSequence } from '@/pose/poseSequence';
 import { POSE_EDITS } from './poseEdits';
 import { createJoints, mapJoints } from './sequenceTransforms';
 

@@ -1,9 +1,9 @@
-import { analyzeSequence } from '../../src/analysis/analyzeSequence';
-import { replayLiveCue } from '../../src/analysis/liveAnalyzer';
-import type { Cue, Rep } from '../../src/analysis/setReport';
-import { getExercise } from '../../src/exercises/catalog';
-import { getVisibleRows, type VisibleRow } from '../../src/exercises/visibility';
-import type { PoseSequence } from '../../src/pose/poseSequence';
+import { analyzeSequence } from '@/analysis/analyzeSequence';
+import { replayLiveCue } from '@/analysis/live/liveAnalyzer';
+import type { Cue, Rep } from '@/analysis/setReport';
+import { getExercise } from '@/exercises/catalog';
+import { getVisibleRows, type VisibleRow } from '@/exercises/visibility';
+import type { PoseSequence } from '@/pose/poseSequence';
 import { createFaultAdder } from './addFault';
 import { summarizeHits, type Clip, type Measure, type Outcome } from './clip';
 import { POSE_EDITS } from './poseEdits';

@@ -1,10 +1,10 @@
-import { detectReps } from '../../src/analysis/detectReps';
-import { measureCheckpoint } from '../../src/analysis/measureRow';
-import { createMeasuringContext } from '../../src/analysis/measuringContext';
-import { sampleSequence } from '../../src/analysis/poseSampler';
-import { computeMean } from '../../src/analysis/statistics';
-import { getExercise } from '../../src/exercises/catalog';
-import { defineRow } from '../../src/exercises/exercise';
+import { measureCheckpoint } from '@/analysis/measurement/measureMetric';
+import { createMeasuringContext } from '@/analysis/measurement/measuringContext';
+import { sampleSequence } from '@/analysis/sampling/poseSampler';
+import { detectReps } from '@/analysis/segmentation/detectReps';
+import { getExercise } from '@/exercises/catalog';
+import { defineRow } from '@/exercises/exercise';
+import { computeMean } from '@/math/statistics';
 import type { Clip, Measure, MeasureResult } from './clip';
 
 interface ErrorSeries {

@@ -1,6 +1,6 @@
-import type { SetReport } from '../../src/analysis/setReport';
-import type { FilmingSetup, Metric } from '../../src/exercises/identifiers';
-import type { PoseSequence } from '../../src/pose/poseSequence';
+import type { SetReport } from '@/analysis/setReport';
+import type { FilmingSetup, Metric } from '@/exercises/identifiers';
+import type { PoseSequence } from '@/pose/poseSequence';
 
 export const SOURCES = [
   'real footage',

@@ -1,8 +1,8 @@
-import type { DemonstrationSetOptions } from '../../dev/figure/demonstrationSet';
-import { EXERCISES } from '../../src/exercises/catalog';
-import type { Exercise } from '../../src/exercises/exercise';
-import type { CameraAngle, Metric } from '../../src/exercises/identifiers';
-import { getRowVisibility } from '../../src/exercises/visibility';
+import type { DemonstrationSetOptions } from '@/dev/figure/demonstrationSet';
+import { EXERCISES } from '@/exercises/catalog';
+import type { Exercise } from '@/exercises/exercise';
+import type { CameraAngle, Metric } from '@/exercises/identifiers';
+import { getRowVisibility } from '@/exercises/visibility';
 
 export interface DemonstrationCase {
   name: string;

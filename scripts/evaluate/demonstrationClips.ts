@@ -1,12 +1,12 @@
-import { createDemonstrationSet, type DemonstrationSet } from '../../dev/figure/demonstrationSet';
-import { loadNodeSkia } from '../../dev/figure/loadNodeSkia';
-import { projectSet } from '../../dev/figure/projectSet';
-import { createSceneRenderer } from '../../dev/figure/sceneRenderer';
-import { measureSkeleton } from '../../dev/figure/trueMeasurements';
-import { analyzeSequence } from '../../src/analysis/analyzeSequence';
-import { getExercise } from '../../src/exercises/catalog';
-import type { PoseSequence } from '../../src/pose/poseSequence';
-import { trackVideo } from '../../src/pose/trackVideo';
+import { analyzeSequence } from '@/analysis/analyzeSequence';
+import { createDemonstrationSet, type DemonstrationSet } from '@/dev/figure/demonstrationSet';
+import { loadNodeSkia } from '@/dev/figure/loadNodeSkia';
+import { projectSet } from '@/dev/figure/projectSet';
+import { createSceneRenderer } from '@/dev/figure/sceneRenderer';
+import { measureSkeleton } from '@/dev/figure/trueMeasurements';
+import { getExercise } from '@/exercises/catalog';
+import type { PoseSequence } from '@/pose/poseSequence';
+import { trackVideo } from '@/pose/trackVideo';
 import { loadNodePoseModel } from '../model/loadNodePoseModel';
 import type { Clip, ReferenceRep, Source } from './clip';
 import {

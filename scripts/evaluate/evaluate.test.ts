@@ -2,10 +2,10 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { analyzeSequence } from '../../src/analysis/analyzeSequence';
-import { getExercise } from '../../src/exercises/catalog';
-import { createSquatSequence } from '../../test/fixtures/demonstrationSequences';
-import { getRow } from '../../test/fixtures/reportRows';
+import { analyzeSequence } from '@/analysis/analyzeSequence';
+import { getExercise } from '@/exercises/catalog';
+import { createSquatSequence } from '@/test/fixtures/demonstrationSequences';
+import { getRow } from '@/test/fixtures/reportMetrics';
 import { createFaultAdder } from './addFault';
 import { formatEvaluation } from './formatEvaluation';
 import { loadManifestClips } from './manifestClips';

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { PoseSequence } from '../../src/pose/poseSequence';
+import type { PoseSequence } from '@/pose/poseSequence';
 import { readKeypointFile } from '../analyze/readKeypointFile';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');

@@ -1,7 +1,7 @@
-import { findAngleMismatch } from '../../src/analysis/cameraAngle';
-import { getExercise } from '../../src/exercises/catalog';
-import { METRICS } from '../../src/exercises/identifiers';
-import { getRowVisibility } from '../../src/exercises/visibility';
+import { findAngleMismatch } from '@/analysis/cameraAngle';
+import { getExercise } from '@/exercises/catalog';
+import { METRICS } from '@/exercises/identifiers';
+import { getRowVisibility } from '@/exercises/visibility';
 import { getFlaggedMetrics, summarizeHits, summarizeMisses, type Clip, type Measure } from './clip';
 
 function hasReps(clip: Clip): boolean {

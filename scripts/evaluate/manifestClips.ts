@@ -2,8 +2,8 @@ import { type } from 'arktype';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { analyzeSequence } from '../../src/analysis/analyzeSequence';
-import { CAMERA_ANGLES, EXERCISE_IDS, METRICS } from '../../src/exercises/identifiers';
+import { analyzeSequence } from '@/analysis/analyzeSequence';
+import { CAMERA_ANGLES, EXERCISE_IDS, METRICS } from '@/exercises/identifiers';
 import { readKeypointFile } from '../analyze/readKeypointFile';
 import { assertReadableFile } from '../video/assertReadableFile';
 import { InputError } from '../video/inputError';

@@ -1,8 +1,8 @@
-import { DEGREES_PER_RADIAN } from '../../src/analysis/geometry';
-import type { MeasuringContext } from '../../src/analysis/measuringContext';
-import type { PoseMeasurementId } from '../../src/exercises/measurements';
-import { clamp } from '../../src/math/clamp';
-import { KEYPOINT_NAMES, type Joints, type Keypoint } from '../../src/pose/poseSequence';
+import type { MeasuringContext } from '@/analysis/measurement/measuringContext';
+import { DEGREES_PER_RADIAN } from '@/analysis/sampling/geometry';
+import type { PoseMeasurementId } from '@/exercises/measurements';
+import { clamp } from '@/math/clamp';
+import { KEYPOINT_NAMES, type Joints, type Keypoint } from '@/pose/poseSequence';
 
 /** Changes `points`, which are in pixels with y up and +x forward, by `amount` of a measurement. */
 type PoseEdit = (points: Joints, amount: number, context: MeasuringContext) => void;

@@ -1,7 +1,7 @@
-import { analyzeSequence } from '../../src/analysis/analyzeSequence';
-import { createLiveAnalyzer, replayLiveCue } from '../../src/analysis/liveAnalyzer';
-import type { SetReport } from '../../src/analysis/setReport';
-import type { PoseSequence } from '../../src/pose/poseSequence';
+import { analyzeSequence } from '@/analysis/analyzeSequence';
+import { createLiveAnalyzer, replayLiveCue } from '@/analysis/live/liveAnalyzer';
+import type { SetReport } from '@/analysis/setReport';
+import type { PoseSequence } from '@/pose/poseSequence';
 import { getFlaggedMetrics, summarizeHits, summarizeMisses, type Clip, type Measure } from './clip';
 import { dropFrames, mirrorSequence, resampleSequence, resizeSequence } from './sequenceTransforms';
 

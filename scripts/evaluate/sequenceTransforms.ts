@@ -1,4 +1,4 @@
-import { findTimeIndex } from '../../src/analysis/lists';
+import { findTimeIndex } from '@/math/arrays';
 import {
   KEYPOINT_NAMES,
   type Joints,
@@ -6,7 +6,7 @@ import {
   type KeypointName,
   type PoseFrame,
   type PoseSequence,
-} from '../../src/pose/poseSequence';
+} from '@/pose/poseSequence';
 
 export function createJoints(getKeypoint: (name: KeypointName) => Keypoint): Joints {
   return Object.fromEntries(KEYPOINT_NAMES.map((name) => [name, getKeypoint(name)])) as Joints;

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { compileModel } from '../../dev/model/compilePoseModel';
-import { INPUT_LENGTH } from '../../src/pose/poseModel';
+import { compileModel } from '@/dev/model/compilePoseModel';
+import { INPUT_LENGTH } from '@/pose/poseModel';
 import { loadNodePoseModel } from './loadNodePoseModel';
 import { buildBundledModel, BUNDLED_MODEL_PATH, ORIGINAL_MODEL_PATH } from './modelFiles';
 import { removeModelOutput } from './removeModelOutput';

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { compilePoseModel } from '../../dev/model/compilePoseModel';
-import type { PoseModel } from '../../src/pose/poseModel';
+import { compilePoseModel } from '@/dev/model/compilePoseModel';
+import type { PoseModel } from '@/pose/poseModel';
 import { loadNodeRuntime } from './loadNodeRuntime';
 import { BUNDLED_MODEL_PATH } from './modelFiles';
 

@@ -1,6 +1,5 @@
-import { writeFileSync } from 'node:fs';
-
 import initializeCanvasKit, { type CanvasKit } from 'canvaskit-wasm';
+import { writeFileSync } from 'node:fs';
 
 const OUTPUT_DIRECTORY = 'assets/images';
 const IMAGE_SIZE = 1024;

@@ -1,7 +1,7 @@
 import { createInterface } from 'node:readline';
 
-import type { PixelFrame } from '../../src/pose/pixelFrame';
-import { SAVED_VIDEO_FRAME_RATE } from '../../src/pose/trackVideo';
+import type { PixelFrame } from '@/pose/pixelFrame';
+import { SAVED_VIDEO_FRAME_RATE } from '@/pose/trackVideo';
 import { createInputArguments, startFfmpegProcess } from './ffmpegProcess';
 import { InputError } from './inputError';
 import type { VideoFile } from './probeVideoFile';

@@ -1,6 +1,6 @@
-import type { FilmingSetup } from '../../src/exercises/identifiers';
-import type { PoseSequence } from '../../src/pose/poseSequence';
-import { trackVideo } from '../../src/pose/trackVideo';
+import type { FilmingSetup } from '@/exercises/identifiers';
+import type { PoseSequence } from '@/pose/poseSequence';
+import { trackVideo } from '@/pose/trackVideo';
 import { loadNodePoseModel } from '../model/loadNodePoseModel';
 import { decodeVideoFile } from './decodeVideoFile';
 import { probeVideoFile } from './probeVideoFile';

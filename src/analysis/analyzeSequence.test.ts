@@ -1,12 +1,12 @@
-import { getFlaggedMetrics } from '../../scripts/evaluate/clip';
-import { mapJoints } from '../../scripts/evaluate/sequenceTransforms';
+import { METRICS } from '@/exercises/identifiers';
+import { getFlaggedMetrics } from '@/scripts/evaluate/clip';
+import { mapJoints } from '@/scripts/evaluate/sequenceTransforms';
 import {
   createExerciseSequence,
   createSquatSequence,
-} from '../../test/fixtures/demonstrationSequences';
-import { getRow } from '../../test/fixtures/reportRows';
-import { createRest, editKeypoints, getStartJoints } from '../../test/fixtures/sequenceEdits';
-import { METRICS } from '../exercises/identifiers';
+} from '@/test/fixtures/demonstrationSequences';
+import { getRow } from '@/test/fixtures/reportMetrics';
+import { createRest, editKeypoints, getStartJoints } from '@/test/fixtures/sequenceEdits';
 import { analyzeSequence } from './analyzeSequence';
 
 const SIDE_SQUAT = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' };

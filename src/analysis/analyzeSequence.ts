@@ -1,28 +1,27 @@
-import { getExercise } from '../exercises/catalog';
-import type { Exercise } from '../exercises/exercise';
-import {
-  METRICS,
-  type CameraAngle,
-  type FilmingSetup,
-  type Metric,
-} from '../exercises/identifiers';
-import { getRowVisibility } from '../exercises/visibility';
-import type { PoseSequence } from '../pose/poseSequence';
-import { detectReps, type RepDetection } from './detectReps';
-import { measureFemurTibiaSample } from './femurTibia';
-import { findMaximum } from './lists';
-import { measurePoseRows, type UnmeasuredRow } from './measureSet';
-import { createMeasuringContext } from './measuringContext';
+import { getExercise } from '@/exercises/catalog';
+import type { Exercise } from '@/exercises/exercise';
+import { METRICS, type CameraAngle, type FilmingSetup, type Metric } from '@/exercises/identifiers';
+import { getRowVisibility } from '@/exercises/visibility';
+import { findMaximum } from '@/math/arrays';
+import type { PoseSequence } from '@/pose/poseSequence';
 import {
   createEmptyResult,
   createNotVisibleResult,
   createPoseResult,
   createUntrackedResult,
-} from './metricResults';
-import { sampleSequence } from './poseSampler';
-import { rankReps, type Ranking } from './ranking';
+} from './comparison/metricResults';
+import { rankReps, type Ranking } from './comparison/ranking';
+import {
+  createConsistencyResult,
+  createTempoResult,
+  measureTempoRow,
+} from './comparison/signalResults';
+import { measureFemurTibiaSample } from './measurement/femurTibia';
+import { measurePoseRows, type UnmeasuredRow } from './measurement/measureSet';
+import { createMeasuringContext } from './measurement/measuringContext';
+import { sampleSequence } from './sampling/poseSampler';
+import { detectReps, type RepDetection } from './segmentation/detectReps';
 import type { FailureReason, MetricResult, SetReport } from './setReport';
-import { createConsistencyResult, createTempoResult, measureTempoRow } from './signalResults';
 
 export interface AnalysisOptions extends FilmingSetup {
   /** The lifter's mean ratio, once getUsableFemurTibiaRatio gives one. */

@@ -1,13 +1,13 @@
-import { createDemonstrationSet } from '../../dev/figure/demonstrationSet';
-import { projectSet } from '../../dev/figure/projectSet';
-import { measureSkeleton } from '../../dev/figure/trueMeasurements';
-import { mirrorSequence } from '../../scripts/evaluate/sequenceTransforms';
-import { createSquatSequence } from '../../test/fixtures/demonstrationSequences';
-import { getRow } from '../../test/fixtures/reportRows';
-import { addJitter } from '../../test/fixtures/sequenceEdits';
+import { createDemonstrationSet } from '@/dev/figure/demonstrationSet';
+import { projectSet } from '@/dev/figure/projectSet';
+import { measureSkeleton } from '@/dev/figure/trueMeasurements';
+import { mirrorSequence } from '@/scripts/evaluate/sequenceTransforms';
+import { createSquatSequence } from '@/test/fixtures/demonstrationSequences';
+import { getRow } from '@/test/fixtures/reportMetrics';
+import { addJitter } from '@/test/fixtures/sequenceEdits';
 import { analyzeSequence } from './analyzeSequence';
 import { createBodyTrack, getPoseAt, toFramePosition } from './bodyTrack';
-import { computeLeanDeg } from './geometry';
+import { computeLeanDeg } from './sampling/geometry';
 
 test.each(['side', 'oblique'])(
   'the pose at repTimesMs has the reported lean from %s',

@@ -1,17 +1,17 @@
-import { getExercise } from '../exercises/catalog';
-import type { FilmingSetup } from '../exercises/identifiers';
-import type { FrameSize, PoseSequence } from '../pose/poseSequence';
-import type { BodyPose, Point } from './bodyPose';
+import { getExercise } from '@/exercises/catalog';
+import type { FilmingSetup } from '@/exercises/identifiers';
+import { findTimeIndex, getItem, sliceSpan } from '@/math/arrays';
+import type { FrameSize, PoseSequence } from '@/pose/poseSequence';
 import {
   computeSegmentLengths,
   createBodyView,
   resolvePose,
   type BodyView,
   type SegmentLengths,
-} from './bodyView';
-import { interpolatePose } from './geometry';
-import { findTimeIndex, getItem, sliceSpan } from './lists';
-import { sampleSequence } from './poseSampler';
+} from './measurement/bodyView';
+import type { BodyPose, Point } from './sampling/bodyPose';
+import { interpolatePose } from './sampling/geometry';
+import { sampleSequence } from './sampling/poseSampler';
 import type { Rep } from './setReport';
 
 /** The poses that a set's report was measured on, for drawing. */

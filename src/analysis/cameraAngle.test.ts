@@ -1,9 +1,9 @@
-import { mapJoints } from '../../scripts/evaluate/sequenceTransforms';
+import { mapJoints } from '@/scripts/evaluate/sequenceTransforms';
 import {
   createExerciseSequence,
   createSquatSequence,
-} from '../../test/fixtures/demonstrationSequences';
-import { createRest, joinSequences } from '../../test/fixtures/sequenceEdits';
+} from '@/test/fixtures/demonstrationSequences';
+import { createRest, joinSequences } from '@/test/fixtures/sequenceEdits';
 import { detectCameraAngle, findAngleMismatch } from './cameraAngle';
 
 const exerciseId = 'bodyweight-squat';

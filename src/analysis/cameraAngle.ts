@@ -1,8 +1,8 @@
-import { getExercise } from '../exercises/catalog';
-import type { CameraAngle, ExerciseId, FilmingSetup } from '../exercises/identifiers';
-import type { PoseSequence } from '../pose/poseSequence';
-import { detectReps } from './detectReps';
-import { computeMedianYawDeg, sampleSequence } from './poseSampler';
+import { getExercise } from '@/exercises/catalog';
+import type { CameraAngle, ExerciseId, FilmingSetup } from '@/exercises/identifiers';
+import type { PoseSequence } from '@/pose/poseSequence';
+import { computeMedianYawDeg, sampleSequence } from './sampling/poseSampler';
+import { detectReps } from './segmentation/detectReps';
 
 interface ViewEstimate {
   /** 0° from the front or the back, and 90° from the side. */

@@ -1,16 +1,16 @@
-import { getFlaggedMetrics } from '../../scripts/evaluate/clip';
+import { EXERCISES, getExercise } from '@/exercises/catalog';
+import { getRowCue } from '@/exercises/labels';
+import { getFlaggedMetrics } from '@/scripts/evaluate/clip';
 import {
   createCleanCase,
   FAULT_CASES,
   FAULT_REP_INDEX,
-} from '../../scripts/evaluate/demonstrationCases';
-import { createExerciseSequence } from '../../test/fixtures/demonstrationSequences';
-import { getRow } from '../../test/fixtures/reportRows';
-import { EXERCISES, getExercise } from '../exercises/catalog';
-import { getRowCue } from '../exercises/labels';
+} from '@/scripts/evaluate/demonstrationCases';
+import { createExerciseSequence } from '@/test/fixtures/demonstrationSequences';
+import { getRow } from '@/test/fixtures/reportMetrics';
 import { analyzeSequence } from './analyzeSequence';
 import { findAngleMismatch } from './cameraAngle';
-import { replayLiveCue } from './liveAnalyzer';
+import { replayLiveCue } from './live/liveAnalyzer';
 
 const REP_COUNT = 4;
 const CLEAN_CASES = EXERCISES.flatMap((exercise) =>

@@ -1,5 +1,5 @@
-import { createSquatSequence } from '../../test/fixtures/demonstrationSequences';
-import { editKeypoints, getStartJoints } from '../../test/fixtures/sequenceEdits';
+import { createSquatSequence } from '@/test/fixtures/demonstrationSequences';
+import { editKeypoints, getStartJoints } from '@/test/fixtures/sequenceEdits';
 import { checkFraming } from './framing';
 
 const SIDE_SQUAT = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' };

@@ -1,9 +1,9 @@
-import { getExercise } from '../exercises/catalog';
-import type { FilmingSetup } from '../exercises/identifiers';
-import { BODY_PART_LABELS } from '../exercises/labels';
-import type { BodyPart } from '../exercises/measurements';
-import { getRequiredBodyParts } from '../exercises/visibility';
-import type { Joints, Keypoint, KeypointName } from '../pose/poseSequence';
+import { getExercise } from '@/exercises/catalog';
+import type { FilmingSetup } from '@/exercises/identifiers';
+import { BODY_PART_LABELS } from '@/exercises/labels';
+import type { BodyPart } from '@/exercises/measurements';
+import { getRequiredBodyParts } from '@/exercises/visibility';
+import type { Joints, Keypoint, KeypointName } from '@/pose/poseSequence';
 
 export type Framing =
   | { state: 'inFrame' }

@@ -1,22 +1,22 @@
 import * as fc from 'fast-check';
 
-import { getFlaggedMetrics } from '../../scripts/evaluate/clip';
-import { FAULT_CASES, FAULT_REP_INDEX } from '../../scripts/evaluate/demonstrationCases';
+import { EXERCISE_IDS } from '@/exercises/identifiers';
+import { getFlaggedMetrics } from '@/scripts/evaluate/clip';
+import { FAULT_CASES, FAULT_REP_INDEX } from '@/scripts/evaluate/demonstrationCases';
 import {
   createJoints,
   dropFrames,
   mirrorSequence,
   resizeSequence,
-} from '../../scripts/evaluate/sequenceTransforms';
+} from '@/scripts/evaluate/sequenceTransforms';
 import {
   createExerciseSequence,
   createSquatSequence,
-} from '../../test/fixtures/demonstrationSequences';
-import { getRow } from '../../test/fixtures/reportRows';
-import { addJitter } from '../../test/fixtures/sequenceEdits';
-import { EXERCISE_IDS } from '../exercises/identifiers';
+} from '@/test/fixtures/demonstrationSequences';
+import { getRow } from '@/test/fixtures/reportMetrics';
+import { addJitter } from '@/test/fixtures/sequenceEdits';
 import { analyzeSequence } from './analyzeSequence';
-import { replayLiveCue } from './liveAnalyzer';
+import { replayLiveCue } from './live/liveAnalyzer';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 15, endOnFailure: true };
 const faultCase = fc.constantFrom(...FAULT_CASES);

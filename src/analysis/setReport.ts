@@ -1,5 +1,5 @@
-import type { CameraAngle, Metric } from '../exercises/identifiers';
-import type { MeasurementId, MeasurementUnit } from '../exercises/measurements';
+import type { CameraAngle, Metric } from '@/exercises/identifiers';
+import type { MeasurementId, MeasurementUnit } from '@/exercises/measurements';
 
 export type MetricState = 'ok' | 'flagged' | 'notVisible' | 'notApplicable' | 'notCompared';
 export type MetricUnit = MeasurementUnit;

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../ui/components/NotFoundScreen';
+export { NotFoundScreen as default } from '@/ui/feedback/NotFoundScreen';

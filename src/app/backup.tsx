@@ -1,1 +1,1 @@
-export { BackupScreen as default } from '../features/settings/backup/BackupScreen';
+export { BackupScreen as default } from '@/features/settings/backup/BackupScreen';

@@ -1,1 +1,1 @@
-export { CameraScreen as default } from '../features/recording/CameraScreen';
+export { CameraScreen as default } from '@/features/recording/CameraScreen';

@@ -1,1 +1,1 @@
-export { SetEntryScreen as default } from '../features/session/setEntry/SetEntryScreen';
+export { SetEntryScreen as default } from '@/features/session/setEntry/SetEntryScreen';

@@ -1,1 +1,1 @@
-export { StorageScreen as default } from '../features/settings/storage/StorageScreen';
+export { StorageScreen as default } from '@/features/settings/storage/StorageScreen';

@@ -3,8 +3,8 @@ import { schemaMigrations, unsafeExecuteSql } from '@nozbe/watermelondb/Schema/m
 import Sqlite from 'better-sqlite3';
 import fs from 'node:fs';
 
-import { createTestServices } from '../../test/support/createTestServices';
-import { logSet } from '../../test/support/setFixtures';
+import { createTestServices } from '@/test/support/createTestServices';
+import { logSet } from '@/test/support/setFixtures';
 import { createDatabase } from './createDatabase';
 import { createSqliteAdapter } from './createSqliteAdapter';
 import { analysisUsageTable, setsTable } from './tables';

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
-import { createSquatSequence } from '../../test/fixtures/demonstrationSequences';
-import { analyzeSequence } from '../analysis/analyzeSequence';
-import { KEYPOINT_NAMES } from '../pose/poseSequence';
+import { analyzeSequence } from '@/analysis/analyzeSequence';
+import { KEYPOINT_NAMES } from '@/pose/poseSequence';
+import { createSquatSequence } from '@/test/fixtures/demonstrationSequences';
 import { decodeKeypoints, encodeKeypoints } from './keypointRecord';
 
 const createRange = (min, max) => fc.double({ min, max, noNaN: true });

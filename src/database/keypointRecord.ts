@@ -5,7 +5,7 @@ import {
   type Joints,
   type PoseFrame,
   type PoseSequence,
-} from '../pose/poseSequence';
+} from '@/pose/poseSequence';
 
 /*
  * A record is the text "<version>;<width>;<height>;<digits>". The digits are base-64 VLQ integers,

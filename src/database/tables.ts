@@ -1,10 +1,10 @@
-import type { CueReference } from '../analysis/cueReference';
-import type { SetReport } from '../analysis/setReport';
-import type { Draft } from '../domain/draft';
-import type { FormIssue } from '../domain/formIssue';
-import type { Session } from '../domain/session';
-import type { WeekTally } from '../domain/streak';
-import type { WorkoutSet } from '../domain/workoutSet';
+import type { CueReference } from '@/analysis/live/cueReference';
+import type { SetReport } from '@/analysis/setReport';
+import type { Draft } from '@/domain/draft';
+import type { FormIssue } from '@/domain/formIssue';
+import type { Session } from '@/domain/session';
+import type { WeekTally } from '@/domain/streak';
+import type { WorkoutSet } from '@/domain/workoutSet';
 
 export interface Entity {
   id: string;

@@ -10,12 +10,12 @@ import {
   getFinishedPurchaseIds,
   nativeStore,
   resetNativeStore,
-} from '../../test/device/nativeStore';
-import { silenceWarnings, testOn } from '../../test/device/platformTests';
+} from '@/test/device/nativeStore';
+import { silenceWarnings, testOn } from '@/test/device/platformTests';
 import { createBillingService } from './createBillingService';
 
 jest.mock('expo-iap/build/ExpoIapModule', () => {
-  const mock = jest.requireActual('../../test/device/nativeStore');
+  const mock = jest.requireActual('@/test/device/nativeStore');
   return { __esModule: true, default: mock.nativeStore, getNativeModule: () => mock.nativeStore };
 });
 

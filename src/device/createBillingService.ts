@@ -16,7 +16,7 @@ import type {
   PurchaseResult,
   RestoreResult,
   StoreEntitlement,
-} from '../services/billing';
+} from '@/services/billing';
 import { logFailure } from './logFailure';
 
 /** The subscription's id in App Store Connect and in Play Console. */

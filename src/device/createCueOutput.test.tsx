@@ -2,7 +2,7 @@ import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { impactAsync, selectionAsync } from 'expo-haptics';
 import { getAvailableVoicesAsync, speak } from 'expo-speech';
 
-import { flushPromises, silenceWarnings, testOn } from '../../test/device/platformTests';
+import { flushPromises, silenceWarnings, testOn } from '@/test/device/platformTests';
 import { createCueOutput } from './createCueOutput';
 import { haptics } from './haptics';
 

@@ -3,12 +3,12 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { getAvailableVoicesAsync, speak, stop } from 'expo-speech';
 import { Platform } from 'react-native';
 
-import countdownTick from '../../assets/sounds/countdown_tick.wav';
-import inFrame from '../../assets/sounds/in_frame.wav';
-import silence from '../../assets/sounds/silence.wav';
-import start from '../../assets/sounds/start.wav';
-import stopSound from '../../assets/sounds/stop.wav';
-import type { CueOutput } from '../services/feedback';
+import countdownTick from '@/assets/sounds/countdown_tick.wav';
+import inFrame from '@/assets/sounds/in_frame.wav';
+import silence from '@/assets/sounds/silence.wav';
+import start from '@/assets/sounds/start.wav';
+import stopSound from '@/assets/sounds/stop.wav';
+import type { CueOutput } from '@/services/feedback';
 import { logFailure } from './logFailure';
 
 const SOUND_ASSET_IDS = { inFrame, countdownTick, start, stop: stopSound, silence };

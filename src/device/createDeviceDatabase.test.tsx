@@ -3,7 +3,7 @@ import SQLite from 'better-sqlite3';
 import { Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import { clearMockFiles, writeMockFile } from '../../test/device/mockFiles';
+import { clearMockFiles, writeMockFile } from '@/test/device/mockFiles';
 import { createDeviceDatabase } from './createDeviceDatabase';
 
 // The mock file system is not SQLite's, so the adapter only records that it was reached.

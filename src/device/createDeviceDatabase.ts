@@ -1,8 +1,8 @@
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import { createDatabase, type Database } from '../database/createDatabase';
-import { createSqliteAdapter } from '../database/createSqliteAdapter';
+import { createDatabase, type Database } from '@/database/createDatabase';
+import { createSqliteAdapter } from '@/database/createSqliteAdapter';
 import { getFilePath, readFileChunk } from './files';
 
 const FILE_NAME = 'formline.db';

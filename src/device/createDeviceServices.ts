@@ -1,4 +1,4 @@
-import type { Services } from '../services/services';
+import type { Services } from '@/services/services';
 import { cacheResult } from './cacheResult';
 import { cameraService } from './camera/cameraService';
 import { createBillingService } from './createBillingService';

@@ -2,7 +2,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Orientation, OrientationLock } from 'expo-screen-orientation';
 import { Platform } from 'react-native';
 
-import { flushPromises } from '../../test/device/platformTests';
+import { flushPromises } from '@/test/device/platformTests';
 import { createDisplay } from './createDisplay';
 
 const mockLocks = [];

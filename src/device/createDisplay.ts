@@ -7,7 +7,7 @@ import {
 } from 'expo-screen-orientation';
 import { PixelRatio } from 'react-native';
 
-import type { Display } from '../services/system';
+import type { Display } from '@/services/system';
 import { createTaskQueue } from './createTaskQueue';
 import { logFailure } from './logFailure';
 

@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, FileMode } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { FileExchange, SharedFile } from '../services/fileExchange';
+import type { FileExchange, SharedFile } from '@/services/fileExchange';
 import { deleteIfExists, getShareDirectory, readFileChunk } from './files';
 
 async function writeFile(file: File, writeContent: SharedFile['writeContent']): Promise<void> {

@@ -3,7 +3,7 @@ import { File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 
-import { clearMockFiles, writeMockFile } from '../../test/device/mockFiles';
+import { clearMockFiles, writeMockFile } from '@/test/device/mockFiles';
 import { fileExchange } from './fileExchange';
 import { deleteTemporaryFiles, getFilePath, getShareDirectory } from './files';
 import { videoPicker } from './video/videoPicker';

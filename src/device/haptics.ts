@@ -1,6 +1,6 @@
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 
-import type { Haptics } from '../services/feedback';
+import type { Haptics } from '@/services/feedback';
 import { logFailure } from './logFailure';
 
 export const haptics: Haptics = {

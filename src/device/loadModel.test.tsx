@@ -1,17 +1,17 @@
 import { Platform } from 'react-native';
 import { loadTensorflowModel } from 'react-native-fast-tflite';
 
-import { createMockInterpreter, MODEL_URL } from '../../test/device/nativeModel';
-import { silenceWarnings } from '../../test/device/platformTests';
-import { INPUT_LENGTH } from '../pose/poseModel';
+import { INPUT_LENGTH } from '@/pose/poseModel';
+import { createMockInterpreter, MODEL_URL } from '@/test/device/nativeModel';
+import { silenceWarnings } from '@/test/device/platformTests';
 import { cacheResult } from './cacheResult';
 import { loadLiveInterpreter, loadPoseModel } from './loadModel';
 
 jest.mock(
   'react-native-fast-tflite',
-  () => jest.requireActual('../../test/device/nativeModel').fastTflite,
+  () => jest.requireActual('@/test/device/nativeModel').fastTflite,
 );
-jest.mock('expo-asset', () => jest.requireActual('../../test/device/nativeModel').expoAsset);
+jest.mock('expo-asset', () => jest.requireActual('@/test/device/nativeModel').expoAsset);
 
 beforeEach(silenceWarnings);
 

@@ -6,13 +6,13 @@ import {
   type TfliteModel,
 } from 'react-native-fast-tflite';
 
-import modelAssetId from '../../assets/models/pose_landmark_full.tflite';
+import modelAssetId from '@/assets/models/pose_landmark_full.tflite';
 import {
   INPUT_LENGTH,
   type PoseModel,
   type PoseModelOutputs,
   toPoseModelOutputs,
-} from '../pose/poseModel';
+} from '@/pose/poseModel';
 import { createTaskQueue } from './createTaskQueue';
 import { logFailure } from './logFailure';
 

@@ -1,4 +1,4 @@
-import type { FilmingSetup } from '../exercises/identifiers';
+import type { FilmingSetup } from '@/exercises/identifiers';
 
 export const MAX_VIDEO_DURATION_MS = 5 * 60 * 1000;
 

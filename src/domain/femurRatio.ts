@@ -1,4 +1,4 @@
-import { getUsableFemurTibiaRatio } from '../analysis/femurTibia';
+import { getUsableFemurTibiaRatio } from '@/analysis/measurement/femurTibia';
 
 export interface FemurRatio {
   sampleCount: number;

@@ -1,4 +1,4 @@
-import type { ExerciseId, Metric } from '../exercises/identifiers';
+import type { ExerciseId, Metric } from '@/exercises/identifiers';
 import type { WorkoutSet } from './workoutSet';
 
 export const RESOLVING_SET_COUNT = 3;

@@ -1,5 +1,5 @@
-import type { MetricState, MetricUnit } from '../analysis/setReport';
-import { METRICS, type Metric } from '../exercises/identifiers';
+import type { MetricState, MetricUnit } from '@/analysis/setReport';
+import { METRICS, type Metric } from '@/exercises/identifiers';
 import type { LocalDate } from './localDate';
 import type { SetValues } from './setEntry';
 import { toKilograms } from './weight';

@@ -1,4 +1,4 @@
-import type { PoseSequence } from '../pose/poseSequence';
+import type { PoseSequence } from '@/pose/poseSequence';
 
 /** Below this rate the turnaround of a quick rep can fall between two frames. */
 const MIN_FRAMES_PER_SECOND = 10;

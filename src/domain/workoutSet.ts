@@ -1,5 +1,5 @@
-import type { FailureReason, MetricResult, SetReport } from '../analysis/setReport';
-import type { CameraAngle, ExerciseId } from '../exercises/identifiers';
+import type { FailureReason, MetricResult, SetReport } from '@/analysis/setReport';
+import type { CameraAngle, ExerciseId } from '@/exercises/identifiers';
 import type { LocalDate } from './localDate';
 import type { SetValues } from './setEntry';
 

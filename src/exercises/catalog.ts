@@ -1,16 +1,16 @@
-import { DIPS, PUSH_UP } from './definitions/bodyweightPresses';
-import { HALF_DEADLIFT } from './definitions/hinges';
+import type { Exercise } from './exercise';
+import { EXERCISE_IDS, type ExerciseId } from './identifiers';
+import { DIPS, PUSH_UP } from './profiles/bodyweightPresses';
+import { HALF_DEADLIFT } from './profiles/hinges';
 import {
   BARBELL_BENCH_PRESS,
   DUMBBELL_BENCH_PRESS,
   INCLINE_DUMBBELL_PRESS,
-} from './definitions/lyingPresses';
-import { SEATED_CABLE_ROW, SINGLE_ARM_ROW } from './definitions/rows';
-import { LATERAL_RAISE, SEATED_DUMBBELL_SHOULDER_PRESS } from './definitions/shoulderLifts';
-import { BACK_SQUAT, BODYWEIGHT_SQUAT, BULGARIAN_SPLIT_SQUAT } from './definitions/squats';
-import { LAT_PULLDOWN, PULL_UP } from './definitions/verticalPulls';
-import type { Exercise } from './exercise';
-import { EXERCISE_IDS, type ExerciseId } from './identifiers';
+} from './profiles/lyingPresses';
+import { SEATED_CABLE_ROW, SINGLE_ARM_ROW } from './profiles/rows';
+import { LATERAL_RAISE, SEATED_DUMBBELL_SHOULDER_PRESS } from './profiles/shoulderLifts';
+import { BACK_SQUAT, BODYWEIGHT_SQUAT, BULGARIAN_SPLIT_SQUAT } from './profiles/squats';
+import { LAT_PULLDOWN, PULL_UP } from './profiles/verticalPulls';
 
 const EXERCISES_BY_ID: Record<ExerciseId, Exercise> = {
   'bodyweight-squat': BODYWEIGHT_SQUAT,

@@ -1,5 +1,5 @@
-import { getExercise } from '../exercises/catalog';
-import type { ExerciseId } from '../exercises/identifiers';
+import { getExercise } from '@/exercises/catalog';
+import type { ExerciseId } from '@/exercises/identifiers';
 
 import { getRepVariant, sampleVariantPoses, type RepVariant } from './faults';
 import {

@@ -1,4 +1,4 @@
-import type { Metric } from '../exercises/identifiers';
+import type { Metric } from '@/exercises/identifiers';
 
 /** A row that a single rep can deviate in. */
 type RepMetric = Exclude<Metric, 'consistency'>;

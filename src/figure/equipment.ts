@@ -1,6 +1,6 @@
 'worklet';
 
-import { createVector, type Vector3 } from './vector';
+import { createVector, type Vector3 } from '@/math/vector';
 
 export interface Rod {
   type: 'rod';

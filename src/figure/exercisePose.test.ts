@@ -1,11 +1,11 @@
-import { measureSkeleton } from '../../dev/figure/trueMeasurements';
-import { EXERCISES } from '../exercises/catalog';
+import { measureSkeleton } from '@/dev/figure/trueMeasurements';
+import { EXERCISES } from '@/exercises/catalog';
+import { cross, getLength, getMidpoint, subtract } from '@/math/vector';
 import { BENCH_HEIGHT } from './equipment';
 import { getExercisePose } from './exercisePose';
 import { getFaultDeviation } from './faults';
 import { DEMONSTRATION_REP_MS, getRepMoment, getRepTiming } from './repTiming';
 import { BONE_LENGTHS, SIDES, TOE_OFFSET, ANKLE_HEIGHT } from './skeleton';
-import { cross, getLength, getMidpoint, subtract } from './vector';
 
 const FRAME_MS = 50;
 const MILLIMETER = 0.001;

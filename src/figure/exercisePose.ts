@@ -1,6 +1,7 @@
 'worklet';
 
-import type { ExerciseId } from '../exercises/identifiers';
+import type { ExerciseId } from '@/exercises/identifiers';
+import { createVector } from '@/math/vector';
 import type { Deviation } from './deviation';
 import { assembleSkeleton, createTorso, mapSides } from './kinematics';
 import { getDipsPose, getPushUpPose } from './motions/bodyweightPress';
@@ -17,7 +18,6 @@ import { getLateralRaisePose, getShoulderPressPose } from './motions/shoulderLif
 import { getBackSquatPose, getBodyweightSquatPose, getSplitSquatPose } from './motions/squat';
 import { getLatPulldownPose, getPullUpPose } from './motions/verticalPull';
 import type { FigurePose } from './skeleton';
-import { createVector } from './vector';
 
 const MOTIONS: Record<ExerciseId, Motion> = {
   'bodyweight-squat': getBodyweightSquatPose,

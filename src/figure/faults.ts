@@ -1,7 +1,7 @@
-import { getExercise } from '../exercises/catalog';
-import type { Exercise, Fault, Phase, RowDefinition } from '../exercises/exercise';
-import type { ExerciseId, Metric } from '../exercises/identifiers';
-import type { PoseMeasurementId } from '../exercises/measurements';
+import { getExercise } from '@/exercises/catalog';
+import type { Exercise, Fault, Phase, RowDefinition } from '@/exercises/exercise';
+import type { ExerciseId, Metric } from '@/exercises/identifiers';
+import type { PoseMeasurementId } from '@/exercises/measurements';
 import type { Deviation } from './deviation';
 import { sampleRepPoses } from './exercisePose';
 import type { BodyPart, FigurePose } from './skeleton';

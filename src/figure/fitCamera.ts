@@ -1,10 +1,10 @@
 'worklet';
 
-import { KEYPOINT_NAMES } from '../pose/poseSequence';
+import { addScaled, createVector, X_AXIS, Y_AXIS, type Vector3 } from '@/math/vector';
+import { KEYPOINT_NAMES } from '@/pose/poseSequence';
 import { DUMBBELL_HEAD, PLATE, type Equipment } from './equipment';
 import { createViewTransform, type FigureCamera, type FigureView } from './projection';
 import type { FigurePose } from './skeleton';
-import { addScaled, createVector, X_AXIS, Y_AXIS, type Vector3 } from './vector';
 
 export interface FigureBox {
   width: number;

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
+import { createVector, getLength, subtract, Z_AXIS } from '@/math/vector';
 import { solveTwoBone } from './kinematics';
-import { createVector, getLength, subtract, Z_AXIS } from './vector';
 
 const ORIGIN = createVector(0, 0, 0);
 

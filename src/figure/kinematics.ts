@@ -1,6 +1,18 @@
 'worklet';
 
-import { clamp } from '../math/clamp';
+import { cosDeg, sinDeg } from '@/math/angles';
+import { clamp } from '@/math/clamp';
+import {
+  add,
+  addScaled,
+  createVector,
+  getDirection,
+  getLength,
+  orthonormalize,
+  subtract,
+  X_AXIS,
+  type Vector3,
+} from '@/math/vector';
 import {
   ANKLE_HEIGHT,
   BONE_LENGTHS,
@@ -13,19 +25,6 @@ import {
   type Side,
   type Skeleton,
 } from './skeleton';
-import {
-  add,
-  addScaled,
-  cosDeg,
-  createVector,
-  getDirection,
-  getLength,
-  orthonormalize,
-  sinDeg,
-  subtract,
-  X_AXIS,
-  type Vector3,
-} from './vector';
 
 interface TorsoOptions {
   pelvis: Vector3;

@@ -1,6 +1,7 @@
 'worklet';
 
-import { cosDeg, sinDeg, type Vector3 } from './vector';
+import { cosDeg, sinDeg } from '@/math/angles';
+import type { Vector3 } from '@/math/vector';
 
 /** Orthographic. Yaw 0 looks at the figure's front and 90 at its right side; pitch looks down. */
 export interface FigureView {

@@ -1,7 +1,7 @@
 'worklet';
 
-import type { Exercise } from '../exercises/exercise';
-import { clamp } from '../math/clamp';
+import type { Exercise } from '@/exercises/exercise';
+import { clamp } from '@/math/clamp';
 import { solveMonotonic, type RepMoment } from './motions/motion';
 
 export interface RepTiming {

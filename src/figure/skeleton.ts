@@ -1,6 +1,6 @@
-import type { KeypointName } from '../pose/poseSequence';
+import type { Vector3 } from '@/math/vector';
+import type { KeypointName } from '@/pose/poseSequence';
 import type { Equipment } from './equipment';
-import type { Vector3 } from './vector';
 
 /** Joint positions in meters: +x is the figure's left, +y up and +z forward. The floor is y = 0. */
 export type Skeleton = Record<KeypointName, Vector3>;

@@ -1,4 +1,4 @@
-import { EXERCISES } from '../exercises/catalog';
+import { EXERCISES } from '@/exercises/catalog';
 import { getExercisePose } from './exercisePose';
 import { createViewTransform } from './projection';
 import { getCameraView } from './views';

@@ -1,5 +1,5 @@
-import { getExercise } from '../exercises/catalog';
-import type { CameraAngle, ExerciseId } from '../exercises/identifiers';
+import { getExercise } from '@/exercises/catalog';
+import type { CameraAngle, ExerciseId } from '@/exercises/identifiers';
 import type { FigureView } from './projection';
 
 /** The yaw and the rep progress that show an exercise best in one picture. */

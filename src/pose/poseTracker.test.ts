@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 
-import { loadNodePoseModel } from '../../scripts/model/loadNodePoseModel';
-import { computeMidpointError, renderFrames } from '../../test/fixtures/renderedFrames';
-import { isolateWorklet } from '../../test/support/isolateWorklet';
+import { loadNodePoseModel } from '@/scripts/model/loadNodePoseModel';
+import { computeMidpointError, renderFrames } from '@/test/fixtures/renderedFrames';
+import { isolateWorklet } from '@/test/support/isolateWorklet';
 import { createPoseTracker, trackFrame, trackFrameSync } from './poseTracker';
 
 const SQUAT = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' };

@@ -1,4 +1,4 @@
-import type { FilmingSetup } from '../exercises/identifiers';
+import type { FilmingSetup } from '@/exercises/identifiers';
 import { decodePose } from './decodePose';
 import type { PixelFrame } from './pixelFrame';
 import { INPUT_LENGTH, type PoseModel, type PoseModelOutputs } from './poseModel';

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { loadNodePoseModel } from '../../scripts/model/loadNodePoseModel';
-import { renderFrames } from '../../test/fixtures/renderedFrames';
+import { loadNodePoseModel } from '@/scripts/model/loadNodePoseModel';
+import { renderFrames } from '@/test/fixtures/renderedFrames';
 import { planVideoSampling, trackVideo } from './trackVideo';
 
 const PUSH_UP = { exerciseId: 'push-up', cameraAngle: 'side' };

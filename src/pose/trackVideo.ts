@@ -1,4 +1,4 @@
-import type { FilmingSetup } from '../exercises/identifiers';
+import type { FilmingSetup } from '@/exercises/identifiers';
 import { MAX_FRAME_SIZE, type PixelFrame } from './pixelFrame';
 import type { PoseModel } from './poseModel';
 import type { PoseSequence } from './poseSequence';

@@ -1,9 +1,9 @@
-import type { FilmingSetup } from '../exercises/identifiers';
+import type { FilmingSetup } from '@/exercises/identifiers';
+import { isSameBody, rankBody } from './compareBodies';
 import type { PoseEstimate } from './decodePose';
 import { extendTrack, isAtAnchor, type LifterTrack, startTrack } from './lifterTrack';
 import type { PixelFrame } from './pixelFrame';
 import type { FrameSize, PoseFrame } from './poseSequence';
-import { isSameBody, rankBody } from './compareBodies';
 import type { Region } from './region';
 import { listSeedRegions, refineSearch, type Search, startSearch } from './search';
 import { getTrackingPlan, type TrackingPlan } from './trackingPlan';

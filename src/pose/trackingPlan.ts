@@ -1,6 +1,6 @@
-import { getExercise } from '../exercises/catalog';
-import type { Posture } from '../exercises/exercise';
-import type { CameraAngle, FilmingSetup } from '../exercises/identifiers';
+import { getExercise } from '@/exercises/catalog';
+import type { Posture } from '@/exercises/exercise';
+import type { CameraAngle, FilmingSetup } from '@/exercises/identifiers';
 
 /** A tilt is the angle between vertical and the line from the hips to the head, in the picture. */
 interface Orientation {

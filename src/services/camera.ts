@@ -1,7 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 
-import type { FilmingSetup } from '../exercises/identifiers';
-import type { FrameSize, PoseFrame } from '../pose/poseSequence';
+import type { FilmingSetup } from '@/exercises/identifiers';
+import type { FrameSize, PoseFrame } from '@/pose/poseSequence';
 
 export type CameraPermission = 'undetermined' | 'granted' | 'denied';
 export type CameraFacing = 'back' | 'front';

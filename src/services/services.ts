@@ -1,5 +1,5 @@
-import type { Database } from '../database/createDatabase';
-import type { PoseModel } from '../pose/poseModel';
+import type { Database } from '@/database/createDatabase';
+import type { PoseModel } from '@/pose/poseModel';
 import type { BillingService } from './billing';
 import type { CameraService } from './camera';
 import type { CueOutput, Haptics } from './feedback';

@@ -1,4 +1,4 @@
-import type { PixelFrame } from '../pose/pixelFrame';
+import type { PixelFrame } from '@/pose/pixelFrame';
 
 export interface StoredVideo {
   fileName: string;

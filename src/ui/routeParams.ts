@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { getExercise } from '../exercises/catalog';
-import { EXERCISE_IDS, type CameraAngle, type ExerciseId } from '../exercises/identifiers';
-import { getOfferedAngles } from '../exercises/visibility';
+import { getExercise } from '@/exercises/catalog';
+import { EXERCISE_IDS, type CameraAngle, type ExerciseId } from '@/exercises/identifiers';
+import { getOfferedAngles } from '@/exercises/visibility';
 
 /** Returns null when the exerciseId parameter is absent or unknown, since a link can hold anything. */
 export function useExerciseParam(): ExerciseId | null {

@@ -1,7 +1,7 @@
-import { resetState } from '../database/stateRepository';
-import { TRAINING_TABLES } from '../database/tables';
-import type { Services } from '../services/services';
-import { deleteUnreferencedVideos } from './videoFiles';
+import { resetState } from '@/database/repositories/stateRepository';
+import { TRAINING_TABLES } from '@/database/tables';
+import type { Services } from '@/services/services';
+import { deleteUnreferencedVideos } from './filming/videoFiles';
 
 /** Returns the app to its first run. Pro and the count of analyses used are kept. */
 export async function deleteAllData(services: Services): Promise<void> {

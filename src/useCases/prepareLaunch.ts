@@ -1,6 +1,6 @@
-import { expireSession } from '../database/sessionRepository';
-import type { Services } from '../services/services';
-import { deleteOrphanVideos } from './videoFiles';
+import { expireSession } from '@/database/repositories/sessionRepository';
+import type { Services } from '@/services/services';
+import { deleteOrphanVideos } from './filming/videoFiles';
 
 /**
  * Opens the database and cleans up after the last run. It rejects only when the database will not

@@ -1,9 +1,9 @@
-import { readState, writeState } from '../database/stateRepository';
-import { FIRST_WEEK, updateWeeks } from '../database/weekRepository';
-import { toLocalDate } from '../domain/localDate';
-import { settingsSchema, type Settings } from '../domain/settings';
-import { changeWeeklyTarget } from '../domain/streak';
-import type { Services } from '../services/services';
+import { readState, writeState } from '@/database/repositories/stateRepository';
+import { FIRST_WEEK, updateWeeks } from '@/database/repositories/weekRepository';
+import { toLocalDate } from '@/domain/localDate';
+import { settingsSchema, type Settings } from '@/domain/settings';
+import { changeWeeklyTarget } from '@/domain/streak';
+import type { Services } from '@/services/services';
 
 export function getSettings({ database }: Services): Promise<Settings> {
   return database.read((reader) => readState(reader, 'settings'));

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getLatestSet } from '../../src/useCases/getSetEntryDefaults';
+import { getLatestSet } from '@/useCases/log/getSetEntryDefaults';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createCameraServices } from '../support/createCameraServices';
 import { filmThroughCamera } from '../support/filming';

@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { getSettings } from '../../src/useCases/settings';
+import { getSettings } from '@/useCases/settings';
 import { press, renderApp } from '../support/renderApp';
 
 test('check 1: completing the notice with target 3 shows the empty state and a streak of 0', async () => {

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { finishSession } from '../../src/useCases/sessions';
-import { completeOnboarding } from '../../src/useCases/settings';
-import { getAllowance } from '../../src/useCases/subscription';
+import { finishSession } from '@/useCases/log/sessions';
+import { completeOnboarding } from '@/useCases/settings';
+import { getAllowance } from '@/useCases/subscription/subscription';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createCameraServices } from '../support/createCameraServices';
 import { createTestServices } from '../support/createTestServices';

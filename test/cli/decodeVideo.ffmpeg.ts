@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { decodeVideoFile } from '../../scripts/video/decodeVideoFile';
-import { probeVideoFile } from '../../scripts/video/probeVideoFile';
+import { decodeVideoFile } from '@/scripts/video/decodeVideoFile';
+import { probeVideoFile } from '@/scripts/video/probeVideoFile';
 import { renderFrames } from '../fixtures/renderedFrames';
 import { encodeFrames, runFfmpeg, createTemporaryDirectory } from './support';
 

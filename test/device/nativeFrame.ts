@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import type { PixelFrame } from '../../src/pose/pixelFrame';
+import type { PixelFrame } from '@/pose/pixelFrame';
 
 const isIos = Platform.OS === 'ios';
 

@@ -1,4 +1,4 @@
-import { HEATMAP_SIZE, INPUT_LENGTH, LANDMARK_COUNT } from '../../src/pose/poseModel';
+import { HEATMAP_SIZE, INPUT_LENGTH, LANDMARK_COUNT } from '@/pose/poseModel';
 
 const OUTPUT_LENGTHS = [
   LANDMARK_COUNT * 5,

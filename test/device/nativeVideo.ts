@@ -1,7 +1,6 @@
-import { EventEmitter } from 'node:events';
-
 import { Skia } from '@shopify/react-native-skia';
 import { Paths } from 'expo-file-system';
+import { EventEmitter } from 'node:events';
 
 import { writeMockFile } from './mockFiles';
 

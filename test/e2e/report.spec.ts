@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { FigureSetRequest } from '../../dev/sampleHistory/writeFigureSet';
+import type { FigureSetRequest } from '@/dev/sampleHistory/writeFigureSet';
 import { FILMING_TIMEOUT_MS } from './support/filming';
 import { getButton, getHeading } from './support/locators';
 import { expect, test, type Preview } from './support/preview';

@@ -1,6 +1,6 @@
 import { useEffect, useImperativeHandle } from 'react';
 
-import type { PoseSequence } from '../../src/pose/poseSequence';
+import type { PoseSequence } from '@/pose/poseSequence';
 import type {
   CameraFailure,
   CameraHandle,
@@ -8,8 +8,8 @@ import type {
   CameraService,
   CameraViewProps,
   RecordingResult,
-} from '../../src/services/camera';
-import type { VideoInfo } from '../../src/services/video';
+} from '@/services/camera';
+import type { VideoInfo } from '@/services/video';
 
 type Listeners = Pick<CameraViewProps, 'onReady' | 'onFrame' | 'onFailure'>;
 

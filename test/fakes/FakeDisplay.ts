@@ -1,4 +1,4 @@
-import type { Display } from '../../src/services/system';
+import type { Display } from '@/services/system';
 
 type OrientationMode = Parameters<Display['setOrientationMode']>[0];
 

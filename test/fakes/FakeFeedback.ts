@@ -1,4 +1,4 @@
-import type { CueOutput, Haptics, SetupSound } from '../../src/services/feedback';
+import type { CueOutput, Haptics, SetupSound } from '@/services/feedback';
 
 export class FakeCueOutput implements CueOutput {
   spokenTexts: string[] = [];

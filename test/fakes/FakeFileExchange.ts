@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import type { FileExchange, PickedFile, SharedFile } from '../../src/services/fileExchange';
+import type { FileExchange, PickedFile, SharedFile } from '@/services/fileExchange';
 
 /** Shares into, and picks from, real files. */
 export class FakeFileExchange implements FileExchange {

@@ -2,14 +2,14 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
-import type { PixelFrame } from '../../src/pose/pixelFrame';
+import type { PixelFrame } from '@/pose/pixelFrame';
 import type {
   DecodeRequest,
   PickedVideo,
   VideoDecoder,
   VideoPicker,
   VideoStorage,
-} from '../../src/services/video';
+} from '@/services/video';
 
 /** What a fake video file holds. Null is a file that cannot be played. */
 type FakeVideoContent = { durationMs: number; byteCount?: number } | null;

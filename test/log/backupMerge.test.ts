@@ -1,7 +1,7 @@
-import { restoreBackup } from '../../src/useCases/backup/restoreBackup';
-import { getTrainingSummary } from '../../src/useCases/getTrainingSummary';
-import { getHistoryDay } from '../../src/useCases/history';
-import { completeOnboarding, updateSettings } from '../../src/useCases/settings';
+import { getTrainingSummary } from '@/useCases/log/getTrainingSummary';
+import { getHistoryDay } from '@/useCases/log/history';
+import { completeOnboarding, updateSettings } from '@/useCases/settings';
+import { restoreBackup } from '@/useCases/transfer/restoreBackup';
 import { openBackup, writeBackupFile } from '../support/backupFixtures';
 import { createTestServices } from '../support/createTestServices';
 import { logSet } from '../support/setFixtures';

@@ -1,13 +1,13 @@
 import Sqlite from 'better-sqlite3';
 
-import { analyzeSet } from '../../src/useCases/analyzeSet';
-import { restoreBackup } from '../../src/useCases/backup/restoreBackup';
-import { appendDraftKeypoints, createDraft } from '../../src/useCases/drafts';
-import { getSetDetails, getSetKeypoints } from '../../src/useCases/getSetDetails';
-import { getTrainingSummary } from '../../src/useCases/getTrainingSummary';
-import { getHistoryDay } from '../../src/useCases/history';
-import { prepareLaunch } from '../../src/useCases/prepareLaunch';
-import { saveSet } from '../../src/useCases/sets';
+import { analyzeSet } from '@/useCases/filming/analyzeSet';
+import { appendDraftKeypoints, createDraft } from '@/useCases/filming/drafts';
+import { getSetDetails, getSetKeypoints } from '@/useCases/filming/getSetDetails';
+import { getTrainingSummary } from '@/useCases/log/getTrainingSummary';
+import { getHistoryDay } from '@/useCases/log/history';
+import { saveSet } from '@/useCases/log/sets';
+import { prepareLaunch } from '@/useCases/prepareLaunch';
+import { restoreBackup } from '@/useCases/transfer/restoreBackup';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { openBackup, writeBackupFile } from '../support/backupFixtures';
 import { createTestServices } from '../support/createTestServices';

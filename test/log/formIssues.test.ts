@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import { analyzeSet } from '../../src/useCases/analyzeSet';
-import { getProgressOverview } from '../../src/useCases/progress';
-import { deleteSet } from '../../src/useCases/sets';
-import { purchasePro } from '../../src/useCases/subscription';
+import { analyzeSet } from '@/useCases/filming/analyzeSet';
+import { deleteSet } from '@/useCases/log/sets';
+import { getProgressOverview } from '@/useCases/progress/progress';
+import { purchasePro } from '@/useCases/subscription/subscription';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createTestServices } from '../support/createTestServices';
 import { filmSet } from '../support/setFixtures';

@@ -1,15 +1,15 @@
-import { analyzeSet } from '../../src/useCases/analyzeSet';
-import { deleteAllData } from '../../src/useCases/deleteAllData';
+import { deleteAllData } from '@/useCases/deleteAllData';
+import { analyzeSet } from '@/useCases/filming/analyzeSet';
 import {
   appendDraftKeypoints,
   createDraft,
   discardDraft,
   finishDraft,
   listDrafts,
-} from '../../src/useCases/drafts';
-import { prepareLaunch } from '../../src/useCases/prepareLaunch';
-import { deleteSet, saveSet } from '../../src/useCases/sets';
-import { getAllowance } from '../../src/useCases/subscription';
+} from '@/useCases/filming/drafts';
+import { deleteSet, saveSet } from '@/useCases/log/sets';
+import { prepareLaunch } from '@/useCases/prepareLaunch';
+import { getAllowance } from '@/useCases/subscription/subscription';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createTestServices } from '../support/createTestServices';
 import { readAllRows } from '../support/readAllRows';

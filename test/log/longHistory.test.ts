@@ -1,11 +1,11 @@
 import Sqlite from 'better-sqlite3';
 
-import { LOG_OPERATION_DATE, LOG_OPERATIONS } from '../../scripts/benchmark/logOperations';
-import { writeLongHistory } from '../../scripts/benchmark/writeLongHistory';
-import { toDate } from '../../src/domain/localDate';
-import { countSets } from '../../src/useCases/backup/forEachSession';
-import { restoreBackup } from '../../src/useCases/backup/restoreBackup';
-import { getTrainingSummary } from '../../src/useCases/getTrainingSummary';
+import { toDate } from '@/domain/localDate';
+import { LOG_OPERATION_DATE, LOG_OPERATIONS } from '@/scripts/benchmark/logOperations';
+import { writeLongHistory } from '@/scripts/benchmark/writeLongHistory';
+import { getTrainingSummary } from '@/useCases/log/getTrainingSummary';
+import { countSets } from '@/useCases/transfer/forEachSession';
+import { restoreBackup } from '@/useCases/transfer/restoreBackup';
 import { openBackup, writeBackupFile } from '../support/backupFixtures';
 import { createTestServices } from '../support/createTestServices';
 

@@ -1,12 +1,12 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.js */
 import * as fc from 'fast-check';
 
-import { addLocalDays, getWeekStart, toLocalDate } from '../../src/domain/localDate';
-import { getTrainingSummary } from '../../src/useCases/getTrainingSummary';
-import { finishSession } from '../../src/useCases/sessions';
-import { deleteSet } from '../../src/useCases/sets';
-import { completeOnboarding, updateSettings } from '../../src/useCases/settings';
-import { getAllowance } from '../../src/useCases/subscription';
+import { addLocalDays, getWeekStart, toLocalDate } from '@/domain/localDate';
+import { getTrainingSummary } from '@/useCases/log/getTrainingSummary';
+import { finishSession } from '@/useCases/log/sessions';
+import { deleteSet } from '@/useCases/log/sets';
+import { completeOnboarding, updateSettings } from '@/useCases/settings';
+import { getAllowance } from '@/useCases/subscription/subscription';
 import { createTestServices } from '../support/createTestServices';
 import { logSet, spendAnalyses } from '../support/setFixtures';
 

@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import fs from 'node:fs';
 
-import { toLocalDate } from '../../src/domain/localDate';
-import { listDrafts } from '../../src/useCases/drafts';
-import { getHistoryDay } from '../../src/useCases/history';
-import { getAllowance } from '../../src/useCases/subscription';
+import { toLocalDate } from '@/domain/localDate';
+import { listDrafts } from '@/useCases/filming/drafts';
+import { getHistoryDay } from '@/useCases/log/history';
+import { getAllowance } from '@/useCases/subscription/subscription';
 import { videoPlayers } from '../fakes/FakeExpoVideo';
 import { createExerciseSequence, createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createTestServices } from '../support/createTestServices';

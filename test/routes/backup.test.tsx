@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { countSets } from '../../src/useCases/backup/forEachSession';
+import { countSets } from '@/useCases/transfer/forEachSession';
 import { writeBackupFile } from '../support/backupFixtures';
 import { createTestServices } from '../support/createTestServices';
 import { press, renderApp } from '../support/renderApp';

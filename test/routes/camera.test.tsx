@@ -2,8 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AppState, type AppStateStatus } from 'react-native';
 
-import { createDraft, listDrafts } from '../../src/useCases/drafts';
-import { getSettings } from '../../src/useCases/settings';
+import { createDraft, listDrafts } from '@/useCases/filming/drafts';
+import { getSettings } from '@/useCases/settings';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createCameraServices } from '../support/createCameraServices';
 import { startRecording } from '../support/filming';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { analyzeSet } from '../../src/useCases/analyzeSet';
-import { finishSession } from '../../src/useCases/sessions';
+import { analyzeSet } from '@/useCases/filming/analyzeSet';
+import { finishSession } from '@/useCases/log/sessions';
 import { videoPlayers } from '../fakes/FakeExpoVideo';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createTestServices } from '../support/createTestServices';

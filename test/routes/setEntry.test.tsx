@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { createDraft, listDrafts } from '../../src/useCases/drafts';
-import { getHistoryDay } from '../../src/useCases/history';
-import { finishSession } from '../../src/useCases/sessions';
-import { updateSettings } from '../../src/useCases/settings';
-import { getAllowance } from '../../src/useCases/subscription';
+import { createDraft, listDrafts } from '@/useCases/filming/drafts';
+import { getHistoryDay } from '@/useCases/log/history';
+import { finishSession } from '@/useCases/log/sessions';
+import { updateSettings } from '@/useCases/settings';
+import { getAllowance } from '@/useCases/subscription/subscription';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createCameraServices } from '../support/createCameraServices';
 import { createTestServices, type TestServices } from '../support/createTestServices';

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import fs from 'node:fs';
 
-import { getSettings, updateSettings } from '../../src/useCases/settings';
-import { getAllowance, purchasePro } from '../../src/useCases/subscription';
+import { getSettings, updateSettings } from '@/useCases/settings';
+import { getAllowance, purchasePro } from '@/useCases/subscription/subscription';
 import { createTestServices } from '../support/createTestServices';
 import { press, renderApp } from '../support/renderApp';
 import { filmSet } from '../support/setFixtures';

@@ -2,8 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { setTimeout as delay } from 'node:timers/promises';
 
-import { getActiveSession } from '../../src/useCases/getActiveSession';
-import { finishSession } from '../../src/useCases/sessions';
+import { getActiveSession } from '@/useCases/log/getActiveSession';
+import { finishSession } from '@/useCases/log/sessions';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createCameraServices } from '../support/createCameraServices';
 import { createTestServices, type TestServices } from '../support/createTestServices';

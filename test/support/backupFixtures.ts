@@ -1,4 +1,4 @@
-import { shareBackup } from '../../src/useCases/backup/shareBackup';
+import { shareBackup } from '@/useCases/transfer/shareBackup';
 import type { TestServices } from './createTestServices';
 
 /** Returns the path of a new backup. */

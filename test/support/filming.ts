@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import type { PoseSequence } from '../../src/pose/poseSequence';
-import { DOUBLE_TAP_INTERVAL_MS } from '../../src/ui/components/Pressable';
+import type { PoseSequence } from '@/pose/poseSequence';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/ui/controls/Pressable';
 import type { CameraServices } from './createCameraServices';
 import { press } from './renderApp';
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getSetDetails } from '../../src/useCases/getSetDetails';
+import { getSetDetails } from '@/useCases/filming/getSetDetails';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createTestServices } from './createTestServices';
 import { renderApp } from './renderApp';

@@ -1,5 +1,5 @@
-import { TABLES } from '../../src/database/tables';
-import type { Services } from '../../src/services/services';
+import { TABLES } from '@/database/tables';
+import type { Services } from '@/services/services';
 
 /** Returns the visible rows of every table, by table name and in id order. */
 export function readAllRows({ database }: Services) {

@@ -1,6 +1,6 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import type { SkiaApi } from '../../src/ui/figure/figureRenderer';
+import type { SkiaApi } from '@/ui/figure/figureRenderer';
 
 /** Returns the RGBA pixels of a square, transparent canvas after draw. */
 export function readCanvasPixels(skia: SkiaApi, size: number, draw: (canvas: SkCanvas) => void) {

@@ -5,8 +5,8 @@ import { requireContext } from 'expo-router/internal/testing';
 import nodePath from 'node:path';
 import { Platform } from 'react-native';
 
-import { ServicesContext } from '../../src/services/ServicesContext';
-import { completeOnboarding, getSettings } from '../../src/useCases/settings';
+import { ServicesContext } from '@/services/ServicesContext';
+import { completeOnboarding, getSettings } from '@/useCases/settings';
 import { createTestServices, type TestServices } from './createTestServices';
 import './forbidNetwork';
 

@@ -1,10 +1,10 @@
-import { chargeAnalysis } from '../../src/database/allowanceRepository';
-import type { LocalDate } from '../../src/domain/localDate';
-import type { ExerciseId, FilmingSetup } from '../../src/exercises/identifiers';
-import type { PoseSequence } from '../../src/pose/poseSequence';
-import { analyzeSet } from '../../src/useCases/analyzeSet';
-import { createDraft, finishDraft } from '../../src/useCases/drafts';
-import { saveSet } from '../../src/useCases/sets';
+import { chargeAnalysis } from '@/database/repositories/allowanceRepository';
+import type { LocalDate } from '@/domain/localDate';
+import type { ExerciseId, FilmingSetup } from '@/exercises/identifiers';
+import type { PoseSequence } from '@/pose/poseSequence';
+import { analyzeSet } from '@/useCases/filming/analyzeSet';
+import { createDraft, finishDraft } from '@/useCases/filming/drafts';
+import { saveSet } from '@/useCases/log/sets';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import type { TestServices } from './createTestServices';
 

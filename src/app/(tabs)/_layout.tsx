@@ -1,1 +1,1 @@
-export { TabLayout as default } from '../../features/shell/TabLayout';
+export { TabLayout as default } from '@/features/shell/TabLayout';

@@ -1,1 +1,1 @@
-export { TrainingScreen as default } from '../../features/training/TrainingScreen';
+export { TrainingScreen as default } from '@/features/training/TrainingScreen';

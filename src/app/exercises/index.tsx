@@ -1,1 +1,1 @@
-export { ExercisePickerScreen as default } from '../../features/exercises/ExercisePickerScreen';
+export { ExercisePickerScreen as default } from '@/features/exercises/ExercisePickerScreen';

@@ -1,1 +1,1 @@
-export { LegalScreen as default } from '../../features/settings/legal/LegalScreen';
+export { LegalScreen as default } from '@/features/settings/legal/LegalScreen';

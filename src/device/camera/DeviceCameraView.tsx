@@ -17,7 +17,7 @@ import {
   useVideoOutput,
 } from 'react-native-vision-camera';
 
-import type { CameraViewProps } from '../../services/camera';
+import type { CameraViewProps } from '@/services/camera';
 import { createRecordingController } from './createRecordingController';
 import { CAMERA_RESOLUTION } from './loadTrackingResources';
 import { openCameraSession } from './openCameraSession';

@@ -5,30 +5,26 @@ import { loadTensorflowModel } from 'react-native-fast-tflite';
 import { VisionCamera } from 'react-native-vision-camera';
 import { createResizer } from 'react-native-vision-camera-resizer';
 
-import { nativeCamera, resetNativeCamera } from '../../../test/device/nativeCamera';
-import {
-  createMockFrame,
-  createSolidPicture,
-  undisposedObjects,
-} from '../../../test/device/nativeFrame';
-import { flushPromises, silenceWarnings, testOn } from '../../../test/device/platformTests';
+import { nativeCamera, resetNativeCamera } from '@/test/device/nativeCamera';
+import { createMockFrame, createSolidPicture, undisposedObjects } from '@/test/device/nativeFrame';
+import { flushPromises, silenceWarnings, testOn } from '@/test/device/platformTests';
 import { cameraService } from './cameraService';
 import { loadTrackingResources } from './loadTrackingResources';
 import { getScaledSize } from './readFramePixels';
 
 jest.mock(
   'react-native-vision-camera',
-  () => jest.requireActual('../../../test/device/nativeCamera').visionCamera,
+  () => jest.requireActual('@/test/device/nativeCamera').visionCamera,
 );
 jest.mock(
   'react-native-vision-camera-resizer',
-  () => jest.requireActual('../../../test/device/nativeCamera').cameraResizer,
+  () => jest.requireActual('@/test/device/nativeCamera').cameraResizer,
 );
 jest.mock(
   'react-native-fast-tflite',
-  () => jest.requireActual('../../../test/device/nativeModel').fastTflite,
+  () => jest.requireActual('@/test/device/nativeModel').fastTflite,
 );
-jest.mock('expo-asset', () => jest.requireActual('../../../test/device/nativeModel').expoAsset);
+jest.mock('expo-asset', () => jest.requireActual('@/test/device/nativeModel').expoAsset);
 jest.mock('expo-screen-orientation', () => ({
   addOrientationChangeListener: jest.fn(() => ({ remove() {} })),
 }));

@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
 import { type PermissionStatus, VisionCamera } from 'react-native-vision-camera';
 
-import type { CameraPermission, CameraService } from '../../services/camera';
+import type { CameraPermission, CameraService } from '@/services/camera';
 import { DeviceCameraView } from './DeviceCameraView';
 
 const PERMISSIONS_BY_STATUS: Record<PermissionStatus, CameraPermission> = {

@@ -1,23 +1,23 @@
+import { Skia } from '@shopify/react-native-skia';
 import { createHash } from 'node:crypto';
 
-import { Skia } from '@shopify/react-native-skia';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { createDemonstrationSet } from '../../../dev/figure/demonstrationSet';
-import { projectFrame } from '../../../dev/figure/projectSet';
-import { createSceneRenderer } from '../../../dev/figure/sceneRenderer';
-import { loadNodePoseModel } from '../../../scripts/model/loadNodePoseModel';
+import { createDemonstrationSet } from '@/dev/figure/demonstrationSet';
+import { projectFrame } from '@/dev/figure/projectSet';
+import { createSceneRenderer } from '@/dev/figure/sceneRenderer';
+import { createPoseTracker, trackFrame } from '@/pose/poseTracker';
+import { loadNodePoseModel } from '@/scripts/model/loadNodePoseModel';
 import {
   createMockFrame,
   createMockResizer,
   createSolidPicture,
   mockConverter,
   undisposedObjects,
-} from '../../../test/device/nativeFrame';
-import { createMockInterpreter } from '../../../test/device/nativeModel';
-import { flushPromises } from '../../../test/device/platformTests';
-import { isolateWorklet } from '../../../test/support/isolateWorklet';
-import { createPoseTracker, trackFrame } from '../../pose/poseTracker';
+} from '@/test/device/nativeFrame';
+import { createMockInterpreter } from '@/test/device/nativeModel';
+import { flushPromises } from '@/test/device/platformTests';
+import { isolateWorklet } from '@/test/support/isolateWorklet';
 import { createFrameWorklet } from './createFrameWorklet';
 import { getScaledSize } from './readFramePixels';
 

@@ -2,10 +2,10 @@ import { Platform } from 'react-native';
 import type { Frame } from 'react-native-vision-camera';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { FilmingSetup } from '../../exercises/identifiers';
-import { toPoseModelOutputs } from '../../pose/poseModel';
-import type { FrameSize, PoseFrame } from '../../pose/poseSequence';
-import { createPoseTracker, type PoseTracker, trackFrameSync } from '../../pose/poseTracker';
+import type { FilmingSetup } from '@/exercises/identifiers';
+import { toPoseModelOutputs } from '@/pose/poseModel';
+import type { FrameSize, PoseFrame } from '@/pose/poseSequence';
+import { createPoseTracker, type PoseTracker, trackFrameSync } from '@/pose/poseTracker';
 import type { TrackingResources } from './loadTrackingResources';
 import { readFramePixels } from './readFramePixels';
 

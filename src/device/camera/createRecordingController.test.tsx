@@ -1,9 +1,5 @@
-import {
-  createVideoOutput,
-  nativeCamera,
-  resetNativeCamera,
-} from '../../../test/device/nativeCamera';
-import { flushPromises, silenceWarnings } from '../../../test/device/platformTests';
+import { createVideoOutput, nativeCamera, resetNativeCamera } from '@/test/device/nativeCamera';
+import { flushPromises, silenceWarnings } from '@/test/device/platformTests';
 import { createRecordingController } from './createRecordingController';
 
 const NOW_MS = 1_800_000_000_000;

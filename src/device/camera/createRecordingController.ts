@@ -1,6 +1,6 @@
 import type { CameraVideoOutput, Recorder } from 'react-native-vision-camera';
 
-import type { CameraHandle, LiveFrame, RecordingResult } from '../../services/camera';
+import type { CameraHandle, LiveFrame, RecordingResult } from '@/services/camera';
 import { getFilePath } from '../files';
 import { logFailure } from '../logFailure';
 import { getVideoFile } from '../video/videoStorage';

@@ -2,7 +2,7 @@ import type { TfliteModel } from 'react-native-fast-tflite';
 import { CommonResolutions, HybridFrameConverter } from 'react-native-vision-camera';
 import { createResizer } from 'react-native-vision-camera-resizer';
 
-import type { FrameSize } from '../../pose/poseSequence';
+import type { FrameSize } from '@/pose/poseSequence';
 import { loadLiveInterpreter } from '../loadModel';
 import { logFailure } from '../logFailure';
 import { getScaledSize, type PixelReader, type SizedResizer } from './readFramePixels';

@@ -6,7 +6,7 @@ import {
   VisionCamera,
 } from 'react-native-vision-camera';
 
-import type { CameraFacing, CameraViewProps } from '../../services/camera';
+import type { CameraFacing, CameraViewProps } from '@/services/camera';
 import { logFailure } from '../logFailure';
 
 /** Stabilization crops and shifts the video but not the tracked frames, and delays them on iOS. */

@@ -1,8 +1,8 @@
 import type { Frame, FrameConverter } from 'react-native-vision-camera';
 import type { Resizer } from 'react-native-vision-camera-resizer';
 
-import { MAX_FRAME_SIZE, type PixelFrame } from '../../pose/pixelFrame';
-import type { FrameSize } from '../../pose/poseSequence';
+import { MAX_FRAME_SIZE, type PixelFrame } from '@/pose/pixelFrame';
+import type { FrameSize } from '@/pose/poseSequence';
 
 export interface SizedResizer extends FrameSize {
   resizer: Resizer;

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { type CameraFrameOutput, useFrameOutput } from 'react-native-vision-camera';
 
-import type { FilmingSetup } from '../../exercises/identifiers';
+import type { FilmingSetup } from '@/exercises/identifiers';
 import { cacheResult } from '../cacheResult';
 import { logFailure } from '../logFailure';
 import { createFrameWorklet, dropFrame, type TrackedFrame } from './createFrameWorklet';

@@ -3,7 +3,7 @@ import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { VideoThumbnail } from 'expo-video';
 
-import type { PixelFrame } from '../../pose/pixelFrame';
+import type { PixelFrame } from '@/pose/pixelFrame';
 
 const JPEG_QUALITY = 0.95;
 

@@ -1,12 +1,12 @@
 import { Paths } from 'expo-file-system';
 
-import { nativeVideo, resetNativeVideo } from '../../../test/device/nativeVideo';
+import { nativeVideo, resetNativeVideo } from '@/test/device/nativeVideo';
 import { videoDecoder } from './videoDecoder';
 
-jest.mock('expo-video', () => jest.requireActual('../../../test/device/nativeVideo').expoVideo);
+jest.mock('expo-video', () => jest.requireActual('@/test/device/nativeVideo').expoVideo);
 jest.mock(
   'expo-image-manipulator',
-  () => jest.requireActual('../../../test/device/nativeVideo').expoImageManipulator,
+  () => jest.requireActual('@/test/device/nativeVideo').expoImageManipulator,
 );
 
 const URI = 'file:///mock/document/videos/set.mp4';

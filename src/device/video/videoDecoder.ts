@@ -1,6 +1,6 @@
 import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';
 
-import type { VideoDecoder } from '../../services/video';
+import type { VideoDecoder } from '@/services/video';
 import { readThumbnailPixels } from './readThumbnailPixels';
 
 const LOAD_TIMEOUT_MS = 15_000;

@@ -4,7 +4,7 @@ import {
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
 
-import type { VideoPicker } from '../../services/video';
+import type { VideoPicker } from '@/services/video';
 import { deleteIfExists } from '../files';
 
 export const videoPicker: VideoPicker = {

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import type { VideoStorage } from '../../services/video';
+import type { VideoStorage } from '@/services/video';
 import { deleteIfExists } from '../files';
 
 /** In the document directory, which the system never purges and the config plugin keeps out of backups. */

@@ -3,16 +3,16 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Exercise } from '../../exercises/exercise';
-import { METRICS, type CameraAngle } from '../../exercises/identifiers';
-import { getRowTitle } from '../../exercises/labels';
-import { getRowVisibility } from '../../exercises/visibility';
-import { Icon } from '../../ui/components/Icon';
-import { NoticeRow } from '../../ui/components/NoticeRow';
-import { SectionHeader } from '../../ui/components/SectionHeader';
-import { Column, Row } from '../../ui/components/Stack';
-import { Text } from '../../ui/components/Text';
-import { SPACING } from '../../ui/theme/tokens';
+import type { Exercise } from '@/exercises/exercise';
+import { METRICS, type CameraAngle } from '@/exercises/identifiers';
+import { getRowTitle } from '@/exercises/labels';
+import { getRowVisibility } from '@/exercises/visibility';
+import { Icon } from '@/ui/content/Icon';
+import { Text } from '@/ui/content/Text';
+import { NoticeRow } from '@/ui/feedback/NoticeRow';
+import { SectionHeader } from '@/ui/layout/SectionHeader';
+import { Column, Row } from '@/ui/layout/Stack';
+import { SPACING } from '@/ui/theme/tokens';
 
 interface AngleVisibilityProps {
   exercise: Exercise;

@@ -6,14 +6,14 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import type { Exercise } from '../../exercises/exercise';
-import { IconButton } from '../../ui/components/Button';
-import { ChipSelector, type Option } from '../../ui/components/Chip';
-import { Icon } from '../../ui/components/Icon';
-import { Row } from '../../ui/components/Stack';
-import { Text } from '../../ui/components/Text';
-import { Demonstration } from '../../ui/figure/Demonstration';
-import { GUTTER, SPACING } from '../../ui/theme/tokens';
+import type { Exercise } from '@/exercises/exercise';
+import { Icon } from '@/ui/content/Icon';
+import { Text } from '@/ui/content/Text';
+import { IconButton } from '@/ui/controls/Button';
+import { ChipSelector, type Option } from '@/ui/controls/Chip';
+import { Demonstration } from '@/ui/figure/Demonstration';
+import { Row } from '@/ui/layout/Stack';
+import { GUTTER, SPACING } from '@/ui/theme/tokens';
 
 export function DemonstrationPanel({ exercise }: { exercise: Exercise }): ReactNode {
   const { width, height } = useWindowDimensions();

@@ -1,15 +1,15 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { isLocalDate } from '../../domain/localDate';
-import { BODY_AREAS, type BodyArea, type ExerciseId } from '../../exercises/identifiers';
-import { BODY_AREA_LABELS } from '../../exercises/labels';
-import { ChipSelector, type Option } from '../../ui/components/Chip';
-import { ExerciseGrid } from '../../ui/components/ExerciseGrid';
-import { NavigationBar } from '../../ui/components/NavigationBar';
-import { Screen } from '../../ui/components/Screen';
-import { formatLongDate } from '../../ui/format/formatDate';
-import { useToday } from '../../ui/hooks/useToday';
+import { ExerciseGrid } from '@/components/ExerciseGrid';
+import { isLocalDate } from '@/domain/localDate';
+import { BODY_AREAS, type BodyArea, type ExerciseId } from '@/exercises/identifiers';
+import { BODY_AREA_LABELS } from '@/exercises/labels';
+import { ChipSelector, type Option } from '@/ui/controls/Chip';
+import { formatLongDate } from '@/ui/format/formatDate';
+import { useToday } from '@/components/hooks/useToday';
+import { NavigationBar } from '@/ui/layout/NavigationBar';
+import { Screen } from '@/ui/layout/Screen';
 
 const AREA_OPTIONS: Option<BodyArea | null>[] = [
   { value: null, label: 'All' },

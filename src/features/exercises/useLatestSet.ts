@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import type { WorkoutSet } from '../../domain/workoutSet';
-import type { ExerciseId } from '../../exercises/identifiers';
-import { useAppQuery } from '../../ui/hooks/useAppQuery';
-import { getLatestSet } from '../../useCases/getSetEntryDefaults';
+import { useAppQuery } from '@/components/hooks/useAppQuery';
+import type { WorkoutSet } from '@/domain/workoutSet';
+import type { ExerciseId } from '@/exercises/identifiers';
+import { getLatestSet } from '@/useCases/log/getSetEntryDefaults';
 
 export function useLatestSet(exerciseId: ExerciseId): UseQueryResult<WorkoutSet | null> {
   return useAppQuery(['latestSet', exerciseId], (services) =>

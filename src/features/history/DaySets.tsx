@@ -3,17 +3,17 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { LocalDate } from '../../domain/localDate';
-import { Button } from '../../ui/components/Button';
-import { Card, ListCard } from '../../ui/components/Card';
-import { DeleteSetSheet } from '../../ui/components/DeleteSetSheet';
-import { SectionHeader } from '../../ui/components/SectionHeader';
-import { Text } from '../../ui/components/Text';
-import { formatLongDate } from '../../ui/format/formatDate';
-import { formatSessionTotals } from '../../ui/format/formatSession';
-import { CARD_GAP, SPACING } from '../../ui/theme/tokens';
-import type { HistoryDay } from '../../useCases/history';
-import type { NumberedSet } from '../../domain/workoutSet';
+import { DeleteSetSheet } from '@/components/DeleteSetSheet';
+import type { LocalDate } from '@/domain/localDate';
+import type { NumberedSet } from '@/domain/workoutSet';
+import { Text } from '@/ui/content/Text';
+import { Button } from '@/ui/controls/Button';
+import { formatLongDate } from '@/ui/format/formatDate';
+import { formatSessionTotals } from '@/ui/format/formatSession';
+import { Card, ListCard } from '@/ui/layout/Card';
+import { SectionHeader } from '@/ui/layout/SectionHeader';
+import { CARD_GAP, SPACING } from '@/ui/theme/tokens';
+import type { HistoryDay } from '@/useCases/log/history';
 import { HistorySetRow } from './HistorySetRow';
 
 export function DaySets({ day, today }: { day: HistoryDay; today: LocalDate }): ReactNode {

@@ -5,6 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { useAppQuery } from '@/components/hooks/useAppQuery';
 import {
   addLocalMonths,
   getFirstDay,
@@ -13,25 +14,24 @@ import {
   toDate,
   type LocalDate,
   type LocalMonth,
-} from '../../domain/localDate';
-import type { Services } from '../../services/services';
-import { Button, IconButton } from '../../ui/components/Button';
-import { LargeHeader } from '../../ui/components/NavigationBar';
-import { QueryFallback } from '../../ui/components/QueryFallback';
-import { Screen } from '../../ui/components/Screen';
-import { Row } from '../../ui/components/Stack';
-import { Text } from '../../ui/components/Text';
-import { useAppQuery } from '../../ui/hooks/useAppQuery';
-import { useHaptics } from '../../ui/hooks/useHaptics';
-import { useToday } from '../../ui/hooks/useToday';
-import { SPACING } from '../../ui/theme/tokens';
-import { useTheme } from '../../ui/theme/useTheme';
+} from '@/domain/localDate';
+import type { Services } from '@/services/services';
+import { Text } from '@/ui/content/Text';
+import { Button, IconButton } from '@/ui/controls/Button';
+import { QueryFallback } from '@/ui/feedback/QueryFallback';
+import { useHaptics } from '@/ui/hooks/useHaptics';
+import { useToday } from '@/components/hooks/useToday';
+import { LargeHeader } from '@/ui/layout/NavigationBar';
+import { Screen } from '@/ui/layout/Screen';
+import { Row } from '@/ui/layout/Stack';
+import { SPACING } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
 import {
   getHistoryDay,
   getHistoryMonth,
   type HistoryDay,
   type HistoryMonth,
-} from '../../useCases/history';
+} from '@/useCases/log/history';
 import { DaySets } from './DaySets';
 import { MonthGrid } from './MonthGrid';
 

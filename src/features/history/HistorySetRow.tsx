@@ -1,23 +1,23 @@
 import { router } from 'expo-router';
-import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { getExercise } from '../../exercises/catalog';
-import { Button } from '../../ui/components/Button';
-import { Chevron } from '../../ui/components/ListRow';
-import { Pressable } from '../../ui/components/Pressable';
-import { SetLoad } from '../../ui/components/SetLoad';
-import { getSetBadge, SetStatusBadge } from '../../ui/components/SetStatusBadge';
-import { Column, Row } from '../../ui/components/Stack';
-import { getDeleteActionProps, SwipeToDelete } from '../../ui/components/SwipeToDelete';
-import { Text } from '../../ui/components/Text';
-import { ExerciseThumbnail } from '../../ui/figure/ExerciseThumbnail';
-import { formatSet } from '../../ui/format/formatSet';
-import { useSettings } from '../../ui/hooks/useSettings';
-import { openSet } from '../../ui/openSet';
-import { SPACING } from '../../ui/theme/tokens';
-import { useTheme } from '../../ui/theme/useTheme';
-import type { NumberedSet } from '../../domain/workoutSet';
+import { useSettings } from '@/components/hooks/useSettings';
+import { openSet } from '@/components/openSet';
+import { SetLoad } from '@/components/SetLoad';
+import { getSetBadge, SetStatusBadge } from '@/components/SetStatusBadge';
+import type { NumberedSet } from '@/domain/workoutSet';
+import { getExercise } from '@/exercises/catalog';
+import { Text } from '@/ui/content/Text';
+import { Button } from '@/ui/controls/Button';
+import { Chevron } from '@/ui/controls/ListRow';
+import { Pressable } from '@/ui/controls/Pressable';
+import { getDeleteActionProps, SwipeToDelete } from '@/ui/controls/SwipeToDelete';
+import { ExerciseThumbnail } from '@/ui/figure/ExerciseThumbnail';
+import { formatSet } from '@/ui/format/formatSet';
+import { Column, Row } from '@/ui/layout/Stack';
+import { SPACING } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
 
 const MIN_REGULAR_WIDTH = 360;
 

@@ -9,18 +9,18 @@ import {
   getWeekEnd,
   toDate,
   type LocalDate,
-} from '../../domain/localDate';
-import type { WeekProgress } from '../../domain/streak';
-import { Icon } from '../../ui/components/Icon';
-import { Pill } from '../../ui/components/Pill';
-import { Pressable } from '../../ui/components/Pressable';
-import { Row } from '../../ui/components/Stack';
-import { Text } from '../../ui/components/Text';
-import { formatDayAndMonth, formatLongDate, WEEKDAY_INITIALS } from '../../ui/format/formatDate';
-import type { ColorName } from '../../ui/theme/colors';
-import { GUTTER, MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/tokens';
-import { useTheme } from '../../ui/theme/useTheme';
-import type { HistoryMonth } from '../../useCases/history';
+} from '@/domain/localDate';
+import type { WeekProgress } from '@/domain/streak';
+import { Icon } from '@/ui/content/Icon';
+import { Text } from '@/ui/content/Text';
+import { Pressable } from '@/ui/controls/Pressable';
+import { Pill } from '@/ui/feedback/Pill';
+import { formatDayAndMonth, formatLongDate, WEEKDAY_INITIALS } from '@/ui/format/formatDate';
+import { Row } from '@/ui/layout/Stack';
+import type { ColorName } from '@/ui/theme/colors';
+import { GUTTER, MIN_TOUCH_SIZE, SPACING } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
+import type { HistoryMonth } from '@/useCases/log/history';
 
 const MAX_CELL_SCALE = 1.2;
 const MAX_DISC_SIZE = 40;

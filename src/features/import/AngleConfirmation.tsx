@@ -1,19 +1,19 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Draft } from '../../domain/draft';
-import type { CameraAngle } from '../../exercises/identifiers';
-import { CAMERA_ANGLE_PHRASES } from '../../exercises/labels';
+import { CameraAngleTiles } from '@/components/CameraAngleTiles';
+import { useAppQuery } from '@/components/hooks/useAppQuery';
+import type { Draft } from '@/domain/draft';
+import type { CameraAngle } from '@/exercises/identifiers';
+import { CAMERA_ANGLE_PHRASES } from '@/exercises/labels';
 
-import { Button } from '../../ui/components/Button';
-import { CameraAngleTiles } from '../../ui/components/CameraAngleTiles';
-import { Card } from '../../ui/components/Card';
-import { Screen } from '../../ui/components/Screen';
+import { Text } from '@/ui/content/Text';
+import { VideoThumbnail } from '@/ui/content/VideoThumbnail';
+import { Button } from '@/ui/controls/Button';
+import { Card } from '@/ui/layout/Card';
+import { Screen } from '@/ui/layout/Screen';
 
-import { Text } from '../../ui/components/Text';
-import { VideoThumbnail } from '../../ui/components/VideoThumbnail';
-import { useAppQuery } from '../../ui/hooks/useAppQuery';
-import { SPACING } from '../../ui/theme/tokens';
+import { SPACING } from '@/ui/theme/tokens';
 
 interface AngleConfirmationProps {
   header: ReactNode;

@@ -3,11 +3,11 @@ import Cpu from 'lucide-react-native/icons/cpu';
 import FileWarning from 'lucide-react-native/icons/file-exclamation-point';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 
-import { MAX_VIDEO_DURATION_MS } from '../../domain/draft';
-import { formatBytes } from '../../domain/storage';
-import type { Glyph } from '../../ui/components/Icon';
-import { formatCount } from '../../ui/format/formatCount';
-import { formatClockDuration } from '../../ui/format/formatDuration';
+import { MAX_VIDEO_DURATION_MS } from '@/domain/draft';
+import { formatBytes } from '@/domain/storage';
+import type { Glyph } from '@/ui/content/Icon';
+import { formatCount } from '@/ui/format/formatCount';
+import { formatClockDuration } from '@/ui/format/formatDuration';
 
 export type Refusal =
   | { outcome: 'unreadable' | 'modelUnavailable' | 'notSaved' }

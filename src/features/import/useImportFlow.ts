@@ -1,12 +1,16 @@
 import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 
-import type { Draft } from '../../domain/draft';
-import type { CameraAngle, ExerciseId } from '../../exercises/identifiers';
-import { useServices } from '../../services/ServicesContext';
-import { useAction, type Action } from '../../ui/hooks/useAction';
-import { discardDraft, updateDraftSetup } from '../../useCases/drafts';
-import { importVideo, pickVideoForImport, type ImportableVideo } from '../../useCases/importVideo';
+import { useAction, type Action } from '@/components/hooks/useAction';
+import type { Draft } from '@/domain/draft';
+import type { CameraAngle, ExerciseId } from '@/exercises/identifiers';
+import { useServices } from '@/services/ServicesContext';
+import { discardDraft, updateDraftSetup } from '@/useCases/filming/drafts';
+import {
+  importVideo,
+  pickVideoForImport,
+  type ImportableVideo,
+} from '@/useCases/filming/importVideo';
 import type { Refusal } from './refusals';
 
 const UNREADABLE = { outcome: 'unreadable' } as const;

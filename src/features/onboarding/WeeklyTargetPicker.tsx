@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { MAX_WEEKLY_TARGET } from '../../domain/settings';
-import { Pressable } from '../../ui/components/Pressable';
-import { Row } from '../../ui/components/Stack';
-import { Text } from '../../ui/components/Text';
-import { formatCount } from '../../ui/format/formatCount';
-import { useHaptics } from '../../ui/hooks/useHaptics';
-import { GUTTER, MIN_TOUCH_SIZE, RADII } from '../../ui/theme/tokens';
-import { useTheme } from '../../ui/theme/useTheme';
+import { MAX_WEEKLY_TARGET } from '@/domain/settings';
+import { Text } from '@/ui/content/Text';
+import { Pressable } from '@/ui/controls/Pressable';
+import { formatCount } from '@/ui/format/formatCount';
+import { useHaptics } from '@/ui/hooks/useHaptics';
+import { Row } from '@/ui/layout/Stack';
+import { GUTTER, MIN_TOUCH_SIZE, RADII } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
 
 const TARGETS = Array.from({ length: MAX_WEEKLY_TARGET }, (_, index) => index + 1);
 

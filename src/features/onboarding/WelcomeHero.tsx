@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Logo } from '../../ui/components/Logo';
-import { Row } from '../../ui/components/Stack';
-import { Text } from '../../ui/components/Text';
-import { ExampleOverlay } from '../../ui/overlay/ExampleOverlay';
-import { SPACING } from '../../ui/theme/tokens';
+import { Logo } from '@/ui/content/Logo';
+import { Text } from '@/ui/content/Text';
+import { Row } from '@/ui/layout/Stack';
+import { ExampleOverlay } from '@/ui/overlay/ExampleOverlay';
+import { SPACING } from '@/ui/theme/tokens';
 
 const FIGURE_ASPECT_RATIO = 230 / 290;
 /** A shorter window gets a smaller hero, so that the choices below it stay in view. */

@@ -3,16 +3,16 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { DEFAULT_SETTINGS } from '../../domain/settings';
-import { Button } from '../../ui/components/Button';
-import { ListCard } from '../../ui/components/Card';
-import { NoticeRow } from '../../ui/components/NoticeRow';
-import { Screen } from '../../ui/components/Screen';
-import { SectionHeader } from '../../ui/components/SectionHeader';
-import { SegmentedControl } from '../../ui/components/SegmentedControl';
-import { useAction } from '../../ui/hooks/useAction';
-import { SPACING } from '../../ui/theme/tokens';
-import { completeOnboarding } from '../../useCases/settings';
+import { useAction } from '@/components/hooks/useAction';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { Button } from '@/ui/controls/Button';
+import { SegmentedControl } from '@/ui/controls/SegmentedControl';
+import { NoticeRow } from '@/ui/feedback/NoticeRow';
+import { ListCard } from '@/ui/layout/Card';
+import { Screen } from '@/ui/layout/Screen';
+import { SectionHeader } from '@/ui/layout/SectionHeader';
+import { SPACING } from '@/ui/theme/tokens';
+import { completeOnboarding } from '@/useCases/settings';
 import { WeeklyTargetPicker } from './WeeklyTargetPicker';
 import { WelcomeHero } from './WelcomeHero';
 

@@ -2,10 +2,10 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { Text } from '../../ui/components/Text';
-import { getSliderProps } from '../../ui/getSliderProps';
-import { useMeasuredWidth } from '../../ui/hooks/useMeasuredWidth';
-import { GUTTER, SPACING } from '../../ui/theme/tokens';
+import { Text } from '@/ui/content/Text';
+import { getSliderProps } from '@/ui/controls/getSliderProps';
+import { useMeasuredWidth } from '@/ui/hooks/useMeasuredWidth';
+import { GUTTER, SPACING } from '@/ui/theme/tokens';
 import {
   createChartLayout,
   findNearestIndex,

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { Column, Row } from '../../ui/components/Stack';
-import { Text } from '../../ui/components/Text';
-import { SPACING } from '../../ui/theme/tokens';
-import { useTheme } from '../../ui/theme/useTheme';
+import { Text } from '@/ui/content/Text';
+import { Column, Row } from '@/ui/layout/Stack';
+import { SPACING } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
 import { Marker } from './ChartMarks';
 
 const KEY_SIZE = 14;

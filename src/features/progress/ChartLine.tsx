@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { LineGraph } from 'react-native-graph';
 
-import { useTheme } from '../../ui/theme/useTheme';
+import { useTheme } from '@/ui/theme/useTheme';
 import { PLOT_HEIGHT, PLOT_TOP, sampleCurve, type ChartLayout } from './chartLayout';
 import type { ChartPoint } from './chartPoints';
 

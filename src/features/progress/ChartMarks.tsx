@@ -2,9 +2,9 @@ import { useId, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
-import { clamp } from '../../math/clamp';
-import { OpacityGradient } from '../../ui/components/OpacityGradient';
-import { useTheme } from '../../ui/theme/useTheme';
+import { clamp } from '@/math/clamp';
+import { OpacityGradient } from '@/ui/layout/OpacityGradient';
+import { useTheme } from '@/ui/theme/useTheme';
 import { PLOT_HEIGHT, PLOT_TOP, type ChartLayout } from './chartLayout';
 import type { ChartPoint } from './chartPoints';
 

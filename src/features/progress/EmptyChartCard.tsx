@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { Card } from '../../ui/components/Card';
-import { Text } from '../../ui/components/Text';
-import { useMeasuredWidth } from '../../ui/hooks/useMeasuredWidth';
-import { CARD_GAP, SPACING } from '../../ui/theme/tokens';
-import { useTheme } from '../../ui/theme/useTheme';
+import { Text } from '@/ui/content/Text';
+import { useMeasuredWidth } from '@/ui/hooks/useMeasuredWidth';
+import { Card } from '@/ui/layout/Card';
+import { CARD_GAP, SPACING } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
 
 const MAX_HEIGHT = 180;
 const WINDOW_HEIGHT_FRACTION = 0.21;

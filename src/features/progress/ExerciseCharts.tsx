@@ -1,14 +1,14 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getExercise } from '../../exercises/catalog';
-import type { ExerciseId } from '../../exercises/identifiers';
-import { Card } from '../../ui/components/Card';
-import { ChipSelector } from '../../ui/components/Chip';
-import { SegmentedControl } from '../../ui/components/SegmentedControl';
-import { useSettings } from '../../ui/hooks/useSettings';
-import { CARD_GAP, SPACING } from '../../ui/theme/tokens';
-import type { ProgressSeries } from '../../useCases/progress';
+import { useSettings } from '@/components/hooks/useSettings';
+import { getExercise } from '@/exercises/catalog';
+import type { ExerciseId } from '@/exercises/identifiers';
+import { ChipSelector } from '@/ui/controls/Chip';
+import { SegmentedControl } from '@/ui/controls/SegmentedControl';
+import { Card } from '@/ui/layout/Card';
+import { CARD_GAP, SPACING } from '@/ui/theme/tokens';
+import type { ProgressSeries } from '@/useCases/progress/progress';
 import { listChartSeries, type SeriesKey } from './chartSeries';
 import { SeriesView } from './SeriesView';
 

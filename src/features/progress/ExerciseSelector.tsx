@@ -3,18 +3,18 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { getExercise } from '../../exercises/catalog';
-import type { ExerciseId } from '../../exercises/identifiers';
-import { BottomSheet } from '../../ui/components/BottomSheet';
-import { DividedList } from '../../ui/components/Card';
-import { Icon } from '../../ui/components/Icon';
-import { ListRow } from '../../ui/components/ListRow';
-import { Pressable } from '../../ui/components/Pressable';
-import { Text } from '../../ui/components/Text';
-import { ExerciseThumbnail } from '../../ui/figure/ExerciseThumbnail';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../ui/theme/tokens';
-import { useTheme } from '../../ui/theme/useTheme';
-import type { ProgressOverview } from '../../useCases/progress';
+import { getExercise } from '@/exercises/catalog';
+import type { ExerciseId } from '@/exercises/identifiers';
+import { Icon } from '@/ui/content/Icon';
+import { Text } from '@/ui/content/Text';
+import { ListRow } from '@/ui/controls/ListRow';
+import { Pressable } from '@/ui/controls/Pressable';
+import { ExerciseThumbnail } from '@/ui/figure/ExerciseThumbnail';
+import { BottomSheet } from '@/ui/layout/BottomSheet';
+import { DividedList } from '@/ui/layout/Card';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
+import type { ProgressOverview } from '@/useCases/progress/progress';
 
 /** The gutters, and the title that shares the row. */
 const RESERVED_WIDTH = 184;

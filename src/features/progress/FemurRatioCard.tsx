@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { computeFemurAllowanceDeg, MIN_FEMUR_SAMPLE_COUNT } from '../../analysis/femurTibia';
-import type { FemurRatio } from '../../domain/femurRatio';
-import { Card } from '../../ui/components/Card';
-import { Column } from '../../ui/components/Stack';
-import { Text } from '../../ui/components/Text';
-import { formatCount } from '../../ui/format/formatCount';
-import { SPACING } from '../../ui/theme/tokens';
-import { useTheme } from '../../ui/theme/useTheme';
+import {
+  computeFemurAllowanceDeg,
+  MIN_FEMUR_SAMPLE_COUNT,
+} from '@/analysis/measurement/femurTibia';
+import type { FemurRatio } from '@/domain/femurRatio';
+import { Text } from '@/ui/content/Text';
+import { formatCount } from '@/ui/format/formatCount';
+import { Card } from '@/ui/layout/Card';
+import { Column } from '@/ui/layout/Stack';
+import { SPACING } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
 
 function describeRatio({ mean, sampleCount }: FemurRatio): string {
   if (mean === null) {

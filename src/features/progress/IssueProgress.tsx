@@ -2,12 +2,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type { ReactNode } from 'react';
 
-import { RESOLVING_SET_COUNT, type FormIssue } from '../../domain/formIssue';
-import { toLocalDate, type LocalDate } from '../../domain/localDate';
-import { Icon } from '../../ui/components/Icon';
-import { Row } from '../../ui/components/Stack';
-import { formatCalendarDate } from '../../ui/format/formatDate';
-import { SPACING } from '../../ui/theme/tokens';
+import { RESOLVING_SET_COUNT, type FormIssue } from '@/domain/formIssue';
+import { toLocalDate, type LocalDate } from '@/domain/localDate';
+import { Icon } from '@/ui/content/Icon';
+import { formatCalendarDate } from '@/ui/format/formatDate';
+import { Row } from '@/ui/layout/Stack';
+import { SPACING } from '@/ui/theme/tokens';
 
 export function describeIssue({ okSetCount, resolvedAtMs }: FormIssue, today: LocalDate): string {
   if (resolvedAtMs !== null) {

@@ -2,20 +2,20 @@ import { router, useIsFocused } from 'expo-router';
 import Video from 'lucide-react-native/icons/video';
 import { useState, type ReactNode } from 'react';
 
-import type { ExerciseId } from '../../exercises/identifiers';
-import type { Services } from '../../services/services';
-import { Button } from '../../ui/components/Button';
-import { CardPair } from '../../ui/components/CardPair';
-import { LargeHeader } from '../../ui/components/NavigationBar';
-import { QueryFallback } from '../../ui/components/QueryFallback';
-import { Screen } from '../../ui/components/Screen';
-import { useAppQuery } from '../../ui/hooks/useAppQuery';
+import { useAppQuery } from '@/components/hooks/useAppQuery';
+import type { ExerciseId } from '@/exercises/identifiers';
+import type { Services } from '@/services/services';
+import { Button } from '@/ui/controls/Button';
+import { QueryFallback } from '@/ui/feedback/QueryFallback';
+import { CardPair } from '@/ui/layout/CardPair';
+import { LargeHeader } from '@/ui/layout/NavigationBar';
+import { Screen } from '@/ui/layout/Screen';
 import {
   getProgressOverview,
   getProgressSeries,
   type ProgressOverview,
   type ProgressSeries,
-} from '../../useCases/progress';
+} from '@/useCases/progress/progress';
 import { EmptyChartCard } from './EmptyChartCard';
 import { ExerciseCharts } from './ExerciseCharts';
 import { ExerciseSelector } from './ExerciseSelector';

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { addLocalDays } from '../../domain/localDate';
+import { addLocalDays } from '@/domain/localDate';
 import {
   createChartLayout,
   listDateLabels,

@@ -1,7 +1,7 @@
 import { format } from 'date-fns';
 
-import { toDate } from '../../domain/localDate';
-import { lerp, smoothstep } from '../../figure/vector';
+import { toDate } from '@/domain/localDate';
+import { lerp, smoothstep } from '@/math/interpolation';
 import { isMeasured, type ChartPoint } from './chartPoints';
 
 export const PLOT_TOP = 10;

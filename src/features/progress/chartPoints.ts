@@ -1,6 +1,6 @@
 import { format } from 'date-fns';
 
-import { getMonth, getWeekStart, toDate, type LocalDate } from '../../domain/localDate';
+import { getMonth, getWeekStart, toDate, type LocalDate } from '@/domain/localDate';
 
 export interface ChartPoint {
   setId: string;

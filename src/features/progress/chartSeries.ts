@@ -1,11 +1,11 @@
-import { formatValue } from '../../analysis/formatValue';
-import type { FormIssue } from '../../domain/formIssue';
-import type { TopWeightPoint } from '../../domain/progressSeries';
-import { convertWeight, type WeightUnit } from '../../domain/weight';
-import type { Exercise } from '../../exercises/exercise';
-import type { Metric } from '../../exercises/identifiers';
-import { getRowTitle, LOAD_QUALIFIERS } from '../../exercises/labels';
-import type { ProgressSeries } from '../../useCases/progress';
+import { formatValue } from '@/analysis/comparison/formatValue';
+import type { FormIssue } from '@/domain/formIssue';
+import type { TopWeightPoint } from '@/domain/progressSeries';
+import { convertWeight, type WeightUnit } from '@/domain/weight';
+import type { Exercise } from '@/exercises/exercise';
+import type { Metric } from '@/exercises/identifiers';
+import { getRowTitle, LOAD_QUALIFIERS } from '@/exercises/labels';
+import type { ProgressSeries } from '@/useCases/progress/progress';
 import type { ChartPoint } from './chartPoints';
 
 export type SeriesKey = Metric | 'topSet';

@@ -1,8 +1,8 @@
 import { format } from 'date-fns';
 
-import { getMonth, toDate, type LocalDate } from '../../domain/localDate';
-import { formatCount } from '../../ui/format/formatCount';
-import { formatCalendarDate } from '../../ui/format/formatDate';
+import { getMonth, toDate, type LocalDate } from '@/domain/localDate';
+import { formatCount } from '@/ui/format/formatCount';
+import { formatCalendarDate } from '@/ui/format/formatDate';
 import { isMeasured, type ChartPoint, type Interval, type MeasuredPoint } from './chartPoints';
 import type { ChartSeries } from './chartSeries';
 

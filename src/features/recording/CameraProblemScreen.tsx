@@ -5,13 +5,13 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import type { ReactNode } from 'react';
 
-import { getExercise } from '../../exercises/catalog';
-import type { ExerciseId } from '../../exercises/identifiers';
-import { Button } from '../../ui/components/Button';
-import { MessageView, type Tip } from '../../ui/components/MessageView';
-import { NavigationBar } from '../../ui/components/NavigationBar';
-import { Screen } from '../../ui/components/Screen';
-import { StillFigure } from '../../ui/figure/StillFigure';
+import { getExercise } from '@/exercises/catalog';
+import type { ExerciseId } from '@/exercises/identifiers';
+import { Button } from '@/ui/controls/Button';
+import { MessageView, type Tip } from '@/ui/feedback/MessageView';
+import { StillFigure } from '@/ui/figure/StillFigure';
+import { NavigationBar } from '@/ui/layout/NavigationBar';
+import { Screen } from '@/ui/layout/Screen';
 import { logWithoutCamera } from './logWithoutCamera';
 
 const LOGGING_TIP = { icon: NotebookPen, text: 'Logging works without it' };

@@ -1,11 +1,11 @@
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { FilmingSetup } from '../../exercises/identifiers';
-import { NotFoundScreen } from '../../ui/components/NotFoundScreen';
-import { useAction } from '../../ui/hooks/useAction';
-import { useCameraAngleParam, useExerciseParam } from '../../ui/routeParams';
-import { DARK_COLORS } from '../../ui/theme/colors';
+import { useAction } from '@/components/hooks/useAction';
+import type { FilmingSetup } from '@/exercises/identifiers';
+import { NotFoundScreen } from '@/ui/feedback/NotFoundScreen';
+import { useCameraAngleParam, useExerciseParam } from '@/ui/routeParams';
+import { DARK_COLORS } from '@/ui/theme/colors';
 import { CameraProblemScreen } from './CameraProblemScreen';
 import { useCameraPermission } from './useCameraPermission';
 import { Viewfinder } from './Viewfinder';

@@ -3,13 +3,13 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { MAX_VIDEO_DURATION_MS } from '../../domain/draft';
-import { BottomSheet } from '../../ui/components/BottomSheet';
-import { Button } from '../../ui/components/Button';
-import { useShowToast } from '../../ui/components/Toast';
-import { navigateBack } from '../../ui/navigation';
-import type { RecordingController } from './RecordingController';
-import { isRecording, type RecordingState, type StopReason } from './recordingState';
+import { MAX_VIDEO_DURATION_MS } from '@/domain/draft';
+import { Button } from '@/ui/controls/Button';
+import { useShowToast } from '@/ui/feedback/Toast';
+import { BottomSheet } from '@/ui/layout/BottomSheet';
+import { navigateBack } from '@/ui/navigation';
+import type { RecordingController } from './controller/RecordingController';
+import { isRecording, type RecordingState, type StopReason } from './controller/recordingState';
 
 const STOP_MESSAGES: Partial<Record<StopReason, string>> = {
   timeLimit: `Recording stopped at the ${MAX_VIDEO_DURATION_MS / 60_000}-minute limit. Your video is saved.`,

@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { ReactNode } from 'react';
 
-import { formatBytes, getStorageLevel, MIN_RECORDING_BYTES } from '../../domain/storage';
-import type { ExerciseId } from '../../exercises/identifiers';
-import { BottomSheet } from '../../ui/components/BottomSheet';
-import { Button } from '../../ui/components/Button';
-import { Icon } from '../../ui/components/Icon';
-import { Row } from '../../ui/components/Stack';
-import { Text } from '../../ui/components/Text';
-import { navigateBack } from '../../ui/navigation';
+import { formatBytes, getStorageLevel, MIN_RECORDING_BYTES } from '@/domain/storage';
+import type { ExerciseId } from '@/exercises/identifiers';
+import { Icon } from '@/ui/content/Icon';
+import { Text } from '@/ui/content/Text';
+import { Button } from '@/ui/controls/Button';
+import { BottomSheet } from '@/ui/layout/BottomSheet';
+import { Row } from '@/ui/layout/Stack';
+import { navigateBack } from '@/ui/navigation';
 import { logWithoutCamera } from './logWithoutCamera';
 
 const MIN_SPACE_TEXT = formatBytes(MIN_RECORDING_BYTES);

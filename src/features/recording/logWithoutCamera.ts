@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import type { ExerciseId } from '../../exercises/identifiers';
+import type { ExerciseId } from '@/exercises/identifiers';
 
 export function logWithoutCamera(exerciseId: ExerciseId): void {
   router.replace({ pathname: '/set-entry', params: { exerciseId } });

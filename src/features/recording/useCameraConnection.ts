@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
-import type { CameraFacing, CameraFailure, LiveFrame } from '../../services/camera';
-import type { RecordingController } from './RecordingController';
+import type { CameraFacing, CameraFailure, LiveFrame } from '@/services/camera';
+import type { RecordingController } from './controller/RecordingController';
 import { useIsAppVisible } from './useIsAppVisible';
 
 interface CameraConnection {

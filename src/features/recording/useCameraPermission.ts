@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import type { CameraPermission } from '../../services/camera';
-import { useServices } from '../../services/ServicesContext';
+import type { CameraPermission } from '@/services/camera';
+import { useServices } from '@/services/ServicesContext';
 
 interface CameraPermissionState {
   /** Null until it is read and, the first time, until the system prompt is answered. */

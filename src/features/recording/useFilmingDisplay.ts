@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
-import { useServices } from '../../services/ServicesContext';
-import { useKeepAwake } from '../../ui/hooks/useKeepAwake';
+import { useServices } from '@/services/ServicesContext';
+import { useKeepAwake } from '@/ui/hooks/useKeepAwake';
 
 /** Keeps the screen awake and lets it rotate while isFilming, except during a recording. */
 export function useFilmingDisplay(isFilming: boolean, isIdle: boolean): void {

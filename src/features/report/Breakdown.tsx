@@ -1,20 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { MetricResult, SetReport } from '../../analysis/setReport';
-import type { Exercise } from '../../exercises/exercise';
-import type { Metric } from '../../exercises/identifiers';
-import { getRowTitle } from '../../exercises/labels';
-import { isMeasured } from '../../figure/overlay/comparison';
-import { ArrowText } from '../../ui/components/ArrowText';
-import { ListCard } from '../../ui/components/Card';
-import { Pressable } from '../../ui/components/Pressable';
-import { SectionHeader } from '../../ui/components/SectionHeader';
-import { Row } from '../../ui/components/Stack';
-import { StatusBadge } from '../../ui/components/StatusBadge';
-import { Text } from '../../ui/components/Text';
-import { CARD_GAP, SPACING } from '../../ui/theme/tokens';
-import { useTheme } from '../../ui/theme/useTheme';
+import type { MetricResult, SetReport } from '@/analysis/setReport';
+import type { Exercise } from '@/exercises/exercise';
+import type { Metric } from '@/exercises/identifiers';
+import { getRowTitle } from '@/exercises/labels';
+import { isMeasured } from '@/figure/overlay/comparison';
+import { ArrowText } from '@/ui/content/ArrowText';
+import { Text } from '@/ui/content/Text';
+import { Pressable } from '@/ui/controls/Pressable';
+import { StatusBadge } from '@/ui/feedback/StatusBadge';
+import { ListCard } from '@/ui/layout/Card';
+import { SectionHeader } from '@/ui/layout/SectionHeader';
+import { Row } from '@/ui/layout/Stack';
+import { CARD_GAP, SPACING } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
 import { formatRowSentence, formatRowValues, formatTolerance, summarizeRows } from './reportText';
 
 const METER = { width: 84, height: 14, barHeight: 4, toleranceFraction: 0.65 };

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import type { MetricResult, SetReport } from '../../analysis/setReport';
-import { ArrowText } from '../../ui/components/ArrowText';
-import { Column } from '../../ui/components/Stack';
-import { Text } from '../../ui/components/Text';
-import { formatCount } from '../../ui/format/formatCount';
-import { SPACING } from '../../ui/theme/tokens';
+import type { MetricResult, SetReport } from '@/analysis/setReport';
+import { ArrowText } from '@/ui/content/ArrowText';
+import { Text } from '@/ui/content/Text';
+import { formatCount } from '@/ui/format/formatCount';
+import { Column } from '@/ui/layout/Stack';
+import { SPACING } from '@/ui/theme/tokens';
 import { countRows } from './reportText';
 
 const NO_BREAK_SPACE = '\u00A0';

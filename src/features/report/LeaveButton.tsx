@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button } from '../../ui/components/Button';
-import { navigateBack } from '../../ui/navigation';
+import { Button } from '@/ui/controls/Button';
+import { navigateBack } from '@/ui/navigation';
 import type { FilmedSet } from './filmedSet';
 
 /** The primary action under a report, and the secondary one while the set has none. */

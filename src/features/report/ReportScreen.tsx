@@ -3,14 +3,14 @@ import FileX from 'lucide-react-native/icons/file-x';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
 
-import { METRICS } from '../../exercises/identifiers';
-import { Button } from '../../ui/components/Button';
-import { MessageView } from '../../ui/components/MessageView';
-import { NavigationBar } from '../../ui/components/NavigationBar';
-import { QueryFallback } from '../../ui/components/QueryFallback';
-import { Screen } from '../../ui/components/Screen';
-import { useSetDetails } from '../../ui/hooks/useSetQueries';
-import { navigateBack } from '../../ui/navigation';
+import { useSetDetails } from '@/components/hooks/useSetQueries';
+import { METRICS } from '@/exercises/identifiers';
+import { Button } from '@/ui/controls/Button';
+import { MessageView } from '@/ui/feedback/MessageView';
+import { QueryFallback } from '@/ui/feedback/QueryFallback';
+import { NavigationBar } from '@/ui/layout/NavigationBar';
+import { Screen } from '@/ui/layout/Screen';
+import { navigateBack } from '@/ui/navigation';
 import { AnalyzedReport } from './AnalyzedReport';
 import { UnanalyzedReport } from './status/UnanalyzedReport';
 

@@ -1,13 +1,13 @@
-import { formatValue } from '../../analysis/formatValue';
-import type { MetricResult, MetricState, SetReport } from '../../analysis/setReport';
-import type { WorkoutSet } from '../../domain/workoutSet';
-import type { Exercise } from '../../exercises/exercise';
-import { getRowTitle } from '../../exercises/labels';
-import type { ComparedRep, Comparison } from '../../figure/overlay/comparison';
-import { getHighlightedParts } from '../../figure/faults';
-import type { BodyPart } from '../../figure/skeleton';
-import { formatCount } from '../../ui/format/formatCount';
-import { formatClockDuration } from '../../ui/format/formatDuration';
+import { formatValue } from '@/analysis/comparison/formatValue';
+import type { MetricResult, MetricState, SetReport } from '@/analysis/setReport';
+import type { WorkoutSet } from '@/domain/workoutSet';
+import type { Exercise } from '@/exercises/exercise';
+import { getRowTitle } from '@/exercises/labels';
+import { getHighlightedParts } from '@/figure/faults';
+import type { ComparedRep, Comparison } from '@/figure/overlay/comparison';
+import type { BodyPart } from '@/figure/skeleton';
+import { formatCount } from '@/ui/format/formatCount';
+import { formatClockDuration } from '@/ui/format/formatDuration';
 
 const SUMMARY_LABELS: [MetricState, string][] = [
   ['flagged', 'flagged'],

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { FilmingSetup } from '../../exercises/identifiers';
-import { useServices } from '../../services/ServicesContext';
-import { analyzeSet, type AnalysisResult } from '../../useCases/analyzeSet';
+import type { FilmingSetup } from '@/exercises/identifiers';
+import { useServices } from '@/services/ServicesContext';
+import { analyzeSet, type AnalysisResult } from '@/useCases/filming/analyzeSet';
 
 export interface AnalysisRequest {
   /** Replaces the exercise and angle that the set was saved with. */

@@ -5,12 +5,12 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getExercise } from '../../exercises/catalog';
-import { BottomSheet } from '../../ui/components/BottomSheet';
-import { DividedList } from '../../ui/components/Card';
-import { Icon } from '../../ui/components/Icon';
-import { ListRow } from '../../ui/components/ListRow';
-import type { SessionExercise } from '../../useCases/getActiveSession';
+import { getExercise } from '@/exercises/catalog';
+import { Icon } from '@/ui/content/Icon';
+import { ListRow } from '@/ui/controls/ListRow';
+import { BottomSheet } from '@/ui/layout/BottomSheet';
+import { DividedList } from '@/ui/layout/Card';
+import type { SessionExercise } from '@/useCases/log/getActiveSession';
 import { chooseCameraAngle, logNextSet } from './nextSet';
 
 interface ExerciseMenuSheetProps {

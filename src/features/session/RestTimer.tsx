@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import type { Session } from '../../domain/session';
-import { Button } from '../../ui/components/Button';
-import { Column, Row } from '../../ui/components/Stack';
-import { Text } from '../../ui/components/Text';
-import { TickRuler } from '../../ui/components/TickRuler';
-import { formatCountdown } from '../../ui/format/formatDuration';
-import { useAction } from '../../ui/hooks/useAction';
-import { useHaptics } from '../../ui/hooks/useHaptics';
-import { useNowMs } from '../../ui/hooks/useNowMs';
-import { SPACING } from '../../ui/theme/tokens';
-import { extendRestTimer, skipRestTimer } from '../../useCases/sessions';
+import { useAction } from '@/components/hooks/useAction';
+import type { Session } from '@/domain/session';
+import { Text } from '@/ui/content/Text';
+import { TickRuler } from '@/ui/content/TickRuler';
+import { Button } from '@/ui/controls/Button';
+import { formatCountdown } from '@/ui/format/formatDuration';
+import { useHaptics } from '@/ui/hooks/useHaptics';
+import { useNowMs } from '@/ui/hooks/useNowMs';
+import { Column, Row } from '@/ui/layout/Stack';
+import { SPACING } from '@/ui/theme/tokens';
+import { extendRestTimer, skipRestTimer } from '@/useCases/log/sessions';
 
 const EXTENSION_SEC = 15;
 const REFRESH_INTERVAL_MS = 250;

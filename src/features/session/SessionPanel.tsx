@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Session } from '../../domain/session';
-import { Button } from '../../ui/components/Button';
-import { Column, Row } from '../../ui/components/Stack';
-import { CARD_GAP, GUTTER, RADII, SPACING } from '../../ui/theme/tokens';
-import { useTheme } from '../../ui/theme/useTheme';
-import type { SessionExercise } from '../../useCases/getActiveSession';
+import type { Session } from '@/domain/session';
+import { Button } from '@/ui/controls/Button';
+import { Column, Row } from '@/ui/layout/Stack';
+import { CARD_GAP, GUTTER, RADII, SPACING } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
+import type { SessionExercise } from '@/useCases/log/getActiveSession';
 import { filmNextSet, logNextSet } from './nextSet';
 import { RestTimer } from './RestTimer';
 

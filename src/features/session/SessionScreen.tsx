@@ -2,16 +2,16 @@ import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '../../ui/components/Button';
-import { MessageView } from '../../ui/components/MessageView';
-import { NavigationBar } from '../../ui/components/NavigationBar';
-import { QueryFallback } from '../../ui/components/QueryFallback';
-import { Screen } from '../../ui/components/Screen';
-import { useAction } from '../../ui/hooks/useAction';
-import { useAppQuery } from '../../ui/hooks/useAppQuery';
-import { useHaptics } from '../../ui/hooks/useHaptics';
-import { getActiveSession, type ActiveSession } from '../../useCases/getActiveSession';
-import { finishSession } from '../../useCases/sessions';
+import { useAction } from '@/components/hooks/useAction';
+import { useAppQuery } from '@/components/hooks/useAppQuery';
+import { Button } from '@/ui/controls/Button';
+import { MessageView } from '@/ui/feedback/MessageView';
+import { QueryFallback } from '@/ui/feedback/QueryFallback';
+import { useHaptics } from '@/ui/hooks/useHaptics';
+import { NavigationBar } from '@/ui/layout/NavigationBar';
+import { Screen } from '@/ui/layout/Screen';
+import { getActiveSession, type ActiveSession } from '@/useCases/log/getActiveSession';
+import { finishSession } from '@/useCases/log/sessions';
 import { FinishedSession, type FinishedSessionProps } from './FinishedSession';
 import { OpenSession } from './OpenSession';
 

@@ -3,16 +3,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getExercise } from '../../exercises/catalog';
-import { ListCard } from '../../ui/components/Card';
-import { Icon } from '../../ui/components/Icon';
-import { ListRow } from '../../ui/components/ListRow';
-import { SectionHeader } from '../../ui/components/SectionHeader';
-import { ExerciseThumbnail } from '../../ui/figure/ExerciseThumbnail';
-import { formatRelativeDate } from '../../ui/format/formatDate';
-import { useTrainingSummary } from '../../ui/hooks/useTrainingSummary';
-import { SPACING } from '../../ui/theme/tokens';
-import type { SessionExercise } from '../../useCases/getActiveSession';
+import { useTrainingSummary } from '@/components/hooks/useTrainingSummary';
+import { getExercise } from '@/exercises/catalog';
+import { Icon } from '@/ui/content/Icon';
+import { ListRow } from '@/ui/controls/ListRow';
+import { ExerciseThumbnail } from '@/ui/figure/ExerciseThumbnail';
+import { formatRelativeDate } from '@/ui/format/formatDate';
+import { ListCard } from '@/ui/layout/Card';
+import { SectionHeader } from '@/ui/layout/SectionHeader';
+import { SPACING } from '@/ui/theme/tokens';
+import type { SessionExercise } from '@/useCases/log/getActiveSession';
 
 /** Offers the rest of the latest recent session that had an exercise in common with this one. */
 export function SuggestedExercises({

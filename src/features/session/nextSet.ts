@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import type { SessionExercise } from '../../useCases/getActiveSession';
+import type { SessionExercise } from '@/useCases/log/getActiveSession';
 
 export function logNextSet({ exerciseId }: SessionExercise): void {
   router.push(`/set-entry?exerciseId=${exerciseId}`);

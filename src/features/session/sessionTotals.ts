@@ -1,6 +1,6 @@
-import { compareEffort } from '../../domain/progressSeries';
-import type { SetValues } from '../../domain/setEntry';
-import { convertWeight, type WeightUnit } from '../../domain/weight';
+import { compareEffort } from '@/domain/progressSeries';
+import type { SetValues } from '@/domain/setEntry';
+import { convertWeight, type WeightUnit } from '@/domain/weight';
 
 /** The heaviest set, and among equals the one with the most reps. */
 export function findTopSet(sets: readonly SetValues[]): SetValues | undefined {

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { LayoutChangeEvent, LayoutRectangle, ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { SPACING } from '../../ui/theme/tokens';
+import { SPACING } from '@/ui/theme/tokens';
 
 interface RevealedCard<Key> {
   /** Spread on the Screen. */

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { BottomSheet } from '../../ui/components/BottomSheet';
-import { DeletionActions } from '../../ui/components/DeletionActions';
-import { Text } from '../../ui/components/Text';
-import { useAction } from '../../ui/hooks/useAction';
-import { deleteAllData } from '../../useCases/deleteAllData';
+import { useAction } from '@/components/hooks/useAction';
+import { Text } from '@/ui/content/Text';
+import { DeletionActions } from '@/ui/controls/DeletionActions';
+import { BottomSheet } from '@/ui/layout/BottomSheet';
+import { deleteAllData } from '@/useCases/deleteAllData';
 
 export function DeleteAllDataSheet({ onClose }: { onClose(): void }): ReactNode {
   // The root stack returns to the first run, which also closes this sheet.

@@ -2,16 +2,16 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { FREE_ANALYSES_PER_MONTH } from '../../domain/allowance';
-import { Button } from '../../ui/components/Button';
-import { ListCard } from '../../ui/components/Card';
-import { ListRow } from '../../ui/components/ListRow';
-import { Logo } from '../../ui/components/Logo';
-import { StoreOutcomeSheet } from '../../ui/components/StoreOutcomeSheet';
-import { useAllowance } from '../../ui/hooks/useAllowance';
-import { useStoreRequest } from '../../ui/hooks/useStoreRequest';
-import { useTheme } from '../../ui/theme/useTheme';
-import { restorePurchases } from '../../useCases/subscription';
+import { useAllowance } from '@/components/hooks/useAllowance';
+import { useStoreRequest } from '@/components/hooks/useStoreRequest';
+import { StoreOutcomeSheet } from '@/components/StoreOutcomeSheet';
+import { FREE_ANALYSES_PER_MONTH } from '@/domain/allowance';
+import { Logo } from '@/ui/content/Logo';
+import { Button } from '@/ui/controls/Button';
+import { ListRow } from '@/ui/controls/ListRow';
+import { ListCard } from '@/ui/layout/Card';
+import { useTheme } from '@/ui/theme/useTheme';
+import { restorePurchases } from '@/useCases/subscription/subscription';
 
 const openPaywall = (): void => router.navigate('/paywall');
 

@@ -2,12 +2,12 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
-import { clamp } from '../../math/clamp';
-import { IconButton } from '../../ui/components/Button';
-import { ListRow } from '../../ui/components/ListRow';
-import { Row } from '../../ui/components/Stack';
-import { Text } from '../../ui/components/Text';
-import { useHaptics } from '../../ui/hooks/useHaptics';
+import { clamp } from '@/math/clamp';
+import { Text } from '@/ui/content/Text';
+import { IconButton } from '@/ui/controls/Button';
+import { ListRow } from '@/ui/controls/ListRow';
+import { useHaptics } from '@/ui/hooks/useHaptics';
+import { Row } from '@/ui/layout/Stack';
 
 interface StepperRowProps {
   title: string;

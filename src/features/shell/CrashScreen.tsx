@@ -3,11 +3,11 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
-import { Button } from '../../ui/components/Button';
-import { MessageView } from '../../ui/components/MessageView';
-import { Screen } from '../../ui/components/Screen';
-import { Text } from '../../ui/components/Text';
-import { ThemeProvider } from '../../ui/theme/ThemeProvider';
+import { Text } from '@/ui/content/Text';
+import { Button } from '@/ui/controls/Button';
+import { MessageView } from '@/ui/feedback/MessageView';
+import { Screen } from '@/ui/layout/Screen';
+import { ThemeProvider } from '@/ui/theme/ThemeProvider';
 
 /** Replaces the root layout, and so brings its own theme. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {

@@ -6,9 +6,9 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
-import { Button } from '../../ui/components/Button';
-import { MessageView } from '../../ui/components/MessageView';
-import { Screen } from '../../ui/components/Screen';
+import { Button } from '@/ui/controls/Button';
+import { MessageView } from '@/ui/feedback/MessageView';
+import { Screen } from '@/ui/layout/Screen';
 
 const TIPS = [
   { icon: HardDrive, text: 'Free some space, then restart your phone' },

@@ -1,10 +1,10 @@
 import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
-import { useServices } from '../../services/ServicesContext';
-import { useAppQuery } from '../../ui/hooks/useAppQuery';
-import { useHaptics } from '../../ui/hooks/useHaptics';
-import { getActiveSession } from '../../useCases/getActiveSession';
+import { useAppQuery } from '@/components/hooks/useAppQuery';
+import { useServices } from '@/services/ServicesContext';
+import { useHaptics } from '@/ui/hooks/useHaptics';
+import { getActiveSession } from '@/useCases/log/getActiveSession';
 
 const POLL_INTERVAL_MS = 250;
 /** An end noticed later than this passed while the app was in the background. */

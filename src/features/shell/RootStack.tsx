@@ -2,9 +2,9 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { RouteTouchBlocker } from '../../ui/components/TouchBlocker';
-import { useSettings } from '../../ui/hooks/useSettings';
-import { useTheme } from '../../ui/theme/useTheme';
+import { useSettings } from '@/components/hooks/useSettings';
+import { RouteTouchBlocker } from '@/ui/controls/TouchBlocker';
+import { useTheme } from '@/ui/theme/useTheme';
 import { RestEndHaptic } from './RestEndHaptic';
 import { useEntitlementRefresh } from './useEntitlementRefresh';
 

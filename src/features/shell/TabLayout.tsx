@@ -6,11 +6,11 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../ui/components/Icon';
-import { Pressable } from '../../ui/components/Pressable';
-import { Text } from '../../ui/components/Text';
-import { SPACING } from '../../ui/theme/tokens';
-import { useTheme } from '../../ui/theme/useTheme';
+import { Icon } from '@/ui/content/Icon';
+import { Text } from '@/ui/content/Text';
+import { Pressable } from '@/ui/controls/Pressable';
+import { SPACING } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
 
 const TABS = [
   { routeName: 'index', label: 'Training', icon: Dumbbell },

@@ -4,7 +4,7 @@ import { Geist_500Medium } from '@expo-google-fonts/geist/500Medium';
 import { Geist_600SemiBold } from '@expo-google-fonts/geist/600SemiBold';
 import { useFonts } from 'expo-font';
 
-import { FONT_FAMILIES } from '../../ui/theme/typography';
+import { FONT_FAMILIES } from '@/ui/theme/typography';
 
 const FONT_ASSETS = {
   [FONT_FAMILIES.display]: BarlowSemiCondensed_600SemiBold,

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { useServices } from '../../services/ServicesContext';
-import { refreshEntitlement } from '../../useCases/subscription';
+import { useServices } from '@/services/ServicesContext';
+import { refreshEntitlement } from '@/useCases/subscription/subscription';
 
 /** Asks the store at launch and on foreground, so that a renewal or an expiry is noticed. */
 export function useEntitlementRefresh(): void {

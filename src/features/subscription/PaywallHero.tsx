@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Card } from '../../ui/components/Card';
-import { Row } from '../../ui/components/Stack';
-import { StatusBadge } from '../../ui/components/StatusBadge';
-import { StillFigure } from '../../ui/figure/StillFigure';
-import { GUTTER, RADII, SPACING } from '../../ui/theme/tokens';
-import { useTheme } from '../../ui/theme/useTheme';
+import { StatusBadge } from '@/ui/feedback/StatusBadge';
+import { StillFigure } from '@/ui/figure/StillFigure';
+import { Card } from '@/ui/layout/Card';
+import { Row } from '@/ui/layout/Stack';
+import { GUTTER, RADII, SPACING } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
 
 const DESIGN_WIDTH = 350;
 const TILES = [

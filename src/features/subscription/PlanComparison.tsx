@@ -2,12 +2,12 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FREE_ANALYSES_PER_MONTH } from '../../domain/allowance';
-import { ListCard } from '../../ui/components/Card';
-import { Icon } from '../../ui/components/Icon';
-import { Row } from '../../ui/components/Stack';
-import { Text } from '../../ui/components/Text';
-import { SPACING } from '../../ui/theme/tokens';
+import { FREE_ANALYSES_PER_MONTH } from '@/domain/allowance';
+import { Icon } from '@/ui/content/Icon';
+import { Text } from '@/ui/content/Text';
+import { ListCard } from '@/ui/layout/Card';
+import { Row } from '@/ui/layout/Stack';
+import { SPACING } from '@/ui/theme/tokens';
 
 const SHARED_FEATURES = ['Filming and logging', 'Recordings and history'];
 const MAX_CELL_SCALE = 1.2;

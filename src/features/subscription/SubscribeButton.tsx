@@ -1,11 +1,11 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 
-import { Button } from '../../ui/components/Button';
-import { Column } from '../../ui/components/Stack';
-import { Text } from '../../ui/components/Text';
-import { useAppQuery } from '../../ui/hooks/useAppQuery';
-import { SPACING } from '../../ui/theme/tokens';
+import { useAppQuery } from '@/components/hooks/useAppQuery';
+import { Text } from '@/ui/content/Text';
+import { Button } from '@/ui/controls/Button';
+import { Column } from '@/ui/layout/Stack';
+import { SPACING } from '@/ui/theme/tokens';
 
 interface SubscribeButtonProps {
   isPending: boolean;

@@ -1,5 +1,5 @@
-import { FREE_ANALYSES_PER_MONTH, type Allowance } from '../../domain/allowance';
-import { formatDayAndMonth } from '../../ui/format/formatDate';
+import { FREE_ANALYSES_PER_MONTH, type Allowance } from '@/domain/allowance';
+import { formatDayAndMonth } from '@/ui/format/formatDate';
 
 export function describePlan(allowance: Allowance): string {
   const { isPro, isInGracePeriod, remainingCount, resetsOn } = allowance;

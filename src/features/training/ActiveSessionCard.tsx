@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 
-import { Card } from '../../ui/components/Card';
-import { Icon } from '../../ui/components/Icon';
-import { ListRow } from '../../ui/components/ListRow';
-import { formatCount } from '../../ui/format/formatCount';
-import { formatClockDuration, formatCountdown } from '../../ui/format/formatDuration';
-import { useNowMs } from '../../ui/hooks/useNowMs';
-import { SPACING } from '../../ui/theme/tokens';
-import { useTheme } from '../../ui/theme/useTheme';
-import type { SessionSummary } from '../../useCases/sessionSummary';
+import { Icon } from '@/ui/content/Icon';
+import { ListRow } from '@/ui/controls/ListRow';
+import { formatCount } from '@/ui/format/formatCount';
+import { formatClockDuration, formatCountdown } from '@/ui/format/formatDuration';
+import { useNowMs } from '@/ui/hooks/useNowMs';
+import { Card } from '@/ui/layout/Card';
+import { SPACING } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
+import type { SessionSummary } from '@/useCases/log/sessionSummary';
 
 export function ActiveSessionCard({ summary }: { summary: SessionSummary }): ReactNode {
   const { colors } = useTheme();

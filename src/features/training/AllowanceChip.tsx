@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FREE_ANALYSES_PER_MONTH, type Allowance } from '../../domain/allowance';
-import { Logo } from '../../ui/components/Logo';
-import { Pressable } from '../../ui/components/Pressable';
-import { Row } from '../../ui/components/Stack';
-import { Text } from '../../ui/components/Text';
-import { formatCount } from '../../ui/format/formatCount';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../ui/theme/tokens';
-import { useTheme } from '../../ui/theme/useTheme';
+import { FREE_ANALYSES_PER_MONTH, type Allowance } from '@/domain/allowance';
+import { Logo } from '@/ui/content/Logo';
+import { Text } from '@/ui/content/Text';
+import { Pressable } from '@/ui/controls/Pressable';
+import { formatCount } from '@/ui/format/formatCount';
+import { Row } from '@/ui/layout/Stack';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
 
 function AllowanceTicks({ remainingCount }: { remainingCount: number }): ReactNode {
   const { colors } = useTheme();

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Card } from '../../ui/components/Card';
-import { Text } from '../../ui/components/Text';
-import { StillFigure } from '../../ui/figure/StillFigure';
-import { SPACING } from '../../ui/theme/tokens';
+import { Text } from '@/ui/content/Text';
+import { StillFigure } from '@/ui/figure/StillFigure';
+import { Card } from '@/ui/layout/Card';
+import { SPACING } from '@/ui/theme/tokens';
 import { LogSetButton } from './LogSetButton';
 
 const FIGURE_WIDTH = 240;

@@ -2,13 +2,13 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '../../ui/components/Card';
-import { CardPair } from '../../ui/components/CardPair';
-import { Icon } from '../../ui/components/Icon';
-import { SectionHeader } from '../../ui/components/SectionHeader';
-import { Text } from '../../ui/components/Text';
-import { TripodGlyph } from '../../ui/components/TripodGlyph';
-import { SPACING } from '../../ui/theme/tokens';
+import { Icon } from '@/ui/content/Icon';
+import { Text } from '@/ui/content/Text';
+import { TripodGlyph } from '@/ui/content/TripodGlyph';
+import { Card } from '@/ui/layout/Card';
+import { CardPair } from '@/ui/layout/CardPair';
+import { SectionHeader } from '@/ui/layout/SectionHeader';
+import { SPACING } from '@/ui/theme/tokens';
 
 const GEAR = [
   { icon: TripodGlyph, name: 'Phone tripod', benefit: 'The same angle for every set' },

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
-import { Button, type ButtonProps } from '../../ui/components/Button';
+import { Button, type ButtonProps } from '@/ui/controls/Button';
 
 export function LogSetButton(props: Pick<ButtonProps, 'variant' | 'style'>): ReactNode {
   const openPicker = (): void => router.push('/exercises?purpose=log');

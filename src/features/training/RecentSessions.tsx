@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import type { LocalDate } from '../../domain/localDate';
-import { ListCard } from '../../ui/components/Card';
-import { ListRow } from '../../ui/components/ListRow';
-import { SectionHeader } from '../../ui/components/SectionHeader';
-import { ExerciseThumbnail } from '../../ui/figure/ExerciseThumbnail';
-import { formatRelativeDate } from '../../ui/format/formatDate';
-import { formatSessionTitle, formatSessionTotals } from '../../ui/format/formatSession';
-import type { SessionSummary } from '../../useCases/sessionSummary';
+import type { LocalDate } from '@/domain/localDate';
+import { ListRow } from '@/ui/controls/ListRow';
+import { ExerciseThumbnail } from '@/ui/figure/ExerciseThumbnail';
+import { formatRelativeDate } from '@/ui/format/formatDate';
+import { formatSessionTitle, formatSessionTotals } from '@/ui/format/formatSession';
+import { ListCard } from '@/ui/layout/Card';
+import { SectionHeader } from '@/ui/layout/SectionHeader';
+import type { SessionSummary } from '@/useCases/log/sessionSummary';
 
 interface RecentSessionsProps {
   sessions: readonly SessionSummary[];

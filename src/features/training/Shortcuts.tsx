@@ -3,9 +3,9 @@ import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '../../ui/components/Button';
-import { Row } from '../../ui/components/Stack';
-import { CARD_GAP, SPACING } from '../../ui/theme/tokens';
+import { Button } from '@/ui/controls/Button';
+import { Row } from '@/ui/layout/Stack';
+import { CARD_GAP, SPACING } from '@/ui/theme/tokens';
 import { LogSetButton } from './LogSetButton';
 
 export function Shortcuts({ hasLogButton }: { hasLogButton: boolean }): ReactNode {

@@ -2,14 +2,14 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { addLocalDays, type LocalDate } from '../../domain/localDate';
-import { Icon } from '../../ui/components/Icon';
-import { Pill } from '../../ui/components/Pill';
-import { Row } from '../../ui/components/Stack';
-import { Text } from '../../ui/components/Text';
-import { formatWeekday, WEEKDAY_INITIALS } from '../../ui/format/formatDate';
-import { SPACING } from '../../ui/theme/tokens';
-import { useTheme } from '../../ui/theme/useTheme';
+import { addLocalDays, type LocalDate } from '@/domain/localDate';
+import { Icon } from '@/ui/content/Icon';
+import { Text } from '@/ui/content/Text';
+import { Pill } from '@/ui/feedback/Pill';
+import { formatWeekday, WEEKDAY_INITIALS } from '@/ui/format/formatDate';
+import { Row } from '@/ui/layout/Stack';
+import { SPACING } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
 
 interface WeekdayStripProps {
   weekStart: LocalDate;

@@ -1,8 +1,8 @@
-import { formatValue } from '../../analysis/formatValue';
-import type { MetricResult } from '../../analysis/setReport';
-import type { Exercise } from '../../exercises/exercise';
-import type { Metric } from '../../exercises/identifiers';
-import { getRowCue, getRowTitle } from '../../exercises/labels';
+import { formatValue } from '@/analysis/comparison/formatValue';
+import type { MetricResult } from '@/analysis/setReport';
+import type { Exercise } from '@/exercises/exercise';
+import type { Metric } from '@/exercises/identifiers';
+import { getRowCue, getRowTitle } from '@/exercises/labels';
 
 /** For the rows that have no live cue. */
 const FALLBACK_ADVICE: Partial<Record<Metric, string>> = {

@@ -1,6 +1,6 @@
 'worklet';
 
-import { KEYPOINT_NAMES } from '../../pose/poseSequence';
+import { KEYPOINT_NAMES } from '@/pose/poseSequence';
 import { createViewTransform, type FigureView } from '../projection';
 import { SIDES, type BodyPart, type FigurePose } from '../skeleton';
 import { buildEquipmentParts } from './equipmentParts';

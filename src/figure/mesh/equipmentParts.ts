@@ -1,5 +1,18 @@
 'worklet';
 
+import { smoothstep } from '@/math/interpolation';
+import {
+  addScaled,
+  cross,
+  dot,
+  getLength,
+  getMidpoint,
+  normalize,
+  scale,
+  subtract,
+  X_AXIS,
+  type Vector3,
+} from '@/math/vector';
 import {
   DUMBBELL_HEAD,
   PLATE,
@@ -10,19 +23,6 @@ import {
   type Rod,
 } from '../equipment';
 import type { ViewTransform } from '../projection';
-import {
-  addScaled,
-  cross,
-  dot,
-  getLength,
-  getMidpoint,
-  normalize,
-  scale,
-  smoothstep,
-  subtract,
-  X_AXIS,
-  type Vector3,
-} from '../vector';
 import type { Part } from './part';
 import type { Materials, Rgb, Shape } from './shape';
 import { buildBox, buildCylinder, type FaceBand } from './solids';

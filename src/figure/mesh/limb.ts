@@ -1,17 +1,17 @@
 'worklet';
 
-import { clamp } from '../../math/clamp';
+import { clamp } from '@/math/clamp';
+import { smoothstep } from '@/math/interpolation';
 import {
   cross,
   getLength,
   normalize,
   orthonormalize,
   scale,
-  smoothstep,
   subtract,
   Z_AXIS,
   type Vector3,
-} from '../vector';
+} from '@/math/vector';
 import type { LimbProfile } from './limbProfiles';
 import { withAlpha, type Shape, type Sphere } from './shape';
 

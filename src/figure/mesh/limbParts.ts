@@ -1,6 +1,16 @@
 'worklet';
 
-import { clamp } from '../../math/clamp';
+import { clamp } from '@/math/clamp';
+import { smoothstep } from '@/math/interpolation';
+import {
+  addScaled,
+  cross,
+  dot,
+  getDirection,
+  orthonormalize,
+  scale,
+  type Vector3,
+} from '@/math/vector';
 import {
   BONE_LENGTHS,
   SIDE_SIGNS,
@@ -9,16 +19,6 @@ import {
   type Side,
   type Skeleton,
 } from '../skeleton';
-import {
-  addScaled,
-  cross,
-  dot,
-  getDirection,
-  orthonormalize,
-  scale,
-  smoothstep,
-  type Vector3,
-} from '../vector';
 import { buildLimb } from './limb';
 import { LIMB_PROFILES, type LimbProfile } from './limbProfiles';
 import { buildLoft, type Basis } from './loft';

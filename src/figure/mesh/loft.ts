@@ -1,6 +1,6 @@
 'worklet';
 
-import { cross, normalize, subtract, type Vector3 } from '../vector';
+import { cross, normalize, subtract, type Vector3 } from '@/math/vector';
 import type { Point, Shape } from './shape';
 
 interface LoftVertex {

@@ -1,7 +1,7 @@
 'worklet';
 
+import { createVector, type Vector3 } from '@/math/vector';
 import { ANKLE_HEIGHT } from '../skeleton';
-import { createVector, type Vector3 } from '../vector';
 import { addLoftNormals } from './loft';
 import { createUnitCircle } from './shape';
 

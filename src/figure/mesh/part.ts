@@ -1,4 +1,4 @@
-import type { Vector3 } from '../vector';
+import type { Vector3 } from '@/math/vector';
 import type { LimbEnd } from './limb';
 import type { Shape } from './shape';
 

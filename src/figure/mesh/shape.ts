@@ -1,6 +1,6 @@
 'worklet';
 
-import type { Vector3 } from '../vector';
+import type { Vector3 } from '@/math/vector';
 
 export interface Point {
   x: number;

@@ -11,7 +11,7 @@ import {
   Y_AXIS,
   Z_AXIS,
   type Vector3,
-} from '../vector';
+} from '@/math/vector';
 import type { Basis } from './loft';
 import { createColor, createUnitCircle, type Point, type Rgb, type Shape } from './shape';
 

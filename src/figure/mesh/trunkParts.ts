@@ -1,21 +1,20 @@
 'worklet';
 
-import { clamp } from '../../math/clamp';
-import { BONE_LENGTHS, type BodyPart, type Skeleton } from '../skeleton';
+import { clamp } from '@/math/clamp';
+import { lerp, smoothstep } from '@/math/interpolation';
 import {
   addScaled,
   cross,
   getDirection,
   getLength,
   getMidpoint,
-  lerp,
   lerpVector,
   normalize,
   orthonormalize,
-  smoothstep,
   subtract,
   type Vector3,
-} from '../vector';
+} from '@/math/vector';
+import { BONE_LENGTHS, type BodyPart, type Skeleton } from '../skeleton';
 import { buildLimb, fadeLimbEnd } from './limb';
 import { LIMB_PROFILES } from './limbProfiles';
 import { buildLoft } from './loft';

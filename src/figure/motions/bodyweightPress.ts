@@ -1,5 +1,8 @@
 'worklet';
 
+import { cosDeg, sinDeg, toDegrees } from '@/math/angles';
+import { lerp } from '@/math/interpolation';
+import { addScaled, createVector, Y_AXIS, Z_AXIS, type Vector3 } from '@/math/vector';
 import type { Deviation } from '../deviation';
 import { createFrameRod, type Rod } from '../equipment';
 import {
@@ -25,17 +28,6 @@ import {
   type FigurePose,
   type Pair,
 } from '../skeleton';
-import {
-  addScaled,
-  cosDeg,
-  createVector,
-  lerp,
-  sinDeg,
-  toDegrees,
-  Y_AXIS,
-  Z_AXIS,
-  type Vector3,
-} from '../vector';
 import { createHangingLegs } from './limbs';
 import { getLiftWeight, solveMonotonic, type RepMoment } from './motion';
 

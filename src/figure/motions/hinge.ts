@@ -1,5 +1,7 @@
 'worklet';
 
+import { lerp, smoothstep } from '@/math/interpolation';
+import { addScaled, createVector, X_AXIS, Y_AXIS, type Vector3 } from '@/math/vector';
 import type { Deviation } from '../deviation';
 import { createBarbell, createPad, createPost, PLATE, type Pad } from '../equipment';
 import {
@@ -22,7 +24,6 @@ import {
   type FigurePose,
   type Pair,
 } from '../skeleton';
-import { addScaled, createVector, lerp, smoothstep, X_AXIS, Y_AXIS, type Vector3 } from '../vector';
 import { getLiftWeight, type RepMoment } from './motion';
 
 interface HingeAngles {

@@ -1,5 +1,7 @@
 'worklet';
 
+import { cosDeg, sinDeg, toDegrees } from '@/math/angles';
+import { add, addScaled, createVector, type Vector3 } from '@/math/vector';
 import { createDumbbell, type Dumbbell } from '../equipment';
 import {
   createFoot,
@@ -14,7 +16,6 @@ import {
   type Torso,
 } from '../kinematics';
 import { BONE_LENGTHS, SIDE_SIGNS, SIDES, type Pair, type Side } from '../skeleton';
-import { add, addScaled, cosDeg, createVector, sinDeg, toDegrees, type Vector3 } from '../vector';
 import { solveMonotonic } from './motion';
 
 /** A step of length 1 as seen from the side and also as seen from the front. */

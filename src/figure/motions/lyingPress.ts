@@ -1,5 +1,16 @@
 'worklet';
 
+import { cosDeg } from '@/math/angles';
+import { lerp } from '@/math/interpolation';
+import {
+  addScaled,
+  createVector,
+  getDirection,
+  getMidpoint,
+  X_AXIS,
+  Y_AXIS,
+  type Vector3,
+} from '@/math/vector';
 import type { Deviation } from '../deviation';
 import {
   BENCH_HEIGHT,
@@ -25,17 +36,6 @@ import {
   type Side,
   type Skeleton,
 } from '../skeleton';
-import {
-  addScaled,
-  cosDeg,
-  createVector,
-  getDirection,
-  getMidpoint,
-  lerp,
-  X_AXIS,
-  Y_AXIS,
-  type Vector3,
-} from '../vector';
 import { createDumbbells, createPressingArm, createSeatedLegs, createTrailingArms } from './limbs';
 import { getLiftWeight, type RepMoment } from './motion';
 

@@ -1,8 +1,8 @@
 'worklet';
 
+import { smoothstep } from '@/math/interpolation';
 import type { Deviation } from '../deviation';
 import type { FigurePose } from '../skeleton';
-import { smoothstep } from '../vector';
 
 export interface RepMoment {
   /** 0 at the start of the rep and 1 at its turnaround. */

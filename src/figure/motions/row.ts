@@ -1,6 +1,9 @@
 'worklet';
 
-import { clamp } from '../../math/clamp';
+import { cosDeg, sinDeg, toDegrees } from '@/math/angles';
+import { clamp } from '@/math/clamp';
+import { lerp } from '@/math/interpolation';
+import { addScaled, createVector, getMidpoint, X_AXIS, Z_AXIS } from '@/math/vector';
 import type { Deviation } from '../deviation';
 import {
   BENCH_HEIGHT,
@@ -32,17 +35,6 @@ import {
   HALF_WIDTHS,
   type FigurePose,
 } from '../skeleton';
-import {
-  addScaled,
-  cosDeg,
-  createVector,
-  getMidpoint,
-  lerp,
-  sinDeg,
-  toDegrees,
-  X_AXIS,
-  Z_AXIS,
-} from '../vector';
 import { getSwingWeight, type RepMoment } from './motion';
 
 const ROW_BENCH = createBench(-0.6, 0.56, 0.14);

@@ -1,20 +1,12 @@
 'worklet';
 
+import { cosDeg, sinDeg } from '@/math/angles';
+import { lerp, smoothstep } from '@/math/interpolation';
+import { addScaled, createVector, X_AXIS, Z_AXIS, type Vector3 } from '@/math/vector';
 import type { Deviation } from '../deviation';
 import { BENCH_HEIGHT, createBench } from '../equipment';
 import { assembleSkeleton, createTorso, type Arm } from '../kinematics';
 import { BONE_LENGTHS, SIDE_SIGNS, type FigurePose, type Side } from '../skeleton';
-import {
-  addScaled,
-  cosDeg,
-  createVector,
-  lerp,
-  sinDeg,
-  smoothstep,
-  X_AXIS,
-  Z_AXIS,
-  type Vector3,
-} from '../vector';
 import {
   createDumbbells,
   createPressingArm,

@@ -1,5 +1,8 @@
 'worklet';
 
+import { sinDeg } from '@/math/angles';
+import { lerp, smoothstep } from '@/math/interpolation';
+import { addScaled, createVector, Z_AXIS } from '@/math/vector';
 import type { Deviation } from '../deviation';
 import { BENCH_HEIGHT, createBarbell, createBench } from '../equipment';
 import {
@@ -15,7 +18,6 @@ import {
   type Torso,
 } from '../kinematics';
 import { BONE_LENGTHS, GRIP_DISTANCE, HALF_WIDTHS, type FigurePose } from '../skeleton';
-import { addScaled, createVector, lerp, sinDeg, smoothstep, Z_AXIS } from '../vector';
 import { createDumbbells, createRelaxedArm } from './limbs';
 import { getLiftWeight, type RepMoment } from './motion';
 

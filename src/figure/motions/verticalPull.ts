@@ -1,5 +1,16 @@
 'worklet';
 
+import { cosDeg, sinDeg } from '@/math/angles';
+import { lerp } from '@/math/interpolation';
+import {
+  add,
+  addScaled,
+  createVector,
+  subtract,
+  X_AXIS,
+  Y_AXIS,
+  type Vector3,
+} from '@/math/vector';
 import type { Deviation } from '../deviation';
 import {
   BENCH_HEIGHT,
@@ -26,18 +37,6 @@ import {
   type FigurePose,
   type Pair,
 } from '../skeleton';
-import {
-  add,
-  addScaled,
-  cosDeg,
-  createVector,
-  lerp,
-  sinDeg,
-  subtract,
-  X_AXIS,
-  Y_AXIS,
-  type Vector3,
-} from '../vector';
 import { createHangingLegs, createSeatedLegs } from './limbs';
 import { getSwingWeight, type RepMoment } from './motion';
 

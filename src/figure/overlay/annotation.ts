@@ -1,7 +1,8 @@
-import type { Exercise } from '../../exercises/exercise';
-import type { MeasurementId } from '../../exercises/measurements';
+import type { Exercise } from '@/exercises/exercise';
+import type { MeasurementId } from '@/exercises/measurements';
+import { cosDeg, sinDeg } from '@/math/angles';
+import { addScaled, createVector, type Vector3 } from '@/math/vector';
 import type { Skeleton } from '../skeleton';
-import { addScaled, cosDeg, createVector, sinDeg, type Vector3 } from '../vector';
 
 export type Line = readonly [Vector3, Vector3];
 

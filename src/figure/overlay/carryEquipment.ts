@@ -1,7 +1,7 @@
-import type { Exercise } from '../../exercises/exercise';
+import type { Exercise } from '@/exercises/exercise';
+import { add, getDirection, getLength, getMidpoint, subtract, type Vector3 } from '@/math/vector';
 import type { Equipment } from '../equipment';
 import type { FigurePose, Side, Skeleton } from '../skeleton';
-import { add, getDirection, getLength, getMidpoint, subtract, type Vector3 } from '../vector';
 
 /** Leaves room for the annotation beside a barbell. */
 const MAX_BAR_HALF_LENGTH = 0.56;

@@ -1,7 +1,7 @@
-import { getItem } from '../../analysis/lists';
-import type { MetricResult, Rep, SetReport } from '../../analysis/setReport';
-import type { Metric } from '../../exercises/identifiers';
-import type { MeasurementId } from '../../exercises/measurements';
+import type { MetricResult, Rep, SetReport } from '@/analysis/setReport';
+import type { Metric } from '@/exercises/identifiers';
+import type { MeasurementId } from '@/exercises/measurements';
+import { getItem } from '@/math/arrays';
 
 export interface ComparedRep {
   rep: Rep;

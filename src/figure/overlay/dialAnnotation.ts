@@ -1,6 +1,8 @@
-import type { MeasurementId } from '../../exercises/measurements';
+import type { MeasurementId } from '@/exercises/measurements';
+import { sinDeg, toDegrees } from '@/math/angles';
+import { lerp } from '@/math/interpolation';
+import { addScaled, type Vector3 } from '@/math/vector';
 import type { Skeleton } from '../skeleton';
-import { addScaled, lerp, sinDeg, toDegrees, type Vector3 } from '../vector';
 import {
   createTick,
   getUnitVector,

@@ -1,4 +1,4 @@
-import { getExercise } from '../../exercises/catalog';
+import { getExercise } from '@/exercises/catalog';
 import { getExercisePose } from '../exercisePose';
 import { getHighlightedParts } from '../faults';
 import { createViewTransform } from '../projection';

@@ -1,10 +1,10 @@
 'worklet';
 
-import { clamp } from '../../math/clamp';
-import { KEYPOINT_NAMES } from '../../pose/poseSequence';
+import { clamp } from '@/math/clamp';
+import { lerpVector } from '@/math/vector';
+import { KEYPOINT_NAMES } from '@/pose/poseSequence';
 import type { Equipment } from '../equipment';
 import type { FigurePose } from '../skeleton';
-import { lerpVector } from '../vector';
 
 function interpolateEquipment(
   from: Equipment,

@@ -1,7 +1,5 @@
-import { getItem } from '../../analysis/lists';
-import { fitCameraToVolumes, getPoseVolumes, type BoundingVolume } from '../fitCamera';
-import { createViewTransform, type FigureCamera } from '../projection';
-import type { FigurePose } from '../skeleton';
+import { getItem } from '@/math/arrays';
+import type { Size } from '@/math/size';
 import {
   addScaled,
   createVector,
@@ -11,14 +9,12 @@ import {
   subtract,
   Y_AXIS,
   type Vector3,
-} from '../vector';
+} from '@/math/vector';
+import { fitCameraToVolumes, getPoseVolumes, type BoundingVolume } from '../fitCamera';
+import { createViewTransform, type FigureCamera } from '../projection';
+import type { FigurePose } from '../skeleton';
 import type { AnnotationLabel } from './annotation';
 import type { OverlayScene } from './overlayScene';
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 export interface OverlayFrame extends Size {
   /** The size of a label in points. Without it, the layout leaves no room for labels. */

@@ -1,11 +1,11 @@
-import { createExerciseSequence } from '../../../test/fixtures/demonstrationSequences';
-import { analyzeSequence } from '../../analysis/analyzeSequence';
-import { EXERCISES } from '../../exercises/catalog';
-import { getMeasurement } from '../../exercises/measurements';
-import { getVisibleRows } from '../../exercises/visibility';
+import { analyzeSequence } from '@/analysis/analyzeSequence';
+import { EXERCISES } from '@/exercises/catalog';
+import { getMeasurement } from '@/exercises/measurements';
+import { getVisibleRows } from '@/exercises/visibility';
+import { getLength, subtract } from '@/math/vector';
+import { createExerciseSequence } from '@/test/fixtures/demonstrationSequences';
 import { createViewTransform } from '../projection';
 import { BONE_LENGTHS } from '../skeleton';
-import { getLength, subtract } from '../vector';
 import { createComparison, selectResult } from './comparison';
 import { layOutOverlay } from './overlayLayout';
 import { createOverlayScene } from './overlayScene';

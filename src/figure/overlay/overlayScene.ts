@@ -1,4 +1,4 @@
-import { getItem } from '../../analysis/lists';
+import { getItem } from '@/math/arrays';
 import { getHighlightedParts } from '../faults';
 import { createViewTransform, type FigureView } from '../projection';
 import type { BodyPart, FigurePose, Skeleton } from '../skeleton';

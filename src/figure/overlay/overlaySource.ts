@@ -1,13 +1,13 @@
-import type { BodyPose } from '../../analysis/bodyPose';
-import { createBodyTrack, getPoseAt, type BodyTrack } from '../../analysis/bodyTrack';
-import { createSignalReader } from '../../analysis/repSignal';
-import type { SetReport } from '../../analysis/setReport';
-import { computeMedian } from '../../analysis/statistics';
-import { getExercise } from '../../exercises/catalog';
-import type { Exercise } from '../../exercises/exercise';
-import type { CameraAngle, FilmingSetup } from '../../exercises/identifiers';
-import { clamp } from '../../math/clamp';
-import type { PoseSequence } from '../../pose/poseSequence';
+import { createBodyTrack, getPoseAt, type BodyTrack } from '@/analysis/bodyTrack';
+import type { BodyPose } from '@/analysis/sampling/bodyPose';
+import { createSignalReader } from '@/analysis/sampling/repSignal';
+import type { SetReport } from '@/analysis/setReport';
+import { getExercise } from '@/exercises/catalog';
+import type { Exercise } from '@/exercises/exercise';
+import type { CameraAngle, FilmingSetup } from '@/exercises/identifiers';
+import { clamp } from '@/math/clamp';
+import { computeMedian } from '@/math/statistics';
+import type { PoseSequence } from '@/pose/poseSequence';
 
 /** An analyzed set, with everything that does not depend on the row or the reps shown. */
 export interface OverlaySource {

@@ -1,6 +1,6 @@
-import { createSquatSequence } from '../../../test/fixtures/demonstrationSequences';
-import { analyzeSequence } from '../../analysis/analyzeSequence';
-import { getPoseAt } from '../../analysis/bodyTrack';
+import { analyzeSequence } from '@/analysis/analyzeSequence';
+import { getPoseAt } from '@/analysis/bodyTrack';
+import { createSquatSequence } from '@/test/fixtures/demonstrationSequences';
 import { createOverlaySource, getProgress } from './overlaySource';
 import { listStepTimesMs, PHASE_STEP_COUNT } from './phaseMap';
 

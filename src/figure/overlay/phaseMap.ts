@@ -1,8 +1,8 @@
-import { getPoseAt } from '../../analysis/bodyTrack';
-import { findTimeIndex, getItem, sliceSpan } from '../../analysis/lists';
-import type { Rep } from '../../analysis/setReport';
-import { clamp } from '../../math/clamp';
-import { lerp } from '../vector';
+import { getPoseAt } from '@/analysis/bodyTrack';
+import type { Rep } from '@/analysis/setReport';
+import { findTimeIndex, getItem, sliceSpan } from '@/math/arrays';
+import { clamp } from '@/math/clamp';
+import { lerp } from '@/math/interpolation';
 import type { ComparedRep } from './comparison';
 import { getProgress, type OverlaySource } from './overlaySource';
 

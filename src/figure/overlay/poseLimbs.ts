@@ -1,15 +1,14 @@
-import { BONE_LENGTHS, SIDE_SIGNS, SIDES, type Side, type Skeleton } from '../skeleton';
+import { cosDeg, sinDeg } from '@/math/angles';
 import {
   add,
   addScaled,
-  cosDeg,
   createVector,
   getLength,
   normalize,
-  sinDeg,
   subtract,
   type Vector3,
-} from '../vector';
+} from '@/math/vector';
+import { BONE_LENGTHS, SIDE_SIGNS, SIDES, type Side, type Skeleton } from '../skeleton';
 import type { Posture } from './posture';
 import {
   aimBone,

@@ -1,10 +1,10 @@
-import { MIN_CONFIDENCE, type BodyPose } from '../../analysis/bodyPose';
-import { getPoseAt } from '../../analysis/bodyTrack';
-import { computeDistance, computeLeanDeg } from '../../analysis/geometry';
-import { POSE_READERS } from '../../analysis/poseReaders';
-import { computeMean, computeMedian } from '../../analysis/statistics';
-import type { BodyPart, MeasurementId, PoseMeasurementId } from '../../exercises/measurements';
-import { toDegrees } from '../vector';
+import { getPoseAt } from '@/analysis/bodyTrack';
+import { POSE_READERS } from '@/analysis/measurement/poseReaders';
+import { MIN_CONFIDENCE, type BodyPose } from '@/analysis/sampling/bodyPose';
+import { computeDistance, computeLeanDeg } from '@/analysis/sampling/geometry';
+import type { BodyPart, MeasurementId, PoseMeasurementId } from '@/exercises/measurements';
+import { toDegrees } from '@/math/angles';
+import { computeMean, computeMedian } from '@/math/statistics';
 import { isMeasured } from './comparison';
 import type { OverlaySource } from './overlaySource';
 

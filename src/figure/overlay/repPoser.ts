@@ -1,11 +1,11 @@
-import { getPoseAt } from '../../analysis/bodyTrack';
-import { getItem } from '../../analysis/lists';
-import { getMeasurement, type MeasurementId } from '../../exercises/measurements';
-import { KEYPOINT_NAMES } from '../../pose/poseSequence';
+import { getPoseAt } from '@/analysis/bodyTrack';
+import { getMeasurement, type MeasurementId } from '@/exercises/measurements';
+import { getItem } from '@/math/arrays';
+import { createVector, dot, subtract, X_AXIS, Y_AXIS, Z_AXIS, type Vector3 } from '@/math/vector';
+import { KEYPOINT_NAMES } from '@/pose/poseSequence';
 import { getExercisePose } from '../exercisePose';
 import { createViewTransform, type FigureView, type ViewTransform } from '../projection';
 import type { FigurePose, Side, Skeleton } from '../skeleton';
-import { createVector, dot, subtract, X_AXIS, Y_AXIS, Z_AXIS, type Vector3 } from '../vector';
 import { carryEquipment } from './carryEquipment';
 import type { ComparedRep } from './comparison';
 import { getProgress, type OverlaySource } from './overlaySource';

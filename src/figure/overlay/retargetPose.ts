@@ -1,8 +1,9 @@
-import type { Exercise } from '../../exercises/exercise';
-import { clamp } from '../../math/clamp';
-import { KEYPOINT_NAMES } from '../../pose/poseSequence';
+import type { Exercise } from '@/exercises/exercise';
+import { toDegrees } from '@/math/angles';
+import { clamp } from '@/math/clamp';
+import { subtract, type Vector3 } from '@/math/vector';
+import { KEYPOINT_NAMES } from '@/pose/poseSequence';
 import { SIDES, type Side, type Skeleton } from '../skeleton';
-import { subtract, toDegrees, type Vector3 } from '../vector';
 import { poseArm, poseLeg, shiftFoot, shrugShoulders, tiltWrists } from './poseLimbs';
 import type { Posture } from './posture';
 import {

@@ -1,18 +1,9 @@
-import type { BodyPart } from '../../exercises/measurements';
-import type { KeypointName } from '../../pose/poseSequence';
+import type { BodyPart } from '@/exercises/measurements';
+import { cosDeg, sinDeg, toDegrees } from '@/math/angles';
+import { add, createVector, getLength, getMidpoint, subtract, type Vector3 } from '@/math/vector';
+import type { KeypointName } from '@/pose/poseSequence';
 import { solveTwoBone } from '../kinematics';
 import type { Side, Skeleton } from '../skeleton';
-import {
-  add,
-  cosDeg,
-  createVector,
-  getLength,
-  getMidpoint,
-  sinDeg,
-  subtract,
-  toDegrees,
-  type Vector3,
-} from '../vector';
 
 // A rig is a skeleton in view space (x right, y up, z toward the viewer). The functions here edit
 // it in place, and turn it only about the line of sight, so a drawn angle is the angle that was set.

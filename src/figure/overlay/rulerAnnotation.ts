@@ -1,6 +1,6 @@
-import { KEYPOINT_NAMES } from '../../pose/poseSequence';
+import { addScaled, dot, scale, subtract, X_AXIS, Y_AXIS, type Vector3 } from '@/math/vector';
+import { KEYPOINT_NAMES } from '@/pose/poseSequence';
 import { SIDES, type Side, type Skeleton } from '../skeleton';
-import { addScaled, dot, scale, subtract, X_AXIS, Y_AXIS, type Vector3 } from '../vector';
 import {
   createTick,
   EMPTY_ANNOTATION,

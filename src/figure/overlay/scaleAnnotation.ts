@@ -1,5 +1,5 @@
-import { KEYPOINT_NAMES } from '../../pose/poseSequence';
-import { addScaled, createVector, scale, X_AXIS, Y_AXIS, type Vector3 } from '../vector';
+import { addScaled, createVector, scale, X_AXIS, Y_AXIS, type Vector3 } from '@/math/vector';
+import { KEYPOINT_NAMES } from '@/pose/poseSequence';
 import {
   createTick,
   EMPTY_ANNOTATION,

@@ -2,7 +2,7 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 import { useDeferredValue, type ReactElement } from 'react';
 import { Image, PixelRatio, View } from 'react-native';
 
-import type { FrameSize } from '../../pose/poseSequence';
+import type { FrameSize } from '@/pose/poseSequence';
 import type { FigureRenderer } from './figureRenderer';
 import { getFigureRenderer } from './getFigureRenderer';
 import { rasterize } from './rasterize';

@@ -15,10 +15,10 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { getExercise } from '../../exercises/catalog';
-import type { ExerciseId } from '../../exercises/identifiers';
-import { createDemonstrationScene } from '../../figure/demonstrationScene';
-import { DEMONSTRATION_REP_MS } from '../../figure/repTiming';
+import { getExercise } from '@/exercises/catalog';
+import type { ExerciseId } from '@/exercises/identifiers';
+import { createDemonstrationScene } from '@/figure/demonstrationScene';
+import { DEMONSTRATION_REP_MS } from '@/figure/repTiming';
 import { drawDemonstration } from './drawDemonstration';
 import { getFigureRenderer } from './getFigureRenderer';
 import { recordPicture } from './recordPicture';

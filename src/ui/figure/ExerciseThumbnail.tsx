@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { ExerciseId } from '../../exercises/identifiers';
+import type { ExerciseId } from '@/exercises/identifiers';
 import { RADII } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { StillFigure } from './StillFigure';

@@ -1,11 +1,11 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 
-import type { FilmingSetup } from '../../exercises/identifiers';
-import { getExercisePose, sampleRepPoses } from '../../figure/exercisePose';
-import { fitCamera } from '../../figure/fitCamera';
-import { WHITE } from '../../figure/mesh/shape';
-import { getCameraView } from '../../figure/views';
+import type { FilmingSetup } from '@/exercises/identifiers';
+import { getExercisePose, sampleRepPoses } from '@/figure/exercisePose';
+import { fitCamera } from '@/figure/fitCamera';
+import { WHITE } from '@/figure/mesh/shape';
+import { getCameraView } from '@/figure/views';
 import { CachedDrawing } from './CachedDrawing';
 import { drawFigureContour } from './drawFigure';
 

@@ -2,9 +2,9 @@
 
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import type { DemonstrationScene } from '../../figure/demonstrationScene';
-import { getExercisePose } from '../../figure/exercisePose';
-import { getRepMoment } from '../../figure/repTiming';
+import type { DemonstrationScene } from '@/figure/demonstrationScene';
+import { getExercisePose } from '@/figure/exercisePose';
+import { getRepMoment } from '@/figure/repTiming';
 import { drawFigure } from './drawFigure';
 import { drawFloorRing, drawFloorShadow } from './drawFloor';
 import type { FigurePalette } from './figurePalette';

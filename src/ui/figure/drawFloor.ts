@@ -2,17 +2,12 @@
 
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import { createColor, createUnitCircle, type Point, type Rgb } from '../../figure/mesh/shape';
-import { createViewTransform, projectToScreen, type FigureCamera } from '../../figure/projection';
-import { SIDES, type FigurePose } from '../../figure/skeleton';
-import {
-  createVector,
-  getMidpoint,
-  lerpVector,
-  sinDeg,
-  smoothstep,
-  type Vector3,
-} from '../../figure/vector';
+import { createColor, createUnitCircle, type Point, type Rgb } from '@/figure/mesh/shape';
+import { createViewTransform, projectToScreen, type FigureCamera } from '@/figure/projection';
+import { SIDES, type FigurePose } from '@/figure/skeleton';
+import { sinDeg } from '@/math/angles';
+import { smoothstep } from '@/math/interpolation';
+import { createVector, getMidpoint, lerpVector, type Vector3 } from '@/math/vector';
 import type { FigurePalette } from './figurePalette';
 import type { FigureRenderer } from './figureRenderer';
 import {

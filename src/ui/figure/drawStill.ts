@@ -1,18 +1,18 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import type { ExerciseId } from '../../exercises/identifiers';
-import { getExercisePose, getStandingPose } from '../../figure/exercisePose';
-import { getRepVariant } from '../../figure/faults';
+import type { ExerciseId } from '@/exercises/identifiers';
+import { getExercisePose, getStandingPose } from '@/figure/exercisePose';
+import { getRepVariant } from '@/figure/faults';
 import {
   fitCameraToVolumes,
   getFloorRadius,
   getFloorVolume,
   getPoseVolumes,
   type FigureBox,
-} from '../../figure/fitCamera';
-import type { FigureView } from '../../figure/projection';
-import type { BodyPart, FigurePose } from '../../figure/skeleton';
-import { getShowcaseView, STANDING_VIEW } from '../../figure/views';
+} from '@/figure/fitCamera';
+import type { FigureView } from '@/figure/projection';
+import type { BodyPart, FigurePose } from '@/figure/skeleton';
+import { getShowcaseView, STANDING_VIEW } from '@/figure/views';
 import { drawFigure, drawFigureContour } from './drawFigure';
 import { drawFloorRing, drawFloorShadow } from './drawFloor';
 import { parseColor, type FigurePalette } from './figurePalette';

@@ -1,4 +1,4 @@
-import type { Materials, Rgb } from '../../figure/mesh/shape';
+import type { Materials, Rgb } from '@/figure/mesh/shape';
 import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from '../theme/colors';
 
 export interface FigurePalette extends Materials {

@@ -1,7 +1,8 @@
 import type { Skia, SkPaint } from '@shopify/react-native-skia';
 
-import { createVector, dot, normalize, smoothstep, type Vector3 } from '../../figure/vector';
-import { clamp } from '../../math/clamp';
+import { clamp } from '@/math/clamp';
+import { smoothstep } from '@/math/interpolation';
+import { createVector, dot, normalize, type Vector3 } from '@/math/vector';
 import {
   ALPHA_TYPE_OPAQUE,
   COLOR_TYPE_RGBA,

@@ -1,6 +1,6 @@
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
-import type { FrameSize } from '../../pose/poseSequence';
+import type { FrameSize } from '@/pose/poseSequence';
 import type { SkiaApi } from './figureRenderer';
 import { FILTER_MODE_LINEAR, MIPMAP_MODE_NONE } from './skiaEnums';
 

@@ -2,7 +2,7 @@
 
 import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
 
-import type { FrameSize } from '../../pose/poseSequence';
+import type { FrameSize } from '@/pose/poseSequence';
 import type { FigureRenderer } from './figureRenderer';
 
 /** Records draw for Skia's `Picture` component. Call it in `useDerivedValue` to animate on the UI thread. */

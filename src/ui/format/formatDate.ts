@@ -1,6 +1,6 @@
 import { differenceInCalendarDays, format, isSameYear } from 'date-fns';
 
-import { DAYS_PER_WEEK, toDate, type LocalDate } from '../../domain/localDate';
+import { DAYS_PER_WEEK, toDate, type LocalDate } from '@/domain/localDate';
 
 /** The narrow names of the weekdays, from Monday. */
 export const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];

@@ -1,6 +1,6 @@
-import { getExercise } from '../../exercises/catalog';
-import type { ExerciseId } from '../../exercises/identifiers';
-import { BODY_AREA_LABELS } from '../../exercises/labels';
+import { getExercise } from '@/exercises/catalog';
+import type { ExerciseId } from '@/exercises/identifiers';
+import { BODY_AREA_LABELS } from '@/exercises/labels';
 import { formatCount } from './formatCount';
 
 const MS_PER_MINUTE = 60_000;

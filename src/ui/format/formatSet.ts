@@ -1,5 +1,5 @@
-import type { SetValues } from '../../domain/setEntry';
-import { formatWeight, type WeightUnit } from '../../domain/weight';
+import type { SetValues } from '@/domain/setEntry';
+import { formatWeight, type WeightUnit } from '@/domain/weight';
 import { formatCount } from './formatCount';
 
 /** Returns "80 kg × 5", or "12 reps" for bodyweight. */

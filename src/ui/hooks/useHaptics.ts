@@ -1,6 +1,6 @@
-import type { Haptics } from '../../services/feedback';
-import { useServices } from '../../services/ServicesContext';
-import { useSettings } from './useSettings';
+import { useSettings } from '@/components/hooks/useSettings';
+import type { Haptics } from '@/services/feedback';
+import { useServices } from '@/services/ServicesContext';
 
 const DISABLED_HAPTICS: Haptics = { playSelection: () => undefined, playSuccess: () => undefined };
 

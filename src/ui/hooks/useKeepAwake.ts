@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useServices } from '../../services/ServicesContext';
+import { useServices } from '@/services/ServicesContext';
 
 export function useKeepAwake(isEnabled = true): void {
   const { display } = useServices();

@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
-import { useServices } from '../../services/ServicesContext';
+import { useServices } from '@/services/ServicesContext';
 
 /** Returns the clock's time, and renders again every intervalMs while its screen has focus. */
 export function useNowMs(intervalMs: number): number {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { createExampleScene } from '../../figure/overlay/exampleScene';
-import type { Size } from '../../figure/overlay/overlayLayout';
+import { createExampleScene } from '@/figure/overlay/exampleScene';
+import type { Size } from '@/math/size';
 import { StillOverlay } from './StillOverlay';
 
 /** What a finding looks like, for a lifter who has no report yet. Decorative. */

@@ -10,14 +10,15 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { formatValue } from '../../analysis/formatValue';
-import type { AnnotationLabel } from '../../figure/overlay/annotation';
-import type { Comparison } from '../../figure/overlay/comparison';
-import { layOutOverlay, type Size } from '../../figure/overlay/overlayLayout';
-import type { OverlayScene } from '../../figure/overlay/overlayScene';
-import { smoothstep } from '../../figure/vector';
-import { clamp } from '../../math/clamp';
-import { Text } from '../components/Text';
+import { formatValue } from '@/analysis/comparison/formatValue';
+import type { AnnotationLabel } from '@/figure/overlay/annotation';
+import type { Comparison } from '@/figure/overlay/comparison';
+import { layOutOverlay } from '@/figure/overlay/overlayLayout';
+import type { OverlayScene } from '@/figure/overlay/overlayScene';
+import { clamp } from '@/math/clamp';
+import { smoothstep } from '@/math/interpolation';
+import type { Size } from '@/math/size';
+import { Text } from '../content/Text';
 import { getFigureRenderer } from '../figure/getFigureRenderer';
 import { recordPicture } from '../figure/recordPicture';
 import { useFigurePalette } from '../figure/useFigurePalette';

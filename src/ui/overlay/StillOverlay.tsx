@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { layOutOverlay, type Size } from '../../figure/overlay/overlayLayout';
-import type { OverlayScene } from '../../figure/overlay/overlayScene';
+import { layOutOverlay } from '@/figure/overlay/overlayLayout';
+import type { OverlayScene } from '@/figure/overlay/overlayScene';
+import type { Size } from '@/math/size';
 import { CachedDrawing } from '../figure/CachedDrawing';
 import { useFigurePalette } from '../figure/useFigurePalette';
 import type { ColorName } from '../theme/colors';

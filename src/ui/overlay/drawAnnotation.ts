@@ -2,10 +2,10 @@
 
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import { createColor, type Point, type Rgb } from '../../figure/mesh/shape';
-import type { Annotation, Band, Line } from '../../figure/overlay/annotation';
-import type { FigureCamera } from '../../figure/projection';
-import { lerpVector, type Vector3 } from '../../figure/vector';
+import { createColor, type Point, type Rgb } from '@/figure/mesh/shape';
+import type { Annotation, Band, Line } from '@/figure/overlay/annotation';
+import type { FigureCamera } from '@/figure/projection';
+import { lerpVector, type Vector3 } from '@/math/vector';
 import type { SkiaApi } from '../figure/figureRenderer';
 import {
   BLEND_MODE_MODULATE,

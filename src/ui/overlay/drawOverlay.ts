@@ -2,11 +2,11 @@
 
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import { getPoseAtPhase, interpolatePoses } from '../../figure/overlay/interpolatePoses';
-import type { OverlayLayout } from '../../figure/overlay/overlayLayout';
-import type { OverlayScene } from '../../figure/overlay/overlayScene';
-import type { FigureCamera } from '../../figure/projection';
-import { lerp } from '../../figure/vector';
+import { getPoseAtPhase, interpolatePoses } from '@/figure/overlay/interpolatePoses';
+import type { OverlayLayout } from '@/figure/overlay/overlayLayout';
+import type { OverlayScene } from '@/figure/overlay/overlayScene';
+import type { FigureCamera } from '@/figure/projection';
+import { lerp } from '@/math/interpolation';
 import { drawFigure, drawFigureContour } from '../figure/drawFigure';
 import { drawFloorShadow } from '../figure/drawFloor';
 import type { FigurePalette } from '../figure/figurePalette';

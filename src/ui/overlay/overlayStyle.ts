@@ -1,4 +1,4 @@
-import type { Comparison } from '../../figure/overlay/comparison';
+import type { Comparison } from '@/figure/overlay/comparison';
 import { parseColor } from '../figure/figurePalette';
 import { DARK_COLORS, type ColorName, type ThemeColors } from '../theme/colors';
 import type { AnnotationStyle } from './drawAnnotation';

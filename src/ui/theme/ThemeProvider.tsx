@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 
-import { useServices } from '../../services/ServicesContext';
+import { useServices } from '@/services/ServicesContext';
 import { createTheme, ThemeContext } from './useTheme';
 
 interface ThemeProviderProps {

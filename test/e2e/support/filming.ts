@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import { CAPTURE_NOTICES } from '../../../dev/camera/captureStatus';
-import type { FigureVideoOptions } from '../../../dev/camera/renderFigureVideo';
+import { CAPTURE_NOTICES } from '@/dev/camera/captureStatus';
+import type { FigureVideoOptions } from '@/dev/camera/renderFigureVideo';
 import { getButton } from './locators';
 
 /** The model runs on every frame of the set, however slow the machine is. */

@@ -1,6 +1,6 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
-import { CONTROLS_STORAGE_KEY, type PreviewControls } from '../../../dev/controls/previewControls';
+import { CONTROLS_STORAGE_KEY, type PreviewControls } from '@/dev/controls/previewControls';
 import { captureScreenshots, type CaptureOptions } from './captureScreenshots';
 import { watchForProblems } from './watchForProblems';
 

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
-import type { ComparedRep, Comparison } from '../../../figure/overlay/comparison';
-import { Column, Row } from '../../../ui/components/Stack';
-import { Text } from '../../../ui/components/Text';
-import { getSubjectColor } from '../../../ui/overlay/overlayStyle';
-import type { ColorName } from '../../../ui/theme/colors';
-import { SPACING } from '../../../ui/theme/tokens';
-import { useTheme } from '../../../ui/theme/useTheme';
+import type { ComparedRep, Comparison } from '@/figure/overlay/comparison';
+import { Text } from '@/ui/content/Text';
+import { Column, Row } from '@/ui/layout/Stack';
+import { getSubjectColor } from '@/ui/overlay/overlayStyle';
+import type { ColorName } from '@/ui/theme/colors';
+import { SPACING } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
 import { getSubjectLabel } from '../reportText';
 
 interface LegendEntryProps {

@@ -4,17 +4,17 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Exercise } from '../../../exercises/exercise';
-import { TURNAROUND_PHASE } from '../../../figure/overlay/phaseMap';
-import { clamp } from '../../../math/clamp';
-import { Row } from '../../../ui/components/Stack';
-import { Text } from '../../../ui/components/Text';
-import { TickRuler } from '../../../ui/components/TickRuler';
-import { getSliderProps } from '../../../ui/getSliderProps';
-import { useHaptics } from '../../../ui/hooks/useHaptics';
-import { useMeasuredWidth } from '../../../ui/hooks/useMeasuredWidth';
-import { MIN_TOUCH_SIZE } from '../../../ui/theme/tokens';
-import { useTheme } from '../../../ui/theme/useTheme';
+import type { Exercise } from '@/exercises/exercise';
+import { TURNAROUND_PHASE } from '@/figure/overlay/phaseMap';
+import { clamp } from '@/math/clamp';
+import { Text } from '@/ui/content/Text';
+import { TickRuler } from '@/ui/content/TickRuler';
+import { getSliderProps } from '@/ui/controls/getSliderProps';
+import { useHaptics } from '@/ui/hooks/useHaptics';
+import { useMeasuredWidth } from '@/ui/hooks/useMeasuredWidth';
+import { Row } from '@/ui/layout/Stack';
+import { MIN_TOUCH_SIZE } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
 import type { PhaseControl } from './usePhaseControl';
 
 const THUMB = { width: 12, height: 34, borderWidth: 3 };

@@ -2,17 +2,17 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { formatValue } from '../../../analysis/formatValue';
-import type { Rep, SetReport } from '../../../analysis/setReport';
-import type { Comparison } from '../../../figure/overlay/comparison';
-import type { OverlaySource } from '../../../figure/overlay/overlaySource';
-import { clamp } from '../../../math/clamp';
-import { Icon } from '../../../ui/components/Icon';
-import { Pressable } from '../../../ui/components/Pressable';
-import { Text } from '../../../ui/components/Text';
-import type { ColorName } from '../../../ui/theme/colors';
-import { GUTTER, SPACING } from '../../../ui/theme/tokens';
-import { useTheme } from '../../../ui/theme/useTheme';
+import { formatValue } from '@/analysis/comparison/formatValue';
+import type { Rep, SetReport } from '@/analysis/setReport';
+import type { Comparison } from '@/figure/overlay/comparison';
+import type { OverlaySource } from '@/figure/overlay/overlaySource';
+import { clamp } from '@/math/clamp';
+import { Icon } from '@/ui/content/Icon';
+import { Text } from '@/ui/content/Text';
+import { Pressable } from '@/ui/controls/Pressable';
+import type { ColorName } from '@/ui/theme/colors';
+import { GUTTER, SPACING } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
 import { createThumbnailPoser, RepThumbnail } from './RepThumbnail';
 
 const TILE_GAP = 6;

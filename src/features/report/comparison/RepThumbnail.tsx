@@ -1,23 +1,19 @@
 import type { ReactNode } from 'react';
 
-import { getItem } from '../../../analysis/lists';
-import { getHighlightedParts } from '../../../figure/faults';
-import { fitCamera } from '../../../figure/fitCamera';
-import {
-  createComparison,
-  getComparedRep,
-  type MeasuredResult,
-} from '../../../figure/overlay/comparison';
-import type { Size } from '../../../figure/overlay/overlayLayout';
-import type { OverlaySource } from '../../../figure/overlay/overlaySource';
-import { getKeyStep } from '../../../figure/overlay/phaseMap';
-import { createRepPoser } from '../../../figure/overlay/repPoser';
-import type { FigureView } from '../../../figure/projection';
-import type { BodyPart, FigurePose } from '../../../figure/skeleton';
-import { CachedDrawing } from '../../../ui/figure/CachedDrawing';
-import { drawFigure } from '../../../ui/figure/drawFigure';
-import { useFigurePalette } from '../../../ui/figure/useFigurePalette';
-import { useTheme } from '../../../ui/theme/useTheme';
+import { getHighlightedParts } from '@/figure/faults';
+import { fitCamera } from '@/figure/fitCamera';
+import { createComparison, getComparedRep, type MeasuredResult } from '@/figure/overlay/comparison';
+import type { OverlaySource } from '@/figure/overlay/overlaySource';
+import { getKeyStep } from '@/figure/overlay/phaseMap';
+import { createRepPoser } from '@/figure/overlay/repPoser';
+import type { FigureView } from '@/figure/projection';
+import type { BodyPart, FigurePose } from '@/figure/skeleton';
+import { getItem } from '@/math/arrays';
+import type { Size } from '@/math/size';
+import { CachedDrawing } from '@/ui/figure/CachedDrawing';
+import { drawFigure } from '@/ui/figure/drawFigure';
+import { useFigurePalette } from '@/ui/figure/useFigurePalette';
+import { useTheme } from '@/ui/theme/useTheme';
 
 interface ThumbnailPoser {
   view: FigureView;

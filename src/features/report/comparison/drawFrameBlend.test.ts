@@ -1,6 +1,6 @@
-import { loadNodeSkia } from '../../../../dev/figure/loadNodeSkia';
-import { isolateWorklet } from '../../../../test/support/isolateWorklet';
-import { readCanvasPixels } from '../../../../test/support/readCanvasPixels';
+import { loadNodeSkia } from '@/dev/figure/loadNodeSkia';
+import { isolateWorklet } from '@/test/support/isolateWorklet';
+import { readCanvasPixels } from '@/test/support/readCanvasPixels';
 import { drawFrameBlend } from './drawFrameBlend';
 
 const SIZE = 40;

@@ -2,15 +2,15 @@
 
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
-import { lerp } from '../../../figure/vector';
-import type { SkiaApi } from '../../../ui/figure/figureRenderer';
+import { lerp } from '@/math/interpolation';
+import type { SkiaApi } from '@/ui/figure/figureRenderer';
 import {
   FILTER_MODE_LINEAR,
   MIPMAP_MODE_NONE,
   PAINT_STYLE_STROKE,
   POINT_MODE_LINES,
   STROKE_CAP_ROUND,
-} from '../../../ui/figure/skiaEnums';
+} from '@/ui/figure/skiaEnums';
 import type { FrameSample, Rectangle } from './frameSamples';
 import type { FrameImages } from './useDecodedFrames';
 

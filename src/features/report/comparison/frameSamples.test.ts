@@ -1,7 +1,7 @@
-import { createSquatSequence } from '../../../../test/fixtures/demonstrationSequences';
-import { analyzeSequence } from '../../../analysis/analyzeSequence';
-import { createComparison, selectResult } from '../../../figure/overlay/comparison';
-import { createOverlaySource } from '../../../figure/overlay/overlaySource';
+import { analyzeSequence } from '@/analysis/analyzeSequence';
+import { createComparison, selectResult } from '@/figure/overlay/comparison';
+import { createOverlaySource } from '@/figure/overlay/overlaySource';
+import { createSquatSequence } from '@/test/fixtures/demonstrationSequences';
 import { listFrameSamples, computeFrameBounds } from './frameSamples';
 
 const SETUP = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' } as const;

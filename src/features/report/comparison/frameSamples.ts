@@ -1,15 +1,15 @@
-import { MIN_CONFIDENCE, type BodyPose, type Point } from '../../../analysis/bodyPose';
-import { getPoseAt, toFramePosition } from '../../../analysis/bodyTrack';
-import { computeDistance } from '../../../analysis/geometry';
-import { getItem } from '../../../analysis/lists';
-import { BODY_PARTS, getMeasurement, type BodyPart } from '../../../exercises/measurements';
-import type { ComparedRep, Comparison } from '../../../figure/overlay/comparison';
-import type { Size } from '../../../figure/overlay/overlayLayout';
-import type { OverlaySource } from '../../../figure/overlay/overlaySource';
-import { getKeyStep, listStepTimesMs } from '../../../figure/overlay/phaseMap';
-import { getFixedPart } from '../../../figure/overlay/retargetPose';
-import { clamp } from '../../../math/clamp';
-import type { ScreenPoint } from '../../../ui/polarPoint';
+import { getPoseAt, toFramePosition } from '@/analysis/bodyTrack';
+import { MIN_CONFIDENCE, type BodyPose, type Point } from '@/analysis/sampling/bodyPose';
+import { computeDistance } from '@/analysis/sampling/geometry';
+import { BODY_PARTS, getMeasurement, type BodyPart } from '@/exercises/measurements';
+import type { ComparedRep, Comparison } from '@/figure/overlay/comparison';
+import type { OverlaySource } from '@/figure/overlay/overlaySource';
+import { getKeyStep, listStepTimesMs } from '@/figure/overlay/phaseMap';
+import { getFixedPart } from '@/figure/overlay/retargetPose';
+import { getItem } from '@/math/arrays';
+import { clamp } from '@/math/clamp';
+import type { ScreenPoint } from '@/math/polarPoint';
+import type { Size } from '@/math/size';
 
 /** Room around the keypoints for the head, the hands and the weights, as a fraction of their extent. */
 const CROP_MARGINS = { preferred: 0.18, minimum: 0.05 };

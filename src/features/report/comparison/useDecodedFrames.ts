@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
-import { MAX_FRAME_SIZE, type PixelFrame } from '../../../pose/pixelFrame';
-import { useServices } from '../../../services/ServicesContext';
+import { MAX_FRAME_SIZE, type PixelFrame } from '@/pose/pixelFrame';
+import { useServices } from '@/services/ServicesContext';
 
 const RGBA_CHANNEL_COUNT = 4;
 

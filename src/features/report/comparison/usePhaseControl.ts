@@ -12,9 +12,9 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Comparison } from '../../../figure/overlay/comparison';
-import { PHASE_STEP_COUNT } from '../../../figure/overlay/phaseMap';
-import { clamp } from '../../../math/clamp';
+import type { Comparison } from '@/figure/overlay/comparison';
+import { PHASE_STEP_COUNT } from '@/figure/overlay/phaseMap';
+import { clamp } from '@/math/clamp';
 
 const FOCUS_DURATION_MS = 260;
 const REP_DURATION_RANGE_MS = { min: 2000, max: 5000 };

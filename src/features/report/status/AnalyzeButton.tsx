@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button, type ButtonProps } from '../../../ui/components/Button';
-import { useAllowance } from '../../../ui/hooks/useAllowance';
+import { useAllowance } from '@/components/hooks/useAllowance';
+import { Button, type ButtonProps } from '@/ui/controls/Button';
 
 interface AnalyzeButtonProps extends ButtonProps {
   limitLabel: string;

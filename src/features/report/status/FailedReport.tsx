@@ -1,11 +1,11 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState, type ReactNode } from 'react';
 
-import type { Size } from '../../../figure/overlay/overlayLayout';
-import { MessageView } from '../../../ui/components/MessageView';
-import { Screen } from '../../../ui/components/Screen';
-import { StillFigure } from '../../../ui/figure/StillFigure';
-import { useTheme } from '../../../ui/theme/useTheme';
+import type { Size } from '@/math/size';
+import { MessageView } from '@/ui/feedback/MessageView';
+import { StillFigure } from '@/ui/figure/StillFigure';
+import { Screen } from '@/ui/layout/Screen';
+import { useTheme } from '@/ui/theme/useTheme';
 import type { FilmedSet } from '../filmedSet';
 import { LeaveButton } from '../LeaveButton';
 import { ReportHeader } from '../ReportHeader';

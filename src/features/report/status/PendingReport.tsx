@@ -2,17 +2,17 @@ import Clock from 'lucide-react-native/icons/clock';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
 
-import { FREE_ANALYSES_PER_MONTH, type Allowance } from '../../../domain/allowance';
-import { MessageView } from '../../../ui/components/MessageView';
-import { Screen } from '../../../ui/components/Screen';
-import { Column } from '../../../ui/components/Stack';
+import { useAllowance } from '@/components/hooks/useAllowance';
+import { FREE_ANALYSES_PER_MONTH, type Allowance } from '@/domain/allowance';
 
-import { Text } from '../../../ui/components/Text';
-import { StillFigure } from '../../../ui/figure/StillFigure';
-import { formatCount } from '../../../ui/format/formatCount';
-import { formatDayAndMonth } from '../../../ui/format/formatDate';
-import { useAllowance } from '../../../ui/hooks/useAllowance';
-import { SPACING } from '../../../ui/theme/tokens';
+import { Text } from '@/ui/content/Text';
+import { MessageView } from '@/ui/feedback/MessageView';
+import { StillFigure } from '@/ui/figure/StillFigure';
+import { formatCount } from '@/ui/format/formatCount';
+import { formatDayAndMonth } from '@/ui/format/formatDate';
+import { Screen } from '@/ui/layout/Screen';
+import { Column } from '@/ui/layout/Stack';
+import { SPACING } from '@/ui/theme/tokens';
 import type { FilmedSet } from '../filmedSet';
 import { LeaveButton } from '../LeaveButton';
 import { ReportHeader } from '../ReportHeader';

@@ -1,15 +1,15 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState, type ReactNode } from 'react';
 
-import { getExercise } from '../../../exercises/catalog';
-import type { ExerciseId, FilmingSetup } from '../../../exercises/identifiers';
-import { getOfferedAngles } from '../../../exercises/visibility';
-import { BottomSheet } from '../../../ui/components/BottomSheet';
-import { Button } from '../../../ui/components/Button';
-import { CameraAngleTiles } from '../../../ui/components/CameraAngleTiles';
-import { ExerciseGrid } from '../../../ui/components/ExerciseGrid';
-import { ListRow } from '../../../ui/components/ListRow';
-import { ExerciseThumbnail } from '../../../ui/figure/ExerciseThumbnail';
+import { CameraAngleTiles } from '@/components/CameraAngleTiles';
+import { ExerciseGrid } from '@/components/ExerciseGrid';
+import { getExercise } from '@/exercises/catalog';
+import type { ExerciseId, FilmingSetup } from '@/exercises/identifiers';
+import { getOfferedAngles } from '@/exercises/visibility';
+import { Button } from '@/ui/controls/Button';
+import { ListRow } from '@/ui/controls/ListRow';
+import { ExerciseThumbnail } from '@/ui/figure/ExerciseThumbnail';
+import { BottomSheet } from '@/ui/layout/BottomSheet';
 
 interface RetrySheetProps {
   initialSetup: FilmingSetup;

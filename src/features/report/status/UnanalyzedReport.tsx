@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { AnalysisProgress } from '../../../ui/components/AnalysisProgress';
-import { Button } from '../../../ui/components/Button';
-import { LoadingView } from '../../../ui/components/QueryFallback';
-import { Screen } from '../../../ui/components/Screen';
+import { AnalysisProgress } from '@/components/AnalysisProgress';
+import { Button } from '@/ui/controls/Button';
+import { LoadingView } from '@/ui/feedback/QueryFallback';
+import { Screen } from '@/ui/layout/Screen';
 import type { FilmedSet } from '../filmedSet';
 import { ReportHeader } from '../ReportHeader';
 import { useAnalysis } from '../useAnalysis';

@@ -1,13 +1,13 @@
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import type { ReactNode } from 'react';
 
-import type { CameraAngle } from '../../../exercises/identifiers';
-import { CAMERA_ANGLE_PHRASES } from '../../../exercises/labels';
-import { getCameraView } from '../../../figure/views';
-import { Button } from '../../../ui/components/Button';
-import { MessageView } from '../../../ui/components/MessageView';
-import { Screen } from '../../../ui/components/Screen';
-import { StillFigure } from '../../../ui/figure/StillFigure';
+import type { CameraAngle } from '@/exercises/identifiers';
+import { CAMERA_ANGLE_PHRASES } from '@/exercises/labels';
+import { getCameraView } from '@/figure/views';
+import { Button } from '@/ui/controls/Button';
+import { MessageView } from '@/ui/feedback/MessageView';
+import { StillFigure } from '@/ui/figure/StillFigure';
+import { Screen } from '@/ui/layout/Screen';
 import type { FilmedSet } from '../filmedSet';
 import { ReportHeader } from '../ReportHeader';
 import { VideoSection } from '../video/VideoSection';

@@ -11,12 +11,12 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Sun from 'lucide-react-native/icons/sun';
 import VideoOff from 'lucide-react-native/icons/video-off';
 
-import type { FailureReason } from '../../../analysis/setReport';
-import type { WorkoutSet } from '../../../domain/workoutSet';
-import { getExercise } from '../../../exercises/catalog';
-import type { Glyph } from '../../../ui/components/Icon';
-import type { Tip } from '../../../ui/components/MessageView';
-import { TripodGlyph } from '../../../ui/components/TripodGlyph';
+import type { FailureReason } from '@/analysis/setReport';
+import type { WorkoutSet } from '@/domain/workoutSet';
+import { getExercise } from '@/exercises/catalog';
+import type { Glyph } from '@/ui/content/Icon';
+import { TripodGlyph } from '@/ui/content/TripodGlyph';
+import type { Tip } from '@/ui/feedback/MessageView';
 import type { FilmedSet } from '../filmedSet';
 import type { AnalysisOutcome } from '../useAnalysis';
 

@@ -4,8 +4,8 @@ import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
-import { useServices } from '../../../services/ServicesContext';
-import { useTheme } from '../../../ui/theme/useTheme';
+import { useServices } from '@/services/ServicesContext';
+import { useTheme } from '@/ui/theme/useTheme';
 import { SetPlayer, type SetPlayerProps } from './SetPlayer';
 import { usePlayback, type SeekRequest } from './usePlayback';
 

@@ -2,15 +2,15 @@ import { useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import type { Rep } from '../../../analysis/setReport';
-import { clamp } from '../../../math/clamp';
-import { Row } from '../../../ui/components/Stack';
-import { Text } from '../../../ui/components/Text';
-import { formatClockDuration } from '../../../ui/format/formatDuration';
-import { getSliderProps } from '../../../ui/getSliderProps';
-import { useMeasuredWidth } from '../../../ui/hooks/useMeasuredWidth';
-import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/tokens';
-import { useTheme } from '../../../ui/theme/useTheme';
+import type { Rep } from '@/analysis/setReport';
+import { clamp } from '@/math/clamp';
+import { Text } from '@/ui/content/Text';
+import { getSliderProps } from '@/ui/controls/getSliderProps';
+import { formatClockDuration } from '@/ui/format/formatDuration';
+import { useMeasuredWidth } from '@/ui/hooks/useMeasuredWidth';
+import { Row } from '@/ui/layout/Stack';
+import { MIN_TOUCH_SIZE, SPACING } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
 import type { Playback } from './usePlayback';
 import { findRepAt, listSegments, toTimelineFraction, toTimeMs } from './videoTimeline';
 

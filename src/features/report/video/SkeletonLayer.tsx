@@ -2,9 +2,9 @@ import { useMemo, useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import type { Size } from '../../../figure/overlay/overlayLayout';
-import type { PoseSequence } from '../../../pose/poseSequence';
-import { useTheme } from '../../../ui/theme/useTheme';
+import type { Size } from '@/math/size';
+import type { PoseSequence } from '@/pose/poseSequence';
+import { useTheme } from '@/ui/theme/useTheme';
 import { createSkeletonTracer, fitPicture } from './skeletonPath';
 import type { Playback } from './usePlayback';
 

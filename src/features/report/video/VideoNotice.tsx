@@ -1,11 +1,11 @@
 import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactNode } from 'react';
 
-import { Card } from '../../../ui/components/Card';
-import { Icon } from '../../../ui/components/Icon';
-import { Column, Row } from '../../../ui/components/Stack';
-import { Text } from '../../../ui/components/Text';
-import { SPACING } from '../../../ui/theme/tokens';
+import { Icon } from '@/ui/content/Icon';
+import { Text } from '@/ui/content/Text';
+import { Card } from '@/ui/layout/Card';
+import { Column, Row } from '@/ui/layout/Stack';
+import { SPACING } from '@/ui/theme/tokens';
 
 /** Takes the player's place. */
 export function VideoNotice({ title, message }: { title: string; message: string }): ReactNode {

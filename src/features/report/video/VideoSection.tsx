@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import type { Comparison } from '../../../figure/overlay/comparison';
-import { Card } from '../../../ui/components/Card';
-import { SectionHeader } from '../../../ui/components/SectionHeader';
-import { useSetKeypoints } from '../../../ui/hooks/useSetQueries';
-import { ThemeProvider } from '../../../ui/theme/ThemeProvider';
-import { GUTTER } from '../../../ui/theme/tokens';
+import { useSetKeypoints } from '@/components/hooks/useSetQueries';
+import type { Comparison } from '@/figure/overlay/comparison';
+import { Card } from '@/ui/layout/Card';
+import { SectionHeader } from '@/ui/layout/SectionHeader';
+import { ThemeProvider } from '@/ui/theme/ThemeProvider';
+import { GUTTER } from '@/ui/theme/tokens';
 import type { FilmedSet } from '../filmedSet';
 import { FullScreenPlayer } from './FullScreenPlayer';
 import type { PlayerContent, PlayerOptions } from './playerContent';

@@ -1,5 +1,5 @@
-import type { Rep } from '../../../analysis/setReport';
-import type { PoseSequence } from '../../../pose/poseSequence';
+import type { Rep } from '@/analysis/setReport';
+import type { PoseSequence } from '@/pose/poseSequence';
 
 export interface PlayerContent {
   uri: string;

@@ -1,4 +1,4 @@
-import { KEYPOINT_NAMES } from '../../../pose/poseSequence';
+import { KEYPOINT_NAMES } from '@/pose/poseSequence';
 import { createSkeletonTracer, fitPicture } from './skeletonPath';
 
 function createFrame(t: number, x: number, confidence = 1) {

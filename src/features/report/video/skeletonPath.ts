@@ -1,8 +1,8 @@
-import { MIN_CONFIDENCE } from '../../../analysis/bodyPose';
-import { findTimeIndex } from '../../../analysis/lists';
-import type { Size } from '../../../figure/overlay/overlayLayout';
-import { lerp } from '../../../figure/vector';
-import type { Joints, KeypointName, PoseSequence } from '../../../pose/poseSequence';
+import { MIN_CONFIDENCE } from '@/analysis/sampling/bodyPose';
+import { findTimeIndex } from '@/math/arrays';
+import { lerp } from '@/math/interpolation';
+import type { Size } from '@/math/size';
+import type { Joints, KeypointName, PoseSequence } from '@/pose/poseSequence';
 
 /** Further than this from a tracked frame, the skeleton is not drawn. */
 const MAX_FRAME_DISTANCE_MS = 200;

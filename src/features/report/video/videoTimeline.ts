@@ -1,5 +1,5 @@
-import type { Rep } from '../../../analysis/setReport';
-import { clamp } from '../../../math/clamp';
+import type { Rep } from '@/analysis/setReport';
+import { clamp } from '@/math/clamp';
 
 /** Just after a rep starts, Previous goes to the rep before and not to this one's start again. */
 const RESTART_WINDOW_MS = 600;

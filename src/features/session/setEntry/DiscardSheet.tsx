@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import type { Services } from '../../../services/services';
-import { BottomSheet } from '../../../ui/components/BottomSheet';
-import { DeletionActions } from '../../../ui/components/DeletionActions';
-import { useAction } from '../../../ui/hooks/useAction';
+import { useAction } from '@/components/hooks/useAction';
+import type { Services } from '@/services/services';
+import { DeletionActions } from '@/ui/controls/DeletionActions';
+import { BottomSheet } from '@/ui/layout/BottomSheet';
 import type { LeaveGuard } from './useLeaveGuard';
 
 interface DiscardSheetProps {

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import type { Allowance } from '../../../domain/allowance';
-import { Button } from '../../../ui/components/Button';
-import { Column, Row } from '../../../ui/components/Stack';
-import { Text } from '../../../ui/components/Text';
-import { formatDayAndMonth } from '../../../ui/format/formatDate';
-import { useIsKeyboardVisible } from '../../../ui/hooks/useIsKeyboardVisible';
-import { CARD_GAP } from '../../../ui/theme/tokens';
+import type { Allowance } from '@/domain/allowance';
+import { Text } from '@/ui/content/Text';
+import { Button } from '@/ui/controls/Button';
+import { formatDayAndMonth } from '@/ui/format/formatDate';
+import { useIsKeyboardVisible } from '@/ui/hooks/useIsKeyboardVisible';
+import { Column, Row } from '@/ui/layout/Stack';
+import { CARD_GAP } from '@/ui/theme/tokens';
 
 function describeAllowance({ isPro, canAnalyze, remainingCount, resetsOn }: Allowance): string {
   if (isPro) return 'Pro has no limit on analyses';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { getExercise } from '../../../exercises/catalog';
-import { Button } from '../../../ui/components/Button';
-import { useAllowance } from '../../../ui/hooks/useAllowance';
-import { discardDraft } from '../../../useCases/drafts';
+import { useAllowance } from '@/components/hooks/useAllowance';
+import { getExercise } from '@/exercises/catalog';
+import { Button } from '@/ui/controls/Button';
+import { discardDraft } from '@/useCases/filming/drafts';
 import { DiscardSheet } from './DiscardSheet';
 import { DraftActions } from './DraftActions';
 import { DraftVideoCard } from './DraftVideoCard';

@@ -2,16 +2,16 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { CAMERA_ANGLE_LABELS } from '../../../exercises/labels';
-import { Button } from '../../../ui/components/Button';
-import { Icon } from '../../../ui/components/Icon';
-import { Column, Row } from '../../../ui/components/Stack';
-import { Text } from '../../../ui/components/Text';
-import { VideoThumbnail } from '../../../ui/components/VideoThumbnail';
-import { formatClockDuration } from '../../../ui/format/formatDuration';
-import { RADII, SPACING } from '../../../ui/theme/tokens';
-import { useTheme } from '../../../ui/theme/useTheme';
-import type { DraftDetails } from '../../../useCases/drafts';
+import { CAMERA_ANGLE_LABELS } from '@/exercises/labels';
+import { Icon } from '@/ui/content/Icon';
+import { Text } from '@/ui/content/Text';
+import { VideoThumbnail } from '@/ui/content/VideoThumbnail';
+import { Button } from '@/ui/controls/Button';
+import { formatClockDuration } from '@/ui/format/formatDuration';
+import { Column, Row } from '@/ui/layout/Stack';
+import { RADII, SPACING } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
+import type { DraftDetails } from '@/useCases/filming/drafts';
 import { MIN_REGULAR_HEIGHT } from './SetFormScreen';
 
 function describeDraft(

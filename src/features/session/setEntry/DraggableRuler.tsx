@@ -4,9 +4,9 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { TickRuler } from '../../../ui/components/TickRuler';
-import { MIN_TOUCH_SIZE } from '../../../ui/theme/tokens';
-import { useTheme } from '../../../ui/theme/useTheme';
+import { TickRuler } from '@/ui/content/TickRuler';
+import { MIN_TOUCH_SIZE } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
 
 const TICK_SPACING = 8;
 const STEP_DISTANCE = 2 * TICK_SPACING;

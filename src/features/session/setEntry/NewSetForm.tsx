@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { getExercise } from '../../../exercises/catalog';
-import { Button } from '../../../ui/components/Button';
+import { getExercise } from '@/exercises/catalog';
+import { Button } from '@/ui/controls/Button';
 import { DiscardSheet } from './DiscardSheet';
 import { getInitialValues } from './getInitialValues';
 import type { NewSetEntry } from './loadSetEntry';

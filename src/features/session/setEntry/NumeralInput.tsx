@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { Row } from '../../../ui/components/Stack';
-import { Text } from '../../../ui/components/Text';
-import { useMeasuredWidth } from '../../../ui/hooks/useMeasuredWidth';
-import { getTextStyle } from '../../../ui/theme/typography';
-import { useTheme } from '../../../ui/theme/useTheme';
+import { Text } from '@/ui/content/Text';
+import { useMeasuredWidth } from '@/ui/hooks/useMeasuredWidth';
+import { Row } from '@/ui/layout/Stack';
+import { getTextStyle } from '@/ui/theme/typography';
+import { useTheme } from '@/ui/theme/useTheme';
 
 const FONT_SIZE = 88;
 const MAX_LENGTH = 8;

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { NavigationBar } from '../../../ui/components/NavigationBar';
-import { NotFoundScreen } from '../../../ui/components/NotFoundScreen';
-import { QueryFallback } from '../../../ui/components/QueryFallback';
-import { useAppQuery } from '../../../ui/hooks/useAppQuery';
-import { useExerciseParam } from '../../../ui/routeParams';
+import { useAppQuery } from '@/components/hooks/useAppQuery';
+import { NotFoundScreen } from '@/ui/feedback/NotFoundScreen';
+import { QueryFallback } from '@/ui/feedback/QueryFallback';
+import { NavigationBar } from '@/ui/layout/NavigationBar';
+import { useExerciseParam } from '@/ui/routeParams';
 import { DraftSetForm } from './DraftSetForm';
 import { EditSetForm } from './EditSetForm';
 import { loadSetEntry } from './loadSetEntry';

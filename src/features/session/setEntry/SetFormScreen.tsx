@@ -1,16 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import type { SetValues } from '../../../domain/setEntry';
-import { formatWeight } from '../../../domain/weight';
-import type { Exercise } from '../../../exercises/exercise';
-import { LOAD_QUALIFIERS } from '../../../exercises/labels';
-import { Chip } from '../../../ui/components/Chip';
-import { NavigationBar } from '../../../ui/components/NavigationBar';
-import { Screen } from '../../../ui/components/Screen';
-import { Row } from '../../../ui/components/Stack';
-import { useSettings } from '../../../ui/hooks/useSettings';
-import { CARD_GAP, SPACING } from '../../../ui/theme/tokens';
+import { useSettings } from '@/components/hooks/useSettings';
+import type { SetValues } from '@/domain/setEntry';
+import { formatWeight } from '@/domain/weight';
+import type { Exercise } from '@/exercises/exercise';
+import { LOAD_QUALIFIERS } from '@/exercises/labels';
+import { Chip } from '@/ui/controls/Chip';
+import { NavigationBar } from '@/ui/layout/NavigationBar';
+import { Screen } from '@/ui/layout/Screen';
+import { Row } from '@/ui/layout/Stack';
+import { CARD_GAP, SPACING } from '@/ui/theme/tokens';
 import { useRevealedCard } from '../useRevealedCard';
 import { Stepper } from './Stepper';
 import type { SetForm } from './useSetForm';

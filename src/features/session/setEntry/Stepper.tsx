@@ -9,13 +9,13 @@ import {
   type ViewProps,
 } from 'react-native';
 
-import { IconButton } from '../../../ui/components/Button';
-import { Card } from '../../../ui/components/Card';
-import { Row } from '../../../ui/components/Stack';
-import { Text } from '../../../ui/components/Text';
-import { useHaptics } from '../../../ui/hooks/useHaptics';
-import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/tokens';
-import { useTheme } from '../../../ui/theme/useTheme';
+import { Text } from '@/ui/content/Text';
+import { IconButton } from '@/ui/controls/Button';
+import { useHaptics } from '@/ui/hooks/useHaptics';
+import { Card } from '@/ui/layout/Card';
+import { Row } from '@/ui/layout/Stack';
+import { MIN_TOUCH_SIZE, SPACING } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
 import { DraggableRuler } from './DraggableRuler';
 import { NumeralInput } from './NumeralInput';
 import type { SetFormField } from './useSetForm';

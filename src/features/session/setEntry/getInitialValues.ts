@@ -1,4 +1,4 @@
-import { MAX_REP_COUNT, type SetValues } from '../../../domain/setEntry';
+import { MAX_REP_COUNT, type SetValues } from '@/domain/setEntry';
 
 const FIRST_SET_VALUES: SetValues = { weight: null, repCount: 10 };
 

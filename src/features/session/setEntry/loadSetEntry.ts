@@ -1,13 +1,13 @@
-import type { Allowance } from '../../../domain/allowance';
-import { isLocalDate, toLocalDate, type LocalDate } from '../../../domain/localDate';
-import { SESSION_TIMEOUT_MS } from '../../../domain/session';
-import type { WorkoutSet } from '../../../domain/workoutSet';
-import type { ExerciseId } from '../../../exercises/identifiers';
-import type { Services } from '../../../services/services';
-import { getDraftDetails, type DraftDetails } from '../../../useCases/drafts';
-import { getSetDetails } from '../../../useCases/getSetDetails';
-import { getSetEntryDefaults, type SetEntryDefaults } from '../../../useCases/getSetEntryDefaults';
-import { getAllowance } from '../../../useCases/subscription';
+import type { Allowance } from '@/domain/allowance';
+import { isLocalDate, toLocalDate, type LocalDate } from '@/domain/localDate';
+import { SESSION_TIMEOUT_MS } from '@/domain/session';
+import type { WorkoutSet } from '@/domain/workoutSet';
+import type { ExerciseId } from '@/exercises/identifiers';
+import type { Services } from '@/services/services';
+import { getDraftDetails, type DraftDetails } from '@/useCases/filming/drafts';
+import { getSetDetails } from '@/useCases/filming/getSetDetails';
+import { getSetEntryDefaults, type SetEntryDefaults } from '@/useCases/log/getSetEntryDefaults';
+import { getAllowance } from '@/useCases/subscription/subscription';
 
 export interface NewSetEntry {
   kind: 'new';

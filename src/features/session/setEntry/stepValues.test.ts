@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { parseSetEntry } from '../../../domain/setEntry';
+import { parseSetEntry } from '@/domain/setEntry';
 import { stepRepCount, stepWeight } from './stepValues';
 
 const BARBELL_KG = { loadKind: 'barbell', unit: 'kg' } as const;

@@ -1,7 +1,7 @@
-import { MAX_REP_COUNT, MAX_WEIGHT, MIN_REP_COUNT } from '../../../domain/setEntry';
-import type { WeightUnit } from '../../../domain/weight';
-import type { LoadKind } from '../../../exercises/exercise';
-import { clamp } from '../../../math/clamp';
+import { MAX_REP_COUNT, MAX_WEIGHT, MIN_REP_COUNT } from '@/domain/setEntry';
+import type { WeightUnit } from '@/domain/weight';
+import type { LoadKind } from '@/exercises/exercise';
+import { clamp } from '@/math/clamp';
 
 /** The smallest pair of plates, or the next dumbbell on a rack. */
 const PLATE_STEPS = { kg: 2.5, lb: 5 };

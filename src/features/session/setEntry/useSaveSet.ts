@@ -1,10 +1,10 @@
 import { router, useNavigation } from 'expo-router';
 
-import type { WorkoutSet } from '../../../domain/workoutSet';
-import { useAction, type Action } from '../../../ui/hooks/useAction';
-import { useHaptics } from '../../../ui/hooks/useHaptics';
-import { getActiveSession } from '../../../useCases/getActiveSession';
-import { saveSet } from '../../../useCases/sets';
+import { useAction, type Action } from '@/components/hooks/useAction';
+import type { WorkoutSet } from '@/domain/workoutSet';
+import { useHaptics } from '@/ui/hooks/useHaptics';
+import { getActiveSession } from '@/useCases/log/getActiveSession';
+import { saveSet } from '@/useCases/log/sets';
 import type { LeaveGuard } from './useLeaveGuard';
 
 export const SAVE_FAILURE_MESSAGE = 'The set could not be saved. Nothing is lost, so try again.';

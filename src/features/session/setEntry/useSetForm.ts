@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { parseSetEntry, type ParsedSetEntry, type SetValues } from '../../../domain/setEntry';
-import { convertWeight, formatWeightValue, type Weight } from '../../../domain/weight';
-import type { LoadKind } from '../../../exercises/exercise';
-import { useSettings } from '../../../ui/hooks/useSettings';
+import { useSettings } from '@/components/hooks/useSettings';
+import { parseSetEntry, type ParsedSetEntry, type SetValues } from '@/domain/setEntry';
+import { convertWeight, formatWeightValue, type Weight } from '@/domain/weight';
+import type { LoadKind } from '@/exercises/exercise';
 import { stepRepCount, stepWeight } from './stepValues';
 
 export interface SetFormField {

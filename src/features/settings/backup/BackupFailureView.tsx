@@ -5,13 +5,13 @@ import FileX from 'lucide-react-native/icons/file-x';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { ReactNode } from 'react';
 
-import { formatBytes } from '../../../domain/storage';
-import { Button } from '../../../ui/components/Button';
-import type { Glyph } from '../../../ui/components/Icon';
-import { MessageView } from '../../../ui/components/MessageView';
-import { NavigationBar } from '../../../ui/components/NavigationBar';
-import { Screen } from '../../../ui/components/Screen';
-import { MAX_RECORD_BYTES } from '../../../useCases/backup/backupFormat';
+import { formatBytes } from '@/domain/storage';
+import type { Glyph } from '@/ui/content/Icon';
+import { Button } from '@/ui/controls/Button';
+import { MessageView } from '@/ui/feedback/MessageView';
+import { NavigationBar } from '@/ui/layout/NavigationBar';
+import { Screen } from '@/ui/layout/Screen';
+import { MAX_RECORD_BYTES } from '@/useCases/transfer/backupFormat';
 import type { BackupFailure, BackupFlow } from './useBackupFlow';
 
 function describeFailure(failure: BackupFailure): { icon: Glyph; title: string; message: string } {

@@ -7,21 +7,21 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '../../../ui/components/Button';
-import { Card, ListCard } from '../../../ui/components/Card';
-import { Icon } from '../../../ui/components/Icon';
-import { ListRow } from '../../../ui/components/ListRow';
-import { MessageView, TipList } from '../../../ui/components/MessageView';
-import { NavigationBar } from '../../../ui/components/NavigationBar';
-import { QueryFallback } from '../../../ui/components/QueryFallback';
-import { Screen } from '../../../ui/components/Screen';
-import { Row } from '../../../ui/components/Stack';
-import { Text } from '../../../ui/components/Text';
-import { StillFigure } from '../../../ui/figure/StillFigure';
-import { selectPlural } from '../../../ui/format/formatCount';
-import { useAppQuery } from '../../../ui/hooks/useAppQuery';
-import { CARD_GAP, SPACING } from '../../../ui/theme/tokens';
-import { countSets } from '../../../useCases/backup/forEachSession';
+import { useAppQuery } from '@/components/hooks/useAppQuery';
+import { Icon } from '@/ui/content/Icon';
+import { Text } from '@/ui/content/Text';
+import { Button } from '@/ui/controls/Button';
+import { ListRow } from '@/ui/controls/ListRow';
+import { MessageView, TipList } from '@/ui/feedback/MessageView';
+import { QueryFallback } from '@/ui/feedback/QueryFallback';
+import { StillFigure } from '@/ui/figure/StillFigure';
+import { selectPlural } from '@/ui/format/formatCount';
+import { Card, ListCard } from '@/ui/layout/Card';
+import { NavigationBar } from '@/ui/layout/NavigationBar';
+import { Screen } from '@/ui/layout/Screen';
+import { Row } from '@/ui/layout/Stack';
+import { CARD_GAP, SPACING } from '@/ui/theme/tokens';
+import { countSets } from '@/useCases/transfer/forEachSession';
 import type { BackupFlow } from './useBackupFlow';
 
 const CONTENTS = [

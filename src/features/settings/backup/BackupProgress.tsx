@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button } from '../../../ui/components/Button';
-import { NavigationBar } from '../../../ui/components/NavigationBar';
-import { Screen } from '../../../ui/components/Screen';
-import { Row } from '../../../ui/components/Stack';
-import { Text } from '../../../ui/components/Text';
-import { TickGauge } from '../../../ui/components/TickGauge';
-import { useKeepAwake } from '../../../ui/hooks/useKeepAwake';
-import { GUTTER, SPACING } from '../../../ui/theme/tokens';
+import { Text } from '@/ui/content/Text';
+import { TickGauge } from '@/ui/content/TickGauge';
+import { Button } from '@/ui/controls/Button';
+import { useKeepAwake } from '@/ui/hooks/useKeepAwake';
+import { NavigationBar } from '@/ui/layout/NavigationBar';
+import { Screen } from '@/ui/layout/Screen';
+import { Row } from '@/ui/layout/Stack';
+import { GUTTER, SPACING } from '@/ui/theme/tokens';
 import type { BackupTask } from './useBackupFlow';
 
 const MAX_GAUGE_WIDTH = 300;

@@ -8,21 +8,21 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { toLocalDate, type LocalDate } from '../../../domain/localDate';
-import { Button } from '../../../ui/components/Button';
-import { ListCard } from '../../../ui/components/Card';
-import { ListRow } from '../../../ui/components/ListRow';
-import { MessageView, TipList, type Tip } from '../../../ui/components/MessageView';
-import { NavigationBar } from '../../../ui/components/NavigationBar';
-import { Screen } from '../../../ui/components/Screen';
-import { Text } from '../../../ui/components/Text';
-import { StillFigure } from '../../../ui/figure/StillFigure';
-import { formatCount, selectPlural } from '../../../ui/format/formatCount';
-import { formatCalendarDate } from '../../../ui/format/formatDate';
-import { useToday } from '../../../ui/hooks/useToday';
-import { navigateBack } from '../../../ui/navigation';
-import { SPACING } from '../../../ui/theme/tokens';
-import type { BackupSummary } from '../../../useCases/backup/inspectBackup';
+import { toLocalDate, type LocalDate } from '@/domain/localDate';
+import { Text } from '@/ui/content/Text';
+import { Button } from '@/ui/controls/Button';
+import { ListRow } from '@/ui/controls/ListRow';
+import { MessageView, TipList, type Tip } from '@/ui/feedback/MessageView';
+import { StillFigure } from '@/ui/figure/StillFigure';
+import { formatCount, selectPlural } from '@/ui/format/formatCount';
+import { formatCalendarDate } from '@/ui/format/formatDate';
+import { useToday } from '@/components/hooks/useToday';
+import { ListCard } from '@/ui/layout/Card';
+import { NavigationBar } from '@/ui/layout/NavigationBar';
+import { Screen } from '@/ui/layout/Screen';
+import { navigateBack } from '@/ui/navigation';
+import { SPACING } from '@/ui/theme/tokens';
+import type { BackupSummary } from '@/useCases/transfer/inspectBackup';
 import type { BackupFlow } from './useBackupFlow';
 
 function describeContents({ createdAtMs, dateRange }: BackupSummary, today: LocalDate): string {

@@ -1,17 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { PickedFile } from '../../../services/fileExchange';
-import { useServices } from '../../../services/ServicesContext';
-import { useHaptics } from '../../../ui/hooks/useHaptics';
-import type {
-  BackupProblem,
-  BackupResult,
-  TransferOptions,
-} from '../../../useCases/backup/backupError';
-import { inspectBackup, type BackupSummary } from '../../../useCases/backup/inspectBackup';
-import { restoreBackup } from '../../../useCases/backup/restoreBackup';
-import { shareBackup } from '../../../useCases/backup/shareBackup';
-import { shareCsv } from '../../../useCases/backup/shareCsv';
+import type { PickedFile } from '@/services/fileExchange';
+import { useServices } from '@/services/ServicesContext';
+import { useHaptics } from '@/ui/hooks/useHaptics';
+import type { BackupProblem, BackupResult, TransferOptions } from '@/useCases/transfer/backupError';
+import { inspectBackup, type BackupSummary } from '@/useCases/transfer/inspectBackup';
+import { restoreBackup } from '@/useCases/transfer/restoreBackup';
+import { shareBackup } from '@/useCases/transfer/shareBackup';
+import { shareCsv } from '@/useCases/transfer/shareCsv';
 
 export type BackupTask = 'backUp' | 'exportCsv' | 'inspect' | 'restore';
 

@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 
-import { NavigationBar } from '../../../ui/components/NavigationBar';
-import { NotFoundScreen } from '../../../ui/components/NotFoundScreen';
-import { Screen } from '../../../ui/components/Screen';
-import { SectionHeader } from '../../../ui/components/SectionHeader';
-import { Text } from '../../../ui/components/Text';
-import { SPACING } from '../../../ui/theme/tokens';
+import { Text } from '@/ui/content/Text';
+import { NotFoundScreen } from '@/ui/feedback/NotFoundScreen';
+import { NavigationBar } from '@/ui/layout/NavigationBar';
+import { Screen } from '@/ui/layout/Screen';
+import { SectionHeader } from '@/ui/layout/SectionHeader';
+import { SPACING } from '@/ui/theme/tokens';
 import { LEGAL_DOCUMENTS } from './legalDocuments';
 
 export function LegalScreen(): ReactNode {

@@ -1,4 +1,4 @@
-import { FREE_ANALYSES_PER_MONTH } from '../../../domain/allowance';
+import { FREE_ANALYSES_PER_MONTH } from '@/domain/allowance';
 
 interface LegalDocument {
   slug: string;

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { formatBytes } from '../../../domain/storage';
-import { BottomSheet } from '../../../ui/components/BottomSheet';
-import { DeletionActions } from '../../../ui/components/DeletionActions';
-import { SetSummary } from '../../../ui/components/SetSummary';
-import { useShowToast } from '../../../ui/components/Toast';
-import { formatCount } from '../../../ui/format/formatCount';
-import { useAction } from '../../../ui/hooks/useAction';
-import { useToday } from '../../../ui/hooks/useToday';
-import { deleteSetVideos, sumVideoUsage, type SetVideo } from '../../../useCases/storage';
+import { useAction } from '@/components/hooks/useAction';
+import { SetSummary } from '@/components/SetSummary';
+import { formatBytes } from '@/domain/storage';
+import { DeletionActions } from '@/ui/controls/DeletionActions';
+import { useShowToast } from '@/ui/feedback/Toast';
+import { formatCount } from '@/ui/format/formatCount';
+import { useToday } from '@/components/hooks/useToday';
+import { BottomSheet } from '@/ui/layout/BottomSheet';
+import { deleteSetVideos, sumVideoUsage, type SetVideo } from '@/useCases/filming/storage';
 import { describeVideo } from './VideoRow';
 
 interface DeleteVideosSheetProps {

@@ -3,28 +3,28 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { formatBytes } from '../../../domain/storage';
-import { Button } from '../../../ui/components/Button';
-import { Card } from '../../../ui/components/Card';
-import { ChipSelector } from '../../../ui/components/Chip';
-import { MessageView } from '../../../ui/components/MessageView';
-import { NavigationBar } from '../../../ui/components/NavigationBar';
-import { QueryFallback } from '../../../ui/components/QueryFallback';
-import { Screen } from '../../../ui/components/Screen';
-import { SectionHeader } from '../../../ui/components/SectionHeader';
-import { Text } from '../../../ui/components/Text';
-import { formatCount } from '../../../ui/format/formatCount';
-import { useAppQuery } from '../../../ui/hooks/useAppQuery';
-import { useToday } from '../../../ui/hooks/useToday';
-import { navigateBack } from '../../../ui/navigation';
-import { GUTTER, SPACING } from '../../../ui/theme/tokens';
+import { useAppQuery } from '@/components/hooks/useAppQuery';
+import { formatBytes } from '@/domain/storage';
+import { Text } from '@/ui/content/Text';
+import { Button } from '@/ui/controls/Button';
+import { ChipSelector } from '@/ui/controls/Chip';
+import { MessageView } from '@/ui/feedback/MessageView';
+import { QueryFallback } from '@/ui/feedback/QueryFallback';
+import { formatCount } from '@/ui/format/formatCount';
+import { useToday } from '@/components/hooks/useToday';
+import { Card } from '@/ui/layout/Card';
+import { NavigationBar } from '@/ui/layout/NavigationBar';
+import { Screen } from '@/ui/layout/Screen';
+import { SectionHeader } from '@/ui/layout/SectionHeader';
+import { navigateBack } from '@/ui/navigation';
+import { GUTTER, SPACING } from '@/ui/theme/tokens';
 import {
   getStorageStatus,
   listSetVideos,
   sumVideoUsage,
   type SetVideo,
   type StorageStatus,
-} from '../../../useCases/storage';
+} from '@/useCases/filming/storage';
 import { DeleteVideosSheet } from './DeleteVideosSheet';
 import { UsageCard } from './UsageCard';
 import { chooseInitialAge, selectOlderVideos, VIDEO_AGES, type VideoAge } from './videoAges';

@@ -2,15 +2,15 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatBytes, MIN_RECORDING_BYTES } from '../../../domain/storage';
-import { Card } from '../../../ui/components/Card';
-import { Icon } from '../../../ui/components/Icon';
-import { Row } from '../../../ui/components/Stack';
-import { Text } from '../../../ui/components/Text';
-import { TickRuler } from '../../../ui/components/TickRuler';
-import { formatCount } from '../../../ui/format/formatCount';
-import { SPACING } from '../../../ui/theme/tokens';
-import type { StorageStatus, VideoUsage } from '../../../useCases/storage';
+import { formatBytes, MIN_RECORDING_BYTES } from '@/domain/storage';
+import { Icon } from '@/ui/content/Icon';
+import { Text } from '@/ui/content/Text';
+import { TickRuler } from '@/ui/content/TickRuler';
+import { formatCount } from '@/ui/format/formatCount';
+import { Card } from '@/ui/layout/Card';
+import { Row } from '@/ui/layout/Stack';
+import { SPACING } from '@/ui/theme/tokens';
+import type { StorageStatus, VideoUsage } from '@/useCases/filming/storage';
 
 const LEVEL_WARNINGS = {
   ok: null,

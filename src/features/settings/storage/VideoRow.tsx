@@ -3,17 +3,17 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { LocalDate } from '../../../domain/localDate';
-import { formatBytes } from '../../../domain/storage';
-import { getExercise } from '../../../exercises/catalog';
-import { IconButton } from '../../../ui/components/Button';
-import { Pressable } from '../../../ui/components/Pressable';
-import { SetSummary } from '../../../ui/components/SetSummary';
-import { Row } from '../../../ui/components/Stack';
-import { formatCalendarDate } from '../../../ui/format/formatDate';
-import { RADII, SPACING } from '../../../ui/theme/tokens';
-import { useTheme } from '../../../ui/theme/useTheme';
-import type { SetVideo } from '../../../useCases/storage';
+import { SetSummary } from '@/components/SetSummary';
+import type { LocalDate } from '@/domain/localDate';
+import { formatBytes } from '@/domain/storage';
+import { getExercise } from '@/exercises/catalog';
+import { IconButton } from '@/ui/controls/Button';
+import { Pressable } from '@/ui/controls/Pressable';
+import { formatCalendarDate } from '@/ui/format/formatDate';
+import { Row } from '@/ui/layout/Stack';
+import { RADII, SPACING } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
+import type { SetVideo } from '@/useCases/filming/storage';
 
 export function describeVideo({ set, byteCount }: SetVideo, today: LocalDate): string {
   const date = formatCalendarDate(set.localDate, today);

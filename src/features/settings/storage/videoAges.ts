@@ -1,7 +1,7 @@
 import { subMonths, subWeeks } from 'date-fns';
 
-import { toDate, toLocalDate, type LocalDate } from '../../../domain/localDate';
-import type { SetVideo } from '../../../useCases/storage';
+import { toDate, toLocalDate, type LocalDate } from '@/domain/localDate';
+import type { SetVideo } from '@/useCases/filming/storage';
 
 export interface VideoAge {
   label: string;

@@ -1,0 +1,118 @@
+import type { Exercise } from '@/exercises/exercise';
+import type { CameraAngle, Metric } from '@/exercises/identifiers';
+import { getRowMeasurementId } from '@/exercises/labels';
+import { getMeasurement, type BodyPart } from '@/exercises/measurements';
+import type { MeasuredRow } from '../measurement/measureSet';
+import type { MetricResult } from '../setReport';
+import {
+  createFinding,
+  formatMatchText,
+  formatNote,
+  formatNotVisibleText,
+  formatSingleValueText,
+  formatUntrackedReason,
+  getPhaseLabel,
+  joinFinding,
+  joinNotes,
+  NEAR_TYPICAL_NOTE,
+} from './findingText';
+import { roundValue } from './formatValue';
+import { compareRow, computeExcess } from './ranking';
+
+/** A row without values, which each other state starts from. */
+export function createEmptyResult(exercise: Exercise, metric: Metric): MetricResult {
+  const measurementId = getRowMeasurementId(exercise, metric);
+  const measurement = measurementId && getMeasurement(measurementId);
+  return {
+    metric,
+    measurementId,
+    state: 'notApplicable',
+    reason: null,
+    suggestedAngle: null,
+    phase: 'set',
+    unit: measurement?.unit ?? 'degree',
+    bestValue: null,
+    worstValue: null,
+    bestRepIndex: null,
+    worstRepIndex: null,
+    tolerance: measurement?.tolerance ?? 0,
+    deviation: null,
+    repValues: [],
+    repTimesMs: [],
+    repOriginTimesMs: [],
+    text: 'Does not apply to this exercise.',
+    finding: null,
+    note: null,
+  };
+}
+
+export function createNotVisibleResult(
+  exercise: Exercise,
+  metric: Metric,
+  cause: { reason: string; suggestedAngle: CameraAngle | null; isDueToAngle: boolean },
+): MetricResult {
+  const { reason, suggestedAngle, isDueToAngle } = cause;
+  return {
+    ...createEmptyResult(exercise, metric),
+    state: 'notVisible',
+    reason,
+    suggestedAngle,
+    text: formatNotVisibleText(reason, suggestedAngle, isDueToAngle),
+  };
+}
+
+/** hiddenBodyPart is null when the keypoints were seen, but too unsteadily. */
+export function createUntrackedResult(
+  exercise: Exercise,
+  metric: Metric,
+  hiddenBodyPart: BodyPart | null,
+  suggestedAngle: CameraAngle | null = null,
+): MetricResult {
+  const reason = formatUntrackedReason(hiddenBodyPart);
+  return createNotVisibleResult(exercise, metric, { reason, suggestedAngle, isDueToAngle: false });
+}
+
+export function createPoseResult(
+  exercise: Exercise,
+  row: MeasuredRow,
+  scores: readonly number[],
+): MetricResult {
+  const { metric, measurementId, phase } = row.definition;
+  const comparison = compareRow(row, scores);
+  const { liftedFraction, readings } = row.quoted;
+  const phaseLabel = getPhaseLabel(exercise, phase, liftedFraction);
+  const result: MetricResult = {
+    ...createEmptyResult(exercise, metric),
+    phase: phaseLabel.name,
+    tolerance: row.tolerance,
+    repValues: row.values,
+    repTimesMs: readings.map((reading) => reading?.pose.timeMs ?? null),
+    repOriginTimesMs: readings.map((reading) => reading?.origin?.timeMs ?? null),
+    note: formatNote(row, measurementId),
+  };
+  if (!comparison) {
+    const bestRepIndex = row.values.findIndex((value) => value !== null);
+    const bestValue = row.values[bestRepIndex] ?? 0;
+    const text = formatSingleValueText(measurementId, phaseLabel.wording, bestValue);
+    return { ...result, state: 'notCompared', bestValue, bestRepIndex, text };
+  }
+
+  const { reference, ...pair } = comparison;
+  const { bestValue, worstValue } = pair;
+  const getExcess = (base: number): number => computeExcess(worstValue, base, row.faultDirection);
+  const excess = Math.min(getExcess(bestValue), getExcess(roundValue(reference, result.unit)));
+  if (excess <= row.tolerance) {
+    // Beyond what steady tracking would allow, the difference is either a fault or noise.
+    const isUndecided = excess > row.tolerance - row.noiseWidening;
+    if (isUndecided) return createUntrackedResult(exercise, metric, null);
+    const text = formatMatchText(measurementId, phaseLabel.wording);
+    const note = joinNotes(
+      getExcess(bestValue) > row.tolerance ? NEAR_TYPICAL_NOTE : null,
+      result.note,
+    );
+    return { ...result, ...pair, state: 'ok', deviation: Math.max(0, excess), text, note };
+  }
+  const finding = createFinding(measurementId, phaseLabel.wording, bestValue, worstValue);
+  const deviation = getExcess(bestValue);
+  return { ...result, ...pair, state: 'flagged', deviation, finding, text: joinFinding(finding) };
+}

@@ -1,0 +1,91 @@
+import type { FaultDirection } from '@/exercises/exercise';
+import { findMaximum } from '@/math/arrays';
+import { computeMedian, computeSum } from '@/math/statistics';
+
+/** One row's values over a set; null where a rep could not be measured. */
+export interface RankedRow {
+  values: readonly (number | null)[];
+  faultDirection: FaultDirection;
+  tolerance: number;
+}
+
+export interface Ranking {
+  scores: number[];
+  bestRepIndex: number;
+  worstRepIndex: number | null;
+}
+
+export interface RowComparison {
+  bestRepIndex: number;
+  worstRepIndex: number;
+  bestValue: number;
+  worstValue: number;
+  reference: number;
+}
+
+/** How far `value` is beyond `base` in the fault direction; negative when it is more favorable. */
+export function computeExcess(value: number, base: number, faultDirection: FaultDirection): number {
+  if (faultDirection === 'either') return Math.abs(value - base);
+  return faultDirection === 'higher' ? value - base : base - value;
+}
+
+/** The median, unless the two opening reps were both better: then the set drifted away from them. */
+export function computeReference({ values, faultDirection }: Omit<RankedRow, 'tolerance'>): number {
+  const measured = values.filter((value) => value !== null);
+  const [first = NaN, second] = measured;
+  if (second === undefined) return first;
+  const isFirstWorse = computeExcess(first, second, faultDirection) > 0;
+  if (measured.length === 2) return faultDirection !== 'either' && isFirstWorse ? second : first;
+
+  const median = computeMedian(measured);
+  const worseOpening = isFirstWorse ? first : second;
+  return computeExcess(worseOpening, median, faultDirection) < 0 ? worseOpening : median;
+}
+
+/** A rep that a row could not measure is charged one tolerance, so that it is not the best for it. */
+const UNMEASURED_SCORE = 1;
+
+export function rankReps(rows: readonly RankedRow[], repCount: number): Ranking {
+  const references = rows.map(computeReference);
+  const sumRows = (repIndex: number, isFaultOnly: boolean): number =>
+    computeSum(
+      rows.map((row, rowIndex) => {
+        const value = row.values[repIndex] ?? null;
+        if (value === null) return isFaultOnly ? 0 : UNMEASURED_SCORE;
+        const direction = isFaultOnly ? row.faultDirection : 'either';
+        const excess = computeExcess(value, references[rowIndex] ?? value, direction);
+        return Math.max(0, excess) / row.tolerance;
+      }),
+    );
+
+  const repIndices = Array.from({ length: repCount }, (_, repIndex) => repIndex);
+  const scores = repIndices.map((repIndex) => roundScore(sumRows(repIndex, false)));
+  const bestRepIndex = scores.indexOf(Math.min(...scores));
+  const latestFirst = repIndices.filter((repIndex) => repIndex !== bestRepIndex).reverse();
+  const worstRepIndex = findMaximum(latestFirst, (repIndex) => roundScore(sumRows(repIndex, true)));
+  return { scores, bestRepIndex, worstRepIndex: worstRepIndex ?? null };
+}
+
+/** Rounding makes equal sums tie whatever the order of their terms. */
+function roundScore(score: number): number {
+  return Math.round(score * 1000) / 1000;
+}
+
+/** The set's best rep and the row's own worst. Null with fewer than two measured reps. */
+export function compareRow(row: RankedRow, scores: readonly number[]): RowComparison | null {
+  const measured = row.values.flatMap((value, index) => (value === null ? [] : { value, index }));
+  const best = findMaximum(measured, ({ index }) => -(scores[index] ?? Infinity));
+  const reference = computeReference(row);
+  const latestFirst = measured.filter((rep) => rep !== best).reverse();
+  const worst = findMaximum(latestFirst, ({ value }) =>
+    computeExcess(value, reference, row.faultDirection),
+  );
+  if (!best || !worst) return null;
+  return {
+    bestRepIndex: best.index,
+    worstRepIndex: worst.index,
+    bestValue: best.value,
+    worstValue: worst.value,
+    reference,
+  };
+}

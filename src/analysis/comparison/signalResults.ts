@@ -1,0 +1,226 @@
+import type { Exercise } from '@/exercises/exercise';
+import { getMeasurement, type BodyPart } from '@/exercises/measurements';
+import type { TimeSpan } from '@/math/arrays';
+import { computeMean, computeMedian, computeSampleStandardDeviation } from '@/math/statistics';
+import { hasEnoughValues } from '../measurement/measureSet';
+import { measureLowering } from '../measurement/measureTempo';
+import { MIN_REP_CONFIDENCE, widenTolerance } from '../measurement/trackingQuality';
+import { MIN_CONFIDENCE, type Side } from '../sampling/bodyPose';
+import type { Sample } from '../sampling/poseSampler';
+import { getSignalConfidence } from '../sampling/repSignal';
+import { getBaseSample, type Cycle } from '../segmentation/cycle';
+import type { RepDetection } from '../segmentation/detectReps';
+import type { Finding, MetricResult } from '../setReport';
+import {
+  createFinding,
+  formatMatchText,
+  formatNoiseNote,
+  formatSingleValueText,
+  joinFinding,
+  joinNotes,
+  NEAR_TYPICAL_NOTE,
+} from './findingText';
+import { formatValue, roundValue } from './formatValue';
+import { createEmptyResult, createUntrackedResult } from './metricResults';
+import { compareRow, computeReference, type RankedRow } from './ranking';
+
+/** A difference in lowering time must also exceed this, since 25% of a quick rep is a few frames. */
+const MIN_TEMPO_DIFFERENCE_TENTHS = 3;
+const SMALL_DIFFERENCE_NOTE = 'A difference of up to 0.3 s is not flagged.';
+
+const MIN_CONSISTENCY_REP_COUNT = 3;
+
+/** In trunk lengths. Ranges must also differ by this, since 15% of a short range is a few pixels. */
+const MIN_RANGE_DIFFERENCE = 0.2;
+const SMALL_RANGE_NOTE = 'A difference of up to about 10 cm is not flagged.';
+
+/** Tolerance, in percent, that each percent of the signal's noise over its amplitude requires. */
+const TEMPO_TOLERANCE_PER_NOISE = 45;
+const RANGE_TOLERANCE_PER_NOISE = 25;
+
+/** Above this, a glitch has moved the rep's ends, and with them its time and its range. */
+const MAX_REP_NOISE_PERCENT = 1;
+
+/** The reps whose signal can be timed and measured. */
+interface TrackedReps {
+  /** Null for a rep that cannot. */
+  reps: (Cycle | null)[];
+  noisePercent: number;
+  /** The signal's keypoint, when it was hidden at an end of some rep. */
+  hiddenBodyPart: BodyPart | null;
+}
+
+export interface TempoRow extends RankedRow {
+  lowerings: (TimeSpan | null)[];
+  tracked: TrackedReps;
+}
+
+/**
+ * Not visible unless the worst rep has every side that the typical rep tracks, and there is one. A
+ * half-tracked rep can agree with the others, but cannot be a finding.
+ */
+function createFlaggedResult(
+  exercise: Exercise,
+  { reps }: TrackedReps,
+  result: MetricResult,
+  finding: Finding,
+): MetricResult {
+  const { bodyPart } = exercise.signal;
+  const isTracked = (rep: Cycle | null | undefined, side: Side): boolean =>
+    !!rep && getEnds(rep).every((end) => end[side][bodyPart].confidence >= MIN_CONFIDENCE);
+  const trackedSides = (['left', 'right'] as const).filter(
+    (side) => reps.filter((rep) => isTracked(rep, side)).length > reps.length / 2,
+  );
+  const worstRep = reps[result.worstRepIndex ?? -1];
+  return trackedSides.length > 0 && trackedSides.every((side) => isTracked(worstRep, side))
+    ? { ...result, state: 'flagged', finding, text: joinFinding(finding) }
+    : createUntrackedResult(exercise, result.metric, bodyPart);
+}
+
+function getEnds(rep: Cycle): Sample[] {
+  return [getBaseSample(rep), rep.turnaround];
+}
+
+function findTrackedReps(exercise: Exercise, { reps, noisePercents }: RepDetection): TrackedReps {
+  const isSeen = (rep: Cycle): boolean =>
+    getEnds(rep).every((end) => getSignalConfidence(exercise, end) >= MIN_REP_CONFIDENCE);
+  return {
+    reps: reps.map((rep, repIndex) => {
+      const isSteady = !rep.isMistracked && (noisePercents[repIndex] ?? 0) <= MAX_REP_NOISE_PERCENT;
+      return isSteady && isSeen(rep) ? rep : null;
+    }),
+    noisePercent: computeMedian(noisePercents),
+    hiddenBodyPart: reps.every(isSeen) ? null : exercise.signal.bodyPart,
+  };
+}
+
+/** Null when the row is not visible. */
+function getTolerance(
+  { reps, noisePercent }: TrackedReps,
+  defaultTolerance: number,
+  tolerancePerNoise: number,
+): number | null {
+  if (!hasEnoughValues(reps)) return null;
+  return widenTolerance(defaultTolerance, noisePercent * tolerancePerNoise);
+}
+
+export function measureTempoRow(exercise: Exercise, detection: RepDetection): TempoRow {
+  const tracked = findTrackedReps(exercise, detection);
+  const lowerings = tracked.reps.map((rep) => rep && measureLowering(exercise, rep));
+  const values = lowerings.map(
+    (span) => span && Math.max(0.1, roundValue((span.toMs - span.fromMs) / 1000, 'second')),
+  );
+  const reference = computeReference({ values, faultDirection: 'either' });
+  return {
+    values,
+    faultDirection: 'either',
+    tolerance: (reference * getMeasurement('eccentricDuration').tolerance) / 100,
+    lowerings,
+    tracked,
+  };
+}
+
+export function createTempoResult(
+  exercise: Exercise,
+  row: TempoRow,
+  scores: readonly number[],
+): MetricResult {
+  const empty = createEmptyResult(exercise, 'tempo');
+  const tolerance = getTolerance(row.tracked, empty.tolerance, TEMPO_TOLERANCE_PER_NOISE);
+  if (tolerance === null)
+    return createUntrackedResult(exercise, 'tempo', row.tracked.hiddenBodyPart);
+
+  const result: MetricResult = {
+    ...empty,
+    phase: 'descent',
+    tolerance,
+    repValues: [...row.values],
+    repTimesMs: row.lowerings.map((span) => span && Math.round(span.toMs)),
+    repOriginTimesMs: row.lowerings.map((span) => span && Math.round(span.fromMs)),
+    note: formatNoiseNote(tolerance - empty.tolerance, 'percent'),
+  };
+  const comparison = compareRow(row, scores);
+  if (!comparison) {
+    const bestRepIndex = row.values.findIndex((value) => value !== null);
+    const bestValue = row.values[bestRepIndex] ?? null;
+    if (bestValue === null) {
+      return { ...result, state: 'notCompared', text: 'No complete lowering was filmed.' };
+    }
+    const text = formatSingleValueText('eccentricDuration', null, bestValue);
+    return { ...result, state: 'notCompared', bestValue, bestRepIndex, text };
+  }
+
+  const { reference, ...pair } = comparison;
+  const { bestValue, worstValue } = pair;
+  const getPercent = (base: number): number =>
+    Math.round((100 * Math.abs(worstValue - base)) / base);
+  const isBeyond = (base: number): boolean =>
+    getPercent(base) > tolerance &&
+    Math.round(Math.abs(worstValue - base) * 10) > MIN_TEMPO_DIFFERENCE_TENTHS;
+  if (!isBeyond(bestValue) || !isBeyond(reference)) {
+    const deviation = Math.min(getPercent(bestValue), getPercent(reference), tolerance);
+    const text = formatMatchText('eccentricDuration', null);
+    const exemption = isBeyond(bestValue) ? NEAR_TYPICAL_NOTE : SMALL_DIFFERENCE_NOTE;
+    const note = joinNotes(getPercent(bestValue) > tolerance ? exemption : null, result.note);
+    return { ...result, ...pair, state: 'ok', deviation, text, note };
+  }
+  const finding = createFinding('eccentricDuration', null, bestValue, worstValue);
+  const deviation = getPercent(bestValue);
+  return createFlaggedResult(exercise, row.tracked, { ...result, ...pair, deviation }, finding);
+}
+
+/** Each rep's value is its range as a percentage of the mean range. */
+export function createConsistencyResult(
+  exercise: Exercise,
+  detection: RepDetection,
+  scores: readonly number[],
+): MetricResult {
+  const empty = createEmptyResult(exercise, 'consistency');
+  const { reps } = detection;
+  const tracked = findTrackedReps(exercise, detection);
+  const tolerance = getTolerance(tracked, empty.tolerance, RANGE_TOLERANCE_PER_NOISE);
+  if (tolerance === null)
+    return createUntrackedResult(exercise, 'consistency', tracked.hiddenBodyPart);
+
+  const amplitudes = tracked.reps.map((rep) =>
+    rep && !rep.isStartMissing && !rep.isTurnaroundMissing ? rep.amplitude : null,
+  );
+  const measured = amplitudes.filter((amplitude) => amplitude !== null);
+  if (measured.length < MIN_CONSISTENCY_REP_COUNT) {
+    const text = `Needs three or more ${reps.length > measured.length ? 'whole reps in view' : 'reps'}.`;
+    return { ...empty, state: 'notCompared', text };
+  }
+
+  const toPercent = (amplitude: number): number =>
+    Math.round((100 * amplitude) / computeMean(measured));
+  const variation = toPercent(computeSampleStandardDeviation(measured));
+  const repValues = amplitudes.map((amplitude) =>
+    amplitude === null ? null : toPercent(amplitude),
+  );
+  const pair = compareRow({ values: repValues, faultDirection: 'either', tolerance }, scores);
+  const result: MetricResult = {
+    ...empty,
+    tolerance,
+    worstValue: variation,
+    deviation: variation,
+    bestRepIndex: pair?.bestRepIndex ?? null,
+    worstRepIndex: pair?.worstRepIndex ?? null,
+    repValues,
+    repTimesMs: reps.map((rep) => rep.turnaround.timeMs),
+    repOriginTimesMs: reps.map(() => null),
+    note: formatNoiseNote(tolerance - empty.tolerance, 'percent'),
+  };
+  const text = 'Your range of motion was similar on every rep.';
+  if (variation <= tolerance) return { ...result, state: 'ok', text };
+  const scale = computeMedian(reps.map((rep) => rep.turnaround.scale));
+  if (Math.max(...measured) - Math.min(...measured) <= scale * MIN_RANGE_DIFFERENCE) {
+    const note = joinNotes(SMALL_RANGE_NOTE, result.note);
+    return { ...result, state: 'ok', deviation: tolerance, text, note };
+  }
+  const finding = {
+    lead: 'Your range of motion ',
+    emphasis: `varied by ${formatValue(variation, 'percent')}`,
+    detail: ' from rep to rep',
+  };
+  return createFlaggedResult(exercise, tracked, result, finding);
+}

@@ -1,0 +1,192 @@
+import { getExercise } from '@/exercises/catalog';
+import type { Exercise } from '@/exercises/exercise';
+import { getRowCue } from '@/exercises/labels';
+import { getMeasurement } from '@/exercises/measurements';
+import { getVisibleRows, type VisibleRow } from '@/exercises/visibility';
+import { findMaximum } from '@/math/arrays';
+import { computeExcess } from '../comparison/ranking';
+import { computeThresholds, keepSustainedExcesses } from '../measurement/checkpoints';
+import { getRowAllowanceDeg } from '../measurement/femurTibia';
+import { getCheckpoints, measureCheckpoint, type Reading } from '../measurement/measureMetric';
+import { isSteadyRep, measurePoseRows } from '../measurement/measureSet';
+import { createMeasuringContext, type MeasuringContext } from '../measurement/measuringContext';
+import { POSE_READERS } from '../measurement/poseReaders';
+import { isTrustedPose, measureJitter } from '../measurement/trackingQuality';
+import type { Cycle } from '../segmentation/cycle';
+import { isExerciseCycle } from '../segmentation/cycleChecks';
+import { getStance, isSameStance } from '../segmentation/stance';
+import type { Cue } from '../setReport';
+import {
+  createCueTarget,
+  getFilmingPosition,
+  scaleLengths,
+  selectCueReference,
+  type CueTarget,
+} from './cueReference';
+import type { LiveOptions } from './liveAnalyzer';
+import type { LiveAttempt, LiveRepTracker } from './liveRepTracker';
+
+export interface CueDetector {
+  /** Call after the tracker completes a rep. */
+  addRep(): void;
+  findCue(timeMs: number): Cue | null;
+}
+
+/** What the attempt in progress is measured with and compared with. */
+interface Comparison {
+  context: MeasuringContext;
+  targets: readonly CueTarget[];
+}
+
+const MAX_CUE_DELAY_MS = 500;
+
+/** The comparison is rebuilt after each of this many opening reps, and then stays. */
+const OPENING_REP_COUNT = 4;
+
+/**
+ * Multiplies the tolerance, by the number of reps in the reference. A cue cannot be taken back, and
+ * a reference from few reps is itself uncertain, so a cue needs a larger difference than a flag.
+ */
+const FEW_REP_MARGINS = [1.75, 1.3];
+const DEFAULT_MARGIN = 1.2;
+
+/** A position is measured when the lifter leaves it, which is certain beyond this progress. */
+const POSITION_RANGE = 0.25;
+
+export function createCueDetector(options: LiveOptions, repTracker: LiveRepTracker): CueDetector {
+  const { cameraAngle, size, references = [], femurTibiaRatio = null } = options;
+  const exercise = getExercise(options.exerciseId);
+  const rows = getVisibleRows(exercise, cameraAngle).filter((row) => row.metric !== 'headNeck');
+  const expectedAmplitude = (references[0]?.amplitude ?? 0) * size.height;
+  let comparison: Comparison | null = null;
+  let firstAttemptStartMs: number | null = null;
+
+  function createComparison(cycles: readonly Cycle[], repCount: number): Comparison {
+    const context = createMeasuringContext(exercise, cameraAngle, cycles);
+    const reference = selectCueReference(references, getFilmingPosition(context, size));
+    if (reference) {
+      const lengths = scaleLengths(reference.lengths, size.height);
+      const calibration = { yawDeg: reference.yawDeg, lengths };
+      return {
+        context: createMeasuringContext(exercise, cameraAngle, cycles, calibration),
+        targets: reference.targets,
+      };
+    }
+    const targets = (repCount > 0 ? measurePoseRows(context, cameraAngle, cycles, null) : [])
+      .filter((row) => row.state === 'measured')
+      .map((row) => createCueTarget(row, size));
+    return { context, targets };
+  }
+
+  /** In tolerances; 0 unless the row has just been measured beyond its tolerance. */
+  function measureDeviation(
+    { context, targets }: Comparison,
+    row: VisibleRow,
+    attempt: LiveAttempt,
+    timeMs: number,
+  ): number {
+    const target = targets.find((candidate) => candidate.metric === row.metric);
+    if (!target || !hasReachedPhase(exercise, row, attempt)) return 0;
+    const { cycle } = attempt;
+    const isUnsigned = POSE_READERS[row.measurementId].origin === 'typicalRep';
+    const readings = getCheckpoints(row.phase).map((liftedFraction) =>
+      measureCheckpoint(context, row, cycle, liftedFraction),
+    );
+    const excesses = readings.map((reading, index) => {
+      const expected = target.checkpoints[index];
+      if (!reading || !expected) return 0;
+      const boneLengths = expected.boneLengths.map((length) => length * size.height);
+      if (!isTrustedPose(row, reading.pose, boneLengths)) return 0;
+      return computeExcess(
+        reading.value,
+        expected.value,
+        isUnsigned ? 'either' : row.faultDirection,
+      );
+    });
+
+    const defaultTolerance = getMeasurement(row.measurementId).tolerance;
+    const allowanceDeg = getRowAllowanceDeg(exercise, row, femurTibiaRatio);
+    const margin = FEW_REP_MARGINS[target.repCount - 1] ?? DEFAULT_MARGIN;
+    const tolerance = Math.max(target.tolerance, defaultTolerance + allowanceDeg) * margin;
+    const thresholds = computeThresholds(
+      getCheckpoints(row.phase).map((liftedFraction, index) => ({
+        liftedFraction,
+        reference: target.checkpoints[index]?.value ?? NaN,
+      })),
+      tolerance,
+    );
+    const recentExcesses = keepSustainedExcesses(excesses, thresholds).filter((excess, index) => {
+      const reading = readings[index];
+      if (!reading || excess === 0) return false;
+      return timeMs - getMeasuredMs(row, cycle, reading, index) <= MAX_CUE_DELAY_MS;
+    });
+    return recentExcesses.length > 0 &&
+      isSteadyRep(measureJitter(context, row, cycle), defaultTolerance)
+      ? Math.max(...recentExcesses) / tolerance
+      : 0;
+  }
+
+  function isPartOfSet({ cycle }: LiveAttempt): boolean {
+    const lastRep = repTracker.getRecentReps().slice(-1)[0];
+    const stance = getStance(cycle.end);
+    return (
+      isExerciseCycle(exercise, cycle) &&
+      (!lastRep ||
+        [lastRep.start, lastRep.turnaround].some((sample) =>
+          isSameStance(stance, getStance(sample)),
+        ))
+    );
+  }
+
+  return {
+    addRep() {
+      const repCount = repTracker.getRepCount();
+      if (repCount <= OPENING_REP_COUNT) {
+        comparison = createComparison(repTracker.getRecentReps(), repCount);
+      }
+    },
+
+    findCue(timeMs) {
+      const attempt = repTracker.getAttempt(expectedAmplitude);
+      if (!attempt) return null;
+      if (repTracker.getRepCount() === 0 && firstAttemptStartMs !== attempt.cycle.start.timeMs) {
+        firstAttemptStartMs = attempt.cycle.start.timeMs;
+        comparison = createComparison([attempt.cycle], 0);
+      }
+      const current = comparison;
+      if (!current) return null;
+
+      const worst = findMaximum(
+        rows.map((row) => ({ row, deviation: measureDeviation(current, row, attempt, timeMs) })),
+        ({ deviation }) => deviation,
+      );
+      if (!worst || worst.deviation === 0 || !isPartOfSet(attempt)) return null;
+      const { metric } = worst.row;
+      const text = getRowCue(exercise, metric);
+      return text ? { metric, timeMs, text } : null;
+    },
+  };
+}
+
+/** A whole-rep row waits for the turn, since putting the weight down looks like a rep until then. */
+function hasReachedPhase(exercise: Exercise, { phase }: VisibleRow, attempt: LiveAttempt): boolean {
+  if (attempt.hasTurned || phase === 'start') return true;
+  return phase !== 'turnaround' && phase !== 'rep' && exercise.firstPhase === 'concentric';
+}
+
+function getMeasuredMs(
+  { phase }: VisibleRow,
+  cycle: Cycle,
+  { pose, origin }: Reading,
+  checkpointIndex: number,
+): number {
+  if (checkpointIndex > 0) return pose.timeMs;
+  const isAtStart = phase !== 'rep' && pose.timeMs === cycle.start.timeMs;
+  const position = isAtStart ? cycle.start : cycle.turnaround;
+  const departure = cycle.samples.find(
+    (sample) =>
+      sample.timeMs > position.timeMs &&
+      Math.abs(sample.signal - position.signal) > cycle.amplitude * POSITION_RANGE,
+  );
+  return Math.max((departure ?? cycle.end).timeMs, pose.timeMs, origin?.timeMs ?? 0);
+}

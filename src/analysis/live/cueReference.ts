@@ -1,0 +1,139 @@
+import { getExercise } from '@/exercises/catalog';
+import type { FilmingSetup, Metric } from '@/exercises/identifiers';
+import { findMaximum } from '@/math/arrays';
+import { computeMean } from '@/math/statistics';
+import type { FrameSize, PoseSequence } from '@/pose/poseSequence';
+import { computeReference, rankReps } from '../comparison/ranking';
+import type { SegmentLengths } from '../measurement/bodyView';
+import { hasEnoughValues, measurePoseRows, type MeasuredRow } from '../measurement/measureSet';
+import {
+  createMeasuringContext,
+  type Calibration,
+  type MeasuringContext,
+} from '../measurement/measuringContext';
+import { POSE_READERS } from '../measurement/poseReaders';
+import { computeTypicalBoneLengths } from '../measurement/trackingQuality';
+import { sampleSequence } from '../sampling/poseSampler';
+import { detectReps } from '../segmentation/detectReps';
+import { computeMedianStance } from '../segmentation/stance';
+
+/** What the live cue compares one row with. */
+export interface CueTarget {
+  metric: Metric;
+  /** One per checkpoint of the row; null where too few reps were measured. */
+  checkpoints: ({ value: number; boneLengths: number[] } | null)[];
+  /** Widened by tracking noise, and without the femur allowance. */
+  tolerance: number;
+  /** How many reps the values come from. */
+  repCount: number;
+}
+
+/** Where a set was filmed from. Distances are in frame heights. */
+export interface FilmingPosition {
+  hipX: number;
+  hipY: number;
+  trunkLength: number;
+  /** Differs between the two sides of a one-sided exercise, which are never compared. */
+  facingSign: number;
+}
+
+/** A finished set, reduced to what a later set's live cue needs. Distances are in frame heights. */
+export interface CueReference extends Calibration {
+  meanScore: number;
+  position: FilmingPosition;
+  amplitude: number;
+  targets: CueTarget[];
+}
+
+const MIN_REFERENCE_REP_COUNT = 3;
+
+/** Of the trunk length. From further away, perspective alone changes the angles. */
+const MAX_POSITION_SHIFT = 0.1;
+
+/** Null when the set has too few reps, or no measured row, to be a reference. */
+export function summarizeCueReference(
+  sequence: PoseSequence,
+  { exerciseId, cameraAngle }: FilmingSetup,
+): CueReference | null {
+  const exercise = getExercise(exerciseId);
+  const { reps } = detectReps(sampleSequence(sequence, exercise), exercise);
+  if (reps.length < MIN_REFERENCE_REP_COUNT) return null;
+
+  const context = createMeasuringContext(exercise, cameraAngle, reps);
+  const rows = measurePoseRows(context, cameraAngle, reps, null).filter(
+    (row) => row.state === 'measured',
+  );
+  if (rows.length === 0) return null;
+  return {
+    meanScore: computeMean(rankReps(rows, reps.length).scores),
+    position: getFilmingPosition(context, sequence),
+    amplitude: computeMean(reps.map((rep) => rep.amplitude)) / sequence.height,
+    yawDeg: context.yawDeg,
+    lengths: scaleLengths(context.lengths, 1 / sequence.height),
+    targets: rows.map((row) => createCueTarget(row, sequence)),
+  };
+}
+
+export function createCueTarget(row: MeasuredRow, size: FrameSize): CueTarget {
+  const isUnsigned = POSE_READERS[row.definition.measurementId].origin === 'typicalRep';
+  const checkpoints = row.checkpoints.map(({ readings }) => {
+    if (!hasEnoughValues(readings)) return null;
+    const measured = readings.filter((reading) => reading !== null);
+    const values = measured.map((reading) => reading.value);
+    const poses = measured.map((reading) => reading.pose);
+    return {
+      // Of two reps the report takes the better as its reference; a cue gives both their say.
+      value:
+        values.length === 2
+          ? computeMean(values)
+          : computeReference({
+              values,
+              faultDirection: isUnsigned ? 'either' : row.faultDirection,
+            }),
+      boneLengths: computeTypicalBoneLengths(row.definition, poses).map(
+        (length) => length / size.height,
+      ),
+    };
+  });
+  const repCount = Math.max(
+    ...row.checkpoints.map(({ readings }) => readings.filter(Boolean).length),
+  );
+  return { metric: row.metric, checkpoints, tolerance: row.tolerance, repCount };
+}
+
+export function scaleLengths(lengths: SegmentLengths, factor: number): SegmentLengths {
+  return {
+    trunk: lengths.trunk * factor,
+    thigh: lengths.thigh * factor,
+    shin: lengths.shin * factor,
+    upperArm: lengths.upperArm * factor,
+    arm: lengths.arm * factor,
+    stanceWidth: lengths.stanceWidth * factor,
+  };
+}
+
+export function getFilmingPosition(context: MeasuringContext, size: FrameSize): FilmingPosition {
+  const { hipX, hipY, scale } = computeMedianStance(context.starts);
+  return {
+    hipX: hipX / size.height,
+    hipY: hipY / size.height,
+    trunkLength: scale / size.height,
+    facingSign: Math.sign(context.view.xScale),
+  };
+}
+
+/** The set with the lowest mean rep score among those filmed from `position`. */
+export function selectCueReference(
+  references: readonly CueReference[],
+  position: FilmingPosition,
+): CueReference | null {
+  const candidates = references.filter(({ position: other }) => {
+    const maxShift = other.trunkLength * MAX_POSITION_SHIFT;
+    return (
+      other.facingSign === position.facingSign &&
+      Math.hypot(other.hipX - position.hipX, other.hipY - position.hipY) <= maxShift &&
+      Math.abs(other.trunkLength - position.trunkLength) <= maxShift
+    );
+  });
+  return findMaximum(candidates, (reference) => -reference.meanScore) ?? null;
+}

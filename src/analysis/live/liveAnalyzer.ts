@@ -1,0 +1,68 @@
+import { getExercise } from '@/exercises/catalog';
+import type { FrameSize, PoseFrame, PoseSequence } from '@/pose/poseSequence';
+import type { AnalysisOptions } from '../analyzeSequence';
+import { createPoseSampler } from '../sampling/poseSampler';
+import type { Cue } from '../setReport';
+import { createCueDetector } from './cueDetector';
+import type { CueReference } from './cueReference';
+import { createLiveRepTracker } from './liveRepTracker';
+import { createSetEndDetector } from './setEndDetector';
+
+export interface LiveOptions extends AnalysisOptions {
+  size: FrameSize;
+  /** This session's earlier sets of the same exercise and angle. */
+  references?: readonly CueReference[];
+}
+
+/** Follows one recording. */
+export interface LiveAnalyzer {
+  /** Returns a cue at most once. */
+  addFrame(frame: PoseFrame): Cue | null;
+  getRepCount(): number;
+  /** True from when the lifter has clearly finished. */
+  isSetFinished(): boolean;
+}
+
+export function createLiveAnalyzer(options: LiveOptions): LiveAnalyzer {
+  const exercise = getExercise(options.exerciseId);
+  const repTracker = createLiveRepTracker(exercise);
+  const cueDetector = createCueDetector(options, repTracker);
+  const endDetector = createSetEndDetector();
+  let frameMs = 0;
+  let cue: Cue | null = null;
+  let isFinished = false;
+
+  const sampler = createPoseSampler(exercise, options.size, (sample) => {
+    const rep = repTracker.addSample(sample);
+    endDetector.addSample(sample);
+    if (rep) endDetector.addRep(rep, repTracker.getRepCount());
+    if (cue) return;
+    if (rep) cueDetector.addRep();
+    cue = cueDetector.findCue(frameMs);
+  });
+
+  return {
+    addFrame(frame) {
+      const previousCue = cue;
+      frameMs = frame.t;
+      sampler.addFrame(frame);
+      isFinished ||= endDetector.isFinished(frameMs);
+      return previousCue ? null : cue;
+    },
+    getRepCount: repTracker.getRepCount,
+    isSetFinished: () => isFinished,
+  };
+}
+
+/** What the live cue would have said during this recording. */
+export function replayLiveCue(
+  sequence: PoseSequence,
+  options: Omit<LiveOptions, 'size'>,
+): Cue | null {
+  const analyzer = createLiveAnalyzer({ ...options, size: sequence });
+  for (const frame of sequence.frames) {
+    const cue = analyzer.addFrame(frame);
+    if (cue) return cue;
+  }
+  return null;
+}

@@ -1,0 +1,74 @@
+import type { Sample } from '../sampling/poseSampler';
+import type { Cycle } from '../segmentation/cycle';
+import { getStance, isSameStance, type Stance } from '../segmentation/stance';
+
+export interface SetEndDetector {
+  /** repCount starts again at 1 when the earlier movements turned out to be the setup. */
+  addRep(rep: Cycle, repCount: number): void;
+  addSample(sample: Sample): void;
+  isFinished(timeMs: number): boolean;
+}
+
+/** The lifter has been away from where the reps were done, or has sat up, for this long. */
+const AWAY_TIMEOUT_MS = 2500;
+
+/** Longer than AWAY_TIMEOUT_MS, because the tracker can lose a lifter who is still there. */
+const ABSENCE_TIMEOUT_MS = 6000;
+
+/** Longer than the breaths between the reps of a hard set, or a rest-pause. */
+const IDLE_TIMEOUT_MS = 20_000;
+const SINGLE_REP_TIMEOUT_MS = 30_000;
+
+/** A gap in tracking counts as no more than this toward being away. */
+const MAX_STEP_MS = 250;
+
+/** Signal travel, as a fraction of the last rep's amplitude, that shows the set going on. */
+const ACTIVITY_FRACTION = 0.4;
+
+/** Both ends of the last four reps, so that one mistracked rep does not make the lifter seem away. */
+const STANCE_COUNT = 8;
+
+export function createSetEndDetector(): SetEndDetector {
+  let repStances: Stance[] = [];
+  let activityTravel = 0;
+  let lastActivity: Sample | null = null;
+  let lastSampleMs = 0;
+  let awayMs = 0;
+  let isSingleRep = true;
+
+  return {
+    addRep(rep, repCount) {
+      isSingleRep = repCount === 1;
+      if (isSingleRep) repStances = [];
+      repStances = [...repStances, getStance(rep.start), getStance(rep.turnaround)].slice(
+        -STANCE_COUNT,
+      );
+      activityTravel = rep.amplitude * ACTIVITY_FRACTION;
+      lastActivity = rep.end;
+      awayMs = 0;
+    },
+
+    addSample(sample) {
+      const elapsedMs = sample.timeMs - lastSampleMs;
+      lastSampleMs = sample.timeMs;
+      if (!lastActivity) return;
+      const stance = getStance(sample);
+      const isInPosition = repStances.some((repStance) => isSameStance(stance, repStance));
+      awayMs = isInPosition ? 0 : awayMs + Math.min(elapsedMs, MAX_STEP_MS);
+      if (isInPosition && Math.abs(sample.signal - lastActivity.signal) >= activityTravel) {
+        lastActivity = sample;
+      }
+    },
+
+    isFinished(timeMs) {
+      if (!lastActivity) return false;
+      // One movement can be the setup, such as picking up dumbbells and carrying them to the bench.
+      if (isSingleRep) return timeMs - lastActivity.timeMs >= SINGLE_REP_TIMEOUT_MS;
+      return (
+        awayMs >= AWAY_TIMEOUT_MS ||
+        timeMs - lastSampleMs >= ABSENCE_TIMEOUT_MS ||
+        timeMs - lastActivity.timeMs >= IDLE_TIMEOUT_MS
+      );
+    },
+  };
+}

@@ -1,0 +1,193 @@
+import type { Exercise } from '@/exercises/exercise';
+import type { CameraAngle } from '@/exercises/identifiers';
+import type { BodyPart } from '@/exercises/measurements';
+import { clamp } from '@/math/clamp';
+import { computeMean, computeMedian, computePercentile, computeSum } from '@/math/statistics';
+import {
+  mapBodyParts,
+  type BodyPoints,
+  type BodyPose,
+  type Point,
+  type SidedPose,
+} from '../sampling/bodyPose';
+import { isRightLegInFront, measureForward, measureInward } from '../sampling/facing';
+import { computeDistance, DEGREES_PER_RADIAN, interpolatePoint } from '../sampling/geometry';
+import { computeMedianYawDeg, type Sample } from '../sampling/poseSampler';
+
+/** How frame pixels become the poses that measurements read. Decided once per set. */
+export interface BodyView {
+  /** Multiplies x, so that forward is positive and, from 45°, has its true length. */
+  xScale: number;
+  /** Multiplies a scaled distance between left and right, which 45° shortens by another factor. */
+  lateralScale: number;
+  /** The right side's share of each center point; the left side has the rest. */
+  rightWeights: Record<BodyPart, number>;
+  /** In a split stance the front leg is found in each pose, since the model exchanges the legs. */
+  isSplitStance: boolean;
+  isSideView: boolean;
+}
+
+/** Projected lengths in pixels. */
+export interface SegmentLengths {
+  trunk: number;
+  thigh: number;
+  shin: number;
+  upperArm: number;
+  arm: number;
+  /** The usual horizontal distance between the ankles. */
+  stanceWidth: number;
+}
+
+/** Where a camera that the lifter calls 45° stands. A fixed 45° is 10° off in lean at either end. */
+const OBLIQUE_YAW_RANGE_DEG = { from: 30, to: 60 };
+
+/** A yaw this far from 45° says that the keypoints have no usable depth. */
+const MAX_OBLIQUE_YAW_ERROR_DEG = 30;
+
+/** A side's weight rises from nothing to full between these mean confidences. */
+const UNUSED_CONFIDENCE = 0.3;
+const FULL_WEIGHT_CONFIDENCE = 0.55;
+
+/** When both sides are hidden, this small weight still prefers the more confident one. */
+const MIN_LIMB_WEIGHT = 0.01;
+
+/** An arm with less weight than this hardly moves the mean of both. */
+const MIN_SIGNIFICANT_WEIGHT = 0.25;
+
+/** High enough that foreshortening cannot shrink a length, and below the tracking glitches. */
+const LENGTH_PERCENTILE = 0.95;
+
+const ARM_PARTS: readonly BodyPart[] = ['elbow', 'wrist'];
+
+/** `poses` are those of the reps, so that a walk-in has no say. */
+export function createBodyView(
+  exercise: Exercise,
+  cameraAngle: CameraAngle,
+  poses: readonly Sample[],
+  yawDeg = computeMedianYawDeg(poses),
+): BodyView {
+  const getRightWeight = (bodyPart: BodyPart): number => {
+    const isArm = ARM_PARTS.includes(bodyPart);
+    if (isArm && exercise.workingLimb === 'arm') return isRightArmWorking(poses) ? 1 : 0;
+    // Except from the side, one hip, shoulder or leg is far from the midline.
+    if (cameraAngle !== 'side' && !isArm && bodyPart !== 'ear') return 0.5;
+    const leftWeight = computeSideWeight(poses.map((pose) => pose.left[bodyPart].confidence));
+    const rightWeight = computeSideWeight(poses.map((pose) => pose.right[bodyPart].confidence));
+    return rightWeight / (leftWeight + rightWeight);
+  };
+  // From the front, a split stance takes the inward direction for forward.
+  const isSagittalView = cameraAngle === 'side' || cameraAngle === 'oblique';
+  const measureFacing = isSagittalView ? measureForward : measureInward;
+  const facingSign = Math.sign(computeSum(poses.map((pose) => measureFacing(exercise, pose)))) || 1;
+  const yawRadians = getObliqueYawDeg(yawDeg) / DEGREES_PER_RADIAN;
+  const isOblique = cameraAngle === 'oblique';
+  return {
+    xScale: isOblique ? facingSign / Math.sin(yawRadians) : facingSign,
+    lateralScale: isOblique ? Math.tan(yawRadians) : 1,
+    rightWeights: mapBodyParts(getRightWeight),
+    isSplitStance: exercise.workingLimb === 'leg',
+    isSideView: cameraAngle === 'side',
+  };
+}
+
+function getObliqueYawDeg(measuredYawDeg: number): number {
+  const isUsable = Math.abs(measuredYawDeg - 45) <= MAX_OBLIQUE_YAW_ERROR_DEG;
+  return isUsable
+    ? clamp(measuredYawDeg, OBLIQUE_YAW_RANGE_DEG.from, OBLIQUE_YAW_RANGE_DEG.to)
+    : 45;
+}
+
+function computeSideWeight(confidences: readonly number[]): number {
+  const confidence = computeMean(confidences) || 0;
+  const weight = (confidence - UNUSED_CONFIDENCE) / (FULL_WEIGHT_CONFIDENCE - UNUSED_CONFIDENCE);
+  return clamp(weight, 0, 1) + MIN_LIMB_WEIGHT * (confidence + MIN_LIMB_WEIGHT);
+}
+
+/** The working elbow rises above the supporting one. */
+function isRightArmWorking(poses: readonly SidedPose[]): boolean {
+  const getPeakHeight = (side: 'left' | 'right'): number =>
+    computePercentile(
+      poses.map((pose) => pose[side].elbow.y - pose[side].shoulder.y),
+      0.9,
+    );
+  return getPeakHeight('right') > getPeakHeight('left');
+}
+
+export function resolvePose(pose: SidedPose, view: BodyView): BodyPose {
+  const left = scalePoints(pose.left, view.xScale);
+  const right = scalePoints(pose.right, view.xScale);
+  const weights = view.rightWeights;
+  const frontLegWeight = view.isSplitStance ? Number(isRightLegInFront(pose)) : null;
+
+  const blend = (bodyPart: BodyPart, weight: number): Point => {
+    const point = interpolatePoint(left[bodyPart], right[bodyPart], weight);
+    // From the side the far keypoint is always partly hidden, and the near one vouches for both.
+    if (view.isSideView && weight > 0 && weight < 1) {
+      point.confidence = Math.max(left[bodyPart].confidence, right[bodyPart].confidence);
+    }
+    // From elsewhere both arms are in the value, and the model misplaces a lost one by far.
+    const isTwoArmed =
+      ARM_PARTS.includes(bodyPart) && Math.min(weight, 1 - weight) > MIN_SIGNIFICANT_WEIGHT;
+    if (!view.isSideView && isTwoArmed) {
+      point.confidence = Math.min(left[bodyPart].confidence, right[bodyPart].confidence);
+    }
+    return point;
+  };
+  // A limb is attached by its own direction, which stays true when one side has all the weight.
+  const attach = (parent: Point, from: BodyPart, to: BodyPart, weight: number): Point => {
+    const point = blend(to, weight);
+    point.x += parent.x - left[from].x - (right[from].x - left[from].x) * weight;
+    point.y += parent.y - left[from].y - (right[from].y - left[from].y) * weight;
+    return point;
+  };
+  const shoulder = blend('shoulder', weights.shoulder);
+  const hip = blend('hip', weights.hip);
+  const elbow = attach(shoulder, 'shoulder', 'elbow', weights.elbow);
+  const knee = attach(hip, 'hip', 'knee', frontLegWeight ?? weights.knee);
+  const ankle = attach(knee, 'knee', 'ankle', frontLegWeight ?? weights.ankle);
+  const center = {
+    nose: left.nose,
+    ear: blend('ear', weights.ear),
+    shoulder,
+    elbow,
+    wrist: attach(elbow, 'elbow', 'wrist', weights.wrist),
+    hip,
+    knee,
+    ankle,
+    toe: attach(ankle, 'ankle', 'toe', frontLegWeight ?? weights.toe),
+  };
+  return { timeMs: pose.timeMs, left, right, center, lateralScale: view.lateralScale };
+}
+
+function scalePoints(points: BodyPoints, xScale: number): BodyPoints {
+  if (xScale === 1) return points;
+  return mapBodyParts((bodyPart) => {
+    const { x, y, confidence } = points[bodyPart];
+    return { x: x * xScale, y, confidence };
+  });
+}
+
+/** `poses` are in frame pixels: the 45° correction would stretch a limb that points at neither axis. */
+export function computeSegmentLengths(poses: readonly SidedPose[], view: BodyView): SegmentLengths {
+  const getLength = (from: BodyPart, to: BodyPart): number => {
+    const weight = view.rightWeights[to];
+    return computePercentile(
+      poses.map(
+        ({ left, right }) =>
+          computeDistance(left[from], left[to]) * (1 - weight) +
+          computeDistance(right[from], right[to]) * weight,
+      ),
+      LENGTH_PERCENTILE,
+    );
+  };
+  const upperArm = getLength('shoulder', 'elbow');
+  const ankleGaps = poses.map(({ left, right }) => Math.abs(left.ankle.x - right.ankle.x));
+  return {
+    trunk: getLength('hip', 'shoulder'),
+    thigh: getLength('hip', 'knee'),
+    shin: getLength('knee', 'ankle'),
+    upperArm,
+    arm: upperArm + getLength('elbow', 'wrist'),
+    stanceWidth: computeMedian(ankleGaps) * Math.abs(view.xScale) * view.lateralScale,
+  };
+}

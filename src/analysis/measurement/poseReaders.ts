@@ -1,0 +1,113 @@
+import type { BodyPart, PoseMeasurementId } from '@/exercises/measurements';
+import { clamp } from '@/math/clamp';
+import { MIN_CONFIDENCE, type BodyPose, type Side } from '../sampling/bodyPose';
+import {
+  computeBendDeg,
+  computeDistance,
+  computeElevationDeg,
+  computeLeanDeg,
+  DEGREES_PER_RADIAN,
+} from '../sampling/geometry';
+import type { SegmentLengths } from './bodyView';
+
+/**
+ * The pose that a value is a change from: the set's typical start, the typical rep at the same
+ * point of the movement (in either direction), or the pose with the rep's lowest value.
+ */
+type Origin = 'setStart' | 'typicalRep' | 'minimum';
+
+export interface PoseReader {
+  /** `start` is the pose at the start of the same rep. */
+  read(pose: BodyPose, lengths: SegmentLengths, start: BodyPose): number;
+  origin?: Origin;
+  /** Whether each side must be tracked by itself, and not only their mean. */
+  isTwoSided?: boolean;
+}
+
+function readTrunkLean({ center }: BodyPose): number {
+  return computeLeanDeg(center.hip, center.shoulder);
+}
+
+function createTiltReader(bodyPart: BodyPart): PoseReader {
+  return {
+    read: ({ left, right }) => {
+      // By position, so that an exchange of the model's left and right does not flip the sign.
+      const tiltDeg = computeElevationDeg(left[bodyPart], right[bodyPart]);
+      return left[bodyPart].x <= right[bodyPart].x ? tiltDeg : -tiltDeg;
+    },
+    origin: 'typicalRep',
+    isTwoSided: true,
+  };
+}
+
+function computeGap({ left, right, lateralScale }: BodyPose, bodyPart: BodyPart): number {
+  return Math.abs(left[bodyPart].x - right[bodyPart].x) * lateralScale;
+}
+
+/** An ankle has moved when it is tracked, and has shifted both in the frame and against the hips. */
+function computeAnkleTravel(start: BodyPose, pose: BodyPose, side: Side): number {
+  const from = start[side].ankle;
+  const to = pose[side].ankle;
+  if (Math.min(from.confidence, to.confidence) < MIN_CONFIDENCE) return 0;
+  const hipShiftX = pose.center.hip.x - start.center.hip.x;
+  const hipShiftY = pose.center.hip.y - start.center.hip.y;
+  const relativeTravel = Math.hypot(to.x - from.x - hipShiftX, to.y - from.y - hipShiftY);
+  return Math.min(computeDistance(from, to), relativeTravel);
+}
+
+export const POSE_READERS: Record<PoseMeasurementId, PoseReader> = {
+  thighAngle: { read: ({ center }) => computeElevationDeg(center.knee, center.hip) },
+  hipAngle: {
+    read: ({ center }) => 180 - computeBendDeg(center.knee, center.hip, center.shoulder),
+  },
+  armElevation: {
+    read: ({ center }, lengths) =>
+      Math.asin(clamp((center.elbow.y - center.shoulder.y) / lengths.upperArm, -1, 1)) *
+      DEGREES_PER_RADIAN,
+  },
+  shoulderExtension: {
+    read: ({ center }) => {
+      const angleDeg =
+        computeLeanDeg(center.elbow, center.shoulder) - computeLeanDeg(center.hip, center.shoulder);
+      return angleDeg - 360 * Math.round(angleDeg / 360);
+    },
+  },
+  pullDistance: {
+    read: ({ center }, lengths) => (100 * (center.wrist.y - center.shoulder.y)) / lengths.arm,
+  },
+  trunkLean: { read: readTrunkLean },
+  trunkRange: { read: readTrunkLean, origin: 'minimum' },
+  bodyLineAngle: {
+    read: ({ center }) => -computeBendDeg(center.ankle, center.hip, center.shoulder),
+  },
+  hipElevation: { read: ({ center }) => computeElevationDeg(center.shoulder, center.hip) },
+  kneeNarrowing: {
+    read: (pose, lengths) => {
+      // Neither a narrower nor a wider stance than usual makes the knees count as inward.
+      const ankleGap = Math.min(computeGap(pose, 'ankle'), lengths.stanceWidth);
+      return (100 * (ankleGap - computeGap(pose, 'knee'))) / (2 * lengths.thigh);
+    },
+  },
+  kneeOffset: {
+    read: ({ center }, lengths) => (100 * (center.knee.x - center.ankle.x)) / lengths.thigh,
+  },
+  heelLift: {
+    read: ({ center }) => computeElevationDeg(center.toe, center.ankle),
+    origin: 'setStart',
+  },
+  footDisplacement: {
+    read: (pose, lengths, start) =>
+      (100 *
+        Math.max(
+          computeAnkleTravel(start, pose, 'left'),
+          computeAnkleTravel(start, pose, 'right'),
+        )) /
+      lengths.shin,
+  },
+  neckAngle: { read: ({ center }) => computeBendDeg(center.hip, center.shoulder, center.ear) },
+  earClearance: {
+    read: ({ center }, lengths) => (100 * (center.ear.y - center.shoulder.y)) / lengths.trunk,
+  },
+  shoulderTilt: createTiltReader('shoulder'),
+  wristTilt: createTiltReader('wrist'),
+};

@@ -1,0 +1,194 @@
+import { getFlaggedMetrics } from '@/scripts/evaluate/clip';
+import { FAULT_CASES, FAULT_REP_INDEX } from '@/scripts/evaluate/demonstrationCases';
+import { createJoints, getOppositeName, mapJoints } from '@/scripts/evaluate/sequenceTransforms';
+import {
+  createExerciseSequence,
+  createSquatSequence,
+} from '@/test/fixtures/demonstrationSequences';
+import { getRow } from '@/test/fixtures/reportMetrics';
+import { addJitter, editKeypoints } from '@/test/fixtures/sequenceEdits';
+import { analyzeSequence } from '../analyzeSequence';
+
+const SIDE_SQUAT = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' };
+const FAST_BENCH_PRESS = FAULT_CASES.find(
+  ({ options, faultMetric }) =>
+    options.exerciseId === 'barbell-bench-press' && faultMetric === 'tempo',
+);
+const squats = createSquatSequence();
+const cleanReport = analyzeSequence(squats, SIDE_SQUAT);
+
+function getRepSpan(repIndex) {
+  const { startMs, endMs } = cleanReport.reps[repIndex];
+  return { fromMs: startMs, toMs: endMs };
+}
+
+function getBottomSpan(repIndex, durationMs) {
+  const { bottomMs } = cleanReport.reps[repIndex];
+  return { fromMs: bottomMs - durationMs / 2, toMs: bottomMs + durationMs / 2 };
+}
+
+describe('shoulders behind a plate', () => {
+  const setup = { exerciseId: 'back-squat', cameraAngle: 'side' };
+  const hidden = editKeypoints(createSquatSequence(setup), /Shoulder|Ear/, () => ({
+    confidence: 0.4,
+  }));
+  const report = analyzeSequence(hidden, setup);
+
+  test('hide the trunk row, which suggests 45°', () => {
+    expect(getRow(report, 'trunk').text).toBe(
+      'Not visible: your shoulders were hidden or out of frame. Film from 45°.',
+    );
+  });
+
+  test('leave depth measured', () => {
+    expect(getRow(report, 'depth').state).toBe('ok');
+  });
+});
+
+test('feet that are hidden only at the bottom hide the row that is read there', () => {
+  const hidden = cleanReport.reps.reduce(
+    (sequence, { index }) =>
+      editKeypoints(sequence, /Toe/, () => ({ confidence: 0.2 }), getBottomSpan(index, 1000)),
+    squats,
+  );
+  expect(getRow(analyzeSequence(hidden, SIDE_SQUAT), 'footing').state).toBe('notVisible');
+});
+
+test('a rep whose keypoints are hidden is left out and named', () => {
+  const hidden = editKeypoints(squats, /Toe/, () => ({ confidence: 0.2 }), getRepSpan(2));
+  expect(getRow(analyzeSequence(hidden, SIDE_SQUAT), 'footing')).toMatchObject({
+    state: 'ok',
+    note: 'Rep 3 could not be measured.',
+  });
+});
+
+test('a row with two of five reps left out is not visible', () => {
+  const span = { fromMs: getRepSpan(2).fromMs, toMs: getRepSpan(3).toMs };
+  const hidden = editKeypoints(squats, /Toe/, () => ({ confidence: 0.3 }), span);
+  expect(getRow(analyzeSequence(hidden, SIDE_SQUAT), 'footing').state).toBe('notVisible');
+});
+
+test('growing jitter first widens a tolerance, up to 1.5 times, and then hides the row', () => {
+  const rows = [1, 2, 3, 4, 5, 6, 7, 8, 16].map((amplitudePx) =>
+    getRow(analyzeSequence(addJitter(squats, amplitudePx, /Toe/), SIDE_SQUAT), 'footing'),
+  );
+  const tolerances = rows.filter((row) => row.state === 'ok').map((row) => row.tolerance);
+  expect(tolerances[0]).toBe(10);
+  expect(Math.max(...tolerances)).toBeGreaterThan(10);
+  expect(Math.max(...tolerances)).toBeLessThanOrEqual(15);
+  expect(rows.at(-1).reason).toBe('Tracking was too unsteady to compare your reps.');
+});
+
+test('a fault that only a widened tolerance would cover is never OK', () => {
+  const lifting = createSquatSequence({ faults: [{ repIndex: 2, heelLiftDeg: 14 }] });
+  const widenedRows = [3, 4, 5, 6, 7, 8]
+    .map((amplitudePx) => analyzeSequence(addJitter(lifting, amplitudePx, /Toe/), SIDE_SQUAT))
+    .map((report) => getRow(report, 'footing'));
+  expect(widenedRows.filter((row) => row.state === 'ok' && row.deviation > 10)).toEqual([]);
+});
+
+describe('no row is flagged for', () => {
+  const expectNoFlag = (sequence, setup = SIDE_SQUAT) => {
+    const report = analyzeSequence(sequence, setup);
+    expect(report.reps).toHaveLength(5);
+    expect(getFlaggedMetrics(report)).toEqual([]);
+  };
+
+  test('jitter of 2 px on every keypoint', () => {
+    expectNoFlag(addJitter(squats, 2));
+  });
+
+  test('a shoulder that jumps for one sample', () => {
+    expectNoFlag(
+      editKeypoints(squats, /Shoulder/, ({ x }) => ({ x: x + 0.2 }), getBottomSpan(2, 60)),
+    );
+  });
+
+  test('legs that the model loses for three samples', () => {
+    const edit = ({ y }) => ({ y: y + 0.3, confidence: 0 });
+    expectNoFlag(editKeypoints(squats, /Knee|Ankle|Toe/, edit, getBottomSpan(2, 190)));
+  });
+
+  test('a confident shoulder that is placed at twice the trunk’s length', () => {
+    const edit = ({ x }) => ({ x: x + 0.3 });
+    expectNoFlag(editKeypoints(squats, /Shoulder|Ear/, edit, getBottomSpan(2, 1600)));
+  });
+
+  test('one of two arms that the model loses for a rep', () => {
+    const setup = { exerciseId: 'lateral-raise', cameraAngle: 'front' };
+    const sequence = createExerciseSequence(setup);
+    const { startMs, endMs } = analyzeSequence(sequence, setup).reps[2];
+    const edit = ({ y }) => ({ y: y + 0.06, confidence: 0.2 });
+    expectNoFlag(
+      editKeypoints(sequence, /leftElbow/, edit, { fromMs: startMs, toMs: endMs }),
+      setup,
+    );
+  });
+
+  test('a range that varies by a few centimeters in shallow squats', () => {
+    const faults = [55, 49, 55, 47, 55].map((thighAngleDeg, repIndex) => ({
+      repIndex,
+      thighAngleDeg,
+    }));
+    const report = analyzeSequence(createSquatSequence({ faults }), SIDE_SQUAT);
+    expect(getRow(report, 'consistency').worstValue).toBeGreaterThan(15);
+    expect(getRow(report, 'consistency').state).toBe('ok');
+  });
+
+  test('left and right that are exchanged every half second', () => {
+    const setup = { ...SIDE_SQUAT, cameraAngle: 'front' };
+    const swapped = mapJoints(createSquatSequence(setup), (joints, timeMs) =>
+      timeMs % 1000 < 500 ? joints : createJoints((name) => joints[getOppositeName(name)]),
+    );
+    expectNoFlag(swapped, setup);
+  });
+
+  test('a camera that drifts during a bench press', () => {
+    const setup = { exerciseId: 'barbell-bench-press', cameraAngle: 'side' };
+    const drift = ({ x }, timeMs) => ({ x: x + 0.04 * Math.sin(timeMs / 1500) });
+    expectNoFlag(editKeypoints(createExerciseSequence(setup), /./, drift), setup);
+  });
+});
+
+test.each([
+  { confidence: 0.9, state: 'flagged' },
+  { confidence: 0.45, state: 'notVisible' },
+])('a fast lowering with hands at confidence $confidence is $state', ({ confidence, state }) => {
+  const { options } = FAST_BENCH_PRESS;
+  const sequence = editKeypoints(createExerciseSequence(options), /Wrist/, () => ({ confidence }));
+  expect(getRow(analyzeSequence(sequence, options), 'tempo').state).toBe(state);
+});
+
+test('a hip that jumps for one sample after two dropped frames does not change depth', () => {
+  const sequence = createSquatSequence({ framesPerSecond: 15 });
+  const { bottomMs } = analyzeSequence(sequence, SIDE_SQUAT).reps[2];
+  const span = { fromMs: bottomMs, toMs: bottomMs };
+  const jumped = editKeypoints(sequence, /Hip/, ({ y }) => ({ y: y + 0.04 }), span);
+  const frames = jumped.frames.filter(({ t }) => t < bottomMs - 150 || t >= bottomMs);
+  const { repValues } = getRow(analyzeSequence({ ...jumped, frames }, SIDE_SQUAT), 'depth');
+  expect(Math.abs(repValues[2] - repValues[1])).toBeLessThanOrEqual(2);
+});
+
+test('a fast lowering in which one hand was lost is not visible', () => {
+  const { options } = FAST_BENCH_PRESS;
+  const sequence = createExerciseSequence(options);
+  const { startMs, endMs } = analyzeSequence(sequence, options).reps[FAULT_REP_INDEX];
+  const tracked = editKeypoints(sequence, /Wrist/, () => ({ confidence: 0.9 }));
+  const span = { fromMs: startMs, toMs: endMs };
+  const lost = editKeypoints(tracked, /leftWrist/, () => ({ confidence: 0.2 }), span);
+  expect(getRow(analyzeSequence(lost, options), 'tempo').state).toBe('notVisible');
+});
+
+test('a split squat is measured on the front leg while the model exchanges the legs', () => {
+  const setup = { exerciseId: 'bulgarian-split-squat', cameraAngle: 'side' };
+  const sequence = createExerciseSequence(setup);
+  const swapped = mapJoints(sequence, (joints, timeMs) =>
+    createJoints((name) => {
+      const isSwapped = timeMs % 700 < 200 && /Knee|Ankle|Toe/.test(name);
+      return joints[isSwapped ? getOppositeName(name) : name];
+    }),
+  );
+  const [expectedDeg] = getRow(analyzeSequence(sequence, setup), 'depth').repValues;
+  const { repValues } = getRow(analyzeSequence(swapped, setup), 'depth');
+  expect(repValues.filter((value) => Math.abs(value - expectedDeg) <= 1)).toHaveLength(5);
+});

@@ -1,0 +1,71 @@
+import type { Exercise, Signal } from '@/exercises/exercise';
+import { clamp } from '@/math/clamp';
+import type { BodyPoints, Point, Side, SidedPose } from './bodyPose';
+import { computeDistance, getMidpoint, interpolatePoint } from './geometry';
+
+/** Trunk length over the distance between the shoulder keypoints, in a typical adult. */
+const TRUNK_PER_SHOULDER_WIDTH = 1.35;
+
+/** The origin follows its keypoint fully from the upper confidence, and barely below the lower. */
+const ORIGIN_CONFIDENCE_RANGE = { from: 0.4, to: 0.8 };
+const MIN_ORIGIN_GAIN = 0.05;
+
+/**
+ * Reads the exercise's signal, in pixels, from consecutive poses. It needs neither the camera angle
+ * nor the facing of the set.
+ */
+export function createSignalReader({ signal, workingLimb }: Exercise): (pose: SidedPose) => number {
+  const origins: Partial<Record<Side, Point>> = {};
+
+  // The origin hardly moves during a rep, so it is held while a bar or a bench hides it.
+  function readSide(pose: SidedPose, side: Side): number {
+    if (!signal.origin) return computeTravel(signal, pose[side], null);
+    const point = pose[side][signal.origin];
+    const { from, to } = ORIGIN_CONFIDENCE_RANGE;
+    const gain = clamp((point.confidence - from) / (to - from), MIN_ORIGIN_GAIN, 1);
+    const held = origins[side];
+    const isImproved = !held || point.confidence > held.confidence + (to - from) / 2;
+    const origin = isImproved ? point : interpolatePoint(held, point, gain);
+    origins[side] = origin;
+    return computeTravel(signal, pose[side], origin);
+  }
+
+  return (pose) => {
+    const leftValue = readSide(pose, 'left');
+    const rightValue = readSide(pose, 'right');
+    // The supporting arm adds a constant, so the working one need not be known.
+    if (workingLimb === 'arm') return leftValue + rightValue;
+    if (!signal.origin) return (leftValue + rightValue) / 2;
+
+    // The model guesses a hidden arm, so each side counts by its confidence.
+    const leftWeight = pose.left[signal.bodyPart].confidence ** 2 + 0.01;
+    const rightWeight = pose.right[signal.bodyPart].confidence ** 2 + 0.01;
+    return (leftValue * leftWeight + rightValue * rightWeight) / (leftWeight + rightWeight);
+  };
+}
+
+function computeTravel(
+  { bodyPart, direction }: Signal,
+  points: BodyPoints,
+  origin: Point | null,
+): number {
+  const point = points[bodyPart];
+  if (direction === 'backward') {
+    return ((origin?.x ?? 0) - point.x) * Math.sign(points.knee.x - points.hip.x);
+  }
+  const height = point.y - (origin?.y ?? 0);
+  return direction === 'up' ? height : -height;
+}
+
+/** Confidence of the signal's moving keypoint, on the side that is tracked better. */
+export function getSignalConfidence({ signal }: Exercise, pose: SidedPose): number {
+  return Math.max(pose.left[signal.bodyPart].confidence, pose.right[signal.bodyPart].confidence);
+}
+
+/** Trunk length in pixels, from shoulder width when the trunk points at the camera. */
+export function computeBodyScale(pose: SidedPose): number {
+  return Math.max(
+    computeDistance(getMidpoint(pose, 'hip'), getMidpoint(pose, 'shoulder')),
+    computeDistance(pose.left.shoulder, pose.right.shoulder) * TRUNK_PER_SHOULDER_WIDTH,
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { SetReport } from '@/analysis/setReport';
+import type { WorkoutSet } from '@/domain/workoutSet';
+import type { Metric } from '@/exercises/identifiers';
+import { createComparison, selectResult } from '@/figure/overlay/comparison';
+import { createOverlayScene } from '@/figure/overlay/overlayScene';
+import { createOverlaySource } from '@/figure/overlay/overlaySource';
+import type { Size } from '@/math/size';
+import { getSubjectColor } from '@/ui/overlay/overlayStyle';
+import { StillOverlay } from '@/ui/overlay/StillOverlay';
+import { useSetDetails, useSetKeypoints } from './hooks/useSetQueries';
+
+interface RowOverlayProps extends Size {
+  set: WorkoutSet;
+  report: SetReport;
+  metric: Metric;
+}
+
+function RowOverlay({ set, report, metric, ...size }: RowOverlayProps): ReactNode {
+  const sequence = useSetKeypoints(set).data;
+  const { exerciseId, cameraAngle } = set;
+  if (!sequence || !cameraAngle) return null;
+  const comparison = createComparison(report, selectResult(report, metric));
+  return (
+    <StillOverlay
+      {...size}
+      cacheKey={`${set.id}:${metric}`}
+      subjectColor={getSubjectColor(comparison)}
+      createScene={() => {
+        const source = createOverlaySource(sequence, { exerciseId, cameraAngle }, report);
+        return createOverlayScene(source, comparison, true);
+      }}
+    />
+  );
+}
+
+interface CompactOverlayProps extends Size {
+  setId: string;
+  metric: Metric;
+}
+
+/** The best and the worst rep of one row of a stored set. Decorative. */
+export function CompactOverlay({ setId, metric, ...size }: CompactOverlayProps): ReactNode {
+  const details = useSetDetails(setId).data;
+  return (
+    <View aria-hidden style={size}>
+      {details?.report?.status === 'analysed' && (
+        <RowOverlay {...size} set={details.set} report={details.report} metric={metric} />
+      )}
+    </View>
+  );
+}

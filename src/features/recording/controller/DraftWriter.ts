@@ -1,0 +1,45 @@
+import type { Draft } from '@/domain/draft';
+import type { FrameSize, PoseFrame } from '@/pose/poseSequence';
+import type { LiveFrame, RecordingResult } from '@/services/camera';
+import type { Services } from '@/services/services';
+import { appendDraftKeypoints, finishDraft } from '@/useCases/filming/drafts';
+
+/** Collects a recording's keypoints and stores them in its draft. */
+export class DraftWriter {
+  private size: FrameSize = { width: 0, height: 0 };
+  private readonly frames: PoseFrame[] = [];
+  private savedFrameCount = 0;
+  private pendingAutosave: Promise<void> = Promise.resolve();
+
+  constructor(
+    private readonly services: Services,
+    readonly draft: Draft,
+  ) {}
+
+  addFrame({ size, poseFrame }: LiveFrame): void {
+    this.size = size;
+    this.frames.push(poseFrame);
+  }
+
+  /** Never rejects: the frames of a failed write go into the next one. */
+  autosave(): Promise<void> {
+    this.pendingAutosave = this.pendingAutosave
+      .then(() => this.appendUnsavedFrames())
+      .catch(() => undefined);
+    return this.pendingAutosave;
+  }
+
+  async finish(result: RecordingResult): Promise<void> {
+    await this.pendingAutosave;
+    const sequence = { ...this.size, frames: this.frames };
+    await finishDraft(this.services, { draftId: this.draft.id, sequence, ...result });
+  }
+
+  private async appendUnsavedFrames(): Promise<void> {
+    const frames = this.frames.slice(this.savedFrameCount);
+    if (frames.length === 0) return;
+    const sequence = { ...this.size, frames };
+    await appendDraftKeypoints(this.services, { draftId: this.draft.id, sequence });
+    this.savedFrameCount += frames.length;
+  }
+}

@@ -1,0 +1,27 @@
+import { getExercise } from '@/exercises/catalog';
+import type { FilmingSetup } from '@/exercises/identifiers';
+import { CAMERA_ANGLE_LABELS } from '@/exercises/labels';
+import type { RecordingState } from '../controller/recordingState';
+
+interface CaptionContext {
+  setup: FilmingSetup;
+  isHandsFree: boolean;
+  isLandscape: boolean;
+}
+
+/** The line of small text above the shutter. */
+export function getCaption(
+  { phase, stopReason }: RecordingState,
+  { setup, isHandsFree, isLandscape }: CaptionContext,
+): string {
+  const { name, posture } = getExercise(setup.exerciseId);
+  if (stopReason) return 'Saving your set';
+  if (phase === 'positioning') return 'Recording · Counts you in once you are in frame';
+  if (phase === 'countdown' || phase === 'lifting') return `Recording · ${name}`;
+  if (isHandsFree) return 'Press Record and walk in. It stops by itself.';
+
+  const isBodyWide = (posture === 'prone' || posture === 'supine') && setup.cameraAngle === 'side';
+  const hint = isBodyWide && !isLandscape ? 'Turn the phone sideways' : 'Tap to hide text';
+  const unbrokenHint = hint.replace(/ /g, '\u00A0');
+  return `${name} · ${CAMERA_ANGLE_LABELS[setup.cameraAngle]} · ${unbrokenHint}`;
+}

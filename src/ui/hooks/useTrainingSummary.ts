@@ -1,8 +1,0 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-
-import { getTrainingSummary, type TrainingSummary } from '../../useCases/getTrainingSummary';
-import { useAppQuery } from './useAppQuery';
-
-export function useTrainingSummary(): UseQueryResult<TrainingSummary> {
-  return useAppQuery(['trainingSummary'], getTrainingSummary);
-}

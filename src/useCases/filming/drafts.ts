@@ -1,0 +1,164 @@
+import { countReps } from '@/analysis/segmentation/detectReps';
+import { encodeKeypoints } from '@/database/keypointRecord';
+import {
+  deleteDraftChunks,
+  readDraftKeypoints,
+  saveKeypoints,
+} from '@/database/repositories/keypointRepository';
+import { draftChunksTable, draftsTable, keypointsTable } from '@/database/tables';
+import type { Draft } from '@/domain/draft';
+import { isTrackingSparse } from '@/domain/trackingDensity';
+import type { FilmingSetup } from '@/exercises/identifiers';
+import type { PoseSequence } from '@/pose/poseSequence';
+import type { Services } from '@/services/services';
+import {
+  deleteUnreferencedVideos,
+  findVideoUri,
+  getVideoFileName,
+  probeDurationMs,
+} from './videoFiles';
+
+interface DraftKeypoints {
+  draftId: string;
+  sequence: PoseSequence;
+}
+
+interface DraftContent {
+  draft: Draft;
+  sequence: PoseSequence | null;
+  /** Null when the video is missing or unplayable. */
+  videoUri: string | null;
+  durationMs: number;
+  /** False when there are neither usable keypoints nor a playable video. */
+  canAnalyze: boolean;
+}
+
+export interface DraftDetails extends Omit<DraftContent, 'sequence'> {
+  /** Null when no rep was found. */
+  detectedRepCount: number | null;
+}
+
+/** Call it before the recording starts, so that the video file has an owner from its first byte. */
+export function createDraft(
+  { database, clock }: Services,
+  { exerciseId, cameraAngle }: FilmingSetup,
+): Promise<Draft> {
+  const id = database.createId();
+  return database.write(async (transaction) => {
+    const draft: Draft = {
+      id,
+      exerciseId,
+      cameraAngle,
+      source: 'camera',
+      startedAtMs: clock.getNowMs(),
+      videoFileName: getVideoFileName(id, 'mp4'),
+      durationMs: null,
+      // Stays true unless finishDraft is reached.
+      isInterrupted: true,
+    };
+    transaction.insert(draftsTable, draft);
+    return draft;
+  });
+}
+
+/** Autosaves the frames recorded since the last call. Does nothing after finishDraft. */
+export async function appendDraftKeypoints(
+  { database }: Services,
+  { draftId, sequence }: DraftKeypoints,
+): Promise<void> {
+  const startMs = sequence.frames[0]?.t;
+  if (startMs === undefined) return;
+  const chunk = { id: database.createId(), draftId, startMs, record: encodeKeypoints(sequence) };
+  await database.write(
+    async (transaction) => {
+      const draft = await transaction.find(draftsTable, draftId);
+      if (draft?.durationMs === null) transaction.insert(draftChunksTable, chunk);
+    },
+    { isSilent: true },
+  );
+}
+
+/** sequence holds every frame of the recording and replaces the autosaves. */
+export function finishDraft(
+  { database }: Services,
+  input: DraftKeypoints & { durationMs: number; isInterrupted: boolean },
+): Promise<void> {
+  const { draftId, sequence, durationMs, isInterrupted } = input;
+  return database.write(async (transaction) => {
+    const draft = await transaction.find(draftsTable, draftId);
+    if (!draft) return;
+    transaction.update(draftsTable, { ...draft, durationMs, isInterrupted });
+    await saveKeypoints(transaction, draftId, sequence);
+    await deleteDraftChunks(transaction, draftId);
+  });
+}
+
+export function updateDraftSetup(
+  { database }: Services,
+  { draftId, exerciseId, cameraAngle }: FilmingSetup & { draftId: string },
+): Promise<void> {
+  return database.write(async (transaction) => {
+    const draft = await transaction.find(draftsTable, draftId);
+    if (draft) transaction.update(draftsTable, { ...draft, exerciseId, cameraAngle });
+  });
+}
+
+/** Deletes a draft with its keypoints and video. Does nothing once the draft is a set. */
+export async function discardDraft(
+  services: Services,
+  { draftId }: { draftId: string },
+): Promise<void> {
+  const fileNames = await services.database.write(async (transaction) => {
+    const draft = await transaction.find(draftsTable, draftId);
+    if (!draft) return [];
+    transaction.delete(draftsTable, [draftId]);
+    transaction.delete(keypointsTable, [draftId]);
+    await deleteDraftChunks(transaction, draftId);
+    return [draft.videoFileName];
+  });
+  await deleteUnreferencedVideos(services, fileNames);
+}
+
+/** Returns the drafts, oldest first. */
+export async function listDrafts({ database }: Services): Promise<Draft[]> {
+  const drafts = await database.read((reader) => reader.list(draftsTable));
+  return drafts.sort((first, second) => first.startedAtMs - second.startedAtMs);
+}
+
+/** Returns what is usable of a draft, or null when it has been saved or discarded. */
+export async function loadDraftContent(
+  services: Services,
+  draftId: string,
+): Promise<DraftContent | null> {
+  const { draft, sequence } = await services.database.read(async (reader) => ({
+    draft: await reader.find(draftsTable, draftId),
+    sequence: await readDraftKeypoints(reader, draftId),
+  }));
+  if (!draft) return null;
+  const uri = await findVideoUri(services, draft.videoFileName);
+  // Only an interruption is probed: a passing decoder error must not cost a complete video.
+  const videoDurationMs =
+    uri !== null && draft.isInterrupted ? await probeDurationMs(services, uri) : draft.durationMs;
+  const videoUri = videoDurationMs === null ? null : uri;
+  const frames = sequence?.frames ?? [];
+  const hasPerson = frames.some(({ joints }) => joints !== null);
+  const hasUsableKeypoints = sequence !== null && hasPerson && !isTrackingSparse(sequence, 0);
+  return {
+    draft,
+    sequence,
+    videoUri,
+    durationMs: videoDurationMs ?? frames.at(-1)?.t ?? 0,
+    canAnalyze: videoUri !== null || hasUsableKeypoints,
+  };
+}
+
+export async function getDraftDetails(
+  services: Services,
+  { draftId }: { draftId: string },
+): Promise<DraftDetails | null> {
+  const content = await loadDraftContent(services, draftId);
+  if (!content) return null;
+  const { sequence, ...details } = content;
+  const repCount = sequence ? countReps(sequence, content.draft) : 0;
+  return { ...details, detectedRepCount: repCount > 0 ? repCount : null };
+}

@@ -1,0 +1,96 @@
+import { detectCameraAngle } from '@/analysis/cameraAngle';
+import { saveKeypoints } from '@/database/repositories/keypointRepository';
+import { draftsTable } from '@/database/tables';
+import { MAX_VIDEO_DURATION_MS, type Draft } from '@/domain/draft';
+import { MIN_RECORDING_BYTES } from '@/domain/storage';
+import { getExercise } from '@/exercises/catalog';
+import type { CameraAngle, ExerciseId } from '@/exercises/identifiers';
+import type { Services } from '@/services/services';
+import type { PickedVideo } from '@/services/video';
+import { trackSavedVideo, type TrackingOptions } from './trackSavedVideo';
+import { deleteUnreferencedVideos, getVideoFileName, probeDurationMs } from './videoFiles';
+
+/** A video that the library shows as 5:00 may run a fraction of a second over. */
+const DURATION_TOLERANCE_MS = 1000;
+
+export interface ImportableVideo extends PickedVideo {
+  durationMs: number;
+}
+
+export type PickVideoResult =
+  | { outcome: 'picked'; video: ImportableVideo }
+  | { outcome: 'cancelled' | 'unreadable' }
+  | { outcome: 'tooLong'; durationMs: number }
+  | { outcome: 'noSpace'; requiredBytes: number; freeBytes: number };
+
+export type ImportVideoResult =
+  | { outcome: 'imported'; draft: Draft; detectedAngle: CameraAngle | null }
+  | { outcome: 'cancelled' | 'unreadable' | 'modelUnavailable' };
+
+async function checkVideo(services: Services, video: PickedVideo): Promise<PickVideoResult> {
+  const durationMs = await probeDurationMs(services, video.uri);
+  if (durationMs === null) return { outcome: 'unreadable' };
+  if (durationMs >= MAX_VIDEO_DURATION_MS + DURATION_TOLERANCE_MS) {
+    return { outcome: 'tooLong', durationMs };
+  }
+  const freeBytes = await services.videoStorage.getFreeBytes();
+  const requiredBytes = video.byteCount + MIN_RECORDING_BYTES;
+  if (freeBytes < requiredBytes) return { outcome: 'noSpace', requiredBytes, freeBytes };
+  const { uri, byteCount } = video;
+  return {
+    outcome: 'picked',
+    video: { uri, byteCount, durationMs, discard: () => video.discard() },
+  };
+}
+
+/** Opens the system picker, and refuses an unusable video before any frame is decoded. */
+export async function pickVideoForImport(services: Services): Promise<PickVideoResult> {
+  const video = await services.videoPicker.pickVideo().catch(() => 'unreadable' as const);
+  if (video === null) return { outcome: 'cancelled' };
+  if (video === 'unreadable') return { outcome: video };
+  const result = await checkVideo(services, video);
+  if (result.outcome !== 'picked') await video.discard();
+  return result;
+}
+
+/** Tracks a picked video and stores it as a finished draft. Nothing is stored before that ends. */
+export async function importVideo(
+  services: Services,
+  {
+    video,
+    exerciseId,
+    ...options
+  }: TrackingOptions & { video: ImportableVideo; exerciseId: ExerciseId },
+): Promise<ImportVideoResult> {
+  const { database, clock, videoStorage } = services;
+  const [recommendedAngle = 'side'] = getExercise(exerciseId).recommendedAngles;
+  const setup = { exerciseId, cameraAngle: recommendedAngle };
+  const tracking = await trackSavedVideo(services, { ...options, uri: video.uri, setup });
+  if (tracking.outcome !== 'tracked') {
+    return { outcome: tracking.outcome === 'videoUnreadable' ? 'unreadable' : tracking.outcome };
+  }
+  const detectedAngle = detectCameraAngle(tracking.sequence, exerciseId);
+  const id = database.createId();
+  const draft: Draft = {
+    id,
+    exerciseId,
+    cameraAngle: detectedAngle ?? recommendedAngle,
+    source: 'library',
+    startedAtMs: clock.getNowMs(),
+    // iOS chooses its demuxer by the extension.
+    videoFileName: getVideoFileName(id, /\.mov$/i.test(video.uri) ? 'mov' : 'mp4'),
+    durationMs: video.durationMs,
+    isInterrupted: false,
+  };
+  try {
+    await videoStorage.importVideo(video.uri, draft.videoFileName);
+    await database.write(async (transaction) => {
+      transaction.insert(draftsTable, draft);
+      await saveKeypoints(transaction, id, tracking.sequence);
+    });
+  } catch (error) {
+    await deleteUnreferencedVideos(services, [draft.videoFileName]);
+    throw error;
+  }
+  return { outcome: 'imported', draft, detectedAngle };
+}

@@ -1,0 +1,72 @@
+import { listSetsWithVideo } from '@/database/repositories/setRepository';
+import { setsTable } from '@/database/tables';
+import { getStorageLevel, type StorageLevel } from '@/domain/storage';
+import type { WorkoutSet } from '@/domain/workoutSet';
+import type { Services } from '@/services/services';
+import { classifyVideos } from './videoFiles';
+
+export interface StorageStatus {
+  freeBytes: number;
+  level: StorageLevel;
+}
+
+export interface VideoUsage {
+  videoCount: number;
+  byteCount: number;
+}
+
+export interface SetVideo {
+  set: WorkoutSet;
+  byteCount: number;
+}
+
+export async function getStorageStatus({ videoStorage }: Services): Promise<StorageStatus> {
+  const freeBytes = await videoStorage.getFreeBytes();
+  return { freeBytes, level: getStorageLevel(freeBytes) };
+}
+
+export function sumVideoUsage(videos: { byteCount: number }[]): VideoUsage {
+  const byteCount = videos.reduce((sum, video) => sum + video.byteCount, 0);
+  return { videoCount: videos.length, byteCount };
+}
+
+export async function getVideoUsage(services: Services): Promise<VideoUsage> {
+  // Screens refetch when a row is deleted, which is before its file is.
+  const { referenced } = await classifyVideos(services);
+  return sumVideoUsage(referenced);
+}
+
+/** Returns the sets whose video file exists, oldest first. */
+export async function listSetVideos({ database, videoStorage }: Services): Promise<SetVideo[]> {
+  const files = await videoStorage.listVideos();
+  const byteCounts = new Map<string | null, number>(
+    files.map(({ fileName, byteCount }) => [fileName, byteCount]),
+  );
+  const sets = await database.read(listSetsWithVideo);
+  return sets.flatMap((set) => {
+    const byteCount = byteCounts.get(set.videoFileName);
+    return byteCount === undefined ? [] : [{ set, byteCount }];
+  });
+}
+
+/**
+ * Deletes the videos of setIds. The sets, their keypoints and their reports stay. Files go first,
+ * because a full disk has no room for the write; a set whose file is gone shows as having no video.
+ */
+export async function deleteSetVideos(
+  { database, videoStorage }: Services,
+  { setIds }: { setIds: string[] },
+): Promise<void> {
+  for (const set of await database.read((reader) => reader.listByIds(setsTable, setIds))) {
+    if (set.videoFileName !== null) await videoStorage.deleteVideo(set.videoFileName);
+  }
+  await database.write(async (transaction) => {
+    for (const set of await transaction.listByIds(setsTable, setIds)) {
+      transaction.update(setsTable, { ...set, videoFileName: null });
+    }
+  });
+}
+
+export function deleteSetVideo(services: Services, { setId }: { setId: string }): Promise<void> {
+  return deleteSetVideos(services, { setIds: [setId] });
+}

@@ -1,0 +1,63 @@
+import { listSetIdsWithVideo } from '@/database/repositories/setRepository';
+import { draftsTable } from '@/database/tables';
+import type { Services } from '@/services/services';
+import type { StoredVideo } from '@/services/video';
+
+/** A video is named after its draft, whose id becomes that of its set. */
+export function getVideoFileName(id: string, extension: 'mp4' | 'mov'): string {
+  return `${id}.${extension}`;
+}
+
+export async function findVideoUri(
+  { videoStorage }: Services,
+  fileName: string | null,
+): Promise<string | null> {
+  return fileName === null ? null : videoStorage.getUri(fileName);
+}
+
+/** Returns null when uri is not a playable video. */
+export async function probeDurationMs(
+  { videoDecoder }: Services,
+  uri: string,
+): Promise<number | null> {
+  const info = await videoDecoder.probeVideo(uri).catch(() => null);
+  return info && info.durationMs > 0 ? info.durationMs : null;
+}
+
+/**
+ * Call it after the rows that named fileNames are gone, so that no row outlives its file. It never
+ * rejects, because deleteOrphanVideos removes at the next launch whatever is left.
+ */
+export async function deleteUnreferencedVideos(
+  { videoStorage }: Services,
+  fileNames: string[],
+): Promise<void> {
+  for (const fileName of fileNames) {
+    await videoStorage.deleteVideo(fileName).catch(() => undefined);
+  }
+}
+
+/** Splits the video files by whether a set or a draft refers to them. */
+export async function classifyVideos({
+  database,
+  videoStorage,
+}: Services): Promise<{ referenced: StoredVideo[]; orphans: StoredVideo[] }> {
+  // Files are listed first, because a draft is written before its recording starts.
+  const videos = await videoStorage.listVideos();
+  const ownerIds = await database.read(
+    async (reader) =>
+      new Set([...(await listSetIdsWithVideo(reader)), ...(await reader.listIds(draftsTable))]),
+  );
+  const hasOwner = ({ fileName }: StoredVideo): boolean =>
+    ownerIds.has(fileName.replace(/\.\w+$/, ''));
+  return {
+    referenced: videos.filter(hasOwner),
+    orphans: videos.filter((video) => !hasOwner(video)),
+  };
+}
+
+export async function deleteOrphanVideos(services: Services): Promise<void> {
+  const { orphans } = await classifyVideos(services);
+  const fileNames = orphans.map(({ fileName }) => fileName);
+  await deleteUnreferencedVideos(services, fileNames);
+}

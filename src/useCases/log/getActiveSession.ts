@@ -1,0 +1,48 @@
+import { findActiveSession } from '@/database/repositories/sessionRepository';
+import { listLastTimeSets, listSessionSets } from '@/database/repositories/setRepository';
+import type { Session } from '@/domain/session';
+import { listExerciseIds, type WorkoutSet } from '@/domain/workoutSet';
+import type { CameraAngle, ExerciseId } from '@/exercises/identifiers';
+import type { Services } from '@/services/services';
+
+export interface SessionExercise {
+  exerciseId: ExerciseId;
+  sets: WorkoutSet[];
+  /** The exercise's sets in the last session that had it. */
+  previousSets: WorkoutSet[];
+  /** The angle of the exercise's latest filmed set in this session. */
+  cameraAngle: CameraAngle | null;
+}
+
+export interface ActiveSession {
+  session: Session;
+  setCount: number;
+  /** In order of their first set. */
+  exercises: SessionExercise[];
+  lastSet: WorkoutSet | null;
+}
+
+export function getActiveSession({ database, clock }: Services): Promise<ActiveSession | null> {
+  return database.read(async (reader) => {
+    const session = await findActiveSession(reader, clock.getNowMs());
+    if (!session) return null;
+    const sessionSets = await listSessionSets(reader, [session.id]);
+    const exercises = await Promise.all(
+      listExerciseIds(sessionSets).map(async (exerciseId) => {
+        const sets = sessionSets.filter((set) => set.exerciseId === exerciseId);
+        return {
+          exerciseId,
+          sets,
+          previousSets: await listLastTimeSets(reader, exerciseId, { sessionId: session.id }),
+          cameraAngle: sets.findLast((set) => set.cameraAngle !== null)?.cameraAngle ?? null,
+        };
+      }),
+    );
+    return {
+      session,
+      setCount: sessionSets.length,
+      exercises,
+      lastSet: sessionSets.at(-1) ?? null,
+    };
+  });
+}

@@ -1,0 +1,45 @@
+import { findActiveSession } from '@/database/repositories/sessionRepository';
+import {
+  findLatestSet,
+  listLastTimeSets,
+  listSessionExerciseSets,
+} from '@/database/repositories/setRepository';
+import { toDate, toLocalDate, type LocalDate } from '@/domain/localDate';
+import type { WorkoutSet } from '@/domain/workoutSet';
+import type { ExerciseId } from '@/exercises/identifiers';
+import type { Services } from '@/services/services';
+import { findSessionToJoin } from './assignSession';
+
+export interface SetEntryDefaults {
+  /** The number that the new set will have, from 1. */
+  setNumber: number;
+  /** The set to prefill from: the last one in this session, or else lastTimeSet. */
+  previousSet: WorkoutSet | null;
+  /** The set with the same number in the previous session, or else that session's last. */
+  lastTimeSet: WorkoutSet | null;
+}
+
+export function getSetEntryDefaults(
+  { database, clock }: Services,
+  { exerciseId, date }: { exerciseId: ExerciseId; date?: LocalDate },
+): Promise<SetEntryDefaults> {
+  return database.read(async (reader) => {
+    const nowMs = clock.getNowMs();
+    const session = await findSessionToJoin(reader, await findActiveSession(reader, nowMs), date);
+    const sets = session ? await listSessionExerciseSets(reader, session.id, exerciseId) : [];
+    const isPastDay = date !== undefined && date < toLocalDate(nowMs);
+    const lastTimeSets = await listLastTimeSets(reader, exerciseId, {
+      sessionId: session?.id ?? null,
+      untilMs: isPastDay ? toDate(date).getTime() : undefined,
+    });
+    const lastTimeSet = lastTimeSets[sets.length] ?? lastTimeSets.at(-1) ?? null;
+    return { setNumber: sets.length + 1, previousSet: sets.at(-1) ?? lastTimeSet, lastTimeSet };
+  });
+}
+
+export function getLatestSet(
+  { database }: Services,
+  { exerciseId }: { exerciseId: ExerciseId },
+): Promise<WorkoutSet | null> {
+  return database.read((reader) => findLatestSet(reader, exerciseId));
+}

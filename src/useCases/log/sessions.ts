@@ -1,0 +1,56 @@
+import {
+  endSession,
+  expireSession,
+  findActiveSession,
+} from '@/database/repositories/sessionRepository';
+import { sessionsTable } from '@/database/tables';
+import { createSession, type RestTimer, type Session } from '@/domain/session';
+import type { Services } from '@/services/services';
+
+/** Returns the active session, after creating it when there is none. */
+export function startSession({ database, clock }: Services): Promise<Session> {
+  return database.write(async (transaction) => {
+    const nowMs = clock.getNowMs();
+    const activeSession = await expireSession(transaction, nowMs);
+    if (activeSession) return activeSession;
+    const session = createSession(database.createId(), nowMs);
+    transaction.insert(sessionsTable, session);
+    return session;
+  });
+}
+
+/** Ends the active session, or discards it when it has no set. */
+export function finishSession({ database, clock }: Services): Promise<void> {
+  return database.write(async (transaction) => {
+    const nowMs = clock.getNowMs();
+    const session = await expireSession(transaction, nowMs);
+    if (session) endSession(transaction, session, nowMs);
+  });
+}
+
+function changeRestTimer(
+  { database, clock }: Services,
+  change: (restTimer: RestTimer, nowMs: number) => RestTimer | null,
+): Promise<void> {
+  return database.write(async (transaction) => {
+    const nowMs = clock.getNowMs();
+    const session = await findActiveSession(transaction, nowMs);
+    if (!session?.restTimer) return;
+    transaction.update(sessionsTable, { ...session, restTimer: change(session.restTimer, nowMs) });
+  });
+}
+
+/** A timer that has run out is extended from now. */
+export function extendRestTimer(
+  services: Services,
+  { extensionMs }: { extensionMs: number },
+): Promise<void> {
+  return changeRestTimer(services, ({ startedAtMs, endsAtMs }, nowMs) => ({
+    startedAtMs,
+    endsAtMs: Math.max(nowMs, Math.max(endsAtMs, nowMs) + extensionMs),
+  }));
+}
+
+export function skipRestTimer(services: Services): Promise<void> {
+  return changeRestTimer(services, () => null);
+}

@@ -1,0 +1,75 @@
+import { startOfDay, subMonths } from 'date-fns';
+
+import {
+  listExerciseIssues,
+  listOpenIssues,
+  listResolvedIssues,
+} from '@/database/repositories/formIssueRepository';
+import {
+  findLatestAnalyzedSet,
+  findLatestSet,
+  listExerciseSets,
+} from '@/database/repositories/setRepository';
+import { readFemurRatio } from '@/database/repositories/stateRepository';
+import type { FemurRatio } from '@/domain/femurRatio';
+import type { FormIssue } from '@/domain/formIssue';
+import {
+  computeMetricSeries,
+  computeTopWeights,
+  type MetricSeries,
+  type TopWeightPoint,
+} from '@/domain/progressSeries';
+import { compareSets, listExerciseIds, type WorkoutSet } from '@/domain/workoutSet';
+import { EXERCISE_IDS, type ExerciseId } from '@/exercises/identifiers';
+import type { Services } from '@/services/services';
+
+/** Each list starts with the most recent. */
+export interface ProgressOverview {
+  exerciseIds: ExerciseId[];
+  analyzedExerciseIds: ExerciseId[];
+  resolvedIssues: FormIssue[];
+  openIssues: FormIssue[];
+  femurRatio: FemurRatio;
+}
+
+export interface ProgressSeries {
+  metrics: (MetricSeries & { issue: FormIssue | null })[];
+  topWeights: TopWeightPoint[];
+}
+
+async function listExercisesByRecency(
+  findSet: (exerciseId: ExerciseId) => Promise<WorkoutSet | null>,
+): Promise<ExerciseId[]> {
+  const sets = await Promise.all(EXERCISE_IDS.map(findSet));
+  return listExerciseIds(sets.filter((set) => set !== null).sort(compareSets)).reverse();
+}
+
+export function getProgressOverview({ database }: Services): Promise<ProgressOverview> {
+  return database.read(async (reader) => ({
+    exerciseIds: await listExercisesByRecency((id) => findLatestSet(reader, id)),
+    analyzedExerciseIds: await listExercisesByRecency((id) => findLatestAnalyzedSet(reader, id)),
+    resolvedIssues: await listResolvedIssues(reader),
+    openIssues: await listOpenIssues(reader),
+    femurRatio: await readFemurRatio(reader),
+  }));
+}
+
+/** monthCount is the length of the period that ends today; null is all time. */
+export function getProgressSeries(
+  { database, clock }: Services,
+  { exerciseId, monthCount }: { exerciseId: ExerciseId; monthCount: number | null },
+): Promise<ProgressSeries> {
+  const sinceMs =
+    monthCount === null ? 0 : startOfDay(subMonths(clock.getNowMs(), monthCount)).getTime();
+  return database.read(async (reader) => {
+    const sets = await listExerciseSets(reader, exerciseId, sinceMs);
+    const issues = await listExerciseIssues(reader, exerciseId);
+    return {
+      metrics: computeMetricSeries(sets).map((series) => ({
+        ...series,
+        issue: issues.find(({ metric }) => metric === series.metric) ?? null,
+      })),
+      topWeights: computeTopWeights(sets),
+    };
+  });
+}

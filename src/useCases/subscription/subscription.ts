@@ -1,0 +1,52 @@
+import { readAllowance } from '@/database/repositories/allowanceRepository';
+import { readState, writeState } from '@/database/repositories/stateRepository';
+import type { Allowance } from '@/domain/allowance';
+import { confirmEntitlement } from '@/domain/entitlement';
+import type { PurchaseResult, RestoreResult, StoreEntitlement } from '@/services/billing';
+import type { Services } from '@/services/services';
+
+export function getAllowance({ database, clock }: Services): Promise<Allowance> {
+  return database.read((reader) => readAllowance(reader, clock.getNowMs()));
+}
+
+function saveEntitlement(
+  { database, clock }: Services,
+  storeEntitlement: StoreEntitlement,
+): Promise<void> {
+  return database.write((transaction) =>
+    writeState(transaction, 'entitlement', confirmEntitlement(storeEntitlement, clock.getNowMs())),
+  );
+}
+
+export async function purchasePro(services: Services): Promise<PurchaseResult['outcome']> {
+  const result = await services.billing.purchase();
+  if ('entitlement' in result) await saveEntitlement(services, result.entitlement);
+  return result.outcome;
+}
+
+export async function restorePurchases(services: Services): Promise<RestoreResult['outcome']> {
+  const result = await services.billing.restore();
+  if ('entitlement' in result) await saveEntitlement(services, result.entitlement);
+  return result.outcome;
+}
+
+/** Copies the store's record. When the store or the write fails, the last known one stays. */
+export async function refreshEntitlement({ billing, clock, database }: Services): Promise<void> {
+  try {
+    const initial = await database.read((reader) => readState(reader, 'entitlement'));
+    const storeEntitlement = await billing.getEntitlement();
+    // Offline, that record lacks the latest renewal. The product request rejects in that case.
+    if (initial?.isActive && !storeEntitlement.isActive) await billing.getProduct();
+    await database.write(async (transaction) => {
+      const stored = await readState(transaction, 'entitlement');
+      // Closing the purchase sheet foregrounds the app, so this answer may predate that purchase.
+      const isSuperseded = stored?.lastCheckedAtMs !== initial?.lastCheckedAtMs;
+      const isStillFree = !stored?.isActive && !storeEntitlement.isActive;
+      if (isSuperseded || isStillFree) return;
+      const entitlement = confirmEntitlement(storeEntitlement, clock.getNowMs());
+      await writeState(transaction, 'entitlement', entitlement);
+    });
+  } catch {
+    // The grace period covers the time until the next launch or return to the foreground.
+  }
+}

@@ -1,0 +1,44 @@
+import { analyzeSequence } from '@/analysis/analyzeSequence';
+import { EXERCISES } from '@/exercises/catalog';
+import {
+  createExerciseSequence,
+  createSquatSequence,
+} from '@/test/fixtures/demonstrationSequences';
+import { reportSchema } from './reportSchema';
+
+const SQUAT_SETUP = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' };
+
+/** JSON turns NaN and Infinity into null. */
+const toStoredReport = (sequence, setup) =>
+  JSON.parse(JSON.stringify(analyzeSequence(sequence, setup)));
+
+test.each(EXERCISES)('accepts a flagged report of $id', ({ id, recommendedAngles }) => {
+  const setup = { exerciseId: id, cameraAngle: recommendedAngles[0] };
+  const faults = [{ repIndex: 2, faultIndex: 0 }];
+  const sequence = createExerciseSequence({ ...setup, repCount: 3, faults, framesPerSecond: 15 });
+  const report = toStoredReport(sequence, setup);
+  expect(reportSchema.assert(report)).toEqual(report);
+});
+
+test.each([0, 1, 2])('accepts the report of a set with repCount %d', (repCount) => {
+  const report = toStoredReport(createSquatSequence({ repCount }), SQUAT_SETUP);
+  expect(reportSchema.assert(report)).toEqual(report);
+});
+
+describe('refuses an analysed report', () => {
+  const report = toStoredReport(createSquatSequence(), SQUAT_SETUP);
+  const changeRows = (change) => ({
+    metrics: report.metrics.map((row) => ({ ...row, ...change })),
+  });
+
+  test.each([
+    ['with no rows', { metrics: [] }],
+    ['with no reps', { reps: [] }],
+    ['whose worst rep is out of range', { worstRepIndex: 5 }],
+    ['with an unknown measurement', changeRows({ measurementId: 'gripWidth' })],
+    ['with values and no measurement', changeRows({ measurementId: null })],
+    ['that lacks a field', changeRows({ repOriginTimesMs: undefined })],
+  ])('%s', (_description, change) => {
+    expect(reportSchema.allows({ ...report, ...change })).toBe(false);
+  });
+});

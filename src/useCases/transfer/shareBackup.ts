@@ -1,0 +1,112 @@
+import { buf as computeCrc32 } from 'crc-32';
+import { strToU8 } from 'fflate';
+
+import { isKeypointRecord } from '@/database/keypointRecord';
+import type { Reader } from '@/database/reader';
+import { readState } from '@/database/repositories/stateRepository';
+import { keypointsTable, reportsTable } from '@/database/tables';
+import { toLocalDate } from '@/domain/localDate';
+import { getLastActivityMs, type Session } from '@/domain/session';
+import type { WorkoutSet } from '@/domain/workoutSet';
+import type { Services } from '@/services/services';
+import { catchBackupProblem, type BackupResult, type TransferOptions } from './backupError';
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  type BodyRecord,
+  type SessionRecord,
+  type SetRecord,
+  type SettingsRecord,
+} from './backupFormat';
+import { forEachSession } from './forEachSession';
+import { reportSchema } from './reportSchema';
+
+const CHUNK_LENGTH = 256 * 1024;
+const HEADER = { format: BACKUP_FORMAT, version: BACKUP_VERSION, note: 'Videos are not included.' };
+
+function toSessionRecord(session: Session): SessionRecord {
+  const { id, localDate, startedAtMs, endedAtMs } = session;
+  const lastSetAtMs = getLastActivityMs(session);
+  return {
+    type: 'session',
+    id,
+    localDate,
+    startedAtMs,
+    lastSetAtMs,
+    endedAtMs: endedAtMs ?? lastSetAtMs,
+  };
+}
+
+/** Leaves out damaged keypoints or a damaged report, which would make a restore refuse the file. */
+async function readSetRecord(reader: Reader, set: WorkoutSet): Promise<SetRecord> {
+  const { id, exerciseId, performedAtMs, weight, repCount, cameraAngle, videoDurationMs } = set;
+  const isFilmed = set.status !== 'logged';
+  const keypointsRow = isFilmed ? await reader.find(keypointsTable, id) : null;
+  const reportRow = isFilmed ? await reader.find(reportsTable, id) : null;
+  return {
+    type: 'set',
+    id,
+    exerciseId,
+    performedAtMs,
+    weight,
+    repCount,
+    cameraAngle,
+    videoDurationMs,
+    keypoints: keypointsRow && isKeypointRecord(keypointsRow.record) ? keypointsRow.record : null,
+    report: reportRow && reportSchema.allows(reportRow.report) ? reportRow.report : null,
+  };
+}
+
+async function writeBackup(
+  reader: Reader,
+  writeChunk: (chunk: Uint8Array) => Promise<void>,
+  options: TransferOptions & { createdAtMs: number },
+): Promise<void> {
+  let pendingText = '';
+  let checksum = 0;
+
+  async function flush(): Promise<void> {
+    const chunk = strToU8(pendingText);
+    pendingText = '';
+    checksum = computeCrc32(chunk, checksum);
+    await writeChunk(chunk);
+  }
+
+  async function writeRecord(record: typeof HEADER | SettingsRecord | BodyRecord): Promise<void> {
+    if (pendingText.length >= CHUNK_LENGTH) await flush();
+    pendingText += `${JSON.stringify(record)}\n`;
+  }
+
+  async function writeSession(session: Session, sets: WorkoutSet[]): Promise<void> {
+    await writeRecord(toSessionRecord(session));
+    for (const set of sets) await writeRecord(await readSetRecord(reader, set));
+  }
+
+  await writeRecord(HEADER);
+  await writeRecord({
+    type: 'settings',
+    createdAtMs: options.createdAtMs,
+    settings: await readState(reader, 'settings'),
+    targetHistory: await readState(reader, 'targetHistory'),
+  });
+  await forEachSession(reader, writeSession, options);
+  await flush();
+  await writeRecord({ type: 'end', checksum });
+  await flush();
+}
+
+/** Writes the settings, log, keypoints and reports to a file and opens the share sheet. */
+export function shareBackup(
+  { clock, database, fileExchange }: Services,
+  options: TransferOptions = {},
+): Promise<BackupResult<void>> {
+  const createdAtMs = clock.getNowMs();
+  return catchBackupProblem(
+    fileExchange.shareFile({
+      fileName: `formline-backup-${toLocalDate(createdAtMs)}.jsonl`,
+      mimeType: 'application/octet-stream',
+      writeContent: (writeChunk) =>
+        database.read((reader) => writeBackup(reader, writeChunk, { ...options, createdAtMs })),
+    }),
+  );
+}
