@@ -4,20 +4,20 @@ import { getLatestSet } from '@/useCases/log/getSetEntryDefaults';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createCameraServices } from '../support/createCameraServices';
 import { filmThroughCamera } from '../support/filming';
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 
 test('check 2: with the camera denied, Log without camera saves 60 kg for 8 reps', async () => {
   const services = createCameraServices();
   services.camera.permission = 'denied';
   await renderApp({ path: '/exercises/back-squat', services });
-  await press('Film a set');
-  await press('Open camera');
+  await pressControl('Film a set');
+  await pressControl('Open camera');
   expect(await screen.findByText(/needs the camera to film your set/)).toBeOnTheScreen();
 
-  await press('Log without camera');
+  await pressControl('Log without camera');
   fireEvent.changeText(await screen.findByLabelText('Weight'), '60');
   fireEvent.changeText(screen.getByLabelText('Reps'), '8');
-  await press('Save set');
+  await pressControl('Save set');
 
   await waitFor(async () =>
     expect(await getLatestSet(services, { exerciseId: 'back-squat' })).toMatchObject({

@@ -1,14 +1,14 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { getSettings } from '@/useCases/settings';
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 
 test('check 1: completing the notice with target 3 shows the empty state and a streak of 0', async () => {
   await renderApp({ isFirstRun: true });
   expect(screen.getByText('A training aid, not medical advice')).toBeOnTheScreen();
 
-  await press('3 sessions a week', 'radio');
-  await press('Continue');
+  await pressControl('3 sessions a week', 'radio');
+  await pressControl('Continue');
 
   expect(await screen.findByText('No sessions yet')).toBeOnTheScreen();
   expect(screen.getByLabelText('0 week streak')).toBeOnTheScreen();
@@ -18,9 +18,9 @@ test('check 1: completing the notice with target 3 shows the empty state and a s
 test('the first run saves the chosen target and unit', async () => {
   const { services } = await renderApp({ isFirstRun: true });
 
-  await press('5 sessions a week', 'radio');
-  await press('Pounds (lb)', 'radio');
-  await press('Continue');
+  await pressControl('5 sessions a week', 'radio');
+  await pressControl('Pounds (lb)', 'radio');
+  await pressControl('Continue');
   await screen.findByText('No sessions yet');
 
   expect(await getSettings(services.relaunch())).toMatchObject({ weeklyTarget: 5, unit: 'lb' });
@@ -29,8 +29,8 @@ test('the first run saves the chosen target and unit', async () => {
 test('check 7: the Framing Guide lists depth as not visible for a squat from the front', async () => {
   await renderApp({ path: '/exercises/bodyweight-squat' });
 
-  await press('Film a set');
-  await press('Front', 'radio');
+  await pressControl('Film a set');
+  await pressControl('Front', 'radio');
 
   const hiddenRows = within(screen.getByLabelText('It cannot see'));
   expect(hiddenRows.getByText('Depth')).toBeOnTheScreen();
@@ -50,7 +50,7 @@ test.each([
 test('Exercise Detail tags each of the four focus points', async () => {
   await renderApp({ path: '/exercises' });
 
-  await press('Half deadlift');
+  await pressControl('Half deadlift');
 
   expect(await screen.findAllByText('Checked')).toHaveLength(2);
   expect(screen.getAllByText('Reminder')).toHaveLength(2);
@@ -59,7 +59,7 @@ test('Exercise Detail tags each of the four focus points', async () => {
 test('the Exercise Picker filters by body area', async () => {
   await renderApp({ path: '/exercises' });
 
-  await press('Shoulders', 'radio');
+  await pressControl('Shoulders', 'radio');
 
   expect(screen.getByRole('button', { name: 'Lateral raise' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Back squat' })).toBeNull();
@@ -71,7 +71,7 @@ test.each(['/nowhere', '/exercises/bicep-curl', '/framing', '/legal/other'])(
     await renderApp({ path });
     expect(screen.getByText('Nothing here')).toBeOnTheScreen();
 
-    await press('Go to Training');
+    await pressControl('Go to Training');
 
     expect(await screen.findByText('No sessions yet')).toBeOnTheScreen();
   },

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createCameraServices } from '../support/createCameraServices';
 import { filmThroughCamera } from '../support/filming';
-import { press, pressTab, renderApp } from '../support/renderApp';
+import { pressControl, pressTab, renderApp } from '../support/renderApp';
 
 // renderApp fails a test that makes any network call; here the store is unreachable as well.
 function createOfflineServices() {
@@ -15,20 +15,20 @@ function createOfflineServices() {
 test('check 11: first run, filming, the report, History, Progress and Settings work offline', async () => {
   const services = createOfflineServices();
   await renderApp({ services, isFirstRun: true });
-  await press('Continue');
-  await press('Start session');
-  await press('Bodyweight squat');
-  await press('Film a set');
-  await press('Open camera');
+  await pressControl('Continue');
+  await pressControl('Start session');
+  await pressControl('Bodyweight squat');
+  await pressControl('Film a set');
+  await pressControl('Open camera');
   await filmThroughCamera(
     services,
     createSquatSequence({ faults: [{ repIndex: 3, trunkLeanDeg: 20 }] }),
   );
-  await press('Save and analyse');
+  await pressControl('Save and analyse');
   expect(await screen.findByText('Breakdown')).toBeOnTheScreen();
 
-  await press('Close');
-  await press('Minimise');
+  await pressControl('Close');
+  await pressControl('Minimise');
   await pressTab('History');
   expect(await screen.findByText(/Bodyweight squat · set 1/)).toBeOnTheScreen();
 
@@ -42,9 +42,9 @@ test('check 11: first run, filming, the report, History, Progress and Settings w
 test('check 11: logging without the camera works offline', async () => {
   await renderApp({ services: createOfflineServices(), path: '/exercises/back-squat' });
 
-  await press('Log without camera');
+  await pressControl('Log without camera');
   fireEvent.changeText(await screen.findByLabelText('Weight'), '60');
-  await press('Save set');
+  await pressControl('Save set');
 
   expect(await screen.findByRole('button', { name: 'Finish' })).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { screen, within } from '@testing-library/react-native';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createCameraServices } from '../support/createCameraServices';
 import { filmThroughCamera } from '../support/filming';
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 import { spendAnalyses } from '../support/setFixtures';
 
 const CAMERA_PATH = '/camera?exerciseId=bodyweight-squat&cameraAngle=side';
@@ -11,7 +11,7 @@ const CAMERA_PATH = '/camera?exerciseId=bodyweight-squat&cameraAngle=side';
 async function filmAndAnalyze(sequence = createSquatSequence(), services = createCameraServices()) {
   await renderApp({ path: CAMERA_PATH, services });
   await filmThroughCamera(services, sequence);
-  await press('Save and analyse');
+  await pressControl('Save and analyse');
   await screen.findByRole('heading', { name: 'Breakdown' });
 }
 
@@ -22,8 +22,8 @@ test('check 3: the sixth free analysis gives a report and leaves none', async ()
   await filmAndAnalyze(createSquatSequence(), services);
 
   expect(screen.getByRole('heading', { name: 'Your reps matched' })).toBeOnTheScreen();
-  await press('Next set');
-  await press('Minimise');
+  await pressControl('Next set');
+  await pressControl('Minimise');
   expect(await screen.findByText('0 analyses left')).toBeOnTheScreen();
 });
 

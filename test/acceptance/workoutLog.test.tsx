@@ -7,7 +7,7 @@ import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createCameraServices } from '../support/createCameraServices';
 import { createTestServices } from '../support/createTestServices';
 import { filmThroughCamera } from '../support/filming';
-import { press, pressTab, renderApp } from '../support/renderApp';
+import { pressControl, pressTab, renderApp } from '../support/renderApp';
 import { filmSet, logSet, spendAnalyses } from '../support/setFixtures';
 
 const getEveningMs = (month: number, day: number) => new Date(2027, month - 1, day, 18).getTime();
@@ -19,9 +19,9 @@ test('check 4: with 6 analyses used, a filmed set is saved as pending and Histor
 
   await filmThroughCamera(services, createSquatSequence({ repCount: 3 }));
   await screen.findByText(/No free analyses left. Analyse this set from 1 February/);
-  await press('Save for later');
+  await pressControl('Save for later');
   await screen.findByRole('button', { name: 'Set 1, 3 reps, Pending' });
-  await press('Minimise');
+  await pressControl('Minimise');
   await pressTab('History');
 
   expect(await screen.findByRole('button', { name: 'Analyse' })).toBeOnTheScreen();
@@ -35,8 +35,8 @@ test('check 5: in the next month, Analyse on the pending set analyses it and the
   services.clock.setNow(getEveningMs(2, 1));
   await renderApp({ path: '/history', services });
 
-  await press('Previous month');
-  await press('Analyse');
+  await pressControl('Previous month');
+  await pressControl('Analyse');
 
   expect(await screen.findByText('Breakdown')).toBeOnTheScreen();
   expect((await getAllowance(services)).usedCount).toBe(1);
@@ -66,7 +66,7 @@ test('check 12: deleting a filmed set removes its video file and unmarks its day
   await screen.findByRole('button', { name: 'Wednesday 13 January, today, trained' });
 
   fireEvent(screen.getByRole('button', { name: /^Bodyweight squat, set 1/ }), 'longPress');
-  await press('Delete set');
+  await pressControl('Delete set');
 
   expect(
     await screen.findByRole('button', { name: 'Wednesday 13 January, today' }),

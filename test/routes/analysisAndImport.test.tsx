@@ -9,7 +9,7 @@ import { videoPlayers } from '../fakes/FakeExpoVideo';
 import { createExerciseSequence, createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createTestServices } from '../support/createTestServices';
 import { findHeading, LEANING_SET, openSet } from '../support/openSet';
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 import { filmSet, logSet, spendAnalyses } from '../support/setFixtures';
 
 const EMPTY_ROOM = {
@@ -22,7 +22,7 @@ describe('a set without a report', () => {
   test('can be watched without using an analysis', async () => {
     const { services } = await openSet({ query: '' });
 
-    await press('Play video');
+    await pressControl('Play video');
 
     expect(videoPlayers[0].playing).toBe(true);
     expect((await getAllowance(services)).usedCount).toBe(0);
@@ -44,7 +44,7 @@ describe('a set without a report', () => {
       sequence: createSquatSequence({ cameraAngle: 'front' }),
     });
 
-    await press('Yes, from the front');
+    await pressControl('Yes, from the front');
 
     await findHeading('Breakdown');
     expect((await getDetails()).set.cameraAngle).toBe('front');
@@ -75,11 +75,11 @@ describe('a set without a report', () => {
     await findHeading('No person found');
     services.videoDecoder.requests = [];
 
-    await press('Retry analysis');
-    await press(/Change exercise/);
-    await press('Push-up');
-    await press('Front', 'radio');
-    await press('Analyse again');
+    await pressControl('Retry analysis');
+    await pressControl(/Change exercise/);
+    await pressControl('Push-up');
+    await pressControl('Front', 'radio');
+    await pressControl('Analyse again');
 
     await waitFor(async () =>
       expect((await getDetails()).set).toMatchObject({
@@ -100,7 +100,7 @@ describe('a set without a report', () => {
     };
     const { getDetails } = await openSet({ services, sequence: UNTRACKED });
 
-    await press('Analyse later');
+    await pressControl('Analyse later');
 
     await findHeading('Ready to analyse');
     expect((await getDetails()).set.status).toBe('pending');
@@ -131,11 +131,11 @@ describe('a set without a report', () => {
   test('can be retried when its report could not be saved', async () => {
     const { services } = await openSet({ query: '' });
     services.databaseFaults.failWrites();
-    await press('Analyse');
+    await pressControl('Analyse');
     await findHeading('Report not saved');
     services.databaseFaults.allowWrites();
 
-    await press('Retry analysis');
+    await pressControl('Retry analysis');
 
     expect(await findHeading('Breakdown')).toBeOnTheScreen();
   });
@@ -160,7 +160,7 @@ describe('importing a video', () => {
   async function pickVideo(content, { services = createTestServices(), query = '' } = {}) {
     services.videoPicker.selectVideo(content);
     await renderApp({ path: `/import${query}`, services });
-    await press('Choose a video');
+    await pressControl('Choose a video');
     return services;
   }
 
@@ -176,11 +176,11 @@ describe('importing a video', () => {
 
   test('leads to Set Entry with the confirmed angle', async () => {
     const services = await pickVideo({ durationMs: 200 });
-    await press('Back squat');
+    await pressControl('Back squat');
 
-    await press('Front', 'radio');
-    await press('Continue');
-    await press('Save for later');
+    await pressControl('Front', 'radio');
+    await pressControl('Continue');
+    await pressControl('Save for later');
 
     await waitFor(async () => expect(await listDrafts(services)).toEqual([]));
     const { sets } = await getHistoryDay(services, {
@@ -193,7 +193,7 @@ describe('importing a video', () => {
     const services = await pickVideo({ durationMs: 200 }, { query: '?exerciseId=back-squat' });
     await findHeading('Where was the camera?');
 
-    await press('Close');
+    await pressControl('Close');
 
     await waitFor(async () => expect(await services.videoStorage.listVideos()).toEqual([]));
   });
@@ -202,7 +202,7 @@ describe('importing a video', () => {
     const services = await pickVideo({ durationMs: 200 });
     await findHeading('Which exercise is it?');
 
-    await press('Close');
+    await pressControl('Close');
 
     await waitFor(() => expect(fs.existsSync(services.videoPicker.temporaryPath)).toBe(false));
   });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { countSets } from '@/useCases/transfer/forEachSession';
 import { writeBackupFile } from '../support/backupFixtures';
 import { createTestServices } from '../support/createTestServices';
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 import { filmSet, logSet } from '../support/setFixtures';
 
 async function reviewBackupOfOneSet() {
@@ -11,21 +11,21 @@ async function reviewBackupOfOneSet() {
   await logSet(oldPhone);
   const { services } = await renderApp({ path: '/backup' });
   services.fileExchange.selectFile(await writeBackupFile(oldPhone));
-  await press('Restore a backup');
+  await pressControl('Restore a backup');
   await screen.findByText('Ready to restore');
   return services;
 }
 
 test('confirming a backup restores it and deletes the picker’s copy', async () => {
   const services = await reviewBackupOfOneSet();
-  await press('Restore 1 set');
+  await pressControl('Restore 1 set');
   await screen.findByText('Backup restored');
   expect([await countSets(services), services.fileExchange.discardCount]).toEqual([1, 1]);
 });
 
 test('going back from the review adds nothing and deletes the picker’s copy', async () => {
   const services = await reviewBackupOfOneSet();
-  await press('Back');
+  await pressControl('Back');
   await screen.findByText('Moving phones?');
   expect([await countSets(services), services.fileExchange.discardCount]).toEqual([0, 1]);
 });
@@ -33,7 +33,7 @@ test('going back from the review adds nothing and deletes the picker’s copy', 
 test('a restore that cannot be written says that the log has not changed', async () => {
   const services = await reviewBackupOfOneSet();
   services.databaseFaults.failWrites();
-  await press('Restore 1 set');
+  await pressControl('Restore 1 set');
   expect(await screen.findByText(/could not save the sets.*has not changed/)).toBeOnTheScreen();
 });
 
@@ -42,7 +42,7 @@ test('a backup that cannot be shared says so', async () => {
   await logSet(services);
   services.fileExchange.shareFile = () => Promise.reject(new Error('ENOSPC'));
   await renderApp({ path: '/backup', services });
-  await press('Back up now');
+  await pressControl('Back up now');
   expect(await screen.findByText('The file was not made')).toBeOnTheScreen();
 });
 
@@ -50,8 +50,8 @@ test('deleting a video on the storage screen keeps its set', async () => {
   const services = createTestServices();
   await filmSet(services);
   await renderApp({ path: '/storage', services });
-  await press(/^Delete video:/);
-  await press('Delete video');
+  await pressControl(/^Delete video:/);
+  await pressControl('Delete video');
   await screen.findByText('No videos to delete');
   expect([await countSets(services), await services.videoStorage.listVideos()]).toEqual([1, []]);
 });

@@ -7,7 +7,7 @@ import { getSettings } from '@/useCases/settings';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createCameraServices } from '../support/createCameraServices';
 import { startRecording } from '../support/filming';
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 
 const SETUP = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' } as const;
 const CAMERA_PATH = `/camera?${new URLSearchParams(SETUP)}`;
@@ -53,7 +53,7 @@ describe('camera permission', () => {
     const services = createCameraServices();
     services.camera.permission = 'denied';
     await openCamera(services);
-    await press('Open system settings');
+    await pressControl('Open system settings');
     expect(services.camera.settingsOpenCount).toBe(1);
     services.camera.permission = 'granted';
     await setAppState('active');
@@ -75,14 +75,14 @@ describe('before recording', () => {
   it('hides the text after a tap, and shows it again', async () => {
     const { camera } = await openReadyCamera();
     act(() => camera.play(createStandingSequence()));
-    await press('Hide text');
+    await pressControl('Hide text');
     expect(screen.queryByText('Body fully in frame')).toBeNull();
     expect(await screen.findByText('Body fully in frame')).toBeOnTheScreen();
   });
 
   it('remembers the front camera', async () => {
     const services = await openReadyCamera();
-    await press('Use the front camera');
+    await pressControl('Use the front camera');
     await waitFor(() => expect(services.camera.facing).toBe('front'));
     expect((await getSettings(services)).cameraFacing).toBe('front');
   });
@@ -100,7 +100,7 @@ describe('before recording', () => {
     services.videoStorage.freeBytes = 420e6;
     await openCamera(services);
     expect(await screen.findByText('420 MB free')).toBeOnTheScreen();
-    await press('Film anyway');
+    await pressControl('Film anyway');
     await startRecording();
     expect(services.camera.isRecording).toBe(true);
   });
@@ -108,7 +108,7 @@ describe('before recording', () => {
   it('refuses Record when free space has fallen below 100 MB', async () => {
     const services = await openReadyCamera();
     services.videoStorage.freeBytes = 84e6;
-    await press('Record');
+    await pressControl('Record');
     expect(await screen.findByText('Not enough space to film')).toBeOnTheScreen();
     expect(await listDrafts(services)).toEqual([]);
   });
@@ -126,8 +126,8 @@ describe('while recording', () => {
   it('is not stopped by a double tap on Record', async () => {
     const { camera } = await openReadyCamera();
     const clock = jest.spyOn(performance, 'now').mockReturnValue(performance.now());
-    await press('Record');
-    await press('Stop');
+    await pressControl('Record');
+    await pressControl('Stop');
     clock.mockRestore();
     expect(camera.isRecording).toBe(true);
   });
@@ -142,7 +142,7 @@ describe('while recording', () => {
     const { camera } = await openReadyCamera();
     act(() => camera.fail('modelUnavailable'));
     await startRecording();
-    await press('Stop');
+    await pressControl('Stop');
     expect(await findSetEntry()).toBeOnTheScreen();
   });
 
@@ -150,7 +150,7 @@ describe('while recording', () => {
     const { camera } = await openCamera();
     await startRecording();
     await act(async () => router.back());
-    await press('Keep recording');
+    await pressControl('Keep recording');
     expect(camera.isRecording).toBe(true);
   });
 
@@ -158,7 +158,7 @@ describe('while recording', () => {
     const services = await openCamera();
     await startRecording();
     await act(async () => router.back());
-    await press('Discard recording');
+    await pressControl('Discard recording');
     await waitFor(async () => expect(await services.videoStorage.listVideos()).toEqual([]));
     expect(await listDrafts(services)).toEqual([]);
     expect(services.camera.isActive).toBe(false);
@@ -178,17 +178,17 @@ describe('while recording', () => {
     await startRecording();
     databaseFaults.failWrites();
     await act(async () => camera.play(createSquatSequence({ repCount: 2 })));
-    await press('Stop');
+    await pressControl('Stop');
     await screen.findByText('Your set is not saved yet');
     databaseFaults.allowWrites();
-    await press('Try again');
+    await pressControl('Try again');
     await findSetEntry();
     expect(screen.getByLabelText('Reps')).toHaveDisplayValue('2');
   });
 
   it('opens Set Entry by itself after a hands-free set', async () => {
     const { camera } = await openReadyCamera();
-    await press('Hands-free', 'radio');
+    await pressControl('Hands-free', 'radio');
     await screen.findByRole('radio', { name: 'Hands-free', checked: true });
     await startRecording();
     await act(async () => camera.play(createSquatSequence({ leadInMs: 7000, leadOutMs: 20_000 })));
@@ -206,14 +206,14 @@ describe('a draft left by a crash', () => {
 
   it('opens in Set Entry from the Training tab', async () => {
     await openTrainingWithDraft();
-    await press('Review');
+    await pressControl('Review');
     expect(await screen.findByRole('button', { name: 'Save set' })).toBeOnTheScreen();
   });
 
   it('is deleted once Discard is confirmed', async () => {
     const services = await openTrainingWithDraft();
-    await press('Discard');
-    await press('Discard recording');
+    await pressControl('Discard');
+    await pressControl('Discard recording');
     await waitFor(() => expect(screen.queryByText('Interrupted recording')).toBeNull());
     expect(await listDrafts(services)).toEqual([]);
   });

@@ -6,7 +6,7 @@ import { videoPlayers } from '../fakes/FakeExpoVideo';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createTestServices } from '../support/createTestServices';
 import { findHeading, openSet } from '../support/openSet';
-import { press } from '../support/renderApp';
+import { pressControl } from '../support/renderApp';
 
 async function openReport(options: Parameters<typeof openSet>[0] = {}) {
   const opened = await openSet(options);
@@ -48,7 +48,7 @@ describe('a report', () => {
   test('compares a tapped rep with the best one', async () => {
     await openReport();
 
-    await press(/^Rep 4,/);
+    await pressControl(/^Rep 4,/);
 
     expect(screen.getByRole('img', { name: /Selected: rep 4/ })).toBeOnTheScreen();
   });
@@ -56,7 +56,7 @@ describe('a report', () => {
   test('decodes a bounded number of frames to show both reps on video', async () => {
     const { services } = await openReport();
 
-    await press('Show both reps on video');
+    await pressControl('Show both reps on video');
 
     await screen.findByRole('img', { name: /^On video/, busy: false });
     const frameCount = services.videoDecoder.requests.flatMap(({ timesMs }) => timesMs).length;
@@ -77,9 +77,9 @@ describe('a report', () => {
   test('stays when its video is deleted', async () => {
     const { services } = await openReport();
 
-    await press('More');
-    await press(/^Delete video only/);
-    await press('Delete video');
+    await pressControl('More');
+    await pressControl(/^Delete video only/);
+    await pressControl('Delete video');
 
     expect(await screen.findByText('No video on this phone')).toBeOnTheScreen();
     expect(await services.videoStorage.listVideos()).toEqual([]);
@@ -89,9 +89,9 @@ describe('a report', () => {
   test('goes when its set is deleted', async () => {
     const { getDetails } = await openReport();
 
-    await press('More');
-    await press('Delete this set');
-    await press('Delete set');
+    await pressControl('More');
+    await pressControl('Delete this set');
+    await pressControl('Delete set');
 
     await findHeading('Training');
     expect(await getDetails()).toBeNull();
@@ -124,7 +124,7 @@ describe('the video of a report', () => {
   test('jumps to the next rep', async () => {
     const { report } = await openReport();
 
-    await press('Next rep');
+    await pressControl('Next rep');
 
     expect(videoPlayers[0].currentTime).toBe(report.reps[1].startMs / 1000);
   });
@@ -132,26 +132,26 @@ describe('the video of a report', () => {
   test('slows down without starting to play', async () => {
     await openReport();
 
-    await press('Speed: normal');
+    await pressControl('Speed: normal');
 
     expect(videoPlayers[0]).toMatchObject({ rate: 0.5, playing: false });
   });
 
   test('continues in the card from where the full screen left off', async () => {
     await openReport();
-    await press('Full screen');
+    await pressControl('Full screen');
     act(() => videoPlayers[1].advanceTo(7));
 
-    await press('Exit full screen');
+    await pressControl('Exit full screen');
 
     expect(videoPlayers.map(({ currentTime }) => currentTime)).toEqual([7]);
   });
 
   test('is not driven after its release when the screen closes during playback', async () => {
     await openReport();
-    await press('Play video');
+    await pressControl('Play video');
 
-    await press('Close');
+    await pressControl('Close');
 
     await findHeading('Training');
     expect(videoPlayers).toEqual([]);

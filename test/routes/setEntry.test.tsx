@@ -9,7 +9,7 @@ import { getAllowance } from '@/useCases/subscription/subscription';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createCameraServices } from '../support/createCameraServices';
 import { createTestServices, type TestServices } from '../support/createTestServices';
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 import { logSet, recordDraft, spendAnalyses } from '../support/setFixtures';
 
 const NEW_SET_PATH = '/set-entry?exerciseId=back-squat';
@@ -43,7 +43,7 @@ describe('a new set', () => {
   test('accepts a decimal comma', async () => {
     await renderApp({ path: NEW_SET_PATH });
     await typeInto('Weight', ' 62,5 ');
-    await press('Save set');
+    await pressControl('Save set');
 
     expect(await screen.findByRole('button', { name: /^Set 1, 62.5 kg × 10/ })).toBeOnTheScreen();
   });
@@ -60,7 +60,7 @@ describe('a new set', () => {
     const { services } = await renderApp({ path: NEW_SET_PATH });
     await typeInto('Weight', '80');
     services.databaseFaults.failWrites();
-    await press('Save set');
+    await pressControl('Save set');
     await screen.findByText(/The set could not be saved/);
 
     services.databaseFaults.allowWrites();
@@ -85,16 +85,16 @@ describe('a new set', () => {
     await renderApp({ path: NEW_SET_PATH });
     await typeInto('Reps', '7');
     await navigateBack();
-    await press('Keep editing');
+    await pressControl('Keep editing');
 
     expect(await findField('Reps')).toHaveDisplayValue('7');
   });
 
   test('leaves only the tabs under the session once saved', async () => {
     await renderApp();
-    await press('Log a set');
-    await press('Back squat');
-    await press('Save set');
+    await pressControl('Log a set');
+    await pressControl('Back squat');
+    await pressControl('Save set');
     await screen.findByRole('button', { name: 'Finish' });
     await navigateBack();
 
@@ -104,9 +104,9 @@ describe('a new set', () => {
 
   test('for a past day returns to that day in History', async () => {
     await renderApp({ path: '/history?date=2027-01-05' });
-    await press('Add a set');
-    await press('Push-up');
-    await press('Save set');
+    await pressControl('Add a set');
+    await pressControl('Push-up');
+    await pressControl('Save set');
 
     expect(await screen.findByRole('button', { name: /^Push-up, set 1/ })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Tuesday 5 January, trained' })).toBeSelected();
@@ -126,9 +126,9 @@ describe('an edit', () => {
     await finishSession(services);
     await updateSettings(services, { unit: 'lb' });
     await renderApp({ path: '/history', services });
-    await press(/^Back squat, set 1/);
-    await press('Increase reps');
-    await press('Save changes');
+    await pressControl(/^Back squat, set 1/);
+    await pressControl('Increase reps');
+    await pressControl('Save changes');
     await screen.findByRole('button', { name: /^Back squat, set 1, 176.4 lb × 6/ });
 
     expect(await listSets(services)).toMatchObject([{ weight: set.weight }]);
@@ -145,7 +145,7 @@ describe('a filmed set', () => {
 
   test('uses no analysis when it is saved for later', async () => {
     const { services } = await renderDraft();
-    await press('Save for later');
+    await pressControl('Save for later');
     await screen.findByRole('button', { name: 'Set 1, 3 reps, Pending' });
 
     expect((await getAllowance(services)).usedCount).toBe(0);
@@ -153,7 +153,7 @@ describe('a filmed set', () => {
 
   test('opens its report over the session when it is analysed', async () => {
     await renderDraft();
-    await press('Save and analyse');
+    await pressControl('Save and analyse');
     await screen.findByText('Breakdown');
     await navigateBack();
 
@@ -186,15 +186,15 @@ describe('a filmed set', () => {
     await screen.findByText('Discard this recording?');
     expect(await listDrafts(services)).toHaveLength(1);
 
-    await press('Discard');
+    await pressControl('Discard');
     await screen.findByRole('button', { name: 'Start session' });
     expect(await services.videoStorage.listVideos()).toEqual([]);
   });
 
   test('returns to the camera on Retake', async () => {
     const { services } = await renderDraft();
-    await press('Retake');
-    await press('Discard');
+    await pressControl('Retake');
+    await pressControl('Discard');
 
     expect(await screen.findByRole('button', { name: 'Record' })).toBeOnTheScreen();
     await waitFor(async () => expect(await listDrafts(services)).toEqual([]));
@@ -206,7 +206,7 @@ describe('a filmed set', () => {
     services.videoStorage.writeVideo(draft.videoFileName, null);
     await renderApp({ path: `/set-entry?draftId=${draft.id}`, services });
     await screen.findByText('The video was lost. You can still log the set.');
-    await press('Save set');
+    await pressControl('Save set');
 
     expect(await screen.findByRole('button', { name: 'Set 1, 10 reps, Logged' })).toBeOnTheScreen();
   });

@@ -4,7 +4,7 @@ import fs from 'node:fs';
 import { getSettings, updateSettings } from '@/useCases/settings';
 import { getAllowance, purchasePro } from '@/useCases/subscription/subscription';
 import { createTestServices } from '../support/createTestServices';
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 import { filmSet } from '../support/setFixtures';
 
 describe('Settings', () => {
@@ -17,7 +17,7 @@ describe('Settings', () => {
   ])('pressing %s stores the setting', async (name, role, expectedSettings) => {
     const { services } = await renderApp({ path: '/settings' });
 
-    await press(name, role);
+    await pressControl(name, role);
 
     await waitFor(async () => expect(await getSettings(services)).toMatchObject(expectedSettings));
   });
@@ -27,7 +27,7 @@ describe('Settings', () => {
     await updateSettings(services, { isHapticsEnabled: false });
     await renderApp({ services, path: '/settings' });
 
-    await press('lb', 'radio');
+    await pressControl('lb', 'radio');
     await screen.findByRole('radio', { name: 'lb', checked: true });
 
     expect(services.haptics.selectionCount).toBe(0);
@@ -37,7 +37,7 @@ describe('Settings', () => {
     const { services } = await renderApp({ path: '/settings' });
     services.databaseFaults.failWrites();
 
-    await press('lb', 'radio');
+    await pressControl('lb', 'radio');
 
     expect(await screen.findByText(/That setting was not saved/)).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'kg' })).toBeChecked();
@@ -48,8 +48,8 @@ describe('Settings', () => {
     await filmSet(services);
     await renderApp({ services, path: '/settings' });
 
-    await press('Delete all data');
-    await press('Delete everything');
+    await pressControl('Delete all data');
+    await pressControl('Delete everything');
 
     expect(await screen.findByText('A training aid, not medical advice')).toBeOnTheScreen();
     await waitFor(async () => expect(await services.videoStorage.listVideos()).toEqual([]));
@@ -58,7 +58,7 @@ describe('Settings', () => {
   test('Restore purchases says when there is nothing to restore', async () => {
     await renderApp({ path: '/settings' });
 
-    await press('Restore purchases');
+    await pressControl('Restore purchases');
 
     expect(await screen.findByText('Nothing to restore')).toBeOnTheScreen();
   });
@@ -85,7 +85,7 @@ describe('Paywall', () => {
     services.billing.purchaseOutcome = outcome;
     await renderApp({ services, path: '/paywall' });
 
-    await press(/^Subscribe for/);
+    await pressControl(/^Subscribe for/);
 
     expect(await screen.findByText(title)).toBeOnTheScreen();
     expect(await getAllowance(services)).toMatchObject({ isPro });
@@ -121,7 +121,7 @@ describe('launch', () => {
     await renderApp({ services, isFirstRun: true });
     fs.rmSync(services.databasePath);
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByText('A training aid, not medical advice')).toBeOnTheScreen();
   });

@@ -7,7 +7,7 @@ import { finishSession } from '@/useCases/log/sessions';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createCameraServices } from '../support/createCameraServices';
 import { createTestServices, type TestServices } from '../support/createTestServices';
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 import { filmAnalyzedSet, filmSet, logSet } from '../support/setFixtures';
 
 const REST_DURATION_MS = 90_000;
@@ -29,8 +29,8 @@ async function renderSession(services: TestServices = createTestServices()) {
 describe('the Training tab', () => {
   test('opens the Exercise Picker over a new session', async () => {
     await renderApp();
-    await press('Start session');
-    await press('Close');
+    await pressControl('Start session');
+    await pressControl('Close');
 
     expect(await screen.findByText('Ready when you are')).toBeOnTheScreen();
   });
@@ -39,7 +39,7 @@ describe('the Training tab', () => {
     const services = createTestServices();
     await filmAnalyzedSet(services, { sequence: createLeaningSequence() });
     await renderApp({ services });
-    await press(/Focus for today/);
+    await pressControl(/Focus for today/);
 
     expect(await screen.findByText('Breakdown')).toBeOnTheScreen();
   });
@@ -48,7 +48,7 @@ describe('the Training tab', () => {
     const services = createTestServices();
     await logSet(services, { date: '2026-12-30' });
     await renderApp({ services });
-    await press(/^Legs/);
+    await pressControl(/^Legs/);
 
     expect(await findButton('Wednesday 30 December 2026, trained')).toBeSelected();
   });
@@ -86,7 +86,7 @@ describe('the session', () => {
   test('reports a repeat that could not be saved', async () => {
     const services = await renderSession();
     services.databaseFaults.failWrites();
-    await press(/^Repeat/);
+    await pressControl(/^Repeat/);
 
     expect(await screen.findByText(/The set could not be saved/)).toBeOnTheScreen();
   });
@@ -95,7 +95,7 @@ describe('the session', () => {
     const services = createTestServices();
     await logSet(services, { exerciseId: 'push-up', weightKg: null, repCount: 12 });
     await renderSession(services);
-    await press('Push-up');
+    await pressControl('Push-up');
 
     expect(await findButton('Repeat 12 reps')).toBeOnTheScreen();
   });
@@ -104,31 +104,31 @@ describe('the session', () => {
     const services = createCameraServices();
     await filmSet(services, { cameraAngle: 'front' });
     await renderApp({ path: '/session', services });
-    await press('Film set 2');
+    await pressControl('Film set 2');
 
     expect(await screen.findByText(/Bodyweight squat · Front/)).toBeOnTheScreen();
   });
 
   test('deletes a logged set from its form', async () => {
     await renderSession();
-    await press(/^Set 1/);
-    await press('Delete');
-    await press('Delete set');
+    await pressControl(/^Set 1/);
+    await pressControl('Delete');
+    await pressControl('Delete set');
 
     expect(await screen.findByText('Ready when you are')).toBeOnTheScreen();
   });
 
   test('closes its exercise menu on a tap outside', async () => {
     await renderSession();
-    await press(/^More for/);
-    await press('Dismiss');
+    await pressControl(/^More for/);
+    await pressControl('Dismiss');
 
     await waitFor(() => expect(screen.queryByText('Log another set')).not.toBeOnTheScreen());
   });
 
   test('ends with its totals on Finish', async () => {
     const services = await renderSession();
-    await press('Finish');
+    await pressControl('Finish');
 
     expect(await screen.findByText('400')).toBeOnTheScreen();
     expect(await getActiveSession(services)).toBeNull();
@@ -137,7 +137,7 @@ describe('the session', () => {
   test('stays open when Finish cannot be saved', async () => {
     const services = await renderSession();
     services.databaseFaults.failWrites();
-    await press('Finish');
+    await pressControl('Finish');
     await screen.findByText(/The session could not be finished/);
 
     expect(await findButton(/^Set 1/)).toBeOnTheScreen();
@@ -156,23 +156,23 @@ describe('the rest timer', () => {
 
   test('catches up on return from a screen that covered it', async () => {
     const services = await renderSession();
-    await press('Add exercise');
+    await pressControl('Add exercise');
     services.clock.advance(50_000);
-    await press('Close');
+    await pressControl('Close');
 
     expect(await screen.findByLabelText('0:40 of rest left')).toBeOnTheScreen();
   });
 
   test('gains 15 seconds', async () => {
     await renderSession();
-    await press('Add 15 seconds of rest');
+    await pressControl('Add 15 seconds of rest');
 
     expect(await screen.findByLabelText('1:45 of rest left')).toBeOnTheScreen();
   });
 
   test('disappears on Skip', async () => {
     await renderSession();
-    await press('Skip rest');
+    await pressControl('Skip rest');
 
     await waitFor(() => expect(screen.queryByRole('timer')).not.toBeOnTheScreen());
   });
@@ -219,9 +219,9 @@ describe('History', () => {
       nativeEvent: { actionName: 'delete' },
     });
     services.databaseFaults.failWrites();
-    await press('Delete set');
+    await pressControl('Delete set');
     await screen.findAllByText(/The set could not be deleted/);
-    await press('Keep it');
+    await pressControl('Keep it');
 
     expect(await findButton(/^Back squat, set 1/)).toBeOnTheScreen();
   });
@@ -253,7 +253,7 @@ describe('Progress', () => {
     await logSet(services, { weightKg: 80 });
     await finishSession(services);
     await renderApp({ path: '/progress', services });
-    await press('Year', 'radio');
+    await pressControl('Year', 'radio');
 
     expect(await screen.findByText('from 60 kg in June')).toBeOnTheScreen();
   });

@@ -3,12 +3,12 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import type { PoseSequence } from '@/pose/poseSequence';
 import { DOUBLE_TAP_INTERVAL_MS } from '@/ui/controls/Pressable';
 import type { CameraServices } from './createCameraServices';
-import { press } from './renderApp';
+import { pressControl } from './renderApp';
 
 /** Waits for the Camera screen and presses Record. */
 export async function startRecording() {
   await screen.findByRole('button', { name: 'Record', disabled: false });
-  await press('Record');
+  await pressControl('Record');
   await screen.findByRole('button', { name: 'Stop', disabled: false });
   // Record and Stop are one button, which ignores the second tap of a double tap.
   await act(() => new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS)));
@@ -18,6 +18,6 @@ export async function startRecording() {
 export async function filmThroughCamera({ camera }: CameraServices, sequence: PoseSequence) {
   await startRecording();
   await act(async () => camera.play(sequence));
-  await press('Stop');
+  await pressControl('Stop');
   await waitFor(() => expect(camera.isActive).toBe(false));
 }

@@ -48,9 +48,10 @@ export async function renderApp<Services extends TestServices = TestServices>({
 }
 
 /** Waits for an enabled control with the accessible name, and presses it. */
-export async function press(name: string | RegExp, role = 'button') {
+export async function pressControl(name: string | RegExp, role = 'button') {
   const control = await screen.findByRole(role, { name, disabled: false });
   await act(async () => fireEvent.press(control));
 }
 
-export const pressTab = (name: string) => press(name, Platform.OS === 'ios' ? 'button' : 'tab');
+export const pressTab = (name: string) =>
+  pressControl(name, Platform.OS === 'ios' ? 'button' : 'tab');
