@@ -1,6 +1,6 @@
 import { getExercise } from '@/exercises/catalog';
 import type { FilmingSetup } from '@/exercises/identifiers';
-import { getRowVisibility } from '@/exercises/visibility';
+import { getMetricVisibility } from '@/exercises/visibility';
 import { COUNTDOWN_DURATION_MS } from '@/features/recording/controller/recordingState';
 import { sampleRepPoses } from '@/figure/exercisePose';
 import { fitCamera } from '@/figure/fitCamera';
@@ -33,7 +33,7 @@ function listFaults(
 ): { repIndex: number; faultIndex: number }[] {
   const exercise = getExercise(exerciseId);
   const faultIndex = exercise.faults.findIndex(
-    ({ metric }) => getRowVisibility(exercise, metric, cameraAngle).state === 'visible',
+    ({ metric }) => getMetricVisibility(exercise, metric, cameraAngle).state === 'visible',
   );
   return repIndex === undefined || faultIndex < 0 ? [] : [{ repIndex, faultIndex }];
 }

@@ -54,7 +54,7 @@ function getRepDeviation(options: DemonstrationSetOptions, repIndex: number): De
 
 /** A rep returns to where the next one starts, so the rows that are read at the start take the next rep's values. */
 function getReturnDeviation(exercise: Exercise, current: Deviation, next: Deviation): Deviation {
-  const startEntries = Object.entries(exercise.rows)
+  const startEntries = Object.entries(exercise.metrics)
     .filter(([, row]) => row.phase === 'start')
     .map(([metric]) => [metric, next[metric as keyof Deviation]]);
   return { ...current, ...Object.fromEntries(startEntries) };

@@ -3,7 +3,7 @@ import type { FailureReason, MetricState } from '@/analysis/setReport';
 import { getExercise } from '@/exercises/catalog';
 import type { Exercise } from '@/exercises/exercise';
 import type { FilmingSetup } from '@/exercises/identifiers';
-import { CAMERA_ANGLE_PHRASES, getRowTitle } from '@/exercises/labels';
+import { CAMERA_ANGLE_PHRASES, getMetricTitle } from '@/exercises/labels';
 import type { FileReport } from './analyzeFile';
 import { formatTable } from './formatTable';
 
@@ -37,7 +37,7 @@ function formatHeadline(report: FileReport): string {
 function formatRows(report: FileReport, exercise: Exercise): string[] {
   return formatTable(
     report.metrics.map(({ metric, state, worstRepIndex, text, note }) => [
-      getRowTitle(exercise, metric),
+      getMetricTitle(exercise, metric),
       STATE_LABELS[state],
       state === 'flagged' && worstRepIndex !== null ? `rep ${worstRepIndex + 1}` : '',
       note ? `${text} ${note}` : text,
@@ -54,7 +54,7 @@ function formatReps(report: FileReport, exercise: Exercise): string[] {
     return index === report.worstRepIndex ? 'worst' : '';
   };
   return formatTable([
-    ['Rep', 'Start', 'End', ...rows.map(({ metric }) => getRowTitle(exercise, metric))],
+    ['Rep', 'Start', 'End', ...rows.map(({ metric }) => getMetricTitle(exercise, metric))],
     ...report.reps.map(({ index, startMs, endMs }) => [
       String(index + 1),
       formatTime(startMs),

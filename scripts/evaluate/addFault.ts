@@ -3,7 +3,7 @@ import { sampleSequence, type Sample } from '@/analysis/sampling/poseSampler';
 import { getProgress, type Cycle } from '@/analysis/segmentation/cycle';
 import { detectReps } from '@/analysis/segmentation/detectReps';
 import { getExercise } from '@/exercises/catalog';
-import type { Exercise, RowDefinition } from '@/exercises/exercise';
+import type { Exercise, MetricDefinition } from '@/exercises/exercise';
 import type { FilmingSetup } from '@/exercises/identifiers';
 import { getMeasurement } from '@/exercises/measurements';
 import { findTimeIndex, getItem } from '@/math/arrays';
@@ -17,7 +17,7 @@ const FAULT_TOLERANCES = 2;
 /** The fault is complete over this last part of the way to the end at which its row is read. */
 const FULL_FAULT_FRACTION = 0.1;
 
-export type FaultAdder = (row: RowDefinition, repIndices: readonly number[]) => PoseSequence;
+export type FaultAdder = (row: MetricDefinition, repIndices: readonly number[]) => PoseSequence;
 
 /** Moves real keypoints so that a row changes by twice its default tolerance in the chosen reps. */
 export function createFaultAdder(sequence: PoseSequence, setup: FilmingSetup): FaultAdder {
@@ -53,7 +53,7 @@ export function createFaultAdder(sequence: PoseSequence, setup: FilmingSetup): F
 /** Blends the fault in toward the end of the movement at which the row is read. */
 function getFaultWeight(
   exercise: Exercise,
-  { phase }: RowDefinition,
+  { phase }: MetricDefinition,
   reps: readonly Cycle[],
   repIndex: number,
   sample: Sample,

@@ -2,7 +2,7 @@ import { analyzeSequence } from '@/analysis/analyzeSequence';
 import { replayLiveCue } from '@/analysis/live/liveAnalyzer';
 import type { Cue, Rep } from '@/analysis/setReport';
 import { getExercise } from '@/exercises/catalog';
-import { getVisibleRows, type VisibleRow } from '@/exercises/visibility';
+import { getVisibleMetrics, type VisibleMetric } from '@/exercises/visibility';
 import type { PoseSequence } from '@/pose/poseSequence';
 import { createFaultAdder } from './addFault';
 import { summarizeHits, type Clip, type Measure, type Outcome } from './clip';
@@ -15,7 +15,7 @@ function collectOutcomes(
   clips: readonly Clip[],
   getOutcomes: (
     clip: Clip,
-    row: VisibleRow,
+    row: VisibleMetric,
     addFault: (repIndices: number[]) => PoseSequence,
   ) => Outcome[],
 ): Outcome[] {
@@ -24,7 +24,7 @@ function collectOutcomes(
     .flatMap((clip) => {
       const { sequence, setup, report } = clip;
       const addFault = createFaultAdder(sequence, setup);
-      return getVisibleRows(getExercise(setup.exerciseId), setup.cameraAngle)
+      return getVisibleMetrics(getExercise(setup.exerciseId), setup.cameraAngle)
         .filter(({ measurementId }) => measurementId in POSE_EDITS)
         .filter(({ metric }) =>
           report.metrics.some((row) => row.metric === metric && row.state !== 'notVisible'),

@@ -3,7 +3,7 @@ import { createMeasuringContext } from '@/analysis/measurement/measuringContext'
 import { sampleSequence } from '@/analysis/sampling/poseSampler';
 import { detectReps } from '@/analysis/segmentation/detectReps';
 import { getExercise } from '@/exercises/catalog';
-import { defineRow } from '@/exercises/exercise';
+import { defineMetric } from '@/exercises/exercise';
 import { computeMean } from '@/math/statistics';
 import type { Clip, Measure, MeasureResult } from './clip';
 
@@ -33,7 +33,7 @@ function measureErrors(clip: Clip): ErrorSeries[] {
         const rep = reps.find(
           ({ start, end }) => start.timeMs <= bottomMs && bottomMs <= end.timeMs,
         );
-        const row = defineRow(measurementId, 'turnaround', 'higher');
+        const row = defineMetric(measurementId, 'turnaround', 'higher');
         const reading = rep && measureCheckpoint(context, row, rep, 0);
         return reading ? reading.value - reference[`${measurementId}Deg`] : [];
       }),

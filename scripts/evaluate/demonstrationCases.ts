@@ -2,7 +2,7 @@ import type { DemonstrationSetOptions } from '@/dev/figure/demonstrationSet';
 import { EXERCISES } from '@/exercises/catalog';
 import type { Exercise } from '@/exercises/exercise';
 import type { CameraAngle, Metric } from '@/exercises/identifiers';
-import { getRowVisibility } from '@/exercises/visibility';
+import { getMetricVisibility } from '@/exercises/visibility';
 
 export interface DemonstrationCase {
   name: string;
@@ -19,7 +19,7 @@ const SET_OPTIONS = { repCount: 3, leadInMs: 600, leadOutMs: 0 };
 /** The angle that the Framing Guide would lead to for this row. */
 function getShowingAngle(exercise: Exercise, metric: Metric): CameraAngle {
   const [bestAngle] = exercise.recommendedAngles;
-  const visibility = getRowVisibility(exercise, metric, bestAngle);
+  const visibility = getMetricVisibility(exercise, metric, bestAngle);
   return visibility.state === 'notVisible' ? visibility.suggestedAngle : bestAngle;
 }
 
@@ -42,7 +42,7 @@ export const FAULT_CASES: readonly DemonstrationCase[] = EXERCISES.flatMap((exer
 
 /** Each exercise from its recommended angles, and each squat from both angles that show its depth. */
 export const CLEAN_CASES: readonly DemonstrationCase[] = EXERCISES.flatMap((exercise) => {
-  const squatAngles = exercise.pattern === 'squat' ? exercise.rows.depth?.visibleAngles : [];
+  const squatAngles = exercise.pattern === 'squat' ? exercise.metrics.depth?.visibleAngles : [];
   const angles = new Set([exercise.recommendedAngles[0], ...(squatAngles ?? [])]);
   return [...angles].map((cameraAngle) => createCleanCase(exercise, cameraAngle));
 });

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { analyzeSequence } from '@/analysis/analyzeSequence';
 import { getExercise } from '@/exercises/catalog';
 import { createSquatSequence } from '@/test/fixtures/demonstrationSequences';
-import { getRow } from '@/test/fixtures/reportMetrics';
+import { getMetricResult } from '@/test/fixtures/reportMetrics';
 import { createFaultAdder } from './addFault';
 import { formatEvaluation } from './formatEvaluation';
 import { loadManifestClips } from './manifestClips';
@@ -54,8 +54,8 @@ test.each([
   ['depth', 20],
   ['trunk', 16],
 ])('createFaultAdder changes %s by %d° in the chosen rep', (metric, expectedDeg) => {
-  const row = getExercise(SIDE_SQUAT.exerciseId).rows[metric];
+  const row = getExercise(SIDE_SQUAT.exerciseId).metrics[metric];
   const report = analyzeSequence(createFaultAdder(squats, SIDE_SQUAT)(row, [1]), SIDE_SQUAT);
-  const [cleanDeg, faultyDeg] = getRow(report, metric).repValues;
+  const [cleanDeg, faultyDeg] = getMetricResult(report, metric).repValues;
   expect(Math.abs(faultyDeg - cleanDeg - expectedDeg)).toBeLessThanOrEqual(1);
 });

@@ -1,7 +1,7 @@
 import { findAngleMismatch } from '@/analysis/cameraAngle';
 import { getExercise } from '@/exercises/catalog';
 import { METRICS } from '@/exercises/identifiers';
-import { getRowVisibility } from '@/exercises/visibility';
+import { getMetricVisibility } from '@/exercises/visibility';
 import { getFlaggedMetrics, summarizeHits, summarizeMisses, type Clip, type Measure } from './clip';
 
 function hasReps(clip: Clip): boolean {
@@ -61,7 +61,7 @@ export const FALSE_FLAGS: Measure = {
     ),
 };
 
-export const MEASURED_ROWS: Measure = {
+export const MEASURED_METRICS: Measure = {
   title: 'Rows that the angle should show and that are measured, with a still camera',
   target: '85% or more',
   evaluate: (clips) =>
@@ -71,7 +71,8 @@ export const MEASURED_ROWS: Measure = {
         .flatMap(({ name, setup, report }) => {
           const exercise = getExercise(setup.exerciseId);
           return METRICS.filter(
-            (metric) => getRowVisibility(exercise, metric, setup.cameraAngle).state === 'visible',
+            (metric) =>
+              getMetricVisibility(exercise, metric, setup.cameraAngle).state === 'visible',
           ).map((metric) => {
             const row = report.metrics.find((candidate) => candidate.metric === metric);
             return {

@@ -5,7 +5,7 @@ import {
   createExerciseSequence,
   createSquatSequence,
 } from '@/test/fixtures/demonstrationSequences';
-import { getRow } from '@/test/fixtures/reportMetrics';
+import { getMetricResult } from '@/test/fixtures/reportMetrics';
 import { createRest, editKeypoints, getStartJoints } from '@/test/fixtures/sequenceEdits';
 import { analyzeSequence } from './analyzeSequence';
 
@@ -18,7 +18,7 @@ function analyzeSquats(options = {}, analysisOptions = {}) {
 
 describe('a set with one leaning rep', () => {
   const report = analyzeSquats({ faults: [{ repIndex: 3, trunkLeanDeg: 20 }] });
-  const trunk = getRow(report, 'trunk');
+  const trunk = getMetricResult(report, 'trunk');
 
   test('has the eight rows in display order', () => {
     expect(report.metrics.map((row) => row.metric)).toEqual(METRICS);
@@ -48,7 +48,7 @@ describe('a set with one leaning rep', () => {
   });
 
   test('says why knee path is not visible', () => {
-    expect(getRow(report, 'kneePath').text).toBe(
+    expect(getMetricResult(report, 'kneePath').text).toBe(
       'Not visible from this angle: inward knee travel is perpendicular to the camera. Film from the front.',
     );
   });
@@ -66,27 +66,27 @@ describe('flags', () => {
         { repIndex: 3, thighAngleDeg: 20 },
       ],
     });
-    expect(getRow(report, 'trunk')).toMatchObject({ state: 'flagged', worstRepIndex: 1 });
-    expect(getRow(report, 'depth')).toMatchObject({ state: 'flagged', worstRepIndex: 3 });
+    expect(getMetricResult(report, 'trunk')).toMatchObject({ state: 'flagged', worstRepIndex: 1 });
+    expect(getMetricResult(report, 'depth')).toMatchObject({ state: 'flagged', worstRepIndex: 3 });
   });
 
   test('a lean in the last 60% of the reps is flagged against an upright rep', () => {
     const faults = [2, 3, 4].map((repIndex) => ({ repIndex, trunkLeanDeg: 16 }));
-    const trunk = getRow(analyzeSquats({ faults }), 'trunk');
+    const trunk = getMetricResult(analyzeSquats({ faults }), 'trunk');
     expect(trunk.state).toBe('flagged');
     expect(trunk.bestRepIndex).toBeLessThan(2);
   });
 
   test('a tilt in the last 60% of the reps is blamed on one of them', () => {
     const faults = [2, 3, 4].map((repIndex) => ({ repIndex, shoulderTiltDeg: 12 }));
-    const symmetry = getRow(analyzeSquats({ cameraAngle: 'front', faults }), 'symmetry');
+    const symmetry = getMetricResult(analyzeSquats({ cameraAngle: 'front', faults }), 'symmetry');
     expect(symmetry.state).toBe('flagged');
     expect(symmetry.worstRepIndex).toBeGreaterThanOrEqual(2);
   });
 
   test('a deeper rep does not flag depth', () => {
     const report = analyzeSquats({ faults: [{ repIndex: 2, thighAngleDeg: -15 }] });
-    expect(getRow(report, 'depth').state).toBe('ok');
+    expect(getMetricResult(report, 'depth').state).toBe('ok');
   });
 
   test.each([0.6, 1.5])(
@@ -101,7 +101,7 @@ describe('flags', () => {
       const pattern = factor < 1 ? /Knee|Ankle/ : /Ankle/;
       const edit = ({ x }) => ({ x: x + shift * Math.sign(x - 0.5) });
       const edited = editKeypoints(squats, pattern, edit, { fromMs: startMs, toMs: endMs });
-      expect(getRow(analyzeSequence(edited, setup), 'kneePath').state).toBe('ok');
+      expect(getMetricResult(analyzeSequence(edited, setup), 'kneePath').state).toBe('ok');
     },
   );
 
@@ -112,12 +112,12 @@ describe('flags', () => {
 
   test('a lowering that takes half as long flags tempo', () => {
     const report = analyzeSquats({ faults: [{ repIndex: 2, loweringTimePercent: -50 }] });
-    expect(getRow(report, 'tempo').text).toMatch(/^Lowering time was 0\.\d s shorter \(/);
+    expect(getMetricResult(report, 'tempo').text).toMatch(/^Lowering time was 0\.\d s shorter \(/);
   });
 
   test('a difference in lowering time of 0.3 s or less is not flagged, and a note says so', () => {
     const faults = [{ repIndex: 2, loweringTimePercent: 50 }];
-    expect(getRow(analyzeSquats({ repDurationMs: 1400, faults }), 'tempo')).toMatchObject({
+    expect(getMetricResult(analyzeSquats({ repDurationMs: 1400, faults }), 'tempo')).toMatchObject({
       state: 'ok',
       note: 'A difference of up to 0.3 s is not flagged.',
     });
@@ -125,7 +125,7 @@ describe('flags', () => {
 
   test('two half reps flag consistency', () => {
     const faults = [3, 4].map((repIndex) => ({ repIndex, thighAngleDeg: 25 }));
-    expect(getRow(analyzeSquats({ faults }), 'consistency').state).toBe('flagged');
+    expect(getMetricResult(analyzeSquats({ faults }), 'consistency').state).toBe('flagged');
   });
 });
 
@@ -133,7 +133,9 @@ describe('the femur allowance', () => {
   const faults = [{ repIndex: 2, trunkLeanDeg: 11 }];
 
   test('widens the tolerance of a squat’s trunk row, and says so', () => {
-    expect(getRow(analyzeSquats({ faults }, { femurTibiaRatio: 1.25 }), 'trunk')).toMatchObject({
+    expect(
+      getMetricResult(analyzeSquats({ faults }, { femurTibiaRatio: 1.25 }), 'trunk'),
+    ).toMatchObject({
       state: 'ok',
       tolerance: 13,
       note: 'Your longer femur adds 5° of tolerance.',
@@ -146,7 +148,7 @@ describe('the femur allowance', () => {
       ...setup,
       femurTibiaRatio: 1.25,
     });
-    expect(getRow(report, 'trunk').tolerance).toBe(8);
+    expect(getMetricResult(report, 'trunk').tolerance).toBe(8);
   });
 
   test('is sampled from a side squat', () => {
@@ -162,7 +164,7 @@ describe('a set of one rep', () => {
   const report = analyzeSquats({ repCount: 1 });
 
   test('shows its values without a comparison', () => {
-    expect(getRow(report, 'trunk')).toMatchObject({
+    expect(getMetricResult(report, 'trunk')).toMatchObject({
       state: 'notCompared',
       bestValue: expect.any(Number),
       worstValue: null,

@@ -1,7 +1,7 @@
 import { getExercise } from '@/exercises/catalog';
 import type { Exercise } from '@/exercises/exercise';
 import { METRICS, type CameraAngle, type FilmingSetup, type Metric } from '@/exercises/identifiers';
-import { getRowVisibility } from '@/exercises/visibility';
+import { getMetricVisibility } from '@/exercises/visibility';
 import { findMaximum } from '@/math/arrays';
 import type { PoseSequence } from '@/pose/poseSequence';
 import {
@@ -14,10 +14,10 @@ import { rankReps, type Ranking } from './comparison/ranking';
 import {
   createConsistencyResult,
   createTempoResult,
-  measureTempoRow,
+  measureTempoMetric,
 } from './comparison/signalResults';
 import { measureFemurTibiaSample } from './measurement/femurTibia';
-import { measurePoseRows, type UnmeasuredRow } from './measurement/measureSet';
+import { measurePoseMetrics, type UnmeasuredMetric } from './measurement/measureSet';
 import { createMeasuringContext } from './measurement/measuringContext';
 import { sampleSequence } from './sampling/poseSampler';
 import { detectReps, type RepDetection } from './segmentation/detectReps';
@@ -95,13 +95,13 @@ function compareReps(
 ): Ranking & { metrics: MetricResult[] } {
   const { reps } = detection;
   const context = createMeasuringContext(exercise, cameraAngle, reps);
-  const poseRows = measurePoseRows(context, cameraAngle, reps, femurTibiaRatio);
+  const poseRows = measurePoseMetrics(context, cameraAngle, reps, femurTibiaRatio);
   const measuredRows = poseRows.filter((row) => row.state === 'measured');
-  const tempoRow = measureTempoRow(exercise, detection);
+  const tempoRow = measureTempoMetric(exercise, detection);
   const ranking = rankReps(measuredRows.length > 0 ? measuredRows : [tempoRow], reps.length);
 
   const metrics = METRICS.map((metric) => {
-    const visibility = getRowVisibility(exercise, metric, cameraAngle);
+    const visibility = getMetricVisibility(exercise, metric, cameraAngle);
     if (visibility.state === 'notApplicable') return createEmptyResult(exercise, metric);
     if (visibility.state === 'notVisible') {
       return createNotVisibleResult(exercise, metric, { ...visibility, isDueToAngle: true });
@@ -120,12 +120,12 @@ function compareReps(
 function createUnmeasuredResult(
   exercise: Exercise,
   cameraAngle: CameraAngle,
-  { metric, hiddenBodyPart }: UnmeasuredRow,
+  { metric, hiddenBodyPart }: UnmeasuredMetric,
 ): MetricResult {
   const [bestAngle] = exercise.recommendedAngles;
   const isBehindPlates =
     hiddenBodyPart !== null && exercise.loadKind === 'barbell' && cameraAngle === 'side';
-  const isShownFromBestAngle = getRowVisibility(exercise, metric, bestAngle).state === 'visible';
+  const isShownFromBestAngle = getMetricVisibility(exercise, metric, bestAngle).state === 'visible';
   const suggestedAngle = isBehindPlates && isShownFromBestAngle ? bestAngle : null;
   return createUntrackedResult(exercise, metric, hiddenBodyPart, suggestedAngle);
 }

@@ -3,7 +3,7 @@ import { projectSet } from '@/dev/figure/projectSet';
 import { measureSkeleton } from '@/dev/figure/trueMeasurements';
 import { mirrorSequence } from '@/scripts/evaluate/sequenceTransforms';
 import { createSquatSequence } from '@/test/fixtures/demonstrationSequences';
-import { getRow } from '@/test/fixtures/reportMetrics';
+import { getMetricResult } from '@/test/fixtures/reportMetrics';
 import { addJitter } from '@/test/fixtures/sequenceEdits';
 import { analyzeSequence } from './analyzeSequence';
 import { createBodyTrack, getPoseAt, toFramePosition } from './bodyTrack';
@@ -17,7 +17,7 @@ test.each(['side', 'oblique'])(
     const sequence = addJitter(createSquatSequence({ ...setup, faults }), 1.5);
     const report = analyzeSequence(sequence, setup);
     const track = createBodyTrack(sequence, setup, report.reps);
-    const { repTimesMs, repValues } = getRow(report, 'trunk');
+    const { repTimesMs, repValues } = getMetricResult(report, 'trunk');
 
     const drawnValues = repTimesMs.map((timeMs) => {
       const { hip, shoulder } = getPoseAt(track, timeMs).center;
@@ -31,7 +31,7 @@ test.each([32, 45, 58])('a 45° view from %d° gives the true lean within 2°', 
   const setup = { exerciseId: 'bodyweight-squat', cameraAngle: 'oblique' };
   const set = createDemonstrationSet(setup);
   const sequence = projectSet({ ...set, camera: { ...set.camera, yawDeg } });
-  const { repValues, repTimesMs } = getRow(analyzeSequence(sequence, setup), 'trunk');
+  const { repValues, repTimesMs } = getMetricResult(analyzeSequence(sequence, setup), 'trunk');
   const { trunkLean } = measureSkeleton(set.getPose(repTimesMs[0]).joints);
   expect(Math.abs(repValues[0] - trunkLean)).toBeLessThanOrEqual(2);
 });

@@ -1,5 +1,5 @@
 import { EXERCISES, getExercise } from '@/exercises/catalog';
-import { getRowCue } from '@/exercises/labels';
+import { getMetricCue } from '@/exercises/labels';
 import { getFlaggedMetrics } from '@/scripts/evaluate/clip';
 import {
   createCleanCase,
@@ -7,7 +7,7 @@ import {
   FAULT_REP_INDEX,
 } from '@/scripts/evaluate/demonstrationCases';
 import { createExerciseSequence } from '@/test/fixtures/demonstrationSequences';
-import { getRow } from '@/test/fixtures/reportMetrics';
+import { getMetricResult } from '@/test/fixtures/reportMetrics';
 import { analyzeSequence } from './analyzeSequence';
 import { findAngleMismatch } from './cameraAngle';
 import { replayLiveCue } from './live/liveAnalyzer';
@@ -26,7 +26,7 @@ describe.each(FAULT_CASES)('$name', ({ options, faultMetric }) => {
   const report = analyzeSequence(sequence, options);
 
   test('flags its row on the faulty rep', () => {
-    expect(getRow(report, faultMetric)).toMatchObject({
+    expect(getMetricResult(report, faultMetric)).toMatchObject({
       state: 'flagged',
       worstRepIndex: FAULT_REP_INDEX,
     });
@@ -40,7 +40,7 @@ describe.each(FAULT_CASES)('$name', ({ options, faultMetric }) => {
     test('is cued inside the faulty rep', () => {
       const { startMs, endMs } = report.reps[FAULT_REP_INDEX];
       const cue = replayLiveCue(sequence, options);
-      expect(cue?.text).toBe(getRowCue(getExercise(options.exerciseId), faultMetric));
+      expect(cue?.text).toBe(getMetricCue(getExercise(options.exerciseId), faultMetric));
       expect(cue.timeMs).toBeGreaterThan(startMs);
       expect(cue.timeMs).toBeLessThan(endMs);
     });

@@ -13,7 +13,7 @@ import {
   createExerciseSequence,
   createSquatSequence,
 } from '@/test/fixtures/demonstrationSequences';
-import { getRow } from '@/test/fixtures/reportMetrics';
+import { getMetricResult } from '@/test/fixtures/reportMetrics';
 import { addJitter } from '@/test/fixtures/sequenceEdits';
 import { analyzeSequence } from './analyzeSequence';
 import { replayLiveCue } from './live/liveAnalyzer';
@@ -26,7 +26,7 @@ function createNoisySequence(options) {
 }
 
 function expectFaultFlagged(sequence, { options, faultMetric }) {
-  expect(getRow(analyzeSequence(sequence, options), faultMetric)).toMatchObject({
+  expect(getMetricResult(analyzeSequence(sequence, options), faultMetric)).toMatchObject({
     state: 'flagged',
     worstRepIndex: FAULT_REP_INDEX,
   });
@@ -59,7 +59,7 @@ test('resolution changes nothing in the report', () => {
 test('a portrait and a landscape frame give the same trunk lean', () => {
   const setup = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' };
   const [portrait, landscape] = [{}, { width: 640, height: 360 }].map(
-    (size) => getRow(analyzeSequence(createSquatSequence(size), setup), 'trunk').repValues,
+    (size) => getMetricResult(analyzeSequence(createSquatSequence(size), setup), 'trunk').repValues,
   );
   expect(landscape).toEqual(portrait);
 });

@@ -1,13 +1,13 @@
 import { EXERCISES, getExercise } from './catalog';
 import { EXERCISE_IDS } from './identifiers';
-import { getRowCue, getRowMeasurementId, getRowTitle } from './labels';
+import { getMetricCue, getMetricMeasurementId, getMetricTitle } from './labels';
 import { getMeasurement } from './measurements';
 import {
   getFramingNotes,
   getOfferedAngles,
   getRequiredBodyParts,
-  getRowVisibility,
-  getVisibleRows,
+  getMetricVisibility,
+  getVisibleMetrics,
 } from './visibility';
 
 const squat = getExercise('bodyweight-squat');
@@ -19,19 +19,19 @@ test('getExercise returns the exercise with the given id', () => {
 describe.each(EXERCISES)('$id', (exercise) => {
   test('supportedAngles are the offered angles that show a pose row', () => {
     const angles = getOfferedAngles(exercise).filter(
-      (angle) => getVisibleRows(exercise, angle).length > 0,
+      (angle) => getVisibleMetrics(exercise, angle).length > 0,
     );
     expect([...exercise.supportedAngles].sort()).toEqual(angles.sort());
   });
 
   test('every checked focus point names a row that applies', () => {
     const metrics = exercise.focusPoints.flatMap(({ metric }) => metric ?? []);
-    expect(metrics.filter((metric) => !getRowMeasurementId(exercise, metric))).toEqual([]);
+    expect(metrics.filter((metric) => !getMetricMeasurementId(exercise, metric))).toEqual([]);
   });
 
   test('every fault changes its row by at least 1.5 tolerances', () => {
     for (const { metric, change } of exercise.faults) {
-      const { tolerance } = getMeasurement(getRowMeasurementId(exercise, metric));
+      const { tolerance } = getMeasurement(getMetricMeasurementId(exercise, metric));
       expect(Math.abs(change)).toBeGreaterThanOrEqual(1.5 * tolerance);
     }
   });
@@ -44,21 +44,21 @@ test('getOfferedAngles offers the foot end for lying exercises only', () => {
   expect(ids).toEqual(['dumbbell-bench-press', 'incline-dumbbell-press', 'barbell-bench-press']);
 });
 
-test('getRowVisibility gives the reason and a better angle for knee path from the side', () => {
-  expect(getRowVisibility(squat, 'kneePath', 'side')).toEqual({
+test('getMetricVisibility gives the reason and a better angle for knee path from the side', () => {
+  expect(getMetricVisibility(squat, 'kneePath', 'side')).toEqual({
     state: 'notVisible',
     reason: 'Inward knee travel is perpendicular to the camera.',
     suggestedAngle: 'front',
   });
 });
 
-test('getRowVisibility calls knee path not applicable in a bench press', () => {
-  const visibility = getRowVisibility(getExercise('barbell-bench-press'), 'kneePath', 'foot');
+test('getMetricVisibility calls knee path not applicable in a bench press', () => {
+  const visibility = getMetricVisibility(getExercise('barbell-bench-press'), 'kneePath', 'foot');
   expect(visibility.state).toBe('notApplicable');
 });
 
-test('getRowVisibility hides tempo from an angle that is blocked', () => {
-  const visibility = getRowVisibility(getExercise('seated-cable-row'), 'tempo', 'front');
+test('getMetricVisibility hides tempo from an angle that is blocked', () => {
+  const visibility = getMetricVisibility(getExercise('seated-cable-row'), 'tempo', 'front');
   expect(visibility.state).toBe('notVisible');
 });
 
@@ -77,14 +77,14 @@ test('getRequiredBodyParts leaves out the legs for a lateral raise', () => {
   ]);
 });
 
-test('getRowTitle says Depth for squats and Range for other exercises', () => {
-  expect([squat, getExercise('pull-up')].map((exercise) => getRowTitle(exercise, 'depth'))).toEqual(
-    ['Depth', 'Range'],
-  );
+test('getMetricTitle says Depth for squats and Range for other exercises', () => {
+  expect(
+    [squat, getExercise('pull-up')].map((exercise) => getMetricTitle(exercise, 'depth')),
+  ).toEqual(['Depth', 'Range']);
 });
 
-test('getRowCue prefers the cue of the exercise to the default of the measurement', () => {
+test('getMetricCue prefers the cue of the exercise to the default of the measurement', () => {
   expect(
-    [getExercise('back-squat'), squat].map((exercise) => getRowCue(exercise, 'trunk')),
+    [getExercise('back-squat'), squat].map((exercise) => getMetricCue(exercise, 'trunk')),
   ).toEqual(['Chest up', 'Hold your position']);
 });

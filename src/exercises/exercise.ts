@@ -12,7 +12,7 @@ export type FaultDirection = 'higher' | 'lower' | 'either';
 /** The rows that are read from poses. Tempo and consistency apply to every exercise. */
 export type PoseMetric = Exclude<Metric, 'tempo' | 'consistency'>;
 
-export interface RowDefinition {
+export interface MetricDefinition {
   measurementId: PoseMeasurementId;
   phase: Phase;
   faultDirection: FaultDirection;
@@ -65,16 +65,16 @@ export interface Exercise {
   blockedAngles?: Partial<Record<CameraAngle, string>>;
   /** Advice for the Framing Guide; `all` applies to every angle. */
   framingNotes: Partial<Record<CameraAngle | 'all', string>>;
-  rows: Partial<Record<PoseMetric, RowDefinition>>;
+  metrics: Partial<Record<PoseMetric, MetricDefinition>>;
   focusPoints: readonly [FocusPoint, FocusPoint, FocusPoint, FocusPoint];
   faults: readonly [Fault, Fault, Fault];
 }
 
-export function defineRow(
+export function defineMetric(
   measurementId: PoseMeasurementId,
   phase: Phase,
   faultDirection: FaultDirection,
   ...visibleAngles: CameraAngle[]
-): RowDefinition {
+): MetricDefinition {
   return { measurementId, phase, faultDirection, visibleAngles };
 }

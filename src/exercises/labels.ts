@@ -55,20 +55,20 @@ const ROW_TITLES: Record<Metric, string> = {
   consistency: 'Consistency',
 };
 
-export function getRowTitle(exercise: Exercise, metric: Metric): string {
+export function getMetricTitle(exercise: Exercise, metric: Metric): string {
   return metric === 'depth' && exercise.pattern === 'squat' ? 'Depth' : ROW_TITLES[metric];
 }
 
 /** Null when the row does not apply to the exercise. */
-export function getRowMeasurementId(exercise: Exercise, metric: Metric): MeasurementId | null {
+export function getMetricMeasurementId(exercise: Exercise, metric: Metric): MeasurementId | null {
   if (metric === 'tempo') return 'eccentricDuration';
   if (metric === 'consistency') return 'rangeVariation';
-  return exercise.rows[metric]?.measurementId ?? null;
+  return exercise.metrics[metric]?.measurementId ?? null;
 }
 
 /** The exercise's own phrase for a row, else the measurement's default, else null. */
-export function getRowCue(exercise: Exercise, metric: Metric): string | null {
+export function getMetricCue(exercise: Exercise, metric: Metric): string | null {
   const fault = exercise.faults.find((candidate) => candidate.metric === metric);
-  const measurementId = getRowMeasurementId(exercise, metric);
+  const measurementId = getMetricMeasurementId(exercise, metric);
   return fault?.cue ?? (measurementId && getMeasurement(measurementId).cue);
 }

@@ -1,13 +1,13 @@
-import type { Exercise, PoseMetric, RowDefinition } from './exercise';
+import type { Exercise, PoseMetric, MetricDefinition } from './exercise';
 import { CAMERA_ANGLES, METRICS, type CameraAngle, type Metric } from './identifiers';
 import { BODY_PARTS, getMeasurement, type BodyPart } from './measurements';
 
-export type RowVisibility =
+export type MetricVisibility =
   | { state: 'visible' }
   | { state: 'notApplicable' }
   | { state: 'notVisible'; reason: string; suggestedAngle: CameraAngle };
 
-export interface VisibleRow extends RowDefinition {
+export interface VisibleMetric extends MetricDefinition {
   metric: PoseMetric;
 }
 
@@ -42,11 +42,11 @@ export function getOfferedAngles(exercise: Exercise): CameraAngle[] {
 }
 
 /** Whether cameraAngle can show a row. The Framing Guide and the report both ask here. */
-export function getRowVisibility(
+export function getMetricVisibility(
   exercise: Exercise,
   metric: Metric,
   cameraAngle: CameraAngle,
-): RowVisibility {
+): MetricVisibility {
   const blockedReason = exercise.blockedAngles?.[cameraAngle];
   const [bestAngle] = exercise.recommendedAngles;
   if (metric === 'tempo' || metric === 'consistency') {
@@ -55,7 +55,7 @@ export function getRowVisibility(
       : { state: 'visible' };
   }
 
-  const row = exercise.rows[metric];
+  const row = exercise.metrics[metric];
   if (!row) return { state: 'notApplicable' };
   if (row.visibleAngles.includes(cameraAngle)) return { state: 'visible' };
 
@@ -71,10 +71,10 @@ export function getRowVisibility(
 }
 
 /** The pose rows that cameraAngle shows, in display order. */
-export function getVisibleRows(exercise: Exercise, cameraAngle: CameraAngle): VisibleRow[] {
+export function getVisibleMetrics(exercise: Exercise, cameraAngle: CameraAngle): VisibleMetric[] {
   return METRICS.flatMap((metric) => {
     if (metric === 'tempo' || metric === 'consistency') return [];
-    const row = exercise.rows[metric];
+    const row = exercise.metrics[metric];
     return row?.visibleAngles.includes(cameraAngle) ? [{ ...row, metric }] : [];
   });
 }
@@ -84,7 +84,7 @@ export function getRequiredBodyParts(exercise: Exercise, cameraAngle: CameraAngl
   const usedParts = new Set([
     exercise.signal.bodyPart,
     exercise.signal.origin,
-    ...getVisibleRows(exercise, cameraAngle).flatMap(
+    ...getVisibleMetrics(exercise, cameraAngle).flatMap(
       (row) => getMeasurement(row.measurementId).bodyParts,
     ),
   ]);

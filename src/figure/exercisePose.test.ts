@@ -151,7 +151,7 @@ function readRow(exercise, { measurementId, phase, faultDirection }, deviation) 
 test.each(VARIANTS.filter(({ fault }) => fault && fault.metric !== 'tempo'))(
   "a fault changes its row's measurement by the catalog's amount: $name",
   ({ exercise, deviation, fault }) => {
-    const row = exercise.rows[fault.metric];
+    const row = exercise.metrics[fault.metric];
 
     const change = readRow(exercise, row, deviation) - readRow(exercise, row, {});
 

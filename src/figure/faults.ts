@@ -1,5 +1,5 @@
 import { getExercise } from '@/exercises/catalog';
-import type { Exercise, Fault, Phase, RowDefinition } from '@/exercises/exercise';
+import type { Exercise, Fault, Phase, MetricDefinition } from '@/exercises/exercise';
 import type { ExerciseId, Metric } from '@/exercises/identifiers';
 import type { PoseMeasurementId } from '@/exercises/measurements';
 import type { Deviation } from './deviation';
@@ -51,14 +51,14 @@ const PEAK_PROGRESS: Record<Phase, number> = {
 /** A lift from a dead stop has to leave the start before its early phase can differ. */
 const EARLY_LIFT_PROGRESS = 0.35;
 
-function getRow(exercise: Exercise, metric: Metric): RowDefinition | undefined {
-  return metric === 'tempo' || metric === 'consistency' ? undefined : exercise.rows[metric];
+function getRow(exercise: Exercise, metric: Metric): MetricDefinition | undefined {
+  return metric === 'tempo' || metric === 'consistency' ? undefined : exercise.metrics[metric];
 }
 
 /** The parts that the row measures. Tempo and consistency color the limbs that set the range. */
 export function getHighlightedParts(exerciseId: ExerciseId, metric: Metric): BodyPart[] {
   const exercise = getExercise(exerciseId);
-  const row = getRow(exercise, metric) ?? exercise.rows.depth;
+  const row = getRow(exercise, metric) ?? exercise.metrics.depth;
   const parts = row ? MEASURED_PARTS[row.measurementId] : [];
   return exercise.workingLimb ? parts.filter((part) => !part.startsWith('left')) : parts;
 }

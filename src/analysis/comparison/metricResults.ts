@@ -1,8 +1,8 @@
 import type { Exercise } from '@/exercises/exercise';
 import type { CameraAngle, Metric } from '@/exercises/identifiers';
-import { getRowMeasurementId } from '@/exercises/labels';
+import { getMetricMeasurementId } from '@/exercises/labels';
 import { getMeasurement, type BodyPart } from '@/exercises/measurements';
-import type { MeasuredRow } from '../measurement/measureSet';
+import type { MeasuredMetric } from '../measurement/measureSet';
 import type { MetricResult } from '../setReport';
 import {
   createFinding,
@@ -17,11 +17,11 @@ import {
   NEAR_TYPICAL_NOTE,
 } from './findingText';
 import { roundValue } from './formatValue';
-import { compareRow, computeExcess } from './ranking';
+import { compareMetric, computeExcess } from './ranking';
 
 /** A row without values, which each other state starts from. */
 export function createEmptyResult(exercise: Exercise, metric: Metric): MetricResult {
-  const measurementId = getRowMeasurementId(exercise, metric);
+  const measurementId = getMetricMeasurementId(exercise, metric);
   const measurement = measurementId && getMeasurement(measurementId);
   return {
     metric,
@@ -74,11 +74,11 @@ export function createUntrackedResult(
 
 export function createPoseResult(
   exercise: Exercise,
-  row: MeasuredRow,
+  row: MeasuredMetric,
   scores: readonly number[],
 ): MetricResult {
   const { metric, measurementId, phase } = row.definition;
-  const comparison = compareRow(row, scores);
+  const comparison = compareMetric(row, scores);
   const { liftedFraction, readings } = row.quoted;
   const phaseLabel = getPhaseLabel(exercise, phase, liftedFraction);
   const result: MetricResult = {

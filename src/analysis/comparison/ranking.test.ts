@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { compareRow, computeReference, rankReps } from './ranking';
+import { compareMetric, computeReference, rankReps } from './ranking';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 200 };
 
@@ -60,10 +60,10 @@ describe('rankReps', () => {
   });
 });
 
-test('compareRow quotes the worst rep of its own row', () => {
+test('compareMetric quotes the worst rep of its own row', () => {
   const rows = [createRow([30, 30, 50, 30, 30]), createRow([0, 0, 0, 0, 15])];
   const { scores } = rankReps(rows, 5);
-  expect(rows.map((row) => compareRow(row, scores).worstRepIndex)).toEqual([2, 4]);
+  expect(rows.map((row) => compareMetric(row, scores).worstRepIndex)).toEqual([2, 4]);
 });
 
 describe('for any values', () => {

@@ -3,7 +3,7 @@ import { findMaximum } from '@/math/arrays';
 import { computeMedian, computeSum } from '@/math/statistics';
 
 /** One row's values over a set; null where a rep could not be measured. */
-export interface RankedRow {
+export interface RankedMetric {
   values: readonly (number | null)[];
   faultDirection: FaultDirection;
   tolerance: number;
@@ -15,7 +15,7 @@ export interface Ranking {
   worstRepIndex: number | null;
 }
 
-export interface RowComparison {
+export interface MetricComparison {
   bestRepIndex: number;
   worstRepIndex: number;
   bestValue: number;
@@ -30,7 +30,10 @@ export function computeExcess(value: number, base: number, faultDirection: Fault
 }
 
 /** The median, unless the two opening reps were both better: then the set drifted away from them. */
-export function computeReference({ values, faultDirection }: Omit<RankedRow, 'tolerance'>): number {
+export function computeReference({
+  values,
+  faultDirection,
+}: Omit<RankedMetric, 'tolerance'>): number {
   const measured = values.filter((value) => value !== null);
   const [first = NaN, second] = measured;
   if (second === undefined) return first;
@@ -45,7 +48,7 @@ export function computeReference({ values, faultDirection }: Omit<RankedRow, 'to
 /** A rep that a row could not measure is charged one tolerance, so that it is not the best for it. */
 const UNMEASURED_SCORE = 1;
 
-export function rankReps(rows: readonly RankedRow[], repCount: number): Ranking {
+export function rankReps(rows: readonly RankedMetric[], repCount: number): Ranking {
   const references = rows.map(computeReference);
   const sumRows = (repIndex: number, isFaultOnly: boolean): number =>
     computeSum(
@@ -72,7 +75,10 @@ function roundScore(score: number): number {
 }
 
 /** The set's best rep and the row's own worst. Null with fewer than two measured reps. */
-export function compareRow(row: RankedRow, scores: readonly number[]): RowComparison | null {
+export function compareMetric(
+  row: RankedMetric,
+  scores: readonly number[],
+): MetricComparison | null {
   const measured = row.values.flatMap((value, index) => (value === null ? [] : { value, index }));
   const best = findMaximum(measured, ({ index }) => -(scores[index] ?? Infinity));
   const reference = computeReference(row);

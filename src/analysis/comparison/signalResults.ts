@@ -22,7 +22,7 @@ import {
 } from './findingText';
 import { formatValue, roundValue } from './formatValue';
 import { createEmptyResult, createUntrackedResult } from './metricResults';
-import { compareRow, computeReference, type RankedRow } from './ranking';
+import { compareMetric, computeReference, type RankedMetric } from './ranking';
 
 /** A difference in lowering time must also exceed this, since 25% of a quick rep is a few frames. */
 const MIN_TEMPO_DIFFERENCE_TENTHS = 3;
@@ -50,7 +50,7 @@ interface TrackedReps {
   hiddenBodyPart: BodyPart | null;
 }
 
-export interface TempoRow extends RankedRow {
+export interface TempoMetric extends RankedMetric {
   lowerings: (TimeSpan | null)[];
   tracked: TrackedReps;
 }
@@ -104,7 +104,7 @@ function getTolerance(
   return widenTolerance(defaultTolerance, noisePercent * tolerancePerNoise);
 }
 
-export function measureTempoRow(exercise: Exercise, detection: RepDetection): TempoRow {
+export function measureTempoMetric(exercise: Exercise, detection: RepDetection): TempoMetric {
   const tracked = findTrackedReps(exercise, detection);
   const lowerings = tracked.reps.map((rep) => rep && measureLowering(exercise, rep));
   const values = lowerings.map(
@@ -122,7 +122,7 @@ export function measureTempoRow(exercise: Exercise, detection: RepDetection): Te
 
 export function createTempoResult(
   exercise: Exercise,
-  row: TempoRow,
+  row: TempoMetric,
   scores: readonly number[],
 ): MetricResult {
   const empty = createEmptyResult(exercise, 'tempo');
@@ -139,7 +139,7 @@ export function createTempoResult(
     repOriginTimesMs: row.lowerings.map((span) => span && Math.round(span.fromMs)),
     note: formatNoiseNote(tolerance - empty.tolerance, 'percent'),
   };
-  const comparison = compareRow(row, scores);
+  const comparison = compareMetric(row, scores);
   if (!comparison) {
     const bestRepIndex = row.values.findIndex((value) => value !== null);
     const bestValue = row.values[bestRepIndex] ?? null;
@@ -197,7 +197,7 @@ export function createConsistencyResult(
   const repValues = amplitudes.map((amplitude) =>
     amplitude === null ? null : toPercent(amplitude),
   );
-  const pair = compareRow({ values: repValues, faultDirection: 'either', tolerance }, scores);
+  const pair = compareMetric({ values: repValues, faultDirection: 'either', tolerance }, scores);
   const result: MetricResult = {
     ...empty,
     tolerance,

@@ -1,14 +1,14 @@
 import { getExercise } from '@/exercises/catalog';
 import type { Exercise } from '@/exercises/exercise';
-import { getRowCue } from '@/exercises/labels';
+import { getMetricCue } from '@/exercises/labels';
 import { getMeasurement } from '@/exercises/measurements';
-import { getVisibleRows, type VisibleRow } from '@/exercises/visibility';
+import { getVisibleMetrics, type VisibleMetric } from '@/exercises/visibility';
 import { findMaximum } from '@/math/arrays';
 import { computeExcess } from '../comparison/ranking';
 import { computeThresholds, keepSustainedExcesses } from '../measurement/checkpoints';
-import { getRowAllowanceDeg } from '../measurement/femurTibia';
+import { getMetricAllowanceDeg } from '../measurement/femurTibia';
 import { getCheckpoints, measureCheckpoint, type Reading } from '../measurement/measureMetric';
-import { isSteadyRep, measurePoseRows } from '../measurement/measureSet';
+import { isSteadyRep, measurePoseMetrics } from '../measurement/measureSet';
 import { createMeasuringContext, type MeasuringContext } from '../measurement/measuringContext';
 import { POSE_READERS } from '../measurement/poseReaders';
 import { isTrustedPose, measureJitter } from '../measurement/trackingQuality';
@@ -56,7 +56,7 @@ const POSITION_RANGE = 0.25;
 export function createCueDetector(options: LiveOptions, repTracker: LiveRepTracker): CueDetector {
   const { cameraAngle, size, references = [], femurTibiaRatio = null } = options;
   const exercise = getExercise(options.exerciseId);
-  const rows = getVisibleRows(exercise, cameraAngle).filter((row) => row.metric !== 'headNeck');
+  const rows = getVisibleMetrics(exercise, cameraAngle).filter((row) => row.metric !== 'headNeck');
   const expectedAmplitude = (references[0]?.amplitude ?? 0) * size.height;
   let comparison: Comparison | null = null;
   let firstAttemptStartMs: number | null = null;
@@ -72,7 +72,7 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
         targets: reference.targets,
       };
     }
-    const targets = (repCount > 0 ? measurePoseRows(context, cameraAngle, cycles, null) : [])
+    const targets = (repCount > 0 ? measurePoseMetrics(context, cameraAngle, cycles, null) : [])
       .filter((row) => row.state === 'measured')
       .map((row) => createCueTarget(row, size));
     return { context, targets };
@@ -81,7 +81,7 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
   /** In tolerances; 0 unless the row has just been measured beyond its tolerance. */
   function measureDeviation(
     { context, targets }: Comparison,
-    row: VisibleRow,
+    row: VisibleMetric,
     attempt: LiveAttempt,
     timeMs: number,
   ): number {
@@ -105,7 +105,7 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
     });
 
     const defaultTolerance = getMeasurement(row.measurementId).tolerance;
-    const allowanceDeg = getRowAllowanceDeg(exercise, row, femurTibiaRatio);
+    const allowanceDeg = getMetricAllowanceDeg(exercise, row, femurTibiaRatio);
     const margin = FEW_REP_MARGINS[target.repCount - 1] ?? DEFAULT_MARGIN;
     const tolerance = Math.max(target.tolerance, defaultTolerance + allowanceDeg) * margin;
     const thresholds = computeThresholds(
@@ -162,20 +162,24 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
       );
       if (!worst || worst.deviation === 0 || !isPartOfSet(attempt)) return null;
       const { metric } = worst.row;
-      const text = getRowCue(exercise, metric);
+      const text = getMetricCue(exercise, metric);
       return text ? { metric, timeMs, text } : null;
     },
   };
 }
 
 /** A whole-rep row waits for the turn, since putting the weight down looks like a rep until then. */
-function hasReachedPhase(exercise: Exercise, { phase }: VisibleRow, attempt: LiveAttempt): boolean {
+function hasReachedPhase(
+  exercise: Exercise,
+  { phase }: VisibleMetric,
+  attempt: LiveAttempt,
+): boolean {
   if (attempt.hasTurned || phase === 'start') return true;
   return phase !== 'turnaround' && phase !== 'rep' && exercise.firstPhase === 'concentric';
 }
 
 function getMeasuredMs(
-  { phase }: VisibleRow,
+  { phase }: VisibleMetric,
   cycle: Cycle,
   { pose, origin }: Reading,
   checkpointIndex: number,

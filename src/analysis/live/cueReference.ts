@@ -5,7 +5,11 @@ import { computeMean } from '@/math/statistics';
 import type { FrameSize, PoseSequence } from '@/pose/poseSequence';
 import { computeReference, rankReps } from '../comparison/ranking';
 import type { SegmentLengths } from '../measurement/bodyView';
-import { hasEnoughValues, measurePoseRows, type MeasuredRow } from '../measurement/measureSet';
+import {
+  hasEnoughValues,
+  measurePoseMetrics,
+  type MeasuredMetric,
+} from '../measurement/measureSet';
 import {
   createMeasuringContext,
   type Calibration,
@@ -60,7 +64,7 @@ export function summarizeCueReference(
   if (reps.length < MIN_REFERENCE_REP_COUNT) return null;
 
   const context = createMeasuringContext(exercise, cameraAngle, reps);
-  const rows = measurePoseRows(context, cameraAngle, reps, null).filter(
+  const rows = measurePoseMetrics(context, cameraAngle, reps, null).filter(
     (row) => row.state === 'measured',
   );
   if (rows.length === 0) return null;
@@ -74,7 +78,7 @@ export function summarizeCueReference(
   };
 }
 
-export function createCueTarget(row: MeasuredRow, size: FrameSize): CueTarget {
+export function createCueTarget(row: MeasuredMetric, size: FrameSize): CueTarget {
   const isUnsigned = POSE_READERS[row.definition.measurementId].origin === 'typicalRep';
   const checkpoints = row.checkpoints.map(({ readings }) => {
     if (!hasEnoughValues(readings)) return null;

@@ -1,4 +1,4 @@
-import type { RowDefinition } from '@/exercises/exercise';
+import type { MetricDefinition } from '@/exercises/exercise';
 import { findMaximum, findMiddleItems } from '@/math/arrays';
 import { computeExcess, computeReference } from '../comparison/ranking';
 import type { Reading } from './measureMetric';
@@ -53,7 +53,7 @@ export function keepSustainedExcesses(
  */
 export function selectCheckpoint(
   context: MeasuringContext,
-  row: RowDefinition,
+  row: MetricDefinition,
   rawCheckpoints: readonly Checkpoint[],
   tolerance: number,
 ): Checkpoint | null {
@@ -93,7 +93,7 @@ export function selectCheckpoint(
 
 function subtractOrigin(
   context: MeasuringContext,
-  row: RowDefinition,
+  row: MetricDefinition,
   readings: readonly (Reading | null)[],
 ): (Reading | null)[] {
   const { read, origin: originKind } = POSE_READERS[row.measurementId];

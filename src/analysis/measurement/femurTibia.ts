@@ -1,4 +1,4 @@
-import type { Exercise, RowDefinition } from '@/exercises/exercise';
+import type { Exercise, MetricDefinition } from '@/exercises/exercise';
 import type { CameraAngle } from '@/exercises/identifiers';
 import { clamp } from '@/math/clamp';
 import { computeMean, computeMedian } from '@/math/statistics';
@@ -24,9 +24,9 @@ export function computeFemurAllowanceDeg(ratio: number | null): number {
   return Math.round(clamp(((ratio ?? 1) - 1) * ALLOWANCE_DEG_PER_RATIO, 0, MAX_ALLOWANCE_DEG));
 }
 
-export function getRowAllowanceDeg(
+export function getMetricAllowanceDeg(
   exercise: Exercise,
-  row: RowDefinition,
+  row: MetricDefinition,
   ratio: number | null,
 ): number {
   const isSquatLean = exercise.pattern === 'squat' && row.measurementId === 'trunkLean';

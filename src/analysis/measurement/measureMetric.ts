@@ -1,4 +1,4 @@
-import type { Phase, RowDefinition } from '@/exercises/exercise';
+import type { Phase, MetricDefinition } from '@/exercises/exercise';
 import { findMaximum, findMiddleItems, getItem } from '@/math/arrays';
 import { computeMedianOfThree } from '@/math/statistics';
 import type { BodyPose, SidedPose } from '../sampling/bodyPose';
@@ -31,7 +31,7 @@ export function getCheckpoints(phase: Phase): readonly number[] {
 
 export function createValueReader(
   context: MeasuringContext,
-  row: RowDefinition,
+  row: MetricDefinition,
   cycle: Cycle,
 ): (pose: BodyPose) => number {
   const { read } = POSE_READERS[row.measurementId];
@@ -42,7 +42,7 @@ export function createValueReader(
 /** The reading at one of getCheckpoints(row.phase); null when the cycle does not reach it. */
 export function measureCheckpoint(
   context: MeasuringContext,
-  row: RowDefinition,
+  row: MetricDefinition,
   cycle: Cycle,
   liftedFraction: number,
 ): Reading | null {
@@ -81,7 +81,7 @@ function findLiftedPose(
 }
 
 /** How far the value moved during the rep, from its start or from its lowest. */
-function measureExtent(row: RowDefinition, readings: readonly Reading[]): Reading | null {
+function measureExtent(row: MetricDefinition, readings: readonly Reading[]): Reading | null {
   const sustained = keepSustained(readings);
   const highest = findMaximum(sustained, (reading) => reading.value);
   const origin =

@@ -1,13 +1,13 @@
 import type { FaultDirection } from '@/exercises/exercise';
 import type { CameraAngle, Metric } from '@/exercises/identifiers';
 import { getMeasurement, type BodyPart } from '@/exercises/measurements';
-import { getVisibleRows, type VisibleRow } from '@/exercises/visibility';
+import { getVisibleMetrics, type VisibleMetric } from '@/exercises/visibility';
 import { computeMedian } from '@/math/statistics';
 import { roundValue } from '../comparison/formatValue';
 import { MIN_CONFIDENCE } from '../sampling/bodyPose';
 import type { Cycle } from '../segmentation/cycle';
 import { selectCheckpoint, type Checkpoint } from './checkpoints';
-import { getRowAllowanceDeg } from './femurTibia';
+import { getMetricAllowanceDeg } from './femurTibia';
 import { getCheckpoints, measureCheckpoint, type Reading } from './measureMetric';
 import type { MeasuringContext } from './measuringContext';
 import {
@@ -19,10 +19,10 @@ import {
   widenTolerance,
 } from './trackingQuality';
 
-export interface MeasuredRow {
+export interface MeasuredMetric {
   state: 'measured';
   metric: Metric;
-  definition: VisibleRow;
+  definition: VisibleMetric;
   /** Every checkpoint's readings, before any origin is subtracted. */
   checkpoints: Checkpoint[];
   /** The checkpoint that the report quotes. */
@@ -36,7 +36,7 @@ export interface MeasuredRow {
   noiseWidening: number;
 }
 
-export interface UnmeasuredRow {
+export interface UnmeasuredMetric {
   state: 'unmeasured';
   metric: Metric;
   /** Null when the keypoints were seen, but too unsteadily. */
@@ -59,23 +59,23 @@ export function hasEnoughValues(values: readonly unknown[]): boolean {
 }
 
 /** Measures every pose row that cameraAngle shows. */
-export function measurePoseRows(
+export function measurePoseMetrics(
   context: MeasuringContext,
   cameraAngle: CameraAngle,
   reps: readonly Cycle[],
   femurTibiaRatio: number | null,
-): (MeasuredRow | UnmeasuredRow)[] {
-  return getVisibleRows(context.exercise, cameraAngle).map((row) =>
+): (MeasuredMetric | UnmeasuredMetric)[] {
+  return getVisibleMetrics(context.exercise, cameraAngle).map((row) =>
     measurePoseRow(context, row, reps, femurTibiaRatio),
   );
 }
 
 function measurePoseRow(
   context: MeasuringContext,
-  row: VisibleRow,
+  row: VisibleMetric,
   reps: readonly Cycle[],
   femurTibiaRatio: number | null,
-): MeasuredRow | UnmeasuredRow {
+): MeasuredMetric | UnmeasuredMetric {
   const { metric, faultDirection } = row;
   const phasePoses = reps.flatMap((rep) => getPhasePoses(context, row, rep));
   const confidence = measureConfidence(row, phasePoses);
@@ -91,7 +91,7 @@ function measurePoseRow(
   );
   if (noiseTolerance === null) return { state: 'unmeasured', metric, hiddenBodyPart: null };
 
-  const allowanceDeg = getRowAllowanceDeg(context.exercise, row, femurTibiaRatio);
+  const allowanceDeg = getMetricAllowanceDeg(context.exercise, row, femurTibiaRatio);
   const tolerance = Math.max(defaultTolerance + allowanceDeg, noiseTolerance);
   const checkpoints = getCheckpoints(row.phase).map((liftedFraction) => {
     const readings = reps.map((rep, repIndex) =>
@@ -127,7 +127,10 @@ export function isSteadyRep(jitter: number, defaultTolerance: number): boolean {
   return jitter <= defaultTolerance * MAX_REP_JITTER_FRACTION;
 }
 
-function keepTrusted(row: VisibleRow, readings: readonly (Reading | null)[]): (Reading | null)[] {
+function keepTrusted(
+  row: VisibleMetric,
+  readings: readonly (Reading | null)[],
+): (Reading | null)[] {
   const poses = readings.flatMap((reading) => reading?.pose ?? []);
   const boneLengths = computeTypicalBoneLengths(row, poses);
   // A value is not finite when the segment that it is divided by has no length.

@@ -5,7 +5,7 @@ import {
   createExerciseSequence,
   createSquatSequence,
 } from '@/test/fixtures/demonstrationSequences';
-import { getRow } from '@/test/fixtures/reportMetrics';
+import { getMetricResult } from '@/test/fixtures/reportMetrics';
 import { addJitter, editKeypoints } from '@/test/fixtures/sequenceEdits';
 import { analyzeSequence } from '../analyzeSequence';
 
@@ -35,13 +35,13 @@ describe('shoulders behind a plate', () => {
   const report = analyzeSequence(hidden, setup);
 
   test('hide the trunk row, which suggests 45°', () => {
-    expect(getRow(report, 'trunk').text).toBe(
+    expect(getMetricResult(report, 'trunk').text).toBe(
       'Not visible: your shoulders were hidden or out of frame. Film from 45°.',
     );
   });
 
   test('leave depth measured', () => {
-    expect(getRow(report, 'depth').state).toBe('ok');
+    expect(getMetricResult(report, 'depth').state).toBe('ok');
   });
 });
 
@@ -51,12 +51,12 @@ test('feet that are hidden only at the bottom hide the row that is read there', 
       editKeypoints(sequence, /Toe/, () => ({ confidence: 0.2 }), getBottomSpan(index, 1000)),
     squats,
   );
-  expect(getRow(analyzeSequence(hidden, SIDE_SQUAT), 'footing').state).toBe('notVisible');
+  expect(getMetricResult(analyzeSequence(hidden, SIDE_SQUAT), 'footing').state).toBe('notVisible');
 });
 
 test('a rep whose keypoints are hidden is left out and named', () => {
   const hidden = editKeypoints(squats, /Toe/, () => ({ confidence: 0.2 }), getRepSpan(2));
-  expect(getRow(analyzeSequence(hidden, SIDE_SQUAT), 'footing')).toMatchObject({
+  expect(getMetricResult(analyzeSequence(hidden, SIDE_SQUAT), 'footing')).toMatchObject({
     state: 'ok',
     note: 'Rep 3 could not be measured.',
   });
@@ -65,12 +65,12 @@ test('a rep whose keypoints are hidden is left out and named', () => {
 test('a row with two of five reps left out is not visible', () => {
   const span = { fromMs: getRepSpan(2).fromMs, toMs: getRepSpan(3).toMs };
   const hidden = editKeypoints(squats, /Toe/, () => ({ confidence: 0.3 }), span);
-  expect(getRow(analyzeSequence(hidden, SIDE_SQUAT), 'footing').state).toBe('notVisible');
+  expect(getMetricResult(analyzeSequence(hidden, SIDE_SQUAT), 'footing').state).toBe('notVisible');
 });
 
 test('growing jitter first widens a tolerance, up to 1.5 times, and then hides the row', () => {
   const rows = [1, 2, 3, 4, 5, 6, 7, 8, 16].map((amplitudePx) =>
-    getRow(analyzeSequence(addJitter(squats, amplitudePx, /Toe/), SIDE_SQUAT), 'footing'),
+    getMetricResult(analyzeSequence(addJitter(squats, amplitudePx, /Toe/), SIDE_SQUAT), 'footing'),
   );
   const tolerances = rows.filter((row) => row.state === 'ok').map((row) => row.tolerance);
   expect(tolerances[0]).toBe(10);
@@ -83,7 +83,7 @@ test('a fault that only a widened tolerance would cover is never OK', () => {
   const lifting = createSquatSequence({ faults: [{ repIndex: 2, heelLiftDeg: 14 }] });
   const widenedRows = [3, 4, 5, 6, 7, 8]
     .map((amplitudePx) => analyzeSequence(addJitter(lifting, amplitudePx, /Toe/), SIDE_SQUAT))
-    .map((report) => getRow(report, 'footing'));
+    .map((report) => getMetricResult(report, 'footing'));
   expect(widenedRows.filter((row) => row.state === 'ok' && row.deviation > 10)).toEqual([]);
 });
 
@@ -131,8 +131,8 @@ describe('no row is flagged for', () => {
       thighAngleDeg,
     }));
     const report = analyzeSequence(createSquatSequence({ faults }), SIDE_SQUAT);
-    expect(getRow(report, 'consistency').worstValue).toBeGreaterThan(15);
-    expect(getRow(report, 'consistency').state).toBe('ok');
+    expect(getMetricResult(report, 'consistency').worstValue).toBeGreaterThan(15);
+    expect(getMetricResult(report, 'consistency').state).toBe('ok');
   });
 
   test('left and right that are exchanged every half second', () => {
@@ -156,7 +156,7 @@ test.each([
 ])('a fast lowering with hands at confidence $confidence is $state', ({ confidence, state }) => {
   const { options } = FAST_BENCH_PRESS;
   const sequence = editKeypoints(createExerciseSequence(options), /Wrist/, () => ({ confidence }));
-  expect(getRow(analyzeSequence(sequence, options), 'tempo').state).toBe(state);
+  expect(getMetricResult(analyzeSequence(sequence, options), 'tempo').state).toBe(state);
 });
 
 test('a hip that jumps for one sample after two dropped frames does not change depth', () => {
@@ -165,7 +165,10 @@ test('a hip that jumps for one sample after two dropped frames does not change d
   const span = { fromMs: bottomMs, toMs: bottomMs };
   const jumped = editKeypoints(sequence, /Hip/, ({ y }) => ({ y: y + 0.04 }), span);
   const frames = jumped.frames.filter(({ t }) => t < bottomMs - 150 || t >= bottomMs);
-  const { repValues } = getRow(analyzeSequence({ ...jumped, frames }, SIDE_SQUAT), 'depth');
+  const { repValues } = getMetricResult(
+    analyzeSequence({ ...jumped, frames }, SIDE_SQUAT),
+    'depth',
+  );
   expect(Math.abs(repValues[2] - repValues[1])).toBeLessThanOrEqual(2);
 });
 
@@ -176,7 +179,7 @@ test('a fast lowering in which one hand was lost is not visible', () => {
   const tracked = editKeypoints(sequence, /Wrist/, () => ({ confidence: 0.9 }));
   const span = { fromMs: startMs, toMs: endMs };
   const lost = editKeypoints(tracked, /leftWrist/, () => ({ confidence: 0.2 }), span);
-  expect(getRow(analyzeSequence(lost, options), 'tempo').state).toBe('notVisible');
+  expect(getMetricResult(analyzeSequence(lost, options), 'tempo').state).toBe('notVisible');
 });
 
 test('a split squat is measured on the front leg while the model exchanges the legs', () => {
@@ -188,7 +191,7 @@ test('a split squat is measured on the front leg while the model exchanges the l
       return joints[isSwapped ? getOppositeName(name) : name];
     }),
   );
-  const [expectedDeg] = getRow(analyzeSequence(sequence, setup), 'depth').repValues;
-  const { repValues } = getRow(analyzeSequence(swapped, setup), 'depth');
+  const [expectedDeg] = getMetricResult(analyzeSequence(sequence, setup), 'depth').repValues;
+  const { repValues } = getMetricResult(analyzeSequence(swapped, setup), 'depth');
   expect(repValues.filter((value) => Math.abs(value - expectedDeg) <= 1)).toHaveLength(5);
 });

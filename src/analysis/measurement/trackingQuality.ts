@@ -1,4 +1,4 @@
-import type { RowDefinition } from '@/exercises/exercise';
+import type { MetricDefinition } from '@/exercises/exercise';
 import { getMeasurement, type BodyPart } from '@/exercises/measurements';
 import { findMaximum, findMiddleItems, getItem } from '@/math/arrays';
 import { computeMean, computeMedian } from '@/math/statistics';
@@ -31,7 +31,7 @@ export function widenTolerance(defaultTolerance: number, noiseTolerance: number)
   return tolerance <= defaultTolerance * MAX_NOISE_WIDENING ? tolerance : null;
 }
 
-export function measureConfidence(row: RowDefinition, poses: readonly BodyPose[]): Confidence {
+export function measureConfidence(row: MetricDefinition, poses: readonly BodyPose[]): Confidence {
   const { isTwoSided } = POSE_READERS[row.measurementId];
   const confidences = getMeasurement(row.measurementId).bodyParts.map((bodyPart) => {
     const getMean = (side: 'left' | 'right' | 'center'): number =>
@@ -44,7 +44,7 @@ export function measureConfidence(row: RowDefinition, poses: readonly BodyPose[]
 
 export function getPhasePoses(
   context: MeasuringContext,
-  row: RowDefinition,
+  row: MetricDefinition,
   cycle: Cycle,
 ): BodyPose[] {
   return getPhaseSamples(context.exercise, cycle, row.phase).map(context.getPose);
@@ -54,7 +54,11 @@ export function getPhasePoses(
 const JITTER_RADIUS_MS = 200;
 
 /** How far the median filter moved the row's value in the row's phase, on average. */
-export function measureJitter(context: MeasuringContext, row: RowDefinition, cycle: Cycle): number {
+export function measureJitter(
+  context: MeasuringContext,
+  row: MetricDefinition,
+  cycle: Cycle,
+): number {
   const phaseSamples = getPhaseSamples(context.exercise, cycle, row.phase);
   const fromMs = (phaseSamples[0]?.timeMs ?? Infinity) - JITTER_RADIUS_MS;
   const toMs = (phaseSamples[phaseSamples.length - 1]?.timeMs ?? -Infinity) + JITTER_RADIUS_MS;
@@ -68,7 +72,7 @@ export function measureJitter(context: MeasuringContext, row: RowDefinition, cyc
 }
 
 /** The lengths that no fault of the row changes: the trunk, and the segments of a sagittal row. */
-function measureBoneLengths(row: RowDefinition, pose: BodyPose): number[] {
+function measureBoneLengths(row: MetricDefinition, pose: BodyPose): number[] {
   const { center } = pose;
   const { plane, bodyParts } = getMeasurement(row.measurementId);
   if (plane !== 'sagittal') return [computeBodyScale(pose)];
@@ -84,7 +88,7 @@ function measureBoneLengths(row: RowDefinition, pose: BodyPose): number[] {
 }
 
 export function computeTypicalBoneLengths(
-  row: RowDefinition,
+  row: MetricDefinition,
   poses: readonly BodyPose[],
 ): number[] {
   const lengthsByPose = poses.map((pose) => measureBoneLengths(row, pose));
@@ -94,7 +98,7 @@ export function computeTypicalBoneLengths(
 }
 
 export function isTrustedPose(
-  row: RowDefinition,
+  row: MetricDefinition,
   pose: BodyPose,
   typicalBoneLengths: readonly number[],
 ): boolean {

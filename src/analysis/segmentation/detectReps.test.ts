@@ -10,7 +10,7 @@ import {
   createExerciseSequence,
   createSquatSequence,
 } from '@/test/fixtures/demonstrationSequences';
-import { getRow } from '@/test/fixtures/reportMetrics';
+import { getMetricResult } from '@/test/fixtures/reportMetrics';
 import {
   addJitter,
   createMotion,
@@ -193,7 +193,7 @@ describe('within a set', () => {
     const { bottomMs } = reps[2];
     const rest = trimSequence(squats, bottomMs + 1);
     const paused = joinSequences(trimSequence(squats, 0, bottomMs), createRest(rest, 3000), rest);
-    expect(getRow(analyzeSequence(paused, SIDE_SQUAT), 'tempo').state).toBe('ok');
+    expect(getMetricResult(analyzeSequence(paused, SIDE_SQUAT), 'tempo').state).toBe('ok');
   });
 
   test('a lift that stalls and sinks a little is one rep', () => {

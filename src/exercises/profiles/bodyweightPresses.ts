@@ -1,4 +1,4 @@
-import { defineRow, type Exercise } from '../exercise';
+import { defineMetric, type Exercise } from '../exercise';
 
 const SHARED = {
   area: 'chest',
@@ -21,11 +21,11 @@ export const PUSH_UP: Exercise = {
   name: 'Push-up',
   posture: 'prone',
   framingNotes: { all: 'Film in landscape, from about knee height.' },
-  rows: {
-    depth: defineRow('armElevation', 'turnaround', 'lower', 'side', 'oblique'),
-    trunk: defineRow('bodyLineAngle', 'turnaround', 'either', 'side', 'oblique'),
-    headNeck: defineRow('neckAngle', 'turnaround', 'higher', 'side'),
-    symmetry: defineRow('shoulderTilt', 'concentric', 'higher', 'front'),
+  metrics: {
+    depth: defineMetric('armElevation', 'turnaround', 'lower', 'side', 'oblique'),
+    trunk: defineMetric('bodyLineAngle', 'turnaround', 'either', 'side', 'oblique'),
+    headNeck: defineMetric('neckAngle', 'turnaround', 'higher', 'side'),
+    symmetry: defineMetric('shoulderTilt', 'concentric', 'higher', 'front'),
   },
   focusPoints: [
     { text: 'Chest to the same depth', metric: 'depth' },
@@ -46,11 +46,11 @@ export const DIPS: Exercise = {
   name: 'Dips',
   posture: 'hanging',
   framingNotes: { all: 'Leave room above your head for the top of each rep.' },
-  rows: {
-    depth: defineRow('armElevation', 'turnaround', 'either', 'side', 'oblique'),
-    trunk: defineRow('trunkLean', 'turnaround', 'either', 'side', 'oblique'),
-    headNeck: defineRow('neckAngle', 'turnaround', 'higher', 'side'),
-    symmetry: defineRow('shoulderTilt', 'concentric', 'higher', 'front'),
+  metrics: {
+    depth: defineMetric('armElevation', 'turnaround', 'either', 'side', 'oblique'),
+    trunk: defineMetric('trunkLean', 'turnaround', 'either', 'side', 'oblique'),
+    headNeck: defineMetric('neckAngle', 'turnaround', 'higher', 'side'),
+    symmetry: defineMetric('shoulderTilt', 'concentric', 'higher', 'front'),
   },
   focusPoints: [
     { text: 'Same depth every rep', metric: 'depth' },

@@ -1,4 +1,4 @@
-import { defineRow, type Exercise } from '../exercise';
+import { defineMetric, type Exercise } from '../exercise';
 
 export const HALF_DEADLIFT: Exercise = {
   id: 'half-deadlift',
@@ -20,11 +20,11 @@ export const HALF_DEADLIFT: Exercise = {
     all: 'Pull from pins or blocks at about knee height. You can also start standing.',
     side: 'Plates can hide your knee and hip from the side. With plates on, film from 45°.',
   },
-  rows: {
-    depth: defineRow('hipAngle', 'turnaround', 'lower', 'side', 'oblique'),
-    trunk: defineRow('trunkLean', 'earlyConcentric', 'higher', 'side', 'oblique'),
-    footing: defineRow('heelLift', 'concentric', 'higher', 'side'),
-    headNeck: defineRow('neckAngle', 'start', 'either', 'side'),
+  metrics: {
+    depth: defineMetric('hipAngle', 'turnaround', 'lower', 'side', 'oblique'),
+    trunk: defineMetric('trunkLean', 'earlyConcentric', 'higher', 'side', 'oblique'),
+    footing: defineMetric('heelLift', 'concentric', 'higher', 'side'),
+    headNeck: defineMetric('neckAngle', 'start', 'either', 'side'),
   },
   focusPoints: [
     { text: 'Finish standing tall', metric: 'depth' },

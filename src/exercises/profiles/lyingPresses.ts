@@ -1,4 +1,4 @@
-import { defineRow, type Exercise } from '../exercise';
+import { defineMetric, type Exercise } from '../exercise';
 
 const FOOT_END_NOTE = 'Put the lens about 1.2 m high, so that it sees over your knees.';
 
@@ -14,12 +14,12 @@ const SHARED = {
   startWording: 'at the top',
   turnaroundWording: 'at the bottom',
   supportedAngles: ['side', 'oblique', 'foot'],
-  rows: {
-    depth: defineRow('armElevation', 'turnaround', 'higher', 'side', 'oblique', 'foot'),
-    trunk: defineRow('hipElevation', 'concentric', 'higher', 'side'),
-    footing: defineRow('footDisplacement', 'rep', 'higher', 'side', 'oblique', 'foot'),
-    headNeck: defineRow('neckAngle', 'turnaround', 'higher', 'side'),
-    symmetry: defineRow('wristTilt', 'concentric', 'higher', 'foot'),
+  metrics: {
+    depth: defineMetric('armElevation', 'turnaround', 'higher', 'side', 'oblique', 'foot'),
+    trunk: defineMetric('hipElevation', 'concentric', 'higher', 'side'),
+    footing: defineMetric('footDisplacement', 'rep', 'higher', 'side', 'oblique', 'foot'),
+    headNeck: defineMetric('neckAngle', 'turnaround', 'higher', 'side'),
+    symmetry: defineMetric('wristTilt', 'concentric', 'higher', 'foot'),
   },
 } as const satisfies Partial<Exercise>;
 

@@ -1,4 +1,4 @@
-import { defineRow, type Exercise } from '../exercise';
+import { defineMetric, type Exercise } from '../exercise';
 
 const SHARED = {
   area: 'back',
@@ -21,10 +21,10 @@ export const SINGLE_ARM_ROW: Exercise = {
   startWording: 'at the bottom',
   turnaroundWording: 'at the top',
   framingNotes: { all: 'Film one arm per set, with the working arm nearest the camera.' },
-  rows: {
-    depth: defineRow('shoulderExtension', 'turnaround', 'lower', 'side', 'oblique'),
-    trunk: defineRow('trunkRange', 'rep', 'higher', 'side', 'oblique'),
-    headNeck: defineRow('neckAngle', 'turnaround', 'either', 'side'),
+  metrics: {
+    depth: defineMetric('shoulderExtension', 'turnaround', 'lower', 'side', 'oblique'),
+    trunk: defineMetric('trunkRange', 'rep', 'higher', 'side', 'oblique'),
+    headNeck: defineMetric('neckAngle', 'turnaround', 'either', 'side'),
   },
   focusPoints: [
     { text: 'Pull your elbow all the way back', metric: 'depth' },
@@ -53,10 +53,10 @@ export const SEATED_CABLE_ROW: Exercise = {
     front: 'The weight stack blocks the view, and the handle moves toward the camera.',
   },
   framingNotes: {},
-  rows: {
-    depth: defineRow('shoulderExtension', 'turnaround', 'lower', 'side', 'oblique'),
-    trunk: defineRow('trunkRange', 'rep', 'higher', 'side', 'oblique'),
-    headNeck: defineRow('neckAngle', 'turnaround', 'higher', 'side'),
+  metrics: {
+    depth: defineMetric('shoulderExtension', 'turnaround', 'lower', 'side', 'oblique'),
+    trunk: defineMetric('trunkRange', 'rep', 'higher', 'side', 'oblique'),
+    headNeck: defineMetric('neckAngle', 'turnaround', 'higher', 'side'),
   },
   focusPoints: [
     { text: 'Pull all the way in', metric: 'depth' },

@@ -1,4 +1,4 @@
-import { defineRow, type Exercise } from '../exercise';
+import { defineMetric, type Exercise } from '../exercise';
 
 const SHARED = {
   area: 'shoulders',
@@ -21,11 +21,11 @@ export const LATERAL_RAISE: Exercise = {
   signal: { bodyPart: 'elbow', origin: 'shoulder', direction: 'up' },
   supportedAngles: ['front', 'oblique'],
   framingNotes: { all: 'Leave room for both arms at full reach.' },
-  rows: {
-    depth: defineRow('armElevation', 'turnaround', 'lower', 'front', 'oblique'),
-    trunk: defineRow('trunkRange', 'rep', 'higher', 'oblique'),
-    headNeck: defineRow('earClearance', 'turnaround', 'lower', 'front', 'oblique'),
-    symmetry: defineRow('wristTilt', 'turnaround', 'higher', 'front'),
+  metrics: {
+    depth: defineMetric('armElevation', 'turnaround', 'lower', 'front', 'oblique'),
+    trunk: defineMetric('trunkRange', 'rep', 'higher', 'oblique'),
+    headNeck: defineMetric('earClearance', 'turnaround', 'lower', 'front', 'oblique'),
+    symmetry: defineMetric('wristTilt', 'turnaround', 'higher', 'front'),
   },
   focusPoints: [
     { text: 'Same height every rep', metric: 'depth' },
@@ -48,12 +48,12 @@ export const SEATED_DUMBBELL_SHOULDER_PRESS: Exercise = {
   signal: { bodyPart: 'wrist', origin: 'shoulder', direction: 'up' },
   supportedAngles: ['side', 'front', 'oblique'],
   framingNotes: { all: 'Leave room for your hands at the top.' },
-  rows: {
-    depth: defineRow('armElevation', 'start', 'higher', 'side', 'front', 'oblique'),
-    trunk: defineRow('trunkLean', 'concentric', 'lower', 'side', 'oblique'),
-    footing: defineRow('footDisplacement', 'rep', 'higher', 'side', 'front', 'oblique'),
-    headNeck: defineRow('neckAngle', 'start', 'higher', 'side'),
-    symmetry: defineRow('wristTilt', 'concentric', 'higher', 'front'),
+  metrics: {
+    depth: defineMetric('armElevation', 'start', 'higher', 'side', 'front', 'oblique'),
+    trunk: defineMetric('trunkLean', 'concentric', 'lower', 'side', 'oblique'),
+    footing: defineMetric('footDisplacement', 'rep', 'higher', 'side', 'front', 'oblique'),
+    headNeck: defineMetric('neckAngle', 'start', 'higher', 'side'),
+    symmetry: defineMetric('wristTilt', 'concentric', 'higher', 'front'),
   },
   focusPoints: [
     { text: 'Lower to the same point', metric: 'depth' },

@@ -1,4 +1,4 @@
-import { defineRow, type Exercise } from '../exercise';
+import { defineMetric, type Exercise } from '../exercise';
 
 const SHARED = {
   area: 'legs',
@@ -14,10 +14,10 @@ const SHARED = {
 } as const satisfies Partial<Exercise>;
 
 const SHARED_ROWS = {
-  depth: defineRow('thighAngle', 'turnaround', 'higher', 'side', 'oblique'),
-  trunk: defineRow('trunkLean', 'earlyConcentric', 'higher', 'side', 'oblique'),
-  footing: defineRow('heelLift', 'turnaround', 'higher', 'side'),
-  headNeck: defineRow('neckAngle', 'turnaround', 'either', 'side'),
+  depth: defineMetric('thighAngle', 'turnaround', 'higher', 'side', 'oblique'),
+  trunk: defineMetric('trunkLean', 'earlyConcentric', 'higher', 'side', 'oblique'),
+  footing: defineMetric('heelLift', 'turnaround', 'higher', 'side'),
+  headNeck: defineMetric('neckAngle', 'turnaround', 'either', 'side'),
 };
 
 export const BODYWEIGHT_SQUAT: Exercise = {
@@ -28,10 +28,10 @@ export const BODYWEIGHT_SQUAT: Exercise = {
   loadKind: 'bodyweight',
   recommendedAngles: ['side'],
   framingNotes: {},
-  rows: {
+  metrics: {
     ...SHARED_ROWS,
-    kneePath: defineRow('kneeNarrowing', 'earlyConcentric', 'higher', 'front', 'oblique'),
-    symmetry: defineRow('shoulderTilt', 'concentric', 'higher', 'front'),
+    kneePath: defineMetric('kneeNarrowing', 'earlyConcentric', 'higher', 'front', 'oblique'),
+    symmetry: defineMetric('shoulderTilt', 'concentric', 'higher', 'front'),
   },
   focusPoints: [
     { text: 'Same depth every rep', metric: 'depth' },
@@ -54,9 +54,9 @@ export const BULGARIAN_SPLIT_SQUAT: Exercise = {
   loadKind: 'dumbbell',
   recommendedAngles: ['side'],
   framingNotes: { all: 'Film one leg per set, with the front leg nearest the camera.' },
-  rows: {
+  metrics: {
     ...SHARED_ROWS,
-    kneePath: defineRow('kneeOffset', 'earlyConcentric', 'higher', 'front'),
+    kneePath: defineMetric('kneeOffset', 'earlyConcentric', 'higher', 'front'),
   },
   focusPoints: [
     { text: 'Same depth every rep', metric: 'depth' },
@@ -81,10 +81,10 @@ export const BACK_SQUAT: Exercise = {
   framingNotes: {
     side: 'Full-size plates hide your shoulder and ear from the side. With plates on, film from 45°.',
   },
-  rows: {
+  metrics: {
     ...SHARED_ROWS,
-    kneePath: defineRow('kneeNarrowing', 'earlyConcentric', 'higher', 'front', 'oblique'),
-    symmetry: defineRow('wristTilt', 'concentric', 'higher', 'front'),
+    kneePath: defineMetric('kneeNarrowing', 'earlyConcentric', 'higher', 'front', 'oblique'),
+    symmetry: defineMetric('wristTilt', 'concentric', 'higher', 'front'),
   },
   focusPoints: [
     { text: 'Same depth every rep', metric: 'depth' },

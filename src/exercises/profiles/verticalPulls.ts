@@ -1,4 +1,4 @@
-import { defineRow, type Exercise } from '../exercise';
+import { defineMetric, type Exercise } from '../exercise';
 
 const SHARED = {
   area: 'back',
@@ -24,11 +24,11 @@ export const LAT_PULLDOWN: Exercise = {
     all: 'Keep your hands in frame at the top.',
     front: 'If equipment blocks the front, film from behind.',
   },
-  rows: {
-    depth: defineRow('pullDistance', 'turnaround', 'higher', 'side', 'front', 'oblique'),
-    trunk: defineRow('trunkLean', 'turnaround', 'lower', 'side', 'oblique'),
-    headNeck: defineRow('neckAngle', 'turnaround', 'higher', 'side'),
-    symmetry: defineRow('wristTilt', 'turnaround', 'higher', 'front'),
+  metrics: {
+    depth: defineMetric('pullDistance', 'turnaround', 'higher', 'side', 'front', 'oblique'),
+    trunk: defineMetric('trunkLean', 'turnaround', 'lower', 'side', 'oblique'),
+    headNeck: defineMetric('neckAngle', 'turnaround', 'higher', 'side'),
+    symmetry: defineMetric('wristTilt', 'turnaround', 'higher', 'front'),
   },
   focusPoints: [
     { text: 'Bar to the same point', metric: 'depth' },
@@ -57,11 +57,11 @@ export const PULL_UP: Exercise = {
     all: 'Keep your hands in frame, and leave room above the bar.',
     front: 'If equipment blocks the front, film from behind.',
   },
-  rows: {
-    depth: defineRow('pullDistance', 'turnaround', 'higher', 'side', 'front', 'oblique'),
-    trunk: defineRow('trunkRange', 'rep', 'higher', 'side', 'oblique'),
-    headNeck: defineRow('neckAngle', 'turnaround', 'either', 'side'),
-    symmetry: defineRow('shoulderTilt', 'turnaround', 'higher', 'front'),
+  metrics: {
+    depth: defineMetric('pullDistance', 'turnaround', 'higher', 'side', 'front', 'oblique'),
+    trunk: defineMetric('trunkRange', 'rep', 'higher', 'side', 'oblique'),
+    headNeck: defineMetric('neckAngle', 'turnaround', 'either', 'side'),
+    symmetry: defineMetric('shoulderTilt', 'turnaround', 'higher', 'front'),
   },
   focusPoints: [
     { text: 'Same height every rep', metric: 'depth' },

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import type { Exercise } from '@/exercises/exercise';
 import { METRICS, type CameraAngle } from '@/exercises/identifiers';
-import { getRowTitle } from '@/exercises/labels';
-import { getRowVisibility } from '@/exercises/visibility';
+import { getMetricTitle } from '@/exercises/labels';
+import { getMetricVisibility } from '@/exercises/visibility';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
 import { NoticeRow } from '@/ui/feedback/NoticeRow';
@@ -21,8 +21,8 @@ interface AngleVisibilityProps {
 
 export function AngleVisibility({ exercise, cameraAngle }: AngleVisibilityProps): ReactNode {
   const rows = METRICS.map((metric) => ({
-    title: getRowTitle(exercise, metric),
-    ...getRowVisibility(exercise, metric, cameraAngle),
+    title: getMetricTitle(exercise, metric),
+    ...getMetricVisibility(exercise, metric, cameraAngle),
   }));
   const visibleRows = rows.filter((row) => row.state === 'visible');
   const hiddenRows = rows.filter((row) => row.state === 'notVisible');

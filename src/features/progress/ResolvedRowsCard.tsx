@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RESOLVING_SET_COUNT, type FormIssue } from '@/domain/formIssue';
 import { getExercise } from '@/exercises/catalog';
-import { getRowTitle } from '@/exercises/labels';
+import { getMetricTitle } from '@/exercises/labels';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
 import { Chevron, ListRow } from '@/ui/controls/ListRow';
@@ -23,7 +23,7 @@ const RULE_TEXT = `${RESOLVING_SET_COUNT} unflagged sets in a row resolve a flag
 /** Returns "Back squat trunk angle". */
 function formatIssueName({ exerciseId, metric }: FormIssue): string {
   const exercise = getExercise(exerciseId);
-  return `${exercise.name} ${getRowTitle(exercise, metric).toLowerCase()}`;
+  return `${exercise.name} ${getMetricTitle(exercise, metric).toLowerCase()}`;
 }
 
 function IssueList({ title, issues }: { title: string; issues: readonly FormIssue[] }): ReactNode {

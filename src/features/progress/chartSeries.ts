@@ -4,7 +4,7 @@ import type { TopWeightPoint } from '@/domain/progressSeries';
 import { convertWeight, type WeightUnit } from '@/domain/weight';
 import type { Exercise } from '@/exercises/exercise';
 import type { Metric } from '@/exercises/identifiers';
-import { getRowTitle, LOAD_QUALIFIERS } from '@/exercises/labels';
+import { getMetricTitle, LOAD_QUALIFIERS } from '@/exercises/labels';
 import type { ProgressSeries } from '@/useCases/progress/progress';
 import type { ChartPoint } from './chartPoints';
 
@@ -56,7 +56,7 @@ function createMetricSeries(
   const deviationUnit = unit === 'degree' ? 'degree' : 'percent';
   return {
     key: metric,
-    name: getRowTitle(exercise, metric),
+    name: getMetricTitle(exercise, metric),
     heading: metric === 'consistency' ? 'Variation between reps' : 'Worst rep against best',
     points: points.map(({ setId, localDate, deviation, tolerance, state }) => ({
       setId,

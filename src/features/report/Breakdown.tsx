@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { MetricResult, SetReport } from '@/analysis/setReport';
 import type { Exercise } from '@/exercises/exercise';
 import type { Metric } from '@/exercises/identifiers';
-import { getRowTitle } from '@/exercises/labels';
+import { getMetricTitle } from '@/exercises/labels';
 import { isMeasured } from '@/figure/overlay/comparison';
 import { ArrowText } from '@/ui/content/ArrowText';
 import { Text } from '@/ui/content/Text';
@@ -112,7 +112,7 @@ export function Breakdown({
         {report.metrics.map((result) => (
           <MetricRow
             key={result.metric}
-            title={getRowTitle(exercise, result.metric)}
+            title={getMetricTitle(exercise, result.metric)}
             result={result}
             isSelected={result.metric === selectedMetric}
             onPress={() => onSelect(result.metric)}

@@ -2,7 +2,7 @@ import { formatValue } from '@/analysis/comparison/formatValue';
 import type { MetricResult, MetricState, SetReport } from '@/analysis/setReport';
 import type { WorkoutSet } from '@/domain/workoutSet';
 import type { Exercise } from '@/exercises/exercise';
-import { getRowTitle } from '@/exercises/labels';
+import { getMetricTitle } from '@/exercises/labels';
 import { getHighlightedParts } from '@/figure/faults';
 import type { ComparedRep, Comparison } from '@/figure/overlay/comparison';
 import type { BodyPart } from '@/figure/skeleton';
@@ -74,7 +74,7 @@ export function describeComparison(exercise: Exercise, comparison: Comparison): 
   const { result, subject, reference, isFlagged } = comparison;
   const describeRep = ({ rep, value }: ComparedRep): string =>
     `rep ${rep.index + 1}, ${value === null ? 'not measured' : formatValue(value, result.unit)}`;
-  const title = getRowTitle(exercise, result.metric);
+  const title = getMetricTitle(exercise, result.metric);
   if (!reference) return `${title} in ${describeRep(subject)}.`;
   const highlight = isFlagged
     ? `Highlighted: ${describeParts(getHighlightedParts(exercise.id, result.metric))}.`

@@ -2,7 +2,7 @@ import { formatValue } from '@/analysis/comparison/formatValue';
 import type { MetricResult } from '@/analysis/setReport';
 import type { Exercise } from '@/exercises/exercise';
 import type { Metric } from '@/exercises/identifiers';
-import { getRowCue, getRowTitle } from '@/exercises/labels';
+import { getMetricCue, getMetricTitle } from '@/exercises/labels';
 
 /** For the rows that have no live cue. */
 const FALLBACK_ADVICE: Partial<Record<Metric, string>> = {
@@ -13,8 +13,9 @@ const FALLBACK_ADVICE: Partial<Record<Metric, string>> = {
 /** What to think about in the next set: "Chest up at the bottom". */
 export function getFocusAdvice(exercise: Exercise, { metric, phase }: MetricResult): string {
   // The live cue for depth speaks of the next rep, which makes no sense between sessions.
-  if (metric === 'depth') return `Match your best ${getRowTitle(exercise, metric).toLowerCase()}`;
-  const cue = getRowCue(exercise, metric);
+  if (metric === 'depth')
+    return `Match your best ${getMetricTitle(exercise, metric).toLowerCase()}`;
+  const cue = getMetricCue(exercise, metric);
   if (cue === null) return FALLBACK_ADVICE[metric] ?? 'Make every rep the same';
   return phase === 'bottom' || phase === 'top' ? `${cue} at the\u00A0${phase}` : cue;
 }
@@ -24,5 +25,5 @@ export function formatFocusValues(exercise: Exercise, result: MetricResult): str
   const values = [result.bestValue, result.worstValue]
     .filter((value) => value !== null)
     .map((value) => formatValue(value, result.unit));
-  return `${getRowTitle(exercise, result.metric)} ${values.join('\u00A0→\u00A0')}`;
+  return `${getMetricTitle(exercise, result.metric)} ${values.join('\u00A0→\u00A0')}`;
 }

@@ -1,7 +1,7 @@
 import { analyzeSequence } from '@/analysis/analyzeSequence';
 import { EXERCISES } from '@/exercises/catalog';
 import { getMeasurement } from '@/exercises/measurements';
-import { getVisibleRows } from '@/exercises/visibility';
+import { getVisibleMetrics } from '@/exercises/visibility';
 import { getLength, subtract } from '@/math/vector';
 import { createExerciseSequence } from '@/test/fixtures/demonstrationSequences';
 import { createViewTransform } from '../projection';
@@ -70,7 +70,7 @@ function getSegmentLeanDeg(rig, measurementId, view, isOneLegged = false) {
 
 const ROW_CASES = EXERCISES.flatMap((exercise) =>
   exercise.supportedAngles.flatMap((cameraAngle) =>
-    getVisibleRows(exercise, cameraAngle).map((row) => ({
+    getVisibleMetrics(exercise, cameraAngle).map((row) => ({
       ...row,
       exerciseId: exercise.id,
       isOneLegged: exercise.workingLimb === 'leg',

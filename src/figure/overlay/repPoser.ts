@@ -46,7 +46,7 @@ function selectPlane(source: OverlaySource, measurementId: MeasurementId): Overl
   if (cameraAngle !== 'oblique') return cameraAngle === 'side' ? 'sagittal' : 'frontal';
   const { plane } = getMeasurement(measurementId);
   if (plane === 'sagittal' || plane === 'frontal') return plane;
-  const isRangeFrontal = exercise.rows.depth?.visibleAngles.includes('front');
+  const isRangeFrontal = exercise.metrics.depth?.visibleAngles.includes('front');
   return isRangeFrontal && plane !== 'image' ? 'frontal' : 'sagittal';
 }
 

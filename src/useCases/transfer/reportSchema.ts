@@ -3,10 +3,12 @@ import { type, type Type } from 'arktype';
 import type { SetReport } from '@/analysis/setReport';
 import { EXERCISES } from '@/exercises/catalog';
 import { CAMERA_ANGLES, METRICS } from '@/exercises/identifiers';
-import { getRowMeasurementId } from '@/exercises/labels';
+import { getMetricMeasurementId } from '@/exercises/labels';
 
 const MEASUREMENT_IDS = new Set(
-  EXERCISES.flatMap((exercise) => METRICS.map((metric) => getRowMeasurementId(exercise, metric))),
+  EXERCISES.flatMap((exercise) =>
+    METRICS.map((metric) => getMetricMeasurementId(exercise, metric)),
+  ),
 );
 
 const metricSchema = type.enumerated(...METRICS);

@@ -4,7 +4,7 @@ import { unparse } from 'papaparse';
 import { toLocalDate } from '@/domain/localDate';
 import { numberSets, type NumberedSet, type SetStatus } from '@/domain/workoutSet';
 import { getExercise } from '@/exercises/catalog';
-import { CAMERA_ANGLE_LABELS, getRowTitle } from '@/exercises/labels';
+import { CAMERA_ANGLE_LABELS, getMetricTitle } from '@/exercises/labels';
 import type { Services } from '@/services/services';
 import { catchBackupProblem, type BackupResult, type TransferOptions } from './backupError';
 import { forEachSession } from './forEachSession';
@@ -49,7 +49,7 @@ function toCsvRow({ set, setNumber }: NumberedSet, sessionNumber: number): CsvRo
     set.repCount,
     STATUS_LABELS[set.status],
     set.cameraAngle && CAMERA_ANGLE_LABELS[set.cameraAngle],
-    flaggedRows.map(({ metric }) => getRowTitle(exercise, metric)).join(', '),
+    flaggedRows.map(({ metric }) => getMetricTitle(exercise, metric)).join(', '),
   ];
 }
 

@@ -1,6 +1,6 @@
 import { getExercise } from '@/exercises/catalog';
 import type { ExerciseId } from '@/exercises/identifiers';
-import { getRowTitle } from '@/exercises/labels';
+import { getMetricTitle } from '@/exercises/labels';
 import type { RecordingState } from '../controller/recordingState';
 
 export type BannerKind = 'noPerson' | 'cutOff' | 'inFrame' | 'go' | 'cue' | 'noTracking';
@@ -24,7 +24,7 @@ export function getBannerContent(
 ): BannerContent | null {
   const { phase, framing, cue } = state;
   if (cue && state.cueEndsAtMs !== null) {
-    const rowTitle = getRowTitle(getExercise(exerciseId), cue.metric);
+    const rowTitle = getMetricTitle(getExercise(exerciseId), cue.metric);
     return { kind: 'cue', title: cue.text, detail: `${rowTitle} changed on this rep` };
   }
   if (state.hasRep || state.stopReason) return null;

@@ -30,7 +30,7 @@ export interface Rectangle extends Size, ScreenPoint {}
 
 function listChains(source: OverlaySource, { result }: Comparison, pose: BodyPose): Point[][] {
   const { exercise, cameraAngle } = source;
-  const rangeId = exercise.rows.depth?.measurementId ?? result.measurementId;
+  const rangeId = exercise.metrics.depth?.measurementId ?? result.measurementId;
   const { bodyParts: ownParts, plane } = getMeasurement(result.measurementId);
   // Tempo and consistency show the limb that sets the range.
   const parts: readonly BodyPart[] =
