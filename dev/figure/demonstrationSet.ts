@@ -9,12 +9,12 @@ import type { FigureCamera } from '@/figure/projection';
 import { DEMONSTRATION_REP_MS, getRepMoment, getRepTiming } from '@/figure/repTiming';
 import type { FigurePose } from '@/figure/skeleton';
 import { getCameraView } from '@/figure/views';
-import type { FrameSize } from '@/pose/poseSequence';
+import type { Size } from '@/math/size';
 
 /** One of the exercise's three catalog faults, or any deviation, on one rep. */
 type RepFault = { repIndex: number } & ({ faultIndex: number } | { deviation: Deviation });
 
-export interface DemonstrationSetOptions extends FilmingSetup, Partial<FrameSize> {
+export interface DemonstrationSetOptions extends FilmingSetup, Partial<Size> {
   repCount?: number;
   faults?: readonly RepFault[];
   /** Time held in the start position before the first rep and after the last. */
@@ -25,7 +25,7 @@ export interface DemonstrationSetOptions extends FilmingSetup, Partial<FrameSize
   framesPerSecond?: number;
 }
 
-export interface DemonstrationSet extends FilmingSetup, FrameSize {
+export interface DemonstrationSet extends FilmingSetup, Size {
   durationMs: number;
   /** One for each frame. */
   timestampsMs: number[];
@@ -36,8 +36,8 @@ export interface DemonstrationSet extends FilmingSetup, FrameSize {
   getPose(timestampMs: number): FigurePose;
 }
 
-const PORTRAIT_SIZE: FrameSize = { width: 360, height: 640 };
-const LANDSCAPE_SIZE: FrameSize = { width: 640, height: 360 };
+const PORTRAIT_SIZE: Size = { width: 360, height: 640 };
+const LANDSCAPE_SIZE: Size = { width: 640, height: 360 };
 /** The margin around the lifter, as fractions of the frame. */
 const MARGIN_FRACTIONS = { portrait: { x: 0.07, y: 0.17 }, landscape: { x: 0.12, y: 0.1 } };
 
@@ -61,7 +61,7 @@ function getReturnDeviation(exercise: Exercise, current: Deviation, next: Deviat
 }
 
 /** The framing depends on setup alone, so two sets are filmed from the same position. */
-function frameLifter({ exerciseId, cameraAngle }: FilmingSetup, size: FrameSize): FigureCamera {
+function frameLifter({ exerciseId, cameraAngle }: FilmingSetup, size: Size): FigureCamera {
   const margins = MARGIN_FRACTIONS[size.width > size.height ? 'landscape' : 'portrait'];
   const marginX = margins.x * size.width;
   const marginY = margins.y * size.height;

@@ -11,9 +11,9 @@ import { createViewTransform, type FigureView } from '@/figure/projection';
 import type { Skeleton } from '@/figure/skeleton';
 import { cosDeg, sinDeg } from '@/math/angles';
 import {
-  addScaled,
+  addScaledVector,
   createVector,
-  cross,
+  computeCrossProduct,
   getDirection,
   getMidpoint,
   type Vector3,
@@ -45,9 +45,9 @@ export function buildFace(joints: Skeleton, view: FigureView, skinColor: Rgb): S
   const origin = toView(getMidpoint(joints.leftEar, joints.rightEar));
   const xAxis = toView(getDirection(joints.rightEar, joints.leftEar));
   const zAxis = getDirection(origin, toView(joints.nose));
-  const yAxis = cross(zAxis, xAxis);
+  const yAxis = computeCrossProduct(zAxis, xAxis);
   const getPoint = (x: number, y: number, z: number): Vector3 =>
-    addScaled(addScaled(addScaled(origin, xAxis, x), yAxis, y), zAxis, z);
+    addScaledVector(addScaledVector(addScaledVector(origin, xAxis, x), yAxis, y), zAxis, z);
   const isFacingCamera = (point: Vector3): boolean => point.z > origin.z - 0.01;
   const buildBump = (center: Vector3, radius: number, color: Rgb): Shape[] =>
     isFacingCamera(center)

@@ -1,9 +1,9 @@
+import type { Size } from '@/math/size';
 import type { PixelFrame } from '@/pose/pixelFrame';
-import type { FrameSize } from '@/pose/poseSequence';
 
 /** Returns a canvas for a picture of sourceSize, with the even sides that H.264 requires. */
 export function createFrameContext(
-  sourceSize: FrameSize,
+  sourceSize: Size,
   maxSize: number,
 ): OffscreenCanvasRenderingContext2D {
   const scale = Math.min(1, maxSize / Math.max(sourceSize.width, sourceSize.height));

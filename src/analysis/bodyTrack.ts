@@ -1,7 +1,8 @@
 import { getExercise } from '@/exercises/catalog';
 import type { FilmingSetup } from '@/exercises/identifiers';
 import { findTimeIndex, getItem, sliceSpan } from '@/math/arrays';
-import type { FrameSize, PoseSequence } from '@/pose/poseSequence';
+import type { Size } from '@/math/size';
+import type { PoseSequence } from '@/pose/poseSequence';
 import {
   computeSegmentLengths,
   createBodyView,
@@ -19,7 +20,7 @@ export interface BodyTrack {
   poses: BodyPose[];
   lengths: SegmentLengths;
   view: BodyView;
-  size: FrameSize;
+  size: Size;
 }
 
 export function createBodyTrack(

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { SetReport } from '@/analysis/setReport';
 import type { WorkoutSet } from '@/domain/workoutSet';
 import type { Metric } from '@/exercises/identifiers';
-import { createComparison, selectResult } from '@/figure/overlay/comparison';
+import { createRepComparison, selectResult } from '@/figure/overlay/comparison';
 import { createOverlayScene } from '@/figure/overlay/overlayScene';
 import { createOverlaySource } from '@/figure/overlay/overlaySource';
 import type { Size } from '@/math/size';
@@ -22,7 +22,7 @@ function RowOverlay({ set, report, metric, ...size }: RowOverlayProps): ReactNod
   const sequence = useSetKeypoints(set).data;
   const { exerciseId, cameraAngle } = set;
   if (!sequence || !cameraAngle) return null;
-  const comparison = createComparison(report, selectResult(report, metric));
+  const comparison = createRepComparison(report, selectResult(report, metric));
   return (
     <StillOverlay
       {...size}

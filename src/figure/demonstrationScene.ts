@@ -11,7 +11,7 @@ import {
 } from './fitCamera';
 import type { FigureCamera } from './projection';
 import { DEMONSTRATION_REP_MS, getLiftingTimeMs, getRepTiming, type RepTiming } from './repTiming';
-import { getShowcaseView } from './views';
+import { getThumbnailView } from './views';
 
 /** Everything about a looping demonstration that stays the same from frame to frame. */
 export interface DemonstrationScene extends RepVariant {
@@ -39,7 +39,7 @@ export function createDemonstrationScene(
   const camera = fitCameraToVolumes(
     [...poses.flatMap(getPoseVolumes), getFloorVolume(floorRadius)],
     [
-      { yawDeg: getShowcaseView(exerciseId).yawDeg, pitchDeg: PITCH_DEG },
+      { yawDeg: getThumbnailView(exerciseId).yawDeg, pitchDeg: PITCH_DEG },
       ...FITTED_YAWS_DEG.map((yawDeg) => ({ yawDeg, pitchDeg: PITCH_DEG })),
     ],
     box,

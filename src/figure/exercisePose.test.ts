@@ -1,6 +1,6 @@
 import { measureSkeleton } from '@/dev/figure/trueMeasurements';
 import { EXERCISES } from '@/exercises/catalog';
-import { cross, getLength, getMidpoint, subtract } from '@/math/vector';
+import { computeCrossProduct, getLength, getMidpoint, subtractVectors } from '@/math/vector';
 import { BENCH_HEIGHT } from './equipment';
 import { getExercisePose } from './exercisePose';
 import { getFaultDeviation } from './faults';
@@ -28,7 +28,7 @@ function sampleRep(exercise, deviation) {
   });
 }
 
-const getDistance = (a, b) => getLength(subtract(a, b));
+const getDistance = (a, b) => getLength(subtractVectors(a, b));
 const getMaxTravel = (poses, name) =>
   Math.max(...poses.map(({ joints }) => getDistance(joints[name], poses[0].joints[name])));
 const selectVariants = (...exerciseIds) =>
@@ -109,7 +109,7 @@ describe('getExercisePose', () => {
     const distances = sampleRep(exercise, deviation).flatMap(({ joints, equipment }) => {
       const bar = equipment.find(({ type }) => type === 'bar');
       return [joints.leftWrist, joints.rightWrist].map((wrist) =>
-        getLength(cross(subtract(wrist, bar.center), bar.axis)),
+        getLength(computeCrossProduct(subtractVectors(wrist, bar.center), bar.axis)),
       );
     });
 

@@ -4,24 +4,24 @@ import type { ExerciseId, Metric } from '@/exercises/identifiers';
 import type { PoseMeasurementId } from '@/exercises/measurements';
 import type { Deviation } from './deviation';
 import { sampleRepPoses } from './exercisePose';
-import type { BodyPart, FigurePose } from './skeleton';
-import { getShowcaseProgress } from './views';
+import type { BodySegment, FigurePose } from './skeleton';
+import { getThumbnailProgress } from './views';
 
 /** A clean rep or one fault of an exercise, with all that is needed to draw it. */
 export interface RepVariant {
   deviation: Deviation;
-  highlightedParts: BodyPart[];
+  highlightedParts: BodySegment[];
   /** The progress in the concentric phase at which the variant is plainest. */
   peakProgress: number;
 }
 
-const THIGHS: BodyPart[] = ['leftThigh', 'rightThigh'];
-const LEGS: BodyPart[] = [...THIGHS, 'leftShin', 'rightShin'];
-const LOWER_LEGS: BodyPart[] = ['leftShin', 'rightShin', 'leftFoot', 'rightFoot'];
-const UPPER_ARMS: BodyPart[] = ['leftUpperArm', 'rightUpperArm'];
-const ARMS: BodyPart[] = [...UPPER_ARMS, 'leftForearm', 'rightForearm'];
+const THIGHS: BodySegment[] = ['leftThigh', 'rightThigh'];
+const LEGS: BodySegment[] = [...THIGHS, 'leftShin', 'rightShin'];
+const LOWER_LEGS: BodySegment[] = ['leftShin', 'rightShin', 'leftFoot', 'rightFoot'];
+const UPPER_ARMS: BodySegment[] = ['leftUpperArm', 'rightUpperArm'];
+const ARMS: BodySegment[] = [...UPPER_ARMS, 'leftForearm', 'rightForearm'];
 
-const MEASURED_PARTS: Record<PoseMeasurementId, BodyPart[]> = {
+const MEASURED_PARTS: Record<PoseMeasurementId, BodySegment[]> = {
   thighAngle: THIGHS,
   hipAngle: ['trunk', 'pelvis', ...THIGHS],
   armElevation: UPPER_ARMS,
@@ -56,7 +56,7 @@ function getRow(exercise: Exercise, metric: Metric): MetricDefinition | undefine
 }
 
 /** The parts that the row measures. Tempo and consistency color the limbs that set the range. */
-export function getHighlightedParts(exerciseId: ExerciseId, metric: Metric): BodyPart[] {
+export function getHighlightedParts(exerciseId: ExerciseId, metric: Metric): BodySegment[] {
   const exercise = getExercise(exerciseId);
   const row = getRow(exercise, metric) ?? exercise.metrics.depth;
   const parts = row ? MEASURED_PARTS[row.measurementId] : [];
@@ -86,15 +86,15 @@ export function sampleVariantPoses(exerciseId: ExerciseId): FigurePose[] {
 
 /** faultIndex null is the clean rep. */
 export function getRepVariant(exerciseId: ExerciseId, faultIndex: number | null): RepVariant {
-  const showcaseProgress = getShowcaseProgress(exerciseId);
+  const thumbnailProgress = getThumbnailProgress(exerciseId);
   if (faultIndex === null) {
-    return { deviation: {}, highlightedParts: [], peakProgress: showcaseProgress };
+    return { deviation: {}, highlightedParts: [], peakProgress: thumbnailProgress };
   }
   const exercise = getExercise(exerciseId);
   const { metric } = getFault(exerciseId, faultIndex);
   const phase = getRow(exercise, metric)?.phase;
   const isEarlyLift = phase === 'earlyConcentric' && exercise.firstPhase === 'concentric';
-  const phaseProgress = phase ? PEAK_PROGRESS[phase] : showcaseProgress;
+  const phaseProgress = phase ? PEAK_PROGRESS[phase] : thumbnailProgress;
   return {
     deviation: getFaultDeviation(exerciseId, faultIndex),
     highlightedParts: getHighlightedParts(exerciseId, metric),

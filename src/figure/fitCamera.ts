@@ -1,6 +1,6 @@
 'worklet';
 
-import { addScaled, createVector, X_AXIS, Y_AXIS, type Vector3 } from '@/math/vector';
+import { addScaledVector, createVector, X_AXIS, Y_AXIS, type Vector3 } from '@/math/vector';
 import { KEYPOINT_NAMES } from '@/pose/poseSequence';
 import { DUMBBELL_HEAD, PLATE, type Equipment } from './equipment';
 import { createViewTransform, type FigureCamera, type FigureView } from './projection';
@@ -46,7 +46,7 @@ function getEquipmentVolumes(item: Equipment): BoundingVolume[] {
     radius: number,
   ): BoundingVolume[] =>
     [-distance, distance].map((offset) => ({
-      center: addScaled(center, axis, offset),
+      center: addScaledVector(center, axis, offset),
       radius,
       axis,
     }));

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { createVector, getLength, subtract, Z_AXIS } from '@/math/vector';
+import { createVector, getLength, subtractVectors, Z_AXIS } from '@/math/vector';
 import { solveTwoBone } from './kinematics';
 
 const ORIGIN = createVector(0, 0, 0);
@@ -17,7 +17,7 @@ test('solveTwoBone keeps both lengths for a target at any distance', () => {
       const { middle, end } = solveTwoBone(ORIGIN, point, 0.3, 0.26, Z_AXIS);
 
       expect(getLength(middle)).toBeCloseTo(0.3);
-      expect(getLength(subtract(end, middle))).toBeCloseTo(0.26);
+      expect(getLength(subtractVectors(end, middle))).toBeCloseTo(0.26);
     }),
     { seed: 1 },
   );
@@ -28,7 +28,7 @@ test('solveTwoBone ends on a target within reach', () => {
 
   const { end } = solveTwoBone(ORIGIN, target, 0.3, 0.26, Z_AXIS);
 
-  expect(getLength(subtract(end, target))).toBeCloseTo(0, 6);
+  expect(getLength(subtractVectors(end, target))).toBeCloseTo(0, 6);
 });
 
 test('solveTwoBone bends toward the pole', () => {

@@ -3,13 +3,13 @@
 import { cosDeg, sinDeg } from '@/math/angles';
 import { clamp } from '@/math/clamp';
 import {
-  add,
-  addScaled,
+  addVectors,
+  addScaledVector,
   createVector,
   getDirection,
   getLength,
-  orthonormalize,
-  subtract,
+  orthonormalizeVector,
+  subtractVectors,
   X_AXIS,
   type Vector3,
 } from '@/math/vector';
@@ -99,18 +99,18 @@ export function solveTwoBone(
 ): { middle: Vector3; end: Vector3 } {
   const axis = getDirection(root, target);
   const distance = clamp(
-    getLength(subtract(target, root)),
+    getLength(subtractVectors(target, root)),
     Math.abs(upperLength - lowerLength) + 1e-6,
     upperLength + lowerLength,
   );
   const along = (upperLength ** 2 - lowerLength ** 2 + distance ** 2) / (2 * distance);
   return {
-    middle: addScaled(
-      addScaled(root, axis, along),
-      orthonormalize(pole, axis),
+    middle: addScaledVector(
+      addScaledVector(root, axis, along),
+      orthonormalizeVector(pole, axis),
       getRemainingSpan(upperLength, along),
     ),
-    end: addScaled(root, axis, distance),
+    end: addScaledVector(root, axis, distance),
   };
 }
 
@@ -124,8 +124,8 @@ export function createTorso({
 }: TorsoOptions): Torso {
   const up = getLeanDirection(leanDeg);
   const halfShrug = (shrug ?? 0) / 2;
-  const chest = addScaled(pelvis, up, BONE_LENGTHS.trunk + halfShrug);
-  const neckBase = addScaled(pelvis, up, BONE_LENGTHS.trunk - halfShrug);
+  const chest = addScaledVector(pelvis, up, BONE_LENGTHS.trunk + halfShrug);
+  const neckBase = addScaledVector(pelvis, up, BONE_LENGTHS.trunk - halfShrug);
 
   const shoulderAxis = createVector(cosDeg(tiltDeg ?? 0), sinDeg(tiltDeg ?? 0), 0);
   const neck = getLeanDirection(leanDeg + NEUTRAL_NECK_DEG + neckDeg);
@@ -134,9 +134,11 @@ export function createTorso({
     up,
     forward: getLeanDirection(leanDeg + 90),
     shoulderAxis,
-    hips: mapSides((_, sign) => addScaled(pelvis, X_AXIS, sign * HALF_WIDTHS.hip)),
-    shoulders: mapSides((_, sign) => addScaled(chest, shoulderAxis, sign * HALF_WIDTHS.shoulder)),
-    head: addScaled(neckBase, neck, BONE_LENGTHS.neck),
+    hips: mapSides((_, sign) => addScaledVector(pelvis, X_AXIS, sign * HALF_WIDTHS.hip)),
+    shoulders: mapSides((_, sign) =>
+      addScaledVector(chest, shoulderAxis, sign * HALF_WIDTHS.shoulder),
+    ),
+    head: addScaledVector(neckBase, neck, BONE_LENGTHS.neck),
     face: getLeanDirection(leanDeg + 90 + FACE_TO_NECK_RATIO * neckDeg + (nodDeg ?? 0)),
   };
 }
@@ -148,7 +150,7 @@ export function rollTorso(torso: Torso, rollDeg: number): Torso {
   const rotate = ({ x, y, z }: Vector3): Vector3 =>
     createVector(x * cos - y * sin, x * sin + y * cos, z);
   const rotatePoint = (point: Vector3): Vector3 =>
-    add(torso.chest, rotate(subtract(point, torso.chest)));
+    addVectors(torso.chest, rotate(subtractVectors(point, torso.chest)));
   return {
     chest: torso.chest,
     up: rotate(torso.up),
@@ -163,7 +165,7 @@ export function rollTorso(torso: Torso, rollDeg: number): Torso {
 
 /** The pelvis of a trunk whose shoulders' midpoint is chest. */
 export function getPelvisBelow(chest: Vector3, leanDeg: number): Vector3 {
-  return addScaled(chest, getLeanDirection(leanDeg), -BONE_LENGTHS.trunk);
+  return addScaledVector(chest, getLeanDirection(leanDeg), -BONE_LENGTHS.trunk);
 }
 
 /** From ankle to toe, for a foot turned toward +x by yawDeg and then pitched toes down by pitchDeg. */
@@ -179,19 +181,19 @@ function getToeOffset(yawDeg: number, pitchDeg: number): Vector3 {
 /** A foot on the floor whose flat ankle is above (x, z). The heel lifts about the toe. */
 export function plantFoot(x: number, z: number, toeOutDeg: number, heelLiftDeg: number): Foot {
   const yawDeg = Math.sign(x) * toeOutDeg;
-  const toe = add(createVector(x, ANKLE_HEIGHT, z), getToeOffset(yawDeg, 0));
-  return { toe, ankle: subtract(toe, getToeOffset(yawDeg, heelLiftDeg)) };
+  const toe = addVectors(createVector(x, ANKLE_HEIGHT, z), getToeOffset(yawDeg, 0));
+  return { toe, ankle: subtractVectors(toe, getToeOffset(yawDeg, heelLiftDeg)) };
 }
 
 /** A foot that is off the floor. pitchDeg 90 points the toes down. */
 export function createFoot(ankle: Vector3, pitchDeg: number): Foot {
-  return { ankle, toe: add(ankle, getToeOffset(0, pitchDeg)) };
+  return { ankle, toe: addVectors(ankle, getToeOffset(0, pitchDeg)) };
 }
 
 export function solveLeg(hip: Vector3, foot: Foot, kneePole: Vector3): Leg {
   const { thigh, shin } = BONE_LENGTHS;
   const { middle, end } = solveTwoBone(hip, foot.ankle, thigh, shin, kneePole);
-  return { knee: middle, ankle: end, toe: add(end, subtract(foot.toe, foot.ankle)) };
+  return { knee: middle, ankle: end, toe: addVectors(end, subtractVectors(foot.toe, foot.ankle)) };
 }
 
 export function solveArm(shoulder: Vector3, wrist: Vector3, elbowPole: Vector3): Arm {
@@ -202,14 +204,14 @@ export function solveArm(shoulder: Vector3, wrist: Vector3, elbowPole: Vector3):
 
 /** Where a handle lies in a hand that continues the forearm. */
 export function getGrip({ elbow, wrist }: Arm): Vector3 {
-  return addScaled(wrist, getDirection(elbow, wrist), GRIP_DISTANCE);
+  return addScaledVector(wrist, getDirection(elbow, wrist), GRIP_DISTANCE);
 }
 
 export function assembleSkeleton(torso: Torso, legs: Pair<Leg>, arms: Pair<Arm>): Skeleton {
   return {
-    nose: addScaled(torso.head, torso.face, NOSE_DISTANCE),
-    leftEar: addScaled(torso.head, X_AXIS, HALF_WIDTHS.head),
-    rightEar: addScaled(torso.head, X_AXIS, -HALF_WIDTHS.head),
+    nose: addScaledVector(torso.head, torso.face, NOSE_DISTANCE),
+    leftEar: addScaledVector(torso.head, X_AXIS, HALF_WIDTHS.head),
+    rightEar: addScaledVector(torso.head, X_AXIS, -HALF_WIDTHS.head),
     leftShoulder: torso.shoulders.left,
     rightShoulder: torso.shoulders.right,
     leftElbow: arms.left.elbow,

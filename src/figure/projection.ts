@@ -16,7 +16,7 @@ export interface FigureCamera extends FigureView {
   pointsPerMeter: number;
 }
 
-export interface ScreenPoint {
+export interface ProjectedPoint {
   x: number;
   y: number;
   /** Meters toward the viewer. */
@@ -41,7 +41,7 @@ export function createViewTransform(view: FigureView): ViewTransform {
   };
 }
 
-export function projectToScreen(camera: FigureCamera, point: Vector3): ScreenPoint {
+export function projectToScreen(camera: FigureCamera, point: Vector3): ProjectedPoint {
   const { x, y, z } = createViewTransform(camera)(point);
   return {
     x: camera.originX + x * camera.pointsPerMeter,

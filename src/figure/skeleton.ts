@@ -15,7 +15,7 @@ export interface FigurePose {
   palms?: Pair<Vector3>;
 }
 
-export type BodyPart =
+export type BodySegment =
   | 'head'
   | 'neck'
   | 'trunk'

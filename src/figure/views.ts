@@ -3,7 +3,7 @@ import type { CameraAngle, ExerciseId } from '@/exercises/identifiers';
 import type { FigureView } from './projection';
 
 /** The yaw and the rep progress that show an exercise best in one picture. */
-const SHOWCASES: Record<ExerciseId, { yawDeg: number; progress: number }> = {
+const THUMBNAIL_VIEWS: Record<ExerciseId, { yawDeg: number; progress: number }> = {
   'bodyweight-squat': { yawDeg: 55, progress: 1 },
   'bulgarian-split-squat': { yawDeg: 68, progress: 0.85 },
   'back-squat': { yawDeg: 38, progress: 1 },
@@ -21,20 +21,20 @@ const SHOWCASES: Record<ExerciseId, { yawDeg: number; progress: number }> = {
   'pull-up': { yawDeg: 158, progress: 0.55 },
 };
 
-const SHOWCASE_PITCH_DEG = 11;
+const THUMBNAIL_PITCH_DEG = 11;
 /** A phone on a tripod is nearly level with the lifter. */
 const LEVEL_PITCH_DEG = 3;
 /** From the foot end, the lens looks down over the knees. */
 const FOOT_END_PITCH_DEG = 20;
 
-export const STANDING_VIEW: FigureView = { yawDeg: 24, pitchDeg: SHOWCASE_PITCH_DEG };
+export const STANDING_VIEW: FigureView = { yawDeg: 24, pitchDeg: THUMBNAIL_PITCH_DEG };
 
-export function getShowcaseView(exerciseId: ExerciseId): FigureView {
-  return { yawDeg: SHOWCASES[exerciseId].yawDeg, pitchDeg: SHOWCASE_PITCH_DEG };
+export function getThumbnailView(exerciseId: ExerciseId): FigureView {
+  return { yawDeg: THUMBNAIL_VIEWS[exerciseId].yawDeg, pitchDeg: THUMBNAIL_PITCH_DEG };
 }
 
-export function getShowcaseProgress(exerciseId: ExerciseId): number {
-  return SHOWCASES[exerciseId].progress;
+export function getThumbnailProgress(exerciseId: ExerciseId): number {
+  return THUMBNAIL_VIEWS[exerciseId].progress;
 }
 
 /** What a phone at cameraAngle sees. The right side, which one-sided motions work, is the near one. */

@@ -1,18 +1,15 @@
-export interface ScreenPoint {
-  x: number;
-  y: number;
-}
+import { cosDeg, sinDeg } from './angles';
+import type { Vector2 } from './vector';
 
 /** angleDeg is clockwise from straight up. */
-export function getPolarPoint(center: ScreenPoint, radius: number, angleDeg: number): ScreenPoint {
+export function getPolarPoint(center: Vector2, radius: number, angleDeg: number): Vector2 {
   'worklet';
-  const angleRad = (angleDeg * Math.PI) / 180;
-  return { x: center.x + radius * Math.sin(angleRad), y: center.y - radius * Math.cos(angleRad) };
+  return { x: center.x + radius * sinDeg(angleDeg), y: center.y - radius * cosDeg(angleDeg) };
 }
 
 /** Returns SVG path data for a tick between two radii. */
 export function formatRadialTick(
-  center: ScreenPoint,
+  center: Vector2,
   innerRadius: number,
   outerRadius: number,
   angleDeg: number,

@@ -1,5 +1,7 @@
+import { toDegrees } from '@/math/angles';
+import type { Size } from '@/math/size';
 import type { PoseEstimate } from './decodePose';
-import type { FrameSize, KeypointName } from './poseSequence';
+import type { KeypointName } from './poseSequence';
 import type { TrackingPlan } from './trackingPlan';
 
 /** Above this score a body is real. More would favor a bystander over a lifter behind a plate. */
@@ -22,7 +24,7 @@ function isInPosture(
   height: number,
 ): boolean {
   'worklet';
-  const tiltDeg = (Math.abs(region.rotation) * 180) / Math.PI;
+  const tiltDeg = toDegrees(Math.abs(region.rotation));
   if (tiltDeg < plan.minTiltDeg || tiltDeg > plan.maxTiltDeg) return false;
   // From the foot end a spotter has the lifter's tilt, but holds their hands low.
   const wristY = Math.min(joints.leftWrist.y, joints.rightWrist.y);
@@ -37,7 +39,7 @@ function isInPosture(
 export function rankBody(
   estimate: PoseEstimate,
   plan: TrackingPlan,
-  { width, height }: FrameSize,
+  { width, height }: Size,
 ): number {
   'worklet';
   const { region, score } = estimate;
@@ -51,7 +53,7 @@ export function rankBody(
   );
 }
 
-export function isSameBody(first: PoseEstimate, second: PoseEstimate, size: FrameSize): boolean {
+export function isSameBody(first: PoseEstimate, second: PoseEstimate, size: Size): boolean {
   'worklet';
   // Midpoints, because the model may swap left and right.
   const isMidpointShared = (left: KeypointName, right: KeypointName): boolean => {

@@ -1,5 +1,6 @@
+import type { Size } from '@/math/size';
 import type { PoseModelOutputs } from './poseModel';
-import { type FrameSize, type Joints, KEYPOINT_NAMES, type KeypointName } from './poseSequence';
+import { type Joints, KEYPOINT_NAMES, type KeypointName } from './poseSequence';
 import { type Landmark, readLandmark } from './readLandmark';
 import type { Region } from './region';
 
@@ -48,7 +49,7 @@ interface IndexedLandmark extends Landmark {
   index: number;
 }
 
-function isInFrame({ x, y }: Landmark, { width, height }: FrameSize): boolean {
+function isInFrame({ x, y }: Landmark, { width, height }: Size): boolean {
   'worklet';
   return x >= 0 && x <= width && y >= 0 && y <= height;
 }
@@ -83,7 +84,7 @@ function computePixelsPerMeter(limbs: IndexedLandmark[], worldLandmarks: Float32
   return worldSpread > 0 ? Math.sqrt(pixelSpread / worldSpread) : 0;
 }
 
-function computeScore(limbs: Landmark[], frameSize: FrameSize): number {
+function computeScore(limbs: Landmark[], frameSize: Size): number {
   'worklet';
   const limbsInFrame = limbs.filter((limb) => isInFrame(limb, frameSize));
   const peakSum = limbsInFrame.reduce((sum, { peak }) => sum + peak, 0);
@@ -94,7 +95,7 @@ function computeScore(limbs: Landmark[], frameSize: FrameSize): number {
 export function decodePose(
   outputs: PoseModelOutputs,
   sampledRegion: Region,
-  frameSize: FrameSize,
+  frameSize: Size,
 ): PoseEstimate | null {
   'worklet';
   const landmarks = KEYPOINT_NAMES.map((name) => {

@@ -1,7 +1,7 @@
-import type { FrameSize } from './poseSequence';
+import type { Size } from '@/math/size';
 
 /** An upright, unmirrored picture with tightly packed rows. */
-export interface PixelFrame extends FrameSize {
+export interface PixelFrame extends Size {
   timestampMs: number;
   /** 3 for RGB, 4 for RGBA. */
   channelCount: 3 | 4;

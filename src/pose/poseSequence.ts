@@ -1,3 +1,5 @@
+import type { Size } from '@/math/size';
+
 export const KEYPOINT_NAMES = [
   'nose',
   'leftEar',
@@ -39,11 +41,6 @@ export interface PoseFrame {
   joints: Joints | null;
 }
 
-export interface FrameSize {
-  width: number;
-  height: number;
-}
-
-export interface PoseSequence extends FrameSize {
+export interface PoseSequence extends Size {
   frames: PoseFrame[];
 }

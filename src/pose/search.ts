@@ -1,5 +1,6 @@
+import { toRadians } from '@/math/angles';
+import type { Size } from '@/math/size';
 import type { PoseEstimate } from './decodePose';
-import type { FrameSize } from './poseSequence';
 import type { Region } from './region';
 import type { TrackingPlan } from './trackingPlan';
 
@@ -43,14 +44,14 @@ export interface Search {
 
 export function listSeedRegions(
   plan: TrackingPlan,
-  { width, height }: FrameSize,
+  { width, height }: Size,
   scope: 'foreground' | 'wholeFrame',
 ): Region[] {
   'worklet';
   const longerSide = Math.max(width, height);
   const rotations = plan.seedTiltsDeg
     .flatMap((tiltDeg) => (tiltDeg === 0 ? [0] : [tiltDeg, -tiltDeg]))
-    .map((tiltDeg) => (tiltDeg * Math.PI) / 180);
+    .map((tiltDeg) => toRadians(tiltDeg));
   const placements = scope === 'foreground' ? FOREGROUND_PLACEMENTS : ALL_PLACEMENTS;
   return placements.flatMap(({ size, offset, footwardOffset = 0 }) =>
     rotations.map((rotation) => {

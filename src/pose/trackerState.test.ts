@@ -1,3 +1,4 @@
+import { toRadians } from '@/math/angles';
 import { KEYPOINT_NAMES } from './poseSequence';
 import { computeRegionOffset } from './region';
 import { createTrackerState, getNextRegion, startFrame, updateTracker } from './trackerState';
@@ -12,7 +13,7 @@ function createBody(name, { x = 256, size = 340, tiltDeg = 0, score = 0.8, wrist
     return { x: x / SIZE.width, y, z: 0, confidence: score };
   };
   const joints = Object.fromEntries(KEYPOINT_NAMES.map((key) => [key, getKeypoint(key)]));
-  const region = { centerX: x, centerY: 144, size, rotation: (tiltDeg * Math.PI) / 180 };
+  const region = { centerX: x, centerY: 144, size, rotation: toRadians(tiltDeg) };
   return { name, joints, region, score };
 }
 

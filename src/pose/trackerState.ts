@@ -1,9 +1,10 @@
 import type { FilmingSetup } from '@/exercises/identifiers';
+import type { Size } from '@/math/size';
 import { isSameBody, rankBody } from './compareBodies';
 import type { PoseEstimate } from './decodePose';
 import { extendTrack, isAtAnchor, type LifterTrack, startTrack } from './lifterTrack';
 import type { PixelFrame } from './pixelFrame';
-import type { FrameSize, PoseFrame } from './poseSequence';
+import type { PoseFrame } from './poseSequence';
 import type { Region } from './region';
 import { listSeedRegions, refineSearch, type Search, startSearch } from './search';
 import { getTrackingPlan, type TrackingPlan } from './trackingPlan';
@@ -36,7 +37,7 @@ const UNSETTLED_SEARCH_INTERVAL_MS = 3000;
  */
 export interface TrackerState {
   plan: TrackingPlan;
-  frameSize: FrameSize;
+  frameSize: Size;
   track: LifterTrack | null;
   search: Search | null;
   searchStartMs: number;
@@ -49,7 +50,7 @@ export interface TrackerState {
   estimate: PoseEstimate | null;
 }
 
-function createInitialState(plan: TrackingPlan, frameSize: FrameSize): TrackerState {
+function createInitialState(plan: TrackingPlan, frameSize: Size): TrackerState {
   'worklet';
   return {
     plan,

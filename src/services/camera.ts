@@ -1,7 +1,8 @@
 import type { ComponentType, Ref } from 'react';
 
 import type { FilmingSetup } from '@/exercises/identifiers';
-import type { FrameSize, PoseFrame } from '@/pose/poseSequence';
+import type { Size } from '@/math/size';
+import type { PoseFrame } from '@/pose/poseSequence';
 
 export type CameraPermission = 'undetermined' | 'granted' | 'denied';
 export type CameraFacing = 'back' | 'front';
@@ -10,7 +11,7 @@ export type CameraFacing = 'back' | 'front';
 export type CameraFailure = 'noCamera' | 'cameraUnavailable' | 'modelUnavailable';
 
 export interface LiveFrame {
-  size: FrameSize;
+  size: Size;
   /** poseFrame.t is video time when isRecorded, and otherwise counts from the camera's start. */
   poseFrame: PoseFrame;
   isRecorded: boolean;

@@ -1,8 +1,9 @@
 import { getExercise } from '@/exercises/catalog';
 import type { FilmingSetup, Metric } from '@/exercises/identifiers';
 import { findMaximum } from '@/math/arrays';
+import type { Size } from '@/math/size';
 import { computeMean } from '@/math/statistics';
-import type { FrameSize, PoseSequence } from '@/pose/poseSequence';
+import type { PoseSequence } from '@/pose/poseSequence';
 import { computeReference, rankReps } from '../comparison/ranking';
 import type { SegmentLengths } from '../measurement/bodyView';
 import {
@@ -78,7 +79,7 @@ export function summarizeCueReference(
   };
 }
 
-export function createCueTarget(row: MeasuredMetric, size: FrameSize): CueTarget {
+export function createCueTarget(row: MeasuredMetric, size: Size): CueTarget {
   const isUnsigned = POSE_READERS[row.definition.measurementId].origin === 'typicalRep';
   const checkpoints = row.checkpoints.map(({ readings }) => {
     if (!hasEnoughValues(readings)) return null;
@@ -116,7 +117,7 @@ export function scaleLengths(lengths: SegmentLengths, factor: number): SegmentLe
   };
 }
 
-export function getFilmingPosition(context: MeasuringContext, size: FrameSize): FilmingPosition {
+export function getFilmingPosition(context: MeasuringContext, size: Size): FilmingPosition {
   const { hipX, hipY, scale } = computeMedianStance(context.starts);
   return {
     hipX: hipX / size.height,

@@ -1,5 +1,6 @@
 import { getExercise } from '@/exercises/catalog';
-import type { FrameSize, PoseFrame, PoseSequence } from '@/pose/poseSequence';
+import type { Size } from '@/math/size';
+import type { PoseFrame, PoseSequence } from '@/pose/poseSequence';
 import type { AnalysisOptions } from '../analyzeSequence';
 import { createPoseSampler } from '../sampling/poseSampler';
 import type { Cue } from '../setReport';
@@ -9,7 +10,7 @@ import { createLiveRepTracker } from './liveRepTracker';
 import { createSetEndDetector } from './setEndDetector';
 
 export interface LiveOptions extends AnalysisOptions {
-  size: FrameSize;
+  size: Size;
   /** This session's earlier sets of the same exercise and angle. */
   references?: readonly CueReference[];
 }

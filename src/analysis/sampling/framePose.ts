@@ -1,5 +1,6 @@
 import type { BodyPart } from '@/exercises/measurements';
-import type { FrameSize, Joints, Keypoint } from '@/pose/poseSequence';
+import type { Size } from '@/math/size';
+import type { Joints, Keypoint } from '@/pose/poseSequence';
 import type { BodyPoints, Point, SidedPose } from './bodyPose';
 import { computeDistance, DEGREES_PER_RADIAN } from './geometry';
 
@@ -20,7 +21,7 @@ const LIMBS: readonly (readonly BodyPart[])[] = [
 ];
 
 /** Converts to pixels with y up, since angles in normalized coordinates depend on the aspect ratio. */
-export function createFramePose(timeMs: number, joints: Joints, size: FrameSize): FramePose {
+export function createFramePose(timeMs: number, joints: Joints, size: Size): FramePose {
   const toPoint = ({ x, y, confidence }: Keypoint): Point => ({
     x: x * size.width,
     y: (1 - y) * size.height,

@@ -1,6 +1,7 @@
 import type { Exercise } from '@/exercises/exercise';
+import type { Size } from '@/math/size';
 import { computeMedian, computeMedianOfThree } from '@/math/statistics';
-import type { FrameSize, PoseFrame, PoseSequence } from '@/pose/poseSequence';
+import type { PoseFrame, PoseSequence } from '@/pose/poseSequence';
 import { mapBodyParts, type BodyPoints, type SidedPose } from './bodyPose';
 import { alignSides, createFramePose, type FramePose } from './framePose';
 import { createGlitchDetector } from './glitchDetector';
@@ -33,7 +34,7 @@ const MAX_NEIGHBOR_GAP_MS = 220;
 
 export function createPoseSampler(
   exercise: Exercise,
-  size: FrameSize,
+  size: Size,
   onSample: (sample: Sample) => void,
 ): PoseSampler {
   const readSignal = createSignalReader(exercise);

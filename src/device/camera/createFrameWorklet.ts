@@ -3,8 +3,9 @@ import type { Frame } from 'react-native-vision-camera';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { FilmingSetup } from '@/exercises/identifiers';
+import type { Size } from '@/math/size';
 import { toPoseModelOutputs } from '@/pose/poseModel';
-import type { FrameSize, PoseFrame } from '@/pose/poseSequence';
+import type { PoseFrame } from '@/pose/poseSequence';
 import { createPoseTracker, type PoseTracker, trackFrameSync } from '@/pose/poseTracker';
 import type { TrackingResources } from './loadTrackingResources';
 import { readFramePixels } from './readFramePixels';
@@ -17,7 +18,7 @@ const MIN_FRAME_INTERVAL_MS = 50;
 const MAX_CONSECUTIVE_FAILURES = 5;
 
 export interface TrackedFrame {
-  size: FrameSize;
+  size: Size;
   /** poseFrame.t is on the camera's clock, which has an arbitrary origin. */
   poseFrame: PoseFrame;
   /** Date.now() when the frame reached the worklet. */

@@ -2,7 +2,7 @@ import type { TfliteModel } from 'react-native-fast-tflite';
 import { CommonResolutions, HybridFrameConverter } from 'react-native-vision-camera';
 import { createResizer } from 'react-native-vision-camera-resizer';
 
-import type { FrameSize } from '@/pose/poseSequence';
+import type { Size } from '@/math/size';
 import { loadLiveInterpreter } from '../loadModel';
 import { logFailure } from '../logFailure';
 import { getScaledSize, type PixelReader, type SizedResizer } from './readFramePixels';
@@ -15,7 +15,7 @@ export interface TrackingResources {
   pixelReader: PixelReader;
 }
 
-async function createSizedResizer(size: FrameSize): Promise<SizedResizer> {
+async function createSizedResizer(size: Size): Promise<SizedResizer> {
   const resizer = await createResizer({
     ...size,
     channelOrder: 'rgb',

@@ -1,10 +1,10 @@
 import type { Frame, FrameConverter } from 'react-native-vision-camera';
 import type { Resizer } from 'react-native-vision-camera-resizer';
 
+import type { Size } from '@/math/size';
 import { MAX_FRAME_SIZE, type PixelFrame } from '@/pose/pixelFrame';
-import type { FrameSize } from '@/pose/poseSequence';
 
-export interface SizedResizer extends FrameSize {
+export interface SizedResizer extends Size {
   resizer: Resizer;
 }
 
@@ -17,7 +17,7 @@ export interface PixelReader {
 
 type Pixels = Omit<PixelFrame, 'timestampMs'>;
 
-export function getScaledSize({ width, height }: FrameSize): FrameSize {
+export function getScaledSize({ width, height }: Size): Size {
   'worklet';
   const scale = MAX_FRAME_SIZE / Math.max(width, height);
   return { width: Math.round(width * scale), height: Math.round(height * scale) };
@@ -44,7 +44,7 @@ function swapRedAndBlue(data: Uint8Array): void {
   }
 }
 
-function resizeOnCpu(frame: Frame, converter: FrameConverter, size: FrameSize): Pixels {
+function resizeOnCpu(frame: Frame, converter: FrameConverter, size: Size): Pixels {
   'worklet';
   const images = [converter.convertFrameToImage(frame)];
   try {

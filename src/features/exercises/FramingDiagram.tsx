@@ -6,7 +6,8 @@ import type { Exercise } from '@/exercises/exercise';
 import type { CameraAngle } from '@/exercises/identifiers';
 import { CAMERA_ANGLE_LABELS, CAMERA_ANGLE_PHRASES } from '@/exercises/labels';
 import { getOfferedAngles } from '@/exercises/visibility';
-import { getPolarPoint, type ScreenPoint } from '@/math/polarPoint';
+import { getPolarPoint } from '@/math/polarPoint';
+import type { Vector2 } from '@/math/vector';
 import { Text } from '@/ui/content/Text';
 import { StillFigure } from '@/ui/figure/StillFigure';
 import { Card } from '@/ui/layout/Card';
@@ -37,7 +38,7 @@ const LYING_LAYOUT = {
   bearingsDeg: { side: 270, oblique: 225, front: 360, foot: 180 },
 };
 
-interface PhonePosition extends ScreenPoint {
+interface PhonePosition extends Vector2 {
   /** Direction from the phone to the lifter, clockwise from +x. */
   headingDeg: number;
   distance: number;

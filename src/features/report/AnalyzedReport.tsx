@@ -6,7 +6,7 @@ import type { SetReport } from '@/analysis/setReport';
 import { useSetKeypoints } from '@/components/hooks/useSetQueries';
 import { getExercise } from '@/exercises/catalog';
 import type { Metric } from '@/exercises/identifiers';
-import { createComparison, selectResult } from '@/figure/overlay/comparison';
+import { createRepComparison, selectResult } from '@/figure/overlay/comparison';
 import { createOverlaySource } from '@/figure/overlay/overlaySource';
 import { Text } from '@/ui/content/Text';
 import { QueryFallback } from '@/ui/feedback/QueryFallback';
@@ -57,7 +57,7 @@ export function AnalyzedReport({
   const [selection, setSelection] = useState<Selection | null>(null);
   const metric = selection?.metric ?? initialMetric;
   const comparison = useMemo(
-    () => createComparison(report, selectResult(report, metric), selection?.repIndex),
+    () => createRepComparison(report, selectResult(report, metric), selection?.repIndex),
     [report, metric, selection],
   );
   const seekRequest = useMemo(
@@ -69,7 +69,7 @@ export function AnalyzedReport({
     haptics.playSelection();
     setSelection({ metric: rowMetric });
     scrollRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
-    const shown = createComparison(report, selectResult(report, rowMetric));
+    const shown = createRepComparison(report, selectResult(report, rowMetric));
     AccessibilityInfo.announceForAccessibility(describeComparison(exercise, shown));
   }
 

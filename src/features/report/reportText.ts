@@ -4,8 +4,8 @@ import type { WorkoutSet } from '@/domain/workoutSet';
 import type { Exercise } from '@/exercises/exercise';
 import { getMetricTitle } from '@/exercises/labels';
 import { getHighlightedParts } from '@/figure/faults';
-import type { ComparedRep, Comparison } from '@/figure/overlay/comparison';
-import type { BodyPart } from '@/figure/skeleton';
+import type { ComparedRep, RepComparison } from '@/figure/overlay/comparison';
+import type { BodySegment } from '@/figure/skeleton';
 import { formatCount } from '@/ui/format/formatCount';
 import { formatClockDuration } from '@/ui/format/formatDuration';
 
@@ -59,18 +59,18 @@ export function formatTolerance({ tolerance, unit }: MetricResult): string {
 }
 
 /** What the legend calls the rep that is drawn solid. */
-export function getSubjectLabel({ result, subject, reference }: Comparison): string {
+export function getSubjectLabel({ result, subject, reference }: RepComparison): string {
   if (!reference) return 'Best';
   return subject.rep.index === result.worstRepIndex ? 'Worst' : 'Selected';
 }
 
-function describeParts(parts: readonly BodyPart[]): string {
+function describeParts(parts: readonly BodySegment[]): string {
   const kinds = new Set(parts.map((part) => part.replace(/^(left|right)/, '')));
   return [...kinds].map((kind) => PART_NAMES[kind] ?? kind).join(', ');
 }
 
 /** The overlay in words. */
-export function describeComparison(exercise: Exercise, comparison: Comparison): string {
+export function describeComparison(exercise: Exercise, comparison: RepComparison): string {
   const { result, subject, reference, isFlagged } = comparison;
   const describeRep = ({ rep, value }: ComparedRep): string =>
     `rep ${rep.index + 1}, ${value === null ? 'not measured' : formatValue(value, result.unit)}`;

@@ -2,7 +2,7 @@
 
 import { KEYPOINT_NAMES } from '@/pose/poseSequence';
 import { createViewTransform, type FigureView } from '../projection';
-import { SIDES, type BodyPart, type FigurePose } from '../skeleton';
+import { SIDES, type BodySegment, type FigurePose } from '../skeleton';
 import { buildEquipmentParts } from './equipmentParts';
 import { fadeLimbEnd, type LimbEnd } from './limb';
 import { buildArmParts, buildLegParts } from './limbParts';
@@ -12,7 +12,7 @@ import { buildHeadParts, buildTrunkParts, createColorGetter, getTrunk } from './
 
 interface MeshOptions {
   materials: Materials;
-  highlightedParts?: readonly BodyPart[];
+  highlightedParts?: readonly BodySegment[];
   /** True by default. */
   hasArms?: boolean;
 }

@@ -2,14 +2,14 @@
 
 import { smoothstep } from '@/math/interpolation';
 import {
-  addScaled,
-  cross,
-  dot,
+  addScaledVector,
+  computeCrossProduct,
+  computeDotProduct,
   getLength,
   getMidpoint,
-  normalize,
-  scale,
-  subtract,
+  normalizeVector,
+  scaleVector,
+  subtractVectors,
   X_AXIS,
   type Vector3,
 } from '@/math/vector';
@@ -77,17 +77,17 @@ function buildPadPart(pad: Pad, context: EquipmentContext): Part {
   const from = context.toView(pad.from);
   const to = context.toView(pad.to);
   const top = getMidpoint(from, to);
-  const halfSpan = subtract(to, top);
-  const along = normalize(halfSpan);
+  const halfSpan = subtractVectors(to, top);
+  const along = normalizeVector(halfSpan);
   const lateral = context.toView(X_AXIS);
-  const normal = cross(along, lateral);
+  const normal = computeCrossProduct(along, lateral);
   const isOverPad = (point: Vector3): boolean => {
-    const offset = subtract(point, top);
+    const offset = subtractVectors(point, top);
     return (
-      dot(offset, normal) > 0 &&
-      dot(offset, normal) < 0.3 &&
-      Math.abs(dot(offset, lateral)) < pad.width / 2 &&
-      Math.abs(dot(offset, along)) < getLength(halfSpan) + 0.1
+      computeDotProduct(offset, normal) > 0 &&
+      computeDotProduct(offset, normal) < 0.3 &&
+      Math.abs(computeDotProduct(offset, lateral)) < pad.width / 2 &&
+      Math.abs(computeDotProduct(offset, along)) < getLength(halfSpan) + 0.1
     );
   };
   // The top face separates the pad from the parts that rest on it, whatever their own depths.
@@ -100,9 +100,9 @@ function buildPadPart(pad: Pad, context: EquipmentContext): Part {
     : Math.max(top.z, ...restingDepths) + 0.01;
   const box = buildBox(
     {
-      origin: addScaled(top, normal, -pad.thickness / 2),
-      xAxis: scale(lateral, pad.width / 2),
-      yAxis: scale(normal, pad.thickness / 2),
+      origin: addScaledVector(top, normal, -pad.thickness / 2),
+      xAxis: scaleVector(lateral, pad.width / 2),
+      yAxis: scaleVector(normal, pad.thickness / 2),
       zAxis: halfSpan,
     },
     context.materials.frame,
@@ -114,7 +114,7 @@ function buildPadPart(pad: Pad, context: EquipmentContext): Part {
 function buildDumbbellParts(dumbbell: Dumbbell, { toView, materials }: EquipmentContext): Part[] {
   const center = toView(dumbbell.center);
   const axis = toView(dumbbell.axis);
-  const getPoint = (offset: number): Vector3 => addScaled(center, axis, offset);
+  const getPoint = (offset: number): Vector3 => addScaledVector(center, axis, offset);
   const { inner, outer, radius } = DUMBBELL_HEAD;
   return [
     buildCylinderPart(getPoint(-inner), getPoint(inner), BAR_RADIUS, materials.steel, {
@@ -132,10 +132,11 @@ function buildBarParts(bar: Bar, context: EquipmentContext): Part[] {
   const { toView, materials, trunk } = context;
   const center = toView(bar.center);
   const axis = toView(bar.axis);
-  const getPoint = (offset: number): Vector3 => addScaled(center, axis, offset);
+  const getPoint = (offset: number): Vector3 => addScaledVector(center, axis, offset);
   const buildShaft = (from: number, to: number, depth: number): Part =>
     buildCylinderPart(getPoint(from), getPoint(to), BAR_RADIUS, materials.steel, { depth });
-  const isBehindTrunk = dot(subtract(center, trunk.chest), trunk.forward) * trunk.forward.z < 0;
+  const isBehindTrunk =
+    computeDotProduct(subtractVectors(center, trunk.chest), trunk.forward) * trunk.forward.z < 0;
   const middleDepth = isBehindTrunk
     ? Math.min(center.z, trunk.chestDepth - 0.005)
     : Math.max(center.z, trunk.chestDepth + 0.001, context.headDepth + 0.001);

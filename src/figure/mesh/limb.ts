@@ -3,12 +3,12 @@
 import { clamp } from '@/math/clamp';
 import { smoothstep } from '@/math/interpolation';
 import {
-  cross,
+  computeCrossProduct,
   getLength,
-  normalize,
-  orthonormalize,
-  scale,
-  subtract,
+  normalizeVector,
+  orthonormalizeVector,
+  scaleVector,
+  subtractVectors,
   Z_AXIS,
   type Vector3,
 } from '@/math/vector';
@@ -43,8 +43,8 @@ function appendArc(
   sampleCount: number,
 ): void {
   const radial = Math.sqrt(1 - slope * slope);
-  const facing = orthonormalize(Z_AXIS, tangent);
-  const across = cross(tangent, facing);
+  const facing = orthonormalizeVector(Z_AXIS, tangent);
+  const across = computeCrossProduct(tangent, facing);
   const halfAngle = Math.acos(clamp((-slope * tangent.z) / (radial * facing.z + 1e-6), -1, 1));
   for (let sampleIndex = 0; sampleIndex < sampleCount; sampleIndex++) {
     const angle = halfAngle * ((2 * sampleIndex) / (sampleCount - 1) - 1);
@@ -67,9 +67,9 @@ export function buildLimb(
   getColor: (isClothed: boolean, depth: number) => Float32Array,
 ): Limb {
   const { stations, sampleCount } = profile;
-  const bone = subtract(to, from);
-  const direction = normalize(bone);
-  const forward = normalize(cross(direction, lateralAxis));
+  const bone = subtractVectors(to, from);
+  const direction = normalizeVector(bone);
+  const forward = normalizeVector(computeCrossProduct(direction, lateralAxis));
   const spheres = stations.map(({ position, forwardOffset, radius, isClothed }) => {
     const center = {
       x: from.x + bone.x * position + forward.x * forwardOffset,
@@ -93,15 +93,15 @@ export function buildLimb(
     }
     const previous = spheres[previousIndex]!;
     const next = spheres[nextIndex]!;
-    const span = subtract(next.center, previous.center);
+    const span = subtractVectors(next.center, previous.center);
     const spanLength = getLength(span) || 1;
     const slope = clamp((previous.radius - next.radius) / spanLength, -MAX_SLOPE, MAX_SLOPE);
-    appendArc(shape, sphere, scale(span, 1 / spanLength), slope, sampleCount);
+    appendArc(shape, sphere, scaleVector(span, 1 / spanLength), slope, sampleCount);
   });
   const getEnd = (index: number, sign: number): LimbEnd => ({
     sphere: spheres[index]!,
     innerSphere: spheres[index + sign]!,
-    direction: scale(direction, sign),
+    direction: scaleVector(direction, sign),
     shape,
     firstVertexIndex: index * sampleCount,
     vertexCount: sampleCount,

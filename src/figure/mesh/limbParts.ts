@@ -3,19 +3,19 @@
 import { clamp } from '@/math/clamp';
 import { smoothstep } from '@/math/interpolation';
 import {
-  addScaled,
-  cross,
-  dot,
+  addScaledVector,
+  computeCrossProduct,
+  computeDotProduct,
   getDirection,
-  orthonormalize,
-  scale,
+  orthonormalizeVector,
+  scaleVector,
   type Vector3,
 } from '@/math/vector';
 import {
   BONE_LENGTHS,
   SIDE_SIGNS,
   TOE_OFFSET,
-  type BodyPart,
+  type BodySegment,
   type Side,
   type Skeleton,
 } from '../skeleton';
@@ -46,7 +46,7 @@ const HAND_DEPTH_BIAS = 0.03;
 
 function buildBonePart(
   { trunk, materials, getColor }: BodyContext,
-  bodyPart: BodyPart,
+  bodyPart: BodySegment,
   profile: LimbProfile,
   from: BoneEnd,
   to: BoneEnd,
@@ -68,15 +68,19 @@ function buildBonePart(
 /** The shoe's axes, given that the toe joint lies TOE_OFFSET.down below the line of the ankle. */
 function getShoeBasis(ankle: Vector3, toe: Vector3, lateralAxis: Vector3): Basis {
   const toeDirection = getDirection(ankle, toe);
-  const sagittal = orthonormalize(toeDirection, lateralAxis);
-  const sin = clamp(TOE_OFFSET.down / BONE_LENGTHS.foot / dot(toeDirection, sagittal), 0, 1);
-  const up = addScaled(
-    scale(cross(sagittal, lateralAxis), Math.sqrt(1 - sin * sin)),
+  const sagittal = orthonormalizeVector(toeDirection, lateralAxis);
+  const sin = clamp(
+    TOE_OFFSET.down / BONE_LENGTHS.foot / computeDotProduct(toeDirection, sagittal),
+    0,
+    1,
+  );
+  const up = addScaledVector(
+    scaleVector(computeCrossProduct(sagittal, lateralAxis), Math.sqrt(1 - sin * sin)),
     sagittal,
     -sin,
   );
-  const forward = orthonormalize(toeDirection, up);
-  return { origin: ankle, xAxis: cross(up, forward), yAxis: up, zAxis: forward };
+  const forward = orthonormalizeVector(toeDirection, up);
+  return { origin: ankle, xAxis: computeCrossProduct(up, forward), yAxis: up, zAxis: forward };
 }
 
 export function buildLegParts(context: BodyContext, side: Side): Part[] {
@@ -119,8 +123,8 @@ export function buildArmParts(context: BodyContext, side: Side, palm: Vector3 | 
   const shoulderJoint = joints[`${side}Shoulder`];
   const shoulder = {
     id: `${side}Shoulder`,
-    position: addScaled(
-      addScaled(shoulderJoint, trunk.up, -0.02),
+    position: addScaledVector(
+      addScaledVector(shoulderJoint, trunk.up, -0.02),
       trunk.shoulderAxis,
       -0.004 * SIDE_SIGNS[side],
     ),
@@ -132,7 +136,7 @@ export function buildArmParts(context: BodyContext, side: Side, palm: Vector3 | 
     : getDirection(elbow.position, wrist.position);
   const knuckle = {
     id: `${side}Knuckle`,
-    position: addScaled(wrist.position, handDirection, BONE_LENGTHS.hand),
+    position: addScaledVector(wrist.position, handDirection, BONE_LENGTHS.hand),
   };
   const upperArm = buildBonePart(
     context,

@@ -1,7 +1,13 @@
 'worklet';
 
-import { cross, normalize, subtract, type Vector3 } from '@/math/vector';
-import type { Point, Shape } from './shape';
+import {
+  computeCrossProduct,
+  normalizeVector,
+  subtractVectors,
+  type Vector2,
+  type Vector3,
+} from '@/math/vector';
+import type { Shape } from './shape';
 
 interface LoftVertex {
   position: Vector3;
@@ -28,12 +34,12 @@ export function addLoftNormals(rings: Vector3[][]): LoftVertex[][] {
     const previousRing = rings[ringIndex - 1] ?? ring;
     const nextRing = rings[ringIndex + 1] ?? ring;
     return ring.map((position, index) => {
-      const around = subtract(
+      const around = subtractVectors(
         ring[(index + 1) % ring.length]!,
         ring[(index + ring.length - 1) % ring.length]!,
       );
-      const along = subtract(nextRing[index]!, previousRing[index]!);
-      return { position, normal: normalize(cross(around, along)) };
+      const along = subtractVectors(nextRing[index]!, previousRing[index]!);
+      return { position, normal: normalizeVector(computeCrossProduct(around, along)) };
     });
   });
 }
@@ -47,7 +53,7 @@ function appendFrontFace(shape: Shape, first: number, second: number, third: num
   }
 }
 
-function transformToPoint(basis: Basis, { x, y, z }: Vector3): Point {
+function transformToPoint(basis: Basis, { x, y, z }: Vector3): Vector2 {
   const { xAxis, yAxis, zAxis } = basis;
   return {
     x: xAxis.x * x + yAxis.x * y + zAxis.x * z,

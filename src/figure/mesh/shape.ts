@@ -1,11 +1,6 @@
 'worklet';
 
-import type { Vector3 } from '@/math/vector';
-
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Vector2, Vector3 } from '@/math/vector';
 
 /** Each channel is in 0..1. */
 export interface Rgb {
@@ -17,9 +12,9 @@ export interface Rgb {
 /** Triangles in painting order, in the layout that Skia's MakeVertices reads. */
 export interface Shape {
   /** View space, in meters. */
-  positions: Point[];
+  positions: Vector2[];
   /** x and y of the view-space normals, which are also the matcap's texture coordinates. */
-  normals: Point[];
+  normals: Vector2[];
   /** RGBA. Vertices of one color share one array. */
   colors: Float32Array[];
   indices: number[];
@@ -47,7 +42,7 @@ export interface Sphere {
 
 /** The unit circle as a triangle fan around vertex 0. */
 interface Disc {
-  points: Point[];
+  points: Vector2[];
   indices: number[];
 }
 
@@ -69,7 +64,7 @@ export function withAlpha(color: Float32Array, alpha: number): Float32Array {
   return copy;
 }
 
-export function createUnitCircle(segmentCount: number): Point[] {
+export function createUnitCircle(segmentCount: number): Vector2[] {
   return Array.from({ length: segmentCount }, (_, index) => ({
     x: Math.cos((2 * Math.PI * index) / segmentCount),
     y: Math.sin((2 * Math.PI * index) / segmentCount),

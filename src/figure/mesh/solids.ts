@@ -1,19 +1,20 @@
 'worklet';
 
 import {
-  add,
-  addScaled,
-  cross,
-  getDirection,
-  getLength,
-  normalize,
-  scale,
   Y_AXIS,
   Z_AXIS,
+  addScaledVector,
+  addVectors,
+  computeCrossProduct,
+  getDirection,
+  getLength,
+  normalizeVector,
+  scaleVector,
+  type Vector2,
   type Vector3,
 } from '@/math/vector';
 import type { Basis } from './loft';
-import { createColor, createUnitCircle, type Point, type Rgb, type Shape } from './shape';
+import { createColor, createUnitCircle, type Rgb, type Shape } from './shape';
 
 /** A flat band of a cylinder's near face, from the previous band's edge in to innerFraction of the radius. */
 export interface FaceBand {
@@ -44,9 +45,9 @@ const WIDE_CIRCLE = createUnitCircle(36);
 /** Appends two rows of vertices and the triangles between them. */
 function appendStrip(
   shape: Shape,
-  directions: Point[],
+  directions: Vector2[],
   color: Float32Array,
-  rows: { center: Point; radius: number; baseNormal: Point; normalScale: number }[],
+  rows: { center: Vector2; radius: number; baseNormal: Vector2; normalScale: number }[],
 ): void {
   const firstIndex = shape.positions.length;
   const count = directions.length;
@@ -75,9 +76,9 @@ export function buildCylinder({ from, to, radius, color, alpha, faceBands }: Cyl
   const far = from.z < to.z ? from : to;
   const near = from.z < to.z ? to : from;
   const axis = getDirection(far, near);
-  const edge = cross(Z_AXIS, axis);
-  const across = getLength(edge) > 1e-6 ? normalize(edge) : Y_AXIS;
-  const facing = cross(axis, across);
+  const edge = computeCrossProduct(Z_AXIS, axis);
+  const across = getLength(edge) > 1e-6 ? normalizeVector(edge) : Y_AXIS;
+  const facing = computeCrossProduct(axis, across);
   const circle = radius < 0.03 ? THIN_CIRCLE : radius < 0.1 ? MEDIUM_CIRCLE : WIDE_CIRCLE;
   const directions = circle.map(({ x, y }) => ({
     x: across.x * x + facing.x * y,
@@ -85,8 +86,8 @@ export function buildCylinder({ from, to, radius, color, alpha, faceBands }: Cyl
   }));
   const shape: Shape = { positions: [], normals: [], colors: [], indices: [] };
   appendStrip(shape, directions.slice(0, circle.length / 2 + 1), createColor(color, 1, alpha), [
-    { center: far, radius, baseNormal: scale(axis, -NORMAL_BEND / 2), normalScale: 1 },
-    { center: near, radius, baseNormal: scale(axis, NORMAL_BEND / 2), normalScale: 1 },
+    { center: far, radius, baseNormal: scaleVector(axis, -NORMAL_BEND / 2), normalScale: 1 },
+    { center: near, radius, baseNormal: scaleVector(axis, NORMAL_BEND / 2), normalScale: 1 },
   ]);
   directions.push(directions[0]!);
   faceBands.forEach((band, index) => {
@@ -98,7 +99,7 @@ export function buildCylinder({ from, to, radius, color, alpha, faceBands }: Cyl
       fractions.map((fraction) => ({
         center: near,
         radius: radius * fraction,
-        baseNormal: scale(axis, 1 - 2 * NORMAL_BEND),
+        baseNormal: scaleVector(axis, 1 - 2 * NORMAL_BEND),
         normalScale: 2 * NORMAL_BEND * fraction,
       })),
     );
@@ -119,14 +120,22 @@ export function buildBox(basis: Basis, color: Rgb): Shape {
   const vertexColor = createColor(color, 1, 1);
   const axes = [basis.xAxis, basis.yAxis, basis.zAxis];
   axes.forEach((axis, axisIndex) => {
-    const outward = axis.z < 0 ? scale(axis, -1) : axis;
+    const outward = axis.z < 0 ? scaleVector(axis, -1) : axis;
     const first = axes[(axisIndex + 1) % 3]!;
     const second = axes[(axisIndex + 2) % 3]!;
     const index = shape.positions.length;
     BOX_CORNER_SIGNS.forEach(({ x, y }) => {
-      const bend = addScaled(scale(normalize(first), x), normalize(second), y);
-      shape.positions.push(addScaled(addScaled(add(basis.origin, outward), first, x), second, y));
-      shape.normals.push(addScaled(scale(normalize(outward), 0.8), bend, NORMAL_BEND));
+      const bend = addScaledVector(
+        scaleVector(normalizeVector(first), x),
+        normalizeVector(second),
+        y,
+      );
+      shape.positions.push(
+        addScaledVector(addScaledVector(addVectors(basis.origin, outward), first, x), second, y),
+      );
+      shape.normals.push(
+        addScaledVector(scaleVector(normalizeVector(outward), 0.8), bend, NORMAL_BEND),
+      );
       shape.colors.push(vertexColor);
     });
     shape.indices.push(index, index + 1, index + 2, index, index + 2, index + 3);

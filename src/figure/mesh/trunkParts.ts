@@ -3,18 +3,18 @@
 import { clamp } from '@/math/clamp';
 import { lerp, smoothstep } from '@/math/interpolation';
 import {
-  addScaled,
-  cross,
+  addScaledVector,
+  computeCrossProduct,
   getDirection,
   getLength,
   getMidpoint,
   lerpVector,
-  normalize,
-  orthonormalize,
-  subtract,
+  normalizeVector,
+  orthonormalizeVector,
+  subtractVectors,
   type Vector3,
 } from '@/math/vector';
-import { BONE_LENGTHS, type BodyPart, type Skeleton } from '../skeleton';
+import { BONE_LENGTHS, type BodySegment, type Skeleton } from '../skeleton';
 import { buildLimb, fadeLimbEnd } from './limb';
 import { LIMB_PROFILES } from './limbProfiles';
 import { buildLoft } from './loft';
@@ -33,7 +33,7 @@ export interface Trunk {
   chestDepth: number;
 }
 
-export type ColorGetter = (part: BodyPart, material: Rgb, depth: number) => Float32Array;
+export type ColorGetter = (part: BodySegment, material: Rgb, depth: number) => Float32Array;
 
 /** Shorts take the highlight darker, so that their hem still shows. */
 const CLOTHED_HIGHLIGHT_BRIGHTNESS = 0.8;
@@ -53,7 +53,7 @@ export function getTrunk(joints: Skeleton): Trunk {
     pelvis,
     chest,
     up,
-    forward: normalize(cross(hipAxis, up)),
+    forward: normalizeVector(computeCrossProduct(hipAxis, up)),
     hipAxis,
     shoulderAxis: getDirection(joints.rightShoulder, joints.leftShoulder),
     chestDepth: lerp(pelvis.z, chest.z, 0.8),
@@ -63,7 +63,7 @@ export function getTrunk(joints: Skeleton): Trunk {
 export function createColorGetter(
   trunk: Trunk,
   materials: Materials,
-  highlightedParts: readonly BodyPart[],
+  highlightedParts: readonly BodySegment[],
 ): ColorGetter {
   const centerDepth = (trunk.pelvis.z + trunk.chest.z) / 2;
   return (part, material, depth) => {
@@ -78,22 +78,27 @@ export function buildTrunkParts(
   trunk: Trunk,
   materials: Materials,
   getColor: ColorGetter,
-  highlightedParts: readonly BodyPart[],
+  highlightedParts: readonly BodySegment[],
 ): Part[] {
   // The collar shows a highlighted neck from the sides where the trunk hides it.
   const collarPart = highlightedParts.includes('neck') ? 'neck' : 'trunk';
   const { pelvis, chest, up } = trunk;
-  const extension = getLength(subtract(chest, pelvis)) - BONE_LENGTHS.trunk;
+  const extension = getLength(subtractVectors(chest, pelvis)) - BONE_LENGTHS.trunk;
   const buildRings = (rings: typeof LOWER_TRUNK_RINGS): Shape =>
     buildLoft(
       rings.map(({ vertices, height, isClothed }) => {
         const fraction = clamp(height / BONE_LENGTHS.trunk, 0, 1);
-        const xAxis = normalize(lerpVector(trunk.hipAxis, trunk.shoulderAxis, fraction));
-        const origin = addScaled(pelvis, up, extension * fraction);
+        const xAxis = normalizeVector(lerpVector(trunk.hipAxis, trunk.shoulderAxis, fraction));
+        const origin = addScaledVector(pelvis, up, extension * fraction);
         const depth = origin.z + up.z * height;
         return {
           vertices,
-          basis: { origin, xAxis, yAxis: up, zAxis: normalize(cross(xAxis, up)) },
+          basis: {
+            origin,
+            xAxis,
+            yAxis: up,
+            zAxis: normalizeVector(computeCrossProduct(xAxis, up)),
+          },
           color: isClothed
             ? getColor('pelvis', materials.shorts, depth)
             : getColor(height > COLLAR_HEIGHT ? collarPart : 'trunk', materials.shirt, depth),
@@ -125,13 +130,13 @@ export function buildHeadParts(
 ): [neck: Part, head: Part] {
   const center = getMidpoint(joints.leftEar, joints.rightEar);
   const face = getDirection(center, joints.nose);
-  const lateralAxis = orthonormalize(trunk.shoulderAxis, face);
-  const headUp = cross(face, lateralAxis);
+  const lateralAxis = orthonormalizeVector(trunk.shoulderAxis, face);
+  const headUp = computeCrossProduct(face, lateralAxis);
   const getHeadPoint = (up: number, forward: number): Vector3 =>
-    addScaled(addScaled(center, headUp, up), face, forward);
+    addScaledVector(addScaledVector(center, headUp, up), face, forward);
   const neck = buildLimb(
     LIMB_PROFILES.neck,
-    addScaled(addScaled(trunk.chest, trunk.up, 0.025), trunk.forward, -0.018),
+    addScaledVector(addScaledVector(trunk.chest, trunk.up, 0.025), trunk.forward, -0.018),
     getHeadPoint(-0.035, -0.018),
     lateralAxis,
     () => getColor('neck', materials.body, trunk.chestDepth),

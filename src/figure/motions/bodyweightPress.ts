@@ -2,7 +2,7 @@
 
 import { cosDeg, sinDeg, toDegrees } from '@/math/angles';
 import { lerp } from '@/math/interpolation';
-import { addScaled, createVector, Y_AXIS, Z_AXIS, type Vector3 } from '@/math/vector';
+import { addScaledVector, createVector, Y_AXIS, Z_AXIS, type Vector3 } from '@/math/vector';
 import type { Deviation } from '../deviation';
 import { createFrameRod, type Rod } from '../equipment';
 import {
@@ -94,14 +94,14 @@ function solvePlank(travel: number, sagDeg: number): { chest: Vector3; leanDeg: 
   const rise = lerp(PUSH_UP_CHEST_HEIGHTS.top, PUSH_UP_CHEST_HEIGHTS.bottom, travel) - ankle.y;
   const lineDeg = toDegrees(Math.atan2(getRemainingSpan(length, rise), rise));
   return {
-    chest: addScaled({ ...ankle, x: 0 }, getLeanDirection(lineDeg), length),
+    chest: addScaledVector({ ...ankle, x: 0 }, getLeanDirection(lineDeg), length),
     leanDeg: lineDeg - toDegrees(Math.atan2(across, along)),
   };
 }
 
 /** Lowers the chest so that a tilt drops one shoulder and leaves the other where it was. */
 function dropShoulder(chest: Vector3, tiltDeg: number): Vector3 {
-  return addScaled(chest, Y_AXIS, -HALF_WIDTHS.shoulder * Math.abs(sinDeg(tiltDeg)));
+  return addScaledVector(chest, Y_AXIS, -HALF_WIDTHS.shoulder * Math.abs(sinDeg(tiltDeg)));
 }
 
 export function getPushUpPose(moment: RepMoment, deviation: Required<Deviation>): FigurePose {
@@ -124,7 +124,7 @@ export function getPushUpPose(moment: RepMoment, deviation: Required<Deviation>)
   return {
     joints: assembleSkeleton(torso, legs, solveFixedArms(torso, PUSH_UP_HANDS)),
     equipment: [],
-    palms: mapSides((side) => addScaled(PUSH_UP_HANDS.wrists[side], Z_AXIS, GRIP_DISTANCE)),
+    palms: mapSides((side) => addScaledVector(PUSH_UP_HANDS.wrists[side], Z_AXIS, GRIP_DISTANCE)),
   };
 }
 
@@ -149,6 +149,6 @@ export function getDipsPose(moment: RepMoment, deviation: Required<Deviation>): 
   return {
     joints: assembleSkeleton(torso, legs, solveFixedArms(torso, DIP_HANDS)),
     equipment: DIP_STATION,
-    palms: mapSides((side) => addScaled(DIP_HANDS.wrists[side], Y_AXIS, -GRIP_DISTANCE)),
+    palms: mapSides((side) => addScaledVector(DIP_HANDS.wrists[side], Y_AXIS, -GRIP_DISTANCE)),
   };
 }

@@ -1,7 +1,7 @@
 'worklet';
 
 import { lerp, smoothstep } from '@/math/interpolation';
-import { addScaled, createVector, X_AXIS, Y_AXIS, type Vector3 } from '@/math/vector';
+import { addScaledVector, createVector, X_AXIS, Y_AXIS, type Vector3 } from '@/math/vector';
 import type { Deviation } from '../deviation';
 import { createBarbell, createPad, createPost, PLATE, type Pad } from '../equipment';
 import {
@@ -104,11 +104,11 @@ export function getHalfDeadliftPose(moment: RepMoment, deviation: Required<Devia
       lerp(START.neckDeg, 0, progress) + deviation.headNeck * (1 - smoothstep(0.1, 1, progress)),
     heelLiftDeg: deviation.footing * getLiftWeight(moment),
   });
-  const palms = mapSides((_, sign) => addScaled(barCenter, X_AXIS, sign * GRIP_X));
+  const palms = mapSides((_, sign) => addScaledVector(barCenter, X_AXIS, sign * GRIP_X));
   const arms = mapSides((side, sign) =>
     solveArm(
       torso.shoulders[side],
-      addScaled(palms[side], Y_AXIS, GRIP_DISTANCE),
+      addScaledVector(palms[side], Y_AXIS, GRIP_DISTANCE),
       createVector(sign * 0.5, 0, -1),
     ),
   );

@@ -1,7 +1,7 @@
 'worklet';
 
 import { cosDeg, sinDeg, toDegrees } from '@/math/angles';
-import { add, addScaled, createVector, type Vector3 } from '@/math/vector';
+import { addVectors, addScaledVector, createVector, type Vector3 } from '@/math/vector';
 import { createDumbbell, type Dumbbell } from '../equipment';
 import {
   createFoot,
@@ -32,7 +32,10 @@ export function createSeatedLegs(torso: Torso, ankleZ: number, stepPercent: numb
   return mapSides((side, sign) => {
     const step = side === 'right' ? (stepPercent / 100) * BONE_LENGTHS.shin : 0;
     const { ankle, toe } = plantFoot(sign * 0.25, ankleZ, 14, 0);
-    const foot = { ankle: addScaled(ankle, FOOT_STEP, step), toe: addScaled(toe, FOOT_STEP, step) };
+    const foot = {
+      ankle: addScaledVector(ankle, FOOT_STEP, step),
+      toe: addScaledVector(toe, FOOT_STEP, step),
+    };
     return solveLeg(torso.hips[side], foot, createVector(sign * 0.35, 1, 0.8));
   });
 }
@@ -82,7 +85,7 @@ export function createPressingArm(
 ): Arm {
   const sign = SIDE_SIGNS[side];
   const level = BONE_LENGTHS.upperArm * cosDeg(elevationDeg);
-  const elbow = add(
+  const elbow = addVectors(
     shoulder,
     createVector(
       sign * level * cosDeg(tuckDeg),

@@ -3,7 +3,7 @@
 import { cosDeg } from '@/math/angles';
 import { lerp } from '@/math/interpolation';
 import {
-  addScaled,
+  addScaledVector,
   createVector,
   getDirection,
   getMidpoint,
@@ -58,10 +58,10 @@ const BARBELL_STYLE: PressStyle = { leanDeg: -90, elevationDeg: [68, -30], wrist
 
 function createInclineBench(): Pad[] {
   const { leanDeg } = INCLINE_STYLE;
-  const hinge = addScaled(PELVIS, getLeanDirection(leanDeg + 90), -BACK_DEPTH);
+  const hinge = addScaledVector(PELVIS, getLeanDirection(leanDeg + 90), -BACK_DEPTH);
   const getBackrestPoint = (distance: number): Vector3 =>
-    addScaled(hinge, getLeanDirection(leanDeg), distance);
-  const post = createPost(addScaled(getBackrestPoint(0.55), Y_AXIS, -0.06));
+    addScaledVector(hinge, getLeanDirection(leanDeg), distance);
+  const post = createPost(addScaledVector(getBackrestPoint(0.55), Y_AXIS, -0.06));
   return [
     createPad(getBackrestPoint(0.88), getBackrestPoint(0), post),
     createBench(hinge.z, 0.38, 0),
@@ -81,7 +81,7 @@ function solveLyingPress(
   // The hips rise about the shoulders, and the head stays on the bench.
   const hipLiftDeg = deviation.trunk * liftWeight;
   const leanDeg = style.leanDeg - hipLiftDeg;
-  const chest = addScaled(PELVIS, getLeanDirection(style.leanDeg), BONE_LENGTHS.trunk);
+  const chest = addScaledVector(PELVIS, getLeanDirection(style.leanDeg), BONE_LENGTHS.trunk);
   const torso = createTorso({
     pelvis: getPelvisBelow(chest, leanDeg),
     leanDeg,
@@ -120,7 +120,7 @@ export function getBarbellBenchPressPose(
   deviation: Required<Deviation>,
 ): FigurePose {
   const { joints, arms } = solveLyingPress(BARBELL_STYLE, moment, deviation);
-  const palms = mapSides((side) => addScaled(arms[side].wrist, Y_AXIS, GRIP_DISTANCE));
+  const palms = mapSides((side) => addScaledVector(arms[side].wrist, Y_AXIS, GRIP_DISTANCE));
   const barbell = createBarbell(
     getMidpoint(palms.left, palms.right),
     getDirection(palms.right, palms.left),

@@ -3,7 +3,7 @@
 import { cosDeg, sinDeg, toDegrees } from '@/math/angles';
 import { clamp } from '@/math/clamp';
 import { lerp } from '@/math/interpolation';
-import { addScaled, createVector, getMidpoint, X_AXIS, Z_AXIS } from '@/math/vector';
+import { addScaledVector, createVector, getMidpoint, X_AXIS, Z_AXIS } from '@/math/vector';
 import type { Deviation } from '../deviation';
 import {
   BENCH_HEIGHT,
@@ -50,12 +50,12 @@ const FOOTREST_PITCH_DEG = -58;
 const PULLEY = createVector(0, 0.7, 0.72);
 
 function createRowMachine(): Equipment[] {
-  const sole = addScaled(FOOTREST_ANKLE, getLeanDirection(FOOTREST_PITCH_DEG), -ANKLE_HEIGHT);
+  const sole = addScaledVector(FOOTREST_ANKLE, getLeanDirection(FOOTREST_PITCH_DEG), -ANKLE_HEIGHT);
   const toeDirection = getLeanDirection(90 + FOOTREST_PITCH_DEG);
-  const brace = createFrameRod(addScaled(sole, Z_AXIS, 0.08), { ...PULLEY, y: sole.y });
+  const brace = createFrameRod(addScaledVector(sole, Z_AXIS, 0.08), { ...PULLEY, y: sole.y });
   const footrest = createPad(
-    addScaled(sole, toeDirection, -0.09),
-    addScaled(sole, toeDirection, 0.23),
+    addScaledVector(sole, toeDirection, -0.09),
+    addScaledVector(sole, toeDirection, 0.23),
     [...createPost({ ...PULLEY, y: PULLEY.y + 0.14 }), brace],
   );
   return [createBench(-0.72, -0.18, 0), { ...footrest, width: 0.42, thickness: 0.025 }];
@@ -95,7 +95,7 @@ export function getSingleArmRowPose(
   return {
     joints: assembleSkeleton(torso, legs, arms),
     equipment: [ROW_BENCH, createDumbbell(grip, Z_AXIS)],
-    palms: { left: addScaled(SUPPORT_WRIST, Z_AXIS, GRIP_DISTANCE), right: grip },
+    palms: { left: addScaledVector(SUPPORT_WRIST, Z_AXIS, GRIP_DISTANCE), right: grip },
   };
 }
 
@@ -128,7 +128,7 @@ export function getCableRowPose(
     const forearmLeanDeg = toDegrees(Math.acos(clamp(rise, -1, 1)));
     return { elbow, wrist: extendBone(elbow, BONE_LENGTHS.forearm, sign * 0.18, forearmLeanDeg) };
   });
-  const palms = mapSides((side) => addScaled(arms[side].wrist, Z_AXIS, GRIP_DISTANCE));
+  const palms = mapSides((side) => addScaledVector(arms[side].wrist, Z_AXIS, GRIP_DISTANCE));
   const handle = getMidpoint(palms.left, palms.right);
   return {
     joints: assembleSkeleton(torso, legs, arms),

@@ -2,7 +2,7 @@
 
 import { cosDeg, sinDeg } from '@/math/angles';
 import { lerp, smoothstep } from '@/math/interpolation';
-import { addScaled, createVector, X_AXIS, Z_AXIS, type Vector3 } from '@/math/vector';
+import { addScaledVector, createVector, X_AXIS, Z_AXIS, type Vector3 } from '@/math/vector';
 import type { Deviation } from '../deviation';
 import { BENCH_HEIGHT, createBench } from '../equipment';
 import { assembleSkeleton, createTorso, type Arm } from '../kinematics';
@@ -53,8 +53,8 @@ export function getLateralRaisePose(
       elevationDeg + lerp(6, -5, armProgress),
       lerp(55, 30, armProgress),
     );
-    const elbow = addScaled(torso.shoulders[side], upperArm, BONE_LENGTHS.upperArm);
-    return { elbow, wrist: addScaled(elbow, forearm, BONE_LENGTHS.forearm) };
+    const elbow = addScaledVector(torso.shoulders[side], upperArm, BONE_LENGTHS.upperArm);
+    return { elbow, wrist: addScaledVector(elbow, forearm, BONE_LENGTHS.forearm) };
   };
   const tiltDeg = deviation.symmetry * progress ** 2;
   const arms = createTrailingArms(getArm, progress + OVERSHOOT_PER_TILT_DEG * tiltDeg, 0, tiltDeg);

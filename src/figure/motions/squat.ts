@@ -2,7 +2,7 @@
 
 import { sinDeg } from '@/math/angles';
 import { lerp, smoothstep } from '@/math/interpolation';
-import { addScaled, createVector, Z_AXIS } from '@/math/vector';
+import { addScaledVector, createVector, Z_AXIS } from '@/math/vector';
 import type { Deviation } from '../deviation';
 import { BENCH_HEIGHT, createBarbell, createBench } from '../equipment';
 import {
@@ -113,13 +113,13 @@ export function getBodyweightSquatPose(
 export function getBackSquatPose(moment: RepMoment, deviation: Required<Deviation>): FigurePose {
   const { torso, leftLeg } = solveSquat(BARBELL_STYLE, moment, deviation);
   const { chest, up, forward, shoulderAxis } = torso;
-  const barCenter = addScaled(addScaled(chest, up, 0.045), forward, -0.092);
-  const palms = mapSides((_, sign) => addScaled(barCenter, shoulderAxis, sign * BAR_GRIP_X));
+  const barCenter = addScaledVector(addScaledVector(chest, up, 0.045), forward, -0.092);
+  const palms = mapSides((_, sign) => addScaledVector(barCenter, shoulderAxis, sign * BAR_GRIP_X));
   const arms = mapSides((side, sign) =>
     solveArm(
       torso.shoulders[side],
-      addScaled(palms[side], up, -GRIP_DISTANCE),
-      addScaled(createVector(sign * 0.2, -0.6, 0), up, -0.6),
+      addScaledVector(palms[side], up, -GRIP_DISTANCE),
+      addScaledVector(createVector(sign * 0.2, -0.6, 0), up, -0.6),
     ),
   );
   return {

@@ -3,10 +3,10 @@
 import { cosDeg, sinDeg } from '@/math/angles';
 import { lerp } from '@/math/interpolation';
 import {
-  add,
-  addScaled,
+  addVectors,
+  addScaledVector,
   createVector,
-  subtract,
+  subtractVectors,
   X_AXIS,
   Y_AXIS,
   type Vector3,
@@ -53,8 +53,8 @@ const PULL_UP_BAR_HALF_LENGTH = 0.6;
 const PULL_UP_RIG: Equipment[] = [
   createBar(PULL_UP_BAR, X_AXIS, PULL_UP_BAR_HALF_LENGTH),
   ...SIDES.map((side) => {
-    const end = addScaled(PULL_UP_BAR, X_AXIS, SIDE_SIGNS[side] * PULL_UP_BAR_HALF_LENGTH);
-    return createFrameRod(addScaled(end, Y_AXIS, -0.04), addScaled(end, Y_AXIS, 0.16));
+    const end = addScaledVector(PULL_UP_BAR, X_AXIS, SIDE_SIGNS[side] * PULL_UP_BAR_HALF_LENGTH);
+    return createFrameRod(addScaledVector(end, Y_AXIS, -0.04), addScaledVector(end, Y_AXIS, 0.16));
   }),
 ];
 
@@ -71,11 +71,11 @@ function gripBar(
   center: Vector3,
   axis: Vector3,
 ): { arms: Pair<Arm>; palms: Pair<Vector3> } {
-  const palms = mapSides((_, sign) => addScaled(center, axis, sign * GRIP_X));
+  const palms = mapSides((_, sign) => addScaledVector(center, axis, sign * GRIP_X));
   const arms = mapSides((side, sign) =>
     solveArm(
       torso.shoulders[side],
-      addScaled(palms[side], Y_AXIS, -GRIP_DISTANCE),
+      addScaledVector(palms[side], Y_AXIS, -GRIP_DISTANCE),
       createVector(sign * 0.7, -1, 0.3),
     ),
   );
@@ -93,9 +93,12 @@ export function getLatPulldownPose(
   });
   const tiltDeg = deviation.symmetry * progress;
   const axis = createVector(cosDeg(tiltDeg), sinDeg(tiltDeg), 0);
-  const center = add(torso.chest, getBarOffset(progress, deviation.depth));
+  const center = addVectors(torso.chest, getBarOffset(progress, deviation.depth));
   const { arms, palms } = gripBar(torso, center, axis);
-  const pulley = createFrameRod(addScaled(PULLEY, X_AXIS, -0.05), addScaled(PULLEY, X_AXIS, 0.05));
+  const pulley = createFrameRod(
+    addScaledVector(PULLEY, X_AXIS, -0.05),
+    addScaledVector(PULLEY, X_AXIS, 0.05),
+  );
   return {
     joints: assembleSkeleton(torso, createSeatedLegs(torso, 0.31, 0), arms),
     equipment: [SEAT, pulley, createCable(center, PULLEY), createBar(center, axis, 0.56)],
@@ -105,7 +108,7 @@ export function getLatPulldownPose(
 
 export function getPullUpPose({ progress }: RepMoment, deviation: Required<Deviation>): FigurePose {
   const leanDeg = -8 + deviation.trunk * getSwingWeight(progress);
-  const chest = subtract(PULL_UP_BAR, getBarOffset(progress, deviation.depth));
+  const chest = subtractVectors(PULL_UP_BAR, getBarOffset(progress, deviation.depth));
   const torso = createTorso({
     pelvis: getPelvisBelow(chest, leanDeg),
     leanDeg,

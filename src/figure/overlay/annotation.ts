@@ -1,7 +1,7 @@
 import type { Exercise } from '@/exercises/exercise';
 import type { MeasurementId } from '@/exercises/measurements';
 import { cosDeg, sinDeg } from '@/math/angles';
-import { addScaled, createVector, type Vector3 } from '@/math/vector';
+import { addScaledVector, createVector, type Vector3 } from '@/math/vector';
 import type { Skeleton } from '../skeleton';
 
 export type Line = readonly [Vector3, Vector3];
@@ -68,7 +68,10 @@ export function getUnitVector(leanDeg: number): Vector3 {
 }
 
 export function createTick(base: Vector3, direction: Vector3, isMajor: boolean): Line {
-  return [base, addScaled(base, direction, isMajor ? TICK_LENGTHS.major : TICK_LENGTHS.minor)];
+  return [
+    base,
+    addScaledVector(base, direction, isMajor ? TICK_LENGTHS.major : TICK_LENGTHS.minor),
+  ];
 }
 
 /** The whole numbers from `first` to `last`. */

@@ -1,5 +1,12 @@
 import type { Exercise } from '@/exercises/exercise';
-import { add, getDirection, getLength, getMidpoint, subtract, type Vector3 } from '@/math/vector';
+import {
+  addVectors,
+  getDirection,
+  getLength,
+  getMidpoint,
+  subtractVectors,
+  type Vector3,
+} from '@/math/vector';
 import type { Equipment } from '../equipment';
 import type { FigurePose, Side, Skeleton } from '../skeleton';
 
@@ -16,9 +23,9 @@ export function carryEquipment(
   exercise: Exercise,
 ): FigurePose {
   const getTravel = (side: Side): Vector3 =>
-    subtract(joints[`${side}Wrist`], template.joints[`${side}Wrist`]);
+    subtractVectors(joints[`${side}Wrist`], template.joints[`${side}Wrist`]);
   const getDistance = (point: Vector3, side: Side): number =>
-    getLength(subtract(point, template.joints[`${side}Wrist`]));
+    getLength(subtractVectors(point, template.joints[`${side}Wrist`]));
   const areHandsFixed = exercise.anchor === 'wrist';
 
   const equipment = template.equipment.flatMap((item): Equipment[] => {
@@ -28,12 +35,12 @@ export function carryEquipment(
     if (item.type === 'rod') return [];
     if (item.type === 'dumbbell') {
       const isLeft = getDistance(item.center, 'left') < getDistance(item.center, 'right');
-      return [{ ...item, center: add(item.center, getTravel(isLeft ? 'left' : 'right')) }];
+      return [{ ...item, center: addVectors(item.center, getTravel(isLeft ? 'left' : 'right')) }];
     }
     return [
       {
         ...item,
-        center: add(item.center, getMidpoint(getTravel('left'), getTravel('right'))),
+        center: addVectors(item.center, getMidpoint(getTravel('left'), getTravel('right'))),
         axis: getDirection(joints.rightWrist, joints.leftWrist),
         halfLength: Math.min(item.halfLength, MAX_BAR_HALF_LENGTH),
         hasPlates: false,
@@ -41,8 +48,8 @@ export function carryEquipment(
     ];
   });
   const palms = template.palms && {
-    left: add(template.palms.left, getTravel('left')),
-    right: add(template.palms.right, getTravel('right')),
+    left: addVectors(template.palms.left, getTravel('left')),
+    right: addVectors(template.palms.right, getTravel('right')),
   };
   return { joints, equipment, palms };
 }

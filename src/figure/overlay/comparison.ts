@@ -18,7 +18,7 @@ export interface MeasuredResult extends MetricResult {
 }
 
 /** One row of a report, and the reps that are shown for it. */
-export interface Comparison {
+export interface RepComparison {
   result: MeasuredResult;
   /** The rep drawn solid. It is the row's worst unless the lifter picks another. */
   subject: ComparedRep;
@@ -60,11 +60,11 @@ export function getComparedRep(
   };
 }
 
-export function createComparison(
+export function createRepComparison(
   report: SetReport,
   result: MeasuredResult,
   repIndex?: number,
-): Comparison {
+): RepComparison {
   const bestIndex = result.bestRepIndex ?? report.bestRepIndex ?? 0;
   const subjectIndex = repIndex ?? result.worstRepIndex ?? report.worstRepIndex ?? bestIndex;
   const subject = getComparedRep(report, result, subjectIndex);

@@ -1,7 +1,7 @@
 import type { MeasurementId } from '@/exercises/measurements';
 import { sinDeg, toDegrees } from '@/math/angles';
 import { lerp } from '@/math/interpolation';
-import { addScaled, type Vector3 } from '@/math/vector';
+import { addScaledVector, type Vector3 } from '@/math/vector';
 import type { Skeleton } from '../skeleton';
 import {
   createTick,
@@ -94,7 +94,7 @@ export function createDialAnnotation(input: AnnotationInput): Annotation | null 
     !isSideView && exercise.area !== 'legs' ? Math.max(dial.radius, handReach) : dial.radius;
   const getDirection = (value: number): Vector3 => getUnitVector(zeroDeg + sign * value);
   const getPoint = (value: number, distance = radius): Vector3 =>
-    addScaled(pivot, getDirection(value), distance);
+    addScaledVector(pivot, getDirection(value), distance);
   // A tilt is a line through both sides of the body.
   const rayStart = dial.pivot === dial.tip ? -radius * 0.8 : 0;
   const createRay = (value: number): Line => [

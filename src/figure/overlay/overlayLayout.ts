@@ -1,12 +1,12 @@
 import { getItem } from '@/math/arrays';
 import type { Size } from '@/math/size';
 import {
-  addScaled,
+  addScaledVector,
   createVector,
-  dot,
+  computeDotProduct,
   getMidpoint,
-  scale,
-  subtract,
+  scaleVector,
+  subtractVectors,
   Y_AXIS,
   type Vector3,
 } from '@/math/vector';
@@ -74,7 +74,7 @@ function layOutLabels(
     const { width, height } = getLabelSize(role);
     const size = { width: width / pointsPerMeter, height: height / pointsPerMeter };
     const distance = getExtent(size, direction) + LABEL_GAP / pointsPerMeter;
-    return { ...size, role, center: addScaled(position, direction, distance) };
+    return { ...size, role, center: addScaledVector(position, direction, distance) };
   });
 
   const [first, second] = boxes.filter(({ role }) => role !== 'zero');
@@ -85,14 +85,15 @@ function layOutLabels(
   ];
   const outward = getMidpoint(firstLabel.direction, secondLabel.direction);
   const sideways = createVector(outward.y, -outward.x, 0);
-  const isAhead = dot(subtract(secondLabel.position, firstLabel.position), sideways) >= 0;
-  const step = scale(sideways, (isAhead ? 1 : -1) / pointsPerMeter);
+  const isAhead =
+    computeDotProduct(subtractVectors(secondLabel.position, firstLabel.position), sideways) >= 0;
+  const step = scaleVector(sideways, (isAhead ? 1 : -1) / pointsPerMeter);
   const areOverlapping = (): boolean =>
     Math.abs(first.center.x - second.center.x) < (first.width + second.width) / 2 &&
     Math.abs(first.center.y - second.center.y) < (first.height + second.height) / 2;
   while (areOverlapping()) {
-    first.center = addScaled(first.center, step, -1);
-    second.center = addScaled(second.center, step, 1);
+    first.center = addScaledVector(first.center, step, -1);
+    second.center = addScaledVector(second.center, step, 1);
   }
   return boxes;
 }
@@ -102,7 +103,7 @@ const toVolume = (center: Vector3): BoundingVolume => ({ center, radius: 0 });
 function listBodyVolumes(scene: OverlayScene, poses: readonly FigurePose[]): BoundingVolume[] {
   const toView = createViewTransform(scene.view);
   const shadows = poses.map(({ joints }) =>
-    toVolume(addScaled(joints.rightToe, Y_AXIS, -SHADOW_DEPTH)),
+    toVolume(addScaledVector(joints.rightToe, Y_AXIS, -SHADOW_DEPTH)),
   );
   return [...poses.flatMap(getPoseVolumes), ...shadows].map(({ center, radius, axis }) => ({
     center: toView(center),

@@ -2,11 +2,11 @@ import { analyzeSequence } from '@/analysis/analyzeSequence';
 import { EXERCISES } from '@/exercises/catalog';
 import { getMeasurement } from '@/exercises/measurements';
 import { getVisibleMetrics } from '@/exercises/visibility';
-import { getLength, subtract } from '@/math/vector';
+import { getLength, subtractVectors } from '@/math/vector';
 import { createExerciseSequence } from '@/test/fixtures/demonstrationSequences';
 import { createViewTransform } from '../projection';
 import { BONE_LENGTHS } from '../skeleton';
-import { createComparison, selectResult } from './comparison';
+import { createRepComparison, selectResult } from './comparison';
 import { layOutOverlay } from './overlayLayout';
 import { createOverlayScene } from './overlayScene';
 import { createOverlaySource } from './overlaySource';
@@ -28,7 +28,7 @@ function createScene(exerciseId, cameraAngle, metric, deviation, repIndex?) {
     createExerciseSequence({ ...setup, repCount: 3, framesPerSecond: 15, faults }),
   );
   const report = analyzeSequence(sequence, setup);
-  const comparison = createComparison(report, selectResult(report, metric), repIndex);
+  const comparison = createRepComparison(report, selectResult(report, metric), repIndex);
   const scene = createOverlayScene(createOverlaySource(sequence, setup, report), comparison);
   const toRig = (pose) => transformSkeleton(pose.joints, createViewTransform(scene.view));
   return { scene, comparison, rig: toRig(scene.subjectPoses[scene.keyIndex]), toRig };
@@ -132,8 +132,12 @@ test('a selected rep that is not the flagged one is not colored', () => {
 
 test('bones keep the lengths of the figure through the rep', () => {
   for (const { joints } of createLeaningSquat().scene.subjectPoses) {
-    expect(getLength(subtract(joints.leftHip, joints.leftKnee))).toBeCloseTo(BONE_LENGTHS.thigh);
-    expect(getLength(subtract(joints.leftKnee, joints.leftAnkle))).toBeCloseTo(BONE_LENGTHS.shin);
+    expect(getLength(subtractVectors(joints.leftHip, joints.leftKnee))).toBeCloseTo(
+      BONE_LENGTHS.thigh,
+    );
+    expect(getLength(subtractVectors(joints.leftKnee, joints.leftAnkle))).toBeCloseTo(
+      BONE_LENGTHS.shin,
+    );
   }
 });
 

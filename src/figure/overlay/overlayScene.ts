@@ -1,7 +1,7 @@
 import { getItem } from '@/math/arrays';
 import { getHighlightedParts } from '../faults';
 import { createViewTransform, type FigureView } from '../projection';
-import type { BodyPart, FigurePose, Skeleton } from '../skeleton';
+import type { BodySegment, FigurePose, Skeleton } from '../skeleton';
 import {
   EMPTY_ANNOTATION,
   listIntegers,
@@ -9,7 +9,7 @@ import {
   type Annotation,
   type AnnotationInput,
 } from './annotation';
-import type { ComparedRep, Comparison } from './comparison';
+import type { ComparedRep, RepComparison } from './comparison';
 import { createDialAnnotation } from './dialAnnotation';
 import type { OverlaySource } from './overlaySource';
 import { getKeyStep, PHASE_STEP_COUNT } from './phaseMap';
@@ -27,7 +27,7 @@ export interface OverlayScene {
   /** Index of the poses that the annotation measures. */
   keyIndex: number;
   /** Empty unless the row is flagged for the subject. */
-  highlightedParts: BodyPart[];
+  highlightedParts: BodySegment[];
   /** The reference's arms would only clutter a comparison of trunks or legs. */
   hasReferenceArms: boolean;
   annotation: Annotation;
@@ -45,7 +45,7 @@ function createAnnotation(input: AnnotationInput): Annotation {
 /** With isStill, the scene holds the measured moment only. */
 export function createOverlayScene(
   source: OverlaySource,
-  { result, subject, reference, isFlagged }: Comparison,
+  { result, subject, reference, isFlagged }: RepComparison,
   isStill = false,
 ): OverlayScene {
   const { exercise } = source;

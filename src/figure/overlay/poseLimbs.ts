@@ -1,11 +1,11 @@
 import { cosDeg, sinDeg } from '@/math/angles';
 import {
-  add,
-  addScaled,
+  addVectors,
+  addScaledVector,
   createVector,
   getLength,
-  normalize,
-  subtract,
+  normalizeVector,
+  subtractVectors,
   type Vector3,
 } from '@/math/vector';
 import { BONE_LENGTHS, SIDE_SIGNS, SIDES, type Side, type Skeleton } from '../skeleton';
@@ -56,7 +56,12 @@ export function shiftFoot(rig: Skeleton, side: Side, posture: Posture): void {
   const { footShiftX: x, footShiftY: y } = posture;
   if (x === undefined || y === undefined) return;
   const ankle = getJoint(rig, 'ankle', side);
-  reachTarget(rig, LEG, side, addScaled(ankle, createVector(x, y, 0), BONE_LENGTHS.shin / 100));
+  reachTarget(
+    rig,
+    LEG,
+    side,
+    addScaledVector(ankle, createVector(x, y, 0), BONE_LENGTHS.shin / 100),
+  );
 }
 
 /** `heading` is the horizontal direction that the upper arm points in. */
@@ -67,8 +72,8 @@ export function poseArm(rig: Skeleton, side: Side, posture: Posture, heading: Ve
   if (upperArmLean !== undefined) aimBone(rig, shoulder, elbow, upperArmLean + 180, [wrist]);
   if (armElevation !== undefined) {
     const rise = createVector(0, sinDeg(armElevation), 0);
-    const direction = addScaled(rise, normalize(heading), cosDeg(armElevation));
-    positionJoint(rig, elbow, addScaled(shoulder, direction, BONE_LENGTHS.upperArm), [wrist]);
+    const direction = addScaledVector(rise, normalizeVector(heading), cosDeg(armElevation));
+    positionJoint(rig, elbow, addScaledVector(shoulder, direction, BONE_LENGTHS.upperArm), [wrist]);
   }
   if (forearmLean !== undefined) aimBone(rig, rig[elbow], wrist, forearmLean, []);
   if (frontalForearmLean !== undefined) {
@@ -91,10 +96,10 @@ export function tiltWrists(rig: Skeleton, tiltDeg: number): void {
   const shoulder = getJoint(rig, 'shoulder', lowSide);
   const slope = Math.abs(sinDeg(tiltDeg) / cosDeg(tiltDeg));
   const getTarget = (span: number): Vector3 =>
-    add(high, createVector(SIDE_SIGNS[lowSide] * span, -slope * span, 0));
+    addVectors(high, createVector(SIDE_SIGNS[lowSide] * span, -slope * span, 0));
   // A straight arm reaches a lower point of that line only further in.
   let span = Math.abs(getJoint(rig, 'wrist', lowSide).x - high.x);
-  while (span > 0 && getLength(subtract(getTarget(span), shoulder)) > ARM_LENGTH)
+  while (span > 0 && getLength(subtractVectors(getTarget(span), shoulder)) > ARM_LENGTH)
     span -= REACH_STEP;
   reachTarget(rig, ARM, lowSide, getTarget(span));
 }

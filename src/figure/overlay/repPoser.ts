@@ -1,7 +1,15 @@
 import { getPoseAt } from '@/analysis/bodyTrack';
 import { getMeasurement, type MeasurementId } from '@/exercises/measurements';
 import { getItem } from '@/math/arrays';
-import { createVector, dot, subtract, X_AXIS, Y_AXIS, Z_AXIS, type Vector3 } from '@/math/vector';
+import {
+  createVector,
+  computeDotProduct,
+  subtractVectors,
+  X_AXIS,
+  Y_AXIS,
+  Z_AXIS,
+  type Vector3,
+} from '@/math/vector';
 import { KEYPOINT_NAMES } from '@/pose/poseSequence';
 import { getExercisePose } from '../exercisePose';
 import { createViewTransform, type FigureView, type ViewTransform } from '../projection';
@@ -58,7 +66,12 @@ export function transformSkeleton(skeleton: Skeleton, transform: ViewTransform):
 
 function invertRotation(rotate: ViewTransform): ViewTransform {
   const [x, y, z] = [rotate(X_AXIS), rotate(Y_AXIS), rotate(Z_AXIS)];
-  return (point) => createVector(dot(x, point), dot(y, point), dot(z, point));
+  return (point) =>
+    createVector(
+      computeDotProduct(x, point),
+      computeDotProduct(y, point),
+      computeDotProduct(z, point),
+    );
 }
 
 export function createRepPoser(source: OverlaySource, measurementId: MeasurementId): RepPoser {
@@ -73,7 +86,7 @@ export function createRepPoser(source: OverlaySource, measurementId: Measurement
   const midway = getExercisePose(exercise.id, { progress: 0.6, isLifting: true });
   const midwayRig = transformSkeleton(midway.joints, toView);
   function getArmHeading(side: Side): Vector3 {
-    const { x, z } = subtract(
+    const { x, z } = subtractVectors(
       getJoint(midwayRig, 'elbow', side),
       getJoint(midwayRig, 'shoulder', side),
     );

@@ -1,7 +1,7 @@
 import type { Exercise } from '@/exercises/exercise';
 import { toDegrees } from '@/math/angles';
 import { clamp } from '@/math/clamp';
-import { subtract, type Vector3 } from '@/math/vector';
+import { subtractVectors, type Vector3 } from '@/math/vector';
 import { KEYPOINT_NAMES } from '@/pose/poseSequence';
 import { SIDES, type Side, type Skeleton } from '../skeleton';
 import { poseArm, poseLeg, shiftFoot, shrugShoulders, tiltWrists } from './poseLimbs';
@@ -36,7 +36,10 @@ function turnUpperBody(rig: Skeleton, exercise: Exercise, pivot: Vector3, turnDe
   turnJoints(rig, UPPER_BODY_JOINTS, pivot, turnDeg);
   for (const side of SIDES) {
     const arm = listJoints([side], ['elbow', 'wrist']);
-    const travel = subtract(getJoint(rig, 'shoulder', side), getJoint(previous, 'shoulder', side));
+    const travel = subtractVectors(
+      getJoint(rig, 'shoulder', side),
+      getJoint(previous, 'shoulder', side),
+    );
     if (isBarOnBack(exercise)) turnJoints(rig, arm, pivot, turnDeg);
     else moveJoints(rig, arm, travel);
   }
@@ -67,14 +70,14 @@ export function getFixedPart({ anchor, posture }: Exercise): PairedPart {
 function anchorRig(rig: Skeleton, template: Skeleton, exercise: Exercise): void {
   const part = getFixedPart(exercise);
   const side = exercise.workingLimb === 'leg' ? WORKING_SIDE : undefined;
-  const offset = subtract(getJoint(template, part, side), getJoint(rig, part, side));
+  const offset = subtractVectors(getJoint(template, part, side), getJoint(rig, part, side));
   moveJoints(rig, KEYPOINT_NAMES, offset);
 }
 
 /** Swings a prone body about its shoulders until the feet are down. No measured angle changes. */
 function lowerFeetToFloor(rig: Skeleton, template: Skeleton): void {
   const shoulder = getJoint(rig, 'shoulder');
-  const toe = subtract(getJoint(rig, 'toe'), shoulder);
+  const toe = subtractVectors(getJoint(rig, 'toe'), shoulder);
   const length = Math.hypot(toe.x, toe.y);
   const getElevationDeg = (y: number): number => toDegrees(Math.asin(clamp(y / length, -1, 1)));
   const turnDeg =

@@ -1,6 +1,13 @@
 import type { BodyPart } from '@/exercises/measurements';
 import { cosDeg, sinDeg, toDegrees } from '@/math/angles';
-import { add, createVector, getLength, getMidpoint, subtract, type Vector3 } from '@/math/vector';
+import {
+  addVectors,
+  createVector,
+  getLength,
+  getMidpoint,
+  subtractVectors,
+  type Vector3,
+} from '@/math/vector';
 import type { KeypointName } from '@/pose/poseSequence';
 import { solveTwoBone } from '../kinematics';
 import type { Side, Skeleton } from '../skeleton';
@@ -45,7 +52,7 @@ export function getLeanDeg(from: Vector3, to: Vector3): number {
 }
 
 export function moveJoints(rig: Skeleton, names: readonly KeypointName[], offset: Vector3): void {
-  for (const name of names) rig[name] = add(rig[name], offset);
+  for (const name of names) rig[name] = addVectors(rig[name], offset);
 }
 
 export function turnJoints(
@@ -57,8 +64,8 @@ export function turnJoints(
   const cos = cosDeg(clockwiseDeg);
   const sin = sinDeg(clockwiseDeg);
   for (const name of names) {
-    const { x, y, z } = subtract(rig[name], pivot);
-    rig[name] = add(pivot, createVector(x * cos + y * sin, y * cos - x * sin, z));
+    const { x, y, z } = subtractVectors(rig[name], pivot);
+    rig[name] = addVectors(pivot, createVector(x * cos + y * sin, y * cos - x * sin, z));
   }
 }
 
@@ -69,7 +76,7 @@ export function positionJoint(
   position: Vector3,
   followers: readonly KeypointName[],
 ): void {
-  moveJoints(rig, [name, ...followers], subtract(position, rig[name]));
+  moveJoints(rig, [name, ...followers], subtractVectors(position, rig[name]));
 }
 
 /** Turns the bone from `root` to `name` to leanDeg, and carries `followers` along. */
@@ -80,10 +87,10 @@ export function aimBone(
   leanDeg: number,
   followers: readonly KeypointName[],
 ): void {
-  const { x, y, z } = subtract(rig[name], root);
+  const { x, y, z } = subtractVectors(rig[name], root);
   const length = Math.hypot(x, y);
   const bone = createVector(length * sinDeg(leanDeg), length * cosDeg(leanDeg), z);
-  positionJoint(rig, name, add(root, bone), followers);
+  positionJoint(rig, name, addVectors(root, bone), followers);
 }
 
 /** Bends a limb, the way it is bent already, so that it ends as near to target as it can. */
@@ -95,9 +102,9 @@ export function reachTarget(rig: Skeleton, limb: Limb, side: Side, target: Vecto
   const solution = solveTwoBone(
     root,
     target,
-    getLength(subtract(middle, root)),
-    getLength(subtract(end, middle)),
-    subtract(middle, getMidpoint(root, end)),
+    getLength(subtractVectors(middle, root)),
+    getLength(subtractVectors(end, middle)),
+    subtractVectors(middle, getMidpoint(root, end)),
   );
   rig[getJointName(side, middlePart)] = solution.middle;
   const followers = limb === LEG ? listJoints([side], ['toe']) : [];

@@ -1,4 +1,12 @@
-import { addScaled, dot, scale, subtract, X_AXIS, Y_AXIS, type Vector3 } from '@/math/vector';
+import {
+  addScaledVector,
+  computeDotProduct,
+  scaleVector,
+  subtractVectors,
+  X_AXIS,
+  Y_AXIS,
+  type Vector3,
+} from '@/math/vector';
 import { KEYPOINT_NAMES } from '@/pose/poseSequence';
 import { SIDES, type Side, type Skeleton } from '../skeleton';
 import {
@@ -41,7 +49,7 @@ function selectRuler({ measurementId, exercise, subject, originRig }: Annotation
       return { part: 'shoulder', sides: middle, axis: 'y' };
     case 'footDisplacement': {
       const getAnkle = (rig: Skeleton): Vector3 => getJoint(rig, 'ankle', WORKING_SIDE);
-      const { x, y } = subtract(getAnkle(subject.rig), getAnkle(originRig));
+      const { x, y } = subtractVectors(getAnkle(subject.rig), getAnkle(originRig));
       return { part: 'ankle', sides: [WORKING_SIDE], axis: Math.abs(x) > Math.abs(y) ? 'x' : 'y' };
     }
     default:
@@ -55,11 +63,13 @@ export function createRulerAnnotation(input: AnnotationInput): Annotation {
   const { subject, reference } = input;
   const { part, sides, axis } = selectRuler(input);
   const along = axis === 'x' ? X_AXIS : Y_AXIS;
-  const outward = axis === 'x' ? scale(Y_AXIS, -1) : X_AXIS;
-  const bodyEdge = Math.max(...KEYPOINT_NAMES.map((name) => dot(subject.rig[name], outward)));
+  const outward = axis === 'x' ? scaleVector(Y_AXIS, -1) : X_AXIS;
+  const bodyEdge = Math.max(
+    ...KEYPOINT_NAMES.map((name) => computeDotProduct(subject.rig[name], outward)),
+  );
   const rulerOffset = bodyEdge + BODY_CLEARANCE * (axis === 'x' ? 0.4 : 1);
   const getPoint = (position: number, distance = 0): Vector3 =>
-    addScaled(scale(along, position), outward, rulerOffset + distance);
+    addScaledVector(scaleVector(along, position), outward, rulerOffset + distance);
 
   const getJoints = (rig: Skeleton): Vector3[] => sides.map((side) => getJoint(rig, part, side));
   const subjectJoints = getJoints(subject.rig);

@@ -1,4 +1,11 @@
-import { addScaled, createVector, scale, X_AXIS, Y_AXIS, type Vector3 } from '@/math/vector';
+import {
+  addScaledVector,
+  createVector,
+  scaleVector,
+  X_AXIS,
+  Y_AXIS,
+  type Vector3,
+} from '@/math/vector';
 import { KEYPOINT_NAMES } from '@/pose/poseSequence';
 import {
   createTick,
@@ -39,14 +46,14 @@ function layOutScale({ subject }: AnnotationInput): ScaleLayout {
   const top = Math.max(...KEYPOINT_NAMES.map((name) => subject.rig[name].y));
   if (right - left > top) {
     const start = createVector(left, -BODY_CLEARANCE - MARK_LENGTH / 2, 0);
-    return { start, span: scale(X_AXIS, right - left), outward: scale(Y_AXIS, -1) };
+    return { start, span: scaleVector(X_AXIS, right - left), outward: scaleVector(Y_AXIS, -1) };
   }
   const start = createVector(
     right + BODY_CLEARANCE + MARK_LENGTH,
     Math.max(top, UPRIGHT_LENGTH),
     0,
   );
-  return { start, span: scale(Y_AXIS, -UPRIGHT_LENGTH), outward: X_AXIS };
+  return { start, span: scaleVector(Y_AXIS, -UPRIGHT_LENGTH), outward: X_AXIS };
 }
 
 /** A free-standing scale from zero, for a value that no single pose shows: a time or a range. */
@@ -59,7 +66,7 @@ export function createScaleAnnotation(input: AnnotationInput, graduation: Gradua
   const tickCount = majorCount * graduation.tickCount > MAX_TICK_COUNT ? 2 : graduation.tickCount;
 
   const getPoint = (value: number, distance = 0): Vector3 =>
-    addScaled(addScaled(start, span, value / total), outward, distance);
+    addScaledVector(addScaledVector(start, span, value / total), outward, distance);
   const createMark = (value: number): Line => [
     getPoint(value, -MARK_LENGTH),
     getPoint(value, LINE_OVERSHOOT),

@@ -2,14 +2,14 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 import { useDeferredValue, type ReactElement } from 'react';
 import { Image, PixelRatio, View } from 'react-native';
 
-import type { FrameSize } from '@/pose/poseSequence';
+import type { Size } from '@/math/size';
 import type { FigureRenderer } from './figureRenderer';
 import { getFigureRenderer } from './getFigureRenderer';
-import { rasterize } from './rasterize';
+import { rasterizeDrawing } from './rasterize';
 
 type Draw = (canvas: SkCanvas, renderer: FigureRenderer) => void;
 
-interface CachedDrawingProps extends FrameSize {
+interface CachedDrawingProps extends Size {
   /** Identifies everything that draw depends on except the size, the theme included. */
   cacheKey: string;
   /** Works in points. */
@@ -24,9 +24,9 @@ const MAX_CACHED_IMAGE_COUNT = 120;
 /** Ordered from the least to the most recently used. */
 const imageUris = new Map<string, string>();
 
-function drawImageUri(size: FrameSize, draw: Draw): string {
+function drawImageUri(size: Size, draw: Draw): string {
   const renderer = getFigureRenderer();
-  const image = rasterize(renderer.skia, size, PixelRatio.get(), (canvas) =>
+  const image = rasterizeDrawing(renderer.skia, size, PixelRatio.get(), (canvas) =>
     draw(canvas, renderer),
   );
   const uri = `data:image/png;base64,${image.encodeToBase64()}`;
@@ -34,7 +34,7 @@ function drawImageUri(size: FrameSize, draw: Draw): string {
   return uri;
 }
 
-function getImageUri(imageKey: string, size: FrameSize, draw: Draw): string {
+function getImageUri(imageKey: string, size: Size, draw: Draw): string {
   const uri = imageUris.get(imageKey) ?? drawImageUri(size, draw);
   imageUris.delete(imageKey);
   imageUris.set(imageKey, uri);

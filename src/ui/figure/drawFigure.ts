@@ -5,13 +5,13 @@ import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 import { buildFigureMesh } from '@/figure/mesh/buildFigureMesh';
 import { WHITE, type Materials, type Rgb, type Shape } from '@/figure/mesh/shape';
 import type { FigureCamera } from '@/figure/projection';
-import type { BodyPart, FigurePose } from '@/figure/skeleton';
+import type { BodySegment, FigurePose } from '@/figure/skeleton';
 import type { FigureRenderer } from './figureRenderer';
 import { BLEND_MODE_MODULATE, VERTEX_MODE_TRIANGLES } from './skiaEnums';
 
 interface SolidStyle {
   palette: Materials;
-  highlightedParts?: readonly BodyPart[];
+  highlightedParts?: readonly BodySegment[];
 }
 
 interface ContourStyle {

@@ -2,12 +2,12 @@
 
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import { createColor, createUnitCircle, type Point, type Rgb } from '@/figure/mesh/shape';
+import { createColor, createUnitCircle, type Rgb } from '@/figure/mesh/shape';
 import { createViewTransform, projectToScreen, type FigureCamera } from '@/figure/projection';
 import { SIDES, type FigurePose } from '@/figure/skeleton';
 import { sinDeg } from '@/math/angles';
 import { smoothstep } from '@/math/interpolation';
-import { createVector, getMidpoint, lerpVector, type Vector3 } from '@/math/vector';
+import { createVector, getMidpoint, lerpVector, type Vector2, type Vector3 } from '@/math/vector';
 import type { FigurePalette } from './figurePalette';
 import type { FigureRenderer } from './figureRenderer';
 import {
@@ -92,8 +92,8 @@ export function drawFloorRing(
   });
   const toView = createViewTransform(camera);
   const radius = radiusMeters * camera.pointsPerMeter;
-  const majorTicks: Point[] = [];
-  const minorTicks: Point[] = [];
+  const majorTicks: Vector2[] = [];
+  const minorTicks: Vector2[] = [];
   RING_DIRECTIONS.forEach((direction, index) => {
     const { x, y } = toView(createVector(direction.x, 0, direction.y));
     const isMajor = index % MAJOR_TICK_INTERVAL === 0;

@@ -11,8 +11,8 @@ import {
   type FigureBox,
 } from '@/figure/fitCamera';
 import type { FigureView } from '@/figure/projection';
-import type { BodyPart, FigurePose } from '@/figure/skeleton';
-import { getShowcaseView, STANDING_VIEW } from '@/figure/views';
+import type { BodySegment, FigurePose } from '@/figure/skeleton';
+import { getThumbnailView, STANDING_VIEW } from '@/figure/views';
 import { drawFigure, drawFigureContour } from './drawFigure';
 import { drawFloorRing, drawFloorShadow } from './drawFloor';
 import { parseColor, type FigurePalette } from './figurePalette';
@@ -33,7 +33,7 @@ export interface StillOptions {
 
 interface Subject {
   pose: FigurePose;
-  highlightedParts: BodyPart[];
+  highlightedParts: BodySegment[];
 }
 
 const CONTOUR_WIDTH = 1.3;
@@ -62,7 +62,7 @@ export function drawStill(
   const { exerciseId, variant = 'solid', floor = 'shadow' } = options;
   const { highlightedParts, ...subject } = getSubject(options);
   const pose = variant === 'solid' ? subject.pose : { ...subject.pose, equipment: [] };
-  const view = options.view ?? (exerciseId ? getShowcaseView(exerciseId) : STANDING_VIEW);
+  const view = options.view ?? (exerciseId ? getThumbnailView(exerciseId) : STANDING_VIEW);
   const floorRadius = floor === 'ring' ? getFloorRadius([pose]) : SHADOW_CORE_RADIUS;
   const volumes = [
     ...getPoseVolumes(pose),

@@ -2,7 +2,7 @@ import type { Skia, SkPaint } from '@shopify/react-native-skia';
 
 import { clamp } from '@/math/clamp';
 import { smoothstep } from '@/math/interpolation';
-import { createVector, dot, normalize, type Vector3 } from '@/math/vector';
+import { createVector, computeDotProduct, normalizeVector, type Vector3 } from '@/math/vector';
 import {
   ALPHA_TYPE_OPAQUE,
   COLOR_TYPE_RGBA,
@@ -27,15 +27,15 @@ export interface FigureRenderer {
 }
 
 const MATCAP_SIZE = 96;
-const KEY_LIGHT = normalize(createVector(-0.42, 0.68, 0.6));
-const SPECULAR_DIRECTION = normalize(createVector(-0.26, 0.42, 0.87));
-const BOUNCE_LIGHT = normalize(createVector(0.45, -0.7, 0.55));
+const KEY_LIGHT = normalizeVector(createVector(-0.42, 0.68, 0.6));
+const SPECULAR_DIRECTION = normalizeVector(createVector(-0.26, 0.42, 0.87));
+const BOUNCE_LIGHT = normalizeVector(createVector(0.45, -0.7, 0.55));
 
 function getSolidLuminance(normal: Vector3, radius: number): number {
-  const key = clamp((dot(normal, KEY_LIGHT) + 0.3) / 1.3, 0, 1);
-  const specular = Math.max(0, dot(normal, SPECULAR_DIRECTION)) ** 22;
+  const key = clamp((computeDotProduct(normal, KEY_LIGHT) + 0.3) / 1.3, 0, 1);
+  const specular = Math.max(0, computeDotProduct(normal, SPECULAR_DIRECTION)) ** 22;
   const rim = smoothstep(0.72, 1, radius) * Math.max(0, normal.x) ** 1.5;
-  const bounce = Math.max(0, dot(normal, BOUNCE_LIGHT)) ** 2;
+  const bounce = Math.max(0, computeDotProduct(normal, BOUNCE_LIGHT)) ** 2;
   return clamp(0.33 + 0.64 * key ** 1.2 + 0.09 * specular + 0.3 * rim + 0.11 * bounce, 0, 1);
 }
 
@@ -55,7 +55,7 @@ function createMatcapPaint(
     const x = ((index % MATCAP_SIZE) + 0.5) / halfSize - 1;
     const y = (Math.floor(index / MATCAP_SIZE) + 0.5) / halfSize - 1;
     const radius = Math.min(1, Math.hypot(x, y));
-    const normal = normalize(createVector(x, y, Math.sqrt(1 - radius * radius)));
+    const normal = normalizeVector(createVector(x, y, Math.sqrt(1 - radius * radius)));
     const luminance = getLuminance(normal, radius);
     const shift = (1 - luminance) * coolness;
     pixels[4 * index] = 255 * luminance * (1 - 1.6 * shift);

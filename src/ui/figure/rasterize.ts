@@ -1,13 +1,13 @@
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
-import type { FrameSize } from '@/pose/poseSequence';
+import type { Size } from '@/math/size';
 import type { SkiaApi } from './figureRenderer';
 import { FILTER_MODE_LINEAR, MIPMAP_MODE_NONE } from './skiaEnums';
 
 /** Larger pictures are on dense screens, where aliasing does not show, and would be slow to draw twice the size. */
 const MAX_SUPERSAMPLED_PIXEL_COUNT = 260_000;
 
-function drawToImage(skia: SkiaApi, size: FrameSize, draw: (canvas: SkCanvas) => void): SkImage {
+function drawToImage(skia: SkiaApi, size: Size, draw: (canvas: SkCanvas) => void): SkImage {
   // A CPU surface: a browser allows only about 16 WebGL contexts.
   const surface = skia.Surface.Make(size.width, size.height);
   if (!surface) throw new Error(`Skia could not allocate a ${size.width}×${size.height} surface`);
@@ -18,9 +18,9 @@ function drawToImage(skia: SkiaApi, size: FrameSize, draw: (canvas: SkCanvas) =>
 }
 
 /** Runs draw, which works in points, into an image of size × pixelRatio. The caller disposes it. */
-export function rasterize(
+export function rasterizeDrawing(
   skia: SkiaApi,
-  size: FrameSize,
+  size: Size,
   pixelRatio: number,
   draw: (canvas: SkCanvas) => void,
 ): SkImage {

@@ -2,13 +2,13 @@
 
 import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
 
-import type { FrameSize } from '@/pose/poseSequence';
+import type { Size } from '@/math/size';
 import type { FigureRenderer } from './figureRenderer';
 
 /** Records draw for Skia's `Picture` component. Call it in `useDerivedValue` to animate on the UI thread. */
 export function recordPicture(
   { skia }: FigureRenderer,
-  { width, height }: FrameSize,
+  { width, height }: Size,
   draw: (canvas: SkCanvas) => void,
 ): SkPicture {
   const recorder = skia.PictureRecorder();

@@ -12,7 +12,7 @@ import Animated, {
 
 import { formatValue } from '@/analysis/comparison/formatValue';
 import type { AnnotationLabel } from '@/figure/overlay/annotation';
-import type { Comparison } from '@/figure/overlay/comparison';
+import type { RepComparison } from '@/figure/overlay/comparison';
 import { layOutOverlay } from '@/figure/overlay/overlayLayout';
 import type { OverlayScene } from '@/figure/overlay/overlayScene';
 import { clamp } from '@/math/clamp';
@@ -42,7 +42,7 @@ const LABEL_BACKGROUND_ALPHA = 'D9';
 
 type LabelRole = AnnotationLabel['role'];
 
-function formatLabel({ result, subject, reference }: Comparison, role: LabelRole): string {
+function formatLabel({ result, subject, reference }: RepComparison, role: LabelRole): string {
   const value = { zero: 0, subject: subject.value, reference: reference?.value }[role];
   return formatValue(value ?? 0, result.unit);
 }
@@ -63,7 +63,7 @@ function estimateLabelSize(text: string, preset: TextPresetName): Size {
 
 interface RepOverlayProps extends Size {
   scene: OverlayScene;
-  comparison: Comparison;
+  comparison: RepComparison;
   /** The top left corner to keep clear. */
   legendSize?: Size;
   phase: SharedValue<number>;

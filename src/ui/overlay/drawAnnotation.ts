@@ -2,10 +2,10 @@
 
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import { createColor, type Point, type Rgb } from '@/figure/mesh/shape';
+import { createColor, type Rgb } from '@/figure/mesh/shape';
 import type { Annotation, Band, Line } from '@/figure/overlay/annotation';
 import type { FigureCamera } from '@/figure/projection';
-import { lerpVector, type Vector3 } from '@/math/vector';
+import { lerpVector, type Vector2, type Vector3 } from '@/math/vector';
 import type { SkiaApi } from '../figure/figureRenderer';
 import {
   BLEND_MODE_MODULATE,
@@ -40,7 +40,7 @@ const REFERENCE_DASH = [4, 4];
 const ZERO_DASH = [1, 5];
 const PIVOT_RADIUS = 4.5;
 
-function toScreen({ originX, originY, pointsPerMeter }: FigureCamera, point: Vector3): Point {
+function toScreen({ originX, originY, pointsPerMeter }: FigureCamera, point: Vector3): Vector2 {
   return { x: originX + point.x * pointsPerMeter, y: originY - point.y * pointsPerMeter };
 }
 

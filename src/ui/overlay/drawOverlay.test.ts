@@ -1,6 +1,6 @@
 import { analyzeSequence } from '@/analysis/analyzeSequence';
 import { loadNodeSkia } from '@/dev/figure/loadNodeSkia';
-import { createComparison, selectResult } from '@/figure/overlay/comparison';
+import { createRepComparison, selectResult } from '@/figure/overlay/comparison';
 import { layOutOverlay } from '@/figure/overlay/overlayLayout';
 import { createOverlayScene } from '@/figure/overlay/overlayScene';
 import { createOverlaySource } from '@/figure/overlay/overlaySource';
@@ -29,7 +29,7 @@ function drawSquats(trunkLeanDeg: number, motion = {}, draw = drawOverlay) {
     faults: [{ repIndex: 2, trunkLeanDeg }],
   });
   const report = analyzeSequence(sequence, SETUP);
-  const comparison = createComparison(report, selectResult(report));
+  const comparison = createRepComparison(report, selectResult(report));
   const scene = createOverlayScene(createOverlaySource(sequence, SETUP, report), comparison);
   const drawing = {
     scene,

@@ -1,10 +1,10 @@
-import type { Comparison } from '@/figure/overlay/comparison';
+import type { RepComparison } from '@/figure/overlay/comparison';
 import { parseColor } from '../figure/figurePalette';
 import { DARK_COLORS, type ColorName, type ThemeColors } from '../theme/colors';
 import type { AnnotationStyle } from './drawAnnotation';
 
 /** Orange is kept for a flagged rep. The best rep is mint, also when it is shown alone. */
-export function getSubjectColor({ isFlagged, reference }: Comparison): ColorName {
+export function getSubjectColor({ isFlagged, reference }: RepComparison): ColorName {
   if (isFlagged) return 'flagged';
   return reference ? 'textPrimary' : 'accent';
 }

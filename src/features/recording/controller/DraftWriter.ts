@@ -1,12 +1,13 @@
 import type { Draft } from '@/domain/draft';
-import type { FrameSize, PoseFrame } from '@/pose/poseSequence';
+import type { Size } from '@/math/size';
+import type { PoseFrame } from '@/pose/poseSequence';
 import type { LiveFrame, RecordingResult } from '@/services/camera';
 import type { Services } from '@/services/services';
 import { appendDraftKeypoints, finishDraft } from '@/useCases/filming/drafts';
 
 /** Collects a recording's keypoints and stores them in its draft. */
 export class DraftWriter {
-  private size: FrameSize = { width: 0, height: 0 };
+  private size: Size = { width: 0, height: 0 };
   private readonly frames: PoseFrame[] = [];
   private savedFrameCount = 0;
   private pendingAutosave: Promise<void> = Promise.resolve();

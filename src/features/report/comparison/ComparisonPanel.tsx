@@ -5,7 +5,7 @@ import Video from 'lucide-react-native/icons/video';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { Comparison } from '@/figure/overlay/comparison';
+import type { RepComparison } from '@/figure/overlay/comparison';
 import { createOverlayScene } from '@/figure/overlay/overlayScene';
 import type { OverlaySource } from '@/figure/overlay/overlaySource';
 import { clamp } from '@/math/clamp';
@@ -32,7 +32,7 @@ const LEGEND_SIZE = { width: GUTTER + 60, height: 124 };
 
 interface ComparisonPanelProps {
   source: OverlaySource;
-  comparison: Comparison;
+  comparison: RepComparison;
   videoUri: string | null;
 }
 

@@ -4,7 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
-import type { Comparison } from '@/figure/overlay/comparison';
+import type { RepComparison } from '@/figure/overlay/comparison';
 import type { OverlaySource } from '@/figure/overlay/overlaySource';
 import { getKeyStep, PHASE_STEP_COUNT } from '@/figure/overlay/phaseMap';
 import { getItem } from '@/math/arrays';
@@ -28,7 +28,7 @@ const LEGEND_HEIGHT = 34;
 interface FrameBlendProps extends Size {
   uri: string;
   source: OverlaySource;
-  comparison: Comparison;
+  comparison: RepComparison;
   phase: SharedValue<number>;
   focus: SharedValue<number>;
   hasLegend: boolean;

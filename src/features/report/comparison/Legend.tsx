@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
-import type { ComparedRep, Comparison } from '@/figure/overlay/comparison';
+import type { ComparedRep, RepComparison } from '@/figure/overlay/comparison';
 import { Text } from '@/ui/content/Text';
 import { Column, Row } from '@/ui/layout/Stack';
 import { getSubjectColor } from '@/ui/overlay/overlayStyle';
@@ -51,7 +51,7 @@ function LegendEntry({
 }
 
 interface LegendProps {
-  comparison: Comparison;
+  comparison: RepComparison;
   /** In a row, and not in a column. */
   isInline: boolean;
   style?: StyleProp<ViewStyle>;

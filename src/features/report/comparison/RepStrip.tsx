@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { formatValue } from '@/analysis/comparison/formatValue';
 import type { Rep, SetReport } from '@/analysis/setReport';
-import type { Comparison } from '@/figure/overlay/comparison';
+import type { RepComparison } from '@/figure/overlay/comparison';
 import type { OverlaySource } from '@/figure/overlay/overlaySource';
 import { clamp } from '@/math/clamp';
 import { Icon } from '@/ui/content/Icon';
@@ -29,7 +29,7 @@ interface TileAppearance {
   color?: ColorName;
 }
 
-function getTileAppearance({ result }: Comparison, repIndex: number): TileAppearance {
+function getTileAppearance({ result }: RepComparison, repIndex: number): TileAppearance {
   if (repIndex === result.bestRepIndex) {
     return { rank: 'Best', fill: 'accentSurface', color: 'accent' };
   }
@@ -51,7 +51,7 @@ interface RepStripProps {
   setId: string;
   report: SetReport;
   source: OverlaySource | null;
-  comparison: Comparison;
+  comparison: RepComparison;
   onSelect(repIndex: number): void;
 }
 

@@ -2,12 +2,16 @@ import type { ReactNode } from 'react';
 
 import { getHighlightedParts } from '@/figure/faults';
 import { fitCamera } from '@/figure/fitCamera';
-import { createComparison, getComparedRep, type MeasuredResult } from '@/figure/overlay/comparison';
+import {
+  createRepComparison,
+  getComparedRep,
+  type MeasuredResult,
+} from '@/figure/overlay/comparison';
 import type { OverlaySource } from '@/figure/overlay/overlaySource';
 import { getKeyStep } from '@/figure/overlay/phaseMap';
 import { createRepPoser } from '@/figure/overlay/repPoser';
 import type { FigureView } from '@/figure/projection';
-import type { BodyPart, FigurePose } from '@/figure/skeleton';
+import type { BodySegment, FigurePose } from '@/figure/skeleton';
 import { getItem } from '@/math/arrays';
 import type { Size } from '@/math/size';
 import { CachedDrawing } from '@/ui/figure/CachedDrawing';
@@ -20,7 +24,7 @@ interface ThumbnailPoser {
   /** The best and the worst rep, which one camera for the whole strip has to fit. */
   extremePoses: FigurePose[];
   getPose(repIndex: number): FigurePose;
-  getHighlight(repIndex: number): BodyPart[];
+  getHighlight(repIndex: number): BodySegment[];
 }
 
 /** Poses each rep at the phase where the row's worst rep was measured. */
@@ -29,7 +33,7 @@ export function createThumbnailPoser(
   result: MeasuredResult,
 ): ThumbnailPoser {
   const { report, exercise } = source;
-  const { subject, reference, isFlagged } = createComparison(report, result);
+  const { subject, reference, isFlagged } = createRepComparison(report, result);
   const keyStep = getKeyStep(source, subject);
   const poser = createRepPoser(source, result.measurementId);
   const getPose = (repIndex: number): FigurePose =>

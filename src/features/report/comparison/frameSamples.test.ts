@@ -1,5 +1,5 @@
 import { analyzeSequence } from '@/analysis/analyzeSequence';
-import { createComparison, selectResult } from '@/figure/overlay/comparison';
+import { createRepComparison, selectResult } from '@/figure/overlay/comparison';
 import { createOverlaySource } from '@/figure/overlay/overlaySource';
 import { createSquatSequence } from '@/test/fixtures/demonstrationSequences';
 import { listFrameSamples, computeFrameBounds } from './frameSamples';
@@ -19,7 +19,7 @@ function sampleBestRep(panX: number) {
     return { t, joints: Object.fromEntries(entries) };
   });
   const source = createOverlaySource({ ...SEQUENCE, frames }, SETUP, REPORT);
-  const comparison = createComparison(REPORT, selectResult(REPORT));
+  const comparison = createRepComparison(REPORT, selectResult(REPORT));
   return { source, samples: listFrameSamples(source, comparison, comparison.reference) };
 }
 

@@ -2,14 +2,14 @@ import { getPoseAt, toFramePosition } from '@/analysis/bodyTrack';
 import { MIN_CONFIDENCE, type BodyPose, type Point } from '@/analysis/sampling/bodyPose';
 import { computeDistance } from '@/analysis/sampling/geometry';
 import { BODY_PARTS, getMeasurement, type BodyPart } from '@/exercises/measurements';
-import type { ComparedRep, Comparison } from '@/figure/overlay/comparison';
+import type { ComparedRep, RepComparison } from '@/figure/overlay/comparison';
 import type { OverlaySource } from '@/figure/overlay/overlaySource';
 import { getKeyStep, listStepTimesMs } from '@/figure/overlay/phaseMap';
 import { getFixedPart } from '@/figure/overlay/retargetPose';
 import { getItem } from '@/math/arrays';
 import { clamp } from '@/math/clamp';
-import type { ScreenPoint } from '@/math/polarPoint';
 import type { Size } from '@/math/size';
+import type { Vector2 } from '@/math/vector';
 
 /** Room around the keypoints for the head, the hands and the weights, as a fraction of their extent. */
 const CROP_MARGINS = { preferred: 0.18, minimum: 0.05 };
@@ -21,14 +21,14 @@ const MIN_ALIGNED_DISTANCE = 0.15;
 export interface FrameSample {
   timeMs: number;
   /** The measured segments as polylines, in fractions of the frame. */
-  chains: ScreenPoint[][];
+  chains: Vector2[][];
   /** Moves the frame and its chains onto the other rep's, in fractions of the frame. */
-  shift: ScreenPoint;
+  shift: Vector2;
 }
 
-export interface Rectangle extends Size, ScreenPoint {}
+export interface Rectangle extends Size, Vector2 {}
 
-function listChains(source: OverlaySource, { result }: Comparison, pose: BodyPose): Point[][] {
+function listChains(source: OverlaySource, { result }: RepComparison, pose: BodyPose): Point[][] {
   const { exercise, cameraAngle } = source;
   const rangeId = exercise.metrics.depth?.measurementId ?? result.measurementId;
   const { bodyParts: ownParts, plane } = getMeasurement(result.measurementId);
@@ -51,7 +51,7 @@ function listChains(source: OverlaySource, { result }: Comparison, pose: BodyPos
  */
 export function listFrameSamples(
   source: OverlaySource,
-  comparison: Comparison,
+  comparison: RepComparison,
   comparedRep: ComparedRep,
 ): FrameSample[] {
   const { track, exercise } = source;

@@ -12,7 +12,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Comparison } from '@/figure/overlay/comparison';
+import type { RepComparison } from '@/figure/overlay/comparison';
 import { PHASE_STEP_COUNT } from '@/figure/overlay/phaseMap';
 import { clamp } from '@/math/clamp';
 
@@ -31,13 +31,13 @@ export interface PhaseControl {
 }
 
 /** The phase that the overlay shows. Play runs the rep once, and goes on to the measured moment. */
-export function usePhaseControl(comparison: Comparison, keyStep: number): PhaseControl {
+export function usePhaseControl(comparison: RepComparison, keyStep: number): PhaseControl {
   const keyPhase = keyStep / PHASE_STEP_COUNT;
   const phase = useSharedValue(keyPhase);
   const focus = useSharedValue(1);
   const isScrubbing = useSharedValue(false);
   // Holding the comparison, and not a flag, stops playback when the comparison changes.
-  const [playedComparison, setPlayedComparison] = useState<Comparison | null>(null);
+  const [playedComparison, setPlayedComparison] = useState<RepComparison | null>(null);
   const isPlaying = useIsFocused() && playedComparison === comparison;
 
   useEffect(() => phase.set(keyPhase), [phase, keyPhase, comparison]);

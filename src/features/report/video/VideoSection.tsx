@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useSetKeypoints } from '@/components/hooks/useSetQueries';
-import type { Comparison } from '@/figure/overlay/comparison';
+import type { RepComparison } from '@/figure/overlay/comparison';
 import { Card } from '@/ui/layout/Card';
 import { SectionHeader } from '@/ui/layout/SectionHeader';
 import { ThemeProvider } from '@/ui/theme/ThemeProvider';
@@ -77,7 +77,7 @@ function VideoCard({ content, seekRequest }: VideoCardProps): ReactNode {
 interface VideoSectionProps {
   filmedSet: FilmedSet;
   /** Its flagged rep is marked on the timeline. */
-  comparison?: Comparison;
+  comparison?: RepComparison;
   seekRequest?: SeekRequest;
 }
 
