@@ -4,7 +4,7 @@ import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createCameraServices } from '../support/createCameraServices';
 import { filmThroughCamera } from '../support/filming';
 import { pressControl, renderApp } from '../support/renderApp';
-import { spendAnalyses } from '../support/setFixtures';
+import { chargeAnalyses } from '../support/setFixtures';
 
 const CAMERA_PATH = '/camera?exerciseId=bodyweight-squat&cameraAngle=side';
 
@@ -17,7 +17,7 @@ async function filmAndAnalyze(sequence = createSquatSequence(), services = creat
 
 test('check 3: the sixth free analysis gives a report and leaves none', async () => {
   const services = createCameraServices();
-  await spendAnalyses(services, 5);
+  await chargeAnalyses(services, 5);
 
   await filmAndAnalyze(createSquatSequence(), services);
 

@@ -8,13 +8,13 @@ import { createCameraServices } from '../support/createCameraServices';
 import { createTestServices } from '../support/createTestServices';
 import { filmThroughCamera } from '../support/filming';
 import { pressControl, pressTab, renderApp } from '../support/renderApp';
-import { filmSet, logSet, spendAnalyses } from '../support/setFixtures';
+import { chargeAnalyses, filmSet, logSet } from '../support/setFixtures';
 
 const getEveningMs = (month: number, day: number) => new Date(2027, month - 1, day, 18).getTime();
 
 test('check 4: with 6 analyses used, a filmed set is saved as pending and History offers Analyse', async () => {
   const services = createCameraServices();
-  await spendAnalyses(services, 6);
+  await chargeAnalyses(services, 6);
   await renderApp({ path: '/camera?exerciseId=bodyweight-squat&cameraAngle=side', services });
 
   await filmThroughCamera(services, createSquatSequence({ repCount: 3 }));
@@ -30,7 +30,7 @@ test('check 4: with 6 analyses used, a filmed set is saved as pending and Histor
 
 test('check 5: in the next month, Analyse on the pending set analyses it and the count is 1', async () => {
   const services = createTestServices();
-  await spendAnalyses(services, 6);
+  await chargeAnalyses(services, 6);
   await filmSet(services);
   services.clock.setNow(getEveningMs(2, 1));
   await renderApp({ path: '/history', services });

@@ -18,7 +18,7 @@ import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { openBackup, writeBackupFile } from '../support/backupFixtures';
 import { createTestServices } from '../support/createTestServices';
 import { readAllRows } from '../support/readAllRows';
-import { filmAnalyzedSet, filmSet, logSet, spendAnalyses } from '../support/setFixtures';
+import { chargeAnalyses, filmAnalyzedSet, filmSet, logSet } from '../support/setFixtures';
 
 const oldPhone = createTestServices();
 let backupPath;
@@ -111,7 +111,7 @@ describe('a restored phone', () => {
 });
 
 test('a restore neither grants Pro nor resets the allowance', async () => {
-  await spendAnalyses(newPhone, 6);
+  await chargeAnalyses(newPhone, 6);
   await restore(newPhone);
   expect(await getAllowance(newPhone)).toMatchObject({ isPro: false, remainingCount: 0 });
 });

@@ -8,7 +8,7 @@ import { deleteSet } from '@/useCases/log/sets';
 import { completeOnboarding, updateSettings } from '@/useCases/settings';
 import { getAllowance } from '@/useCases/subscription/subscription';
 import { createTestServices } from '../support/createTestServices';
-import { logSet, spendAnalyses } from '../support/setFixtures';
+import { chargeAnalyses, logSet } from '../support/setFixtures';
 
 const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
@@ -149,7 +149,7 @@ test('the allowance resets at local midnight on the first of the month', async (
         {},
         { nowMs: new Date(2027, monthIndex, 1).getTime() - 1 },
       );
-      await spendAnalyses(services, 1);
+      await chargeAnalyses(services, 1);
       expect((await getAllowance(services)).remainingCount).toBe(5);
       services.clock.advance(1);
       expect((await getAllowance(services)).remainingCount).toBe(6);

@@ -10,7 +10,7 @@ import { createExerciseSequence, createSquatSequence } from '../fixtures/demonst
 import { createTestServices } from '../support/createTestServices';
 import { findHeading, LEANING_SET, openSet } from '../support/openSet';
 import { pressControl, renderApp } from '../support/renderApp';
-import { filmSet, logSet, spendAnalyses } from '../support/setFixtures';
+import { chargeAnalyses, filmSet, logSet } from '../support/setFixtures';
 
 const EMPTY_ROOM = {
   ...LEANING_SET,
@@ -30,7 +30,7 @@ describe('a set without a report', () => {
 
   test('offers Pro at the limit and stays pending', async () => {
     const services = createTestServices();
-    await spendAnalyses(services, 6);
+    await chargeAnalyses(services, 6);
 
     const { getDetails } = await openSet({ services });
 

@@ -10,7 +10,7 @@ import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createCameraServices } from '../support/createCameraServices';
 import { createTestServices, type TestServices } from '../support/createTestServices';
 import { pressControl, renderApp } from '../support/renderApp';
-import { logSet, recordDraft, spendAnalyses } from '../support/setFixtures';
+import { chargeAnalyses, logSet, recordDraft } from '../support/setFixtures';
 
 const NEW_SET_PATH = '/set-entry?exerciseId=back-squat';
 
@@ -172,7 +172,7 @@ describe('a filmed set', () => {
 
   test('offers Pro at the limit', async () => {
     const services = createCameraServices();
-    await spendAnalyses(services, 6);
+    await chargeAnalyses(services, 6);
     await renderDraft(services);
 
     expect(await screen.findByRole('button', { name: 'See Pro' })).toBeOnTheScreen();

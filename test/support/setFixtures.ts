@@ -50,7 +50,7 @@ export async function filmAnalyzedSet(services: TestServices, options: FilmOptio
 }
 
 /** Uses analysisCount of this month's allowance without adding a set. */
-export async function spendAnalyses({ database, clock }: TestServices, analysisCount: number) {
+export async function chargeAnalyses({ database, clock }: TestServices, analysisCount: number) {
   for (let index = 0; index < analysisCount; index++) {
     await database.write((transaction) => chargeAnalysis(transaction, clock.getNowMs()));
   }

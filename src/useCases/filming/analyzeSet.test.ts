@@ -3,7 +3,7 @@ import { loadNodeSkia } from '@/dev/figure/loadNodeSkia';
 import { createSceneRenderer } from '@/dev/figure/sceneRenderer';
 import { createSquatSequence } from '@/test/fixtures/demonstrationSequences';
 import { createTestServices } from '@/test/support/createTestServices';
-import { filmAnalyzedSet, filmSet, spendAnalyses } from '@/test/support/setFixtures';
+import { chargeAnalyses, filmAnalyzedSet, filmSet } from '@/test/support/setFixtures';
 import { getTrainingSummary } from '../log/getTrainingSummary';
 import { finishSession } from '../log/sessions';
 import { deleteSet } from '../log/sets';
@@ -57,7 +57,7 @@ describe('the allowance', () => {
 
   test('gives its last analysis to only one of two sets', async () => {
     const sets = [await filmSet(services), await filmSet(services)];
-    await spendAnalyses(services, 5);
+    await chargeAnalyses(services, 5);
     expect(await Promise.all(sets.map((set) => analyze(set)))).toEqual([
       'analysed',
       'limitReached',
@@ -67,7 +67,7 @@ describe('the allowance', () => {
 
   test('is charged in the month of the analysis', async () => {
     const set = await filmSet(services);
-    await spendAnalyses(services, 6);
+    await chargeAnalyses(services, 6);
     services.clock.setNow(new Date(2027, 1, 1).getTime());
     await analyze(set);
     expect(await getUsedCount()).toBe(1);

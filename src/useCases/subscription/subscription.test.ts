@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { chargeAnalysis } from '@/database/repositories/allowanceRepository';
 import { GRACE_PERIOD_MS } from '@/domain/entitlement';
 import { createTestServices } from '@/test/support/createTestServices';
-import { logSet, spendAnalyses } from '@/test/support/setFixtures';
+import { chargeAnalyses, logSet } from '@/test/support/setFixtures';
 import { deleteAllData } from '../deleteAllData';
 import { getAllowance, purchasePro, refreshEntitlement, restorePurchases } from './subscription';
 
@@ -80,7 +80,7 @@ test('a store answer from before a purchase does not undo it', async () => {
 
 test('deleteAllData keeps Pro and the analyses used', async () => {
   await logSet(services);
-  await spendAnalyses(services, 4);
+  await chargeAnalyses(services, 4);
   await purchasePro(services);
   await deleteAllData(services);
   expect(await getAllowance(services)).toMatchObject({ isPro: true, usedCount: 4 });
