@@ -1,7 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { PoseSequence } from '@/pose/poseSequence';
-import { DOUBLE_TAP_INTERVAL_MS } from '@/ui/controls/Pressable';
 import type { CameraServices } from './createCameraServices';
 import { pressControl } from './renderApp';
 
@@ -10,8 +9,6 @@ export async function startRecording() {
   await screen.findByRole('button', { name: 'Record', disabled: false });
   await pressControl('Record');
   await screen.findByRole('button', { name: 'Stop', disabled: false });
-  // Record and Stop are one button, which ignores the second tap of a double tap.
-  await act(() => new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS)));
 }
 
 /** Films sequence on the Camera screen, and resolves once Set Entry has replaced it. */

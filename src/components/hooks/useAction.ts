@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 
 import type { Services } from '@/services/services';
 import { useServices } from '@/services/ServicesContext';
+import { allowImmediateRetry } from '@/ui/controls/doubleTap';
 import { useShowToast } from '@/ui/feedback/Toast';
 
 export interface Action<Arguments extends unknown[]> {
@@ -28,6 +29,7 @@ export function useAction<Arguments extends unknown[]>(
     try {
       await command(services, ...parameters);
     } catch {
+      allowImmediateRetry();
       showToast({ message: failureMessage, tone: 'error' });
     } finally {
       isRunning.current = false;

@@ -41,7 +41,6 @@ export function DemonstrationPanel({ exercise }: { exercise: Exercise }): ReactN
           </Text>
         </Row>
         <IconButton
-          isRepeatable
           label={isPaused ? 'Play demonstration' : 'Pause demonstration'}
           icon={isPaused ? Play : Pause}
           onPress={() => setIsPaused(!isPaused)}

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useAppQuery } from '@/components/hooks/useAppQuery';
+import { useToday } from '@/components/hooks/useToday';
 import {
   addLocalMonths,
   getFirstDay,
@@ -17,10 +18,10 @@ import {
 } from '@/domain/localDate';
 import type { Services } from '@/services/services';
 import { Text } from '@/ui/content/Text';
-import { Button, IconButton } from '@/ui/controls/Button';
+import { Button } from '@/ui/controls/Button';
+import { StepIconButton } from '@/ui/controls/StepButton';
 import { QueryFallback } from '@/ui/feedback/QueryFallback';
 import { useHaptics } from '@/ui/hooks/useHaptics';
-import { useToday } from '@/components/hooks/useToday';
 import { LargeHeader } from '@/ui/layout/NavigationBar';
 import { Screen } from '@/ui/layout/Screen';
 import { Row } from '@/ui/layout/Stack';
@@ -93,14 +94,12 @@ export function HistoryScreen(): ReactNode {
       }
       trailing={
         <Row gap={SPACING.sm}>
-          <IconButton
-            isRepeatable
+          <StepIconButton
             label="Previous month"
             icon={ChevronLeft}
             onPress={() => showMonth(addLocalMonths(month, -1))}
           />
-          <IconButton
-            isRepeatable
+          <StepIconButton
             label="Next month"
             icon={ChevronRight}
             isDisabled={isCurrentMonth}

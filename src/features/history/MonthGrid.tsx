@@ -53,7 +53,6 @@ function DayCell(props: DayCellProps): ReactNode {
   const facts = [formatLongDate(date, today), date === today && 'today', isTrained && 'trained'];
   return (
     <Pressable
-      isRepeatable
       aria-label={facts.filter(Boolean).join(', ')}
       aria-selected={isSelected}
       isDisabled={date > today}

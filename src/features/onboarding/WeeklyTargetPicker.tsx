@@ -36,7 +36,6 @@ export function WeeklyTargetPicker({ value, onChange }: WeeklyTargetPickerProps)
         return (
           <Pressable
             key={target}
-            isRepeatable
             role="radio"
             aria-checked={isSelected}
             aria-label={`${formatCount(target, 'session')} a week`}

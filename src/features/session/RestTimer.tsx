@@ -6,6 +6,7 @@ import type { Session } from '@/domain/session';
 import { Text } from '@/ui/content/Text';
 import { TickRuler } from '@/ui/content/TickRuler';
 import { Button } from '@/ui/controls/Button';
+import { StepButton } from '@/ui/controls/StepButton';
 import { formatCountdown } from '@/ui/format/formatDuration';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { useNowMs } from '@/ui/hooks/useNowMs';
@@ -50,9 +51,8 @@ export function RestTimer({ timer }: { timer: NonNullable<Session['restTimer']> 
             rest
           </Text>
         </Row>
-        <Button
+        <StepButton
           isSmall
-          isRepeatable
           label={`+${EXTENSION_SEC} s`}
           aria-label={`Add ${EXTENSION_SEC} seconds of rest`}
           variant="tonal"

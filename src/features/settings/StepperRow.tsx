@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 
 import { clamp } from '@/math/clamp';
 import { Text } from '@/ui/content/Text';
-import { IconButton } from '@/ui/controls/Button';
 import { ListRow } from '@/ui/controls/ListRow';
+import { StepIconButton } from '@/ui/controls/StepButton';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { Row } from '@/ui/layout/Stack';
 
@@ -39,8 +39,7 @@ export function StepperRow({
       subtitle={subtitle}
       trailing={
         <Row>
-          <IconButton
-            isRepeatable
+          <StepIconButton
             label={`Decrease ${title.toLowerCase()}`}
             icon={Minus}
             isDisabled={value <= min}
@@ -55,8 +54,7 @@ export function StepperRow({
           >
             {formatValue(value)}
           </Text>
-          <IconButton
-            isRepeatable
+          <StepIconButton
             label={`Increase ${title.toLowerCase()}`}
             icon={Plus}
             isDisabled={value >= max}

@@ -8,6 +8,7 @@ import { useAppQuery } from '@/components/hooks/useAppQuery';
 import { SettingsContext } from '@/components/hooks/useSettings';
 import { useServices } from '@/services/ServicesContext';
 import { ToastProvider } from '@/ui/feedback/Toast';
+import { IsHapticsEnabledContext } from '@/ui/hooks/useHaptics';
 import { ThemeProvider } from '@/ui/theme/ThemeProvider';
 import { useTheme } from '@/ui/theme/useTheme';
 import { prepareLaunch } from '@/useCases/prepareLaunch';
@@ -41,7 +42,9 @@ function LaunchGate(): ReactNode {
   return (
     settings.data && (
       <SettingsContext value={settings.data}>
-        <RootStack />
+        <IsHapticsEnabledContext value={settings.data.isHapticsEnabled}>
+          <RootStack />
+        </IsHapticsEnabledContext>
       </SettingsContext>
     )
   );

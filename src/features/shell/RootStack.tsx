@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useSettings } from '@/components/hooks/useSettings';
-import { RouteTouchBlocker } from '@/ui/controls/TouchBlocker';
 import { useTheme } from '@/ui/theme/useTheme';
 import { RestEndHaptic } from './RestEndHaptic';
 import { useEntitlementRefresh } from './useEntitlementRefresh';
@@ -56,7 +55,6 @@ export function RootStack(): ReactNode {
         </Stack.Protected>
       </Stack>
       <RestEndHaptic />
-      <RouteTouchBlocker />
     </>
   );
 }

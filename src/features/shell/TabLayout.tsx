@@ -33,7 +33,6 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
         return (
           <Pressable
             key={routeName}
-            isRepeatable
             role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(routeName)}

@@ -16,7 +16,7 @@ const VARIANT_COLORS = {
   plain: { fill: null, content: 'textPrimary' },
 } satisfies Record<string, { fill: ColorName | null; content: ColorName }>;
 
-// Pinned buttons at twice the size would leave a small phone no room for the content.
+// At a font scale of 2, pinned buttons would cover most of a small screen.
 const MAX_LABEL_SCALE = 1.4;
 
 type ButtonVariant = keyof typeof VARIANT_COLORS;
@@ -75,8 +75,8 @@ export function Button({
   );
 }
 
-interface IconButtonProps extends Omit<PressableProps, 'children'> {
-  /** Read by screen readers. */
+export interface IconButtonProps extends Omit<PressableProps, 'children'> {
+  /** The accessible name. */
   label: string;
   icon: Glyph;
   variant?: ButtonVariant;

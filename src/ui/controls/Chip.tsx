@@ -13,7 +13,7 @@ interface ChipProps {
   icon?: Glyph;
   /** Omit for a chip that is an action and not one of several options. */
   isSelected?: boolean;
-  /** Drops the fill of an unselected chip, inside a segmented control. */
+  /** Uses the secondary text color while unselected, as a SegmentedControl requires. */
   isSegment?: boolean;
   onPress(): void;
   style?: StyleProp<ViewStyle>;
@@ -27,7 +27,6 @@ export function Chip({ label, icon, isSelected, isSegment, onPress, style }: Chi
   const backgroundColor = isSelected ? colors.primary : colors.surfaceRaised;
   return (
     <Pressable
-      isRepeatable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       onPress={() => {
@@ -79,8 +78,8 @@ export function ChipSelector<Value>({
       role="radiogroup"
       aria-label={label}
       showsHorizontalScrollIndicator={false}
-      style={[styles.scroller, style]}
-      contentContainerStyle={styles.scrollerContent}
+      style={[styles.scrollView, style]}
+      contentContainerStyle={styles.scrollContent}
     >
       {options.map((option) => (
         <Chip
@@ -106,6 +105,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.round,
   },
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER },
-  scrollerContent: { gap: 6, paddingHorizontal: GUTTER },
+  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER },
+  scrollContent: { gap: 6, paddingHorizontal: GUTTER },
 });

@@ -11,7 +11,7 @@ interface DeletionActionsProps {
   onKeep(): void;
 }
 
-/** The actions of a BottomSheet that asks before something is lost. */
+/** Renders the confirm and cancel buttons of a BottomSheet that confirms a deletion. */
 export function DeletionActions({
   label,
   keepLabel = 'Keep it',

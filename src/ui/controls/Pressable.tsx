@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import {
   Pressable as NativePressable,
   type PressableProps as NativePressableProps,
@@ -7,20 +7,22 @@ import {
 } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-export const DOUBLE_TAP_INTERVAL_MS = 400;
+import { useTapHandlers } from './doubleTap';
+
 const PRESSED_SCALE = 0.97;
 const PRESS_DURATION_MS = 100;
 
 const AnimatedPressable = Animated.createAnimatedComponent(NativePressable);
 
+/** True inside a StepButton. */
+export const IsStepContext = createContext(false);
+
 export interface PressableProps extends Omit<
   NativePressableProps,
-  'style' | 'disabled' | 'onPress' | 'children' | 'onPressIn' | 'onPressOut'
+  'style' | 'disabled' | 'onPress' | 'children' | 'onPressIn' | 'onPressOut' | 'onTouchStart'
 > {
   onPress(): void;
   isDisabled?: boolean;
-  /** Accepts rapid taps, as a stepper does. Otherwise the second tap of a double tap is ignored. */
-  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -28,26 +30,18 @@ export interface PressableProps extends Omit<
 export function Pressable({
   onPress,
   isDisabled = false,
-  isRepeatable = false,
   style,
   ...props
 }: PressableProps): ReactNode {
   const [isPressed, setIsPressed] = useState(false);
   const isMotionReduced = useReducedMotion();
-  const lastPressTimeMs = useRef(-Infinity);
-
-  function handlePress(): void {
-    const timeMs = performance.now();
-    if (!isRepeatable && timeMs - lastPressTimeMs.current < DOUBLE_TAP_INTERVAL_MS) return;
-    lastPressTimeMs.current = timeMs;
-    onPress();
-  }
+  const tapHandlers = useTapHandlers(onPress, use(IsStepContext));
 
   return (
     <AnimatedPressable
       role="button"
       disabled={isDisabled}
-      onPress={handlePress}
+      {...tapHandlers}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
       style={[

@@ -10,7 +10,7 @@ import type { PressableProps } from './Pressable';
 
 const ACTION_WIDTH = 72;
 
-/** Props that let a row's Pressable ask to delete by a long press or a screen reader's action. */
+/** Returns Pressable props that call onDelete on a long press or an accessibility action. */
 export function getDeleteActionProps(onDelete: () => void): Partial<PressableProps> {
   return {
     onLongPress: onDelete,
@@ -20,12 +20,12 @@ export function getDeleteActionProps(onDelete: () => void): Partial<PressablePro
 }
 
 interface SwipeToDeleteProps {
-  /** Called when the row is swiped left. The row slides back, so this should ask to confirm. */
+  /** Called when the row is swiped left. The row closes again, so show a confirmation. */
   onDelete(): void;
   children: ReactNode;
 }
 
-/** For a row of a Card. */
+/** Adds a swipe-left delete action to a list item inside a Card. */
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactNode {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();

@@ -10,7 +10,7 @@ import { useTheme } from '../theme/useTheme';
 import { ListRow } from './ListRow';
 import { Pressable } from './Pressable';
 
-const THUMB_TRAVEL = 20;
+const THUMB_ON_OFFSET = 20;
 
 function SwitchTrack({ isOn }: { isOn: boolean }): ReactNode {
   const { colors } = useTheme();
@@ -23,7 +23,7 @@ function SwitchTrack({ isOn }: { isOn: boolean }): ReactNode {
           styles.thumb,
           {
             backgroundColor: isOn ? colors.onPrimary : colors.outline,
-            transform: [{ translateX: isOn ? THUMB_TRAVEL : 0 }],
+            transform: [{ translateX: isOn ? THUMB_ON_OFFSET : 0 }],
             transitionProperty: 'transform',
             transitionDuration: isMotionReduced ? 0 : 160,
           },
@@ -46,7 +46,6 @@ export function SwitchRow({ title, subtitle, isOn, onChange }: SwitchRowProps): 
   const haptics = useHaptics();
   return (
     <Pressable
-      isRepeatable
       role="switch"
       aria-label={title}
       aria-checked={isOn}

@@ -1,6 +1,6 @@
 import type { ViewProps } from 'react-native';
 
-/** Props that let a screen reader step a View's value. onStep receives 1 or -1. */
+/** Returns props that let a screen reader step a View's value. onStep receives 1 or -1. */
 export function getSliderProps(onStep: (direction: 1 | -1) => void): ViewProps {
   return {
     accessible: true,

@@ -1,11 +1,15 @@
-import { useSettings } from '@/components/hooks/useSettings';
+import { createContext, use } from 'react';
+
 import type { Haptics } from '@/services/feedback';
 import { useServices } from '@/services/ServicesContext';
 
 const DISABLED_HAPTICS: Haptics = { playSelection: () => undefined, playSuccess: () => undefined };
 
-/** Returns haptics that follow the lifter's setting. */
+/** The root layout provides the isHapticsEnabled setting. */
+export const IsHapticsEnabledContext = createContext(true);
+
+/** Returns the haptics service, or a no-op implementation while haptics are disabled. */
 export function useHaptics(): Haptics {
   const { haptics } = useServices();
-  return useSettings().isHapticsEnabled ? haptics : DISABLED_HAPTICS;
+  return use(IsHapticsEnabledContext) ? haptics : DISABLED_HAPTICS;
 }

@@ -11,19 +11,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Text } from '../content/Text';
-import { TouchBlocker } from '../controls/TouchBlocker';
+import { useTapHandlers } from '../controls/doubleTap';
 import { ToastOutlet } from '../feedback/Toast';
 import { GUTTER, RADII, SPACING } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { Column } from './Stack';
 
-const SPRING = { damping: 26, stiffness: 280, mass: 1, overshootClamping: true };
+const SPRING_CONFIG = { damping: 26, stiffness: 280, mass: 1, overshootClamping: true };
 const EXIT_DURATION_MS = 220;
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
 
 interface SheetProps {
-  /** Called once a tap outside, a drag down or Android Back has slid the sheet away. */
+  /** Called after the exit animation that a scrim tap, a drag down or Android Back starts. */
   onClose(): void;
   /** Shown above the title. */
   badge?: ReactNode;
@@ -50,18 +50,21 @@ function SheetView({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const scrimTapHandlers = useTapHandlers(onClose);
   const offset = useSharedValue(height);
   useEffect(() => {
     offset.set(
-      isDismissing ? withTiming(height, { duration: EXIT_DURATION_MS }) : withSpring(0, SPRING),
+      isDismissing
+        ? withTiming(height, { duration: EXIT_DURATION_MS })
+        : withSpring(0, SPRING_CONFIG),
     );
   }, [offset, isDismissing, height]);
 
-  const drag = Gesture.Pan()
+  const dragGesture = Gesture.Pan()
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
     .onEnd(({ translationY, velocityY }) => {
       if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) scheduleOnRN(onClose);
-      else offset.set(withSpring(0, SPRING));
+      else offset.set(withSpring(0, SPRING_CONFIG));
     });
   const sheetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / height }));
@@ -72,7 +75,7 @@ function SheetView({
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
       >
-        <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={styles.scrim} />
+        <Pressable role="button" aria-label="Dismiss" style={styles.scrim} {...scrimTapHandlers} />
       </Animated.View>
       <Animated.View
         onAccessibilityEscape={onClose}
@@ -82,7 +85,7 @@ function SheetView({
           sheetStyle,
         ]}
       >
-        <GestureDetector gesture={drag}>
+        <GestureDetector gesture={dragGesture}>
           <View collapsable={false} style={styles.header}>
             <View style={[styles.handle, { backgroundColor: colors.outline }]} />
             {badge}
@@ -91,7 +94,11 @@ function SheetView({
             </Text>
           </View>
         </GestureDetector>
-        <ScrollView bounces={false} style={styles.scroller} contentContainerStyle={styles.content}>
+        <ScrollView
+          bounces={false}
+          style={styles.scrollView}
+          contentContainerStyle={styles.content}
+        >
           {message !== undefined && <Text color="textSecondary">{message}</Text>}
           {children}
         </ScrollView>
@@ -102,7 +109,6 @@ function SheetView({
         )}
       </Animated.View>
       <ToastOutlet />
-      <TouchBlocker key={title} />
     </GestureHandlerRootView>
   );
 }
@@ -111,7 +117,7 @@ function SheetModal({ onClose, ...props }: SheetProps): ReactNode {
   const [isDismissing, setIsDismissing] = useState(false);
   const finishDismissal = useEffectEvent(() => {
     onClose();
-    // A sheet that answers onClose with other content slides back in.
+    // If onClose replaces the content instead of hiding the sheet, the sheet animates back in.
     setIsDismissing(false);
   });
   useEffect(() => {
@@ -162,7 +168,7 @@ const styles = StyleSheet.create({
     marginBottom: 14,
     borderRadius: 2,
   },
-  scroller: { flexGrow: 0 },
+  scrollView: { flexGrow: 0 },
   content: { gap: SPACING.lg, paddingHorizontal: GUTTER },
   actions: { paddingHorizontal: GUTTER, paddingTop: GUTTER },
 });

@@ -55,7 +55,7 @@ export function NavigationBar({
   );
 }
 
-/** The header of a tab. */
+/** Renders the header of a tab screen. */
 export function LargeHeader({
   title,
   trailing,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Defs, LinearGradient, Stop } from 'react-native-svg';
 
 interface OpacityGradientProps {
-  /** A shape of the same Svg uses it with fill="url(#id)". */
+  /** A shape in the same Svg references the gradient with fill="url(#id)". */
   id: string;
   direction: 'right' | 'down';
   color: string;

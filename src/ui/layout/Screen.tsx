@@ -17,13 +17,13 @@ import { EdgeFade } from './EdgeFade';
 interface ScreenProps {
   /** A NavigationBar or LargeHeader, which stays in view. */
   header?: ReactNode;
-  /** Buttons, pinned above the home bar and the keyboard. */
+  /** Buttons, pinned above the bottom safe-area inset and the keyboard. */
   footer?: ReactNode;
   /** Replaces footer with a panel that reaches the edges and pads its own bottom inset. */
   panel?: ReactNode;
-  /** The tab bar already clears the home bar. */
+  /** Omits the bottom safe-area inset, which the tab bar applies. */
   isTab?: boolean;
-  /** False for content that brings its own list; it then has no gutter. */
+  /** Set to false when children contain their own scroll view. No gutter is then applied. */
   isScrollable?: boolean;
   scrollRef?: Ref<ScrollView>;
   /** Receives the height that the header, the footer and the keyboard leave for the content. */

@@ -21,7 +21,6 @@ interface ShutterButtonProps {
   onPress(): void;
 }
 
-/** One button for Record and Stop, so that a double tap on Record does not stop the recording. */
 export function ShutterButton({ mode, isDisabled, onPress }: ShutterButtonProps): ReactNode {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();

@@ -93,7 +93,6 @@ export function ComparisonPanel({ source, comparison, videoUri }: ComparisonPane
       </View>
       <Row align="flex-start" gap={14}>
         <IconButton
-          isRepeatable
           label={isPlaying ? 'Pause the rep' : 'Play the rep'}
           icon={isPlaying ? Pause : Play}
           onPress={isPlaying ? control.pause : control.play}

@@ -13,6 +13,7 @@ import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
 import { IconButton } from '@/ui/controls/Button';
 import { Pressable, type PressableProps } from '@/ui/controls/Pressable';
+import { StepIconButton } from '@/ui/controls/StepButton';
 import { Pill } from '@/ui/feedback/Pill';
 import { Row } from '@/ui/layout/Stack';
 import { MIN_TOUCH_SIZE, SPACING } from '@/ui/theme/tokens';
@@ -36,7 +37,7 @@ function OptionButton({
 }: PressableProps & { isActive: boolean }): ReactNode {
   const { colors } = useTheme();
   return (
-    <Pressable isRepeatable style={styles.option} {...props}>
+    <Pressable style={styles.option} {...props}>
       <Pill style={[styles.optionFill, isActive && { backgroundColor: colors.primary }]}>
         {children}
       </Pill>
@@ -83,8 +84,7 @@ export function PlayerControls({
       <Row justify="space-between" gap={isSingleRow ? SPACING.md : 0}>
         <Row>
           {reps.length > 1 && (
-            <IconButton
-              isRepeatable
+            <StepIconButton
               variant="plain"
               label="Previous rep"
               icon={SkipBack}
@@ -92,14 +92,12 @@ export function PlayerControls({
             />
           )}
           <IconButton
-            isRepeatable
             label={isPlaying ? 'Pause video' : 'Play video'}
             icon={isPlaying ? Pause : Play}
             onPress={playback.togglePlaying}
           />
           {reps.length > 1 && (
-            <IconButton
-              isRepeatable
+            <StepIconButton
               variant="plain"
               label="Next rep"
               icon={SkipForward}

@@ -10,7 +10,7 @@ import {
 } from 'react-native';
 
 import { Text } from '@/ui/content/Text';
-import { IconButton } from '@/ui/controls/Button';
+import { StepIconButton } from '@/ui/controls/StepButton';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { Card } from '@/ui/layout/Card';
 import { Row } from '@/ui/layout/Stack';
@@ -81,8 +81,7 @@ export function Stepper({
         {note !== null && <Text preset="caption">{note}</Text>}
       </Row>
       <Row gap={SPACING.xs}>
-        <IconButton
-          isRepeatable
+        <StepIconButton
           label={`Decrease ${label.toLowerCase()}`}
           icon={Minus}
           size={sizes.button}
@@ -103,8 +102,7 @@ export function Stepper({
           }}
           onBlur={() => setIsFocused(false)}
         />
-        <IconButton
-          isRepeatable
+        <StepIconButton
           label={`Increase ${label.toLowerCase()}`}
           icon={Plus}
           size={sizes.button}
