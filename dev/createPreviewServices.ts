@@ -5,6 +5,7 @@ import { createPreviewDatabase } from './createPreviewDatabase';
 import { browserCueOutput } from './fakes/browserCueOutput';
 import { browserFileExchange } from './fakes/browserFileExchange';
 import { createPreviewBilling } from './fakes/createPreviewBilling';
+import { createPreviewLogger } from './fakes/createPreviewLogger';
 import { loadBrowserPoseModel } from './model/loadBrowserPoseModel';
 import { createPreviewVideoServices } from './video/createPreviewVideoServices';
 
@@ -28,5 +29,6 @@ export function createPreviewServices(): Services {
     fileExchange: browserFileExchange,
     haptics: { playSelection: doNothing, playSuccess: doNothing },
     loadPoseModel: loadBrowserPoseModel,
+    logger: createPreviewLogger(clock),
   };
 }

@@ -9,14 +9,14 @@ import type {
 } from '@/services/billing';
 import type { Clock } from '@/services/system';
 
-/** A store whose answers are chosen through its fields. */
+/** A store whose responses are configured through its fields. */
 export class FakeBillingService implements BillingService {
   isReachable = true;
   localizedPrice = '$4.99';
   purchaseOutcome: PurchaseResult['outcome'] = 'purchased';
-  /** Null answers from entitlement. */
+  /** When null, the result is derived from entitlement. */
   restoreOutcome: RestoreResult['outcome'] | null = null;
-  /** The store's own record. It does not renew by itself. */
+  /** The entitlement that the store reports. It does not renew automatically. */
   entitlement: StoreEntitlement = { isActive: false, expiresAtMs: null };
 
   constructor(private readonly clock: Clock) {}

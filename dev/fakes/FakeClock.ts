@@ -1,6 +1,6 @@
 import type { Clock } from '@/services/system';
 
-/** Stands still when it is constructed with a time, and otherwise runs with the system clock. */
+/** Is frozen at frozenAtMs when that is given, and otherwise follows the system clock. */
 export class FakeClock implements Clock {
   private offsetMs = 0;
 

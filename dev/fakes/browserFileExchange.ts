@@ -1,7 +1,7 @@
 import type { FileExchange } from '@/services/fileExchange';
 import { pickBrowserFile } from './pickBrowserFile';
 
-/** A download stands in for the share sheet, and a file input for the document picker. */
+/** Replaces the share sheet with a download, and the document picker with a file input. */
 export const browserFileExchange: FileExchange = {
   async shareFile({ fileName, mimeType, writeContent }) {
     const chunks: BlobPart[] = [];

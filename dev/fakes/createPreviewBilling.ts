@@ -5,7 +5,7 @@ import { FakeBillingService } from './FakeBillingService';
 
 const STORE_RECORD_KEY = 'formline-preview-store';
 
-/** A store that answers as the controls say and, like a real one, outlives a reload. */
+/** Returns a store that the preview controls configure, and whose entitlement persists across reloads. */
 export function createPreviewBilling(clock: Clock): BillingService {
   async function callStore<Result>(
     request: (store: BillingService) => Promise<Result>,

@@ -11,20 +11,22 @@ import {
   restorePurchases,
 } from 'expo-iap';
 
+import { getErrorProperty } from '@/domain/errorCategory';
 import type {
   BillingService,
   PurchaseResult,
   RestoreResult,
   StoreEntitlement,
 } from '@/services/billing';
-import { logFailure } from './logFailure';
+import { createErrorHandler } from '@/services/logger';
+import { deviceLogger } from './deviceLogger';
 
 /** The subscription's id in App Store Connect and in Play Console. */
 const PRO_PRODUCT_ID = 'pro_monthly';
 
 type FailureOutcome = 'cancelled' | 'refused' | 'deferred' | 'unreachable' | 'alreadyOwned';
 
-/** Every other code is a refusal. */
+/** Every other code maps to 'refused'. */
 const OUTCOMES_BY_ERROR_CODE = new Map<unknown, FailureOutcome>([
   [ErrorCode.UserCancelled, 'cancelled'],
   [ErrorCode.DeferredPayment, 'deferred'],
@@ -44,16 +46,15 @@ const OUTCOMES_BY_ERROR_CODE = new Map<unknown, FailureOutcome>([
 
 interface Offer {
   localizedPrice: string;
-  /** Only Google Play has one. */
+  /** Null on iOS. */
   offerToken: string | null;
 }
 
 function getFailureOutcome(error: unknown): FailureOutcome {
-  const code = typeof error === 'object' && error !== null && 'code' in error ? error.code : null;
-  return OUTCOMES_BY_ERROR_CODE.get(code) ?? 'refused';
+  return OUTCOMES_BY_ERROR_CODE.get(getErrorProperty(error, 'code')) ?? 'refused';
 }
 
-/** Cheap when connected, and it reconnects after the Play Store's service has died. */
+/** Returns quickly when connected, and reconnects after the Play Store's service has terminated. */
 async function connectToStore(): Promise<void> {
   if (!(await initConnection())) throw new Error('initConnection returned false.');
 }
@@ -90,7 +91,9 @@ function toEntitlement(purchase: Purchase): StoreEntitlement {
 function finishPurchase(purchase: Purchase): void {
   if (!isPaidPro(purchase)) return;
   if ('isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid) return;
-  finishTransaction({ purchase, isConsumable: false }).catch(logFailure('finishTransaction'));
+  finishTransaction({ purchase, isConsumable: false }).catch(
+    createErrorHandler(deviceLogger, 'finishTransaction'),
+  );
 }
 
 async function getEntitlement(): Promise<StoreEntitlement> {
@@ -103,7 +106,7 @@ async function getEntitlement(): Promise<StoreEntitlement> {
   return toEntitlement(purchase);
 }
 
-/** The result arrives as an event, as the settled request, or as both; the first one counts. */
+/** The result arrives as an event, as the settled request, or as both; the first one is used. */
 function showPurchaseSheet({ offerToken }: Offer): Promise<Purchase> {
   const subscriptions: { remove(): void }[] = [];
   return new Promise<Purchase>((resolve, reject) => {
@@ -137,8 +140,11 @@ async function purchasePro(): Promise<PurchaseResult> {
     return { outcome: purchase.purchaseState === 'pending' ? 'deferred' : 'refused' };
   } catch (error) {
     const outcome = getFailureOutcome(error);
+    if (outcome === 'refused' || outcome === 'unreachable') {
+      deviceLogger.logError('requestPurchase', error);
+    }
     if (outcome !== 'alreadyOwned') return { outcome };
-    // Play also calls a subscription owned while its payment is outstanding.
+    // Play also reports AlreadyOwned while the payment is pending.
     const entitlement = await getEntitlement();
     return entitlement.isActive ? { outcome, entitlement } : { outcome: 'deferred' };
   }
@@ -164,11 +170,17 @@ export function createBillingService(): BillingService {
       const { localizedPrice } = await fetchOffer();
       return { productId: PRO_PRODUCT_ID, localizedPrice };
     },
-    purchase: () => purchasePro().catch(() => ({ outcome: 'unreachable' })),
+    purchase: () =>
+      purchasePro().catch((error: unknown) => {
+        deviceLogger.logError('purchasePro', error);
+        return { outcome: 'unreachable' };
+      }),
     restore: () =>
-      restorePro().catch((error: unknown) => ({
-        outcome: getFailureOutcome(error) === 'cancelled' ? 'cancelled' : 'unreachable',
-      })),
+      restorePro().catch((error: unknown) => {
+        if (getFailureOutcome(error) === 'cancelled') return { outcome: 'cancelled' };
+        deviceLogger.logError('restorePro', error);
+        return { outcome: 'unreachable' };
+      }),
     getEntitlement,
   };
 }

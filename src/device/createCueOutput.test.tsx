@@ -43,7 +43,7 @@ async function speakCue(cueOutput = createCueOutput()) {
   await flushPromises();
 }
 
-test('a cue is heard in silent mode and lowers other audio', async () => {
+test('speakCue plays in silent mode and ducks other audio', async () => {
   await speakCue();
   expect(setAudioModeAsync).toHaveBeenCalledWith({
     playsInSilentMode: true,

@@ -9,7 +9,8 @@ import silence from '@/assets/sounds/silence.wav';
 import start from '@/assets/sounds/start.wav';
 import stopSound from '@/assets/sounds/stop.wav';
 import type { CueOutput } from '@/services/feedback';
-import { logFailure } from './logFailure';
+import { createErrorHandler } from '@/services/logger';
+import { deviceLogger } from './deviceLogger';
 
 const SOUND_ASSET_IDS = { inFrame, countdownTick, start, stop: stopSound, silence };
 type SoundName = keyof typeof SOUND_ASSET_IDS;
@@ -43,11 +44,11 @@ export function createCueOutput(): CueOutput {
 
   async function speakOverMusic(text: string): Promise<void> {
     const initialStopCount = stopCount;
-    await configureAudioMode().catch(logFailure('configureAudioMode'));
+    await configureAudioMode().catch(createErrorHandler(deviceLogger, 'configureAudioMode'));
     if (stopCount !== initialStopCount) return;
     // expo-speech neither takes nor returns audio focus. A silent clip does both, and its end
-    // restores the music even when the speech engine never reports back.
-    playSound('silence').catch(logFailure('playSound(silence)'));
+    // restores the music even when the speech engine calls no callback.
+    playSound('silence').catch(createErrorHandler(deviceLogger, 'playSound(silence)'));
     speak(text, {
       language: SPEECH_LANGUAGE,
       onDone: endDucking,
@@ -57,23 +58,26 @@ export function createCueOutput(): CueOutput {
   }
 
   // Android starts its speech engine on first use, which would make the first cue late.
-  if (Platform.OS === 'android') getAvailableVoicesAsync().catch(logFailure('getAvailableVoices'));
+  if (Platform.OS === 'android')
+    getAvailableVoicesAsync().catch(createErrorHandler(deviceLogger, 'getAvailableVoices'));
 
   return {
     speakCue(text) {
-      speakOverMusic(text).catch(logFailure('speakCue'));
+      speakOverMusic(text).catch(createErrorHandler(deviceLogger, 'speakCue'));
     },
     playCueHaptic() {
-      impactAsync(ImpactFeedbackStyle.Heavy).catch(logFailure('playCueHaptic'));
+      impactAsync(ImpactFeedbackStyle.Heavy).catch(
+        createErrorHandler(deviceLogger, 'playCueHaptic'),
+      );
     },
     playSetupSound(sound) {
       configureAudioMode()
         .then(() => playSound(sound))
-        .catch(logFailure(`playSetupSound(${sound})`));
+        .catch(createErrorHandler(deviceLogger, `playSetupSound(${sound})`));
     },
     stopSpeaking() {
       stopCount += 1;
-      stop().catch(logFailure('stopSpeaking'));
+      stop().catch(createErrorHandler(deviceLogger, 'stopSpeaking'));
     },
   };
 }

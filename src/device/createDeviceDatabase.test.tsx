@@ -38,12 +38,12 @@ test('an intact file is opened', async () => {
 test.each([
   ['a file that is no database', 'x'.repeat(200), 'no SQLite header'],
   ['a truncated file', truncatedBytes, 'size=4096; expected 8192'],
-])('%s never reaches SQLite', async (_, content, expectedMessage) => {
+])('%s is rejected before SQLite opens it', async (_, content, expectedMessage) => {
   await expect(openFile(content)).rejects.toThrow(expectedMessage);
   expect(SQLiteAdapter).not.toHaveBeenCalled();
 });
 
-test('a short file with a write-ahead log is left to SQLite to recover', async () => {
+test('a short file with a write-ahead log is passed to SQLite for recovery', async () => {
   writeMockFile(Paths.document, 'formline.db-wal', 'pages');
   await expect(openFile(truncatedBytes)).rejects.toThrow('Opened');
 });

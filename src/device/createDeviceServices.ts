@@ -1,3 +1,4 @@
+import { createErrorHandler } from '@/services/logger';
 import type { Services } from '@/services/services';
 import { cacheResult } from './cacheResult';
 import { cameraService } from './camera/cameraService';
@@ -5,18 +6,20 @@ import { createBillingService } from './createBillingService';
 import { createCueOutput } from './createCueOutput';
 import { createDeviceDatabase } from './createDeviceDatabase';
 import { createDisplay } from './createDisplay';
+import { deviceLogger } from './deviceLogger';
 import { fileExchange } from './fileExchange';
 import { deleteTemporaryFiles } from './files';
 import { haptics } from './haptics';
 import { loadPoseModel } from './loadModel';
-import { logFailure } from './logFailure';
+import { logUncaughtErrors } from './logUncaughtErrors';
 import { videoDecoder } from './video/videoDecoder';
 import { videoPicker } from './video/videoPicker';
 import { videoStorage } from './video/videoStorage';
 
 /** Call once per launch. */
 export function createDeviceServices(): Services {
-  deleteTemporaryFiles().catch(logFailure('deleteTemporaryFiles'));
+  logUncaughtErrors(deviceLogger);
+  deleteTemporaryFiles().catch(createErrorHandler(deviceLogger, 'deleteTemporaryFiles'));
   return {
     billing: createBillingService(),
     camera: cameraService,
@@ -27,6 +30,7 @@ export function createDeviceServices(): Services {
     fileExchange,
     haptics,
     loadPoseModel: cacheResult(loadPoseModel),
+    logger: deviceLogger,
     videoDecoder,
     videoPicker,
     videoStorage,

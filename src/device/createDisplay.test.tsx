@@ -30,13 +30,13 @@ async function setModes(...modes) {
   return mockLocks.at(-1);
 }
 
-test("'current' locks the present orientation", async () => {
+test("'current' locks the current orientation", async () => {
   expect(await setModes('current')).toEqual(
     Platform.OS === 'ios' ? [Orientation.LANDSCAPE_LEFT] : SCREEN_ORIENTATION_LOCKED,
   );
 });
 
-test("'any' leaves out upside down", async () => {
+test("'any' excludes the upside-down orientation", async () => {
   expect(await setModes('any')).toBe(OrientationLock.DEFAULT);
 });
 
@@ -44,7 +44,7 @@ test('the last requested mode is applied last', async () => {
   expect(await setModes('current', 'portrait')).toBe(OrientationLock.PORTRAIT_UP);
 });
 
-test('setKeepAwake releases the tag that it took', () => {
+test('setKeepAwake releases the tag that it activated', () => {
   const display = createDisplay();
   display.setKeepAwake(true);
   display.setKeepAwake(false);

@@ -7,9 +7,10 @@ import {
 } from 'expo-screen-orientation';
 import { PixelRatio } from 'react-native';
 
+import { createErrorHandler } from '@/services/logger';
 import type { Display } from '@/services/system';
 import { createTaskQueue } from './createTaskQueue';
-import { logFailure } from './logFailure';
+import { deviceLogger } from './deviceLogger';
 
 const KEEP_AWAKE_TAG = 'filming';
 /** ActivityInfo.SCREEN_ORIENTATION_LOCKED. */
@@ -28,16 +29,20 @@ const ORIENTATION_LOCKERS = {
 };
 
 export function createDisplay(): Display {
-  // 'current' takes two native calls, and must not land after a later mode.
+  // 'current' takes two native calls, and must not complete after a later mode.
   const enqueueTask = createTaskQueue();
   return {
     getFontScale: () => PixelRatio.getFontScale(),
     setOrientationMode(mode) {
-      enqueueTask(ORIENTATION_LOCKERS[mode]).catch(logFailure(`setOrientationMode(${mode})`));
+      enqueueTask(ORIENTATION_LOCKERS[mode]).catch(
+        createErrorHandler(deviceLogger, `setOrientationMode(${mode})`),
+      );
     },
     setKeepAwake(isKeptAwake) {
       const update = isKeptAwake ? activateKeepAwakeAsync : deactivateKeepAwake;
-      update(KEEP_AWAKE_TAG).catch(logFailure(`setKeepAwake(${isKeptAwake})`));
+      update(KEEP_AWAKE_TAG).catch(
+        createErrorHandler(deviceLogger, `setKeepAwake(${isKeptAwake})`),
+      );
     },
   };
 }

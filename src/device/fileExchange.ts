@@ -18,7 +18,7 @@ async function writeFile(file: File, writeContent: SharedFile['writeContent']): 
 export const fileExchange: FileExchange = {
   async shareFile({ fileName, mimeType, writeContent }) {
     const directory = getShareDirectory();
-    // Android's receiver may read a file after the sheet closes, so it lives until the next share.
+    // Android's receiver may read a file after the sheet closes, so it is kept until the next share.
     deleteIfExists(directory);
     const file = new File(directory, fileName);
     try {
@@ -41,7 +41,7 @@ export const fileExchange: FileExchange = {
       fileName: asset.name,
       byteCount: copy.size,
       async readChunk(offset, byteCount) {
-        // The read is synchronous, so a loop of them would hold up progress and Cancel to its end.
+        // The read is synchronous, so a loop of them would block progress updates and cancellation.
         await new Promise((resolve) => setTimeout(resolve));
         return readFileChunk(copy, offset, byteCount);
       },

@@ -23,7 +23,7 @@ beforeEach(() => {
   clearMockFiles();
 });
 
-function pickNext(picker, relativePath) {
+function mockNextPick(picker, relativePath) {
   const copy = writeMockFile(Paths.cache, relativePath, Uint8Array.of(1, 2, 3, 4, 5));
   picker.mockResolvedValue({ canceled: false, assets: [{ uri: copy.uri, name: 'Picked' }] });
   return copy;
@@ -70,13 +70,13 @@ describe('videoPicker', () => {
   });
 
   test("discard deletes the picker's copy", async () => {
-    const copy = pickNext(launchImageLibraryAsync, 'ImagePicker/a.mov');
+    const copy = mockNextPick(launchImageLibraryAsync, 'ImagePicker/a.mov');
     await (await videoPicker.pickVideo()).discard();
     expect(copy.exists).toBe(false);
   });
 
   test('discard keeps an imported video', async () => {
-    pickNext(launchImageLibraryAsync, 'ImagePicker/a.mov');
+    mockNextPick(launchImageLibraryAsync, 'ImagePicker/a.mov');
     const video = await videoPicker.pickVideo();
     await videoStorage.importVideo(video.uri, 'set.mp4');
     await video.discard();
@@ -123,13 +123,13 @@ describe('pickFile', () => {
   });
 
   test('reads from an offset up to the end', async () => {
-    pickNext(getDocumentAsync, 'DocumentPicker/a');
+    mockNextPick(getDocumentAsync, 'DocumentPicker/a');
     const file = await fileExchange.pickFile();
     expect([...(await file.readChunk(3, 10))]).toEqual([4, 5]);
   });
 
   test('lets other events run before a chunk is read', async () => {
-    pickNext(getDocumentAsync, 'DocumentPicker/a');
+    mockNextPick(getDocumentAsync, 'DocumentPicker/a');
     const file = await fileExchange.pickFile();
     const handleEvent = jest.fn();
     setTimeout(handleEvent);

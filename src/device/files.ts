@@ -9,7 +9,7 @@ const TEMPORARY_DIRECTORY_NAMES = [
   'ImageManipulator',
 ];
 
-/** For native modules that take a path and reject a file:// URL. */
+/** Returns a path for native modules that reject a file:// URL. */
 export function getFilePath(file: File): string {
   return decodeURIComponent(file.uri.replace(/^file:\/\//, ''));
 }

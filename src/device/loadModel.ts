@@ -14,7 +14,7 @@ import {
   toPoseModelOutputs,
 } from '@/pose/poseModel';
 import { createTaskQueue } from './createTaskQueue';
-import { logFailure } from './logFailure';
+import { deviceLogger } from './deviceLogger';
 
 const ACCELERATOR: TensorflowModelDelegate = Platform.OS === 'ios' ? 'core-ml' : 'android-gpu';
 
@@ -36,7 +36,7 @@ async function runInterpreter(
 
 async function loadAcceleratedInterpreter(): Promise<TfliteModel> {
   const interpreter = await loadInterpreter([ACCELERATOR]);
-  // A delegate can load and still fail: Android's OpenGL backend refuses every thread but the one
+  // A delegate can load and still fail: Android's OpenGL backend fails on every thread but the one
   // that created it, and half precision can overflow. run uses another thread, as the camera will.
   const { landmarks } = await runInterpreter(interpreter, new Float32Array(INPUT_LENGTH));
   if (!landmarks.every(Number.isFinite)) {
@@ -45,17 +45,17 @@ async function loadAcceleratedInterpreter(): Promise<TfliteModel> {
   return interpreter;
 }
 
-/** For the camera's frame thread. */
+/** Loads the interpreter for the camera's frame thread. */
 export function loadLiveInterpreter(): Promise<TfliteModel> {
   return loadAcceleratedInterpreter().catch((error: unknown) => {
-    logFailure(`Loading delegate=${ACCELERATOR}`)(error);
+    deviceLogger.logError(`loadInterpreter(delegate=${ACCELERATOR})`, error);
     return loadInterpreter([]);
   });
 }
 
 /**
- * For saved videos. An interpreter is not thread-safe, so this one is not the camera's; it runs on
- * the CPU because it is also the fallback when live tracking has failed.
+ * Loads the model for saved videos. An interpreter is not thread-safe, so this one is not the
+ * camera's; it runs on the CPU because it is also the fallback when live tracking has failed.
  */
 export async function loadPoseModel(): Promise<PoseModel> {
   const interpreter = await loadInterpreter([]);

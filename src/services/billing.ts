@@ -22,6 +22,6 @@ export interface BillingService {
   getProduct(): Promise<Product>;
   purchase(): Promise<PurchaseResult>;
   restore(): Promise<RestoreResult>;
-  /** Reads the store's record without a prompt. Offline, it rejects or answers from a cache. */
+  /** Reads the store's record without a prompt. Offline, it rejects or returns a cached value. */
   getEntitlement(): Promise<StoreEntitlement>;
 }

@@ -7,7 +7,7 @@ import type { PoseFrame } from '@/pose/poseSequence';
 export type CameraPermission = 'undetermined' | 'granted' | 'denied';
 export type CameraFacing = 'back' | 'front';
 
-/** After modelUnavailable the camera still records; after the others it shows no picture. */
+/** After modelUnavailable the camera still records; after the others it shows no preview. */
 export type CameraFailure = 'noCamera' | 'cameraUnavailable' | 'modelUnavailable';
 
 export interface LiveFrame {
@@ -45,6 +45,6 @@ export interface CameraService {
   getPermission(): Promise<CameraPermission>;
   requestPermission(): Promise<CameraPermission>;
   openSystemSettings(): Promise<void>;
-  /** Fills its parent with the live picture. */
+  /** Fills its parent with the camera preview. */
   View: ComponentType<CameraViewProps>;
 }

@@ -4,10 +4,11 @@ import type { BillingService } from './billing';
 import type { CameraService } from './camera';
 import type { CueOutput, Haptics } from './feedback';
 import type { FileExchange } from './fileExchange';
+import type { Logger } from './logger';
 import type { Clock, Display } from './system';
 import type { VideoDecoder, VideoPicker, VideoStorage } from './video';
 
-/** Everything that needs hardware or a store. An entry point builds it and hands it to App. */
+/** Everything that needs hardware or a store. An entry point builds it and passes it to App. */
 export interface Services {
   billing: BillingService;
   camera: CameraService;
@@ -19,6 +20,7 @@ export interface Services {
   haptics: Haptics;
   /** Loads the model on the first call and returns the same instance afterwards. */
   loadPoseModel(): Promise<PoseModel>;
+  logger: Logger;
   videoDecoder: VideoDecoder;
   videoPicker: VideoPicker;
   videoStorage: VideoStorage;

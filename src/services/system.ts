@@ -3,9 +3,9 @@ export interface Clock {
 }
 
 export interface Display {
-  /** Screens are portrait unless rotation is allowed; 'current' keeps the present orientation. */
+  /** Screens are portrait unless rotation is allowed; 'current' locks the orientation in use. */
   setOrientationMode(mode: 'portrait' | 'any' | 'current'): void;
   setKeepAwake(isKeptAwake: boolean): void;
-  /** The system text size, where 1 is the default. */
+  /** Returns the system font scale, where 1 is the default. */
   getFontScale(): number;
 }

@@ -10,7 +10,7 @@ export interface VideoStorage {
   /** Resolves to null when the file does not exist. */
   getUri(fileName: string): Promise<string | null>;
   listVideos(): Promise<StoredVideo[]>;
-  /** Takes ownership of the picked video at sourceUri. */
+  /** Moves the picked video from sourceUri to fileName. */
   importVideo(sourceUri: string, fileName: string): Promise<void>;
   /** Does nothing when the file does not exist. */
   deleteVideo(fileName: string): Promise<void>;
@@ -23,7 +23,7 @@ export interface VideoInfo {
 
 export interface DecodeRequest {
   uri: string;
-  /** Ascending, and each below the video's duration. */
+  /** Sample times in ascending order, each below the video's duration. */
   timesMs: readonly number[];
   /** Upper bound of the longer side, in pixels. */
   maxSize: number;
@@ -43,7 +43,7 @@ export interface VideoDecoder {
 export interface PickedVideo {
   uri: string;
   byteCount: number;
-  /** Deletes the picker's temporary copy, unless importVideo took it. */
+  /** Deletes the picker's temporary copy, unless importVideo moved it. */
   discard(): Promise<void>;
 }
 

@@ -8,7 +8,7 @@ import { createMockResizer, mockConverter } from './nativeFrame';
 const isIos = Platform.OS === 'ios';
 const sessionEvents = new EventEmitter();
 
-/** What the native side of VisionCamera holds. */
+/** State of the mocked native side of VisionCamera. */
 export const nativeCamera = {
   hasDevice: true,
   isRunning: false,
@@ -26,7 +26,7 @@ export function resetNativeCamera() {
 /** Follows HybridVideoRecorder.swift and HybridVideoRecorder.kt. */
 function createRecorder({ filePath }) {
   let callbacks = null;
-  function finish(callbackName, ...values) {
+  function finishRecording(callbackName, ...values) {
     const callback = callbacks?.[callbackName];
     callbacks = null;
     setTimeout(() => callback?.(...values));
@@ -41,11 +41,11 @@ function createRecorder({ filePath }) {
     async stopRecording() {
       if (!isIos && !callbacks) throw new Error('Not currently recording!');
       if (!isIos) this.recordedDuration = 0;
-      finish('onFinished', filePath, 'stopped');
+      finishRecording('onFinished', filePath, 'stopped');
     },
     loseCamera() {
-      if (isIos) finish('onError', new Error('Recording Stopped'));
-      else finish('onFinished', filePath, 'stopped');
+      if (isIos) finishRecording('onError', new Error('Recording Stopped'));
+      else finishRecording('onFinished', filePath, 'stopped');
     },
   };
 }
@@ -55,16 +55,16 @@ export const createVideoOutput = () => ({
   createRecorder: async (settings) => (nativeCamera.recorder = createRecorder(settings)),
 });
 
-const subscribeTo = (eventName) => (listener) => {
+const createSubscriber = (eventName) => (listener) => {
   sessionEvents.on(eventName, listener);
   return { remove: () => sessionEvents.off(eventName, listener) };
 };
 
 const createCameraSession = async () => ({
-  addOnStartedListener: subscribeTo('started'),
-  addOnErrorListener: subscribeTo('error'),
-  addOnInterruptionStartedListener: subscribeTo('interruptionStarted'),
-  addOnInterruptionEndedListener: subscribeTo('interruptionEnded'),
+  addOnStartedListener: createSubscriber('started'),
+  addOnErrorListener: createSubscriber('error'),
+  addOnInterruptionStartedListener: createSubscriber('interruptionStarted'),
+  addOnInterruptionEndedListener: createSubscriber('interruptionEnded'),
   async configure(connections) {
     nativeCamera.connections = connections;
   },

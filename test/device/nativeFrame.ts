@@ -37,7 +37,7 @@ export function createMockFrame(picture, timestampMs, orientation = 'up') {
   return createDisposable({ picture, width, height, timestamp, orientation });
 }
 
-/** Like the native resizers, it has one output buffer, which the previous GPU frame must give back. */
+/** Like the native resizers, it has one output buffer, which the previous GPU frame must release. */
 export function createMockResizer(size) {
   let lastGpuFrame = null;
   return {

@@ -7,5 +7,5 @@ export function testOn(platform: 'ios' | 'android', title: string, run: () => un
 
 export const flushPromises = () => new Promise((resolve) => setTimeout(resolve));
 
-/** Returns the spy on the warning that logFailure writes. */
+/** Returns the spy on the warning that deviceLogger writes. */
 export const silenceWarnings = () => jest.spyOn(console, 'warn').mockImplementation(() => {});

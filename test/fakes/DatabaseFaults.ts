@@ -6,13 +6,20 @@ export class DatabaseFaults {
   largestBatchSize = 0;
   canOpen = true;
   private remainingWriteCount = Infinity;
+  private isDiskFull = false;
 
   /** Fails every batch after the next successfulWriteCount. */
   failWrites(successfulWriteCount = 0) {
     this.remainingWriteCount = successfulWriteCount;
   }
 
+  /** Fails every batch with SQLITE_FULL, as a full disk does. */
+  simulateFullDisk() {
+    this.isDiskFull = true;
+  }
+
   allowWrites() {
+    this.isDiskFull = false;
     this.remainingWriteCount = Infinity;
   }
 
@@ -21,8 +28,9 @@ export class DatabaseFaults {
     const runBatch = adapter.batch.bind(adapter);
     adapter.batch = (operations, callback) => {
       this.largestBatchSize = Math.max(this.largestBatchSize, operations.length);
+      if (this.isDiskFull) return callback({ error: new Error('database or disk is full') });
       if (this.remainingWriteCount-- > 0) return runBatch(operations, callback);
-      // A duplicate key at the end makes SQLite itself undo the statements before it.
+      // A duplicate key at the end makes SQLite roll back the statements before it.
       const duplicate = ['create', 'app_state', { id: 'duplicate', _status: '', _changed: '' }];
       runBatch([...operations, duplicate, duplicate], callback);
     };

@@ -22,7 +22,7 @@ interface Recording {
 /** Emits the keypoints that a test plays, and writes a video file for each recording. */
 export class FakeCamera implements CameraService, CameraHandle {
   permission: CameraPermission = 'granted';
-  /** The lifter's answer to the system prompt. */
+  /** The result of the system's permission prompt. */
   requestedPermission: CameraPermission = 'granted';
   settingsOpenCount = 0;
   facing: CameraViewProps['facing'] = 'back';

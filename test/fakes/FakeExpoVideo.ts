@@ -6,7 +6,7 @@ export const videoPlayers: FakeVideoPlayer[] = [];
 
 export const VideoView = 'VideoView';
 
-/** Like the native shared object, it throws when it is driven after its release. */
+/** Like the native shared object, it throws when a method is called after its release. */
 export class FakeVideoPlayer {
   currentTime = 0;
   duration = 0;
@@ -48,7 +48,7 @@ export class FakeVideoPlayer {
     this.emitter.emit('statusChange', { status });
   }
 
-  /** Plays on to currentTime, in seconds. */
+  /** Advances playback to currentTime, in seconds. */
   advanceTo(currentTime: number) {
     this.currentTime = currentTime;
     this.emitter.emit('timeUpdate', { currentTime });

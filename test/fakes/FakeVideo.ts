@@ -11,7 +11,7 @@ import type {
   VideoStorage,
 } from '@/services/video';
 
-/** What a fake video file holds. Null is a file that cannot be played. */
+/** Content of a fake video file. Null is a file that cannot be played. */
 type FakeVideoContent = { durationMs: number; byteCount?: number } | null;
 
 const BLANK_FRAME_SIZE = 16;
@@ -29,7 +29,7 @@ export class FakeVideoStorage implements VideoStorage {
     fs.mkdirSync(directory, { recursive: true });
   }
 
-  /** Stands in for the camera's recorder. */
+  /** Writes the file that the camera's recorder would write. */
   writeVideo(fileName: string, content: FakeVideoContent) {
     writeVideoFile(this.getPath(fileName), content);
   }
@@ -64,7 +64,7 @@ export class FakeVideoStorage implements VideoStorage {
 
 export class FakeVideoDecoder implements VideoDecoder {
   requests: DecodeRequest[] = [];
-  /** The picture of every video. The default has no person in it. */
+  /** Renders the frames of every video. The default has no person in it. */
   renderFrame = (timestampMs: number): PixelFrame => ({
     timestampMs,
     width: BLANK_FRAME_SIZE,

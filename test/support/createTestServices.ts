@@ -1,5 +1,5 @@
 import databaseBridge from '@nozbe/watermelondb/adapters/sqlite/sqlite-node/DatabaseBridge';
-import { logger } from '@nozbe/watermelondb/utils/common';
+import { logger as watermelonLogger } from '@nozbe/watermelondb/utils/common';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
@@ -10,11 +10,13 @@ import { FakeBillingService } from '@/dev/fakes/FakeBillingService';
 import { FakeClock } from '@/dev/fakes/FakeClock';
 import { loadNodePoseModel } from '@/scripts/model/loadNodePoseModel';
 import type { CameraService } from '@/services/camera';
+import { createLogger } from '@/services/createLogger';
 import type { Services } from '@/services/services';
 import { DatabaseFaults } from '../fakes/DatabaseFaults';
 import { FakeDisplay } from '../fakes/FakeDisplay';
 import { FakeCueOutput, FakeHaptics } from '../fakes/FakeFeedback';
 import { FakeFileExchange } from '../fakes/FakeFileExchange';
+import { FakeLogStorage } from '../fakes/FakeLogStorage';
 import { FakeVideoDecoder, FakeVideoPicker, FakeVideoStorage } from '../fakes/FakeVideo';
 
 const INERT_CAMERA: CameraService = {
@@ -24,7 +26,7 @@ const INERT_CAMERA: CameraService = {
   View: () => null,
 };
 
-logger.silence();
+watermelonLogger.silence();
 
 const rootDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'formline-'));
 afterAll(() => {
@@ -50,6 +52,7 @@ function createFakes(nowMs: number) {
     fileExchange: new FakeFileExchange(directory),
     haptics: new FakeHaptics(),
     loadPoseModel: loadNodePoseModel,
+    logger: createLogger({ storage: new FakeLogStorage(), clock, environment: 'test' }),
     videoDecoder: new FakeVideoDecoder(),
     videoPicker: new FakeVideoPicker(path.join(directory, 'picked.mp4')),
     videoStorage: new FakeVideoStorage(path.join(directory, 'videos')),

@@ -1,9 +1,12 @@
 import { useRef, useState } from 'react';
 
+import { isStorageFullError } from '@/domain/errorCategory';
 import type { Services } from '@/services/services';
 import { useServices } from '@/services/ServicesContext';
 import { allowImmediateRetry } from '@/ui/controls/doubleTap';
 import { useShowToast } from '@/ui/feedback/Toast';
+
+const STORAGE_FULL_ADVICE = 'This phone is out of space, so free some first.';
 
 export interface Action<Arguments extends unknown[]> {
   /** Never rejects. Does nothing while an earlier run is pending. */
@@ -11,7 +14,10 @@ export interface Action<Arguments extends unknown[]> {
   isPending: boolean;
 }
 
-/** Runs a command one at a time, and shows failureMessage when it rejects. */
+/**
+ * Runs a command one at a time. When it rejects, logs the error and shows failureMessage, which
+ * must not assume a cause and, being logged, must not contain training data.
+ */
 export function useAction<Arguments extends unknown[]>(
   command: (services: Services, ...parameters: Arguments) => Promise<unknown>,
   failureMessage: string,
@@ -28,9 +34,13 @@ export function useAction<Arguments extends unknown[]>(
     setIsPending(true);
     try {
       await command(services, ...parameters);
-    } catch {
+    } catch (error) {
+      services.logger.logError(`useAction: ${failureMessage}`, error);
       allowImmediateRetry();
-      showToast({ message: failureMessage, tone: 'error' });
+      const message = isStorageFullError(error)
+        ? `${failureMessage} ${STORAGE_FULL_ADVICE}`
+        : failureMessage;
+      showToast({ message, tone: 'error' });
     } finally {
       isRunning.current = false;
       setIsPending(false);

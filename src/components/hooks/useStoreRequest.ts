@@ -16,7 +16,7 @@ export function useStoreRequest(): StoreRequest {
   const [outcome, setOutcome] = useState<StoreOutcome | null>(null);
   const action = useAction(
     async (services, command: StoreCommand) => setOutcome(await command(services)),
-    'The store’s answer could not be saved. Free some space, then tap Restore.',
+    'The store’s answer could not be saved. Tap Restore to try again.',
   );
   return { ...action, sheetProps: { outcome, onClose: () => setOutcome(null) } };
 }

@@ -18,12 +18,12 @@ import {
 } from 'react-native-vision-camera';
 
 import type { CameraViewProps } from '@/services/camera';
-import { createRecordingController } from './createRecordingController';
+import { createCameraRecorder } from './createCameraRecorder';
 import { CAMERA_RESOLUTION } from './loadTrackingResources';
 import { openCameraSession } from './openCameraSession';
 import { useTrackingOutput } from './useTrackingOutput';
 
-/** 30 MB a minute. */
+/** This rate produces 30 MB per minute. */
 const VIDEO_BITS_PER_SECOND = 4_000_000;
 
 function setOutputOrientation(outputs: CameraOutput[], orientation: CameraOrientation): void {
@@ -37,13 +37,13 @@ function CameraPipeline({ ref, setup, facing, isActive, ...props }: CameraViewPr
     targetBitRate: VIDEO_BITS_PER_SECOND,
     enableAudio: false,
   });
-  const controller = useMemo(() => createRecordingController(videoOutput), [videoOutput]);
+  const cameraRecorder = useMemo(() => createCameraRecorder(videoOutput), [videoOutput]);
   const trackingOutput = useTrackingOutput(
     setup,
-    (frame) => props.onFrame(controller.toLiveFrame(frame)),
+    (frame) => props.onFrame(cameraRecorder.toLiveFrame(frame)),
     () => props.onFailure('modelUnavailable'),
   );
-  useImperativeHandle(ref, () => controller, [controller]);
+  useImperativeHandle(ref, () => cameraRecorder, [cameraRecorder]);
 
   const orientation = useOrientation('interface');
   useEffect(() => {
@@ -56,7 +56,7 @@ function CameraPipeline({ ref, setup, facing, isActive, ...props }: CameraViewPr
     if (!isActive) return undefined;
     return openCameraSession({
       facing,
-      // The front preview acts as a mirror; a mirrored video or frame would swap left and right.
+      // Only the front preview is mirrored; a mirrored video or frame would swap left and right.
       outputs: [
         { output: videoOutput, mirrorMode: 'off' },
         { output: trackingOutput, mirrorMode: 'off' },
@@ -78,7 +78,7 @@ function CameraPipeline({ ref, setup, facing, isActive, ...props }: CameraViewPr
 
 export function DeviceCameraView(props: CameraViewProps): ReactElement {
   // On iOS VisionCamera rereads the interface orientation only when the phone itself turns, so it
-  // misses the rotation that follows an unlock. A pipeline mounted after the rotation reads it afresh.
+  // misses the rotation that follows an unlock. A pipeline mounted after the rotation reads it again.
   const [rotationCount, setRotationCount] = useState(0);
   useEffect(() => {
     if (Platform.OS !== 'ios') return undefined;

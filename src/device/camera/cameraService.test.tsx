@@ -73,7 +73,7 @@ async function renderCamera(initialProps = {}) {
   return { ...listeners, ref, unmount, update };
 }
 
-// First, because a model that has loaded stays loaded.
+// This test runs first because a loaded model is cached for the rest of the file.
 test('the camera still records when the model does not load', async () => {
   const error = new Error('Failed to create TFLite model from data!');
   loadTensorflowModel.mockRejectedValueOnce(error).mockRejectedValueOnce(error);
@@ -171,12 +171,12 @@ test('the camera is ready again when an interruption ends', async () => {
   expect(onReady).toHaveBeenCalledTimes(2);
 });
 
-test('a refusal is denied even while the system would ask again', async () => {
+test('requestPermission returns denied after a refusal that leaves the status not-determined', async () => {
   VisionCamera.cameraPermissionStatus = 'not-determined';
   expect(await cameraService.requestPermission()).toBe('denied');
 });
 
-test('a restricted camera is denied', async () => {
+test('getPermission returns denied for the status restricted', async () => {
   VisionCamera.cameraPermissionStatus = 'restricted';
   expect(await cameraService.getPermission()).toBe('denied');
 });

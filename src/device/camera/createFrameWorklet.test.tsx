@@ -40,7 +40,11 @@ async function runWorklet(
   frames,
   { interpreter = createMockInterpreter(), createResizer = createMockResizer } = {},
 ) {
-  const listener = { onTrackedFrame: jest.fn(), onTrackingFailure: jest.fn() };
+  const listener = {
+    onTrackedFrame: jest.fn(),
+    onResizerFailure: jest.fn(),
+    onTrackingFailure: jest.fn(),
+  };
   const resizers = SIZES.map((size) => ({ ...size, resizer: createResizer(size) }));
   const pixelReader = { resizers, converter: mockConverter };
   const onFrame = isolateWorklet(
@@ -54,6 +58,7 @@ async function runWorklet(
   await flushPromises();
   return {
     trackedFrames: listener.onTrackedFrame.mock.calls.flat(),
+    resizerFailures: listener.onResizerFailure.mock.calls.flat(),
     failures: listener.onTrackingFailure.mock.calls.flat(),
   };
 }
@@ -68,8 +73,8 @@ describe('a rendered lifter', () => {
   const outputsByInput = new Map();
   let pictures;
 
-  // LiteRT is asynchronous, so the real model runs first and runSync looks its answers up. An
-  // input that differs by one pixel has no answer.
+  // LiteRT is asynchronous, so the real model runs first and runSync looks up its outputs. An
+  // input that differs by one pixel has no cached output.
   const interpreter = { runSync: ([buffer]) => outputsByInput.get(hashInput(buffer)) };
 
   beforeAll(async () => {
@@ -132,14 +137,21 @@ test('a resizer that has thrown is not tried again', async () => {
   expect(resizer.resize).toHaveBeenCalledTimes(1);
 });
 
-test('a model that keeps failing is reported once', async () => {
+test('a resizer that throws is reported once', async () => {
+  const { resizerFailures } = await runWorklet(createFrames([PORTRAIT, PORTRAIT]), {
+    createResizer: () => createFailingMock('resize'),
+  });
+  expect(resizerFailures).toEqual(['Error: resize failed']);
+});
+
+test('a model that fails on consecutive frames is reported once', async () => {
   const { failures } = await runWorklet(createFrames(Array(8).fill(PORTRAIT)), {
     interpreter: createFailingMock('runSync'),
   });
   expect(failures).toEqual(['Error: runSync failed']);
 });
 
-test('tracking goes on after one failed inference', async () => {
+test('tracking continues after one failed inference', async () => {
   const interpreter = createMockInterpreter();
   jest.spyOn(interpreter, 'runSync').mockImplementationOnce(createFailingMock('runSync').runSync);
   const result = await runWorklet(createFrames([PORTRAIT, PORTRAIT]), { interpreter });

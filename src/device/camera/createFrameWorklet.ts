@@ -12,9 +12,9 @@ import { readFramePixels } from './readFramePixels';
 
 /** Frame.timestamp is in seconds on iOS and in nanoseconds on Android. */
 const MS_PER_TIMESTAMP_UNIT = Platform.OS === 'ios' ? 1e3 : 1e-6;
-/** Takes every second frame at 30 fps: the rate of saved-video analysis, at half the heat. */
+/** Takes every second frame at 30 fps: the rate of saved-video analysis, at half the CPU load. */
 const MIN_FRAME_INTERVAL_MS = 50;
-/** A buffer can be withdrawn mid-frame when the camera closes; a run of failures is a real fault. */
+/** Closing the camera can invalidate one buffer, so only consecutive failures are reported. */
 const MAX_CONSECUTIVE_FAILURES = 5;
 
 export interface TrackedFrame {
@@ -27,6 +27,8 @@ export interface TrackedFrame {
 
 interface TrackingListener {
   onTrackedFrame(frame: TrackedFrame): void;
+  /** Called once, when the resizer throws and the CPU converter replaces it. */
+  onResizerFailure(message: string): void;
   /** Called once; the worklet then drops every frame. */
   onTrackingFailure(message: string): void;
 }
@@ -37,7 +39,11 @@ interface TrackingState extends TrackingResources {
   failureCount: number;
 }
 
-function trackCameraFrame(state: TrackingState, frame: Frame): TrackedFrame | null {
+function trackCameraFrame(
+  state: TrackingState,
+  frame: Frame,
+  onResizerFailure: TrackingListener['onResizerFailure'],
+): TrackedFrame | null {
   'worklet';
   const receivedAtMs = Date.now();
   const timestampMs = frame.timestamp * MS_PER_TIMESTAMP_UNIT;
@@ -46,7 +52,9 @@ function trackCameraFrame(state: TrackingState, frame: Frame): TrackedFrame | nu
   if (isTooSoon || frame.orientation !== 'up') return null;
   state.lastTimestampMs = timestampMs;
 
-  const pixels = readFramePixels(state.pixelReader, frame);
+  const pixels = readFramePixels(state.pixelReader, frame, (error) =>
+    scheduleOnRN(onResizerFailure, String(error)),
+  );
   const poseFrame = trackFrameSync(state.tracker, { ...pixels, timestampMs }, (input) =>
     toPoseModelOutputs(
       state.interpreter.runSync([input.buffer]).map((buffer) => new Float32Array(buffer)),
@@ -55,7 +63,7 @@ function trackCameraFrame(state: TrackingState, frame: Frame): TrackedFrame | nu
   return { size: { width: pixels.width, height: pixels.height }, poseFrame, receivedAtMs };
 }
 
-/** Stands in while the model loads or after it has failed to: an undisposed frame stalls the stream. */
+/** Handles frames while no model is loaded, because an undisposed frame stalls the stream. */
 export function dropFrame(frame: Frame): void {
   'worklet';
   frame.dispose();
@@ -69,7 +77,7 @@ export function dropFrame(frame: Frame): void {
 export function createFrameWorklet(
   setup: FilmingSetup,
   resources: TrackingResources,
-  { onTrackedFrame, onTrackingFailure }: TrackingListener,
+  { onTrackedFrame, onResizerFailure, onTrackingFailure }: TrackingListener,
 ): (frame: Frame) => void {
   const state: TrackingState = {
     ...resources,
@@ -81,7 +89,7 @@ export function createFrameWorklet(
     'worklet';
     try {
       if (state.failureCount >= MAX_CONSECUTIVE_FAILURES) return;
-      const trackedFrame = trackCameraFrame(state, frame);
+      const trackedFrame = trackCameraFrame(state, frame, onResizerFailure);
       if (!trackedFrame) return;
       state.failureCount = 0;
       scheduleOnRN(onTrackedFrame, trackedFrame);

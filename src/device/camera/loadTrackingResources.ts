@@ -3,11 +3,11 @@ import { CommonResolutions, HybridFrameConverter } from 'react-native-vision-cam
 import { createResizer } from 'react-native-vision-camera-resizer';
 
 import type { Size } from '@/math/size';
+import { deviceLogger } from '../deviceLogger';
 import { loadLiveInterpreter } from '../loadModel';
-import { logFailure } from '../logFailure';
 import { getScaledSize, type PixelReader, type SizedResizer } from './readFramePixels';
 
-/** Of both the video and the tracked frames, so that keypoints line up with the saved picture. */
+/** The video and the tracked frames share this resolution, so that keypoints align with the video. */
 export const CAMERA_RESOLUTION = CommonResolutions.HD_16_9;
 
 export interface TrackingResources {
@@ -26,7 +26,7 @@ async function createSizedResizer(size: Size): Promise<SizedResizer> {
   return { ...size, resizer };
 }
 
-/** One for portrait and one for landscape, or none on a phone whose GPU cannot run them. */
+/** Returns a portrait and a landscape resizer, or none when the GPU does not support them. */
 async function createResizers(): Promise<SizedResizer[]> {
   const { width, height } = getScaledSize(CAMERA_RESOLUTION);
   try {
@@ -35,7 +35,7 @@ async function createResizers(): Promise<SizedResizer[]> {
       await createSizedResizer({ width: height, height: width }),
     ];
   } catch (error) {
-    logFailure('createResizer')(error);
+    deviceLogger.logError('createResizer', error);
     return [];
   }
 }

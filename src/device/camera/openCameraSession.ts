@@ -7,7 +7,8 @@ import {
 } from 'react-native-vision-camera';
 
 import type { CameraFacing, CameraViewProps } from '@/services/camera';
-import { logFailure } from '../logFailure';
+import { createErrorHandler } from '@/services/logger';
+import { deviceLogger } from '../deviceLogger';
 
 /** Stabilization crops and shifts the video but not the tracked frames, and delays them on iOS. */
 const CONSTRAINTS: Constraint[] = [
@@ -18,7 +19,7 @@ const CONSTRAINTS: Constraint[] = [
 
 interface CameraSessionOptions extends Pick<CameraViewProps, 'onReady' | 'onFailure'> {
   facing: CameraFacing;
-  /** In descending order of their say in the sensor's resolution. */
+  /** Ordered by descending priority for the sensor's resolution. */
   outputs: CameraOutputConfiguration[];
 }
 
@@ -34,7 +35,7 @@ export function openCameraSession(options: CameraSessionOptions): () => void {
 
   function reportError(error: unknown): void {
     if (isClosed) return;
-    logFailure(`The camera session with facing=${facing}`)(error);
+    deviceLogger.logError(`CameraSession(facing=${facing})`, error);
     onFailure('cameraUnavailable');
   }
 
@@ -49,7 +50,7 @@ export function openCameraSession(options: CameraSessionOptions): () => void {
     subscriptions = [
       session.addOnStartedListener(onReady),
       session.addOnErrorListener(reportError),
-      // Both platforms resume by themselves when a call or another app gives the camera back.
+      // Both platforms resume automatically when a call or another app releases the camera.
       session.addOnInterruptionStartedListener((reason) => {
         if (reason !== 'video-device-not-available-in-background') onFailure('cameraUnavailable');
       }),
@@ -72,7 +73,7 @@ export function openCameraSession(options: CameraSessionOptions): () => void {
     isClosed = true;
     subscriptions.forEach((subscription) => subscription.remove());
     // Both are queued now, ahead of the next session's configure, which reuses the outputs.
-    session?.stop().catch(logFailure('CameraSession.stop'));
-    session?.configure([]).catch(logFailure('CameraSession.configure([])'));
+    session?.stop().catch(createErrorHandler(deviceLogger, 'CameraSession.stop'));
+    session?.configure([]).catch(createErrorHandler(deviceLogger, 'CameraSession.configure([])'));
   };
 }

@@ -27,7 +27,7 @@ function resizeOnGpu(frame: Frame, { resizer, width, height }: SizedResizer): Pi
   'worklet';
   const gpuFrame = resizer.resize(frame);
   try {
-    // The view is into GPU memory that dispose hands back, and that is slow to sample at random.
+    // The view is into GPU memory that dispose releases, and where random access is slow.
     const data = new Uint8Array(gpuFrame.getPixelBuffer(), 0, width * height * 3).slice();
     return { width, height, channelCount: 3, data };
   } finally {
@@ -64,7 +64,11 @@ function resizeOnCpu(frame: Frame, converter: FrameConverter, size: Size): Pixel
 }
 
 /** frame must be upright. The result keeps its aspect ratio and outlives it. */
-export function readFramePixels(reader: PixelReader, frame: Frame): Pixels {
+export function readFramePixels(
+  reader: PixelReader,
+  frame: Frame,
+  onResizerError: (error: unknown) => void,
+): Pixels {
   'worklet';
   const size = getScaledSize(frame);
   const resizer = reader.resizers.find(
@@ -73,9 +77,10 @@ export function readFramePixels(reader: PixelReader, frame: Frame): Pixels {
   if (resizer) {
     try {
       return resizeOnGpu(frame, resizer);
-    } catch {
+    } catch (error) {
       // Some Vulkan drivers create the resizer and then cannot import the camera's buffers.
       reader.resizers = [];
+      onResizerError(error);
     }
   }
   return resizeOnCpu(frame, reader.converter, size);

@@ -3,17 +3,17 @@ import { type CameraFrameOutput, useFrameOutput } from 'react-native-vision-came
 
 import type { FilmingSetup } from '@/exercises/identifiers';
 import { cacheResult } from '../cacheResult';
-import { logFailure } from '../logFailure';
+import { deviceLogger } from '../deviceLogger';
 import { createFrameWorklet, dropFrame, type TrackedFrame } from './createFrameWorklet';
 import { CAMERA_RESOLUTION, loadTrackingResources } from './loadTrackingResources';
 
-/** Once per launch: compiling for the accelerator blocks this thread, and delegates are never freed. */
+/** Loads once per launch, because compiling for the accelerator blocks this thread, and delegates are never freed. */
 const getTrackingResources = cacheResult(loadTrackingResources);
 
 /** Without a listener, VisionCamera warns about each of the frames that are dropped by design. */
 function ignoreDroppedFrame(): void {}
 
-/** A camera output that tracks the lifter on its own thread. */
+/** Returns a camera output that tracks the lifter on its own thread. */
 export function useTrackingOutput(
   { exerciseId, cameraAngle }: FilmingSetup,
   onTrackedFrame: (frame: TrackedFrame) => void,
@@ -26,7 +26,7 @@ export function useTrackingOutput(
   useEffect(() => {
     let isCurrent = true;
     function onTrackingFailure(error: unknown): void {
-      logFailure('Live tracking')(error);
+      deviceLogger.logError('liveTracking', error);
       if (isCurrent) emitFailure();
     }
     getTrackingResources()
@@ -34,6 +34,7 @@ export function useTrackingOutput(
         if (!isCurrent) return;
         const worklet = createFrameWorklet({ exerciseId, cameraAngle }, resources, {
           onTrackedFrame: (frame) => isCurrent && emitFrame(frame),
+          onResizerFailure: (message) => deviceLogger.logError('Resizer.resize', message),
           onTrackingFailure,
         });
         setFrameWorklet(() => worklet);
@@ -46,7 +47,7 @@ export function useTrackingOutput(
 
   return useFrameOutput({
     targetResolution: CAMERA_RESOLUTION,
-    // The one format that both the resizer and the converter read on both platforms.
+    // This is the only format that both the resizer and the converter read on both platforms.
     pixelFormat: 'yuv',
     dropFramesWhileBusy: true,
     // The resizer and Android's converter rotate a 'left' or 'right' frame in the direction that

@@ -7,7 +7,7 @@ import type { PixelFrame } from '@/pose/pixelFrame';
 
 const JPEG_QUALITY = 0.95;
 
-/** A thumbnail exposes no pixels, and expo-image-manipulator's only way out is an encoded file. */
+/** A thumbnail exposes no pixels, and expo-image-manipulator outputs only an encoded file. */
 async function encodeThumbnail(thumbnail: VideoThumbnail): Promise<Uint8Array> {
   const context = ImageManipulator.manipulate(thumbnail);
   const image = await context.renderAsync().finally(() => context.release());

@@ -37,7 +37,7 @@ describe('probeVideo', () => {
     await expect(videoDecoder.probeVideo(URI)).rejects.toThrow('Source error');
   });
 
-  test('rejects a file with no picture', async () => {
+  test('rejects a file with no video track', async () => {
     nativeVideo.pictureDurationSec = 0;
     await expect(videoDecoder.probeVideo(URI)).rejects.toThrow('Failed to generate thumbnail');
   });
@@ -52,7 +52,7 @@ describe('probeVideo', () => {
 });
 
 describe('decodeFrames', () => {
-  test('stamps the frames with the requested times', async () => {
+  test('sets timestampMs to the requested times', async () => {
     expect((await decodeFrames()).map((frame) => frame.timestampMs)).toEqual(TIMES_MS);
   });
 
@@ -63,7 +63,7 @@ describe('decodeFrames', () => {
     expect(Math.abs(frame.data[0] - 150)).toBeLessThan(3);
   });
 
-  test('decodes to the end of a video whose sound outlasts its picture', async () => {
+  test('decodes to the end of a video whose audio track is longer than its video track', async () => {
     nativeVideo.pictureDurationSec = 1.9;
     expect(await decodeFrames({ timesMs: [1800, 1999] })).toHaveLength(2);
   });
@@ -74,13 +74,13 @@ describe('decodeFrames', () => {
     expect(frames).toHaveLength(1);
   });
 
-  test('leaves no native object or file behind', async () => {
+  test('releases every native object and temporary file', async () => {
     await decodeFrames();
     expect(nativeVideo.liveObjects.size).toBe(0);
     expect(Paths.cache.list()).toEqual([]);
   });
 
-  test('leaves no native object behind when onFrame fails', async () => {
+  test('releases every native object when onFrame fails', async () => {
     const failInference = () => {
       throw new Error('Inference failed.');
     };

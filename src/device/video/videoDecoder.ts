@@ -6,7 +6,7 @@ import { readThumbnailPixels } from './readThumbnailPixels';
 const LOAD_TIMEOUT_MS = 15_000;
 /** Bounds the native bitmaps in memory and the delay of a cancellation. */
 const BATCH_SIZE = 8;
-/** The audio track can outlast the picture, and iOS fails a whole batch for one time past it. */
+/** The audio track can be longer than the video track, and iOS fails a whole batch for one time past it. */
 const END_MARGIN_MS = 150;
 const PROBE_SIZE = 64;
 
@@ -17,11 +17,16 @@ function waitUntilLoaded(player: VideoPlayer): Promise<void> {
       player.addListener('sourceLoad', () => checkStatus()),
     ];
     const timer = setTimeout(
-      () => settle(new Error(`The video did not load within ${LOAD_TIMEOUT_MS} ms.`)),
+      () =>
+        settlePromise(
+          new Error(
+            `The video did not load within ${LOAD_TIMEOUT_MS} ms; status is ${player.status}.`,
+          ),
+        ),
       LOAD_TIMEOUT_MS,
     );
 
-    function settle(error?: Error): void {
+    function settlePromise(error?: Error): void {
       clearTimeout(timer);
       subscriptions.forEach((subscription) => subscription.remove());
       if (error) reject(error);
@@ -29,22 +34,23 @@ function waitUntilLoaded(player: VideoPlayer): Promise<void> {
     }
 
     function checkStatus(errorMessage = 'no detail'): void {
-      if (player.status === 'error') settle(new Error(`The video did not load: ${errorMessage}`));
-      else if (player.status === 'readyToPlay' && player.duration > 0) settle();
+      if (player.status === 'error')
+        settlePromise(new Error(`The video did not load: ${errorMessage}`));
+      else if (player.status === 'readyToPlay' && player.duration > 0) settlePromise();
     }
 
     checkStatus();
   });
 }
 
-async function withLoadedPlayer<Result>(
+async function runWithLoadedPlayer<Result>(
   uri: string,
-  read: (player: VideoPlayer) => Promise<Result>,
+  readVideo: (player: VideoPlayer) => Promise<Result>,
 ): Promise<Result> {
   const player = createVideoPlayer(uri);
   try {
     await waitUntilLoaded(player);
-    return await read(player);
+    return await readVideo(player);
   } finally {
     player.release();
   }
@@ -60,7 +66,7 @@ async function generateThumbnails(
     timesMs.map((timeMs) => Math.min(timeMs, lastTimeMs) / 1000),
     { maxWidth: maxSize, maxHeight: maxSize },
   );
-  // AVAssetImageGenerator does not promise to answer in the order of the request.
+  // AVAssetImageGenerator does not guarantee the order of its results.
   return thumbnails.sort((first, second) => first.requestedTime - second.requestedTime);
 }
 
@@ -70,19 +76,19 @@ function releaseThumbnails(thumbnails: VideoThumbnail[]): void {
 
 export const videoDecoder: VideoDecoder = {
   probeVideo: (uri) =>
-    withLoadedPlayer(uri, async (player) => {
+    runWithLoadedPlayer(uri, async (player) => {
       // A file with only sound, or with a codec that the phone lacks, loads but gives no frame.
       releaseThumbnails(await generateThumbnails(player, [0], PROBE_SIZE));
       return { durationMs: Math.round(player.duration * 1000) };
     }),
 
   decodeFrames: ({ uri, timesMs, maxSize, signal }, onFrame) =>
-    withLoadedPlayer(uri, async (player) => {
+    runWithLoadedPlayer(uri, async (player) => {
       for (let index = 0; index < timesMs.length && !signal?.aborted; index += BATCH_SIZE) {
         const batchTimesMs = timesMs.slice(index, index + BATCH_SIZE);
         const thumbnails = await generateThumbnails(player, batchTimesMs, maxSize);
         try {
-          // Android derives actualTime from the mean frame rate, which a variable rate defeats.
+          // Android derives actualTime from the mean frame rate, which is wrong for a variable frame rate.
           for (const [batchIndex, timeMs] of batchTimesMs.entries()) {
             if (signal?.aborted) return;
             const thumbnail = thumbnails[batchIndex];

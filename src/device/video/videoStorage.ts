@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { VideoStorage } from '@/services/video';
 import { deleteIfExists } from '../files';
 
-/** In the document directory, which the system never purges and the config plugin keeps out of backups. */
+/** The system never purges the document directory, and the config plugin excludes it from backups. */
 function getVideoDirectory(): Directory {
   return new Directory(Paths.document, 'videos');
 }

@@ -27,7 +27,7 @@ export function WelcomeScreen(): ReactNode {
   // The root stack leaves this screen once the settings are saved.
   const save = useAction(
     (services) => completeOnboarding(services, { unit, weeklyTarget }),
-    'Your choices were not saved. Free some space and try again.',
+    'Your choices were not saved. Try again.',
   );
 
   return (

@@ -119,6 +119,7 @@ export function SettingsScreen(): ReactNode {
         A training aid, not a medical or diagnostic tool. All results are estimates.
       </Text>
       <SettingsGroup title="About">
+        <ListRow title="Error log" onPress={() => router.navigate('/error-log')} />
         <ListRow title="Terms of use" onPress={() => router.navigate('/legal/terms')} />
         <ListRow title="Privacy" onPress={() => router.navigate('/legal/privacy')} />
         <ListRow title="Credits" onPress={() => router.navigate('/legal/credits')} />

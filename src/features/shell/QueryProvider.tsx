@@ -1,13 +1,18 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
+import type { Logger } from '@/services/logger';
 import { useServices } from '@/services/ServicesContext';
 
-function createQueryClient(): QueryClient {
+function createQueryClient(logger: Logger): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({
+      // The elements after the query's name are parameters, which can be training data.
+      onError: (error, { queryKey }) => logger.logError(`query: ${queryKey[0]}`, error),
+    }),
     defaultOptions: {
       // Reads are local. Dropping unused results means that no screen opens on stale data.
       queries: { networkMode: 'always', retry: false, gcTime: 0, refetchOnWindowFocus: false },
@@ -17,8 +22,8 @@ function createQueryClient(): QueryClient {
 
 /** Reads every query again when the database or the date may have changed. */
 export function QueryProvider({ children }: { children: ReactNode }): ReactNode {
-  const { clock, database } = useServices();
-  const [queryClient] = useState(createQueryClient);
+  const { clock, database, logger } = useServices();
+  const [queryClient] = useState(() => createQueryClient(logger));
 
   useEffect(() => {
     let midnightTimer: ReturnType<typeof setTimeout> | undefined;

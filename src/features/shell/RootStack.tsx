@@ -9,6 +9,7 @@ import { useEntitlementRefresh } from './useEntitlementRefresh';
 
 const PUSHED_ROUTES = [
   'backup',
+  'error-log',
   'camera',
   'exercises/index',
   'exercises/[exerciseId]',

@@ -58,6 +58,10 @@ export const LEGAL_DOCUMENTS: readonly LegalDocument[] = [
         text: 'The App Store or Google Play handles payment under its own privacy policy. Formline keeps only whether Pro is active and until when.',
       },
       {
+        heading: 'The error log',
+        text: 'When something fails, Formline notes what, when and on which version. The notes hold no sets, weights or videos, and leave this phone only if you share them from Settings.',
+      },
+      {
         heading: 'Sharing and deleting',
         text: 'A backup or spreadsheet leaves the phone only when you send it, and it is not encrypted. Deleting a set removes its video and results. Delete all data, in Settings, removes everything except Pro and the number of analyses used each month.',
       },

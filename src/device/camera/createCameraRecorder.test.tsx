@@ -1,28 +1,28 @@
 import { createVideoOutput, nativeCamera, resetNativeCamera } from '@/test/device/nativeCamera';
 import { flushPromises, silenceWarnings } from '@/test/device/platformTests';
-import { createRecordingController } from './createRecordingController';
+import { createCameraRecorder } from './createCameraRecorder';
 
 const NOW_MS = 1_800_000_000_000;
 const TIME_ZERO_MS = 500_000;
 
-let controller;
+let cameraRecorder;
 let onFinished;
 
 beforeEach(() => {
   resetNativeCamera();
   silenceWarnings();
   jest.spyOn(Date, 'now').mockReturnValue(NOW_MS);
-  controller = createRecordingController(createVideoOutput());
+  cameraRecorder = createCameraRecorder(createVideoOutput());
   onFinished = jest.fn();
 });
 
-const startRecording = () => controller.startRecording('set.mp4', onFinished);
+const startRecording = () => cameraRecorder.startRecording('set.mp4', onFinished);
 
 /** Delivers the frame captured at videoTimeMs, delayMs later, with the encoder lagMs behind. */
 function deliverFrame(videoTimeMs, { delayMs = 0, lagMs = 0 } = {}) {
   const recordedMs = videoTimeMs + delayMs - lagMs;
   if (recordedMs > 0) nativeCamera.recorder.recordedDuration = recordedMs / 1000;
-  const { poseFrame, isRecorded } = controller.toLiveFrame({
+  const { poseFrame, isRecorded } = cameraRecorder.toLiveFrame({
     size: { width: 360, height: 640 },
     poseFrame: { t: TIME_ZERO_MS + videoTimeMs, joints: null },
     receivedAtMs: NOW_MS - delayMs,
@@ -39,7 +39,7 @@ describe('recording', () => {
   test('has reported its duration when stopRecording resolves', async () => {
     await startRecording();
     nativeCamera.recorder.recordedDuration = 12.5;
-    await controller.stopRecording();
+    await cameraRecorder.stopRecording();
     expect(onFinished.mock.calls).toEqual([[{ durationMs: 12_500, isInterrupted: false }]]);
   });
 
@@ -52,24 +52,24 @@ describe('recording', () => {
   });
 
   test('stops when the stop is requested during the start', async () => {
-    await Promise.all([startRecording(), controller.stopRecording()]);
+    await Promise.all([startRecording(), cameraRecorder.stopRecording()]);
     expect(onFinished.mock.calls).toEqual([[{ durationMs: 0, isInterrupted: false }]]);
   });
 
   test('finishes once when it is stopped twice', async () => {
     await startRecording();
-    await Promise.all([controller.stopRecording(), controller.stopRecording()]);
+    await Promise.all([cameraRecorder.stopRecording(), cameraRecorder.stopRecording()]);
     expect(onFinished).toHaveBeenCalledTimes(1);
   });
 
   test('finishes once when it is stopped just after the camera is lost', async () => {
     await startRecording();
     nativeCamera.recorder.loseCamera();
-    await controller.stopRecording();
+    await cameraRecorder.stopRecording();
     expect(onFinished).toHaveBeenCalledTimes(1);
   });
 
-  test('refuses a second start', async () => {
+  test('rejects a second start', async () => {
     await startRecording();
     await expect(startRecording()).rejects.toThrow('while recording');
   });
@@ -88,38 +88,38 @@ describe('toLiveFrame', () => {
     expect(deliverFrame(-1000)).toEqual({ t: 2000, isRecorded: false });
   });
 
-  test('leaves out a frame that was captured before the video began', async () => {
+  test('sets isRecorded to false for a frame that was captured before the video began', async () => {
     await startRecording();
     expect(deliverFrame(-40, { delayMs: 100 }).isRecorded).toBe(false);
   });
 
-  test('leaves out frames until the encoder has written one', async () => {
+  test('sets isRecorded to false until the encoder has written one', async () => {
     await startRecording();
     expect(deliverFrame(30, { lagMs: 60 }).isRecorded).toBe(false);
   });
 
-  test('gives video time regardless of how long inference took', async () => {
+  test('returns video time regardless of how long inference took', async () => {
     await startRecording();
     expect(deliverFrame(200, { delayMs: 300 })).toEqual({ t: 200, isRecorded: true });
   });
 
-  test("takes time zero from the encoder's smallest lag", async () => {
+  test("estimates timeZeroMs from the encoder's smallest lag", async () => {
     await startRecording();
     deliverFrame(200, { lagMs: 90 });
     deliverFrame(400, { lagMs: 10 });
     expect(deliverFrame(600, { lagMs: 70 }).t).toBe(590);
   });
 
-  test('keeps time zero after the first second', async () => {
+  test('does not change timeZeroMs after the first second', async () => {
     await startRecording();
     deliverFrame(200);
     expect(deliverFrame(5000, { lagMs: -400 }).t).toBe(5000);
   });
 
-  test('leaves out frames after the stop', async () => {
+  test('sets isRecorded to false after the stop', async () => {
     await startRecording();
     deliverFrame(200);
-    await controller.stopRecording();
+    await cameraRecorder.stopRecording();
     expect(deliverFrame(400).isRecorded).toBe(false);
   });
 });

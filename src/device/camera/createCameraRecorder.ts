@@ -1,16 +1,17 @@
 import type { CameraVideoOutput, Recorder } from 'react-native-vision-camera';
 
 import type { CameraHandle, LiveFrame, RecordingResult } from '@/services/camera';
+import { createErrorHandler } from '@/services/logger';
+import { deviceLogger } from '../deviceLogger';
 import { getFilePath } from '../files';
-import { logFailure } from '../logFailure';
 import { getVideoFile } from '../video/videoStorage';
 import type { TrackedFrame } from './createFrameWorklet';
 
-/** Time zero is estimated in this opening part only, so that a later stall cannot shift it. */
+/** timeZeroMs is estimated during this initial interval only, so that a later stall cannot shift it. */
 const CALIBRATION_DURATION_MS = 1000;
 
-interface RecordingController extends CameraHandle {
-  /** Puts the frame on the video's clock while a recording runs. */
+interface CameraRecorder extends CameraHandle {
+  /** Converts poseFrame.t to video time while a recording runs. */
   toLiveFrame(frame: TrackedFrame): LiveFrame;
 }
 
@@ -30,7 +31,7 @@ function updateDuration(recording: Recording): void {
 }
 
 /**
- * The recorder does not expose its first timestamp. The camera's present time minus the recorded
+ * The recorder does not expose its first timestamp. The camera's current time minus the recorded
  * duration exceeds it by the encoder's lag, so the smallest sample is the best estimate.
  */
 function updateTimeZero(recording: Recording, { poseFrame, receivedAtMs }: TrackedFrame): void {
@@ -41,10 +42,10 @@ function updateTimeZero(recording: Recording, { poseFrame, receivedAtMs }: Track
   recording.timeZeroMs = Math.min(recording.timeZeroMs, cameraNowMs - recording.durationMs);
 }
 
-export function createRecordingController(videoOutput: CameraVideoOutput): RecordingController {
+export function createCameraRecorder(videoOutput: CameraVideoOutput): CameraRecorder {
   let activeRecording: Recording | null = null;
-  let started: Promise<void> = Promise.resolve();
-  let finished: Promise<void> = Promise.resolve();
+  let startPromise: Promise<void> = Promise.resolve();
+  let finishPromise: Promise<void> = Promise.resolve();
   let firstTimestampMs: number | null = null;
 
   async function startRecorder(
@@ -55,9 +56,9 @@ export function createRecordingController(videoOutput: CameraVideoOutput): Recor
     const filePath = getFilePath(getVideoFile(fileName));
     const recorder = await videoOutput.createRecorder({ filePath });
     let resolveFinished: () => void;
-    finished = new Promise((resolve) => (resolveFinished = resolve));
+    finishPromise = new Promise((resolve) => (resolveFinished = resolve));
 
-    function finish(hasFailed: boolean): void {
+    function finishRecording(hasFailed: boolean): void {
       updateDuration(recording);
       activeRecording = null;
       resolveFinished();
@@ -67,10 +68,10 @@ export function createRecordingController(videoOutput: CameraVideoOutput): Recor
     }
 
     await recorder.startRecording(
-      () => finish(false),
+      () => finishRecording(false),
       (error) => {
-        logFailure(`Recording fileName=${fileName}`)(error);
-        finish(true);
+        deviceLogger.logError('Recorder.startRecording', error);
+        finishRecording(true);
       },
     );
     recording.recorder = recorder;
@@ -85,25 +86,29 @@ export function createRecordingController(videoOutput: CameraVideoOutput): Recor
         durationMs: 0,
         timeZeroMs: Infinity,
       };
-      started = startRecorder(activeRecording, fileName, onFinished).catch((error: unknown) => {
-        activeRecording = null;
-        throw error;
-      });
-      await started;
+      startPromise = startRecorder(activeRecording, fileName, onFinished).catch(
+        (error: unknown) => {
+          activeRecording = null;
+          throw error;
+        },
+      );
+      await startPromise;
     },
 
     async stopRecording() {
       // startRecording reports its own failure.
-      await started.catch(() => undefined);
+      await startPromise.catch(() => undefined);
       const recording = activeRecording;
       if (!recording) return;
       if (!recording.isStopRequested) {
         updateDuration(recording);
         recording.isStopRequested = true;
         // Android rejects when the system has just ended the recording, and still reports its end.
-        await recording.recorder?.stopRecording().catch(logFailure('stopRecording'));
+        await recording.recorder
+          ?.stopRecording()
+          .catch(createErrorHandler(deviceLogger, 'stopRecording'));
       }
-      await finished;
+      await finishPromise;
     },
 
     toLiveFrame(frame) {

@@ -1,0 +1,1 @@
+export { ErrorLogScreen as default } from '@/features/settings/ErrorLogScreen';
