@@ -15,7 +15,15 @@ const FEATURES = [
   'subscription',
   'training',
 ];
-const PURE_DIRECTORIES = ['analysis', 'domain', 'exercises', 'figure', 'math', 'pose'];
+const PURE_DIRECTORIES = [
+  'analysis',
+  'concurrency',
+  'domain',
+  'exercises',
+  'figure',
+  'math',
+  'pose',
+];
 const IMPURE_DIRECTORIES = [
   'app',
   'components',
@@ -43,6 +51,12 @@ const IMPORT_ZONES = [
     from: './src/components',
   },
   { target: './src/ui', from: ['./src/database', './src/useCases'] },
+  {
+    target: ['app', 'components', 'features', 'services', 'useCases'].map(toSourcePath),
+    from: './src/database',
+    except: ['./createDatabase.ts', './keypointRecord.ts', './repositories/createRepositories.ts'],
+    message: 'Use the repositories that database.read and database.write pass to their callback.',
+  },
   { target: './src/math', from: './src', except: ['./math'] },
   { target: ['database', 'services', 'useCases'].map(toSourcePath), from: './src/ui' },
   ...FEATURES.map((feature) => ({

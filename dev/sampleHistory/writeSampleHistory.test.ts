@@ -1,6 +1,6 @@
-import { setsTable } from '@/database/tables';
 import { SET_STATUSES } from '@/domain/workoutSet';
 import { createTestServices } from '@/test/support/createTestServices';
+import { readAllRows } from '@/test/support/readAllRows';
 import { getTrainingSummary } from '@/useCases/log/getTrainingSummary';
 import { getProgressOverview } from '@/useCases/progress/progress';
 import { countSets } from '@/useCases/transfer/forEachSession';
@@ -10,7 +10,7 @@ const services = createTestServices();
 beforeAll(() => writeSampleHistory(services));
 
 test('has sets of every status', async () => {
-  const sets = await services.database.read((reader) => reader.list(setsTable));
+  const { sets } = await readAllRows(services);
   expect(new Set(sets.map((set) => set.status))).toEqual(new Set(SET_STATUSES));
 });
 

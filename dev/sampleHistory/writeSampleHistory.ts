@@ -1,13 +1,10 @@
 import { setHours } from 'date-fns';
 
-import { readState, writeState } from '@/database/repositories/stateRepository';
-import { analysisUsageTable } from '@/database/tables';
 import { FREE_ANALYSES_PER_MONTH } from '@/domain/allowance';
 import { confirmEntitlement } from '@/domain/entitlement';
 import {
   addLocalDays,
   DAYS_PER_WEEK,
-  getMonth,
   getWeekStart,
   toDate,
   toLocalDate,
@@ -120,18 +117,16 @@ export async function writeSampleHistory(services: Services): Promise<void> {
     // Screens refetch once at the end instead of after each of several hundred sets.
     database: { ...database, write: (work) => database.write(work, { isSilent: true }) },
   };
-  const entitlement = await database.read((reader) => readState(reader, 'entitlement'));
+  const entitlement = await database.read(({ state }) => state.get('entitlement'));
   const temporaryPro = confirmEntitlement({ isActive: true, expiresAtMs: null }, nowMs);
-  await sampleServices.database.write((transaction) =>
-    writeState(transaction, 'entitlement', temporaryPro),
-  );
+  await sampleServices.database.write(({ state }) => state.save('entitlement', temporaryPro));
   try {
     await writeSessions(sampleServices, today);
   } finally {
-    await database.write(async (transaction) => {
-      await writeState(transaction, 'entitlement', entitlement);
+    await database.write(async (repositories) => {
+      await repositories.state.save('entitlement', entitlement);
       const analysisCount = FREE_ANALYSES_PER_MONTH - REMAINING_ANALYSIS_COUNT;
-      await transaction.upsert(analysisUsageTable, { id: getMonth(today), analysisCount });
+      await repositories.allowance.saveUsedCount(nowMs, analysisCount);
     });
   }
 }

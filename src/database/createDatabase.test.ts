@@ -7,9 +7,11 @@ import { createTestServices } from '@/test/support/createTestServices';
 import { logSet } from '@/test/support/setFixtures';
 import { createDatabase } from './createDatabase';
 import { createSqliteAdapter } from './createSqliteAdapter';
-import { analysisUsageTable, setsTable } from './tables';
 
-const USAGE = { id: '2027-01', analysisCount: 1 };
+const NOW_MS = Date.UTC(2027, 0, 13);
+
+const getUsedCount = async (database) =>
+  (await database.read(({ allowance }) => allowance.get(NOW_MS))).usedCount;
 
 function runOnFile(databasePath, work) {
   const sqlite = new Sqlite(databasePath);
@@ -61,7 +63,7 @@ describe('open', () => {
 
   test('migrates an older file with its sets', async () => {
     const database = createNextVersion(services.databasePath, [{ toVersion: 2, steps: [] }]);
-    expect(await database.read((reader) => reader.count(setsTable))).toBe(1);
+    expect(await database.read(({ sets }) => sets.countAll())).toBe(1);
   });
 
   test('rejects a damaged file and leaves its bytes', async () => {
@@ -73,35 +75,33 @@ describe('open', () => {
     expect(fs.readFileSync(services.databasePath).equals(damagedBytes)).toBe(true);
   });
 
-  test('succeeds when it is tried again after the fault has passed', async () => {
+  test('succeeds when it is tried again after the fault is cleared', async () => {
     const { database } = services.relaunch();
     services.databaseFaults.canOpen = false;
     await expect(database.open()).rejects.toThrow();
     services.databaseFaults.canOpen = true;
-    expect(await database.read((reader) => reader.count(setsTable))).toBe(1);
+    expect(await database.read(({ sets }) => sets.countAll())).toBe(1);
   });
 });
 
 test('a failed batch leaves no unsaved value in later reads', async () => {
   const { database, databaseFaults } = createTestServices();
-  await database.write((transaction) => transaction.upsert(analysisUsageTable, USAGE));
+  await database.write(({ allowance }) => allowance.saveUsedCount(NOW_MS, 1));
   databaseFaults.failWrites();
   await expect(
-    database.write((transaction) =>
-      transaction.upsert(analysisUsageTable, { ...USAGE, analysisCount: 2 }),
-    ),
+    database.write(({ allowance }) => allowance.saveUsedCount(NOW_MS, 2)),
   ).rejects.toBeDefined();
-  expect(await database.read((reader) => reader.list(analysisUsageTable))).toEqual([USAGE]);
+  expect(await getUsedCount(database)).toBe(1);
 });
 
 test('write commits nothing when its work rejects', async () => {
   const { database } = createTestServices();
-  const write = database.write(async (transaction) => {
-    transaction.insert(analysisUsageTable, USAGE);
+  const write = database.write(async ({ allowance }) => {
+    await allowance.saveUsedCount(NOW_MS, 1);
     throw new Error('stop');
   });
   await expect(write).rejects.toThrow('stop');
-  expect(await database.read((reader) => reader.count(analysisUsageTable))).toBe(0);
+  expect(await getUsedCount(database)).toBe(0);
 });
 
 test('subscribe reports each change until it is unsubscribed', async () => {

@@ -1,10 +1,17 @@
 import type { Database as WatermelonDatabase } from '@nozbe/watermelondb';
 import randomId from '@nozbe/watermelondb/utils/common/randomId';
 
+import { createTaskQueue } from '@/concurrency/createTaskQueue';
+import { LogChanges } from './logChanges';
 import { openConnection, type AdapterFactory } from './openConnection';
-import { Reader } from './reader';
+import {
+  createRepositories,
+  type ReadRepositories,
+  type Repositories,
+} from './repositories/createRepositories';
 import { readPendingStagingId, StagedTransaction } from './stagedTransaction';
 import { Transaction } from './transaction';
+import { updateDerivedData } from './updateDerivedData';
 
 interface WriteOptions {
   /** Skips the listeners, for a change that no screen shows. */
@@ -13,28 +20,44 @@ interface WriteOptions {
 
 /** Calls run one at a time, so work must not call the Database again. */
 export interface Database {
-  /** Rejects when the database will not open, and may then be called again. Never resets it. */
+  /** Rejects when the database cannot be opened, and may then be called again. Never resets it. */
   open(): Promise<void>;
   /** Calls listener after each change that screens show. Returns a function that unsubscribes. */
   subscribe(listener: () => void): () => void;
   createId(): string;
-  read<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result>;
+  read<Result>(work: (repositories: ReadRepositories) => Promise<Result>): Promise<Result>;
   /** Commits the changes of work in one batch, or none of them when anything rejects. */
   write<Result>(
-    work: (transaction: Transaction) => Promise<Result>,
+    work: (repositories: Repositories) => Promise<Result>,
     options?: WriteOptions,
   ): Promise<Result>;
-  /** Like write, for more rows than fit in memory. */
-  writeStaged<Result>(work: (transaction: StagedTransaction) => Promise<Result>): Promise<Result>;
+  /**
+   * Writes more rows than fit in memory, all or none. flush commits the pending rows as hidden
+   * rows. Call it only while every pending change is an insert into one of STAGED_TABLES.
+   */
+  writeStaged<Result>(
+    work: (repositories: Repositories, flush: () => Promise<void>) => Promise<Result>,
+  ): Promise<Result>;
   /** Deletes the hidden rows of a staged write that was interrupted. */
   discardStagedRows(): Promise<void>;
+}
+
+async function collectChanges<Result>(
+  transaction: Transaction,
+  work: (repositories: Repositories) => Promise<Result>,
+): Promise<Result> {
+  const changes = new LogChanges();
+  const repositories = createRepositories(transaction, changes);
+  const result = await work(repositories);
+  await updateDerivedData(repositories, changes);
+  return result;
 }
 
 export function createDatabase(createAdapter: AdapterFactory): Database {
   const listeners = new Set<() => void>();
   let openedConnection: WatermelonDatabase | null = null;
   let pendingStagingId: string | null = null;
-  let queueTail: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   async function getConnection(): Promise<WatermelonDatabase> {
     if (!openedConnection) {
@@ -45,13 +68,11 @@ export function createDatabase(createAdapter: AdapterFactory): Database {
     return openedConnection;
   }
 
-  // Reads are queued too, so that a read of several tables never sees half of a change.
-  function enqueue<Result>(
+  // Reads are queued too, so that a read of several tables never sees a partial write.
+  function enqueueWork<Result>(
     work: (connection: WatermelonDatabase) => Promise<Result>,
   ): Promise<Result> {
-    const result = queueTail.then(getConnection).then(work);
-    queueTail = result.catch(() => undefined);
-    return result;
+    return enqueueTask(async () => work(await getConnection()));
   }
 
   function notifyListeners(): void {
@@ -65,29 +86,35 @@ export function createDatabase(createAdapter: AdapterFactory): Database {
   }
 
   return {
-    open: () => enqueue(async () => undefined),
+    open: () => enqueueWork(async () => undefined),
     subscribe(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
     createId: randomId,
-    read: (work) => enqueue((connection) => work(new Reader(connection, pendingStagingId))),
-    write: (work, options) =>
-      enqueue(async (connection) => {
+    read: (work) =>
+      enqueueWork((connection) => {
         const transaction = new Transaction(connection, pendingStagingId);
-        const result = await work(transaction);
+        return work(createRepositories(transaction, new LogChanges()));
+      }),
+    write: (work, options) =>
+      enqueueWork(async (connection) => {
+        const transaction = new Transaction(connection, pendingStagingId);
+        const result = await collectChanges(transaction, work);
         const hasChanges = await transaction.commit();
         if (hasChanges && !options?.isSilent) notifyListeners();
         return result;
       }),
     writeStaged: (work) =>
-      enqueue(async (connection) => {
+      enqueueWork(async (connection) => {
         await rollBackStagedRows(connection);
         pendingStagingId = randomId();
         const transaction = new StagedTransaction(connection, pendingStagingId);
         try {
           await transaction.begin();
-          const result = await work(transaction);
+          const result = await collectChanges(transaction, (repositories) =>
+            work(repositories, () => transaction.flush()),
+          );
           await transaction.publish();
           pendingStagingId = null;
           notifyListeners();
@@ -97,6 +124,6 @@ export function createDatabase(createAdapter: AdapterFactory): Database {
           await rollBackStagedRows(connection).catch(() => undefined);
         }
       }),
-    discardStagedRows: () => enqueue(rollBackStagedRows),
+    discardStagedRows: () => enqueueWork(rollBackStagedRows),
   };
 }

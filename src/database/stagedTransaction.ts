@@ -11,8 +11,8 @@ const MARKER_ID = 'pendingStagingId';
 const ROLLBACK_BATCH_SIZE = 500;
 
 /**
- * An all-or-nothing write that is too large for one batch. Staged rows are flushed as they come
- * and carry stagingId. While a marker row holds that id, other readers ignore them; the last batch
+ * An all-or-nothing write that is too large for one batch. Rows inserted into STAGED_TABLES
+ * carry stagingId. While a marker row holds that id, other readers ignore them; the last batch
  * deletes the marker. Unlike other readers, this one sees the rows that it has flushed.
  */
 export class StagedTransaction extends Transaction {
@@ -28,12 +28,12 @@ export class StagedTransaction extends Transaction {
     await this.commit();
   }
 
-  /** table must be one of STAGED_TABLES. */
-  stage<Row extends Entity>(table: Table<Row>, row: Row): void {
-    this.insertRaw(table, { ...encodeRow(table, row), [STAGING_COLUMN]: this.stagingId });
+  override insert<Row extends Entity>(table: Table<Row>, row: Row): void {
+    const stagingId = STAGED_TABLES.includes(table) ? this.stagingId : undefined;
+    this.insertRaw(table, { ...encodeRow(table, row), [STAGING_COLUMN]: stagingId });
   }
 
-  /** Call it only while every collected change came from stage; others cannot be rolled back. */
+  /** Call it only while every collected change is a staged row. No other can be rolled back. */
   async flush(): Promise<void> {
     await this.commit();
   }

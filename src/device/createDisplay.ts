@@ -7,9 +7,9 @@ import {
 } from 'expo-screen-orientation';
 import { PixelRatio } from 'react-native';
 
+import { createTaskQueue } from '@/concurrency/createTaskQueue';
 import { createErrorHandler } from '@/services/logger';
 import type { Display } from '@/services/system';
-import { createTaskQueue } from './createTaskQueue';
 import { deviceLogger } from './deviceLogger';
 
 const KEEP_AWAKE_TAG = 'filming';

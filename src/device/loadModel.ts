@@ -7,13 +7,13 @@ import {
 } from 'react-native-fast-tflite';
 
 import modelAssetId from '@/assets/models/pose_landmark_full.tflite';
+import { createTaskQueue } from '@/concurrency/createTaskQueue';
 import {
   INPUT_LENGTH,
   type PoseModel,
   type PoseModelOutputs,
   toPoseModelOutputs,
 } from '@/pose/poseModel';
-import { createTaskQueue } from './createTaskQueue';
 import { deviceLogger } from './deviceLogger';
 
 const ACCELERATOR: TensorflowModelDelegate = Platform.OS === 'ios' ? 'core-ml' : 'android-gpu';

@@ -1,4 +1,6 @@
 import type { FilmingSetup } from '@/exercises/identifiers';
+import { toLocalDate, type LocalDate } from './localDate';
+import { SESSION_TIMEOUT_MS } from './session';
 
 export const MAX_VIDEO_DURATION_MS = 5 * 60 * 1000;
 
@@ -12,4 +14,18 @@ export interface Draft extends FilmingSetup {
   /** Null until the recording is finished. */
   durationMs: number | null;
   isInterrupted: boolean;
+}
+
+/** Returns when the recording ended, or undefined for an imported video. */
+export function getRecordedAtMs(draft: Draft, durationMs: number): number | undefined {
+  return draft.source === 'camera' ? draft.startedAtMs + durationMs : undefined;
+}
+
+/** Returns the date of a recording that is at least SESSION_TIMEOUT_MS old, or else undefined. */
+export function getOldRecordingDate(
+  recordedAtMs: number | undefined,
+  nowMs: number,
+): LocalDate | undefined {
+  const isOld = recordedAtMs !== undefined && nowMs - recordedAtMs >= SESSION_TIMEOUT_MS;
+  return isOld ? toLocalDate(recordedAtMs) : undefined;
 }

@@ -1,5 +1,3 @@
-import { resetState } from '@/database/repositories/stateRepository';
-import { TRAINING_TABLES } from '@/database/tables';
 import type { Services } from '@/services/services';
 import { deleteUnreferencedVideos } from './filming/videoFiles';
 
@@ -8,11 +6,7 @@ export async function deleteAllData(services: Services): Promise<void> {
   const { database, videoStorage } = services;
   const videos = await videoStorage.listVideos();
   await database.discardStagedRows();
-  await database.write(async (transaction) => {
-    for (const table of TRAINING_TABLES)
-      transaction.delete(table, await transaction.listIds(table));
-    resetState(transaction, ['settings', 'targetHistory', 'femurSamples']);
-  });
+  await database.write(({ trainingData }) => trainingData.deleteAll());
   const fileNames = videos.map(({ fileName }) => fileName);
   await deleteUnreferencedVideos(services, fileNames);
 }

@@ -1,4 +1,3 @@
-import { expireSession } from '@/database/repositories/sessionRepository';
 import type { Services } from '@/services/services';
 import { deleteOrphanVideos } from './filming/videoFiles';
 
@@ -12,7 +11,7 @@ export async function prepareLaunch(services: Services): Promise<void> {
   const cleanupSteps = [
     () => deleteOrphanVideos(services),
     () => database.discardStagedRows(),
-    () => database.write((transaction) => expireSession(transaction, clock.getNowMs())),
+    () => database.write(({ sessions }) => sessions.endIfTimedOut(clock.getNowMs())),
   ];
   for (const runStep of cleanupSteps) await runStep().catch(() => undefined);
 }

@@ -1,30 +1,27 @@
-import { readState, writeState } from '@/database/repositories/stateRepository';
-import { FIRST_WEEK, updateWeeks } from '@/database/repositories/weekRepository';
 import { toLocalDate } from '@/domain/localDate';
 import { settingsSchema, type Settings } from '@/domain/settings';
 import { changeWeeklyTarget } from '@/domain/streak';
 import type { Services } from '@/services/services';
 
 export function getSettings({ database }: Services): Promise<Settings> {
-  return database.read((reader) => readState(reader, 'settings'));
+  return database.read(({ state }) => state.getSettings());
 }
 
 export function updateSettings(
   { database, clock }: Services,
   changes: Partial<Settings>,
 ): Promise<void> {
-  return database.write(async (transaction) => {
-    const storedSettings = await readState(transaction, 'settings');
+  return database.write(async (repositories) => {
+    const storedSettings = await repositories.state.getSettings();
     const settings = settingsSchema.assert({ ...storedSettings, ...changes });
-    await writeState(transaction, 'settings', settings);
+    await repositories.state.save('settings', settings);
     if (changes.weeklyTarget === undefined) return;
     const targetHistory = changeWeeklyTarget(
-      await readState(transaction, 'targetHistory'),
+      await repositories.state.get('targetHistory'),
       settings.weeklyTarget,
       toLocalDate(clock.getNowMs()),
     );
-    await writeState(transaction, 'targetHistory', targetHistory);
-    await updateWeeks(transaction, { fromWeek: FIRST_WEEK, targetHistory });
+    await repositories.state.saveTargetHistory(targetHistory);
   });
 }
 

@@ -1,9 +1,18 @@
+import { createSqliteAdapter } from '@/database/createSqliteAdapter';
+import { openConnection } from '@/database/openConnection';
+import { Reader } from '@/database/reader';
+import { readPendingStagingId } from '@/database/stagedTransaction';
 import { TABLES } from '@/database/tables';
-import type { Services } from '@/services/services';
+import type { TestServices } from './createTestServices';
 
 /** Returns the visible rows of every table, by table name and in id order. */
-export function readAllRows({ database }: Services) {
-  return database.read(async (reader) => {
+export function readAllRows({ database, databasePath }: TestServices) {
+  // Repositories expose no tables, so this opens a second connection after the queued writes.
+  return database.read(async () => {
+    const connection = await openConnection((options) =>
+      createSqliteAdapter(databasePath, options),
+    );
+    const reader = new Reader(connection, await readPendingStagingId(connection));
     const rowsByTable = {};
     for (const table of TABLES) {
       const rows = await reader.list(table);

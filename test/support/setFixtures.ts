@@ -1,4 +1,3 @@
-import { chargeAnalysis } from '@/database/repositories/allowanceRepository';
 import type { LocalDate } from '@/domain/localDate';
 import type { ExerciseId, FilmingSetup } from '@/exercises/identifiers';
 import type { PoseSequence } from '@/pose/poseSequence';
@@ -52,6 +51,6 @@ export async function filmAnalyzedSet(services: TestServices, options: FilmOptio
 /** Uses analysisCount of this month's allowance without adding a set. */
 export async function chargeAnalyses({ database, clock }: TestServices, analysisCount: number) {
   for (let index = 0; index < analysisCount; index++) {
-    await database.write((transaction) => chargeAnalysis(transaction, clock.getNowMs()));
+    await database.write(({ allowance }) => allowance.chargeAnalysis(clock.getNowMs()));
   }
 }

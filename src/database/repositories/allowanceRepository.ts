@@ -1,21 +1,30 @@
 import { computeAllowance, type Allowance } from '@/domain/allowance';
 import { getMonth, toLocalDate } from '@/domain/localDate';
-import type { Reader } from '../reader';
 import { analysisUsageTable } from '../tables';
 import type { Transaction } from '../transaction';
-import { readState } from './stateRepository';
+import type { StateRepository } from './stateRepository';
 
-export async function readAllowance(reader: Reader, nowMs: number): Promise<Allowance> {
-  const usage = await reader.find(analysisUsageTable, getMonth(toLocalDate(nowMs)));
-  const entitlement = await readState(reader, 'entitlement');
-  return computeAllowance(usage?.analysisCount ?? 0, entitlement, nowMs);
-}
+export class AllowanceRepository {
+  constructor(
+    private readonly transaction: Transaction,
+    private readonly state: StateRepository,
+  ) {}
 
-/** Returns false, and changes nothing, when the allowance is used up. */
-export async function chargeAnalysis(transaction: Transaction, nowMs: number): Promise<boolean> {
-  const { canAnalyze, usedCount } = await readAllowance(transaction, nowMs);
-  if (!canAnalyze) return false;
-  const id = getMonth(toLocalDate(nowMs));
-  await transaction.upsert(analysisUsageTable, { id, analysisCount: usedCount + 1 });
-  return true;
+  async get(nowMs: number): Promise<Allowance> {
+    const usage = await this.transaction.find(analysisUsageTable, getMonth(toLocalDate(nowMs)));
+    const entitlement = await this.state.get('entitlement');
+    return computeAllowance(usage?.analysisCount ?? 0, entitlement, nowMs);
+  }
+
+  /** Returns false, and changes nothing, when no analysis remains in the month of nowMs. */
+  async chargeAnalysis(nowMs: number): Promise<boolean> {
+    const { canAnalyze, usedCount } = await this.get(nowMs);
+    if (canAnalyze) await this.saveUsedCount(nowMs, usedCount + 1);
+    return canAnalyze;
+  }
+
+  saveUsedCount(nowMs: number, analysisCount: number): Promise<void> {
+    const id = getMonth(toLocalDate(nowMs));
+    return this.transaction.upsert(analysisUsageTable, { id, analysisCount });
+  }
 }

@@ -1,11 +1,9 @@
 import { Q } from '@nozbe/watermelondb';
+import randomId from '@nozbe/watermelondb/utils/common/randomId';
 
-import { summarizeCueReference } from '@/analysis/live/cueReference';
-import type { FilmingSetup } from '@/exercises/identifiers';
 import type { PoseSequence } from '@/pose/poseSequence';
 import { decodeKeypoints, encodeKeypoints } from '../keypointRecord';
-import type { Reader } from '../reader';
-import { cueReferencesTable, draftChunksTable, keypointsTable, type Entity } from '../tables';
+import { draftChunksTable, keypointsTable, type Entity } from '../tables';
 import type { Transaction } from '../transaction';
 
 function decodeStoredRecord({ id, record }: Entity & { record: string }): PoseSequence | null {
@@ -17,50 +15,59 @@ function decodeStoredRecord({ id, record }: Entity & { record: string }): PoseSe
   }
 }
 
-/** id is that of a set or a finished draft. A damaged record reads as missing. */
-export async function readKeypoints(reader: Reader, id: string): Promise<PoseSequence | null> {
-  const row = await reader.find(keypointsTable, id);
-  return row && decodeStoredRecord(row);
-}
+/** ownerId is the id of a set or of a finished draft. */
+export class KeypointRepository {
+  constructor(private readonly transaction: Transaction) {}
 
-/** Returns the draft's keypoints, or for an unfinished draft what was autosaved. */
-export async function readDraftKeypoints(
-  reader: Reader,
-  draftId: string,
-): Promise<PoseSequence | null> {
-  const finishedSequence = await readKeypoints(reader, draftId);
-  if (finishedSequence) return finishedSequence;
-  const rows = await reader.list(
-    draftChunksTable,
-    Q.where('draftId', draftId),
-    Q.sortBy('startMs'),
-  );
-  const chunks = rows.map(decodeStoredRecord).filter((chunk) => chunk !== null);
-  const [firstChunk] = chunks;
-  return firstChunk ? { ...firstChunk, frames: chunks.flatMap((chunk) => chunk.frames) } : null;
-}
+  /** Returns null when the record is missing or damaged. */
+  async find(ownerId: string): Promise<PoseSequence | null> {
+    const row = await this.transaction.find(keypointsTable, ownerId);
+    return row && decodeStoredRecord(row);
+  }
 
-export async function deleteDraftChunks(transaction: Transaction, draftId: string): Promise<void> {
-  const ids = await transaction.listIds(draftChunksTable, Q.where('draftId', draftId));
-  transaction.delete(draftChunksTable, ids);
-}
+  /** Returns the encoded record without validating it. */
+  async findRecord(ownerId: string): Promise<string | null> {
+    const row = await this.transaction.find(keypointsTable, ownerId);
+    return row?.record ?? null;
+  }
 
-export function saveKeypoints(
-  transaction: Transaction,
-  id: string,
-  sequence: PoseSequence,
-): Promise<void> {
-  return transaction.upsert(keypointsTable, { id, record: encodeKeypoints(sequence) });
-}
+  /** Returns the keypoints of a finished draft, or the autosaved chunks of an unfinished one. */
+  async findByDraft(draftId: string): Promise<PoseSequence | null> {
+    const finishedSequence = await this.find(draftId);
+    if (finishedSequence) return finishedSequence;
+    const rows = await this.transaction.list(
+      draftChunksTable,
+      Q.where('draftId', draftId),
+      Q.sortBy('startMs'),
+    );
+    const chunks = rows.map(decodeStoredRecord).filter((chunk) => chunk !== null);
+    const [firstChunk] = chunks;
+    return firstChunk ? { ...firstChunk, frames: chunks.flatMap((chunk) => chunk.frames) } : null;
+  }
 
-/** Stored once per set, so that opening the camera decodes no keypoints. */
-export async function saveCueReference(
-  transaction: Transaction,
-  setId: string,
-  sequence: PoseSequence,
-  { exerciseId, cameraAngle }: FilmingSetup,
-): Promise<void> {
-  const reference = summarizeCueReference(sequence, { exerciseId, cameraAngle });
-  if (reference) await transaction.upsert(cueReferencesTable, { id: setId, reference });
-  else transaction.delete(cueReferencesTable, [setId]);
+  save(ownerId: string, sequence: PoseSequence): Promise<void> {
+    const record = encodeKeypoints(sequence);
+    return this.transaction.upsert(keypointsTable, { id: ownerId, record });
+  }
+
+  insertRecord(ownerId: string, record: string): void {
+    this.transaction.insert(keypointsTable, { id: ownerId, record });
+  }
+
+  delete(ownerId: string): void {
+    this.transaction.delete(keypointsTable, [ownerId]);
+  }
+
+  /** Does nothing when sequence has no frames. */
+  insertDraftChunk(draftId: string, sequence: PoseSequence): void {
+    const startMs = sequence.frames[0]?.t;
+    if (startMs === undefined) return;
+    const record = encodeKeypoints(sequence);
+    this.transaction.insert(draftChunksTable, { id: randomId(), draftId, startMs, record });
+  }
+
+  async deleteDraftChunks(draftId: string): Promise<void> {
+    const ids = await this.transaction.listIds(draftChunksTable, Q.where('draftId', draftId));
+    this.transaction.delete(draftChunksTable, ids);
+  }
 }

@@ -2,84 +2,99 @@ import { Q } from '@nozbe/watermelondb';
 
 import type { LocalDate } from '@/domain/localDate';
 import { getLastActivityMs, isSessionActive, type Session } from '@/domain/session';
-import type { Reader } from '../reader';
+import type { LogChanges } from '../logChanges';
 import { sessionsTable } from '../tables';
 import type { Transaction } from '../transaction';
 
 const HAS_SETS = Q.where('lastSetAtMs', Q.notEq(null));
+const PAGE_SIZE = 50;
 
-/** Returns the session that has not been ended, even when it has timed out. */
-export function findOpenSession(reader: Reader): Promise<Session | null> {
-  return reader.findFirst(sessionsTable, Q.where('endedAtMs', null));
-}
+export class SessionRepository {
+  constructor(
+    private readonly transaction: Transaction,
+    private readonly changes: LogChanges,
+  ) {}
 
-export async function findActiveSession(reader: Reader, nowMs: number): Promise<Session | null> {
-  const session = await findOpenSession(reader);
-  return session && isSessionActive(session, nowMs) ? session : null;
-}
+  find(sessionId: string): Promise<Session | null> {
+    return this.transaction.find(sessionsTable, sessionId);
+  }
 
-/** Ends session, or deletes it when it has no set. */
-export function endSession(transaction: Transaction, session: Session, endedAtMs: number): void {
-  if (session.lastSetAtMs === null) transaction.delete(sessionsTable, [session.id]);
-  else transaction.update(sessionsTable, { ...session, endedAtMs, restTimer: null });
-}
+  findStoredIds(sessionIds: string[]): Promise<Set<string>> {
+    return this.transaction.findStoredIds(sessionsTable, sessionIds);
+  }
 
-/** Ends a session that has timed out. Returns the active session. */
-export async function expireSession(
-  transaction: Transaction,
-  nowMs: number,
-): Promise<Session | null> {
-  const session = await findOpenSession(transaction);
-  if (!session || isSessionActive(session, nowMs)) return session;
-  endSession(transaction, session, getLastActivityMs(session));
-  return null;
-}
+  /** Returns the session whose endedAtMs is null, even when it has timed out. */
+  findOpen(): Promise<Session | null> {
+    return this.transaction.findFirst(sessionsTable, Q.where('endedAtMs', null));
+  }
 
-/** Returns the sessions with sets from firstDate to lastDate, oldest first. */
-export async function listSessions(
-  reader: Reader,
-  firstDate: LocalDate,
-  lastDate: LocalDate,
-): Promise<Session[]> {
-  const sessions = await reader.list(
-    sessionsTable,
-    Q.where('localDate', Q.gte(firstDate)),
-    Q.where('localDate', Q.lte(lastDate)),
-    HAS_SETS,
-  );
-  return sessions.sort((first, second) => first.startedAtMs - second.startedAtMs);
-}
+  async findActive(nowMs: number): Promise<Session | null> {
+    const session = await this.findOpen();
+    return session && isSessionActive(session, nowMs) ? session : null;
+  }
 
-/** Returns the dates from firstDate to lastDate that have a set. */
-export async function listTrainedDates(
-  reader: Reader,
-  firstDate: LocalDate,
-  lastDate: LocalDate,
-): Promise<LocalDate[]> {
-  const sessions = await listSessions(reader, firstDate, lastDate);
-  return [...new Set(sessions.map((session) => session.localDate))].sort();
-}
+  /** Returns the earliest session that has a set. */
+  findEarliest(): Promise<Session | null> {
+    return this.transaction.findFirst(sessionsTable, HAS_SETS, Q.sortBy('localDate'));
+  }
 
-/** Returns the sessions with sets, newest first. */
-export function listLatestSessions(reader: Reader, maxCount: number): Promise<Session[]> {
-  return reader.list(sessionsTable, HAS_SETS, Q.sortBy('startedAtMs', Q.desc), Q.take(maxCount));
-}
+  /** Returns the sessions with sets from firstDate to lastDate, oldest first. */
+  async listByDateRange(firstDate: LocalDate, lastDate: LocalDate): Promise<Session[]> {
+    const sessions = await this.transaction.list(
+      sessionsTable,
+      Q.where('localDate', Q.gte(firstDate)),
+      Q.where('localDate', Q.lte(lastDate)),
+      HAS_SETS,
+    );
+    return sessions.sort((first, second) => first.startedAtMs - second.startedAtMs);
+  }
 
-export function findFirstSession(reader: Reader): Promise<Session | null> {
-  return reader.findFirst(sessionsTable, HAS_SETS, Q.sortBy('localDate'));
-}
+  /** Returns the dates from firstDate to lastDate that have a set. */
+  async listTrainedDates(firstDate: LocalDate, lastDate: LocalDate): Promise<LocalDate[]> {
+    const sessions = await this.listByDateRange(firstDate, lastDate);
+    return [...new Set(sessions.map((session) => session.localDate))].sort();
+  }
 
-/** Awaits onPage for all sessions with sets, oldest first, without holding them all in memory. */
-export async function forEachSessionPage(
-  reader: Reader,
-  onPage: (sessions: Session[]) => Promise<void>,
-): Promise<void> {
-  const pageSize = 50;
-  const order = [Q.sortBy('startedAtMs'), Q.sortBy('id')];
-  for (let offset = 0; ; offset += pageSize) {
-    const page = [Q.skip(offset), Q.take(pageSize)];
-    const sessions = await reader.list(sessionsTable, HAS_SETS, ...order, ...page);
-    if (sessions.length === 0) return;
-    await onPage(sessions);
+  /** Returns the sessions with sets, newest first. */
+  listLatest(maxCount: number): Promise<Session[]> {
+    const newestFirst = Q.sortBy('startedAtMs', Q.desc);
+    return this.transaction.list(sessionsTable, HAS_SETS, newestFirst, Q.take(maxCount));
+  }
+
+  /** Returns one page of the sessions with sets, oldest first. It is empty after the last page. */
+  listPage(pageIndex: number): Promise<Session[]> {
+    const order = [Q.sortBy('startedAtMs'), Q.sortBy('id')];
+    const page = [Q.skip(pageIndex * PAGE_SIZE), Q.take(PAGE_SIZE)];
+    return this.transaction.list(sessionsTable, HAS_SETS, ...order, ...page);
+  }
+
+  insert(session: Session): void {
+    this.transaction.insert(sessionsTable, session);
+    this.changes.recordSessionChange(null, session);
+  }
+
+  update(session: Session, fields: Partial<Omit<Session, 'id'>>): void {
+    const updatedSession = { ...session, ...fields };
+    this.transaction.update(sessionsTable, updatedSession);
+    this.changes.recordSessionChange(session, updatedSession);
+  }
+
+  delete(session: Session): void {
+    this.transaction.delete(sessionsTable, [session.id]);
+    this.changes.recordSessionChange(session, null);
+  }
+
+  /** Ends session, or deletes it when it has no set. */
+  end(session: Session, endedAtMs: number): void {
+    if (session.lastSetAtMs === null) this.delete(session);
+    else this.update(session, { endedAtMs, restTimer: null });
+  }
+
+  /** Ends the open session if it has timed out. Returns the active session. */
+  async endIfTimedOut(nowMs: number): Promise<Session | null> {
+    const session = await this.findOpen();
+    if (!session || isSessionActive(session, nowMs)) return session;
+    this.end(session, getLastActivityMs(session));
+    return null;
   }
 }

@@ -2,7 +2,7 @@ import type { Entitlement } from '@/domain/entitlement';
 import { summarizeFemurSamples, type FemurRatio } from '@/domain/femurRatio';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import type { TargetChange } from '@/domain/streak';
-import type { Reader } from '../reader';
+import type { LogChanges } from '../logChanges';
 import { stateTable } from '../tables';
 import type { Transaction } from '../transaction';
 
@@ -10,7 +10,7 @@ interface State {
   settings: Settings;
   targetHistory: TargetChange[];
   entitlement: Entitlement | null;
-  /** The femurTibiaRatio of every set that has one, kept here so that the mean reads one row. */
+  /** Holds every set's femurTibiaRatio, so that the mean reads one row. It is derived data. */
   femurSamples: number[];
 }
 
@@ -21,26 +21,43 @@ const DEFAULT_STATE: State = {
   femurSamples: [],
 };
 
-export async function readState<Key extends keyof State>(
-  reader: Reader,
-  key: Key,
-): Promise<State[Key]> {
-  const row = await reader.find(stateTable, key);
-  return row ? (row.value as State[Key]) : DEFAULT_STATE[key];
-}
+export class StateRepository {
+  constructor(
+    private readonly transaction: Transaction,
+    private readonly changes: LogChanges,
+  ) {}
 
-export function writeState<Key extends keyof State>(
-  transaction: Transaction,
-  key: Key,
-  value: State[Key],
-): Promise<void> {
-  return transaction.upsert(stateTable, { id: key, value });
-}
+  get<Key extends Exclude<keyof State, 'settings'>>(key: Key): Promise<State[Key]> {
+    return this.readValue(key);
+  }
 
-export function resetState(transaction: Transaction, keys: (keyof State)[]): void {
-  transaction.delete(stateTable, keys);
-}
+  /** A setting that is not stored has its default, so that a new setting needs no migration. */
+  async getSettings(): Promise<Settings> {
+    return { ...DEFAULT_SETTINGS, ...(await this.readValue('settings')) };
+  }
 
-export async function readFemurRatio(reader: Reader): Promise<FemurRatio> {
-  return summarizeFemurSamples(await readState(reader, 'femurSamples'));
+  async getFemurRatio(): Promise<FemurRatio> {
+    return summarizeFemurSamples(await this.get('femurSamples'));
+  }
+
+  save<Key extends Exclude<keyof State, 'targetHistory'>>(
+    key: Key,
+    value: State[Key],
+  ): Promise<void> {
+    return this.transaction.upsert(stateTable, { id: key, value });
+  }
+
+  saveTargetHistory(targetHistory: TargetChange[]): Promise<void> {
+    this.changes.targetHistory = targetHistory;
+    return this.transaction.upsert(stateTable, { id: 'targetHistory', value: targetHistory });
+  }
+
+  resetToDefaults(keys: (keyof State)[]): void {
+    this.transaction.delete(stateTable, keys);
+  }
+
+  private async readValue<Key extends keyof State>(key: Key): Promise<State[Key]> {
+    const row = await this.transaction.find(stateTable, key);
+    return row ? (row.value as State[Key]) : DEFAULT_STATE[key];
+  }
 }

@@ -1,16 +1,5 @@
 import { analyzeSequence } from '@/analysis/analyzeSequence';
 import { findAngleMismatch } from '@/analysis/cameraAngle';
-import type { SetReport } from '@/analysis/setReport';
-import { chargeAnalysis, readAllowance } from '@/database/repositories/allowanceRepository';
-import { addSetToIssues } from '@/database/repositories/formIssueRepository';
-import {
-  readKeypoints,
-  saveCueReference,
-  saveKeypoints,
-} from '@/database/repositories/keypointRepository';
-import { readFemurRatio, readState, writeState } from '@/database/repositories/stateRepository';
-import { reportsTable, setsTable } from '@/database/tables';
-import type { Transaction } from '@/database/transaction';
 import { isTrackingSparse } from '@/domain/trackingDensity';
 import { summarizeReport, type WorkoutSet } from '@/domain/workoutSet';
 import type { CameraAngle, FilmingSetup } from '@/exercises/identifiers';
@@ -56,21 +45,6 @@ async function obtainKeypoints(
   return result.outcome === 'tracked' ? { sequence: result.sequence, isNew: true } : result.outcome;
 }
 
-async function saveReport(
-  transaction: Transaction,
-  storedSet: WorkoutSet,
-  report: SetReport,
-): Promise<void> {
-  const set = { ...storedSet, ...summarizeReport(report) };
-  transaction.update(setsTable, set);
-  await transaction.upsert(reportsTable, { id: set.id, report });
-  if (set.status === 'analysed') await addSetToIssues(transaction, set);
-  if (set.femurTibiaRatio !== null) {
-    const samples = await readState(transaction, 'femurSamples');
-    await writeState(transaction, 'femurSamples', [...samples, set.femurTibiaRatio]);
-  }
-}
-
 /**
  * Analyses a pending set, or retries a failed one from its video. The report, the status and the
  * charge are one batch, and only the outcome analysed is charged.
@@ -80,12 +54,14 @@ export async function analyzeSet(
   input: AnalyzeSetInput,
 ): Promise<AnalysisResult> {
   const { database, clock } = services;
-  const { set, storedSequence, allowance, femurRatio } = await database.read(async (reader) => ({
-    set: await reader.find(setsTable, input.setId),
-    storedSequence: await readKeypoints(reader, input.setId),
-    allowance: await readAllowance(reader, clock.getNowMs()),
-    femurRatio: await readFemurRatio(reader),
-  }));
+  const { set, storedSequence, allowance, femurRatio } = await database.read(
+    async (repositories) => ({
+      set: await repositories.sets.find(input.setId),
+      storedSequence: await repositories.keypoints.find(input.setId),
+      allowance: await repositories.allowance.get(clock.getNowMs()),
+      femurRatio: await repositories.state.getFemurRatio(),
+    }),
+  );
   if (!set) return { outcome: 'setMissing' };
   if (set.status === 'analysed') return { outcome: 'analysed' };
   if (set.cameraAngle === null) return { outcome: 'videoMissing' };
@@ -101,32 +77,28 @@ export async function analyzeSet(
     ? { detectedAngle }
     : { report: analyzeSequence(sequence, { ...setup, femurTibiaRatio: femurRatio.mean }) };
 
-  return database.write(async (transaction): Promise<AnalysisResult> => {
+  return database.write(async (repositories): Promise<AnalysisResult> => {
     // The set may have been deleted, edited or analysed by another call in the meantime.
-    const currentSet = await transaction.find(setsTable, set.id);
+    const currentSet = await repositories.sets.find(set.id);
     if (!currentSet) return { outcome: 'setMissing' };
     if (currentSet.status === 'analysed') return { outcome: 'analysed' };
     if (input.signal?.aborted) return { outcome: 'cancelled' };
     const isChargeable = analysis.report?.status === 'analysed';
-    if (isChargeable && !(await chargeAnalysis(transaction, clock.getNowMs()))) {
+    if (isChargeable && !(await repositories.allowance.chargeAnalysis(clock.getNowMs()))) {
       return { outcome: 'limitReached' };
     }
-    if (isNew) await saveKeypoints(transaction, set.id, sequence);
+    if (isNew) await repositories.keypoints.save(set.id, sequence);
     if (isNew || exerciseId !== set.exerciseId || cameraAngle !== set.cameraAngle) {
-      await saveCueReference(transaction, set.id, sequence, setup);
+      await repositories.cueReferences.save(set.id, sequence, setup);
     }
     if (analysis.report) {
-      await saveReport(transaction, { ...currentSet, ...setup }, analysis.report);
+      repositories.sets.update(currentSet, { ...setup, ...summarizeReport(analysis.report) });
+      await repositories.reports.save(set.id, analysis.report);
       return { outcome: analysis.report.status };
     }
     // Pending again, so that the answer is analysed from these keypoints without a second decode.
-    transaction.update(setsTable, {
-      ...currentSet,
-      ...setup,
-      status: 'pending',
-      failureReason: null,
-    });
-    transaction.delete(reportsTable, [set.id]);
+    repositories.sets.update(currentSet, { ...setup, status: 'pending', failureReason: null });
+    repositories.reports.delete(set.id);
     return { outcome: 'wrongAngle', detectedAngle: analysis.detectedAngle };
   });
 }

@@ -1,11 +1,4 @@
 import { countReps } from '@/analysis/segmentation/detectReps';
-import { encodeKeypoints } from '@/database/keypointRecord';
-import {
-  deleteDraftChunks,
-  readDraftKeypoints,
-  saveKeypoints,
-} from '@/database/repositories/keypointRepository';
-import { draftChunksTable, draftsTable, keypointsTable } from '@/database/tables';
 import type { Draft } from '@/domain/draft';
 import { isTrackingSparse } from '@/domain/trackingDensity';
 import type { FilmingSetup } from '@/exercises/identifiers';
@@ -44,7 +37,7 @@ export function createDraft(
   { exerciseId, cameraAngle }: FilmingSetup,
 ): Promise<Draft> {
   const id = database.createId();
-  return database.write(async (transaction) => {
+  return database.write(async (repositories) => {
     const draft: Draft = {
       id,
       exerciseId,
@@ -56,7 +49,7 @@ export function createDraft(
       // Stays true unless finishDraft is reached.
       isInterrupted: true,
     };
-    transaction.insert(draftsTable, draft);
+    repositories.drafts.insert(draft);
     return draft;
   });
 }
@@ -66,13 +59,10 @@ export async function appendDraftKeypoints(
   { database }: Services,
   { draftId, sequence }: DraftKeypoints,
 ): Promise<void> {
-  const startMs = sequence.frames[0]?.t;
-  if (startMs === undefined) return;
-  const chunk = { id: database.createId(), draftId, startMs, record: encodeKeypoints(sequence) };
   await database.write(
-    async (transaction) => {
-      const draft = await transaction.find(draftsTable, draftId);
-      if (draft?.durationMs === null) transaction.insert(draftChunksTable, chunk);
+    async (repositories) => {
+      const draft = await repositories.drafts.find(draftId);
+      if (draft?.durationMs === null) repositories.keypoints.insertDraftChunk(draftId, sequence);
     },
     { isSilent: true },
   );
@@ -84,12 +74,12 @@ export function finishDraft(
   input: DraftKeypoints & { durationMs: number; isInterrupted: boolean },
 ): Promise<void> {
   const { draftId, sequence, durationMs, isInterrupted } = input;
-  return database.write(async (transaction) => {
-    const draft = await transaction.find(draftsTable, draftId);
+  return database.write(async (repositories) => {
+    const draft = await repositories.drafts.find(draftId);
     if (!draft) return;
-    transaction.update(draftsTable, { ...draft, durationMs, isInterrupted });
-    await saveKeypoints(transaction, draftId, sequence);
-    await deleteDraftChunks(transaction, draftId);
+    repositories.drafts.update(draft, { durationMs, isInterrupted });
+    await repositories.keypoints.save(draftId, sequence);
+    await repositories.keypoints.deleteDraftChunks(draftId);
   });
 }
 
@@ -97,9 +87,9 @@ export function updateDraftSetup(
   { database }: Services,
   { draftId, exerciseId, cameraAngle }: FilmingSetup & { draftId: string },
 ): Promise<void> {
-  return database.write(async (transaction) => {
-    const draft = await transaction.find(draftsTable, draftId);
-    if (draft) transaction.update(draftsTable, { ...draft, exerciseId, cameraAngle });
+  return database.write(async (repositories) => {
+    const draft = await repositories.drafts.find(draftId);
+    if (draft) repositories.drafts.update(draft, { exerciseId, cameraAngle });
   });
 }
 
@@ -108,21 +98,20 @@ export async function discardDraft(
   services: Services,
   { draftId }: { draftId: string },
 ): Promise<void> {
-  const fileNames = await services.database.write(async (transaction) => {
-    const draft = await transaction.find(draftsTable, draftId);
+  const fileNames = await services.database.write(async (repositories) => {
+    const draft = await repositories.drafts.find(draftId);
     if (!draft) return [];
-    transaction.delete(draftsTable, [draftId]);
-    transaction.delete(keypointsTable, [draftId]);
-    await deleteDraftChunks(transaction, draftId);
+    repositories.drafts.delete(draftId);
+    repositories.keypoints.delete(draftId);
+    await repositories.keypoints.deleteDraftChunks(draftId);
     return [draft.videoFileName];
   });
   await deleteUnreferencedVideos(services, fileNames);
 }
 
 /** Returns the drafts, oldest first. */
-export async function listDrafts({ database }: Services): Promise<Draft[]> {
-  const drafts = await database.read((reader) => reader.list(draftsTable));
-  return drafts.sort((first, second) => first.startedAtMs - second.startedAtMs);
+export function listDrafts({ database }: Services): Promise<Draft[]> {
+  return database.read(({ drafts }) => drafts.listAll());
 }
 
 /** Returns what is usable of a draft, or null when it has been saved or discarded. */
@@ -130,9 +119,9 @@ export async function loadDraftContent(
   services: Services,
   draftId: string,
 ): Promise<DraftContent | null> {
-  const { draft, sequence } = await services.database.read(async (reader) => ({
-    draft: await reader.find(draftsTable, draftId),
-    sequence: await readDraftKeypoints(reader, draftId),
+  const { draft, sequence } = await services.database.read(async (repositories) => ({
+    draft: await repositories.drafts.find(draftId),
+    sequence: await repositories.keypoints.findByDraft(draftId),
   }));
   if (!draft) return null;
   const uri = await findVideoUri(services, draft.videoFileName);

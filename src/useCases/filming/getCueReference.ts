@@ -1,8 +1,4 @@
 import type { CueReference } from '@/analysis/live/cueReference';
-import { findActiveSession } from '@/database/repositories/sessionRepository';
-import { listSessionExerciseSets } from '@/database/repositories/setRepository';
-import { readFemurRatio } from '@/database/repositories/stateRepository';
-import { cueReferencesTable } from '@/database/tables';
 import type { FilmingSetup } from '@/exercises/identifiers';
 import type { Services } from '@/services/services';
 
@@ -16,12 +12,14 @@ export function getCueReference(
   { database, clock }: Services,
   { exerciseId, cameraAngle }: FilmingSetup,
 ): Promise<CueContext> {
-  return database.read(async (reader) => {
-    const session = await findActiveSession(reader, clock.getNowMs());
-    const sets = session ? await listSessionExerciseSets(reader, session.id, exerciseId) : [];
+  return database.read(async (repositories) => {
+    const session = await repositories.sessions.findActive(clock.getNowMs());
+    const sets = session
+      ? await repositories.sets.listBySessionExercise(session.id, exerciseId)
+      : [];
     const setIds = sets.filter((set) => set.cameraAngle === cameraAngle).map((set) => set.id);
-    const rows = await reader.listByIds(cueReferencesTable, setIds);
-    const { mean } = await readFemurRatio(reader);
-    return { references: rows.map((row) => row.reference), femurTibiaRatio: mean };
+    const references = await repositories.cueReferences.listBySetIds(setIds);
+    const { mean } = await repositories.state.getFemurRatio();
+    return { references, femurTibiaRatio: mean };
   });
 }

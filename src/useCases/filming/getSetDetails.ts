@@ -1,11 +1,6 @@
 import { analyzeSequence } from '@/analysis/analyzeSequence';
 import type { SetReport } from '@/analysis/setReport';
-import type { Reader } from '@/database/reader';
-import { readKeypoints } from '@/database/repositories/keypointRepository';
-import { findActiveSession } from '@/database/repositories/sessionRepository';
-import { listSessionExerciseSets } from '@/database/repositories/setRepository';
-import { readFemurRatio } from '@/database/repositories/stateRepository';
-import { reportsTable, setsTable } from '@/database/tables';
+import type { ReadRepositories } from '@/database/repositories/createRepositories';
 import type { NumberedSet, WorkoutSet } from '@/domain/workoutSet';
 import type { PoseSequence } from '@/pose/poseSequence';
 import type { Services } from '@/services/services';
@@ -20,13 +15,16 @@ export interface SetDetails extends NumberedSet {
 }
 
 /** An analysed set cannot be analysed again, so a damaged report is recomputed here, uncharged. */
-async function readReport(reader: Reader, set: WorkoutSet): Promise<SetReport | null> {
+async function readReport(
+  repositories: ReadRepositories,
+  set: WorkoutSet,
+): Promise<SetReport | null> {
   const { id, status, exerciseId, cameraAngle } = set;
-  const row = await reader.find(reportsTable, id);
-  if (row) return row.report;
-  const sequence = status === 'analysed' ? await readKeypoints(reader, id) : null;
+  const storedReport = await repositories.reports.find(id);
+  if (storedReport) return storedReport;
+  const sequence = status === 'analysed' ? await repositories.keypoints.find(id) : null;
   if (!sequence || !cameraAngle) return null;
-  const { mean: femurTibiaRatio } = await readFemurRatio(reader);
+  const { mean: femurTibiaRatio } = await repositories.state.getFemurRatio();
   const report = analyzeSequence(sequence, { exerciseId, cameraAngle, femurTibiaRatio });
   return report.status === 'analysed' ? report : null;
 }
@@ -35,15 +33,15 @@ export async function getSetDetails(
   services: Services,
   { setId }: { setId: string },
 ): Promise<SetDetails | null> {
-  const details = await services.database.read(async (reader) => {
-    const set = await reader.find(setsTable, setId);
+  const details = await services.database.read(async (repositories) => {
+    const set = await repositories.sets.find(setId);
     if (!set) return null;
-    const sets = await listSessionExerciseSets(reader, set.sessionId, set.exerciseId);
-    const activeSession = await findActiveSession(reader, services.clock.getNowMs());
+    const sets = await repositories.sets.listBySessionExercise(set.sessionId, set.exerciseId);
+    const activeSession = await repositories.sessions.findActive(services.clock.getNowMs());
     return {
       set,
       setNumber: sets.findIndex(({ id }) => id === setId) + 1,
-      report: await readReport(reader, set),
+      report: await readReport(repositories, set),
       isInActiveSession: activeSession?.id === set.sessionId,
     };
   });
@@ -55,5 +53,5 @@ export function getSetKeypoints(
   { database }: Services,
   { setId }: { setId: string },
 ): Promise<PoseSequence | null> {
-  return database.read((reader) => readKeypoints(reader, setId));
+  return database.read(({ keypoints }) => keypoints.find(setId));
 }

@@ -1,6 +1,4 @@
 import { detectCameraAngle } from '@/analysis/cameraAngle';
-import { saveKeypoints } from '@/database/repositories/keypointRepository';
-import { draftsTable } from '@/database/tables';
 import { MAX_VIDEO_DURATION_MS, type Draft } from '@/domain/draft';
 import { MIN_RECORDING_BYTES } from '@/domain/storage';
 import { getExercise } from '@/exercises/catalog';
@@ -84,9 +82,9 @@ export async function importVideo(
   };
   try {
     await videoStorage.importVideo(video.uri, draft.videoFileName);
-    await database.write(async (transaction) => {
-      transaction.insert(draftsTable, draft);
-      await saveKeypoints(transaction, id, tracking.sequence);
+    await database.write(async (repositories) => {
+      repositories.drafts.insert(draft);
+      await repositories.keypoints.save(id, tracking.sequence);
     });
   } catch (error) {
     await deleteUnreferencedVideos(services, [draft.videoFileName]);

@@ -1,5 +1,3 @@
-import { listSetsWithVideo } from '@/database/repositories/setRepository';
-import { setsTable } from '@/database/tables';
 import { getStorageLevel, type StorageLevel } from '@/domain/storage';
 import type { WorkoutSet } from '@/domain/workoutSet';
 import type { Services } from '@/services/services';
@@ -42,7 +40,7 @@ export async function listSetVideos({ database, videoStorage }: Services): Promi
   const byteCounts = new Map<string | null, number>(
     files.map(({ fileName, byteCount }) => [fileName, byteCount]),
   );
-  const sets = await database.read(listSetsWithVideo);
+  const sets = await database.read(({ sets }) => sets.listWithVideo());
   return sets.flatMap((set) => {
     const byteCount = byteCounts.get(set.videoFileName);
     return byteCount === undefined ? [] : [{ set, byteCount }];
@@ -57,12 +55,12 @@ export async function deleteSetVideos(
   { database, videoStorage }: Services,
   { setIds }: { setIds: string[] },
 ): Promise<void> {
-  for (const set of await database.read((reader) => reader.listByIds(setsTable, setIds))) {
+  for (const set of await database.read(({ sets }) => sets.listByIds(setIds))) {
     if (set.videoFileName !== null) await videoStorage.deleteVideo(set.videoFileName);
   }
-  await database.write(async (transaction) => {
-    for (const set of await transaction.listByIds(setsTable, setIds)) {
-      transaction.update(setsTable, { ...set, videoFileName: null });
+  await database.write(async (repositories) => {
+    for (const set of await repositories.sets.listByIds(setIds)) {
+      repositories.sets.update(set, { videoFileName: null });
     }
   });
 }

@@ -1,5 +1,3 @@
-import { listSetIdsWithVideo } from '@/database/repositories/setRepository';
-import { draftsTable } from '@/database/tables';
 import type { Services } from '@/services/services';
 import type { StoredVideo } from '@/services/video';
 
@@ -45,8 +43,8 @@ export async function classifyVideos({
   // Files are listed first, because a draft is written before its recording starts.
   const videos = await videoStorage.listVideos();
   const ownerIds = await database.read(
-    async (reader) =>
-      new Set([...(await listSetIdsWithVideo(reader)), ...(await reader.listIds(draftsTable))]),
+    async ({ drafts, sets }) =>
+      new Set([...(await sets.listIdsWithVideo()), ...(await drafts.listIds())]),
   );
   const hasOwner = ({ fileName }: StoredVideo): boolean =>
     ownerIds.has(fileName.replace(/\.\w+$/, ''));

@@ -1,16 +1,7 @@
-import type { Reader } from '@/database/reader';
-import { expireSession, listSessions } from '@/database/repositories/sessionRepository';
-import { readState } from '@/database/repositories/stateRepository';
-import { changeSessionCount } from '@/database/repositories/weekRepository';
-import { sessionsTable } from '@/database/tables';
-import type { Transaction } from '@/database/transaction';
+import type { ReadRepositories, Repositories } from '@/database/repositories/createRepositories';
+import { getOldRecordingDate } from '@/domain/draft';
 import { addLocalDays, toDate, toLocalDate, type LocalDate } from '@/domain/localDate';
-import {
-  createSession,
-  SESSION_TIMEOUT_MS,
-  wasSessionActive,
-  type Session,
-} from '@/domain/session';
+import { createSession, wasSessionActive, type Session } from '@/domain/session';
 import type { WorkoutSet } from '@/domain/workoutSet';
 import type { Services } from '@/services/services';
 
@@ -30,32 +21,32 @@ function toEndedSession(session: Session): Session {
 
 /** Returns the session that a set on date joins, or with no date a set done now. */
 export async function findSessionToJoin(
-  reader: Reader,
+  repositories: ReadRepositories,
   activeSession: Session | null,
   date: LocalDate | undefined,
 ): Promise<Session | null> {
   if (date === undefined || activeSession?.localDate === date) return activeSession;
-  const session = (await listSessions(reader, date, date)).at(-1);
+  const session = (await repositories.sessions.listByDateRange(date, date)).at(-1);
   return session ? toEndedSession(session) : null;
 }
 
 /** Returns the session that was active when a recording ended. */
 async function findRecordingSession(
-  reader: Reader,
+  repositories: ReadRepositories,
   activeSession: Session | null,
   { recordedAtMs, nowMs }: { recordedAtMs: number; nowMs: number },
 ): Promise<Session | null> {
   if (activeSession && activeSession.startedAtMs <= recordedAtMs) return activeSession;
   const date = toLocalDate(recordedAtMs);
-  const sessions = await listSessions(reader, addLocalDays(date, -1), date);
+  const sessions = await repositories.sessions.listByDateRange(addLocalDays(date, -1), date);
   const session = sessions.findLast((ended) => wasSessionActive(ended, recordedAtMs, nowMs));
   return session ? toEndedSession(session) : null;
 }
 
-/** Finds or creates the session of a new set, and updates that session and its week. */
+/** Finds or creates the session of a new set, and updates its lastSetAtMs and restTimer. */
 export async function assignSession(
   { database, clock }: Services,
-  transaction: Transaction,
+  repositories: Repositories,
   { date: chosenDate, recordedAtMs }: SetTiming,
 ): Promise<SessionAssignment> {
   const nowMs = clock.getNowMs();
@@ -63,18 +54,18 @@ export async function assignSession(
   if (chosenDate !== undefined && chosenDate > today) {
     throw new Error(`date is ${chosenDate}; expected ${today} or earlier.`);
   }
-  const isOldRecording = recordedAtMs !== undefined && nowMs - recordedAtMs >= SESSION_TIMEOUT_MS;
-  const date = isOldRecording ? toLocalDate(recordedAtMs) : chosenDate;
-  const isLive = !isOldRecording && (date === undefined || date === today);
+  const oldRecordingDate = getOldRecordingDate(recordedAtMs, nowMs);
+  const date = oldRecordingDate ?? chosenDate;
+  const isLive = oldRecordingDate === undefined && (date === undefined || date === today);
   const timeMs = recordedAtMs ?? (isLive ? nowMs : toDate(date ?? today).getTime());
 
-  const activeSession = await expireSession(transaction, nowMs);
+  const activeSession = await repositories.sessions.endIfTimedOut(nowMs);
   const recordingSession =
     recordedAtMs === undefined
       ? null
-      : await findRecordingSession(transaction, activeSession, { recordedAtMs, nowMs });
+      : await findRecordingSession(repositories, activeSession, { recordedAtMs, nowMs });
   const joinedSession =
-    recordingSession ?? (await findSessionToJoin(transaction, activeSession, date));
+    recordingSession ?? (await findSessionToJoin(repositories, activeSession, date));
   const canOpenSession = isLive && activeSession === null;
   const session = joinedSession ?? {
     ...createSession(database.createId(), timeMs),
@@ -85,13 +76,13 @@ export async function assignSession(
   const nextTimeMs = (session.lastSetAtMs ?? session.startedAtMs - 1) + 1;
   const isOpen = session.endedAtMs === null;
   const performedAtMs = isOpen && isLive ? Math.max(timeMs, nextTimeMs) : nextTimeMs;
-  const { restDurationSec } = await readState(transaction, 'settings');
+  const { restDurationSec } = await repositories.state.getSettings();
   const restTimer = { startedAtMs: timeMs, endsAtMs: timeMs + restDurationSec * 1000 };
-  await transaction.upsert(sessionsTable, {
-    ...session,
+  const fields = {
     lastSetAtMs: performedAtMs,
     restTimer: isOpen && restTimer.endsAtMs > nowMs ? restTimer : null,
-  });
-  if (session.lastSetAtMs === null) await changeSessionCount(transaction, session.localDate, 1);
+  };
+  if (joinedSession) repositories.sessions.update(joinedSession, fields);
+  else repositories.sessions.insert({ ...session, ...fields });
   return { sessionId: session.id, localDate: session.localDate, performedAtMs };
 }

@@ -1,5 +1,3 @@
-import { findActiveSession } from '@/database/repositories/sessionRepository';
-import { listLastTimeSets, listSessionSets } from '@/database/repositories/setRepository';
 import type { Session } from '@/domain/session';
 import { listExerciseIds, type WorkoutSet } from '@/domain/workoutSet';
 import type { CameraAngle, ExerciseId } from '@/exercises/identifiers';
@@ -23,17 +21,19 @@ export interface ActiveSession {
 }
 
 export function getActiveSession({ database, clock }: Services): Promise<ActiveSession | null> {
-  return database.read(async (reader) => {
-    const session = await findActiveSession(reader, clock.getNowMs());
+  return database.read(async (repositories) => {
+    const session = await repositories.sessions.findActive(clock.getNowMs());
     if (!session) return null;
-    const sessionSets = await listSessionSets(reader, [session.id]);
+    const sessionSets = await repositories.sets.listBySessions([session.id]);
     const exercises = await Promise.all(
       listExerciseIds(sessionSets).map(async (exerciseId) => {
         const sets = sessionSets.filter((set) => set.exerciseId === exerciseId);
         return {
           exerciseId,
           sets,
-          previousSets: await listLastTimeSets(reader, exerciseId, { sessionId: session.id }),
+          previousSets: await repositories.sets.listFromPreviousSession(exerciseId, {
+            sessionId: session.id,
+          }),
           cameraAngle: sets.findLast((set) => set.cameraAngle !== null)?.cameraAngle ?? null,
         };
       }),

@@ -1,9 +1,3 @@
-import { findActiveSession } from '@/database/repositories/sessionRepository';
-import {
-  findLatestSet,
-  listLastTimeSets,
-  listSessionExerciseSets,
-} from '@/database/repositories/setRepository';
 import { toDate, toLocalDate, type LocalDate } from '@/domain/localDate';
 import type { WorkoutSet } from '@/domain/workoutSet';
 import type { ExerciseId } from '@/exercises/identifiers';
@@ -23,12 +17,18 @@ export function getSetEntryDefaults(
   { database, clock }: Services,
   { exerciseId, date }: { exerciseId: ExerciseId; date?: LocalDate },
 ): Promise<SetEntryDefaults> {
-  return database.read(async (reader) => {
+  return database.read(async (repositories) => {
     const nowMs = clock.getNowMs();
-    const session = await findSessionToJoin(reader, await findActiveSession(reader, nowMs), date);
-    const sets = session ? await listSessionExerciseSets(reader, session.id, exerciseId) : [];
+    const session = await findSessionToJoin(
+      repositories,
+      await repositories.sessions.findActive(nowMs),
+      date,
+    );
+    const sets = session
+      ? await repositories.sets.listBySessionExercise(session.id, exerciseId)
+      : [];
     const isPastDay = date !== undefined && date < toLocalDate(nowMs);
-    const lastTimeSets = await listLastTimeSets(reader, exerciseId, {
+    const lastTimeSets = await repositories.sets.listFromPreviousSession(exerciseId, {
       sessionId: session?.id ?? null,
       untilMs: isPastDay ? toDate(date).getTime() : undefined,
     });
@@ -41,5 +41,5 @@ export function getLatestSet(
   { database }: Services,
   { exerciseId }: { exerciseId: ExerciseId },
 ): Promise<WorkoutSet | null> {
-  return database.read((reader) => findLatestSet(reader, exerciseId));
+  return database.read(({ sets }) => sets.findLatest(exerciseId));
 }

@@ -1,15 +1,5 @@
 import type { MetricResult } from '@/analysis/setReport';
-import type { Reader } from '@/database/reader';
-import { readAllowance } from '@/database/repositories/allowanceRepository';
-import { listOpenIssues } from '@/database/repositories/formIssueRepository';
-import {
-  findActiveSession,
-  listLatestSessions,
-  listTrainedDates,
-} from '@/database/repositories/sessionRepository';
-import { readState } from '@/database/repositories/stateRepository';
-import { listWeeks } from '@/database/repositories/weekRepository';
-import { reportsTable, setsTable } from '@/database/tables';
+import type { ReadRepositories } from '@/database/repositories/createRepositories';
 import type { Allowance } from '@/domain/allowance';
 import type { FormIssue } from '@/domain/formIssue';
 import { getWeekEnd, getWeekStart, toLocalDate, type LocalDate } from '@/domain/localDate';
@@ -46,13 +36,13 @@ export interface TrainingSummary {
   hasSets: boolean;
 }
 
-async function readFocus(reader: Reader): Promise<TrainingFocus | null> {
-  const openIssues = await listOpenIssues(reader);
+async function readFocus(repositories: ReadRepositories): Promise<TrainingFocus | null> {
+  const openIssues = await repositories.formIssues.listOpen();
   const [latestIssue] = openIssues;
   if (!latestIssue) return null;
-  const set = await reader.find(setsTable, latestIssue.lastFlaggedSetId);
+  const set = await repositories.sets.find(latestIssue.lastFlaggedSetId);
   if (!set) return null;
-  const report = (await reader.find(reportsTable, set.id))?.report;
+  const report = await repositories.reports.find(set.id);
   const headlineIssue = openIssues.find(
     (issue) => issue.lastFlaggedSetId === set.id && issue.metric === report?.headlineMetric,
   );
@@ -62,27 +52,27 @@ async function readFocus(reader: Reader): Promise<TrainingFocus | null> {
 }
 
 export function getTrainingSummary({ database, clock }: Services): Promise<TrainingSummary> {
-  return database.read(async (reader) => {
+  return database.read(async (repositories) => {
     const nowMs = clock.getNowMs();
     const today = toLocalDate(nowMs);
     const weekStart = getWeekStart(today);
-    const weeks = await listWeeks(reader, getPreviousWeek(weekStart), weekStart);
-    const activeSession = await findActiveSession(reader, nowMs);
-    const latestSessions = await listLatestSessions(reader, RECENT_SESSION_COUNT + 1);
+    const weeks = await repositories.weeks.listByDateRange(getPreviousWeek(weekStart), weekStart);
+    const activeSession = await repositories.sessions.findActive(nowMs);
+    const latestSessions = await repositories.sessions.listLatest(RECENT_SESSION_COUNT + 1);
     const recentSessions = latestSessions
       .filter(({ id }) => id !== activeSession?.id)
       .slice(0, RECENT_SESSION_COUNT);
     return {
       today,
-      week: getWeekProgress(weekStart, weeks, await readState(reader, 'targetHistory')),
-      trainedDates: await listTrainedDates(reader, weekStart, getWeekEnd(weekStart)),
+      week: getWeekProgress(weekStart, weeks, await repositories.state.get('targetHistory')),
+      trainedDates: await repositories.sessions.listTrainedDates(weekStart, getWeekEnd(weekStart)),
       streakWeekCount: computeStreak(weeks, today),
-      allowance: await readAllowance(reader, nowMs),
-      focus: await readFocus(reader),
+      allowance: await repositories.allowance.get(nowMs),
+      focus: await readFocus(repositories),
       recentSessions: await Promise.all(
-        recentSessions.map((session) => summarizeSession(reader, session)),
+        recentSessions.map((session) => summarizeSession(repositories, session)),
       ),
-      activeSession: activeSession && (await summarizeSession(reader, activeSession)),
+      activeSession: activeSession && (await summarizeSession(repositories, activeSession)),
       hasSets: latestSessions.length > 0,
     };
   });

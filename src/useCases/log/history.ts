@@ -1,12 +1,4 @@
 import {
-  findFirstSession,
-  listSessions,
-  listTrainedDates,
-} from '@/database/repositories/sessionRepository';
-import { listSessionSets } from '@/database/repositories/setRepository';
-import { readState } from '@/database/repositories/stateRepository';
-import { listWeeks } from '@/database/repositories/weekRepository';
-import {
   addLocalDays,
   addLocalMonths,
   DAYS_PER_WEEK,
@@ -44,9 +36,9 @@ export function getHistoryMonth(
 ): Promise<HistoryMonth> {
   const firstDay = getWeekStart(getFirstDay(month));
   const lastDay = getWeekEnd(addLocalDays(getFirstDay(addLocalMonths(month, 1)), -1));
-  return database.read(async (reader) => {
-    const tallies = await listWeeks(reader, firstDay, lastDay);
-    const targetHistory = await readState(reader, 'targetHistory');
+  return database.read(async (repositories) => {
+    const tallies = await repositories.weeks.listByDateRange(firstDay, lastDay);
+    const targetHistory = await repositories.state.get('targetHistory');
     const weeks: WeekProgress[] = [];
     for (let week = firstDay; week < lastDay; week = addLocalDays(week, DAYS_PER_WEEK)) {
       weeks.push(getWeekProgress(week, tallies, targetHistory));
@@ -54,9 +46,9 @@ export function getHistoryMonth(
     return {
       month,
       today: toLocalDate(clock.getNowMs()),
-      trainedDates: await listTrainedDates(reader, firstDay, lastDay),
+      trainedDates: await repositories.sessions.listTrainedDates(firstDay, lastDay),
       weeks,
-      firstDate: (await findFirstSession(reader))?.localDate ?? null,
+      firstDate: (await repositories.sessions.findEarliest())?.localDate ?? null,
     };
   });
 }
@@ -65,12 +57,12 @@ export function getHistoryDay(
   { database }: Services,
   { date }: { date: LocalDate },
 ): Promise<HistoryDay> {
-  return database.read(async (reader) => {
-    const sessions = await listSessions(reader, date, date);
+  return database.read(async (repositories) => {
+    const sessions = await repositories.sessions.listByDateRange(date, date);
     const sessionIds = sessions.map(({ id }) => id);
     return {
       date,
-      sets: numberSets(await listSessionSets(reader, sessionIds)),
+      sets: numberSets(await repositories.sets.listBySessions(sessionIds)),
       durationMs: sessions.reduce((sum, session) => sum + getSessionDurationMs(session), 0),
     };
   });

@@ -1,5 +1,4 @@
-import type { Reader } from '@/database/reader';
-import { listSessionSets } from '@/database/repositories/setRepository';
+import type { ReadRepositories } from '@/database/repositories/createRepositories';
 import { getSessionDurationMs, type Session } from '@/domain/session';
 import { listExerciseIds } from '@/domain/workoutSet';
 import type { ExerciseId } from '@/exercises/identifiers';
@@ -13,8 +12,11 @@ export interface SessionSummary {
   durationMs: number;
 }
 
-export async function summarizeSession(reader: Reader, session: Session): Promise<SessionSummary> {
-  const sets = await listSessionSets(reader, [session.id]);
+export async function summarizeSession(
+  repositories: ReadRepositories,
+  session: Session,
+): Promise<SessionSummary> {
+  const sets = await repositories.sets.listBySessions([session.id]);
   return {
     session,
     setCount: sets.length,

@@ -1,5 +1,5 @@
-import { sessionsTable } from '@/database/tables';
 import { SESSION_TIMEOUT_MS } from '@/domain/session';
+import { readAllRows } from '@/test/support/readAllRows';
 import { createTestServices } from '@/test/support/createTestServices';
 import { filmSet, logSet } from '@/test/support/setFixtures';
 import { updateSettings } from '../settings';
@@ -32,7 +32,7 @@ describe('a session', () => {
   test('is discarded when it finishes with no set', async () => {
     await startSession(services);
     await finishSession(services);
-    expect(await services.database.read((reader) => reader.count(sessionsTable))).toBe(0);
+    expect((await readAllRows(services)).sessions).toEqual([]);
   });
 
   test('stays active until 3 hours after its last set', async () => {

@@ -1,30 +1,24 @@
-import {
-  endSession,
-  expireSession,
-  findActiveSession,
-} from '@/database/repositories/sessionRepository';
-import { sessionsTable } from '@/database/tables';
 import { createSession, type RestTimer, type Session } from '@/domain/session';
 import type { Services } from '@/services/services';
 
 /** Returns the active session, after creating it when there is none. */
 export function startSession({ database, clock }: Services): Promise<Session> {
-  return database.write(async (transaction) => {
+  return database.write(async (repositories) => {
     const nowMs = clock.getNowMs();
-    const activeSession = await expireSession(transaction, nowMs);
+    const activeSession = await repositories.sessions.endIfTimedOut(nowMs);
     if (activeSession) return activeSession;
     const session = createSession(database.createId(), nowMs);
-    transaction.insert(sessionsTable, session);
+    repositories.sessions.insert(session);
     return session;
   });
 }
 
 /** Ends the active session, or discards it when it has no set. */
 export function finishSession({ database, clock }: Services): Promise<void> {
-  return database.write(async (transaction) => {
+  return database.write(async (repositories) => {
     const nowMs = clock.getNowMs();
-    const session = await expireSession(transaction, nowMs);
-    if (session) endSession(transaction, session, nowMs);
+    const session = await repositories.sessions.endIfTimedOut(nowMs);
+    if (session) repositories.sessions.end(session, nowMs);
   });
 }
 
@@ -32,11 +26,11 @@ function changeRestTimer(
   { database, clock }: Services,
   change: (restTimer: RestTimer, nowMs: number) => RestTimer | null,
 ): Promise<void> {
-  return database.write(async (transaction) => {
+  return database.write(async (repositories) => {
     const nowMs = clock.getNowMs();
-    const session = await findActiveSession(transaction, nowMs);
+    const session = await repositories.sessions.findActive(nowMs);
     if (!session?.restTimer) return;
-    transaction.update(sessionsTable, { ...session, restTimer: change(session.restTimer, nowMs) });
+    repositories.sessions.update(session, { restTimer: change(session.restTimer, nowMs) });
   });
 }
 

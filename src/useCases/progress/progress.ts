@@ -1,16 +1,5 @@
 import { startOfDay, subMonths } from 'date-fns';
 
-import {
-  listExerciseIssues,
-  listOpenIssues,
-  listResolvedIssues,
-} from '@/database/repositories/formIssueRepository';
-import {
-  findLatestAnalyzedSet,
-  findLatestSet,
-  listExerciseSets,
-} from '@/database/repositories/setRepository';
-import { readFemurRatio } from '@/database/repositories/stateRepository';
 import type { FemurRatio } from '@/domain/femurRatio';
 import type { FormIssue } from '@/domain/formIssue';
 import {
@@ -45,12 +34,14 @@ async function listExercisesByRecency(
 }
 
 export function getProgressOverview({ database }: Services): Promise<ProgressOverview> {
-  return database.read(async (reader) => ({
-    exerciseIds: await listExercisesByRecency((id) => findLatestSet(reader, id)),
-    analyzedExerciseIds: await listExercisesByRecency((id) => findLatestAnalyzedSet(reader, id)),
-    resolvedIssues: await listResolvedIssues(reader),
-    openIssues: await listOpenIssues(reader),
-    femurRatio: await readFemurRatio(reader),
+  return database.read(async (repositories) => ({
+    exerciseIds: await listExercisesByRecency((id) => repositories.sets.findLatest(id)),
+    analyzedExerciseIds: await listExercisesByRecency((id) =>
+      repositories.sets.findLatestAnalyzed(id),
+    ),
+    resolvedIssues: await repositories.formIssues.listResolved(),
+    openIssues: await repositories.formIssues.listOpen(),
+    femurRatio: await repositories.state.getFemurRatio(),
   }));
 }
 
@@ -61,9 +52,9 @@ export function getProgressSeries(
 ): Promise<ProgressSeries> {
   const sinceMs =
     monthCount === null ? 0 : startOfDay(subMonths(clock.getNowMs(), monthCount)).getTime();
-  return database.read(async (reader) => {
-    const sets = await listExerciseSets(reader, exerciseId, sinceMs);
-    const issues = await listExerciseIssues(reader, exerciseId);
+  return database.read(async (repositories) => {
+    const sets = await repositories.sets.listByExercise(exerciseId, sinceMs);
+    const issues = await repositories.formIssues.listByExercise(exerciseId);
     return {
       metrics: computeMetricSeries(sets).map((series) => ({
         ...series,

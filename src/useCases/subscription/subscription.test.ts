@@ -1,6 +1,5 @@
 import * as fc from 'fast-check';
 
-import { chargeAnalysis } from '@/database/repositories/allowanceRepository';
 import { GRACE_PERIOD_MS } from '@/domain/entitlement';
 import { createTestServices } from '@/test/support/createTestServices';
 import { chargeAnalyses, logSet } from '@/test/support/setFixtures';
@@ -98,8 +97,8 @@ test('each calendar month grants its first six analyses and no more', async () =
       for (const gapMs of gapsMs) {
         clock.advance(gapMs);
         const attemptCount = ++attemptCounts[new Date(clock.getNowMs()).getMonth()];
-        const isGranted = await database.write((transaction) =>
-          chargeAnalysis(transaction, clock.getNowMs()),
+        const isGranted = await database.write(({ allowance }) =>
+          allowance.chargeAnalysis(clock.getNowMs()),
         );
         expect(isGranted).toBe(attemptCount <= 6);
       }

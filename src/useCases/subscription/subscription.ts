@@ -1,20 +1,18 @@
-import { readAllowance } from '@/database/repositories/allowanceRepository';
-import { readState, writeState } from '@/database/repositories/stateRepository';
 import type { Allowance } from '@/domain/allowance';
 import { confirmEntitlement } from '@/domain/entitlement';
 import type { PurchaseResult, RestoreResult, StoreEntitlement } from '@/services/billing';
 import type { Services } from '@/services/services';
 
 export function getAllowance({ database, clock }: Services): Promise<Allowance> {
-  return database.read((reader) => readAllowance(reader, clock.getNowMs()));
+  return database.read(({ allowance }) => allowance.get(clock.getNowMs()));
 }
 
 function saveEntitlement(
   { database, clock }: Services,
   storeEntitlement: StoreEntitlement,
 ): Promise<void> {
-  return database.write((transaction) =>
-    writeState(transaction, 'entitlement', confirmEntitlement(storeEntitlement, clock.getNowMs())),
+  return database.write(({ state }) =>
+    state.save('entitlement', confirmEntitlement(storeEntitlement, clock.getNowMs())),
   );
 }
 
@@ -33,18 +31,18 @@ export async function restorePurchases(services: Services): Promise<RestoreResul
 /** Copies the store's record. When the store or the write fails, the last known one stays. */
 export async function refreshEntitlement({ billing, clock, database }: Services): Promise<void> {
   try {
-    const initial = await database.read((reader) => readState(reader, 'entitlement'));
+    const initial = await database.read(({ state }) => state.get('entitlement'));
     const storeEntitlement = await billing.getEntitlement();
     // Offline, that record lacks the latest renewal. The product request rejects in that case.
     if (initial?.isActive && !storeEntitlement.isActive) await billing.getProduct();
-    await database.write(async (transaction) => {
-      const stored = await readState(transaction, 'entitlement');
+    await database.write(async (repositories) => {
+      const stored = await repositories.state.get('entitlement');
       // Closing the purchase sheet foregrounds the app, so this answer may predate that purchase.
       const isSuperseded = stored?.lastCheckedAtMs !== initial?.lastCheckedAtMs;
       const isStillFree = !stored?.isActive && !storeEntitlement.isActive;
       if (isSuperseded || isStillFree) return;
       const entitlement = confirmEntitlement(storeEntitlement, clock.getNowMs());
-      await writeState(transaction, 'entitlement', entitlement);
+      await repositories.state.save('entitlement', entitlement);
     });
   } catch {
     // The grace period covers the time until the next launch or return to the foreground.

@@ -1,6 +1,4 @@
-import type { Reader } from '@/database/reader';
-import { findFirstSession } from '@/database/repositories/sessionRepository';
-import { sessionsTable, setsTable } from '@/database/tables';
+import type { ReadRepositories } from '@/database/repositories/createRepositories';
 import type { LocalDate } from '@/domain/localDate';
 import { MEGABYTE } from '@/domain/storage';
 import type { PickedFile } from '@/services/fileExchange';
@@ -33,17 +31,20 @@ export interface BackupSummary {
 
 /** Returns the entries whose set is not stored yet, each once. */
 export async function selectNewEntries(
-  reader: Reader,
+  repositories: ReadRepositories,
   entries: BackupEntry[],
 ): Promise<BackupEntry[]> {
   const setIds = entries.map(({ set }) => set.id);
-  const knownIds = await reader.findStoredIds(setsTable, setIds);
+  const knownIds = await repositories.sets.findStoredIds(setIds);
   return entries.filter(({ set }) => !knownIds.has(set.id) && knownIds.add(set.id));
 }
 
-export function findStoredSessionIds(reader: Reader, entries: BackupEntry[]): Promise<Set<string>> {
+export function findStoredSessionIds(
+  repositories: ReadRepositories,
+  entries: BackupEntry[],
+): Promise<Set<string>> {
   const sessionIds = entries.map(({ session }) => session.id);
-  return reader.findStoredIds(sessionsTable, sessionIds);
+  return repositories.sessions.findStoredIds(sessionIds);
 }
 
 async function summarizeBackup(
@@ -57,8 +58,12 @@ async function summarizeBackup(
   let newByteCount = 0;
 
   async function countPage(entries: BackupEntry[]): Promise<void> {
-    const newEntries = await database.read((reader) => selectNewEntries(reader, entries));
-    const storedSessionIds = await database.read((reader) => findStoredSessionIds(reader, entries));
+    const newEntries = await database.read((repositories) =>
+      selectNewEntries(repositories, entries),
+    );
+    const storedSessionIds = await database.read((repositories) =>
+      findStoredSessionIds(repositories, entries),
+    );
     counts.newSetCount += newEntries.length;
     counts.existingSetCount += entries.length - newEntries.length;
     for (const { session, set, byteCount } of newEntries) {
@@ -84,7 +89,7 @@ async function summarizeBackup(
     ...counts,
     createdAtMs,
     dateRange: first && last ? { first, last } : null,
-    isRestoringSettings: (await database.read(findFirstSession)) === null,
+    isRestoringSettings: (await database.read(({ sessions }) => sessions.findEarliest())) === null,
   };
 }
 

@@ -2,9 +2,7 @@ import { buf as computeCrc32 } from 'crc-32';
 import { strToU8 } from 'fflate';
 
 import { isKeypointRecord } from '@/database/keypointRecord';
-import type { Reader } from '@/database/reader';
-import { readState } from '@/database/repositories/stateRepository';
-import { keypointsTable, reportsTable } from '@/database/tables';
+import type { ReadRepositories } from '@/database/repositories/createRepositories';
 import { toLocalDate } from '@/domain/localDate';
 import { getLastActivityMs, type Session } from '@/domain/session';
 import type { WorkoutSet } from '@/domain/workoutSet';
@@ -38,11 +36,11 @@ function toSessionRecord(session: Session): SessionRecord {
 }
 
 /** Leaves out damaged keypoints or a damaged report, which would make a restore refuse the file. */
-async function readSetRecord(reader: Reader, set: WorkoutSet): Promise<SetRecord> {
+async function readSetRecord(repositories: ReadRepositories, set: WorkoutSet): Promise<SetRecord> {
   const { id, exerciseId, performedAtMs, weight, repCount, cameraAngle, videoDurationMs } = set;
   const isFilmed = set.status !== 'logged';
-  const keypointsRow = isFilmed ? await reader.find(keypointsTable, id) : null;
-  const reportRow = isFilmed ? await reader.find(reportsTable, id) : null;
+  const keypoints = isFilmed ? await repositories.keypoints.findRecord(id) : null;
+  const report = isFilmed ? await repositories.reports.find(id) : null;
   return {
     type: 'set',
     id,
@@ -52,13 +50,13 @@ async function readSetRecord(reader: Reader, set: WorkoutSet): Promise<SetRecord
     repCount,
     cameraAngle,
     videoDurationMs,
-    keypoints: keypointsRow && isKeypointRecord(keypointsRow.record) ? keypointsRow.record : null,
-    report: reportRow && reportSchema.allows(reportRow.report) ? reportRow.report : null,
+    keypoints: keypoints && isKeypointRecord(keypoints) ? keypoints : null,
+    report: report && reportSchema.allows(report) ? report : null,
   };
 }
 
 async function writeBackup(
-  reader: Reader,
+  repositories: ReadRepositories,
   writeChunk: (chunk: Uint8Array) => Promise<void>,
   options: TransferOptions & { createdAtMs: number },
 ): Promise<void> {
@@ -79,17 +77,17 @@ async function writeBackup(
 
   async function writeSession(session: Session, sets: WorkoutSet[]): Promise<void> {
     await writeRecord(toSessionRecord(session));
-    for (const set of sets) await writeRecord(await readSetRecord(reader, set));
+    for (const set of sets) await writeRecord(await readSetRecord(repositories, set));
   }
 
   await writeRecord(HEADER);
   await writeRecord({
     type: 'settings',
     createdAtMs: options.createdAtMs,
-    settings: await readState(reader, 'settings'),
-    targetHistory: await readState(reader, 'targetHistory'),
+    settings: await repositories.state.getSettings(),
+    targetHistory: await repositories.state.get('targetHistory'),
   });
-  await forEachSession(reader, writeSession, options);
+  await forEachSession(repositories, writeSession, options);
   await flush();
   await writeRecord({ type: 'end', checksum });
   await flush();
@@ -106,7 +104,9 @@ export function shareBackup(
       fileName: `formline-backup-${toLocalDate(createdAtMs)}.jsonl`,
       mimeType: 'application/octet-stream',
       writeContent: (writeChunk) =>
-        database.read((reader) => writeBackup(reader, writeChunk, { ...options, createdAtMs })),
+        database.read((repositories) =>
+          writeBackup(repositories, writeChunk, { ...options, createdAtMs }),
+        ),
     }),
   );
 }

@@ -1,3 +1,4 @@
+import { createTaskQueue } from '@/concurrency/createTaskQueue';
 import type { Draft } from '@/domain/draft';
 import type { Size } from '@/math/size';
 import type { PoseFrame } from '@/pose/poseSequence';
@@ -10,7 +11,7 @@ export class DraftWriter {
   private size: Size = { width: 0, height: 0 };
   private readonly frames: PoseFrame[] = [];
   private savedFrameCount = 0;
-  private pendingAutosave: Promise<void> = Promise.resolve();
+  private readonly enqueueTask = createTaskQueue();
 
   constructor(
     private readonly services: Services,
@@ -24,16 +25,14 @@ export class DraftWriter {
 
   /** Never rejects: the frames of a failed write go into the next one. */
   autosave(): Promise<void> {
-    this.pendingAutosave = this.pendingAutosave
-      .then(() => this.appendUnsavedFrames())
-      .catch(() => undefined);
-    return this.pendingAutosave;
+    return this.enqueueTask(() => this.appendUnsavedFrames()).catch(() => undefined);
   }
 
-  async finish(result: RecordingResult): Promise<void> {
-    await this.pendingAutosave;
+  finish(result: RecordingResult): Promise<void> {
     const sequence = { ...this.size, frames: this.frames };
-    await finishDraft(this.services, { draftId: this.draft.id, sequence, ...result });
+    return this.enqueueTask(() =>
+      finishDraft(this.services, { draftId: this.draft.id, sequence, ...result }),
+    );
   }
 
   private async appendUnsavedFrames(): Promise<void> {

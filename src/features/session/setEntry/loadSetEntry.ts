@@ -1,6 +1,6 @@
 import type { Allowance } from '@/domain/allowance';
+import { getOldRecordingDate, getRecordedAtMs } from '@/domain/draft';
 import { isLocalDate, toLocalDate, type LocalDate } from '@/domain/localDate';
-import { SESSION_TIMEOUT_MS } from '@/domain/session';
 import type { WorkoutSet } from '@/domain/workoutSet';
 import type { ExerciseId } from '@/exercises/identifiers';
 import type { Services } from '@/services/services';
@@ -41,11 +41,9 @@ interface SetEntryParams {
 async function loadDraftEntry(services: Services, draftId: string): Promise<DraftSetEntry | null> {
   const details = await getDraftDetails(services, { draftId });
   if (!details) return null;
-  const { exerciseId, source, startedAtMs } = details.draft;
-  const recordedAtMs = startedAtMs + details.durationMs;
-  const isOldRecording =
-    source === 'camera' && services.clock.getNowMs() - recordedAtMs >= SESSION_TIMEOUT_MS;
-  const date = isOldRecording ? toLocalDate(recordedAtMs) : undefined;
+  const { exerciseId } = details.draft;
+  const recordedAtMs = getRecordedAtMs(details.draft, details.durationMs);
+  const date = getOldRecordingDate(recordedAtMs, services.clock.getNowMs());
   const defaults = await getSetEntryDefaults(services, { exerciseId, date });
   return { kind: 'draft', details, date, defaults, initialAllowance: await getAllowance(services) };
 }

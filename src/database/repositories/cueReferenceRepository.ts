@@ -1,0 +1,26 @@
+import { summarizeCueReference, type CueReference } from '@/analysis/live/cueReference';
+import type { FilmingSetup } from '@/exercises/identifiers';
+import type { PoseSequence } from '@/pose/poseSequence';
+import { cueReferencesTable } from '../tables';
+import type { Transaction } from '../transaction';
+
+/** A reference is stored for each filmed set, so that opening the camera decodes no keypoints. */
+export class CueReferenceRepository {
+  constructor(private readonly transaction: Transaction) {}
+
+  async listBySetIds(setIds: string[]): Promise<CueReference[]> {
+    const rows = await this.transaction.listByIds(cueReferencesTable, setIds);
+    return rows.map((row) => row.reference);
+  }
+
+  /** Deletes the stored reference when sequence yields none. */
+  async save(
+    setId: string,
+    sequence: PoseSequence,
+    { exerciseId, cameraAngle }: FilmingSetup,
+  ): Promise<void> {
+    const reference = summarizeCueReference(sequence, { exerciseId, cameraAngle });
+    if (reference) await this.transaction.upsert(cueReferencesTable, { id: setId, reference });
+    else this.transaction.delete(cueReferencesTable, [setId]);
+  }
+}

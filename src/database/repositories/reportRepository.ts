@@ -1,0 +1,25 @@
+import type { SetReport } from '@/analysis/setReport';
+import { reportsTable } from '../tables';
+import type { Transaction } from '../transaction';
+
+export class ReportRepository {
+  constructor(private readonly transaction: Transaction) {}
+
+  /** Returns null when the report is missing or its JSON is damaged. */
+  async find(setId: string): Promise<SetReport | null> {
+    const row = await this.transaction.find(reportsTable, setId);
+    return row?.report ?? null;
+  }
+
+  insert(setId: string, report: SetReport): void {
+    this.transaction.insert(reportsTable, { id: setId, report });
+  }
+
+  save(setId: string, report: SetReport): Promise<void> {
+    return this.transaction.upsert(reportsTable, { id: setId, report });
+  }
+
+  delete(setId: string): void {
+    this.transaction.delete(reportsTable, [setId]);
+  }
+}
