@@ -14,12 +14,12 @@ async function formatSquats(options) {
 }
 
 describe('the readable report', () => {
-  test('names the flagged row and numbers its rep from 1', async () => {
+  test('names the flagged metric and numbers its rep from 1', async () => {
     const text = await formatSquats({ faults: [{ repIndex: 3, trunkLeanDeg: 20 }] });
     expect(text).toMatch(/^Trunk angle +FLAGGED +rep 4 +At the bottom, trunk lean was/m);
   });
 
-  test('says that the reps were alike when no row is flagged', async () => {
+  test('says that the reps were alike when no metric is flagged', async () => {
     expect(await formatSquats({})).toContain('The 5 reps were alike');
   });
 
@@ -52,7 +52,7 @@ describe('an unusable file', () => {
     [
       'frames out of order',
       () => writeFile('c.json', toKeypointJson([9, 3].map((t) => ({ t, joints: null })))),
-      "frames[1].t is before the previous frame's.",
+      'frames[1].t is 3; expected at least 9.',
     ],
   ])('is refused with its cause: %s', async (_, createFile, message) => {
     await expect(analyzeFile(createFile(), SETUP)).rejects.toThrow(message);

@@ -11,7 +11,7 @@ import { trackVideoFile } from '../video/trackVideoFile';
 import { readKeypointFile } from './readKeypointFile';
 
 export interface FileReport extends SetReport {
-  /** What the live cue would have said. */
+  /** The cue that live analysis produces for this recording, or null. */
   cue: Cue | null;
   /** The detected angle when the body is clearly not at the given one; otherwise null. */
   angleMismatch: CameraAngle | null;

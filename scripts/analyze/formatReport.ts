@@ -28,13 +28,13 @@ function formatTime(timeMs: number): string {
 function formatHeadline(report: FileReport): string {
   if (report.failureReason) return FAILURE_TEXTS[report.failureReason];
   if (report.reps.length === 1) return 'One rep, so there is nothing to compare it with.';
-  const row = report.metrics.find(({ metric }) => metric === report.headlineMetric);
-  if (!row) return `The ${report.reps.length} reps were alike in every row that was measured.`;
-  if (row.worstRepIndex === null || row.bestRepIndex === null) return row.text;
-  return `Rep ${row.worstRepIndex + 1} against rep ${row.bestRepIndex + 1}: ${row.text}`;
+  const result = report.metrics.find(({ metric }) => metric === report.headlineMetric);
+  if (!result) return `The ${report.reps.length} reps were alike in every row that was measured.`;
+  if (result.worstRepIndex === null || result.bestRepIndex === null) return result.text;
+  return `Rep ${result.worstRepIndex + 1} against rep ${result.bestRepIndex + 1}: ${result.text}`;
 }
 
-function formatRows(report: FileReport, exercise: Exercise): string[] {
+function formatMetrics(report: FileReport, exercise: Exercise): string[] {
   return formatTable(
     report.metrics.map(({ metric, state, worstRepIndex, text, note }) => [
       getMetricTitle(exercise, metric),
@@ -47,19 +47,21 @@ function formatRows(report: FileReport, exercise: Exercise): string[] {
 
 function formatReps(report: FileReport, exercise: Exercise): string[] {
   if (report.reps.length === 0) return [];
-  const rows = report.metrics.filter((row) => row.repValues.some((value) => value !== null));
+  const results = report.metrics.filter((result) =>
+    result.repValues.some((value) => value !== null),
+  );
   const getRankLabel = (index: number): string => {
     if (report.worstRepIndex === null) return '';
     if (index === report.bestRepIndex) return 'best';
     return index === report.worstRepIndex ? 'worst' : '';
   };
   return formatTable([
-    ['Rep', 'Start', 'End', ...rows.map(({ metric }) => getMetricTitle(exercise, metric))],
+    ['Rep', 'Start', 'End', ...results.map(({ metric }) => getMetricTitle(exercise, metric))],
     ...report.reps.map(({ index, startMs, endMs }) => [
       String(index + 1),
       formatTime(startMs),
       formatTime(endMs),
-      ...rows.map(({ repValues, unit }) => {
+      ...results.map(({ repValues, unit }) => {
         const value = repValues[index] ?? null;
         return value === null ? '-' : formatValue(value, unit);
       }),
@@ -89,7 +91,7 @@ export function formatReport(report: FileReport, setup: FilmingSetup): string {
   const exercise = getExercise(setup.exerciseId);
   const sections = [
     [`${exercise.name} from ${CAMERA_ANGLE_PHRASES[setup.cameraAngle]}`, formatHeadline(report)],
-    formatRows(report, exercise),
+    formatMetrics(report, exercise),
     formatReps(report, exercise),
     formatNotes(report),
   ];

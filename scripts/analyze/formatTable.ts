@@ -1,10 +1,10 @@
 /** Returns one line per row, with the columns aligned. */
 export function formatTable(rows: string[][]): string[] {
-  const getColumnWidth = (column: number): number =>
-    Math.max(...rows.map((row) => row[column]?.length ?? 0));
+  const getColumnWidth = (columnIndex: number): number =>
+    Math.max(...rows.map((row) => row[columnIndex]?.length ?? 0));
   return rows.map((row) =>
     row
-      .map((cell, column) => cell.padEnd(getColumnWidth(column)))
+      .map((cell, columnIndex) => cell.padEnd(getColumnWidth(columnIndex)))
       .join('  ')
       .trimEnd(),
   );

@@ -25,7 +25,7 @@ export async function readKeypointFile(filePath: string): Promise<PoseSequence> 
   const unorderedIndex = frames.findIndex(({ t }, index) => t < (frames[index - 1]?.t ?? t));
   if (unorderedIndex >= 0) {
     throw new InputError(
-      `${filePath} is not a keypoint file: frames[${unorderedIndex}].t is before the previous frame's.`,
+      `${filePath} is not a keypoint file: frames[${unorderedIndex}].t is ${frames[unorderedIndex]?.t}; expected at least ${frames[unorderedIndex - 1]?.t}.`,
     );
   }
   return sequence;

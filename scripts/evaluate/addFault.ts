@@ -14,12 +14,18 @@ import { createJoints, mapJoints } from './sequenceTransforms';
 
 const FAULT_TOLERANCES = 2;
 
-/** The fault is complete over this last part of the way to the end at which its row is read. */
+/**
+ * Fraction of the travel, next to the end at which the metric is read, over which the fault has its
+ * full weight.
+ */
 const FULL_FAULT_FRACTION = 0.1;
 
-export type FaultAdder = (row: MetricDefinition, repIndices: readonly number[]) => PoseSequence;
+export type FaultAdder = (
+  definition: MetricDefinition,
+  repIndices: readonly number[],
+) => PoseSequence;
 
-/** Moves real keypoints so that a row changes by twice its default tolerance in the chosen reps. */
+/** Moves real keypoints so that a metric changes by twice its default tolerance in the chosen reps. */
 export function createFaultAdder(sequence: PoseSequence, setup: FilmingSetup): FaultAdder {
   const exercise = getExercise(setup.exerciseId);
   const samples = sampleSequence(sequence, exercise);
@@ -27,13 +33,15 @@ export function createFaultAdder(sequence: PoseSequence, setup: FilmingSetup): F
   const context = createMeasuringContext(exercise, setup.cameraAngle, reps);
   const xFactor = sequence.width * context.view.xScale;
 
-  return (row, repIndices) => {
-    const sign = row.faultDirection === 'lower' ? -1 : 1;
-    const fullAmount = sign * FAULT_TOLERANCES * getMeasurement(row.measurementId).tolerance;
+  return (definition, repIndices) => {
+    const sign = definition.faultDirection === 'lower' ? -1 : 1;
+    const fullAmount = sign * FAULT_TOLERANCES * getMeasurement(definition.measurementId).tolerance;
     return mapJoints(sequence, (joints, timeMs) => {
       const sample = getItem(samples, Math.min(findTimeIndex(samples, timeMs), samples.length - 1));
       const weight = Math.max(
-        ...repIndices.map((repIndex) => getFaultWeight(exercise, row, reps, repIndex, sample)),
+        ...repIndices.map((repIndex) =>
+          getFaultWeight(exercise, definition, reps, repIndex, sample),
+        ),
       );
       if (weight === 0) return joints;
 
@@ -41,7 +49,7 @@ export function createFaultAdder(sequence: PoseSequence, setup: FilmingSetup): F
         const keypoint = joints[name];
         return { ...keypoint, x: keypoint.x * xFactor, y: -keypoint.y * sequence.height };
       });
-      POSE_EDITS[row.measurementId]?.(points, fullAmount * weight, context);
+      POSE_EDITS[definition.measurementId]?.(points, fullAmount * weight, context);
       return createJoints((name) => {
         const point = points[name];
         return { ...point, x: point.x / xFactor, y: -point.y / sequence.height };
@@ -50,7 +58,7 @@ export function createFaultAdder(sequence: PoseSequence, setup: FilmingSetup): F
   };
 }
 
-/** Blends the fault in toward the end of the movement at which the row is read. */
+/** Blends the fault in toward the end of the movement at which the metric is read. */
 function getFaultWeight(
   exercise: Exercise,
   { phase }: MetricDefinition,

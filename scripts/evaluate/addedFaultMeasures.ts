@@ -10,12 +10,12 @@ import { POSE_EDITS } from './poseEdits';
 
 const FIRST_CUED_REP_INDEX = 2;
 
-/** Calls getOutcomes for each row of a uniform set that is measured and that a fault can be added to. */
+/** Calls getOutcomes for each metric of a uniform set that is measured and that a fault can be added to. */
 function collectOutcomes(
   clips: readonly Clip[],
   getOutcomes: (
     clip: Clip,
-    row: VisibleMetric,
+    definition: VisibleMetric,
     addFault: (repIndices: number[]) => PoseSequence,
   ) => Outcome[],
 ): Outcome[] {
@@ -27,24 +27,28 @@ function collectOutcomes(
       return getVisibleMetrics(getExercise(setup.exerciseId), setup.cameraAngle)
         .filter(({ measurementId }) => measurementId in POSE_EDITS)
         .filter(({ metric }) =>
-          report.metrics.some((row) => row.metric === metric && row.state !== 'notVisible'),
+          report.metrics.some(
+            (result) => result.metric === metric && result.state !== 'notVisible',
+          ),
         )
-        .flatMap((row) => getOutcomes(clip, row, (repIndices) => addFault(row, repIndices)));
+        .flatMap((definition) =>
+          getOutcomes(clip, definition, (repIndices) => addFault(definition, repIndices)),
+        );
     });
 }
 
 export const ADDED_FAULTS: Measure = {
-  title: 'Fault of twice the tolerance added to each rep in turn: row flagged, right rep',
+  title: 'Fault of twice the tolerance added to each rep in turn: metric flagged, right rep',
   target: '95% or more',
   evaluate: (clips) =>
     summarizeHits(
       collectOutcomes(clips, ({ name, setup, report }, { metric }, addFault) =>
         report.reps.map(({ index }) => {
           const { metrics } = analyzeSequence(addFault([index]), setup);
-          const row = metrics.find((candidate) => candidate.metric === metric);
+          const result = metrics.find((candidate) => candidate.metric === metric);
           return {
-            isMiss: row?.state !== 'flagged' || row.worstRepIndex !== index,
-            description: `${name}: ${metric} in rep ${index + 1} is ${row?.state} [${row?.repValues ?? ''}]`,
+            isMiss: result?.state !== 'flagged' || result.worstRepIndex !== index,
+            description: `${name}: ${metric} in rep ${index + 1} is ${result?.state} [${result?.repValues ?? ''}]`,
           };
         }),
       ),
@@ -57,7 +61,7 @@ function isInsideRep(cue: Cue, rep: Rep | undefined): boolean {
 }
 
 export const CUED_FAULTS: Measure = {
-  title: 'Live cue with a fault added from rep 3: that row, inside that rep',
+  title: 'Live cue with a fault added from rep 3: that metric, inside that rep',
   target: '90% or more',
   evaluate: (clips) =>
     summarizeHits(
@@ -65,11 +69,13 @@ export const CUED_FAULTS: Measure = {
         const faultyReps = report.reps.slice(FIRST_CUED_REP_INDEX);
         const cue = replayLiveCue(addFault(faultyReps.map((rep) => rep.index)), setup);
         const cuedRep = cue && report.reps.find((rep) => isInsideRep(cue, rep));
-        const result = cue ? `${cue.metric} cued in rep ${(cuedRep?.index ?? NaN) + 1}` : 'no cue';
+        const cueDescription = cue
+          ? `${cue.metric} cued in rep ${(cuedRep?.index ?? NaN) + 1}`
+          : 'no cue';
         return [
           {
             isMiss: cue?.metric !== metric || !isInsideRep(cue, faultyReps[0]),
-            description: `${name}: ${metric}: ${result}`,
+            description: `${name}: ${metric}: ${cueDescription}`,
           },
         ];
       }),

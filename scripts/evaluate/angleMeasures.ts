@@ -9,7 +9,7 @@ import type { Clip, Measure, MeasureResult } from './clip';
 
 interface ErrorSeries {
   name: string;
-  /** Measured minus true, one per rep. */
+  /** Measured angle minus reference angle, one per rep. */
   errorsDeg: number[];
 }
 
@@ -23,7 +23,7 @@ function measureErrors(clip: Clip): ErrorSeries[] {
   return (['trunkLean', 'thighAngle'] as const)
     .filter((measurementId) =>
       report.metrics.some(
-        (row) => row.measurementId === measurementId && row.state !== 'notVisible',
+        (result) => result.measurementId === measurementId && result.state !== 'notVisible',
       ),
     )
     .map((measurementId) => ({
@@ -33,8 +33,8 @@ function measureErrors(clip: Clip): ErrorSeries[] {
         const rep = reps.find(
           ({ start, end }) => start.timeMs <= bottomMs && bottomMs <= end.timeMs,
         );
-        const row = defineMetric(measurementId, 'turnaround', 'higher');
-        const reading = rep && measureCheckpoint(context, row, rep, 0);
+        const definition = defineMetric(measurementId, 'turnaround', 'higher');
+        const reading = rep && measureCheckpoint(context, definition, rep, 0);
         return reading ? reading.value - reference[`${measurementId}Deg`] : [];
       }),
     }));

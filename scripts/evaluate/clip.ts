@@ -35,7 +35,7 @@ export interface Clip extends Labels {
   report: SetReport;
 }
 
-/** One case of a measure. `description` says what went wrong when it is a miss. */
+/** One case of a measure. `description` is printed when isMiss is true. */
 export interface Outcome {
   isMiss: boolean;
   description: string;
@@ -54,23 +54,23 @@ export interface Measure {
   evaluate(clips: readonly Clip[]): MeasureResult | null;
 }
 
-/** The share of outcomes that are no miss, which must reach minimumRate. */
+/** Summarizes the hit rate, which must be at least minimumRate. */
 export function summarizeHits(
   outcomes: readonly Outcome[],
   minimumRate: number,
 ): MeasureResult | null {
-  return summarize(outcomes, false, (rate) => rate >= minimumRate);
+  return summarizeRate(outcomes, false, (rate) => rate >= minimumRate);
 }
 
-/** The share of outcomes that are a miss, which must not exceed maximumRate. */
+/** Summarizes the miss rate, which must not exceed maximumRate. */
 export function summarizeMisses(
   outcomes: readonly Outcome[],
   maximumRate: number,
 ): MeasureResult | null {
-  return summarize(outcomes, true, (rate) => rate <= maximumRate);
+  return summarizeRate(outcomes, true, (rate) => rate <= maximumRate);
 }
 
-function summarize(
+function summarizeRate(
   outcomes: readonly Outcome[],
   isMissCounted: boolean,
   isRateMet: (rate: number) => boolean,
@@ -86,5 +86,7 @@ function summarize(
 }
 
 export function getFlaggedMetrics(report: SetReport): Metric[] {
-  return report.metrics.filter((row) => row.state === 'flagged').map((row) => row.metric);
+  return report.metrics
+    .filter((result) => result.state === 'flagged')
+    .map((result) => result.metric);
 }

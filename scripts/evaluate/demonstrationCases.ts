@@ -7,17 +7,20 @@ import { getMetricVisibility } from '@/exercises/visibility';
 export interface DemonstrationCase {
   name: string;
   options: DemonstrationSetOptions;
-  /** The row that FAULT_REP_INDEX must flag; null for a clean set. */
+  /** The metric that FAULT_REP_INDEX must flag; null for a clean set. */
   faultMetric: Metric | null;
 }
 
 export const FAULT_REP_INDEX = 2;
 
-/** Short sets, since each rendered frame costs an inference. */
+/** The sets are short, since each rendered frame costs one inference. */
 const SET_OPTIONS = { repCount: 3, leadInMs: 600, leadOutMs: 0 };
 
-/** The angle that the Framing Guide would lead to for this row. */
-function getShowingAngle(exercise: Exercise, metric: Metric): CameraAngle {
+/**
+ * Returns the recommended angle, or the suggested one if the recommended angle does not show
+ * `metric`.
+ */
+function getVisibleAngle(exercise: Exercise, metric: Metric): CameraAngle {
   const [bestAngle] = exercise.recommendedAngles;
   const visibility = getMetricVisibility(exercise, metric, bestAngle);
   return visibility.state === 'notVisible' ? visibility.suggestedAngle : bestAngle;
@@ -30,7 +33,7 @@ export function createCleanCase(exercise: Exercise, cameraAngle: CameraAngle): D
 
 export const FAULT_CASES: readonly DemonstrationCase[] = EXERCISES.flatMap((exercise) =>
   exercise.faults.map(({ label, metric }, faultIndex) => {
-    const cameraAngle = getShowingAngle(exercise, metric);
+    const cameraAngle = getVisibleAngle(exercise, metric);
     const { options } = createCleanCase(exercise, cameraAngle);
     return {
       name: `${exercise.id} ${cameraAngle} "${label}"`,

@@ -54,8 +54,8 @@ test.each([
   ['depth', 20],
   ['trunk', 16],
 ])('createFaultAdder changes %s by %d° in the chosen rep', (metric, expectedDeg) => {
-  const row = getExercise(SIDE_SQUAT.exerciseId).metrics[metric];
-  const report = analyzeSequence(createFaultAdder(squats, SIDE_SQUAT)(row, [1]), SIDE_SQUAT);
+  const definition = getExercise(SIDE_SQUAT.exerciseId).metrics[metric];
+  const report = analyzeSequence(createFaultAdder(squats, SIDE_SQUAT)(definition, [1]), SIDE_SQUAT);
   const [cleanDeg, faultyDeg] = getMetricResult(report, metric).repValues;
   expect(Math.abs(faultyDeg - cleanDeg - expectedDeg)).toBeLessThanOrEqual(1);
 });

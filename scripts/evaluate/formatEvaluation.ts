@@ -2,18 +2,18 @@ import { ADDED_FAULTS, CUED_FAULTS } from './addedFaultMeasures';
 import { ANGLE_ERROR, DIFFERENCE_ERROR } from './angleMeasures';
 import { SOURCES, type Clip, type Measure } from './clip';
 import {
-  ANGLE_QUESTIONS,
+  FALSE_ANGLE_MISMATCHES,
   FALSE_FLAGS,
   LABELED_FAULTS,
   MEASURED_METRICS,
-  NEGATIVES,
+  FALSE_DETECTIONS,
   REP_COUNT,
 } from './labelMeasures';
 import { EARLY_ENDS, FALSE_CUES, INVARIANCE_MEASURES } from './replayMeasures';
 
 const MEASURES: readonly Measure[] = [
   REP_COUNT,
-  NEGATIVES,
+  FALSE_DETECTIONS,
   FALSE_FLAGS,
   MEASURED_METRICS,
   LABELED_FAULTS,
@@ -23,7 +23,7 @@ const MEASURES: readonly Measure[] = [
   FALSE_CUES,
   CUED_FAULTS,
   EARLY_ENDS,
-  ANGLE_QUESTIONS,
+  FALSE_ANGLE_MISMATCHES,
   ...INVARIANCE_MEASURES,
 ];
 

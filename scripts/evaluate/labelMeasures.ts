@@ -21,14 +21,14 @@ export const REP_COUNT: Measure = {
       description: `${clip.name}: ${clip.report.reps.length} reps; expected ${clip.repCount}`,
     }));
     const result = summarizeHits(outcomes, 0.96);
-    const isNear = clips.every(
+    const isEveryErrorWithinLimit = clips.every(
       (clip) => getCountError(clip) <= Math.max(1, clip.repCountTolerance),
     );
-    return result && { ...result, isMet: result.isMet && isNear };
+    return result && { ...result, isMet: result.isMet && isEveryErrorWithinLimit };
   },
 };
 
-export const NEGATIVES: Measure = {
+export const FALSE_DETECTIONS: Measure = {
   title: 'Reps or a report from a clip with no reps',
   target: 'none',
   evaluate: (clips) =>
@@ -53,8 +53,8 @@ export const FALSE_FLAGS: Measure = {
         .map(({ name, report }) => ({
           isMiss: getFlaggedMetrics(report).length > 0,
           description: `${name}: ${report.metrics
-            .filter((row) => row.state === 'flagged')
-            .map((row) => row.text)
+            .filter((metricResult) => metricResult.state === 'flagged')
+            .map((metricResult) => metricResult.text)
             .join('; ')}`,
         })),
       0.1,
@@ -62,7 +62,7 @@ export const FALSE_FLAGS: Measure = {
 };
 
 export const MEASURED_METRICS: Measure = {
-  title: 'Rows that the angle should show and that are measured, with a still camera',
+  title: 'Metrics that the angle should show and that are measured, with a still camera',
   target: '85% or more',
   evaluate: (clips) =>
     summarizeHits(
@@ -74,10 +74,10 @@ export const MEASURED_METRICS: Measure = {
             (metric) =>
               getMetricVisibility(exercise, metric, setup.cameraAngle).state === 'visible',
           ).map((metric) => {
-            const row = report.metrics.find((candidate) => candidate.metric === metric);
+            const metricResult = report.metrics.find((candidate) => candidate.metric === metric);
             return {
-              isMiss: !row || row.state === 'notVisible',
-              description: `${name}: ${metric}: ${row?.reason ?? report.failureReason}`,
+              isMiss: !metricResult || metricResult.state === 'notVisible',
+              description: `${name}: ${metric}: ${metricResult?.reason ?? report.failureReason}`,
             };
           });
         }),
@@ -91,12 +91,12 @@ export const LABELED_FAULTS: Measure = {
   evaluate(clips) {
     const cases = clips.flatMap(({ name, faults, report }) =>
       faults.map(({ metric, repNumbers }) => {
-        const row = report.metrics.find((candidate) => candidate.metric === metric);
-        const repNumber = (row?.worstRepIndex ?? NaN) + 1;
+        const metricResult = report.metrics.find((candidate) => candidate.metric === metric);
+        const repNumber = (metricResult?.worstRepIndex ?? NaN) + 1;
         return {
-          state: row?.state,
-          isMiss: row?.state !== 'flagged' || !repNumbers.includes(repNumber),
-          description: `${name}: ${metric} is ${row?.state ?? report.failureReason} [${row?.repValues ?? ''}]`,
+          state: metricResult?.state,
+          isMiss: metricResult?.state !== 'flagged' || !repNumbers.includes(repNumber),
+          description: `${name}: ${metric} is ${metricResult?.state ?? report.failureReason} [${metricResult?.repValues ?? ''}]`,
         };
       }),
     );
@@ -107,7 +107,7 @@ export const LABELED_FAULTS: Measure = {
   },
 };
 
-export const ANGLE_QUESTIONS: Measure = {
+export const FALSE_ANGLE_MISMATCHES: Measure = {
   title: 'Sets asked about although the picked angle is right',
   target: '5% or fewer',
   evaluate: (clips) =>

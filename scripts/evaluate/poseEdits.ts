@@ -1,6 +1,6 @@
 import type { MeasuringContext } from '@/analysis/measurement/measuringContext';
-import { DEGREES_PER_RADIAN } from '@/analysis/sampling/geometry';
 import type { PoseMeasurementId } from '@/exercises/measurements';
+import { cosDeg, sinDeg, toDegrees } from '@/math/angles';
 import { clamp } from '@/math/clamp';
 import { KEYPOINT_NAMES, type Joints, type Keypoint } from '@/pose/poseSequence';
 
@@ -25,10 +25,10 @@ function getCenter(first: Position, second: Position): Position {
 }
 
 /** Positive angleDeg turns a point above the pivot forward. */
-function rotatePoints(moved: readonly Position[], pivot: Position, angleDeg: number): void {
-  const sine = Math.sin(angleDeg / DEGREES_PER_RADIAN);
-  const cosine = Math.cos(angleDeg / DEGREES_PER_RADIAN);
-  for (const point of moved) {
+function rotatePoints(targetPoints: readonly Position[], pivot: Position, angleDeg: number): void {
+  const sine = sinDeg(angleDeg);
+  const cosine = cosDeg(angleDeg);
+  for (const point of targetPoints) {
     const dx = point.x - pivot.x;
     const dy = point.y - pivot.y;
     point.x = pivot.x + dx * cosine + dy * sine;
@@ -36,8 +36,8 @@ function rotatePoints(moved: readonly Position[], pivot: Position, angleDeg: num
   }
 }
 
-function shiftPoints(moved: readonly Position[], dx: number, dy: number): void {
-  for (const point of moved) {
+function shiftPoints(targetPoints: readonly Position[], dx: number, dy: number): void {
+  for (const point of targetPoints) {
     point.x += dx;
     point.y += dy;
   }
@@ -68,14 +68,14 @@ export const POSE_EDITS: Partial<Record<PoseMeasurementId, PoseEdit>> = {
     const { leftKnee, rightKnee } = points;
     const frontKnee = leftKnee.y > rightKnee.y ? leftKnee : rightKnee;
     rotatePoints([raisedHip], isSplitStance ? frontKnee : getCenter(leftKnee, rightKnee), angleDeg);
-    const moved = [...selectPoints(points, UPPER_BODY), points.leftHip, points.rightHip];
-    shiftPoints(moved, raisedHip.x - hip.x, raisedHip.y - hip.y);
+    const targetPoints = [...selectPoints(points, UPPER_BODY), points.leftHip, points.rightHip];
+    shiftPoints(targetPoints, raisedHip.x - hip.x, raisedHip.y - hip.y);
   },
   armElevation: (points, angleDeg, { lengths: { upperArm } }) => {
     for (const side of SIDES) {
       const elbow = points[`${side}Elbow`];
       const sine = clamp((elbow.y - points[`${side}Shoulder`].y) / upperArm, -1, 1);
-      const dy = (Math.sin(Math.asin(sine) + angleDeg / DEGREES_PER_RADIAN) - sine) * upperArm;
+      const dy = (sinDeg(toDegrees(Math.asin(sine)) + angleDeg) - sine) * upperArm;
       shiftPoints([elbow, points[`${side}Wrist`]], 0, dy);
     }
   },

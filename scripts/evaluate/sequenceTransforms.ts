@@ -1,4 +1,5 @@
 import { findTimeIndex } from '@/math/arrays';
+import { lerp } from '@/math/interpolation';
 import {
   KEYPOINT_NAMES,
   type Joints,
@@ -29,7 +30,7 @@ export function getOppositeName(name: KeypointName): KeypointName {
   ) as KeypointName;
 }
 
-/** What the tracker would report for the mirrored video. */
+/** Flips x and swaps left and right, as tracking the mirrored video would. */
 export function mirrorSequence(sequence: PoseSequence): PoseSequence {
   return mapJoints(sequence, (joints) =>
     createJoints((name) => {
@@ -59,13 +60,13 @@ export function resampleSequence(sequence: PoseSequence, framesPerSecond: number
     const fraction = (t - before.timeMs) / (after.timeMs - before.timeMs);
     const [from, to] = [before.joints, after.joints];
     const joints = createJoints((name) => {
-      const interpolate = (key: keyof Keypoint): number =>
-        from[name][key] + (to[name][key] - from[name][key]) * fraction;
+      const interpolateField = (key: keyof Keypoint): number =>
+        lerp(from[name][key], to[name][key], fraction);
       return {
-        x: interpolate('x'),
-        y: interpolate('y'),
-        z: interpolate('z'),
-        confidence: interpolate('confidence'),
+        x: interpolateField('x'),
+        y: interpolateField('y'),
+        z: interpolateField('z'),
+        confidence: interpolateField('confidence'),
       };
     });
     return { t, joints };

@@ -20,8 +20,8 @@ describe('a set with one leaning rep', () => {
   const report = analyzeSquats({ faults: [{ repIndex: 3, trunkLeanDeg: 20 }] });
   const trunk = getMetricResult(report, 'trunk');
 
-  test('has the eight rows in display order', () => {
-    expect(report.metrics.map((row) => row.metric)).toEqual(METRICS);
+  test('has the eight metrics in display order', () => {
+    expect(report.metrics.map((result) => result.metric)).toEqual(METRICS);
   });
 
   test('has that rep as its worst', () => {
@@ -59,7 +59,7 @@ describe('a set with one leaning rep', () => {
 });
 
 describe('flags', () => {
-  test('a leaning rep and a shallow rep each flag their own row', () => {
+  test('a leaning rep and a shallow rep each flag their own metric', () => {
     const report = analyzeSquats({
       faults: [
         { repIndex: 1, trunkLeanDeg: 16 },
@@ -77,7 +77,7 @@ describe('flags', () => {
     expect(trunk.bestRepIndex).toBeLessThan(2);
   });
 
-  test('a tilt in the last 60% of the reps is blamed on one of them', () => {
+  test('a tilt in the last 60% of the reps sets worstRepIndex to one of them', () => {
     const faults = [2, 3, 4].map((repIndex) => ({ repIndex, shoulderTiltDeg: 12 }));
     const symmetry = getMetricResult(analyzeSquats({ cameraAngle: 'front', faults }), 'symmetry');
     expect(symmetry.state).toBe('flagged');
@@ -132,7 +132,7 @@ describe('flags', () => {
 describe('the femur allowance', () => {
   const faults = [{ repIndex: 2, trunkLeanDeg: 11 }];
 
-  test('widens the tolerance of a squat’s trunk row, and says so', () => {
+  test('widens the tolerance of a squat’s trunk metric, and says so', () => {
     expect(
       getMetricResult(analyzeSquats({ faults }, { femurTibiaRatio: 1.25 }), 'trunk'),
     ).toMatchObject({
@@ -171,8 +171,8 @@ describe('a set of one rep', () => {
     });
   });
 
-  test('has no row that is OK', () => {
-    expect(report.metrics.filter((row) => row.state === 'ok')).toEqual([]);
+  test('has no metric that is OK', () => {
+    expect(report.metrics.filter((result) => result.state === 'ok')).toEqual([]);
   });
 });
 

@@ -28,7 +28,10 @@ export interface AnalysisOptions extends FilmingSetup {
   femurTibiaRatio?: number | null;
 }
 
-/** About half a second. A tracker can mistake furniture for a person for a few frames. */
+/**
+ * Minimum number of samples with a person, about half a second. The tracker can report furniture as
+ * a person for a few frames.
+ */
 const MIN_PERSON_SAMPLE_COUNT = 8;
 
 export function analyzeSequence(sequence: PoseSequence, options: AnalysisOptions): SetReport {
@@ -51,10 +54,12 @@ export function analyzeSequence(sequence: PoseSequence, options: AnalysisOptions
     detection,
     femurTibiaRatio,
   );
-  const hasVisibleRow = metrics.some((row) => row.repValues.some((value) => value !== null));
+  const hasMeasuredMetric = metrics.some((result) =>
+    result.repValues.some((value) => value !== null),
+  );
   return {
-    status: hasVisibleRow ? 'analysed' : 'failed',
-    failureReason: hasVisibleRow ? null : 'noVisibleMetric',
+    status: hasMeasuredMetric ? 'analysed' : 'failed',
+    failureReason: hasMeasuredMetric ? null : 'noVisibleMetric',
     reps: reps.map(({ start, turnaround, end }, index) => ({
       index,
       startMs: start.timeMs,
@@ -95,10 +100,13 @@ function compareReps(
 ): Ranking & { metrics: MetricResult[] } {
   const { reps } = detection;
   const context = createMeasuringContext(exercise, cameraAngle, reps);
-  const poseRows = measurePoseMetrics(context, cameraAngle, reps, femurTibiaRatio);
-  const measuredRows = poseRows.filter((row) => row.state === 'measured');
-  const tempoRow = measureTempoMetric(exercise, detection);
-  const ranking = rankReps(measuredRows.length > 0 ? measuredRows : [tempoRow], reps.length);
+  const poseMetrics = measurePoseMetrics(context, cameraAngle, reps, femurTibiaRatio);
+  const measuredMetrics = poseMetrics.filter((poseMetric) => poseMetric.state === 'measured');
+  const tempoMetric = measureTempoMetric(exercise, detection);
+  const ranking = rankReps(
+    measuredMetrics.length > 0 ? measuredMetrics : [tempoMetric],
+    reps.length,
+  );
 
   const metrics = METRICS.map((metric) => {
     const visibility = getMetricVisibility(exercise, metric, cameraAngle);
@@ -106,11 +114,12 @@ function compareReps(
     if (visibility.state === 'notVisible') {
       return createNotVisibleResult(exercise, metric, { ...visibility, isDueToAngle: true });
     }
-    const row = poseRows.find((candidate) => candidate.metric === metric);
-    if (row?.state === 'measured') return createPoseResult(exercise, row, ranking.scores);
-    if (row) return createUnmeasuredResult(exercise, cameraAngle, row);
+    const poseMetric = poseMetrics.find((candidate) => candidate.metric === metric);
+    if (poseMetric?.state === 'measured')
+      return createPoseResult(exercise, poseMetric, ranking.scores);
+    if (poseMetric) return createUnmeasuredResult(exercise, cameraAngle, poseMetric);
     return metric === 'tempo'
-      ? createTempoResult(exercise, tempoRow, ranking.scores)
+      ? createTempoResult(exercise, tempoMetric, ranking.scores)
       : createConsistencyResult(exercise, detection, ranking.scores);
   });
   return { ...ranking, metrics };
@@ -130,17 +139,28 @@ function createUnmeasuredResult(
   return createUntrackedResult(exercise, metric, hiddenBodyPart, suggestedAngle);
 }
 
-/** A pose before tempo and consistency, then a row of the set's worst rep, then the largest. */
+/**
+ * Selects among the flagged metrics by priority: pose metrics, then those of worstRepIndex, then
+ * the largest deviation.
+ */
 function selectHeadlineMetric(
   metrics: readonly MetricResult[],
   worstRepIndex: number | null,
 ): Metric | null {
-  const prefer = (
-    rows: MetricResult[],
-    isPreferred: (row: MetricResult) => boolean,
-  ): MetricResult[] => (rows.some(isPreferred) ? rows.filter(isPreferred) : rows);
-  const flaggedRows = metrics.filter((row) => row.state === 'flagged');
-  const poseRows = prefer(flaggedRows, (row) => !['tempo', 'consistency'].includes(row.metric));
-  const candidates = prefer(poseRows, (row) => row.worstRepIndex === worstRepIndex);
-  return findMaximum(candidates, (row) => (row.deviation ?? 0) / row.tolerance)?.metric ?? null;
+  const filterWithFallback = (
+    results: MetricResult[],
+    isPreferred: (result: MetricResult) => boolean,
+  ): MetricResult[] => (results.some(isPreferred) ? results.filter(isPreferred) : results);
+  const flaggedResults = metrics.filter((result) => result.state === 'flagged');
+  const poseResults = filterWithFallback(
+    flaggedResults,
+    (result) => !['tempo', 'consistency'].includes(result.metric),
+  );
+  const candidates = filterWithFallback(
+    poseResults,
+    (result) => result.worstRepIndex === worstRepIndex,
+  );
+  return (
+    findMaximum(candidates, (result) => (result.deviation ?? 0) / result.tolerance)?.metric ?? null
+  );
 }

@@ -13,7 +13,10 @@ interface ViewEstimate {
 /** Yaw below the first is read as front, and above the second as side. */
 const OBLIQUE_YAW_RANGE_DEG = { from: 20, to: 70 };
 
-/** Yaws that may still be the picked angle. They overlap, so that only a clear case is asked about. */
+/**
+ * Yaw ranges accepted for each selected angle. They overlap, so that only a clear mismatch is
+ * reported.
+ */
 const ACCEPTED_YAW_RANGES_DEG: Record<CameraAngle, { from: number; to: number }> = {
   front: { from: 0, to: 35 },
   foot: { from: 0, to: 45 },

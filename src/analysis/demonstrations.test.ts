@@ -25,7 +25,7 @@ describe.each(FAULT_CASES)('$name', ({ options, faultMetric }) => {
   const sequence = createSequence(options);
   const report = analyzeSequence(sequence, options);
 
-  test('flags its row on the faulty rep', () => {
+  test('flags its metric on the faulty rep', () => {
     expect(getMetricResult(report, faultMetric)).toMatchObject({
       state: 'flagged',
       worstRepIndex: FAULT_REP_INDEX,
@@ -60,7 +60,7 @@ describe.each(CLEAN_CASES)('$name', ({ options }) => {
     expect(replayLiveCue(sequence, options)).toBeNull();
   });
 
-  test('is not taken for another angle', () => {
+  test('has no angle mismatch', () => {
     expect(findAngleMismatch(sequence, options)).toBeNull();
   });
 });

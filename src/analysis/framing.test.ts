@@ -31,7 +31,7 @@ test('checkFraming names a head that is above the picture', () => {
   );
 });
 
-test('checkFraming does not require keypoints that no visible row reads', () => {
+test('checkFraming does not require keypoints that no visible metric reads', () => {
   const setup = { exerciseId: 'lateral-raise', cameraAngle: 'front' };
   expect(checkFraming(moveKeypoints(/Toe|Ankle|Knee/, 1.1), setup).state).toBe('inFrame');
 });

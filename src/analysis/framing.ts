@@ -13,7 +13,7 @@ export type Framing =
 /** The model holds a keypoint that has left the picture near its edge. */
 const EDGE_MARGIN = 0.015;
 
-/** The extremities come first: they are what a lifter can picture as cut off. */
+/** Extremities come first, since the advice names the first part that is out of frame. */
 const KEYPOINTS_IN_NAMING_ORDER: readonly [BodyPart, KeypointName, KeypointName][] = [
   ['toe', 'leftToe', 'rightToe'],
   ['ankle', 'leftAnkle', 'rightAnkle'],
@@ -32,7 +32,7 @@ export function checkFraming(joints: Joints | null, setup: FilmingSetup): Framin
   const cutOffParts = KEYPOINTS_IN_NAMING_ORDER.filter(([, leftName, rightName]) => {
     const left = joints[leftName];
     const right = joints[rightName];
-    // From the side the far limb is the model's guess, so only the near one has to fit.
+    // From the side the far limb is extrapolated, so only the near one must be in the frame.
     if (setup.cameraAngle === 'side') return isCutOff(left.z <= right.z ? left : right);
     return isCutOff(left) || isCutOff(right);
   }).map(([bodyPart]) => bodyPart);

@@ -102,7 +102,7 @@ test('a clean set of any length and pace has every rep and no flag', () => {
   );
 });
 
-test('arbitrary keypoints give a report that survives JSON, and no error', () => {
+test('arbitrary keypoints give a report that is equal after a JSON round trip', () => {
   const fraction = fc.integer({ min: 0, max: 8 }).map((eighths) => eighths / 8);
   const keypoint = fc.record({ x: fraction, y: fraction, z: fraction, confidence: fraction });
   const frame = fc.record({

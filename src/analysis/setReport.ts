@@ -26,21 +26,21 @@ export interface Finding {
 
 export interface MetricResult {
   metric: Metric;
-  /** Null when the row does not apply. */
+  /** Null when the metric does not apply. */
   measurementId: MeasurementId | null;
   state: MetricState;
-  /** Why the row is not visible; null in every other state. */
+  /** Why the metric is not visible; null in every other state. */
   reason: string | null;
-  /** An angle that would show a row that is not visible. */
+  /** An angle that would show a metric that is not visible. */
   suggestedAngle: CameraAngle | null;
   /** Where in the rep worstValue was read: bottom, top, end, ascent, descent, rep or set. */
   phase: string;
-  /** Unit of the values. The tolerance and deviation of a `second` row are percentages. */
+  /** Unit of the values. The tolerance and deviation of a `second` metric are percentages. */
   unit: MetricUnit;
   bestValue: number | null;
   /** Consistency has only this value: the variation of the whole set. */
   worstValue: number | null;
-  /** The set's best rep, unless this row could not be measured in it. */
+  /** The set's best rep, unless this metric could not be measured in it. */
   bestRepIndex: number | null;
   worstRepIndex: number | null;
   tolerance: number;
@@ -53,7 +53,7 @@ export interface MetricResult {
   /** For a value that is a change between two poses, the time of the first; otherwise null. */
   repOriginTimesMs: (number | null)[];
   text: string;
-  /** `text` in parts; null unless the row is flagged. */
+  /** `text` in parts; null unless the metric is flagged. */
   finding: Finding | null;
   /** Further sentences, such as why the tolerance is wider than the default. */
   note: string | null;
@@ -72,9 +72,9 @@ export interface SetReport {
   bestRepIndex: number | null;
   /** Null with fewer than two reps. */
   worstRepIndex: number | null;
-  /** All eight rows in display order; empty after noPerson or noReps. */
+  /** All eight metrics in display order; empty after noPerson or noReps. */
   metrics: MetricResult[];
-  /** The flagged row that opens the report; null when no row is flagged. */
+  /** The flagged metric that opens the report; null when no metric is flagged. */
   headlineMetric: Metric | null;
   /** Start of an attempt that never returned. It is not in `reps`. */
   unfinishedAttemptMs: number | null;

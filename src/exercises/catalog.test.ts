@@ -17,19 +17,19 @@ test('getExercise returns the exercise with the given id', () => {
 });
 
 describe.each(EXERCISES)('$id', (exercise) => {
-  test('supportedAngles are the offered angles that show a pose row', () => {
+  test('supportedAngles are the offered angles that show a pose metric', () => {
     const angles = getOfferedAngles(exercise).filter(
       (angle) => getVisibleMetrics(exercise, angle).length > 0,
     );
     expect([...exercise.supportedAngles].sort()).toEqual(angles.sort());
   });
 
-  test('every checked focus point names a row that applies', () => {
+  test('every checked focus point names a metric that applies', () => {
     const metrics = exercise.focusPoints.flatMap(({ metric }) => metric ?? []);
     expect(metrics.filter((metric) => !getMetricMeasurementId(exercise, metric))).toEqual([]);
   });
 
-  test('every fault changes its row by at least 1.5 tolerances', () => {
+  test('every fault changes its metric by at least 1.5 tolerances', () => {
     for (const { metric, change } of exercise.faults) {
       const { tolerance } = getMeasurement(getMetricMeasurementId(exercise, metric));
       expect(Math.abs(change)).toBeGreaterThanOrEqual(1.5 * tolerance);
@@ -52,23 +52,23 @@ test('getMetricVisibility gives the reason and a better angle for knee path from
   });
 });
 
-test('getMetricVisibility calls knee path not applicable in a bench press', () => {
+test('getMetricVisibility returns notApplicable for knee path in a bench press', () => {
   const visibility = getMetricVisibility(getExercise('barbell-bench-press'), 'kneePath', 'foot');
   expect(visibility.state).toBe('notApplicable');
 });
 
-test('getMetricVisibility hides tempo from an angle that is blocked', () => {
+test('getMetricVisibility returns notVisible for tempo from an angle that is blocked', () => {
   const visibility = getMetricVisibility(getExercise('seated-cable-row'), 'tempo', 'front');
   expect(visibility.state).toBe('notVisible');
 });
 
-test('getFramingNotes warns about an angle that shows no pose row', () => {
+test('getFramingNotes warns about an angle that shows no pose metric', () => {
   expect(getFramingNotes(getExercise('half-deadlift'), 'front')[0]).toBe(
     'From here, only tempo and consistency can be measured.',
   );
 });
 
-test('getRequiredBodyParts leaves out the legs for a lateral raise', () => {
+test('getRequiredBodyParts excludes the legs for a lateral raise', () => {
   expect(getRequiredBodyParts(getExercise('lateral-raise'), 'front')).toEqual([
     'ear',
     'shoulder',
@@ -77,7 +77,7 @@ test('getRequiredBodyParts leaves out the legs for a lateral raise', () => {
   ]);
 });
 
-test('getMetricTitle says Depth for squats and Range for other exercises', () => {
+test('getMetricTitle returns Depth for squats and Range for other exercises', () => {
   expect(
     [squat, getExercise('pull-up')].map((exercise) => getMetricTitle(exercise, 'depth')),
   ).toEqual(['Depth', 'Range']);

@@ -9,7 +9,7 @@ type Pattern =
 export type Phase = 'start' | 'turnaround' | 'concentric' | 'earlyConcentric' | 'rep';
 export type FaultDirection = 'higher' | 'lower' | 'either';
 
-/** The rows that are read from poses. Tempo and consistency apply to every exercise. */
+/** The metrics that are read from poses. Tempo and consistency apply to every exercise. */
 export type PoseMetric = Exclude<Metric, 'tempo' | 'consistency'>;
 
 export interface MetricDefinition {
@@ -29,14 +29,14 @@ export interface Signal {
 
 interface FocusPoint {
   text: string;
-  /** The row that checks it; null for a reminder. */
+  /** The metric that checks it; null for a reminder. */
   metric: Metric | null;
 }
 
 export interface Fault {
   label: string;
   metric: Metric;
-  /** Signed change from the clean demonstration, in the unit of the row's tolerance. */
+  /** Signed change from the clean demonstration, in the unit of the metric's tolerance. */
   change: number;
   cue: string;
 }
@@ -57,7 +57,7 @@ export interface Exercise {
   firstPhase: 'eccentric' | 'concentric';
   startWording: string;
   turnaroundWording: string;
-  /** Angles that show at least one row besides tempo and consistency. */
+  /** Angles that show at least one metric besides tempo and consistency. */
   supportedAngles: readonly CameraAngle[];
   /** The best angle comes first. */
   recommendedAngles: readonly [CameraAngle, ...CameraAngle[]];

@@ -20,7 +20,7 @@ export const BODY_AREAS = ['legs', 'chest', 'shoulders', 'back'] as const;
 
 export const CAMERA_ANGLES = ['side', 'oblique', 'front', 'foot'] as const;
 
-/** The report's rows, in display order. */
+/** The report's metrics, in display order. */
 export const METRICS = [
   'depth',
   'trunk',

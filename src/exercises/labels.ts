@@ -44,7 +44,7 @@ export const BODY_PART_LABELS: Record<BodyPart, string> = {
   toe: 'feet',
 };
 
-const ROW_TITLES: Record<Metric, string> = {
+const METRIC_TITLES: Record<Metric, string> = {
   depth: 'Range',
   trunk: 'Trunk angle',
   kneePath: 'Knee path',
@@ -56,17 +56,17 @@ const ROW_TITLES: Record<Metric, string> = {
 };
 
 export function getMetricTitle(exercise: Exercise, metric: Metric): string {
-  return metric === 'depth' && exercise.pattern === 'squat' ? 'Depth' : ROW_TITLES[metric];
+  return metric === 'depth' && exercise.pattern === 'squat' ? 'Depth' : METRIC_TITLES[metric];
 }
 
-/** Null when the row does not apply to the exercise. */
+/** Null when the metric does not apply to the exercise. */
 export function getMetricMeasurementId(exercise: Exercise, metric: Metric): MeasurementId | null {
   if (metric === 'tempo') return 'eccentricDuration';
   if (metric === 'consistency') return 'rangeVariation';
   return exercise.metrics[metric]?.measurementId ?? null;
 }
 
-/** The exercise's own phrase for a row, else the measurement's default, else null. */
+/** The exercise's own phrase for a metric, else the measurement's default, else null. */
 export function getMetricCue(exercise: Exercise, metric: Metric): string | null {
   const fault = exercise.faults.find((candidate) => candidate.metric === metric);
   const measurementId = getMetricMeasurementId(exercise, metric);

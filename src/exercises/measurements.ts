@@ -179,7 +179,7 @@ const MEASUREMENTS = {
 
 export type MeasurementId = keyof typeof MEASUREMENTS;
 
-/** The measurements that are read from a pose, not from the signal's course. */
+/** The measurements that are read from a pose, not from the signal. */
 export type PoseMeasurementId = Exclude<MeasurementId, 'eccentricDuration' | 'rangeVariation'>;
 
 export function getMeasurement(measurementId: MeasurementId): Measurement {

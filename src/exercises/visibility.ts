@@ -41,7 +41,7 @@ export function getOfferedAngles(exercise: Exercise): CameraAngle[] {
   return CAMERA_ANGLES.filter((angle) => angle !== 'foot' || exercise.isLying);
 }
 
-/** Whether cameraAngle can show a row. The Framing Guide and the report both ask here. */
+/** Returns whether cameraAngle shows `metric`. The Framing Guide and the report both use it. */
 export function getMetricVisibility(
   exercise: Exercise,
   metric: Metric,
@@ -55,9 +55,9 @@ export function getMetricVisibility(
       : { state: 'visible' };
   }
 
-  const row = exercise.metrics[metric];
-  if (!row) return { state: 'notApplicable' };
-  if (row.visibleAngles.includes(cameraAngle)) return { state: 'visible' };
+  const definition = exercise.metrics[metric];
+  if (!definition) return { state: 'notApplicable' };
+  if (definition.visibleAngles.includes(cameraAngle)) return { state: 'visible' };
 
   const reasons = HIDDEN_REASONS[metric];
   const isBehindBench = exercise.isLying && cameraAngle === 'front';
@@ -66,26 +66,26 @@ export function getMetricVisibility(
     reason:
       blockedReason ??
       (isBehindBench ? BEHIND_BENCH_REASON : (reasons[cameraAngle] ?? reasons.other)),
-    suggestedAngle: row.visibleAngles[0] ?? bestAngle,
+    suggestedAngle: definition.visibleAngles[0] ?? bestAngle,
   };
 }
 
-/** The pose rows that cameraAngle shows, in display order. */
+/** The pose metrics that cameraAngle shows, in display order. */
 export function getVisibleMetrics(exercise: Exercise, cameraAngle: CameraAngle): VisibleMetric[] {
   return METRICS.flatMap((metric) => {
     if (metric === 'tempo' || metric === 'consistency') return [];
-    const row = exercise.metrics[metric];
-    return row?.visibleAngles.includes(cameraAngle) ? [{ ...row, metric }] : [];
+    const definition = exercise.metrics[metric];
+    return definition?.visibleAngles.includes(cameraAngle) ? [{ ...definition, metric }] : [];
   });
 }
 
-/** The keypoints that the signal and the visible rows read, from head to foot. */
+/** The keypoints that the signal and the visible metrics read, from head to foot. */
 export function getRequiredBodyParts(exercise: Exercise, cameraAngle: CameraAngle): BodyPart[] {
   const usedParts = new Set([
     exercise.signal.bodyPart,
     exercise.signal.origin,
     ...getVisibleMetrics(exercise, cameraAngle).flatMap(
-      (row) => getMeasurement(row.measurementId).bodyParts,
+      (definition) => getMeasurement(definition.measurementId).bodyParts,
     ),
   ]);
   return BODY_PARTS.filter((bodyPart) => usedParts.has(bodyPart));

@@ -14,7 +14,7 @@ export interface PhaseLabel {
 /** An early-concentric extreme within this fraction of the lift counts as being at the bottom. */
 const BOTTOM_FRACTION = 0.2;
 
-/** What an OK row says: that the reps matched, never that the form is correct. */
+/** What an OK metric says: that the reps matched, never that the form is correct. */
 const MATCH_SENTENCES: Partial<Record<MeasurementId, string>> = {
   trunkRange: 'Your trunk moved about as much on every rep.',
   bodyLineAngle: 'Your hips held the same line on every rep.',
@@ -55,7 +55,7 @@ export function getPhaseLabel(
   }
 }
 
-function capitalize(text: string): string {
+function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -72,7 +72,7 @@ export function createFinding(
   const { name, unit, wording } = getMeasurement(measurementId);
   const difference = formatValue(Math.abs(worstValue - bestValue), unit);
   return {
-    lead: `${capitalize(joinWords(phaseWording && `${phaseWording},`, name))} was `,
+    lead: `${capitalizeText(joinWords(phaseWording && `${phaseWording},`, name))} was `,
     emphasis: `${difference} ${worstValue > bestValue ? wording.higher : wording.lower}`,
     detail: ` (${formatValue(bestValue, unit)} → ${formatValue(worstValue, unit)})`,
   };
@@ -84,7 +84,7 @@ export function joinFinding({ lead, emphasis, detail }: Finding): string {
 
 export function formatMatchText(measurementId: MeasurementId, phaseWording: string | null): string {
   const subject = joinWords(getMeasurement(measurementId).name, phaseWording);
-  return MATCH_SENTENCES[measurementId] ?? `${capitalize(subject)} held steady.`;
+  return MATCH_SENTENCES[measurementId] ?? `${capitalizeText(subject)} held steady.`;
 }
 
 export function formatSingleValueText(
@@ -93,7 +93,7 @@ export function formatSingleValueText(
   value: number,
 ): string {
   const { name, unit } = getMeasurement(measurementId);
-  return `${capitalize(joinWords(name, phaseWording))} was ${formatValue(value, unit)}.`;
+  return `${capitalizeText(joinWords(name, phaseWording))} was ${formatValue(value, unit)}.`;
 }
 
 export function formatUntrackedReason(hiddenBodyPart: BodyPart | null): string {
@@ -102,7 +102,7 @@ export function formatUntrackedReason(hiddenBodyPart: BodyPart | null): string {
   return `Your ${label} ${label === 'head' ? 'was' : 'were'} hidden or out of frame.`;
 }
 
-/** For an OK row whose quoted pair is further apart than its tolerance. */
+/** Note for an OK metric whose best and worst values differ by more than its tolerance. */
 export const NEAR_TYPICAL_NOTE = 'No rep was that far from your typical one.';
 
 export function joinNotes(...notes: (string | null)[]): string | null {
@@ -127,16 +127,24 @@ export function formatNotVisibleText(
   );
 }
 
-/** Why a tolerance is wider than its default, and which reps the row left out. */
+/** Why a tolerance is wider than its default, and which reps the metric left out. */
 export function formatNote(
-  row: { allowanceDeg: number; noiseWidening: number; values: readonly (number | null)[] },
+  measuredMetric: {
+    allowanceDeg: number;
+    noiseWidening: number;
+    values: readonly (number | null)[];
+  },
   measurementId: MeasurementId,
 ): string | null {
   const { unit } = getMeasurement(measurementId);
-  const repNumbers = row.values.flatMap((value, index) => (value === null ? index + 1 : []));
+  const repNumbers = measuredMetric.values.flatMap((value, index) =>
+    value === null ? index + 1 : [],
+  );
   return joinNotes(
-    row.allowanceDeg > 0 ? `Your longer femur adds ${row.allowanceDeg}° of tolerance.` : null,
-    formatNoiseNote(row.noiseWidening, unit),
+    measuredMetric.allowanceDeg > 0
+      ? `Your longer femur adds ${measuredMetric.allowanceDeg}° of tolerance.`
+      : null,
+    formatNoiseNote(measuredMetric.noiseWidening, unit),
     repNumbers.length > 0
       ? `${repNumbers.length > 1 ? 'Reps' : 'Rep'} ${repNumbers.join(', ')} could not be measured.`
       : null,

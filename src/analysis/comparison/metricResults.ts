@@ -19,7 +19,7 @@ import {
 import { roundValue } from './formatValue';
 import { compareMetric, computeExcess } from './ranking';
 
-/** A row without values, which each other state starts from. */
+/** A metric without values, which each other state starts from. */
 export function createEmptyResult(exercise: Exercise, metric: Metric): MetricResult {
   const measurementId = getMetricMeasurementId(exercise, metric);
   const measurement = measurementId && getMeasurement(measurementId);
@@ -74,40 +74,41 @@ export function createUntrackedResult(
 
 export function createPoseResult(
   exercise: Exercise,
-  row: MeasuredMetric,
+  measuredMetric: MeasuredMetric,
   scores: readonly number[],
 ): MetricResult {
-  const { metric, measurementId, phase } = row.definition;
-  const comparison = compareMetric(row, scores);
-  const { liftedFraction, readings } = row.quoted;
+  const { metric, measurementId, phase } = measuredMetric.definition;
+  const comparison = compareMetric(measuredMetric, scores);
+  const { liftedFraction, readings } = measuredMetric.reportedCheckpoint;
   const phaseLabel = getPhaseLabel(exercise, phase, liftedFraction);
   const result: MetricResult = {
     ...createEmptyResult(exercise, metric),
     phase: phaseLabel.name,
-    tolerance: row.tolerance,
-    repValues: row.values,
+    tolerance: measuredMetric.tolerance,
+    repValues: measuredMetric.values,
     repTimesMs: readings.map((reading) => reading?.pose.timeMs ?? null),
     repOriginTimesMs: readings.map((reading) => reading?.origin?.timeMs ?? null),
-    note: formatNote(row, measurementId),
+    note: formatNote(measuredMetric, measurementId),
   };
   if (!comparison) {
-    const bestRepIndex = row.values.findIndex((value) => value !== null);
-    const bestValue = row.values[bestRepIndex] ?? 0;
+    const bestRepIndex = measuredMetric.values.findIndex((value) => value !== null);
+    const bestValue = measuredMetric.values[bestRepIndex] ?? 0;
     const text = formatSingleValueText(measurementId, phaseLabel.wording, bestValue);
     return { ...result, state: 'notCompared', bestValue, bestRepIndex, text };
   }
 
   const { reference, ...pair } = comparison;
   const { bestValue, worstValue } = pair;
-  const getExcess = (base: number): number => computeExcess(worstValue, base, row.faultDirection);
+  const getExcess = (base: number): number =>
+    computeExcess(worstValue, base, measuredMetric.faultDirection);
   const excess = Math.min(getExcess(bestValue), getExcess(roundValue(reference, result.unit)));
-  if (excess <= row.tolerance) {
+  if (excess <= measuredMetric.tolerance) {
     // Beyond what steady tracking would allow, the difference is either a fault or noise.
-    const isUndecided = excess > row.tolerance - row.noiseWidening;
+    const isUndecided = excess > measuredMetric.tolerance - measuredMetric.noiseWidening;
     if (isUndecided) return createUntrackedResult(exercise, metric, null);
     const text = formatMatchText(measurementId, phaseLabel.wording);
     const note = joinNotes(
-      getExcess(bestValue) > row.tolerance ? NEAR_TYPICAL_NOTE : null,
+      getExcess(bestValue) > measuredMetric.tolerance ? NEAR_TYPICAL_NOTE : null,
       result.note,
     );
     return { ...result, ...pair, state: 'ok', deviation: Math.max(0, excess), text, note };

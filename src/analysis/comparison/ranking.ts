@@ -2,7 +2,7 @@ import type { FaultDirection } from '@/exercises/exercise';
 import { findMaximum } from '@/math/arrays';
 import { computeMedian, computeSum } from '@/math/statistics';
 
-/** One row's values over a set; null where a rep could not be measured. */
+/** One metric's values over a set; null where a rep could not be measured. */
 export interface RankedMetric {
   values: readonly (number | null)[];
   faultDirection: FaultDirection;
@@ -41,31 +41,35 @@ export function computeReference({
   if (measured.length === 2) return faultDirection !== 'either' && isFirstWorse ? second : first;
 
   const median = computeMedian(measured);
-  const worseOpening = isFirstWorse ? first : second;
-  return computeExcess(worseOpening, median, faultDirection) < 0 ? worseOpening : median;
+  const worseInitialValue = isFirstWorse ? first : second;
+  return computeExcess(worseInitialValue, median, faultDirection) < 0 ? worseInitialValue : median;
 }
 
-/** A rep that a row could not measure is charged one tolerance, so that it is not the best for it. */
+/**
+ * Score of an unmeasured value, in tolerances, so that missing data does not make a rep the best.
+ */
 const UNMEASURED_SCORE = 1;
 
-export function rankReps(rows: readonly RankedMetric[], repCount: number): Ranking {
-  const references = rows.map(computeReference);
-  const sumRows = (repIndex: number, isFaultOnly: boolean): number =>
+export function rankReps(metrics: readonly RankedMetric[], repCount: number): Ranking {
+  const references = metrics.map(computeReference);
+  const sumExcesses = (repIndex: number, isFaultOnly: boolean): number =>
     computeSum(
-      rows.map((row, rowIndex) => {
-        const value = row.values[repIndex] ?? null;
+      metrics.map((metric, metricIndex) => {
+        const value = metric.values[repIndex] ?? null;
         if (value === null) return isFaultOnly ? 0 : UNMEASURED_SCORE;
-        const direction = isFaultOnly ? row.faultDirection : 'either';
-        const excess = computeExcess(value, references[rowIndex] ?? value, direction);
-        return Math.max(0, excess) / row.tolerance;
+        const direction = isFaultOnly ? metric.faultDirection : 'either';
+        const excess = computeExcess(value, references[metricIndex] ?? value, direction);
+        return Math.max(0, excess) / metric.tolerance;
       }),
     );
 
   const repIndices = Array.from({ length: repCount }, (_, repIndex) => repIndex);
-  const scores = repIndices.map((repIndex) => roundScore(sumRows(repIndex, false)));
+  const scores = repIndices.map((repIndex) => roundScore(sumExcesses(repIndex, false)));
   const bestRepIndex = scores.indexOf(Math.min(...scores));
   const latestFirst = repIndices.filter((repIndex) => repIndex !== bestRepIndex).reverse();
-  const worstRepIndex = findMaximum(latestFirst, (repIndex) => roundScore(sumRows(repIndex, true)));
+  const worstRepIndex = findMaximum(latestFirst, (repIndex) =>
+    roundScore(sumExcesses(repIndex, true)),
+  );
   return { scores, bestRepIndex, worstRepIndex: worstRepIndex ?? null };
 }
 
@@ -74,17 +78,19 @@ function roundScore(score: number): number {
   return Math.round(score * 1000) / 1000;
 }
 
-/** The set's best rep and the row's own worst. Null with fewer than two measured reps. */
+/** The set's best rep and the metric's own worst. Null with fewer than two measured reps. */
 export function compareMetric(
-  row: RankedMetric,
+  metric: RankedMetric,
   scores: readonly number[],
 ): MetricComparison | null {
-  const measured = row.values.flatMap((value, index) => (value === null ? [] : { value, index }));
+  const measured = metric.values.flatMap((value, index) =>
+    value === null ? [] : { value, index },
+  );
   const best = findMaximum(measured, ({ index }) => -(scores[index] ?? Infinity));
-  const reference = computeReference(row);
+  const reference = computeReference(metric);
   const latestFirst = measured.filter((rep) => rep !== best).reverse();
   const worst = findMaximum(latestFirst, ({ value }) =>
-    computeExcess(value, reference, row.faultDirection),
+    computeExcess(value, reference, metric.faultDirection),
   );
   if (!best || !worst) return null;
   return {

@@ -30,7 +30,10 @@ const SMALL_DIFFERENCE_NOTE = 'A difference of up to 0.3 s is not flagged.';
 
 const MIN_CONSISTENCY_REP_COUNT = 3;
 
-/** In trunk lengths. Ranges must also differ by this, since 15% of a short range is a few pixels. */
+/**
+ * Minimum difference between ranges for a flag, in trunk lengths, since 15% of a short range is a
+ * few pixels.
+ */
 const MIN_RANGE_DIFFERENCE = 0.2;
 const SMALL_RANGE_NOTE = 'A difference of up to about 10 cm is not flagged.';
 
@@ -43,7 +46,7 @@ const MAX_REP_NOISE_PERCENT = 1;
 
 /** The reps whose signal can be timed and measured. */
 interface TrackedReps {
-  /** Null for a rep that cannot. */
+  /** One entry per rep; null where the signal is unusable. */
   reps: (Cycle | null)[];
   noisePercent: number;
   /** The signal's keypoint, when it was hidden at an end of some rep. */
@@ -56,8 +59,8 @@ export interface TempoMetric extends RankedMetric {
 }
 
 /**
- * Not visible unless the worst rep has every side that the typical rep tracks, and there is one. A
- * half-tracked rep can agree with the others, but cannot be a finding.
+ * Returns a flagged result only if at least one side is tracked in most reps, and every such side
+ * is tracked in the worst rep. Otherwise returns notVisible.
  */
 function createFlaggedResult(
   exercise: Exercise,
@@ -82,19 +85,20 @@ function getEnds(rep: Cycle): Sample[] {
 }
 
 function findTrackedReps(exercise: Exercise, { reps, noisePercents }: RepDetection): TrackedReps {
-  const isSeen = (rep: Cycle): boolean =>
+  const isSignalTracked = (rep: Cycle): boolean =>
     getEnds(rep).every((end) => getSignalConfidence(exercise, end) >= MIN_REP_CONFIDENCE);
   return {
     reps: reps.map((rep, repIndex) => {
-      const isSteady = !rep.isMistracked && (noisePercents[repIndex] ?? 0) <= MAX_REP_NOISE_PERCENT;
-      return isSteady && isSeen(rep) ? rep : null;
+      const isNoiseWithinLimit =
+        !rep.isMistracked && (noisePercents[repIndex] ?? 0) <= MAX_REP_NOISE_PERCENT;
+      return isNoiseWithinLimit && isSignalTracked(rep) ? rep : null;
     }),
     noisePercent: computeMedian(noisePercents),
-    hiddenBodyPart: reps.every(isSeen) ? null : exercise.signal.bodyPart,
+    hiddenBodyPart: reps.every(isSignalTracked) ? null : exercise.signal.bodyPart,
   };
 }
 
-/** Null when the row is not visible. */
+/** Null when the metric is not visible. */
 function getTolerance(
   { reps, noisePercent }: TrackedReps,
   defaultTolerance: number,
@@ -122,27 +126,31 @@ export function measureTempoMetric(exercise: Exercise, detection: RepDetection):
 
 export function createTempoResult(
   exercise: Exercise,
-  row: TempoMetric,
+  tempoMetric: TempoMetric,
   scores: readonly number[],
 ): MetricResult {
-  const empty = createEmptyResult(exercise, 'tempo');
-  const tolerance = getTolerance(row.tracked, empty.tolerance, TEMPO_TOLERANCE_PER_NOISE);
+  const emptyResult = createEmptyResult(exercise, 'tempo');
+  const tolerance = getTolerance(
+    tempoMetric.tracked,
+    emptyResult.tolerance,
+    TEMPO_TOLERANCE_PER_NOISE,
+  );
   if (tolerance === null)
-    return createUntrackedResult(exercise, 'tempo', row.tracked.hiddenBodyPart);
+    return createUntrackedResult(exercise, 'tempo', tempoMetric.tracked.hiddenBodyPart);
 
   const result: MetricResult = {
-    ...empty,
+    ...emptyResult,
     phase: 'descent',
     tolerance,
-    repValues: [...row.values],
-    repTimesMs: row.lowerings.map((span) => span && Math.round(span.toMs)),
-    repOriginTimesMs: row.lowerings.map((span) => span && Math.round(span.fromMs)),
-    note: formatNoiseNote(tolerance - empty.tolerance, 'percent'),
+    repValues: [...tempoMetric.values],
+    repTimesMs: tempoMetric.lowerings.map((span) => span && Math.round(span.toMs)),
+    repOriginTimesMs: tempoMetric.lowerings.map((span) => span && Math.round(span.fromMs)),
+    note: formatNoiseNote(tolerance - emptyResult.tolerance, 'percent'),
   };
-  const comparison = compareMetric(row, scores);
+  const comparison = compareMetric(tempoMetric, scores);
   if (!comparison) {
-    const bestRepIndex = row.values.findIndex((value) => value !== null);
-    const bestValue = row.values[bestRepIndex] ?? null;
+    const bestRepIndex = tempoMetric.values.findIndex((value) => value !== null);
+    const bestValue = tempoMetric.values[bestRepIndex] ?? null;
     if (bestValue === null) {
       return { ...result, state: 'notCompared', text: 'No complete lowering was filmed.' };
     }
@@ -154,19 +162,24 @@ export function createTempoResult(
   const { bestValue, worstValue } = pair;
   const getPercent = (base: number): number =>
     Math.round((100 * Math.abs(worstValue - base)) / base);
-  const isBeyond = (base: number): boolean =>
+  const exceedsTolerance = (base: number): boolean =>
     getPercent(base) > tolerance &&
     Math.round(Math.abs(worstValue - base) * 10) > MIN_TEMPO_DIFFERENCE_TENTHS;
-  if (!isBeyond(bestValue) || !isBeyond(reference)) {
+  if (!exceedsTolerance(bestValue) || !exceedsTolerance(reference)) {
     const deviation = Math.min(getPercent(bestValue), getPercent(reference), tolerance);
     const text = formatMatchText('eccentricDuration', null);
-    const exemption = isBeyond(bestValue) ? NEAR_TYPICAL_NOTE : SMALL_DIFFERENCE_NOTE;
+    const exemption = exceedsTolerance(bestValue) ? NEAR_TYPICAL_NOTE : SMALL_DIFFERENCE_NOTE;
     const note = joinNotes(getPercent(bestValue) > tolerance ? exemption : null, result.note);
     return { ...result, ...pair, state: 'ok', deviation, text, note };
   }
   const finding = createFinding('eccentricDuration', null, bestValue, worstValue);
   const deviation = getPercent(bestValue);
-  return createFlaggedResult(exercise, row.tracked, { ...result, ...pair, deviation }, finding);
+  return createFlaggedResult(
+    exercise,
+    tempoMetric.tracked,
+    { ...result, ...pair, deviation },
+    finding,
+  );
 }
 
 /** Each rep's value is its range as a percentage of the mean range. */
@@ -175,10 +188,10 @@ export function createConsistencyResult(
   detection: RepDetection,
   scores: readonly number[],
 ): MetricResult {
-  const empty = createEmptyResult(exercise, 'consistency');
+  const emptyResult = createEmptyResult(exercise, 'consistency');
   const { reps } = detection;
   const tracked = findTrackedReps(exercise, detection);
-  const tolerance = getTolerance(tracked, empty.tolerance, RANGE_TOLERANCE_PER_NOISE);
+  const tolerance = getTolerance(tracked, emptyResult.tolerance, RANGE_TOLERANCE_PER_NOISE);
   if (tolerance === null)
     return createUntrackedResult(exercise, 'consistency', tracked.hiddenBodyPart);
 
@@ -188,7 +201,7 @@ export function createConsistencyResult(
   const measured = amplitudes.filter((amplitude) => amplitude !== null);
   if (measured.length < MIN_CONSISTENCY_REP_COUNT) {
     const text = `Needs three or more ${reps.length > measured.length ? 'whole reps in view' : 'reps'}.`;
-    return { ...empty, state: 'notCompared', text };
+    return { ...emptyResult, state: 'notCompared', text };
   }
 
   const toPercent = (amplitude: number): number =>
@@ -199,7 +212,7 @@ export function createConsistencyResult(
   );
   const pair = compareMetric({ values: repValues, faultDirection: 'either', tolerance }, scores);
   const result: MetricResult = {
-    ...empty,
+    ...emptyResult,
     tolerance,
     worstValue: variation,
     deviation: variation,
@@ -208,7 +221,7 @@ export function createConsistencyResult(
     repValues,
     repTimesMs: reps.map((rep) => rep.turnaround.timeMs),
     repOriginTimesMs: reps.map(() => null),
-    note: formatNoiseNote(tolerance - empty.tolerance, 'percent'),
+    note: formatNoiseNote(tolerance - emptyResult.tolerance, 'percent'),
   };
   const text = 'Your range of motion was similar on every rep.';
   if (variation <= tolerance) return { ...result, state: 'ok', text };

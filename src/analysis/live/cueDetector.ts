@@ -5,13 +5,13 @@ import { getMeasurement } from '@/exercises/measurements';
 import { getVisibleMetrics, type VisibleMetric } from '@/exercises/visibility';
 import { findMaximum } from '@/math/arrays';
 import { computeExcess } from '../comparison/ranking';
-import { computeThresholds, keepSustainedExcesses } from '../measurement/checkpoints';
+import { computeThresholds, filterConfirmedExcesses } from '../measurement/checkpoints';
 import { getMetricAllowanceDeg } from '../measurement/femurTibia';
 import { getCheckpoints, measureCheckpoint, type Reading } from '../measurement/measureMetric';
-import { isSteadyRep, measurePoseMetrics } from '../measurement/measureSet';
+import { isJitterWithinLimit, measurePoseMetrics } from '../measurement/measureSet';
 import { createMeasuringContext, type MeasuringContext } from '../measurement/measuringContext';
 import { POSE_READERS } from '../measurement/poseReaders';
-import { isTrustedPose, measureJitter } from '../measurement/trackingQuality';
+import { isValidPose, measureJitter } from '../measurement/trackingQuality';
 import type { Cycle } from '../segmentation/cycle';
 import { isExerciseCycle } from '../segmentation/cycleChecks';
 import { getStance, isSameStance } from '../segmentation/stance';
@@ -23,7 +23,7 @@ import {
   selectCueReference,
   type CueTarget,
 } from './cueReference';
-import type { LiveOptions } from './liveAnalyzer';
+import type { LiveOptions } from './liveOptions';
 import type { LiveAttempt, LiveRepTracker } from './liveRepTracker';
 
 export interface CueDetector {
@@ -32,20 +32,20 @@ export interface CueDetector {
   findCue(timeMs: number): Cue | null;
 }
 
-/** What the attempt in progress is measured with and compared with. */
-interface Comparison {
+/** The measuring context and the targets for the attempt in progress. */
+interface CueBaseline {
   context: MeasuringContext;
   targets: readonly CueTarget[];
 }
 
 const MAX_CUE_DELAY_MS = 500;
 
-/** The comparison is rebuilt after each of this many opening reps, and then stays. */
-const OPENING_REP_COUNT = 4;
+/** The baseline is rebuilt after each of this many initial reps, and is then constant. */
+const INITIAL_REP_COUNT = 4;
 
 /**
- * Multiplies the tolerance, by the number of reps in the reference. A cue cannot be taken back, and
- * a reference from few reps is itself uncertain, so a cue needs a larger difference than a flag.
+ * Tolerance multipliers for a reference of one and of two reps. A cue is irreversible and a
+ * reference from few reps is uncertain, so a cue needs a larger difference than a flag.
  */
 const FEW_REP_MARGINS = [1.75, 1.3];
 const DEFAULT_MARGIN = 1.2;
@@ -56,12 +56,14 @@ const POSITION_RANGE = 0.25;
 export function createCueDetector(options: LiveOptions, repTracker: LiveRepTracker): CueDetector {
   const { cameraAngle, size, references = [], femurTibiaRatio = null } = options;
   const exercise = getExercise(options.exerciseId);
-  const rows = getVisibleMetrics(exercise, cameraAngle).filter((row) => row.metric !== 'headNeck');
+  const definitions = getVisibleMetrics(exercise, cameraAngle).filter(
+    ({ metric }) => metric !== 'headNeck',
+  );
   const expectedAmplitude = (references[0]?.amplitude ?? 0) * size.height;
-  let comparison: Comparison | null = null;
+  let baseline: CueBaseline | null = null;
   let firstAttemptStartMs: number | null = null;
 
-  function createComparison(cycles: readonly Cycle[], repCount: number): Comparison {
+  function createBaseline(cycles: readonly Cycle[], repCount: number): CueBaseline {
     const context = createMeasuringContext(exercise, cameraAngle, cycles);
     const reference = selectCueReference(references, getFilmingPosition(context, size));
     if (reference) {
@@ -73,55 +75,58 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
       };
     }
     const targets = (repCount > 0 ? measurePoseMetrics(context, cameraAngle, cycles, null) : [])
-      .filter((row) => row.state === 'measured')
-      .map((row) => createCueTarget(row, size));
+      .filter((candidate) => candidate.state === 'measured')
+      .map((measuredMetric) => createCueTarget(measuredMetric, size));
     return { context, targets };
   }
 
-  /** In tolerances; 0 unless the row has just been measured beyond its tolerance. */
+  /**
+   * Returns the excess in tolerances, or 0 unless it was measured within MAX_CUE_DELAY_MS and
+   * exceeds its threshold.
+   */
   function measureDeviation(
-    { context, targets }: Comparison,
-    row: VisibleMetric,
+    { context, targets }: CueBaseline,
+    definition: VisibleMetric,
     attempt: LiveAttempt,
     timeMs: number,
   ): number {
-    const target = targets.find((candidate) => candidate.metric === row.metric);
-    if (!target || !hasReachedPhase(exercise, row, attempt)) return 0;
+    const target = targets.find((candidate) => candidate.metric === definition.metric);
+    if (!target || !hasReachedPhase(exercise, definition, attempt)) return 0;
     const { cycle } = attempt;
-    const isUnsigned = POSE_READERS[row.measurementId].origin === 'typicalRep';
-    const readings = getCheckpoints(row.phase).map((liftedFraction) =>
-      measureCheckpoint(context, row, cycle, liftedFraction),
+    const isUnsigned = POSE_READERS[definition.measurementId].origin === 'typicalRep';
+    const readings = getCheckpoints(definition.phase).map((liftedFraction) =>
+      measureCheckpoint(context, definition, cycle, liftedFraction),
     );
     const excesses = readings.map((reading, index) => {
       const expected = target.checkpoints[index];
       if (!reading || !expected) return 0;
       const boneLengths = expected.boneLengths.map((length) => length * size.height);
-      if (!isTrustedPose(row, reading.pose, boneLengths)) return 0;
+      if (!isValidPose(definition, reading.pose, boneLengths)) return 0;
       return computeExcess(
         reading.value,
         expected.value,
-        isUnsigned ? 'either' : row.faultDirection,
+        isUnsigned ? 'either' : definition.faultDirection,
       );
     });
 
-    const defaultTolerance = getMeasurement(row.measurementId).tolerance;
-    const allowanceDeg = getMetricAllowanceDeg(exercise, row, femurTibiaRatio);
+    const defaultTolerance = getMeasurement(definition.measurementId).tolerance;
+    const allowanceDeg = getMetricAllowanceDeg(exercise, definition, femurTibiaRatio);
     const margin = FEW_REP_MARGINS[target.repCount - 1] ?? DEFAULT_MARGIN;
     const tolerance = Math.max(target.tolerance, defaultTolerance + allowanceDeg) * margin;
     const thresholds = computeThresholds(
-      getCheckpoints(row.phase).map((liftedFraction, index) => ({
+      getCheckpoints(definition.phase).map((liftedFraction, index) => ({
         liftedFraction,
         reference: target.checkpoints[index]?.value ?? NaN,
       })),
       tolerance,
     );
-    const recentExcesses = keepSustainedExcesses(excesses, thresholds).filter((excess, index) => {
+    const recentExcesses = filterConfirmedExcesses(excesses, thresholds).filter((excess, index) => {
       const reading = readings[index];
       if (!reading || excess === 0) return false;
-      return timeMs - getMeasuredMs(row, cycle, reading, index) <= MAX_CUE_DELAY_MS;
+      return timeMs - getMeasuredMs(definition, cycle, reading, index) <= MAX_CUE_DELAY_MS;
     });
     return recentExcesses.length > 0 &&
-      isSteadyRep(measureJitter(context, row, cycle), defaultTolerance)
+      isJitterWithinLimit(measureJitter(context, definition, cycle), defaultTolerance)
       ? Math.max(...recentExcesses) / tolerance
       : 0;
   }
@@ -141,8 +146,8 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
   return {
     addRep() {
       const repCount = repTracker.getRepCount();
-      if (repCount <= OPENING_REP_COUNT) {
-        comparison = createComparison(repTracker.getRecentReps(), repCount);
+      if (repCount <= INITIAL_REP_COUNT) {
+        baseline = createBaseline(repTracker.getRecentReps(), repCount);
       }
     },
 
@@ -151,24 +156,27 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
       if (!attempt) return null;
       if (repTracker.getRepCount() === 0 && firstAttemptStartMs !== attempt.cycle.start.timeMs) {
         firstAttemptStartMs = attempt.cycle.start.timeMs;
-        comparison = createComparison([attempt.cycle], 0);
+        baseline = createBaseline([attempt.cycle], 0);
       }
-      const current = comparison;
-      if (!current) return null;
+      const currentBaseline = baseline;
+      if (!currentBaseline) return null;
 
       const worst = findMaximum(
-        rows.map((row) => ({ row, deviation: measureDeviation(current, row, attempt, timeMs) })),
+        definitions.map((definition) => ({
+          definition,
+          deviation: measureDeviation(currentBaseline, definition, attempt, timeMs),
+        })),
         ({ deviation }) => deviation,
       );
       if (!worst || worst.deviation === 0 || !isPartOfSet(attempt)) return null;
-      const { metric } = worst.row;
+      const { metric } = worst.definition;
       const text = getMetricCue(exercise, metric);
       return text ? { metric, timeMs, text } : null;
     },
   };
 }
 
-/** A whole-rep row waits for the turn, since putting the weight down looks like a rep until then. */
+/** A whole-rep metric waits for the turn, since putting the weight down looks like a rep until then. */
 function hasReachedPhase(
   exercise: Exercise,
   { phase }: VisibleMetric,

@@ -22,10 +22,10 @@ import { sampleSequence } from '../sampling/poseSampler';
 import { detectReps } from '../segmentation/detectReps';
 import { computeMedianStance } from '../segmentation/stance';
 
-/** What the live cue compares one row with. */
+/** What the live cue compares one metric with. */
 export interface CueTarget {
   metric: Metric;
-  /** One per checkpoint of the row; null where too few reps were measured. */
+  /** One per checkpoint of the metric; null where too few reps were measured. */
   checkpoints: ({ value: number; boneLengths: number[] } | null)[];
   /** Widened by tracking noise, and without the femur allowance. */
   tolerance: number;
@@ -52,10 +52,13 @@ export interface CueReference extends Calibration {
 
 const MIN_REFERENCE_REP_COUNT = 3;
 
-/** Of the trunk length. From further away, perspective alone changes the angles. */
+/**
+ * Maximum shift of the filming position, in trunk lengths. Beyond it, perspective alone changes the
+ * angles.
+ */
 const MAX_POSITION_SHIFT = 0.1;
 
-/** Null when the set has too few reps, or no measured row, to be a reference. */
+/** Null when the set has too few reps, or no measured metric, to be a reference. */
 export function summarizeCueReference(
   sequence: PoseSequence,
   { exerciseId, cameraAngle }: FilmingSetup,
@@ -65,45 +68,50 @@ export function summarizeCueReference(
   if (reps.length < MIN_REFERENCE_REP_COUNT) return null;
 
   const context = createMeasuringContext(exercise, cameraAngle, reps);
-  const rows = measurePoseMetrics(context, cameraAngle, reps, null).filter(
-    (row) => row.state === 'measured',
+  const measuredMetrics = measurePoseMetrics(context, cameraAngle, reps, null).filter(
+    (measuredMetric) => measuredMetric.state === 'measured',
   );
-  if (rows.length === 0) return null;
+  if (measuredMetrics.length === 0) return null;
   return {
-    meanScore: computeMean(rankReps(rows, reps.length).scores),
+    meanScore: computeMean(rankReps(measuredMetrics, reps.length).scores),
     position: getFilmingPosition(context, sequence),
     amplitude: computeMean(reps.map((rep) => rep.amplitude)) / sequence.height,
     yawDeg: context.yawDeg,
     lengths: scaleLengths(context.lengths, 1 / sequence.height),
-    targets: rows.map((row) => createCueTarget(row, sequence)),
+    targets: measuredMetrics.map((measuredMetric) => createCueTarget(measuredMetric, sequence)),
   };
 }
 
-export function createCueTarget(row: MeasuredMetric, size: Size): CueTarget {
-  const isUnsigned = POSE_READERS[row.definition.measurementId].origin === 'typicalRep';
-  const checkpoints = row.checkpoints.map(({ readings }) => {
+export function createCueTarget(measuredMetric: MeasuredMetric, size: Size): CueTarget {
+  const isUnsigned = POSE_READERS[measuredMetric.definition.measurementId].origin === 'typicalRep';
+  const checkpoints = measuredMetric.checkpoints.map(({ readings }) => {
     if (!hasEnoughValues(readings)) return null;
     const measured = readings.filter((reading) => reading !== null);
     const values = measured.map((reading) => reading.value);
     const poses = measured.map((reading) => reading.pose);
     return {
-      // Of two reps the report takes the better as its reference; a cue gives both their say.
+      // For two reps the report uses the better value as its reference; the cue uses their mean.
       value:
         values.length === 2
           ? computeMean(values)
           : computeReference({
               values,
-              faultDirection: isUnsigned ? 'either' : row.faultDirection,
+              faultDirection: isUnsigned ? 'either' : measuredMetric.faultDirection,
             }),
-      boneLengths: computeTypicalBoneLengths(row.definition, poses).map(
+      boneLengths: computeTypicalBoneLengths(measuredMetric.definition, poses).map(
         (length) => length / size.height,
       ),
     };
   });
   const repCount = Math.max(
-    ...row.checkpoints.map(({ readings }) => readings.filter(Boolean).length),
+    ...measuredMetric.checkpoints.map(({ readings }) => readings.filter(Boolean).length),
   );
-  return { metric: row.metric, checkpoints, tolerance: row.tolerance, repCount };
+  return {
+    metric: measuredMetric.metric,
+    checkpoints,
+    tolerance: measuredMetric.tolerance,
+    repCount,
+  };
 }
 
 export function scaleLengths(lengths: SegmentLengths, factor: number): SegmentLengths {

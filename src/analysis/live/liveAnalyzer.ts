@@ -1,21 +1,13 @@
 import { getExercise } from '@/exercises/catalog';
-import type { Size } from '@/math/size';
 import type { PoseFrame, PoseSequence } from '@/pose/poseSequence';
-import type { AnalysisOptions } from '../analyzeSequence';
 import { createPoseSampler } from '../sampling/poseSampler';
 import type { Cue } from '../setReport';
 import { createCueDetector } from './cueDetector';
-import type { CueReference } from './cueReference';
+import type { LiveOptions } from './liveOptions';
 import { createLiveRepTracker } from './liveRepTracker';
 import { createSetEndDetector } from './setEndDetector';
 
-export interface LiveOptions extends AnalysisOptions {
-  size: Size;
-  /** This session's earlier sets of the same exercise and angle. */
-  references?: readonly CueReference[];
-}
-
-/** Follows one recording. */
+/** Analyzes the frames of one recording as they arrive. */
 export interface LiveAnalyzer {
   /** Returns a cue at most once. */
   addFrame(frame: PoseFrame): Cue | null;
@@ -55,7 +47,7 @@ export function createLiveAnalyzer(options: LiveOptions): LiveAnalyzer {
   };
 }
 
-/** What the live cue would have said during this recording. */
+/** Returns the cue that live analysis produces for `sequence`, or null. */
 export function replayLiveCue(
   sequence: PoseSequence,
   options: Omit<LiveOptions, 'size'>,

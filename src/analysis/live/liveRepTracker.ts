@@ -20,7 +20,7 @@ export interface LiveAttempt {
 export interface LiveRepTracker {
   /** Returns the rep that this sample completes. */
   addSample(sample: Sample): Cycle | null;
-  /** expectedAmplitude stands in for the typical one until a rep is complete. */
+  /** expectedAmplitude is used as the typical amplitude until the first rep is complete. */
   getAttempt(expectedAmplitude: number): LiveAttempt | null;
   getRepCount(): number;
   /** The last few reps, oldest first. */
@@ -34,7 +34,7 @@ const RECENT_REP_COUNT = 5;
 /** A single movement this long before the next is more likely the setup than a first rep. */
 const MAX_FIRST_PAUSE_MS = 8000;
 
-// Fractions of the amplitude.
+// The next three thresholds are fractions of the amplitude.
 const DEPARTURE_FRACTION = 0.3;
 const TURN_FRACTION = 0.08;
 const COMPLETION_FRACTION = 0.9;

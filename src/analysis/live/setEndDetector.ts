@@ -9,23 +9,29 @@ export interface SetEndDetector {
   isFinished(timeMs: number): boolean;
 }
 
-/** The lifter has been away from where the reps were done, or has sat up, for this long. */
+/** Timeout while the stance differs from that of the recent reps. */
 const AWAY_TIMEOUT_MS = 2500;
 
-/** Longer than AWAY_TIMEOUT_MS, because the tracker can lose a lifter who is still there. */
+/**
+ * Timeout without samples. It exceeds AWAY_TIMEOUT_MS because tracking can fail on a lifter who is
+ * still in position.
+ */
 const ABSENCE_TIMEOUT_MS = 6000;
 
-/** Longer than the breaths between the reps of a hard set, or a rest-pause. */
+/** Timeout without movement. It exceeds the pause between reps of a hard or rest-pause set. */
 const IDLE_TIMEOUT_MS = 20_000;
 const SINGLE_REP_TIMEOUT_MS = 30_000;
 
-/** A gap in tracking counts as no more than this toward being away. */
+/** Maximum time that one gap between samples adds to awayMs. */
 const MAX_STEP_MS = 250;
 
-/** Signal travel, as a fraction of the last rep's amplitude, that shows the set going on. */
+/** Minimum signal travel that counts as activity, as a fraction of the last amplitude. */
 const ACTIVITY_FRACTION = 0.4;
 
-/** Both ends of the last four reps, so that one mistracked rep does not make the lifter seem away. */
+/**
+ * Number of stances retained: both ends of four reps, so that one mistracked rep does not start the
+ * away timeout.
+ */
 const STANCE_COUNT = 8;
 
 export function createSetEndDetector(): SetEndDetector {

@@ -1,6 +1,7 @@
 import type { Exercise } from '@/exercises/exercise';
 import type { CameraAngle } from '@/exercises/identifiers';
 import type { BodyPart } from '@/exercises/measurements';
+import { cosDeg, sinDeg } from '@/math/angles';
 import { clamp } from '@/math/clamp';
 import { computeMean, computeMedian, computePercentile, computeSum } from '@/math/statistics';
 import {
@@ -11,7 +12,7 @@ import {
   type SidedPose,
 } from '../sampling/bodyPose';
 import { isRightLegInFront, measureForward, measureInward } from '../sampling/facing';
-import { computeDistance, DEGREES_PER_RADIAN, interpolatePoint } from '../sampling/geometry';
+import { computeDistance, interpolatePoint } from '../sampling/geometry';
 import { computeMedianYawDeg, type Sample } from '../sampling/poseSampler';
 
 /** How frame pixels become the poses that measurements read. Decided once per set. */
@@ -20,7 +21,7 @@ export interface BodyView {
   xScale: number;
   /** Multiplies a scaled distance between left and right, which 45° shortens by another factor. */
   lateralScale: number;
-  /** The right side's share of each center point; the left side has the rest. */
+  /** Weight of the right side in each center point; the left side has 1 minus this weight. */
   rightWeights: Record<BodyPart, number>;
   /** In a split stance the front leg is found in each pose, since the model exchanges the legs. */
   isSplitStance: boolean;
@@ -38,13 +39,15 @@ export interface SegmentLengths {
   stanceWidth: number;
 }
 
-/** Where a camera that the lifter calls 45° stands. A fixed 45° is 10° off in lean at either end. */
+/**
+ * Range of the actual yaw of an oblique view. Assuming 45° gives a lean error of 10° at either end.
+ */
 const OBLIQUE_YAW_RANGE_DEG = { from: 30, to: 60 };
 
 /** A yaw this far from 45° says that the keypoints have no usable depth. */
 const MAX_OBLIQUE_YAW_ERROR_DEG = 30;
 
-/** A side's weight rises from nothing to full between these mean confidences. */
+/** A side's weight rises from 0 to 1 between these mean confidences. */
 const UNUSED_CONFIDENCE = 0.3;
 const FULL_WEIGHT_CONFIDENCE = 0.55;
 
@@ -54,12 +57,12 @@ const MIN_LIMB_WEIGHT = 0.01;
 /** An arm with less weight than this hardly moves the mean of both. */
 const MIN_SIGNIFICANT_WEIGHT = 0.25;
 
-/** High enough that foreshortening cannot shrink a length, and below the tracking glitches. */
+/** Percentile used as a segment length: above foreshortened values and below tracking glitches. */
 const LENGTH_PERCENTILE = 0.95;
 
 const ARM_PARTS: readonly BodyPart[] = ['elbow', 'wrist'];
 
-/** `poses` are those of the reps, so that a walk-in has no say. */
+/** `poses` contains only the samples of the reps, so that a walk-in does not affect the view. */
 export function createBodyView(
   exercise: Exercise,
   cameraAngle: CameraAngle,
@@ -79,11 +82,11 @@ export function createBodyView(
   const isSagittalView = cameraAngle === 'side' || cameraAngle === 'oblique';
   const measureFacing = isSagittalView ? measureForward : measureInward;
   const facingSign = Math.sign(computeSum(poses.map((pose) => measureFacing(exercise, pose)))) || 1;
-  const yawRadians = getObliqueYawDeg(yawDeg) / DEGREES_PER_RADIAN;
+  const obliqueYawDeg = getObliqueYawDeg(yawDeg);
   const isOblique = cameraAngle === 'oblique';
   return {
-    xScale: isOblique ? facingSign / Math.sin(yawRadians) : facingSign,
-    lateralScale: isOblique ? Math.tan(yawRadians) : 1,
+    xScale: isOblique ? facingSign / sinDeg(obliqueYawDeg) : facingSign,
+    lateralScale: isOblique ? sinDeg(obliqueYawDeg) / cosDeg(obliqueYawDeg) : 1,
     rightWeights: mapBodyParts(getRightWeight),
     isSplitStance: exercise.workingLimb === 'leg',
     isSideView: cameraAngle === 'side',
@@ -119,13 +122,14 @@ export function resolvePose(pose: SidedPose, view: BodyView): BodyPose {
   const weights = view.rightWeights;
   const frontLegWeight = view.isSplitStance ? Number(isRightLegInFront(pose)) : null;
 
-  const blend = (bodyPart: BodyPart, weight: number): Point => {
+  const interpolateSides = (bodyPart: BodyPart, weight: number): Point => {
     const point = interpolatePoint(left[bodyPart], right[bodyPart], weight);
-    // From the side the far keypoint is always partly hidden, and the near one vouches for both.
+    // From the side the far keypoint is always partly hidden, so the point uses the higher
+    // confidence.
     if (view.isSideView && weight > 0 && weight < 1) {
       point.confidence = Math.max(left[bodyPart].confidence, right[bodyPart].confidence);
     }
-    // From elsewhere both arms are in the value, and the model misplaces a lost one by far.
+    // From other angles a lost arm is far misplaced, so the point uses the lower confidence.
     const isTwoArmed =
       ARM_PARTS.includes(bodyPart) && Math.min(weight, 1 - weight) > MIN_SIGNIFICANT_WEIGHT;
     if (!view.isSideView && isTwoArmed) {
@@ -134,27 +138,27 @@ export function resolvePose(pose: SidedPose, view: BodyView): BodyPose {
     return point;
   };
   // A limb is attached by its own direction, which stays true when one side has all the weight.
-  const attach = (parent: Point, from: BodyPart, to: BodyPart, weight: number): Point => {
-    const point = blend(to, weight);
+  const attachLimbPoint = (parent: Point, from: BodyPart, to: BodyPart, weight: number): Point => {
+    const point = interpolateSides(to, weight);
     point.x += parent.x - left[from].x - (right[from].x - left[from].x) * weight;
     point.y += parent.y - left[from].y - (right[from].y - left[from].y) * weight;
     return point;
   };
-  const shoulder = blend('shoulder', weights.shoulder);
-  const hip = blend('hip', weights.hip);
-  const elbow = attach(shoulder, 'shoulder', 'elbow', weights.elbow);
-  const knee = attach(hip, 'hip', 'knee', frontLegWeight ?? weights.knee);
-  const ankle = attach(knee, 'knee', 'ankle', frontLegWeight ?? weights.ankle);
+  const shoulder = interpolateSides('shoulder', weights.shoulder);
+  const hip = interpolateSides('hip', weights.hip);
+  const elbow = attachLimbPoint(shoulder, 'shoulder', 'elbow', weights.elbow);
+  const knee = attachLimbPoint(hip, 'hip', 'knee', frontLegWeight ?? weights.knee);
+  const ankle = attachLimbPoint(knee, 'knee', 'ankle', frontLegWeight ?? weights.ankle);
   const center = {
     nose: left.nose,
-    ear: blend('ear', weights.ear),
+    ear: interpolateSides('ear', weights.ear),
     shoulder,
     elbow,
-    wrist: attach(elbow, 'elbow', 'wrist', weights.wrist),
+    wrist: attachLimbPoint(elbow, 'elbow', 'wrist', weights.wrist),
     hip,
     knee,
     ankle,
-    toe: attach(ankle, 'ankle', 'toe', frontLegWeight ?? weights.toe),
+    toe: attachLimbPoint(ankle, 'ankle', 'toe', frontLegWeight ?? weights.toe),
   };
   return { timeMs: pose.timeMs, left, right, center, lateralScale: view.lateralScale };
 }

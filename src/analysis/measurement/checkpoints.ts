@@ -11,16 +11,22 @@ export interface Checkpoint {
   readings: (Reading | null)[];
 }
 
-/** Differences within this share of the largest count as equal to it. */
+/** An excess of at least this fraction of the largest counts as equal to it. */
 const EQUAL_EXCESS_FRACTION = 0.95;
 
-/** A larger difference may fade to half a tolerance by the next checkpoint, as caving knees do. */
+/**
+ * An excess above this many tolerances needs only half a tolerance at an adjacent checkpoint, as
+ * inward knee travel declines quickly.
+ */
 const LARGE_EXCESS_TOLERANCES = 1.75;
 
-/** Two reps pass a checkpoint about this fraction of the lift apart, since their ends are vague. */
+/** Uncertainty of liftedFraction between two reps, caused by their imprecise ends. */
 const PROGRESS_ERROR = 0.06;
 
-/** By checkpoint: `tolerance`, plus what the typical value changes within the error of progress. */
+/**
+ * Returns one threshold per checkpoint: `tolerance` plus the change of the reference over
+ * PROGRESS_ERROR.
+ */
 export function computeThresholds(
   checkpoints: readonly { liftedFraction: number; reference: number }[],
   tolerance: number,
@@ -34,7 +40,7 @@ export function computeThresholds(
 }
 
 /** One rep's excesses, with 0 unless beyond the threshold and confirmed by an adjacent checkpoint. */
-export function keepSustainedExcesses(
+export function filterConfirmedExcesses(
   excesses: readonly number[],
   thresholds: readonly number[],
 ): number[] {
@@ -53,13 +59,13 @@ export function keepSustainedExcesses(
  */
 export function selectCheckpoint(
   context: MeasuringContext,
-  row: MetricDefinition,
+  definition: MetricDefinition,
   rawCheckpoints: readonly Checkpoint[],
   tolerance: number,
 ): Checkpoint | null {
-  const { faultDirection } = row;
+  const { faultDirection } = definition;
   const checkpoints = rawCheckpoints.map((checkpoint) => {
-    const readings = subtractOrigin(context, row, checkpoint.readings);
+    const readings = subtractOrigin(context, definition, checkpoint.readings);
     const values = readings.map((reading) => reading?.value ?? null);
     const reference = computeReference({ values, faultDirection });
     const excesses = values.map((value) =>
@@ -70,7 +76,7 @@ export function selectCheckpoint(
 
   const thresholds = computeThresholds(checkpoints, tolerance);
   const sustainedByRep = (checkpoints[0]?.readings ?? []).map((_, repIndex) =>
-    keepSustainedExcesses(
+    filterConfirmedExcesses(
       checkpoints.map(({ excesses }) => excesses[repIndex] ?? 0),
       thresholds,
     ),
@@ -82,7 +88,7 @@ export function selectCheckpoint(
   const deviating = ranked.filter(({ excess }) => excess > 0);
   const largestExcess = Math.max(...deviating.map(({ excess }) => excess));
   return (
-    // Of about equal differences the earliest, which is where the fault began.
+    // Selects the earliest of the approximately equal excesses, which is the onset of the fault.
     deviating.find(({ excess }) => excess >= largestExcess * EQUAL_EXCESS_FRACTION) ??
     findMaximum(ranked, ({ reference }) =>
       Math.round(faultDirection === 'lower' ? -reference : reference),
@@ -93,10 +99,10 @@ export function selectCheckpoint(
 
 function subtractOrigin(
   context: MeasuringContext,
-  row: MetricDefinition,
+  definition: MetricDefinition,
   readings: readonly (Reading | null)[],
 ): (Reading | null)[] {
-  const { read, origin: originKind } = POSE_READERS[row.measurementId];
+  const { read, origin: originKind } = POSE_READERS[definition.measurementId];
   if (originKind !== 'setStart' && originKind !== 'typicalRep') return [...readings];
 
   const startReadings = context.starts.map(context.getPose).map((pose) => {

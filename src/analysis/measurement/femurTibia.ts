@@ -26,10 +26,10 @@ export function computeFemurAllowanceDeg(ratio: number | null): number {
 
 export function getMetricAllowanceDeg(
   exercise: Exercise,
-  row: MetricDefinition,
+  definition: MetricDefinition,
   ratio: number | null,
 ): number {
-  const isSquatLean = exercise.pattern === 'squat' && row.measurementId === 'trunkLean';
+  const isSquatLean = exercise.pattern === 'squat' && definition.measurementId === 'trunkLean';
   return isSquatLean ? computeFemurAllowanceDeg(ratio) : 0;
 }
 

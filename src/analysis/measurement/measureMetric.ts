@@ -1,5 +1,6 @@
 import type { Phase, MetricDefinition } from '@/exercises/exercise';
 import { findMaximum, findMiddleItems, getItem } from '@/math/arrays';
+import { lerp } from '@/math/interpolation';
 import { computeMedianOfThree } from '@/math/statistics';
 import type { BodyPose, SidedPose } from '../sampling/bodyPose';
 import { interpolatePose } from '../sampling/geometry';
@@ -7,7 +8,7 @@ import { getLiftedFraction, getPhaseSamples, type Cycle } from '../segmentation/
 import type { MeasuringContext } from './measuringContext';
 import { POSE_READERS } from './poseReaders';
 
-/** A row's value in a single pose, so that a drawing of that pose can equal it. */
+/** A metric's value in a single pose, so that a drawing of that pose can equal it. */
 export interface Reading {
   value: number;
   pose: BodyPose;
@@ -16,7 +17,7 @@ export interface Reading {
 }
 
 /**
- * The fractions of the lift at which reps are compared. Comparing like with like finds a fault that
+ * The fractions of the lift at which reps are compared. Comparing at equal fractions finds a fault that
  * the extreme of the whole phase would hide, such as knees that cave only at the bottom.
  */
 const LIFT_CHECKPOINTS: Partial<Record<Phase, readonly number[]>> = {
@@ -31,34 +32,34 @@ export function getCheckpoints(phase: Phase): readonly number[] {
 
 export function createValueReader(
   context: MeasuringContext,
-  row: MetricDefinition,
+  definition: MetricDefinition,
   cycle: Cycle,
 ): (pose: BodyPose) => number {
-  const { read } = POSE_READERS[row.measurementId];
+  const { read } = POSE_READERS[definition.measurementId];
   const start = context.getPose(cycle.start);
   return (pose) => read(pose, context.lengths, start);
 }
 
-/** The reading at one of getCheckpoints(row.phase); null when the cycle does not reach it. */
+/** The reading at one of getCheckpoints(definition.phase); null when the cycle does not reach it. */
 export function measureCheckpoint(
   context: MeasuringContext,
-  row: MetricDefinition,
+  definition: MetricDefinition,
   cycle: Cycle,
   liftedFraction: number,
 ): Reading | null {
   const { exercise } = context;
-  const readValue = createValueReader(context, row, cycle);
+  const readValue = createValueReader(context, definition, cycle);
   const toReading = (pose: BodyPose): Reading => ({ value: readValue(pose), pose, origin: null });
   const readSamples = (samples: readonly SidedPose[]): Reading[] =>
     samples.map((sample) => toReading(context.getPose(sample)));
 
-  if (row.phase === 'rep') return measureExtent(row, readSamples(cycle.samples));
+  if (definition.phase === 'rep') return measureExtent(definition, readSamples(cycle.samples));
   if (liftedFraction > 0) {
     const pose = findLiftedPose(context, cycle, liftedFraction);
     return pose && toReading(pose);
   }
   const liftStart = exercise.firstPhase === 'concentric' ? 'start' : 'turnaround';
-  const position = row.phase in LIFT_CHECKPOINTS ? liftStart : row.phase;
+  const position = definition.phase in LIFT_CHECKPOINTS ? liftStart : definition.phase;
   const readings = readSamples(getPhaseSamples(exercise, cycle, position));
   return findMiddleItems(readings, (reading) => reading.value)[0] ?? null;
 }
@@ -75,25 +76,25 @@ function findLiftedPose(
   if (index < 1) return null;
   const [before, after] = [getItem(samples, index - 1), getItem(samples, index)];
   const [fromFraction, toFraction] = [getItem(fractions, index - 1), getItem(fractions, index)];
-  const share = (liftedFraction - fromFraction) / (toFraction - fromFraction);
-  const timeMs = Math.round(before.timeMs + (after.timeMs - before.timeMs) * share);
+  const interpolationFraction = (liftedFraction - fromFraction) / (toFraction - fromFraction);
+  const timeMs = Math.round(lerp(before.timeMs, after.timeMs, interpolationFraction));
   return interpolatePose(context.getPose(before), context.getPose(after), timeMs);
 }
 
 /** How far the value moved during the rep, from its start or from its lowest. */
-function measureExtent(row: MetricDefinition, readings: readonly Reading[]): Reading | null {
-  const sustained = keepSustained(readings);
-  const highest = findMaximum(sustained, (reading) => reading.value);
+function measureExtent(definition: MetricDefinition, readings: readonly Reading[]): Reading | null {
+  const filteredReadings = applyMedianFilter(readings);
+  const highest = findMaximum(filteredReadings, (reading) => reading.value);
   const origin =
-    POSE_READERS[row.measurementId].origin === 'minimum'
-      ? findMaximum(sustained, (reading) => -reading.value)
+    POSE_READERS[definition.measurementId].origin === 'minimum'
+      ? findMaximum(filteredReadings, (reading) => -reading.value)
       : readings[0];
   if (!highest || !origin) return null;
   return { value: highest.value - origin.value, pose: highest.pose, origin: origin.pose };
 }
 
-/** The median of each three neighbors, so that an extreme is no single glitch. */
-function keepSustained(readings: readonly Reading[]): Reading[] {
+/** Applies a median filter of width 3, so that a single outlier cannot be the extreme. */
+function applyMedianFilter(readings: readonly Reading[]): Reading[] {
   return readings.slice(2).map((third, index) => {
     const first = getItem(readings, index);
     const second = getItem(readings, index + 1);

@@ -13,7 +13,7 @@ import type { MeasuringContext } from './measuringContext';
 import {
   computeTypicalBoneLengths,
   getPhasePoses,
-  isTrustedPose,
+  isValidPose,
   measureConfidence,
   measureJitter,
   widenTolerance,
@@ -25,9 +25,9 @@ export interface MeasuredMetric {
   definition: VisibleMetric;
   /** Every checkpoint's readings, before any origin is subtracted. */
   checkpoints: Checkpoint[];
-  /** The checkpoint that the report quotes. */
-  quoted: Checkpoint;
-  /** The quoted readings, rounded as the report shows them. */
+  /** The checkpoint whose values the report shows. */
+  reportedCheckpoint: Checkpoint;
+  /** The readings of reportedCheckpoint, rounded as the report shows them. */
   values: (number | null)[];
   faultDirection: FaultDirection;
   /** The default plus allowanceDeg and noiseWidening. */
@@ -46,10 +46,12 @@ export interface UnmeasuredMetric {
 /** On real footage, the values of alike reps stay within about this many times their jitter. */
 const TOLERANCE_PER_JITTER = 4;
 
-/** With more of its reps left out, and more than one, an OK would say too little about the set. */
+/**
+ * Maximum fraction of unmeasured reps in a visible metric. One unmeasured rep is always allowed.
+ */
 const MAX_UNMEASURED_FRACTION = 0.25;
 
-/** Of the default tolerance. A rep that jitters more had a glitch, whatever the others did. */
+/** Maximum jitter of a single rep, as a fraction of the default tolerance. */
 const MAX_REP_JITTER_FRACTION = 0.6;
 
 export function hasEnoughValues(values: readonly unknown[]): boolean {
@@ -58,64 +60,66 @@ export function hasEnoughValues(values: readonly unknown[]): boolean {
   return missingCount < values.length && missingCount <= maxMissingCount;
 }
 
-/** Measures every pose row that cameraAngle shows. */
+/** Measures every pose metric that cameraAngle shows. */
 export function measurePoseMetrics(
   context: MeasuringContext,
   cameraAngle: CameraAngle,
   reps: readonly Cycle[],
   femurTibiaRatio: number | null,
 ): (MeasuredMetric | UnmeasuredMetric)[] {
-  return getVisibleMetrics(context.exercise, cameraAngle).map((row) =>
-    measurePoseRow(context, row, reps, femurTibiaRatio),
+  return getVisibleMetrics(context.exercise, cameraAngle).map((definition) =>
+    measurePoseMetric(context, definition, reps, femurTibiaRatio),
   );
 }
 
-function measurePoseRow(
+function measurePoseMetric(
   context: MeasuringContext,
-  row: VisibleMetric,
+  definition: VisibleMetric,
   reps: readonly Cycle[],
   femurTibiaRatio: number | null,
 ): MeasuredMetric | UnmeasuredMetric {
-  const { metric, faultDirection } = row;
-  const phasePoses = reps.flatMap((rep) => getPhasePoses(context, row, rep));
-  const confidence = measureConfidence(row, phasePoses);
+  const { metric, faultDirection } = definition;
+  const phasePoses = reps.flatMap((rep) => getPhasePoses(context, definition, rep));
+  const confidence = measureConfidence(definition, phasePoses);
   if (confidence.mean < MIN_CONFIDENCE) {
     return { state: 'unmeasured', metric, hiddenBodyPart: confidence.bodyPart };
   }
 
-  const { tolerance: defaultTolerance, unit } = getMeasurement(row.measurementId);
-  const jitters = reps.map((rep) => measureJitter(context, row, rep));
+  const { tolerance: defaultTolerance, unit } = getMeasurement(definition.measurementId);
+  const jitters = reps.map((rep) => measureJitter(context, definition, rep));
   const noiseTolerance = widenTolerance(
     defaultTolerance,
     computeMedian(jitters) * TOLERANCE_PER_JITTER,
   );
   if (noiseTolerance === null) return { state: 'unmeasured', metric, hiddenBodyPart: null };
 
-  const allowanceDeg = getMetricAllowanceDeg(context.exercise, row, femurTibiaRatio);
+  const allowanceDeg = getMetricAllowanceDeg(context.exercise, definition, femurTibiaRatio);
   const tolerance = Math.max(defaultTolerance + allowanceDeg, noiseTolerance);
-  const checkpoints = getCheckpoints(row.phase).map((liftedFraction) => {
+  const checkpoints = getCheckpoints(definition.phase).map((liftedFraction) => {
     const readings = reps.map((rep, repIndex) =>
-      !rep.isMistracked && isSteadyRep(jitters[repIndex] ?? 0, defaultTolerance)
-        ? measureCheckpoint(context, row, rep, liftedFraction)
+      !rep.isMistracked && isJitterWithinLimit(jitters[repIndex] ?? 0, defaultTolerance)
+        ? measureCheckpoint(context, definition, rep, liftedFraction)
         : null,
     );
-    return { liftedFraction, readings: keepTrusted(row, readings) };
+    return { liftedFraction, readings: filterValidReadings(definition, readings) };
   });
-  const quoted = selectCheckpoint(
+  const reportedCheckpoint = selectCheckpoint(
     context,
-    row,
+    definition,
     checkpoints.filter(({ readings }) => hasEnoughValues(readings)),
     tolerance,
   );
-  if (!quoted) return { state: 'unmeasured', metric, hiddenBodyPart: null };
+  if (!reportedCheckpoint) return { state: 'unmeasured', metric, hiddenBodyPart: null };
 
   return {
     state: 'measured',
     metric,
-    definition: row,
+    definition,
     checkpoints,
-    quoted,
-    values: quoted.readings.map((reading) => reading && roundValue(reading.value, unit)),
+    reportedCheckpoint,
+    values: reportedCheckpoint.readings.map(
+      (reading) => reading && roundValue(reading.value, unit),
+    ),
     faultDirection,
     tolerance,
     allowanceDeg,
@@ -123,18 +127,18 @@ function measurePoseRow(
   };
 }
 
-export function isSteadyRep(jitter: number, defaultTolerance: number): boolean {
+export function isJitterWithinLimit(jitter: number, defaultTolerance: number): boolean {
   return jitter <= defaultTolerance * MAX_REP_JITTER_FRACTION;
 }
 
-function keepTrusted(
-  row: VisibleMetric,
+function filterValidReadings(
+  definition: VisibleMetric,
   readings: readonly (Reading | null)[],
 ): (Reading | null)[] {
   const poses = readings.flatMap((reading) => reading?.pose ?? []);
-  const boneLengths = computeTypicalBoneLengths(row, poses);
+  const boneLengths = computeTypicalBoneLengths(definition, poses);
   // A value is not finite when the segment that it is divided by has no length.
-  const isTrusted = ({ value, pose }: Reading): boolean =>
-    Number.isFinite(value) && isTrustedPose(row, pose, boneLengths);
-  return readings.map((reading) => (reading && isTrusted(reading) ? reading : null));
+  const isValid = ({ value, pose }: Reading): boolean =>
+    Number.isFinite(value) && isValidPose(definition, pose, boneLengths);
+  return readings.map((reading) => (reading && isValid(reading) ? reading : null));
 }

@@ -1,10 +1,11 @@
 import type { Exercise } from '@/exercises/exercise';
 import { getItem, sliceSpan, type TimeSpan } from '@/math/arrays';
+import { lerp } from '@/math/interpolation';
 import { computeSum } from '@/math/statistics';
 import type { Sample } from '../sampling/poseSampler';
 import { getHalfSpan, type Cycle } from '../segmentation/cycle';
 
-/** The slow first and last tenth of a lowering are left out, since their ends are vague. */
+/** Fraction excluded at each end of a lowering, where the low speed makes the timing imprecise. */
 const UNTIMED_MARGIN = 0.1;
 
 /** A smooth lowering takes 1.6 to 1.8 times as long as its middle half. More is settling into it. */
@@ -35,19 +36,21 @@ export function measureLowering(exercise: Exercise, cycle: Cycle): TimeSpan | nu
   const getCrossingMs = (index: number, fraction: number): number => {
     const before = getItem(samples, index - 1);
     const after = getItem(samples, index);
-    const share = (fraction - getFraction(before)) / (getFraction(after) - getFraction(before));
-    return before.timeMs + (after.timeMs - before.timeMs) * share;
+    const interpolationFraction =
+      (fraction - getFraction(before)) / (getFraction(after) - getFraction(before));
+    return lerp(before.timeMs, after.timeMs, interpolationFraction);
   };
 
-  // The first arrival and the last departure before it, so that a pause at either end is not timed.
-  const timeRange = (margin: number): TimeSpan => {
+  // Spans from the last crossing of `margin` to the first crossing of 1 - `margin`, so that a pause
+  // at either end is not timed.
+  const findCrossingSpan = (margin: number): TimeSpan => {
     const toIndex = samples.findIndex((sample) => getFraction(sample) >= 1 - margin);
     let fromIndex = toIndex;
     while (getFraction(getItem(samples, fromIndex - 1)) > margin) fromIndex--;
     return { fromMs: getCrossingMs(fromIndex, margin), toMs: getCrossingMs(toIndex, 1 - margin) };
   };
-  const { fromMs, toMs } = timeRange(UNTIMED_MARGIN);
-  const middleHalf = timeRange(0.25);
+  const { fromMs, toMs } = findCrossingSpan(UNTIMED_MARGIN);
+  const middleHalf = findCrossingSpan(0.25);
   const maxDurationMs = (middleHalf.toMs - middleHalf.fromMs) * MAX_MIDDLE_HALF_RATIO;
   return { fromMs: Math.max(fromMs, toMs - maxDurationMs), toMs };
 }

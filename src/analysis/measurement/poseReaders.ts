@@ -1,4 +1,5 @@
 import type { BodyPart, PoseMeasurementId } from '@/exercises/measurements';
+import { toDegrees } from '@/math/angles';
 import { clamp } from '@/math/clamp';
 import { MIN_CONFIDENCE, type BodyPose, type Side } from '../sampling/bodyPose';
 import {
@@ -6,7 +7,7 @@ import {
   computeDistance,
   computeElevationDeg,
   computeLeanDeg,
-  DEGREES_PER_RADIAN,
+  wrapAngleDeg,
 } from '../sampling/geometry';
 import type { SegmentLengths } from './bodyView';
 
@@ -62,15 +63,13 @@ export const POSE_READERS: Record<PoseMeasurementId, PoseReader> = {
   },
   armElevation: {
     read: ({ center }, lengths) =>
-      Math.asin(clamp((center.elbow.y - center.shoulder.y) / lengths.upperArm, -1, 1)) *
-      DEGREES_PER_RADIAN,
+      toDegrees(Math.asin(clamp((center.elbow.y - center.shoulder.y) / lengths.upperArm, -1, 1))),
   },
   shoulderExtension: {
-    read: ({ center }) => {
-      const angleDeg =
-        computeLeanDeg(center.elbow, center.shoulder) - computeLeanDeg(center.hip, center.shoulder);
-      return angleDeg - 360 * Math.round(angleDeg / 360);
-    },
+    read: ({ center }) =>
+      wrapAngleDeg(
+        computeLeanDeg(center.elbow, center.shoulder) - computeLeanDeg(center.hip, center.shoulder),
+      ),
   },
   pullDistance: {
     read: ({ center }, lengths) => (100 * (center.wrist.y - center.shoulder.y)) / lengths.arm,

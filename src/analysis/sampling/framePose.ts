@@ -1,15 +1,18 @@
 import type { BodyPart } from '@/exercises/measurements';
+import { toDegrees } from '@/math/angles';
 import type { Size } from '@/math/size';
 import type { Joints, Keypoint } from '@/pose/poseSequence';
 import type { BodyPoints, Point, SidedPose } from './bodyPose';
-import { computeDistance, DEGREES_PER_RADIAN } from './geometry';
+import { computeDistance } from './geometry';
 
 export interface FramePose extends SidedPose {
   /** 0° when the lifter faces the camera or away from it, and 90° from the side. */
   yawDeg: number;
 }
 
-/** Further outside the frame than this fraction, a keypoint is the model's guess. */
+/**
+ * A keypoint further outside the frame than this fraction is extrapolated and gets confidence 0.
+ */
 const OUTSIDE_MARGIN = 0.04;
 
 /** Sides are exchanged only when that at least halves the limbs' travel since the last frame. */
@@ -60,7 +63,7 @@ export function createFramePose(timeMs: number, joints: Joints, size: Size): Fra
 function computeYawDeg({ leftShoulder, rightShoulder, leftHip, rightHip }: Joints): number {
   const width = leftShoulder.x - rightShoulder.x + leftHip.x - rightHip.x;
   const depth = leftShoulder.z - rightShoulder.z + leftHip.z - rightHip.z;
-  return Math.atan2(Math.abs(depth), Math.abs(width)) * DEGREES_PER_RADIAN;
+  return toDegrees(Math.atan2(Math.abs(depth), Math.abs(width)));
 }
 
 function isOutside(fraction: number): boolean {

@@ -23,13 +23,19 @@ export interface PoseSampler {
   flush(): void;
 }
 
-/** The rate at which saved videos are tracked, so that frame rate changes neither result nor cost. */
+/**
+ * The interval at which saved videos are tracked. Faster streams are downsampled to it, which
+ * bounds the cost.
+ */
 const SAMPLE_INTERVAL_MS = 1000 / 15;
 
 /** A frame this much ahead of its time is still taken, since timestamps jitter. */
 const EARLY_MARGIN_MS = 8;
 
-/** Spans two dropped frames. A neighbor further away would make the median cut off the turnaround. */
+/**
+ * Maximum gap to a neighbor in the median filter: two dropped frames. With a longer gap the filter
+ * clips the turnaround.
+ */
 const MAX_NEIGHBOR_GAP_MS = 220;
 
 export function createPoseSampler(

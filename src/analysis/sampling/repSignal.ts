@@ -23,9 +23,10 @@ export function createSignalReader({ signal, workingLimb }: Exercise): (pose: Si
     const point = pose[side][signal.origin];
     const { from, to } = ORIGIN_CONFIDENCE_RANGE;
     const gain = clamp((point.confidence - from) / (to - from), MIN_ORIGIN_GAIN, 1);
-    const held = origins[side];
-    const isImproved = !held || point.confidence > held.confidence + (to - from) / 2;
-    const origin = isImproved ? point : interpolatePoint(held, point, gain);
+    const previousOrigin = origins[side];
+    const isImproved =
+      !previousOrigin || point.confidence > previousOrigin.confidence + (to - from) / 2;
+    const origin = isImproved ? point : interpolatePoint(previousOrigin, point, gain);
     origins[side] = origin;
     return computeTravel(signal, pose[side], origin);
   }
@@ -37,7 +38,7 @@ export function createSignalReader({ signal, workingLimb }: Exercise): (pose: Si
     if (workingLimb === 'arm') return leftValue + rightValue;
     if (!signal.origin) return (leftValue + rightValue) / 2;
 
-    // The model guesses a hidden arm, so each side counts by its confidence.
+    // The model extrapolates a hidden arm, so each side is weighted by its confidence.
     const leftWeight = pose.left[signal.bodyPart].confidence ** 2 + 0.01;
     const rightWeight = pose.right[signal.bodyPart].confidence ** 2 + 0.01;
     return (leftValue * leftWeight + rightValue * rightWeight) / (leftWeight + rightWeight);

@@ -7,7 +7,7 @@ export interface Cycle {
   start: Sample;
   turnaround: Sample;
   end: Sample;
-  /** start to end. */
+  /** The samples from start to end, inclusive. */
   samples: Sample[];
   /** Travel of the signal between the start position and the turnaround, in pixels. */
   amplitude: number;
@@ -16,7 +16,7 @@ export interface Cycle {
   isStartMissing: boolean;
   /** Whether it ended before the lifter had reached the turnaround. */
   isTurnaroundMissing: boolean;
-  /** True for a rep that was counted by the set's rhythm, and whose poses cannot be trusted. */
+  /** True for a rep that was counted only because it matches the rep period; its poses are not measured. */
   isMistracked?: boolean;
 }
 
@@ -46,10 +46,10 @@ const MAX_OVERSHOOT_FRACTION = 0.05;
 /** Samples within this fraction of the amplitude of an end count as being at that end. */
 const PLATEAU_FRACTION = 0.04;
 
-/** An end of the movement can hide in a longer gap between samples. */
+/** Maximum gap between samples. A longer gap can contain an end of the movement. */
 const MAX_GAP_MS = 450;
 
-/** Of the top speed. Faster than this, the lifter was still on the way. */
+/** Maximum speed at an end of the movement, as a fraction of the peak speed. */
 const MAX_END_SPEED = 0.2;
 
 export function createCycle(
@@ -154,7 +154,7 @@ export function getProgress(cycle: Cycle, sample: Sample): number {
   return (sample.signal - getBaseSample(cycle).signal) / cycle.amplitude;
 }
 
-/** The samples in which a row with this phase is read; none where the phase was not filmed. */
+/** The samples in which a metric with this phase is read; none where the phase was not filmed. */
 export function getPhaseSamples(exercise: Exercise, cycle: Cycle, phase: Phase): Sample[] {
   switch (phase) {
     case 'rep':

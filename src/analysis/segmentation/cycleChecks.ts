@@ -7,10 +7,16 @@ import type { Sample } from '../sampling/poseSampler';
 import { getBaseSample, getProgress, type Cycle } from './cycle';
 import { computeZoom, getStance, isSameSize } from './stance';
 
-/** The middle of a cycle is judged, since its ends can run into a walk-in or a walk-out. */
+/**
+ * Only samples from this progress are checked, since the ends of a cycle can overlap a walk-in or a
+ * walk-out.
+ */
 const CORE_PROGRESS = 0.35;
 
-/** Samples at each end of that middle, so that one in which the model exchanged the legs is outvoted. */
+/**
+ * Number of samples checked at each end of that range, so that one sample with swapped legs does
+ * not reject the cycle.
+ */
 const END_SAMPLE_COUNT = 3;
 
 // Distances below are in trunk lengths.
@@ -32,13 +38,15 @@ const TRUNK_RISE_RANGES: Record<Posture, { from: number; to: number }> = {
   supine: { from: -Infinity, to: Infinity },
 };
 
-/** Least height of the hands over the shoulders with the arms extended in a press or a pull. */
+/** Minimum height of the hands above the shoulders with the arms extended in a press or a pull. */
 const MIN_HAND_RISE = 0.2;
 
-/** How far the knees are ahead of the hips on a rowing seat, at the least. */
+/** Minimum horizontal distance from hips to knees in a seated horizontal pull. */
 const MIN_KNEE_REACH = 0.2;
 
-/** Share of the signal's travel that must remain without the camera's and the walk's part in it. */
+/**
+ * Minimum fraction of the signal's travel that remains after subtracting camera motion and walking.
+ */
 const MIN_RELATIVE_TRAVEL = 0.35;
 
 /** No rep takes the whole body this many times nearer to the camera, or further from it. */
@@ -54,7 +62,8 @@ export function isExerciseCycle(exercise: Exercise, cycle: Cycle): boolean {
     scale * MIN_ANCHOR_LIMIT,
     cycle.amplitude * ANCHOR_AMPLITUDE_FRACTION,
   );
-  // The model guesses hips that are out of frame, and a lift that has not returned moves the shoulders.
+  // Uses the smaller drift: out-of-frame hips are extrapolated, and a lift that has not returned
+  // moves the shoulders.
   const drift = Math.min(
     ...(['hip', 'shoulder'] as const).map((bodyPart) =>
       Math.abs(getMidpoint(exit, bodyPart).x - getMidpoint(entry, bodyPart).x),
@@ -144,7 +153,7 @@ function hasJointMovement({ signal, anchor, workingLimb }: Exercise, cycle: Cycl
     const rise = getHeight(turnaround) - getHeight(base) * zoom;
     return (signal.direction === 'up' ? rise : -rise) >= cycle.amplitude * MIN_RELATIVE_TRAVEL;
   };
-  // The model drags a foot or a hand that is out of frame along with the body.
+  // The model moves an out-of-frame foot or hand together with the body.
   const substitute = anchor === 'ankle' ? 'knee' : 'elbow';
   return (
     isMovingAgainst(anchor) ||

@@ -36,7 +36,7 @@ function createSet(exerciseId) {
 }
 
 describe('what is not a rep', () => {
-  test('walking in and out changes neither the count nor a row', () => {
+  test('walking in and out changes neither the count nor a metric', () => {
     const walked = joinSequences(
       createWalk(squats, 'fromPhone'),
       squats,
@@ -62,7 +62,7 @@ describe('what is not a rep', () => {
     expect(countReps(sequence, SIDE_SQUAT)).toBe(5);
   });
 
-  test('a single dip that is so small that it would only count in a row of three', () => {
+  test('a single dip that is so small that it would only count in a set of three', () => {
     const dip = createSquatSequence({ repCount: 1, faults: [{ repIndex: 0, thighAngleDeg: 55 }] });
     const counts = [dip, joinSequences(dip, dip, dip)].map((dips) => countReps(dips, SIDE_SQUAT));
     expect(counts).toEqual([0, 3]);

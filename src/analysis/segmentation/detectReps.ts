@@ -16,7 +16,7 @@ import {
   type CycleBounds,
 } from './cycle';
 import { isExerciseCycle } from './cycleChecks';
-import { addMistrackedReps, keepOneSide, removeSetupCycles } from './setMembership';
+import { addMistrackedReps, selectMajoritySide, removeSetupCycles } from './setMembership';
 import { measureSignalNoise, smoothNoisySignal } from './signalNoise';
 import { findTurningPoints } from './turningPoints';
 
@@ -36,20 +36,34 @@ const MIN_AMPLITUDE_FRACTION = 0.4;
 export const MIN_REP_PERIOD_MS = 600;
 const MIN_REP_DURATION_MS = 400;
 
-/** Of the typical amplitude. A half cycle at an end of the recording counts only from this travel. */
+/**
+ * Minimum amplitude of a half cycle at an end of the recording, as a fraction of typicalAmplitude.
+ */
 const FULL_LENGTH_FRACTION = 0.7;
 
-/** Of the typical duration. A shorter cycle with less than full travel is a keypoint that slipped. */
+/**
+ * Minimum duration of a cycle without full travel, as a fraction of the median duration. A shorter
+ * one is a tracking error.
+ */
 const MIN_PARTIAL_DURATION_FRACTION = 0.45;
 
-/** Of the lift's top speed. A smooth lift is slower than this in its last 7%. */
+/**
+ * Maximum speed at the last sample of a lift, as a fraction of its peak speed. A smooth lift is
+ * slower in its last 7%.
+ */
 const MAX_FINAL_SPEED_FRACTION = 0.5;
 
-/** Fewer reps show no rhythm, so one of them must travel this fraction of the trunk length. */
-const MIN_RHYTHM_REP_COUNT = 3;
-const MIN_LONE_SCALE_FRACTION = 0.3;
+/**
+ * A set with fewer reps has no measurable period, so one rep must travel
+ * MIN_SHORT_SET_AMPLITUDE_RATIO trunk lengths.
+ */
+const MIN_PERIODIC_REP_COUNT = 3;
+const MIN_SHORT_SET_AMPLITUDE_RATIO = 0.3;
 
-/** Reps with the arms hidden at one end have half as much noise; cycles of pure jitter have more. */
+/**
+ * Maximum median noise of a set. Reps with hidden arms reach half of it; cycles of pure jitter
+ * exceed it.
+ */
 const MAX_SET_NOISE_PERCENT = 8;
 
 export function getMinimumTravel(scale: number, typicalAmplitude: number): number {
@@ -65,19 +79,19 @@ export function countReps(sequence: PoseSequence, setup: FilmingSetup): number {
 export function detectReps(rawSamples: readonly Sample[], exercise: Exercise): RepDetection {
   const scale = computeMedian(rawSamples.map((sample) => sample.scale));
   const samples = smoothNoisySignal(rawSamples, scale);
-  const keepExerciseCycles = (cycles: readonly Cycle[]): Cycle[] =>
+  const filterExerciseCycles = (cycles: readonly Cycle[]): Cycle[] =>
     removeSetupCycles(
       exercise,
       cycles.filter((cycle) => isExerciseCycle(exercise, cycle)),
     );
   const typicalAmplitude = computeTypicalAmplitude(
     samples,
-    keepExerciseCycles(findCycles(samples, scale, 0).filter(hasOutboundHalf)),
+    filterExerciseCycles(findCycles(samples, scale, 0).filter(hasOutboundHalf)),
   );
   const candidates = findCycles(samples, scale, typicalAmplitude);
-  const members = keepOneSide(
+  const members = selectMajoritySide(
     exercise,
-    addMistrackedReps(candidates, keepExerciseCycles(candidates)),
+    addMistrackedReps(candidates, filterExerciseCycles(candidates)),
   );
   const cycles = refitCycles(samples, members, typicalAmplitude);
   const { reps, unfinishedAttempt } = selectReps(cycles, exercise, typicalAmplitude);
@@ -94,15 +108,15 @@ export function detectReps(rawSamples: readonly Sample[], exercise: Exercise): R
 function isPlausibleSet(reps: readonly Cycle[], noisePercents: readonly number[]): boolean {
   if (reps.length === 0) return true;
   const isLarge = (rep: Cycle): boolean =>
-    rep.amplitude >= rep.start.scale * MIN_LONE_SCALE_FRACTION;
+    rep.amplitude >= rep.start.scale * MIN_SHORT_SET_AMPLITUDE_RATIO;
   return (
     computeMedian(noisePercents) <= MAX_SET_NOISE_PERCENT &&
-    (reps.length >= MIN_RHYTHM_REP_COUNT || reps.some(isLarge))
+    (reps.length >= MIN_PERIODIC_REP_COUNT || reps.some(isLarge))
   );
 }
 
 /**
- * Each cycle counts by its longer side, since a stall splits a rep into two lopsided cycles. The
+ * Each cycle counts by its longer side, since a stall splits a rep into two asymmetric cycles. The
  * signal's range bounds that, since the longer side of a first or last rep can be a walk.
  */
 function computeTypicalAmplitude(samples: readonly Sample[], cycles: readonly Cycle[]): number {
@@ -111,7 +125,7 @@ function computeTypicalAmplitude(samples: readonly Sample[], cycles: readonly Cy
       return peak.signal - Math.min((valleyBefore ?? peak).signal, (valleyAfter ?? peak).signal);
     })
     .sort((first, second) => first - second);
-  // The median is weighted by travel, so that many small jitters do not outvote the reps.
+  // The median is weighted by travel, so that many small jitter cycles do not dominate it.
   let remainingWeight = computeSum(travels) / 2;
   const medianTravel = travels.find((travel) => (remainingWeight -= travel) <= 0) ?? 0;
   const first = cycles[0];
@@ -125,7 +139,10 @@ function computeTypicalAmplitude(samples: readonly Sample[], cycles: readonly Cy
   );
 }
 
-/** Now that the reps are known, an end that faces no other rep stops at the level of those that do. */
+/**
+ * Recomputes the cycle ends: an end without an adjacent rep is limited to the level of the nearby
+ * shared valleys.
+ */
 function refitCycles(
   samples: readonly Sample[],
   cycles: readonly Cycle[],

@@ -10,20 +10,25 @@ import { computeMedianStance, getStance, isSameStance } from './stance';
 /** Each end of the set is compared with this many cycles, so that a drifting camera drops none. */
 const NEIGHBOR_COUNT = 5;
 
-/** How far a cycle's amplitude and duration may be from the reps' for it to be in their rhythm. */
+/** Maximum ratios of amplitude and duration between a mistracked rep and the median rep. */
 const MAX_AMPLITUDE_RATIO = 1.6;
 const MAX_DURATION_RATIO = 1.7;
 
-/** Of the others' amplitude. A cycle that goes this much further is a reach, not a deep rep. */
-const MAX_OVERREACH_FRACTION = 0.5;
+/** Maximum amplitudeExcess of a first or last cycle, as a fraction of the reference amplitude. */
+const MAX_AMPLITUDE_EXCESS_FRACTION = 0.5;
 
-/** In trunk lengths: how far the hands of a lift that never returned may end from the others'. */
+/**
+ * Maximum hand offset from the reference cycles for a lift that never returned, in trunk lengths.
+ */
 const MAX_HAND_SHIFT = 0.45;
 
-/** In trunk lengths per sample. No hip, shoulder or foot moves this fast, so the tracker jumped. */
+/** Minimum keypoint travel between two samples that counts as a tracking jump, in trunk lengths. */
 const MIN_JUMP_DISTANCE = 0.4;
 
-/** In trunk lengths. From the front, the measure of facing stays below this. */
+/**
+ * Minimum magnitude of measureForward that determines facing, in trunk lengths. A front view stays
+ * below it.
+ */
 const MIN_CLEAR_FACING = 0.15;
 
 /** Drops cycles that are unlike the rest, such as a crouch at the phone. */
@@ -31,13 +36,13 @@ export function removeSetupCycles(exercise: Exercise, cycles: readonly Cycle[]):
   const remainingCycles = [...cycles];
   while (
     remainingCycles[0] &&
-    !isLikeNeighbors(exercise, remainingCycles[0], remainingCycles.slice(0, NEIGHBOR_COUNT))
+    !matchesNeighbors(exercise, remainingCycles[0], remainingCycles.slice(0, NEIGHBOR_COUNT))
   ) {
     remainingCycles.shift();
   }
   while (
     remainingCycles.length > 0 &&
-    !isLikeNeighbors(
+    !matchesNeighbors(
       exercise,
       getItem(remainingCycles, remainingCycles.length - 1),
       remainingCycles.slice(-NEIGHBOR_COUNT),
@@ -56,7 +61,7 @@ export function removeSetupCycles(exercise: Exercise, cycles: readonly Cycle[]):
 }
 
 /** Keeps the side with more reps when the lifter turned round to work the other. */
-export function keepOneSide(exercise: Exercise, reps: readonly Cycle[]): readonly Cycle[] {
+export function selectMajoritySide(exercise: Exercise, reps: readonly Cycle[]): readonly Cycle[] {
   if (!exercise.workingLimb) return reps;
   const facings = reps.map(
     ({ turnaround }) => measureForward(exercise, turnaround) / turnaround.scale,
@@ -72,18 +77,24 @@ export function keepOneSide(exercise: Exercise, reps: readonly Cycle[]): readonl
   return turnIndex >= reps.length / 2 ? reps.slice(0, turnIndex) : reps.slice(turnIndex);
 }
 
-/** `neighbors` includes `cycle`. Of two cycles, only one that is incomplete can be the odd one. */
-function isLikeNeighbors(exercise: Exercise, cycle: Cycle, neighbors: readonly Cycle[]): boolean {
+/**
+ * `neighbors` includes `cycle`. With fewer than three neighbors, only an incomplete cycle can be
+ * rejected.
+ */
+function matchesNeighbors(exercise: Exercise, cycle: Cycle, neighbors: readonly Cycle[]): boolean {
   const others = neighbors.filter((neighbor) => neighbor !== cycle);
   const isComplete = hasOutboundHalf(cycle) && hasReturned(cycle);
-  const models = neighbors.length >= 3 ? neighbors : isComplete ? [] : others.filter(hasReturned);
-  if (models.length === 0) return true;
+  const referenceCycles =
+    neighbors.length >= 3 ? neighbors : isComplete ? [] : others.filter(hasReturned);
+  if (referenceCycles.length === 0) return true;
 
-  const turnarounds = models.map((model) => model.turnaround);
+  const turnarounds = referenceCycles.map((referenceCycle) => referenceCycle.turnaround);
   const getShift = (read: (sample: Sample) => number): number =>
     read(cycle.turnaround) - computeMedian(turnarounds.map(read));
-  const amplitude = computeMedian(models.map((model) => model.amplitude));
-  const overreach = Math.min(
+  const amplitude = computeMedian(
+    referenceCycles.map((referenceCycle) => referenceCycle.amplitude),
+  );
+  const amplitudeExcess = Math.min(
     getShift((sample) => sample.signal),
     cycle.amplitude - amplitude,
   );
@@ -99,7 +110,7 @@ function isLikeNeighbors(exercise: Exercise, cycle: Cycle, neighbors: readonly C
     Math.hypot(handShiftX, handShiftY) > cycle.turnaround.scale * MAX_HAND_SHIFT;
   return (
     isSameStance(getStance(cycle.turnaround), computeMedianStance(turnarounds)) &&
-    overreach <= amplitude * MAX_OVERREACH_FRACTION &&
+    amplitudeExcess <= amplitude * MAX_AMPLITUDE_EXCESS_FRACTION &&
     !isRelease
   );
 }
@@ -122,17 +133,17 @@ function isWithinRatio(value: number, typical: number, maxRatio: number): boolea
 }
 
 /**
- * Adds the rejected candidates that continue the rhythm of the accepted ones. A tracking glitch can
- * make a rep look like a walk; such a rep is counted, and marked so that it is not measured.
+ * Adds the rejected candidates that match the period of the accepted reps. A tracking glitch can
+ * cause a rep to be rejected as walking; such a rep is counted with isMistracked set.
  */
 export function addMistrackedReps(
   candidates: readonly Cycle[],
   accepted: readonly Cycle[],
 ): Cycle[] {
-  const complete = accepted.filter(hasReturned);
-  if (complete.length < 2) return [...accepted];
-  const amplitude = computeMedian(complete.map((cycle) => cycle.amplitude));
-  const durationMs = computeMedian(complete.map(getDurationMs));
+  const completeCycles = accepted.filter(hasReturned);
+  if (completeCycles.length < 2) return [...accepted];
+  const amplitude = computeMedian(completeCycles.map((cycle) => cycle.amplitude));
+  const durationMs = computeMedian(completeCycles.map(getDurationMs));
   const members = new Set(accepted);
 
   for (const order of [candidates, [...candidates].reverse()]) {
@@ -142,7 +153,7 @@ export function addMistrackedReps(
       const restMs =
         Math.max(cycle.start.timeMs, neighbor.start.timeMs) -
         Math.min(cycle.end.timeMs, neighbor.end.timeMs);
-      const isInRhythm =
+      const matchesRepPeriod =
         restMs <= durationMs / 2 &&
         Math.abs(getProgress(cycle, cycle.end)) <= 1 - 1 / MAX_AMPLITUDE_RATIO &&
         isWithinRatio(cycle.amplitude, amplitude, MAX_AMPLITUDE_RATIO) &&
@@ -150,11 +161,11 @@ export function addMistrackedReps(
       const isInterior =
         accepted.some((rep) => rep.start.timeMs < cycle.start.timeMs) &&
         accepted.some((rep) => rep.start.timeMs > cycle.start.timeMs);
-      if (isInRhythm && (isInterior || hasTrackingJump(cycle))) members.add(cycle);
+      if (matchesRepPeriod && (isInterior || hasTrackingJump(cycle))) members.add(cycle);
     });
   }
-  const trusted = new Set(accepted);
+  const acceptedCycles = new Set(accepted);
   return candidates
     .filter((cycle) => members.has(cycle))
-    .map((cycle) => (trusted.has(cycle) ? cycle : { ...cycle, isMistracked: true }));
+    .map((cycle) => (acceptedCycles.has(cycle) ? cycle : { ...cycle, isMistracked: true }));
 }

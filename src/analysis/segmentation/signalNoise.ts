@@ -2,13 +2,19 @@ import { getItem, sliceSpan } from '@/math/arrays';
 import { computeMean, computeMedian, computeSum } from '@/math/statistics';
 import type { Sample } from '../sampling/poseSampler';
 
-/** Each this much noise, in trunk lengths, adds a sample to both sides of the smoothing window. */
+/** Noise, in trunk lengths, per sample of smoothing radius. */
 const NOISE_PER_RADIUS = 0.002;
 
-/** A median over 0.3 s to 0.6 s. A narrower one adds nothing, and a wider one flattens reps. */
+/**
+ * Radius in samples, for a window of 0.3 s to 0.6 s. A narrower median has no effect, and a wider
+ * one attenuates reps.
+ */
 const RADIUS_RANGE = { from: 2, to: 4 };
 
-/** A little over the interval between samples. Dropped frames must not lengthen the window. */
+/**
+ * Slightly more than the sample interval. The window is defined in time, so that dropped frames do
+ * not lengthen it.
+ */
 const MS_PER_RADIUS = 75;
 
 /** Steps on either side of a reversal that are searched for a second one. */
@@ -36,7 +42,7 @@ function countReversals(steps: readonly number[]): number {
   return signs.slice(1).filter((sign, index) => sign !== signs[index]).length;
 }
 
-/** Returns `samples` unless the signal is so unsteady that its jitter would pass for reps. */
+/** Returns `samples` unchanged unless the noise is high enough to be segmented as reps. */
 export function smoothNoisySignal(samples: readonly Sample[], scale: number): readonly Sample[] {
   const noiseRadius = Math.floor(measureSignalNoise(samples) / (scale * NOISE_PER_RADIUS));
   if (!(noiseRadius >= RADIUS_RANGE.from)) return samples;

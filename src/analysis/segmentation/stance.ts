@@ -15,18 +15,24 @@ export interface Stance {
   hipConfidence: number;
 }
 
-/** In trunk lengths: how far the lifter may be from where the set's other reps were done. */
+/** Maximum distance from the position of the set's other reps, in trunk lengths. */
 const MAX_POSITION_SHIFT = 1.2;
 
-/** In trunk lengths. Equals a trunk turned by 47°, about twice the largest fault. */
+/**
+ * Maximum change of the trunk vector, in trunk lengths. It equals a rotation of 47°, about twice
+ * the largest fault.
+ */
 const MAX_TRUNK_SHIFT = 0.8;
 
 /** Two steps toward a camera that is 3 m away change the body's size by more than this ratio. */
 const MAX_SIZE_RATIO = 1.35;
 
-/** Below this the hips are the model's guess, and with them the trunk and the body's size. */
+/**
+ * Below this confidence the hips are extrapolated, so the trunk vector and the scale are
+ * unreliable.
+ */
 const MIN_HIP_CONFIDENCE = 0.45;
-const MAX_GUESSED_SIZE_RATIO = 1.8;
+const MAX_EXTRAPOLATED_SIZE_RATIO = 1.8;
 
 export function getStance(sample: Sample): Stance {
   const { scale, left, right } = sample;
@@ -68,7 +74,7 @@ export function isSameStance(stance: Stance, typical: Stance): boolean {
   const trunkShiftY = stance.trunkY - typical.trunkY;
   const maxShift = typical.scale * MAX_POSITION_SHIFT;
   if (!isSameSize(stance, typical)) return false;
-  // A set whose hips are out of view is followed by its shoulders.
+  // When the hips are out of view, the shoulder position is compared instead.
   if (typical.hipConfidence < MIN_HIP_CONFIDENCE) {
     return Math.hypot(hipShiftX + trunkShiftX, hipShiftY + trunkShiftY) <= maxShift;
   }
@@ -81,7 +87,7 @@ export function isSameStance(stance: Stance, typical: Stance): boolean {
 /** A lean foreshortens the trunk alone, and a change of distance scales the shins as well. */
 export function isSameSize(stance: Stance, typical: Stance): boolean {
   const maxRatio =
-    typical.hipConfidence < MIN_HIP_CONFIDENCE ? MAX_GUESSED_SIZE_RATIO : MAX_SIZE_RATIO;
+    typical.hipConfidence < MIN_HIP_CONFIDENCE ? MAX_EXTRAPOLATED_SIZE_RATIO : MAX_SIZE_RATIO;
   const ratios = [stance.scale / typical.scale, stance.shinLength / typical.shinLength];
   return (
     !ratios.every((ratio) => ratio > maxRatio) && !ratios.every((ratio) => ratio < 1 / maxRatio)
