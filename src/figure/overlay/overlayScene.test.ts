@@ -152,11 +152,11 @@ test('the knee marks are apart by the reported difference', () => {
 });
 
 describe.each(
-  EXERCISES.flatMap(({ id, faults, rows, recommendedAngles }) =>
+  EXERCISES.flatMap(({ id, faults, metrics, recommendedAngles }) =>
     faults.map((fault) => ({
       ...fault,
       id,
-      cameraAngle: rows[fault.metric]?.visibleAngles[0] ?? recommendedAngles[0],
+      cameraAngle: metrics[fault.metric]?.visibleAngles[0] ?? recommendedAngles[0],
     })),
   ),
 )('the labels of $id with $label', ({ id, cameraAngle, metric, change }) => {
