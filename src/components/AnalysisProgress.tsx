@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ExerciseId } from '@/exercises/identifiers';
+import { clamp } from '@/math/clamp';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
 import { TickGauge } from '@/ui/content/TickGauge';
@@ -39,9 +40,8 @@ export function AnalysisProgress({ exerciseId, percent, steps }: AnalysisProgres
   const window = useWindowDimensions();
   const freeHeight = window.height - RESERVED_HEIGHT * Math.max(1, useTheme().fontScale);
   const width = Math.min(
-    MAX_GAUGE_WIDTH,
     window.width - 2 * GUTTER,
-    Math.max(MIN_GAUGE_WIDTH, freeHeight * ILLUSTRATION_ASPECT_RATIO),
+    clamp(freeHeight * ILLUSTRATION_ASPECT_RATIO, MIN_GAUGE_WIDTH, MAX_GAUGE_WIDTH),
   );
   const height = width / ILLUSTRATION_ASPECT_RATIO;
   return (

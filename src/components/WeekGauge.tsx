@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { WeekProgress } from '@/domain/streak';
+import { clamp } from '@/math/clamp';
 import { Text } from '@/ui/content/Text';
 import { TickGauge } from '@/ui/content/TickGauge';
 import { selectPlural } from '@/ui/format/formatCount';
@@ -24,10 +25,7 @@ interface WeekGaugeProps {
 export function WeekGauge({ week, streakWeekCount }: WeekGaugeProps): ReactNode {
   const { colors } = useTheme();
   const contentWidth = useWindowDimensions().width - 2 * GUTTER;
-  const gaugeWidth = Math.min(
-    MAX_GAUGE_WIDTH,
-    Math.max(MIN_GAUGE_WIDTH, contentWidth * GAUGE_WIDTH_FRACTION),
-  );
+  const gaugeWidth = clamp(contentWidth * GAUGE_WIDTH_FRACTION, MIN_GAUGE_WIDTH, MAX_GAUGE_WIDTH);
   const { sessionCount, weeklyTarget } = week;
   const caption = `${selectPlural(weeklyTarget, 'session')} this week`;
   return (

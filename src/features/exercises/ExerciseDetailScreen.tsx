@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Images from 'lucide-react-native/icons/images';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '@/components/hooks/useSettings';
 import { getExercise } from '@/exercises/catalog';
@@ -19,16 +19,15 @@ import { Screen } from '@/ui/layout/Screen';
 import { SectionHeader } from '@/ui/layout/SectionHeader';
 import { Row } from '@/ui/layout/Stack';
 import { useExerciseParam } from '@/ui/routeParams';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { CARD_GAP, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 import { DemonstrationPanel } from './DemonstrationPanel';
 import { useLatestSet } from './useLatestSet';
 
-const NARROW_SCREEN_WIDTH = 360;
-
 function ExerciseActions({ exercise }: { exercise: Exercise }): ReactNode {
   const { isLargeText } = useTheme();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const { isNarrow } = useBreakpoints();
   const params = { exerciseId: exercise.id };
   return (
     <Row gap={CARD_GAP} align="stretch" style={isLargeText && styles.stacked}>

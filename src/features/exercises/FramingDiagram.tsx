@@ -6,6 +6,7 @@ import type { Exercise } from '@/exercises/exercise';
 import type { CameraAngle } from '@/exercises/identifiers';
 import { CAMERA_ANGLE_LABELS, CAMERA_ANGLE_PHRASES } from '@/exercises/labels';
 import { getOfferedAngles } from '@/exercises/visibility';
+import { toDegrees } from '@/math/angles';
 import { getPolarPoint } from '@/math/polarPoint';
 import type { Vector2 } from '@/math/vector';
 import { Text } from '@/ui/content/Text';
@@ -48,7 +49,7 @@ function getPhonePosition(layout: typeof UPRIGHT_LAYOUT, angle: CameraAngle): Ph
   const { center, endDistance, bearingsDeg } = layout;
   const { x } = getPolarPoint(center, SIDE_DISTANCE, bearingsDeg[angle]);
   const { y } = getPolarPoint(center, endDistance, bearingsDeg[angle]);
-  const headingDeg = (Math.atan2(center.y - y, center.x - x) * 180) / Math.PI;
+  const headingDeg = toDegrees(Math.atan2(center.y - y, center.x - x));
   return { x, y, headingDeg, distance: Math.hypot(center.x - x, center.y - y) };
 }
 

@@ -3,7 +3,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { useAppQuery } from '@/components/hooks/useAppQuery';
 import { useToday } from '@/components/hooks/useToday';
@@ -25,8 +24,8 @@ import { useHaptics } from '@/ui/hooks/useHaptics';
 import { LargeHeader } from '@/ui/layout/NavigationBar';
 import { Screen } from '@/ui/layout/Screen';
 import { Row } from '@/ui/layout/Stack';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { SPACING } from '@/ui/theme/tokens';
-import { useTheme } from '@/ui/theme/useTheme';
 import {
   getHistoryDay,
   getHistoryMonth,
@@ -35,9 +34,6 @@ import {
 } from '@/useCases/log/history';
 import { DaySets } from './DaySets';
 import { MonthGrid } from './MonthGrid';
-
-/** Below this, "September 2026" does not fit beside the month buttons. */
-const MIN_FULL_TITLE_WIDTH = 385;
 
 /** Without a date, shows the month's latest training day, or else today or the month's first day. */
 async function loadHistory(
@@ -58,8 +54,7 @@ async function loadHistory(
 export function HistoryScreen(): ReactNode {
   const today = useToday();
   const haptics = useHaptics();
-  const { fontScale } = useTheme();
-  const isTitleShort = useWindowDimensions().width / fontScale < MIN_FULL_TITLE_WIDTH;
+  const { canFitFullTitle } = useBreakpoints();
   const params = useLocalSearchParams<{ date?: string; month?: string }>();
   const toPastDate = (text = ''): LocalDate | null =>
     isLocalDate(text) && text <= today ? text : null;
@@ -86,7 +81,7 @@ export function HistoryScreen(): ReactNode {
     <LargeHeader
       title={
         <>
-          {format(firstDay, isTitleShort ? 'MMM ' : 'MMMM ')}
+          {format(firstDay, canFitFullTitle ? 'MMMM ' : 'MMM ')}
           <Text preset="title1" color="textSecondary">
             {firstDay.getFullYear()}
           </Text>

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useSettings } from '@/components/hooks/useSettings';
 import { openSet } from '@/components/openSet';
@@ -16,10 +16,9 @@ import { getDeleteActionProps, SwipeToDelete } from '@/ui/controls/SwipeToDelete
 import { ExerciseThumbnail } from '@/ui/figure/ExerciseThumbnail';
 import { formatSet } from '@/ui/format/formatSet';
 import { Column, Row } from '@/ui/layout/Stack';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
-
-const MIN_REGULAR_WIDTH = 360;
 
 export function HistorySetRow({
   set,
@@ -30,7 +29,7 @@ export function HistorySetRow({
   const { isLargeText } = useTheme();
   const { name } = getExercise(set.exerciseId);
   const hasButton = set.status === 'pending' || set.status === 'failed';
-  const isBadgeStacked = useWindowDimensions().width < MIN_REGULAR_WIDTH || isLargeText;
+  const isBadgeStacked = useBreakpoints().isNarrow || isLargeText;
   const badge = set.status === 'analysed' && <SetStatusBadge set={set} />;
   return (
     <SwipeToDelete onDelete={onDelete}>

@@ -5,15 +5,15 @@ import { Logo } from '@/ui/content/Logo';
 import { Text } from '@/ui/content/Text';
 import { Row } from '@/ui/layout/Stack';
 import { ExampleOverlay } from '@/ui/overlay/ExampleOverlay';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { SPACING } from '@/ui/theme/tokens';
 
 const FIGURE_ASPECT_RATIO = 230 / 290;
-/** A shorter window gets a smaller hero, so that the choices below it stay in view. */
-const MIN_REGULAR_HEIGHT = 760;
 
 export function WelcomeHero(): ReactNode {
   const { width, height } = useWindowDimensions();
-  const isCompact = height < MIN_REGULAR_HEIGHT;
+  // A compact hero keeps the controls below it in view.
+  const isCompact = useBreakpoints().isCompactHeight;
   const maxHeight = isCompact ? Math.max(104, height - 510) : height * 0.34;
   const figureHeight = Math.round(Math.min((width - 165) / FIGURE_ASPECT_RATIO, maxHeight));
   return (

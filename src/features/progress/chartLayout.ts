@@ -1,6 +1,7 @@
 import { format } from 'date-fns';
 
 import { toDate } from '@/domain/localDate';
+import { clamp } from '@/math/clamp';
 import { lerp, smoothstep } from '@/math/interpolation';
 import { isMeasured, type ChartPoint } from './chartPoints';
 
@@ -62,7 +63,7 @@ export function createChartLayout(points: readonly ChartPoint[], width: number):
 
 export function findNearestIndex(layout: ChartLayout, pointCount: number, x: number): number {
   const index = Math.round((x - layout.getX(0)) / layout.spacing);
-  return Math.min(pointCount - 1, Math.max(0, index));
+  return clamp(index, 0, pointCount - 1);
 }
 
 /** One value per column from the first point to the last, easing between points without overshoot. */

@@ -9,6 +9,7 @@ import { SetLoad } from '@/components/SetLoad';
 import { WeekGauge } from '@/components/WeekGauge';
 import type { WeekProgress } from '@/domain/streak';
 import { getExercise } from '@/exercises/catalog';
+import { computeSum } from '@/math/statistics';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
 import { Button } from '@/ui/controls/Button';
@@ -73,7 +74,7 @@ export function FinishedSession({ finished, durationMs }: FinishedSessionProps):
   const { exercises, setCount } = finished;
   const sets = exercises.flatMap((entry) => entry.sets);
   const volume = computeVolume(sets, unit);
-  const repCount = sets.reduce((sum, set) => sum + set.repCount, 0);
+  const repCount = computeSum(sets.map((set) => set.repCount));
   const minuteCount = Math.max(1, toMinuteCount(durationMs));
   return (
     <Screen

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useAction } from '@/components/hooks/useAction';
 import type { Session } from '@/domain/session';
@@ -11,18 +11,18 @@ import { formatCountdown } from '@/ui/format/formatDuration';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { useNowMs } from '@/ui/hooks/useNowMs';
 import { Column, Row } from '@/ui/layout/Stack';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { SPACING } from '@/ui/theme/tokens';
 import { extendRestTimer, skipRestTimer } from '@/useCases/log/sessions';
 
 const EXTENSION_SEC = 15;
 const REFRESH_INTERVAL_MS = 250;
-const MIN_REGULAR_HEIGHT = 700;
 const FAILURE_MESSAGE = 'The rest timer could not be changed. Try again.';
 
 /** Counts down to a stored end time, so it is right after the app was in the background. */
 export function RestTimer({ timer }: { timer: NonNullable<Session['restTimer']> }): ReactNode {
   const haptics = useHaptics();
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const isCompact = useBreakpoints().isShort;
   const durationMs = timer.endsAtMs - timer.startedAtMs;
   // The last tick can precede the start of a new timer.
   const remainingMs = Math.min(durationMs, timer.endsAtMs - useNowMs(REFRESH_INTERVAL_MS));

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '@/components/hooks/useSettings';
 import { openSet } from '@/components/openSet';
@@ -15,10 +15,10 @@ import { Pressable } from '@/ui/controls/Pressable';
 import { getDeleteActionProps, SwipeToDelete } from '@/ui/controls/SwipeToDelete';
 import { formatSet } from '@/ui/format/formatSet';
 import { Column, Row } from '@/ui/layout/Stack';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 
-const MIN_REGULAR_WIDTH = 375;
 const MAX_CELL_SCALE = 1.1;
 
 type ColumnStyles = Record<
@@ -32,7 +32,7 @@ const REGULAR_COLUMNS: ColumnStyles = {
   weight: { width: 62 },
   repCount: { width: 36 },
 };
-const NARROW_COLUMNS: ColumnStyles = {
+const COMPACT_COLUMNS: ColumnStyles = {
   number: { width: 18 },
   previous: { width: 64 },
   weight: { width: 56, fontSize: 18 },
@@ -40,7 +40,7 @@ const NARROW_COLUMNS: ColumnStyles = {
 };
 
 function useColumns(): ColumnStyles {
-  return useWindowDimensions().width < MIN_REGULAR_WIDTH ? NARROW_COLUMNS : REGULAR_COLUMNS;
+  return useBreakpoints().isCompactWidth ? COMPACT_COLUMNS : REGULAR_COLUMNS;
 }
 
 function formatWeightCell({ weight }: SetValues, unit: WeightUnit): string {
@@ -51,8 +51,8 @@ export function SetTableHeader(): ReactNode {
   const { unit } = useSettings();
   const columns = useColumns();
   if (useTheme().isLargeText) return null;
-  const isNarrow = columns === NARROW_COLUMNS;
-  const titles = isNarrow ? ['#', 'Last', unit, 'Reps'] : ['Set', 'Previous', unit, 'Reps'];
+  const isCompact = columns === COMPACT_COLUMNS;
+  const titles = isCompact ? ['#', 'Last', unit, 'Reps'] : ['Set', 'Previous', unit, 'Reps'];
   const widths = [columns.number.width, columns.previous.width, columns.weight.width];
   return (
     <Row aria-hidden style={styles.header}>
@@ -146,7 +146,7 @@ interface NextSetRowProps extends SetCellsProps {
 export function NextSetRow({ onEdit, onRepeat, ...cells }: NextSetRowProps): ReactNode {
   const { colors } = useTheme();
   const { unit } = useSettings();
-  const isNarrow = useColumns() === NARROW_COLUMNS;
+  const isCompact = useColumns() === COMPACT_COLUMNS;
   return (
     <View style={[styles.row, styles.nextRow, { backgroundColor: colors.surfaceRaised }]}>
       <Pressable
@@ -162,7 +162,7 @@ export function NextSetRow({ onEdit, onRepeat, ...cells }: NextSetRowProps): Rea
         style={styles.repeatTarget}
       >
         <Row gap={SPACING.xs} style={[styles.repeat, { backgroundColor: colors.accent }]}>
-          {!isNarrow && <Icon icon={Check} size={14} strokeWidth={3} color="onPrimary" />}
+          {!isCompact && <Icon icon={Check} size={14} strokeWidth={3} color="onPrimary" />}
           <Text preset="captionStrong" color="onPrimary" maxFontScale={1.4}>
             Repeat
           </Text>

@@ -1,6 +1,7 @@
 import { compareEffort } from '@/domain/progressSeries';
 import type { SetValues } from '@/domain/setEntry';
 import { convertWeight, type WeightUnit } from '@/domain/weight';
+import { computeSum } from '@/math/statistics';
 
 /** The heaviest set, and among equals the one with the most reps. */
 export function findTopSet(sets: readonly SetValues[]): SetValues | undefined {
@@ -16,5 +17,5 @@ export function isImprovement(topSet: SetValues, previousSets: readonly SetValue
 export function computeVolume(sets: readonly SetValues[], unit: WeightUnit): number {
   const getVolume = ({ weight, repCount }: SetValues): number =>
     weight ? convertWeight(weight, unit) * repCount : 0;
-  return Math.round(sets.reduce((sum, set) => sum + getVolume(set), 0));
+  return Math.round(computeSum(sets.map(getVolume)));
 }

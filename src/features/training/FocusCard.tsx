@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { CompactOverlay } from '@/components/CompactOverlay';
+import { CompactOverlay } from './CompactOverlay';
 import type { LocalDate } from '@/domain/localDate';
 import { getExercise } from '@/exercises/catalog';
 import { Text } from '@/ui/content/Text';

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSettings } from '@/components/hooks/useSettings';
 import type { FilmingSetup } from '@/exercises/identifiers';
+import { clamp } from '@/math/clamp';
 import { Text } from '@/ui/content/Text';
 import { Pressable } from '@/ui/controls/Pressable';
 import { GUTTER, MIN_TOUCH_SIZE, RADII, SPACING } from '@/ui/theme/tokens';
@@ -58,10 +59,7 @@ export function CameraOverlay({ setup, canTrack, ...controls }: CameraOverlayPro
   const isLandscape = width > height;
   const columnWidth = isLandscape ? CONTROL_COLUMN_WIDTH + insets.right : 0;
   const stageWidth = width - insets.left - columnWidth - 2 * GUTTER;
-  const bannerHeight = Math.min(
-    FULL_BANNER_HEIGHT,
-    Math.max(MIN_BANNER_HEIGHT, height * BANNER_HEIGHT_RATIO),
-  );
+  const bannerHeight = clamp(height * BANNER_HEIGHT_RATIO, MIN_BANNER_HEIGHT, FULL_BANNER_HEIGHT);
   const bottomPadding = Math.max(insets.bottom, SPACING.md);
   const banner = getBannerContent(state, { exerciseId: setup.exerciseId, canTrack });
 

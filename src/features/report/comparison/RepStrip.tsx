@@ -74,7 +74,7 @@ export function RepStrip({
   const scrollRef = useRef<ScrollView>(null);
   const maxOffset = Math.max(0, report.reps.length * stride - TILE_GAP - rowWidth);
   const centeredOffset = (result.worstRepIndex ?? 0) * stride - (rowWidth - tileWidth) / 2;
-  const offset = Math.max(0, Math.min(maxOffset, centeredOffset));
+  const offset = clamp(centeredOffset, 0, maxOffset);
   const scrollToWorst = (): void => scrollRef.current?.scrollTo({ x: offset, animated: false });
   useEffect(scrollToWorst, [offset]);
   const [firstVisibleIndex, setFirstVisibleIndex] = useState(Math.floor(offset / stride));

@@ -1,15 +1,13 @@
 import { VideoView } from 'expo-video';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import type { PlayerContent, PlayerOptions } from './playerContent';
 import { PlayerControls } from './PlayerControls';
 import { SkeletonLayer } from './SkeletonLayer';
 import type { Playback } from './usePlayback';
-
-/** The window widths from which the timeline fits between the buttons. */
-const SINGLE_ROW_WIDTHS = { withReps: 560, withoutReps: 375 };
 
 export interface SetPlayerProps {
   content: PlayerContent;
@@ -23,10 +21,11 @@ export interface SetPlayerProps {
 
 export function SetPlayer({ stageHeight, ...props }: SetPlayerProps): ReactNode {
   const { content, playback, options } = props;
-  const { width } = useWindowDimensions();
+  const { isWide, isCompactWidth } = useBreakpoints();
   const [stage, setStage] = useState({ width: 0, height: 0 });
   const isFullScreen = stageHeight === undefined;
-  const singleRowWidth = SINGLE_ROW_WIDTHS[content.reps.length > 0 ? 'withReps' : 'withoutReps'];
+  // The rep buttons and the rep label need a wider window for the timeline to fit in their row.
+  const isSingleRow = content.reps.length > 0 ? isWide : !isCompactWidth;
   const tap = Gesture.Tap().runOnJS(true).onStart(playback.togglePlaying);
 
   return (
@@ -52,11 +51,7 @@ export function SetPlayer({ stageHeight, ...props }: SetPlayerProps): ReactNode 
           <View collapsable={false} style={StyleSheet.absoluteFill} />
         </GestureDetector>
       </View>
-      <PlayerControls
-        {...props}
-        isFullScreen={isFullScreen}
-        isSingleRow={width >= singleRowWidth}
-      />
+      <PlayerControls {...props} isFullScreen={isFullScreen} isSingleRow={isSingleRow} />
     </>
   );
 }

@@ -1,5 +1,7 @@
 import type { Rep } from '@/analysis/setReport';
 import { clamp } from '@/math/clamp';
+import { lerp } from '@/math/interpolation';
+import { computeMean } from '@/math/statistics';
 
 /** Just after a rep starts, Previous goes to the rep before and not to this one's start again. */
 const RESTART_WINDOW_MS = 600;
@@ -37,12 +39,12 @@ export function listSegments(reps: readonly Rep[], durationMs: number): Timeline
 export function toTimelineFraction(segments: readonly TimelineSegment[], timeMs: number): number {
   const getPlayedFraction = ({ startMs, endMs }: TimelineSegment): number =>
     clamp((timeMs - startMs) / (endMs - startMs || 1), 0, 1);
-  return segments.reduce((sum, segment) => sum + getPlayedFraction(segment), 0) / segments.length;
+  return computeMean(segments.map(getPlayedFraction));
 }
 
 export function toTimeMs(segments: readonly TimelineSegment[], fraction: number): number {
   const position = clamp(fraction, 0, 1) * segments.length;
   const index = Math.min(segments.length - 1, Math.floor(position));
   const { startMs = 0, endMs = 0 } = segments[index] ?? {};
-  return startMs + (position - index) * (endMs - startMs);
+  return lerp(startMs, endMs, position - index);
 }

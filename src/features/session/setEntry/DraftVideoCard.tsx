@@ -1,6 +1,6 @@
 import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CAMERA_ANGLE_LABELS } from '@/exercises/labels';
 import { Icon } from '@/ui/content/Icon';
@@ -9,10 +9,10 @@ import { VideoThumbnail } from '@/ui/content/VideoThumbnail';
 import { Button } from '@/ui/controls/Button';
 import { formatClockDuration } from '@/ui/format/formatDuration';
 import { Column, Row } from '@/ui/layout/Stack';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { RADII, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 import type { DraftDetails } from '@/useCases/filming/drafts';
-import { MIN_REGULAR_HEIGHT } from './SetFormScreen';
 
 function describeDraft(
   details: DraftDetails,
@@ -38,7 +38,7 @@ interface DraftVideoCardProps {
 
 export function DraftVideoCard({ details, onRetake }: DraftVideoCardProps): ReactNode {
   const { colors, isLargeText } = useTheme();
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const isCompact = useBreakpoints().isCompactHeight;
   const { title, caption } = describeDraft(details, isCompact || isLargeText);
   const retakeButton = details.draft.source === 'camera' && (
     <Button isSmall label="Retake" variant="tonal" onPress={onRetake} />

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useSettings } from '@/components/hooks/useSettings';
 import type { SetValues } from '@/domain/setEntry';
@@ -10,13 +10,11 @@ import { Chip } from '@/ui/controls/Chip';
 import { NavigationBar } from '@/ui/layout/NavigationBar';
 import { Screen } from '@/ui/layout/Screen';
 import { Row } from '@/ui/layout/Stack';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { CARD_GAP, SPACING } from '@/ui/theme/tokens';
 import { useRevealedCard } from '../useRevealedCard';
 import { Stepper } from './Stepper';
 import type { SetForm } from './useSetForm';
-
-/** A shorter window gets smaller controls, so that both fields stay in view. */
-export const MIN_REGULAR_HEIGHT = 760;
 
 type FieldName = 'weight' | 'repCount';
 
@@ -56,7 +54,8 @@ export function SetFormScreen({
   children,
 }: SetFormScreenProps): ReactNode {
   const { unit } = useSettings();
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  // Compact controls keep both fields in view.
+  const isCompact = useBreakpoints().isCompactHeight;
   const [focusedField, setFocusedField] = useState<FieldName | null>(null);
   // The system reveals only the caret's line, which would leave the error under the keyboard.
   const { screenProps, trackCard } = useRevealedCard(focusedField);

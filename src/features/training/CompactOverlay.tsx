@@ -10,7 +10,7 @@ import { createOverlaySource } from '@/figure/overlay/overlaySource';
 import type { Size } from '@/math/size';
 import { getSubjectColor } from '@/ui/overlay/overlayStyle';
 import { StillOverlay } from '@/ui/overlay/StillOverlay';
-import { useSetDetails, useSetKeypoints } from './hooks/useSetQueries';
+import { useSetDetails, useSetKeypoints } from '@/components/hooks/useSetQueries';
 
 interface RowOverlayProps extends Size {
   set: WorkoutSet;
