@@ -33,7 +33,9 @@ interface AnalysisProgressProps {
   steps: readonly { text: string; state: keyof typeof STEP_STYLES }[];
 }
 
-/** The content of a Screen while a video is read. It keeps the phone awake, which would pause that. */
+/**
+ * Screen content while a video is decoded. Keeps the display awake, since sleep pauses decoding.
+ */
 export function AnalysisProgress({ exerciseId, percent, steps }: AnalysisProgressProps): ReactNode {
   useKeepAwake();
 

@@ -22,7 +22,7 @@ interface CameraAngleTilesProps extends FilmingSetup {
   onChange(cameraAngle: CameraAngle): void;
 }
 
-/** The exercise as each angle shows it, for matching against a video that is already filmed. */
+/** Shows the exercise from each camera angle, for comparison with an existing video. */
 export function CameraAngleTiles({
   exerciseId,
   cameraAngle,

@@ -26,7 +26,7 @@ interface DeleteSetSheetProps {
   onDeleted?(): void;
 }
 
-/** For a sheet that is open already, since iOS cannot swap one Modal for another at once. */
+/** Returns the props for an open BottomSheet, since iOS cannot swap two Modals in one render. */
 export function useDeleteSetSheet({
   set,
   setNumber,

@@ -18,12 +18,12 @@ import { discardDraft, listDrafts } from '@/useCases/filming/drafts';
 import { useAction } from './hooks/useAction';
 import { useAppQuery } from './hooks/useAppQuery';
 
-/** Offers the oldest recording that never became a set. Renders nothing when there is none. */
+/** Shows the oldest draft that was not saved as a set. Renders nothing when there is none. */
 export function InterruptedRecordingCard({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   const draft = useAppQuery(['drafts'], listDrafts).data?.[0];
   const today = useToday();
   const [confirmingDraftId, setConfirmingDraftId] = useState<string | null>(null);
-  const discard = useAction(discardDraft, 'The recording could not be discarded. Try again.');
+  const discardAction = useAction(discardDraft, 'The recording could not be discarded. Try again.');
   if (!draft) return null;
 
   const draftId = draft.id;
@@ -66,8 +66,8 @@ export function InterruptedRecordingCard({ style }: { style?: StyleProp<ViewStyl
         actions={
           <DeletionActions
             label="Discard recording"
-            isPending={discard.isPending}
-            onDelete={() => discard.run({ draftId })}
+            isPending={discardAction.isPending}
+            onDelete={() => discardAction.run({ draftId })}
             onKeep={cancelDiscard}
           />
         }

@@ -8,7 +8,7 @@ import { useSettings } from './hooks/useSettings';
 
 const MAX_UNIT_SCALE = 1.6;
 
-/** "80 kg × 5" in the lifter's unit, or "12 reps" for bodyweight. */
+/** Renders "80 kg × 5" in the lifter's unit, or "12 reps" for bodyweight. */
 export function SetLoad({ values: { weight, repCount } }: { values: SetValues }): ReactNode {
   const { unit } = useSettings();
   return (

@@ -9,7 +9,7 @@ export function getSetBadge(set: WorkoutSet): Required<StatusBadgeProps> {
   if (set.status === 'failed') return { status: 'failed', label: 'Failed' };
   const flagCount = countFlags(set);
   if (flagCount > 0) return { status: 'flagged', label: `${flagCount} flagged` };
-  // "No flags" would claim a comparison that a set of one rep never had.
+  // "No flags" implies a comparison, and a set of one rep has none.
   const isCompared = set.metricSummaries.some(({ state }) => state === 'ok');
   return isCompared
     ? { status: 'ok', label: 'No flags' }

@@ -13,7 +13,7 @@ import { useTheme } from '@/ui/theme/useTheme';
 const GAUGE_WIDTH_FRACTION = 0.61;
 const MIN_GAUGE_WIDTH = 184;
 const MAX_GAUGE_WIDTH = 240;
-// The captions sit in spaces that do not grow with the text.
+// The captions' containers do not scale with fontScale.
 const MAX_CAPTION_SCALE = 1.2;
 
 interface WeekGaugeProps {

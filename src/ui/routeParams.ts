@@ -4,7 +4,9 @@ import { getExercise } from '@/exercises/catalog';
 import { EXERCISE_IDS, type CameraAngle, type ExerciseId } from '@/exercises/identifiers';
 import { getOfferedAngles } from '@/exercises/visibility';
 
-/** Returns null when the exerciseId parameter is absent or unknown, since a link can hold anything. */
+/**
+ * Returns null when the exerciseId parameter is absent or unknown. Link parameters are untrusted.
+ */
 export function useExerciseParam(): ExerciseId | null {
   const { exerciseId } = useLocalSearchParams();
   return EXERCISE_IDS.find((id) => id === exerciseId) ?? null;

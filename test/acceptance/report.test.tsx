@@ -30,7 +30,7 @@ test('check 3: the sixth free analysis gives a report and leaves none', async ()
 test('check 6: from the side, knee path is not visible with a reason, and not OK', async () => {
   await filmAndAnalyze();
 
-  const row = within(screen.getByTestId('row-kneePath'));
+  const row = within(screen.getByTestId('metric-kneePath'));
   expect(
     row.getByText(
       /not visible from this angle: inward knee travel is perpendicular to the camera/i,
@@ -42,7 +42,7 @@ test('check 6: from the side, knee path is not visible with a reason, and not OK
 test('check 8: one deeply leaning rep highlights the trunk and gives both angles', async () => {
   await filmAndAnalyze(createSquatSequence({ faults: [{ repIndex: 3, trunkLeanDeg: 20 }] }));
 
-  const row = within(screen.getByTestId('row-trunk'));
+  const row = within(screen.getByTestId('metric-trunk'));
   expect(row.getByText('Flagged')).toBeOnTheScreen();
   expect(row.getByText(/^\d+° → \d+°$/)).toBeOnTheScreen();
   expect(

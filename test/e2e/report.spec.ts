@@ -62,10 +62,10 @@ test('a lifter analyses a pending set and studies its report', async ({ page, pr
   });
 
   await test.step('a row shows its own reps and seeks the video', async () => {
-    await page.getByTestId('row-depth').click();
+    await page.getByTestId('metric-depth').click();
     await expectHeading(page, /Thigh angle/);
     await preview.capture('report-ok-row');
-    await page.getByTestId('row-trunk').click();
+    await page.getByTestId('metric-trunk').click();
     await expect(page.getByRole('slider', { name: 'Video position' })).toHaveAttribute(
       'aria-valuetext',
       /^Rep 4/,
@@ -89,7 +89,7 @@ test('a lifter analyses a pending set and studies its report', async ({ page, pr
     await getButton(page, 'Speed: normal').click();
     await expect(page.locator('video')).toHaveJSProperty('playbackRate', 0.5);
     await page.getByRole('switch', { name: 'Skeleton' }).click();
-    await page.getByTestId('row-trunk').click();
+    await page.getByTestId('metric-trunk').click();
     await getButton(page, 'Full screen').click();
     await expect.poll(() => getVideoTime(page)).toBeGreaterThan(5);
     await preview.capture('report-player');

@@ -39,7 +39,7 @@ describe('a report', () => {
     const { report } = await openReport();
     const depth = report.metrics.find(({ metric }) => metric === 'depth');
 
-    await act(async () => fireEvent.press(screen.getByTestId('row-depth')));
+    await act(async () => fireEvent.press(screen.getByTestId('metric-depth')));
 
     expect(screen.getByRole('img', { name: /^Depth, two reps/ })).toBeOnTheScreen();
     expect(videoPlayers[0].currentTime).toBe(depth.repTimesMs[depth.worstRepIndex] / 1000);

@@ -11,7 +11,7 @@ interface StoreRequest extends Action<[StoreCommand]> {
   sheetProps: { outcome: StoreOutcome | null; onClose(): void };
 }
 
-/** Runs a purchase or a restore, never both at once, and holds its outcome for the sheet. */
+/** Runs a purchase or a restore, never both at once, and stores its outcome for the sheet. */
 export function useStoreRequest(): StoreRequest {
   const [outcome, setOutcome] = useState<StoreOutcome | null>(null);
   const action = useAction(

@@ -20,25 +20,25 @@ interface AngleVisibilityProps {
 }
 
 export function AngleVisibility({ exercise, cameraAngle }: AngleVisibilityProps): ReactNode {
-  const rows = METRICS.map((metric) => ({
+  const visibilities = METRICS.map((metric) => ({
     title: getMetricTitle(exercise, metric),
     ...getMetricVisibility(exercise, metric, cameraAngle),
   }));
-  const visibleRows = rows.filter((row) => row.state === 'visible');
-  const hiddenRows = rows.filter((row) => row.state === 'notVisible');
-  const rowCount = visibleRows.length + hiddenRows.length;
+  const visibleMetrics = visibilities.filter(({ state }) => state === 'visible');
+  const hiddenMetrics = visibilities.filter(({ state }) => state === 'notVisible');
+  const metricCount = visibleMetrics.length + hiddenMetrics.length;
 
   return (
     <>
-      {visibleRows.length > 0 && (
+      {visibleMetrics.length > 0 && (
         <Column aria-label="This angle can see" role="group">
           <SectionHeader
             title="This angle can see"
-            detail={`${visibleRows.length} of ${rowCount}`}
+            detail={`${visibleMetrics.length} of ${metricCount}`}
             style={styles.header}
           />
-          <Row canWrap style={styles.visibleRows}>
-            {visibleRows.map(({ title }) => (
+          <Row canWrap style={styles.visibleMetrics}>
+            {visibleMetrics.map(({ title }) => (
               <Row key={title} gap={5}>
                 <Icon icon={Check} size={15} strokeWidth={2.5} color="accent" />
                 <Text>{title}</Text>
@@ -47,15 +47,15 @@ export function AngleVisibility({ exercise, cameraAngle }: AngleVisibilityProps)
           </Row>
         </Column>
       )}
-      {hiddenRows.length > 0 && (
+      {hiddenMetrics.length > 0 && (
         <Column aria-label="It cannot see" role="group">
           <SectionHeader
             title="It cannot see"
-            detail={`${hiddenRows.length} of ${rowCount}`}
+            detail={`${hiddenMetrics.length} of ${metricCount}`}
             style={styles.header}
           />
           <Column gap={SPACING.sm}>
-            {hiddenRows.map(({ title, reason }) => (
+            {hiddenMetrics.map(({ title, reason }) => (
               <NoticeRow
                 key={title}
                 icon={EyeOff}
@@ -73,5 +73,5 @@ export function AngleVisibility({ exercise, cameraAngle }: AngleVisibilityProps)
 
 const styles = StyleSheet.create({
   header: { marginTop: 18 },
-  visibleRows: { columnGap: SPACING.lg, rowGap: 6 },
+  visibleMetrics: { columnGap: SPACING.lg, rowGap: 6 },
 });

@@ -27,7 +27,7 @@ import { useLatestSet } from './useLatestSet';
 
 function FramingGuide({ exercise }: { exercise: Exercise }): ReactNode {
   const [pickedAngle, setPickedAngle] = useState<CameraAngle>();
-  // Sets from one angle are comparable, so the last one comes before the recommended one.
+  // Sets from one angle are comparable, so latestAngle takes precedence over the recommended one.
   const latestAngle = useLatestSet(exercise.id).data?.cameraAngle;
   const cameraAngle = pickedAngle ?? latestAngle ?? exercise.recommendedAngles[0];
   const params = { exerciseId: exercise.id, cameraAngle };

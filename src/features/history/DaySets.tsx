@@ -26,7 +26,7 @@ export function DaySets({ day, today }: { day: HistoryDay; today: LocalDate }): 
     onPress: () => router.push(`/exercises?purpose=log&date=${date}`),
   };
 
-  function askToDelete(entry: NumberedSet): void {
+  function requestDeletion(entry: NumberedSet): void {
     // Otherwise deleting the last set of the default day would switch to another day.
     router.setParams({ date });
     setSetToDelete(entry);
@@ -54,7 +54,11 @@ export function DaySets({ day, today }: { day: HistoryDay; today: LocalDate }): 
         <>
           <ListCard>
             {sets.map((entry) => (
-              <HistorySetRow key={entry.set.id} {...entry} onDelete={() => askToDelete(entry)} />
+              <HistorySetRow
+                key={entry.set.id}
+                {...entry}
+                onDelete={() => requestDeletion(entry)}
+              />
             ))}
           </ListCard>
           <Button {...addSet} variant="surface" style={styles.addButton} />

@@ -24,7 +24,7 @@ import type { HistoryMonth } from '@/useCases/log/history';
 
 const MAX_CELL_SCALE = 1.2;
 const MAX_DISC_SIZE = 40;
-// The grid reaches into the gutter, and its last column is narrow, to keep the days wide.
+// The grid extends into the gutter, and its last column is narrow, to maximize the cell width.
 const GRID_MARGIN = SPACING.sm;
 const RESULT_WIDTH = 36;
 
@@ -50,10 +50,14 @@ function DayCell(props: DayCellProps): ReactNode {
   const { date, today, isTrained, isSelected, discSize, onPress } = props;
   const { colors } = useTheme();
   const { fill, content } = getDayColors(props);
-  const facts = [formatLongDate(date, today), date === today && 'today', isTrained && 'trained'];
+  const labelParts = [
+    formatLongDate(date, today),
+    date === today && 'today',
+    isTrained && 'trained',
+  ];
   return (
     <Pressable
-      aria-label={facts.filter(Boolean).join(', ')}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       aria-selected={isSelected}
       isDisabled={date > today}
       onPress={onPress}
@@ -105,7 +109,7 @@ export function MonthGrid({ history, selectedDate, onSelect }: MonthGridProps): 
   const { month, today, weeks, trainedDates, firstDate } = history;
   const daysWidth = useWindowDimensions().width - 2 * GRID_MARGIN - RESULT_WIDTH;
   const discSize = Math.min(MAX_DISC_SIZE, Math.floor(daysWidth / DAYS_PER_WEEK) - 2);
-  // A week before the first session, or one still to come, has missed no target.
+  // A week that ends before firstDate or starts after today has no result.
   const hasResult = ({ weekStart }: WeekProgress): boolean =>
     weekStart <= today && getWeekEnd(weekStart) >= (firstDate ?? today);
   return (

@@ -36,14 +36,14 @@ function renderHeader(exerciseId: ExerciseId | null): ReactNode {
 
 export function ImportScreen(): ReactNode {
   const presetExerciseId = useExerciseParam();
-  const { step, picking, confirmation, startTracking, cancelTracking } =
+  const { step, pickAction, confirmAction, startTracking, cancelTracking } =
     useImportFlow(presetExerciseId);
   const pickButton = (
     <Button
       label={step.name === 'pick' ? 'Choose a video' : 'Choose another video'}
       icon={Images}
-      isLoading={picking.isPending}
-      onPress={picking.run}
+      isLoading={pickAction.isPending}
+      onPress={pickAction.run}
     />
   );
 
@@ -128,8 +128,8 @@ export function ImportScreen(): ReactNode {
           header={renderHeader(step.draft.exerciseId)}
           draft={step.draft}
           detectedAngle={step.detectedAngle}
-          isSaving={confirmation.isPending}
-          onConfirm={(cameraAngle) => void confirmation.run(step.draft, cameraAngle)}
+          isSaving={confirmAction.isPending}
+          onConfirm={(cameraAngle) => void confirmAction.run(step.draft, cameraAngle)}
         />
       );
   }

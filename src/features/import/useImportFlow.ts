@@ -24,13 +24,13 @@ type ImportStep =
 
 export interface ImportFlow {
   step: ImportStep;
-  picking: Action<[]>;
-  confirmation: Action<[Draft, CameraAngle]>;
+  pickAction: Action<[]>;
+  confirmAction: Action<[Draft, CameraAngle]>;
   startTracking(video: ImportableVideo, exerciseId: ExerciseId): Promise<void>;
   cancelTracking(): void;
 }
 
-/** What has to be cleaned up when the lifter leaves before Set Entry. */
+/** Resources to release when the screen unmounts before Set Entry. */
 interface Resources {
   video?: ImportableVideo;
   controller?: AbortController;
@@ -50,7 +50,7 @@ export function useImportFlow(presetExerciseId: ExerciseId | null): ImportFlow {
     return () => {
       resources.isReleased = true;
       resources.controller?.abort();
-      // While a video is tracked, startTracking cleans up once the decoder has let go of it.
+      // During tracking, startTracking discards the video after the decoder has closed it.
       if (!resources.controller) discardVideo(resources.video);
       if (resources.draftId)
         discardDraft(services, { draftId: resources.draftId }).catch(() => null);
@@ -92,7 +92,7 @@ export function useImportFlow(presetExerciseId: ExerciseId | null): ImportFlow {
     }
   }
 
-  const picking = useAction(async () => {
+  const pickAction = useAction(async () => {
     const resources = resourcesRef.current;
     const result = await pickVideoForImport(services);
     if (result.outcome === 'cancelled') return;
@@ -108,7 +108,7 @@ export function useImportFlow(presetExerciseId: ExerciseId | null): ImportFlow {
     else setStep({ name: 'exercise', video: result.video });
   }, 'Your library could not be opened. Try again.');
 
-  const confirmation = useAction(async (_, draft: Draft, cameraAngle: CameraAngle) => {
+  const confirmAction = useAction(async (_, draft: Draft, cameraAngle: CameraAngle) => {
     const draftId = draft.id;
     await updateDraftSetup(services, { draftId, exerciseId: draft.exerciseId, cameraAngle });
     resourcesRef.current.draftId = undefined;
@@ -117,8 +117,8 @@ export function useImportFlow(presetExerciseId: ExerciseId | null): ImportFlow {
 
   return {
     step,
-    picking,
-    confirmation,
+    pickAction,
+    confirmAction,
     startTracking,
     cancelTracking: () => resourcesRef.current.controller?.abort(),
   };

@@ -20,7 +20,7 @@ interface WeeklyTargetPickerProps {
 export function WeeklyTargetPicker({ value, onChange }: WeeklyTargetPickerProps): ReactNode {
   const { colors } = useTheme();
   const haptics = useHaptics();
-  // On a narrow phone seven touch targets reach into the gutter, around smaller discs.
+  // In a narrow window the seven touch targets extend into the gutter, and the discs shrink.
   const overflow = TARGETS.length * MIN_TOUCH_SIZE + 2 * GUTTER - useWindowDimensions().width;
   const discSize = overflow > 0 ? 38 : MIN_TOUCH_SIZE;
   return (

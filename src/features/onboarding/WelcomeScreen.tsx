@@ -25,13 +25,13 @@ export function WelcomeScreen(): ReactNode {
   const [weeklyTarget, setWeeklyTarget] = useState(DEFAULT_SETTINGS.weeklyTarget);
   const [unit, setUnit] = useState(DEFAULT_SETTINGS.unit);
   // The root stack leaves this screen once the settings are saved.
-  const save = useAction(
+  const saveAction = useAction(
     (services) => completeOnboarding(services, { unit, weeklyTarget }),
     'Your choices were not saved. Try again.',
   );
 
   return (
-    <Screen footer={<Button label="Continue" onPress={save.run} />}>
+    <Screen footer={<Button label="Continue" onPress={saveAction.run} />}>
       <WelcomeHero />
       <ListCard>
         <NoticeRow

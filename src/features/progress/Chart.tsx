@@ -23,7 +23,7 @@ const ACTIVATION_DISTANCE = 8;
 const LABEL = { preset: 'footnote', color: 'textSecondary', maxFontScale: 1.15 } as const;
 
 interface ChartProps {
-  /** Oldest first, with at least one that is not a gap. */
+  /** The points, oldest first. At least one has a non-null value. */
   points: readonly ChartPoint[];
   formatTick(value: number): string;
   /** The text alternative of the whole chart. */
@@ -47,14 +47,14 @@ export function Chart({
   );
   const layout = useMemo(() => createChartLayout(points, width - AXIS_WIDTH), [points, width]);
 
-  const selectAt = ({ x }: { x: number }): void =>
+  const selectNearestPoint = ({ x }: { x: number }): void =>
     onSelect(findNearestIndex(layout, points.length, x));
   const gesture = Gesture.Race(
     Gesture.Pan()
       .runOnJS(true)
       .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-      .onUpdate(selectAt),
-    Gesture.Tap().runOnJS(true).maxDistance(ACTIVATION_DISTANCE).onStart(selectAt),
+      .onUpdate(selectNearestPoint),
+    Gesture.Tap().runOnJS(true).maxDistance(ACTIVATION_DISTANCE).onStart(selectNearestPoint),
   );
 
   function selectNeighbor(offset: number): void {

@@ -20,7 +20,7 @@ interface MarkerProps {
   isFlagged: boolean;
 }
 
-/** A diamond when flagged and a circle otherwise, so that state is never color alone. */
+/** Draws a diamond when isFlagged and a circle otherwise, so that state does not rely on color. */
 export function Marker({ x, y, radius, isFlagged }: MarkerProps): ReactNode {
   const { colors } = useTheme();
   const outline = { stroke: colors.surface, strokeWidth: radius / 3 };
@@ -30,7 +30,7 @@ export function Marker({ x, y, radius, isFlagged }: MarkerProps): ReactNode {
   return <Path d={diamond} fill={colors.flagged} {...outline} />;
 }
 
-/** Steps from set to set, since each was judged with its own tolerance. Empty without one. */
+/** Returns a step path through each point's tolerance, or '' when no point has one. */
 function formatTolerancePath(points: readonly ChartPoint[], layout: ChartLayout): string {
   let path = '';
   points.forEach(({ tolerance }, index) => {
@@ -47,7 +47,7 @@ interface ChartMarksProps {
   selectedIndex: number | null;
 }
 
-/** Everything that LineGraph does not draw, as a layer over its line. */
+/** Draws the grid, gaps, tolerance and markers as a layer over LineGraph's line. */
 export function ChartMarks({ points, layout, selectedIndex }: ChartMarksProps): ReactNode {
   const { colors } = useTheme();
   const gradientId = useId();
@@ -63,7 +63,7 @@ export function ChartMarks({ points, layout, selectedIndex }: ChartMarksProps): 
         startOpacity={0.16}
         endOpacity={0.02}
       />
-      {/* LineGraph cannot lift its pen, and a canvas per run would be costly, so gaps are covered. */}
+      {/* LineGraph draws one continuous path, and a canvas per run is costly, so gaps are masked. */}
       {points.map(
         ({ setId, value }, index) =>
           value === null && (

@@ -22,7 +22,7 @@ const PERIODS = [
 interface ExerciseChartsProps {
   exerciseId: ExerciseId;
   progress: ProgressSeries;
-  /** Null is all time. */
+  /** Length of the period in months, or null for the whole history. */
   monthCount: number | null;
   onChangePeriod(monthCount: number | null): void;
 }

@@ -16,10 +16,10 @@ import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 import type { ProgressOverview } from '@/useCases/progress/progress';
 
-/** The gutters, and the title that shares the row. */
+/** Width of the gutters and of the title in the same row. */
 const RESERVED_WIDTH = 184;
-/** Fits the longest name on two lines. With less, a long name moves under the title. */
-const MIN_SHARED_ROW_WIDTH = 170;
+/** Width that fits the longest name on two lines. With less, the selector wraps below the title. */
+const MIN_INLINE_WIDTH = 170;
 
 interface ExerciseSelectorProps {
   overview: ProgressOverview;
@@ -29,8 +29,8 @@ interface ExerciseSelectorProps {
 
 export function ExerciseSelector({ overview, value, onChange }: ExerciseSelectorProps): ReactNode {
   const { colors, isLargeText } = useTheme();
-  const sharedRowWidth = useWindowDimensions().width - RESERVED_WIDTH;
-  const maxWidth = isLargeText || sharedRowWidth < MIN_SHARED_ROW_WIDTH ? '100%' : sharedRowWidth;
+  const inlineWidth = useWindowDimensions().width - RESERVED_WIDTH;
+  const maxWidth = isLargeText || inlineWidth < MIN_INLINE_WIDTH ? '100%' : inlineWidth;
   const [isOpen, setIsOpen] = useState(false);
   const { name } = getExercise(value);
   return (

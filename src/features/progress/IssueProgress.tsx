@@ -18,7 +18,7 @@ export function describeIssue({ okSetCount, resolvedAtMs }: FormIssue, today: Lo
   return `${remainingCount} ${okSetCount > 0 ? 'more ' : ''}unflagged sets resolve this`;
 }
 
-/** One circle for each unflagged set that resolves an issue. Decorative beside describeIssue. */
+/** Draws RESOLVING_SET_COUNT circles, okSetCount of them checked. describeIssue is its text. */
 export function IssueProgress({ issue }: { issue: FormIssue }): ReactNode {
   return (
     <Row gap={SPACING.xs}>

@@ -20,7 +20,7 @@ import { EmptyChartCard } from './EmptyChartCard';
 import { ExerciseCharts } from './ExerciseCharts';
 import { ExerciseSelector } from './ExerciseSelector';
 import { FemurRatioCard } from './FemurRatioCard';
-import { ResolvedRowsCard } from './ResolvedRowsCard';
+import { ResolvedIssuesCard } from './ResolvedIssuesCard';
 
 const DEFAULT_MONTH_COUNT = 3;
 
@@ -82,7 +82,7 @@ export function ProgressScreen(): ReactNode {
         <EmptyChartCard />
       )}
       <CardPair>
-        <ResolvedRowsCard overview={overview} />
+        <ResolvedIssuesCard overview={overview} />
         <FemurRatioCard ratio={overview.femurRatio} />
       </CardPair>
     </Screen>

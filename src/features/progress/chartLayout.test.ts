@@ -33,7 +33,7 @@ test('groupPoints keeps every point of a short series', () => {
   expect(groupPoints(points)).toEqual({ points, interval: null });
 });
 
-test('groupPoints fits ten years of sets by quarter', () => {
+test('groupPoints groups ten years of sets by quarter', () => {
   const { points, interval } = groupPoints(createPoints(Array(1800).fill(3), 2));
   expect([points.length, interval]).toEqual([40, 'quarter']);
 });
@@ -44,7 +44,7 @@ test('groupPoints keeps a flagged set over a larger unflagged one', () => {
   expect(groupPoints(points).points[0]).toMatchObject({ value: 9, isFlagged: true });
 });
 
-test('groupPoints leaves a gap for an interval with no measured set', () => {
+test('groupPoints returns a null value for an interval with no measured set', () => {
   const points = createPoints([...Array(7).fill(null), ...Array(93).fill(3)]);
   expect(groupPoints(points).points[0].value).toBeNull();
 });
@@ -60,7 +60,7 @@ test('createChartLayout puts every value and the tolerance inside the plot', () 
   fc.assert(property, { seed: 1 });
 });
 
-test('createChartLayout gives a lone weight an axis around it', () => {
+test('createChartLayout extends the axis on both sides of a single weight', () => {
   const points = createPoints([80]).map((point) => ({ ...point, tolerance: null }));
   const { min, max } = createChartLayout(points, WIDTH);
   expect(min).toBeLessThan(80);
@@ -78,7 +78,7 @@ test('sampleCurve passes through every measured point', () => {
   fc.assert(property, { seed: 1 });
 });
 
-test('listDateLabels names years for a series of several years', () => {
+test('listDateLabels returns year labels for a series of several years', () => {
   const points = createPoints(Array(4).fill(3), 366);
   const labels = listDateLabels(points, createChartLayout(points, WIDTH));
   expect(labels.map(({ text }) => text)).toEqual(['2017', '2018', '2019', '2020']);

@@ -38,7 +38,7 @@ function listTicks(lowest: number, highest: number): number[] {
 export function createChartLayout(points: readonly ChartPoint[], width: number): ChartLayout {
   const values = points.filter(isMeasured).map(({ value }) => value);
   const tolerances = points.map(({ tolerance }) => tolerance).filter((value) => value !== null);
-  // A deviation is read against zero and the tolerance; a weight against its own range.
+  // The axis of a deviation includes zero and the tolerance; that of a weight spans its values.
   const ticks =
     tolerances.length > 0
       ? listTicks(
@@ -66,9 +66,9 @@ export function findNearestIndex(layout: ChartLayout, pointCount: number, x: num
   return clamp(index, 0, pointCount - 1);
 }
 
-/** One value per column from the first point to the last, easing between points without overshoot. */
+/** Returns one value per column from the first point to the last, eased without overshoot. */
 export function sampleCurve(points: readonly ChartPoint[], layout: ChartLayout): number[] {
-  // The line through a gap is covered, so any value in range will do there.
+  // ChartMarks masks the line through a gap, so any value in range is valid there.
   const values = points.map(({ value }) => value ?? layout.min);
   return values.flatMap((value, index) => {
     const nextValue = values[index + 1];
@@ -94,8 +94,8 @@ export function listDateLabels(
   const labels: { x: number; text: string }[] = [];
   texts.forEach((text, index) => {
     const x = Math.max(0, layout.getX(index) - PLOT_INSET);
-    const hasRoom = x - (labels.at(-1)?.x ?? -Infinity) >= MIN_LABEL_SPACING;
-    if (text !== texts[index - 1] && hasRoom) labels.push({ x, text });
+    const hasSpace = x - (labels.at(-1)?.x ?? -Infinity) >= MIN_LABEL_SPACING;
+    if (text !== texts[index - 1] && hasSpace) labels.push({ x, text });
   });
   return labels;
 }

@@ -5,7 +5,7 @@ import { getMonth, getWeekStart, toDate, type LocalDate } from '@/domain/localDa
 export interface ChartPoint {
   setId: string;
   localDate: LocalDate;
-  /** Null is a gap. */
+  /** The plotted value, or null for a gap in the line. */
   value: number | null;
   /** Null in a chart that has no tolerance. */
   tolerance: number | null;
@@ -16,7 +16,7 @@ export type MeasuredPoint = ChartPoint & { value: number };
 
 export type Interval = 'day' | 'week' | 'month' | 'quarter' | 'year';
 
-/** More markers than this would touch on a small phone. Ten years of quarters fit. */
+/** Maximum number of markers that do not overlap in a narrow window. Fits ten years of quarters. */
 export const MAX_POINT_COUNT = 42;
 
 const INTERVAL_KEYS: [Interval, (date: LocalDate) => string][] = [
@@ -31,10 +31,13 @@ export function isMeasured(point: ChartPoint): point is MeasuredPoint {
   return point.value !== null;
 }
 
-/** A flag outranks a larger value under a wider tolerance, so that grouping never hides one. */
-function selectHigherPoint(kept: ChartPoint, candidate: ChartPoint): ChartPoint {
-  if (kept.isFlagged !== candidate.isFlagged) return kept.isFlagged ? kept : candidate;
-  return (candidate.value ?? -Infinity) >= (kept.value ?? -Infinity) ? candidate : kept;
+/** A flagged point takes precedence over a larger unflagged one, so that grouping keeps flags. */
+function selectHigherPoint(currentMaximum: ChartPoint, candidate: ChartPoint): ChartPoint {
+  if (currentMaximum.isFlagged !== candidate.isFlagged)
+    return currentMaximum.isFlagged ? currentMaximum : candidate;
+  return (candidate.value ?? -Infinity) >= (currentMaximum.value ?? -Infinity)
+    ? candidate
+    : currentMaximum;
 }
 
 /** Keeps the highest point of each interval, using the shortest interval that fits the chart. */

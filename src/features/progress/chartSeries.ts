@@ -13,7 +13,7 @@ export type SeriesKey = Metric | 'topSet';
 export interface ChartSeries {
   key: SeriesKey;
   name: string;
-  /** What the values are. */
+  /** Describes the plotted quantity. */
   heading: string;
   points: ChartPoint[];
   formatValue(value: number): string;
@@ -22,7 +22,7 @@ export interface ChartSeries {
   issue: FormIssue | null;
 }
 
-/** An exercise that was never loaded in the period progresses by reps instead. */
+/** Plots the weight, or repCount when no point of topWeights has a weight. */
 function createTopSetSeries(
   exercise: Exercise,
   topWeights: readonly TopWeightPoint[],
@@ -76,7 +76,7 @@ function rankIssue({ issue }: ChartSeries): number {
   return issue.resolvedAtMs === null ? 0 : 1;
 }
 
-/** The top set first, then the rows that are still flagged, the resolved ones, and the rest. */
+/** Returns the top-set series, then the metrics with an open issue, a resolved issue and none. */
 export function listChartSeries(
   exercise: Exercise,
   { metrics, topWeights }: ProgressSeries,

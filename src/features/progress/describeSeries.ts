@@ -13,7 +13,7 @@ export function formatPointValue(series: ChartSeries, { value }: ChartPoint): st
   return [series.formatValue(value), series.unitLabel].filter(Boolean).join(' ');
 }
 
-/** Returns "from 19° in November", or the date of a lone point. */
+/** Returns "from 19° in November", or the date when the series has one measured point. */
 export function describeChange(
   series: ChartSeries,
   latest: MeasuredPoint,
@@ -24,8 +24,8 @@ export function describeChange(
   if (first === latest) return dateText;
   const valueText = formatPointValue(series, first);
   if (getMonth(first.localDate) === getMonth(today)) return `from ${valueText} on ${dateText}`;
-  const yearAgo = `${Number(today.slice(0, 4)) - 1}${today.slice(4, 7)}`;
-  const pattern = getMonth(first.localDate) > yearAgo ? 'MMMM' : 'MMMM yyyy';
+  const previousYearMonth = `${Number(today.slice(0, 4)) - 1}${today.slice(4, 7)}`;
+  const pattern = getMonth(first.localDate) > previousYearMonth ? 'MMMM' : 'MMMM yyyy';
   return `from ${valueText} in ${format(toDate(first.localDate), pattern)}`;
 }
 

@@ -50,7 +50,7 @@ interface CameraProblemScreenProps {
   onFix(): void;
 }
 
-/** Says why there is no picture, and offers the remedy and the plain log. */
+/** Shows why the camera is unavailable, with a recovery action and logging without the camera. */
 export function CameraProblemScreen({
   problem,
   exerciseId,

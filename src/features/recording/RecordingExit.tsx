@@ -21,20 +21,22 @@ interface RecordingExitProps {
   state: RecordingState;
 }
 
-/** Every way out of a recording: on to Set Entry, a guarded Back, and a save that failed. */
+/**
+ * Handles each exit from a recording: navigation to Set Entry, a guarded Back and a failed save.
+ */
 export function RecordingExit({ controller, state }: RecordingExitProps): ReactNode {
   const { phase, draftId, stopReason } = state;
   const showToast = useShowToast();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [choice, setChoice] = useState<'discard' | 'skipSave' | null>(null);
-  const isDiscarded = choice === 'discard';
-  const isReadyForEntry = phase === 'saved' || choice === 'skipSave';
+  const [exitChoice, setExitChoice] = useState<'discard' | 'skipSave' | null>(null);
+  const isDiscarded = exitChoice === 'discard';
+  const isReadyForEntry = phase === 'saved' || exitChoice === 'skipSave';
 
   usePreventRemove(phase !== 'idle' && !isDiscarded && !isReadyForEntry, () =>
     setIsConfirming(isRecording(state)),
   );
 
-  // Both navigate from an effect, because the guard is lifted only by a render.
+  // Both navigate from an effect, because usePreventRemove is disabled only by a render.
   useEffect(() => {
     if (isDiscarded) navigateBack();
   }, [isDiscarded]);
@@ -45,7 +47,7 @@ export function RecordingExit({ controller, state }: RecordingExitProps): ReactN
     router.replace({ pathname: '/set-entry', params: { draftId } });
   }, [isReadyForEntry, draftId, stopReason, showToast]);
 
-  if (phase === 'saveFailed' && !choice) {
+  if (phase === 'saveFailed' && !exitChoice) {
     return (
       <BottomSheet
         title="Your set is not saved yet"
@@ -54,7 +56,11 @@ export function RecordingExit({ controller, state }: RecordingExitProps): ReactN
         actions={
           <>
             <Button label="Try again" onPress={() => controller.retrySave()} />
-            <Button label="Go on anyway" variant="tonal" onPress={() => setChoice('skipSave')} />
+            <Button
+              label="Go on anyway"
+              variant="tonal"
+              onPress={() => setExitChoice('skipSave')}
+            />
           </>
         }
       />
@@ -77,7 +83,7 @@ export function RecordingExit({ controller, state }: RecordingExitProps): ReactN
             isSmall
             onPress={() => {
               controller.discard();
-              setChoice('discard');
+              setExitChoice('discard');
             }}
           />
         </>

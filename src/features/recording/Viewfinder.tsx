@@ -40,7 +40,7 @@ export function Viewfinder({ setup }: { setup: FilmingSetup }): ReactNode {
   const hasStorageMessage =
     storage?.level === 'full' || (storage?.level === 'low' && !isWarningDismissed);
 
-  const record = useAction(async () => {
+  const recordAction = useAction(async () => {
     // Space may have run out since the screen opened; the new status shows the refusal.
     const { data: currentStorage } = await storageQuery.refetch();
     if (currentStorage?.level === 'full' || !cameraRef.current) return;
@@ -48,7 +48,7 @@ export function Viewfinder({ setup }: { setup: FilmingSetup }): ReactNode {
     await controller.start(cameraRef.current, { ...settings, isHandsFreeEnabled });
   }, 'Recording did not start. Try again.');
 
-  function fixProblem(): void {
+  function resolveProblem(): void {
     if (problem === 'noCamera') {
       changeSettings({ cameraFacing: settings.cameraFacing === 'back' ? 'front' : 'back' });
     }
@@ -71,7 +71,11 @@ export function Viewfinder({ setup }: { setup: FilmingSetup }): ReactNode {
         />
       </View>
       {problem ? (
-        <CameraProblemScreen problem={problem} exerciseId={setup.exerciseId} onFix={fixProblem} />
+        <CameraProblemScreen
+          problem={problem}
+          exerciseId={setup.exerciseId}
+          onFix={resolveProblem}
+        />
       ) : (
         <ThemeProvider isAlwaysDark>
           {isFocused && <StatusBar style="light" />}
@@ -80,7 +84,7 @@ export function Viewfinder({ setup }: { setup: FilmingSetup }): ReactNode {
             state={state}
             canTrack={canTrack}
             isReady={connection.isReady}
-            onRecord={() => void record.run()}
+            onRecord={() => void recordAction.run()}
             onStop={() => controller.stop('lifter')}
           />
           <RecordingExit controller={controller} state={state} />

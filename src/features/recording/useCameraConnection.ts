@@ -11,7 +11,7 @@ interface CameraConnection {
   isFocused: boolean;
   isActive: boolean;
   isReady: boolean;
-  /** Why the camera shows no picture. */
+  /** The failure that prevents a camera preview, or null. */
   failure: Exclude<CameraFailure, 'modelUnavailable'> | null;
   canTrack: boolean;
   handleReady(): void;
@@ -20,7 +20,7 @@ interface CameraConnection {
   reconnect(): void;
 }
 
-/** The camera is held only while its screen has focus and the app is on screen. */
+/** Keeps the camera active only while its screen has focus and the app is in the foreground. */
 export function useCameraConnection(
   controller: RecordingController,
   facing: CameraFacing,

@@ -25,7 +25,7 @@ import { VideoSection } from './video/VideoSection';
 
 interface Selection {
   metric?: Metric;
-  /** The rep to compare with the best one, in place of the row's worst. */
+  /** Index of the rep to compare with the best one. Defaults to the metric's worstRepIndex. */
   repIndex?: number;
 }
 
@@ -53,7 +53,7 @@ export function AnalyzedReport({
     [sequence, exerciseId, cameraAngle, report],
   );
 
-  // Null until the lifter picks a row or a rep.
+  // selection is null until the lifter selects a metric or a rep.
   const [selection, setSelection] = useState<Selection | null>(null);
   const metric = selection?.metric ?? initialMetric;
   const comparison = useMemo(
@@ -65,12 +65,12 @@ export function AnalyzedReport({
     [selection, comparison],
   );
 
-  function selectRow(rowMetric: Metric): void {
+  function selectMetric(selectedMetric: Metric): void {
     haptics.playSelection();
-    setSelection({ metric: rowMetric });
+    setSelection({ metric: selectedMetric });
     scrollRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
-    const shown = createRepComparison(report, selectResult(report, rowMetric));
-    AccessibilityInfo.announceForAccessibility(describeComparison(exercise, shown));
+    const nextComparison = createRepComparison(report, selectResult(report, selectedMetric));
+    AccessibilityInfo.announceForAccessibility(describeComparison(exercise, nextComparison));
   }
 
   function selectRep(repIndex: number): void {
@@ -82,7 +82,11 @@ export function AnalyzedReport({
   if (keypoints.isPending) return <QueryFallback query={keypoints} header={header} />;
   return (
     <Screen scrollRef={scrollRef} header={header} footer={<LeaveButton filmedSet={filmedSet} />}>
-      <Headline report={report} result={comparison.result} isRowSelected={metric !== undefined} />
+      <Headline
+        report={report}
+        result={comparison.result}
+        isMetricSelected={metric !== undefined}
+      />
       {source && (
         <ComparisonPanel source={source} comparison={comparison} videoUri={filmedSet.videoUri} />
       )}
@@ -99,7 +103,7 @@ export function AnalyzedReport({
         exercise={exercise}
         report={report}
         selectedMetric={comparison.result.metric}
-        onSelect={selectRow}
+        onSelect={selectMetric}
       />
       <VideoSection filmedSet={filmedSet} comparison={comparison} seekRequest={seekRequest} />
       <Text preset="caption" align="center" style={styles.notes}>

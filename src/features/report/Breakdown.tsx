@@ -15,7 +15,12 @@ import { SectionHeader } from '@/ui/layout/SectionHeader';
 import { Row } from '@/ui/layout/Stack';
 import { CARD_GAP, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
-import { formatRowSentence, formatRowValues, formatTolerance, summarizeRows } from './reportText';
+import {
+  formatMetricSentence,
+  formatMetricValues,
+  formatTolerance,
+  summarizeMetrics,
+} from './reportText';
 
 const METER = { width: 84, height: 14, barHeight: 4, toleranceFraction: 0.65 };
 
@@ -42,7 +47,7 @@ interface MetricRowProps {
 
 function MetricRow({ title, result, isSelected, onPress }: MetricRowProps): ReactNode {
   const { state } = result;
-  const values = formatRowValues(result);
+  const values = formatMetricValues(result);
   const isCompared = state === 'ok' || state === 'flagged';
   const isSingleValue = !isCompared && values !== null;
   const content = (
@@ -55,7 +60,7 @@ function MetricRow({ title, result, isSelected, onPress }: MetricRowProps): Reac
       </Row>
       {state !== 'notApplicable' && (
         <Text preset="caption" style={styles.sentence}>
-          {formatRowSentence(result)}
+          {formatMetricSentence(result)}
         </Text>
       )}
       {isCompared && values !== null && (
@@ -71,7 +76,7 @@ function MetricRow({ title, result, isSelected, onPress }: MetricRowProps): Reac
       )}
     </>
   );
-  const testID = `row-${result.metric}`;
+  const testID = `metric-${result.metric}`;
   if (!isMeasured(result)) {
     return (
       <View accessible testID={testID} style={styles.row}>
@@ -107,7 +112,7 @@ export function Breakdown({
 }: BreakdownProps): ReactNode {
   return (
     <>
-      <SectionHeader title="Breakdown" detail={summarizeRows(report)} />
+      <SectionHeader title="Breakdown" detail={summarizeMetrics(report)} />
       <ListCard>
         {report.metrics.map((result) => (
           <MetricRow

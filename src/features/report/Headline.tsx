@@ -6,24 +6,28 @@ import { Text } from '@/ui/content/Text';
 import { formatCount } from '@/ui/format/formatCount';
 import { Column } from '@/ui/layout/Stack';
 import { SPACING } from '@/ui/theme/tokens';
-import { countRows } from './reportText';
+import { countMetrics } from './reportText';
 
 const NO_BREAK_SPACE = '\u00A0';
 
 interface HeadlineProps {
   report: SetReport;
-  /** The row that the overlay shows. */
+  /** The result of the metric that the overlay shows. */
   result: MetricResult;
-  /** False while the report shows the row that it opened on. */
-  isRowSelected: boolean;
+  /** False while the report shows its default metric. */
+  isMetricSelected: boolean;
 }
 
-function getPlainHeadline({ report, result, isRowSelected }: HeadlineProps): [string, string?] {
-  if (isRowSelected) return [result.text.replace(/\.$/, '')];
+function getDefaultHeadline({
+  report,
+  result,
+  isMetricSelected,
+}: HeadlineProps): [string, string?] {
+  if (isMetricSelected) return [result.text.replace(/\.$/, '')];
   if (report.reps.length === 1) {
     return ['One rep, nothing to compare yet', 'Film two or more to see best against worst.'];
   }
-  const okCount = countRows(report, 'ok');
+  const okCount = countMetrics(report, 'ok');
   if (okCount === 0) return ['Too little to compare', 'The rows below say what was missing.'];
 
   return [
@@ -34,7 +38,7 @@ function getPlainHeadline({ report, result, isRowSelected }: HeadlineProps): [st
 
 export function Headline(props: HeadlineProps): ReactNode {
   const { finding } = props.result;
-  const [title, subtitle] = finding ? [] : getPlainHeadline(props);
+  const [title, subtitle] = finding ? [] : getDefaultHeadline(props);
   const hasValues = finding?.detail.includes('→');
   return (
     <Column gap={SPACING.xs} style={{ marginTop: 6 }}>

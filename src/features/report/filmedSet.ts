@@ -1,7 +1,7 @@
 import type { FilmingSetup } from '@/exercises/identifiers';
 import type { SetDetails } from '@/useCases/filming/getSetDetails';
 
-/** What every state of the report screen knows about its set. */
+/** The set data that every state of the report screen receives. */
 export interface FilmedSet extends SetDetails {
   setup: FilmingSetup;
 }

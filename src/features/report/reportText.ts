@@ -24,25 +24,25 @@ const PART_NAMES: Record<string, string> = {
   pelvis: 'hips',
 };
 
-export function countRows(report: SetReport, state: MetricState): number {
+export function countMetrics(report: SetReport, state: MetricState): number {
   return report.metrics.filter((result) => result.state === state).length;
 }
 
-/** "2 flagged · 4 OK · 2 not visible" */
-export function summarizeRows(report: SetReport): string {
-  return SUMMARY_LABELS.filter(([state]) => countRows(report, state) > 0)
-    .map(([state, label]) => `${countRows(report, state)} ${label}`)
+/** Returns "2 flagged · 4 OK · 2 not visible". */
+export function summarizeMetrics(report: SetReport): string {
+  return SUMMARY_LABELS.filter(([state]) => countMetrics(report, state) > 0)
+    .map(([state, label]) => `${countMetrics(report, state)} ${label}`)
     .join(' · ');
 }
 
-/** "31° → 45°", a single value, or null for a row without values. */
-export function formatRowValues({ bestValue, worstValue, unit }: MetricResult): string | null {
+/** Returns "31° → 45°", a single value, or null when the result has no values. */
+export function formatMetricValues({ bestValue, worstValue, unit }: MetricResult): string | null {
   const values = [bestValue, worstValue].filter((value) => value !== null);
   return values.map((value) => formatValue(value, unit)).join(' → ') || null;
 }
 
-/** A row's sentence without the values, which the row shows separately. */
-export function formatRowSentence(result: MetricResult): string {
+/** Returns a metric's sentence without the values, which are displayed separately. */
+export function formatMetricSentence(result: MetricResult): string {
   const { finding, text, note } = result;
   // "Thigh angle at the bottom was 4°." becomes the caption of the value beside it.
   if (result.state === 'notCompared' && result.bestValue !== null)
@@ -58,7 +58,7 @@ export function formatTolerance({ tolerance, unit }: MetricResult): string {
   return `Tolerance ${formatValue(tolerance, unit === 'second' ? 'percent' : unit)}`;
 }
 
-/** What the legend calls the rep that is drawn solid. */
+/** Returns the legend label of the subject rep, which is drawn solid. */
 export function getSubjectLabel({ result, subject, reference }: RepComparison): string {
   if (!reference) return 'Best';
   return subject.rep.index === result.worstRepIndex ? 'Worst' : 'Selected';
@@ -69,7 +69,7 @@ function describeParts(parts: readonly BodySegment[]): string {
   return [...kinds].map((kind) => PART_NAMES[kind] ?? kind).join(', ');
 }
 
-/** The overlay in words. */
+/** Returns the text alternative of the overlay. */
 export function describeComparison(exercise: Exercise, comparison: RepComparison): string {
   const { result, subject, reference, isFlagged } = comparison;
   const describeRep = ({ rep, value }: ComparedRep): string =>
@@ -82,7 +82,7 @@ export function describeComparison(exercise: Exercise, comparison: RepComparison
   return `${title}, two reps overlaid. Best: ${describeRep(reference)}. ${getSubjectLabel(comparison)}: ${describeRep(subject)}. ${highlight}`;
 }
 
-/** The small print under a report, one line each. */
+/** Returns the footnotes of a report, one line each. */
 export function listReportNotes(set: WorkoutSet, report: SetReport): string[] {
   const { reps, unfinishedAttemptMs, isApproximate } = report;
   return [

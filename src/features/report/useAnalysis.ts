@@ -16,11 +16,11 @@ export interface Analysis {
   /** The running request, or the latest one. */
   request: AnalysisRequest | null;
   isRunning: boolean;
-  /** Of decoding the video; null while the stored keypoints are enough. */
+  /** Progress of video decoding, from 0 to 100, or null when stored keypoints are used. */
   percent: number | null;
   result: AnalysisOutcome | null;
   start(request?: AnalysisRequest): void;
-  /** Stops a running analysis, and forgets the latest result. */
+  /** Aborts a running analysis and clears result. */
   cancel(): void;
 }
 
@@ -34,7 +34,7 @@ export function useAnalysis(
   const [request, setRequest] = useState<AnalysisRequest | null>(isStartedAtMount ? {} : null);
   const [percent, setPercent] = useState<number | null>(null);
   const [result, setResult] = useState<AnalysisOutcome | null>(null);
-  const refresh = useEffectEvent(refreshSet);
+  const refreshLatestSet = useEffectEvent(refreshSet);
 
   useEffect(() => {
     if (!request) return;
@@ -46,8 +46,8 @@ export function useAnalysis(
     void analyzeSet(services, { setId, ...request, onProgress, signal })
       .catch((): AnalysisOutcome => ({ outcome: 'notSaved' }))
       .then(async (outcome) => {
-        // Otherwise the set's previous state would show until its query has caught up.
-        if (!signal.aborted) await refresh();
+        // Otherwise the set's previous state would show until its query is refetched.
+        if (!signal.aborted) await refreshLatestSet();
         if (!signal.aborted) setResult(outcome);
       });
     return () => controller.abort();

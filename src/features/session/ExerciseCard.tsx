@@ -29,7 +29,7 @@ function describeExercise({ exerciseId, sets, cameraAngle }: SessionExercise): s
 
 interface ExerciseCardProps {
   entry: SessionExercise;
-  /** The exercise that the panel logs and films. */
+  /** True for the exercise that SessionPanel logs and films. */
   isCurrent: boolean;
   onSelect(): void;
   onOpenMenu(): void;
@@ -46,7 +46,7 @@ export function ExerciseCard({
   onLayout,
 }: ExerciseCardProps): ReactNode {
   const haptics = useHaptics();
-  const repeating = useAction(async (services, setId: string) => {
+  const repeatAction = useAction(async (services, setId: string) => {
     await repeatSet(services, { setId });
     haptics.playSuccess();
   }, 'The set could not be saved. Try again.');
@@ -93,7 +93,7 @@ export function ExerciseCard({
           values={latestSet}
           previousValues={previousSets[sets.length]}
           onEdit={() => logNextSet(entry)}
-          onRepeat={() => repeating.run(latestSet.id)}
+          onRepeat={() => repeatAction.run(latestSet.id)}
         />
       )}
     </Card>

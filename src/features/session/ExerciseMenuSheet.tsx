@@ -11,7 +11,7 @@ import { ListRow } from '@/ui/controls/ListRow';
 import { BottomSheet } from '@/ui/layout/BottomSheet';
 import { DividedList } from '@/ui/layout/Card';
 import type { SessionExercise } from '@/useCases/log/getActiveSession';
-import { chooseCameraAngle, logNextSet } from './nextSet';
+import { openFramingGuide, logNextSet } from './nextSet';
 
 interface ExerciseMenuSheetProps {
   entry: SessionExercise;
@@ -20,30 +20,30 @@ interface ExerciseMenuSheetProps {
 
 export function ExerciseMenuSheet({ entry, onClose }: ExerciseMenuSheetProps): ReactNode {
   const items = [
-    { icon: Plus, title: 'Log another set', open: () => logNextSet(entry) },
+    { icon: Plus, title: 'Log another set', openScreen: () => logNextSet(entry) },
     {
       icon: Video,
       title: entry.cameraAngle ? 'Film from another angle' : 'Film a set',
-      open: () => chooseCameraAngle(entry),
+      openScreen: () => openFramingGuide(entry),
     },
     {
       icon: Rotate3d,
       title: 'See the demonstration',
-      open: () => router.push(`/exercises/${entry.exerciseId}`),
+      openScreen: () => router.push(`/exercises/${entry.exerciseId}`),
     },
   ];
   return (
     <BottomSheet title={getExercise(entry.exerciseId).name} onClose={onClose}>
       <View>
         <DividedList>
-          {items.map(({ icon, title, open }) => (
+          {items.map(({ icon, title, openScreen }) => (
             <ListRow
               key={title}
               title={title}
               leading={<Icon icon={icon} />}
               onPress={() => {
                 onClose();
-                open();
+                openScreen();
               }}
             />
           ))}

@@ -23,7 +23,7 @@ import { ExerciseCard } from './ExerciseCard';
 import { ExerciseMenuSheet } from './ExerciseMenuSheet';
 import { SessionPanel } from './SessionPanel';
 import { SuggestedExercises } from './SuggestedExercises';
-import { useRevealedCard } from './useRevealedCard';
+import { useScrollToCard } from './useScrollToCard';
 
 interface OpenSessionProps {
   active: ActiveSession;
@@ -48,12 +48,12 @@ export function OpenSession({ active, onFinish }: OpenSessionProps): ReactNode {
   const [selection, setSelection] = useState<{ exerciseId: ExerciseId; lastSetId?: string }>();
   const [menuEntry, setMenuEntry] = useState<SessionExercise | null>(null);
   const [setToDelete, setSetToDelete] = useState<NumberedSet | null>(null);
-  // A selection holds until the next set is saved, whose exercise then becomes current.
+  // selection is valid until the next set is saved, whose exercise then becomes current.
   const selectedId = selection?.lastSetId === lastSet?.id ? selection?.exerciseId : undefined;
   const currentEntry =
     exercises.find(({ exerciseId }) => exerciseId === selectedId) ??
     exercises.find(({ exerciseId }) => exerciseId === lastSet?.exerciseId);
-  const { screenProps, trackCard } = useRevealedCard(currentEntry?.exerciseId ?? null);
+  const { screenProps, getCardLayoutHandler } = useScrollToCard(currentEntry?.exerciseId ?? null);
   const header = <SessionBar active={active} onFinish={onFinish} />;
   const addExercise = {
     label: 'Add exercise',
@@ -95,7 +95,7 @@ export function OpenSession({ active, onFinish }: OpenSessionProps): ReactNode {
           }}
           onOpenMenu={() => setMenuEntry(entry)}
           onDeleteSet={setSetToDelete}
-          onLayout={trackCard(entry.exerciseId)}
+          onLayout={getCardLayoutHandler(entry.exerciseId)}
         />
       ))}
       <Button {...addExercise} isSmall variant="surface" style={styles.addButton} />

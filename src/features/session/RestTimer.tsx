@@ -26,11 +26,11 @@ export function RestTimer({ timer }: { timer: NonNullable<Session['restTimer']> 
   const durationMs = timer.endsAtMs - timer.startedAtMs;
   // The last tick can precede the start of a new timer.
   const remainingMs = Math.min(durationMs, timer.endsAtMs - useNowMs(REFRESH_INTERVAL_MS));
-  const extending = useAction(async (services) => {
+  const extendAction = useAction(async (services) => {
     haptics.playSelection();
     await extendRestTimer(services, { extensionMs: EXTENSION_SEC * 1000 });
   }, FAILURE_MESSAGE);
-  const skipping = useAction((services) => skipRestTimer(services), FAILURE_MESSAGE);
+  const skipAction = useAction((services) => skipRestTimer(services), FAILURE_MESSAGE);
   if (remainingMs <= 0) return null;
   const countdown = formatCountdown(remainingMs);
   return (
@@ -56,14 +56,14 @@ export function RestTimer({ timer }: { timer: NonNullable<Session['restTimer']> 
           label={`+${EXTENSION_SEC} s`}
           aria-label={`Add ${EXTENSION_SEC} seconds of rest`}
           variant="tonal"
-          onPress={extending.run}
+          onPress={extendAction.run}
         />
         <Button
           isSmall
           label="Skip"
           aria-label="Skip rest"
           variant="tonal"
-          onPress={skipping.run}
+          onPress={skipAction.run}
         />
       </Row>
       <TickRuler intervalCount={isCompact ? 48 : 60} progress={remainingMs / durationMs} />

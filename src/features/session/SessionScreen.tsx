@@ -18,16 +18,16 @@ import { OpenSession } from './OpenSession';
 export function SessionScreen(): ReactNode {
   const haptics = useHaptics();
   const query = useAppQuery(['activeSession'], getActiveSession);
-  // Held from the tap on Finish, because the query turns null as soon as the write lands.
-  const [closing, setClosing] = useState<ActiveSession | null>(null);
+  // Stored when Finish is pressed, because query.data becomes null once the write commits.
+  const [finishingSession, setFinishingSession] = useState<ActiveSession | null>(null);
   const [summary, setSummary] = useState<FinishedSessionProps | null>(null);
 
-  const finishing = useAction(async (services, finished: ActiveSession) => {
-    setClosing(finished);
+  const finishAction = useAction(async (services, finished: ActiveSession) => {
+    setFinishingSession(finished);
     try {
       await finishSession(services);
     } catch (error) {
-      setClosing(null);
+      setFinishingSession(null);
       throw error;
     }
     if (finished.setCount === 0) return router.dismissTo('/');
@@ -36,8 +36,8 @@ export function SessionScreen(): ReactNode {
   }, 'The session could not be finished. Your sets are saved, so try again.');
 
   if (summary) return <FinishedSession {...summary} />;
-  const active = closing ?? query.data;
-  if (active) return <OpenSession active={active} onFinish={() => finishing.run(active)} />;
+  const active = finishingSession ?? query.data;
+  if (active) return <OpenSession active={active} onFinish={() => finishAction.run(active)} />;
 
   const header = <NavigationBar leading="minimize" title="Session" />;
   // The cache can still hold the null from before this session began.

@@ -121,11 +121,16 @@ interface SetRowProps extends Omit<SetCellsProps, 'values'> {
 export function SetRow({ set, onDelete, ...cells }: SetRowProps): ReactNode {
   const { unit } = useSettings();
   const lastTime = cells.previousValues && `last time ${formatSet(cells.previousValues, unit)}`;
-  const facts = [`Set ${cells.setNumber}`, formatSet(set, unit), lastTime, getSetBadge(set).label];
+  const labelParts = [
+    `Set ${cells.setNumber}`,
+    formatSet(set, unit),
+    lastTime,
+    getSetBadge(set).label,
+  ];
   return (
     <SwipeToDelete onDelete={onDelete}>
       <Pressable
-        aria-label={facts.filter(Boolean).join(', ')}
+        aria-label={labelParts.filter(Boolean).join(', ')}
         onPress={() => openSet(set)}
         style={styles.row}
         {...getDeleteActionProps(onDelete)}
@@ -142,7 +147,7 @@ interface NextSetRowProps extends SetCellsProps {
   onRepeat(): void;
 }
 
-/** Offers the previous set's values again: its button logs them, and the rest opens the form. */
+/** Shows the previous set's values. The button calls onRepeat, and the cells call onEdit. */
 export function NextSetRow({ onEdit, onRepeat, ...cells }: NextSetRowProps): ReactNode {
   const { colors } = useTheme();
   const { unit } = useSettings();

@@ -14,24 +14,26 @@ import { SectionHeader } from '@/ui/layout/SectionHeader';
 import { SPACING } from '@/ui/theme/tokens';
 import type { SessionExercise } from '@/useCases/log/getActiveSession';
 
-/** Offers the rest of the latest recent session that had an exercise in common with this one. */
+/** Lists the remaining exercises of the latest recent session that shares one with entries. */
 export function SuggestedExercises({
   entries,
 }: {
   entries: readonly SessionExercise[];
 }): ReactNode {
   const summary = useTrainingSummary().data;
-  const doneIds = entries.map(({ exerciseId }) => exerciseId);
-  const similar = summary?.recentSessions.find(({ exerciseIds }) =>
-    exerciseIds.some((exerciseId) => doneIds.includes(exerciseId)),
+  const loggedIds = entries.map(({ exerciseId }) => exerciseId);
+  const matchingSession = summary?.recentSessions.find(({ exerciseIds }) =>
+    exerciseIds.some((exerciseId) => loggedIds.includes(exerciseId)),
   );
-  const suggestedIds = similar?.exerciseIds.filter((exerciseId) => !doneIds.includes(exerciseId));
-  if (!summary || !similar || !suggestedIds?.length) return null;
+  const suggestedIds = matchingSession?.exerciseIds.filter(
+    (exerciseId) => !loggedIds.includes(exerciseId),
+  );
+  if (!summary || !matchingSession || !suggestedIds?.length) return null;
   return (
     <View>
       <SectionHeader
         title="Also last time"
-        detail={formatRelativeDate(similar.session.localDate, summary.today)}
+        detail={formatRelativeDate(matchingSession.session.localDate, summary.today)}
         style={{ marginTop: SPACING.md }}
       />
       <ListCard>

@@ -6,7 +6,7 @@ export function logNextSet({ exerciseId }: SessionExercise): void {
   router.push(`/set-entry?exerciseId=${exerciseId}`);
 }
 
-export function chooseCameraAngle({ exerciseId }: SessionExercise): void {
+export function openFramingGuide({ exerciseId }: SessionExercise): void {
   router.push(`/framing?exerciseId=${exerciseId}`);
 }
 
@@ -14,5 +14,5 @@ export function chooseCameraAngle({ exerciseId }: SessionExercise): void {
 export function filmNextSet(entry: SessionExercise): void {
   const { exerciseId, cameraAngle } = entry;
   if (cameraAngle) router.push(`/camera?exerciseId=${exerciseId}&cameraAngle=${cameraAngle}`);
-  else chooseCameraAngle(entry);
+  else openFramingGuide(entry);
 }

@@ -21,6 +21,6 @@ test('isImprovement is false for a first session', () => {
   expect(isImprovement(createSet(80, 5), [])).toBe(false);
 });
 
-test('computeVolume leaves out bodyweight sets', () => {
+test('computeVolume excludes bodyweight sets', () => {
   expect(computeVolume([createSet(80, 5), { weight: null, repCount: 12 }], 'kg')).toBe(400);
 });

@@ -3,7 +3,7 @@ import type { SetValues } from '@/domain/setEntry';
 import { convertWeight, type WeightUnit } from '@/domain/weight';
 import { computeSum } from '@/math/statistics';
 
-/** The heaviest set, and among equals the one with the most reps. */
+/** Returns the heaviest set, and among equals the one with the highest repCount. */
 export function findTopSet(sets: readonly SetValues[]): SetValues | undefined {
   return [...sets].sort(compareEffort).at(-1);
 }
@@ -13,7 +13,7 @@ export function isImprovement(topSet: SetValues, previousSets: readonly SetValue
   return previousSets.length > 0 && previousSets.every((set) => compareEffort(topSet, set) > 0);
 }
 
-/** The sum of logged weight times reps. */
+/** Returns the sum of weight × repCount, in unit. */
 export function computeVolume(sets: readonly SetValues[], unit: WeightUnit): number {
   const getVolume = ({ weight, repCount }: SetValues): number =>
     weight ? convertWeight(weight, unit) * repCount : 0;

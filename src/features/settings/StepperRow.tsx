@@ -28,7 +28,7 @@ export function StepperRow({
 }: StepperRowProps): ReactNode {
   const haptics = useHaptics();
 
-  function changeBy(difference: number): void {
+  function changeValueBy(difference: number): void {
     haptics.playSelection();
     onChange(clamp(value + difference, min, max));
   }
@@ -43,7 +43,7 @@ export function StepperRow({
             label={`Decrease ${title.toLowerCase()}`}
             icon={Minus}
             isDisabled={value <= min}
-            onPress={() => changeBy(-step)}
+            onPress={() => changeValueBy(-step)}
           />
           <Text
             preset="numeralS"
@@ -58,7 +58,7 @@ export function StepperRow({
             label={`Increase ${title.toLowerCase()}`}
             icon={Plus}
             isDisabled={value >= max}
-            onPress={() => changeBy(step)}
+            onPress={() => changeValueBy(step)}
           />
         </Row>
       }

@@ -7,7 +7,7 @@ import { useHaptics } from '@/ui/hooks/useHaptics';
 import { getActiveSession } from '@/useCases/log/getActiveSession';
 
 const POLL_INTERVAL_MS = 250;
-/** An end noticed later than this passed while the app was in the background. */
+/** Maximum delay of the haptic. A longer delay means the app was in the background at endsAtMs. */
 const MAX_DELAY_MS = 2000;
 
 /** Renders nothing. Plays the haptic that ends a rest, on any screen but the camera. */

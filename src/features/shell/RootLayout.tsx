@@ -20,7 +20,7 @@ import { useAppFonts } from './useAppFonts';
 
 void SplashScreen.preventAutoHideAsync();
 
-/** Keeps the splash screen up until the fonts and the settings are read. */
+/** Keeps the splash screen visible until the fonts and the settings are loaded. */
 function LaunchGate(): ReactNode {
   const areFontsReady = useAppFonts();
   const launch = useAppQuery(

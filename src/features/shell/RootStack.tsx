@@ -20,7 +20,7 @@ const PUSHED_ROUTES = [
   'set-entry',
   'storage',
 ];
-const RAISED_ROUTES = ['paywall', 'session'];
+const SLIDE_UP_ROUTES = ['paywall', 'session'];
 
 export function RootStack(): ReactNode {
   const { colors } = useTheme();
@@ -43,7 +43,7 @@ export function RootStack(): ReactNode {
           {PUSHED_ROUTES.map((name) => (
             <Stack.Screen key={name} name={name} />
           ))}
-          {RAISED_ROUTES.map((name) => (
+          {SLIDE_UP_ROUTES.map((name) => (
             <Stack.Screen
               key={name}
               name={name}

@@ -13,7 +13,7 @@ const FONT_ASSETS = {
   [FONT_FAMILIES.semibold]: Geist_600SemiBold,
 };
 
-/** Returns true once loading has ended. After a failure the system font serves. */
+/** Returns true once loading has ended. After a failure, text falls back to the system font. */
 export function useAppFonts(): boolean {
   const [isLoaded, error] = useFonts(FONT_ASSETS);
   return isLoaded || error !== null;

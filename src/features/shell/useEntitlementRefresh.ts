@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { useServices } from '@/services/ServicesContext';
 import { refreshEntitlement } from '@/useCases/subscription/subscription';
 
-/** Asks the store at launch and on foreground, so that a renewal or an expiry is noticed. */
+/** Queries the store at launch and on foreground, to detect a renewal or an expiry. */
 export function useEntitlementRefresh(): void {
   const services = useServices();
   useEffect(() => {

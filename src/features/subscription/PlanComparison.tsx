@@ -12,15 +12,15 @@ import { SPACING } from '@/ui/theme/tokens';
 const SHARED_FEATURES = ['Filming and logging', 'Recordings and history'];
 const MAX_CELL_SCALE = 1.2;
 
-interface ComparisonRowProps {
+interface PlanFeatureRowProps {
   title: string;
-  /** The whole row as a screen reader says it. */
+  /** Accessibility label of the whole row. */
   description?: string;
   free: ReactNode;
   pro: ReactNode;
 }
 
-function ComparisonRow({ title, description, free, pro }: ComparisonRowProps): ReactNode {
+function PlanFeatureRow({ title, description, free, pro }: PlanFeatureRowProps): ReactNode {
   return (
     <Row accessible aria-hidden={!description} aria-label={description} style={styles.row}>
       <Text style={styles.title}>{title}</Text>
@@ -33,7 +33,7 @@ function ComparisonRow({ title, description, free, pro }: ComparisonRowProps): R
 export function PlanComparison(): ReactNode {
   return (
     <ListCard>
-      <ComparisonRow
+      <PlanFeatureRow
         title=""
         free={
           <Text preset="overline" maxFontScale={MAX_CELL_SCALE}>
@@ -46,7 +46,7 @@ export function PlanComparison(): ReactNode {
           </Text>
         }
       />
-      <ComparisonRow
+      <PlanFeatureRow
         title="Analyses a month"
         description={`Analyses a month: ${FREE_ANALYSES_PER_MONTH} free, no limit with Pro`}
         free={<Text preset="numeralS">{FREE_ANALYSES_PER_MONTH}</Text>}
@@ -57,7 +57,7 @@ export function PlanComparison(): ReactNode {
         }
       />
       {SHARED_FEATURES.map((title) => (
-        <ComparisonRow
+        <PlanFeatureRow
           key={title}
           title={title}
           description={`${title}: free and with Pro`}

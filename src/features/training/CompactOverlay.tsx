@@ -12,13 +12,13 @@ import { getSubjectColor } from '@/ui/overlay/overlayStyle';
 import { StillOverlay } from '@/ui/overlay/StillOverlay';
 import { useSetDetails, useSetKeypoints } from '@/components/hooks/useSetQueries';
 
-interface RowOverlayProps extends Size {
+interface MetricOverlayProps extends Size {
   set: WorkoutSet;
   report: SetReport;
   metric: Metric;
 }
 
-function RowOverlay({ set, report, metric, ...size }: RowOverlayProps): ReactNode {
+function MetricOverlay({ set, report, metric, ...size }: MetricOverlayProps): ReactNode {
   const sequence = useSetKeypoints(set).data;
   const { exerciseId, cameraAngle } = set;
   if (!sequence || !cameraAngle) return null;
@@ -41,13 +41,13 @@ interface CompactOverlayProps extends Size {
   metric: Metric;
 }
 
-/** The best and the worst rep of one row of a stored set. Decorative. */
+/** Draws the best and the worst rep of one metric of a stored set. Hidden from screen readers. */
 export function CompactOverlay({ setId, metric, ...size }: CompactOverlayProps): ReactNode {
   const details = useSetDetails(setId).data;
   return (
     <View aria-hidden style={size}>
       {details?.report?.status === 'analysed' && (
-        <RowOverlay {...size} set={details.set} report={details.report} metric={metric} />
+        <MetricOverlay {...size} set={details.set} report={details.report} metric={metric} />
       )}
     </View>
   );

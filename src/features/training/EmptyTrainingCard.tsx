@@ -10,7 +10,7 @@ import { LogSetButton } from './LogSetButton';
 const FIGURE_WIDTH = 240;
 const MAX_FIGURE_HEIGHT = 206;
 const MIN_FIGURE_HEIGHT = 96;
-/** Height of everything else on the tab. Below it the figure gives way to the text. */
+/** Height of the tab's other content. The figure gets the remaining window height. */
 const RESERVED_HEIGHT = 590;
 
 export function EmptyTrainingCard(): ReactNode {

@@ -25,7 +25,7 @@ import { WeekdayStrip } from './WeekdayStrip';
 
 export function TrainingScreen(): ReactNode {
   const query = useTrainingSummary();
-  const opening = useAction(async (services) => {
+  const openSessionAction = useAction(async (services) => {
     const session = await startSession(services);
     router.push('/session');
     if (session.lastSetAtMs === null) router.push('/exercises');
@@ -45,7 +45,7 @@ export function TrainingScreen(): ReactNode {
         <Button
           label={activeSession ? 'Resume session' : 'Start session'}
           icon={Play}
-          onPress={opening.run}
+          onPress={openSessionAction.run}
         />
       }
       contentStyle={styles.content}

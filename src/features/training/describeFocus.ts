@@ -4,15 +4,15 @@ import type { Exercise } from '@/exercises/exercise';
 import type { Metric } from '@/exercises/identifiers';
 import { getMetricCue, getMetricTitle } from '@/exercises/labels';
 
-/** For the rows that have no live cue. */
+/** Advice for the metrics that have no live cue. */
 const FALLBACK_ADVICE: Partial<Record<Metric, string>> = {
   headNeck: 'Keep your head steady',
   tempo: 'Lower at an even pace',
 };
 
-/** What to think about in the next set: "Chest up at the bottom". */
+/** Returns the advice for the next set, such as "Chest up at the bottom". */
 export function getFocusAdvice(exercise: Exercise, { metric, phase }: MetricResult): string {
-  // The live cue for depth speaks of the next rep, which makes no sense between sessions.
+  // The live cue for depth refers to the next rep, so it does not apply between sessions.
   if (metric === 'depth')
     return `Match your best ${getMetricTitle(exercise, metric).toLowerCase()}`;
   const cue = getMetricCue(exercise, metric);

@@ -7,7 +7,7 @@ import { NavigationBar } from '../layout/NavigationBar';
 import { Screen } from '../layout/Screen';
 import { MessageView } from './MessageView';
 
-/** For an unknown route, and for a route whose parameters name nothing. */
+/** Rendered for an unknown route, or for route parameters that identify no record. */
 export function NotFoundScreen(): ReactNode {
   return (
     <Screen

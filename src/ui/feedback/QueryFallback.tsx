@@ -10,7 +10,7 @@ import { Screen } from '../layout/Screen';
 import { useTheme } from '../theme/useTheme';
 import { MessageView } from './MessageView';
 
-// Most reads end sooner, and a spinner that shows for one frame looks like a fault.
+// Most reads finish within this delay, which prevents a one-frame flash of the spinner.
 const SPINNER_DELAY_MS = 300;
 
 export function LoadingView(): ReactNode {

@@ -5,10 +5,10 @@ test.each([
   [['push-up', 'lateral-raise'], 'Chest and shoulders'],
   [['push-up', 'lateral-raise', 'pull-up'], 'Upper body'],
   [['push-up', 'back-squat', 'pull-up'], 'Full body'],
-])('formatSessionTitle calls %j "%s"', (exerciseIds, expected) => {
+])('formatSessionTitle formats %j as "%s"', (exerciseIds, expected) => {
   expect(formatSessionTitle(exerciseIds)).toBe(expected);
 });
 
-test('formatSessionTotals omits the duration of a day that was filled in later', () => {
+test('formatSessionTotals omits the duration when durationMs is 0', () => {
   expect(formatSessionTotals(1, 0)).toBe('1 set');
 });

@@ -9,7 +9,7 @@ export function toMinuteCount(durationMs: number): number {
   return Math.round(durationMs / MS_PER_MINUTE);
 }
 
-/** Returns "11 sets · 52 min". A day that was filled in later has no duration. */
+/** Returns "11 sets · 52 min", or "11 sets" when durationMs rounds to 0, as for a backdated day. */
 export function formatSessionTotals(setCount: number, durationMs: number): string {
   const minuteCount = toMinuteCount(durationMs);
   const setText = formatCount(setCount, 'set');

@@ -7,7 +7,7 @@ import { useServices } from '@/services/ServicesContext';
 export function useNowMs(intervalMs: number): number {
   const { clock } = useServices();
   const [nowMs, setNowMs] = useState(() => clock.getNowMs());
-  // A session under the camera would otherwise take time from the frames.
+  // An unfocused screen below the camera would otherwise compete with frame processing.
   useFocusEffect(
     useCallback(() => {
       const updateTime = (): void => setNowMs(clock.getNowMs());

@@ -5,7 +5,7 @@ export const DARK_COLORS = {
   accentSurface: '#132E28',
   flaggedSurface: '#33200F',
   divider: '#2A3332',
-  /** For lines and icons only: its contrast is too low for text. */
+  /** Color of lines and icons only: its contrast is too low for text. */
   outline: '#6B7876',
   scrim: '#000000A8',
   textPrimary: '#F3F1EA',

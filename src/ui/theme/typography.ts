@@ -10,7 +10,7 @@ export const FONT_FAMILIES = {
 interface TextPreset extends TextStyle {
   fontSize: number;
   lineHeight: number;
-  /** Large type already reads well, and doubling it would push the content off the screen. */
+  /** Upper limit of fontScale. It is lower for large presets, which would overflow the screen. */
   maxFontScale: number;
 }
 

@@ -23,8 +23,8 @@ const sliceSequence = (sequence: PoseSequence, startMs: number, endMs = Infinity
   frames: sequence.frames.filter(({ t }) => t >= startMs && t < endMs),
 });
 
-const openControllers: (() => Promise<void>)[] = [];
-afterEach(() => Promise.all(openControllers.splice(0).map((close) => close())));
+const cleanupCallbacks: (() => Promise<void>)[] = [];
+afterEach(() => Promise.all(cleanupCallbacks.splice(0).map((runCleanup) => runCleanup())));
 
 function openCamera(services = createCameraServices()) {
   const { camera } = services;
@@ -40,7 +40,7 @@ function openCamera(services = createCameraServices()) {
       controller.subscribe(resolveIfReached);
       resolveIfReached();
     });
-  openControllers.push(() => {
+  cleanupCallbacks.push(() => {
     controller.stop('lifter');
     return waitForPhase('idle', 'saved', 'saveFailed');
   });
@@ -49,24 +49,24 @@ function openCamera(services = createCameraServices()) {
     camera,
     controller,
     waitForPhase,
-    start: (settings: Partial<RecordingSettings> = {}) =>
+    startRecording: (settings: Partial<RecordingSettings> = {}) =>
       controller.start(camera, { ...DEFAULT_SETTINGS, ...settings }),
     readDraft: () => loadDraftContent(services, controller.getState().draftId!),
   };
 }
 
-/** A requested autosave joins the database's queue within a task, and a read waits behind it. */
+/** An autosave is enqueued in the database within one task, and a read is enqueued after it. */
 async function flushWrites({ database }: CameraServices) {
   await new Promise((resolve) => setTimeout(resolve));
   await database.read(async () => undefined);
 }
 
 describe('RecordingController draft', () => {
-  it('holds every recorded frame after Stop', async () => {
-    const { camera, controller, start, waitForPhase, readDraft } = openCamera();
+  it('contains every recorded frame after Stop', async () => {
+    const { camera, controller, startRecording, waitForPhase, readDraft } = openCamera();
     const sequence = createLeaningSet();
     camera.play(sliceSequence(sequence, 0, 1000));
-    await start();
+    await startRecording();
     camera.play(sequence);
     controller.stop('lifter');
     await waitForPhase('saved');
@@ -76,14 +76,14 @@ describe('RecordingController draft', () => {
   });
 
   it('is created once when start is called twice', async () => {
-    const { services, start } = openCamera();
-    await Promise.all([start(), start()]);
+    const { services, startRecording } = openCamera();
+    await Promise.all([startRecording(), startRecording()]);
     expect(await listDrafts(services)).toHaveLength(1);
   });
 
-  it('offers the autosaved reps without a video after a crash', async () => {
-    const { services, camera, controller, start } = openCamera();
-    await start();
+  it('contains the autosaved reps without a video after a crash', async () => {
+    const { services, camera, controller, startRecording } = openCamera();
+    await startRecording();
     camera.play(createLeaningSet());
     await flushWrites(services);
     const draftId = controller.getState().draftId!;
@@ -94,9 +94,9 @@ describe('RecordingController draft', () => {
   });
 
   it('autosaves the frames of a failed write with the next one', async () => {
-    const { services, camera, start, readDraft } = openCamera();
+    const { services, camera, startRecording, readDraft } = openCamera();
     const sequence = createLeaningSet();
-    await start();
+    await startRecording();
     services.databaseFaults.failWrites();
     camera.play(sliceSequence(sequence, 0, 4000));
     await flushWrites(services);
@@ -107,8 +107,8 @@ describe('RecordingController draft', () => {
   });
 
   it('is saved by retrySave after the last write fails', async () => {
-    const { services, camera, controller, start, waitForPhase, readDraft } = openCamera();
-    await start();
+    const { services, camera, controller, startRecording, waitForPhase, readDraft } = openCamera();
+    await startRecording();
     services.databaseFaults.failWrites();
     camera.play(createLeaningSet());
     controller.stop('lifter');
@@ -120,8 +120,8 @@ describe('RecordingController draft', () => {
   });
 
   it('is saved as interrupted when the camera cannot stop', async () => {
-    const { camera, controller, start, waitForPhase, readDraft } = openCamera();
-    await start();
+    const { camera, controller, startRecording, waitForPhase, readDraft } = openCamera();
+    await startRecording();
     jest.spyOn(camera, 'stopRecording').mockRejectedValue(new Error('recorder failed'));
     controller.stop('lifter');
     await waitForPhase('saved');
@@ -129,9 +129,9 @@ describe('RecordingController draft', () => {
   });
 
   it('is deleted when the camera does not start', async () => {
-    const { services, camera, controller, start } = openCamera();
+    const { services, camera, controller, startRecording } = openCamera();
     jest.spyOn(camera, 'startRecording').mockRejectedValue(new Error('recorder failed'));
-    await expect(start()).rejects.toThrow('recorder failed');
+    await expect(startRecording()).rejects.toThrow('recorder failed');
     expect(await listDrafts(services)).toEqual([]);
     expect(controller.getState().phase).toBe('idle');
   });
@@ -139,16 +139,16 @@ describe('RecordingController draft', () => {
 
 describe('RecordingController limits', () => {
   it('stops at MAX_VIDEO_DURATION_MS by the clock when no frame arrives', async () => {
-    const { services, controller, start, waitForPhase } = openCamera();
-    await start();
+    const { services, controller, startRecording, waitForPhase } = openCamera();
+    await startRecording();
     services.clock.advance(MAX_VIDEO_DURATION_MS);
     await waitForPhase('saved');
     expect(controller.getState().stopReason).toBe('timeLimit');
   });
 
   it('stops when less than 100 MB is free', async () => {
-    const { services, camera, controller, start, waitForPhase } = openCamera();
-    await start();
+    const { services, camera, controller, startRecording, waitForPhase } = openCamera();
+    await startRecording();
     services.videoStorage.freeBytes = 99e6;
     camera.play(createLeaningSet());
     await waitForPhase('saved');
@@ -156,8 +156,8 @@ describe('RecordingController limits', () => {
   });
 
   it('notifies its listeners about once a second, not once a frame', async () => {
-    const { camera, controller, start } = openCamera();
-    await start();
+    const { camera, controller, startRecording } = openCamera();
+    await startRecording();
     const listener = jest.fn();
     controller.subscribe(listener);
     camera.play(createLeaningSet());
@@ -171,8 +171,8 @@ describe('RecordingController cue', () => {
     { isVoiceCueEnabled: false, isHapticsEnabled: true },
     { isVoiceCueEnabled: false, isHapticsEnabled: false },
   ])('follows %j', async (settings) => {
-    const { services, camera, controller, start } = openCamera();
-    await start(settings);
+    const { services, camera, controller, startRecording } = openCamera();
+    await startRecording(settings);
     camera.play(createLeaningSet(3));
     expect({
       isVoiceCueEnabled: services.cueOutput.spokenTexts.length === 1,
@@ -181,9 +181,9 @@ describe('RecordingController cue', () => {
     expect(controller.getState().cue !== null).toBe(Object.values(settings).includes(true));
   });
 
-  it('is not given for frames that arrive after Stop', async () => {
-    const { services, camera, controller, start } = openCamera();
-    await start();
+  it('is not emitted for frames that arrive after Stop', async () => {
+    const { services, camera, controller, startRecording } = openCamera();
+    await startRecording();
     jest.spyOn(camera, 'stopRecording').mockResolvedValue();
     controller.stop('lifter');
     camera.play(createLeaningSet(3));
@@ -192,9 +192,9 @@ describe('RecordingController cue', () => {
   });
 
   it('compares the first rep with an earlier set of the session', async () => {
-    const { services, camera, start } = openCamera();
+    const { services, camera, startRecording } = openCamera();
     await filmSet(services, { sequence: createLeaningSet() });
-    await start();
+    await startRecording();
     camera.play(createLeaningSet(0, 1, 2, 3, 4));
     expect(services.cueOutput.spokenTexts).toEqual(['Hold your position']);
   });
@@ -202,41 +202,41 @@ describe('RecordingController cue', () => {
 
 describe('RecordingController in hands-free mode', () => {
   it('plays the in-frame, countdown, start and stop sounds in order', async () => {
-    const { services, camera, start } = openCamera();
-    await start(HANDS_FREE);
+    const { services, camera, startRecording } = openCamera();
+    await startRecording(HANDS_FREE);
     camera.play(createHandsFreeSet());
     const ticks = Array(4).fill('countdownTick');
     expect(services.cueOutput.setupSounds).toEqual(['inFrame', ...ticks, 'start', 'stop']);
   });
 
-  it('stops by itself with every rep recorded', async () => {
-    const { services, camera, controller, start, waitForPhase } = openCamera();
-    await start(HANDS_FREE);
+  it('stops automatically with every rep recorded', async () => {
+    const { services, camera, controller, startRecording, waitForPhase } = openCamera();
+    await startRecording(HANDS_FREE);
     camera.play(createHandsFreeSet());
     await waitForPhase('saved');
     const draftId = controller.getState().draftId!;
     expect((await getDraftDetails(services, { draftId }))?.detectedRepCount).toBe(5);
   });
 
-  it('stops by itself although the feet were never in frame', async () => {
-    const { services, camera, start } = openCamera();
+  it('stops automatically although the feet were never in frame', async () => {
+    const { services, camera, startRecording } = openCamera();
     const sequence = createHandsFreeSet();
     for (const { joints } of sequence.frames) joints!.leftToe.y = joints!.rightToe.y = 1;
-    await start(HANDS_FREE);
+    await startRecording(HANDS_FREE);
     camera.play(sequence);
     expect(services.cueOutput.setupSounds).toEqual(['stop']);
   });
 
-  it('still gives the cue after the setup sounds', async () => {
-    const { services, camera, start } = openCamera();
-    await start(HANDS_FREE);
+  it('emits the cue after the setup sounds', async () => {
+    const { services, camera, startRecording } = openCamera();
+    await startRecording(HANDS_FREE);
     camera.play(createHandsFreeSet({ faults: [{ repIndex: 3, trunkLeanDeg: 20 }] }));
     expect(services.cueOutput.spokenTexts).toEqual(['Hold your position']);
   });
 
-  it('is silent and keeps recording when it is off', async () => {
-    const { services, camera, start } = openCamera();
-    await start();
+  it('plays no sound and keeps recording when isHandsFreeEnabled is false', async () => {
+    const { services, camera, startRecording } = openCamera();
+    await startRecording();
     camera.play(createHandsFreeSet());
     expect(services.cueOutput.setupSounds).toEqual([]);
     expect(camera.isRecording).toBe(true);

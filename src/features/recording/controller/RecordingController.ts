@@ -29,7 +29,7 @@ export type RecordingSettings = Pick<
   'isHandsFreeEnabled' | 'isVoiceCueEnabled' | 'isHapticsEnabled'
 >;
 
-/** What exists from Record until the draft is saved or discarded. */
+/** State that exists from Record until the draft is saved or discarded. */
 interface ActiveRecording {
   camera: CameraHandle;
   settings: RecordingSettings;
@@ -72,7 +72,9 @@ export class RecordingController {
       const recording = await this.createRecording(camera, settings);
       const { draft } = recording.writer;
       this.recording = recording;
-      await camera.startRecording(draft.videoFileName, (result) => this.finish(recording, result));
+      await camera.startRecording(draft.videoFileName, (result) =>
+        this.finishRecording(recording, result),
+      );
       recording.originMs = this.services.clock.getNowMs();
       this.dispatch({ type: 'started', draftId: draft.id });
     } catch (error) {
@@ -90,7 +92,7 @@ export class RecordingController {
     recording.camera
       .stopRecording()
       .catch(() =>
-        this.finish(recording, { durationMs: recording.elapsedMs, isInterrupted: true }),
+        this.finishRecording(recording, { durationMs: recording.elapsedMs, isInterrupted: true }),
       );
   }
 
@@ -104,7 +106,7 @@ export class RecordingController {
   retrySave(): void {
     if (this.state.phase !== 'saveFailed') return;
     this.dispatch({ type: 'saveRetried' });
-    void this.save();
+    void this.saveDraft();
   }
 
   handleFrame(frame: LiveFrame): void {
@@ -122,7 +124,7 @@ export class RecordingController {
     if (isRecording(this.state)) this.analyzeFrame(recording, frame);
   }
 
-  /** Forgets the framing of a picture that is no longer shown. */
+  /** Clears the framing state of the previous camera session. */
   resetFraming(): void {
     this.filterFraming = createFramingFilter();
     this.dispatch({ type: 'framingChanged', framing: null });
@@ -153,7 +155,7 @@ export class RecordingController {
     return { camera, settings, writer, cueContext, ...times, ...progress };
   }
 
-  /** The clock carries the time on while no frame arrives, as when the model did not load. */
+  /** Advances elapsedMs from the clock while no frame arrives, as when the model did not load. */
   private updateTickTimer(): void {
     clearInterval(this.tickTimer);
     const { recording } = this;
@@ -188,27 +190,27 @@ export class RecordingController {
     const cue = analyzer.addFrame(poseFrame);
     this.dispatch({ type: 'repsCounted', repCount: analyzer.getRepCount() });
     if (this.state.phase !== 'lifting') return;
-    if (cue) this.giveCue(recording, cue);
+    if (cue) this.emitCue(recording, cue);
     if (this.state.isHandsFree && analyzer.isSetFinished()) this.stop('setFinished');
   }
 
-  private giveCue({ settings, elapsedMs }: ActiveRecording, cue: Cue): void {
+  private emitCue({ settings, elapsedMs }: ActiveRecording, cue: Cue): void {
     const { isVoiceCueEnabled, isHapticsEnabled } = settings;
     if (!isVoiceCueEnabled && !isHapticsEnabled) return;
     if (isVoiceCueEnabled) this.services.cueOutput.speakCue(cue.text);
     if (isHapticsEnabled) this.services.cueOutput.playCueHaptic();
-    this.dispatch({ type: 'cueGiven', cue, elapsedMs });
+    this.dispatch({ type: 'cueEmitted', cue, elapsedMs });
   }
 
-  private finish(recording: ActiveRecording, result: RecordingResult): void {
+  private finishRecording(recording: ActiveRecording, result: RecordingResult): void {
     if (recording.result) return;
     recording.result = result;
-    // Changes nothing when stop came first.
+    // This event is a no-op when stop has already been called.
     this.dispatch({ type: 'stopRequested', reason: 'interrupted' });
-    void (recording.isDiscarded ? this.deleteDraft() : this.save());
+    void (recording.isDiscarded ? this.deleteDraft() : this.saveDraft());
   }
 
-  private async save(): Promise<void> {
+  private async saveDraft(): Promise<void> {
     if (!this.recording?.result) return;
     const isSaved = await this.recording.writer.finish(this.recording.result).then(
       () => true,

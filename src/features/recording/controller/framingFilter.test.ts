@@ -6,31 +6,37 @@ const IN_FRAME: Framing = { state: 'inFrame' };
 const NO_PERSON: Framing = { state: 'noPerson' };
 const FEET_CUT_OFF: Framing = { state: 'cutOff', advice: 'Step back', detail: 'Feet' };
 
-const repeat = (count: number, ...framings: Framing[]) =>
+const repeatFramings = (count: number, ...framings: Framing[]) =>
   Array.from({ length: count }, () => framings).flat();
 
-function filterAll(framings: Framing[], filter = createFramingFilter(), startMs = 0) {
+function filterFramings(framings: Framing[], filter = createFramingFilter(), startMs = 0) {
   return framings.map((framing, index) => filter(framing, startMs + index * FRAME_INTERVAL_MS));
 }
 
 describe('createFramingFilter', () => {
   it('returns null until a framing has lasted 500 ms', () => {
-    expect(filterAll(repeat(6, IN_FRAME)).slice(-2)).toEqual([null, IN_FRAME]);
+    expect(filterFramings(repeatFramings(6, IN_FRAME)).slice(-2)).toEqual([null, IN_FRAME]);
   });
 
   it('ignores a dropout shorter than 500 ms', () => {
-    const results = filterAll([...repeat(6, IN_FRAME), ...repeat(4, NO_PERSON), IN_FRAME]);
-    expect(results.slice(5)).toEqual(repeat(6, IN_FRAME));
+    const results = filterFramings([
+      ...repeatFramings(6, IN_FRAME),
+      ...repeatFramings(4, NO_PERSON),
+      IN_FRAME,
+    ]);
+    expect(results.slice(5)).toEqual(repeatFramings(6, IN_FRAME));
   });
 
   it('leaves inFrame when two other framings alternate', () => {
-    const flicker = repeat(2, FEET_CUT_OFF, FEET_CUT_OFF, NO_PERSON);
-    expect(filterAll([...repeat(6, IN_FRAME), ...flicker]).at(-1)).toEqual(FEET_CUT_OFF);
+    const alternatingFramings = repeatFramings(2, FEET_CUT_OFF, FEET_CUT_OFF, NO_PERSON);
+    expect(filterFramings([...repeatFramings(6, IN_FRAME), ...alternatingFramings]).at(-1)).toEqual(
+      FEET_CUT_OFF,
+    );
   });
 
-  it('settles after the time restarts from 0', () => {
+  it('updates after timeMs restarts from 0', () => {
     const filter = createFramingFilter();
-    filterAll(repeat(3, NO_PERSON), filter, 60_000);
-    expect(filterAll(repeat(6, IN_FRAME), filter).at(-1)).toEqual(IN_FRAME);
+    filterFramings(repeatFramings(3, NO_PERSON), filter, 60_000);
+    expect(filterFramings(repeatFramings(6, IN_FRAME), filter).at(-1)).toEqual(IN_FRAME);
   });
 });

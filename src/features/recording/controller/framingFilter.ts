@@ -1,35 +1,39 @@
 import type { Framing } from '@/analysis/framing';
 
-/** Longer than a tracking dropout or a step past the edge, and short enough to feel immediate. */
-const FRAMING_SETTLE_DURATION_MS = 500;
+/** Debounce duration: longer than a tracking dropout or a brief step out of the frame. */
+const FRAMING_DEBOUNCE_DURATION_MS = 500;
 
 const getKey = (framing: Framing): string =>
   framing.state === 'cutOff' ? framing.detail : framing.state;
 
 /**
- * Returns a function that takes each frame's framing and returns the one to show. That changes once
- * every frame has disagreed with it for the settle duration, and then to the most frequent of them.
+ * Returns a debounce function from each frame's framing to the one to display. Its result changes
+ * once every frame has differed from it for FRAMING_DEBOUNCE_DURATION_MS, and then to the most
+ * frequent framing of those frames.
  */
 export function createFramingFilter(): (framing: Framing, timeMs: number) => Framing | null {
-  let settled: Framing | null = null;
-  let pending: { framing: Framing; timeMs: number }[] = [];
+  let stableFraming: Framing | null = null;
+  let pendingSamples: { framing: Framing; timeMs: number }[] = [];
 
   const countPending = (framing: Framing): number =>
-    pending.filter((entry) => getKey(entry.framing) === getKey(framing)).length;
+    pendingSamples.filter((entry) => getKey(entry.framing) === getKey(framing)).length;
 
   return (framing, timeMs) => {
-    if (settled && getKey(settled) === getKey(framing)) {
-      pending = [];
-      return settled;
+    if (stableFraming && getKey(stableFraming) === getKey(framing)) {
+      pendingSamples = [];
+      return stableFraming;
     }
     // Time restarts from 0 when a recording starts.
-    pending = [...pending.filter((entry) => entry.timeMs <= timeMs), { framing, timeMs }];
-    if (timeMs - (pending[0]?.timeMs ?? timeMs) >= FRAMING_SETTLE_DURATION_MS) {
-      settled = pending
+    pendingSamples = [
+      ...pendingSamples.filter((entry) => entry.timeMs <= timeMs),
+      { framing, timeMs },
+    ];
+    if (timeMs - (pendingSamples[0]?.timeMs ?? timeMs) >= FRAMING_DEBOUNCE_DURATION_MS) {
+      stableFraming = pendingSamples
         .map((entry) => entry.framing)
         .reduce((best, other) => (countPending(other) >= countPending(best) ? other : best));
-      pending = [];
+      pendingSamples = [];
     }
-    return settled;
+    return stableFraming;
   };
 }

@@ -13,60 +13,63 @@ const IN_FRAME = { type: 'framingChanged', framing: { state: 'inFrame' } } as co
 const NO_PERSON = { type: 'framingChanged', framing: { state: 'noPerson' } } as const;
 const STOP = { type: 'stopRequested', reason: 'lifter' } as const;
 
-const start = (isHandsFree: boolean): RecordingEvent[] => [
+const createStartEvents = (isHandsFree: boolean): RecordingEvent[] => [
   { type: 'startRequested', isHandsFree },
   { type: 'started', draftId: 'draft' },
 ];
-const advanceTo = (elapsedMs: number) => ({ type: 'timeAdvanced', elapsedMs }) as const;
-const giveCue = (text: string, elapsedMs = 0) =>
-  ({ type: 'cueGiven', cue: { metric: 'trunk', timeMs: elapsedMs, text }, elapsedMs }) as const;
-const reduceAll = (...events: RecordingEvent[]) =>
+const createTimeEvent = (elapsedMs: number) => ({ type: 'timeAdvanced', elapsedMs }) as const;
+const createCueEvent = (text: string, elapsedMs = 0) =>
+  ({ type: 'cueEmitted', cue: { metric: 'trunk', timeMs: elapsedMs, text }, elapsedMs }) as const;
+const reduceEvents = (...events: RecordingEvent[]) =>
   events.reduce(reduceRecording, INITIAL_RECORDING_STATE);
 
 describe('reduceRecording', () => {
-  it('goes straight to lifting in manual mode', () => {
-    expect(reduceAll(...start(false)).phase).toBe('lifting');
+  it('enters lifting at once in manual mode', () => {
+    expect(reduceEvents(...createStartEvents(false)).phase).toBe('lifting');
   });
 
   it('returns the same state for a time within the same second', () => {
-    const state = reduceAll(...start(false), advanceTo(1000));
-    expect(reduceRecording(state, advanceTo(1999))).toBe(state);
+    const state = reduceEvents(...createStartEvents(false), createTimeEvent(1000));
+    expect(reduceRecording(state, createTimeEvent(1999))).toBe(state);
   });
 
   it('keeps the first stop reason', () => {
-    const state = reduceAll(...start(false), STOP, { ...STOP, reason: 'interrupted' });
+    const state = reduceEvents(...createStartEvents(false), STOP, {
+      ...STOP,
+      reason: 'interrupted',
+    });
     expect(state.stopReason).toBe('lifter');
   });
 
   it('stays in saving when the recording ends before started arrives', () => {
-    const [startRequested, started] = start(false);
-    const state = reduceAll(startRequested, { ...STOP, reason: 'interrupted' }, started);
+    const [startRequested, started] = createStartEvents(false);
+    const state = reduceEvents(startRequested, { ...STOP, reason: 'interrupted' }, started);
     expect(state).toMatchObject({ phase: 'saving', draftId: 'draft' });
   });
 
   it('shows the cue for CUE_VISIBLE_DURATION_MS', () => {
-    const events = [...start(false), giveCue('Chest up', 1000)];
+    const events = [...createStartEvents(false), createCueEvent('Chest up', 1000)];
     const endMs = 1000 + CUE_VISIBLE_DURATION_MS;
-    expect(reduceAll(...events, advanceTo(endMs - 1)).cueEndsAtMs).not.toBeNull();
-    expect(reduceAll(...events, advanceTo(endMs)).cueEndsAtMs).toBeNull();
+    expect(reduceEvents(...events, createTimeEvent(endMs - 1)).cueEndsAtMs).not.toBeNull();
+    expect(reduceEvents(...events, createTimeEvent(endMs)).cueEndsAtMs).toBeNull();
   });
 
-  it('never records again after a stop, whatever follows', () => {
+  it('never enters a recording phase after stopRequested', () => {
     const event = fc.oneof(
       fc.constantFrom<RecordingEvent>(
-        ...start(true),
+        ...createStartEvents(true),
         IN_FRAME,
         NO_PERSON,
-        giveCue('Chest up'),
+        createCueEvent('Chest up'),
         { type: 'trackingFailed' },
         { type: 'repsCounted', repCount: 3 },
         { type: 'saveFailed' },
         { type: 'saved' },
       ),
-      fc.nat(20_000).map(advanceTo),
+      fc.nat(20_000).map(createTimeEvent),
     );
     const property = fc.property(fc.boolean(), fc.array(event), (isHandsFree, events) => {
-      const state = reduceAll(...start(isHandsFree), STOP, ...events);
+      const state = reduceEvents(...createStartEvents(isHandsFree), STOP, ...events);
       expect(isRecording(state)).toBe(false);
       expect(state.cue).toBeNull();
     });
@@ -76,38 +79,50 @@ describe('reduceRecording', () => {
 
 describe('reduceRecording in hands-free mode', () => {
   it('does not count down until the body is in frame', () => {
-    expect(reduceAll(...start(true), NO_PERSON, advanceTo(60_000)).phase).toBe('positioning');
+    expect(reduceEvents(...createStartEvents(true), NO_PERSON, createTimeEvent(60_000)).phase).toBe(
+      'positioning',
+    );
   });
 
   it('counts down from the time that the body is in frame', () => {
-    const state = reduceAll(...start(true), IN_FRAME, advanceTo(4000), advanceTo(6000));
+    const state = reduceEvents(
+      ...createStartEvents(true),
+      IN_FRAME,
+      createTimeEvent(4000),
+      createTimeEvent(6000),
+    );
     expect(state).toMatchObject({ phase: 'countdown', countdownSec: 3 });
   });
 
   it('starts the set when the countdown ends', () => {
-    const state = reduceAll(
-      ...start(true),
+    const state = reduceEvents(
+      ...createStartEvents(true),
       IN_FRAME,
-      advanceTo(0),
-      advanceTo(COUNTDOWN_DURATION_MS),
+      createTimeEvent(0),
+      createTimeEvent(COUNTDOWN_DURATION_MS),
     );
     expect(state).toMatchObject({ phase: 'lifting', countdownSec: null });
   });
 
   it('restarts the countdown after the lifter leaves the frame', () => {
-    const leaving = [IN_FRAME, advanceTo(0), NO_PERSON, advanceTo(3000)];
-    expect(reduceAll(...start(true), ...leaving, IN_FRAME, advanceTo(4000)).countdownSec).toBe(5);
+    const frameExitEvents = [IN_FRAME, createTimeEvent(0), NO_PERSON, createTimeEvent(3000)];
+    expect(
+      reduceEvents(...createStartEvents(true), ...frameExitEvents, IN_FRAME, createTimeEvent(4000))
+        .countdownSec,
+    ).toBe(5);
   });
 
   it.each([
     [1, 'positioning'],
     [2, 'lifting'],
   ])('after %i reps out of frame is in phase %s', (repCount, phase) => {
-    expect(reduceAll(...start(true), { type: 'repsCounted', repCount }).phase).toBe(phase);
+    expect(reduceEvents(...createStartEvents(true), { type: 'repsCounted', repCount }).phase).toBe(
+      phase,
+    );
   });
 
-  it('becomes a manual recording when tracking fails', () => {
-    const state = reduceAll(...start(true), { type: 'trackingFailed' });
+  it('clears isHandsFree when tracking fails', () => {
+    const state = reduceEvents(...createStartEvents(true), { type: 'trackingFailed' });
     expect(state).toMatchObject({ phase: 'lifting', isHandsFree: false });
   });
 });

@@ -4,8 +4,8 @@ import type { SetupSound } from '@/services/feedback';
 
 export const COUNTDOWN_DURATION_MS = 5000;
 export const CUE_VISIBLE_DURATION_MS = 2500;
-/** This many reps start a hands-free set without its countdown. One may be the setup. */
-const UNANNOUNCED_SET_REP_COUNT = 2;
+/** Rep count that starts a hands-free set without its countdown. A single rep may be setup. */
+const COUNTDOWN_SKIP_REP_COUNT = 2;
 
 /** The camera records in positioning, countdown and lifting; only hands-free has the first two. */
 export type RecordingPhase =
@@ -16,7 +16,7 @@ export type StopReason = 'lifter' | 'setFinished' | 'timeLimit' | 'lowStorage' |
 export interface RecordingState {
   phase: RecordingPhase;
   isHandsFree: boolean;
-  /** Null until the camera has seen the same thing for a moment. */
+  /** The debounced framing, or null until the framing filter has a result. */
   framing: Framing | null;
   elapsedSec: number;
   /** Both are null outside the countdown. */
@@ -37,7 +37,7 @@ export type RecordingEvent =
   | { type: 'trackingFailed' }
   | { type: 'timeAdvanced'; elapsedMs: number }
   | { type: 'repsCounted'; repCount: number }
-  | { type: 'cueGiven'; cue: Cue; elapsedMs: number }
+  | { type: 'cueEmitted'; cue: Cue; elapsedMs: number }
   | { type: 'stopRequested'; reason: StopReason }
   | { type: 'saveRetried' | 'saveFailed' | 'saved' | 'cancelled' };
 
@@ -98,11 +98,11 @@ function getChanges(state: RecordingState, event: RecordingEvent): Partial<Recor
       };
     }
     case 'repsCounted': {
-      const minRepCount = state.phase === 'lifting' ? 1 : UNANNOUNCED_SET_REP_COUNT;
-      const isUnderWay = isRecording(state) && event.repCount >= minRepCount;
-      return isUnderWay ? { phase: 'lifting', hasRep: true, ...NO_COUNTDOWN } : {};
+      const minRepCount = state.phase === 'lifting' ? 1 : COUNTDOWN_SKIP_REP_COUNT;
+      const hasSetStarted = isRecording(state) && event.repCount >= minRepCount;
+      return hasSetStarted ? { phase: 'lifting', hasRep: true, ...NO_COUNTDOWN } : {};
     }
-    case 'cueGiven':
+    case 'cueEmitted':
       return state.phase === 'lifting' && !state.cue
         ? { cue: event.cue, cueEndsAtMs: event.elapsedMs + CUE_VISIBLE_DURATION_MS }
         : {};
@@ -127,7 +127,7 @@ export function reduceRecording(state: RecordingState, event: RecordingEvent): R
   return keys.some((key) => changes[key] !== state[key]) ? { ...state, ...changes } : state;
 }
 
-/** The sound that tells a lifter who cannot reach the phone about a change of state. */
+/** Returns the hands-free sound for the transition from previous to next, or null. */
 export function getSetupSound(previous: RecordingState, next: RecordingState): SetupSound | null {
   if (next.phase === previous.phase) {
     return next.countdownSec === previous.countdownSec ? null : 'countdownTick';

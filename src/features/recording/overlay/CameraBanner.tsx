@@ -17,7 +17,7 @@ import type { BannerContent, BannerKind } from './bannerContent';
 
 export const FULL_BANNER_HEIGHT = 132;
 const FULL_TITLE_SIZE = 64;
-/** A little over the display font's mean advance, in ems. */
+/** Upper estimate of the display font's mean advance, in ems. */
 const CHARACTER_WIDTH_EM = 0.43;
 const ICON_SIZE_EM = 0.7;
 const ICON_GAP_EM = 0.16;
@@ -47,7 +47,7 @@ export function CameraBanner({ content, width, height }: CameraBannerProps): Rea
   const fontSize = Math.min(FULL_TITLE_SIZE * scale, (width - 2 * SPACING.md) / widthEm);
 
   useEffect(() => {
-    // The cue has its own voice, which follows the lifter's setting.
+    // CueOutput speaks the cue, subject to isVoiceCueEnabled.
     if (kind !== 'cue') AccessibilityInfo.announceForAccessibility(`${title}. ${detail}`);
   }, [kind, title, detail]);
 

@@ -67,7 +67,7 @@ function SwitchCameraButton({ isDisabled }: { isDisabled: boolean }): ReactNode 
   );
 }
 
-/** The shutter and what stands either side of it: a row in portrait, a column in landscape. */
+/** Lays out the shutter and its two side controls: a row in portrait, a column in landscape. */
 export function CameraControls({
   state,
   isReady,

@@ -24,7 +24,7 @@ const BANNER_HEIGHT_RATIO = 0.17;
 const MAX_BANNER_WIDTH = 420;
 const CONTROL_COLUMN_WIDTH = 116;
 const ROUNDED_SCREEN_RADIUS = 46;
-/** Dims the picture, so that the pale guide shows against a white wall. */
+/** Dims the camera preview, so that the guide figure has contrast against a white background. */
 const GUIDE_BACKDROP_COLOR = '#00000059';
 
 interface CameraOverlayProps extends CameraControlsProps {
@@ -47,7 +47,7 @@ function InFrameBorder({ isVisible }: { isVisible: boolean }): ReactNode {
   );
 }
 
-/** Everything that is drawn over the camera's picture. */
+/** Draws the banner, guide figure, caption and controls over the camera preview. */
 export function CameraOverlay({ setup, canTrack, ...controls }: CameraOverlayProps): ReactNode {
   const { state } = controls;
   const { colors } = useTheme();

@@ -6,7 +6,7 @@ import { OpacityGradient } from '@/ui/layout/OpacityGradient';
 import { useTheme } from '@/ui/theme/useTheme';
 
 const FADE_LENGTH = 36;
-/** Text keeps its contrast over a white wall. */
+/** Opacity at which text keeps its contrast over a white background. */
 const OPACITY = 0.92;
 
 const EDGES = {

@@ -6,7 +6,7 @@ const FADE_DURATION_MS = 200;
 
 interface FadeViewProps {
   isVisible: boolean;
-  /** Otherwise a tap passes through to the picture. */
+  /** When false, touches pass through to the view below. */
   isInteractive?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;

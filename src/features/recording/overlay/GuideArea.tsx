@@ -23,7 +23,7 @@ export function isGuideNeeded({ phase, framing, hasRep }: RecordingState): boole
   return phase === 'idle' || phase === 'starting' || phase === 'positioning';
 }
 
-/** The space between the banner and the controls, so that neither covers a lying figure. */
+/** Fills the space between the banner and the controls, so that neither covers a lying figure. */
 export function GuideArea({ setup, state, isGuideVisible }: GuideAreaProps): ReactNode {
   const { colors } = useTheme();
   const [size, setSize] = useState<Size | null>(null);

@@ -20,7 +20,7 @@ const MODES = [
   },
 ];
 
-/** Sits above the shutter, where a phone's own camera has its modes. */
+/** Selects manual or hands-free mode. Positioned above the shutter, as in the system camera. */
 export function ModeSelector(): ReactNode {
   const { colors } = useTheme();
   const { isHandsFreeEnabled } = useSettings();

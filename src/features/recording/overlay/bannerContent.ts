@@ -17,15 +17,15 @@ const NO_TRACKING: BannerContent = {
   detail: 'Body tracking did not start',
 };
 
-/** From the first rep on, nothing but the cue competes for the lifter's attention. */
+/** Returns the banner for state, or null. Once hasRep is true, only the cue has a banner. */
 export function getBannerContent(
   state: RecordingState,
   { exerciseId, canTrack }: { exerciseId: ExerciseId; canTrack: boolean },
 ): BannerContent | null {
   const { phase, framing, cue } = state;
   if (cue && state.cueEndsAtMs !== null) {
-    const rowTitle = getMetricTitle(getExercise(exerciseId), cue.metric);
-    return { kind: 'cue', title: cue.text, detail: `${rowTitle} changed on this rep` };
+    const metricTitle = getMetricTitle(getExercise(exerciseId), cue.metric);
+    return { kind: 'cue', title: cue.text, detail: `${metricTitle} changed on this rep` };
   }
   if (state.hasRep || state.stopReason) return null;
   if (!canTrack) return phase === 'idle' ? NO_TRACKING : null;

@@ -9,7 +9,7 @@ interface CaptionContext {
   isLandscape: boolean;
 }
 
-/** The line of small text above the shutter. */
+/** Returns the caption above the shutter. */
 export function getCaption(
   { phase, stopReason }: RecordingState,
   { setup, isHandsFree, isLandscape }: CaptionContext,
@@ -22,6 +22,6 @@ export function getCaption(
 
   const isBodyWide = (posture === 'prone' || posture === 'supine') && setup.cameraAngle === 'side';
   const hint = isBodyWide && !isLandscape ? 'Turn the phone sideways' : 'Tap to hide text';
-  const unbrokenHint = hint.replace(/ /g, '\u00A0');
-  return `${name} · ${CAMERA_ANGLE_LABELS[setup.cameraAngle]} · ${unbrokenHint}`;
+  const nonBreakingHint = hint.replace(/ /g, '\u00A0');
+  return `${name} · ${CAMERA_ANGLE_LABELS[setup.cameraAngle]} · ${nonBreakingHint}`;
 }

@@ -23,9 +23,9 @@ import { PhaseScrubber } from './PhaseScrubber';
 import { usePhaseControl } from './usePhaseControl';
 
 const STAGE_HEIGHT_RANGE = { min: 250, max: 400 };
-/** What the bars, headline, scrubber and rep strip take of the first screenful. */
+/** Height of the bars, headline, scrubber and rep strip in the initial viewport. */
 const RESERVED_HEIGHT = 474;
-/** A lifter who lies down needs less height. */
+/** Stage height for a lying exercise, as a fraction of that for an upright one. */
 const LYING_HEIGHT_RATIO = 0.86;
 const MAX_CORNER_LEGEND_FONT_SCALE = 1.1;
 const LEGEND_SIZE = { width: GUTTER + 60, height: 124 };
@@ -36,7 +36,7 @@ interface ComparisonPanelProps {
   videoUri: string | null;
 }
 
-/** The two reps as figures or as frames of the video, on one scrubber. */
+/** Shows the two reps as figures or as video frames, controlled by one scrubber. */
 export function ComparisonPanel({ source, comparison, videoUri }: ComparisonPanelProps): ReactNode {
   const isLargeText = useTheme().fontScale > MAX_CORNER_LEGEND_FONT_SCALE;
   const { width, height: windowHeight } = useWindowDimensions();
@@ -44,8 +44,8 @@ export function ComparisonPanel({ source, comparison, videoUri }: ComparisonPane
   const scene = useMemo(() => createOverlayScene(source, comparison), [source, comparison]);
   const control = usePhaseControl(comparison, scene.keyIndex);
   const { phase, focus, isPlaying } = control;
-  const [isVideoChosen, setIsVideoChosen] = useState(false);
-  const isVideoShown = isVideoChosen && videoUri !== null;
+  const [isVideoSelected, setIsVideoSelected] = useState(false);
+  const isVideoShown = isVideoSelected && videoUri !== null;
 
   const isLying = exercise.isLying || exercise.posture === 'prone';
   const { min, max } = STAGE_HEIGHT_RANGE;
@@ -103,7 +103,7 @@ export function ComparisonPanel({ source, comparison, videoUri }: ComparisonPane
             <IconButton
               label={isVideoShown ? 'Show the figure' : 'Show both reps on video'}
               icon={isVideoShown ? PersonStanding : Video}
-              onPress={() => setIsVideoChosen(!isVideoShown)}
+              onPress={() => setIsVideoSelected(!isVideoShown)}
             />
             <Text aria-hidden preset="caption" maxFontScale={1}>
               {isVideoShown ? 'Figure' : 'Video'}

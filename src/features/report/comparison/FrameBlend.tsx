@@ -34,7 +34,7 @@ interface FrameBlendProps extends Size {
   hasLegend: boolean;
 }
 
-/** The video's own frames of both reps, blended at the same phase, with the measured segments. */
+/** Blends the video frames of both reps at the same phase, and draws the measured segments. */
 export function FrameBlend({
   uri,
   source,
@@ -69,12 +69,12 @@ export function FrameBlend({
   const blend = useMemo(() => {
     const allSamples = layers.flatMap(({ samples }) => samples);
     const keySamples = layers.map(({ samples }) => getItem(samples, keyStep));
-    const closeFrame = computeFrameBounds(source, keySamples, { width, height });
+    const keyFrameBounds = computeFrameBounds(source, keySamples, { width, height });
     return {
       layers,
       keyStep,
-      closeFrame,
-      wideFrame: computeFrameBounds(source, allSamples, { width, height }),
+      keyFrameBounds,
+      fullRepBounds: computeFrameBounds(source, allSamples, { width, height }),
     };
   }, [layers, keyStep, source, width, height]);
 

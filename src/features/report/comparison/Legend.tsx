@@ -52,7 +52,7 @@ function LegendEntry({
 
 interface LegendProps {
   comparison: RepComparison;
-  /** In a row, and not in a column. */
+  /** Lays the entries out in a row when true, and in a column otherwise. */
   isInline: boolean;
   style?: StyleProp<ViewStyle>;
 }

@@ -19,7 +19,7 @@ import type { PhaseControl } from './usePhaseControl';
 
 const THUMB = { width: 12, height: 34, borderWidth: 3 };
 const KEY_MARK_SIZE = 4;
-/** Within this many points of the measured moment, the thumb rests on it. */
+/** Distance from keyPhase, in points, within which the thumb snaps to it. */
 const SNAP_DISTANCE = 9;
 const TURNAROUND_HALF_WIDTH = 0.08;
 const DRAG_THRESHOLD = 6;
@@ -36,7 +36,7 @@ function listPhaseNames({ pattern, firstPhase, turnaroundWording }: Exercise): s
   return [...halves.slice(0, 1), turnaround ?? 'End', ...halves.slice(1)];
 }
 
-/** 0 before the turnaround, 1 at it and 2 after it. */
+/** Returns 0 before the turnaround, 1 at it and 2 after it. */
 function getZoneIndex(phase: number): number {
   'worklet';
   const distance = phase - TURNAROUND_PHASE;
@@ -56,15 +56,15 @@ export function PhaseScrubber({ exercise, control }: PhaseScrubberProps): ReactN
   const [zoneIndex, setZoneIndex] = useState(getZoneIndex(keyPhase));
   const phaseNames = listPhaseNames(exercise);
 
-  const enterZone = (index: number, isByTouch: boolean): void => {
+  const enterZone = (index: number, isTouchDriven: boolean): void => {
     setZoneIndex(index);
-    if (isByTouch) haptics.playSelection();
+    if (isTouchDriven) haptics.playSelection();
   };
   useAnimatedReaction(
     () => getZoneIndex(phase.get()),
     (index, previousIndex) => {
-      const isByTouch = previousIndex !== null && isScrubbing.get();
-      if (index !== previousIndex) scheduleOnRN(enterZone, index, isByTouch);
+      const isTouchDriven = previousIndex !== null && isScrubbing.get();
+      if (index !== previousIndex) scheduleOnRN(enterZone, index, isTouchDriven);
     },
   );
 

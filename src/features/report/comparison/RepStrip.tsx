@@ -13,13 +13,13 @@ import { Pressable } from '@/ui/controls/Pressable';
 import type { ColorName } from '@/ui/theme/colors';
 import { GUTTER, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
-import { createThumbnailPoser, RepThumbnail } from './RepThumbnail';
+import { createThumbnailPoseSource, RepThumbnail } from './RepThumbnail';
 
 const TILE_GAP = 6;
 const MIN_TILE_WIDTH = 50;
 const MAX_VISIBLE_TILE_COUNT = 5;
 const THUMBNAIL_HEIGHT = 56;
-/** A long set draws its figures only this many tiles beyond those in view. */
+/** Number of tiles on each side of the viewport whose thumbnails are drawn. */
 const THUMBNAIL_MARGIN_COUNT = 3;
 const MAX_TEXT_SCALE = 1.5;
 
@@ -39,7 +39,7 @@ function getTileAppearance({ result }: RepComparison, repIndex: number): TileApp
     : { rank: 'Worst', fill: 'surfaceRaised', color: 'textPrimary' };
 }
 
-/** Tiles share the row when all fit. Otherwise half of the next one shows, as a sign of more. */
+/** Tiles fill rowWidth when all fit. Otherwise the last visible one is halved, to show overflow. */
 function getTileWidth(rowWidth: number, repCount: number, textScale: number): number {
   const fittingCount = Math.floor((rowWidth + TILE_GAP) / (MIN_TILE_WIDTH * textScale + TILE_GAP));
   const wholeCount = Math.min(MAX_VISIBLE_TILE_COUNT, fittingCount);
@@ -55,7 +55,7 @@ interface RepStripProps {
   onSelect(repIndex: number): void;
 }
 
-/** Every rep's value in the selected row. Tapping a rep compares it with the best. */
+/** Shows each rep's value of the selected metric. Tapping a rep compares it with the best. */
 export function RepStrip({
   setId,
   report,
@@ -69,7 +69,10 @@ export function RepStrip({
   const textScale = clamp(fontScale, 1, MAX_TEXT_SCALE);
   const tileWidth = getTileWidth(rowWidth, report.reps.length, textScale);
   const stride = tileWidth + TILE_GAP;
-  const poser = useMemo(() => source && createThumbnailPoser(source, result), [source, result]);
+  const poseSource = useMemo(
+    () => source && createThumbnailPoseSource(source, result),
+    [source, result],
+  );
 
   const scrollRef = useRef<ScrollView>(null);
   const maxOffset = Math.max(0, report.reps.length * stride - TILE_GAP - rowWidth);
@@ -86,15 +89,15 @@ export function RepStrip({
     const isNearView =
       index >= firstVisibleIndex - THUMBNAIL_MARGIN_COUNT &&
       index <= firstVisibleIndex + MAX_VISIBLE_TILE_COUNT + THUMBNAIL_MARGIN_COUNT;
-    const isShown = index === subject.rep.index;
-    const isOutlined = isShown && index !== result.worstRepIndex;
+    const isSelected = index === subject.rep.index;
+    const isOutlined = isSelected && index !== result.worstRepIndex;
     return (
       <Pressable
         key={index}
         aria-label={[`Rep ${index + 1}`, valueText ?? 'not measured', rank]
           .filter(Boolean)
           .join(', ')}
-        aria-selected={isShown}
+        aria-selected={isSelected}
         isDisabled={value === null}
         onPress={() => onSelect(index)}
         style={[
@@ -105,10 +108,10 @@ export function RepStrip({
       >
         <View style={styles.thumbnail}>
           {value === null && <Icon icon={EyeOff} color="textSecondary" />}
-          {value !== null && poser && isNearView && (
+          {value !== null && poseSource && isNearView && (
             <RepThumbnail
               cacheKey={`${setId}:${result.metric}`}
-              poser={poser}
+              poseSource={poseSource}
               repIndex={index}
               width={Math.min(Math.floor(tileWidth) - SPACING.xs, 1.5 * THUMBNAIL_HEIGHT)}
               height={THUMBNAIL_HEIGHT}

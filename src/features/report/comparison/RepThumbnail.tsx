@@ -19,27 +19,27 @@ import { drawFigure } from '@/ui/figure/drawFigure';
 import { useFigurePalette } from '@/ui/figure/useFigurePalette';
 import { useTheme } from '@/ui/theme/useTheme';
 
-interface ThumbnailPoser {
+interface ThumbnailPoseSource {
   view: FigureView;
-  /** The best and the worst rep, which one camera for the whole strip has to fit. */
+  /** Poses of the best and the worst rep, to which the strip's shared camera is fitted. */
   extremePoses: FigurePose[];
   getPose(repIndex: number): FigurePose;
   getHighlight(repIndex: number): BodySegment[];
 }
 
-/** Poses each rep at the phase where the row's worst rep was measured. */
-export function createThumbnailPoser(
+/** Poses each rep at the phase where the metric's worst rep was measured. */
+export function createThumbnailPoseSource(
   source: OverlaySource,
   result: MeasuredResult,
-): ThumbnailPoser {
+): ThumbnailPoseSource {
   const { report, exercise } = source;
   const { subject, reference, isFlagged } = createRepComparison(report, result);
   const keyStep = getKeyStep(source, subject);
-  const poser = createRepPoser(source, result.measurementId);
+  const repPoser = createRepPoser(source, result.measurementId);
   const getPose = (repIndex: number): FigurePose =>
-    getItem(poser.listPoses(getComparedRep(report, result, repIndex), [keyStep], keyStep), 0);
+    getItem(repPoser.listPoses(getComparedRep(report, result, repIndex), [keyStep], keyStep), 0);
   return {
-    view: poser.view,
+    view: repPoser.view,
     extremePoses: [subject, reference ?? subject].map(({ rep }) => getPose(rep.index)),
     getPose,
     getHighlight: (repIndex) =>
@@ -50,13 +50,18 @@ export function createThumbnailPoser(
 }
 
 interface RepThumbnailProps extends Size {
-  /** Identifies the set and the row. */
+  /** Identifies the set and the metric. */
   cacheKey: string;
-  poser: ThumbnailPoser;
+  poseSource: ThumbnailPoseSource;
   repIndex: number;
 }
 
-export function RepThumbnail({ cacheKey, poser, repIndex, ...size }: RepThumbnailProps): ReactNode {
+export function RepThumbnail({
+  cacheKey,
+  poseSource,
+  repIndex,
+  ...size
+}: RepThumbnailProps): ReactNode {
   const { isDark } = useTheme();
   const palette = useFigurePalette();
   return (
@@ -64,9 +69,9 @@ export function RepThumbnail({ cacheKey, poser, repIndex, ...size }: RepThumbnai
       {...size}
       cacheKey={`rep:${cacheKey}:${repIndex}:${isDark}`}
       draw={(canvas, renderer) => {
-        const camera = fitCamera(poser.extremePoses, poser.view, { ...size, padding: 2 });
-        const highlightedParts = poser.getHighlight(repIndex);
-        drawFigure(canvas, renderer, poser.getPose(repIndex), camera, {
+        const camera = fitCamera(poseSource.extremePoses, poseSource.view, { ...size, padding: 2 });
+        const highlightedParts = poseSource.getHighlight(repIndex);
+        drawFigure(canvas, renderer, poseSource.getPose(repIndex), camera, {
           palette,
           highlightedParts,
         });

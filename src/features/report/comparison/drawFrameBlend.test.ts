@@ -17,8 +17,8 @@ const createLayer = (timesMs: number[], isDashed: boolean) => ({
 });
 const BLEND = {
   layers: [createLayer([0, 100], true), createLayer([1000, 1100], false)],
-  closeFrame: FRAME,
-  wideFrame: FRAME,
+  keyFrameBounds: FRAME,
+  fullRepBounds: FRAME,
   keyStep: 0,
 };
 
@@ -43,16 +43,16 @@ function drawBlend(redsByTime: Record<number, number>, step: number) {
   return (x: number, y: number) => [...pixels.subarray(4 * (y * SIZE + x)).subarray(0, 3)];
 }
 
-test('the frames of both reps at one step weigh the same', () => {
+test('drawFrameBlend blends the frames of both reps with equal weight', () => {
   const getColor = drawBlend({ 0: 0, 1000: 0, 100: 200, 1100: 100 }, 1);
 
   expect(getColor(0, 0)[0]).toBeCloseTo(150, -0.5);
 });
 
-test('the measured moment stands in for a step that is not decoded yet', () => {
+test('drawFrameBlend draws keyStep when step is not decoded yet', () => {
   expect(drawBlend({ 0: 80, 1000: 80, 100: 200 }, 1)(0, 0)[0]).toBeCloseTo(80, -0.5);
 });
 
-test('the measured segment is drawn at its position in the frame', () => {
+test('drawFrameBlend draws the measured segment at its position in the frame', () => {
   expect(drawBlend({ 0: 0, 1000: 0 }, 0)(28, 20)).toEqual([0, 255, 0]);
 });

@@ -21,11 +21,11 @@ export interface BlendLayer {
 }
 
 export interface Blend {
-  /** From back to front. */
+  /** The layers, ordered from back to front. */
   layers: BlendLayer[];
-  /** Where the picture goes to show the measured moment, and to show the whole rep. */
-  closeFrame: Rectangle;
-  wideFrame: Rectangle;
+  /** Bounds of the video frame on the stage at keyStep, and during the whole rep. */
+  keyFrameBounds: Rectangle;
+  fullRepBounds: Rectangle;
   keyStep: number;
 }
 
@@ -88,15 +88,15 @@ function drawChains(
 export function drawFrameBlend(
   canvas: SkCanvas,
   skia: SkiaApi,
-  { layers, closeFrame, wideFrame, keyStep }: Blend,
+  { layers, keyFrameBounds, fullRepBounds, keyStep }: Blend,
   images: FrameImages,
   { step, focus }: { step: number; focus: number },
 ): void {
   const frame = {
-    x: lerp(wideFrame.x, closeFrame.x, focus),
-    y: lerp(wideFrame.y, closeFrame.y, focus),
-    width: lerp(wideFrame.width, closeFrame.width, focus),
-    height: lerp(wideFrame.height, closeFrame.height, focus),
+    x: lerp(fullRepBounds.x, keyFrameBounds.x, focus),
+    y: lerp(fullRepBounds.y, keyFrameBounds.y, focus),
+    width: lerp(fullRepBounds.width, keyFrameBounds.width, focus),
+    height: lerp(fullRepBounds.height, keyFrameBounds.height, focus),
   };
   const isDecoded = (candidate: number): boolean =>
     layers.every(({ samples }) => images[samples[candidate]!.timeMs] !== undefined);
@@ -107,7 +107,7 @@ export function drawFrameBlend(
     x: frame.x + shift.x * frame.width,
     y: frame.y + shift.y * frame.height,
   });
-  // The front rep is never shifted, so its frame goes first, and the other half transparent over it.
+  // The front layer has no shift, so it is drawn first and opaque, and the other at alpha 0.5.
   [...layers].reverse().forEach(({ samples }, index) => {
     const sample = samples[shownStep]!;
     drawImage(canvas, skia, images[sample.timeMs]!, getShiftedFrame(sample), 1 / (index + 1));

@@ -23,15 +23,15 @@ function sampleBestRep(panX: number) {
   return { source, samples: listFrameSamples(source, comparison, comparison.reference) };
 }
 
-test('frames from a still camera are blended in place', () => {
+test('listFrameSamples returns a zero shift for a static camera', () => {
   expect(sampleBestRep(0.005).samples[10].shift).toEqual({ x: 0, y: 0 });
 });
 
-test('frames are aligned on the lifter after the camera has moved', () => {
+test('listFrameSamples returns a shift equal to the camera pan', () => {
   expect(sampleBestRep(0.1).samples[10].shift.x).toBeCloseTo(0.1);
 });
 
-test('the crop keeps the measured segments on the stage', () => {
+test('computeFrameBounds keeps the measured segments inside the stage', () => {
   const { source, samples } = sampleBestRep(0);
   const stage = { width: 350, height: 300 };
 

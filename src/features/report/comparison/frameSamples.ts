@@ -11,10 +11,10 @@ import { clamp } from '@/math/clamp';
 import type { Size } from '@/math/size';
 import type { Vector2 } from '@/math/vector';
 
-/** Room around the keypoints for the head, the hands and the weights, as a fraction of their extent. */
+/** Margin around the keypoints for the head, hands and weights, as a fraction of their extent. */
 const CROP_MARGINS = { preferred: 0.18, minimum: 0.05 };
 
-/** Further apart than this, in trunk lengths, the lifter or the camera has moved between two reps. */
+/** Anchor distance between two reps, in trunk lengths, above which their frames are aligned. */
 const MIN_ALIGNED_DISTANCE = 0.15;
 
 /** A rep at one step of phase. */
@@ -31,13 +31,13 @@ export interface Rectangle extends Size, Vector2 {}
 function listChains(source: OverlaySource, { result }: RepComparison, pose: BodyPose): Point[][] {
   const { exercise, cameraAngle } = source;
   const rangeId = exercise.metrics.depth?.measurementId ?? result.measurementId;
-  const { bodyParts: ownParts, plane } = getMeasurement(result.measurementId);
+  const { bodyParts: measuredParts, plane } = getMeasurement(result.measurementId);
   // Tempo and consistency show the limb that sets the range.
   const parts: readonly BodyPart[] =
-    plane === 'time' ? getMeasurement(rangeId).bodyParts : ownParts;
+    plane === 'time' ? getMeasurement(rangeId).bodyParts : measuredParts;
   const [firstPart] = parts;
   if (firstPart && parts.length === 1) return [[pose.left[firstPart], pose.right[firstPart]]];
-  // Seen from anywhere but the side, the middle of two limbs lies on neither.
+  // Except in a side view, the midpoint of two limbs is on neither, so both sides are drawn.
   const isOnLimbs =
     parts.some((part) => part === 'knee' || part === 'elbow') || !parts.includes('hip');
   const isTwoSided = cameraAngle !== 'side' && isOnLimbs && !exercise.workingLimb;
@@ -46,8 +46,9 @@ function listChains(source: OverlaySource, { result }: RepComparison, pose: Body
 }
 
 /**
- * One sample per step of phase, so that equal indices of two reps are the same phase. Frames stay
- * in place, which keeps the background sharp, unless that would put the two bodies apart.
+ * Returns one sample per phase step, so that equal indices of two reps have the same phase. shift
+ * is zero, which keeps the background sharp, unless the anchors are more than MIN_ALIGNED_DISTANCE
+ * apart.
  */
 export function listFrameSamples(
   source: OverlaySource,
@@ -84,7 +85,7 @@ export function listFrameSamples(
   });
 }
 
-/** Where the whole frame goes on the stage, so that the lifter is as large as samples allow. */
+/** Returns the frame's bounds on stage at the largest scale that keeps samples visible. */
 export function computeFrameBounds(
   { track }: OverlaySource,
   samples: readonly FrameSample[],
@@ -96,10 +97,10 @@ export function computeFrameBounds(
       toFramePosition(track, point),
     );
   });
-  const getRange = (axis: 'x' | 'y'): { middle: number; extent: number } => {
+  const getRange = (axis: 'x' | 'y'): { midpoint: number; extent: number } => {
     const values = positions.map((position) => clamp(position[axis], 0, 1));
     const [min, max] = [Math.min(...values), Math.max(...values)];
-    return { middle: (min + max) / 2, extent: max - min };
+    return { midpoint: (min + max) / 2, extent: max - min };
   };
   const [xRange, yRange] = [getRange('x'), getRange('y')];
   const getScale = (margin: number): number =>
@@ -107,18 +108,18 @@ export function computeFrameBounds(
       stage.width / (Math.min(1, xRange.extent * (1 + 2 * margin)) * track.size.width),
       stage.height / (Math.min(1, yRange.extent * (1 + 2 * margin)) * track.size.height),
     );
-  // The margin gives way before the picture leaves bars beside it.
+  // The margin shrinks to CROP_MARGINS.minimum before the frame is letterboxed.
   const coverScale = Math.max(stage.width / track.size.width, stage.height / track.size.height);
   const scale = clamp(coverScale, getScale(CROP_MARGINS.preferred), getScale(CROP_MARGINS.minimum));
   const width = track.size.width * scale;
   const height = track.size.height * scale;
-  const getOffset = (stageLength: number, frameLength: number, middle: number): number =>
+  const getOffset = (stageLength: number, frameLength: number, midpoint: number): number =>
     frameLength <= stageLength
       ? (stageLength - frameLength) / 2
-      : clamp(stageLength / 2 - middle * frameLength, stageLength - frameLength, 0);
+      : clamp(stageLength / 2 - midpoint * frameLength, stageLength - frameLength, 0);
   return {
-    x: getOffset(stage.width, width, xRange.middle),
-    y: getOffset(stage.height, height, yRange.middle),
+    x: getOffset(stage.width, width, xRange.midpoint),
+    y: getOffset(stage.height, height, yRange.midpoint),
     width,
     height,
   };

@@ -8,18 +8,18 @@ import { useServices } from '@/services/ServicesContext';
 
 const RGBA_CHANNEL_COUNT = 4;
 
-/** By timestamp in milliseconds. */
+/** Decoded images, keyed by timestamp in milliseconds. */
 export type FrameImages = Record<number, SkImage>;
 
 export interface FrameRequest {
   uri: string;
-  /** Decoded in this order, so that the first batch can show while the others follow. */
+  /** Batches of timestamps in decoding order. Each batch is displayed as soon as it is decoded. */
   batchesMs: readonly (readonly number[])[];
 }
 
 export interface DecodedFrames {
   images: SharedValue<FrameImages>;
-  /** From 0 to 1. */
+  /** Fraction of the frames that are decoded, from 0 to 1. */
   progress: number;
   hasFailed: boolean;
 }
@@ -39,7 +39,8 @@ function createImage(frame: PixelFrame): SkImage {
   const data = Skia.Data.fromBytes(toRgba(frame));
   const image = Skia.Image.MakeImage(info, data, width * RGBA_CHANNEL_COUNT);
   data.dispose();
-  if (!image) throw new Error(`Skia could not create a ${width}×${height} image`);
+  if (!image)
+    throw new Error(`Skia.Image.MakeImage returned null for width ${width} and height ${height}`);
   return image;
 }
 
@@ -88,7 +89,7 @@ export function useDecodedFrames(request: FrameRequest): DecodedFrames {
       controller.abort();
       const staleImages = Object.values(decoded);
       images.set({});
-      // On the UI thread, behind the write above, so that nothing can still be drawing them.
+      // Runs on the UI thread after images.set, so that no draw call still uses the images.
       scheduleOnUI(() => staleImages.forEach((image) => image.dispose()));
     };
   }, [videoDecoder, request, images]);

@@ -21,7 +21,7 @@ const REP_DURATION_RANGE_MS = { min: 2000, max: 5000 };
 
 export interface PhaseControl {
   phase: SharedValue<number>;
-  /** 1 while the phase rests on the measured moment, easing to 0 when it leaves. */
+  /** Equals 1 while phase is stopped at keyPhase, and eases to 0 otherwise. */
   focus: SharedValue<number>;
   isScrubbing: SharedValue<boolean>;
   keyPhase: number;
@@ -30,13 +30,13 @@ export interface PhaseControl {
   pause(): void;
 }
 
-/** The phase that the overlay shows. Play runs the rep once, and goes on to the measured moment. */
+/** Controls the overlay's phase. play animates it to 1, then from 0 to keyPhase. */
 export function usePhaseControl(comparison: RepComparison, keyStep: number): PhaseControl {
   const keyPhase = keyStep / PHASE_STEP_COUNT;
   const phase = useSharedValue(keyPhase);
   const focus = useSharedValue(1);
   const isScrubbing = useSharedValue(false);
-  // Holding the comparison, and not a flag, stops playback when the comparison changes.
+  // Storing the comparison instead of a boolean stops playback when comparison changes.
   const [playedComparison, setPlayedComparison] = useState<RepComparison | null>(null);
   const isPlaying = useIsFocused() && playedComparison === comparison;
 
@@ -52,7 +52,7 @@ export function usePhaseControl(comparison: RepComparison, keyStep: number): Pha
     if (!isPlaying) return;
     // Play is an explicit request for motion, so Reduce Motion does not stop it.
     const reduceMotion = ReduceMotion.Never;
-    const timeSpan = (span: number): Parameters<typeof withTiming>[1] => ({
+    const getTimingConfig = (span: number): Parameters<typeof withTiming>[1] => ({
       duration: span * repDurationMs,
       easing: Easing.linear,
       reduceMotion,
@@ -61,10 +61,10 @@ export function usePhaseControl(comparison: RepComparison, keyStep: number): Pha
     phase.set(
       withSequence(
         reduceMotion,
-        withTiming(firstPhase, timeSpan(0)),
-        withTiming(1, timeSpan(1 - firstPhase)),
-        withTiming(0, timeSpan(0)),
-        withTiming(keyPhase, timeSpan(keyPhase), (isFinished) => {
+        withTiming(firstPhase, getTimingConfig(0)),
+        withTiming(1, getTimingConfig(1 - firstPhase)),
+        withTiming(0, getTimingConfig(0)),
+        withTiming(keyPhase, getTimingConfig(keyPhase), (isFinished) => {
           if (isFinished) scheduleOnRN(setPlayedComparison, null);
         }),
       ),
@@ -74,9 +74,9 @@ export function usePhaseControl(comparison: RepComparison, keyStep: number): Pha
 
   useAnimatedReaction(
     () => !isPlaying && !isScrubbing.get() && phase.get() === keyPhase,
-    (isAtRest, wasAtRest) => {
-      if (isAtRest !== wasAtRest) {
-        focus.set(withTiming(isAtRest ? 1 : 0, { duration: FOCUS_DURATION_MS }));
+    (isAtKeyPhase, wasAtKeyPhase) => {
+      if (isAtKeyPhase !== wasAtKeyPhase) {
+        focus.set(withTiming(isAtKeyPhase ? 1 : 0, { duration: FOCUS_DURATION_MS }));
       }
     },
   );

@@ -8,7 +8,7 @@ interface AnalyzeButtonProps extends ButtonProps {
   limitLabel: string;
 }
 
-/** Leads to Pro instead once the month's free analyses are used. */
+/** Opens the paywall instead when allowance.canAnalyze is false. */
 export function AnalyzeButton({ limitLabel, ...props }: AnalyzeButtonProps): ReactNode {
   const allowance = useAllowance().data;
   if (allowance?.canAnalyze === false) {

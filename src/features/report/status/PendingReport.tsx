@@ -23,9 +23,9 @@ function describeAllowance({ isPro, canAnalyze, remainingCount, resetsOn }: Allo
   if (!canAnalyze) {
     return `You have used this month’s ${FREE_ANALYSES_PER_MONTH} free analyses. Analyse this set from ${formatDayAndMonth(resetsOn)}, or now with Pro.`;
   }
-  const offer = 'See how your worst rep differed from your best.';
-  if (isPro) return offer;
-  return `${offer} You have ${formatCount(remainingCount, 'free analysis', 'free analyses')} left this month.`;
+  const benefitText = 'See how your worst rep differed from your best.';
+  if (isPro) return benefitText;
+  return `${benefitText} You have ${formatCount(remainingCount, 'free analysis', 'free analyses')} left this month.`;
 }
 
 function PendingContent({

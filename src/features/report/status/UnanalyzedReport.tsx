@@ -18,7 +18,7 @@ interface UnanalyzedReportProps {
   refreshSet(): Promise<unknown>;
 }
 
-/** Every state of a filmed set before it has a report. */
+/** Renders each state of a filmed set that has no report. */
 export function UnanalyzedReport({
   filmedSet,
   isStartedAtMount,
@@ -70,8 +70,8 @@ export function UnanalyzedReport({
 
   const cause = getFailureCause(filmedSet.set, result);
   if (cause) {
-    const retry = (request = analysis.request ?? {}): void => analysis.start(request);
-    return <FailedReport filmedSet={filmedSet} cause={cause} onRetry={retry} />;
+    const retryAnalysis = (request = analysis.request ?? {}): void => analysis.start(request);
+    return <FailedReport filmedSet={filmedSet} cause={cause} onRetry={retryAnalysis} />;
   }
   return <PendingReport filmedSet={filmedSet} onAnalyze={() => analysis.start()} />;
 }

@@ -27,7 +27,7 @@ export function FullScreenPlayer({
   ...props
 }: FullScreenPlayerProps): ReactNode {
   const playback = usePlayback(props.content.uri, seekRequest, props.options.playbackRate);
-  const close = (): void => onClose(playback.getTimeMs());
+  const closePlayer = (): void => onClose(playback.getTimeMs());
   const { colors } = useTheme();
   const { display } = useServices();
   useEffect(() => {
@@ -40,13 +40,13 @@ export function FullScreenPlayer({
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={close}
+      onRequestClose={closePlayer}
     >
       <StatusBar style="light" />
       <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.background }]}>
         <SafeAreaProvider>
           <SafeAreaView style={styles.fill}>
-            <SetPlayer {...props} playback={playback} onToggleFullScreen={close} />
+            <SetPlayer {...props} playback={playback} onToggleFullScreen={closePlayer} />
           </SafeAreaView>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -29,7 +29,7 @@ const SPEEDS = [
   { rate: 0.25, text: '¼×', name: 'quarter' },
 ] as const;
 
-/** Its fill is smaller than its touch target, so that two active neighbors stay apart. */
+/** The fill is smaller than the touch target, so that adjacent active buttons do not merge. */
 function OptionButton({
   isActive,
   children,
@@ -73,7 +73,7 @@ export function PlayerControls({
   const nextSpeed = SPEEDS[speedIndex + 1] ?? SPEEDS[0];
   const isSlow = speed.rate < 1;
 
-  function jumpTo(rep: Rep | undefined): void {
+  function seekToRep(rep: Rep | undefined): void {
     if (rep) playback.seek(rep.startMs);
   }
 
@@ -88,7 +88,7 @@ export function PlayerControls({
               variant="plain"
               label="Previous rep"
               icon={SkipBack}
-              onPress={() => jumpTo(findPreviousRep(reps, playback.getTimeMs()) ?? reps[0])}
+              onPress={() => seekToRep(findPreviousRep(reps, playback.getTimeMs()) ?? reps[0])}
             />
           )}
           <IconButton
@@ -101,7 +101,7 @@ export function PlayerControls({
               variant="plain"
               label="Next rep"
               icon={SkipForward}
-              onPress={() => jumpTo(findNextRep(reps, playback.getTimeMs()))}
+              onPress={() => seekToRep(findNextRep(reps, playback.getTimeMs()))}
             />
           )}
         </Row>

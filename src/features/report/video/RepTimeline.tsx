@@ -27,7 +27,7 @@ interface RepTimelineProps {
   durationMs: number;
 }
 
-/** The video's progress as one segment per rep, and the rep and time that it is at. */
+/** Shows playback progress as one segment per rep, with the current rep and time. */
 export function RepTimeline({
   playback,
   reps,
@@ -45,13 +45,14 @@ export function RepTimeline({
   const rep = findRepAt(reps, timeMs);
   const positionText = `${rep ? `Rep ${rep.index + 1} · ` : ''}${formatClockDuration(timeMs)}`;
 
-  const seekTo = ({ x }: { x: number }): void => playback.seek(toTimeMs(segments, x / width));
+  const seekToPosition = ({ x }: { x: number }): void =>
+    playback.seek(toTimeMs(segments, x / width));
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .failOffsetY([-2 * DRAG_THRESHOLD, 2 * DRAG_THRESHOLD])
-    .onUpdate(seekTo);
-  const tap = Gesture.Tap().runOnJS(true).onStart(seekTo);
+    .onUpdate(seekToPosition);
+  const tap = Gesture.Tap().runOnJS(true).onStart(seekToPosition);
 
   function stepTime(direction: number): void {
     playback.seek(clamp(timeMs + direction * ACCESSIBILITY_STEP_MS, 0, durationMs));

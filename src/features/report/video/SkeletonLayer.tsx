@@ -5,24 +5,24 @@ import Svg, { Path } from 'react-native-svg';
 import type { Size } from '@/math/size';
 import type { PoseSequence } from '@/pose/poseSequence';
 import { useTheme } from '@/ui/theme/useTheme';
-import { createSkeletonTracer, fitPicture } from './skeletonPath';
+import { createSkeletonPathBuilder, computeContainedSize } from './skeletonPath';
 import type { Playback } from './usePlayback';
 
 interface SkeletonLayerProps {
   sequence: PoseSequence;
   playback: Playback;
-  /** The size of the video view, in whose middle the picture is. */
+  /** Size of the video view, in which the picture is centered. */
   stage: Size;
 }
 
 export function SkeletonLayer({ sequence, playback, stage }: SkeletonLayerProps): ReactNode {
   const { colors } = useTheme();
-  const { width, height } = fitPicture(sequence, stage);
-  const traceSkeleton = useMemo(
-    () => createSkeletonTracer(sequence, { width, height }),
+  const { width, height } = computeContainedSize(sequence, stage);
+  const buildSkeletonPaths = useMemo(
+    () => createSkeletonPathBuilder(sequence, { width, height }),
     [sequence, width, height],
   );
-  const { bones, joints } = traceSkeleton(
+  const { bones, joints } = buildSkeletonPaths(
     useSyncExternalStore(playback.subscribeToTime, playback.getTimeMs),
   );
   return (

@@ -7,7 +7,7 @@ import { Card } from '@/ui/layout/Card';
 import { Column, Row } from '@/ui/layout/Stack';
 import { SPACING } from '@/ui/theme/tokens';
 
-/** Takes the player's place. */
+/** Rendered instead of the player when the video is unavailable. */
 export function VideoNotice({ title, message }: { title: string; message: string }): ReactNode {
   return (
     <Card accessible>

@@ -14,7 +14,7 @@ import { SetPlayer } from './SetPlayer';
 import { usePlayback, type SeekRequest } from './usePlayback';
 import { VideoNotice } from './VideoNotice';
 
-/** A portrait video is shown no taller than this share of its card's width, with bars at its sides. */
+/** Maximum stage height, as a fraction of its width. A taller video is pillarboxed. */
 const MAX_STAGE_ASPECT_RATIO = 0.96;
 
 interface VideoCardProps {
@@ -76,7 +76,7 @@ function VideoCard({ content, seekRequest }: VideoCardProps): ReactNode {
 
 interface VideoSectionProps {
   filmedSet: FilmedSet;
-  /** Its flagged rep is marked on the timeline. */
+  /** The comparison whose flagged rep is marked on the timeline. */
   comparison?: RepComparison;
   seekRequest?: SeekRequest;
 }

@@ -7,11 +7,11 @@ export interface PlayerContent {
   /** Empty before the set is analyzed. */
   reps: readonly Rep[];
   flaggedRepIndex: number | null;
-  /** Null when nobody was tracked. */
+  /** The keypoints, or null when no frame has joints. */
   sequence: PoseSequence | null;
 }
 
-/** What the lifter has chosen. It carries over between the card and the full screen. */
+/** Player settings that the card and the full-screen player share. */
 export interface PlayerOptions {
   playbackRate: number;
   hasSkeleton: boolean;

@@ -4,7 +4,7 @@ import { lerp } from '@/math/interpolation';
 import type { Size } from '@/math/size';
 import type { Joints, KeypointName, PoseSequence } from '@/pose/poseSequence';
 
-/** Further than this from a tracked frame, the skeleton is not drawn. */
+/** Maximum time from a tracked frame at which the skeleton is drawn. */
 const MAX_FRAME_DISTANCE_MS = 200;
 
 const BONES: readonly (readonly [KeypointName, KeypointName])[] = [
@@ -30,14 +30,16 @@ export interface SkeletonPaths {
   joints: string;
 }
 
-/** The largest size with the picture's shape that fits in box: what contentFit "contain" shows. */
-export function fitPicture(picture: Size, box: Size): Size {
+/**
+ * Returns the largest size with picture's aspect ratio inside box, as contentFit "contain" does.
+ */
+export function computeContainedSize(picture: Size, box: Size): Size {
   const scale = Math.min(box.width / picture.width, box.height / picture.height);
   return { width: picture.width * scale, height: picture.height * scale };
 }
 
 /** Returns a function from a time to SVG path data, for a picture that is shown at `size`. */
-export function createSkeletonTracer(
+export function createSkeletonPathBuilder(
   sequence: PoseSequence,
   size: Size,
 ): (timeMs: number) => SkeletonPaths {
@@ -51,12 +53,12 @@ export function createSkeletonTracer(
 
     const fraction =
       first === second ? 0 : (timeMs - first.timeMs) / (second.timeMs - first.timeMs);
-    const interpolate = (name: keyof Joints, field: 'x' | 'y' | 'confidence'): number =>
+    const interpolateField = (name: keyof Joints, field: 'x' | 'y' | 'confidence'): number =>
       lerp(first.joints[name][field], second.joints[name][field], fraction);
     const formatPoint = (name: KeypointName): string =>
-      `${(interpolate(name, 'x') * size.width).toFixed(1)} ${(interpolate(name, 'y') * size.height).toFixed(1)}`;
+      `${(interpolateField(name, 'x') * size.width).toFixed(1)} ${(interpolateField(name, 'y') * size.height).toFixed(1)}`;
     const bones = BONES.filter((bone) =>
-      bone.every((name) => interpolate(name, 'confidence') >= MIN_CONFIDENCE),
+      bone.every((name) => interpolateField(name, 'confidence') >= MIN_CONFIDENCE),
     );
     return {
       bones: bones.map(([from, to]) => `M${formatPoint(from)}L${formatPoint(to)}`).join(''),

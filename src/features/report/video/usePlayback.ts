@@ -3,11 +3,11 @@ import { useIsFocused } from 'expo-router';
 import { useVideoPlayer, type VideoPlayer, type VideoPlayerStatus } from 'expo-video';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 
-/** Often enough for the skeleton to stay on the picture. */
+/** Interval of time updates that keeps the skeleton synchronized with the video. */
 const TIME_UPDATE_INTERVAL_SEC = 1 / 30;
 const END_TOLERANCE_MS = 100;
 
-/** A new object asks for a new seek, also to the same time. */
+/** Each new object triggers a seek, even when timeMs is unchanged. */
 export interface SeekRequest {
   timeMs: number;
 }
@@ -28,7 +28,7 @@ function configurePlayer(player: VideoPlayer, properties: Partial<VideoPlayer>):
   Object.assign(player, properties);
 }
 
-/** Keeps the time outside React, so that only what shows it renders as the video plays. */
+/** Stores the time outside React state, so that only its subscribers render during playback. */
 function createTimeStore(initialTimeMs: number): Pick<Playback, 'getTimeMs' | 'subscribeToTime'> & {
   setTimeMs(timeMs: number): void;
 } {
@@ -98,7 +98,7 @@ export function usePlayback(uri: string, seekRequest: SeekRequest, playbackRate:
 
   function togglePlaying(): void {
     if (isPlaying) return player.pause();
-    // Neither phone's player starts again from its end.
+    // The iOS and Android players do not restart when play is called at the end.
     const remainingMs = player.duration * 1000 - timeStore.getTimeMs();
     if (player.duration > 0 && remainingMs < END_TOLERANCE_MS) seek(0);
     player.play();

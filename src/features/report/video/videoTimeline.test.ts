@@ -16,23 +16,23 @@ const REPS = [2000, 5000, 11_000].map((startMs, index) => ({
   score: 0,
 }));
 
-test('the next rep before the set begins is the first', () => {
+test('findNextRep returns the first rep before the set begins', () => {
   expect(findNextRep(REPS, 0)?.index).toBe(0);
 });
 
-test('the next rep after a seek that fell just short of a start is the one after it', () => {
+test('findNextRep skips a rep that starts within SEEK_TOLERANCE_MS', () => {
   expect(findNextRep(REPS, 4990)?.index).toBe(2);
 });
 
-test('the previous rep in the middle of a rep is its own start', () => {
+test('findPreviousRep returns the current rep after RESTART_WINDOW_MS', () => {
   expect(findPreviousRep(REPS, 6500)?.index).toBe(1);
 });
 
-test('the previous rep at the start of a rep is the one before', () => {
+test('findPreviousRep returns the preceding rep at the start of a rep', () => {
   expect(findPreviousRep(REPS, 5000)?.index).toBe(0);
 });
 
-test('a position on the timeline maps to a time and back', () => {
+test('toTimelineFraction is the inverse of toTimeMs', () => {
   const segments = listSegments(REPS, 20_000);
   fc.assert(
     fc.property(fc.double({ min: 0, max: 1, noNaN: true }), (fraction) => {

@@ -3,12 +3,12 @@ import { clamp } from '@/math/clamp';
 import { lerp } from '@/math/interpolation';
 import { computeMean } from '@/math/statistics';
 
-/** Just after a rep starts, Previous goes to the rep before and not to this one's start again. */
+/** Time after a rep's start within which findPreviousRep returns the preceding rep. */
 const RESTART_WINDOW_MS = 600;
-/** A player reports a time a little short of the one that it was sent to. */
+/** Maximum amount by which a player's reported time precedes the seek target. */
 const SEEK_TOLERANCE_MS = 50;
 
-/** The latest rep that has started by timeMs; undefined before the first. */
+/** Returns the latest rep that has started by timeMs, or undefined before the first. */
 export function findRepAt(reps: readonly Rep[], timeMs: number): Rep | undefined {
   return reps.filter((rep) => rep.startMs <= timeMs + SEEK_TOLERANCE_MS).at(-1);
 }
@@ -26,7 +26,7 @@ export interface TimelineSegment {
   endMs: number;
 }
 
-/** One segment per rep, each lasting until the next; without reps, one for the whole video. */
+/** Returns one segment per rep, ending at the next rep's start, or one for a video without reps. */
 export function listSegments(reps: readonly Rep[], durationMs: number): TimelineSegment[] {
   if (reps.length === 0) return [{ startMs: 0, endMs: durationMs }];
   return reps.map(({ index, startMs, endMs }) => ({

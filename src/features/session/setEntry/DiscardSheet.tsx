@@ -10,13 +10,13 @@ interface DiscardSheetProps {
   guard: LeaveGuard;
   title: string;
   message: string;
-  /** Deletes what was stored for the unsaved set. */
+  /** Deletes the stored data of the unsaved set. */
   discard?(services: Services): Promise<void>;
 }
 
-/** The question that guard asks before unsaved work is lost. */
+/** Confirms the navigation that guard has blocked, before unsaved changes are discarded. */
 export function DiscardSheet({ guard, title, message, discard }: DiscardSheetProps): ReactNode {
-  const discarding = useAction(async (services, navigate: () => void) => {
+  const discardAction = useAction(async (services, navigate: () => void) => {
     await discard?.(services);
     guard.leave(navigate);
   }, 'It could not be discarded. Try again.');
@@ -26,14 +26,14 @@ export function DiscardSheet({ guard, title, message, discard }: DiscardSheetPro
     <BottomSheet
       title={title}
       message={message}
-      onClose={guard.cancelLeaving}
+      onClose={guard.cancelLeave}
       actions={
         <DeletionActions
           label="Discard"
           keepLabel="Keep editing"
-          isPending={discarding.isPending}
-          onDelete={() => discarding.run(blockedNavigation)}
-          onKeep={guard.cancelLeaving}
+          isPending={discardAction.isPending}
+          onDelete={() => discardAction.run(blockedNavigation)}
+          onKeep={guard.cancelLeave}
         />
       }
     />

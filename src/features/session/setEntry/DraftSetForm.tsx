@@ -29,12 +29,12 @@ export function DraftSetForm({
   const initialValues = getInitialValues(defaults.previousSet, detectedRepCount);
   const form = useSetForm(initialValues, exercise.loadKind);
   const guard = useLeaveGuard(true);
-  const saving = useSaveSet(guard);
+  const saveAction = useSaveSet(guard);
   const { values } = form;
   const subtitle = useSetSubtitle(defaults.setNumber, date);
 
   function saveDraft(isAnalysisRequested: boolean): void {
-    if (values) void saving.run({ ...values, draftId: draft.id }, { isAnalysisRequested });
+    if (values) void saveAction.run({ ...values, draftId: draft.id }, { isAnalysisRequested });
   }
 
   function openCamera(): void {
@@ -57,7 +57,7 @@ export function DraftSetForm({
         )
       }
     >
-      <DraftVideoCard details={details} onRetake={() => guard.askToLeave(openCamera)} />
+      <DraftVideoCard details={details} onRetake={() => guard.requestLeave(openCamera)} />
       <DiscardSheet
         guard={guard}
         title={isImported ? 'Discard this set?' : 'Discard this recording?'}

@@ -25,8 +25,8 @@ function describeDraft(
       : 'The video was lost. You can still log the set.';
     return { title: 'Recording cut short', caption };
   }
-  const facts = `${formatClockDuration(durationMs)} · ${CAMERA_ANGLE_LABELS[draft.cameraAngle]}`;
-  const caption = isCompact ? facts : `${facts} · on this phone`;
+  const summaryText = `${formatClockDuration(durationMs)} · ${CAMERA_ANGLE_LABELS[draft.cameraAngle]}`;
+  const caption = isCompact ? summaryText : `${summaryText} · on this phone`;
   if (draft.isInterrupted) return { title: 'Recording cut short', caption };
   return { title: draft.source === 'library' ? 'Video imported' : 'Video saved', caption };
 }

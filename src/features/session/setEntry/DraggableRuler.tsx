@@ -10,7 +10,7 @@ import { useTheme } from '@/ui/theme/useTheme';
 
 const TICK_SPACING = 8;
 const STEP_DISTANCE = 2 * TICK_SPACING;
-/** The ruler repeats at every long tick, so it wraps around unseen. */
+/** Period of the tick pattern. The offset wraps at this length with no visible jump. */
 const PATTERN_LENGTH = 5 * TICK_SPACING;
 const INTERVAL_COUNT = 70;
 const ACTIVATION_DISTANCE = 6;

@@ -26,7 +26,7 @@ export function EditSetForm({ set, setNumber }: EditedSetEntry): ReactNode {
   const [isDeleting, setIsDeleting] = useState(false);
   const form = useSetForm(set, exercise.loadKind);
   const guard = useLeaveGuard(form.isChanged);
-  const saving = useAction(async (services, values: SetValues) => {
+  const saveAction = useAction(async (services, values: SetValues) => {
     if (guard.isLeaving) return;
     await updateSet(services, { setId: set.id, ...values });
     haptics.playSuccess();
@@ -34,7 +34,7 @@ export function EditSetForm({ set, setNumber }: EditedSetEntry): ReactNode {
   }, SAVE_FAILURE_MESSAGE);
   const { values } = form;
 
-  function askToDelete(): void {
+  function requestDeletion(): void {
     Keyboard.dismiss();
     setIsDeleting(true);
   }
@@ -46,12 +46,12 @@ export function EditSetForm({ set, setNumber }: EditedSetEntry): ReactNode {
       exercise={exercise}
       subtitle={`Edit set ${setNumber} · ${formatRelativeDate(set.localDate, today)}`}
       form={form}
-      trailing={canDelete && <IconButton label="Delete" icon={Trash} onPress={askToDelete} />}
+      trailing={canDelete && <IconButton label="Delete" icon={Trash} onPress={requestDeletion} />}
       footer={
         <Button
           label="Save changes"
           isDisabled={!values}
-          onPress={() => values && saving.run(values)}
+          onPress={() => values && saveAction.run(values)}
         />
       }
     >

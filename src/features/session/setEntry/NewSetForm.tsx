@@ -15,7 +15,7 @@ export function NewSetForm({ exerciseId, date, defaults }: NewSetEntry): ReactNo
   const exercise = getExercise(exerciseId);
   const form = useSetForm(getInitialValues(defaults.previousSet), exercise.loadKind);
   const guard = useLeaveGuard(form.isChanged);
-  const saving = useSaveSet(guard);
+  const saveAction = useSaveSet(guard);
   const { values } = form;
   const subtitle = useSetSubtitle(defaults.setNumber, date);
   return (
@@ -30,7 +30,7 @@ export function NewSetForm({ exerciseId, date, defaults }: NewSetEntry): ReactNo
           isDisabled={!values}
           onPress={() =>
             values &&
-            saving.run({ ...values, exerciseId, date }, { isFromHistory: date !== undefined })
+            saveAction.run({ ...values, exerciseId, date }, { isFromHistory: date !== undefined })
           }
         />
       }

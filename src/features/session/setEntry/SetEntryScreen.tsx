@@ -18,7 +18,7 @@ export function SetEntryScreen(): ReactNode {
     setId?: string;
   }>();
   const params = { exerciseId: useExerciseParam(), date, draftId, setId };
-  // Read once per visit: saving removes the draft, and must not change the form as it slides away.
+  // The query is static: saving deletes the draft, which must not change the form as it exits.
   const query = useAppQuery(['setEntry', params], (services) => loadSetEntry(services, params), {
     isStatic: true,
   });

@@ -12,7 +12,7 @@ import { Screen } from '@/ui/layout/Screen';
 import { Row } from '@/ui/layout/Stack';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { CARD_GAP, SPACING } from '@/ui/theme/tokens';
-import { useRevealedCard } from '../useRevealedCard';
+import { useScrollToCard } from '../useScrollToCard';
 import { Stepper } from './Stepper';
 import type { SetForm } from './useSetForm';
 
@@ -27,7 +27,7 @@ interface SetFormScreenProps {
   isRepCountDetected?: boolean;
   trailing?: ReactNode;
   footer: ReactNode;
-  /** Shown above the fields. */
+  /** Content rendered above the fields. */
   children?: ReactNode;
 }
 
@@ -58,7 +58,7 @@ export function SetFormScreen({
   const isCompact = useBreakpoints().isCompactHeight;
   const [focusedField, setFocusedField] = useState<FieldName | null>(null);
   // The system reveals only the caret's line, which would leave the error under the keyboard.
-  const { screenProps, trackCard } = useRevealedCard(focusedField);
+  const { screenProps, getCardLayoutHandler } = useScrollToCard(focusedField);
 
   const isBodyweightLift = exercise.loadKind === 'bodyweight';
   const lastWeightText = lastTimeValues?.weight
@@ -90,7 +90,7 @@ export function SetFormScreen({
         keyboardType="decimal-pad"
         isCompact={isCompact}
         onFocus={() => setFocusedField('weight')}
-        onLayout={trackCard('weight')}
+        onLayout={getCardLayoutHandler('weight')}
       />
       <Stepper
         label="Reps"
@@ -100,7 +100,7 @@ export function SetFormScreen({
         keyboardType="number-pad"
         isCompact={isCompact}
         onFocus={() => setFocusedField('repCount')}
-        onLayout={trackCard('repCount')}
+        onLayout={getCardLayoutHandler('repCount')}
       />
       <Row canWrap gap={SPACING.sm}>
         {lastTimeValues && (

@@ -48,7 +48,7 @@ async function loadDraftEntry(services: Services, draftId: string): Promise<Draf
   return { kind: 'draft', details, date, defaults, initialAllowance: await getAllowance(services) };
 }
 
-/** Resolves to null when the route's parameters name nothing that can be logged. */
+/** Resolves to null when the parameters identify no set, draft or exercise, or date is invalid. */
 export async function loadSetEntry(
   services: Services,
   { exerciseId, date, draftId, setId }: SetEntryParams,

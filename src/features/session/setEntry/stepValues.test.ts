@@ -5,7 +5,7 @@ import { stepRepCount, stepWeight } from './stepValues';
 
 const BARBELL_KG = { loadKind: 'barbell', unit: 'kg' } as const;
 
-test('stepWeight adds the smallest pair of plates', () => {
+test('stepWeight adds 2.5 kg for a barbell', () => {
   expect(stepWeight(80, 1, BARBELL_KG)).toBe(82.5);
 });
 
@@ -18,11 +18,11 @@ test('stepWeight starts a barbell lift at the empty bar', () => {
   expect(stepWeight(null, 1, BARBELL_KG)).toBe(20);
 });
 
-test('stepWeight returns bodyweight below the lightest step', () => {
+test('stepWeight returns null below the first step', () => {
   expect(stepWeight(2.5, -1, BARBELL_KG)).toBeNull();
 });
 
-test('any number of steps gives values that the form accepts', () => {
+test('parseSetEntry accepts the stepped values for any stepCount', () => {
   const scales = fc.record({
     loadKind: fc.constantFrom('barbell', 'dumbbell', 'bodyweight', 'machine'),
     unit: fc.constantFrom('kg', 'lb'),

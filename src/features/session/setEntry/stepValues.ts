@@ -3,7 +3,7 @@ import type { WeightUnit } from '@/domain/weight';
 import type { LoadKind } from '@/exercises/exercise';
 import { clamp } from '@/math/clamp';
 
-/** The smallest pair of plates, or the next dumbbell on a rack. */
+/** Weight increments: the smallest pair of plates, and the gap between dumbbells. */
 const PLATE_STEPS = { kg: 2.5, lb: 5 };
 const DUMBBELL_STEPS = { kg: 1, lb: 2.5 };
 const EMPTY_BAR_WEIGHTS = { kg: 20, lb: 45 };

@@ -6,38 +6,38 @@ import { Keyboard } from 'react-native';
 type Navigate = () => void;
 
 export interface LeaveGuard {
-  /** The navigation that waits for the lifter's answer, or null. */
+  /** The navigation that is pending confirmation, or null. */
   blockedNavigation: Navigate | null;
-  /** Asks the question for a navigation that the screen starts itself. */
-  askToLeave(navigate: Navigate): void;
-  cancelLeaving(): void;
-  /** Navigates without the question. */
+  /** Requests confirmation of a navigation that the screen initiates. */
+  requestLeave(navigate: Navigate): void;
+  cancelLeave(): void;
+  /** Navigates without confirmation. */
   leave(navigate: Navigate): void;
   /** True from the call of leave, while the screen is still visible in its transition. */
   isLeaving: boolean;
 }
 
-/** Holds back Close, Android Back and the iOS swipe while hasUnsavedWork is true. */
-export function useLeaveGuard(hasUnsavedWork: boolean): LeaveGuard {
+/** Blocks Close, Android Back and the iOS swipe while hasUnsavedChanges is true. */
+export function useLeaveGuard(hasUnsavedChanges: boolean): LeaveGuard {
   const navigation = useNavigation();
   const [blocked, setBlocked] = useState<{ navigate: Navigate } | null>(null);
   const [allowed, setAllowed] = useState<{ navigate: Navigate } | null>(null);
 
-  function askToLeave(navigate: Navigate): void {
+  function requestLeave(navigate: Navigate): void {
     Keyboard.dismiss();
     setBlocked({ navigate });
   }
 
-  usePreventRemove(hasUnsavedWork && !allowed, ({ data }) =>
-    askToLeave(() => navigation.dispatch(data.action)),
+  usePreventRemove(hasUnsavedChanges && !allowed, ({ data }) =>
+    requestLeave(() => navigation.dispatch(data.action)),
   );
-  // Runs after the render that lifts the guard, which would otherwise block this navigation too.
+  // Runs after the render that disables the guard, which would otherwise block this navigation.
   useEffect(() => allowed?.navigate(), [allowed]);
 
   return {
     blockedNavigation: blocked?.navigate ?? null,
-    askToLeave,
-    cancelLeaving: () => setBlocked(null),
+    requestLeave,
+    cancelLeave: () => setBlocked(null),
     leave(navigate) {
       Keyboard.dismiss();
       setBlocked(null);

@@ -29,7 +29,7 @@ const CONTENTS = [
   { icon: Check, text: 'Reports and tracked movement' },
   { icon: Check, text: 'Settings and weekly targets' },
 ];
-const MOVING_STEPS = [
+const TRANSFER_STEPS = [
   { icon: Smartphone, text: 'Make a backup on that phone' },
   { icon: Share, text: 'Send the file to this one' },
   { icon: ArchiveRestore, text: 'Restore it here' },
@@ -64,7 +64,7 @@ function EmptyLogView({ flow }: { flow: BackupFlow }): ReactNode {
         renderIllustration={(size) => <StillFigure {...size} floor="ring" padding={SPACING.md} />}
         title="Moving phones?"
         message="There is nothing to back up here yet. To bring your log from another phone:"
-        tips={MOVING_STEPS}
+        tips={TRANSFER_STEPS}
       />
     </Screen>
   );

@@ -26,11 +26,11 @@ import type { BackupSummary } from '@/useCases/transfer/inspectBackup';
 import type { BackupFlow } from './useBackupFlow';
 
 function describeContents({ createdAtMs, dateRange }: BackupSummary, today: LocalDate): string {
-  const madeOn = `Made on ${formatCalendarDate(toLocalDate(createdAtMs), today)}.`;
-  if (!dateRange) return `${madeOn} It holds settings and no sets.`;
+  const creationText = `Made on ${formatCalendarDate(toLocalDate(createdAtMs), today)}.`;
+  if (!dateRange) return `${creationText} It holds settings and no sets.`;
   const first = formatCalendarDate(dateRange.first, today);
   const last = formatCalendarDate(dateRange.last, today);
-  return `${madeOn} It adds your training from ${first === last ? first : `${first} to ${last}`}.`;
+  return `${creationText} It adds your training from ${first === last ? first : `${first} to ${last}`}.`;
 }
 
 function listNotes({ existingSetCount, isRestoringSettings }: BackupSummary): Tip[] {

@@ -64,7 +64,7 @@ export function useBackupFlow(): BackupFlow {
 
   async function runTask<Value>(
     task: BackupTask,
-    work: (options: TransferOptions) => Promise<BackupResult<Value>>,
+    operation: (options: TransferOptions) => Promise<BackupResult<Value>>,
     getNextStep: (value: Value) => BackupStep,
   ): Promise<void> {
     if (runningTask.current) return;
@@ -77,7 +77,7 @@ export function useBackupFlow(): BackupFlow {
       shownPercent = percent;
     }
     onProgress(0);
-    const result = await work({ onProgress, signal: controller.signal }).catch(() => null);
+    const result = await operation({ onProgress, signal: controller.signal }).catch(() => null);
     runningTask.current = null;
     if (!result) showStep({ name: 'failed', failure: UNNAMED_FAILURES[task] });
     else if (!result.problem) showStep(getNextStep(result.value));

@@ -27,7 +27,7 @@ import {
 } from '@/useCases/filming/storage';
 import { DeleteVideosSheet } from './DeleteVideosSheet';
 import { UsageCard } from './UsageCard';
-import { chooseInitialAge, selectOlderVideos, VIDEO_AGES, type VideoAge } from './videoAges';
+import { getInitialAge, selectOlderVideos, VIDEO_AGES, type VideoAge } from './videoAges';
 import { VideoRow } from './VideoRow';
 
 const AGE_OPTIONS = VIDEO_AGES.map((age) => ({ value: age, label: age.label }));
@@ -49,7 +49,7 @@ function NoVideosView({ status }: { status: StorageStatus }): ReactNode {
 
 function VideoList({ videos, status }: { videos: SetVideo[]; status: StorageStatus }): ReactNode {
   const today = useToday();
-  const [age, setAge] = useState<VideoAge>(() => chooseInitialAge(videos, today));
+  const [age, setAge] = useState<VideoAge>(() => getInitialAge(videos, today));
   const [videosToDelete, setVideosToDelete] = useState<SetVideo[] | null>(null);
   const olderVideos = selectOlderVideos(videos, age, today);
   const { videoCount, byteCount } = sumVideoUsage(olderVideos);

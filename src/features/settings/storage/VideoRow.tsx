@@ -28,7 +28,7 @@ interface VideoRowProps {
   onDelete(): void;
 }
 
-/** One slice of a card, since a virtualized list cannot wrap its rows in one. */
+/** Draws one section of a card, since a virtualized list cannot wrap its rows in a Card. */
 export function VideoRow({ video, today, isFirst, isLast, onDelete }: VideoRowProps): ReactNode {
   const { colors } = useTheme();
   const caption = describeVideo(video, today);

@@ -5,7 +5,7 @@ import type { SetVideo } from '@/useCases/filming/storage';
 
 export interface VideoAge {
   label: string;
-  /** Returns the oldest day that is kept. Null keeps none. */
+  /** Returns the oldest day that is excluded from the selection. Null selects every video. */
   getCutoff: ((today: Date) => Date) | null;
 }
 
@@ -26,7 +26,7 @@ export function selectOlderVideos(videos: SetVideo[], age: VideoAge, today: Loca
   return videos.filter(({ set }) => set.localDate < cutoff);
 }
 
-/** Opens on a list that is not empty. */
-export function chooseInitialAge(videos: SetVideo[], today: LocalDate): VideoAge {
+/** Returns ONE_MONTH, or ANY_AGE when ONE_MONTH selects no video. */
+export function getInitialAge(videos: SetVideo[], today: LocalDate): VideoAge {
   return selectOlderVideos(videos, ONE_MONTH, today).length > 0 ? ONE_MONTH : ANY_AGE;
 }

@@ -4,20 +4,20 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { SPACING } from '@/ui/theme/tokens';
 
-interface RevealedCard<Key> {
-  /** Spread on the Screen. */
+interface ScrollToCard<Key> {
+  /** Props to spread on the Screen. */
   screenProps: { scrollRef: RefObject<ScrollView | null>; onViewportResize(height: number): void };
   /** Returns the onLayout of a card, which must be a direct child of the Screen. */
-  trackCard(key: Key): (event: LayoutChangeEvent) => void;
+  getCardLayoutHandler(key: Key): (event: LayoutChangeEvent) => void;
 }
 
-/** Scrolls so that the end of the card revealedKey stays above the footer and the keyboard. */
-export function useRevealedCard<Key extends string>(revealedKey: Key | null): RevealedCard<Key> {
+/** Scrolls so that the end of the card targetKey stays above the footer and the keyboard. */
+export function useScrollToCard<Key extends string>(targetKey: Key | null): ScrollToCard<Key> {
   const scrollRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
   const [viewportHeight, setViewportHeight] = useState(0);
   const [layouts, setLayouts] = useState<Partial<Record<Key, LayoutRectangle>>>({});
-  const layout = revealedKey === null ? undefined : layouts[revealedKey];
+  const layout = targetKey === null ? undefined : layouts[targetKey];
   // A screen that another covers can report a height of 0.
   const offsetY =
     layout && viewportHeight > 0
@@ -30,7 +30,7 @@ export function useRevealedCard<Key extends string>(revealedKey: Key | null): Re
 
   return {
     screenProps: { scrollRef, onViewportResize: setViewportHeight },
-    trackCard:
+    getCardLayoutHandler:
       (key) =>
       ({ nativeEvent }) =>
         setLayouts((previous) => ({ ...previous, [key]: nativeEvent.layout })),

@@ -48,7 +48,7 @@ function IssueList({ title, issues }: { title: string; issues: readonly FormIssu
   );
 }
 
-export function ResolvedRowsCard({ overview }: { overview: ProgressOverview }): ReactNode {
+export function ResolvedIssuesCard({ overview }: { overview: ProgressOverview }): ReactNode {
   const { resolvedIssues, openIssues } = overview;
   const [isOpen, setIsOpen] = useState(false);
   const hasIssues = resolvedIssues.length + openIssues.length > 0;
