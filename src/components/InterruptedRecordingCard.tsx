@@ -9,7 +9,6 @@ import { Button } from '@/ui/controls/Button';
 import { DeletionActions } from '@/ui/controls/DeletionActions';
 import { ExerciseThumbnail } from '@/ui/figure/ExerciseThumbnail';
 import { formatRelativeDate } from '@/ui/format/formatDate';
-import { useToday } from './hooks/useToday';
 import { BottomSheet } from '@/ui/layout/BottomSheet';
 import { Card } from '@/ui/layout/Card';
 import { Column, Row } from '@/ui/layout/Stack';
@@ -17,6 +16,7 @@ import { SPACING } from '@/ui/theme/tokens';
 import { discardDraft, listDrafts } from '@/useCases/filming/drafts';
 import { useAction } from './hooks/useAction';
 import { useAppQuery } from './hooks/useAppQuery';
+import { useToday } from './hooks/useToday';
 
 /** Shows the oldest draft that was not saved as a set. Renders nothing when there is none. */
 export function InterruptedRecordingCard({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {

@@ -24,8 +24,8 @@ export function AngleVisibility({ exercise, cameraAngle }: AngleVisibilityProps)
     title: getMetricTitle(exercise, metric),
     ...getMetricVisibility(exercise, metric, cameraAngle),
   }));
-  const visibleMetrics = visibilities.filter(({ state }) => state === 'visible');
-  const hiddenMetrics = visibilities.filter(({ state }) => state === 'notVisible');
+  const visibleMetrics = visibilities.filter((entry) => entry.state === 'visible');
+  const hiddenMetrics = visibilities.filter((entry) => entry.state === 'notVisible');
   const metricCount = visibleMetrics.length + hiddenMetrics.length;
 
   return (

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useToday } from '@/components/hooks/useToday';
 import { RESOLVING_SET_COUNT, type FormIssue } from '@/domain/formIssue';
 import { getExercise } from '@/exercises/catalog';
 import { getMetricTitle } from '@/exercises/labels';
@@ -9,7 +10,6 @@ import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
 import { Chevron, ListRow } from '@/ui/controls/ListRow';
 import { Pressable } from '@/ui/controls/Pressable';
-import { useToday } from '@/components/hooks/useToday';
 import { BottomSheet } from '@/ui/layout/BottomSheet';
 import { Card, DividedList } from '@/ui/layout/Card';
 import { Row } from '@/ui/layout/Stack';

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { CompactOverlay } from './CompactOverlay';
 import type { LocalDate } from '@/domain/localDate';
 import { getExercise } from '@/exercises/catalog';
 import { Text } from '@/ui/content/Text';
@@ -14,6 +13,7 @@ import { Column } from '@/ui/layout/Stack';
 import { SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 import type { TrainingFocus } from '@/useCases/log/getTrainingSummary';
+import { CompactOverlay } from './CompactOverlay';
 import { formatFocusValues, getFocusAdvice } from './describeFocus';
 
 const OVERLAY_HEIGHT = 164;

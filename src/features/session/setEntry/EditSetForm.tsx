@@ -4,12 +4,12 @@ import { Keyboard } from 'react-native';
 
 import { DeleteSetSheet } from '@/components/DeleteSetSheet';
 import { useAction } from '@/components/hooks/useAction';
+import { useToday } from '@/components/hooks/useToday';
 import type { SetValues } from '@/domain/setEntry';
 import { getExercise } from '@/exercises/catalog';
 import { Button, IconButton } from '@/ui/controls/Button';
 import { formatRelativeDate } from '@/ui/format/formatDate';
 import { useHaptics } from '@/ui/hooks/useHaptics';
-import { useToday } from '@/components/hooks/useToday';
 import { navigateBack } from '@/ui/navigation';
 import { updateSet } from '@/useCases/log/sets';
 import { DiscardSheet } from './DiscardSheet';

@@ -8,6 +8,7 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useToday } from '@/components/hooks/useToday';
 import { toLocalDate, type LocalDate } from '@/domain/localDate';
 import { Text } from '@/ui/content/Text';
 import { Button } from '@/ui/controls/Button';
@@ -16,7 +17,6 @@ import { MessageView, TipList, type Tip } from '@/ui/feedback/MessageView';
 import { StillFigure } from '@/ui/figure/StillFigure';
 import { formatCount, selectPlural } from '@/ui/format/formatCount';
 import { formatCalendarDate } from '@/ui/format/formatDate';
-import { useToday } from '@/components/hooks/useToday';
 import { ListCard } from '@/ui/layout/Card';
 import { NavigationBar } from '@/ui/layout/NavigationBar';
 import { Screen } from '@/ui/layout/Screen';

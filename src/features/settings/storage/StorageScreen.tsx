@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { useAppQuery } from '@/components/hooks/useAppQuery';
+import { useToday } from '@/components/hooks/useToday';
 import { formatBytes } from '@/domain/storage';
 import { Text } from '@/ui/content/Text';
 import { Button } from '@/ui/controls/Button';
@@ -11,7 +12,6 @@ import { ChipSelector } from '@/ui/controls/Chip';
 import { MessageView } from '@/ui/feedback/MessageView';
 import { QueryFallback } from '@/ui/feedback/QueryFallback';
 import { formatCount } from '@/ui/format/formatCount';
-import { useToday } from '@/components/hooks/useToday';
 import { Card } from '@/ui/layout/Card';
 import { NavigationBar } from '@/ui/layout/NavigationBar';
 import { Screen } from '@/ui/layout/Screen';
