@@ -9,7 +9,7 @@ import { createPreviewLogger } from './fakes/createPreviewLogger';
 import { loadBrowserPoseModel } from './model/loadBrowserPoseModel';
 import { createPreviewVideoServices } from './video/createPreviewVideoServices';
 
-const doNothing = (): void => undefined;
+const noop = (): void => undefined;
 
 export function createPreviewServices(): Services {
   const clock = { getNowMs: () => Date.now() + getControls().dateOffsetMs };
@@ -22,12 +22,12 @@ export function createPreviewServices(): Services {
     cueOutput: browserCueOutput,
     database: createPreviewDatabase(),
     display: {
-      setOrientationMode: doNothing,
-      setKeepAwake: doNothing,
+      setOrientationMode: noop,
+      setKeepAwake: noop,
       getFontScale: () => getControls().fontScale,
     },
     fileExchange: browserFileExchange,
-    haptics: { playSelection: doNothing, playSuccess: doNothing },
+    haptics: { playSelection: noop, playSuccess: noop },
     loadPoseModel: loadBrowserPoseModel,
     logger: createPreviewLogger(clock),
   };

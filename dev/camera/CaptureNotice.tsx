@@ -16,7 +16,7 @@ const NOTICE_STYLE: CSSProperties = {
   textAlign: 'center',
 };
 
-/** Tells the person at the preview what the stand-in is doing. It is not part of the video. */
+/** Shows the capture status over the preview's camera. It is not part of the video. */
 export function CaptureNotice({ status }: { status: CaptureStatus }): ReactNode {
   const text = CAPTURE_NOTICES[status];
   return text && <div style={NOTICE_STYLE}>{text}</div>;

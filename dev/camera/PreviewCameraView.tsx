@@ -51,7 +51,8 @@ export function PreviewCameraView({
 
   useImperativeHandle(ref, () => ({
     async startRecording(fileName, onFinished) {
-      if (!captureRef.current) throw new Error('startRecording was called before onReady.');
+      if (!captureRef.current)
+        throw new Error('captureRef.current is null; expected onReady before startRecording.');
       await captureRef.current.startRecording(fileName, onFinished);
     },
     stopRecording: async () => captureRef.current?.stopRecording(),

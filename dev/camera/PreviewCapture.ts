@@ -26,11 +26,11 @@ export class PreviewCapture implements CameraHandle {
   private status: CaptureStatus = 'standby';
   private isStopRequested = false;
   private isClosed = false;
-  /** Standby and recording take turns, because the model runs one inference at a time. */
-  private activity: Promise<void>;
+  /** Serializes standby and recording, because the model runs one inference at a time. */
+  private pendingTask: Promise<void>;
 
   constructor(private readonly options: CaptureOptions) {
-    this.activity = this.runStandby();
+    this.pendingTask = this.runStandby();
   }
 
   async startRecording(
@@ -40,8 +40,8 @@ export class PreviewCapture implements CameraHandle {
     const writer = await VideoFileWriter.open();
     this.isStopRequested = false;
     this.setStatus('recording');
-    this.activity = this.activity
-      .then(() => this.record(writer))
+    this.pendingTask = this.pendingTask
+      .then(() => this.recordFrames(writer))
       .then(async () => this.options.videoStorage.writeVideo(fileName, await writer.finish()))
       // A phone also reports the end of a recording whose file failed.
       .catch(console.error)
@@ -53,13 +53,13 @@ export class PreviewCapture implements CameraHandle {
 
   async stopRecording(): Promise<void> {
     this.isStopRequested = true;
-    if (this.status !== 'standby') await this.activity;
+    if (this.status !== 'standby') await this.pendingTask;
   }
 
   /** Interrupts a recording in progress. */
   async close(): Promise<void> {
     this.isClosed = true;
-    await this.activity;
+    await this.pendingTask;
     this.options.source.dispose();
   }
 
@@ -88,18 +88,18 @@ export class PreviewCapture implements CameraHandle {
 
   private async runStandby(): Promise<void> {
     const startedAtMs = Date.now();
-    const isOver = (): boolean => this.isClosed || this.status !== 'standby';
+    const isStandbyEnded = (): boolean => this.isClosed || this.status !== 'standby';
     for await (const [frame, poseFrame] of this.trackFrames()) {
       // A held frame has the same pose each time, so it is tracked once.
       do {
         this.emitFrame(frame, poseFrame && { ...poseFrame, t: Date.now() - startedAtMs }, false);
         await new Promise((resolve) => setTimeout(resolve, FRAME_INTERVAL_MS));
-        if (isOver()) return;
+        if (isStandbyEnded()) return;
       } while (!this.options.source.isLive);
     }
   }
 
-  private async record(writer: VideoFileWriter): Promise<void> {
+  private async recordFrames(writer: VideoFileWriter): Promise<void> {
     const { source } = this.options;
     let dueAtMs = Date.now();
     for await (const [frame, poseFrame] of this.trackFrames()) {

@@ -23,7 +23,7 @@ export interface FigureSetOptions {
   /** Null for an empty room. */
   script: FigureScript | null;
   isLandscape: boolean;
-  /** The figure then waits for the countdown, and leaves after its last rep. */
+  /** When true, the figure starts after the countdown and exits after its last rep. */
   isHandsFree: boolean;
 }
 
@@ -49,7 +49,7 @@ function positionFigure(set: DemonstrationSet, options: FigureSetOptions): Demon
   return { ...set, width, height, camera: { ...camera, originX, originY: camera.originY + box.y } };
 }
 
-/** The figure's set, standing where the Camera screen's guide is. */
+/** Returns a set whose figure is aligned with the Camera screen's guide. */
 export function createFigureSet(options: FigureSetOptions): DemonstrationSet {
   const { setup, script, isHandsFree } = options;
   const otherAngle = setup.cameraAngle === 'side' ? 'front' : 'side';

@@ -5,7 +5,7 @@ import { createSceneRenderer } from '../figure/sceneRenderer';
 import { createFigureSet, type FigureSetOptions } from './createFigureSet';
 import type { FrameSource } from './frameSource';
 
-/** The room is empty for longer than the app waits before it ends a hands-free set. */
+/** Duration of the empty scene; it exceeds the timeout that ends a hands-free set. */
 const HANDS_FREE_LEAD_OUT_MS = 25_000;
 
 /** Films the app's own figure. Each frame depends on its timestamp alone. */

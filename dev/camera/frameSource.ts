@@ -1,6 +1,6 @@
 import type { PixelFrame } from '@/pose/pixelFrame';
 
-/** What the preview's camera points at. */
+/** The source of the preview camera's frames. */
 export interface FrameSource {
   /** A live source moves before Record. Any other holds its first frame until then. */
   isLive: boolean;

@@ -2,7 +2,7 @@ import type { FigureVideoOptions } from '../camera/renderFigureVideo';
 import type { FigureSetRequest } from '../sampleHistory/writeFigureSet';
 import type { PreviewControls } from './previewControls';
 
-/** What the app's window offers to the workbench around it and to browser tests. */
+/** The API that the app's window exposes to the workbench and to browser tests. */
 export interface PreviewApi {
   getControls(): PreviewControls;
   setControls(changes: Partial<PreviewControls>): void;

@@ -6,14 +6,14 @@ import { measureSkeleton } from './trueMeasurements';
 
 const SIDE_SQUAT = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' };
 
-const measureAt = (set, timestampMs) => measureSkeleton(set.getPose(timestampMs).joints);
+const measurePoseAt = (set, timestampMs) => measureSkeleton(set.getPose(timestampMs).joints);
 
 describe('createDemonstrationSet', () => {
   test('applies a fault to its rep alone', () => {
     const faults = [{ repIndex: 1, deviation: { trunk: 20 } }];
     const set = createDemonstrationSet({ ...SIDE_SQUAT, repCount: 3, faults });
 
-    const leans = set.reps.map(({ turnaroundMs }) => measureAt(set, turnaroundMs).trunkLean);
+    const leans = set.reps.map(({ turnaroundMs }) => measurePoseAt(set, turnaroundMs).trunkLean);
 
     expect(leans.map((lean) => Math.round(lean - leans[0]))).toEqual([0, 20, 0]);
   });
@@ -26,7 +26,7 @@ describe('createDemonstrationSet', () => {
       faults: [{ repIndex: 1, deviation: { depth: 30 } }],
     });
 
-    const angles = set.reps.map(({ startMs }) => measureAt(set, startMs - 1).armElevation);
+    const angles = set.reps.map(({ startMs }) => measurePoseAt(set, startMs - 1).armElevation);
 
     expect(angles.map((angle) => Math.round(angle - angles[0]))).toEqual([0, 30, 0]);
   });

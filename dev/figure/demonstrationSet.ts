@@ -27,10 +27,10 @@ export interface DemonstrationSetOptions extends FilmingSetup, Partial<Size> {
 
 export interface DemonstrationSet extends FilmingSetup, Size {
   durationMs: number;
-  /** One for each frame. */
+  /** The timestamp of each frame. */
   timestampsMs: number[];
   reps: { startMs: number; turnaroundMs: number; endMs: number }[];
-  /** In pixels of the frame. */
+  /** The projection, in frame pixels. */
   camera: FigureCamera;
   /** Outside the set, the figure holds its start position. */
   getPose(timestampMs: number): FigurePose;
@@ -52,16 +52,16 @@ function getRepDeviation(options: DemonstrationSetOptions, repIndex: number): De
     .reduce((merged, deviation) => ({ ...merged, ...deviation }), {});
 }
 
-/** A rep returns to where the next one starts, so the rows that are read at the start take the next rep's values. */
+/** A rep ends in the next rep's start pose, so metrics of phase 'start' take the values of next. */
 function getReturnDeviation(exercise: Exercise, current: Deviation, next: Deviation): Deviation {
   const startEntries = Object.entries(exercise.metrics)
-    .filter(([, row]) => row.phase === 'start')
+    .filter(([, definition]) => definition.phase === 'start')
     .map(([metric]) => [metric, next[metric as keyof Deviation]]);
   return { ...current, ...Object.fromEntries(startEntries) };
 }
 
 /** The framing depends on setup alone, so two sets are filmed from the same position. */
-function frameLifter({ exerciseId, cameraAngle }: FilmingSetup, size: Size): FigureCamera {
+function fitSetCamera({ exerciseId, cameraAngle }: FilmingSetup, size: Size): FigureCamera {
   const margins = MARGIN_FRACTIONS[size.width > size.height ? 'landscape' : 'portrait'];
   const marginX = margins.x * size.width;
   const marginY = margins.y * size.height;
@@ -74,9 +74,11 @@ function frameLifter({ exerciseId, cameraAngle }: FilmingSetup, size: Size): Fig
 export function createDemonstrationSet(options: DemonstrationSetOptions): DemonstrationSet {
   const { exerciseId, cameraAngle, repCount = 5, leadInMs = 1000, leadOutMs = 1000 } = options;
   const { repDurationMs = DEMONSTRATION_REP_MS, framesPerSecond = 30 } = options;
-  const strayFault = options.faults?.find(({ repIndex }) => repIndex < 0 || repIndex >= repCount);
-  if (strayFault) {
-    throw new RangeError(`repIndex is ${strayFault.repIndex}; expected 0 to ${repCount - 1}`);
+  const outOfRangeFault = options.faults?.find(
+    ({ repIndex }) => repIndex < 0 || repIndex >= repCount,
+  );
+  if (outOfRangeFault) {
+    throw new RangeError(`repIndex is ${outOfRangeFault.repIndex}; expected 0 to ${repCount - 1}`);
   }
   const exercise = getExercise(exerciseId);
   const isHorizontal = exercise.posture === 'supine' || exercise.posture === 'prone';
@@ -91,7 +93,12 @@ export function createDemonstrationSet(options: DemonstrationSetOptions): Demons
     const timing = getRepTiming(exercise.firstPhase, repDurationMs, deviation.tempo ?? 0);
     const startMs = nextStartMs;
     nextStartMs += timing.durationMs;
-    return { startMs, timing, deviation, returning: getReturnDeviation(exercise, deviation, next) };
+    return {
+      startMs,
+      timing,
+      deviation,
+      returnDeviation: getReturnDeviation(exercise, deviation, next),
+    };
   });
   const durationMs = nextStartMs + leadOutMs;
   const frameCount = Math.ceil((durationMs * framesPerSecond) / 1000);
@@ -110,12 +117,12 @@ export function createDemonstrationSet(options: DemonstrationSetOptions): Demons
       turnaroundMs: startMs + timing.outboundMs + timing.holdMs / 2,
       endMs: startMs + timing.outboundMs + timing.holdMs + timing.returnMs,
     })),
-    camera: frameLifter(options, { width, height }),
+    camera: fitSetCamera(options, { width, height }),
     getPose(timestampMs) {
       const plan = plans.filter(({ startMs }) => startMs <= timestampMs).at(-1) ?? plans[0];
       if (!plan) return getExercisePose(exerciseId, { progress: 0, isLifting: false });
       const elapsedMs = timestampMs - plan.startMs;
-      const deviation = elapsedMs < plan.timing.outboundMs ? plan.deviation : plan.returning;
+      const deviation = elapsedMs < plan.timing.outboundMs ? plan.deviation : plan.returnDeviation;
       return getExercisePose(exerciseId, getRepMoment(plan.timing, elapsedMs), deviation);
     },
   };

@@ -49,11 +49,11 @@ export function buildFace(joints: Skeleton, view: FigureView, skinColor: Rgb): S
   const getPoint = (x: number, y: number, z: number): Vector3 =>
     addScaledVector(addScaledVector(addScaledVector(origin, xAxis, x), yAxis, y), zAxis, z);
   const isFacingCamera = (point: Vector3): boolean => point.z > origin.z - 0.01;
-  const buildBump = (center: Vector3, radius: number, color: Rgb): Shape[] =>
+  const buildFeatureSphere = (center: Vector3, radius: number, color: Rgb): Shape[] =>
     isFacingCamera(center)
       ? [buildSphere({ center, radius, color: createColor(color, 1, 1) })]
       : [];
-  const buildLine = (from: Vector3, to: Vector3, radius: number, color: Rgb): Shape[] =>
+  const buildFeatureCylinder = (from: Vector3, to: Vector3, radius: number, color: Rgb): Shape[] =>
     isFacingCamera(to) ? [buildCylinder({ from, to, radius, color, alpha: 1, faceBands: [] })] : [];
 
   const basis = { origin, xAxis, yAxis, zAxis };
@@ -64,21 +64,21 @@ export function buildFace(joints: Skeleton, view: FigureView, skinColor: Rgb): S
       yAxis,
     ),
     ...[-1, 1].flatMap((sign) => [
-      ...buildBump(getPoint(sign * 0.079, -0.004, 0), 0.018, skinColor),
-      ...buildBump(getPoint(sign * 0.032, 0.004, 0.072), 0.0095, HAIR_COLOR),
-      ...buildLine(
+      ...buildFeatureSphere(getPoint(sign * 0.079, -0.004, 0), 0.018, skinColor),
+      ...buildFeatureSphere(getPoint(sign * 0.032, 0.004, 0.072), 0.0095, HAIR_COLOR),
+      ...buildFeatureCylinder(
         getPoint(sign * 0.014, 0.025, 0.081),
         getPoint(sign * 0.052, 0.024, 0.064),
         0.004,
         HAIR_COLOR,
       ),
-      ...buildLine(
+      ...buildFeatureCylinder(
         getPoint(0, -0.062, 0.087),
         getPoint(sign * 0.024, -0.06, 0.078),
         0.0055,
         LIP_COLOR,
       ),
     ]),
-    ...buildBump(getPoint(0, -0.024, 0.087), 0.015, skinColor),
+    ...buildFeatureSphere(getPoint(0, -0.024, 0.087), 0.015, skinColor),
   ];
 }

@@ -10,12 +10,12 @@ import {
 } from '@/pose/poseSequence';
 import type { DemonstrationSet } from './demonstrationSet';
 
-/** Typical of the tracker on real footage. */
+/** Confidence values that are typical of the tracker on real footage. */
 const CONFIDENCES = { inView: 0.9, occluded: 0.4, outOfFrame: 0.05 };
 /** A keypoint this near to its opposite on screen, in meters, and behind it, is occluded. */
 const OCCLUSION_DISTANCE = { full: 0.04, none: 0.12 };
 
-/** Hips, shoulders and ears are placed well even when the body hides them. */
+/** Excludes hips, shoulders and ears, which the model locates accurately when occluded. */
 function getOppositeLimbKeypoint(name: KeypointName): KeypointName | undefined {
   const [, side, bodyPart] = /^(left|right)(Elbow|Wrist|Knee|Ankle|Toe)$/.exec(name) ?? [];
   const oppositeName = `${side === 'left' ? 'right' : 'left'}${bodyPart}`;
@@ -37,7 +37,7 @@ export function projectFrame(set: DemonstrationSet, timestampMs: number): PoseFr
     const opposite = oppositeName ? projectToScreen(camera, joints[oppositeName]) : point;
     const separation =
       Math.hypot(opposite.x - point.x, opposite.y - point.y) / camera.pointsPerMeter;
-    const exposure =
+    const visibleFraction =
       opposite.depth > point.depth
         ? smoothstep(OCCLUSION_DISTANCE.full, OCCLUSION_DISTANCE.none, separation)
         : 1;
@@ -47,7 +47,7 @@ export function projectFrame(set: DemonstrationSet, timestampMs: number): PoseFr
       y: point.y / height,
       z: ((hipDepth - point.depth) * camera.pointsPerMeter) / width,
       confidence: isInFrame
-        ? lerp(CONFIDENCES.occluded, CONFIDENCES.inView, exposure)
+        ? lerp(CONFIDENCES.occluded, CONFIDENCES.inView, visibleFraction)
         : CONFIDENCES.outOfFrame,
     };
     return [name, keypoint];

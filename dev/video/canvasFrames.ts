@@ -10,7 +10,7 @@ export function createFrameContext(
   const scaleSide = (length: number): number => 2 * Math.floor(Math.round(length * scale) / 2);
   const canvas = new OffscreenCanvas(scaleSide(sourceSize.width), scaleSide(sourceSize.height));
   const context = canvas.getContext('2d', { willReadFrequently: true });
-  if (!context) throw new Error('OffscreenCanvas has no 2d context.');
+  if (!context) throw new Error(`getContext("2d") is null for ${canvas.width}×${canvas.height}.`);
   context.imageSmoothingQuality = 'high';
   return context;
 }

@@ -11,7 +11,7 @@ async function openVideoTrack(file: Blob): Promise<{ track: InputVideoTrack; sta
   const input = new Input({ formats: ALL_FORMATS, source: new BlobSource(file) });
   const track = await input.getPrimaryVideoTrack();
   if (!track || !(await track.canDecode())) {
-    throw new Error('file has no video track that this browser can decode.');
+    throw new Error(`file of ${file.size} bytes has no video track that this browser can decode.`);
   }
   // An edit list gives the frames that it cuts a negative timestamp.
   return { track, startSec: Math.max(0, await track.getFirstTimestamp()) };

@@ -12,8 +12,8 @@ export const WASM_DIRECTORY = path.join(
 function importEmscriptenLoader(scriptPath: string): void {
   const source = `${readFileSync(scriptPath, 'utf8')}\nreturn ModuleFactory;`;
   // TextDecoder is a parameter because jest-expo's global polyfill rejects utf-16le.
-  const evaluate = new Function('require', '__filename', '__dirname', 'TextDecoder', source);
-  const ModuleFactory: unknown = evaluate(require, scriptPath, WASM_DIRECTORY, TextDecoder);
+  const evaluateScript = new Function('require', '__filename', '__dirname', 'TextDecoder', source);
+  const ModuleFactory: unknown = evaluateScript(require, scriptPath, WASM_DIRECTORY, TextDecoder);
   Object.assign(globalThis, { ModuleFactory });
 }
 

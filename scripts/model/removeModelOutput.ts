@@ -28,11 +28,15 @@ function listElementPositions(buffer: ByteBuffer, table: number, fieldIndex: num
 }
 
 function readIntegers(buffer: ByteBuffer, table: number, fieldIndex: number): number[] {
-  return listElementPositions(buffer, table, fieldIndex).map((at) => buffer.readInt32(at));
+  return listElementPositions(buffer, table, fieldIndex).map((position) =>
+    buffer.readInt32(position),
+  );
 }
 
 function readTables(buffer: ByteBuffer, table: number, fieldIndex: number): number[] {
-  return listElementPositions(buffer, table, fieldIndex).map((at) => buffer.__indirect(at));
+  return listElementPositions(buffer, table, fieldIndex).map((position) =>
+    buffer.__indirect(position),
+  );
 }
 
 /** Overwrites a vector in place with values, which must not be longer than it. */
@@ -78,7 +82,7 @@ function findRequiredOperators(buffer: ByteBuffer, subgraph: number, outputs: nu
 export function removeModelOutput(model: Uint8Array, outputName: string): Uint8Array {
   const buffer = new ByteBuffer(new Uint8Array(model));
   const [subgraph] = readTables(buffer, buffer.__indirect(0), MODEL_SUBGRAPHS);
-  if (subgraph === undefined) throw new Error('model has no subgraph.');
+  if (subgraph === undefined) throw new Error('model has 0 subgraphs; expected at least 1.');
 
   const tensorNames = readTables(buffer, subgraph, SUBGRAPH_TENSORS).map((tensor) =>
     buffer.__string(getFieldPosition(buffer, tensor, TENSOR_NAME)),

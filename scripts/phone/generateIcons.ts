@@ -1,15 +1,13 @@
 import initializeCanvasKit, { type CanvasKit } from 'canvaskit-wasm';
 import { writeFileSync } from 'node:fs';
 
+import { getPolarPoint } from '@/math/polarPoint';
+import { LOGO_GEOMETRY } from '@/ui/content/logoGeometry';
+
 const OUTPUT_DIRECTORY = 'assets/images';
 const IMAGE_SIZE = 1024;
 
-// The mark is a gauge on a grid of 28 units; angles run clockwise from the top.
-const MARK_SIZE = 28;
-const MARK_CENTER = { x: 13.4, y: 14.6 };
-const PIVOT = { x: 3, y: 25 };
-const TICK_ANGLES_DEG = [0, 18, 36, 72, 90];
-const NEEDLE_ANGLE_DEG = 54;
+const { gridSize, center, pivot, ticks, needle, hub } = LOGO_GEOMETRY;
 
 const DARK = { tickColor: '#7FE3C6', needleColor: '#F3F1EA' };
 const LIGHT = { tickColor: '#006B57', needleColor: '#101514' };
@@ -18,22 +16,22 @@ interface Icon {
   tickColor: string;
   needleColor: string;
   backgroundColor?: string;
-  /** The mark's share of the image's side. */
-  markFraction: number;
+  /** Size of the logo, as a fraction of IMAGE_SIZE. */
+  logoFraction: number;
 }
 
 // Android masks an adaptive icon to a circle of 61% of its side, and a splash image to 67%.
 const ICONS: Record<string, Icon> = {
-  icon: { ...DARK, backgroundColor: '#0B0F0E', markFraction: 0.62 },
-  adaptive_icon: { ...DARK, markFraction: 0.41 },
-  monochrome_icon: { tickColor: '#FFFFFF', needleColor: '#FFFFFF', markFraction: 0.41 },
-  splash_dark: { ...DARK, markFraction: 0.48 },
-  splash_light: { ...LIGHT, markFraction: 0.48 },
+  icon: { ...DARK, backgroundColor: '#0B0F0E', logoFraction: 0.62 },
+  adaptive_icon: { ...DARK, logoFraction: 0.41 },
+  monochrome_icon: { tickColor: '#FFFFFF', needleColor: '#FFFFFF', logoFraction: 0.41 },
+  splash_dark: { ...DARK, logoFraction: 0.48 },
+  splash_light: { ...LIGHT, logoFraction: 0.48 },
 };
 
-function getPolarPoint(radius: number, angleDeg: number): [number, number] {
-  const angle = (angleDeg * Math.PI) / 180;
-  return [PIVOT.x + radius * Math.sin(angle), PIVOT.y - radius * Math.cos(angle)];
+function getCoordinates(radius: number, angleDeg: number): [x: number, y: number] {
+  const { x, y } = getPolarPoint(pivot, radius, angleDeg);
+  return [x, y];
 }
 
 function renderIcon(canvasKit: CanvasKit, icon: Icon): Uint8Array {
@@ -41,26 +39,30 @@ function renderIcon(canvasKit: CanvasKit, icon: Icon): Uint8Array {
   if (!surface) throw new Error(`MakeSurface failed for size=${IMAGE_SIZE}.`);
   const canvas = surface.getCanvas();
   canvas.clear(canvasKit.parseColorString(icon.backgroundColor ?? '#00000000'));
-  const scale = (IMAGE_SIZE * icon.markFraction) / MARK_SIZE;
+  const scale = (IMAGE_SIZE * icon.logoFraction) / gridSize;
   canvas.translate(IMAGE_SIZE / 2, IMAGE_SIZE / 2);
   canvas.scale(scale, scale);
-  canvas.translate(-MARK_CENTER.x, -MARK_CENTER.y);
+  canvas.translate(-center.x, -center.y);
 
   const paint = new canvasKit.Paint();
   paint.setAntiAlias(true);
   paint.setStrokeCap(canvasKit.StrokeCap.Round);
   paint.setColor(canvasKit.parseColorString(icon.tickColor));
-  paint.setStrokeWidth(2.4);
-  for (const angleDeg of TICK_ANGLES_DEG) {
-    canvas.drawLine(...getPolarPoint(16, angleDeg), ...getPolarPoint(22, angleDeg), paint);
+  paint.setStrokeWidth(ticks.strokeWidth);
+  for (const angleDeg of ticks.anglesDeg) {
+    canvas.drawLine(
+      ...getCoordinates(ticks.innerRadius, angleDeg),
+      ...getCoordinates(ticks.outerRadius, angleDeg),
+      paint,
+    );
   }
   paint.setColor(canvasKit.parseColorString(icon.needleColor));
-  paint.setStrokeWidth(3);
-  canvas.drawLine(PIVOT.x, PIVOT.y, ...getPolarPoint(25, NEEDLE_ANGLE_DEG), paint);
-  canvas.drawCircle(...getPolarPoint(0.64, NEEDLE_ANGLE_DEG), 3.2, paint);
+  paint.setStrokeWidth(needle.strokeWidth);
+  canvas.drawLine(pivot.x, pivot.y, ...getCoordinates(needle.length, needle.angleDeg), paint);
+  canvas.drawCircle(...getCoordinates(hub.offset, needle.angleDeg), hub.radius, paint);
 
   const bytes = surface.makeImageSnapshot().encodeToBytes();
-  if (!bytes) throw new Error('encodeToBytes returned null.');
+  if (!bytes) throw new Error('encodeToBytes returned null; expected PNG bytes.');
   return bytes;
 }
 

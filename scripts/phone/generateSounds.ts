@@ -4,7 +4,7 @@ const OUTPUT_DIRECTORY = 'assets/sounds';
 const SAMPLE_RATE_HZ = 16_000;
 
 interface Sound {
-  /** Played in turn. A phone's speaker is loudest between about 700 and 2000 Hz. */
+  /** Frequencies of the notes, in order. A phone's speaker is loudest from about 700 to 2000 Hz. */
   frequenciesHz: number[];
   noteDurationSec: number;
 }

@@ -13,13 +13,13 @@ import type { FigureCamera } from './projection';
 import { DEMONSTRATION_REP_MS, getLiftingTimeMs, getRepTiming, type RepTiming } from './repTiming';
 import { getThumbnailView } from './views';
 
-/** Everything about a looping demonstration that stays the same from frame to frame. */
+/** The frame-independent data of a looping demonstration. */
 export interface DemonstrationScene extends RepVariant {
   exerciseId: ExerciseId;
   timing: RepTiming;
-  /** The time in the loop at which the variant is plainest. */
+  /** The time in the loop at which the variant is most visible. */
   peakTimeMs: number;
-  /** Its yaw is the initial one. */
+  /** The camera at the initial yaw. */
   camera: FigureCamera;
   floorRadius: number;
 }
@@ -27,7 +27,7 @@ export interface DemonstrationScene extends RepVariant {
 const PITCH_DEG = 9;
 const FITTED_YAWS_DEG = Array.from({ length: 16 }, (_, index) => index * 22.5);
 
-/** The camera holds every fault from every side, so that neither choice rescales the figure. */
+/** The camera fits every fault at every yaw, so that neither changes the figure's scale. */
 export function createDemonstrationScene(
   exerciseId: ExerciseId,
   faultIndex: number | null,

@@ -54,7 +54,7 @@ describe('getExercisePose', () => {
     expect(Math.max(...errors)).toBeLessThan(MILLIMETER);
   });
 
-  test.each(VARIANTS)('moves no joint abruptly: $name', ({ exercise, deviation }) => {
+  test.each(VARIANTS)('keeps every joint below 2.5 m/s: $name', ({ exercise, deviation }) => {
     const poses = sampleRep(exercise, deviation);
     const steps = poses.flatMap(({ joints }, index) =>
       Object.keys(joints).map((name) =>
@@ -79,7 +79,7 @@ describe('getExercisePose', () => {
   });
 
   test.each(EXERCISES.filter(({ id }) => !['dips', 'pull-up', 'seated-cable-row'].includes(id)))(
-    'stands the right foot on the floor: $id',
+    'positions the right toe on the floor: $id',
     ({ id }) => {
       const { joints } = getExercisePose(id, { progress: 0.5, isLifting: true });
 
@@ -129,15 +129,15 @@ describe('getExercisePose', () => {
   );
 });
 
-function readRow(exercise, { measurementId, phase, faultDirection }, deviation) {
+function readMetricValue(exercise, { measurementId, phase, faultDirection }, deviation) {
   const poses = sampleRep(exercise, deviation);
-  const liftedFraction = ({ progress }) =>
+  const getLiftedFraction = ({ progress }) =>
     exercise.firstPhase === 'concentric' ? progress : 1 - progress;
   const isInPhase = {
     start: (pose) => pose.progress === 0,
     turnaround: (pose) => pose.progress === 1,
     concentric: (pose) => pose.isLifting || pose.progress === 1,
-    earlyConcentric: (pose) => pose.isLifting && liftedFraction(pose) <= 0.5,
+    earlyConcentric: (pose) => pose.isLifting && getLiftedFraction(pose) <= 0.5,
     rep: () => true,
   }[phase];
   const name = measurementId === 'trunkRange' ? 'trunkLean' : measurementId;
@@ -149,11 +149,12 @@ function readRow(exercise, { measurementId, phase, faultDirection }, deviation) 
 }
 
 test.each(VARIANTS.filter(({ fault }) => fault && fault.metric !== 'tempo'))(
-  "a fault changes its row's measurement by the catalog's amount: $name",
+  "a fault changes its metric's measurement by the catalog's amount: $name",
   ({ exercise, deviation, fault }) => {
-    const row = exercise.metrics[fault.metric];
+    const definition = exercise.metrics[fault.metric];
 
-    const change = readRow(exercise, row, deviation) - readRow(exercise, row, {});
+    const change =
+      readMetricValue(exercise, definition, deviation) - readMetricValue(exercise, definition, {});
 
     expect(change).toBeCloseTo(fault.change, 0);
   },

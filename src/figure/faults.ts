@@ -7,11 +7,11 @@ import { sampleRepPoses } from './exercisePose';
 import type { BodySegment, FigurePose } from './skeleton';
 import { getThumbnailProgress } from './views';
 
-/** A clean rep or one fault of an exercise, with all that is needed to draw it. */
+/** The drawing parameters of a clean rep or of one fault of an exercise. */
 export interface RepVariant {
   deviation: Deviation;
   highlightedParts: BodySegment[];
-  /** The progress in the concentric phase at which the variant is plainest. */
+  /** The progress in the concentric phase at which the variant is most visible. */
   peakProgress: number;
 }
 
@@ -48,18 +48,20 @@ const PEAK_PROGRESS: Record<Phase, number> = {
   earlyConcentric: 1,
   rep: 1,
 };
-/** A lift from a dead stop has to leave the start before its early phase can differ. */
+/**
+ * peakProgress of an earlyConcentric fault when the rep starts with the lift: at 0 it is invisible.
+ */
 const EARLY_LIFT_PROGRESS = 0.35;
 
-function getRow(exercise: Exercise, metric: Metric): MetricDefinition | undefined {
+function getMetricDefinition(exercise: Exercise, metric: Metric): MetricDefinition | undefined {
   return metric === 'tempo' || metric === 'consistency' ? undefined : exercise.metrics[metric];
 }
 
-/** The parts that the row measures. Tempo and consistency color the limbs that set the range. */
+/** The parts that the metric measures. Tempo and consistency color the limbs that set the range. */
 export function getHighlightedParts(exerciseId: ExerciseId, metric: Metric): BodySegment[] {
   const exercise = getExercise(exerciseId);
-  const row = getRow(exercise, metric) ?? exercise.metrics.depth;
-  const parts = row ? MEASURED_PARTS[row.measurementId] : [];
+  const definition = getMetricDefinition(exercise, metric) ?? exercise.metrics.depth;
+  const parts = definition ? MEASURED_PARTS[definition.measurementId] : [];
   return exercise.workingLimb ? parts.filter((part) => !part.startsWith('left')) : parts;
 }
 
@@ -92,7 +94,7 @@ export function getRepVariant(exerciseId: ExerciseId, faultIndex: number | null)
   }
   const exercise = getExercise(exerciseId);
   const { metric } = getFault(exerciseId, faultIndex);
-  const phase = getRow(exercise, metric)?.phase;
+  const phase = getMetricDefinition(exercise, metric)?.phase;
   const isEarlyLift = phase === 'earlyConcentric' && exercise.firstPhase === 'concentric';
   const phaseProgress = phase ? PEAK_PROGRESS[phase] : thumbnailProgress;
   return {

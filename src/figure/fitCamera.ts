@@ -1,14 +1,13 @@
 'worklet';
 
+import type { Size } from '@/math/size';
 import { addScaledVector, createVector, X_AXIS, Y_AXIS, type Vector3 } from '@/math/vector';
 import { KEYPOINT_NAMES } from '@/pose/poseSequence';
 import { DUMBBELL_HEAD, PLATE, type Equipment } from './equipment';
 import { createViewTransform, type FigureCamera, type FigureView } from './projection';
 import type { FigurePose } from './skeleton';
 
-export interface FigureBox {
-  width: number;
-  height: number;
+export interface FigureBox extends Size {
   padding: number;
   /** Added to padding on the left and the right. */
   sideMargin?: number;

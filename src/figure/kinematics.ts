@@ -28,15 +28,17 @@ import {
 
 interface TorsoOptions {
   pelvis: Vector3;
-  /** From vertical; positive is forward. */
+  /** Trunk angle from vertical; positive is forward. */
   leanDeg: number;
   /** The head's angle to the trunk, from neutral; positive is toward the chest. */
   neckDeg: number;
   /** The face's turn beyond what neckDeg gives; negative lifts the chin. */
   nodDeg?: number;
-  /** Positive raises the left shoulder. */
+  /** Angle of the shoulder line; positive raises the left shoulder. */
   tiltDeg?: number;
-  /** Meters by which the shoulders and the ears close: the shoulders rise and the head sinks. */
+  /**
+   * Reduction of the shoulder-to-ear distance in meters, split between the shoulders and the head.
+   */
   shrug?: number;
 }
 
@@ -143,23 +145,23 @@ export function createTorso({
   };
 }
 
-/** Tips the whole torso sideways about the chest. A positive rollDeg raises the left shoulder. */
+/** Rotates the torso about the chest's z axis. A positive rollDeg raises the left shoulder. */
 export function rollTorso(torso: Torso, rollDeg: number): Torso {
   const cos = cosDeg(rollDeg);
   const sin = sinDeg(rollDeg);
-  const rotate = ({ x, y, z }: Vector3): Vector3 =>
+  const rotateVector = ({ x, y, z }: Vector3): Vector3 =>
     createVector(x * cos - y * sin, x * sin + y * cos, z);
   const rotatePoint = (point: Vector3): Vector3 =>
-    addVectors(torso.chest, rotate(subtractVectors(point, torso.chest)));
+    addVectors(torso.chest, rotateVector(subtractVectors(point, torso.chest)));
   return {
     chest: torso.chest,
-    up: rotate(torso.up),
-    forward: rotate(torso.forward),
-    shoulderAxis: rotate(torso.shoulderAxis),
+    up: rotateVector(torso.up),
+    forward: rotateVector(torso.forward),
+    shoulderAxis: rotateVector(torso.shoulderAxis),
     hips: mapSides((side) => rotatePoint(torso.hips[side])),
     shoulders: mapSides((side) => rotatePoint(torso.shoulders[side])),
     head: rotatePoint(torso.head),
-    face: rotate(torso.face),
+    face: rotateVector(torso.face),
   };
 }
 
@@ -168,7 +170,7 @@ export function getPelvisBelow(chest: Vector3, leanDeg: number): Vector3 {
   return addScaledVector(chest, getLeanDirection(leanDeg), -BONE_LENGTHS.trunk);
 }
 
-/** From ankle to toe, for a foot turned toward +x by yawDeg and then pitched toes down by pitchDeg. */
+/** Returns the ankle-to-toe vector of a foot rotated toward +x by yawDeg, then down by pitchDeg. */
 function getToeOffset(yawDeg: number, pitchDeg: number): Vector3 {
   const forward = TOE_OFFSET.forward * cosDeg(yawDeg);
   return createVector(
@@ -179,7 +181,12 @@ function getToeOffset(yawDeg: number, pitchDeg: number): Vector3 {
 }
 
 /** A foot on the floor whose flat ankle is above (x, z). The heel lifts about the toe. */
-export function plantFoot(x: number, z: number, toeOutDeg: number, heelLiftDeg: number): Foot {
+export function createGroundedFoot(
+  x: number,
+  z: number,
+  toeOutDeg: number,
+  heelLiftDeg: number,
+): Foot {
   const yawDeg = Math.sign(x) * toeOutDeg;
   const toe = addVectors(createVector(x, ANKLE_HEIGHT, z), getToeOffset(yawDeg, 0));
   return { toe, ankle: subtractVectors(toe, getToeOffset(yawDeg, heelLiftDeg)) };
@@ -202,7 +209,7 @@ export function solveArm(shoulder: Vector3, wrist: Vector3, elbowPole: Vector3):
   return { elbow: middle, wrist: end };
 }
 
-/** Where a handle lies in a hand that continues the forearm. */
+/** Returns the position of a handle in a hand that is collinear with the forearm. */
 export function getGrip({ elbow, wrist }: Arm): Vector3 {
   return addScaledVector(wrist, getDirection(elbow, wrist), GRIP_DISTANCE);
 }

@@ -3,7 +3,7 @@
 import { cosDeg, sinDeg } from '@/math/angles';
 import type { Vector3 } from '@/math/vector';
 
-/** Orthographic. Yaw 0 looks at the figure's front and 90 at its right side; pitch looks down. */
+/** An orthographic view. Yaw 0 faces the figure's front and 90 its right side; pitch looks down. */
 export interface FigureView {
   yawDeg: number;
   pitchDeg: number;
@@ -19,7 +19,7 @@ export interface FigureCamera extends FigureView {
 export interface ProjectedPoint {
   x: number;
   y: number;
-  /** Meters toward the viewer. */
+  /** Distance toward the viewer, in meters. */
   depth: number;
 }
 

@@ -6,11 +6,11 @@ import { solveMonotonic, type RepMoment } from './motions/motion';
 
 export interface RepTiming {
   isLiftFirst: boolean;
-  /** From the start to the turnaround. */
+  /** Duration from the start to the turnaround. */
   outboundMs: number;
   holdMs: number;
   returnMs: number;
-  /** Includes the rest before the next rep. */
+  /** Total duration, including the rest before the next rep. */
   durationMs: number;
 }
 
@@ -42,7 +42,7 @@ export function getRepTiming(
   };
 }
 
-function ease(fraction: number): number {
+function easeTrapezoidal(fraction: number): number {
   const fromEnd = clamp(Math.min(fraction, 1 - fraction), 0, 0.5);
   const distance =
     fromEnd < RAMP_FRACTION ? fromEnd ** 2 / (2 * RAMP_FRACTION) : fromEnd - RAMP_FRACTION / 2;
@@ -54,16 +54,16 @@ function ease(fraction: number): number {
 export function getRepMoment(timing: RepTiming, elapsedMs: number): RepMoment {
   const returnStartMs = timing.outboundMs + timing.holdMs;
   return elapsedMs < returnStartMs
-    ? { progress: ease(elapsedMs / timing.outboundMs), isLifting: timing.isLiftFirst }
+    ? { progress: easeTrapezoidal(elapsedMs / timing.outboundMs), isLifting: timing.isLiftFirst }
     : {
-        progress: 1 - ease((elapsedMs - returnStartMs) / timing.returnMs),
+        progress: 1 - easeTrapezoidal((elapsedMs - returnStartMs) / timing.returnMs),
         isLifting: !timing.isLiftFirst,
       };
 }
 
 /** The inverse of getRepMoment: when the concentric phase passes progress. */
 export function getLiftingTimeMs(timing: RepTiming, progress: number): number {
-  const fraction = solveMonotonic(ease, progress, 0, 1);
+  const fraction = solveMonotonic(easeTrapezoidal, progress, 0, 1);
   return timing.isLiftFirst
     ? fraction * timing.outboundMs
     : timing.outboundMs + timing.holdMs + (1 - fraction) * timing.returnMs;

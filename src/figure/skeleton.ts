@@ -29,9 +29,9 @@ export const SIDE_SIGNS: Pair<number> = { left: 1, right: -1 };
 export const ANKLE_HEIGHT = 0.078;
 /** The toe joint relative to the ankle, with the foot flat. */
 export const TOE_OFFSET = { forward: 0.18, down: 0.062 };
-/** From the midpoint of the ears. */
+/** Distance from the midpoint of the ears to the nose, in meters. */
 export const NOSE_DISTANCE = 0.1;
-/** From the wrist to the axis of a bar in the hand. */
+/** Distance from the wrist to the axis of a bar in the hand, in meters. */
 export const GRIP_DISTANCE = 0.055;
 
 export const BONE_LENGTHS = {
@@ -41,7 +41,7 @@ export const BONE_LENGTHS = {
   upperArm: 0.3,
   forearm: 0.26,
   hand: 0.072,
-  /** From the midpoint of the shoulders to the midpoint of the ears. */
+  /** Distance from the midpoint of the shoulders to the midpoint of the ears. */
   neck: 0.215,
   foot: Math.hypot(TOE_OFFSET.forward, TOE_OFFSET.down),
 };

@@ -37,7 +37,9 @@ export function getThumbnailProgress(exerciseId: ExerciseId): number {
   return THUMBNAIL_VIEWS[exerciseId].progress;
 }
 
-/** What a phone at cameraAngle sees. The right side, which one-sided motions work, is the near one. */
+/**
+ * Returns the view from cameraAngle. The right side, which one-sided motions use, is the near one.
+ */
 export function getCameraView(exerciseId: ExerciseId, cameraAngle: CameraAngle): FigureView {
   switch (cameraAngle) {
     case 'side':

@@ -15,3 +15,8 @@ export function sinDeg(degrees: number): number {
 export function cosDeg(degrees: number): number {
   return Math.cos(toRadians(degrees));
 }
+
+/** Returns the equivalent angle within ±π. */
+export function wrapRadians(radians: number): number {
+  return Math.atan2(Math.sin(radians), Math.cos(radians));
+}

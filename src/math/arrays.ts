@@ -2,7 +2,7 @@ export interface Timed {
   timeMs: number;
 }
 
-/** Both ends are included. */
+/** A time interval that includes both ends. */
 export interface TimeSpan {
   fromMs: number;
   toMs: number;
@@ -57,4 +57,9 @@ export function sliceSpan<Item extends Timed>(items: readonly Item[], span: Time
   const lastIndex = findTimeIndex(items, span.toMs);
   const endIndex = items[lastIndex]?.timeMs === span.toMs ? lastIndex + 1 : lastIndex;
   return items.slice(findTimeIndex(items, span.fromMs), endIndex);
+}
+
+/** Returns the integers from `first` to `last`, inclusive. */
+export function listIntegers(first: number, last: number): number[] {
+  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
 }

@@ -1,10 +1,14 @@
-/** Every function returns NaN for an empty list. */
+import { lerp } from './interpolation';
+
+// The mean and the percentiles of an empty list are NaN.
 
 export function computeSum(values: readonly number[]): number {
+  'worklet';
   return values.reduce((sum, value) => sum + value, 0);
 }
 
 export function computeMean(values: readonly number[]): number {
+  'worklet';
   return computeSum(values) / values.length;
 }
 
@@ -14,7 +18,7 @@ export function computePercentile(values: readonly number[], fraction: number): 
   const rank = (sorted.length - 1) * fraction;
   const lower = sorted[Math.floor(rank)] ?? NaN;
   const upper = sorted[Math.ceil(rank)] ?? NaN;
-  return lower + (upper - lower) * (rank % 1);
+  return lerp(lower, upper, rank % 1);
 }
 
 export function computeMedian(values: readonly number[]): number {

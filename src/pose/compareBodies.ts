@@ -4,18 +4,20 @@ import type { PoseEstimate } from './decodePose';
 import type { KeypointName } from './poseSequence';
 import type { TrackingPlan } from './trackingPlan';
 
-/** Above this score a body is real. More would favor a bystander over a lifter behind a plate. */
-const FULL_SCORE = 0.65;
+/**
+ * Score at which the rank saturates. A higher one would favor a bystander over an occluded lifter.
+ */
+const SATURATION_SCORE = 0.65;
 /** A body whose region is at least this fraction of the frame's longer side is in the foreground. */
 const FOREGROUND_SIZE = 0.65;
-/** Share of the rank that a body loses at the frame's left or right edge. */
+/** Fraction by which the rank is reduced at the frame's left or right edge. */
 const EDGE_PENALTY = 0.8;
-/** Share of the rank that a body loses when its posture does not occur in the exercise. */
+/** Fraction by which the rank is reduced when the posture does not occur in the exercise. */
 const POSTURE_PENALTY = 0.6;
-/** How far a lying lifter's hands appear below the shoulders at most, in region sizes. */
+/** Maximum distance of a supine lifter's wrists below the shoulders, in region sizes. */
 const MAX_SUPINE_HAND_DROP = 0.05;
 
-/** Estimates of one body agree on the shoulders and the hips within this, in region sizes. */
+/** Maximum shoulder and hip distance between two estimates of one body, in region sizes. */
 const MAX_SAME_BODY_DISTANCE = 0.06;
 
 function isInPosture(
@@ -46,7 +48,7 @@ export function rankBody(
   const relativeSize = Math.min(1, region.size / (FOREGROUND_SIZE * Math.max(width, height)));
   const edgeProximity = Math.min(1, Math.abs((2 * region.centerX) / width - 1));
   return (
-    Math.min(1, score / FULL_SCORE) *
+    Math.min(1, score / SATURATION_SCORE) *
     relativeSize ** 2 *
     (1 - EDGE_PENALTY * edgeProximity ** 2) *
     (isInPosture(estimate, plan, height) ? 1 : 1 - POSTURE_PENALTY)
@@ -55,7 +57,7 @@ export function rankBody(
 
 export function isSameBody(first: PoseEstimate, second: PoseEstimate, size: Size): boolean {
   'worklet';
-  // Midpoints, because the model may swap left and right.
+  // Midpoints are compared, because the model may swap left and right.
   const isMidpointShared = (left: KeypointName, right: KeypointName): boolean => {
     const getDelta = (axis: 'x' | 'y'): number =>
       (first.joints[left][axis] + first.joints[right][axis]) / 2 -

@@ -34,11 +34,11 @@ test('a keypoint is a fraction of the frame, with the rotation of the region und
   expect([x, y]).toEqual([expect.closeTo(0.75), expect.closeTo(0.5)]);
 });
 
-test('a strong heatmap peak refines the position', () => {
+test('a high heatmap peak refines the position', () => {
   expect(decodeLeftKnee({ peakX: 136 }).x).toBeCloseTo(136 / 256);
 });
 
-test('a weak heatmap peak leaves the position as it is', () => {
+test('a low heatmap peak leaves the position unchanged', () => {
   expect(decodeLeftKnee({ peakX: 136, peak: 0.3 }).x).toBeCloseTo(128 / 256);
 });
 
@@ -68,11 +68,11 @@ test('the next region is centered on the hips and points at the scale point', ()
   });
 });
 
-test('a low pose flag with a weak heatmap is no body', () => {
+test('decodePose returns null for a low pose flag and low heatmap peaks', () => {
   expect(decodePose(createOutputs({ poseFlag: 0.1, peak: 0.4 }), REGION, FRAME_SIZE)).toBeNull();
 });
 
-test('a strong heatmap is a body despite a low pose flag', () => {
+test('decodePose returns an estimate for a low pose flag and high heatmap peaks', () => {
   expect(decodePose(createOutputs({ poseFlag: 0.1 }), REGION, FRAME_SIZE)).not.toBeNull();
 });
 

@@ -1,4 +1,5 @@
 import type { Size } from '@/math/size';
+import { computeMean } from '@/math/statistics';
 import type { PoseModelOutputs } from './poseModel';
 import { type Joints, KEYPOINT_NAMES, type KeypointName } from './poseSequence';
 import { type Landmark, readLandmark } from './readLandmark';
@@ -32,7 +33,7 @@ const REGION_SIZE_PER_RADIUS = 2.5;
 const MIN_POSE_FLAG = 0.5;
 /** The pose flag drops when the head is hidden; a score this high shows a body without it. */
 const MIN_UNFLAGGED_SCORE = 0.5;
-/** Shoulders, elbows, wrists, hips, knees and ankles. */
+/** Landmark indices of the shoulders, elbows, wrists, hips, knees and ankles. */
 const LIMB_INDICES = [11, 12, 13, 14, 15, 16, 23, 24, 25, 26, 27, 28];
 /** With fewer limb joints than this in the frame, the missing ones count as 0 in the score. */
 const MIN_SCORED_JOINT_COUNT = 6;
@@ -72,7 +73,7 @@ function computeBodyRegion(outputs: PoseModelOutputs, sampledRegion: Region): Re
 function computePixelsPerMeter(limbs: IndexedLandmark[], worldLandmarks: Float32Array): number {
   'worklet';
   const computeSquaredDeviation = (values: number[]): number => {
-    const mean = values.reduce((sum, value) => sum + value, 0) / values.length;
+    const mean = computeMean(values);
     return values.reduce((sum, value) => sum + (value - mean) * (value - mean), 0);
   };
   const pixelSpread =

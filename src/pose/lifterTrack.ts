@@ -1,40 +1,46 @@
+import { lerp } from '@/math/interpolation';
 import { computeRegionOffset, interpolateRegion, type Region } from './region';
 import type { TrackingPlan } from './trackingPlan';
 
 const RANK_RISE_TIME_CONSTANT_MS = 500;
-/** A body is smaller and less clear at the bottom of a rep, which must not start a search. */
+/**
+ * Time constant of a falling rank. The rank drops at the bottom of a rep, which must not start a
+ * search.
+ */
 const RANK_FALL_TIME_CONSTANT_MS = 4000;
 /**
- * The model echoes part of the region that it is given, so a region that follows every estimate
- * wanders, and the keypoints with it. A supported trunk lets the region be averaged.
+ * Time constant of the region when the trunk is supported. The model's output depends on its input
+ * region, so without averaging the region and the keypoints drift.
  */
 const SUPPORTED_REGION_TIME_CONSTANT_MS = 700;
-/** A body that is this far off, in region sizes, has really moved, and is followed at once. */
-const CATCH_UP_OFFSET = 0.15;
+/** Offset, in region sizes, at which the region is set to the estimate without averaging. */
+const MAX_AVERAGED_OFFSET = 0.15;
 
-/** Longer than a rep, so that the anchor stays where the set takes place. */
+/**
+ * Time constant of the anchor. It exceeds a rep's duration, so that reps do not move the anchor.
+ */
 const ANCHOR_TIME_CONSTANT_MS = 4000;
 /** Sideways distance from the anchor, in region sizes, that the hips seldom reach within a rep. */
-const DEPARTURE_OFFSET = 0.13;
-/** After this long away from the anchor, the body has changed its position for good. */
-const DEPARTURE_TIMEOUT_MS = 3000;
+const MAX_ANCHOR_OFFSET = 0.13;
+/** Time away from the anchor after which the anchor is reset to the body's region. */
+const ANCHOR_RESET_TIMEOUT_MS = 3000;
 
 interface RankedBody {
   region: Region;
   rank: number;
 }
 
-/** What is remembered of the tracked body between frames. */
+/** The state of the tracked body between frames. */
 export interface LifterTrack {
-  /** Where the next frame is sampled. */
+  /** The region that the next frame samples. */
   region: Region;
   /** Moving average of the body's rank. */
   rank: number;
   startMs: number;
-  seenAtMs: number;
-  /** Where the body has been staying. A passer-by can take the track away, but not the anchor. */
+  lastDetectedMs: number;
+  /** Slow moving average of region. It does not move when the track switches to a passer-by. */
   anchor: Region;
-  anchorVisitedAtMs: number;
+  lastAtAnchorMs: number;
 }
 
 function computeAveragingWeight(elapsedMs: number, timeConstantMs: number): number {
@@ -48,26 +54,29 @@ export function startTrack({ region, rank }: RankedBody, timestampMs: number): L
     region,
     rank,
     startMs: timestampMs,
-    seenAtMs: timestampMs,
+    lastDetectedMs: timestampMs,
     anchor: region,
-    anchorVisitedAtMs: timestampMs,
+    lastAtAnchorMs: timestampMs,
   };
 }
 
 export function isAtAnchor({ anchor }: LifterTrack, region: Region): boolean {
   'worklet';
-  return Math.abs(region.centerX - anchor.centerX) <= DEPARTURE_OFFSET * anchor.size;
+  return Math.abs(region.centerX - anchor.centerX) <= MAX_ANCHOR_OFFSET * anchor.size;
 }
 
 function updateAnchor(track: LifterTrack, region: Region, timestampMs: number): LifterTrack {
   'worklet';
   if (isAtAnchor(track, region)) {
-    const weight = computeAveragingWeight(timestampMs - track.seenAtMs, ANCHOR_TIME_CONSTANT_MS);
+    const weight = computeAveragingWeight(
+      timestampMs - track.lastDetectedMs,
+      ANCHOR_TIME_CONSTANT_MS,
+    );
     const anchor = interpolateRegion(track.anchor, region, weight);
-    return { ...track, anchor, anchorVisitedAtMs: timestampMs };
+    return { ...track, anchor, lastAtAnchorMs: timestampMs };
   }
-  if (timestampMs - track.anchorVisitedAtMs < DEPARTURE_TIMEOUT_MS) return track;
-  return { ...track, anchor: region, anchorVisitedAtMs: timestampMs };
+  if (timestampMs - track.lastAtAnchorMs < ANCHOR_RESET_TIMEOUT_MS) return track;
+  return { ...track, anchor: region, lastAtAnchorMs: timestampMs };
 }
 
 export function extendTrack(
@@ -77,10 +86,10 @@ export function extendTrack(
   plan: TrackingPlan,
 ): LifterTrack {
   'worklet';
-  const elapsedMs = timestampMs - track.seenAtMs;
+  const elapsedMs = timestampMs - track.lastDetectedMs;
   const supportedWeight = Math.max(
     computeAveragingWeight(elapsedMs, SUPPORTED_REGION_TIME_CONSTANT_MS),
-    Math.min(1, (computeRegionOffset(track.region, body.region) / CATCH_UP_OFFSET) ** 2),
+    Math.min(1, (computeRegionOffset(track.region, body.region) / MAX_AVERAGED_OFFSET) ** 2),
   );
   const regionWeight = plan.isTrunkSupported ? supportedWeight : 1;
   const rankWeight = computeAveragingWeight(
@@ -90,7 +99,7 @@ export function extendTrack(
   return {
     ...updateAnchor(track, body.region, timestampMs),
     region: interpolateRegion(track.region, body.region, regionWeight),
-    rank: track.rank + rankWeight * (body.rank - track.rank),
-    seenAtMs: timestampMs,
+    rank: lerp(track.rank, body.rank, rankWeight),
+    lastDetectedMs: timestampMs,
   };
 }

@@ -6,7 +6,7 @@ import { isolateWorklet } from '@/test/support/isolateWorklet';
 import { createPoseTracker, trackFrame, trackFrameSync } from './poseTracker';
 
 const SQUAT = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' };
-/** Of the frame's longer side; a thigh is about 0.15. */
+/** Maximum keypoint error, as a fraction of the frame's longer side. A thigh is about 0.15. */
 const MAX_ERROR = 0.04;
 
 const listTimesMs = (frameCount, intervalMs = 66) =>
@@ -33,7 +33,7 @@ function mirrorFrame(frame) {
   return { ...frame, data: new Uint8Array(pixels.buffer) };
 }
 
-const blankFrame = (frame) => ({ ...frame, data: frame.data.map(() => 120) });
+const createBlankFrame = (frame) => ({ ...frame, data: frame.data.map(() => 120) });
 
 test.each([
   ['bodyweight-squat', 'front'],
@@ -48,7 +48,7 @@ test.each([
   expectOnFigure(await trackLive(setup, frames), frames.at(-1));
 });
 
-test('follows a squat to its bottom', async () => {
+test('tracks a squat to its lowest position', async () => {
   const frames = await renderFrames({ ...SQUAT, leadInMs: 0 }, listTimesMs(14, 100));
   expectOnFigure(await trackLive(SQUAT, frames), frames.at(-1));
 });
@@ -71,9 +71,9 @@ test('the near hip has a lower z than the far hip', async () => {
   expect(getDepthSign(await trackLive(SQUAT, frames))).toBe(getDepthSign(frames[0].expectedJoints));
 });
 
-test('a lifter who leaves the picture has no joints', async () => {
+test('joints is null for a blank frame after a tracked one', async () => {
   const frames = await renderFrames(SQUAT, listTimesMs(6));
-  expect(await trackLive(SQUAT, [...frames.slice(0, 5), blankFrame(frames[5])])).toBeNull();
+  expect(await trackLive(SQUAT, [...frames.slice(0, 5), createBlankFrame(frames[5])])).toBeNull();
 });
 
 test('trackFrameSync finds a rendered lifter with only its captured values', async () => {

@@ -10,7 +10,7 @@ const WINDOW_RADIUS = 3;
 const MIN_REFINEMENT_PEAK = 0.5;
 
 export interface Landmark {
-  /** In frame pixels, as is y. */
+  /** Horizontal position. x and y are in frame pixels. */
   x: number;
   y: number;
   visibility: number;

@@ -1,6 +1,9 @@
+import { wrapRadians } from '@/math/angles';
+import { lerp } from '@/math/interpolation';
+
 /** A rotated square of a frame, which is the model's field of view. */
 export interface Region {
-  /** In frame pixels, as are centerY and size. */
+  /** Horizontal center. centerX, centerY and size are in frame pixels. */
   centerX: number;
   centerY: number;
   size: number;
@@ -15,18 +18,13 @@ export function computeRegionOffset(first: Region, second: Region): number {
   return (2 * distance) / (first.size + second.size);
 }
 
-function wrapAngle(radians: number): number {
-  'worklet';
-  return Math.atan2(Math.sin(radians), Math.cos(radians));
-}
-
 /** Returns start at weight 0 and end at weight 1. */
 export function interpolateRegion(start: Region, end: Region, weight: number): Region {
   'worklet';
   return {
-    centerX: start.centerX + weight * (end.centerX - start.centerX),
-    centerY: start.centerY + weight * (end.centerY - start.centerY),
-    size: start.size + weight * (end.size - start.size),
-    rotation: wrapAngle(start.rotation + weight * wrapAngle(end.rotation - start.rotation)),
+    centerX: lerp(start.centerX, end.centerX, weight),
+    centerY: lerp(start.centerY, end.centerY, weight),
+    size: lerp(start.size, end.size, weight),
+    rotation: wrapRadians(start.rotation + weight * wrapRadians(end.rotation - start.rotation)),
   };
 }

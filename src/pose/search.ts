@@ -4,24 +4,24 @@ import type { PoseEstimate } from './decodePose';
 import type { Region } from './region';
 import type { TrackingPlan } from './trackingPlan';
 
-/** In fractions of the frame's longer side. */
-interface Placement {
+/** A seed's size and position, as fractions of the frame's longer side. */
+interface SeedLayout {
   size: number;
-  /** From the frame's center, along its longer side. */
+  /** Offset from the frame's center, along its longer side. */
   offset: number;
-  /** Toward the feet. A close-up of the upper body has the hips at the frame's edge. */
+  /** Offset toward the feet. A close-up of the upper body has the hips at the frame's edge. */
   footwardOffset?: number;
 }
 
-/** They start where the guide figure stands, and are symmetric so that mirroring changes nothing. */
-const FOREGROUND_PLACEMENTS: Placement[] = [
+/** The first seed matches the guide figure. The list is symmetric, so mirroring has no effect. */
+const FOREGROUND_SEED_LAYOUTS: SeedLayout[] = [
   { size: 0.8, offset: 0 },
   { size: 1.2, offset: 0 },
   { size: 0.6, offset: 0.17 },
   { size: 0.6, offset: -0.17 },
 ];
-const ALL_PLACEMENTS: Placement[] = [
-  ...FOREGROUND_PLACEMENTS,
+const ALL_SEED_LAYOUTS: SeedLayout[] = [
+  ...FOREGROUND_SEED_LAYOUTS,
   // Not tried while a body is tracked: this seed can read a deep squat as a close-up.
   { size: 1.6, offset: 0, footwardOffset: 0.24 },
   { size: 0.45, offset: 0 },
@@ -52,8 +52,8 @@ export function listSeedRegions(
   const rotations = plan.seedTiltsDeg
     .flatMap((tiltDeg) => (tiltDeg === 0 ? [0] : [tiltDeg, -tiltDeg]))
     .map((tiltDeg) => toRadians(tiltDeg));
-  const placements = scope === 'foreground' ? FOREGROUND_PLACEMENTS : ALL_PLACEMENTS;
-  return placements.flatMap(({ size, offset, footwardOffset = 0 }) =>
+  const layouts = scope === 'foreground' ? FOREGROUND_SEED_LAYOUTS : ALL_SEED_LAYOUTS;
+  return layouts.flatMap(({ size, offset, footwardOffset = 0 }) =>
     rotations.map((rotation) => {
       const offsetX = (width > height ? offset : 0) - footwardOffset * Math.sin(rotation);
       const offsetY = (width > height ? 0 : offset) + footwardOffset * Math.cos(rotation);

@@ -8,7 +8,7 @@ import { createPoseTracker, trackFrame } from './poseTracker';
 export const SAVED_VIDEO_FRAME_RATE = 15;
 
 export interface VideoSampling {
-  /** Ascending, and each below the video's duration. */
+  /** Sample times in ascending order, each below the video's duration. */
   timesMs: number[];
   /** Upper bound of the longer side, in pixels. */
   maxSize: number;
@@ -45,7 +45,7 @@ export async function trackVideo(options: TrackVideoOptions): Promise<PoseSequen
   let previousTimestampMs = -Infinity;
 
   await decodeFrames(planVideoSampling(durationMs), async (frame) => {
-    // A video with fewer frames than sampling times answers several of them with the same frame.
+    // With fewer frames than sample times, the decoder returns the same frame more than once.
     if (frame.timestampMs <= previousTimestampMs) return;
     previousTimestampMs = frame.timestampMs;
     sequence.width = frame.width;

@@ -46,7 +46,7 @@ function trackScene({ setup = SQUAT, durationMs = 100, searchBudget = Infinity, 
 const lifter = createBody('lifter');
 const bystander = createBody('bystander', { x: 420, size: 220, score: 0.9 });
 
-describe('finding the lifter', () => {
+describe('track acquisition', () => {
   test('an unlimited search finds a body at the edge on the first frame', () => {
     expect(trackScene({ getBodies: () => [bystander] }).names).toEqual(['bystander']);
   });
@@ -70,7 +70,7 @@ describe('finding the lifter', () => {
     expect(frames.slice(1).every(({ inferenceCount }) => inferenceCount === 1)).toBe(true);
   });
 
-  test('a shape with a weak heatmap is never tracked', () => {
+  test('an estimate with a low score is never tracked', () => {
     const furniture = createBody('furniture', { score: 0.35 });
     const { names } = trackScene({ durationMs: 2000, getBodies: () => [furniture] });
     expect(new Set(names)).toEqual(new Set([null]));
@@ -83,7 +83,7 @@ describe('finding the lifter', () => {
   });
 });
 
-test('the better of two orientations wins the first search, however close they are', () => {
+test('the first search selects the higher-ranked of two orientations, with no margin', () => {
   const setup = { exerciseId: 'dumbbell-bench-press', cameraAngle: 'side' };
   const bodies = [
     createBody('reversed', { tiltDeg: 80, score: 0.45 }),
@@ -105,13 +105,13 @@ test('a lifter who is smaller at the bottom of each rep starts no search', () =>
 });
 
 describe('other people', () => {
-  test('a partly hidden lifter is chosen over a clear bystander', () => {
+  test('a partly occluded lifter outranks a bystander with a higher score', () => {
     const hiddenLifter = createBody('lifter', { score: 0.5 });
     const { names } = trackScene({ durationMs: 9000, getBodies: () => [bystander, hiddenLifter] });
     expect(new Set(names)).toEqual(new Set(['lifter']));
   });
 
-  test('a lifter who walks in takes over from a bystander', () => {
+  test('the track switches from a bystander to a lifter who enters the frame', () => {
     const getBodies = (timeMs) => (timeMs < 1000 ? [bystander] : [bystander, lifter]);
     expect(trackScene({ durationMs: 4000, getBodies }).names.at(-1)).toBe('lifter');
   });
@@ -125,13 +125,13 @@ describe('other people', () => {
     expect(trackScene({ setup, getBodies: () => bodies }).names).toEqual(['lifter']);
   });
 
-  test('from the foot end, raised hands tell the lifter from the spotter', () => {
+  test('from the foot end, wrist height distinguishes the lifter from the spotter', () => {
     const setup = { exerciseId: 'barbell-bench-press', cameraAngle: 'foot' };
     const bodies = [createBody('spotter', { wristY: 0.8 }), createBody('lifter', { x: 330 })];
     expect(trackScene({ setup, getBodies: () => bodies }).names).toEqual(['lifter']);
   });
 
-  test('the track returns to the lifter after leaving with a passer-by who hid them', () => {
+  test('the track returns to the lifter after switching to an occluding passer-by', () => {
     const getBodies = (timeMs) => {
       const x = 56 + timeMs / 10;
       const passerBy = createBody('passerBy', { x });
@@ -147,7 +147,7 @@ describe('other people', () => {
   });
 });
 
-describe('losing the lifter', () => {
+describe('track loss', () => {
   test('a lifter who reappears in the same position is tracked on that frame', () => {
     const getBodies = (timeMs) => (timeMs === 500 ? [] : [lifter]);
     const { names } = trackScene({ durationMs: 700, searchBudget: 1, getBodies });
@@ -163,7 +163,7 @@ describe('losing the lifter', () => {
   test.each([
     ['the frame size changes', { width: 288, height: 512, timestampMs: 600 }],
     ['time runs backward', { ...SIZE, timestampMs: 0 }],
-  ])('tracking starts over when %s', (_, frame) => {
+  ])('startFrame resets track when %s', (_, frame) => {
     const { state } = trackScene({ durationMs: 500, getBodies: () => [lifter] });
     expect(startFrame(state, frame, 1).track).toBeNull();
   });
@@ -172,12 +172,12 @@ describe('losing the lifter', () => {
 describe('the sampled region', () => {
   const getBodies = (timeMs) => [createBody('lifter', { x: timeMs === 0 ? 256 : 266 })];
 
-  test('follows a standing lifter at once', () => {
+  test('equals the estimate for a standing lifter', () => {
     const { state } = trackScene({ durationMs: 200, getBodies });
     expect(state.track.region.centerX).toBe(266);
   });
 
-  test('averages out the jitter of a seated lifter', () => {
+  test('is averaged over frames for a seated lifter', () => {
     const setup = { exerciseId: 'seated-cable-row', cameraAngle: 'side' };
     const { state } = trackScene({ setup, durationMs: 200, getBodies });
     expect(state.track.region.centerX).toBeLessThan(258);

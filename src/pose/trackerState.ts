@@ -11,25 +11,27 @@ import { getTrackingPlan, type TrackingPlan } from './trackingPlan';
 
 /** The pose flag alone accepts a third of empty scenes; their scores stay below this. */
 const MIN_ACQUISITION_SCORE = 0.4;
-/** A tracked body may be partly hidden for a moment. */
-const MIN_FOLLOWING_SCORE = 0.3;
+/** Minimum score that continues a track. It is lower, to tolerate a brief partial occlusion. */
+const MIN_TRACKING_SCORE = 0.3;
 
 /** A body of this rank ends a search at once. */
-const CERTAIN_RANK = 0.9;
+const SEARCH_STOP_RANK = 0.9;
 /** While the tracked body ranks below this, the foreground is searched for a better one. */
-const SETTLED_RANK = 0.75;
+const MIN_STABLE_RANK = 0.75;
 /** Factor by which another body must outrank the tracked one, so that noise causes no switch. */
 const SWITCH_MARGIN = 1.2;
-/** The same factor for a body that stayed at the anchor while the track left with someone else. */
-const RETURN_MARGIN = 0.6;
+/** The same factor for a body at the anchor when the track has moved off the anchor. */
+const ANCHOR_SWITCH_MARGIN = 0.6;
 
-/** Over this time a lost lifter's claim fades, until any body may replace them. */
+/** Time over which a lost track's rank decays to 0, after which any body may replace it. */
 const LOSS_TIMEOUT_MS = 4000;
-/** A lifter who is lost for a frame or two comes back in the same region, without a search. */
+/**
+ * Delay before a lost track starts a search; after a frame or two it usually resumes in its region.
+ */
 const LOST_SEARCH_DELAY_MS = 150;
 const LOST_SEARCH_INTERVAL_MS = 500;
-const DEPARTED_SEARCH_INTERVAL_MS = 250;
-const UNSETTLED_SEARCH_INTERVAL_MS = 3000;
+const OFF_ANCHOR_SEARCH_INTERVAL_MS = 250;
+const LOW_RANK_SEARCH_INTERVAL_MS = 3000;
 
 /**
  * Each frame takes one inference that follows the track, if there is one, and then up to
@@ -44,7 +46,7 @@ export interface TrackerState {
 
   // The current frame.
   timestampMs: number;
-  isFollowPending: boolean;
+  isTrackUpdatePending: boolean;
   searchBudget: number;
   /** The lifter, when seen on this frame. */
   estimate: PoseEstimate | null;
@@ -59,7 +61,7 @@ function createInitialState(plan: TrackingPlan, frameSize: Size): TrackerState {
     search: null,
     searchStartMs: -Infinity,
     timestampMs: -Infinity,
-    isFollowPending: false,
+    isTrackUpdatePending: false,
     searchBudget: 0,
     estimate: null,
   };
@@ -69,11 +71,11 @@ export function createTrackerState(setup: FilmingSetup): TrackerState {
   return createInitialState(getTrackingPlan(setup), { width: 0, height: 0 });
 }
 
-/** Returns the rank of the tracked body, fading while it is lost. */
+/** Returns the rank of the tracked body, which decays linearly from lastDetectedMs. */
 function rankTrack({ track, timestampMs }: TrackerState): number {
   'worklet';
   if (!track) return 0;
-  return track.rank * (1 - (timestampMs - track.seenAtMs) / LOSS_TIMEOUT_MS);
+  return track.rank * (1 - (timestampMs - track.lastDetectedMs) / LOSS_TIMEOUT_MS);
 }
 
 /** Returns the seeds of the search that is due on this frame, if any. */
@@ -82,15 +84,16 @@ function listDueSeeds(state: TrackerState): Region[] {
   const { track, plan, frameSize } = state;
   const elapsedMs = state.timestampMs - state.searchStartMs;
   if (!track || !state.estimate) {
-    const isJustLost = track && state.timestampMs - track.seenAtMs < LOST_SEARCH_DELAY_MS;
-    if (isJustLost || elapsedMs < LOST_SEARCH_INTERVAL_MS) return [];
+    const isWithinSearchDelay =
+      track && state.timestampMs - track.lastDetectedMs < LOST_SEARCH_DELAY_MS;
+    if (isWithinSearchDelay || elapsedMs < LOST_SEARCH_INTERVAL_MS) return [];
     return [...(track ? [track.anchor] : []), ...listSeedRegions(plan, frameSize, 'wholeFrame')];
   }
-  if (elapsedMs >= UNSETTLED_SEARCH_INTERVAL_MS && rankTrack(state) < SETTLED_RANK) {
+  if (elapsedMs >= LOW_RANK_SEARCH_INTERVAL_MS && rankTrack(state) < MIN_STABLE_RANK) {
     return listSeedRegions(plan, frameSize, 'foreground');
   }
-  const hasDeparted = !isAtAnchor(track, track.region);
-  return hasDeparted && elapsedMs >= DEPARTED_SEARCH_INTERVAL_MS ? [track.anchor] : [];
+  const isOffAnchor = !isAtAnchor(track, track.region);
+  return isOffAnchor && elapsedMs >= OFF_ANCHOR_SEARCH_INTERVAL_MS ? [track.anchor] : [];
 }
 
 function scheduleSearch(state: TrackerState): TrackerState {
@@ -111,15 +114,15 @@ export function startFrame(
     height === previous.frameSize.height &&
     timestampMs >= previous.timestampMs;
   const base = isSameStream ? previous : createInitialState(previous.plan, { width, height });
-  const isFollowPending = base.track !== null;
-  const state = { ...base, timestampMs, isFollowPending, searchBudget, estimate: null };
-  return isFollowPending ? state : scheduleSearch(state);
+  const isTrackUpdatePending = base.track !== null;
+  const state = { ...base, timestampMs, isTrackUpdatePending, searchBudget, estimate: null };
+  return isTrackUpdatePending ? state : scheduleSearch(state);
 }
 
 /** Returns the region of the frame's next inference, or null when the frame needs no more. */
 export function getNextRegion(state: TrackerState): Region | null {
   'worklet';
-  if (state.isFollowPending && state.track) return state.track.region;
+  if (state.isTrackUpdatePending && state.track) return state.track.region;
   return state.search && state.searchBudget > 0 ? state.search.region : null;
 }
 
@@ -129,25 +132,31 @@ function updateTrack(
   estimate: PoseEstimate | null,
 ): TrackerState {
   'worklet';
-  if (estimate && estimate.score >= MIN_FOLLOWING_SCORE) {
+  if (estimate && estimate.score >= MIN_TRACKING_SCORE) {
     const body = { region: estimate.region, rank: rankBody(estimate, state.plan, state.frameSize) };
     const extendedTrack = extendTrack(track, body, state.timestampMs, state.plan);
     return { ...state, track: extendedTrack, estimate };
   }
-  return state.timestampMs - track.seenAtMs < LOSS_TIMEOUT_MS ? state : { ...state, track: null };
+  return state.timestampMs - track.lastDetectedMs < LOSS_TIMEOUT_MS
+    ? state
+    : { ...state, track: null };
 }
 
-/** Returns the factor by which candidate must beat the track. */
+/** Returns the factor by which candidate's rank must exceed the track's. */
 function getSwitchMargin(state: TrackerState, candidate: PoseEstimate): number {
   'worklet';
   const { track } = state;
   // A track that this search started is only its best result so far.
   if (!track || track.startMs >= state.searchStartMs) return 1;
   const hasLeftAnchor = !state.estimate || !isAtAnchor(track, track.region);
-  return hasLeftAnchor && isAtAnchor(track, candidate.region) ? RETURN_MARGIN : SWITCH_MARGIN;
+  return hasLeftAnchor && isAtAnchor(track, candidate.region)
+    ? ANCHOR_SWITCH_MARGIN
+    : SWITCH_MARGIN;
 }
 
-/** Returns whether candidate is the tracked body, and no clearer than on the track. */
+/**
+ * Returns whether candidate is the tracked body, with a score below SWITCH_MARGIN times its score.
+ */
 function isRedundant(state: TrackerState, candidate: PoseEstimate): boolean {
   'worklet';
   return (
@@ -159,8 +168,8 @@ function isRedundant(state: TrackerState, candidate: PoseEstimate): boolean {
 
 function moveToNextSeed(state: TrackerState, search: Search): TrackerState {
   'worklet';
-  const isCertain = state.estimate !== null && rankTrack(state) >= CERTAIN_RANK;
-  return { ...state, search: isCertain ? null : startSearch(search.remainingSeeds) };
+  const isSearchComplete = state.estimate !== null && rankTrack(state) >= SEARCH_STOP_RANK;
+  return { ...state, search: isSearchComplete ? null : startSearch(search.remainingSeeds) };
 }
 
 function updateSearch(
@@ -174,10 +183,10 @@ function updateSearch(
   if (refinedSearch) return { ...state, search: refinedSearch };
 
   const rank = rankBody(candidate, state.plan, state.frameSize);
-  const isBetter =
+  const hasHigherRank =
     candidate.score >= MIN_ACQUISITION_SCORE &&
     rank > rankTrack(state) * getSwitchMargin(state, candidate);
-  if (!isBetter) return moveToNextSeed(state, search);
+  if (!hasHigherRank) return moveToNextSeed(state, search);
   const track = startTrack({ region: candidate.region, rank }, state.timestampMs);
   return moveToNextSeed({ ...state, track, estimate: candidate }, search);
 }
@@ -185,8 +194,10 @@ function updateSearch(
 /** Takes the result of an inference on getNextRegion(state); estimate is null for no body. */
 export function updateTracker(state: TrackerState, estimate: PoseEstimate | null): TrackerState {
   'worklet';
-  if (state.isFollowPending && state.track) {
-    return scheduleSearch(updateTrack({ ...state, isFollowPending: false }, state.track, estimate));
+  if (state.isTrackUpdatePending && state.track) {
+    return scheduleSearch(
+      updateTrack({ ...state, isTrackUpdatePending: false }, state.track, estimate),
+    );
   }
   if (!state.search) return state;
   return updateSearch({ ...state, searchBudget: state.searchBudget - 1 }, state.search, estimate);

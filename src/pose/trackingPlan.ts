@@ -11,14 +11,14 @@ interface Orientation {
   maxTiltDeg: number;
 }
 
-/** What the exercise and the camera angle say about the lifter in the picture. */
+/** Constraints on the lifter's pose, derived from the exercise and the camera angle. */
 export interface TrackingPlan extends Orientation {
-  /** True when a bench or a seat holds the trunk in one place during the set. */
+  /** True when a bench or a seat keeps the trunk stationary during the set. */
   isTrunkSupported: boolean;
   isSupine: boolean;
 }
 
-// The model confirms whatever rotation it is given, so the search offers only plausible ones.
+// The model's output follows its input rotation, so the seeds have only plausible rotations.
 const VERTICAL: Orientation = { seedTiltsDeg: [0], minTiltDeg: 0, maxTiltDeg: 90 };
 const HINGED: Orientation = { seedTiltsDeg: [0, 60], minTiltDeg: 0, maxTiltDeg: 110 };
 /** Tilt 0 finds the lifter before they lie down. */

@@ -22,9 +22,9 @@ describe('a video of four squats, of which the third leans', () => {
     expect(JSON.parse(result.stdout).reps).toHaveLength(4);
   });
 
-  test('has its trunk row flagged on that rep', () => {
-    const trunkRow = JSON.parse(result.stdout).metrics.find(({ metric }) => metric === 'trunk');
-    expect(trunkRow).toMatchObject({ state: 'flagged', worstRepIndex: 2 });
+  test('has its trunk metric flagged on that rep', () => {
+    const trunkMetric = JSON.parse(result.stdout).metrics.find(({ metric }) => metric === 'trunk');
+    expect(trunkMetric).toMatchObject({ state: 'flagged', worstRepIndex: 2 });
   });
 
   test('prints only progress on stderr', () => {
@@ -32,7 +32,7 @@ describe('a video of four squats, of which the third leans', () => {
   });
 });
 
-test('a video of nobody fails with noPerson', () => {
+test('a video without a person fails with noPerson', () => {
   const videoPath = runFfmpeg({
     inputOptions: '-f lavfi',
     inputPath: 'testsrc2=duration=1',

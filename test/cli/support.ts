@@ -29,8 +29,14 @@ export function runAnalyze(args, environment = {}) {
 
 /** Options are separated by spaces. inputPath "-" reads input. Returns outputPath. */
 export function runFfmpeg({ inputOptions = '', inputPath, input, outputOptions, outputPath }) {
-  const split = (options) => options.split(' ').filter(Boolean);
-  const args = [...split(inputOptions), '-i', inputPath, ...split(outputOptions), outputPath];
+  const splitOptions = (options) => options.split(' ').filter(Boolean);
+  const args = [
+    ...splitOptions(inputOptions),
+    '-i',
+    inputPath,
+    ...splitOptions(outputOptions),
+    outputPath,
+  ];
   execFileSync('ffmpeg', ['-loglevel', 'error', ...args], { input, stdio: 'pipe' });
   return outputPath;
 }

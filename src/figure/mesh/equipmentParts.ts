@@ -38,7 +38,7 @@ interface EquipmentContext {
 
 const BAR_RADIUS = 0.014;
 const SLEEVE_RADIUS = 0.023;
-const PLAIN_FACE: FaceBand[] = [{ innerFraction: 0, brightness: 0.95 }];
+const UNIFORM_FACE: FaceBand[] = [{ innerFraction: 0, brightness: 0.95 }];
 const DUMBBELL_FACE: FaceBand[] = [
   { innerFraction: 0.8, brightness: 1.15 },
   { innerFraction: 0, brightness: 0.8 },
@@ -63,7 +63,7 @@ function buildCylinderPart(
   options?: { alpha?: number; faceBands?: FaceBand[]; depth?: number },
 ): Part {
   const alpha = options?.alpha ?? 1;
-  const faceBands = options?.faceBands ?? PLAIN_FACE;
+  const faceBands = options?.faceBands ?? UNIFORM_FACE;
   return createPart(options?.depth ?? (from.z + to.z) / 2, [
     buildCylinder({ from, to, radius, color, alpha, faceBands }),
   ]);
@@ -91,13 +91,13 @@ function buildPadPart(pad: Pad, context: EquipmentContext): Part {
     );
   };
   // The top face separates the pad from the parts that rest on it, whatever their own depths.
-  const restingDepths = context.bodyParts
+  const supportedPartDepths = context.bodyParts
     .filter((part) => part.anchors.some(isOverPad))
     .map((part) => part.depth);
   const isTopVisible = normal.z > 0;
   const depth = isTopVisible
-    ? Math.min(top.z, ...restingDepths) - 0.01
-    : Math.max(top.z, ...restingDepths) + 0.01;
+    ? Math.min(top.z, ...supportedPartDepths) - 0.01
+    : Math.max(top.z, ...supportedPartDepths) + 0.01;
   const box = buildBox(
     {
       origin: addScaledVector(top, normal, -pad.thickness / 2),

@@ -13,7 +13,7 @@ import {
   type Vector3,
 } from '@/math/vector';
 import type { LimbProfile } from './limbProfiles';
-import { withAlpha, type Shape, type Sphere } from './shape';
+import { copyWithAlpha, type Shape, type Sphere } from './shape';
 
 export interface LimbEnd {
   sphere: Sphere;
@@ -87,7 +87,7 @@ export function buildLimb(
   const lastIndex = stations.length - 1;
   stations.forEach(({ previousIndex, nextIndex }, index) => {
     const sphere = spheres[index]!;
-    if (!profile.hasBluntEnds && (index === 0 || index === lastIndex)) {
+    if (!profile.hasSlopedEnds && (index === 0 || index === lastIndex)) {
       appendArc(shape, sphere, direction, 0, sampleCount);
       return;
     }
@@ -116,7 +116,11 @@ export function buildLimb(
 export function fadeLimbEnd(end: LimbEnd, otherDirection: Vector3 | undefined): void {
   const { shape, firstVertexIndex, vertexCount, sphere } = end;
   if (!otherDirection) {
-    shape.colors.fill(withAlpha(sphere.color, 0), firstVertexIndex, firstVertexIndex + vertexCount);
+    shape.colors.fill(
+      copyWithAlpha(sphere.color, 0),
+      firstVertexIndex,
+      firstVertexIndex + vertexCount,
+    );
     return;
   }
   for (let index = firstVertexIndex; index < firstVertexIndex + vertexCount; index++) {
@@ -124,6 +128,6 @@ export function fadeLimbEnd(end: LimbEnd, otherDirection: Vector3 | undefined): 
     const z = Math.sqrt(Math.max(0, 1 - x * x - y * y));
     const overlap = x * otherDirection.x + y * otherDirection.y + z * otherDirection.z;
     if (overlap > 0)
-      shape.colors[index] = withAlpha(sphere.color, 1 - smoothstep(0, 0.45, overlap));
+      shape.colors[index] = copyWithAlpha(sphere.color, 1 - smoothstep(0, 0.45, overlap));
   }
 }

@@ -24,11 +24,11 @@ import { LIMB_PROFILES, type LimbProfile } from './limbProfiles';
 import { buildLoft, type Basis } from './loft';
 import { SHOE_RINGS } from './loftProfiles';
 import type { Part } from './part';
-import { buildSphere, withAlpha, type Materials } from './shape';
+import { buildSphere, copyWithAlpha, type Materials } from './shape';
 import type { ColorGetter, Trunk } from './trunkParts';
 
 interface BodyContext {
-  /** In view space. */
+  /** Joint positions in view space. */
   joints: Skeleton;
   trunk: Trunk;
   materials: Materials;
@@ -40,19 +40,19 @@ interface BoneEnd {
   position: Vector3;
 }
 
-/** Thighs and hands are painted as if this much nearer, to cover the pelvis and a bar. */
+/** Depth offsets that sort a thigh in front of the pelvis, and a hand in front of a bar. */
 const THIGH_DEPTH_BIAS = 0.075;
 const HAND_DEPTH_BIAS = 0.03;
 
 function buildBonePart(
   { trunk, materials, getColor }: BodyContext,
-  bodyPart: BodySegment,
+  segment: BodySegment,
   profile: LimbProfile,
   from: BoneEnd,
   to: BoneEnd,
 ): Part {
   const limb = buildLimb(profile, from.position, to.position, trunk.hipAxis, (isClothed, depth) =>
-    getColor(bodyPart, isClothed ? materials.shorts : materials.body, depth),
+    getColor(segment, isClothed ? materials.shorts : materials.body, depth),
   );
   return {
     depth: (from.position.z + to.position.z) / 2,
@@ -112,7 +112,7 @@ export function buildLegParts(context: BodyContext, side: Side): Part[] {
     joints: [],
     anchors: [ankle.position],
   };
-  // The shoe's collar takes the place of a sphere at the ankle.
+  // The shoe covers the ankle, so that joint needs no sphere.
   shin.joints.pop();
   return [thigh, shin, shoe];
 }
@@ -150,7 +150,7 @@ export function buildArmParts(context: BodyContext, side: Side, palm: Vector3 | 
   const deltoid = upperArm.joints[0]?.end?.sphere;
   if (deltoid && deltoidAlpha > 0) {
     upperArm.shapes.unshift(
-      buildSphere({ ...deltoid, color: withAlpha(deltoid.color, deltoidAlpha) }),
+      buildSphere({ ...deltoid, color: copyWithAlpha(deltoid.color, deltoidAlpha) }),
     );
     upperArm.depth = Math.max(upperArm.depth, trunk.chestDepth + 0.003);
   }

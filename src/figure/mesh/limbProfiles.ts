@@ -2,7 +2,7 @@
 
 /** A circular cross-section of a limb. Distances are in meters. */
 interface Station {
-  /** 0 at the start of the bone and 1 at its end. */
+  /** Position along the bone: 0 at its start and 1 at its end. */
   position: number;
   radius: number;
   forwardOffset: number;
@@ -16,34 +16,34 @@ export interface LimbProfile {
   stations: Station[];
   /** Vertices across each station, from one silhouette edge to the other. */
   sampleCount: number;
-  /** A blunt end keeps its slope; a joint end meets its sphere at the equator. */
-  hasBluntEnds: boolean;
+  /** When true, an end keeps its slope; otherwise it meets its sphere at the equator. */
+  hasSlopedEnds: boolean;
   /** Triangles from the start of the bone to its end, and the other way. */
   indices: number[];
   reversedIndices: number[];
 }
 
-type StationRow = [position: number, radiusMm: number, forwardOffsetMm?: number];
+type StationSpec = [position: number, radiusMm: number, forwardOffsetMm?: number];
 
 function createProfile(
-  rows: StationRow[],
-  options: { sampleCount: number; clothedCount?: number; hasBluntEnds?: boolean },
+  specs: StationSpec[],
+  options: { sampleCount: number; clothedCount?: number; hasSlopedEnds?: boolean },
 ): LimbProfile {
   const { sampleCount } = options;
-  const stations = rows.map(([position, radiusMm, forwardOffsetMm], index) => {
-    // A hem repeats its position to change color at once, and the slope is taken across it.
+  const stations = specs.map(([position, radiusMm, forwardOffsetMm], index) => {
+    // Two stations at one position make a hard color edge; the slope is computed across both.
     const getNeighborIndex = (step: number): number =>
-      index + (rows[index + step]?.[0] === position ? 2 * step : step);
+      index + (specs[index + step]?.[0] === position ? 2 * step : step);
     return {
       position,
       radius: radiusMm / 1000,
       forwardOffset: (forwardOffsetMm ?? 0) / 1000,
       isClothed: index < (options.clothedCount ?? 0),
       previousIndex: Math.max(0, getNeighborIndex(-1)),
-      nextIndex: Math.min(rows.length - 1, getNeighborIndex(1)),
+      nextIndex: Math.min(specs.length - 1, getNeighborIndex(1)),
     };
   });
-  const bands = rows.slice(1).map((_row, bandIndex) =>
+  const bands = specs.slice(1).map((_spec, bandIndex) =>
     Array.from({ length: sampleCount - 1 }, (_, sampleIndex) => {
       const near = bandIndex * sampleCount + sampleIndex;
       const far = near + sampleCount;
@@ -53,7 +53,7 @@ function createProfile(
   return {
     stations,
     sampleCount,
-    hasBluntEnds: options.hasBluntEnds ?? false,
+    hasSlopedEnds: options.hasSlopedEnds ?? false,
     indices: bands.flat(),
     reversedIndices: [...bands].reverse().flat(),
   };
@@ -81,9 +81,9 @@ export const LIMB_PROFILES = {
     { sampleCount: 5 },
   ),
   // prettier-ignore
-  hand: createProfile([[0, 24], [0.5, 31], [1, 33]], { sampleCount: 5, hasBluntEnds: true }),
+  hand: createProfile([[0, 24], [0.5, 31], [1, 33]], { sampleCount: 5, hasSlopedEnds: true }),
   // prettier-ignore
   neck: createProfile([[0, 60], [0.28, 57], [1, 51]], { sampleCount: 5 }),
   // prettier-ignore
-  head: createProfile([[0, 84], [0.5, 70], [1, 44]], { sampleCount: 9, hasBluntEnds: true }),
+  head: createProfile([[0, 84], [0.5, 70], [1, 44]], { sampleCount: 9, hasSlopedEnds: true }),
 };

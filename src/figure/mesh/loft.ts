@@ -22,7 +22,7 @@ export interface Basis {
   zAxis: Vector3;
 }
 
-interface PlacedRing {
+interface PositionedRing {
   vertices: LoftVertex[];
   basis: Basis;
   color: Float32Array;
@@ -62,7 +62,7 @@ function transformToPoint(basis: Basis, { x, y, z }: Vector3): Vector2 {
 }
 
 /** The front faces between consecutive rings, far bands first. axis points from the first ring to the last. */
-export function buildLoft(rings: PlacedRing[], axis: Vector3): Shape {
+export function buildLoft(rings: PositionedRing[], axis: Vector3): Shape {
   const shape: Shape = { positions: [], normals: [], colors: [], indices: [] };
   rings.forEach(({ vertices, basis, color }) => {
     for (let index = 0; index < vertices.length; index++) {

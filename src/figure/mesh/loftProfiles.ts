@@ -5,8 +5,8 @@ import { ANKLE_HEIGHT } from '../skeleton';
 import { addLoftNormals } from './loft';
 import { createUnitCircle } from './shape';
 
-/** Millimeters; the midline is indented by indentPercent. */
-type TrunkRow = [
+/** A cross-section of the trunk, in millimeters. The midline is indented by indentPercent. */
+type TrunkSection = [
   height: number,
   halfWidth: number,
   frontDepth: number,
@@ -14,7 +14,7 @@ type TrunkRow = [
   indentPercent: number,
 ];
 
-const TRUNK_ROWS: TrunkRow[] = [
+const TRUNK_SECTIONS: TrunkSection[] = [
   [-94, 0.1, 0.1, 0.1, 0],
   [-88, 60, 40, 45, 0],
   [-68, 118, 60, 88, 4],
@@ -32,15 +32,15 @@ const TRUNK_ROWS: TrunkRow[] = [
   [558, 166, 50, 86, 0],
   [612, 46, 14, 60, 0],
 ];
-const LAST_SHORTS_ROW_INDEX = 6;
-const WAIST_ROW_INDEX = 8;
+const LAST_SHORTS_SECTION_INDEX = 6;
+const WAIST_SECTION_INDEX = 8;
 const TRUNK_CIRCLE = createUnitCircle(16);
 
 function toSuperellipse(value: number): number {
   return Math.sign(value) * Math.abs(value) ** 0.85;
 }
 
-function createTrunkRing([height, halfWidth, front, back, indentPercent]: TrunkRow): Vector3[] {
+function createTrunkRing([height, halfWidth, front, back, indentPercent]: TrunkSection): Vector3[] {
   return TRUNK_CIRCLE.map(({ x: cos, y: sin }) => {
     const indent = Math.abs(sin) < 1e-6 ? indentPercent / 100 : 0;
     const depth = (cos > 0 ? front : back) * (1 - indent);
@@ -52,20 +52,20 @@ function createTrunkRing([height, halfWidth, front, back, indentPercent]: TrunkR
   });
 }
 
-const TRUNK_RINGS = addLoftNormals(TRUNK_ROWS.map(createTrunkRing)).map((vertices, index) => ({
+const TRUNK_RINGS = addLoftNormals(TRUNK_SECTIONS.map(createTrunkRing)).map((vertices, index) => ({
   vertices,
-  height: TRUNK_ROWS[index]![0] / 1000,
-  isClothed: index <= LAST_SHORTS_ROW_INDEX,
+  height: TRUNK_SECTIONS[index]![0] / 1000,
+  isClothed: index <= LAST_SHORTS_SECTION_INDEX,
 }));
 
 /** The trunk is two parts, so that a limb can be painted between them. */
-export const LOWER_TRUNK_RINGS = TRUNK_RINGS.slice(0, WAIST_ROW_INDEX + 1);
-export const UPPER_TRUNK_RINGS = TRUNK_RINGS.slice(WAIST_ROW_INDEX);
+export const LOWER_TRUNK_RINGS = TRUNK_RINGS.slice(0, WAIST_SECTION_INDEX + 1);
+export const UPPER_TRUNK_RINGS = TRUNK_RINGS.slice(WAIST_SECTION_INDEX);
 
-/** Millimeters; height is above the sole. */
-type ShoeRow = [forwardOffset: number, halfWidth: number, height: number];
+/** A cross-section of the shoe, in millimeters. height is measured from the sole. */
+type ShoeSection = [forwardOffset: number, halfWidth: number, height: number];
 
-const SHOE_ROWS: ShoeRow[] = [
+const SHOE_SECTIONS: ShoeSection[] = [
   [-64, 0.01, 30],
   [-54, 29, 66],
   [-26, 40, 92],
@@ -76,14 +76,14 @@ const SHOE_ROWS: ShoeRow[] = [
   [203, 0.01, 14],
 ];
 // prettier-ignore
-const SHOE_SECTION: [x: number, y: number][] = [
+const SHOE_OUTLINE: [x: number, y: number][] = [
   [0.9, 0], [1, 0.2], [0.86, 0.66], [0.4, 1], [-0.4, 1], [-0.86, 0.66], [-1, 0.2], [-0.9, 0],
 ];
 
-/** Relative to the ankle. */
+/** Rings of the shoe, relative to the ankle. */
 export const SHOE_RINGS = addLoftNormals(
-  SHOE_ROWS.map(([forwardOffset, halfWidth, height]) =>
-    SHOE_SECTION.map(([x, y]) =>
+  SHOE_SECTIONS.map(([forwardOffset, halfWidth, height]) =>
+    SHOE_OUTLINE.map(([x, y]) =>
       createVector(
         (x * halfWidth) / 1000,
         (y * height) / 1000 - ANKLE_HEIGHT,

@@ -3,7 +3,7 @@ import type { LimbEnd } from './limb';
 import type { Shape } from './shape';
 
 export interface Joint {
-  /** Parts that meet at a joint name the same id. */
+  /** Parts that meet at a joint have the same id. */
   id: string;
   /** Absent for a part without a sphere at this joint, such as the trunk. */
   end?: LimbEnd;
@@ -15,6 +15,6 @@ export interface Part {
   depth: number;
   shapes: Shape[];
   joints: Joint[];
-  /** View-space points that tell whether the part is over a pad. */
+  /** View-space points that are tested for lying over a pad. */
   anchors: Vector3[];
 }

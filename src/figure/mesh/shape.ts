@@ -11,11 +11,11 @@ export interface Rgb {
 
 /** Triangles in painting order, in the layout that Skia's MakeVertices reads. */
 export interface Shape {
-  /** View space, in meters. */
+  /** Vertex positions in view space, in meters. */
   positions: Vector2[];
   /** x and y of the view-space normals, which are also the matcap's texture coordinates. */
   normals: Vector2[];
-  /** RGBA. Vertices of one color share one array. */
+  /** RGBA vertex colors. Vertices of one color share one array. */
   colors: Float32Array[];
   indices: number[];
 }
@@ -58,7 +58,7 @@ export function createColor(color: Rgb, brightness: number, alpha: number): Floa
   return channels;
 }
 
-export function withAlpha(color: Float32Array, alpha: number): Float32Array {
+export function copyWithAlpha(color: Float32Array, alpha: number): Float32Array {
   const copy = color.slice();
   copy[3] = alpha;
   return copy;

@@ -42,16 +42,16 @@ const THIN_CIRCLE = createUnitCircle(8);
 const MEDIUM_CIRCLE = createUnitCircle(20);
 const WIDE_CIRCLE = createUnitCircle(36);
 
-/** Appends two rows of vertices and the triangles between them. */
+/** Appends two rings of vertices and the triangles between them. */
 function appendStrip(
   shape: Shape,
   directions: Vector2[],
   color: Float32Array,
-  rows: { center: Vector2; radius: number; baseNormal: Vector2; normalScale: number }[],
+  rings: { center: Vector2; radius: number; baseNormal: Vector2; normalScale: number }[],
 ): void {
   const firstIndex = shape.positions.length;
   const count = directions.length;
-  rows.forEach(({ center, radius, baseNormal, normalScale }) => {
+  rings.forEach(({ center, radius, baseNormal, normalScale }) => {
     for (let index = 0; index < count; index++) {
       const { x, y } = directions[index]!;
       shape.positions.push({ x: center.x + x * radius, y: center.y + y * radius });

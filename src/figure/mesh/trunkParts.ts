@@ -35,9 +35,9 @@ export interface Trunk {
 
 export type ColorGetter = (part: BodySegment, material: Rgb, depth: number) => Float32Array;
 
-/** Shorts take the highlight darker, so that their hem still shows. */
+/** Brightness factor of highlighted shorts, which keeps their edge visible. */
 const CLOTHED_HIGHLIGHT_BRIGHTNESS = 0.8;
-/** Meters above the hips. */
+/** Height of the collar above the hips, in meters. */
 const COLLAR_HEIGHT = 0.5;
 /** The face's view-space z below which the head is painted behind the trunk. */
 const FACING_AWAY_Z = -0.65;
@@ -154,7 +154,7 @@ export function buildHeadParts(
   const neckDepth = trunk.chestDepth + (isBehindChest ? -0.002 : 0.001);
   const isBehindNeck = face.z < FACING_AWAY_Z && trunk.up.z < -FACING_AWAY_Z;
   const frontDepth = isBehindChest ? neckDepth + 0.001 : Math.max(center.z, neckDepth + 0.001);
-  // From behind, the neck blends into the skull, where a sphere would show as a lump.
+  // In a rear view the neck's end is faded, because its sphere would protrude from the head.
   if (isBehindNeck) fadeLimbEnd(neck.end, undefined);
   return [
     {

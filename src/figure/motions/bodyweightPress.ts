@@ -12,7 +12,7 @@ import {
   getPelvisBelow,
   getRemainingSpan,
   mapSides,
-  plantFoot,
+  createGroundedFoot,
   rollTorso,
   solveArm,
   solveLeg,
@@ -33,11 +33,11 @@ import { getLiftWeight, solveMonotonic, type RepMoment } from './motion';
 
 interface FixedHands {
   wrists: Pair<Vector3>;
-  /** For the left arm. */
+  /** Pole vector of the left elbow; it is mirrored for the right. */
   elbowPole: Vector3;
 }
 
-const PUSH_UP_FEET = mapSides((_, sign) => plantFoot(sign * 0.088, -0.96, 0, 72));
+const PUSH_UP_FEET = mapSides((_, sign) => createGroundedFoot(sign * 0.088, -0.96, 0, 72));
 const PUSH_UP_HANDS: FixedHands = {
   wrists: mapSides((_, sign) => createVector(sign * 0.27, 0.036, 0.46)),
   elbowPole: createVector(0.75, 0.25, -1),
@@ -59,9 +59,9 @@ const DIP_STATION: Rod[] = SIDES.flatMap((side) => {
     createFrameRod(createVector(x, DIP_BAR.y, DIP_BAR.backZ), corner),
   ];
 });
-/** A body that hangs from its shoulders takes this much of their tilt. */
+/** Fraction of the shoulder tilt by which the whole torso rolls in a dip. */
 const HANGING_ROLL_FRACTION = 0.7;
-/** How far beyond the clean bottom a rep can go. */
+/** Maximum travel, as a multiple of a clean rep's range. */
 const MAX_TRAVEL = 1.3;
 
 function solveFixedArms(torso: Torso, { wrists, elbowPole }: FixedHands): Pair<Arm> {
@@ -85,11 +85,11 @@ function solveTravel(
   return solveMonotonic(getElevationDeg, getElevationDeg(1) + changeDeg, 0.1, MAX_TRAVEL);
 }
 
-/** The trunk of a plank that pivots on its ankles and bends at the hip by sagDeg. */
-function solvePlank(travel: number, sagDeg: number): { chest: Vector3; leanDeg: number } {
+/** The trunk of a plank that pivots on its ankles and bends at the hip by hipBendDeg. */
+function solvePlank(travel: number, hipBendDeg: number): { chest: Vector3; leanDeg: number } {
   const { ankle } = PUSH_UP_FEET.left;
-  const along = STRAIGHT_LEG_LENGTH * cosDeg(sagDeg) + BONE_LENGTHS.trunk;
-  const across = STRAIGHT_LEG_LENGTH * sinDeg(sagDeg);
+  const along = STRAIGHT_LEG_LENGTH * cosDeg(hipBendDeg) + BONE_LENGTHS.trunk;
+  const across = STRAIGHT_LEG_LENGTH * sinDeg(hipBendDeg);
   const length = Math.hypot(along, across);
   const rise = lerp(PUSH_UP_CHEST_HEIGHTS.top, PUSH_UP_CHEST_HEIGHTS.bottom, travel) - ankle.y;
   const lineDeg = toDegrees(Math.atan2(getRemainingSpan(length, rise), rise));
@@ -100,7 +100,7 @@ function solvePlank(travel: number, sagDeg: number): { chest: Vector3; leanDeg: 
 }
 
 /** Lowers the chest so that a tilt drops one shoulder and leaves the other where it was. */
-function dropShoulder(chest: Vector3, tiltDeg: number): Vector3 {
+function lowerChestForTilt(chest: Vector3, tiltDeg: number): Vector3 {
   return addScaledVector(chest, Y_AXIS, -HALF_WIDTHS.shoulder * Math.abs(sinDeg(tiltDeg)));
 }
 
@@ -139,7 +139,7 @@ export function getDipsPose(moment: RepMoment, deviation: Required<Deviation>): 
   const leanDeg = lerp(14, 26 + deviation.trunk, progress);
   const tiltDeg = deviation.symmetry * getLiftWeight(moment);
   const uprightTorso = createTorso({
-    pelvis: getPelvisBelow(dropShoulder(getDipChest(travel), tiltDeg), leanDeg),
+    pelvis: getPelvisBelow(lowerChestForTilt(getDipChest(travel), tiltDeg), leanDeg),
     leanDeg,
     neckDeg: -6 + deviation.headNeck * progress,
     tiltDeg: tiltDeg * (1 - HANGING_ROLL_FRACTION),

@@ -10,7 +10,7 @@ import {
   extendBone,
   getRemainingSpan,
   mapSides,
-  plantFoot,
+  createGroundedFoot,
   solveArm,
   type Leg,
   type Torso,
@@ -42,8 +42,8 @@ const START: HingeAngles = {
   heelLiftDeg: 0,
 };
 const LOCKOUT = { shinLeanDeg: 2, thighLeanDeg: 0, leanDeg: -1 };
-/** A lifter who stops short of lockout is mostly stooped; the thighs take the rest of the hip's bend. */
-const STOOP_FRACTION = 0.75;
+/** Fraction of a depth deviation that is applied to the trunk; the thighs get the remainder. */
+const TRUNK_FLEXION_FRACTION = 0.75;
 const ANKLE_Z = -0.04;
 const BAR_Z = ANKLE_Z + 0.125;
 const GRIP_X = 0.25;
@@ -51,20 +51,20 @@ const ARM_REACH = BONE_LENGTHS.upperArm + BONE_LENGTHS.forearm - 0.001;
 
 function solveHinge(angles: HingeAngles): { torso: Torso; legs: Pair<Leg>; barCenter: Vector3 } {
   const legs = mapSides((_, sign) => {
-    const foot = plantFoot(sign * 0.13, ANKLE_Z, 10, angles.heelLiftDeg);
+    const foot = createGroundedFoot(sign * 0.13, ANKLE_Z, 10, angles.heelLiftDeg);
     const knee = extendBone(foot.ankle, BONE_LENGTHS.shin, sign * 0.12, angles.shinLeanDeg);
     return { knee, ...foot };
   });
   const hip = extendBone(legs.left.knee, BONE_LENGTHS.thigh, HALF_WIDTHS.hip, angles.thighLeanDeg);
   const torso = createTorso({ ...angles, pelvis: createVector(0, hip.y, hip.z) });
-  // The bar swings out after shoulders that pass in front of it.
+  // The bar moves forward when the shoulders are in front of BAR_Z.
   const barZ = BAR_Z + 0.3 * Math.max(0, torso.chest.z - BAR_Z);
-  const levelSpan = Math.hypot(GRIP_X - HALF_WIDTHS.shoulder, barZ - torso.chest.z);
-  const barY = torso.chest.y - getRemainingSpan(ARM_REACH, levelSpan) - GRIP_DISTANCE;
+  const horizontalSpan = Math.hypot(GRIP_X - HALF_WIDTHS.shoulder, barZ - torso.chest.z);
+  const barY = torso.chest.y - getRemainingSpan(ARM_REACH, horizontalSpan) - GRIP_DISTANCE;
   return { torso, legs, barCenter: createVector(0, barY, barZ) };
 }
 
-/** Slim stands under the plates: solid blocks would hide the shins from the side. */
+/** Returns narrow stands for the plates; solid blocks would occlude the shins in a side view. */
 function createStands(): Pad[] {
   const { y, z } = solveHinge(START).barCenter;
   const height = y - PLATE.radius;
@@ -84,8 +84,8 @@ const STANDS = createStands();
 
 export function getHalfDeadliftPose(moment: RepMoment, deviation: Required<Deviation>): FigurePose {
   const { progress, isLifting } = moment;
-  const topLeanDeg = LOCKOUT.leanDeg - STOOP_FRACTION * deviation.depth;
-  const topThighDeg = LOCKOUT.thighLeanDeg + (1 - STOOP_FRACTION) * deviation.depth;
+  const topLeanDeg = LOCKOUT.leanDeg - TRUNK_FLEXION_FRACTION * deviation.depth;
+  const topThighDeg = LOCKOUT.thighLeanDeg + (1 - TRUNK_FLEXION_FRACTION) * deviation.depth;
 
   // The knees straighten first, which tips the trunk past its starting lean.
   const hipRise =

@@ -9,7 +9,7 @@ import {
   getGrip,
   getRemainingSpan,
   mapSides,
-  plantFoot,
+  createGroundedFoot,
   solveLeg,
   type Arm,
   type Leg,
@@ -18,12 +18,16 @@ import {
 import { BONE_LENGTHS, SIDE_SIGNS, SIDES, type Pair, type Side } from '../skeleton';
 import { solveMonotonic } from './motion';
 
-/** A step of length 1 as seen from the side and also as seen from the front. */
+/** A foot displacement whose side and front projections both have length 1. */
 const FOOT_STEP = createVector(-0.6, 0.8, 0.6);
 
 export function createStandingLegs(torso: Torso): Pair<Leg> {
   return mapSides((side, sign) =>
-    solveLeg(torso.hips[side], plantFoot(sign * 0.13, 0, 10, 0), createVector(sign * 0.15, 0, 1)),
+    solveLeg(
+      torso.hips[side],
+      createGroundedFoot(sign * 0.13, 0, 10, 0),
+      createVector(sign * 0.15, 0, 1),
+    ),
   );
 }
 
@@ -31,7 +35,7 @@ export function createStandingLegs(torso: Torso): Pair<Leg> {
 export function createSeatedLegs(torso: Torso, ankleZ: number, stepPercent: number): Pair<Leg> {
   return mapSides((side, sign) => {
     const step = side === 'right' ? (stepPercent / 100) * BONE_LENGTHS.shin : 0;
-    const { ankle, toe } = plantFoot(sign * 0.25, ankleZ, 14, 0);
+    const { ankle, toe } = createGroundedFoot(sign * 0.25, ankleZ, 14, 0);
     const foot = {
       ankle: addScaledVector(ankle, FOOT_STEP, step),
       toe: addScaledVector(toe, FOOT_STEP, step),
@@ -84,13 +88,13 @@ export function createPressingArm(
   { elevationDeg, tuckDeg, wristX }: { elevationDeg: number; tuckDeg: number; wristX: number },
 ): Arm {
   const sign = SIDE_SIGNS[side];
-  const level = BONE_LENGTHS.upperArm * cosDeg(elevationDeg);
+  const horizontalLength = BONE_LENGTHS.upperArm * cosDeg(elevationDeg);
   const elbow = addVectors(
     shoulder,
     createVector(
-      sign * level * cosDeg(tuckDeg),
+      sign * horizontalLength * cosDeg(tuckDeg),
       BONE_LENGTHS.upperArm * sinDeg(elevationDeg),
-      level * sinDeg(tuckDeg),
+      horizontalLength * sinDeg(tuckDeg),
     ),
   );
   const rise = getRemainingSpan(BONE_LENGTHS.forearm, sign * wristX - elbow.x);

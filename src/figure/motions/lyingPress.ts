@@ -47,7 +47,7 @@ interface PressStyle {
   wristX: [number, number];
 }
 
-/** From the spine to the surface of the back. */
+/** Distance from the spine to the surface of the back, in meters. */
 const BACK_DEPTH = 0.115;
 const PELVIS = createVector(0, BENCH_HEIGHT + BACK_DEPTH, 0.14);
 const ANKLE_Z = 0.52;

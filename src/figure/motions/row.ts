@@ -24,7 +24,7 @@ import {
   getGrip,
   getLeanDirection,
   mapSides,
-  plantFoot,
+  createGroundedFoot,
   solveArm,
   solveLeg,
 } from '../kinematics';
@@ -81,7 +81,11 @@ export function getSingleArmRowPose(
   const kneelingFoot = createFoot(extendBone(knee, BONE_LENGTHS.shin, 0.115, -87), 125);
   const legs = {
     left: { knee, ...kneelingFoot },
-    right: solveLeg(torso.hips.right, plantFoot(-0.27, -0.26, 14, 0), createVector(-0.2, 0, 1)),
+    right: solveLeg(
+      torso.hips.right,
+      createGroundedFoot(-0.27, -0.26, 14, 0),
+      createVector(-0.2, 0, 1),
+    ),
   };
   // The upper arm's lean from the elbow to the shoulder: 0 hangs straight down.
   const armLeanDeg = lerp(0, leanDeg + 24 + deviation.depth, progress);
@@ -108,7 +112,7 @@ export function getCableRowPose(
     pelvis: SEATED_PELVIS,
     leanDeg,
     neckDeg: deviation.headNeck * progress,
-    // The eyes stay on the machine, so a head that moves forward pokes its chin.
+    // nodDeg cancels most of the lean and the neck angle, so that the face stays level.
     nodDeg: -0.6 * leanDeg - 1.3 * deviation.headNeck * progress,
   });
   const legs = mapSides((side, sign) =>

@@ -18,15 +18,15 @@ import { getLiftWeight, getSwingWeight, type RepMoment } from './motion';
 
 const RAISE_ELEVATION_DEG = { bottom: -78, top: -2 };
 const PRESS_ELEVATION_DEG = { bottom: -24, top: 76 };
-/** The stronger arm of an uneven raise passes its usual height, in progress per degree of tilt. */
+/** Extra progress of the higher arm in an uneven raise, per degree of tilt. */
 const OVERSHOOT_PER_TILT_DEG = 0.01;
 const SEAT = createBench(-0.34, 0.06, 0);
 
 /** A unit vector elevationDeg above level, in the vertical plane forwardDeg ahead of straight out. */
 function getRaiseDirection(side: Side, elevationDeg: number, forwardDeg: number): Vector3 {
-  const level = cosDeg(elevationDeg) * cosDeg(forwardDeg);
+  const horizontalLength = cosDeg(elevationDeg) * cosDeg(forwardDeg);
   return createVector(
-    SIDE_SIGNS[side] * level,
+    SIDE_SIGNS[side] * horizontalLength,
     sinDeg(elevationDeg),
     cosDeg(elevationDeg) * sinDeg(forwardDeg),
   );

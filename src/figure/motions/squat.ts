@@ -11,7 +11,7 @@ import {
   createTorso,
   extendBone,
   mapSides,
-  plantFoot,
+  createGroundedFoot,
   solveArm,
   solveLeg,
   type Leg,
@@ -75,7 +75,7 @@ function solveSquat(
   const inwardTravel = (deviation.kneePath / 100) * BONE_LENGTHS.thigh * sinDeg(topThighDeg);
   const kneeX = lerp(style.kneeX[0], style.kneeX[1] - inwardTravel, smoothstep(0, 0.6, progress));
   const heelLiftDeg = deviation.footing * smoothstep(0.3, 0.95, progress);
-  const foot = plantFoot(style.ankleX, style.ankleZ, style.toeOutDeg, heelLiftDeg);
+  const foot = createGroundedFoot(style.ankleX, style.ankleZ, style.toeOutDeg, heelLiftDeg);
   const shinLeanDeg = lerp(style.shinLeanDeg[0], style.shinLeanDeg[1], flexion);
   const knee = extendBone(foot.ankle, BONE_LENGTHS.shin, kneeX, shinLeanDeg);
   const hip = extendBone(knee, BONE_LENGTHS.thigh, HALF_WIDTHS.hip, thighDeg - 90);

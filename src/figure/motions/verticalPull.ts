@@ -58,15 +58,17 @@ const PULL_UP_RIG: Equipment[] = [
   }),
 ];
 
-/** From the shoulders' midpoint to the middle of the bar, on a path that passes in front of the face. */
-function getBarOffset(progress: number, shortfallPercent: number): Vector3 {
-  const end = WRIST_RISE.end + (shortfallPercent / 100) * ARM_LENGTH;
+/**
+ * Returns the vector from the shoulders' midpoint to the bar's center; its path clears the face.
+ */
+function getBarOffset(progress: number, depthDeviationPercent: number): Vector3 {
+  const end = WRIST_RISE.end + (depthDeviationPercent / 100) * ARM_LENGTH;
   const rise = lerp(WRIST_RISE.start, end, progress);
   const travel = (WRIST_RISE.start - rise) / (WRIST_RISE.start - WRIST_RISE.end);
   return createVector(0, rise + GRIP_DISTANCE, lerp(0.04, 0.17, sinDeg(90 * travel)));
 }
 
-function gripBar(
+function solveBarGrip(
   torso: Torso,
   center: Vector3,
   axis: Vector3,
@@ -94,7 +96,7 @@ export function getLatPulldownPose(
   const tiltDeg = deviation.symmetry * progress;
   const axis = createVector(cosDeg(tiltDeg), sinDeg(tiltDeg), 0);
   const center = addVectors(torso.chest, getBarOffset(progress, deviation.depth));
-  const { arms, palms } = gripBar(torso, center, axis);
+  const { arms, palms } = solveBarGrip(torso, center, axis);
   const pulley = createFrameRod(
     addScaledVector(PULLEY, X_AXIS, -0.05),
     addScaledVector(PULLEY, X_AXIS, 0.05),
@@ -115,7 +117,7 @@ export function getPullUpPose({ progress }: RepMoment, deviation: Required<Devia
     neckDeg: (-6 + deviation.headNeck) * progress,
     tiltDeg: deviation.symmetry * progress,
   });
-  const { arms, palms } = gripBar(torso, PULL_UP_BAR, X_AXIS);
+  const { arms, palms } = solveBarGrip(torso, PULL_UP_BAR, X_AXIS);
   const legs = createHangingLegs(torso, -1 - 1.2 * leanDeg, 42);
   return { joints: assembleSkeleton(torso, legs, arms), equipment: PULL_UP_RIG, palms };
 }

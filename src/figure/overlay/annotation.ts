@@ -33,7 +33,7 @@ export interface Annotation {
 }
 
 export interface AnnotatedRep {
-  /** In view space. */
+  /** Joint positions in view space. */
   rig: Skeleton;
   value: number;
 }
@@ -43,7 +43,7 @@ export interface AnnotationInput {
   measurementId: MeasurementId;
   isSideView: boolean;
   subject: AnnotatedRep;
-  /** Subject's pose at the start of a change. */
+  /** The subject's pose at originTimeMs. */
   originRig: Skeleton;
   reference: AnnotatedRep | null;
 }
@@ -59,7 +59,7 @@ export const EMPTY_ANNOTATION: Annotation = {
   isInFront: true,
 };
 
-/** How far the line at a reading runs past its scale. */
+/** Distance by which a value's line extends past its scale, in meters. */
 export const LINE_OVERSHOOT = 0.05;
 const TICK_LENGTHS = { minor: 0.021, major: 0.043 };
 
@@ -72,9 +72,4 @@ export function createTick(base: Vector3, direction: Vector3, isMajor: boolean):
     base,
     addScaledVector(base, direction, isMajor ? TICK_LENGTHS.major : TICK_LENGTHS.minor),
   ];
-}
-
-/** The whole numbers from `first` to `last`. */
-export function listIntegers(first: number, last: number): number[] {
-  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
 }

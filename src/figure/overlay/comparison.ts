@@ -5,11 +5,11 @@ import { getItem } from '@/math/arrays';
 
 export interface ComparedRep {
   rep: Rep;
-  /** Null when the row could not be measured in this rep. */
+  /** Null when the metric could not be measured in this rep. */
   value: number | null;
-  /** When the value was read. */
+  /** The time at which value was measured. */
   keyTimeMs: number;
-  /** For a value that is a change between two poses, the time of the first. */
+  /** The time of the first pose, when value is a change between two poses. */
   originTimeMs: number;
 }
 
@@ -17,14 +17,14 @@ export interface MeasuredResult extends MetricResult {
   measurementId: MeasurementId;
 }
 
-/** One row of a report, and the reps that are shown for it. */
+/** One metric of a report, and the reps that are shown for it. */
 export interface RepComparison {
   result: MeasuredResult;
-  /** The rep drawn solid. It is the row's worst unless the lifter picks another. */
+  /** The rep drawn solid. It is the metric's worst unless the lifter picks another. */
   subject: ComparedRep;
   /** The best rep, drawn behind subject; null when subject is the best rep itself. */
   reference: ComparedRep | null;
-  /** True when the row is flagged for subject. */
+  /** True when the metric is flagged for subject. */
   isFlagged: boolean;
 }
 
@@ -32,16 +32,16 @@ export function isMeasured(result: MetricResult): result is MeasuredResult {
   return result.repValues.some((value) => value !== null);
 }
 
-/** The row of `metric` when it was measured, and otherwise the row that opens the report. */
+/** Returns the result of `metric` if it was measured, and otherwise that of headlineMetric. */
 export function selectResult(report: SetReport, metric?: Metric): MeasuredResult {
   const results = report.metrics.filter(isMeasured);
-  const preferred = [
+  const preferredResults = [
     results.filter((result) => result.metric === metric),
     results.filter((result) => result.metric === report.headlineMetric),
-    // Without a finding, the angle that is the easiest to read on a figure.
+    // The fallback is trunkLean, the most legible angle on a figure.
     results.filter((result) => result.measurementId === 'trunkLean'),
   ].flat();
-  return getItem([...preferred, ...results], 0);
+  return getItem([...preferredResults, ...results], 0);
 }
 
 export function getComparedRep(

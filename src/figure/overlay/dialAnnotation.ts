@@ -1,5 +1,6 @@
 import type { MeasurementId } from '@/exercises/measurements';
 import { sinDeg, toDegrees } from '@/math/angles';
+import { listIntegers } from '@/math/arrays';
 import { lerp } from '@/math/interpolation';
 import { addScaledVector, type Vector3 } from '@/math/vector';
 import type { Skeleton } from '../skeleton';
@@ -7,7 +8,6 @@ import {
   createTick,
   getUnitVector,
   LINE_OVERSHOOT,
-  listIntegers,
   type Annotation,
   type AnnotationInput,
   type AnnotationLabel,
@@ -19,13 +19,13 @@ import { getJoint, getLeanDeg, type PairedPart } from './rig';
 /** A protractor that reads the direction from `pivot` to `tip`. */
 interface Dial {
   pivot: PairedPart;
-  /** The same part as pivot for the line between its left and right. */
+  /** The far end of the line. When it equals pivot, the line joins that part's left and right. */
   tip: PairedPart;
-  /** Where 0° points. 'origin' is the same line when the change began. */
+  /** The direction of 0°. 'origin' is the direction of the same line in originRig. */
   zero: 'up' | 'level' | 'origin' | readonly [from: PairedPart, to: PairedPart];
-  /** For a zero that does not settle it: -1 when values rise counterclockwise. */
+  /** Direction of increase, where zero does not determine it: -1 is counterclockwise. */
   sign?: 1 | -1;
-  /** In meters. */
+  /** Radius of the arc, in meters. */
   radius: number;
 }
 
@@ -47,12 +47,12 @@ const DIALS: Partial<Record<MeasurementId, Dial>> = {
 };
 
 const MAJOR_TICK_DEG = 15;
-/** How far the scale runs past the readings at least, in meters along its arc. */
+/** Minimum arc length by which the scale extends past the values, in meters. */
 const SCALE_MARGIN = 0.18;
-/** Closer to a reading than this, the zero's label would touch that reading's. */
+/** Minimum distance in meters from the zero to a value, below which their labels overlap. */
 const MIN_ZERO_LABEL_DISTANCE = 0.2;
 
-/** Keeps the scale clear of a hand that is on or beyond its line. */
+/** Minimum distance from the wrist to the arc, in meters. */
 const HAND_CLEARANCE = 0.22;
 const ARC_STEP_COUNT = 12;
 

@@ -4,7 +4,7 @@ import { getHighlightedParts } from '../faults';
 import { createViewTransform } from '../projection';
 import type { FigurePose } from '../skeleton';
 import { EMPTY_ANNOTATION, type AnnotatedRep } from './annotation';
-import { carryEquipment } from './carryEquipment';
+import { attachEquipment } from './attachEquipment';
 import { createDialAnnotation } from './dialAnnotation';
 import type { OverlayScene } from './overlayScene';
 import { SIDE_VIEW, transformSkeleton } from './repPoser';
@@ -16,7 +16,7 @@ const EXTRA_LEAN_DEG = 14;
 function createBottomPose(extraLeanDeg: number): FigurePose {
   const phase = { progress: 1, isLifting: true };
   const pose = getExercisePose(EXERCISE.id, phase, { trunk: extraLeanDeg });
-  return carryEquipment(pose, pose.joints, EXERCISE);
+  return attachEquipment(pose, pose.joints, EXERCISE);
 }
 
 function measureLean({ joints }: FigurePose): AnnotatedRep {
@@ -24,7 +24,7 @@ function measureLean({ joints }: FigurePose): AnnotatedRep {
   return { rig, value: getLeanDeg(getJoint(rig, 'hip'), getJoint(rig, 'shoulder')) };
 }
 
-/** A demonstration squat that leans too far, over a clean one: what a finding looks like. */
+/** Returns an example finding: a squat with EXTRA_LEAN_DEG of trunk lean over a clean one. */
 export function createExampleScene(): OverlayScene {
   const subjectPose = createBottomPose(EXTRA_LEAN_DEG);
   const referencePose = createBottomPose(0);

@@ -19,11 +19,11 @@ import type { OverlayScene } from './overlayScene';
 export interface OverlayFrame extends Size {
   /** The size of a label in points. Without it, the layout leaves no room for labels. */
   getLabelSize?(role: AnnotationLabel['role']): Size;
-  /** The top left corner that the legend takes. */
+  /** Size of the legend, which occupies the top left corner. */
   legendSize?: Size;
 }
 
-interface PlacedLabel extends Size {
+interface PositionedLabel extends Size {
   role: AnnotationLabel['role'];
   left: number;
   top: number;
@@ -34,27 +34,27 @@ export interface OverlayLayout {
   closeCamera: FigureCamera;
   /** Fits the whole rep. */
   wideCamera: FigureCamera;
-  labels: PlacedLabel[];
+  labels: PositionedLabel[];
 }
 
 const PADDING = 12;
 const LABEL_GAP = 3;
-/** The labels' size in meters depends on the scale, which depends on them; this many rounds settle both. */
-const FIT_ROUND_COUNT = 4;
-/** The fractions of the legend's width and height that are tried as margins, to get clear of it. */
+/** Iteration count of the fit: the labels' size in meters and the scale depend on each other. */
+const FIT_ITERATION_COUNT = 4;
+/** Candidate margins that avoid the legend, as fractions of its width and height. */
 const LEGEND_MARGINS = [0, 0.25, 0.5, 0.75, 1].flatMap((fraction) => [
   { left: fraction, top: 0 },
   { left: 0, top: fraction },
 ]);
-/** A larger margin has to gain this much scale to be worth moving the figure off center. */
+/** Minimum scale ratio at which a larger margin is selected over a more centered one. */
 const MIN_SCALE_GAIN = 1.02;
-/** Under the toes, for the floor's shadow. */
+/** Distance below the toes that is reserved for the shadow, in meters. */
 const SHADOW_DEPTH = 0.05;
 const LEVEL_VIEW = { yawDeg: 0, pitchDeg: 0 };
 
 interface LabelBox extends Size {
   role: AnnotationLabel['role'];
-  /** In view-space meters, as are width and height. */
+  /** Position in view-space meters, the unit of width and height. */
   center: Vector3;
 }
 
@@ -84,10 +84,10 @@ function layOutLabels(
     getItem(labels, labels.length - 1),
   ];
   const outward = getMidpoint(firstLabel.direction, secondLabel.direction);
-  const sideways = createVector(outward.y, -outward.x, 0);
+  const tangent = createVector(outward.y, -outward.x, 0);
   const isAhead =
-    computeDotProduct(subtractVectors(secondLabel.position, firstLabel.position), sideways) >= 0;
-  const step = scaleVector(sideways, (isAhead ? 1 : -1) / pointsPerMeter);
+    computeDotProduct(subtractVectors(secondLabel.position, firstLabel.position), tangent) >= 0;
+  const step = scaleVector(tangent, (isAhead ? 1 : -1) / pointsPerMeter);
   const areOverlapping = (): boolean =>
     Math.abs(first.center.x - second.center.x) < (first.width + second.width) / 2 &&
     Math.abs(first.center.y - second.center.y) < (first.height + second.height) / 2;
@@ -153,7 +153,7 @@ export function layOutOverlay(scene: OverlayScene, frame: OverlayFrame): Overlay
   ];
 
   let camera = fitAroundLegend(keyVolumes, frame);
-  for (let round = 0; frame.getLabelSize && round < FIT_ROUND_COUNT; round++) {
+  for (let iteration = 0; frame.getLabelSize && iteration < FIT_ITERATION_COUNT; iteration++) {
     const corners = layOutLabels(scene, frame, camera.pointsPerMeter).flatMap(listLabelCorners);
     camera = fitAroundLegend([...keyVolumes, ...corners.map(toVolume)], frame);
   }

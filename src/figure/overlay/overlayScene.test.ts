@@ -16,7 +16,7 @@ import { getJoint, getLeanDeg } from './rig';
 /** Reported values are rounded to a degree. */
 const MAX_ERROR_DEG = 0.75;
 
-/** Shorter and wider than the figure, so that retargeting has something to do. */
+/** Widens the sequence, so that its proportions differ from the figure's. */
 function distortProportions(sequence) {
   return { ...sequence, width: sequence.width * 1.15 };
 }
@@ -68,19 +68,20 @@ function getSegmentLeanDeg(rig, measurementId, view, isOneLegged = false) {
   return getLeanDeg(getJoint(rig, from, jointSide), getJoint(rig, to, jointSide));
 }
 
-const ROW_CASES = EXERCISES.flatMap((exercise) =>
+const METRIC_CASES = EXERCISES.flatMap((exercise) =>
   exercise.supportedAngles.flatMap((cameraAngle) =>
-    getVisibleMetrics(exercise, cameraAngle).map((row) => ({
-      ...row,
+    getVisibleMetrics(exercise, cameraAngle).map((definition) => ({
+      ...definition,
       exerciseId: exercise.id,
       isOneLegged: exercise.workingLimb === 'leg',
       cameraAngle,
       change:
-        getMeasurement(row.measurementId).tolerance * (row.faultDirection === 'lower' ? -2 : 2),
+        getMeasurement(definition.measurementId).tolerance *
+        (definition.faultDirection === 'lower' ? -2 : 2),
     })),
   ),
 );
-const ANGULAR_CASES = ROW_CASES.filter(
+const ANGULAR_CASES = METRIC_CASES.filter(
   ({ measurementId }) => getMeasurement(measurementId).unit === 'degree',
 );
 
@@ -112,15 +113,15 @@ test('the best rep is drawn at its own reported angle', () => {
   expect(Math.abs(drawnDeg - comparison.reference.value)).toBeLessThan(MAX_ERROR_DEG);
 });
 
-test('a sagittal row filmed from 45° is drawn from the side', () => {
+test('a sagittal metric filmed from 45° is drawn from the side', () => {
   expect(createLeaningSquat('oblique').scene.view.yawDeg).toBe(90);
 });
 
-test('a flagged row colors the segments that it measures', () => {
+test('a flagged metric colors the segments that it measures', () => {
   expect(createLeaningSquat().scene.highlightedParts).toEqual(['trunk']);
 });
 
-test('a row without a flag colors nothing', () => {
+test('a metric without a flag colors nothing', () => {
   expect(createScene('back-squat', 'side', 'depth', { trunk: 20 }).scene.highlightedParts).toEqual(
     [],
   );

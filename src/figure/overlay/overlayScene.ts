@@ -1,19 +1,18 @@
-import { getItem } from '@/math/arrays';
+import { getItem, listIntegers } from '@/math/arrays';
 import { getHighlightedParts } from '../faults';
 import { createViewTransform, type FigureView } from '../projection';
 import type { BodySegment, FigurePose, Skeleton } from '../skeleton';
 import {
   EMPTY_ANNOTATION,
-  listIntegers,
   type AnnotatedRep,
   type Annotation,
   type AnnotationInput,
 } from './annotation';
+import { MEASUREMENT_CHANNELS } from './channels';
 import type { ComparedRep, RepComparison } from './comparison';
 import { createDialAnnotation } from './dialAnnotation';
 import type { OverlaySource } from './overlaySource';
 import { getKeyStep, PHASE_STEP_COUNT } from './phaseMap';
-import { MEASUREMENT_CHANNELS } from './posture';
 import { createRepPoser, SIDE_VIEW, transformSkeleton } from './repPoser';
 import { createRulerAnnotation } from './rulerAnnotation';
 import { createScaleAnnotation } from './scaleAnnotation';
@@ -21,24 +20,26 @@ import { createScaleAnnotation } from './scaleAnnotation';
 /** Everything that the overlay draws. It is plain data, so a worklet can capture it. */
 export interface OverlayScene {
   view: FigureView;
-  /** At equal steps of phase. */
+  /** The subject's poses, at equal steps of phase. */
   subjectPoses: FigurePose[];
   referencePoses: FigurePose[] | null;
   /** Index of the poses that the annotation measures. */
   keyIndex: number;
-  /** Empty unless the row is flagged for the subject. */
+  /** Empty unless the metric is flagged for the subject. */
   highlightedParts: BodySegment[];
-  /** The reference's arms would only clutter a comparison of trunks or legs. */
+  /** False in a comparison of trunks or legs, where the reference's arms would obscure it. */
   hasReferenceArms: boolean;
   annotation: Annotation;
 }
 
-const SECONDS = { major: 1, tickCount: 10 };
-const PERCENTAGES = { major: 25, tickCount: 5 };
+const SECOND_GRADUATION = { major: 1, tickCount: 10 };
+const PERCENT_GRADUATION = { major: 25, tickCount: 5 };
 
 function createAnnotation(input: AnnotationInput): Annotation {
-  if (input.measurementId === 'eccentricDuration') return createScaleAnnotation(input, SECONDS);
-  if (input.measurementId === 'rangeVariation') return createScaleAnnotation(input, PERCENTAGES);
+  if (input.measurementId === 'eccentricDuration')
+    return createScaleAnnotation(input, SECOND_GRADUATION);
+  if (input.measurementId === 'rangeVariation')
+    return createScaleAnnotation(input, PERCENT_GRADUATION);
   return createDialAnnotation(input) ?? createRulerAnnotation(input);
 }
 
@@ -75,7 +76,7 @@ export function createOverlayScene(
       })
     : EMPTY_ANNOTATION;
 
-  const isTrunkRow =
+  const isTrunkMetric =
     MEASUREMENT_CHANNELS[measurementId].includes('trunkLean') && metric !== 'depth';
   return {
     view: poser.view,
@@ -83,7 +84,7 @@ export function createOverlayScene(
     referencePoses,
     keyIndex,
     highlightedParts: isFlagged ? getHighlightedParts(exercise.id, metric) : [],
-    hasReferenceArms: exercise.area !== 'legs' && exercise.pattern !== 'hinge' && !isTrunkRow,
+    hasReferenceArms: exercise.area !== 'legs' && exercise.pattern !== 'hinge' && !isTrunkMetric,
     annotation,
   };
 }

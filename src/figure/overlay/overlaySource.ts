@@ -9,7 +9,7 @@ import { clamp } from '@/math/clamp';
 import { computeMedian } from '@/math/statistics';
 import type { PoseSequence } from '@/pose/poseSequence';
 
-/** An analyzed set, with everything that does not depend on the row or the reps shown. */
+/** An analyzed set, with everything that does not depend on the metric or the reps shown. */
 export interface OverlaySource {
   exercise: Exercise;
   cameraAngle: CameraAngle;
@@ -22,7 +22,7 @@ export interface OverlaySource {
 }
 
 function computeSignal(exercise: Exercise, pose: BodyPose): number {
-  // A reader remembers earlier poses, and the overlay reads them in any order.
+  // A signal reader is stateful and the overlay reads poses in any order, so each gets its own.
   return createSignalReader(exercise)(pose);
 }
 
@@ -43,7 +43,7 @@ export function createOverlaySource(
   return { exercise, cameraAngle: setup.cameraAngle, report, track, turnarounds, signalRange };
 }
 
-/** How far pose is along the movement: 0 at the start, 1 at the set's furthest turnaround. */
+/** Returns the progress of pose: 0 at the start, 1 at the set's furthest turnaround. */
 export function getProgress({ exercise, signalRange }: OverlaySource, pose: BodyPose): number {
   const travel = computeSignal(exercise, pose) - signalRange.start;
   return clamp(travel / (signalRange.turnaround - signalRange.start || 1), 0, 1);

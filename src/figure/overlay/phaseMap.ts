@@ -10,7 +10,7 @@ import { getProgress, type OverlaySource } from './overlaySource';
 export const PHASE_STEP_COUNT = 20;
 export const TURNAROUND_PHASE = 0.5;
 
-/** Elapsed time has this share in a phase, so that it also advances through a pause. */
+/** Weight of elapsed time in the phase, so that the phase also increases during a pause. */
 const TIME_WEIGHT = 0.1;
 
 interface Knot {
@@ -19,8 +19,8 @@ interface Knot {
 }
 
 /**
- * Phase follows the distance covered and not the clock, so two reps are at the same point of the
- * movement at the same phase, however one of them slowed or paused. It is eased like a smooth rep.
+ * Phase is a function of the distance covered, not of time, so two reps have the same progress at
+ * the same phase whatever their speed. It is eased with a cosine.
  */
 function listHalfKnots(
   source: OverlaySource,
@@ -32,11 +32,19 @@ function listHalfKnots(
   const [first, last] = [getPoseAt(track, fromMs), getPoseAt(track, toMs)];
   const firstProgress = getProgress(source, first);
   const totalProgress = getProgress(source, last) - firstProgress || 1;
-  let covered = 0;
+  let coveredFraction = 0;
   const innerKnots = sliceSpan(track.poses, { fromMs: fromMs + 1, toMs: toMs - 1 }).map((pose) => {
-    covered = clamp((getProgress(source, pose) - firstProgress) / totalProgress, covered, 1);
-    const elapsed = (pose.timeMs - fromMs) / (toMs - fromMs);
-    const fraction = lerp(Math.acos(1 - 2 * covered) / Math.PI, elapsed, TIME_WEIGHT);
+    coveredFraction = clamp(
+      (getProgress(source, pose) - firstProgress) / totalProgress,
+      coveredFraction,
+      1,
+    );
+    const elapsedFraction = (pose.timeMs - fromMs) / (toMs - fromMs);
+    const fraction = lerp(
+      Math.acos(1 - 2 * coveredFraction) / Math.PI,
+      elapsedFraction,
+      TIME_WEIGHT,
+    );
     return { timeMs: pose.timeMs, phase: firstPhase + fraction * TURNAROUND_PHASE };
   });
   return [...innerKnots, { timeMs: toMs, phase: firstPhase + TURNAROUND_PHASE }];

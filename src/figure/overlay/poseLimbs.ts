@@ -9,40 +9,40 @@ import {
   type Vector3,
 } from '@/math/vector';
 import { BONE_LENGTHS, SIDE_SIGNS, SIDES, type Side, type Skeleton } from '../skeleton';
-import type { Posture } from './posture';
+import type { ChannelValues } from './channels';
 import {
-  aimBone,
+  setBoneLean,
   ARM,
   getJoint,
   getJointName,
   LEG,
   listJoints,
-  moveJoints,
-  positionJoint,
-  reachTarget,
-  turnJoints,
+  translateJoints,
+  setJointPosition,
+  solveLimb,
+  rotateJoints,
 } from './rig';
 
 const ARM_LENGTH = BONE_LENGTHS.upperArm + BONE_LENGTHS.forearm;
 
-/** Moves a joint and its followers sideways. The bones' change of length hides in their depth. */
+/** Sets the x of a joint and translates its children. Bone lengths are not preserved. */
 function setJointX(rig: Skeleton, side: Side, part: 'knee' | 'ankle', x: number): void {
-  const followers = part === 'ankle' ? listJoints([side], ['toe']) : [];
-  positionJoint(rig, getJointName(side, part), { ...getJoint(rig, part, side), x }, followers);
+  const childJoints = part === 'ankle' ? listJoints([side], ['toe']) : [];
+  setJointPosition(rig, getJointName(side, part), { ...getJoint(rig, part, side), x }, childJoints);
 }
 
-export function poseLeg(rig: Skeleton, side: Side, posture: Posture): void {
-  const { legLean, thighLean = legLean, shinLean = legLean, heelLift } = posture;
+export function poseLeg(rig: Skeleton, side: Side, channelValues: ChannelValues): void {
+  const { legLean, thighLean = legLean, shinLean = legLean, heelLift } = channelValues;
   const [knee, ankle, toe] = [`${side}Knee`, `${side}Ankle`, `${side}Toe`] as const;
   // The leans point up the leg, and the bones down.
   if (thighLean !== undefined) {
-    aimBone(rig, getJoint(rig, 'hip', side), knee, thighLean + 180, [ankle, toe]);
+    setBoneLean(rig, getJoint(rig, 'hip', side), knee, thighLean + 180, [ankle, toe]);
   }
-  if (shinLean !== undefined) aimBone(rig, rig[knee], ankle, shinLean + 180, [toe]);
-  if (heelLift !== undefined) turnJoints(rig, [toe], rig[ankle], heelLift);
+  if (shinLean !== undefined) setBoneLean(rig, rig[knee], ankle, shinLean + 180, [toe]);
+  if (heelLift !== undefined) rotateJoints(rig, [toe], rig[ankle], heelLift);
 
-  const { halfStance } = posture;
-  const kneeInset = posture.kneeNarrowing ?? posture.kneeOffset;
+  const { halfStance } = channelValues;
+  const kneeInset = channelValues.kneeNarrowing ?? channelValues.kneeOffset;
   const outwardPercent = (SIDE_SIGNS[side] * BONE_LENGTHS.thigh) / 100;
   if (halfStance !== undefined) {
     setJointX(rig, side, 'ankle', halfStance * outwardPercent);
@@ -52,42 +52,45 @@ export function poseLeg(rig: Skeleton, side: Side, posture: Posture): void {
   }
 }
 
-export function shiftFoot(rig: Skeleton, side: Side, posture: Posture): void {
-  const { footShiftX: x, footShiftY: y } = posture;
+export function shiftFoot(rig: Skeleton, side: Side, channelValues: ChannelValues): void {
+  const { footShiftX: x, footShiftY: y } = channelValues;
   if (x === undefined || y === undefined) return;
   const ankle = getJoint(rig, 'ankle', side);
-  reachTarget(
-    rig,
-    LEG,
-    side,
-    addScaledVector(ankle, createVector(x, y, 0), BONE_LENGTHS.shin / 100),
-  );
+  solveLimb(rig, LEG, side, addScaledVector(ankle, createVector(x, y, 0), BONE_LENGTHS.shin / 100));
 }
 
 /** `heading` is the horizontal direction that the upper arm points in. */
-export function poseArm(rig: Skeleton, side: Side, posture: Posture, heading: Vector3): void {
-  const { upperArmLean, armElevation, pullDistance, forearmLean, frontalForearmLean } = posture;
+export function poseArm(
+  rig: Skeleton,
+  side: Side,
+  channelValues: ChannelValues,
+  heading: Vector3,
+): void {
+  const { upperArmLean, armElevation, pullDistance, forearmLean, frontalForearmLean } =
+    channelValues;
   const shoulder = getJoint(rig, 'shoulder', side);
   const [elbow, wrist] = [`${side}Elbow`, `${side}Wrist`] as const;
-  if (upperArmLean !== undefined) aimBone(rig, shoulder, elbow, upperArmLean + 180, [wrist]);
+  if (upperArmLean !== undefined) setBoneLean(rig, shoulder, elbow, upperArmLean + 180, [wrist]);
   if (armElevation !== undefined) {
     const rise = createVector(0, sinDeg(armElevation), 0);
     const direction = addScaledVector(rise, normalizeVector(heading), cosDeg(armElevation));
-    positionJoint(rig, elbow, addScaledVector(shoulder, direction, BONE_LENGTHS.upperArm), [wrist]);
+    setJointPosition(rig, elbow, addScaledVector(shoulder, direction, BONE_LENGTHS.upperArm), [
+      wrist,
+    ]);
   }
-  if (forearmLean !== undefined) aimBone(rig, rig[elbow], wrist, forearmLean, []);
+  if (forearmLean !== undefined) setBoneLean(rig, rig[elbow], wrist, forearmLean, []);
   if (frontalForearmLean !== undefined) {
-    aimBone(rig, rig[elbow], wrist, frontalForearmLean * SIDE_SIGNS[side], []);
+    setBoneLean(rig, rig[elbow], wrist, frontalForearmLean * SIDE_SIGNS[side], []);
   }
   if (pullDistance !== undefined) {
-    reachTarget(rig, ARM, side, {
+    solveLimb(rig, ARM, side, {
       ...rig[wrist],
       y: shoulder.y + (pullDistance * ARM_LENGTH) / 100,
     });
   }
 }
 
-const REACH_STEP = 0.01;
+const SPAN_STEP = 0.01;
 
 /** Lowers one hand until the line between the wrists has tiltDeg, which is positive with the left up. */
 export function tiltWrists(rig: Skeleton, tiltDeg: number): void {
@@ -97,16 +100,16 @@ export function tiltWrists(rig: Skeleton, tiltDeg: number): void {
   const slope = Math.abs(sinDeg(tiltDeg) / cosDeg(tiltDeg));
   const getTarget = (span: number): Vector3 =>
     addVectors(high, createVector(SIDE_SIGNS[lowSide] * span, -slope * span, 0));
-  // A straight arm reaches a lower point of that line only further in.
+  // span decreases until the target is within ARM_LENGTH of the shoulder.
   let span = Math.abs(getJoint(rig, 'wrist', lowSide).x - high.x);
   while (span > 0 && getLength(subtractVectors(getTarget(span), shoulder)) > ARM_LENGTH)
-    span -= REACH_STEP;
-  reachTarget(rig, ARM, lowSide, getTarget(span));
+    span -= SPAN_STEP;
+  solveLimb(rig, ARM, lowSide, getTarget(span));
 }
 
 /** Raises the shoulders and arms toward a head that stays where it is. */
 export function shrugShoulders(rig: Skeleton, earClearance: number): void {
   const earRise = getJoint(rig, 'ear').y - getJoint(rig, 'shoulder').y;
   const lift = earRise - (earClearance * BONE_LENGTHS.trunk) / 100;
-  moveJoints(rig, listJoints(SIDES, ARM), createVector(0, lift, 0));
+  translateJoints(rig, listJoints(SIDES, ARM), createVector(0, lift, 0));
 }

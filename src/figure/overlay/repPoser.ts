@@ -14,29 +14,29 @@ import { KEYPOINT_NAMES } from '@/pose/poseSequence';
 import { getExercisePose } from '../exercisePose';
 import { createViewTransform, type FigureView, type ViewTransform } from '../projection';
 import type { FigurePose, Side, Skeleton } from '../skeleton';
-import { carryEquipment } from './carryEquipment';
+import { attachEquipment } from './attachEquipment';
+import {
+  MEASUREMENT_CHANNELS,
+  readChannels,
+  selectChannels,
+  type OverlayPlane,
+  type ChannelValues,
+} from './channels';
 import type { ComparedRep } from './comparison';
 import { getProgress, type OverlaySource } from './overlaySource';
 import { listStepTimesMs } from './phaseMap';
-import {
-  MEASUREMENT_CHANNELS,
-  readPosture,
-  selectChannels,
-  type OverlayPlane,
-  type Posture,
-} from './posture';
 import { retargetPose } from './retargetPose';
 import { getJoint } from './rig';
 
 export const SIDE_VIEW: FigureView = { yawDeg: 90, pitchDeg: 3 };
 const FRONT_VIEW: FigureView = { yawDeg: 0, pitchDeg: 3 };
-/** High enough to see the chest over the knees. */
+/** The pitch is high enough that the knees do not occlude the chest. */
 const FOOT_END_VIEW: FigureView = { yawDeg: 0, pitchDeg: 18 };
 
 /** Steps of phase over which a segment eases into the angle that was reported for it. */
 const EASING_STEP_COUNT = 4;
 
-/** Poses the figure as the lifter was, for one row. */
+/** Poses the figure as the lifter was, for one metric. */
 export interface RepPoser {
   view: FigureView;
   /** The pose at the moment that a value was read from. */
@@ -48,7 +48,7 @@ export interface RepPoser {
   listPoses(rep: ComparedRep, steps: readonly number[], keyStep: number): FigurePose[];
 }
 
-/** From 45°, a row is drawn in the plane that it is measured in, so that its angle is true. */
+/** From 45°, a metric is drawn in the plane that it is measured in, so that its angle is true. */
 function selectPlane(source: OverlaySource, measurementId: MeasurementId): OverlayPlane {
   const { cameraAngle, exercise } = source;
   if (cameraAngle !== 'oblique') return cameraAngle === 'side' ? 'sagittal' : 'frontal';
@@ -64,8 +64,8 @@ export function transformSkeleton(skeleton: Skeleton, transform: ViewTransform):
   return result;
 }
 
-function invertRotation(rotate: ViewTransform): ViewTransform {
-  const [x, y, z] = [rotate(X_AXIS), rotate(Y_AXIS), rotate(Z_AXIS)];
+function invertRotation(rotateVector: ViewTransform): ViewTransform {
+  const [x, y, z] = [rotateVector(X_AXIS), rotateVector(Y_AXIS), rotateVector(Z_AXIS)];
   return (point) =>
     createVector(
       computeDotProduct(x, point),
@@ -83,48 +83,52 @@ export function createRepPoser(source: OverlaySource, measurementId: Measurement
   const toWorld = invertRotation(toView);
   const channels = selectChannels(source, measurementId, plane);
 
-  const midway = getExercisePose(exercise.id, { progress: 0.6, isLifting: true });
-  const midwayRig = transformSkeleton(midway.joints, toView);
+  const midRepPose = getExercisePose(exercise.id, { progress: 0.6, isLifting: true });
+  const midRepRig = transformSkeleton(midRepPose.joints, toView);
   function getArmHeading(side: Side): Vector3 {
     const { x, z } = subtractVectors(
-      getJoint(midwayRig, 'elbow', side),
-      getJoint(midwayRig, 'shoulder', side),
+      getJoint(midRepRig, 'elbow', side),
+      getJoint(midRepRig, 'shoulder', side),
     );
     // An arm that points out of the picture would be drawn at a steeper angle than its own.
     return createVector(x, 0, measurementId === 'armElevation' ? 0 : z);
   }
 
-  function createPose({ rep }: ComparedRep, timeMs: number, posture: Posture): FigurePose {
+  function createPose(
+    { rep }: ComparedRep,
+    timeMs: number,
+    channelValues: ChannelValues,
+  ): FigurePose {
     const template = getExercisePose(exercise.id, {
       progress: getProgress(source, getPoseAt(track, timeMs)),
       isLifting: timeMs >= rep.bottomMs === (exercise.firstPhase === 'eccentric'),
     });
     const templateRig = transformSkeleton(template.joints, toView);
-    const rig = retargetPose(templateRig, posture, exercise, getArmHeading);
-    return carryEquipment(template, transformSkeleton(rig, toWorld), exercise);
+    const rig = retargetPose(templateRig, channelValues, exercise, getArmHeading);
+    return attachEquipment(template, transformSkeleton(rig, toWorld), exercise);
   }
 
-  const readAt = (rep: ComparedRep, timeMs: number): Posture =>
-    readPosture(source, channels, timeMs, rep.originTimeMs);
+  const readChannelsAt = (rep: ComparedRep, timeMs: number): ChannelValues =>
+    readChannels(source, channels, timeMs, rep.originTimeMs);
 
   function listPoses(rep: ComparedRep, steps: readonly number[], keyStep: number): FigurePose[] {
     const timesMs = listStepTimesMs(source, rep.rep);
-    const reported = readAt(rep, rep.keyTimeMs);
-    const synchronized = readAt(rep, getItem(timesMs, keyStep));
+    const reportedValues = readChannelsAt(rep, rep.keyTimeMs);
+    const keyStepValues = readChannelsAt(rep, getItem(timesMs, keyStep));
     return steps.map((step) => {
       const timeMs = getItem(timesMs, step);
-      const posture = readAt(rep, timeMs);
+      const channelValues = readChannelsAt(rep, timeMs);
       const weight = Math.max(0, 1 - Math.abs(step - keyStep) / EASING_STEP_COUNT);
       for (const channel of MEASUREMENT_CHANNELS[measurementId]) {
-        posture[channel]! += weight * (reported[channel]! - synchronized[channel]!);
+        channelValues[channel]! += weight * (reportedValues[channel]! - keyStepValues[channel]!);
       }
-      return createPose(rep, timeMs, posture);
+      return createPose(rep, timeMs, channelValues);
     });
   }
 
   return {
     view,
-    getPoseAtTime: (rep, timeMs) => createPose(rep, timeMs, readAt(rep, timeMs)),
+    getPoseAtTime: (rep, timeMs) => createPose(rep, timeMs, readChannelsAt(rep, timeMs)),
     listPoses,
   };
 }

@@ -46,16 +46,20 @@ export function getJoint(rig: Skeleton, part: PairedPart, side?: Side): Vector3 
   return getMidpoint(getJoint(rig, part, 'left'), getJoint(rig, part, 'right'));
 }
 
-/** Degrees clockwise from straight up. */
+/** Returns the direction from `from` to `to`, in degrees clockwise from straight up. */
 export function getLeanDeg(from: Vector3, to: Vector3): number {
   return toDegrees(Math.atan2(to.x - from.x, to.y - from.y));
 }
 
-export function moveJoints(rig: Skeleton, names: readonly KeypointName[], offset: Vector3): void {
+export function translateJoints(
+  rig: Skeleton,
+  names: readonly KeypointName[],
+  offset: Vector3,
+): void {
   for (const name of names) rig[name] = addVectors(rig[name], offset);
 }
 
-export function turnJoints(
+export function rotateJoints(
   rig: Skeleton,
   names: readonly KeypointName[],
   pivot: Vector3,
@@ -69,32 +73,32 @@ export function turnJoints(
   }
 }
 
-/** Sets a joint, and carries `followers` along without turning them. */
-export function positionJoint(
+/** Sets a joint's position, and translates childJoints by the same offset. */
+export function setJointPosition(
   rig: Skeleton,
   name: KeypointName,
   position: Vector3,
-  followers: readonly KeypointName[],
+  childJoints: readonly KeypointName[],
 ): void {
-  moveJoints(rig, [name, ...followers], subtractVectors(position, rig[name]));
+  translateJoints(rig, [name, ...childJoints], subtractVectors(position, rig[name]));
 }
 
-/** Turns the bone from `root` to `name` to leanDeg, and carries `followers` along. */
-export function aimBone(
+/** Rotates the bone from `root` to `name` to leanDeg, and translates childJoints with its end. */
+export function setBoneLean(
   rig: Skeleton,
   root: Vector3,
   name: KeypointName,
   leanDeg: number,
-  followers: readonly KeypointName[],
+  childJoints: readonly KeypointName[],
 ): void {
   const { x, y, z } = subtractVectors(rig[name], root);
   const length = Math.hypot(x, y);
   const bone = createVector(length * sinDeg(leanDeg), length * cosDeg(leanDeg), z);
-  positionJoint(rig, name, addVectors(root, bone), followers);
+  setJointPosition(rig, name, addVectors(root, bone), childJoints);
 }
 
-/** Bends a limb, the way it is bent already, so that it ends as near to target as it can. */
-export function reachTarget(rig: Skeleton, limb: Limb, side: Side, target: Vector3): void {
+/** Solves a limb so that it ends as near to target as possible, keeping its bend direction. */
+export function solveLimb(rig: Skeleton, limb: Limb, side: Side, target: Vector3): void {
   const [rootPart, middlePart, endPart] = limb;
   const root = getJoint(rig, rootPart, side);
   const middle = getJoint(rig, middlePart, side);
@@ -107,6 +111,6 @@ export function reachTarget(rig: Skeleton, limb: Limb, side: Side, target: Vecto
     subtractVectors(middle, getMidpoint(root, end)),
   );
   rig[getJointName(side, middlePart)] = solution.middle;
-  const followers = limb === LEG ? listJoints([side], ['toe']) : [];
-  positionJoint(rig, getJointName(side, endPart), solution.end, followers);
+  const childJoints = limb === LEG ? listJoints([side], ['toe']) : [];
+  setJointPosition(rig, getJointName(side, endPart), solution.end, childJoints);
 }

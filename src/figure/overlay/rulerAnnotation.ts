@@ -1,3 +1,4 @@
+import { listIntegers } from '@/math/arrays';
 import {
   addScaledVector,
   computeDotProduct,
@@ -13,7 +14,6 @@ import {
   createTick,
   EMPTY_ANNOTATION,
   LINE_OVERSHOOT,
-  listIntegers,
   type Annotation,
   type AnnotationInput,
   type AnnotationLabel,
@@ -25,7 +25,7 @@ import { getJoint, type PairedPart } from './rig';
 const TICK_SPACING = 0.025;
 const MAJOR_TICK_INTERVAL = 4;
 const TICK_MARGIN_COUNT = 4;
-/** From the outermost joint to the ruler. */
+/** Distance from the outermost joint to the ruler, in meters. */
 const BODY_CLEARANCE = 0.2;
 
 const BAND_DEPTH = 0.3;
@@ -53,7 +53,7 @@ function selectRuler({ measurementId, exercise, subject, originRig }: Annotation
       return { part: 'ankle', sides: [WORKING_SIDE], axis: Math.abs(x) > Math.abs(y) ? 'x' : 'y' };
     }
     default:
-      // What travels in a pull: the body toward a fixed bar, or the hands toward the body.
+      // In a pull, the shoulders move when the wrists are fixed; otherwise the wrists move.
       return { part: exercise.anchor === 'wrist' ? 'shoulder' : 'wrist', sides: middle, axis: 'y' };
   }
 }

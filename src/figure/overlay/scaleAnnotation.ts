@@ -1,3 +1,4 @@
+import { listIntegers } from '@/math/arrays';
 import {
   addScaledVector,
   createVector,
@@ -11,14 +12,15 @@ import {
   createTick,
   EMPTY_ANNOTATION,
   LINE_OVERSHOOT,
-  listIntegers,
   type Annotation,
   type AnnotationInput,
   type AnnotationLabel,
   type Line,
 } from './annotation';
 
-/** In the unit of the values: a major tick for each `major`, and tickCount ticks within it. */
+/**
+ * Tick spacing: a major tick every `major` units of the value, divided into tickCount intervals.
+ */
 export interface Graduation {
   major: number;
   tickCount: number;
@@ -28,18 +30,18 @@ const BODY_CLEARANCE = 0.22;
 const MARK_LENGTH = 0.16;
 const UPRIGHT_LENGTH = 0.9;
 const MAX_TICK_COUNT = 40;
-const HEADROOM = 1.1;
-/** Nearer to zero than this fraction of the scale, a value's label would touch the zero's. */
+const SCALE_MARGIN_FACTOR = 1.1;
+/** Minimum value, as a fraction of the scale, whose label does not overlap the zero's. */
 const MIN_ZERO_LABEL_FRACTION = 0.25;
 
 interface ScaleLayout {
   start: Vector3;
-  /** From start to the end of the scale. */
+  /** The vector from start to the end of the scale. */
   span: Vector3;
   outward: Vector3;
 }
 
-/** Under a body that is wider than it is tall, and otherwise beside it, running down. */
+/** Positions the scale under a body that is wider than it is tall, and otherwise beside it. */
 function layOutScale({ subject }: AnnotationInput): ScaleLayout {
   const xs = KEYPOINT_NAMES.map((name) => subject.rig[name].x);
   const [left, right] = [Math.min(...xs), Math.max(...xs)];
@@ -61,7 +63,7 @@ export function createScaleAnnotation(input: AnnotationInput, graduation: Gradua
   const { subject, reference } = input;
   const { start, span, outward } = layOutScale(input);
   const values = reference ? [reference.value, subject.value] : [subject.value];
-  const majorCount = Math.ceil((Math.max(...values) * HEADROOM) / graduation.major) || 1;
+  const majorCount = Math.ceil((Math.max(...values) * SCALE_MARGIN_FACTOR) / graduation.major) || 1;
   const total = majorCount * graduation.major;
   const tickCount = majorCount * graduation.tickCount > MAX_TICK_COUNT ? 2 : graduation.tickCount;
 

@@ -1,20 +1,24 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { formatRadialTick } from '@/math/polarPoint';
+import { formatRadialTick, getPolarPoint } from '@/math/polarPoint';
 import { useTheme } from '../theme/useTheme';
+import { LOGO_GEOMETRY } from './logoGeometry';
 
-const PIVOT = { x: 3, y: 25 };
-const TICKS = [0, 18, 36, 72, 90].map((angle) => formatRadialTick(PIVOT, 16, 22, angle)).join('');
-const NEEDLE = formatRadialTick(PIVOT, 0, 25, 54);
+const { gridSize, pivot, ticks, needle, hub } = LOGO_GEOMETRY;
+const TICKS_PATH = ticks.anglesDeg
+  .map((angleDeg) => formatRadialTick(pivot, ticks.innerRadius, ticks.outerRadius, angleDeg))
+  .join('');
+const NEEDLE_PATH = formatRadialTick(pivot, 0, needle.length, needle.angleDeg);
+const HUB_CENTER = getPolarPoint(pivot, hub.offset, needle.angleDeg);
 
 export function Logo({ size }: { size: number }): ReactNode {
   const { colors } = useTheme();
   return (
-    <Svg width={size} height={size} viewBox="0 0 28 28" strokeLinecap="round">
-      <Path d={TICKS} stroke={colors.accent} strokeWidth={2.4} />
-      <Path d={NEEDLE} stroke={colors.textPrimary} strokeWidth={3} />
-      <Circle cx={3.5} cy={24.6} r={3.2} fill={colors.textPrimary} />
+    <Svg width={size} height={size} viewBox={`0 0 ${gridSize} ${gridSize}`} strokeLinecap="round">
+      <Path d={TICKS_PATH} stroke={colors.accent} strokeWidth={ticks.strokeWidth} />
+      <Path d={NEEDLE_PATH} stroke={colors.textPrimary} strokeWidth={needle.strokeWidth} />
+      <Circle cx={HUB_CENTER.x} cy={HUB_CENTER.y} r={hub.radius} fill={colors.textPrimary} />
     </Svg>
   );
 }

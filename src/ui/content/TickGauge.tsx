@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
+import { toRadians } from '@/math/angles';
 import { formatRadialTick } from '@/math/polarPoint';
 import { useTheme } from '../theme/useTheme';
 
@@ -16,7 +17,7 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 function listTickAngles(radius: number, sectorCount: number): number[] {
   const gapDeg = sectorCount > 4 ? 7 : 9;
   const spanDeg = (180 - gapDeg * (sectorCount - 1)) / sectorCount;
-  const intervalCount = Math.round((spanDeg * Math.PI * radius) / 180 / TICK_SPACING);
+  const intervalCount = Math.round((toRadians(spanDeg) * radius) / TICK_SPACING);
   return Array.from({ length: sectorCount * (intervalCount + 1) }, (_, index) => {
     const sectorIndex = Math.floor(index / (intervalCount + 1));
     const fraction = (index % (intervalCount + 1)) / intervalCount;

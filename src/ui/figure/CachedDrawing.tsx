@@ -5,26 +5,26 @@ import { Image, PixelRatio, View } from 'react-native';
 import type { Size } from '@/math/size';
 import type { FigureRenderer } from './figureRenderer';
 import { getFigureRenderer } from './getFigureRenderer';
-import { rasterizeDrawing } from './rasterize';
+import { rasterizeDrawing } from './rasterizeDrawing';
 
-type Draw = (canvas: SkCanvas, renderer: FigureRenderer) => void;
+type DrawFunction = (canvas: SkCanvas, renderer: FigureRenderer) => void;
 
 interface CachedDrawingProps extends Size {
   /** Identifies everything that draw depends on except the size, the theme included. */
   cacheKey: string;
-  /** Works in points. */
-  draw: Draw;
+  /** Draws the image, in points. */
+  draw: DrawFunction;
   /** Recolors the image without drawing it again. */
   tintColor?: string;
-  /** Without it the drawing is decorative. */
+  /** The label for screen readers. When it is undefined, the drawing is hidden from them. */
   accessibilityLabel?: string;
 }
 
 const MAX_CACHED_IMAGE_COUNT = 120;
-/** Ordered from the least to the most recently used. */
+/** Data URIs by image key, from the least to the most recently used. */
 const imageUris = new Map<string, string>();
 
-function drawImageUri(size: Size, draw: Draw): string {
+function drawImageUri(size: Size, draw: DrawFunction): string {
   const renderer = getFigureRenderer();
   const image = rasterizeDrawing(renderer.skia, size, PixelRatio.get(), (canvas) =>
     draw(canvas, renderer),
@@ -34,7 +34,7 @@ function drawImageUri(size: Size, draw: Draw): string {
   return uri;
 }
 
-function getImageUri(imageKey: string, size: Size, draw: Draw): string {
+function getImageUri(imageKey: string, size: Size, draw: DrawFunction): string {
   const uri = imageUris.get(imageKey) ?? drawImageUri(size, draw);
   imageUris.delete(imageKey);
   imageUris.set(imageKey, uri);

@@ -19,19 +19,18 @@ import { getExercise } from '@/exercises/catalog';
 import type { ExerciseId } from '@/exercises/identifiers';
 import { createDemonstrationScene } from '@/figure/demonstrationScene';
 import { DEMONSTRATION_REP_MS } from '@/figure/repTiming';
+import type { Size } from '@/math/size';
 import { drawDemonstration } from './drawDemonstration';
 import { getFigureRenderer } from './getFigureRenderer';
 import { recordPicture } from './recordPicture';
 import { useFigurePalette } from './useFigurePalette';
 
-interface DemonstrationProps {
+interface DemonstrationProps extends Size {
   exerciseId: ExerciseId;
   /** Null shows the clean rep. */
   faultIndex: number | null;
   /** The screen owns this state, and starts it as true under Reduce Motion. */
   isPaused: boolean;
-  width: number;
-  height: number;
 }
 
 const PADDING = 8;

@@ -6,15 +6,13 @@ import { getExercisePose, sampleRepPoses } from '@/figure/exercisePose';
 import { fitCamera } from '@/figure/fitCamera';
 import { WHITE } from '@/figure/mesh/shape';
 import { getCameraView } from '@/figure/views';
+import type { Size } from '@/math/size';
 import { CachedDrawing } from './CachedDrawing';
 import { drawFigureContour } from './drawFigure';
 
 import type { FigureRenderer } from './figureRenderer';
 
-interface GuideFigureProps extends FilmingSetup {
-  width: number;
-  height: number;
-
+interface GuideFigureProps extends FilmingSetup, Size {
   color: string;
 }
 

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
+import type { Size } from '@/math/size';
 import { useTheme } from '../theme/useTheme';
 import { CachedDrawing } from './CachedDrawing';
 import { drawStill, type StillOptions } from './drawStill';
 import { getFigurePalette } from './figurePalette';
 
-interface StillFigureProps extends StillOptions {
-  width: number;
-  height: number;
+interface StillFigureProps extends StillOptions, Size {
   padding?: number;
   accessibilityLabel?: string;
 }

@@ -16,7 +16,7 @@ interface SolidStyle {
 
 interface ContourStyle {
   color: Rgb;
-  /** In points, inside the silhouette. */
+  /** Width of the contour in points, inside the silhouette. */
   contourWidth: number;
   opacity?: number;
   hasArms?: boolean;

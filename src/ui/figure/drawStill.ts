@@ -19,10 +19,10 @@ import { parseColor, type FigurePalette } from './figurePalette';
 import type { FigureRenderer } from './figureRenderer';
 
 export interface StillOptions {
-  /** Without it the figure stands. */
+  /** The exercise to draw. When it is undefined, the figure is in its standing pose. */
   exerciseId?: ExerciseId;
   faultIndex?: number | null;
-  /** 0 is the start and 1 the turnaround. By default, the moment that shows the most. */
+  /** Position in the rep: 0 at its start and 1 at its turnaround. Defaults to peakProgress. */
   progress?: number;
   view?: FigureView;
   variant?: 'solid' | 'outline';

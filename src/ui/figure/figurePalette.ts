@@ -6,7 +6,7 @@ export interface FigurePalette extends Materials {
   reference: Rgb;
   /** The ticks of the floor ring. */
   floor: Rgb;
-  /** A pool of light inside the ring gives the shadow something to fall on in the dark theme. */
+  /** Alpha of the glow inside the ring, which makes the shadow visible in the dark theme. */
   floorGlowAlpha: number;
   shadowAlpha: number;
 }

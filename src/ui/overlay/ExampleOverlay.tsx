@@ -4,7 +4,7 @@ import { createExampleScene } from '@/figure/overlay/exampleScene';
 import type { Size } from '@/math/size';
 import { StillOverlay } from './StillOverlay';
 
-/** What a finding looks like, for a lifter who has no report yet. Decorative. */
+/** A decorative example of a finding, for a lifter who has no report yet. */
 export function ExampleOverlay(size: Size): ReactNode {
   return (
     <StillOverlay

@@ -21,7 +21,7 @@ export interface AnnotationStyle {
   subject: Rgb;
   pivotFill: Rgb;
   pivotRing: Rgb;
-  /** Of the band at its outer edge. */
+  /** Alpha of the band at its outer edge. */
   bandAlpha: number;
   edgeWidth: number;
 }
@@ -32,7 +32,7 @@ export interface AnnotationContext {
   camera: FigureCamera;
   style: AnnotationStyle;
   opacity: number;
-  /** How much of the band is drawn, from the reference's side. */
+  /** Fraction of the band that is drawn, from the reference's side. */
   sweep: number;
 }
 

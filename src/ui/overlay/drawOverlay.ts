@@ -23,11 +23,11 @@ export interface OverlayDrawing {
 /** Each value runs from 0 to 1. */
 export interface OverlayMotion {
   phase: number;
-  /** 1 is close up on the measured moment, with its annotation; 0 shows the whole rep, without. */
+  /** Zoom: 1 uses closeCamera with the annotation, and 0 uses wideCamera without it. */
   focus: number;
-  /** How far the subject has moved from the reference into its own pose. */
+  /** Interpolation fraction from the reference's pose to the subject's own. */
   separation: number;
-  /** How much of the annotation has been drawn. */
+  /** Fraction of the annotation that is drawn. */
   sweep: number;
 }
 

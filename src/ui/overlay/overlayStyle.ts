@@ -3,7 +3,7 @@ import { parseColor } from '../figure/figurePalette';
 import { DARK_COLORS, type ColorName, type ThemeColors } from '../theme/colors';
 import type { AnnotationStyle } from './drawAnnotation';
 
-/** Orange is kept for a flagged rep. The best rep is mint, also when it is shown alone. */
+/** Returns 'flagged' only for a flagged rep, and 'accent' for the best rep shown alone. */
 export function getSubjectColor({ isFlagged, reference }: RepComparison): ColorName {
   if (isFlagged) return 'flagged';
   return reference ? 'textPrimary' : 'accent';

@@ -11,14 +11,14 @@ import type { OverlaySource } from './overlaySource';
 /** The plane that the overlay is drawn in. */
 export type OverlayPlane = 'sagittal' | 'frontal';
 
-interface Reading {
+interface ChannelInput {
   source: OverlaySource;
   pose: BodyPose;
   /** The pose that changes are measured from. */
   origin: BodyPose;
 }
 
-type ChannelReader = (reading: Reading) => number;
+type ChannelReader = (input: ChannelInput) => number;
 
 function createLeanReader(from: BodyPart, to: BodyPart): ChannelReader {
   return ({ pose }) => computeLeanDeg(pose.center[from], pose.center[to]);
@@ -38,12 +38,12 @@ function getHalfGap({ left, right }: BodyPose, bodyPart: BodyPart): number {
   return Math.abs(left[bodyPart].x - right[bodyPart].x) / 2;
 }
 
-function readHalfStance({ source: { turnarounds, track } }: Reading): number {
+function readHalfStance({ source: { turnarounds, track } }: ChannelInput): number {
   const halfGap = computeMedian(turnarounds.map((pose) => getHalfGap(pose, 'ankle')));
   return (100 * halfGap) / track.lengths.thigh;
 }
 
-function readFootShift({ source, pose, origin }: Reading, axis: 'x' | 'y'): number {
+function readFootShift({ source, pose, origin }: ChannelInput, axis: 'x' | 'y'): number {
   const getTravel = (side: 'left' | 'right'): number =>
     Math.min(origin[side].ankle.confidence, pose[side].ankle.confidence) < MIN_CONFIDENCE
       ? 0
@@ -53,7 +53,7 @@ function readFootShift({ source, pose, origin }: Reading, axis: 'x' | 'y'): numb
   return (100 * (pose[side].ankle[axis] - origin[side].ankle[axis])) / source.track.lengths.shin;
 }
 
-function readFrontalForearmLean({ pose }: Reading): number {
+function readFrontalForearmLean({ pose }: ChannelInput): number {
   const outward = getHalfGap(pose, 'wrist') - getHalfGap(pose, 'elbow');
   return toDegrees(Math.atan2(outward, pose.center.wrist.y - pose.center.elbow.y));
 }
@@ -64,15 +64,15 @@ const CHANNEL_READERS = {
   neckLean: createLeanReader('shoulder', 'ear'),
   thighLean: createLeanReader('knee', 'hip'),
   shinLean: createLeanReader('ankle', 'knee'),
-  /** A straight leg. */
+  /** The lean of a straight leg. */
   legLean: createLeanReader('ankle', 'hip'),
   upperArmLean: createLeanReader('elbow', 'shoulder'),
   forearmLean: createLeanReader('elbow', 'wrist'),
-  /** Positive is outward. */
+  /** The forearm's lean in the frontal plane; positive is outward. */
   frontalForearmLean: readFrontalForearmLean,
   halfStance: readHalfStance,
-  footShiftX: (reading) => readFootShift(reading, 'x'),
-  footShiftY: (reading) => readFootShift(reading, 'y'),
+  footShiftX: (input) => readFootShift(input, 'x'),
+  footShiftY: (input) => readFootShift(input, 'y'),
   armElevation: createValueReader('armElevation'),
   pullDistance: createValueReader('pullDistance'),
   earClearance: createValueReader('earClearance'),
@@ -86,7 +86,7 @@ const CHANNEL_READERS = {
 export type Channel = keyof typeof CHANNEL_READERS;
 
 /** The measured angles and offsets of one pose, free of the lifter's size and proportions. */
-export type Posture = Partial<Record<Channel, number>>;
+export type ChannelValues = Partial<Record<Channel, number>>;
 
 /** The channels that determine each measurement's value. */
 export const MEASUREMENT_CHANNELS: Record<MeasurementId, readonly Channel[]> = {
@@ -112,8 +112,8 @@ export const MEASUREMENT_CHANNELS: Record<MeasurementId, readonly Channel[]> = {
 };
 
 /**
- * The channels that every row draws in a plane, once some row has measured them. The rest are
- * close to the tracking noise, so each is drawn only for its own row.
+ * The channels that every metric draws in a plane, once some metric has measured them. The rest are
+ * close to the tracking noise, so each is drawn only for its own metric.
  */
 const SHARED_CHANNELS: Record<OverlayPlane, readonly Channel[]> = {
   sagittal: [
@@ -152,19 +152,17 @@ export function selectChannels(
   return [...channels];
 }
 
-export function readPosture(
+export function readChannels(
   source: OverlaySource,
   channels: readonly Channel[],
   timeMs: number,
   originTimeMs: number,
-): Posture {
+): ChannelValues {
   const { track } = source;
-  const reading = {
+  const input = {
     source,
     pose: getPoseAt(track, timeMs),
     origin: getPoseAt(track, originTimeMs),
   };
-  return Object.fromEntries(
-    channels.map((channel) => [channel, CHANNEL_READERS[channel](reading)]),
-  );
+  return Object.fromEntries(channels.map((channel) => [channel, CHANNEL_READERS[channel](input)]));
 }

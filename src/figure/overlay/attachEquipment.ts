@@ -10,14 +10,14 @@ import {
 import type { Equipment } from '../equipment';
 import type { FigurePose, Side, Skeleton } from '../skeleton';
 
-/** Leaves room for the annotation beside a barbell. */
+/** Maximum half length of a bar in meters, so that the annotation fits beside it. */
 const MAX_BAR_HALF_LENGTH = 0.56;
 
 /**
- * Returns `joints` with the template's equipment, moved with the hands. Plates would hide the body,
- * and a machine would take its room, so both are left out.
+ * Returns `joints` with the template's equipment, translated with the hands. Plates are omitted
+ * because they occlude the body, and machines because they reduce its scale.
  */
-export function carryEquipment(
+export function attachEquipment(
   template: FigurePose,
   joints: Skeleton,
   exercise: Exercise,
