@@ -90,7 +90,7 @@ const FAILURES: Record<FailureCause, Failure> = {
   },
 };
 
-/** Why each row was hidden, without repeats. */
+/** Returns the distinct reasons why the metrics were not visible. */
 function listHiddenReasons({ report, setup }: FilmedSet): Tip[] {
   const blockedReason = getExercise(setup.exerciseId).blockedAngles?.[setup.cameraAngle];
   const reasons = blockedReason
