@@ -69,3 +69,10 @@ export function lerpVector(from: Vector3, to: Vector3, fraction: number): Vector
 export function getMidpoint(a: Vector3, b: Vector3): Vector3 {
   return lerpVector(a, b, 0.5);
 }
+
+/** Returns the distance in the xy plane. */
+export function computeDistance(first: Vector2, second: Vector2): number {
+  const dx = second.x - first.x;
+  const dy = second.y - first.y;
+  return Math.sqrt(dx * dx + dy * dy);
+}

@@ -4,6 +4,7 @@ import type { BodyPart } from '@/exercises/measurements';
 import { cosDeg, sinDeg } from '@/math/angles';
 import { clamp } from '@/math/clamp';
 import { computeMean, computeMedian, computePercentile, computeSum } from '@/math/statistics';
+import { computeDistance } from '@/math/vector';
 import {
   mapBodyParts,
   type BodyPoints,
@@ -12,7 +13,7 @@ import {
   type SidedPose,
 } from '../sampling/bodyPose';
 import { isRightLegInFront, measureForward, measureInward } from '../sampling/facing';
-import { computeDistance, interpolatePoint } from '../sampling/geometry';
+import { interpolatePoint } from '../sampling/geometry';
 import { computeMedianYawDeg, type Sample } from '../sampling/poseSampler';
 
 /** How frame pixels become the poses that measurements read. Decided once per set. */

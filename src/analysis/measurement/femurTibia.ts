@@ -2,8 +2,8 @@ import type { Exercise, MetricDefinition } from '@/exercises/exercise';
 import type { CameraAngle } from '@/exercises/identifiers';
 import { clamp } from '@/math/clamp';
 import { computeMean, computeMedian } from '@/math/statistics';
+import { computeDistance } from '@/math/vector';
 import { MIN_CONFIDENCE, type BodyPoints } from '../sampling/bodyPose';
-import { computeDistance } from '../sampling/geometry';
 import type { Cycle } from '../segmentation/cycle';
 
 export const MIN_FEMUR_SAMPLE_COUNT = 3;

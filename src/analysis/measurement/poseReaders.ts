@@ -1,10 +1,10 @@
 import type { BodyPart, PoseMeasurementId } from '@/exercises/measurements';
 import { toDegrees } from '@/math/angles';
 import { clamp } from '@/math/clamp';
+import { computeDistance } from '@/math/vector';
 import { MIN_CONFIDENCE, type BodyPose, type Side } from '../sampling/bodyPose';
 import {
   computeBendDeg,
-  computeDistance,
   computeElevationDeg,
   computeLeanDeg,
   wrapAngleDeg,

@@ -1,9 +1,9 @@
 import type { BodyPart } from '@/exercises/measurements';
 import { toDegrees } from '@/math/angles';
 import type { Size } from '@/math/size';
+import { computeDistance } from '@/math/vector';
 import type { Joints, Keypoint } from '@/pose/poseSequence';
 import type { BodyPoints, Point, SidedPose } from './bodyPose';
-import { computeDistance } from './geometry';
 
 export interface FramePose extends SidedPose {
   /** 0° when the lifter faces the camera or away from it, and 90° from the side. */

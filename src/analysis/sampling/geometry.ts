@@ -9,12 +9,6 @@ import {
   type SidedPose,
 } from './bodyPose';
 
-export function computeDistance(first: Point, second: Point): number {
-  const dx = second.x - first.x;
-  const dy = second.y - first.y;
-  return Math.sqrt(dx * dx + dy * dy);
-}
-
 /** 0° is straight up from origin; positive is toward +x. */
 export function computeLeanDeg(origin: Point, target: Point): number {
   return toDegrees(Math.atan2(target.x - origin.x, target.y - origin.y));

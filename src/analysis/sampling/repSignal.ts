@@ -1,7 +1,8 @@
 import type { Exercise, Signal } from '@/exercises/exercise';
 import { clamp } from '@/math/clamp';
+import { computeDistance } from '@/math/vector';
 import type { BodyPoints, Point, Side, SidedPose } from './bodyPose';
-import { computeDistance, getMidpoint, interpolatePoint } from './geometry';
+import { getMidpoint, interpolatePoint } from './geometry';
 
 /** Trunk length over the distance between the shoulder keypoints, in a typical adult. */
 const TRUNK_PER_SHOULDER_WIDTH = 1.35;

@@ -1,8 +1,9 @@
 import type { Exercise, Posture } from '@/exercises/exercise';
 import type { BodyPart } from '@/exercises/measurements';
 import { computeMedian } from '@/math/statistics';
+import { computeDistance } from '@/math/vector';
 import { MIN_CONFIDENCE, type Point } from '../sampling/bodyPose';
-import { computeDistance, getMidpoint } from '../sampling/geometry';
+import { getMidpoint } from '../sampling/geometry';
 import type { Sample } from '../sampling/poseSampler';
 import { getBaseSample, getProgress, type Cycle } from './cycle';
 import { computeZoom, getStance, isSameSize } from './stance';

@@ -1,8 +1,9 @@
 import type { Exercise } from '@/exercises/exercise';
 import { getItem } from '@/math/arrays';
 import { computeMedian } from '@/math/statistics';
+import { computeDistance } from '@/math/vector';
 import { measureForward } from '../sampling/facing';
-import { computeDistance, getMidpoint } from '../sampling/geometry';
+import { getMidpoint } from '../sampling/geometry';
 import type { Sample } from '../sampling/poseSampler';
 import { getDurationMs, getProgress, hasOutboundHalf, hasReturned, type Cycle } from './cycle';
 import { computeMedianStance, getStance, isSameStance } from './stance';

@@ -1,6 +1,7 @@
 import { clamp } from '@/math/clamp';
 import { computeMedian } from '@/math/statistics';
-import { computeDistance, getMidpoint } from '../sampling/geometry';
+import { computeDistance } from '@/math/vector';
+import { getMidpoint } from '../sampling/geometry';
 import type { Sample } from '../sampling/poseSampler';
 
 /** Where the lifter is and how the trunk points. Distances are in pixels. */

@@ -1,10 +1,11 @@
 import { getPoseAt } from '@/analysis/bodyTrack';
 import { POSE_READERS } from '@/analysis/measurement/poseReaders';
 import { MIN_CONFIDENCE, type BodyPose } from '@/analysis/sampling/bodyPose';
-import { computeDistance, computeLeanDeg } from '@/analysis/sampling/geometry';
+import { computeLeanDeg } from '@/analysis/sampling/geometry';
 import type { BodyPart, MeasurementId, PoseMeasurementId } from '@/exercises/measurements';
 import { toDegrees } from '@/math/angles';
 import { computeMean, computeMedian } from '@/math/statistics';
+import { computeDistance } from '@/math/vector';
 import { isMeasured } from './comparison';
 import type { OverlaySource } from './overlaySource';
 

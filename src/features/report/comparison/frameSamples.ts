@@ -1,6 +1,5 @@
 import { getPoseAt, toFramePosition } from '@/analysis/bodyTrack';
 import { MIN_CONFIDENCE, type BodyPose, type Point } from '@/analysis/sampling/bodyPose';
-import { computeDistance } from '@/analysis/sampling/geometry';
 import { BODY_PARTS, getMeasurement, type BodyPart } from '@/exercises/measurements';
 import type { ComparedRep, RepComparison } from '@/figure/overlay/comparison';
 import type { OverlaySource } from '@/figure/overlay/overlaySource';
@@ -9,7 +8,7 @@ import { getFixedPart } from '@/figure/overlay/retargetPose';
 import { getItem } from '@/math/arrays';
 import { clamp } from '@/math/clamp';
 import type { Size } from '@/math/size';
-import type { Vector2 } from '@/math/vector';
+import { computeDistance, type Vector2 } from '@/math/vector';
 
 /** Margin around the keypoints for the head, hands and weights, as a fraction of their extent. */
 const CROP_MARGINS = { preferred: 0.18, minimum: 0.05 };
