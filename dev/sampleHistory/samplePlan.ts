@@ -6,9 +6,9 @@ export const SAMPLE_WEEK_COUNT = 12;
 export interface PlannedFilming {
   setIndex: number;
   cameraAngle: CameraAngle;
-  /** How far one rep strays, in the most recent sessions of the exercise, oldest first. */
+  /** Lists one rep's deviation in each of the latest sessions of the exercise, oldest first. */
   deviations: Deviation[];
-  /** The state in which the most recent of these sets is left. */
+  /** Sets the final status of the most recent of these sets. */
   lastStatus?: 'pending' | 'failed';
 }
 
@@ -34,7 +34,7 @@ function planExercise(
   };
 }
 
-// Trunk lean shrinks over the weeks and then returns in the last set, which becomes today's focus.
+// Trunk lean decreases over the weeks, then increases in the last set, which becomes the focus.
 const SQUAT_FILMINGS: PlannedFilming[] = [
   { setIndex: 0, cameraAngle: 'side', deviations: [{ trunk: 3 }] },
   {
@@ -70,7 +70,7 @@ const PULL_UP_FILMINGS: PlannedFilming[] = [
   { setIndex: 2, cameraAngle: 'front', deviations: [{}], lastStatus: 'failed' },
 ];
 
-/** Indexed by the days since Monday. */
+/** The key is the number of days since Monday. */
 export const SAMPLE_SESSIONS: Partial<Record<number, PlannedExercise[]>> = {
   0: [
     planExercise('back-squat', [5, 5, 5, 4], [67.5, 2.5, 2], SQUAT_FILMINGS),

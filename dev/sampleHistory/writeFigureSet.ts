@@ -9,9 +9,9 @@ import { projectSet } from '../figure/projectSet';
 const DAMAGED_BYTE_COUNT = 1000;
 
 export interface FigureSetRequest extends FigureVideoOptions {
-  /** 'lost' saves the set with a video, and then removes the file without the log's knowledge. */
+  /** 'lost' saves the set with a video, and then deletes the file but not videoFileName. */
   video: 'playable' | 'damaged' | 'none' | 'lost';
-  /** False stores no keypoints, as when live tracking saw nobody. */
+  /** False stores no keypoints, as when live tracking detected no person. */
   isTracked?: boolean;
 }
 

@@ -22,7 +22,7 @@ test('gives the Training tab a streak, a focus and two free analyses', async () 
   });
 });
 
-test('resolves a row of each filmed exercise', async () => {
+test('resolves a form issue of each filmed exercise', async () => {
   const { resolvedIssues } = await getProgressOverview(services);
   expect(resolvedIssues.map((issue) => issue.id)).toEqual(
     expect.arrayContaining(['back-squat.depth', 'barbell-bench-press.symmetry', 'pull-up.tempo']),

@@ -106,7 +106,7 @@ async function writeSessions(services: SampleServices, today: LocalDate): Promis
   }
 }
 
-/** Trains three days a week up to yesterday through the real use cases, skipping days with sets. */
+/** Logs three sessions a week up to yesterday through the use cases, skipping days with sets. */
 export async function writeSampleHistory(services: Services): Promise<void> {
   const { database } = services;
   const nowMs = services.clock.getNowMs();

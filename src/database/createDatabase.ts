@@ -32,11 +32,11 @@ export interface Database {
     options?: WriteOptions,
   ): Promise<Result>;
   /**
-   * Writes more rows than fit in memory, all or none. flush commits the pending rows as hidden
+   * Writes more rows than fit in memory, all or none. flushRows commits the pending rows as hidden
    * rows. Call it only while every pending change is an insert into one of STAGED_TABLES.
    */
   writeStaged<Result>(
-    work: (repositories: Repositories, flush: () => Promise<void>) => Promise<Result>,
+    work: (repositories: Repositories, flushRows: () => Promise<void>) => Promise<Result>,
   ): Promise<Result>;
   /** Deletes the hidden rows of a staged write that was interrupted. */
   discardStagedRows(): Promise<void>;

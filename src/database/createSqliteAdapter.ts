@@ -4,7 +4,7 @@ import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 import type { AdapterOptions } from './openConnection';
 
 const NEW_FILE_VERSION = 0;
-/** The largest value of SQLite's user_version. */
+/** This is the largest value of SQLite's user_version. */
 const MAX_VERSION = 2 ** 31 - 1;
 
 /**
@@ -20,7 +20,7 @@ class NonResettingAdapter extends SQLiteAdapter {
   }
 }
 
-/** An adapter that asks for MAX_VERSION is told the stored version in order to migrate from it. */
+/** With schema version MAX_VERSION, the adapter passes the stored version to its migration step. */
 function readStoredVersion(dbName: string): Promise<number> {
   return new Promise((resolve, reject) => {
     class VersionProbe extends SQLiteAdapter {
@@ -37,12 +37,12 @@ function readStoredVersion(dbName: string): Promise<number> {
   });
 }
 
-/** Opens, creates or migrates the file. It rejects, and leaves the file as it is, in any other case. */
+/** Opens, creates or migrates the file. In any other case it rejects and changes nothing. */
 export async function createSqliteAdapter(
   dbName: string,
   options: AdapterOptions,
 ): Promise<SQLiteAdapter> {
-  // Checked first because iOS answers a migration from the wrong version with a native exception.
+  // This is checked first because on iOS a migration from the wrong version throws natively.
   const storedVersion = await readStoredVersion(dbName);
   const { version } = options.schema;
   const { minVersion, maxVersion } = options.migrations;

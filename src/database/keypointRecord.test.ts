@@ -34,12 +34,12 @@ function addJitter(sequence) {
     unbiased: true,
   });
   let index = 0;
-  const jitter = (value, amplitude) => value + (noise[index++ % noise.length] / 1000) * amplitude;
+  const addNoise = (value, amplitude) => value + (noise[index++ % noise.length] / 1000) * amplitude;
   const jitterKeypoint = ({ x, y, z }) => ({
-    x: jitter(x, 0.005),
-    y: jitter(y, 0.005),
-    z: jitter(z, 0.03),
-    confidence: jitter(0.9, 0.05),
+    x: addNoise(x, 0.005),
+    y: addNoise(y, 0.005),
+    z: addNoise(z, 0.03),
+    confidence: addNoise(0.9, 0.05),
   });
   const frames = sequence.frames.map(({ t, joints }) => ({
     t,
@@ -90,5 +90,5 @@ test('decodeKeypoints rejects an unknown version', () => {
 
 test('decodeKeypoints rejects a truncated record', () => {
   const record = encodeKeypoints(createSquatSequence({ repCount: 1 }));
-  expect(() => decodeKeypoints(record.slice(0, -5))).toThrow('no valid digit');
+  expect(() => decodeKeypoints(record.slice(0, -5))).toThrow('expected a base-64 digit');
 });

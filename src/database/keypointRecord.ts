@@ -83,7 +83,10 @@ export function decodeKeypoints(record: string): PoseSequence {
     let bits = 0;
     for (let shift = 0; ; shift += DIGIT_BIT_COUNT) {
       const digit = DIGIT_VALUES[record.charCodeAt(offset++)] ?? -1;
-      if (digit < 0) throw new Error(`record has no valid digit at offset ${offset - 1}.`);
+      if (digit < 0)
+        throw new Error(
+          `record[${offset - 1}] is "${record.charAt(offset - 1)}"; expected a base-64 digit.`,
+        );
       bits |= (digit & VALUE_MASK) << shift;
       if (digit < CONTINUATION_BIT) return (bits >>> 1) ^ -(bits & 1);
     }

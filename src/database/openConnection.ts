@@ -30,14 +30,14 @@ const modelClasses = TABLES.map(
 
 /** Resolves once a query has succeeded. */
 export function openConnection(createAdapter: AdapterFactory): Promise<WatermelonDatabase> {
-  // An adapter reports a failed setup through onSetUpError and may never answer queued queries.
+  // An adapter reports a failed setup through onSetUpError and may never settle queued queries.
   return new Promise((resolve, reject) => {
-    const connect = async (): Promise<WatermelonDatabase> => {
+    const createConnection = async (): Promise<WatermelonDatabase> => {
       const adapter = await createAdapter({ schema, migrations, onSetUpError: reject });
       const connection = new WatermelonDatabase({ adapter, modelClasses });
       await connection.get(stateTable.name).query().fetchCount();
       return connection;
     };
-    connect().then(resolve, reject);
+    createConnection().then(resolve, reject);
   });
 }

@@ -16,14 +16,14 @@ import { STAGED_TABLES, type Entity, type Table } from './tables';
 export class Reader {
   constructor(
     protected readonly connection: WatermelonDatabase,
-    /** Rows of this staged write are left out of every result. */
+    /** Rows of this staged write are omitted from every result. */
     private readonly hiddenStagingId: string | null,
   ) {}
 
-  /** Leaves out a damaged row, so that it cannot fail a whole screen or backup. */
+  /** Omits a damaged row, so that it cannot fail a whole screen or backup. */
   async list<Row extends Entity>(table: Table<Row>, ...clauses: Q.Clause[]): Promise<Row[]> {
-    const raws = await this.createQuery(table, clauses).unsafeFetchRaw();
-    return raws.map((raw) => decodeRow(table, raw)).filter((row) => row !== null);
+    const rawRows = await this.createQuery(table, clauses).unsafeFetchRaw();
+    return rawRows.map((raw) => decodeRow(table, raw)).filter((row) => row !== null);
   }
 
   async findFirst<Row extends Entity>(

@@ -92,7 +92,7 @@ export const draftsTable: Table<Draft> = {
   indexes: [],
 };
 
-/** One row per autosave, so that an autosave costs the same in minute 5 as in minute 1. */
+/** Each autosave inserts one row, so that its cost does not depend on the recording's duration. */
 export const draftChunksTable: Table<
   Entity & { draftId: string; startMs: number; record: string }
 > = {
@@ -129,17 +129,17 @@ export const analysisUsageTable: Table<Entity & { analysisCount: number }> = {
   indexes: [],
 };
 
-/** Single values by key. See stateRepository.ts. */
+/** Stores single values by key. See stateRepository.ts. */
 export const stateTable: Table<Entity & { value: unknown }> = {
   name: 'app_state',
   columns: { value: 'json' },
   indexes: [],
 };
 
-/** The tables that a staged write may insert into. */
+/** A staged write may flush inserts into these tables only. */
 export const STAGED_TABLES: Table[] = [sessionsTable, setsTable, keypointsTable, reportsTable];
 
-/** The tables that hold only the lifter's training. */
+/** These tables hold only the lifter's training. */
 export const TRAINING_TABLES: Table[] = [
   ...STAGED_TABLES,
   cueReferencesTable,

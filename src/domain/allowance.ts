@@ -5,9 +5,9 @@ export const FREE_ANALYSES_PER_MONTH = 6;
 
 export interface Allowance {
   isPro: boolean;
-  /** Analyses in the current local month, with or without Pro. */
+  /** Counts the analyses in the current local month, with or without Pro. */
   usedCount: number;
-  /** Free analyses left in the current local month. */
+  /** Counts the free analyses that remain in the current local month. */
   remainingCount: number;
   canAnalyze: boolean;
   resetsOn: LocalDate;

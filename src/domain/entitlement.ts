@@ -2,7 +2,7 @@ import { addMonths } from 'date-fns';
 
 export const GRACE_PERIOD_MS = 3 * 24 * 60 * 60 * 1000;
 
-/** The store's last answer about Pro. */
+/** Holds the store's latest response for the Pro subscription. */
 export interface Entitlement {
   isActive: boolean;
   expiresAtMs: number | null;

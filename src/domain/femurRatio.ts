@@ -2,7 +2,7 @@ import { getUsableFemurTibiaRatio } from '@/analysis/measurement/femurTibia';
 
 export interface FemurRatio {
   sampleCount: number;
-  /** Null until there are enough samples to use it. */
+  /** Is null until sampleCount reaches the minimum. */
   mean: number | null;
 }
 

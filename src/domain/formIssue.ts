@@ -3,7 +3,7 @@ import type { WorkoutSet } from './workoutSet';
 
 export const RESOLVING_SET_COUNT = 3;
 
-/** A report row of one exercise that has been flagged at least once. */
+/** A form issue is a metric of one exercise that has been flagged at least once. */
 export interface FormIssue {
   id: string;
   exerciseId: ExerciseId;
@@ -11,7 +11,7 @@ export interface FormIssue {
   firstFlaggedAtMs: number;
   lastFlaggedAtMs: number;
   lastFlaggedSetId: string;
-  /** Consecutive OK sets since the last flag, at most RESOLVING_SET_COUNT. */
+  /** Counts the consecutive OK sets since the last flag, at most RESOLVING_SET_COUNT. */
   okSetCount: number;
   resolvedAtMs: number | null;
 }

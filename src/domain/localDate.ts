@@ -1,8 +1,8 @@
 import { addDays, addMonths, lightFormat, startOfISOWeek } from 'date-fns';
 
-/** A calendar day as YYYY-MM-DD. Its text order is its time order. */
+/** The format is YYYY-MM-DD, so lexical order equals chronological order. */
 export type LocalDate = string;
-/** A calendar month as YYYY-MM. */
+/** The format is YYYY-MM. */
 export type LocalMonth = string;
 
 export const DAYS_PER_WEEK = 7;

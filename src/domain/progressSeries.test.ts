@@ -4,13 +4,13 @@ const createSet = (metric, state, deviation) => ({
   metricSummaries: [{ metric, state, deviation, unit: 'degree', tolerance: 8 }],
 });
 
-test('computeMetricSeries makes a row that was not visible a gap', () => {
+test('computeMetricSeries sets deviation to null for a metric that was not visible', () => {
   const sets = [createSet('trunk', 'flagged', 14), createSet('trunk', 'notVisible', 0)];
   const [series] = computeMetricSeries(sets);
   expect(series.points.map((point) => point.deviation)).toEqual([14, null]);
 });
 
-test('computeMetricSeries omits a row that was never measured', () => {
+test('computeMetricSeries omits a metric that was never measured', () => {
   expect(computeMetricSeries([createSet('kneePath', 'notVisible', null)])).toEqual([]);
 });
 

@@ -13,7 +13,7 @@ interface ChartPoint {
 
 interface MetricPoint extends ChartPoint {
   state: MetricState;
-  /** Null is a gap: the row was not measured in this set. */
+  /** Is null when the metric was not measured in this set. */
   deviation: number | null;
   tolerance: number;
 }
@@ -30,7 +30,7 @@ function toChartPoint({ id, localDate, performedAtMs }: WorkoutSet): ChartPoint 
   return { setId: id, localDate, timeMs: performedAtMs };
 }
 
-/** Returns a series for each row that was measured in at least one of sets. */
+/** Returns a series for each metric that was measured in at least one of sets. */
 export function computeMetricSeries(sets: WorkoutSet[]): MetricSeries[] {
   return METRICS.flatMap((metric) => {
     const points: MetricPoint[] = [];

@@ -9,10 +9,10 @@ export interface RestTimer {
 
 export interface Session {
   id: string;
-  /** Fixed at the start, so that a change of time zone never moves a session. */
+  /** Is fixed at the start, so that a change of time zone never moves a session. */
   localDate: LocalDate;
   startedAtMs: number;
-  /** Null while the session has no set. */
+  /** Is null while the session has no set. */
   lastSetAtMs: number | null;
   endedAtMs: number | null;
   restTimer: RestTimer | null;
@@ -27,13 +27,13 @@ export function getLastActivityMs(session: Session): number {
   return session.lastSetAtMs ?? session.startedAtMs;
 }
 
-/** The distance is absolute so that a clock set back cannot keep a session open. */
+/** idleMs is an absolute value so that a clock set back cannot keep a session open. */
 export function isSessionActive(session: Session, nowMs: number): boolean {
   const idleMs = Math.abs(nowMs - getLastActivityMs(session));
   return session.endedAtMs === null && idleMs < SESSION_TIMEOUT_MS;
 }
 
-/** For a session that is over at nowMs. One that timed out was active beyond its stored end. */
+/** session must be inactive at nowMs. If it timed out, it was active beyond its endedAtMs. */
 export function wasSessionActive(session: Session, timeMs: number, nowMs: number): boolean {
   const lastActivityMs = getLastActivityMs(session);
   const endedAtMs = session.endedAtMs ?? lastActivityMs;

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { parseSetEntry } from './setEntry';
 import { convertWeight, formatWeightValue, toKilograms, WEIGHT_UNITS } from './weight';
 
-const parse = (weightText, repCountText = '5') =>
+const parseEntryText = (weightText, repCountText = '5') =>
   parseSetEntry({ weightText, repCountText, unit: 'kg' });
 
 const unitArbitrary = fc.constantFrom(...WEIGHT_UNITS);
@@ -21,17 +21,17 @@ test.each([
   [',5', 0.5],
   ['60.', 60],
 ])('parseSetEntry reads the weight %j as %d', (text, value) => {
-  expect(parse(text).values).toEqual({ weight: { value, unit: 'kg' }, repCount: 5 });
+  expect(parseEntryText(text).values).toEqual({ weight: { value, unit: 'kg' }, repCount: 5 });
 });
 
 test('parseSetEntry reads a blank weight as bodyweight', () => {
-  expect(parse('  ').values).toEqual({ weight: null, repCount: 5 });
+  expect(parseEntryText('  ').values).toEqual({ weight: null, repCount: 5 });
 });
 
 test.each(['-1', '1000.5', '1,000', '1e2', '0x10', '6 0', '60kg', '.', '1.2.3', 'Infinity'])(
   'parseSetEntry names the allowed range for the weight %j',
   (text) => {
-    expect(parse(text)).toEqual({
+    expect(parseEntryText(text)).toEqual({
       values: null,
       weightError: expect.stringContaining('0 to 1000 kg'),
       repCountError: null,
@@ -42,7 +42,7 @@ test.each(['-1', '1000.5', '1,000', '1e2', '0x10', '6 0', '60kg', '.', '1.2.3', 
 test.each(['', '0', '101', '2.5', '-3', 'five'])(
   'parseSetEntry names the allowed range for the reps %j',
   (text) => {
-    expect(parse('60', text)).toEqual({
+    expect(parseEntryText('60', text)).toEqual({
       values: null,
       weightError: null,
       repCountError: expect.stringContaining('1 to 100'),

@@ -19,7 +19,7 @@ interface SetEntryInput {
 }
 
 export interface ParsedSetEntry {
-  /** Null when either field has an error. */
+  /** Is null when either field has an error. */
   values: SetValues | null;
   weightError: string | null;
   repCountError: string | null;

@@ -8,12 +8,12 @@ export interface TargetChange {
 
 export interface WeekCount {
   weekStart: LocalDate;
-  /** Sessions with at least one set. */
+  /** Counts the sessions with at least one set. */
   sessionCount: number;
 }
 
 export interface WeekTally extends WeekCount {
-  /** Consecutive weeks on target that end with this one; 0 when it is below its target. */
+  /** Counts the consecutive weeks on target up to this one. Is 0 when it is below its target. */
   runLength: number;
 }
 
@@ -40,7 +40,7 @@ export function changeWeeklyTarget(
 ): TargetChange[] {
   const fromWeek = getWeekStart(today);
   const earlierChanges = targetHistory.filter((change) => change.fromWeek < fromWeek);
-  // The first entry also governs back-filled weeks, so it is moved back instead of replaced.
+  // The first entry also applies to all earlier weeks, so it is moved back instead of replaced.
   const [firstChange] = targetHistory;
   if (firstChange && earlierChanges.length === 0) {
     earlierChanges.push({ ...firstChange, fromWeek: getPreviousWeek(fromWeek) });
@@ -48,19 +48,20 @@ export function changeWeeklyTarget(
   return [...earlierChanges, { fromWeek, weeklyTarget }];
 }
 
-/** Uses restoredHistory until ownHistory has begun and this phone has a set, on firstOwnDate. */
+/** Uses restoredHistory until localHistory's first entry or firstLocalDate, whichever is later. */
 export function mergeTargetHistories(
   restoredHistory: TargetChange[],
-  ownHistory: TargetChange[],
-  firstOwnDate: LocalDate,
+  localHistory: TargetChange[],
+  firstLocalDate: LocalDate,
 ): TargetChange[] {
-  const [firstOwnChange] = ownHistory;
-  if (!firstOwnChange) return restoredHistory;
-  const firstOwnWeek = getWeekStart(firstOwnDate);
-  const fromWeek = firstOwnWeek > firstOwnChange.fromWeek ? firstOwnWeek : firstOwnChange.fromWeek;
+  const [firstLocalChange] = localHistory;
+  if (!firstLocalChange) return restoredHistory;
+  const firstLocalWeek = getWeekStart(firstLocalDate);
+  const fromWeek =
+    firstLocalWeek > firstLocalChange.fromWeek ? firstLocalWeek : firstLocalChange.fromWeek;
   return [
-    ...changeWeeklyTarget(restoredHistory, getWeeklyTarget(ownHistory, fromWeek), fromWeek),
-    ...ownHistory.filter((change) => change.fromWeek > fromWeek),
+    ...changeWeeklyTarget(restoredHistory, getWeeklyTarget(localHistory, fromWeek), fromWeek),
+    ...localHistory.filter((change) => change.fromWeek > fromWeek),
   ];
 }
 
@@ -83,8 +84,9 @@ export function tallyWeeks(
   let previous = precedingTally;
   return weeks.map(({ weekStart, sessionCount }) => {
     const isTargetMet = sessionCount >= getWeeklyTarget(targetHistory, weekStart);
-    const previousRun = previous?.weekStart === getPreviousWeek(weekStart) ? previous.runLength : 0;
-    previous = { weekStart, sessionCount, runLength: isTargetMet ? previousRun + 1 : 0 };
+    const previousRunLength =
+      previous?.weekStart === getPreviousWeek(weekStart) ? previous.runLength : 0;
+    previous = { weekStart, sessionCount, runLength: isTargetMet ? previousRunLength + 1 : 0 };
     return previous;
   });
 }

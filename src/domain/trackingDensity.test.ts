@@ -1,11 +1,11 @@
 import { isTrackingSparse } from './trackingDensity';
 
-function createSequence(framesPerSecond, isKept = () => true) {
+function createSequence(framesPerSecond, isIncluded = () => true) {
   const frames = Array.from({ length: 20 * framesPerSecond }, (_, index) => ({
     t: (index * 1000) / framesPerSecond,
     joints: null,
   }));
-  return { width: 9, height: 16, frames: frames.filter(({ t }) => isKept(t)) };
+  return { width: 9, height: 16, frames: frames.filter(({ t }) => isIncluded(t)) };
 }
 
 test.each([

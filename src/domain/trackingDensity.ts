@@ -2,12 +2,12 @@ import type { PoseSequence } from '@/pose/poseSequence';
 
 /** Below this rate the turnaround of a quick rep can fall between two frames. */
 const MIN_FRAMES_PER_SECOND = 10;
-/** A stall this long can hide a whole phase of a rep. */
+/** A longer gap between frames can omit a whole phase of a rep. */
 const MAX_GAP_MS = 1000;
-/** The recorder starts and stops a little apart from the frame stream. */
-const EDGE_ALLOWANCE_MS = 1000;
+/** The recorder starts and stops at a small offset from the frame stream. */
+const EDGE_TOLERANCE_MS = 1000;
 
-/** True when the phone processed too few frames. Frames with no person in them count. */
+/** Returns true when the phone processed too few frames. Frames with no person in them count. */
 export function isTrackingSparse({ frames }: PoseSequence, durationMs: number): boolean {
   const firstMs = frames[0]?.t;
   const lastMs = frames.at(-1)?.t;
@@ -17,5 +17,5 @@ export function isTrackingSparse({ frames }: PoseSequence, durationMs: number): 
     (frame, index) => frame.t - (frames[index - 1]?.t ?? frame.t) > MAX_GAP_MS,
   );
   const isRateLow = frames.length - 1 < ((lastMs - firstMs) / 1000) * MIN_FRAMES_PER_SECOND;
-  return isRateLow || hasGap || edgeGapMs > MAX_GAP_MS + EDGE_ALLOWANCE_MS;
+  return isRateLow || hasGap || edgeGapMs > MAX_GAP_MS + EDGE_TOLERANCE_MS;
 }

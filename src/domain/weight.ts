@@ -2,7 +2,7 @@ export const WEIGHT_UNITS = ['kg', 'lb'] as const;
 
 export type WeightUnit = (typeof WEIGHT_UNITS)[number];
 
-/** A weight as the lifter entered it. It is converted only for display. */
+/** A weight is stored as the lifter entered it. It is converted only for display. */
 export interface Weight {
   value: number;
   unit: WeightUnit;

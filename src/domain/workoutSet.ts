@@ -7,14 +7,14 @@ export const SET_STATUSES = ['logged', 'pending', 'analysed', 'failed'] as const
 
 export type SetStatus = (typeof SET_STATUSES)[number];
 
-/** The part of a report row that lists and charts need. */
+/** Holds the fields of a MetricResult that lists and charts need. */
 type MetricSummary = Pick<MetricResult, 'metric' | 'state' | 'unit' | 'deviation' | 'tolerance'>;
 
-/** What an analysis leaves on its set. */
+/** Holds the fields of a set that an analysis writes. */
 interface SetOutcome {
   status: SetStatus;
   failureReason: FailureReason | null;
-  /** Empty unless status is analysed. */
+  /** Is empty unless status is analysed. */
   metricSummaries: MetricSummary[];
   femurTibiaRatio: number | null;
 }
@@ -23,11 +23,11 @@ export interface WorkoutSet extends SetValues, SetOutcome {
   id: string;
   sessionId: string;
   exerciseId: ExerciseId;
-  /** The date of its session, also for a set after midnight. */
+  /** Equals the date of its session, also for a set after midnight. */
   localDate: LocalDate;
   performedAtMs: number;
   cameraAngle: CameraAngle | null;
-  /** Null when the set was not filmed, or its video was deleted or left out of a backup. */
+  /** Is null when the set was not filmed, or its video was deleted or omitted from a backup. */
   videoFileName: string | null;
   videoDurationMs: number | null;
 }
@@ -71,7 +71,7 @@ export function compareSets(first: WorkoutSet, second: WorkoutSet): number {
 
 export interface NumberedSet {
   set: WorkoutSet;
-  /** Position among the sets of its exercise in its session, from 1. */
+  /** Is the position among the sets of its exercise in its session, from 1. */
   setNumber: number;
 }
 

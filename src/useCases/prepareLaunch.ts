@@ -2,8 +2,8 @@ import type { Services } from '@/services/services';
 import { deleteOrphanVideos } from './filming/videoFiles';
 
 /**
- * Opens the database and cleans up after the last run. It rejects only when the database will not
- * open: on a full disk the cleanup may fail, and the lifter must still get in to free space.
+ * Opens the database and cleans up after the last run. It rejects only when the database cannot be
+ * opened: on a full disk the cleanup may fail, and the app must still start so space can be freed.
  */
 export async function prepareLaunch(services: Services): Promise<void> {
   const { database, clock } = services;

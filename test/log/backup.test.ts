@@ -50,9 +50,9 @@ beforeEach(() => {
   newPhone = createTestServices();
 });
 
-const restore = async (services, filePath = backupPath, options = {}) =>
+const restoreBackupFile = async (services, filePath = backupPath, options = {}) =>
   restoreBackup(services, { file: await openBackup(services, filePath), ...options });
-const inspect = async (services, filePath = backupPath) =>
+const inspectBackupFile = async (services, filePath = backupPath) =>
   inspectBackup(services, { file: await openBackup(services, filePath) });
 
 function writeChangedBackup(change) {
@@ -62,7 +62,7 @@ function writeChangedBackup(change) {
 }
 
 describe('a restored phone', () => {
-  beforeEach(() => restore(newPhone));
+  beforeEach(() => restoreBackupFile(newPhone));
 
   test.each(['sessions', 'keypoints', 'reports', 'weeks', 'form_issues'])(
     'has the same %s',
@@ -93,32 +93,32 @@ describe('a restored phone', () => {
 
   test('is unchanged by restoring again', async () => {
     const expectedRows = await readAllRows(newPhone);
-    await restore(newPhone);
+    await restoreBackupFile(newPhone);
     expect(await readAllRows(newPhone)).toEqual(expectedRows);
   });
 
-  test('gets back only a set that was deleted since', async () => {
+  test('regains only a set that was deleted since', async () => {
     const expectedRows = await readAllRows(newPhone);
     await deleteSet(newPhone, { setId: pendingSet.id });
-    expect((await inspect(newPhone)).value).toMatchObject({
+    expect((await inspectBackupFile(newPhone)).value).toMatchObject({
       newSetCount: 1,
       newSessionCount: 0,
       existingSetCount: 3,
     });
-    await restore(newPhone);
+    await restoreBackupFile(newPhone);
     expect(await readAllRows(newPhone)).toEqual(expectedRows);
   });
 });
 
 test('a restore neither grants Pro nor resets the allowance', async () => {
   await chargeAnalyses(newPhone, 6);
-  await restore(newPhone);
+  await restoreBackupFile(newPhone);
   expect(await getAllowance(newPhone)).toMatchObject({ isPro: false, remainingCount: 0 });
 });
 
 test('a phone with sets keeps them and its settings', async () => {
   await logSet(newPhone);
-  await restore(newPhone);
+  await restoreBackupFile(newPhone);
   expect([await countSets(newPhone), (await getSettings(newPhone)).unit]).toEqual([5, 'kg']);
 });
 
@@ -126,13 +126,13 @@ test('a set restored into its emptied session survives finishing that session', 
   const set = await logSet(newPhone);
   const filePath = await writeBackupFile(newPhone);
   await deleteSet(newPhone, { setId: set.id });
-  await restore(newPhone, filePath);
+  await restoreBackupFile(newPhone, filePath);
   await finishSession(newPhone);
   expect((await getHistoryDay(newPhone, { date: set.localDate })).sets).toMatchObject([{ set }]);
 });
 
 test('inspectBackup says what would be added and adds nothing', async () => {
-  expect((await inspect(newPhone)).value).toMatchObject({
+  expect((await inspectBackupFile(newPhone)).value).toMatchObject({
     newSetCount: 4,
     newSessionCount: 2,
     newReportCount: 1,
@@ -153,12 +153,17 @@ test.each([
   ['two backups in one file', 'damaged', (text) => text + text],
   ['a record over 10 MB', 'recordTooLarge', (text) => text.replace('dips', 'x'.repeat(10_000_001))],
 ])('inspectBackup refuses %s as %s', async (_description, cause, change) => {
-  expect((await inspect(newPhone, writeChangedBackup(change))).problem).toEqual({ cause });
+  expect((await inspectBackupFile(newPhone, writeChangedBackup(change))).problem).toEqual({
+    cause,
+  });
 });
 
-test('inspectBackup refuses a backup that will not fit', async () => {
+test('inspectBackup refuses a backup that exceeds the free space', async () => {
   newPhone.videoStorage.freeBytes = 5e6;
-  expect((await inspect(newPhone)).problem).toMatchObject({ cause: 'noSpace', freeBytes: 5e6 });
+  expect((await inspectBackupFile(newPhone)).problem).toMatchObject({
+    cause: 'noSpace',
+    freeBytes: 5e6,
+  });
 });
 
 test('inspectBackup reports a file that cannot be read', async () => {
@@ -181,16 +186,16 @@ describe('a restore of several pages adds nothing', () => {
     expectedRows = await readAllRows(newPhone);
   });
 
-  test('when the file turns out to be damaged at its end', async () => {
+  test('when the file is damaged at its end', async () => {
     const filePath = writeChangedBackup(() => fs.readFileSync(longBackupPath).subarray(0, -5));
-    expect((await restore(newPhone, filePath)).problem).toEqual({ cause: 'damaged' });
+    expect((await restoreBackupFile(newPhone, filePath)).problem).toEqual({ cause: 'damaged' });
     expect(await readAllRows(newPhone)).toEqual(expectedRows);
   });
 
   test('when it is cancelled', async () => {
     const controller = new AbortController();
     const options = { signal: controller.signal, onProgress: () => controller.abort() };
-    expect((await restore(newPhone, longBackupPath, options)).problem).toEqual({
+    expect((await restoreBackupFile(newPhone, longBackupPath, options)).problem).toEqual({
       cause: 'cancelled',
     });
     expect(await readAllRows(newPhone)).toEqual(expectedRows);
@@ -198,7 +203,7 @@ describe('a restore of several pages adds nothing', () => {
 
   test.each([0, 1, 2, 3, 4])('when the app stops after %d batches', async (batchCount) => {
     newPhone.databaseFaults.failWrites(batchCount);
-    await expect(restore(newPhone, longBackupPath)).rejects.toBeDefined();
+    await expect(restoreBackupFile(newPhone, longBackupPath)).rejects.toBeDefined();
     expect(await countSets(newPhone)).toBe(1);
     expect(await countSets(newPhone.relaunch())).toBe(1);
 
@@ -216,12 +221,12 @@ describe('the CSV', () => {
     text = fs.readFileSync(oldPhone.fileExchange.sharedFiles.at(-1).path, 'utf8');
   });
 
-  test('starts with a byte order mark and ends its rows with CRLF', () => {
+  test('starts with a byte order mark and ends its lines with CRLF', () => {
     expect(text).toMatch(/^\uFEFFDate,[^\n]+\r\n/);
     expect(text).not.toMatch(/[^\r]\n/);
   });
 
-  test('has one row for each set, with the weight as entered', () => {
+  test('has one line for each set, with the weight as entered', () => {
     expect(parse(text, { skipEmptyLines: true }).data.slice(1)).toEqual([
       ['2027-01-05', '1', 'Dips', '1', '22.5', 'lb', '8', 'Logged', '', ''],
       [

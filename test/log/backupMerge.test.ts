@@ -21,7 +21,7 @@ async function transferBackup() {
   expect((await restoreBackup(newPhone, { file })).problem).toBeNull();
 }
 
-test('the streak survives a restore after the new phone’s target was changed', async () => {
+test('a restore preserves the streak after the new phone’s target was changed', async () => {
   for (const date of ['2026-12-29', '2027-01-05']) await logSet(oldPhone, { date });
   await updateSettings(newPhone, { weeklyTarget: 2 });
   await logSet(newPhone);

@@ -16,7 +16,7 @@ const SHORT_SET = {
   leadOutMs: 500,
 };
 
-/** Filming options by the state that the trunk row will have. */
+/** Maps a state of the trunk metric to the filming options that produce it. */
 const FILMINGS = {
   flagged: {
     sequence: createSquatSequence({ ...SHORT_SET, faults: [{ repIndex: 1, trunkLeanDeg: 20 }] }),

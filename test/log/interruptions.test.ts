@@ -30,7 +30,7 @@ const sequence = createSquatSequence({
 function interruptAfter(services, stepCount) {
   const { database, databaseFaults, videoStorage } = services;
   let remainingCount = stepCount;
-  const write = (...parameters) => {
+  const writeOrFail = (...parameters) => {
     if (remainingCount-- <= 0) databaseFaults.failWrites();
     return database.write(...parameters);
   };
@@ -40,13 +40,13 @@ function interruptAfter(services, stepCount) {
   };
   return {
     ...services,
-    database: { ...database, write },
+    database: { ...database, write: writeOrFail },
     videoStorage: Object.assign(Object.create(videoStorage), { deleteVideo }),
     wasInterrupted: () => remainingCount < 0,
   };
 }
 
-async function relaunch(services) {
+async function relaunchApp(services) {
   services.databaseFaults.allowWrites();
   const relaunched = services.relaunch();
   await prepareLaunch(relaunched);
@@ -77,19 +77,19 @@ async function expectConsistentState(services) {
   expect(rows.weeks.reduce((sum, week) => sum + week.sessionCount, 0)).toBe(sessionIds.length);
 }
 
-/** Runs the journey on a new phone once for each of its steps, interrupted there, then relaunches. */
+/** Runs the scenario on a new phone once per step, interrupts it at that step, then relaunches. */
 async function interruptAtEachStep({ prepare, run, verify }) {
   for (let stepCount = 0; ; stepCount++) {
     const services = createTestServices();
     const state = await prepare(services);
-    const interrupted = interruptAfter(services, stepCount);
-    await run(interrupted, state).catch((error) => {
-      if (!interrupted.wasInterrupted()) throw error;
+    const interruptedServices = interruptAfter(services, stepCount);
+    await run(interruptedServices, state).catch((error) => {
+      if (!interruptedServices.wasInterrupted()) throw error;
     });
-    const relaunched = await relaunch(services);
+    const relaunched = await relaunchApp(services);
     await expectConsistentState(relaunched);
     await verify(relaunched, state);
-    if (!interrupted.wasInterrupted()) return stepCount;
+    if (!interruptedServices.wasInterrupted()) return stepCount;
   }
 }
 
@@ -180,7 +180,7 @@ test('the app launches on a full disk with a session to expire', async () => {
   await expect(prepareLaunch(services.relaunch())).resolves.toBeUndefined();
 });
 
-test('no video is deleted when the database will not open', async () => {
+test('no video is deleted when the database cannot be opened', async () => {
   const services = createTestServices();
   await recordDraft(services, { sequence });
   services.databaseFaults.canOpen = false;

@@ -12,12 +12,15 @@ import { createTestServices } from '../support/createTestServices';
 const createServices = () =>
   createTestServices({}, { nowMs: toDate(LOG_OPERATION_DATE).getTime() });
 
-const small = createServices();
-const large = createServices();
+const smallLogServices = createServices();
+const largeLogServices = createServices();
 
 beforeAll(async () => {
-  await writeLongHistory(small.database, { setCount: 200, today: LOG_OPERATION_DATE });
-  await writeLongHistory(large.database, { setCount: 20_000, today: LOG_OPERATION_DATE });
+  await writeLongHistory(smallLogServices.database, { setCount: 200, today: LOG_OPERATION_DATE });
+  await writeLongHistory(largeLogServices.database, {
+    setCount: 20_000,
+    today: LOG_OPERATION_DATE,
+  });
 });
 
 async function countReadRows(services, run) {
@@ -41,29 +44,31 @@ async function listPlanSteps(services, run) {
 }
 
 test('a streak of 500 weeks is counted', async () => {
-  expect((await getTrainingSummary(large)).streakWeekCount).toBe(500);
+  expect((await getTrainingSummary(largeLogServices)).streakWeekCount).toBe(500);
 });
 
-test('20,000 sets are backed up and restored in small pieces', async () => {
+test('20,000 sets are backed up and restored in bounded chunks and batches', async () => {
   const newPhone = createServices();
-  const file = await openBackup(newPhone, await writeBackupFile(large));
+  const file = await openBackup(newPhone, await writeBackupFile(largeLogServices));
   const readChunk = jest.spyOn(file, 'readChunk');
   expect((await restoreBackup(newPhone, { file })).problem).toBeNull();
 
   expect(await countSets(newPhone)).toBe(20_000);
   expect((await getTrainingSummary(newPhone)).streakWeekCount).toBe(500);
-  expect(large.fileExchange.sharedFiles[0].maxChunkBytes).toBeLessThan(300_000);
+  expect(largeLogServices.fileExchange.sharedFiles[0].maxChunkBytes).toBeLessThan(300_000);
   expect(Math.max(...readChunk.mock.calls.map(([, byteCount]) => byteCount))).toBeLessThan(300_000);
   expect(newPhone.databaseFaults.largestBatchSize).toBeLessThan(1000);
 });
 
 describe.each(LOG_OPERATIONS)('$name', ({ run }) => {
   test('reads as many rows with 20,000 sets as with 200', async () => {
-    expect(await countReadRows(large, run)).toBe(await countReadRows(small, run));
+    expect(await countReadRows(largeLogServices, run)).toBe(
+      await countReadRows(smallLogServices, run),
+    );
   });
 
   test('neither scans nor sorts a whole table', async () => {
-    const steps = await listPlanSteps(large, run);
+    const steps = await listPlanSteps(largeLogServices, run);
     expect(steps).not.toEqual([]);
     expect(steps.filter((step) => /^SCAN \w+$|TEMP B-TREE|__status/.test(step))).toEqual([]);
   });

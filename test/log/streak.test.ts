@@ -32,13 +32,13 @@ const formatDayNumber = (dayNumber) => new Date(dayNumber * DAY_MS).toISOString(
 const getWeekNumber = (dayNumber) => Math.floor((dayNumber + 3) / 7);
 
 function computeExpectedStreak(sessionDays, targets, today) {
-  const isMet = (week) =>
+  const isTargetMet = (week) =>
     sessionDays.filter((day) => getWeekNumber(day) === week).length >=
     (targets.findLast((change) => change.week <= week) ?? targets[0]).weeklyTarget;
   const currentWeek = getWeekNumber(today);
   let completedCount = 0;
-  while (isMet(currentWeek - 1 - completedCount)) completedCount++;
-  return completedCount + (isMet(currentWeek) ? 1 : 0);
+  while (isTargetMet(currentWeek - 1 - completedCount)) completedCount++;
+  return completedCount + (isTargetMet(currentWeek) ? 1 : 0);
 }
 
 test('local dates and week starts match the calendar in every time zone', () => {

@@ -31,7 +31,7 @@ beforeEach(() => {
   services = createTestServices();
 });
 
-const analyze = async (set, options) =>
+const getAnalysisOutcome = async (set, options) =>
   (await analyzeSet(services, { setId: set.id, ...options })).outcome;
 const getUsedCount = async () => (await getAllowance(services)).usedCount;
 const getStoredSet = async ({ id }) => (await getSetDetails(services, { setId: id })).set;
@@ -45,20 +45,23 @@ test('analyses a pending set from its keypoints without decoding the video', asy
 test('analyses a pending set whose video was deleted', async () => {
   const set = await filmSet(services);
   await deleteSetVideo(services, { setId: set.id });
-  expect(await analyze(set)).toBe('analysed');
+  expect(await getAnalysisOutcome(set)).toBe('analysed');
 });
 
 describe('the allowance', () => {
   test('is charged once for a double tap', async () => {
     const set = await filmSet(services);
-    expect(await Promise.all([analyze(set), analyze(set)])).toEqual(['analysed', 'analysed']);
+    expect(await Promise.all([getAnalysisOutcome(set), getAnalysisOutcome(set)])).toEqual([
+      'analysed',
+      'analysed',
+    ]);
     expect(await getUsedCount()).toBe(1);
   });
 
-  test('gives its last analysis to only one of two sets', async () => {
+  test('grants its last analysis to only one of two sets', async () => {
     const sets = [await filmSet(services), await filmSet(services)];
     await chargeAnalyses(services, 5);
-    expect(await Promise.all(sets.map((set) => analyze(set)))).toEqual([
+    expect(await Promise.all(sets.map((set) => getAnalysisOutcome(set)))).toEqual([
       'analysed',
       'limitReached',
     ]);
@@ -69,13 +72,13 @@ describe('the allowance', () => {
     const set = await filmSet(services);
     await chargeAnalyses(services, 6);
     services.clock.setNow(new Date(2027, 1, 1).getTime());
-    await analyze(set);
+    await getAnalysisOutcome(set);
     expect(await getUsedCount()).toBe(1);
   });
 
   test('is not charged for a failure', async () => {
     const set = await filmSet(services, { sequence: createEmptySequence(15) });
-    expect(await analyze(set)).toBe('failed');
+    expect(await getAnalysisOutcome(set)).toBe('failed');
     expect((await getStoredSet(set)).failureReason).toBe('noPerson');
     expect(await getUsedCount()).toBe(0);
   });
@@ -87,7 +90,10 @@ describe('the allowance', () => {
 
   test('is not charged for a set that is deleted during its analysis', async () => {
     const set = await filmSet(services);
-    const [outcome] = await Promise.all([analyze(set), deleteSet(services, { setId: set.id })]);
+    const [outcome] = await Promise.all([
+      getAnalysisOutcome(set),
+      deleteSet(services, { setId: set.id }),
+    ]);
     expect([outcome, await getUsedCount()]).toEqual(['setMissing', 0]);
   });
 });
@@ -98,14 +104,17 @@ describe('a set filmed from another angle than the one picked', () => {
     set = await filmSet(services, { sequence: createSquatSequence({ cameraAngle: 'front' }) });
   });
 
-  test('gets a question before anything is charged', async () => {
+  test('returns wrongAngle before anything is charged', async () => {
     const result = await analyzeSet(services, { setId: set.id });
     expect(result).toEqual({ outcome: 'wrongAngle', detectedAngle: 'front' });
     expect(await getUsedCount()).toBe(0);
   });
 
-  test('takes the corrected angle', async () => {
-    await analyze(set, { setup: { ...SIDE_SQUAT, cameraAngle: 'front' }, isAngleConfirmed: true });
+  test('stores the corrected angle', async () => {
+    await getAnalysisOutcome(set, {
+      setup: { ...SIDE_SQUAT, cameraAngle: 'front' },
+      isAngleConfirmed: true,
+    });
     expect(await getStoredSet(set)).toMatchObject({ status: 'analysed', cameraAngle: 'front' });
   });
 });
@@ -126,15 +135,15 @@ describe('decoding the video', () => {
     const set = await filmSet(services, {
       sequence: createEmptySequence(5, demonstration.durationMs),
     });
-    expect(await analyze(set)).toBe('analysed');
+    expect(await getAnalysisOutcome(set)).toBe('analysed');
     const { frames } = await getSetKeypoints(services, { setId: set.id });
     expect(frames.filter(({ joints }) => joints).length).toBeGreaterThan(30);
   });
 
   test('happens on a retry, under the corrected exercise', async () => {
     const set = await filmSet(services, { sequence: createEmptySequence(15) });
-    await analyze(set);
-    await analyze(set, { setup: { exerciseId: 'push-up', cameraAngle: 'side' } });
+    await getAnalysisOutcome(set);
+    await getAnalysisOutcome(set, { setup: { exerciseId: 'push-up', cameraAngle: 'side' } });
     expect(services.videoDecoder.requests).toHaveLength(1);
     expect(await getStoredSet(set)).toMatchObject({ exerciseId: 'push-up', status: 'failed' });
   });
@@ -143,32 +152,32 @@ describe('decoding the video', () => {
     const set = await filmSparseSet();
     const controller = new AbortController();
     const options = { signal: controller.signal, onProgress: () => controller.abort() };
-    expect(await analyze(set, options)).toBe('cancelled');
+    expect(await getAnalysisOutcome(set, options)).toBe('cancelled');
     expect(await getStoredSet(set)).toEqual(set);
   });
 
   test('reports an unreadable video', async () => {
     const set = await filmSparseSet();
     services.videoStorage.writeVideo(set.videoFileName, null);
-    expect(await analyze(set)).toBe('videoUnreadable');
+    expect(await getAnalysisOutcome(set)).toBe('videoUnreadable');
   });
 
   test('reports a model that does not load', async () => {
     const set = await filmSparseSet();
     services.loadPoseModel = () => Promise.reject(new Error('no model'));
-    expect(await analyze(set)).toBe('modelUnavailable');
+    expect(await getAnalysisOutcome(set)).toBe('modelUnavailable');
   });
 
   test('reports a missing video when there are no keypoints either', async () => {
     const set = await filmSet(services, { sequence: { width: 360, height: 640, frames: [] } });
     await services.videoStorage.deleteVideo(set.videoFileName);
-    expect(await analyze(set)).toBe('videoMissing');
+    expect(await getAnalysisOutcome(set)).toBe('videoMissing');
   });
 
-  test('reports a missing video sooner than analyse sparse keypoints', async () => {
+  test('reports a missing video instead of analysing sparse keypoints', async () => {
     const set = await filmSet(services, { sequence: createSquatSequence({ framesPerSecond: 3 }) });
     await deleteSetVideo(services, { setId: set.id });
-    expect(await analyze(set)).toBe('videoMissing');
+    expect(await getAnalysisOutcome(set)).toBe('videoMissing');
   });
 });
 

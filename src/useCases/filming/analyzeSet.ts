@@ -18,29 +18,30 @@ interface AnalyzeSetInput extends TrackingOptions {
   setId: string;
   /** Corrects the set's exercise or angle. */
   setup?: FilmingSetup;
-  /** True after the lifter has answered a wrongAngle result. */
+  /** Is true after the lifter has answered a wrongAngle result. */
   isAngleConfirmed?: boolean;
 }
 
 interface Keypoints {
   sequence: PoseSequence;
-  /** True when sequence was just decoded from the video and is not stored yet. */
+  /** Is true when sequence was just decoded from the video and is not stored yet. */
   isNew: boolean;
 }
 
-async function obtainKeypoints(
+async function loadKeypoints(
   services: Services,
   set: WorkoutSet,
-  stored: PoseSequence | null,
+  storedSequence: PoseSequence | null,
   input: AnalyzeSetInput & { setup: FilmingSetup },
 ): Promise<Keypoints | KeypointFailure> {
-  const isUsable = stored !== null && !isTrackingSparse(stored, set.videoDurationMs ?? 0);
-  const usable = isUsable ? { sequence: stored, isNew: false } : null;
-  // The tracker's search depends on the exercise, so a correction is worth decoding again.
+  const isUsable =
+    storedSequence !== null && !isTrackingSparse(storedSequence, set.videoDurationMs ?? 0);
+  const storedKeypoints = isUsable ? { sequence: storedSequence, isNew: false } : null;
+  // The tracker's search depends on the exercise, so a corrected exerciseId requires a new decode.
   const isRetry = set.status === 'failed' || set.exerciseId !== input.setup.exerciseId;
-  if (usable && !isRetry) return usable;
+  if (storedKeypoints && !isRetry) return storedKeypoints;
   const uri = await findVideoUri(services, set.videoFileName);
-  if (uri === null) return usable ?? 'videoMissing';
+  if (uri === null) return storedKeypoints ?? 'videoMissing';
   const result = await trackSavedVideo(services, { ...input, uri });
   return result.outcome === 'tracked' ? { sequence: result.sequence, isNew: true } : result.outcome;
 }
@@ -69,7 +70,7 @@ export async function analyzeSet(
 
   const { exerciseId = set.exerciseId, cameraAngle = set.cameraAngle } = input.setup ?? {};
   const setup = { exerciseId, cameraAngle };
-  const keypoints = await obtainKeypoints(services, set, storedSequence, { ...input, setup });
+  const keypoints = await loadKeypoints(services, set, storedSequence, { ...input, setup });
   if (typeof keypoints === 'string') return { outcome: keypoints };
   const { sequence, isNew } = keypoints;
   const detectedAngle = input.isAngleConfirmed ? null : findAngleMismatch(sequence, setup);
@@ -96,7 +97,7 @@ export async function analyzeSet(
       await repositories.reports.save(set.id, analysis.report);
       return { outcome: analysis.report.status };
     }
-    // Pending again, so that the answer is analysed from these keypoints without a second decode.
+    // The status is reset so that the next call analyses these keypoints without a second decode.
     repositories.sets.update(currentSet, { ...setup, status: 'pending', failureReason: null });
     repositories.reports.delete(set.id);
     return { outcome: 'wrongAngle', detectedAngle: analysis.detectedAngle };

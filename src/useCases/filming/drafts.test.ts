@@ -21,8 +21,8 @@ beforeEach(() => {
 async function crashWhileRecording(frames, videoContent) {
   const draft = await createDraft(services, SETUP);
   services.videoStorage.writeVideo(draft.videoFileName, videoContent);
-  for (let start = 0; start < frames.length; start += 90) {
-    const chunk = { ...sequence, frames: frames.slice(start, start + 90) };
+  for (let startIndex = 0; startIndex < frames.length; startIndex += 90) {
+    const chunk = { ...sequence, frames: frames.slice(startIndex, startIndex + 90) };
     await appendDraftKeypoints(services, { draftId: draft.id, sequence: chunk });
   }
   services = services.relaunch();

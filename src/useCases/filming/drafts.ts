@@ -19,19 +19,19 @@ interface DraftKeypoints {
 interface DraftContent {
   draft: Draft;
   sequence: PoseSequence | null;
-  /** Null when the video is missing or unplayable. */
+  /** Is null when the video is missing or unplayable. */
   videoUri: string | null;
   durationMs: number;
-  /** False when there are neither usable keypoints nor a playable video. */
+  /** Is false when there are neither usable keypoints nor a playable video. */
   canAnalyze: boolean;
 }
 
 export interface DraftDetails extends Omit<DraftContent, 'sequence'> {
-  /** Null when no rep was found. */
+  /** Is null when no rep was found. */
   detectedRepCount: number | null;
 }
 
-/** Call it before the recording starts, so that the video file has an owner from its first byte. */
+/** Call it before the recording starts, so that the video file is never unreferenced. */
 export function createDraft(
   { database, clock }: Services,
   { exerciseId, cameraAngle }: FilmingSetup,
@@ -46,7 +46,7 @@ export function createDraft(
       startedAtMs: clock.getNowMs(),
       videoFileName: getVideoFileName(id, 'mp4'),
       durationMs: null,
-      // Stays true unless finishDraft is reached.
+      // It stays true unless finishDraft is reached.
       isInterrupted: true,
     };
     repositories.drafts.insert(draft);
@@ -114,7 +114,7 @@ export function listDrafts({ database }: Services): Promise<Draft[]> {
   return database.read(({ drafts }) => drafts.listAll());
 }
 
-/** Returns what is usable of a draft, or null when it has been saved or discarded. */
+/** Returns a draft's usable content, or null when it has been saved or discarded. */
 export async function loadDraftContent(
   services: Services,
   draftId: string,
@@ -125,7 +125,7 @@ export async function loadDraftContent(
   }));
   if (!draft) return null;
   const uri = await findVideoUri(services, draft.videoFileName);
-  // Only an interruption is probed: a passing decoder error must not cost a complete video.
+  // Only an interrupted draft is probed, so a transient decoder error discards no complete video.
   const videoDurationMs =
     uri !== null && draft.isInterrupted ? await probeDurationMs(services, uri) : draft.durationMs;
   const videoUri = videoDurationMs === null ? null : uri;

@@ -3,7 +3,7 @@ import type { FilmingSetup } from '@/exercises/identifiers';
 import type { Services } from '@/services/services';
 
 export interface CueContext {
-  /** One for each of this session's sets of the same exercise and angle that can serve as one. */
+  /** Holds the references of the active session's sets with the same exerciseId and cameraAngle. */
   references: CueReference[];
   femurTibiaRatio: number | null;
 }

@@ -7,9 +7,9 @@ import type { Services } from '@/services/services';
 import { findVideoUri } from './videoFiles';
 
 export interface SetDetails extends NumberedSet {
-  /** Null unless the set is analysed or failed. */
+  /** Is null unless the set is analysed or failed. */
   report: SetReport | null;
-  /** Null when the video was deleted or its file is missing. */
+  /** Is null when the video was deleted or its file is missing. */
   videoUri: string | null;
   isInActiveSession: boolean;
 }

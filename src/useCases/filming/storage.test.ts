@@ -25,7 +25,7 @@ test('deleteSetVideos frees the space although the disk is too full for a write'
   expect((await getSetDetails(services, { setId: id })).videoUri).toBeNull();
 });
 
-test('getVideoUsage adds up the files', async () => {
+test('getVideoUsage sums the file sizes', async () => {
   const services = createTestServices();
   for (const byteCount of [1000, 2500]) {
     const { videoFileName } = await filmSet(services);
@@ -34,7 +34,7 @@ test('getVideoUsage adds up the files', async () => {
   expect(await getVideoUsage(services)).toEqual({ videoCount: 2, byteCount: 3500 });
 });
 
-test('deleteAllData leaves no video and no row but the analyses used', async () => {
+test('deleteAllData leaves no video and no row except analysis_usage', async () => {
   const services = createTestServices();
   await completeOnboarding(services, { unit: 'lb', weeklyTarget: 2 });
   await filmAnalyzedSet(services);

@@ -48,8 +48,8 @@ export async function listSetVideos({ database, videoStorage }: Services): Promi
 }
 
 /**
- * Deletes the videos of setIds. The sets, their keypoints and their reports stay. Files go first,
- * because a full disk has no room for the write; a set whose file is gone shows as having no video.
+ * Deletes the videos of setIds. The sets, their keypoints and their reports stay. Files are
+ * deleted first, because the write fails on a full disk. A set without its file shows no video.
  */
 export async function deleteSetVideos(
   { database, videoStorage }: Services,

@@ -23,8 +23,8 @@ export async function probeDurationMs(
 }
 
 /**
- * Call it after the rows that named fileNames are gone, so that no row outlives its file. It never
- * rejects, because deleteOrphanVideos removes at the next launch whatever is left.
+ * Call it after the rows that named fileNames are deleted, so that none names a missing file.
+ * It never rejects, because deleteOrphanVideos removes any remaining file at the next launch.
  */
 export async function deleteUnreferencedVideos(
   { videoStorage }: Services,

@@ -6,9 +6,9 @@ import type { WorkoutSet } from '@/domain/workoutSet';
 import type { Services } from '@/services/services';
 
 interface SetTiming {
-  /** A day chosen in History. */
+  /** Is the day chosen in History. */
   date?: LocalDate;
-  /** When the recording ended. */
+  /** Is the time at which the recording ended. */
   recordedAtMs?: number;
 }
 
@@ -39,7 +39,9 @@ async function findRecordingSession(
   if (activeSession && activeSession.startedAtMs <= recordedAtMs) return activeSession;
   const date = toLocalDate(recordedAtMs);
   const sessions = await repositories.sessions.listByDateRange(addLocalDays(date, -1), date);
-  const session = sessions.findLast((ended) => wasSessionActive(ended, recordedAtMs, nowMs));
+  const session = sessions.findLast((endedSession) =>
+    wasSessionActive(endedSession, recordedAtMs, nowMs),
+  );
   return session ? toEndedSession(session) : null;
 }
 

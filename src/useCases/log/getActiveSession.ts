@@ -6,16 +6,16 @@ import type { Services } from '@/services/services';
 export interface SessionExercise {
   exerciseId: ExerciseId;
   sets: WorkoutSet[];
-  /** The exercise's sets in the last session that had it. */
+  /** Holds the exercise's sets in the last session that had it. */
   previousSets: WorkoutSet[];
-  /** The angle of the exercise's latest filmed set in this session. */
+  /** Is the angle of the exercise's latest filmed set in this session. */
   cameraAngle: CameraAngle | null;
 }
 
 export interface ActiveSession {
   session: Session;
   setCount: number;
-  /** In order of their first set. */
+  /** Exercises are in order of their first set. */
   exercises: SessionExercise[];
   lastSet: WorkoutSet | null;
 }

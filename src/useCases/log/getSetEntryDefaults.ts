@@ -5,11 +5,11 @@ import type { Services } from '@/services/services';
 import { findSessionToJoin } from './assignSession';
 
 export interface SetEntryDefaults {
-  /** The number that the new set will have, from 1. */
+  /** Is the number that the new set will have, from 1. */
   setNumber: number;
-  /** The set to prefill from: the last one in this session, or else lastTimeSet. */
+  /** Is the set to prefill from: the last one in this session, or else lastTimeSet. */
   previousSet: WorkoutSet | null;
-  /** The set with the same number in the previous session, or else that session's last. */
+  /** Is the set with the same number in the previous session, or else that session's last. */
   lastTimeSet: WorkoutSet | null;
 }
 
@@ -28,11 +28,11 @@ export function getSetEntryDefaults(
       ? await repositories.sets.listBySessionExercise(session.id, exerciseId)
       : [];
     const isPastDay = date !== undefined && date < toLocalDate(nowMs);
-    const lastTimeSets = await repositories.sets.listFromPreviousSession(exerciseId, {
+    const previousSessionSets = await repositories.sets.listFromPreviousSession(exerciseId, {
       sessionId: session?.id ?? null,
       untilMs: isPastDay ? toDate(date).getTime() : undefined,
     });
-    const lastTimeSet = lastTimeSets[sets.length] ?? lastTimeSets.at(-1) ?? null;
+    const lastTimeSet = previousSessionSets[sets.length] ?? previousSessionSets.at(-1) ?? null;
     return { setNumber: sets.length + 1, previousSet: sets.at(-1) ?? lastTimeSet, lastTimeSet };
   });
 }

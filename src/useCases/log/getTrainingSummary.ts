@@ -15,7 +15,7 @@ import { summarizeSession, type SessionSummary } from './sessionSummary';
 
 const RECENT_SESSION_COUNT = 3;
 
-/** The latest flag that is not resolved. */
+/** The focus is the latest flag that is not resolved. */
 export interface TrainingFocus {
   set: WorkoutSet;
   result: MetricResult;
@@ -25,12 +25,12 @@ export interface TrainingFocus {
 export interface TrainingSummary {
   today: LocalDate;
   week: WeekProgress;
-  /** The days of this week that have a set. */
+  /** Lists the days of this week that have a set. */
   trainedDates: LocalDate[];
   streakWeekCount: number;
   allowance: Allowance;
   focus: TrainingFocus | null;
-  /** Newest first, without the active session. */
+  /** Lists the newest first, and omits the active session. */
   recentSessions: SessionSummary[];
   activeSession: SessionSummary | null;
   hasSets: boolean;

@@ -20,7 +20,7 @@ export interface HistoryMonth {
   /** Covers the whole of every week that touches the month. */
   trainedDates: LocalDate[];
   weeks: WeekProgress[];
-  /** The earliest training day of any month. */
+  /** Is the earliest training day of any month. */
   firstDate: LocalDate | null;
 }
 

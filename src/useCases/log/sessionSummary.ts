@@ -6,9 +6,9 @@ import type { ExerciseId } from '@/exercises/identifiers';
 export interface SessionSummary {
   session: Session;
   setCount: number;
-  /** In order of their first set. */
+  /** Exercises are in order of their first set. */
   exerciseIds: ExerciseId[];
-  /** 0 for a session that was added to a past day. */
+  /** Is 0 for a session that was added to a past day. */
   durationMs: number;
 }
 

@@ -1,6 +1,6 @@
 import { SESSION_TIMEOUT_MS } from '@/domain/session';
-import { readAllRows } from '@/test/support/readAllRows';
 import { createTestServices } from '@/test/support/createTestServices';
+import { readAllRows } from '@/test/support/readAllRows';
 import { filmSet, logSet } from '@/test/support/setFixtures';
 import { updateSettings } from '../settings';
 import { getActiveSession } from './getActiveSession';
@@ -71,7 +71,7 @@ describe('a session', () => {
     });
   });
 
-  test('shows its sets beside those of last time', async () => {
+  test('returns its sets with those of the previous session', async () => {
     for (const weightKg of [70, 75]) await logSet(services, { weightKg, date: '2027-01-11' });
     await logSet(services, { exerciseId: 'dips', date: '2027-01-12' });
     await logSet(services, { weightKg: 80 });
@@ -82,7 +82,7 @@ describe('a session', () => {
     ]);
   });
 
-  test('remembers the angle that an exercise was filmed from', async () => {
+  test('returns the cameraAngle of an exercise’s latest filmed set', async () => {
     await filmSet(services, { exerciseId: 'back-squat', cameraAngle: 'front' });
     await logSet(services, { exerciseId: 'back-squat' });
     expect((await getActiveSession(services)).exercises[0].cameraAngle).toBe('front');
@@ -98,7 +98,7 @@ describe('the rest timer', () => {
     expect(await getRestMs()).toBe(60_000);
   });
 
-  test('is extended from now once it has run out', async () => {
+  test('is extended from now once it has expired', async () => {
     services.clock.advance(5 * MINUTE_MS);
     await extendRestTimer(services, { extensionMs: 15_000 });
     expect(await getRestMs()).toBe(15_000);
@@ -166,7 +166,7 @@ describe('a set', () => {
   });
 });
 
-test('getSetEntryDefaults pairs the next set with the same set of last time', async () => {
+test('getSetEntryDefaults pairs the next set with the same set of the previous session', async () => {
   for (const weightKg of [70, 75, 77.5]) await logSet(services, { weightKg, date: '2027-01-11' });
   await logSet(services, { weightKg: 80 });
   expect(await getSetEntryDefaults(services, { exerciseId: 'back-squat' })).toMatchObject({
@@ -176,7 +176,7 @@ test('getSetEntryDefaults pairs the next set with the same set of last time', as
   });
 });
 
-test('getHistoryMonth counts a week across the turn of the year', async () => {
+test('getHistoryMonth counts a week that spans two years', async () => {
   for (const date of ['2026-12-28', '2026-12-31', '2027-01-02']) await logSet(services, { date });
   const { weeks } = await getHistoryMonth(services, { month: '2027-01' });
   expect(weeks).toHaveLength(5);

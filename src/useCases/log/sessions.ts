@@ -24,17 +24,17 @@ export function finishSession({ database, clock }: Services): Promise<void> {
 
 function changeRestTimer(
   { database, clock }: Services,
-  change: (restTimer: RestTimer, nowMs: number) => RestTimer | null,
+  getRestTimer: (restTimer: RestTimer, nowMs: number) => RestTimer | null,
 ): Promise<void> {
   return database.write(async (repositories) => {
     const nowMs = clock.getNowMs();
     const session = await repositories.sessions.findActive(nowMs);
     if (!session?.restTimer) return;
-    repositories.sessions.update(session, { restTimer: change(session.restTimer, nowMs) });
+    repositories.sessions.update(session, { restTimer: getRestTimer(session.restTimer, nowMs) });
   });
 }
 
-/** A timer that has run out is extended from now. */
+/** An expired timer is extended from now. */
 export function extendRestTimer(
   services: Services,
   { extensionMs }: { extensionMs: number },

@@ -46,7 +46,7 @@ test('Pro lasts 3 days past its expiry while the store is unreachable', async ()
   expect(await getIsPro()).toBe(false);
 });
 
-test('an expiry in the store’s offline cache does not cut the grace period short', async () => {
+test('an expiry in the store’s offline cache does not shorten the grace period', async () => {
   await purchasePro(services);
   services.clock.setNow(services.billing.entitlement.expiresAtMs + DAY_MS);
   services.billing.isReachable = false;
@@ -68,7 +68,7 @@ test('a subscription with no expiry date is valid for a month from its confirmat
   expect((await getAllowance(services)).proExpiresAtMs).toBe(new Date(2027, 1, 13, 18).getTime());
 });
 
-test('a store answer from before a purchase does not undo it', async () => {
+test('a store response that predates a purchase does not revoke Pro', async () => {
   services.billing.getEntitlement = async () => {
     await purchasePro(services);
     return { isActive: false, expiresAtMs: null };

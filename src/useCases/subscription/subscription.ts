@@ -31,15 +31,16 @@ export async function restorePurchases(services: Services): Promise<RestoreResul
 /** Copies the store's record. When the store or the write fails, the last known one stays. */
 export async function refreshEntitlement({ billing, clock, database }: Services): Promise<void> {
   try {
-    const initial = await database.read(({ state }) => state.get('entitlement'));
+    const initialEntitlement = await database.read(({ state }) => state.get('entitlement'));
     const storeEntitlement = await billing.getEntitlement();
     // Offline, that record lacks the latest renewal. The product request rejects in that case.
-    if (initial?.isActive && !storeEntitlement.isActive) await billing.getProduct();
+    if (initialEntitlement?.isActive && !storeEntitlement.isActive) await billing.getProduct();
     await database.write(async (repositories) => {
-      const stored = await repositories.state.get('entitlement');
-      // Closing the purchase sheet foregrounds the app, so this answer may predate that purchase.
-      const isSuperseded = stored?.lastCheckedAtMs !== initial?.lastCheckedAtMs;
-      const isStillFree = !stored?.isActive && !storeEntitlement.isActive;
+      const storedEntitlement = await repositories.state.get('entitlement');
+      // Closing the purchase sheet foregrounds the app, so this response may predate that purchase.
+      const isSuperseded =
+        storedEntitlement?.lastCheckedAtMs !== initialEntitlement?.lastCheckedAtMs;
+      const isStillFree = !storedEntitlement?.isActive && !storeEntitlement.isActive;
       if (isSuperseded || isStillFree) return;
       const entitlement = confirmEntitlement(storeEntitlement, clock.getNowMs());
       await repositories.state.save('entitlement', entitlement);

@@ -17,7 +17,7 @@ export const BACKUP_VERSION = 1;
 export const MAX_RECORD_BYTES = 10 * MEGABYTE;
 
 const idSchema = type(/^\w{1,64}$/);
-/** The range of a Date. */
+/** The bounds are those of a Date. */
 const timeSchema = type('-8640000000000000 <= number <= 8640000000000000');
 const localDateSchema = type('string').narrow(isLocalDate);
 

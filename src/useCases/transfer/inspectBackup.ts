@@ -15,17 +15,17 @@ import { readBackup, type BackupEntry } from './readBackup';
 const STORAGE_OVERHEAD_FACTOR = 2;
 const STORAGE_RESERVE_BYTES = 20 * MEGABYTE;
 
-/** What restoring a backup would add to this phone. */
+/** Describes what restoring a backup would add to this phone. */
 export interface BackupSummary {
   createdAtMs: number;
   newSetCount: number;
   newSessionCount: number;
   newReportCount: number;
-  /** Sets that this phone already has. They are left as they are. */
+  /** Counts the sets that are already stored. A restore does not change them. */
   existingSetCount: number;
-  /** The span of the new sets; null when there are none. */
+  /** Spans the dates of the new sets. Is null when there are none. */
   dateRange: { first: LocalDate; last: LocalDate } | null;
-  /** True only while this phone has no sets. */
+  /** Is true only while this phone has no sets. */
   isRestoringSettings: boolean;
 }
 
@@ -35,8 +35,8 @@ export async function selectNewEntries(
   entries: BackupEntry[],
 ): Promise<BackupEntry[]> {
   const setIds = entries.map(({ set }) => set.id);
-  const knownIds = await repositories.sets.findStoredIds(setIds);
-  return entries.filter(({ set }) => !knownIds.has(set.id) && knownIds.add(set.id));
+  const seenIds = await repositories.sets.findStoredIds(setIds);
+  return entries.filter(({ set }) => !seenIds.has(set.id) && seenIds.add(set.id));
 }
 
 export function findStoredSessionIds(

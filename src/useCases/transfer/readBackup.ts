@@ -17,7 +17,7 @@ import {
 import { readChunk, readLines } from './readLines';
 
 const SIGNATURE = `{"format":"${BACKUP_FORMAT}"`;
-// Up to 4 rows a set keeps a batch below the size at which WatermelonDB rebuilds its indexes.
+// At up to 4 rows per set, a batch stays below the size at which WatermelonDB rebuilds its indexes.
 const MAX_PAGE_SET_COUNT = 200;
 const MAX_PAGE_BYTES = 2 * MEGABYTE;
 
@@ -40,8 +40,11 @@ function parseRecord<Value>(line: Uint8Array, schema: { assert(data: unknown): V
 }
 
 async function checkSignature(file: PickedFile): Promise<void> {
-  const hasRoom = file.byteCount >= SIGNATURE.length;
-  if (!hasRoom || strFromU8(await readChunk(file, 0, SIGNATURE.length), true) !== SIGNATURE) {
+  const hasSignatureLength = file.byteCount >= SIGNATURE.length;
+  if (
+    !hasSignatureLength ||
+    strFromU8(await readChunk(file, 0, SIGNATURE.length), true) !== SIGNATURE
+  ) {
     throw new BackupError({ cause: 'foreign' }, `The file does not start with ${SIGNATURE}.`);
   }
 }
@@ -77,12 +80,16 @@ export async function readBackup(
   }
 
   async function readBodyLine(line: Uint8Array): Promise<void> {
-    if (hasEnded) throw createDamagedError('A line follows the end record.');
+    if (hasEnded)
+      throw createDamagedError(`lineIndex is ${lineIndex}; expected no line after the end record.`);
     const record = parseRecord(line, bodyRecordSchema);
     if (record.type === 'session') {
       session = record;
     } else if (record.type === 'set') {
-      if (!session) throw createDamagedError(`Set ${record.id} precedes the first session.`);
+      if (!session)
+        throw createDamagedError(
+          `lineIndex ${lineIndex} is a set record; expected a session record first.`,
+        );
       page.push({ session, set: record, byteCount: line.length });
       pageByteCount += line.length;
       if (page.length >= MAX_PAGE_SET_COUNT || pageByteCount >= MAX_PAGE_BYTES) await flushPage();
@@ -103,7 +110,8 @@ export async function readBackup(
 
   await checkSignature(file);
   await readLines(file, readLine, options);
-  if (!hasEnded || !settingsRecord) throw createDamagedError('The end record is missing.');
+  if (!hasEnded || !settingsRecord)
+    throw createDamagedError(`The file ends at lineIndex ${lineIndex}; expected an end record.`);
   await flushPage();
   return settingsRecord;
 }

@@ -11,7 +11,10 @@ export function readChunk(
   byteCount: number,
 ): Promise<Uint8Array> {
   return file.readChunk(offset, byteCount).catch((error: unknown) => {
-    throw new BackupError({ cause: 'unreadable' }, `readChunk failed at ${offset}: ${error}`);
+    throw new BackupError(
+      { cause: 'unreadable' },
+      `readChunk failed at offset ${offset}: ${error}`,
+    );
   });
 }
 
@@ -38,16 +41,16 @@ export async function readLines(
     const chunk = await readChunk(file, offset, Math.min(CHUNK_BYTES, file.byteCount - offset));
     if (chunk.length === 0) break;
     offset += chunk.length;
-    for (let start = 0; start < chunk.length;) {
-      const lineFeedIndex = chunk.indexOf(LINE_FEED, start);
-      const end = lineFeedIndex < 0 ? chunk.length : lineFeedIndex + 1;
-      parts.push(chunk.subarray(start, end));
-      lineByteCount += end - start;
-      start = end;
+    for (let startIndex = 0; startIndex < chunk.length;) {
+      const lineFeedIndex = chunk.indexOf(LINE_FEED, startIndex);
+      const endIndex = lineFeedIndex < 0 ? chunk.length : lineFeedIndex + 1;
+      parts.push(chunk.subarray(startIndex, endIndex));
+      lineByteCount += endIndex - startIndex;
+      startIndex = endIndex;
       if (lineByteCount > MAX_RECORD_BYTES) {
         throw new BackupError(
           { cause: 'recordTooLarge' },
-          `A line exceeds ${MAX_RECORD_BYTES} bytes.`,
+          `lineByteCount is ${lineByteCount}; expected at most ${MAX_RECORD_BYTES}.`,
         );
       }
       if (lineFeedIndex < 0) break;
@@ -57,5 +60,9 @@ export async function readLines(
     }
     onProgress?.(offset / file.byteCount);
   }
-  if (lineByteCount > 0) throw new BackupError({ cause: 'damaged' }, 'The last line has no end.');
+  if (lineByteCount > 0)
+    throw new BackupError(
+      { cause: 'damaged' },
+      `lineByteCount is ${lineByteCount} at the end of the file; expected a line feed.`,
+    );
 }

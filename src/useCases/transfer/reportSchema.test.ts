@@ -27,17 +27,17 @@ test.each([0, 1, 2])('accepts the report of a set with repCount %d', (repCount) 
 
 describe('refuses an analysed report', () => {
   const report = toStoredReport(createSquatSequence(), SQUAT_SETUP);
-  const changeRows = (change) => ({
-    metrics: report.metrics.map((row) => ({ ...row, ...change })),
+  const changeMetrics = (change) => ({
+    metrics: report.metrics.map((result) => ({ ...result, ...change })),
   });
 
   test.each([
-    ['with no rows', { metrics: [] }],
+    ['with no metrics', { metrics: [] }],
     ['with no reps', { reps: [] }],
     ['whose worst rep is out of range', { worstRepIndex: 5 }],
-    ['with an unknown measurement', changeRows({ measurementId: 'gripWidth' })],
-    ['with values and no measurement', changeRows({ measurementId: null })],
-    ['that lacks a field', changeRows({ repOriginTimesMs: undefined })],
+    ['with an unknown measurement', changeMetrics({ measurementId: 'gripWidth' })],
+    ['with values and no measurement', changeMetrics({ measurementId: null })],
+    ['that lacks a field', changeMetrics({ repOriginTimesMs: undefined })],
   ])('%s', (_description, change) => {
     expect(reportSchema.allows({ ...report, ...change })).toBe(false);
   });

@@ -44,19 +44,19 @@ const repSchema = type({
   score: 'number',
 });
 
-/** The report screen opens on a measured row, and looks up each rep that a row names. */
+/** The report screen opens on a measured metric, and indexes reps by each rep index. */
 function canDisplayReport(report: SetReport): boolean {
   if (report.status === 'failed') return true;
-  const measuredRows = report.metrics.filter((row) =>
-    row.repValues.some((value) => value !== null),
+  const measuredMetrics = report.metrics.filter((result) =>
+    result.repValues.some((value) => value !== null),
   );
   const repIndices = [report, ...report.metrics].flatMap((ranking) => [
     ranking.bestRepIndex ?? 0,
     ranking.worstRepIndex ?? 0,
   ]);
   return (
-    measuredRows.length > 0 &&
-    measuredRows.every((row) => row.measurementId !== null) &&
+    measuredMetrics.length > 0 &&
+    measuredMetrics.every((result) => result.measurementId !== null) &&
     repIndices.every((repIndex) => repIndex < report.reps.length)
   );
 }

@@ -56,7 +56,7 @@ async function stagePage(
   }
 }
 
-/** A session that an earlier backup caught unfinished now ends after the sets that it gains. */
+/** Moves the end of a session that was unfinished in an earlier backup past its added sets. */
 async function extendSessions(
   repositories: Repositories,
   records: Iterable<SessionRecord>,
@@ -70,7 +70,7 @@ async function extendSessions(
 
 async function writeBackupRows(
   repositories: Repositories,
-  flush: () => Promise<void>,
+  flushRows: () => Promise<void>,
   file: PickedFile,
   options: TransferOptions,
 ): Promise<void> {
@@ -80,7 +80,7 @@ async function writeBackupRows(
     file,
     async (page) => {
       await stagePage(repositories, page, restoreState);
-      await flush();
+      await flushRows();
     },
     options,
   );
@@ -97,19 +97,19 @@ async function writeBackupRows(
   await repositories.state.saveTargetHistory(targetHistory);
 }
 
-/** Adds the sets that this phone lacks, all or none. It never touches Pro or the allowance. */
+/** Adds the sets that this phone lacks, all or none. It never changes Pro or the allowance. */
 export async function restoreBackup(
   { database, clock }: Services,
   { file, ...options }: TransferOptions & { file: PickedFile },
 ): Promise<BackupResult<void>> {
-  // An emptied session is discarded later, and would take restored sets of the same id with it.
+  // An empty open session is deleted when it ends, which would orphan sets restored into it.
   await database.write(async (repositories) => {
     const session = await repositories.sessions.findOpen();
     if (session?.lastSetAtMs === null) repositories.sessions.end(session, clock.getNowMs());
   });
   return catchBackupProblem(
-    database.writeStaged((repositories, flush) =>
-      writeBackupRows(repositories, flush, file, options),
+    database.writeStaged((repositories, flushRows) =>
+      writeBackupRows(repositories, flushRows, file, options),
     ),
   );
 }

@@ -35,7 +35,7 @@ function toSessionRecord(session: Session): SessionRecord {
   };
 }
 
-/** Leaves out damaged keypoints or a damaged report, which would make a restore refuse the file. */
+/** Omits damaged keypoints or a damaged report, which would make a restore refuse the file. */
 async function readSetRecord(repositories: ReadRepositories, set: WorkoutSet): Promise<SetRecord> {
   const { id, exerciseId, performedAtMs, weight, repCount, cameraAngle, videoDurationMs } = set;
   const isFilmed = set.status !== 'logged';
@@ -63,7 +63,7 @@ async function writeBackup(
   let pendingText = '';
   let checksum = 0;
 
-  async function flush(): Promise<void> {
+  async function flushText(): Promise<void> {
     const chunk = strToU8(pendingText);
     pendingText = '';
     checksum = computeCrc32(chunk, checksum);
@@ -71,7 +71,7 @@ async function writeBackup(
   }
 
   async function writeRecord(record: typeof HEADER | SettingsRecord | BodyRecord): Promise<void> {
-    if (pendingText.length >= CHUNK_LENGTH) await flush();
+    if (pendingText.length >= CHUNK_LENGTH) await flushText();
     pendingText += `${JSON.stringify(record)}\n`;
   }
 
@@ -88,9 +88,9 @@ async function writeBackup(
     targetHistory: await repositories.state.get('targetHistory'),
   });
   await forEachSession(repositories, writeSession, options);
-  await flush();
+  await flushText();
   await writeRecord({ type: 'end', checksum });
-  await flush();
+  await flushText();
 }
 
 /** Writes the settings, log, keypoints and reports to a file and opens the share sheet. */

@@ -9,9 +9,9 @@ import type { Services } from '@/services/services';
 import { catchBackupProblem, type BackupResult, type TransferOptions } from './backupError';
 import { forEachSession } from './forEachSession';
 
-/** Without it, Excel reads UTF-8 as the system code page and garbles "45°". */
+/** Without it, Excel reads UTF-8 as the system code page and misreads "45°". */
 const BYTE_ORDER_MARK = '\uFEFF';
-const HEADINGS = [
+const COLUMN_NAMES = [
   'Date',
   'Session',
   'Exercise',
@@ -30,15 +30,15 @@ const STATUS_LABELS: Record<SetStatus, string> = {
   failed: 'Analysis failed',
 };
 
-type CsvRow = (string | number | null)[];
+type CsvRecord = (string | number | null)[];
 
-function formatRows(rows: CsvRow[]): string {
-  return `${unparse(rows, { escapeFormulae: true })}\r\n`;
+function formatRecords(records: CsvRecord[]): string {
+  return `${unparse(records, { escapeFormulae: true })}\r\n`;
 }
 
-function toCsvRow({ set, setNumber }: NumberedSet, sessionNumber: number): CsvRow {
+function toCsvRecord({ set, setNumber }: NumberedSet, sessionNumber: number): CsvRecord {
   const exercise = getExercise(set.exerciseId);
-  const flaggedRows = set.metricSummaries.filter(({ state }) => state === 'flagged');
+  const flaggedMetrics = set.metricSummaries.filter(({ state }) => state === 'flagged');
   return [
     set.localDate,
     sessionNumber,
@@ -49,25 +49,27 @@ function toCsvRow({ set, setNumber }: NumberedSet, sessionNumber: number): CsvRo
     set.repCount,
     STATUS_LABELS[set.status],
     set.cameraAngle && CAMERA_ANGLE_LABELS[set.cameraAngle],
-    flaggedRows.map(({ metric }) => getMetricTitle(exercise, metric)).join(', '),
+    flaggedMetrics.map(({ metric }) => getMetricTitle(exercise, metric)).join(', '),
   ];
 }
 
-/** Writes one row for each set and opens the share sheet. */
+/** Writes one CSV record for each set and opens the share sheet. */
 export function shareCsv(
   { clock, database, fileExchange }: Services,
   options: TransferOptions = {},
 ): Promise<BackupResult<void>> {
   async function writeContent(writeChunk: (chunk: Uint8Array) => Promise<void>): Promise<void> {
     let sessionNumber = 0;
-    await writeChunk(strToU8(BYTE_ORDER_MARK + formatRows([HEADINGS])));
+    await writeChunk(strToU8(BYTE_ORDER_MARK + formatRecords([COLUMN_NAMES])));
     await database.read((reader) =>
       forEachSession(
         reader,
         (_session, sets) => {
           sessionNumber++;
-          const rows = numberSets(sets).map((numberedSet) => toCsvRow(numberedSet, sessionNumber));
-          return writeChunk(strToU8(formatRows(rows)));
+          const records = numberSets(sets).map((numberedSet) =>
+            toCsvRecord(numberedSet, sessionNumber),
+          );
+          return writeChunk(strToU8(formatRecords(records)));
         },
         options,
       ),
