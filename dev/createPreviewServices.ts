@@ -13,6 +13,7 @@ const noop = (): void => undefined;
 
 export function createPreviewServices(): Services {
   const clock = { getNowMs: () => Date.now() + getControls().dateOffsetMs };
+  const logger = createPreviewLogger(clock);
   const videoServices = createPreviewVideoServices();
   return {
     ...videoServices,
@@ -20,7 +21,7 @@ export function createPreviewServices(): Services {
     camera: createPreviewCamera(videoServices.videoStorage),
     clock,
     cueOutput: browserCueOutput,
-    database: createPreviewDatabase(),
+    database: createPreviewDatabase(logger),
     display: {
       setOrientationMode: noop,
       setKeepAwake: noop,
@@ -29,6 +30,6 @@ export function createPreviewServices(): Services {
     fileExchange: browserFileExchange,
     haptics: { playSelection: noop, playSuccess: noop },
     loadPoseModel: loadBrowserPoseModel,
-    logger: createPreviewLogger(clock),
+    logger,
   };
 }

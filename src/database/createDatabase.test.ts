@@ -25,12 +25,14 @@ const countStoredSets = (databasePath) =>
 
 /** Returns the database as an app with schema version 2 and these migrations would open it. */
 function createNextVersion(databasePath, migrations) {
-  return createDatabase((options) =>
-    createSqliteAdapter(databasePath, {
-      ...options,
-      schema: appSchema({ version: 2, tables: Object.values(options.schema.tables) }),
-      migrations: schemaMigrations({ migrations }),
-    }),
+  return createDatabase(
+    (options) =>
+      createSqliteAdapter(databasePath, {
+        ...options,
+        schema: appSchema({ version: 2, tables: Object.values(options.schema.tables) }),
+        migrations: schemaMigrations({ migrations }),
+      }),
+    console.error,
   );
 }
 

@@ -2,6 +2,7 @@ import type { Database as WatermelonDatabase } from '@nozbe/watermelondb';
 import randomId from '@nozbe/watermelondb/utils/common/randomId';
 
 import { createTaskQueue } from '@/concurrency/createTaskQueue';
+import type { ErrorListener } from './errorListener';
 import { LogChanges } from './logChanges';
 import { openConnection, type AdapterFactory } from './openConnection';
 import {
@@ -53,7 +54,7 @@ async function collectChanges<Result>(
   return result;
 }
 
-export function createDatabase(createAdapter: AdapterFactory): Database {
+export function createDatabase(createAdapter: AdapterFactory, logError: ErrorListener): Database {
   const listeners = new Set<() => void>();
   let openedConnection: WatermelonDatabase | null = null;
   let pendingStagingId: string | null = null;
@@ -62,7 +63,7 @@ export function createDatabase(createAdapter: AdapterFactory): Database {
   async function getConnection(): Promise<WatermelonDatabase> {
     if (!openedConnection) {
       const connection = await openConnection(createAdapter);
-      pendingStagingId = await readPendingStagingId(connection);
+      pendingStagingId = await readPendingStagingId(connection, logError);
       openedConnection = connection;
     }
     return openedConnection;
@@ -81,7 +82,7 @@ export function createDatabase(createAdapter: AdapterFactory): Database {
 
   async function rollBackStagedRows(connection: WatermelonDatabase): Promise<void> {
     if (pendingStagingId === null) return;
-    await new StagedTransaction(connection, pendingStagingId).rollBack();
+    await new StagedTransaction(connection, pendingStagingId, logError).rollBack();
     pendingStagingId = null;
   }
 
@@ -94,12 +95,12 @@ export function createDatabase(createAdapter: AdapterFactory): Database {
     createId: randomId,
     read: (work) =>
       enqueueWork((connection) => {
-        const transaction = new Transaction(connection, pendingStagingId);
+        const transaction = new Transaction(connection, pendingStagingId, logError);
         return work(createRepositories(transaction, new LogChanges()));
       }),
     write: (work, options) =>
       enqueueWork(async (connection) => {
-        const transaction = new Transaction(connection, pendingStagingId);
+        const transaction = new Transaction(connection, pendingStagingId, logError);
         const result = await collectChanges(transaction, work);
         const hasChanges = await transaction.commit();
         if (hasChanges && !options?.isSilent) notifyListeners();
@@ -109,7 +110,7 @@ export function createDatabase(createAdapter: AdapterFactory): Database {
       enqueueWork(async (connection) => {
         await rollBackStagedRows(connection);
         pendingStagingId = randomId();
-        const transaction = new StagedTransaction(connection, pendingStagingId);
+        const transaction = new StagedTransaction(connection, pendingStagingId, logError);
         try {
           await transaction.begin();
           const result = await collectChanges(transaction, (repositories) =>
@@ -121,7 +122,9 @@ export function createDatabase(createAdapter: AdapterFactory): Database {
           return result;
         } finally {
           // When the rollback fails too, the rows stay hidden until discardStagedRows succeeds.
-          await rollBackStagedRows(connection).catch(() => undefined);
+          await rollBackStagedRows(connection).catch((error: unknown) =>
+            logError('rollBackStagedRows', error),
+          );
         }
       }),
     discardStagedRows: () => enqueueWork(rollBackStagedRows),

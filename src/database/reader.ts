@@ -5,6 +5,7 @@ import {
   type Query,
 } from '@nozbe/watermelondb';
 
+import type { ErrorListener } from './errorListener';
 import { decodeRow } from './rowMapping';
 import { STAGING_COLUMN } from './schema';
 import { STAGED_TABLES, type Entity, type Table } from './tables';
@@ -18,12 +19,13 @@ export class Reader {
     protected readonly connection: WatermelonDatabase,
     /** Rows of this staged write are omitted from every result. */
     private readonly hiddenStagingId: string | null,
+    readonly logError: ErrorListener,
   ) {}
 
   /** Omits a damaged row, so that it cannot fail a whole screen or backup. */
   async list<Row extends Entity>(table: Table<Row>, ...clauses: Q.Clause[]): Promise<Row[]> {
     const rawRows = await this.createQuery(table, clauses).unsafeFetchRaw();
-    return rawRows.map((raw) => decodeRow(table, raw)).filter((row) => row !== null);
+    return rawRows.map((raw) => decodeRow(table, raw, this.logError)).filter((row) => row !== null);
   }
 
   async findFirst<Row extends Entity>(

@@ -1,5 +1,6 @@
 import type { DirtyRaw } from '@nozbe/watermelondb';
 
+import type { ErrorListener } from './errorListener';
 import type { Entity, Table } from './tables';
 
 export function encodeRow<Row extends Entity>(table: Table<Row>, row: Row): DirtyRaw {
@@ -12,7 +13,11 @@ export function encodeRow<Row extends Entity>(table: Table<Row>, row: Row): Dirt
 }
 
 /** Returns null when a JSON column is damaged. */
-export function decodeRow<Row extends Entity>(table: Table<Row>, raw: DirtyRaw): Row | null {
+export function decodeRow<Row extends Entity>(
+  table: Table<Row>,
+  raw: DirtyRaw,
+  logError: ErrorListener,
+): Row | null {
   const row: DirtyRaw = { id: raw.id };
   try {
     for (const [name, type] of Object.entries(table.columns)) {
@@ -21,7 +26,7 @@ export function decodeRow<Row extends Entity>(table: Table<Row>, raw: DirtyRaw):
       else row[name] = type === 'json' && value !== null ? JSON.parse(value) : value;
     }
   } catch (error) {
-    console.warn(`The row of table=${table.name} with id=${raw.id} is damaged.`, error);
+    logError(`decodeRow(table=${table.name})`, error);
     return null;
   }
   return row as Row;

@@ -1,5 +1,6 @@
 import { Q, type Database as WatermelonDatabase } from '@nozbe/watermelondb';
 
+import type { ErrorListener } from './errorListener';
 import { Reader } from './reader';
 import { encodeRow } from './rowMapping';
 import { STAGING_COLUMN } from './schema';
@@ -19,8 +20,9 @@ export class StagedTransaction extends Transaction {
   constructor(
     connection: WatermelonDatabase,
     private readonly stagingId: string,
+    logError: ErrorListener,
   ) {
-    super(connection, null);
+    super(connection, null, logError);
   }
 
   async begin(): Promise<void> {
@@ -57,7 +59,10 @@ export class StagedTransaction extends Transaction {
 }
 
 /** Returns the id of a staged write that was neither published nor rolled back. */
-export async function readPendingStagingId(connection: WatermelonDatabase): Promise<string | null> {
-  const marker = await new Reader(connection, null).find(stateTable, MARKER_ID);
+export async function readPendingStagingId(
+  connection: WatermelonDatabase,
+  logError: ErrorListener,
+): Promise<string | null> {
+  const marker = await new Reader(connection, null, logError).find(stateTable, MARKER_ID);
   return marker ? String(marker.value) : null;
 }

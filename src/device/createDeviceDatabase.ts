@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { createDatabase, type Database } from '@/database/createDatabase';
 import { createSqliteAdapter } from '@/database/createSqliteAdapter';
+import { deviceLogger } from './deviceLogger';
 import { getFilePath, readFileChunk } from './files';
 
 const FILE_NAME = 'formline.db';
@@ -45,5 +46,5 @@ export function createDeviceDatabase(): Database {
     const filePath = getFilePath(file);
     const dbName = Platform.OS === 'android' ? filePath.replace(/\.db$/, '') : filePath;
     return createSqliteAdapter(dbName, options);
-  });
+  }, deviceLogger.logError);
 }

@@ -3,10 +3,11 @@ import { deleteUnreferencedVideos } from './filming/videoFiles';
 
 /** Returns the app to its first run. Pro and the count of analyses used are kept. */
 export async function deleteAllData(services: Services): Promise<void> {
-  const { database, videoStorage } = services;
+  const { database, logger, videoStorage } = services;
   const videos = await videoStorage.listVideos();
   await database.discardStagedRows();
   await database.write(({ trainingData }) => trainingData.deleteAll());
+  logger.clearEntries();
   const fileNames = videos.map(({ fileName }) => fileName);
   await deleteUnreferencedVideos(services, fileNames);
 }

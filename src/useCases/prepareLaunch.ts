@@ -1,3 +1,4 @@
+import { createErrorHandler } from '@/services/logger';
 import type { Services } from '@/services/services';
 import { deleteOrphanVideos } from './filming/videoFiles';
 
@@ -6,12 +7,13 @@ import { deleteOrphanVideos } from './filming/videoFiles';
  * opened: on a full disk the cleanup may fail, and the app must still start so space can be freed.
  */
 export async function prepareLaunch(services: Services): Promise<void> {
-  const { database, clock } = services;
+  const { database, clock, logger } = services;
   await database.open();
   const cleanupSteps = [
     () => deleteOrphanVideos(services),
     () => database.discardStagedRows(),
     () => database.write(({ sessions }) => sessions.endIfTimedOut(clock.getNowMs())),
   ];
-  for (const runStep of cleanupSteps) await runStep().catch(() => undefined);
+  for (const runStep of cleanupSteps)
+    await runStep().catch(createErrorHandler(logger, 'launchCleanup'));
 }

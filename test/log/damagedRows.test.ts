@@ -20,7 +20,6 @@ let flaggedSet;
 let loggedSet;
 
 beforeEach(async () => {
-  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
   services = createTestServices();
   flaggedSet = await filmAnalyzedSet(services, { sequence });
   loggedSet = await logSet(services);
@@ -44,6 +43,11 @@ const listDaySetIds = async (phone) =>
 
 describe('with a damaged set', () => {
   beforeEach(() => runSql(`update sets set weight = '{"va' where id = '${flaggedSet.id}'`));
+
+  test('a read logs the table of the damaged row', async () => {
+    await listDaySetIds(services);
+    expect(services.logger.listEntries()).toMatchObject([{ operation: 'decodeRow(table=sets)' }]);
+  });
 
   test('the Training tab loads', async () => {
     expect(await getTrainingSummary(services)).toMatchObject({ hasSets: true, focus: null });

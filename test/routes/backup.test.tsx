@@ -40,7 +40,8 @@ test('a restore that cannot be written says that the log has not changed', async
 test('a backup that cannot be shared says so', async () => {
   const services = createTestServices();
   await logSet(services);
-  services.fileExchange.shareFile = () => Promise.reject(new Error('ENOSPC'));
+  services.fileExchange.shareFile = () =>
+    Promise.reject(new Error('No activity handles the intent.'));
   await renderApp({ path: '/backup', services });
   await pressControl('Back up now');
   expect(await screen.findByText('The file was not made')).toBeOnTheScreen();

@@ -68,8 +68,10 @@ export interface TestServices extends Fakes {
 }
 
 function launchServices(fakes: Fakes): TestServices {
-  const database = createDatabase(async (options) =>
-    fakes.databaseFaults.attach(await createSqliteAdapter(fakes.databasePath, options)),
+  const database = createDatabase(
+    async (options) =>
+      fakes.databaseFaults.attach(await createSqliteAdapter(fakes.databasePath, options)),
+    fakes.logger.logError,
   );
   return { ...fakes, database, relaunch: () => launchServices(fakes) };
 }

@@ -6,13 +6,14 @@ import { TABLES } from '@/database/tables';
 import type { TestServices } from './createTestServices';
 
 /** Returns the visible rows of every table, by table name and in id order. */
-export function readAllRows({ database, databasePath }: TestServices) {
+export function readAllRows({ database, databasePath, logger }: TestServices) {
   // Repositories expose no tables, so this opens a second connection after the queued writes.
   return database.read(async () => {
     const connection = await openConnection((options) =>
       createSqliteAdapter(databasePath, options),
     );
-    const reader = new Reader(connection, await readPendingStagingId(connection));
+    const stagingId = await readPendingStagingId(connection, logger.logError);
+    const reader = new Reader(connection, stagingId, logger.logError);
     const rowsByTable = {};
     for (const table of TABLES) {
       const rows = await reader.list(table);

@@ -2,15 +2,16 @@ import { Q } from '@nozbe/watermelondb';
 import randomId from '@nozbe/watermelondb/utils/common/randomId';
 
 import type { PoseSequence } from '@/pose/poseSequence';
+import type { ErrorListener } from '../errorListener';
 import { decodeKeypoints, encodeKeypoints } from '../keypointRecord';
-import { draftChunksTable, keypointsTable, type Entity } from '../tables';
+import { draftChunksTable, keypointsTable } from '../tables';
 import type { Transaction } from '../transaction';
 
-function decodeStoredRecord({ id, record }: Entity & { record: string }): PoseSequence | null {
+function decodeStoredRecord(record: string, logError: ErrorListener): PoseSequence | null {
   try {
     return decodeKeypoints(record);
   } catch (error) {
-    console.warn(`The keypoint record with id=${id} is damaged.`, error);
+    logError('decodeKeypoints', error);
     return null;
   }
 }
@@ -22,7 +23,7 @@ export class KeypointRepository {
   /** Returns null when the record is missing or damaged. */
   async find(ownerId: string): Promise<PoseSequence | null> {
     const row = await this.transaction.find(keypointsTable, ownerId);
-    return row && decodeStoredRecord(row);
+    return row && decodeStoredRecord(row.record, this.transaction.logError);
   }
 
   /** Returns the encoded record without validating it. */
@@ -40,7 +41,9 @@ export class KeypointRepository {
       Q.where('draftId', draftId),
       Q.sortBy('startMs'),
     );
-    const chunks = rows.map(decodeStoredRecord).filter((chunk) => chunk !== null);
+    const chunks = rows
+      .map(({ record }) => decodeStoredRecord(record, this.transaction.logError))
+      .filter((chunk) => chunk !== null);
     const [firstChunk] = chunks;
     return firstChunk ? { ...firstChunk, frames: chunks.flatMap((chunk) => chunk.frames) } : null;
   }

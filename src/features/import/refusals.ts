@@ -3,6 +3,7 @@ import Cpu from 'lucide-react-native/icons/cpu';
 import FileWarning from 'lucide-react-native/icons/file-exclamation-point';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 
+import { ERROR_LOG_ADVICE } from '@/components/errorLogAdvice';
 import { MAX_VIDEO_DURATION_MS } from '@/domain/draft';
 import { formatBytes } from '@/domain/storage';
 import type { Glyph } from '@/ui/content/Icon';
@@ -10,7 +11,15 @@ import { formatCount } from '@/ui/format/formatCount';
 import { formatClockDuration } from '@/ui/format/formatDuration';
 
 export type Refusal =
-  | { outcome: 'unreadable' | 'modelUnavailable' | 'notSaved' }
+  | {
+      outcome:
+        | 'unreadable'
+        | 'modelUnavailable'
+        | 'trackingError'
+        | 'analysisError'
+        | 'storageFull'
+        | 'notSaved';
+    }
   | { outcome: 'tooLong'; durationMs: number }
   | { outcome: 'noSpace'; requiredBytes: number; freeBytes: number };
 
@@ -43,11 +52,24 @@ export function describeRefusal(refusal: Refusal): { icon: Glyph; title: string;
         reason:
           'Body tracking would not load. Close other apps, or restart Formline, and try again.',
       };
-    case 'notSaved':
+    case 'trackingError':
+    case 'analysisError':
+      return {
+        icon: Cpu,
+        title: refusal.outcome === 'trackingError' ? 'Body tracking stopped' : 'Analysis stopped',
+        reason: `The fault is in Formline, not your video. ${ERROR_LOG_ADVICE}`,
+      };
+    case 'storageFull':
       return {
         icon: HardDrive,
+        title: 'Not enough space',
+        reason: 'This phone is out of space. Free some, then try again.',
+      };
+    case 'notSaved':
+      return {
+        icon: FileWarning,
         title: 'Video not saved',
-        reason: 'It could not be written to this phone. Check that it has free space.',
+        reason: `Formline could not add it to your log. ${ERROR_LOG_ADVICE}`,
       };
   }
 }

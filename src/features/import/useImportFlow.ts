@@ -3,7 +3,10 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useAction, type Action } from '@/components/hooks/useAction';
 import type { Draft } from '@/domain/draft';
+import { isStorageFullError } from '@/domain/errorCategory';
 import type { CameraAngle, ExerciseId } from '@/exercises/identifiers';
+import { createErrorHandler } from '@/services/logger';
+import type { Services } from '@/services/services';
 import { useServices } from '@/services/ServicesContext';
 import { discardDraft, updateDraftSetup } from '@/useCases/filming/drafts';
 import {
@@ -38,22 +41,31 @@ interface Resources {
   isReleased?: boolean;
 }
 
+/** A failure is only logged, because the next launch deletes the picker's copy. */
+function discardVideo({ logger }: Services, video?: ImportableVideo): void {
+  video?.discard().catch(createErrorHandler(logger, 'discardPickedVideo'));
+}
+
+/** A failure is only logged, because the remaining draft is offered again. */
+async function discardImportedDraft(services: Services, draftId: string): Promise<void> {
+  await discardDraft(services, { draftId }).catch(
+    createErrorHandler(services.logger, 'discardDraft'),
+  );
+}
+
 export function useImportFlow(presetExerciseId: ExerciseId | null): ImportFlow {
   const services = useServices();
   const [step, setStep] = useState<ImportStep>({ name: 'pick' });
   const resourcesRef = useRef<Resources>({});
 
-  // Failures are ignored: the system clears the picker's copy, and a draft is offered again.
-  const discardVideo = (video?: ImportableVideo): void => void video?.discard().catch(() => null);
   useEffect(() => {
     const resources: Resources = (resourcesRef.current = {});
     return () => {
       resources.isReleased = true;
       resources.controller?.abort();
       // During tracking, startTracking discards the video after the decoder has closed it.
-      if (!resources.controller) discardVideo(resources.video);
-      if (resources.draftId)
-        discardDraft(services, { draftId: resources.draftId }).catch(() => null);
+      if (!resources.controller) discardVideo(services, resources.video);
+      if (resources.draftId) void discardImportedDraft(services, resources.draftId);
     };
   }, [services]);
 
@@ -72,7 +84,10 @@ export function useImportFlow(presetExerciseId: ExerciseId | null): ImportFlow {
     };
     onProgress(0);
     const result = await importVideo(services, { video, exerciseId, onProgress, signal }).catch(
-      () => ({ outcome: 'notSaved' as const }),
+      (error: unknown) => {
+        services.logger.logError('importVideo', error);
+        return { outcome: isStorageFullError(error) ? 'storageFull' : 'notSaved' } as const;
+      },
     );
     resources.controller = undefined;
 
@@ -80,11 +95,10 @@ export function useImportFlow(presetExerciseId: ExerciseId | null): ImportFlow {
       const { draft, detectedAngle } = result;
       resources.video = undefined;
       resources.draftId = draft.id;
-      if (resources.isReleased)
-        await discardDraft(services, { draftId: draft.id }).catch(() => null);
+      if (resources.isReleased) await discardImportedDraft(services, draft.id);
       setStep({ name: 'angle', draft, detectedAngle });
     } else if (resources.isReleased) {
-      discardVideo(video);
+      discardVideo(services, video);
     } else if (result.outcome === 'cancelled') {
       setStep(presetExerciseId ? { name: 'pick' } : { name: 'exercise', video });
     } else {
@@ -96,17 +110,17 @@ export function useImportFlow(presetExerciseId: ExerciseId | null): ImportFlow {
     const resources = resourcesRef.current;
     const result = await pickVideoForImport(services);
     if (result.outcome === 'cancelled') return;
-    discardVideo(resources.video);
+    discardVideo(services, resources.video);
     resources.video = undefined;
     if (result.outcome !== 'picked') {
       const refusal = 'durationMs' in result || 'freeBytes' in result ? result : UNREADABLE;
       return setStep({ name: 'refused', refusal });
     }
-    if (resources.isReleased) return discardVideo(result.video);
+    if (resources.isReleased) return discardVideo(services, result.video);
     resources.video = result.video;
     if (presetExerciseId) void startTracking(result.video, presetExerciseId);
     else setStep({ name: 'exercise', video: result.video });
-  }, 'Your library could not be opened. Try again.');
+  }, 'The video could not be fetched from your library. Try again.');
 
   const confirmAction = useAction(async (_, draft: Draft, cameraAngle: CameraAngle) => {
     const draftId = draft.id;

@@ -51,7 +51,7 @@ export function RecordingExit({ controller, state }: RecordingExitProps): ReactN
     return (
       <BottomSheet
         title="Your set is not saved yet"
-        message="The phone would not store the end of it, and may be out of space. You can go on with what was stored while you lifted."
+        message={`The end of it could not be stored${state.isStorageFull ? ', because this phone is out of space' : ''}. You can go on with what was stored while you lifted.`}
         onClose={() => controller.retrySave()}
         actions={
           <>

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { isStorageFullError } from '@/domain/errorCategory';
 import type { FilmingSetup } from '@/exercises/identifiers';
 import { useServices } from '@/services/ServicesContext';
 import { analyzeSet, type AnalysisResult } from '@/useCases/filming/analyzeSet';
@@ -44,7 +45,10 @@ export function useAnalysis(
       if (!signal.aborted) setPercent(Math.floor(fraction * 100));
     };
     void analyzeSet(services, { setId, ...request, onProgress, signal })
-      .catch((): AnalysisOutcome => ({ outcome: 'notSaved' }))
+      .catch((error: unknown): AnalysisOutcome => {
+        services.logger.logError('analyzeSet', error);
+        return { outcome: isStorageFullError(error) ? 'storageFull' : 'notSaved' };
+      })
       .then(async (outcome) => {
         // Otherwise the set's previous state would show until its query is refetched.
         if (!signal.aborted) await refreshLatestSet();

@@ -1,17 +1,21 @@
 import { analyzeSequence } from '@/analysis/analyzeSequence';
 import { findAngleMismatch } from '@/analysis/cameraAngle';
+import type { SetReport } from '@/analysis/setReport';
 import { isTrackingSparse } from '@/domain/trackingDensity';
 import { summarizeReport, type WorkoutSet } from '@/domain/workoutSet';
 import type { CameraAngle, FilmingSetup } from '@/exercises/identifiers';
 import type { PoseSequence } from '@/pose/poseSequence';
 import type { Services } from '@/services/services';
-import { trackSavedVideo, type TrackingOptions } from './trackSavedVideo';
+import { trackSavedVideo, type TrackingFailure, type TrackingOptions } from './trackSavedVideo';
 import { findVideoUri } from './videoFiles';
 
-type KeypointFailure = 'cancelled' | 'videoMissing' | 'videoUnreadable' | 'modelUnavailable';
+type KeypointFailure = TrackingFailure | 'videoMissing';
 
 export type AnalysisResult =
-  | { outcome: 'analysed' | 'failed' | 'limitReached' | 'setMissing' | KeypointFailure }
+  | {
+      outcome:
+        'analysed' | 'failed' | 'limitReached' | 'setMissing' | 'analysisError' | KeypointFailure;
+    }
   | { outcome: 'wrongAngle'; detectedAngle: CameraAngle };
 
 interface AnalyzeSetInput extends TrackingOptions {
@@ -73,10 +77,16 @@ export async function analyzeSet(
   const keypoints = await loadKeypoints(services, set, storedSequence, { ...input, setup });
   if (typeof keypoints === 'string') return { outcome: keypoints };
   const { sequence, isNew } = keypoints;
-  const detectedAngle = input.isAngleConfirmed ? null : findAngleMismatch(sequence, setup);
-  const analysis = detectedAngle
-    ? { detectedAngle }
-    : { report: analyzeSequence(sequence, { ...setup, femurTibiaRatio: femurRatio.mean }) };
+  let analysis: { report: SetReport } | { detectedAngle: CameraAngle };
+  try {
+    const detectedAngle = input.isAngleConfirmed ? null : findAngleMismatch(sequence, setup);
+    analysis = detectedAngle
+      ? { detectedAngle }
+      : { report: analyzeSequence(sequence, { ...setup, femurTibiaRatio: femurRatio.mean }) };
+  } catch (error) {
+    services.logger.logError('analyzeSequence', error);
+    return { outcome: 'analysisError' };
+  }
 
   return database.write(async (repositories): Promise<AnalysisResult> => {
     // The set may have been deleted, edited or analysed by another call in the meantime.
@@ -84,7 +94,7 @@ export async function analyzeSet(
     if (!currentSet) return { outcome: 'setMissing' };
     if (currentSet.status === 'analysed') return { outcome: 'analysed' };
     if (input.signal?.aborted) return { outcome: 'cancelled' };
-    const isChargeable = analysis.report?.status === 'analysed';
+    const isChargeable = 'report' in analysis && analysis.report.status === 'analysed';
     if (isChargeable && !(await repositories.allowance.chargeAnalysis(clock.getNowMs()))) {
       return { outcome: 'limitReached' };
     }
@@ -92,7 +102,7 @@ export async function analyzeSet(
     if (isNew || exerciseId !== set.exerciseId || cameraAngle !== set.cameraAngle) {
       await repositories.cueReferences.save(set.id, sequence, setup);
     }
-    if (analysis.report) {
+    if ('report' in analysis) {
       repositories.sets.update(currentSet, { ...setup, ...summarizeReport(analysis.report) });
       await repositories.reports.save(set.id, analysis.report);
       return { outcome: analysis.report.status };

@@ -5,7 +5,7 @@ import { getExercise } from '@/exercises/catalog';
 import type { CameraAngle, ExerciseId } from '@/exercises/identifiers';
 import type { Services } from '@/services/services';
 import type { PickedVideo } from '@/services/video';
-import { trackSavedVideo, type TrackingOptions } from './trackSavedVideo';
+import { trackSavedVideo, type TrackingFailure, type TrackingOptions } from './trackSavedVideo';
 import { deleteUnreferencedVideos, getVideoFileName, probeDurationMs } from './videoFiles';
 
 /** A video that the library shows as 5:00 may run a fraction of a second over. */
@@ -23,7 +23,7 @@ export type PickVideoResult =
 
 export type ImportVideoResult =
   | { outcome: 'imported'; draft: Draft; detectedAngle: CameraAngle | null }
-  | { outcome: 'cancelled' | 'unreadable' | 'modelUnavailable' };
+  | { outcome: Exclude<TrackingFailure, 'videoUnreadable'> | 'unreadable' | 'analysisError' };
 
 async function checkVideo(services: Services, video: PickedVideo): Promise<PickVideoResult> {
   const durationMs = await probeDurationMs(services, video.uri);
@@ -43,9 +43,8 @@ async function checkVideo(services: Services, video: PickedVideo): Promise<PickV
 
 /** Opens the system picker, and refuses an unusable video before any frame is decoded. */
 export async function pickVideoForImport(services: Services): Promise<PickVideoResult> {
-  const video = await services.videoPicker.pickVideo().catch(() => 'unreadable' as const);
+  const video = await services.videoPicker.pickVideo();
   if (video === null) return { outcome: 'cancelled' };
-  if (video === 'unreadable') return { outcome: video };
   const result = await checkVideo(services, video);
   if (result.outcome !== 'picked') await video.discard();
   return result;
@@ -67,7 +66,13 @@ export async function importVideo(
   if (tracking.outcome !== 'tracked') {
     return { outcome: tracking.outcome === 'videoUnreadable' ? 'unreadable' : tracking.outcome };
   }
-  const detectedAngle = detectCameraAngle(tracking.sequence, exerciseId);
+  let detectedAngle: CameraAngle | null;
+  try {
+    detectedAngle = detectCameraAngle(tracking.sequence, exerciseId);
+  } catch (error) {
+    services.logger.logError('detectCameraAngle', error);
+    return { outcome: 'analysisError' };
+  }
   const id = database.createId();
   const draft: Draft = {
     id,

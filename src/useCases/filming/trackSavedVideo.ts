@@ -1,7 +1,9 @@
 import { decodeKeypoints, encodeKeypoints } from '@/database/keypointRecord';
+import { isStorageFullError } from '@/domain/errorCategory';
 import type { FilmingSetup } from '@/exercises/identifiers';
 import type { PoseSequence } from '@/pose/poseSequence';
 import { trackVideo } from '@/pose/trackVideo';
+import { createErrorHandler } from '@/services/logger';
 import type { Services } from '@/services/services';
 import { probeDurationMs } from './videoFiles';
 
@@ -11,9 +13,10 @@ export interface TrackingOptions {
   signal?: AbortSignal;
 }
 
-type TrackingResult =
-  | { outcome: 'tracked'; sequence: PoseSequence }
-  | { outcome: 'cancelled' | 'videoUnreadable' | 'modelUnavailable' };
+export type TrackingFailure =
+  'cancelled' | 'videoUnreadable' | 'modelUnavailable' | 'trackingError' | 'storageFull';
+
+type TrackingResult = { outcome: 'tracked'; sequence: PoseSequence } | { outcome: TrackingFailure };
 
 /** Returns keypoints at stored precision, so that a report always matches its saved keypoints. */
 export async function trackSavedVideo(
@@ -22,17 +25,35 @@ export async function trackSavedVideo(
 ): Promise<TrackingResult> {
   const durationMs = await probeDurationMs(services, uri);
   if (durationMs === null) return { outcome: 'videoUnreadable' };
-  const model = await services.loadPoseModel().catch(() => null);
+  const model = await services
+    .loadPoseModel()
+    .catch(createErrorHandler(services.logger, 'loadPoseModel'));
   if (!model) return { outcome: 'modelUnavailable' };
-  const sequence = await trackVideo({
-    setup,
-    model,
-    durationMs,
-    onProgress,
-    decodeFrames: (sampling, onFrame) =>
-      services.videoDecoder.decodeFrames({ ...sampling, uri, signal }, onFrame),
-  }).catch(() => null);
-  if (signal?.aborted) return { outcome: 'cancelled' };
-  if (!sequence) return { outcome: 'videoUnreadable' };
-  return { outcome: 'tracked', sequence: decodeKeypoints(encodeKeypoints(sequence)) };
+  // The decoder calls the tracker, so the errors of both arrive as one rejection.
+  let isInDecoder = false;
+  try {
+    const sequence = await trackVideo({
+      setup,
+      model,
+      durationMs,
+      onProgress,
+      async decodeFrames(sampling, onFrame) {
+        isInDecoder = true;
+        await services.videoDecoder.decodeFrames({ ...sampling, uri, signal }, async (frame) => {
+          isInDecoder = false;
+          await onFrame(frame);
+          isInDecoder = true;
+        });
+        isInDecoder = false;
+      },
+    });
+    if (signal?.aborted) return { outcome: 'cancelled' };
+    return { outcome: 'tracked', sequence: decodeKeypoints(encodeKeypoints(sequence)) };
+  } catch (error) {
+    if (signal?.aborted) return { outcome: 'cancelled' };
+    services.logger.logError(isInDecoder ? 'decodeFrames' : 'trackVideo', error);
+    // The phone's decoder writes each frame to a temporary file.
+    if (isStorageFullError(error)) return { outcome: 'storageFull' };
+    return { outcome: isInDecoder ? 'videoUnreadable' : 'trackingError' };
+  }
 }

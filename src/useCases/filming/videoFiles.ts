@@ -1,3 +1,4 @@
+import { createErrorHandler } from '@/services/logger';
 import type { Services } from '@/services/services';
 import type { StoredVideo } from '@/services/video';
 
@@ -15,10 +16,10 @@ export async function findVideoUri(
 
 /** Returns null when uri is not a playable video. */
 export async function probeDurationMs(
-  { videoDecoder }: Services,
+  { logger, videoDecoder }: Services,
   uri: string,
 ): Promise<number | null> {
-  const info = await videoDecoder.probeVideo(uri).catch(() => null);
+  const info = await videoDecoder.probeVideo(uri).catch(createErrorHandler(logger, 'probeVideo'));
   return info && info.durationMs > 0 ? info.durationMs : null;
 }
 
@@ -27,11 +28,11 @@ export async function probeDurationMs(
  * It never rejects, because deleteOrphanVideos removes any remaining file at the next launch.
  */
 export async function deleteUnreferencedVideos(
-  { videoStorage }: Services,
+  { logger, videoStorage }: Services,
   fileNames: string[],
 ): Promise<void> {
   for (const fileName of fileNames) {
-    await videoStorage.deleteVideo(fileName).catch(() => undefined);
+    await videoStorage.deleteVideo(fileName).catch(createErrorHandler(logger, 'deleteVideo'));
   }
 }
 

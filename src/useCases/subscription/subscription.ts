@@ -29,7 +29,12 @@ export async function restorePurchases(services: Services): Promise<RestoreResul
 }
 
 /** Copies the store's record. When the store or the write fails, the last known one stays. */
-export async function refreshEntitlement({ billing, clock, database }: Services): Promise<void> {
+export async function refreshEntitlement({
+  billing,
+  clock,
+  database,
+  logger,
+}: Services): Promise<void> {
   try {
     const initialEntitlement = await database.read(({ state }) => state.get('entitlement'));
     const storeEntitlement = await billing.getEntitlement();
@@ -45,7 +50,8 @@ export async function refreshEntitlement({ billing, clock, database }: Services)
       const entitlement = confirmEntitlement(storeEntitlement, clock.getNowMs());
       await repositories.state.save('entitlement', entitlement);
     });
-  } catch {
+  } catch (error) {
     // The grace period covers the time until the next launch or return to the foreground.
+    logger.logError('refreshEntitlement', error);
   }
 }

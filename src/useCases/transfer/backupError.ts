@@ -1,3 +1,5 @@
+import type { Logger } from '@/services/logger';
+
 export type BackupProblem =
   | { cause: 'foreign' | 'newer' | 'damaged' | 'recordTooLarge' | 'unreadable' }
   | { cause: 'cancelled' }
@@ -7,8 +9,9 @@ export class BackupError extends Error {
   constructor(
     readonly problem: BackupProblem,
     message: string,
+    options?: ErrorOptions,
   ) {
-    super(message);
+    super(message, options);
   }
 }
 
@@ -27,12 +30,15 @@ export type BackupResult<Value> =
 
 /** Turns a BackupError into a result. Any other error still rejects. */
 export async function catchBackupProblem<Value>(
+  logger: Logger,
   work: Promise<Value>,
 ): Promise<BackupResult<Value>> {
   try {
     return { value: await work, problem: null };
   } catch (error) {
-    if (error instanceof BackupError) return { value: null, problem: error.problem };
-    throw error;
+    if (!(error instanceof BackupError)) throw error;
+    const { problem } = error;
+    if (problem.cause !== 'cancelled') logger.logError(`backupProblem(${problem.cause})`, error);
+    return { value: null, problem };
   }
 }

@@ -98,5 +98,5 @@ export function inspectBackup(
   services: Services,
   { file, ...options }: TransferOptions & { file: PickedFile },
 ): Promise<BackupResult<BackupSummary>> {
-  return catchBackupProblem(summarizeBackup(services, file, options));
+  return catchBackupProblem(services.logger, summarizeBackup(services, file, options));
 }

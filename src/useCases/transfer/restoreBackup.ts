@@ -99,7 +99,7 @@ async function writeBackupRows(
 
 /** Adds the sets that this phone lacks, all or none. It never changes Pro or the allowance. */
 export async function restoreBackup(
-  { database, clock }: Services,
+  { database, clock, logger }: Services,
   { file, ...options }: TransferOptions & { file: PickedFile },
 ): Promise<BackupResult<void>> {
   // An empty open session is deleted when it ends, which would orphan sets restored into it.

@@ -95,11 +95,12 @@ async function writeBackup(
 
 /** Writes the settings, log, keypoints and reports to a file and opens the share sheet. */
 export function shareBackup(
-  { clock, database, fileExchange }: Services,
+  { clock, database, fileExchange, logger }: Services,
   options: TransferOptions = {},
 ): Promise<BackupResult<void>> {
   const createdAtMs = clock.getNowMs();
   return catchBackupProblem(
+    logger,
     fileExchange.shareFile({
       fileName: `formline-backup-${toLocalDate(createdAtMs)}.jsonl`,
       mimeType: 'application/octet-stream',

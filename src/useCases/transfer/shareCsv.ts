@@ -55,7 +55,7 @@ function toCsvRecord({ set, setNumber }: NumberedSet, sessionNumber: number): Cs
 
 /** Writes one CSV record for each set and opens the share sheet. */
 export function shareCsv(
-  { clock, database, fileExchange }: Services,
+  { clock, database, fileExchange, logger }: Services,
   options: TransferOptions = {},
 ): Promise<BackupResult<void>> {
   async function writeContent(writeChunk: (chunk: Uint8Array) => Promise<void>): Promise<void> {
@@ -78,6 +78,7 @@ export function shareCsv(
 
   const fileName = `formline-sets-${toLocalDate(clock.getNowMs())}.csv`;
   return catchBackupProblem(
+    logger,
     fileExchange.shareFile({ fileName, mimeType: 'text/csv', writeContent }),
   );
 }

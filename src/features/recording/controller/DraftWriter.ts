@@ -25,7 +25,9 @@ export class DraftWriter {
 
   /** Never rejects: the frames of a failed write go into the next one. */
   autosave(): Promise<void> {
-    return this.enqueueTask(() => this.appendUnsavedFrames()).catch(() => undefined);
+    return this.enqueueTask(() => this.appendUnsavedFrames()).catch((error: unknown) =>
+      this.services.logger.logError('autosaveDraft', error),
+    );
   }
 
   finish(result: RecordingResult): Promise<void> {

@@ -2,9 +2,11 @@ import { checkFraming } from '@/analysis/framing';
 import { createLiveAnalyzer, type LiveAnalyzer } from '@/analysis/live/liveAnalyzer';
 import type { Cue } from '@/analysis/setReport';
 import { MAX_VIDEO_DURATION_MS } from '@/domain/draft';
+import { isStorageFullError } from '@/domain/errorCategory';
 import type { Settings } from '@/domain/settings';
 import type { FilmingSetup } from '@/exercises/identifiers';
 import type { CameraHandle, LiveFrame, RecordingResult } from '@/services/camera';
+import { createErrorHandler } from '@/services/logger';
 import type { Services } from '@/services/services';
 import { createDraft, discardDraft } from '@/useCases/filming/drafts';
 import { getCueReference, type CueContext } from '@/useCases/filming/getCueReference';
@@ -89,11 +91,10 @@ export class RecordingController {
     this.services.cueOutput.stopSpeaking();
     this.dispatch({ type: 'stopRequested', reason });
     // A camera that cannot stop never calls back, so the keypoints are saved without it.
-    recording.camera
-      .stopRecording()
-      .catch(() =>
-        this.finishRecording(recording, { durationMs: recording.elapsedMs, isInterrupted: true }),
-      );
+    recording.camera.stopRecording().catch((error: unknown) => {
+      this.services.logger.logError('stopRecording', error);
+      this.finishRecording(recording, { durationMs: recording.elapsedMs, isInterrupted: true });
+    });
   }
 
   /** Stops the recording, and deletes its draft once the camera has closed the file. */
@@ -180,7 +181,7 @@ export class RecordingController {
     getStorageStatus(this.services).then(
       ({ level }) => level === 'full' && this.stop('lowStorage'),
       // Unknown free space is no reason to end a set.
-      () => undefined,
+      createErrorHandler(this.services.logger, 'getStorageStatus'),
     );
   }
 
@@ -212,18 +213,23 @@ export class RecordingController {
 
   private async saveDraft(): Promise<void> {
     if (!this.recording?.result) return;
-    const isSaved = await this.recording.writer.finish(this.recording.result).then(
-      () => true,
-      () => false,
+    await this.recording.writer.finish(this.recording.result).then(
+      () => this.dispatch({ type: 'saved' }),
+      (error: unknown) => {
+        this.services.logger.logError('finishDraft', error);
+        this.dispatch({ type: 'saveFailed', isStorageFull: isStorageFullError(error) });
+      },
     );
-    this.dispatch({ type: isSaved ? 'saved' : 'saveFailed' });
   }
 
   private async deleteDraft(): Promise<void> {
     const draftId = this.recording?.writer.draft.id;
     this.recording = null;
     // A draft that cannot be deleted is offered again as an interrupted recording.
-    if (draftId) await discardDraft(this.services, { draftId }).catch(() => undefined);
+    if (draftId)
+      await discardDraft(this.services, { draftId }).catch(
+        createErrorHandler(this.services.logger, 'discardDraft'),
+      );
     this.dispatch({ type: 'cancelled' });
   }
 }

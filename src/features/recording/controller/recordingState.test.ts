@@ -63,7 +63,7 @@ describe('reduceRecording', () => {
         createCueEvent('Chest up'),
         { type: 'trackingFailed' },
         { type: 'repsCounted', repCount: 3 },
-        { type: 'saveFailed' },
+        { type: 'saveFailed', isStorageFull: false },
         { type: 'saved' },
       ),
       fc.nat(20_000).map(createTimeEvent),

@@ -28,6 +28,8 @@ export interface RecordingState {
   cueEndsAtMs: number | null;
   stopReason: StopReason | null;
   draftId: string | null;
+  /** True when the latest save failed on a full disk. */
+  isStorageFull: boolean;
 }
 
 export type RecordingEvent =
@@ -39,7 +41,8 @@ export type RecordingEvent =
   | { type: 'repsCounted'; repCount: number }
   | { type: 'cueEmitted'; cue: Cue; elapsedMs: number }
   | { type: 'stopRequested'; reason: StopReason }
-  | { type: 'saveRetried' | 'saveFailed' | 'saved' | 'cancelled' };
+  | { type: 'saveFailed'; isStorageFull: boolean }
+  | { type: 'saveRetried' | 'saved' | 'cancelled' };
 
 export const INITIAL_RECORDING_STATE: RecordingState = {
   phase: 'idle',
@@ -53,6 +56,7 @@ export const INITIAL_RECORDING_STATE: RecordingState = {
   cueEndsAtMs: null,
   stopReason: null,
   draftId: null,
+  isStorageFull: false,
 };
 
 const NO_COUNTDOWN = { countdownEndsAtMs: null, countdownSec: null };
@@ -113,6 +117,7 @@ function getChanges(state: RecordingState, event: RecordingEvent): Partial<Recor
     case 'saveRetried':
       return { phase: 'saving' };
     case 'saveFailed':
+      return { phase: 'saveFailed', isStorageFull: event.isStorageFull };
     case 'saved':
       return { phase: event.type };
     case 'cancelled':

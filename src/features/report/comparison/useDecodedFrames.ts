@@ -46,7 +46,7 @@ function createImage(frame: PixelFrame): SkImage {
 
 /** Holds one request's frames at a time: for two reps, 42 images of at most 640 px, about 40 MB. */
 export function useDecodedFrames(request: FrameRequest): DecodedFrames {
-  const { videoDecoder } = useServices();
+  const { logger, videoDecoder } = useServices();
   const images = useSharedValue<FrameImages>({});
   const [status, setStatus] = useState({ request, progress: 0, hasFailed: false });
 
@@ -81,8 +81,10 @@ export function useDecodedFrames(request: FrameRequest): DecodedFrames {
       }
       if (!signal.aborted) reportProgress(totalCount);
     }
-    decodeBatches().catch(() => {
-      if (!signal.aborted) setStatus({ request, progress: 0, hasFailed: true });
+    decodeBatches().catch((error: unknown) => {
+      if (signal.aborted) return;
+      logger.logError('decodeComparisonFrames', error);
+      setStatus({ request, progress: 0, hasFailed: true });
     });
 
     return () => {
@@ -92,7 +94,7 @@ export function useDecodedFrames(request: FrameRequest): DecodedFrames {
       // Runs on the UI thread after images.set, so that no draw call still uses the images.
       scheduleOnUI(() => staleImages.forEach((image) => image.dispose()));
     };
-  }, [videoDecoder, request, images]);
+  }, [logger, videoDecoder, request, images]);
 
   return status.request === request
     ? { ...status, images }

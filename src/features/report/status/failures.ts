@@ -1,4 +1,5 @@
 import Cpu from 'lucide-react-native/icons/cpu';
+import Database from 'lucide-react-native/icons/database';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileWarning from 'lucide-react-native/icons/file-exclamation-point';
@@ -9,9 +10,11 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import Scan from 'lucide-react-native/icons/scan';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Sun from 'lucide-react-native/icons/sun';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import VideoOff from 'lucide-react-native/icons/video-off';
 
 import type { FailureReason } from '@/analysis/setReport';
+import { ERROR_LOG_ADVICE } from '@/components/errorLogAdvice';
 import type { WorkoutSet } from '@/domain/workoutSet';
 import { getExercise } from '@/exercises/catalog';
 import type { Glyph } from '@/ui/content/Icon';
@@ -20,8 +23,18 @@ import type { Tip } from '@/ui/feedback/MessageView';
 import type { FilmedSet } from '../filmedSet';
 import type { AnalysisOutcome } from '../useAnalysis';
 
-export type FailureCause =
-  FailureReason | 'videoMissing' | 'videoUnreadable' | 'modelUnavailable' | 'notSaved';
+/** Outcomes that end an attempt without changing the stored set. */
+const ATTEMPT_FAILURES = [
+  'videoMissing',
+  'videoUnreadable',
+  'modelUnavailable',
+  'trackingError',
+  'analysisError',
+  'storageFull',
+  'notSaved',
+] as const;
+
+export type FailureCause = FailureReason | (typeof ATTEMPT_FAILURES)[number];
 
 interface Failure {
   icon: Glyph;
@@ -32,13 +45,13 @@ interface Failure {
   retry: 'corrected' | 'direct' | null;
 }
 
-const NOTHING_LOST = 'Your set is saved and no analysis was used.';
+const SET_SAVED_TEXT = 'Your set is saved and no analysis was used.';
 
 const FAILURES: Record<FailureCause, Failure> = {
   noPerson: {
     icon: SearchX,
     title: 'No person found',
-    message: `We could not see anyone in this video. ${NOTHING_LOST} Next time:`,
+    message: `We could not see anyone in this video. ${SET_SAVED_TEXT} Next time:`,
     tips: [
       { icon: Scan, text: 'Keep head and feet in frame' },
       { icon: Sun, text: 'Put the light in front of you' },
@@ -49,7 +62,7 @@ const FAILURES: Record<FailureCause, Failure> = {
   noReps: {
     icon: Repeat,
     title: 'No reps found',
-    message: `We saw you, but no complete rep of this exercise. ${NOTHING_LOST}`,
+    message: `We saw you, but no complete rep of this exercise. ${SET_SAVED_TEXT}`,
     tips: [
       { icon: Dumbbell, text: 'Check the exercise and the angle' },
       { icon: MoveVertical, text: 'Film each rep from start to finish' },
@@ -60,32 +73,49 @@ const FAILURES: Record<FailureCause, Failure> = {
   noVisibleMetric: {
     icon: EyeOff,
     title: 'Too little to measure',
-    message: `We could not see enough of the movement to compare your reps. ${NOTHING_LOST}`,
-
+    message: `We could not see enough of the movement to compare your reps. ${SET_SAVED_TEXT}`,
     retry: 'corrected',
   },
   videoMissing: {
     icon: VideoOff,
     title: 'Video not found',
-    message: `This set’s video is no longer on this phone, so there is nothing to analyse. ${NOTHING_LOST}`,
+    message: `This set’s video is no longer on this phone, so there is nothing to analyse. ${SET_SAVED_TEXT}`,
     retry: null,
   },
   videoUnreadable: {
     icon: FileWarning,
     title: 'Video will not open',
-    message: `The file may have been damaged when the recording was cut short. ${NOTHING_LOST}`,
+    message: `The file may have been damaged when the recording was cut short. ${SET_SAVED_TEXT}`,
     retry: 'direct',
   },
   modelUnavailable: {
     icon: Cpu,
     title: 'Analysis did not start',
-    message: `Body tracking would not load. Close other apps, or restart Formline, and try again. ${NOTHING_LOST}`,
+    message: `Body tracking would not load. Close other apps, or restart Formline, and try again. ${SET_SAVED_TEXT}`,
+    retry: 'direct',
+  },
+  trackingError: {
+    icon: Cpu,
+    title: 'Body tracking stopped',
+    message: `The fault is in Formline, not your video. ${SET_SAVED_TEXT} ${ERROR_LOG_ADVICE}`,
+    retry: 'direct',
+  },
+  analysisError: {
+    icon: TriangleAlert,
+    title: 'Analysis stopped',
+    message: `Formline hit an error while measuring your reps. ${SET_SAVED_TEXT} ${ERROR_LOG_ADVICE}`,
+    retry: 'direct',
+  },
+  storageFull: {
+    icon: HardDrive,
+    title: 'Not enough space',
+    message: `This phone is out of space. Free some, then try again. ${SET_SAVED_TEXT}`,
     retry: 'direct',
   },
   notSaved: {
-    icon: HardDrive,
+    icon: Database,
     title: 'Report not saved',
-    message: `The report could not be written to this phone. Check that it has free space. ${NOTHING_LOST}`,
+    message: `Formline could not update your log. ${SET_SAVED_TEXT} ${ERROR_LOG_ADVICE}`,
     retry: 'direct',
   },
 };
@@ -104,18 +134,10 @@ export function describeFailure(cause: FailureCause, filmedSet: FilmedSet): Fail
   return cause === 'noVisibleMetric' ? { ...failure, tips: listHiddenReasons(filmedSet) } : failure;
 }
 
-/** What stopped the latest attempt, or else why the stored analysis failed. */
+/** Returns the failure of the latest attempt, or else the set's stored failureReason. */
 export function getFailureCause(
   set: WorkoutSet,
   result: AnalysisOutcome | null,
 ): FailureCause | null {
-  switch (result?.outcome) {
-    case 'videoMissing':
-    case 'videoUnreadable':
-    case 'modelUnavailable':
-    case 'notSaved':
-      return result.outcome;
-    default:
-      return set.failureReason;
-  }
+  return ATTEMPT_FAILURES.find((cause) => cause === result?.outcome) ?? set.failureReason;
 }

@@ -2,6 +2,7 @@ import { useEventListener } from 'expo';
 import { useIsFocused } from 'expo-router';
 import { useVideoPlayer, type VideoPlayer, type VideoPlayerStatus } from 'expo-video';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useServices } from '@/services/ServicesContext';
 
 /** Interval of time updates that keeps the skeleton synchronized with the video. */
 const TIME_UPDATE_INTERVAL_SEC = 1 / 30;
@@ -95,6 +96,14 @@ export function usePlayback(uri: string, seekRequest: SeekRequest, playbackRate:
   useEffect(() => {
     if (!isFocused) player.pause();
   }, [player, isFocused]);
+
+  const { logger } = useServices();
+  useEffect(() => {
+    const subscription = player.addListener('statusChange', ({ error }) => {
+      if (error) logger.logError('playVideo', error);
+    });
+    return () => subscription.remove();
+  }, [player, logger]);
 
   function togglePlaying(): void {
     if (isPlaying) return player.pause();

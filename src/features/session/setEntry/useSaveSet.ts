@@ -2,6 +2,7 @@ import { router, useNavigation } from 'expo-router';
 
 import { useAction, type Action } from '@/components/hooks/useAction';
 import type { WorkoutSet } from '@/domain/workoutSet';
+import { createErrorHandler } from '@/services/logger';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { getActiveSession } from '@/useCases/log/getActiveSession';
 import { saveSet } from '@/useCases/log/sets';
@@ -42,7 +43,9 @@ export function useSaveSet(guard: LeaveGuard): Action<[NewSet, SaveOptions]> {
     const set = await saveSet(services, newSet);
     haptics.playSuccess();
     // The set is stored by now, so a failed read must not be reported as a failed save.
-    const activeSession = await getActiveSession(services).catch(() => null);
+    const activeSession = await getActiveSession(services).catch(
+      createErrorHandler(services.logger, 'getActiveSession'),
+    );
     const isInSession = !options.isFromHistory && activeSession?.session.id === set.sessionId;
     guard.leave(() => showSet(set, isInSession, options.isAnalysisRequested));
   }, SAVE_FAILURE_MESSAGE);

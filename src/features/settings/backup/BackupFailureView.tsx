@@ -3,6 +3,7 @@ import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import FileX from 'lucide-react-native/icons/file-x';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
 import { formatBytes } from '@/domain/storage';
@@ -54,17 +55,29 @@ function describeFailure(failure: BackupFailure): { icon: Glyph; title: string; 
         title: 'Not enough space',
         message: `This backup needs ${formatBytes(failure.requiredBytes)}, and only ${formatBytes(failure.freeBytes)} is free.`,
       };
-    case 'writeFailed':
+    case 'storageFull':
       return {
         icon: HardDrive,
+        title: 'Not enough space',
+        message: 'This phone is out of space. Free some, then try again.',
+      };
+    case 'inspectFailed':
+      return {
+        icon: TriangleAlert,
+        title: 'The backup was not checked',
+        message: 'Formline hit an error while comparing it with your log.',
+      };
+    case 'writeFailed':
+      return {
+        icon: TriangleAlert,
         title: 'The restore did not finish',
-        message: 'This phone could not save the sets. It may be out of space.',
+        message: 'Formline could not save the sets.',
       };
     case 'shareFailed':
       return {
-        icon: HardDrive,
+        icon: TriangleAlert,
         title: 'The file was not made',
-        message: 'This phone could not write or share it. It may be out of space.',
+        message: 'Formline could not write or share it.',
       };
   }
 }
@@ -77,7 +90,8 @@ export function BackupFailureView({
   flow: BackupFlow;
 }): ReactNode {
   const { icon, title, message } = describeFailure(failure);
-  const isSpaceProblem = ['noSpace', 'writeFailed', 'shareFailed'].includes(failure.cause);
+  const isSpaceProblem = ['noSpace', 'storageFull'].includes(failure.cause);
+  const isAppError = ['inspectFailed', 'writeFailed', 'shareFailed'].includes(failure.cause);
 
   function openStorage(): void {
     flow.returnToMenu();
@@ -89,9 +103,11 @@ export function BackupFailureView({
       header={<NavigationBar title="Backup and export" onLeadingPress={flow.returnToMenu} />}
       footer={
         <>
-          {isSpaceProblem ? (
-            <Button label="Free up space" onPress={openStorage} />
-          ) : (
+          {isSpaceProblem && <Button label="Free up space" onPress={openStorage} />}
+          {isAppError && (
+            <Button label="Open error log" onPress={() => router.push('/error-log')} />
+          )}
+          {!isSpaceProblem && !isAppError && (
             <Button label="Choose another file" onPress={flow.chooseFile} />
           )}
           <Button label="Not now" variant="tonal" onPress={flow.returnToMenu} />

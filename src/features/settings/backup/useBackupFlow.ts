@@ -1,6 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { isStorageFullError } from '@/domain/errorCategory';
 import type { PickedFile } from '@/services/fileExchange';
+import { createErrorHandler } from '@/services/logger';
 import { useServices } from '@/services/ServicesContext';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import type { BackupProblem, BackupResult, TransferOptions } from '@/useCases/transfer/backupError';
@@ -11,9 +13,10 @@ import { shareCsv } from '@/useCases/transfer/shareCsv';
 
 export type BackupTask = 'backUp' | 'exportCsv' | 'inspect' | 'restore';
 
-/** writeFailed and shareFailed stand for any error that the use cases do not name. */
+/** The added causes are for exceptions that the use cases do not convert to a BackupProblem. */
 export type BackupFailure =
-  Exclude<BackupProblem, { cause: 'cancelled' }> | { cause: 'writeFailed' | 'shareFailed' };
+  | Exclude<BackupProblem, { cause: 'cancelled' }>
+  | { cause: 'storageFull' | 'inspectFailed' | 'writeFailed' | 'shareFailed' };
 
 type BackupStep =
   | { name: 'menu' }
@@ -35,7 +38,7 @@ export interface BackupFlow {
 const UNNAMED_FAILURES: Record<BackupTask, BackupFailure> = {
   backUp: { cause: 'shareFailed' },
   exportCsv: { cause: 'shareFailed' },
-  inspect: { cause: 'unreadable' },
+  inspect: { cause: 'inspectFailed' },
   restore: { cause: 'writeFailed' },
 };
 
@@ -49,17 +52,24 @@ export function useBackupFlow(): BackupFlow {
   useEffect(
     () => () => {
       runningTask.current?.abort();
-      pickedFile.current?.discard().catch(() => undefined);
+      pickedFile.current?.discard().catch(createErrorHandler(services.logger, 'discardPickedFile'));
     },
-    [],
+    [services],
   );
 
   function showStep(nextStep: BackupStep): void {
     setStep(nextStep);
     if (nextStep.name === 'review') return;
     // The picker's copy is in the cache, which the system clears when this fails.
-    pickedFile.current?.discard().catch(() => undefined);
+    pickedFile.current?.discard().catch(createErrorHandler(services.logger, 'discardPickedFile'));
     pickedFile.current = null;
+  }
+
+  function showException(error: unknown, defaultFailure: BackupFailure): void {
+    const failure: BackupFailure = isStorageFullError(error)
+      ? { cause: 'storageFull' }
+      : defaultFailure;
+    showStep({ name: 'failed', failure });
   }
 
   async function runTask<Value>(
@@ -77,17 +87,23 @@ export function useBackupFlow(): BackupFlow {
       shownPercent = percent;
     }
     onProgress(0);
-    const result = await operation({ onProgress, signal: controller.signal }).catch(() => null);
+    const result = await operation({ onProgress, signal: controller.signal }).catch(
+      (error: unknown) => {
+        services.logger.logError(task, error);
+        showException(error, UNNAMED_FAILURES[task]);
+      },
+    );
     runningTask.current = null;
-    if (!result) showStep({ name: 'failed', failure: UNNAMED_FAILURES[task] });
-    else if (!result.problem) showStep(getNextStep(result.value));
+    if (!result) return;
+    if (!result.problem) showStep(getNextStep(result.value));
     else if (result.problem.cause === 'cancelled') showStep({ name: 'menu' });
     else showStep({ name: 'failed', failure: result.problem });
   }
 
   async function chooseFile(): Promise<void> {
-    const file = await services.fileExchange.pickFile().catch(() => {
-      showStep({ name: 'failed', failure: UNNAMED_FAILURES.inspect });
+    const file = await services.fileExchange.pickFile().catch((error: unknown) => {
+      services.logger.logError('pickFile', error);
+      showException(error, { cause: 'unreadable' });
     });
     if (!file) return;
     pickedFile.current = file;
