@@ -14,6 +14,7 @@ export function readChunk(
     throw new BackupError(
       { cause: 'unreadable' },
       `readChunk failed at offset ${offset}: ${error}`,
+      { cause: error },
     );
   });
 }

@@ -108,6 +108,7 @@ export async function restoreBackup(
     if (session?.lastSetAtMs === null) repositories.sessions.end(session, clock.getNowMs());
   });
   return catchBackupProblem(
+    logger,
     database.writeStaged((repositories, flushRows) =>
       writeBackupRows(repositories, flushRows, file, options),
     ),
