@@ -1,11 +1,14 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type FileChooser, type Page } from '@playwright/test';
 
 import { CAPTURE_NOTICES } from '@/dev/camera/captureStatus';
 import type { FigureVideoOptions } from '@/dev/camera/renderFigureVideo';
 import { getButton } from './locators';
 
-/** The model runs on every frame of the set, however slow the machine is. */
+/** The model runs on every frame of a set, so the duration depends on the machine. */
 export const FILMING_TIMEOUT_MS = 480_000;
+export const FILMING_WAIT_OPTIONS = { timeout: FILMING_TIMEOUT_MS };
+
+export const SQUAT_CAMERA_PATH = '/camera?exerciseId=back-squat&cameraAngle=side';
 
 export async function startRecording(page: Page) {
   await getButton(page, 'Record').click();
@@ -13,20 +16,15 @@ export async function startRecording(page: Page) {
 }
 
 export async function waitForSetEntry(page: Page) {
-  await expect(page).toHaveURL(/set-entry\?draftId=/, { timeout: FILMING_TIMEOUT_MS });
-}
-
-/** Waits until the stand-in's set is over, and presses Stop. */
-export async function finishRecording(page: Page) {
-  await page.getByText(CAPTURE_NOTICES.sourceEnded).waitFor({ timeout: FILMING_TIMEOUT_MS });
-  await getButton(page, 'Stop').click();
-  await waitForSetEntry(page);
+  await expect(page).toHaveURL(/set-entry\?draftId=/, FILMING_WAIT_OPTIONS);
 }
 
 /** Films the stand-in's whole set on the Camera screen, and resolves on Set Entry. */
 export async function filmSet(page: Page) {
   await startRecording(page);
-  await finishRecording(page);
+  await page.getByText(CAPTURE_NOTICES.sourceEnded).waitFor(FILMING_WAIT_OPTIONS);
+  await getButton(page, 'Stop').click();
+  await waitForSetEntry(page);
 }
 
 /** Returns a playable video of the figure, for FileChooser.setFiles. */
@@ -36,4 +34,11 @@ export async function renderFigureVideo(page: Page, options: FigureVideoOptions)
     return new Uint8Array(await video.arrayBuffer());
   }, options);
   return { name: 'figure.mp4', mimeType: 'video/mp4', buffer: Buffer.from(bytes) };
+}
+
+/** Selects file through the picker of the Import screen. */
+export async function pickVideo(page: Page, file: Parameters<FileChooser['setFiles']>[0]) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, /^Choose (a|another) video/).click();
+  await (await fileChooser).setFiles(file);
 }

@@ -1,7 +1,6 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import { CONTROLS_STORAGE_KEY, type PreviewControls } from '@/dev/controls/previewControls';
-import { captureScreenshots, type CaptureOptions } from './captureScreenshots';
 import { watchForProblems } from './watchForProblems';
 
 // The first request makes Metro build the whole bundle.
@@ -15,10 +14,9 @@ interface OpenOptions {
   isFirstRun?: boolean;
 }
 
-export class Preview {
+class Preview {
   constructor(
     private readonly page: Page,
-    private readonly isCapturing: boolean,
     private readonly problems: string[],
   ) {}
 
@@ -49,25 +47,15 @@ export class Preview {
   takeProblems() {
     return this.problems.splice(0);
   }
-
-  /** Saves the current state under `npm run screenshots`, and does nothing otherwise. */
-  async capture(name: string, options: CaptureOptions = {}) {
-    if (this.isCapturing) await captureScreenshots(this.page, name, options);
-  }
 }
 
-export interface PreviewOptions {
-  isCapturing: boolean;
-}
-
-export const test = baseTest.extend<PreviewOptions & { preview: Preview }>({
-  isCapturing: [false, { option: true }],
+export const test = baseTest.extend<{ preview: Preview }>({
   preview: [
-    async ({ page, isCapturing }, runTest) => {
+    async ({ page }, runTest) => {
       // Fast Refresh would reload the app in the middle of a test when a file is saved.
       await page.routeWebSocket(/localhost/, () => undefined);
       const problems = watchForProblems(page);
-      await runTest(new Preview(page, isCapturing, problems));
+      await runTest(new Preview(page, problems));
       expect(problems, 'console problems and requests beyond localhost').toEqual([]);
     },
     { auto: true },
