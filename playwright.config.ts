@@ -19,9 +19,7 @@ export default defineConfig({
     hasTouch: true,
     actionTimeout: 60_000,
     screenshot: 'only-on-failure',
-    launchOptions: {      executablePath: findChromium(),
-      args: ['--disable-quic'],
-    },
+    launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
   },
   projects: [
     { name: 'journeys', testDir: 'test/e2e' },

@@ -39,3 +39,14 @@ test('the full-screen player opens at the seeked time', async ({ page, preview }
   await getButton(page, 'Exit full screen').waitFor();
   await expect.poll(() => getVideoTime(page)).toBeGreaterThan(firstRepTimeSec + 1);
 });
+
+test('the progress bar is near 50% when half of a video is decoded', async ({ page, preview }) => {
+  const controls = { isDecodingPaused: true };
+  await preview.open({ path: '/import?exerciseId=back-squat', controls });
+  const setup = { exerciseId: 'back-squat', cameraAngle: 'side' } as const;
+
+  await pickVideo(page, await renderFigureVideo(page, { ...setup, scenario: 'oneRep' }));
+
+  const progressBar = page.getByRole('progressbar', { name: 'Analysing on this phone' });
+  await expect(progressBar).toHaveAttribute('aria-valuenow', /^[45]\d$/, FILMING_WAIT_OPTIONS);
+});

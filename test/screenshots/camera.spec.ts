@@ -56,7 +56,7 @@ test('framing feedback', async ({ page, preview, capture }) => {
   await expect(page.getByText('Line up with the outline')).toBeVisible();
   await capture('camera-no-person');
 
-  // The text returns after 4 s, which is less than the captures take.
+  // The text reappears after 4 s, so repeated clicks keep it hidden during the capture.
   const tapTimer = await getButton(page, 'Hide text').evaluate((area: HTMLElement) =>
     setInterval(() => area.click(), 500),
   );
@@ -129,7 +129,7 @@ test('leave guard and crash recovery', async ({ page, preview, capture }) => {
   await expect(page.getByText('Still recording')).toBeVisible();
   await runWithFrozenClock(page, () => capture('camera-leave-guard'));
 
-  // The autosave at 9 s holds both reps.
+  // The autosave at 9 s contains both reps.
   await page.getByText(/^0:(1[2-9]|[2-5]\d)$/).waitFor();
   await page.goto('/');
   await expect(page.getByText('Interrupted recording')).toBeVisible();

@@ -20,29 +20,29 @@ test('video import', async ({ page, preview, capture }) => {
   await expect(getHeading(page, 'Already filmed it?')).toBeVisible();
   await capture('import');
 
-    await pickVideo(page, { ...video, buffer: Buffer.from('not a video') });
-    await expect(getHeading(page, 'That file will not open')).toBeVisible();
-    await capture('import-unreadable');
+  await pickVideo(page, { ...video, buffer: Buffer.from('not a video') });
+  await expect(getHeading(page, 'That file will not open')).toBeVisible();
+  await capture('import-unreadable');
 
-    await pickVideo(page, { ...video, buffer: stretchVideoDuration(video.buffer) });
-    await expect(getHeading(page, 'That video is too long')).toBeVisible();
-    await capture('import-too-long');
+  await pickVideo(page, { ...video, buffer: stretchVideoDuration(video.buffer) });
+  await expect(getHeading(page, 'That video is too long')).toBeVisible();
+  await capture('import-too-long');
 
-    await preview.setControls({ freeBytes: 84e6 });
-    await pickVideo(page, video);
-    await expect(getHeading(page, 'Not enough space')).toBeVisible();
-    await capture('import-no-space');
-    await preview.setControls({ freeBytes: 32e9 });
+  await preview.setControls({ freeBytes: 84e6 });
+  await pickVideo(page, video);
+  await expect(getHeading(page, 'Not enough space')).toBeVisible();
+  await capture('import-no-space');
+  await preview.setControls({ freeBytes: 32e9 });
 
-    await pickVideo(page, video);
-    await expect(getHeading(page, 'Which exercise is it?')).toBeVisible();
-    await capture('import-exercise');
-    await getButton(page, 'Back squat').click();
-    await expect(getHeading(page, 'Filmed from the side?')).toBeVisible({
-      timeout: FILMING_TIMEOUT_MS,
-    });
-    await capture('import-angle');
-    await getButton(page, 'Continue').click();
+  await pickVideo(page, video);
+  await expect(getHeading(page, 'Which exercise is it?')).toBeVisible();
+  await capture('import-exercise');
+  await getButton(page, 'Back squat').click();
+  await expect(getHeading(page, 'Filmed from the side?')).toBeVisible({
+    timeout: FILMING_TIMEOUT_MS,
+  });
+  await capture('import-angle');
+  await getButton(page, 'Continue').click();
 
   await expect(page.getByText('Video imported')).toBeVisible();
   await capture('set-entry-imported');

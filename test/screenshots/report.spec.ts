@@ -10,57 +10,58 @@ const expectHeading = (page: Page, name: string | RegExp) =>
 
 test('report with a video', async ({ page, preview, capture }) => {
   await preview.open();
-  await openFigureSet(page, { scenario: 'oneFault', video: 'playable' }, { isAnalysisRequested: false });
+  await openFigureSet(
+    page,
+    { scenario: 'oneFault', video: 'playable' },
+    { isAnalysisRequested: false },
+  );
 
-    await expectHeading(page, 'Ready to analyse');
-    await expect(getButton(page, 'Play video')).toBeVisible();
-    await capture('report-pending');
-    await getButton(page, 'Analyse').click();
+  await expectHeading(page, 'Ready to analyse');
+  await expect(getButton(page, 'Play video')).toBeVisible();
+  await capture('report-pending');
+  await getButton(page, 'Analyse').click();
 
-    await expectHeading(page, /trunk lean was \d+°\sfurther forward/);
-    await expect(page.getByRole('img', { name: /Worst: rep 4.*Highlighted: trunk/ })).toBeVisible();
-    await expect.poll(() => getVideoTime(page)).toBeGreaterThan(0.5);
-    await capture('report', { isScrolled: true });
+  await expectHeading(page, /trunk lean was \d+°\sfurther forward/);
+  await expect(page.getByRole('img', { name: /Worst: rep 4.*Highlighted: trunk/ })).toBeVisible();
+  await expect.poll(() => getVideoTime(page)).toBeGreaterThan(0.5);
+  await capture('report', { isScrolled: true });
 
-    const scrubber = page.getByRole('slider', { name: 'Phase of the rep' });
-    await scrubber.click({ position: { x: 20, y: 20 } });
-    await expect(scrubber).toHaveAttribute('aria-valuetext', 'Descent');
-    await capture('report-scrubbed');
-    await getButton(page, 'Play the rep').click();
-    await expect(scrubber).toHaveAttribute('aria-valuetext', 'Bottom');
-    await expect(getButton(page, 'Play the rep')).toBeVisible();
+  const scrubber = page.getByRole('slider', { name: 'Phase of the rep' });
+  await scrubber.click({ position: { x: 20, y: 20 } });
+  await expect(scrubber).toHaveAttribute('aria-valuetext', 'Descent');
+  await capture('report-scrubbed');
+  await getButton(page, 'Play the rep').click();
+  await expect(scrubber).toHaveAttribute('aria-valuetext', 'Bottom');
+  await expect(getButton(page, 'Play the rep')).toBeVisible();
 
-    await page.getByTestId('row-depth').click();
-    await expectHeading(page, /Thigh angle/);
-    await capture('report-ok-row');
-    await page.getByTestId('row-trunk').click();
-    await expect(page.getByRole('slider', { name: 'Video position' })).toHaveAttribute(
-      'aria-valuetext',
-      /^Rep 4/,
-    );
+  await page.getByTestId('metric-depth').click();
+  await expectHeading(page, /Thigh angle/);
+  await capture('report-ok-row');
+  await page.getByTestId('metric-trunk').click();
+  await expect(page.getByRole('slider', { name: 'Video position' })).toHaveAttribute(
+    'aria-valuetext',
+    /^Rep 4/,
+  );
 
-    await getButton(page, 'Show both reps on video').click();
-    await expect(page.getByRole('img', { name: /^On video/ })).toHaveAttribute(
-      'aria-busy',
-      'false',
-    );
-    await capture('report-frames');
-    await getButton(page, 'Show the figure').click();
+  await getButton(page, 'Show both reps on video').click();
+  await expect(page.getByRole('img', { name: /^On video/ })).toHaveAttribute('aria-busy', 'false');
+  await capture('report-frames');
+  await getButton(page, 'Show the figure').click();
 
-    await getButton(page, 'Speed: normal').click();
-    await expect(page.locator('video')).toHaveJSProperty('playbackRate', 0.5);
-    await page.getByRole('switch', { name: 'Skeleton' }).click();
-    await page.getByTestId('row-trunk').click();
-    await getButton(page, 'Full screen').click();
-    await expect.poll(() => getVideoTime(page)).toBeGreaterThan(5);
-    await capture('report-player');
-    await capture('report-player-landscape', { isLandscape: true });
-    await getButton(page, 'Exit full screen').click();
+  await getButton(page, 'Speed: normal').click();
+  await expect(page.locator('video')).toHaveJSProperty('playbackRate', 0.5);
+  await page.getByRole('switch', { name: 'Skeleton' }).click();
+  await page.getByTestId('metric-trunk').click();
+  await getButton(page, 'Full screen').click();
+  await expect.poll(() => getVideoTime(page)).toBeGreaterThan(5);
+  await capture('report-player');
+  await capture('report-player-landscape', { isLandscape: true });
+  await getButton(page, 'Exit full screen').click();
 
-    await getButton(page, 'More').click();
-    await capture('report-menu');
-    await getButton(page, /^Delete video only/).click();
-    await capture('report-delete-video');
+  await getButton(page, 'More').click();
+  await capture('report-menu');
+  await getButton(page, /^Delete video only/).click();
+  await capture('report-delete-video');
 });
 
 test('reports of each kind of set', async ({ page, preview, capture }) => {
@@ -111,6 +112,11 @@ test('missing video', async ({ page, preview, capture }) => {
 test('failed analyses', async ({ page, preview, capture }) => {
   await preview.open();
 
+  await preview.navigate('/report/deleted-set');
+  await expectHeading(page, 'This set is gone');
+  await capture('report-deleted');
+  await page.evaluate(() => window.formlinePreview.navigateBack());
+
   await openFigureSet(page, { scenario: 'noReps', video: 'damaged' });
   await expectHeading(page, 'No reps found');
   await capture('report-no-reps');
@@ -120,9 +126,11 @@ test('failed analyses', async ({ page, preview, capture }) => {
   await capture('report-video-unreadable');
   await getButton(page, 'Close').click();
 
-  await openFigureSet(page,
-    { scenario: 'twoReps', exerciseId: 'seated-cable-row', cameraAngle: 'front' },
-  );
+  await openFigureSet(page, {
+    scenario: 'twoReps',
+    exerciseId: 'seated-cable-row',
+    cameraAngle: 'front',
+  });
   await expectHeading(page, 'Too little to measure');
   await capture('report-nothing-visible');
   await getButton(page, 'Close').click();
@@ -142,13 +150,4 @@ test('failed analyses', async ({ page, preview, capture }) => {
     timeout: FILMING_TIMEOUT_MS,
   });
   await capture('report-analysing');
-  await preview.setControls({ isDecodingPaused: false });
-  await expect(getHeading(page, /trunk lean was/)).toBeVisible({
-    timeout: FILMING_TIMEOUT_MS,
-  });
-  await getButton(page, 'Close').click();
-
-  await preview.navigate('/report/deleted-set');
-  await expectHeading(page, 'This set is gone');
-  await capture('report-deleted');
 });

@@ -1,4 +1,9 @@
-import { FILMING_TIMEOUT_MS, filmSet, startRecording, waitForSetEntry } from '@/test/e2e/support/filming';
+import {
+  FILMING_TIMEOUT_MS,
+  filmSet,
+  startRecording,
+  waitForSetEntry,
+} from '@/test/e2e/support/filming';
 import { getButton, getField, getHeading } from '@/test/e2e/support/locators';
 import { createDateControls, enterSet, swipeLeft } from '@/test/e2e/support/workoutLog';
 import { expect, test } from './support/tour';

@@ -60,4 +60,3 @@ test('existing subscription', async ({ page, preview, capture }) => {
   await expect(getHeading(page, 'You already have Pro')).toBeVisible();
   await capture('purchase-already-owned');
 });
-

@@ -14,7 +14,7 @@ interface OpenOptions {
   isFirstRun?: boolean;
 }
 
-class Preview {
+export class Preview {
   constructor(
     private readonly page: Page,
     private readonly problems: string[],

@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 
-// Each comes from the browser or from a library, not from the app.
-const THIRD_PARTY_MESSAGES = [
+// These messages originate in the browser or in a library.
+const THIRD_PARTY_MESSAGE_PATTERNS = [
   /GL Driver Message|Automatic fallback to software WebGL/,
   /No available adapters|Failed to create (default )?WebGPU/,
   /props\.pointerEvents is deprecated/,
-  // LokiJS, while it creates a new database.
+  // LokiJS logs this while it creates a new database.
   /Deleting database failed because it's blocked/,
   // react-native-graph builds its line with Skia's mutable path API.
   /SkPath\.\w+\(\) is deprecated/,
@@ -20,7 +20,10 @@ export function watchForProblems(page: Page) {
   const problems: string[] = [];
   page.on('console', (message) => {
     const isProblem = ['error', 'warning'].includes(message.type());
-    if (isProblem && !THIRD_PARTY_MESSAGES.some((pattern) => pattern.test(message.text()))) {
+    if (
+      isProblem &&
+      !THIRD_PARTY_MESSAGE_PATTERNS.some((pattern) => pattern.test(message.text()))
+    ) {
       problems.push(`console.${message.type()}: ${message.text().slice(0, 600)}`);
     }
   });

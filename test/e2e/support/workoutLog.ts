@@ -22,7 +22,10 @@ export async function swipeLeft(target: Locator, distancePx: number) {
   const getTouchPoints = (fraction: number) => [
     { x: box.x + box.width / 2 - fraction * distancePx, y: box.y + box.height / 2 },
   ];
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: getTouchPoints(0) });
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: getTouchPoints(0),
+  });
   for (const fraction of [0.2, 0.4, 0.6, 0.8, 1]) {
     const touchPoints = getTouchPoints(fraction);
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });

@@ -27,7 +27,7 @@ function findVariant(name: string) {
   throw new Error(`SCREENSHOT_VARIANTS contains "${name}"; expected any of ${validNames}`);
 }
 
-const { SCREENSHOT_VARIANTS } = process.env;
+const SCREENSHOT_VARIANTS = process.env.SCREENSHOT_VARIANTS;
 
 export const SELECTED_VARIANTS = SCREENSHOT_VARIANTS
   ? SCREENSHOT_VARIANTS.split(',').map(findVariant)
