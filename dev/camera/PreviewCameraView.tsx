@@ -27,7 +27,7 @@ import { PreviewCapture } from './PreviewCapture';
 
 export function PreviewCameraView({
   ref,
-  setup: { exerciseId, cameraAngle },
+  setup: { profileId, cameraAngle },
   facing,
   isActive,
   videoStorage,
@@ -61,7 +61,7 @@ export function PreviewCameraView({
   useEffect(() => {
     if (!isActive) return;
     if (cameraFailure && cameraFailure !== 'modelUnavailable') return onFailure(cameraFailure);
-    const setup = { exerciseId, cameraAngle };
+    const setup = { profileId, cameraAngle };
     let isCancelled = false;
 
     async function openSource(): Promise<FrameSource> {
@@ -105,7 +105,7 @@ export function PreviewCameraView({
     };
   }, [
     isActive,
-    exerciseId,
+    profileId,
     cameraAngle,
     cameraSource,
     sourceFile,

@@ -1,4 +1,4 @@
-import type { FilmingSetup } from '@/exercises/identifiers';
+import type { AnalysisSetup } from '@/exercises/identifiers';
 import type { PixelFrame } from '@/pose/pixelFrame';
 import type { PoseModel } from '@/pose/poseModel';
 import type { PoseFrame } from '@/pose/poseSequence';
@@ -12,7 +12,7 @@ import { waitUntilTime } from './waitUntilTime';
 
 interface CaptureOptions {
   source: FrameSource;
-  setup: FilmingSetup;
+  setup: AnalysisSetup;
   /** Null records without tracking. */
   model: PoseModel | null;
   videoStorage: PreviewVideoStorage;

@@ -1,5 +1,5 @@
-import { getExercise } from '@/exercises/catalog';
-import type { FilmingSetup } from '@/exercises/identifiers';
+import type { AnalysisSetup } from '@/exercises/identifiers';
+import { getProfile } from '@/exercises/profiles/catalog';
 import { getMetricVisibility } from '@/exercises/visibility';
 import { COUNTDOWN_DURATION_MS } from '@/features/recording/controller/recordingState';
 import { sampleRepPoses } from '@/figure/exercisePose';
@@ -19,7 +19,7 @@ const LAYOUTS = {
 const TOO_CLOSE_HEIGHT_RATIO = 1.15;
 
 export interface FigureSetOptions {
-  setup: FilmingSetup;
+  setup: AnalysisSetup;
   /** Null for an empty room. */
   script: FigureScript | null;
   isLandscape: boolean;
@@ -28,12 +28,12 @@ export interface FigureSetOptions {
 }
 
 function listFaults(
-  { exerciseId, cameraAngle }: FilmingSetup,
+  { profileId, cameraAngle }: AnalysisSetup,
   repIndex: number | undefined,
 ): { repIndex: number; faultIndex: number }[] {
-  const exercise = getExercise(exerciseId);
-  const faultIndex = exercise.faults.findIndex(
-    ({ metric }) => getMetricVisibility(exercise, metric, cameraAngle).state === 'visible',
+  const profile = getProfile(profileId);
+  const faultIndex = profile.faults.findIndex(
+    ({ metric }) => getMetricVisibility(profile, metric, cameraAngle).state === 'visible',
   );
   return repIndex === undefined || faultIndex < 0 ? [] : [{ repIndex, faultIndex }];
 }
@@ -43,7 +43,7 @@ function positionFigure(set: DemonstrationSet, options: FigureSetOptions): Demon
   const closeHeight = height * TOO_CLOSE_HEIGHT_RATIO - guideBox.y;
   const closeBox = { x: -0.78 * width, y: guideBox.y, width: 3 * width, height: closeHeight };
   const box = options.script?.isTooClose ? closeBox : guideBox;
-  const poses = sampleRepPoses(set.exerciseId).map((pose) => ({ ...pose, equipment: [] }));
+  const poses = sampleRepPoses(set.profileId).map((pose) => ({ ...pose, equipment: [] }));
   const camera = fitCamera(poses, set.camera, { ...box, padding: 0 });
   const originX = options.script ? camera.originX + box.x : -10 * width;
   return { ...set, width, height, camera: { ...camera, originX, originY: camera.originY + box.y } };
@@ -54,7 +54,7 @@ export function createFigureSet(options: FigureSetOptions): DemonstrationSet {
   const { setup, script, isHandsFree } = options;
   const otherAngle = setup.cameraAngle === 'side' ? 'front' : 'side';
   const set = createDemonstrationSet({
-    exerciseId: setup.exerciseId,
+    profileId: setup.profileId,
     cameraAngle: script?.isAngleWrong ? otherAngle : setup.cameraAngle,
     repCount: script?.repCount ?? 0,
     faults: listFaults(setup, script?.faultyRepIndex),

@@ -1,9 +1,9 @@
-import type { FilmingSetup } from '@/exercises/identifiers';
+import type { AnalysisSetup } from '@/exercises/identifiers';
 import { VideoFileWriter } from '../video/VideoFileWriter';
 import { createFigureSource } from './createFigureSource';
 import { FIGURE_SCRIPTS, type FigureScenario } from './figureScenarios';
 
-export interface FigureVideoOptions extends FilmingSetup {
+export interface FigureVideoOptions extends AnalysisSetup {
   scenario: FigureScenario;
   isLandscape?: boolean;
 }

@@ -1,10 +1,10 @@
-import { EXERCISES } from '@/exercises/catalog';
+import { PROFILES } from '@/exercises/profiles/catalog';
 import { getOfferedAngles } from '@/exercises/visibility';
 import { createDemonstrationSet } from './demonstrationSet';
 import { projectFrame, projectSet } from './projectSet';
 import { measureSkeleton } from './trueMeasurements';
 
-const SIDE_SQUAT = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' };
+const SIDE_SQUAT = { profileId: 'bodyweight-squat', cameraAngle: 'side' };
 
 const measurePoseAt = (set, timestampMs) => measureSkeleton(set.getPose(timestampMs).joints);
 
@@ -20,7 +20,7 @@ describe('createDemonstrationSet', () => {
 
   test('has a fault that is read at the start in position before its rep begins', () => {
     const set = createDemonstrationSet({
-      exerciseId: 'seated-dumbbell-shoulder-press',
+      profileId: 'seated-dumbbell-shoulder-press',
       cameraAngle: 'front',
       repCount: 3,
       faults: [{ repIndex: 1, deviation: { depth: 30 } }],
@@ -47,13 +47,13 @@ describe('createDemonstrationSet', () => {
 });
 
 describe('projectSet', () => {
-  test.each(EXERCISES)('keeps every keypoint of every fault of $id in frame', (exercise) => {
-    const faults = exercise.faults.map((_, index) => ({ repIndex: index, faultIndex: index }));
+  test.each(PROFILES)('keeps every keypoint of every fault of $id in frame', (profile) => {
+    const faults = profile.faults.map((_, index) => ({ repIndex: index, faultIndex: index }));
 
-    const coordinates = getOfferedAngles(exercise)
+    const coordinates = getOfferedAngles(profile)
       .map((cameraAngle) =>
         createDemonstrationSet({
-          exerciseId: exercise.id,
+          profileId: profile.id,
           cameraAngle,
           repCount: 3,
           faults,

@@ -1,6 +1,6 @@
-import { getExercise } from '@/exercises/catalog';
-import type { Exercise } from '@/exercises/exercise';
-import type { FilmingSetup } from '@/exercises/identifiers';
+import type { AnalysisSetup } from '@/exercises/identifiers';
+import { getProfile } from '@/exercises/profiles/catalog';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import type { Deviation } from '@/figure/deviation';
 import { getExercisePose } from '@/figure/exercisePose';
 import { getFaultDeviation, sampleVariantPoses } from '@/figure/faults';
@@ -14,7 +14,7 @@ import type { Size } from '@/math/size';
 /** One of the exercise's three catalog faults, or any deviation, on one rep. */
 type RepFault = { repIndex: number } & ({ faultIndex: number } | { deviation: Deviation });
 
-export interface DemonstrationSetOptions extends FilmingSetup, Partial<Size> {
+export interface DemonstrationSetOptions extends AnalysisSetup, Partial<Size> {
   repCount?: number;
   faults?: readonly RepFault[];
   /** Time held in the start position before the first rep and after the last. */
@@ -25,7 +25,7 @@ export interface DemonstrationSetOptions extends FilmingSetup, Partial<Size> {
   framesPerSecond?: number;
 }
 
-export interface DemonstrationSet extends FilmingSetup, Size {
+export interface DemonstrationSet extends AnalysisSetup, Size {
   durationMs: number;
   /** The timestamp of each frame. */
   timestampsMs: number[];
@@ -47,32 +47,36 @@ function getRepDeviation(options: DemonstrationSetOptions, repIndex: number): De
     .map((fault) =>
       'deviation' in fault
         ? fault.deviation
-        : getFaultDeviation(options.exerciseId, fault.faultIndex),
+        : getFaultDeviation(options.profileId, fault.faultIndex),
     )
     .reduce((merged, deviation) => ({ ...merged, ...deviation }), {});
 }
 
 /** A rep ends in the next rep's start pose, so metrics of phase 'start' take the values of next. */
-function getReturnDeviation(exercise: Exercise, current: Deviation, next: Deviation): Deviation {
-  const startEntries = Object.entries(exercise.metrics)
+function getReturnDeviation(
+  profile: AnalysisProfile,
+  current: Deviation,
+  next: Deviation,
+): Deviation {
+  const startEntries = Object.entries(profile.metrics)
     .filter(([, definition]) => definition.phase === 'start')
     .map(([metric]) => [metric, next[metric as keyof Deviation]]);
   return { ...current, ...Object.fromEntries(startEntries) };
 }
 
 /** The framing depends on setup alone, so two sets are filmed from the same position. */
-function fitSetCamera({ exerciseId, cameraAngle }: FilmingSetup, size: Size): FigureCamera {
+function fitSetCamera({ profileId, cameraAngle }: AnalysisSetup, size: Size): FigureCamera {
   const margins = MARGIN_FRACTIONS[size.width > size.height ? 'landscape' : 'portrait'];
   const marginX = margins.x * size.width;
   const marginY = margins.y * size.height;
-  const bodies = sampleVariantPoses(exerciseId).map((pose) => ({ ...pose, equipment: [] }));
+  const bodies = sampleVariantPoses(profileId).map((pose) => ({ ...pose, equipment: [] }));
   const box = { ...size, padding: marginY, sideMargin: marginX - marginY };
-  return fitCamera(bodies, getCameraView(exerciseId, cameraAngle), box);
+  return fitCamera(bodies, getCameraView(profileId, cameraAngle), box);
 }
 
 /** The figure doing a set in front of a still camera, as a function of the timestamp. */
 export function createDemonstrationSet(options: DemonstrationSetOptions): DemonstrationSet {
-  const { exerciseId, cameraAngle, repCount = 5, leadInMs = 1000, leadOutMs = 1000 } = options;
+  const { profileId, cameraAngle, repCount = 5, leadInMs = 1000, leadOutMs = 1000 } = options;
   const { repDurationMs = DEMONSTRATION_REP_MS, framesPerSecond = 30 } = options;
   const outOfRangeFault = options.faults?.find(
     ({ repIndex }) => repIndex < 0 || repIndex >= repCount,
@@ -80,8 +84,8 @@ export function createDemonstrationSet(options: DemonstrationSetOptions): Demons
   if (outOfRangeFault) {
     throw new RangeError(`repIndex is ${outOfRangeFault.repIndex}; expected 0 to ${repCount - 1}`);
   }
-  const exercise = getExercise(exerciseId);
-  const isHorizontal = exercise.posture === 'supine' || exercise.posture === 'prone';
+  const profile = getProfile(profileId);
+  const isHorizontal = profile.posture === 'supine' || profile.posture === 'prone';
   const isSeenAlongBody = cameraAngle === 'foot' || cameraAngle === 'front';
   const defaultSize = isHorizontal && !isSeenAlongBody ? LANDSCAPE_SIZE : PORTRAIT_SIZE;
   const { width = defaultSize.width, height = defaultSize.height } = options;
@@ -90,21 +94,21 @@ export function createDemonstrationSet(options: DemonstrationSetOptions): Demons
   const plans = Array.from({ length: repCount }, (_, repIndex) => {
     const deviation = getRepDeviation(options, repIndex);
     const next = getRepDeviation(options, repIndex + 1);
-    const timing = getRepTiming(exercise.firstPhase, repDurationMs, deviation.tempo ?? 0);
+    const timing = getRepTiming(profile.firstPhase, repDurationMs, deviation.tempo ?? 0);
     const startMs = nextStartMs;
     nextStartMs += timing.durationMs;
     return {
       startMs,
       timing,
       deviation,
-      returnDeviation: getReturnDeviation(exercise, deviation, next),
+      returnDeviation: getReturnDeviation(profile, deviation, next),
     };
   });
   const durationMs = nextStartMs + leadOutMs;
   const frameCount = Math.ceil((durationMs * framesPerSecond) / 1000);
 
   return {
-    exerciseId,
+    profileId,
     cameraAngle,
     width,
     height,
@@ -120,10 +124,10 @@ export function createDemonstrationSet(options: DemonstrationSetOptions): Demons
     camera: fitSetCamera(options, { width, height }),
     getPose(timestampMs) {
       const plan = plans.filter(({ startMs }) => startMs <= timestampMs).at(-1) ?? plans[0];
-      if (!plan) return getExercisePose(exerciseId, { progress: 0, isLifting: false });
+      if (!plan) return getExercisePose(profileId, { progress: 0, isLifting: false });
       const elapsedMs = timestampMs - plan.startMs;
       const deviation = elapsedMs < plan.timing.outboundMs ? plan.deviation : plan.returnDeviation;
-      return getExercisePose(exerciseId, getRepMoment(plan.timing, elapsedMs), deviation);
+      return getExercisePose(profileId, getRepMoment(plan.timing, elapsedMs), deviation);
     },
   };
 }

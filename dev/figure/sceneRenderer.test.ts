@@ -7,7 +7,7 @@ import { projectFrame } from './projectSet';
 import { createSceneRenderer } from './sceneRenderer';
 
 test('the pose model finds each keypoint of the rendered figure within 8 cm, on the correct side', async () => {
-  const setup = { exerciseId: 'lateral-raise', cameraAngle: 'front' };
+  const setup = { profileId: 'lateral-raise', cameraAngle: 'front' };
   const set = createDemonstrationSet(setup);
   const scene = createSceneRenderer(await loadNodeSkia(), set);
 

@@ -1,4 +1,4 @@
-import type { CameraAngle, ExerciseId } from '@/exercises/identifiers';
+import type { CameraAngle, ProfileId } from '@/exercises/identifiers';
 import type { Deviation } from '@/figure/deviation';
 
 export const SAMPLE_WEEK_COUNT = 12;
@@ -13,7 +13,7 @@ export interface PlannedFilming {
 }
 
 export interface PlannedExercise {
-  exerciseId: ExerciseId;
+  exerciseId: ProfileId;
   repCounts: number[];
   /** Null is bodyweight, which gains reps instead. */
   load: { startKg: number; stepKg: number; weeksPerStep: number } | null;
@@ -21,7 +21,7 @@ export interface PlannedExercise {
 }
 
 function planExercise(
-  exerciseId: ExerciseId,
+  exerciseId: ProfileId,
   repCounts: number[],
   load: [startKg: number, stepKg: number, weeksPerStep: number] | null,
   filmings?: PlannedFilming[],

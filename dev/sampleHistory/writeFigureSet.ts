@@ -26,7 +26,10 @@ export async function writeFigureSet(
   const projected = projectSet(set);
   const frames = projected.frames.map((frame) => (isTracked ? frame : { ...frame, joints: null }));
 
-  const { id: draftId, videoFileName } = await createDraft(services, setup);
+  const { id: draftId, videoFileName } = await createDraft(services, {
+    exerciseId: setup.profileId,
+    cameraAngle: setup.cameraAngle,
+  });
   if (video !== 'none') {
     const damagedFile = new Blob([new Uint8Array(DAMAGED_BYTE_COUNT)]);
     const file = video === 'playable' ? await renderFigureVideo(options) : damagedFile;

@@ -11,7 +11,7 @@ import {
   type LocalDate,
 } from '@/domain/localDate';
 import type { SetValues } from '@/domain/setEntry';
-import type { ExerciseId } from '@/exercises/identifiers';
+import type { ProfileId } from '@/exercises/identifiers';
 import type { Services } from '@/services/services';
 import { analyzeSet } from '@/useCases/filming/analyzeSet';
 import { createDraft, finishDraft } from '@/useCases/filming/drafts';
@@ -47,7 +47,7 @@ function getSetValues({ load }: PlannedExercise, repCount: number, weekIndex: nu
 /** The set has real keypoints of the figure, and no video. */
 async function writeFilmedSet(
   services: SampleServices,
-  exerciseId: ExerciseId,
+  exerciseId: ProfileId,
   values: SetValues,
   { cameraAngle, deviations, lastStatus }: PlannedFilming,
   laterSessionCount: number,
@@ -55,7 +55,7 @@ async function writeFilmedSet(
   const status = laterSessionCount === 0 ? lastStatus : undefined;
   const deviation = deviations.at(-1 - laterSessionCount) ?? {};
   const set = createDemonstrationSet({
-    exerciseId,
+    profileId: exerciseId,
     cameraAngle,
     framesPerSecond: 15,
     ...(status === 'failed'

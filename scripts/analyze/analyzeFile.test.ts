@@ -4,7 +4,7 @@ import { analyzeFile } from './analyzeFile';
 import { formatReport } from './formatReport';
 
 const { directory, getPath, writeFile } = createTemporaryDirectory();
-const SETUP = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' };
+const SETUP = { profileId: 'bodyweight-squat', cameraAngle: 'side' };
 
 const toKeypointJson = (frames) => JSON.stringify({ width: 288, height: 512, frames });
 

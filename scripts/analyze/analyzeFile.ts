@@ -5,7 +5,7 @@ import { findAngleMismatch } from '@/analysis/cameraAngle';
 import { replayLiveCue } from '@/analysis/live/liveAnalyzer';
 import type { Cue, SetReport } from '@/analysis/setReport';
 import { decodeKeypoints, encodeKeypoints } from '@/database/keypointRecord';
-import type { CameraAngle, FilmingSetup } from '@/exercises/identifiers';
+import type { CameraAngle, AnalysisSetup } from '@/exercises/identifiers';
 import type { PoseSequence } from '@/pose/poseSequence';
 import { trackVideoFile } from '../video/trackVideoFile';
 import { readKeypointFile } from './readKeypointFile';
@@ -20,7 +20,7 @@ export interface FileReport extends SetReport {
 /** Reads a .json file as keypoints and tracks any other file as a video. */
 function loadSequence(
   filePath: string,
-  setup: FilmingSetup,
+  setup: AnalysisSetup,
   onProgress?: (fraction: number) => void,
 ): Promise<PoseSequence> {
   return path.extname(filePath).toLowerCase() === '.json'
@@ -30,7 +30,7 @@ function loadSequence(
 
 export async function analyzeFile(
   filePath: string,
-  setup: FilmingSetup,
+  setup: AnalysisSetup,
   onProgress?: (fraction: number) => void,
 ): Promise<FileReport> {
   // The app analyzes keypoints at their stored precision, which can decide a close tie between reps.

@@ -1,9 +1,9 @@
 import { formatValue } from '@/analysis/comparison/formatValue';
 import type { FailureReason, MetricState } from '@/analysis/setReport';
-import { getExercise } from '@/exercises/catalog';
-import type { Exercise } from '@/exercises/exercise';
-import type { FilmingSetup } from '@/exercises/identifiers';
+import type { AnalysisSetup } from '@/exercises/identifiers';
 import { CAMERA_ANGLE_PHRASES, getMetricTitle } from '@/exercises/labels';
+import { getProfile } from '@/exercises/profiles/catalog';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import type { FileReport } from './analyzeFile';
 import { formatTable } from './formatTable';
 
@@ -34,10 +34,10 @@ function formatHeadline(report: FileReport): string {
   return `Rep ${result.worstRepIndex + 1} against rep ${result.bestRepIndex + 1}: ${result.text}`;
 }
 
-function formatMetrics(report: FileReport, exercise: Exercise): string[] {
+function formatMetrics(report: FileReport, profile: AnalysisProfile): string[] {
   return formatTable(
     report.metrics.map(({ metric, state, worstRepIndex, text, note }) => [
-      getMetricTitle(exercise, metric),
+      getMetricTitle(profile, metric),
       STATE_LABELS[state],
       state === 'flagged' && worstRepIndex !== null ? `rep ${worstRepIndex + 1}` : '',
       note ? `${text} ${note}` : text,
@@ -45,7 +45,7 @@ function formatMetrics(report: FileReport, exercise: Exercise): string[] {
   );
 }
 
-function formatReps(report: FileReport, exercise: Exercise): string[] {
+function formatReps(report: FileReport, profile: AnalysisProfile): string[] {
   if (report.reps.length === 0) return [];
   const results = report.metrics.filter((result) =>
     result.repValues.some((value) => value !== null),
@@ -56,7 +56,7 @@ function formatReps(report: FileReport, exercise: Exercise): string[] {
     return index === report.worstRepIndex ? 'worst' : '';
   };
   return formatTable([
-    ['Rep', 'Start', 'End', ...results.map(({ metric }) => getMetricTitle(exercise, metric))],
+    ['Rep', 'Start', 'End', ...results.map(({ metric }) => getMetricTitle(profile, metric))],
     ...report.reps.map(({ index, startMs, endMs }) => [
       String(index + 1),
       formatTime(startMs),
@@ -87,12 +87,12 @@ function formatNotes({
 }
 
 /** Numbers the reps from 1, as the app does. */
-export function formatReport(report: FileReport, setup: FilmingSetup): string {
-  const exercise = getExercise(setup.exerciseId);
+export function formatReport(report: FileReport, setup: AnalysisSetup): string {
+  const profile = getProfile(setup.profileId);
   const sections = [
-    [`${exercise.name} from ${CAMERA_ANGLE_PHRASES[setup.cameraAngle]}`, formatHeadline(report)],
-    formatMetrics(report, exercise),
-    formatReps(report, exercise),
+    [`${profile.name} from ${CAMERA_ANGLE_PHRASES[setup.cameraAngle]}`, formatHeadline(report)],
+    formatMetrics(report, profile),
+    formatReps(report, profile),
     formatNotes(report),
   ];
   return sections

@@ -5,7 +5,7 @@ const parseLine = (line) => parseAnalyzeArguments(line.split(' '));
 test('returns the file, the setup and the output format', () => {
   expect(parseLine('set.mov --exercise dips --angle side --json')).toEqual({
     filePath: 'set.mov',
-    setup: { exerciseId: 'dips', cameraAngle: 'side' },
+    setup: { profileId: 'dips', cameraAngle: 'side' },
     isJson: true,
   });
 });

@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 
-import { getExercise } from '@/exercises/catalog';
-import { EXERCISE_IDS, type FilmingSetup } from '@/exercises/identifiers';
+import { PROFILE_IDS, type AnalysisSetup } from '@/exercises/identifiers';
+import { getProfile } from '@/exercises/profiles/catalog';
 import { getOfferedAngles } from '@/exercises/visibility';
 import { InputError } from '../video/inputError';
 
@@ -17,7 +17,7 @@ const OPTIONS = {
 
 export interface AnalyzeRequest {
   filePath: string;
-  setup: FilmingSetup;
+  setup: AnalysisSetup;
   isJson: boolean;
 }
 
@@ -51,7 +51,7 @@ export function parseAnalyzeArguments(args: string[]): AnalyzeRequest | 'help' {
   if (filePath === undefined || positionals.length > 1) {
     throw new InputError(`Expected 1 file; received ${positionals.length}. ${USAGE}`);
   }
-  const exerciseId = parseChoice('exercise', values.exercise, EXERCISE_IDS);
-  const cameraAngle = parseChoice('angle', values.angle, getOfferedAngles(getExercise(exerciseId)));
-  return { filePath, setup: { exerciseId, cameraAngle }, isJson: values.json };
+  const profileId = parseChoice('exercise', values.exercise, PROFILE_IDS);
+  const cameraAngle = parseChoice('angle', values.angle, getOfferedAngles(getProfile(profileId)));
+  return { filePath, setup: { profileId, cameraAngle }, isJson: values.json };
 }

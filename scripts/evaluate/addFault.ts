@@ -2,10 +2,10 @@ import { createMeasuringContext } from '@/analysis/measurement/measuringContext'
 import { sampleSequence, type Sample } from '@/analysis/sampling/poseSampler';
 import { getProgress, type Cycle } from '@/analysis/segmentation/cycle';
 import { detectReps } from '@/analysis/segmentation/detectReps';
-import { getExercise } from '@/exercises/catalog';
-import type { Exercise, MetricDefinition } from '@/exercises/exercise';
-import type { FilmingSetup } from '@/exercises/identifiers';
+import type { AnalysisSetup } from '@/exercises/identifiers';
 import { getMeasurement } from '@/exercises/measurements';
+import { getProfile } from '@/exercises/profiles/catalog';
+import type { AnalysisProfile, MetricDefinition } from '@/exercises/profiles/profile';
 import { findTimeIndex, getItem } from '@/math/arrays';
 import { clamp } from '@/math/clamp';
 import type { PoseSequence } from '@/pose/poseSequence';
@@ -26,11 +26,11 @@ export type FaultAdder = (
 ) => PoseSequence;
 
 /** Moves real keypoints so that a metric changes by twice its default tolerance in the chosen reps. */
-export function createFaultAdder(sequence: PoseSequence, setup: FilmingSetup): FaultAdder {
-  const exercise = getExercise(setup.exerciseId);
-  const samples = sampleSequence(sequence, exercise);
-  const { reps } = detectReps(samples, exercise);
-  const context = createMeasuringContext(exercise, setup.cameraAngle, reps);
+export function createFaultAdder(sequence: PoseSequence, setup: AnalysisSetup): FaultAdder {
+  const profile = getProfile(setup.profileId);
+  const samples = sampleSequence(sequence, profile);
+  const { reps } = detectReps(samples, profile);
+  const context = createMeasuringContext(profile, setup.cameraAngle, reps);
   const xFactor = sequence.width * context.view.xScale;
 
   return (definition, repIndices) => {
@@ -40,7 +40,7 @@ export function createFaultAdder(sequence: PoseSequence, setup: FilmingSetup): F
       const sample = getItem(samples, Math.min(findTimeIndex(samples, timeMs), samples.length - 1));
       const weight = Math.max(
         ...repIndices.map((repIndex) =>
-          getFaultWeight(exercise, definition, reps, repIndex, sample),
+          getFaultWeight(profile, definition, reps, repIndex, sample),
         ),
       );
       if (weight === 0) return joints;
@@ -60,7 +60,7 @@ export function createFaultAdder(sequence: PoseSequence, setup: FilmingSetup): F
 
 /** Blends the fault in toward the end of the movement at which the metric is read. */
 function getFaultWeight(
-  exercise: Exercise,
+  profile: AnalysisProfile,
   { phase }: MetricDefinition,
   reps: readonly Cycle[],
   repIndex: number,
@@ -68,7 +68,7 @@ function getFaultWeight(
 ): number {
   const rep = getItem(reps, repIndex);
   const isReadAtStart =
-    phase === 'start' || (phase === 'earlyConcentric' && exercise.firstPhase === 'concentric');
+    phase === 'start' || (phase === 'earlyConcentric' && profile.firstPhase === 'concentric');
   const fromMs = isReadAtStart ? (reps[repIndex - 1]?.turnaround.timeMs ?? 0) : rep.start.timeMs;
   const toMs = (isReadAtStart ? rep.turnaround : rep.end).timeMs;
   if (sample.timeMs < fromMs || sample.timeMs > toMs) return 0;

@@ -1,7 +1,7 @@
 import { analyzeSequence } from '@/analysis/analyzeSequence';
 import { replayLiveCue } from '@/analysis/live/liveAnalyzer';
 import type { Cue, Rep } from '@/analysis/setReport';
-import { getExercise } from '@/exercises/catalog';
+import { getProfile } from '@/exercises/profiles/catalog';
 import { getVisibleMetrics, type VisibleMetric } from '@/exercises/visibility';
 import type { PoseSequence } from '@/pose/poseSequence';
 import { createFaultAdder } from './addFault';
@@ -24,7 +24,7 @@ function collectOutcomes(
     .flatMap((clip) => {
       const { sequence, setup, report } = clip;
       const addFault = createFaultAdder(sequence, setup);
-      return getVisibleMetrics(getExercise(setup.exerciseId), setup.cameraAngle)
+      return getVisibleMetrics(getProfile(setup.profileId), setup.cameraAngle)
         .filter(({ measurementId }) => measurementId in POSE_EDITS)
         .filter(({ metric }) =>
           report.metrics.some(

@@ -2,8 +2,8 @@ import { measureCheckpoint } from '@/analysis/measurement/measureMetric';
 import { createMeasuringContext } from '@/analysis/measurement/measuringContext';
 import { sampleSequence } from '@/analysis/sampling/poseSampler';
 import { detectReps } from '@/analysis/segmentation/detectReps';
-import { getExercise } from '@/exercises/catalog';
-import { defineMetric } from '@/exercises/exercise';
+import { getProfile } from '@/exercises/profiles/catalog';
+import { defineMetric } from '@/exercises/profiles/profile';
 import { computeMean } from '@/math/statistics';
 import type { Clip, Measure, MeasureResult } from './clip';
 
@@ -17,9 +17,9 @@ interface ErrorSeries {
 function measureErrors(clip: Clip): ErrorSeries[] {
   const { sequence, setup, report, referenceReps } = clip;
   if (!referenceReps || setup.cameraAngle === 'front') return [];
-  const exercise = getExercise(setup.exerciseId);
-  const { reps } = detectReps(sampleSequence(sequence, exercise), exercise);
-  const context = createMeasuringContext(exercise, setup.cameraAngle, reps);
+  const profile = getProfile(setup.profileId);
+  const { reps } = detectReps(sampleSequence(sequence, profile), profile);
+  const context = createMeasuringContext(profile, setup.cameraAngle, reps);
   return (['trunkLean', 'thighAngle'] as const)
     .filter((measurementId) =>
       report.metrics.some(

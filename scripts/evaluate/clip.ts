@@ -1,5 +1,5 @@
 import type { SetReport } from '@/analysis/setReport';
-import type { FilmingSetup, Metric } from '@/exercises/identifiers';
+import type { AnalysisSetup, Metric } from '@/exercises/identifiers';
 import type { PoseSequence } from '@/pose/poseSequence';
 
 export const SOURCES = [
@@ -30,7 +30,7 @@ interface Labels {
 export interface Clip extends Labels {
   name: string;
   source: Source;
-  setup: FilmingSetup;
+  setup: AnalysisSetup;
   sequence: PoseSequence;
   report: SetReport;
 }

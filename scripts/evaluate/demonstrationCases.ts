@@ -1,7 +1,7 @@
 import type { DemonstrationSetOptions } from '@/dev/figure/demonstrationSet';
-import { EXERCISES } from '@/exercises/catalog';
-import type { Exercise } from '@/exercises/exercise';
 import type { CameraAngle, Metric } from '@/exercises/identifiers';
+import { PROFILES } from '@/exercises/profiles/catalog';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { getMetricVisibility } from '@/exercises/visibility';
 
 export interface DemonstrationCase {
@@ -20,23 +20,26 @@ const SET_OPTIONS = { repCount: 3, leadInMs: 600, leadOutMs: 0 };
  * Returns the recommended angle, or the suggested one if the recommended angle does not show
  * `metric`.
  */
-function getVisibleAngle(exercise: Exercise, metric: Metric): CameraAngle {
-  const [bestAngle] = exercise.recommendedAngles;
-  const visibility = getMetricVisibility(exercise, metric, bestAngle);
+function getVisibleAngle(profile: AnalysisProfile, metric: Metric): CameraAngle {
+  const [bestAngle] = profile.recommendedAngles;
+  const visibility = getMetricVisibility(profile, metric, bestAngle);
   return visibility.state === 'notVisible' ? visibility.suggestedAngle : bestAngle;
 }
 
-export function createCleanCase(exercise: Exercise, cameraAngle: CameraAngle): DemonstrationCase {
-  const options = { ...SET_OPTIONS, exerciseId: exercise.id, cameraAngle };
-  return { name: `${exercise.id} ${cameraAngle} clean`, options, faultMetric: null };
+export function createCleanCase(
+  profile: AnalysisProfile,
+  cameraAngle: CameraAngle,
+): DemonstrationCase {
+  const options = { ...SET_OPTIONS, profileId: profile.id, cameraAngle };
+  return { name: `${profile.id} ${cameraAngle} clean`, options, faultMetric: null };
 }
 
-export const FAULT_CASES: readonly DemonstrationCase[] = EXERCISES.flatMap((exercise) =>
-  exercise.faults.map(({ label, metric }, faultIndex) => {
-    const cameraAngle = getVisibleAngle(exercise, metric);
-    const { options } = createCleanCase(exercise, cameraAngle);
+export const FAULT_CASES: readonly DemonstrationCase[] = PROFILES.flatMap((profile) =>
+  profile.faults.map(({ label, metric }, faultIndex) => {
+    const cameraAngle = getVisibleAngle(profile, metric);
+    const { options } = createCleanCase(profile, cameraAngle);
     return {
-      name: `${exercise.id} ${cameraAngle} "${label}"`,
+      name: `${profile.id} ${cameraAngle} "${label}"`,
       options: { ...options, faults: [{ repIndex: FAULT_REP_INDEX, faultIndex }] },
       faultMetric: metric,
     };
@@ -44,8 +47,8 @@ export const FAULT_CASES: readonly DemonstrationCase[] = EXERCISES.flatMap((exer
 );
 
 /** Each exercise from its recommended angles, and each squat from both angles that show its depth. */
-export const CLEAN_CASES: readonly DemonstrationCase[] = EXERCISES.flatMap((exercise) => {
-  const squatAngles = exercise.pattern === 'squat' ? exercise.metrics.depth?.visibleAngles : [];
-  const angles = new Set([exercise.recommendedAngles[0], ...(squatAngles ?? [])]);
-  return [...angles].map((cameraAngle) => createCleanCase(exercise, cameraAngle));
+export const CLEAN_CASES: readonly DemonstrationCase[] = PROFILES.flatMap((profile) => {
+  const squatAngles = profile.pattern === 'squat' ? profile.metrics.depth?.visibleAngles : [];
+  const angles = new Set([profile.recommendedAngles[0], ...(squatAngles ?? [])]);
+  return [...angles].map((cameraAngle) => createCleanCase(profile, cameraAngle));
 });

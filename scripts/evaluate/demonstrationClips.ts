@@ -4,7 +4,7 @@ import { loadNodeSkia } from '@/dev/figure/loadNodeSkia';
 import { projectSet } from '@/dev/figure/projectSet';
 import { createSceneRenderer } from '@/dev/figure/sceneRenderer';
 import { measureSkeleton } from '@/dev/figure/trueMeasurements';
-import { getExercise } from '@/exercises/catalog';
+import { getProfile } from '@/exercises/profiles/catalog';
 import type { PoseSequence } from '@/pose/poseSequence';
 import { trackVideo } from '@/pose/trackVideo';
 import { loadNodePoseModel } from '../model/loadNodePoseModel';
@@ -49,7 +49,7 @@ async function trackRenderedSet(set: DemonstrationSet): Promise<PoseSequence> {
   const renderer = createSceneRenderer(await loadNodeSkia(), set);
   try {
     return await trackVideo({
-      setup: { exerciseId: set.exerciseId, cameraAngle: set.cameraAngle },
+      setup: { profileId: set.profileId, cameraAngle: set.cameraAngle },
       model: await loadNodePoseModel(),
       durationMs: set.durationMs,
       async decodeFrames({ timesMs }, onFrame) {
@@ -67,8 +67,8 @@ function createClip(
   source: Source,
   sequence: PoseSequence,
 ): Clip {
-  const setup = { exerciseId: set.exerciseId, cameraAngle: set.cameraAngle };
-  const { pattern, workingLimb } = getExercise(set.exerciseId);
+  const setup = { profileId: set.profileId, cameraAngle: set.cameraAngle };
+  const { pattern, workingLimb } = getProfile(set.profileId);
   return {
     name,
     source,

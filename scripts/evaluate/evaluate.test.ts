@@ -3,14 +3,14 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { analyzeSequence } from '@/analysis/analyzeSequence';
-import { getExercise } from '@/exercises/catalog';
+import { getProfile } from '@/exercises/profiles/catalog';
 import { createSquatSequence } from '@/test/fixtures/demonstrationSequences';
 import { getMetricResult } from '@/test/fixtures/reportMetrics';
 import { createFaultAdder } from './addFault';
 import { formatEvaluation } from './formatEvaluation';
 import { loadManifestClips } from './manifestClips';
 
-const SIDE_SQUAT = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' };
+const SIDE_SQUAT = { profileId: 'bodyweight-squat', cameraAngle: 'side' };
 const directory = mkdtempSync(path.join(tmpdir(), 'formline-evaluate-'));
 const squats = createSquatSequence({ repCount: 3, framesPerSecond: 15 });
 
@@ -54,7 +54,7 @@ test.each([
   ['depth', 20],
   ['trunk', 16],
 ])('createFaultAdder changes %s by %d° in the chosen rep', (metric, expectedDeg) => {
-  const definition = getExercise(SIDE_SQUAT.exerciseId).metrics[metric];
+  const definition = getProfile(SIDE_SQUAT.profileId).metrics[metric];
   const report = analyzeSequence(createFaultAdder(squats, SIDE_SQUAT)(definition, [1]), SIDE_SQUAT);
   const [cleanDeg, faultyDeg] = getMetricResult(report, metric).repValues;
   expect(Math.abs(faultyDeg - cleanDeg - expectedDeg)).toBeLessThanOrEqual(1);

@@ -1,6 +1,6 @@
 import { findAngleMismatch } from '@/analysis/cameraAngle';
-import { getExercise } from '@/exercises/catalog';
 import { METRICS } from '@/exercises/identifiers';
+import { getProfile } from '@/exercises/profiles/catalog';
 import { getMetricVisibility } from '@/exercises/visibility';
 import { getFlaggedMetrics, summarizeHits, summarizeMisses, type Clip, type Measure } from './clip';
 
@@ -69,10 +69,9 @@ export const MEASURED_METRICS: Measure = {
       clips
         .filter((clip) => hasReps(clip) && !clip.isCameraMoving)
         .flatMap(({ name, setup, report }) => {
-          const exercise = getExercise(setup.exerciseId);
+          const profile = getProfile(setup.profileId);
           return METRICS.filter(
-            (metric) =>
-              getMetricVisibility(exercise, metric, setup.cameraAngle).state === 'visible',
+            (metric) => getMetricVisibility(profile, metric, setup.cameraAngle).state === 'visible',
           ).map((metric) => {
             const metricResult = report.metrics.find((candidate) => candidate.metric === metric);
             return {

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { analyzeSequence } from '@/analysis/analyzeSequence';
-import { CAMERA_ANGLES, EXERCISE_IDS, METRICS } from '@/exercises/identifiers';
+import { CAMERA_ANGLES, PROFILE_IDS, METRICS } from '@/exercises/identifiers';
 import { readKeypointFile } from '../analyze/readKeypointFile';
 import { assertReadableFile } from '../video/assertReadableFile';
 import { InputError } from '../video/inputError';
@@ -13,7 +13,7 @@ import { hashSources, loadCachedKeypoints, TRACKER_DIRECTORIES } from './keypoin
 
 const entrySchema = type({
   file: 'string',
-  exerciseId: type.enumerated(...EXERCISE_IDS, null),
+  exerciseId: type.enumerated(...PROFILE_IDS, null),
   cameraAngle: type.enumerated(...CAMERA_ANGLES, null),
   repCount: 'number.integer >= 0',
   repCountTolerance: 'number.integer >= 0',
@@ -44,7 +44,7 @@ export async function loadManifestClips(manifestPath: string): Promise<Clip[]> {
     const isKeypointFile = ext === '.json';
     // A clip without an exercise has no reps, and must have none as a squat either.
     const setup = {
-      exerciseId: exerciseId ?? 'bodyweight-squat',
+      profileId: exerciseId ?? 'bodyweight-squat',
       cameraAngle: cameraAngle ?? 'side',
     };
     const sequence = isKeypointFile

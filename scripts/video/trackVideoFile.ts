@@ -1,4 +1,4 @@
-import type { FilmingSetup } from '@/exercises/identifiers';
+import type { AnalysisSetup } from '@/exercises/identifiers';
 import type { PoseSequence } from '@/pose/poseSequence';
 import { trackVideo } from '@/pose/trackVideo';
 import { loadNodePoseModel } from '../model/loadNodePoseModel';
@@ -8,7 +8,7 @@ import { probeVideoFile } from './probeVideoFile';
 /** Throws InputError when filePath is not a readable video or ffmpeg is missing. */
 export async function trackVideoFile(
   filePath: string,
-  setup: FilmingSetup,
+  setup: AnalysisSetup,
   onProgress?: (fraction: number) => void,
 ): Promise<PoseSequence> {
   const video = await probeVideoFile(filePath);

@@ -9,7 +9,7 @@ import { getMetricResult } from '@/test/fixtures/reportMetrics';
 import { createRest, editKeypoints, getStartJoints } from '@/test/fixtures/sequenceEdits';
 import { analyzeSequence } from './analyzeSequence';
 
-const SIDE_SQUAT = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' };
+const SIDE_SQUAT = { profileId: 'bodyweight-squat', cameraAngle: 'side' };
 
 function analyzeSquats(options = {}, analysisOptions = {}) {
   const setup = { ...SIDE_SQUAT, ...options };
@@ -143,7 +143,7 @@ describe('the femur allowance', () => {
   });
 
   test('does not apply to a deadlift', () => {
-    const setup = { exerciseId: 'half-deadlift', cameraAngle: 'side' };
+    const setup = { profileId: 'half-deadlift', cameraAngle: 'side' };
     const report = analyzeSequence(createExerciseSequence(setup), {
       ...setup,
       femurTibiaRatio: 1.25,
@@ -201,7 +201,7 @@ describe('failures', () => {
   });
 
   test('a cable row from the front gives noVisibleMetric', () => {
-    const setup = { exerciseId: 'seated-cable-row', cameraAngle: 'front' };
+    const setup = { profileId: 'seated-cable-row', cameraAngle: 'front' };
     expect(analyzeSequence(createExerciseSequence(setup), setup).failureReason).toBe(
       'noVisibleMetric',
     );

@@ -1,6 +1,11 @@
-import { getExercise } from '@/exercises/catalog';
-import type { Exercise } from '@/exercises/exercise';
-import { METRICS, type CameraAngle, type FilmingSetup, type Metric } from '@/exercises/identifiers';
+import {
+  METRICS,
+  type CameraAngle,
+  type AnalysisSetup,
+  type Metric,
+} from '@/exercises/identifiers';
+import { getProfile } from '@/exercises/profiles/catalog';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { getMetricVisibility } from '@/exercises/visibility';
 import { findMaximum } from '@/math/arrays';
 import type { PoseSequence } from '@/pose/poseSequence';
@@ -23,7 +28,7 @@ import { sampleSequence } from './sampling/poseSampler';
 import { detectReps, type RepDetection } from './segmentation/detectReps';
 import type { FailureReason, MetricResult, SetReport } from './setReport';
 
-export interface AnalysisOptions extends FilmingSetup {
+export interface AnalysisOptions extends AnalysisSetup {
   /** The lifter's mean ratio, once getUsableFemurTibiaRatio gives one. */
   femurTibiaRatio?: number | null;
 }
@@ -36,20 +41,20 @@ const MIN_PERSON_SAMPLE_COUNT = 8;
 
 export function analyzeSequence(sequence: PoseSequence, options: AnalysisOptions): SetReport {
   const { cameraAngle, femurTibiaRatio = null } = options;
-  const exercise = getExercise(options.exerciseId);
-  const samples = sampleSequence(sequence, exercise);
+  const profile = getProfile(options.profileId);
+  const samples = sampleSequence(sequence, profile);
   if (samples.length < MIN_PERSON_SAMPLE_COUNT) return createFailedReport('noPerson');
 
-  const detection = detectReps(samples, exercise);
+  const detection = detectReps(samples, profile);
   const { reps, unfinishedAttempt } = detection;
   const unfinishedAttemptMs = unfinishedAttempt?.start.timeMs ?? null;
   if (reps.length === 0) {
-    const isBlocked = Boolean(exercise.blockedAngles?.[cameraAngle]);
+    const isBlocked = Boolean(profile.blockedAngles?.[cameraAngle]);
     return { ...createFailedReport(isBlocked ? 'noVisibleMetric' : 'noReps'), unfinishedAttemptMs };
   }
 
   const { metrics, scores, bestRepIndex, worstRepIndex } = compareReps(
-    exercise,
+    profile,
     cameraAngle,
     detection,
     femurTibiaRatio,
@@ -73,7 +78,7 @@ export function analyzeSequence(sequence: PoseSequence, options: AnalysisOptions
     headlineMetric: selectHeadlineMetric(metrics, worstRepIndex),
     unfinishedAttemptMs,
     isApproximate: cameraAngle === 'oblique',
-    femurTibiaSample: measureFemurTibiaSample(exercise, cameraAngle, reps),
+    femurTibiaSample: measureFemurTibiaSample(profile, cameraAngle, reps),
   };
 }
 
@@ -93,50 +98,50 @@ function createFailedReport(failureReason: FailureReason): SetReport {
 }
 
 function compareReps(
-  exercise: Exercise,
+  profile: AnalysisProfile,
   cameraAngle: CameraAngle,
   detection: RepDetection,
   femurTibiaRatio: number | null,
 ): Ranking & { metrics: MetricResult[] } {
   const { reps } = detection;
-  const context = createMeasuringContext(exercise, cameraAngle, reps);
+  const context = createMeasuringContext(profile, cameraAngle, reps);
   const poseMetrics = measurePoseMetrics(context, cameraAngle, reps, femurTibiaRatio);
   const measuredMetrics = poseMetrics.filter((poseMetric) => poseMetric.state === 'measured');
-  const tempoMetric = measureTempoMetric(exercise, detection);
+  const tempoMetric = measureTempoMetric(profile, detection);
   const ranking = rankReps(
     measuredMetrics.length > 0 ? measuredMetrics : [tempoMetric],
     reps.length,
   );
 
   const metrics = METRICS.map((metric) => {
-    const visibility = getMetricVisibility(exercise, metric, cameraAngle);
-    if (visibility.state === 'notApplicable') return createEmptyResult(exercise, metric);
+    const visibility = getMetricVisibility(profile, metric, cameraAngle);
+    if (visibility.state === 'notApplicable') return createEmptyResult(profile, metric);
     if (visibility.state === 'notVisible') {
-      return createNotVisibleResult(exercise, metric, { ...visibility, isDueToAngle: true });
+      return createNotVisibleResult(profile, metric, { ...visibility, isDueToAngle: true });
     }
     const poseMetric = poseMetrics.find((candidate) => candidate.metric === metric);
     if (poseMetric?.state === 'measured')
-      return createPoseResult(exercise, poseMetric, ranking.scores);
-    if (poseMetric) return createUnmeasuredResult(exercise, cameraAngle, poseMetric);
+      return createPoseResult(profile, poseMetric, ranking.scores);
+    if (poseMetric) return createUnmeasuredResult(profile, cameraAngle, poseMetric);
     return metric === 'tempo'
-      ? createTempoResult(exercise, tempoMetric, ranking.scores)
-      : createConsistencyResult(exercise, detection, ranking.scores);
+      ? createTempoResult(profile, tempoMetric, ranking.scores)
+      : createConsistencyResult(profile, detection, ranking.scores);
   });
   return { ...ranking, metrics };
 }
 
 /** From the side, plates are what usually hides a keypoint, and the recommended angle avoids them. */
 function createUnmeasuredResult(
-  exercise: Exercise,
+  profile: AnalysisProfile,
   cameraAngle: CameraAngle,
   { metric, hiddenBodyPart }: UnmeasuredMetric,
 ): MetricResult {
-  const [bestAngle] = exercise.recommendedAngles;
+  const [bestAngle] = profile.recommendedAngles;
   const isBehindPlates =
-    hiddenBodyPart !== null && exercise.loadKind === 'barbell' && cameraAngle === 'side';
-  const isShownFromBestAngle = getMetricVisibility(exercise, metric, bestAngle).state === 'visible';
+    hiddenBodyPart !== null && profile.loadKind === 'barbell' && cameraAngle === 'side';
+  const isShownFromBestAngle = getMetricVisibility(profile, metric, bestAngle).state === 'visible';
   const suggestedAngle = isBehindPlates && isShownFromBestAngle ? bestAngle : null;
-  return createUntrackedResult(exercise, metric, hiddenBodyPart, suggestedAngle);
+  return createUntrackedResult(profile, metric, hiddenBodyPart, suggestedAngle);
 }
 
 /**

@@ -12,7 +12,7 @@ import { computeLeanDeg } from './sampling/geometry';
 test.each(['side', 'oblique'])(
   'the pose at repTimesMs has the reported lean from %s',
   (cameraAngle) => {
-    const setup = { exerciseId: 'bodyweight-squat', cameraAngle };
+    const setup = { profileId: 'bodyweight-squat', cameraAngle };
     const faults = [{ repIndex: 3, trunkLeanDeg: 20 }];
     const sequence = addJitter(createSquatSequence({ ...setup, faults }), 1.5);
     const report = analyzeSequence(sequence, setup);
@@ -28,7 +28,7 @@ test.each(['side', 'oblique'])(
 );
 
 test.each([32, 45, 58])('a 45° view from %d° gives the true lean within 2°', (yawDeg) => {
-  const setup = { exerciseId: 'bodyweight-squat', cameraAngle: 'oblique' };
+  const setup = { profileId: 'bodyweight-squat', cameraAngle: 'oblique' };
   const set = createDemonstrationSet(setup);
   const sequence = projectSet({ ...set, camera: { ...set.camera, yawDeg } });
   const { repValues, repTimesMs } = getMetricResult(analyzeSequence(sequence, setup), 'trunk');
@@ -37,7 +37,7 @@ test.each([32, 45, 58])('a 45° view from %d° gives the true lean within 2°', 
 });
 
 test('toFramePosition undoes the facing and the 45° correction', () => {
-  const setup = { exerciseId: 'bodyweight-squat', cameraAngle: 'oblique' };
+  const setup = { profileId: 'bodyweight-squat', cameraAngle: 'oblique' };
   const sequence = mirrorSequence(createSquatSequence(setup));
   const track = createBodyTrack(sequence, setup, analyzeSequence(sequence, setup).reps);
   const { x, y } = sequence.frames[0].joints.leftKnee;

@@ -1,5 +1,5 @@
-import { getExercise } from '@/exercises/catalog';
-import type { FilmingSetup } from '@/exercises/identifiers';
+import type { AnalysisSetup } from '@/exercises/identifiers';
+import { getProfile } from '@/exercises/profiles/catalog';
 import { findTimeIndex, getItem, sliceSpan } from '@/math/arrays';
 import type { Size } from '@/math/size';
 import type { PoseSequence } from '@/pose/poseSequence';
@@ -25,16 +25,16 @@ export interface BodyTrack {
 
 export function createBodyTrack(
   sequence: PoseSequence,
-  { exerciseId, cameraAngle }: FilmingSetup,
+  { profileId, cameraAngle }: AnalysisSetup,
   reps: readonly Rep[],
 ): BodyTrack {
-  const exercise = getExercise(exerciseId);
-  const samples = sampleSequence(sequence, exercise);
+  const profile = getProfile(profileId);
+  const samples = sampleSequence(sequence, profile);
   const repSamples =
     reps.length > 0
       ? reps.flatMap((rep) => sliceSpan(samples, { fromMs: rep.startMs, toMs: rep.endMs }))
       : samples;
-  const view = createBodyView(exercise, cameraAngle, repSamples);
+  const view = createBodyView(profile, cameraAngle, repSamples);
   return {
     poses: samples.map((sample) => resolvePose(sample, view)),
     lengths: computeSegmentLengths(repSamples, view),

@@ -1,5 +1,5 @@
-import { getExercise } from '@/exercises/catalog';
-import type { CameraAngle, ExerciseId, FilmingSetup } from '@/exercises/identifiers';
+import type { CameraAngle, ProfileId, AnalysisSetup } from '@/exercises/identifiers';
+import { getProfile } from '@/exercises/profiles/catalog';
 import type { PoseSequence } from '@/pose/poseSequence';
 import { computeMedianYawDeg, sampleSequence } from './sampling/poseSampler';
 import { detectReps } from './segmentation/detectReps';
@@ -27,27 +27,30 @@ const ACCEPTED_YAW_RANGES_DEG: Record<CameraAngle, { from: number; to: number }>
 /** The angle that the set was most likely filmed from; null when nobody is in it. */
 export function detectCameraAngle(
   sequence: PoseSequence,
-  exerciseId: ExerciseId,
+  profileId: ProfileId,
 ): CameraAngle | null {
-  return estimateView(sequence, exerciseId)?.cameraAngle ?? null;
+  return estimateView(sequence, profileId)?.cameraAngle ?? null;
 }
 
 /** The detected angle when the body is clearly not at setup.cameraAngle; otherwise null. */
-export function findAngleMismatch(sequence: PoseSequence, setup: FilmingSetup): CameraAngle | null {
-  const estimate = estimateView(sequence, setup.exerciseId);
+export function findAngleMismatch(
+  sequence: PoseSequence,
+  setup: AnalysisSetup,
+): CameraAngle | null {
+  const estimate = estimateView(sequence, setup.profileId);
   const { from, to } = ACCEPTED_YAW_RANGES_DEG[setup.cameraAngle];
   return estimate && (estimate.yawDeg < from || estimate.yawDeg > to) ? estimate.cameraAngle : null;
 }
 
-function estimateView(sequence: PoseSequence, exerciseId: ExerciseId): ViewEstimate | null {
-  const exercise = getExercise(exerciseId);
-  const samples = sampleSequence(sequence, exercise);
+function estimateView(sequence: PoseSequence, profileId: ProfileId): ViewEstimate | null {
+  const profile = getProfile(profileId);
+  const samples = sampleSequence(sequence, profile);
   if (samples.length === 0) return null;
-  const { reps } = detectReps(samples, exercise);
+  const { reps } = detectReps(samples, profile);
   const yawDeg = computeMedianYawDeg(
     reps.length > 0 ? reps.flatMap((rep) => rep.samples) : samples,
   );
   if (yawDeg > OBLIQUE_YAW_RANGE_DEG.to) return { yawDeg, cameraAngle: 'side' };
   if (yawDeg > OBLIQUE_YAW_RANGE_DEG.from) return { yawDeg, cameraAngle: 'oblique' };
-  return { yawDeg, cameraAngle: exercise.isLying ? 'foot' : 'front' };
+  return { yawDeg, cameraAngle: profile.isLying ? 'foot' : 'front' };
 }

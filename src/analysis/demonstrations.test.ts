@@ -1,5 +1,5 @@
-import { EXERCISES, getExercise } from '@/exercises/catalog';
 import { getMetricCue } from '@/exercises/labels';
+import { PROFILES, getProfile } from '@/exercises/profiles/catalog';
 import { getFlaggedMetrics } from '@/scripts/evaluate/clip';
 import {
   createCleanCase,
@@ -13,8 +13,8 @@ import { findAngleMismatch } from './cameraAngle';
 import { replayLiveCue } from './live/liveAnalyzer';
 
 const REP_COUNT = 4;
-const CLEAN_CASES = EXERCISES.flatMap((exercise) =>
-  exercise.supportedAngles.map((cameraAngle) => createCleanCase(exercise, cameraAngle)),
+const CLEAN_CASES = PROFILES.flatMap((profile) =>
+  profile.supportedAngles.map((cameraAngle) => createCleanCase(profile, cameraAngle)),
 );
 
 function createSequence(options) {
@@ -40,7 +40,7 @@ describe.each(FAULT_CASES)('$name', ({ options, faultMetric }) => {
     test('is cued inside the faulty rep', () => {
       const { startMs, endMs } = report.reps[FAULT_REP_INDEX];
       const cue = replayLiveCue(sequence, options);
-      expect(cue?.text).toBe(getMetricCue(getExercise(options.exerciseId), faultMetric));
+      expect(cue?.text).toBe(getMetricCue(getProfile(options.profileId), faultMetric));
       expect(cue.timeMs).toBeGreaterThan(startMs);
       expect(cue.timeMs).toBeLessThan(endMs);
     });

@@ -2,7 +2,7 @@ import { createSquatSequence } from '@/test/fixtures/demonstrationSequences';
 import { editKeypoints, getStartJoints } from '@/test/fixtures/sequenceEdits';
 import { checkFraming } from './framing';
 
-const SIDE_SQUAT = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' };
+const SIDE_SQUAT = { profileId: 'bodyweight-squat', cameraAngle: 'side' };
 const squat = createSquatSequence({ repCount: 1 });
 
 function moveKeypoints(pattern, y) {
@@ -32,11 +32,11 @@ test('checkFraming names a head that is above the picture', () => {
 });
 
 test('checkFraming does not require keypoints that no visible metric reads', () => {
-  const setup = { exerciseId: 'lateral-raise', cameraAngle: 'front' };
+  const setup = { profileId: 'lateral-raise', cameraAngle: 'front' };
   expect(checkFraming(moveKeypoints(/Toe|Ankle|Knee/, 1.1), setup).state).toBe('inFrame');
 });
 
 test('checkFraming does not tell a lifter on a bench to step back', () => {
-  const setup = { exerciseId: 'barbell-bench-press', cameraAngle: 'foot' };
+  const setup = { profileId: 'barbell-bench-press', cameraAngle: 'foot' };
   expect(checkFraming(moveKeypoints(/Wrist/, -0.05), setup).advice).toBe('Move phone');
 });

@@ -1,7 +1,7 @@
-import { getExercise } from '@/exercises/catalog';
-import type { FilmingSetup } from '@/exercises/identifiers';
+import type { AnalysisSetup } from '@/exercises/identifiers';
 import { BODY_PART_LABELS } from '@/exercises/labels';
 import type { BodyPart } from '@/exercises/measurements';
+import { getProfile } from '@/exercises/profiles/catalog';
 import { getRequiredBodyParts } from '@/exercises/visibility';
 import type { Joints, Keypoint, KeypointName } from '@/pose/poseSequence';
 
@@ -26,9 +26,9 @@ const KEYPOINTS_IN_NAMING_ORDER: readonly [BodyPart, KeypointName, KeypointName]
 ];
 
 /** Whether every keypoint that the exercise needs from this angle is inside the picture. */
-export function checkFraming(joints: Joints | null, setup: FilmingSetup): Framing {
+export function checkFraming(joints: Joints | null, setup: AnalysisSetup): Framing {
   if (!joints) return { state: 'noPerson' };
-  const exercise = getExercise(setup.exerciseId);
+  const profile = getProfile(setup.profileId);
   const cutOffParts = KEYPOINTS_IN_NAMING_ORDER.filter(([, leftName, rightName]) => {
     const left = joints[leftName];
     const right = joints[rightName];
@@ -38,14 +38,14 @@ export function checkFraming(joints: Joints | null, setup: FilmingSetup): Framin
   }).map(([bodyPart]) => bodyPart);
   if (cutOffParts.length === 0) return { state: 'inFrame' };
 
-  const requiredParts = getRequiredBodyParts(exercise, setup.cameraAngle);
+  const requiredParts = getRequiredBodyParts(profile, setup.cameraAngle);
   const bodyPart = cutOffParts.find((candidate) => requiredParts.includes(candidate));
   if (!bodyPart) return { state: 'inFrame' };
   const label = BODY_PART_LABELS[bodyPart];
   return {
     state: 'cutOff',
     // A lifter on a bench or a machine cannot step anywhere.
-    advice: exercise.posture === 'upright' ? 'Step back' : 'Move phone',
+    advice: profile.posture === 'upright' ? 'Step back' : 'Move phone',
     detail: `Your ${label} ${label === 'head' ? 'is' : 'are'} out of frame.`,
   };
 }

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { EXERCISE_IDS } from '@/exercises/identifiers';
+import { PROFILE_IDS } from '@/exercises/identifiers';
 import { getFlaggedMetrics } from '@/scripts/evaluate/clip';
 import { FAULT_CASES, FAULT_REP_INDEX } from '@/scripts/evaluate/demonstrationCases';
 import {
@@ -57,7 +57,7 @@ test('resolution changes nothing in the report', () => {
 });
 
 test('a portrait and a landscape frame give the same trunk lean', () => {
-  const setup = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' };
+  const setup = { profileId: 'bodyweight-squat', cameraAngle: 'side' };
   const [portrait, landscape] = [{}, { width: 640, height: 360 }].map(
     (size) => getMetricResult(analyzeSequence(createSquatSequence(size), setup), 'trunk').repValues,
   );
@@ -111,7 +111,7 @@ test('arbitrary keypoints give a report that is equal after a JSON round trip', 
   });
   const frameList = fc.array(frame, { maxLength: 120, size: 'max' });
   const setups = fc.record({
-    exerciseId: fc.constantFrom(...EXERCISE_IDS),
+    profileId: fc.constantFrom(...PROFILE_IDS),
     cameraAngle: fc.constantFrom('side', 'oblique', 'front'),
   });
   fc.assert(

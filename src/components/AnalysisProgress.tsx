@@ -4,7 +4,7 @@ import LoaderCircle from 'lucide-react-native/icons/loader-circle';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { ExerciseId } from '@/exercises/identifiers';
+import type { ProfileId } from '@/exercises/identifiers';
 import { clamp } from '@/math/clamp';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
@@ -28,7 +28,7 @@ const STEP_STYLES = {
 } as const;
 
 interface AnalysisProgressProps {
-  exerciseId: ExerciseId;
+  exerciseId: ProfileId;
   percent: number;
   steps: readonly { text: string; state: keyof typeof STEP_STYLES }[];
 }
@@ -51,7 +51,7 @@ export function AnalysisProgress({ exerciseId, percent, steps }: AnalysisProgres
       <View style={{ width, height }}>
         <TickGauge width={width} sectorCount={1} filledCount={percent / 100} />
         <View style={styles.figure}>
-          <StillFigure exerciseId={exerciseId} width={width * 0.64} height={height * 0.8} />
+          <StillFigure profileId={exerciseId} width={width * 0.64} height={height * 0.8} />
         </View>
       </View>
       <Column

@@ -2,9 +2,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { getExercise } from '@/exercises/catalog';
-import type { CameraAngle, FilmingSetup } from '@/exercises/identifiers';
+import type { FilmingSetup } from '@/domain/filmingSetup';
+import type { CameraAngle } from '@/exercises/identifiers';
 import { CAMERA_ANGLE_LABELS } from '@/exercises/labels';
+import { getProfile } from '@/exercises/profiles/catalog';
 import { getOfferedAngles } from '@/exercises/visibility';
 import { getCameraView } from '@/figure/views';
 import { Icon } from '@/ui/content/Icon';
@@ -30,7 +31,7 @@ export function CameraAngleTiles({
 }: CameraAngleTilesProps): ReactNode {
   const { colors } = useTheme();
   const haptics = useHaptics();
-  const angles = getOfferedAngles(getExercise(exerciseId));
+  const angles = getOfferedAngles(getProfile(exerciseId));
   const rowWidth = Math.min(MAX_ROW_WIDTH, useWindowDimensions().width - 2 * GUTTER);
   const figureSize = Math.min(88, Math.floor(rowWidth / angles.length) - SPACING.lg);
   return (
@@ -50,7 +51,7 @@ export function CameraAngleTiles({
             style={[styles.tile, { backgroundColor }, isSelected && { borderColor: colors.accent }]}
           >
             <StillFigure
-              exerciseId={exerciseId}
+              profileId={exerciseId}
               view={getCameraView(exerciseId, angle)}
               width={figureSize}
               height={figureSize}

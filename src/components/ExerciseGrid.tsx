@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { EXERCISES } from '@/exercises/catalog';
-import { BODY_AREAS, type BodyArea, type ExerciseId } from '@/exercises/identifiers';
+import { BODY_AREAS, type BodyArea, type ProfileId } from '@/exercises/identifiers';
 import { BODY_AREA_LABELS } from '@/exercises/labels';
+import { PROFILES } from '@/exercises/profiles/catalog';
 import { Text } from '@/ui/content/Text';
 import { Pressable } from '@/ui/controls/Pressable';
 import { ExerciseThumbnail } from '@/ui/figure/ExerciseThumbnail';
@@ -19,7 +19,7 @@ const FIGURE_SIZE = 98;
 
 interface ExerciseGridProps {
   areas?: readonly BodyArea[];
-  onSelect(exerciseId: ExerciseId): void;
+  onSelect(exerciseId: ProfileId): void;
 }
 
 export function ExerciseGrid({ areas = BODY_AREAS, onSelect }: ExerciseGridProps): ReactNode {
@@ -29,7 +29,7 @@ export function ExerciseGrid({ areas = BODY_AREAS, onSelect }: ExerciseGridProps
   const tileWidth = Math.floor((width - CARD_GAP * (columnCount - 1)) / columnCount);
 
   return areas.map((area) => {
-    const exercises = EXERCISES.filter((exercise) => exercise.area === area);
+    const exercises = PROFILES.filter((exercise) => exercise.area === area);
     return (
       <View key={area} onLayout={onLayout}>
         <SectionHeader

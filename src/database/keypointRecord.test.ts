@@ -72,7 +72,7 @@ test('encoding a decoded record gives the same record', () => {
 test('a decoded record gives the same findings as the original frames', () => {
   const sequence = createSquatSequence({ faults: [{ repIndex: 3, trunkLeanDeg: 20 }] });
   const listFindings = (input) =>
-    analyzeSequence(input, { exerciseId: 'bodyweight-squat', cameraAngle: 'side' }).metrics.map(
+    analyzeSequence(input, { profileId: 'bodyweight-squat', cameraAngle: 'side' }).metrics.map(
       ({ metric, state, finding }) => ({ metric, state, finding }),
     );
   expect(listFindings(decodeKeypoints(encodeKeypoints(sequence)))).toEqual(listFindings(sequence));

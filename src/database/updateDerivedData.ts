@@ -3,7 +3,7 @@ import { replayFormIssues } from '@/domain/formIssue';
 import type { LocalDate } from '@/domain/localDate';
 import { getPreviousWeek, tallyWeeks } from '@/domain/streak';
 import { compareSets, listExerciseIds, type WorkoutSet } from '@/domain/workoutSet';
-import type { ExerciseId } from '@/exercises/identifiers';
+import type { ProfileId } from '@/exercises/identifiers';
 import type { LogChanges } from './logChanges';
 import type { Repositories } from './repositories/createRepositories';
 
@@ -35,7 +35,7 @@ async function updateWeeks(
 async function updateFormIssues(
   { formIssues, sets }: Repositories,
   changes: LogChanges,
-  exerciseId: ExerciseId,
+  exerciseId: ProfileId,
 ): Promise<void> {
   const isOfExercise = (set: WorkoutSet): boolean => set.exerciseId === exerciseId;
   const addedSets = changes.addedAnalyzedSets.filter(isOfExercise).sort(compareSets);

@@ -1,4 +1,4 @@
-import type { FilmingSetup } from '@/exercises/identifiers';
+import type { FilmingSetup } from './filmingSetup';
 import { toLocalDate, type LocalDate } from './localDate';
 import { SESSION_TIMEOUT_MS } from './session';
 

@@ -1,4 +1,4 @@
-import type { ExerciseId, Metric } from '@/exercises/identifiers';
+import type { ProfileId, Metric } from '@/exercises/identifiers';
 import type { WorkoutSet } from './workoutSet';
 
 export const RESOLVING_SET_COUNT = 3;
@@ -6,7 +6,7 @@ export const RESOLVING_SET_COUNT = 3;
 /** A form issue is a metric of one exercise that has been flagged at least once. */
 export interface FormIssue {
   id: string;
-  exerciseId: ExerciseId;
+  exerciseId: ProfileId;
   metric: Metric;
   firstFlaggedAtMs: number;
   lastFlaggedAtMs: number;

@@ -1,5 +1,5 @@
 import type { FailureReason, MetricResult, SetReport } from '@/analysis/setReport';
-import type { CameraAngle, ExerciseId } from '@/exercises/identifiers';
+import type { CameraAngle, ProfileId } from '@/exercises/identifiers';
 import type { LocalDate } from './localDate';
 import type { SetValues } from './setEntry';
 
@@ -22,7 +22,7 @@ interface SetOutcome {
 export interface WorkoutSet extends SetValues, SetOutcome {
   id: string;
   sessionId: string;
-  exerciseId: ExerciseId;
+  exerciseId: ProfileId;
   /** Equals the date of its session, also for a set after midnight. */
   localDate: LocalDate;
   performedAtMs: number;
@@ -87,6 +87,6 @@ export function numberSets(sets: WorkoutSet[]): NumberedSet[] {
 }
 
 /** Returns the exercises of sets in order of first appearance. */
-export function listExerciseIds(sets: WorkoutSet[]): ExerciseId[] {
+export function listExerciseIds(sets: WorkoutSet[]): ProfileId[] {
   return [...new Set(sets.map((set) => set.exerciseId))];
 }

@@ -1,4 +1,4 @@
-export const EXERCISE_IDS = [
+export const PROFILE_IDS = [
   'bodyweight-squat',
   'bulgarian-split-squat',
   'back-squat',
@@ -32,13 +32,13 @@ export const METRICS = [
   'consistency',
 ] as const;
 
-export type ExerciseId = (typeof EXERCISE_IDS)[number];
+export type ProfileId = (typeof PROFILE_IDS)[number];
 export type BodyArea = (typeof BODY_AREAS)[number];
 export type CameraAngle = (typeof CAMERA_ANGLES)[number];
 export type Metric = (typeof METRICS)[number];
 
 /** What is filmed, and from where. */
-export interface FilmingSetup {
-  exerciseId: ExerciseId;
+export interface AnalysisSetup {
+  profileId: ProfileId;
   cameraAngle: CameraAngle;
 }

@@ -1,6 +1,6 @@
-import type { Exercise, LoadKind } from './exercise';
 import type { BodyArea, CameraAngle, Metric } from './identifiers';
 import { getMeasurement, type BodyPart, type MeasurementId } from './measurements';
+import type { AnalysisProfile, LoadKind } from './profiles/profile';
 
 export const BODY_AREA_LABELS: Record<BodyArea, string> = {
   legs: 'Legs',
@@ -55,20 +55,23 @@ const METRIC_TITLES: Record<Metric, string> = {
   consistency: 'Consistency',
 };
 
-export function getMetricTitle(exercise: Exercise, metric: Metric): string {
-  return metric === 'depth' && exercise.pattern === 'squat' ? 'Depth' : METRIC_TITLES[metric];
+export function getMetricTitle(profile: AnalysisProfile, metric: Metric): string {
+  return metric === 'depth' && profile.pattern === 'squat' ? 'Depth' : METRIC_TITLES[metric];
 }
 
 /** Null when the metric does not apply to the exercise. */
-export function getMetricMeasurementId(exercise: Exercise, metric: Metric): MeasurementId | null {
+export function getMetricMeasurementId(
+  profile: AnalysisProfile,
+  metric: Metric,
+): MeasurementId | null {
   if (metric === 'tempo') return 'eccentricDuration';
   if (metric === 'consistency') return 'rangeVariation';
-  return exercise.metrics[metric]?.measurementId ?? null;
+  return profile.metrics[metric]?.measurementId ?? null;
 }
 
 /** The exercise's own phrase for a metric, else the measurement's default, else null. */
-export function getMetricCue(exercise: Exercise, metric: Metric): string | null {
-  const fault = exercise.faults.find((candidate) => candidate.metric === metric);
-  const measurementId = getMetricMeasurementId(exercise, metric);
+export function getMetricCue(profile: AnalysisProfile, metric: Metric): string | null {
+  const fault = profile.faults.find((candidate) => candidate.metric === metric);
+  const measurementId = getMetricMeasurementId(profile, metric);
   return fault?.cue ?? (measurementId && getMeasurement(measurementId).cue);
 }

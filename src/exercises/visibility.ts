@@ -1,6 +1,6 @@
-import type { Exercise, PoseMetric, MetricDefinition } from './exercise';
 import { CAMERA_ANGLES, METRICS, type CameraAngle, type Metric } from './identifiers';
 import { BODY_PARTS, getMeasurement, type BodyPart } from './measurements';
+import type { AnalysisProfile, PoseMetric, MetricDefinition } from './profiles/profile';
 
 export type MetricVisibility =
   | { state: 'visible' }
@@ -37,30 +37,30 @@ const HIDDEN_REASONS: Record<PoseMetric, { other: string } & Partial<Record<Came
 const BEHIND_BENCH_REASON = 'From here, the bench and your head hide the rest of your body.';
 
 /** The angles that the Framing Guide offers. */
-export function getOfferedAngles(exercise: Exercise): CameraAngle[] {
-  return CAMERA_ANGLES.filter((angle) => angle !== 'foot' || exercise.isLying);
+export function getOfferedAngles(profile: AnalysisProfile): CameraAngle[] {
+  return CAMERA_ANGLES.filter((angle) => angle !== 'foot' || profile.isLying);
 }
 
 /** Returns whether cameraAngle shows `metric`. The Framing Guide and the report both use it. */
 export function getMetricVisibility(
-  exercise: Exercise,
+  profile: AnalysisProfile,
   metric: Metric,
   cameraAngle: CameraAngle,
 ): MetricVisibility {
-  const blockedReason = exercise.blockedAngles?.[cameraAngle];
-  const [bestAngle] = exercise.recommendedAngles;
+  const blockedReason = profile.blockedAngles?.[cameraAngle];
+  const [bestAngle] = profile.recommendedAngles;
   if (metric === 'tempo' || metric === 'consistency') {
     return blockedReason
       ? { state: 'notVisible', reason: blockedReason, suggestedAngle: bestAngle }
       : { state: 'visible' };
   }
 
-  const definition = exercise.metrics[metric];
+  const definition = profile.metrics[metric];
   if (!definition) return { state: 'notApplicable' };
   if (definition.visibleAngles.includes(cameraAngle)) return { state: 'visible' };
 
   const reasons = HIDDEN_REASONS[metric];
-  const isBehindBench = exercise.isLying && cameraAngle === 'front';
+  const isBehindBench = profile.isLying && cameraAngle === 'front';
   return {
     state: 'notVisible',
     reason:
@@ -71,20 +71,26 @@ export function getMetricVisibility(
 }
 
 /** The pose metrics that cameraAngle shows, in display order. */
-export function getVisibleMetrics(exercise: Exercise, cameraAngle: CameraAngle): VisibleMetric[] {
+export function getVisibleMetrics(
+  profile: AnalysisProfile,
+  cameraAngle: CameraAngle,
+): VisibleMetric[] {
   return METRICS.flatMap((metric) => {
     if (metric === 'tempo' || metric === 'consistency') return [];
-    const definition = exercise.metrics[metric];
+    const definition = profile.metrics[metric];
     return definition?.visibleAngles.includes(cameraAngle) ? [{ ...definition, metric }] : [];
   });
 }
 
 /** The keypoints that the signal and the visible metrics read, from head to foot. */
-export function getRequiredBodyParts(exercise: Exercise, cameraAngle: CameraAngle): BodyPart[] {
+export function getRequiredBodyParts(
+  profile: AnalysisProfile,
+  cameraAngle: CameraAngle,
+): BodyPart[] {
   const usedParts = new Set([
-    exercise.signal.bodyPart,
-    exercise.signal.origin,
-    ...getVisibleMetrics(exercise, cameraAngle).flatMap(
+    profile.signal.bodyPart,
+    profile.signal.origin,
+    ...getVisibleMetrics(profile, cameraAngle).flatMap(
       (definition) => getMeasurement(definition.measurementId).bodyParts,
     ),
   ]);
@@ -92,15 +98,15 @@ export function getRequiredBodyParts(exercise: Exercise, cameraAngle: CameraAngl
 }
 
 /** What the Framing Guide says about cameraAngle, most important first. */
-export function getFramingNotes(exercise: Exercise, cameraAngle: CameraAngle): string[] {
-  const blockedReason = exercise.blockedAngles?.[cameraAngle];
+export function getFramingNotes(profile: AnalysisProfile, cameraAngle: CameraAngle): string[] {
+  const blockedReason = profile.blockedAngles?.[cameraAngle];
   if (blockedReason) return [`Nothing can be measured from here. ${blockedReason}`];
   const notes = [
-    exercise.supportedAngles.includes(cameraAngle)
+    profile.supportedAngles.includes(cameraAngle)
       ? undefined
       : 'From here, only tempo and consistency can be measured.',
-    exercise.framingNotes[cameraAngle],
-    exercise.framingNotes.all,
+    profile.framingNotes[cameraAngle],
+    profile.framingNotes.all,
   ];
   return notes.filter((note) => note !== undefined);
 }

@@ -1,5 +1,5 @@
-import { getExercise } from '@/exercises/catalog';
-import type { ExerciseId } from '@/exercises/identifiers';
+import type { ProfileId } from '@/exercises/identifiers';
+import { getProfile } from '@/exercises/profiles/catalog';
 
 import { getRepVariant, sampleVariantPoses, type RepVariant } from './faults';
 import {
@@ -15,7 +15,7 @@ import { getThumbnailView } from './views';
 
 /** The frame-independent data of a looping demonstration. */
 export interface DemonstrationScene extends RepVariant {
-  exerciseId: ExerciseId;
+  profileId: ProfileId;
   timing: RepTiming;
   /** The time in the loop at which the variant is most visible. */
   peakTimeMs: number;
@@ -29,23 +29,23 @@ const FITTED_YAWS_DEG = Array.from({ length: 16 }, (_, index) => index * 22.5);
 
 /** The camera fits every fault at every yaw, so that neither changes the figure's scale. */
 export function createDemonstrationScene(
-  exerciseId: ExerciseId,
+  profileId: ProfileId,
   faultIndex: number | null,
   box: FigureBox,
 ): DemonstrationScene {
-  const { firstPhase } = getExercise(exerciseId);
-  const poses = sampleVariantPoses(exerciseId);
+  const { firstPhase } = getProfile(profileId);
+  const poses = sampleVariantPoses(profileId);
   const floorRadius = getFloorRadius(poses);
   const camera = fitCameraToVolumes(
     [...poses.flatMap(getPoseVolumes), getFloorVolume(floorRadius)],
     [
-      { yawDeg: getThumbnailView(exerciseId).yawDeg, pitchDeg: PITCH_DEG },
+      { yawDeg: getThumbnailView(profileId).yawDeg, pitchDeg: PITCH_DEG },
       ...FITTED_YAWS_DEG.map((yawDeg) => ({ yawDeg, pitchDeg: PITCH_DEG })),
     ],
     box,
   );
-  const variant = getRepVariant(exerciseId, faultIndex);
+  const variant = getRepVariant(profileId, faultIndex);
   const timing = getRepTiming(firstPhase, DEMONSTRATION_REP_MS, variant.deviation.tempo ?? 0);
   const peakTimeMs = getLiftingTimeMs(timing, variant.peakProgress);
-  return { ...variant, exerciseId, timing, peakTimeMs, camera, floorRadius };
+  return { ...variant, profileId, timing, peakTimeMs, camera, floorRadius };
 }

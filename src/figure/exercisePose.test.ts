@@ -1,5 +1,5 @@
 import { measureSkeleton } from '@/dev/figure/trueMeasurements';
-import { EXERCISES } from '@/exercises/catalog';
+import { PROFILES } from '@/exercises/profiles/catalog';
 import { computeCrossProduct, getLength, getMidpoint, subtractVectors } from '@/math/vector';
 import { BENCH_HEIGHT } from './equipment';
 import { getExercisePose } from './exercisePose';
@@ -10,21 +10,21 @@ import { BONE_LENGTHS, SIDES, TOE_OFFSET, ANKLE_HEIGHT } from './skeleton';
 const FRAME_MS = 50;
 const MILLIMETER = 0.001;
 
-const VARIANTS = EXERCISES.flatMap((exercise) => [
-  { exercise, name: `${exercise.id} without a fault`, deviation: {} },
-  ...exercise.faults.map((fault, faultIndex) => ({
-    exercise,
-    name: `${exercise.id} with "${fault.label}"`,
-    deviation: getFaultDeviation(exercise.id, faultIndex),
+const VARIANTS = PROFILES.flatMap((profile) => [
+  { profile, name: `${profile.id} without a fault`, deviation: {} },
+  ...profile.faults.map((fault, faultIndex) => ({
+    profile,
+    name: `${profile.id} with "${fault.label}"`,
+    deviation: getFaultDeviation(profile.id, faultIndex),
     fault,
   })),
 ]);
 
-function sampleRep(exercise, deviation) {
-  const timing = getRepTiming(exercise.firstPhase, DEMONSTRATION_REP_MS, 0);
+function sampleRep(profile, deviation) {
+  const timing = getRepTiming(profile.firstPhase, DEMONSTRATION_REP_MS, 0);
   return Array.from({ length: DEMONSTRATION_REP_MS / FRAME_MS + 1 }, (_, index) => {
     const moment = getRepMoment(timing, index * FRAME_MS);
-    return { ...moment, ...getExercisePose(exercise.id, moment, deviation) };
+    return { ...moment, ...getExercisePose(profile.id, moment, deviation) };
   });
 }
 
@@ -32,10 +32,10 @@ const getDistance = (a, b) => getLength(subtractVectors(a, b));
 const getMaxTravel = (poses, name) =>
   Math.max(...poses.map(({ joints }) => getDistance(joints[name], poses[0].joints[name])));
 const selectVariants = (...exerciseIds) =>
-  VARIANTS.filter(({ exercise }) => exerciseIds.includes(exercise.id));
+  VARIANTS.filter(({ profile }) => exerciseIds.includes(profile.id));
 
 describe('getExercisePose', () => {
-  test.each(VARIANTS)('keeps the length of every limb bone: $name', ({ exercise, deviation }) => {
+  test.each(VARIANTS)('keeps the length of every limb bone: $name', ({ profile, deviation }) => {
     const bones = [
       ['Shoulder', 'Elbow', BONE_LENGTHS.upperArm],
       ['Elbow', 'Wrist', BONE_LENGTHS.forearm],
@@ -43,7 +43,7 @@ describe('getExercisePose', () => {
       ['Knee', 'Ankle', BONE_LENGTHS.shin],
       ['Ankle', 'Toe', BONE_LENGTHS.foot],
     ];
-    const errors = sampleRep(exercise, deviation).flatMap(({ joints }) =>
+    const errors = sampleRep(profile, deviation).flatMap(({ joints }) =>
       SIDES.flatMap((side) =>
         bones.map(([from, to, length]) =>
           Math.abs(getDistance(joints[side + from], joints[side + to]) - length),
@@ -54,8 +54,8 @@ describe('getExercisePose', () => {
     expect(Math.max(...errors)).toBeLessThan(MILLIMETER);
   });
 
-  test.each(VARIANTS)('keeps every joint below 2.5 m/s: $name', ({ exercise, deviation }) => {
-    const poses = sampleRep(exercise, deviation);
+  test.each(VARIANTS)('keeps every joint below 2.5 m/s: $name', ({ profile, deviation }) => {
+    const poses = sampleRep(profile, deviation);
     const steps = poses.flatMap(({ joints }, index) =>
       Object.keys(joints).map((name) =>
         getDistance(joints[name], poses.at(index - 1).joints[name]),
@@ -68,17 +68,17 @@ describe('getExercisePose', () => {
 
   test.each(
     VARIANTS.filter(
-      ({ exercise, fault }) =>
-        !['dips', 'pull-up'].includes(exercise.id) && fault?.label !== 'Feet moving',
+      ({ profile, fault }) =>
+        !['dips', 'pull-up'].includes(profile.id) && fault?.label !== 'Feet moving',
     ),
-  )('keeps both toes in position: $name', ({ exercise, deviation }) => {
-    const poses = sampleRep(exercise, deviation);
+  )('keeps both toes in position: $name', ({ profile, deviation }) => {
+    const poses = sampleRep(profile, deviation);
 
     expect(getMaxTravel(poses, 'leftToe')).toBeLessThan(MILLIMETER);
     expect(getMaxTravel(poses, 'rightToe')).toBeLessThan(MILLIMETER);
   });
 
-  test.each(EXERCISES.filter(({ id }) => !['dips', 'pull-up', 'seated-cable-row'].includes(id)))(
+  test.each(PROFILES.filter(({ id }) => !['dips', 'pull-up', 'seated-cable-row'].includes(id)))(
     'positions the right toe on the floor: $id',
     ({ id }) => {
       const { joints } = getExercisePose(id, { progress: 0.5, isLifting: true });
@@ -89,10 +89,8 @@ describe('getExercisePose', () => {
 
   test.each(selectVariants('push-up', 'dips', 'pull-up', 'single-arm-row'))(
     'keeps the supporting hand in position: $name',
-    ({ exercise, deviation }) => {
-      expect(getMaxTravel(sampleRep(exercise, deviation), 'leftWrist')).toBeLessThan(
-        2 * MILLIMETER,
-      );
+    ({ profile, deviation }) => {
+      expect(getMaxTravel(sampleRep(profile, deviation), 'leftWrist')).toBeLessThan(2 * MILLIMETER);
     },
   );
 
@@ -105,8 +103,8 @@ describe('getExercisePose', () => {
       'lat-pulldown',
       'pull-up',
     ),
-  )('keeps the bar in both hands: $name', ({ exercise, deviation }) => {
-    const distances = sampleRep(exercise, deviation).flatMap(({ joints, equipment }) => {
+  )('keeps the bar in both hands: $name', ({ profile, deviation }) => {
+    const distances = sampleRep(profile, deviation).flatMap(({ joints, equipment }) => {
       const bar = equipment.find(({ type }) => type === 'bar');
       return [joints.leftWrist, joints.rightWrist].map((wrist) =>
         getLength(computeCrossProduct(subtractVectors(wrist, bar.center), bar.axis)),
@@ -118,8 +116,8 @@ describe('getExercisePose', () => {
 
   test.each(selectVariants('dumbbell-bench-press', 'barbell-bench-press'))(
     'keeps the shoulders on the bench: $name',
-    ({ exercise, deviation }) => {
-      const heights = sampleRep(exercise, deviation).map(
+    ({ profile, deviation }) => {
+      const heights = sampleRep(profile, deviation).map(
         ({ joints }) => getMidpoint(joints.leftShoulder, joints.rightShoulder).y - BENCH_HEIGHT,
       );
 
@@ -129,10 +127,10 @@ describe('getExercisePose', () => {
   );
 });
 
-function readMetricValue(exercise, { measurementId, phase, faultDirection }, deviation) {
-  const poses = sampleRep(exercise, deviation);
+function readMetricValue(profile, { measurementId, phase, faultDirection }, deviation) {
+  const poses = sampleRep(profile, deviation);
   const getLiftedFraction = ({ progress }) =>
-    exercise.firstPhase === 'concentric' ? progress : 1 - progress;
+    profile.firstPhase === 'concentric' ? progress : 1 - progress;
   const isInPhase = {
     start: (pose) => pose.progress === 0,
     turnaround: (pose) => pose.progress === 1,
@@ -150,11 +148,11 @@ function readMetricValue(exercise, { measurementId, phase, faultDirection }, dev
 
 test.each(VARIANTS.filter(({ fault }) => fault && fault.metric !== 'tempo'))(
   "a fault changes its metric's measurement by the catalog's amount: $name",
-  ({ exercise, deviation, fault }) => {
-    const definition = exercise.metrics[fault.metric];
+  ({ profile, deviation, fault }) => {
+    const definition = profile.metrics[fault.metric];
 
     const change =
-      readMetricValue(exercise, definition, deviation) - readMetricValue(exercise, definition, {});
+      readMetricValue(profile, definition, deviation) - readMetricValue(profile, definition, {});
 
     expect(change).toBeCloseTo(fault.change, 0);
   },

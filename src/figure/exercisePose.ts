@@ -1,6 +1,6 @@
 'worklet';
 
-import type { ExerciseId } from '@/exercises/identifiers';
+import type { ProfileId } from '@/exercises/identifiers';
 import { createVector } from '@/math/vector';
 import type { Deviation } from './deviation';
 import { assembleSkeleton, createTorso, mapSides } from './kinematics';
@@ -19,7 +19,7 @@ import { getBackSquatPose, getBodyweightSquatPose, getSplitSquatPose } from './m
 import { getLatPulldownPose, getPullUpPose } from './motions/verticalPull';
 import type { FigurePose } from './skeleton';
 
-const MOTIONS: Record<ExerciseId, Motion> = {
+const MOTIONS: Record<ProfileId, Motion> = {
   'bodyweight-squat': getBodyweightSquatPose,
   'bulgarian-split-squat': getSplitSquatPose,
   'back-squat': getBackSquatPose,
@@ -38,11 +38,11 @@ const MOTIONS: Record<ExerciseId, Motion> = {
 };
 
 export function getExercisePose(
-  exerciseId: ExerciseId,
+  profileId: ProfileId,
   moment: RepMoment,
   deviation?: Deviation,
 ): FigurePose {
-  return MOTIONS[exerciseId](moment, {
+  return MOTIONS[profileId](moment, {
     depth: deviation?.depth ?? 0,
     trunk: deviation?.trunk ?? 0,
     kneePath: deviation?.kneePath ?? 0,
@@ -60,8 +60,8 @@ export function getStandingPose(): FigurePose {
 }
 
 /** Poses that together span a rep with deviation, for fitting a camera to all of it. */
-export function sampleRepPoses(exerciseId: ExerciseId, deviation?: Deviation): FigurePose[] {
+export function sampleRepPoses(profileId: ProfileId, deviation?: Deviation): FigurePose[] {
   return [0, 0.3, 0.6, 1].map((progress) =>
-    getExercisePose(exerciseId, { progress, isLifting: true }, deviation),
+    getExercisePose(profileId, { progress, isLifting: true }, deviation),
   );
 }

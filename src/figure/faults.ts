@@ -1,7 +1,7 @@
-import { getExercise } from '@/exercises/catalog';
-import type { Exercise, Fault, Phase, MetricDefinition } from '@/exercises/exercise';
-import type { ExerciseId, Metric } from '@/exercises/identifiers';
+import type { ProfileId, Metric } from '@/exercises/identifiers';
 import type { PoseMeasurementId } from '@/exercises/measurements';
+import { getProfile } from '@/exercises/profiles/catalog';
+import type { AnalysisProfile, Fault, Phase, MetricDefinition } from '@/exercises/profiles/profile';
 import type { Deviation } from './deviation';
 import { sampleRepPoses } from './exercisePose';
 import type { BodySegment, FigurePose } from './skeleton';
@@ -53,53 +53,56 @@ const PEAK_PROGRESS: Record<Phase, number> = {
  */
 const EARLY_LIFT_PROGRESS = 0.35;
 
-function getMetricDefinition(exercise: Exercise, metric: Metric): MetricDefinition | undefined {
-  return metric === 'tempo' || metric === 'consistency' ? undefined : exercise.metrics[metric];
+function getMetricDefinition(
+  profile: AnalysisProfile,
+  metric: Metric,
+): MetricDefinition | undefined {
+  return metric === 'tempo' || metric === 'consistency' ? undefined : profile.metrics[metric];
 }
 
 /** The parts that the metric measures. Tempo and consistency color the limbs that set the range. */
-export function getHighlightedParts(exerciseId: ExerciseId, metric: Metric): BodySegment[] {
-  const exercise = getExercise(exerciseId);
-  const definition = getMetricDefinition(exercise, metric) ?? exercise.metrics.depth;
+export function getHighlightedParts(profileId: ProfileId, metric: Metric): BodySegment[] {
+  const profile = getProfile(profileId);
+  const definition = getMetricDefinition(profile, metric) ?? profile.metrics.depth;
   const parts = definition ? MEASURED_PARTS[definition.measurementId] : [];
-  return exercise.workingLimb ? parts.filter((part) => !part.startsWith('left')) : parts;
+  return profile.workingLimb ? parts.filter((part) => !part.startsWith('left')) : parts;
 }
 
-function getFault(exerciseId: ExerciseId, faultIndex: number): Fault {
-  const { faults } = getExercise(exerciseId);
+function getFault(profileId: ProfileId, faultIndex: number): Fault {
+  const { faults } = getProfile(profileId);
   const fault = faults[faultIndex];
   if (!fault)
     throw new RangeError(`faultIndex is ${faultIndex}; expected 0 to ${faults.length - 1}`);
   return fault;
 }
 
-export function getFaultDeviation(exerciseId: ExerciseId, faultIndex: number): Deviation {
-  const { metric, change } = getFault(exerciseId, faultIndex);
+export function getFaultDeviation(profileId: ProfileId, faultIndex: number): Deviation {
+  const { metric, change } = getFault(profileId, faultIndex);
   return { [metric]: change };
 }
 
 /** Poses that span the clean rep and every fault, for fitting one camera to them all. */
-export function sampleVariantPoses(exerciseId: ExerciseId): FigurePose[] {
-  const deviations = getExercise(exerciseId).faults.map((_, index) =>
-    getFaultDeviation(exerciseId, index),
+export function sampleVariantPoses(profileId: ProfileId): FigurePose[] {
+  const deviations = getProfile(profileId).faults.map((_, index) =>
+    getFaultDeviation(profileId, index),
   );
-  return [{}, ...deviations].flatMap((deviation) => sampleRepPoses(exerciseId, deviation));
+  return [{}, ...deviations].flatMap((deviation) => sampleRepPoses(profileId, deviation));
 }
 
 /** faultIndex null is the clean rep. */
-export function getRepVariant(exerciseId: ExerciseId, faultIndex: number | null): RepVariant {
-  const thumbnailProgress = getThumbnailProgress(exerciseId);
+export function getRepVariant(profileId: ProfileId, faultIndex: number | null): RepVariant {
+  const thumbnailProgress = getThumbnailProgress(profileId);
   if (faultIndex === null) {
     return { deviation: {}, highlightedParts: [], peakProgress: thumbnailProgress };
   }
-  const exercise = getExercise(exerciseId);
-  const { metric } = getFault(exerciseId, faultIndex);
-  const phase = getMetricDefinition(exercise, metric)?.phase;
-  const isEarlyLift = phase === 'earlyConcentric' && exercise.firstPhase === 'concentric';
+  const profile = getProfile(profileId);
+  const { metric } = getFault(profileId, faultIndex);
+  const phase = getMetricDefinition(profile, metric)?.phase;
+  const isEarlyLift = phase === 'earlyConcentric' && profile.firstPhase === 'concentric';
   const phaseProgress = phase ? PEAK_PROGRESS[phase] : thumbnailProgress;
   return {
-    deviation: getFaultDeviation(exerciseId, faultIndex),
-    highlightedParts: getHighlightedParts(exerciseId, metric),
+    deviation: getFaultDeviation(profileId, faultIndex),
+    highlightedParts: getHighlightedParts(profileId, metric),
     peakProgress: isEarlyLift ? EARLY_LIFT_PROGRESS : phaseProgress,
   };
 }

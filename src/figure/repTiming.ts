@@ -1,6 +1,6 @@
 'worklet';
 
-import type { Exercise } from '@/exercises/exercise';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { clamp } from '@/math/clamp';
 import { solveMonotonic, type RepMoment } from './motions/motion';
 
@@ -25,7 +25,7 @@ const RAMP_FRACTION = 0.22;
 
 /** tempoPercent changes the lowering time alone; a faster rep rests for longer. */
 export function getRepTiming(
-  firstPhase: Exercise['firstPhase'],
+  firstPhase: AnalysisProfile['firstPhase'],
   cleanDurationMs: number,
   tempoPercent: number,
 ): RepTiming {

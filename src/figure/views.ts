@@ -1,9 +1,9 @@
-import { getExercise } from '@/exercises/catalog';
-import type { CameraAngle, ExerciseId } from '@/exercises/identifiers';
+import type { CameraAngle, ProfileId } from '@/exercises/identifiers';
+import { getProfile } from '@/exercises/profiles/catalog';
 import type { FigureView } from './projection';
 
 /** The yaw and the rep progress that show an exercise best in one picture. */
-const THUMBNAIL_VIEWS: Record<ExerciseId, { yawDeg: number; progress: number }> = {
+const THUMBNAIL_VIEWS: Record<ProfileId, { yawDeg: number; progress: number }> = {
   'bodyweight-squat': { yawDeg: 55, progress: 1 },
   'bulgarian-split-squat': { yawDeg: 68, progress: 0.85 },
   'back-squat': { yawDeg: 38, progress: 1 },
@@ -29,18 +29,18 @@ const FOOT_END_PITCH_DEG = 20;
 
 export const STANDING_VIEW: FigureView = { yawDeg: 24, pitchDeg: THUMBNAIL_PITCH_DEG };
 
-export function getThumbnailView(exerciseId: ExerciseId): FigureView {
-  return { yawDeg: THUMBNAIL_VIEWS[exerciseId].yawDeg, pitchDeg: THUMBNAIL_PITCH_DEG };
+export function getThumbnailView(profileId: ProfileId): FigureView {
+  return { yawDeg: THUMBNAIL_VIEWS[profileId].yawDeg, pitchDeg: THUMBNAIL_PITCH_DEG };
 }
 
-export function getThumbnailProgress(exerciseId: ExerciseId): number {
-  return THUMBNAIL_VIEWS[exerciseId].progress;
+export function getThumbnailProgress(profileId: ProfileId): number {
+  return THUMBNAIL_VIEWS[profileId].progress;
 }
 
 /**
  * Returns the view from cameraAngle. The right side, which one-sided motions use, is the near one.
  */
-export function getCameraView(exerciseId: ExerciseId, cameraAngle: CameraAngle): FigureView {
+export function getCameraView(profileId: ProfileId, cameraAngle: CameraAngle): FigureView {
   switch (cameraAngle) {
     case 'side':
       return { yawDeg: 90, pitchDeg: LEVEL_PITCH_DEG };
@@ -50,7 +50,7 @@ export function getCameraView(exerciseId: ExerciseId, cameraAngle: CameraAngle):
       return { yawDeg: 0, pitchDeg: FOOT_END_PITCH_DEG };
     case 'front':
       // A lying figure's feet point along +z, so its other end is the head.
-      return getExercise(exerciseId).isLying
+      return getProfile(profileId).isLying
         ? { yawDeg: 180, pitchDeg: FOOT_END_PITCH_DEG }
         : { yawDeg: 0, pitchDeg: LEVEL_PITCH_DEG };
   }

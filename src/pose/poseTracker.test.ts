@@ -5,7 +5,7 @@ import { computeMidpointError, renderFrames } from '@/test/fixtures/renderedFram
 import { isolateWorklet } from '@/test/support/isolateWorklet';
 import { createPoseTracker, trackFrame, trackFrameSync } from './poseTracker';
 
-const SQUAT = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' };
+const SQUAT = { profileId: 'bodyweight-squat', cameraAngle: 'side' };
 /** Maximum keypoint error, as a fraction of the frame's longer side. A thigh is about 0.15. */
 const MAX_ERROR = 0.04;
 
@@ -42,8 +42,8 @@ test.each([
   ['dumbbell-bench-press', 'side'],
   ['seated-dumbbell-shoulder-press', 'front'],
   ['pull-up', 'front'],
-])('finds the lifter of %s from the %s within a second', async (exerciseId, cameraAngle) => {
-  const setup = { exerciseId, cameraAngle };
+])('finds the lifter of %s from the %s within a second', async (profileId, cameraAngle) => {
+  const setup = { profileId, cameraAngle };
   const frames = await renderFrames(setup, listTimesMs(12));
   expectOnFigure(await trackLive(setup, frames), frames.at(-1));
 });

@@ -1,4 +1,4 @@
-import type { FilmingSetup } from '@/exercises/identifiers';
+import type { AnalysisSetup } from '@/exercises/identifiers';
 import { decodePose } from './decodePose';
 import type { PixelFrame } from './pixelFrame';
 import { INPUT_LENGTH, type PoseModel, type PoseModelOutputs } from './poseModel';
@@ -25,7 +25,7 @@ export interface PoseTracker {
   input: ModelInput | null;
 }
 
-export function createPoseTracker(setup: FilmingSetup): PoseTracker {
+export function createPoseTracker(setup: AnalysisSetup): PoseTracker {
   return { state: createTrackerState(setup), input: null };
 }
 

@@ -4,7 +4,7 @@ import { loadNodePoseModel } from '@/scripts/model/loadNodePoseModel';
 import { renderFrames } from '@/test/fixtures/renderedFrames';
 import { planVideoSampling, trackVideo } from './trackVideo';
 
-const PUSH_UP = { exerciseId: 'push-up', cameraAngle: 'side' };
+const PUSH_UP = { profileId: 'push-up', cameraAngle: 'side' };
 
 async function trackFramesAt(timesMs, onProgress?) {
   const frames = await renderFrames(PUSH_UP, timesMs);

@@ -1,4 +1,4 @@
-import type { FilmingSetup } from '@/exercises/identifiers';
+import type { AnalysisSetup } from '@/exercises/identifiers';
 import { MAX_FRAME_SIZE, type PixelFrame } from './pixelFrame';
 import type { PoseModel } from './poseModel';
 import type { PoseSequence } from './poseSequence';
@@ -15,7 +15,7 @@ export interface VideoSampling {
 }
 
 export interface TrackVideoOptions {
-  setup: FilmingSetup;
+  setup: AnalysisSetup;
   model: PoseModel;
   durationMs: number;
   /** Awaits onFrame with the frame at each of sampling.timesMs, in order. */

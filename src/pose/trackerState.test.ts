@@ -5,7 +5,7 @@ import { createTrackerState, getNextRegion, startFrame, updateTracker } from './
 
 const SIZE = { width: 512, height: 288 };
 const FRAME_INTERVAL_MS = 100;
-const SQUAT = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' };
+const SQUAT = { profileId: 'bodyweight-squat', cameraAngle: 'side' };
 
 function createBody(name, { x = 256, size = 340, tiltDeg = 0, score = 0.8, wristY = 0.4 } = {}) {
   const getKeypoint = (keypointName) => {
@@ -77,14 +77,14 @@ describe('track acquisition', () => {
   });
 
   test.each([85, -85])('a lifter lying at %d° is found', (tiltDeg) => {
-    const setup = { exerciseId: 'push-up', cameraAngle: 'side' };
+    const setup = { profileId: 'push-up', cameraAngle: 'side' };
     const { names } = trackScene({ setup, getBodies: () => [createBody('lifter', { tiltDeg })] });
     expect(names).toEqual(['lifter']);
   });
 });
 
 test('the first search selects the higher-ranked of two orientations, with no margin', () => {
-  const setup = { exerciseId: 'dumbbell-bench-press', cameraAngle: 'side' };
+  const setup = { profileId: 'dumbbell-bench-press', cameraAngle: 'side' };
   const bodies = [
     createBody('reversed', { tiltDeg: 80, score: 0.45 }),
     createBody('lifter', { x: 290, tiltDeg: -80, score: 0.5 }),
@@ -117,7 +117,7 @@ describe('other people', () => {
   });
 
   test('a lying lifter is chosen over a standing spotter', () => {
-    const setup = { exerciseId: 'barbell-bench-press', cameraAngle: 'side' };
+    const setup = { profileId: 'barbell-bench-press', cameraAngle: 'side' };
     const bodies = [
       createBody('spotter'),
       createBody('lifter', { x: 300, tiltDeg: 90, score: 0.5 }),
@@ -126,7 +126,7 @@ describe('other people', () => {
   });
 
   test('from the foot end, wrist height distinguishes the lifter from the spotter', () => {
-    const setup = { exerciseId: 'barbell-bench-press', cameraAngle: 'foot' };
+    const setup = { profileId: 'barbell-bench-press', cameraAngle: 'foot' };
     const bodies = [createBody('spotter', { wristY: 0.8 }), createBody('lifter', { x: 330 })];
     expect(trackScene({ setup, getBodies: () => bodies }).names).toEqual(['lifter']);
   });
@@ -178,7 +178,7 @@ describe('the sampled region', () => {
   });
 
   test('is averaged over frames for a seated lifter', () => {
-    const setup = { exerciseId: 'seated-cable-row', cameraAngle: 'side' };
+    const setup = { profileId: 'seated-cable-row', cameraAngle: 'side' };
     const { state } = trackScene({ setup, durationMs: 200, getBodies });
     expect(state.track.region.centerX).toBeLessThan(258);
   });

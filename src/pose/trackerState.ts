@@ -1,4 +1,4 @@
-import type { FilmingSetup } from '@/exercises/identifiers';
+import type { AnalysisSetup } from '@/exercises/identifiers';
 import type { Size } from '@/math/size';
 import { isSameBody, rankBody } from './compareBodies';
 import type { PoseEstimate } from './decodePose';
@@ -67,7 +67,7 @@ function createInitialState(plan: TrackingPlan, frameSize: Size): TrackerState {
   };
 }
 
-export function createTrackerState(setup: FilmingSetup): TrackerState {
+export function createTrackerState(setup: AnalysisSetup): TrackerState {
   return createInitialState(getTrackingPlan(setup), { width: 0, height: 0 });
 }
 

@@ -1,6 +1,6 @@
-import { getExercise } from '@/exercises/catalog';
-import type { Posture } from '@/exercises/exercise';
-import type { CameraAngle, FilmingSetup } from '@/exercises/identifiers';
+import type { CameraAngle, AnalysisSetup } from '@/exercises/identifiers';
+import { getProfile } from '@/exercises/profiles/catalog';
+import type { Posture } from '@/exercises/profiles/profile';
 
 /** A tilt is the angle between vertical and the line from the hips to the head, in the picture. */
 interface Orientation {
@@ -32,8 +32,8 @@ function selectOrientation(posture: Posture, cameraAngle: CameraAngle): Orientat
   return cameraAngle === 'side' || cameraAngle === 'oblique' ? HORIZONTAL : FORESHORTENED;
 }
 
-export function getTrackingPlan({ exerciseId, cameraAngle }: FilmingSetup): TrackingPlan {
-  const { posture } = getExercise(exerciseId);
+export function getTrackingPlan({ profileId, cameraAngle }: AnalysisSetup): TrackingPlan {
+  const { posture } = getProfile(profileId);
   return {
     ...selectOrientation(posture, cameraAngle),
     isTrunkSupported: posture === 'supine' || posture === 'seated',

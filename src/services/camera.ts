@@ -1,6 +1,6 @@
 import type { ComponentType, Ref } from 'react';
 
-import type { FilmingSetup } from '@/exercises/identifiers';
+import type { AnalysisSetup } from '@/exercises/identifiers';
 import type { Size } from '@/math/size';
 import type { PoseFrame } from '@/pose/poseSequence';
 
@@ -31,7 +31,7 @@ export interface CameraHandle {
 
 export interface CameraViewProps {
   ref: Ref<CameraHandle>;
-  setup: FilmingSetup;
+  setup: AnalysisSetup;
   facing: CameraFacing;
   /** False releases the camera. */
   isActive: boolean;

@@ -8,7 +8,7 @@ describe('a video of four squats, of which the third leans', () => {
   let result;
   beforeAll(async () => {
     const frames = await renderFrames({
-      exerciseId: 'bodyweight-squat',
+      profileId: 'bodyweight-squat',
       cameraAngle: 'side',
       repCount: 4,
       repDurationMs: 2200,

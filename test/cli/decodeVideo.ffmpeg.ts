@@ -42,7 +42,7 @@ function expectSourcePicture(frames) {
 }
 
 beforeAll(async () => {
-  const options = { exerciseId: 'bodyweight-squat', cameraAngle: 'side', leadInMs: 0 };
+  const options = { profileId: 'bodyweight-squat', cameraAngle: 'side', leadInMs: 0 };
   const timesMs = Array.from({ length: 30 }, (_, index) => (index * 1000) / 30);
   sourcePath = encodeFrames(await renderFrames(options, timesMs), 30, getPath('source.mp4'));
   expectedFrames = await decodeFrames(sourcePath);

@@ -7,7 +7,7 @@ const PLAYABLE_SET = { scenario: 'twoReps', video: 'playable' } as const;
 
 test('an imported video yields a report of its fault', async ({ page, preview }) => {
   await preview.open({ path: '/import?exerciseId=back-squat' });
-  const setup = { exerciseId: 'back-squat', cameraAngle: 'side' } as const;
+  const setup = { profileId: 'back-squat', cameraAngle: 'side' } as const;
   await pickVideo(page, await renderFigureVideo(page, { ...setup, scenario: 'twoReps' }));
   await getHeading(page, 'Filmed from the side?').waitFor(FILMING_WAIT_OPTIONS);
 
@@ -43,7 +43,7 @@ test('the full-screen player opens at the seeked time', async ({ page, preview }
 test('the progress bar is near 50% when half of a video is decoded', async ({ page, preview }) => {
   const controls = { isDecodingPaused: true };
   await preview.open({ path: '/import?exerciseId=back-squat', controls });
-  const setup = { exerciseId: 'back-squat', cameraAngle: 'side' } as const;
+  const setup = { profileId: 'back-squat', cameraAngle: 'side' } as const;
 
   await pickVideo(page, await renderFigureVideo(page, { ...setup, scenario: 'oneRep' }));
 

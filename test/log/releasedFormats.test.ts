@@ -79,7 +79,7 @@ describe.each([
 
   test('gives keypoints with three reps', async () => {
     const sequence = await getSetKeypoints(services, { setId: FILMED_SET_ID });
-    expect(countReps(sequence, { exerciseId: 'bodyweight-squat', cameraAngle: 'side' })).toBe(3);
+    expect(countReps(sequence, { profileId: 'bodyweight-squat', cameraAngle: 'side' })).toBe(3);
   });
 
   test('takes a new set', async () => {

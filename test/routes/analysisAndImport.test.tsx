@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import fs from 'node:fs';
 
+import { getAnalysisSetup } from '@/domain/filmingSetup';
 import { toLocalDate } from '@/domain/localDate';
 import { listDrafts } from '@/useCases/filming/drafts';
 import { getHistoryDay } from '@/useCases/log/history';
@@ -61,7 +62,7 @@ describe('a set without a report', () => {
     const setup = { exerciseId: 'seated-cable-row', cameraAngle: 'front' } as const;
     const set = await filmSet(services, {
       ...setup,
-      sequence: createExerciseSequence({ ...setup, repCount: 2 }),
+      sequence: createExerciseSequence({ ...getAnalysisSetup(setup), repCount: 2 }),
     });
 
     await renderApp({ path: `/report/${set.id}?analyze=1`, services });

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
-import { getButton, getHeading, getTab } from '@/test/e2e/support/locators';
+import { getButton, getHeading, getTab } from '../e2e/support/locators';
 import { expect, test } from './support/tour';
 
 async function downloadText(page: Page, buttonName: string | RegExp) {

@@ -5,8 +5,8 @@ import {
   SQUAT_CAMERA_PATH,
   startRecording,
   waitForSetEntry,
-} from '@/test/e2e/support/filming';
-import { getButton, getField } from '@/test/e2e/support/locators';
+} from '../e2e/support/filming';
+import { getButton, getField } from '../e2e/support/locators';
 import { expect, test } from './support/tour';
 
 /** Fixes Date.now during action, which pauses both the stand-in and the recording time. */

@@ -1,4 +1,4 @@
-import { getButton } from '@/test/e2e/support/locators';
+import { getButton } from '../e2e/support/locators';
 import { expect, test } from './support/tour';
 
 test('first run, exercises and framing', async ({ page, preview, capture }) => {

@@ -1,5 +1,5 @@
-import { getButton, getHeading } from '@/test/e2e/support/locators';
-import { createDateControls, swipeLeft } from '@/test/e2e/support/workoutLog';
+import { getButton, getHeading } from '../e2e/support/locators';
+import { createDateControls, swipeLeft } from '../e2e/support/workoutLog';
 import { expect, test } from './support/tour';
 
 test('history of past days', async ({ page, preview, capture }) => {

@@ -1,5 +1,5 @@
-import { FILMING_TIMEOUT_MS, pickVideo, renderFigureVideo } from '@/test/e2e/support/filming';
-import { getButton, getHeading } from '@/test/e2e/support/locators';
+import { FILMING_TIMEOUT_MS, pickVideo, renderFigureVideo } from '../e2e/support/filming';
+import { getButton, getHeading } from '../e2e/support/locators';
 import { expect, test } from './support/tour';
 
 /** Makes an MP4 file play a hundred times as long, by dividing the timescale of its track. */
@@ -13,7 +13,7 @@ function stretchVideoDuration(original: Buffer) {
 test('video import', async ({ page, preview, capture }) => {
   await preview.open({ path: '/import' });
   const video = await renderFigureVideo(page, {
-    exerciseId: 'back-squat',
+    profileId: 'back-squat',
     cameraAngle: 'side',
     scenario: 'twoReps',
   });
@@ -53,7 +53,7 @@ test('import progress', async ({ page, preview, capture }) => {
     path: '/import?exerciseId=back-squat',
     controls: { isDecodingPaused: true },
   });
-  const setup = { exerciseId: 'back-squat', cameraAngle: 'side' } as const;
+  const setup = { profileId: 'back-squat', cameraAngle: 'side' } as const;
   await pickVideo(page, await renderFigureVideo(page, { ...setup, scenario: 'oneRep' }));
   const progress = page.getByRole('progressbar', { name: 'Analysing on this phone' });
   await expect(progress).toHaveAttribute('aria-valuenow', /^[45]\d$/, {

@@ -1,5 +1,5 @@
-import { getButton, getHeading, getTab } from '@/test/e2e/support/locators';
-import { createDateControls, enterSet, swipeLeft } from '@/test/e2e/support/workoutLog';
+import { getButton, getHeading, getTab } from '../e2e/support/locators';
+import { createDateControls, enterSet, swipeLeft } from '../e2e/support/workoutLog';
 import { expect, test } from './support/tour';
 
 test('progress charts', async ({ page, preview, capture }) => {

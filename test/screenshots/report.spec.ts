@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { FILMING_TIMEOUT_MS } from '@/test/e2e/support/filming';
-import { getButton, getHeading } from '@/test/e2e/support/locators';
-import { getVideoTime, openFigureSet } from '@/test/e2e/support/report';
+import { FILMING_TIMEOUT_MS } from '../e2e/support/filming';
+import { getButton, getHeading } from '../e2e/support/locators';
+import { getVideoTime, openFigureSet } from '../e2e/support/report';
 import { expect, test } from './support/tour';
 
 const expectHeading = (page: Page, name: string | RegExp) =>
@@ -71,10 +71,10 @@ test('reports of each kind of set', async ({ page, preview, capture }) => {
     ['one-rep', { scenario: 'oneRep' }, 'One rep, nothing to compare yet'],
     ['no-flags', { scenario: 'clean', video: 'damaged' }, 'Your reps matched'],
     ['thirty-reps', { scenario: 'thirtyReps', cameraAngle: 'front' }, /inward knee travel/],
-    ['lying', { scenario: 'oneFault', exerciseId: 'barbell-bench-press' }, /hip lift/],
+    ['lying', { scenario: 'oneFault', profileId: 'barbell-bench-press' }, /hip lift/],
     [
       'upper-body',
-      { scenario: 'oneFault', exerciseId: 'lat-pulldown', cameraAngle: 'oblique' },
+      { scenario: 'oneFault', profileId: 'lat-pulldown', cameraAngle: 'oblique' },
       /trunk lean/,
     ],
   ] as const;
@@ -128,7 +128,7 @@ test('failed analyses', async ({ page, preview, capture }) => {
 
   await openFigureSet(page, {
     scenario: 'twoReps',
-    exerciseId: 'seated-cable-row',
+    profileId: 'seated-cable-row',
     cameraAngle: 'front',
   });
   await expectHeading(page, 'Too little to measure');

@@ -3,9 +3,9 @@ import {
   filmSet,
   startRecording,
   waitForSetEntry,
-} from '@/test/e2e/support/filming';
-import { getButton, getField, getHeading } from '@/test/e2e/support/locators';
-import { createDateControls, enterSet, swipeLeft } from '@/test/e2e/support/workoutLog';
+} from '../e2e/support/filming';
+import { getButton, getField, getHeading } from '../e2e/support/locators';
+import { createDateControls, enterSet, swipeLeft } from '../e2e/support/workoutLog';
 import { expect, test } from './support/tour';
 
 test('first session', async ({ page, preview, capture }) => {

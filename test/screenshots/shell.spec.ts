@@ -1,4 +1,4 @@
-import { getHeading, getTab } from '@/test/e2e/support/locators';
+import { getHeading, getTab } from '../e2e/support/locators';
 import { expect, test } from './support/tour';
 
 test('loading and failed reads', async ({ page, preview, capture }) => {

@@ -1,4 +1,4 @@
-import { getButton, getHeading } from '@/test/e2e/support/locators';
+import { getButton, getHeading } from '../e2e/support/locators';
 import { expect, test } from './support/tour';
 
 test('video storage', async ({ page, preview, capture }) => {

@@ -1,4 +1,4 @@
-import { getButton, getHeading, getTab } from '@/test/e2e/support/locators';
+import { getButton, getHeading, getTab } from '../e2e/support/locators';
 import { expect, test } from './support/tour';
 
 const UNSUCCESSFUL_OUTCOMES = [

@@ -1,5 +1,5 @@
-import { getButton } from '@/test/e2e/support/locators';
-import { createDateControls, enterSet } from '@/test/e2e/support/workoutLog';
+import { getButton } from '../e2e/support/locators';
+import { createDateControls, enterSet } from '../e2e/support/workoutLog';
 import { expect, test } from './support/tour';
 
 test('training of a new lifter', async ({ page, preview, capture }) => {

@@ -1,5 +1,6 @@
+import type { FilmingSetup } from '@/domain/filmingSetup';
 import type { LocalDate } from '@/domain/localDate';
-import type { ExerciseId, FilmingSetup } from '@/exercises/identifiers';
+import type { ProfileId } from '@/exercises/identifiers';
 import type { PoseSequence } from '@/pose/poseSequence';
 import { analyzeSet } from '@/useCases/filming/analyzeSet';
 import { createDraft, finishDraft } from '@/useCases/filming/drafts';
@@ -8,7 +9,7 @@ import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import type { TestServices } from './createTestServices';
 
 interface SetOptions {
-  exerciseId?: ExerciseId;
+  exerciseId?: ProfileId;
   weightKg?: number | null;
   repCount?: number;
 }
@@ -27,7 +28,7 @@ export function logSet(services: TestServices, options: SetOptions & { date?: Lo
 /** Returns a finished draft. By default it is five even bodyweight squats from the side. */
 export async function recordDraft(services: TestServices, options: FilmOptions = {}) {
   const { exerciseId = 'bodyweight-squat', cameraAngle = 'side' } = options;
-  const sequence = options.sequence ?? createSquatSequence({ exerciseId, cameraAngle });
+  const sequence = options.sequence ?? createSquatSequence({ profileId: exerciseId, cameraAngle });
   const durationMs = sequence.frames.at(-1)?.t ?? 1000;
   const draft = await createDraft(services, { exerciseId, cameraAngle });
   services.videoStorage.writeVideo(draft.videoFileName, { durationMs });

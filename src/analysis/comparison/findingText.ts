@@ -1,7 +1,7 @@
-import type { Exercise, Phase } from '@/exercises/exercise';
 import type { CameraAngle } from '@/exercises/identifiers';
 import { BODY_PART_LABELS, CAMERA_ANGLE_PHRASES } from '@/exercises/labels';
 import { getMeasurement, type BodyPart, type MeasurementId } from '@/exercises/measurements';
+import type { AnalysisProfile, Phase } from '@/exercises/profiles/profile';
 import type { Finding, MetricUnit } from '../setReport';
 import { formatValue } from './formatValue';
 
@@ -31,7 +31,7 @@ const MATCH_SENTENCES: Partial<Record<MeasurementId, string>> = {
 };
 
 export function getPhaseLabel(
-  exercise: Exercise,
+  profile: AnalysisProfile,
   phase: Phase,
   liftedFraction: number,
 ): PhaseLabel {
@@ -41,9 +41,9 @@ export function getPhaseLabel(
   });
   switch (phase) {
     case 'start':
-      return toPositionLabel(exercise.startWording);
+      return toPositionLabel(profile.startWording);
     case 'turnaround':
-      return toPositionLabel(exercise.turnaroundWording);
+      return toPositionLabel(profile.turnaroundWording);
     case 'concentric':
       return { name: 'ascent', wording: 'as you lifted' };
     case 'earlyConcentric':

@@ -1,7 +1,7 @@
-import type { Exercise } from '@/exercises/exercise';
 import type { CameraAngle, Metric } from '@/exercises/identifiers';
 import { getMetricMeasurementId } from '@/exercises/labels';
 import { getMeasurement, type BodyPart } from '@/exercises/measurements';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import type { MeasuredMetric } from '../measurement/measureSet';
 import type { MetricResult } from '../setReport';
 import {
@@ -20,8 +20,8 @@ import { roundValue } from './formatValue';
 import { compareMetric, computeExcess } from './ranking';
 
 /** A metric without values, which each other state starts from. */
-export function createEmptyResult(exercise: Exercise, metric: Metric): MetricResult {
-  const measurementId = getMetricMeasurementId(exercise, metric);
+export function createEmptyResult(profile: AnalysisProfile, metric: Metric): MetricResult {
+  const measurementId = getMetricMeasurementId(profile, metric);
   const measurement = measurementId && getMeasurement(measurementId);
   return {
     metric,
@@ -47,13 +47,13 @@ export function createEmptyResult(exercise: Exercise, metric: Metric): MetricRes
 }
 
 export function createNotVisibleResult(
-  exercise: Exercise,
+  profile: AnalysisProfile,
   metric: Metric,
   cause: { reason: string; suggestedAngle: CameraAngle | null; isDueToAngle: boolean },
 ): MetricResult {
   const { reason, suggestedAngle, isDueToAngle } = cause;
   return {
-    ...createEmptyResult(exercise, metric),
+    ...createEmptyResult(profile, metric),
     state: 'notVisible',
     reason,
     suggestedAngle,
@@ -63,26 +63,26 @@ export function createNotVisibleResult(
 
 /** hiddenBodyPart is null when the keypoints were seen, but too unsteadily. */
 export function createUntrackedResult(
-  exercise: Exercise,
+  profile: AnalysisProfile,
   metric: Metric,
   hiddenBodyPart: BodyPart | null,
   suggestedAngle: CameraAngle | null = null,
 ): MetricResult {
   const reason = formatUntrackedReason(hiddenBodyPart);
-  return createNotVisibleResult(exercise, metric, { reason, suggestedAngle, isDueToAngle: false });
+  return createNotVisibleResult(profile, metric, { reason, suggestedAngle, isDueToAngle: false });
 }
 
 export function createPoseResult(
-  exercise: Exercise,
+  profile: AnalysisProfile,
   measuredMetric: MeasuredMetric,
   scores: readonly number[],
 ): MetricResult {
   const { metric, measurementId, phase } = measuredMetric.definition;
   const comparison = compareMetric(measuredMetric, scores);
   const { liftedFraction, readings } = measuredMetric.reportedCheckpoint;
-  const phaseLabel = getPhaseLabel(exercise, phase, liftedFraction);
+  const phaseLabel = getPhaseLabel(profile, phase, liftedFraction);
   const result: MetricResult = {
-    ...createEmptyResult(exercise, metric),
+    ...createEmptyResult(profile, metric),
     phase: phaseLabel.name,
     tolerance: measuredMetric.tolerance,
     repValues: measuredMetric.values,
@@ -105,7 +105,7 @@ export function createPoseResult(
   if (excess <= measuredMetric.tolerance) {
     // Beyond what steady tracking would allow, the difference is either a fault or noise.
     const isUndecided = excess > measuredMetric.tolerance - measuredMetric.noiseWidening;
-    if (isUndecided) return createUntrackedResult(exercise, metric, null);
+    if (isUndecided) return createUntrackedResult(profile, metric, null);
     const text = formatMatchText(measurementId, phaseLabel.wording);
     const note = joinNotes(
       getExcess(bestValue) > measuredMetric.tolerance ? NEAR_TYPICAL_NOTE : null,

@@ -1,4 +1,4 @@
-import type { FaultDirection } from '@/exercises/exercise';
+import type { FaultDirection } from '@/exercises/profiles/profile';
 import { findMaximum } from '@/math/arrays';
 import { computeMedian, computeSum } from '@/math/statistics';
 

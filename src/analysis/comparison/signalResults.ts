@@ -1,5 +1,5 @@
-import type { Exercise } from '@/exercises/exercise';
 import { getMeasurement, type BodyPart } from '@/exercises/measurements';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import type { TimeSpan } from '@/math/arrays';
 import { computeMean, computeMedian, computeSampleStandardDeviation } from '@/math/statistics';
 import { hasEnoughValues } from '../measurement/measureSet';
@@ -63,12 +63,12 @@ export interface TempoMetric extends RankedMetric {
  * is tracked in the worst rep. Otherwise returns notVisible.
  */
 function createFlaggedResult(
-  exercise: Exercise,
+  profile: AnalysisProfile,
   { reps }: TrackedReps,
   result: MetricResult,
   finding: Finding,
 ): MetricResult {
-  const { bodyPart } = exercise.signal;
+  const { bodyPart } = profile.signal;
   const isTracked = (rep: Cycle | null | undefined, side: Side): boolean =>
     !!rep && getEnds(rep).every((end) => end[side][bodyPart].confidence >= MIN_CONFIDENCE);
   const trackedSides = (['left', 'right'] as const).filter(
@@ -77,16 +77,19 @@ function createFlaggedResult(
   const worstRep = reps[result.worstRepIndex ?? -1];
   return trackedSides.length > 0 && trackedSides.every((side) => isTracked(worstRep, side))
     ? { ...result, state: 'flagged', finding, text: joinFinding(finding) }
-    : createUntrackedResult(exercise, result.metric, bodyPart);
+    : createUntrackedResult(profile, result.metric, bodyPart);
 }
 
 function getEnds(rep: Cycle): Sample[] {
   return [getBaseSample(rep), rep.turnaround];
 }
 
-function findTrackedReps(exercise: Exercise, { reps, noisePercents }: RepDetection): TrackedReps {
+function findTrackedReps(
+  profile: AnalysisProfile,
+  { reps, noisePercents }: RepDetection,
+): TrackedReps {
   const isSignalTracked = (rep: Cycle): boolean =>
-    getEnds(rep).every((end) => getSignalConfidence(exercise, end) >= MIN_REP_CONFIDENCE);
+    getEnds(rep).every((end) => getSignalConfidence(profile, end) >= MIN_REP_CONFIDENCE);
   return {
     reps: reps.map((rep, repIndex) => {
       const isNoiseWithinLimit =
@@ -94,7 +97,7 @@ function findTrackedReps(exercise: Exercise, { reps, noisePercents }: RepDetecti
       return isNoiseWithinLimit && isSignalTracked(rep) ? rep : null;
     }),
     noisePercent: computeMedian(noisePercents),
-    hiddenBodyPart: reps.every(isSignalTracked) ? null : exercise.signal.bodyPart,
+    hiddenBodyPart: reps.every(isSignalTracked) ? null : profile.signal.bodyPart,
   };
 }
 
@@ -108,9 +111,9 @@ function getTolerance(
   return widenTolerance(defaultTolerance, noisePercent * tolerancePerNoise);
 }
 
-export function measureTempoMetric(exercise: Exercise, detection: RepDetection): TempoMetric {
-  const tracked = findTrackedReps(exercise, detection);
-  const lowerings = tracked.reps.map((rep) => rep && measureLowering(exercise, rep));
+export function measureTempoMetric(profile: AnalysisProfile, detection: RepDetection): TempoMetric {
+  const tracked = findTrackedReps(profile, detection);
+  const lowerings = tracked.reps.map((rep) => rep && measureLowering(profile, rep));
   const values = lowerings.map(
     (span) => span && Math.max(0.1, roundValue((span.toMs - span.fromMs) / 1000, 'second')),
   );
@@ -125,18 +128,18 @@ export function measureTempoMetric(exercise: Exercise, detection: RepDetection):
 }
 
 export function createTempoResult(
-  exercise: Exercise,
+  profile: AnalysisProfile,
   tempoMetric: TempoMetric,
   scores: readonly number[],
 ): MetricResult {
-  const emptyResult = createEmptyResult(exercise, 'tempo');
+  const emptyResult = createEmptyResult(profile, 'tempo');
   const tolerance = getTolerance(
     tempoMetric.tracked,
     emptyResult.tolerance,
     TEMPO_TOLERANCE_PER_NOISE,
   );
   if (tolerance === null)
-    return createUntrackedResult(exercise, 'tempo', tempoMetric.tracked.hiddenBodyPart);
+    return createUntrackedResult(profile, 'tempo', tempoMetric.tracked.hiddenBodyPart);
 
   const result: MetricResult = {
     ...emptyResult,
@@ -175,7 +178,7 @@ export function createTempoResult(
   const finding = createFinding('eccentricDuration', null, bestValue, worstValue);
   const deviation = getPercent(bestValue);
   return createFlaggedResult(
-    exercise,
+    profile,
     tempoMetric.tracked,
     { ...result, ...pair, deviation },
     finding,
@@ -184,16 +187,16 @@ export function createTempoResult(
 
 /** Each rep's value is its range as a percentage of the mean range. */
 export function createConsistencyResult(
-  exercise: Exercise,
+  profile: AnalysisProfile,
   detection: RepDetection,
   scores: readonly number[],
 ): MetricResult {
-  const emptyResult = createEmptyResult(exercise, 'consistency');
+  const emptyResult = createEmptyResult(profile, 'consistency');
   const { reps } = detection;
-  const tracked = findTrackedReps(exercise, detection);
+  const tracked = findTrackedReps(profile, detection);
   const tolerance = getTolerance(tracked, emptyResult.tolerance, RANGE_TOLERANCE_PER_NOISE);
   if (tolerance === null)
-    return createUntrackedResult(exercise, 'consistency', tracked.hiddenBodyPart);
+    return createUntrackedResult(profile, 'consistency', tracked.hiddenBodyPart);
 
   const amplitudes = tracked.reps.map((rep) =>
     rep && !rep.isStartMissing && !rep.isTurnaroundMissing ? rep.amplitude : null,
@@ -235,5 +238,5 @@ export function createConsistencyResult(
     emphasis: `varied by ${formatValue(variation, 'percent')}`,
     detail: ' from rep to rep',
   };
-  return createFlaggedResult(exercise, tracked, result, finding);
+  return createFlaggedResult(profile, tracked, result, finding);
 }

@@ -1,7 +1,7 @@
-import { getExercise } from '@/exercises/catalog';
-import type { Exercise } from '@/exercises/exercise';
 import { getMetricCue } from '@/exercises/labels';
 import { getMeasurement } from '@/exercises/measurements';
+import { getProfile } from '@/exercises/profiles/catalog';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { getVisibleMetrics, type VisibleMetric } from '@/exercises/visibility';
 import { findMaximum } from '@/math/arrays';
 import { computeExcess } from '../comparison/ranking';
@@ -55,8 +55,8 @@ const POSITION_RANGE = 0.25;
 
 export function createCueDetector(options: LiveOptions, repTracker: LiveRepTracker): CueDetector {
   const { cameraAngle, size, references = [], femurTibiaRatio = null } = options;
-  const exercise = getExercise(options.exerciseId);
-  const definitions = getVisibleMetrics(exercise, cameraAngle).filter(
+  const profile = getProfile(options.profileId);
+  const definitions = getVisibleMetrics(profile, cameraAngle).filter(
     ({ metric }) => metric !== 'headNeck',
   );
   const expectedAmplitude = (references[0]?.amplitude ?? 0) * size.height;
@@ -64,13 +64,13 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
   let firstAttemptStartMs: number | null = null;
 
   function createBaseline(cycles: readonly Cycle[], repCount: number): CueBaseline {
-    const context = createMeasuringContext(exercise, cameraAngle, cycles);
+    const context = createMeasuringContext(profile, cameraAngle, cycles);
     const reference = selectCueReference(references, getFilmingPosition(context, size));
     if (reference) {
       const lengths = scaleLengths(reference.lengths, size.height);
       const calibration = { yawDeg: reference.yawDeg, lengths };
       return {
-        context: createMeasuringContext(exercise, cameraAngle, cycles, calibration),
+        context: createMeasuringContext(profile, cameraAngle, cycles, calibration),
         targets: reference.targets,
       };
     }
@@ -91,7 +91,7 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
     timeMs: number,
   ): number {
     const target = targets.find((candidate) => candidate.metric === definition.metric);
-    if (!target || !hasReachedPhase(exercise, definition, attempt)) return 0;
+    if (!target || !hasReachedPhase(profile, definition, attempt)) return 0;
     const { cycle } = attempt;
     const isUnsigned = POSE_READERS[definition.measurementId].origin === 'typicalRep';
     const readings = getCheckpoints(definition.phase).map((liftedFraction) =>
@@ -110,7 +110,7 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
     });
 
     const defaultTolerance = getMeasurement(definition.measurementId).tolerance;
-    const allowanceDeg = getMetricAllowanceDeg(exercise, definition, femurTibiaRatio);
+    const allowanceDeg = getMetricAllowanceDeg(profile, definition, femurTibiaRatio);
     const margin = FEW_REP_MARGINS[target.repCount - 1] ?? DEFAULT_MARGIN;
     const tolerance = Math.max(target.tolerance, defaultTolerance + allowanceDeg) * margin;
     const thresholds = computeThresholds(
@@ -135,7 +135,7 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
     const lastRep = repTracker.getRecentReps().slice(-1)[0];
     const stance = getStance(cycle.end);
     return (
-      isExerciseCycle(exercise, cycle) &&
+      isExerciseCycle(profile, cycle) &&
       (!lastRep ||
         [lastRep.start, lastRep.turnaround].some((sample) =>
           isSameStance(stance, getStance(sample)),
@@ -170,7 +170,7 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
       );
       if (!worst || worst.deviation === 0 || !isPartOfSet(attempt)) return null;
       const { metric } = worst.definition;
-      const text = getMetricCue(exercise, metric);
+      const text = getMetricCue(profile, metric);
       return text ? { metric, timeMs, text } : null;
     },
   };
@@ -178,12 +178,12 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
 
 /** A whole-rep metric waits for the turn, since putting the weight down looks like a rep until then. */
 function hasReachedPhase(
-  exercise: Exercise,
+  profile: AnalysisProfile,
   { phase }: VisibleMetric,
   attempt: LiveAttempt,
 ): boolean {
   if (attempt.hasTurned || phase === 'start') return true;
-  return phase !== 'turnaround' && phase !== 'rep' && exercise.firstPhase === 'concentric';
+  return phase !== 'turnaround' && phase !== 'rep' && profile.firstPhase === 'concentric';
 }
 
 function getMeasuredMs(

@@ -1,5 +1,5 @@
-import { getExercise } from '@/exercises/catalog';
-import type { FilmingSetup, Metric } from '@/exercises/identifiers';
+import type { AnalysisSetup, Metric } from '@/exercises/identifiers';
+import { getProfile } from '@/exercises/profiles/catalog';
 import { findMaximum } from '@/math/arrays';
 import type { Size } from '@/math/size';
 import { computeMean } from '@/math/statistics';
@@ -61,13 +61,13 @@ const MAX_POSITION_SHIFT = 0.1;
 /** Null when the set has too few reps, or no measured metric, to be a reference. */
 export function summarizeCueReference(
   sequence: PoseSequence,
-  { exerciseId, cameraAngle }: FilmingSetup,
+  { profileId, cameraAngle }: AnalysisSetup,
 ): CueReference | null {
-  const exercise = getExercise(exerciseId);
-  const { reps } = detectReps(sampleSequence(sequence, exercise), exercise);
+  const profile = getProfile(profileId);
+  const { reps } = detectReps(sampleSequence(sequence, profile), profile);
   if (reps.length < MIN_REFERENCE_REP_COUNT) return null;
 
-  const context = createMeasuringContext(exercise, cameraAngle, reps);
+  const context = createMeasuringContext(profile, cameraAngle, reps);
   const measuredMetrics = measurePoseMetrics(context, cameraAngle, reps, null).filter(
     (measuredMetric) => measuredMetric.state === 'measured',
   );

@@ -15,7 +15,7 @@ import { analyzeSequence } from '../analyzeSequence';
 import { selectCueReference, summarizeCueReference } from './cueReference';
 import { createLiveAnalyzer, replayLiveCue } from './liveAnalyzer';
 
-const SIDE_SQUAT = { exerciseId: 'back-squat', cameraAngle: 'side' };
+const SIDE_SQUAT = { profileId: 'back-squat', cameraAngle: 'side' };
 const squats = createSquatSequence(SIDE_SQUAT);
 
 function createLeaningSquats(repIndices, trunkLeanDeg = 20) {
@@ -103,7 +103,7 @@ describe('the cue of a later set', () => {
   });
 
   test('ignores a set of the other leg', () => {
-    const setup = { exerciseId: 'bulgarian-split-squat', cameraAngle: 'side' };
+    const setup = { profileId: 'bulgarian-split-squat', cameraAngle: 'side' };
     const sequence = createExerciseSequence(setup);
     const reference = summarizeCueReference(sequence, setup);
     const { facingSign } = summarizeCueReference(mirrorSequence(sequence), setup).position;

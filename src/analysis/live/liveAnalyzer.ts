@@ -1,4 +1,4 @@
-import { getExercise } from '@/exercises/catalog';
+import { getProfile } from '@/exercises/profiles/catalog';
 import type { PoseFrame, PoseSequence } from '@/pose/poseSequence';
 import { createPoseSampler } from '../sampling/poseSampler';
 import type { Cue } from '../setReport';
@@ -17,15 +17,15 @@ export interface LiveAnalyzer {
 }
 
 export function createLiveAnalyzer(options: LiveOptions): LiveAnalyzer {
-  const exercise = getExercise(options.exerciseId);
-  const repTracker = createLiveRepTracker(exercise);
+  const profile = getProfile(options.profileId);
+  const repTracker = createLiveRepTracker(profile);
   const cueDetector = createCueDetector(options, repTracker);
   const endDetector = createSetEndDetector();
   let frameMs = 0;
   let cue: Cue | null = null;
   let isFinished = false;
 
-  const sampler = createPoseSampler(exercise, options.size, (sample) => {
+  const sampler = createPoseSampler(profile, options.size, (sample) => {
     const rep = repTracker.addSample(sample);
     endDetector.addSample(sample);
     if (rep) endDetector.addRep(rep, repTracker.getRepCount());

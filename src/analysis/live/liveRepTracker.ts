@@ -1,4 +1,4 @@
-import type { Exercise } from '@/exercises/exercise';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { computeMedian } from '@/math/statistics';
 import type { Sample } from '../sampling/poseSampler';
 import { createCycle, MIN_RETURN_FRACTION, type Cycle } from '../segmentation/cycle';
@@ -39,7 +39,7 @@ const DEPARTURE_FRACTION = 0.3;
 const TURN_FRACTION = 0.08;
 const COMPLETION_FRACTION = 0.9;
 
-export function createLiveRepTracker(exercise: Exercise): LiveRepTracker {
+export function createLiveRepTracker(profile: AnalysisProfile): LiveRepTracker {
   const samples: Sample[] = [];
   let recentReps: Cycle[] = [];
   let repCount = 0;
@@ -74,7 +74,7 @@ export function createLiveRepTracker(exercise: Exercise): LiveRepTracker {
     }
     if (point?.kind !== 'valley') valley = null;
     const cycle = createCycle(samples, { valleyBefore, peak, valleyAfter }, typicalAmplitude);
-    return isRepSized(cycle, minimumTravel) && isExerciseCycle(exercise, cycle)
+    return isRepSized(cycle, minimumTravel) && isExerciseCycle(profile, cycle)
       ? addRep(cycle)
       : null;
   }

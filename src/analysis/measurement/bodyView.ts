@@ -1,6 +1,6 @@
-import type { Exercise } from '@/exercises/exercise';
 import type { CameraAngle } from '@/exercises/identifiers';
 import type { BodyPart } from '@/exercises/measurements';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { cosDeg, sinDeg } from '@/math/angles';
 import { clamp } from '@/math/clamp';
 import { computeMean, computeMedian, computePercentile, computeSum } from '@/math/statistics';
@@ -65,14 +65,14 @@ const ARM_PARTS: readonly BodyPart[] = ['elbow', 'wrist'];
 
 /** `poses` contains only the samples of the reps, so that a walk-in does not affect the view. */
 export function createBodyView(
-  exercise: Exercise,
+  profile: AnalysisProfile,
   cameraAngle: CameraAngle,
   poses: readonly Sample[],
   yawDeg = computeMedianYawDeg(poses),
 ): BodyView {
   const getRightWeight = (bodyPart: BodyPart): number => {
     const isArm = ARM_PARTS.includes(bodyPart);
-    if (isArm && exercise.workingLimb === 'arm') return isRightArmWorking(poses) ? 1 : 0;
+    if (isArm && profile.workingLimb === 'arm') return isRightArmWorking(poses) ? 1 : 0;
     // Except from the side, one hip, shoulder or leg is far from the midline.
     if (cameraAngle !== 'side' && !isArm && bodyPart !== 'ear') return 0.5;
     const leftWeight = computeSideWeight(poses.map((pose) => pose.left[bodyPart].confidence));
@@ -82,14 +82,14 @@ export function createBodyView(
   // From the front, a split stance takes the inward direction for forward.
   const isSagittalView = cameraAngle === 'side' || cameraAngle === 'oblique';
   const measureFacing = isSagittalView ? measureForward : measureInward;
-  const facingSign = Math.sign(computeSum(poses.map((pose) => measureFacing(exercise, pose)))) || 1;
+  const facingSign = Math.sign(computeSum(poses.map((pose) => measureFacing(profile, pose)))) || 1;
   const obliqueYawDeg = getObliqueYawDeg(yawDeg);
   const isOblique = cameraAngle === 'oblique';
   return {
     xScale: isOblique ? facingSign / sinDeg(obliqueYawDeg) : facingSign,
     lateralScale: isOblique ? sinDeg(obliqueYawDeg) / cosDeg(obliqueYawDeg) : 1,
     rightWeights: mapBodyParts(getRightWeight),
-    isSplitStance: exercise.workingLimb === 'leg',
+    isSplitStance: profile.workingLimb === 'leg',
     isSideView: cameraAngle === 'side',
   };
 }

@@ -1,4 +1,4 @@
-import type { MetricDefinition } from '@/exercises/exercise';
+import type { MetricDefinition } from '@/exercises/profiles/profile';
 import { findMaximum, findMiddleItems } from '@/math/arrays';
 import { computeExcess, computeReference } from '../comparison/ranking';
 import type { Reading } from './measureMetric';

@@ -1,5 +1,5 @@
-import type { Exercise, MetricDefinition } from '@/exercises/exercise';
 import type { CameraAngle } from '@/exercises/identifiers';
+import type { AnalysisProfile, MetricDefinition } from '@/exercises/profiles/profile';
 import { clamp } from '@/math/clamp';
 import { computeMean, computeMedian } from '@/math/statistics';
 import { computeDistance } from '@/math/vector';
@@ -25,21 +25,21 @@ export function computeFemurAllowanceDeg(ratio: number | null): number {
 }
 
 export function getMetricAllowanceDeg(
-  exercise: Exercise,
+  profile: AnalysisProfile,
   definition: MetricDefinition,
   ratio: number | null,
 ): number {
-  const isSquatLean = exercise.pattern === 'squat' && definition.measurementId === 'trunkLean';
+  const isSquatLean = profile.pattern === 'squat' && definition.measurementId === 'trunkLean';
   return isSquatLean ? computeFemurAllowanceDeg(ratio) : 0;
 }
 
 /** Read while standing, when neither segment is foreshortened. */
 export function measureFemurTibiaSample(
-  exercise: Exercise,
+  profile: AnalysisProfile,
   cameraAngle: CameraAngle,
   reps: readonly Cycle[],
 ): number | null {
-  if (exercise.pattern !== 'squat' || exercise.workingLimb || cameraAngle !== 'side') return null;
+  if (profile.pattern !== 'squat' || profile.workingLimb || cameraAngle !== 'side') return null;
   const ratios = reps
     .flatMap(({ start, end }) => [start.left, start.right, end.left, end.right])
     .filter(isLegTracked)

@@ -1,4 +1,4 @@
-import type { Phase, MetricDefinition } from '@/exercises/exercise';
+import type { Phase, MetricDefinition } from '@/exercises/profiles/profile';
 import { findMaximum, findMiddleItems, getItem } from '@/math/arrays';
 import { lerp } from '@/math/interpolation';
 import { computeMedianOfThree } from '@/math/statistics';
@@ -47,7 +47,7 @@ export function measureCheckpoint(
   cycle: Cycle,
   liftedFraction: number,
 ): Reading | null {
-  const { exercise } = context;
+  const { profile } = context;
   const readValue = createValueReader(context, definition, cycle);
   const toReading = (pose: BodyPose): Reading => ({ value: readValue(pose), pose, origin: null });
   const readSamples = (samples: readonly SidedPose[]): Reading[] =>
@@ -58,9 +58,9 @@ export function measureCheckpoint(
     const pose = findLiftedPose(context, cycle, liftedFraction);
     return pose && toReading(pose);
   }
-  const liftStart = exercise.firstPhase === 'concentric' ? 'start' : 'turnaround';
+  const liftStart = profile.firstPhase === 'concentric' ? 'start' : 'turnaround';
   const position = definition.phase in LIFT_CHECKPOINTS ? liftStart : definition.phase;
-  const readings = readSamples(getPhaseSamples(exercise, cycle, position));
+  const readings = readSamples(getPhaseSamples(profile, cycle, position));
   return findMiddleItems(readings, (reading) => reading.value)[0] ?? null;
 }
 
@@ -70,8 +70,8 @@ function findLiftedPose(
   cycle: Cycle,
   liftedFraction: number,
 ): BodyPose | null {
-  const samples = getPhaseSamples(context.exercise, cycle, 'concentric');
-  const fractions = samples.map((sample) => getLiftedFraction(context.exercise, cycle, sample));
+  const samples = getPhaseSamples(context.profile, cycle, 'concentric');
+  const fractions = samples.map((sample) => getLiftedFraction(context.profile, cycle, sample));
   const index = fractions.findIndex((fraction) => fraction >= liftedFraction);
   if (index < 1) return null;
   const [before, after] = [getItem(samples, index - 1), getItem(samples, index)];

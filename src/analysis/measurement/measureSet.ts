@@ -1,6 +1,6 @@
-import type { FaultDirection } from '@/exercises/exercise';
 import type { CameraAngle, Metric } from '@/exercises/identifiers';
 import { getMeasurement, type BodyPart } from '@/exercises/measurements';
+import type { FaultDirection } from '@/exercises/profiles/profile';
 import { getVisibleMetrics, type VisibleMetric } from '@/exercises/visibility';
 import { computeMedian } from '@/math/statistics';
 import { roundValue } from '../comparison/formatValue';
@@ -67,7 +67,7 @@ export function measurePoseMetrics(
   reps: readonly Cycle[],
   femurTibiaRatio: number | null,
 ): (MeasuredMetric | UnmeasuredMetric)[] {
-  return getVisibleMetrics(context.exercise, cameraAngle).map((definition) =>
+  return getVisibleMetrics(context.profile, cameraAngle).map((definition) =>
     measurePoseMetric(context, definition, reps, femurTibiaRatio),
   );
 }
@@ -93,7 +93,7 @@ function measurePoseMetric(
   );
   if (noiseTolerance === null) return { state: 'unmeasured', metric, hiddenBodyPart: null };
 
-  const allowanceDeg = getMetricAllowanceDeg(context.exercise, definition, femurTibiaRatio);
+  const allowanceDeg = getMetricAllowanceDeg(context.profile, definition, femurTibiaRatio);
   const tolerance = Math.max(defaultTolerance + allowanceDeg, noiseTolerance);
   const checkpoints = getCheckpoints(definition.phase).map((liftedFraction) => {
     const readings = reps.map((rep, repIndex) =>

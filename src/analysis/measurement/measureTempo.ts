@@ -1,4 +1,4 @@
-import type { Exercise } from '@/exercises/exercise';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { getItem, sliceSpan, type TimeSpan } from '@/math/arrays';
 import { lerp } from '@/math/interpolation';
 import { computeSum } from '@/math/statistics';
@@ -18,10 +18,10 @@ const MIN_LOWERED_FRACTION = 0.75;
 const MAX_REVERSAL_FRACTION = 0.3;
 
 /** When the rep covered the middle 80% of its lowering; null unless that was one whole movement. */
-export function measureLowering(exercise: Exercise, cycle: Cycle): TimeSpan | null {
-  const isStartNeeded = exercise.firstPhase === 'eccentric';
+export function measureLowering(profile: AnalysisProfile, cycle: Cycle): TimeSpan | null {
+  const isStartNeeded = profile.firstPhase === 'eccentric';
   if (cycle.isTurnaroundMissing || (isStartNeeded && cycle.isStartMissing)) return null;
-  const samples = sliceSpan(cycle.samples, getHalfSpan(exercise, cycle, 'eccentric'));
+  const samples = sliceSpan(cycle.samples, getHalfSpan(profile, cycle, 'eccentric'));
   const firstSignal = getItem(samples, 0).signal;
   const travel = getItem(samples, samples.length - 1).signal - firstSignal;
   if (Math.abs(travel) < cycle.amplitude * MIN_LOWERED_FRACTION) return null;

@@ -1,5 +1,5 @@
-import type { Exercise } from '@/exercises/exercise';
 import type { CameraAngle } from '@/exercises/identifiers';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import type { BodyPose, SidedPose } from '../sampling/bodyPose';
 import { computeMedianYawDeg, type Sample } from '../sampling/poseSampler';
 import type { Cycle } from '../segmentation/cycle';
@@ -19,7 +19,7 @@ export interface Calibration {
 
 /** What all reps of a set are measured with. */
 export interface MeasuringContext extends Calibration {
-  exercise: Exercise;
+  profile: AnalysisProfile;
   view: BodyView;
   /** The start of each rep that the context was made from. */
   starts: Sample[];
@@ -27,17 +27,17 @@ export interface MeasuringContext extends Calibration {
 }
 
 export function createMeasuringContext(
-  exercise: Exercise,
+  profile: AnalysisProfile,
   cameraAngle: CameraAngle,
   cycles: readonly Cycle[],
   calibration?: Calibration,
 ): MeasuringContext {
   const samples = cycles.flatMap((cycle) => cycle.samples);
   const yawDeg = calibration?.yawDeg ?? computeMedianYawDeg(samples);
-  const view = createBodyView(exercise, cameraAngle, samples, yawDeg);
+  const view = createBodyView(profile, cameraAngle, samples, yawDeg);
   const resolvedPoses = new WeakMap<SidedPose, BodyPose>();
   return {
-    exercise,
+    profile,
     view,
     yawDeg,
     lengths: calibration?.lengths ?? computeSegmentLengths(samples, view),

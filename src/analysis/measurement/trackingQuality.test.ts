@@ -10,10 +10,10 @@ import { addJitter, editKeypoints } from '@/test/fixtures/sequenceEdits';
 import { analyzeSequence } from '../analyzeSequence';
 import { widenTolerance } from './trackingQuality';
 
-const SIDE_SQUAT = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' };
+const SIDE_SQUAT = { profileId: 'bodyweight-squat', cameraAngle: 'side' };
 const FAST_BENCH_PRESS = FAULT_CASES.find(
   ({ options, faultMetric }) =>
-    options.exerciseId === 'barbell-bench-press' && faultMetric === 'tempo',
+    options.profileId === 'barbell-bench-press' && faultMetric === 'tempo',
 );
 const squats = createSquatSequence();
 const cleanReport = analyzeSequence(squats, SIDE_SQUAT);
@@ -29,7 +29,7 @@ function getBottomSpan(repIndex, durationMs) {
 }
 
 describe('shoulders behind a plate', () => {
-  const setup = { exerciseId: 'back-squat', cameraAngle: 'side' };
+  const setup = { profileId: 'back-squat', cameraAngle: 'side' };
   const hidden = editKeypoints(createSquatSequence(setup), /Shoulder|Ear/, () => ({
     confidence: 0.4,
   }));
@@ -136,7 +136,7 @@ describe('no metric is flagged for', () => {
   });
 
   test('one of two arms that the model loses for a rep', () => {
-    const setup = { exerciseId: 'lateral-raise', cameraAngle: 'front' };
+    const setup = { profileId: 'lateral-raise', cameraAngle: 'front' };
     const sequence = createExerciseSequence(setup);
     const { startMs, endMs } = analyzeSequence(sequence, setup).reps[2];
     const edit = ({ y }) => ({ y: y + 0.06, confidence: 0.2 });
@@ -165,7 +165,7 @@ describe('no metric is flagged for', () => {
   });
 
   test('a camera that drifts during a bench press', () => {
-    const setup = { exerciseId: 'barbell-bench-press', cameraAngle: 'side' };
+    const setup = { profileId: 'barbell-bench-press', cameraAngle: 'side' };
     const drift = ({ x }, timeMs) => ({ x: x + 0.04 * Math.sin(timeMs / 1500) });
     expectNoFlag(editKeypoints(createExerciseSequence(setup), /./, drift), setup);
   });
@@ -204,7 +204,7 @@ test('a fast lowering in which one hand was lost is not visible', () => {
 });
 
 test('a split squat is measured on the front leg while the model exchanges the legs', () => {
-  const setup = { exerciseId: 'bulgarian-split-squat', cameraAngle: 'side' };
+  const setup = { profileId: 'bulgarian-split-squat', cameraAngle: 'side' };
   const sequence = createExerciseSequence(setup);
   const swapped = mapJoints(sequence, (joints, timeMs) =>
     createJoints((name) => {

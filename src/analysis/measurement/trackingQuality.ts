@@ -1,5 +1,5 @@
-import type { MetricDefinition } from '@/exercises/exercise';
 import { getMeasurement, type BodyPart } from '@/exercises/measurements';
+import type { MetricDefinition } from '@/exercises/profiles/profile';
 import { findMaximum, findMiddleItems, getItem } from '@/math/arrays';
 import { computeMean, computeMedian } from '@/math/statistics';
 import { computeDistance } from '@/math/vector';
@@ -50,7 +50,7 @@ export function getPhasePoses(
   definition: MetricDefinition,
   cycle: Cycle,
 ): BodyPose[] {
-  return getPhaseSamples(context.exercise, cycle, definition.phase).map(context.getPose);
+  return getPhaseSamples(context.profile, cycle, definition.phase).map(context.getPose);
 }
 
 /** Samples around a position, since a single one says little about noise. */
@@ -62,7 +62,7 @@ export function measureJitter(
   definition: MetricDefinition,
   cycle: Cycle,
 ): number {
-  const phaseSamples = getPhaseSamples(context.exercise, cycle, definition.phase);
+  const phaseSamples = getPhaseSamples(context.profile, cycle, definition.phase);
   const fromMs = (phaseSamples[0]?.timeMs ?? Infinity) - JITTER_RADIUS_MS;
   const toMs = (phaseSamples[phaseSamples.length - 1]?.timeMs ?? -Infinity) + JITTER_RADIUS_MS;
   const readValue = createValueReader(context, definition, cycle);

@@ -1,5 +1,5 @@
-import type { Exercise } from '@/exercises/exercise';
 import type { BodyPart } from '@/exercises/measurements';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import type { SidedPose } from './bodyPose';
 import { getMidpoint } from './geometry';
 
@@ -9,7 +9,7 @@ export function isRightLegInFront({ left, right }: SidedPose): boolean {
 }
 
 /** In pixels; positive when forward is toward the frame's right. */
-export function measureForward({ posture }: Exercise, pose: SidedPose): number {
+export function measureForward({ posture }: AnalysisProfile, pose: SidedPose): number {
   const getX = (bodyPart: BodyPart): number => getMidpoint(pose, bodyPart).x;
   if (posture === 'supine') return getX('hip') - getX('shoulder');
   if (posture === 'prone' || posture === 'bentOver') return getX('shoulder') - getX('hip');
@@ -18,7 +18,7 @@ export function measureForward({ posture }: Exercise, pose: SidedPose): number {
 }
 
 /** In pixels; positive when the midline is right of the front leg. 0 without a split stance. */
-export function measureInward({ workingLimb }: Exercise, pose: SidedPose): number {
+export function measureInward({ workingLimb }: AnalysisProfile, pose: SidedPose): number {
   if (workingLimb !== 'leg') return 0;
   return getMidpoint(pose, 'hip').x - (isRightLegInFront(pose) ? pose.right : pose.left).hip.x;
 }

@@ -1,4 +1,4 @@
-import type { Exercise } from '@/exercises/exercise';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { lerp } from '@/math/interpolation';
 import type { Joints, KeypointName } from '@/pose/poseSequence';
 
@@ -22,9 +22,9 @@ const SMOOTHING_FACTOR = 0.4;
  * median filter cannot remove.
  */
 export function createGlitchDetector(
-  exercise: Exercise,
+  profile: AnalysisProfile,
 ): (timeMs: number, joints: Joints) => boolean {
-  const names = [...TRUNK, ...(exercise.anchor === 'ankle' ? LEGS : ARMS)];
+  const names = [...TRUNK, ...(profile.anchor === 'ankle' ? LEGS : ARMS)];
   let averageConfidence = 0;
   let lastValidFrameMs = -Infinity;
   return (timeMs, joints) => {

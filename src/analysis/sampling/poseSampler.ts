@@ -1,4 +1,4 @@
-import type { Exercise } from '@/exercises/exercise';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import type { Size } from '@/math/size';
 import { computeMedian, computeMedianOfThree } from '@/math/statistics';
 import type { PoseFrame, PoseSequence } from '@/pose/poseSequence';
@@ -39,14 +39,14 @@ const EARLY_MARGIN_MS = 8;
 const MAX_NEIGHBOR_GAP_MS = 220;
 
 export function createPoseSampler(
-  exercise: Exercise,
+  profile: AnalysisProfile,
   size: Size,
   onSample: (sample: Sample) => void,
 ): PoseSampler {
-  const readSignal = createSignalReader(exercise);
+  const readSignal = createSignalReader(profile);
   let previous: FramePose | null = null;
   let current: FramePose | null = null;
-  const isGlitch = createGlitchDetector(exercise);
+  const isGlitch = createGlitchDetector(profile);
   let dueMs = -Infinity;
 
   function emitSample(next: SidedPose | null): void {
@@ -74,9 +74,9 @@ export function createPoseSampler(
   return { addFrame, flush: () => emitSample(null) };
 }
 
-export function sampleSequence(sequence: PoseSequence, exercise: Exercise): Sample[] {
+export function sampleSequence(sequence: PoseSequence, profile: AnalysisProfile): Sample[] {
   const samples: Sample[] = [];
-  const sampler = createPoseSampler(exercise, sequence, (sample) => samples.push(sample));
+  const sampler = createPoseSampler(profile, sequence, (sample) => samples.push(sample));
   sequence.frames.forEach(sampler.addFrame);
   sampler.flush();
   return samples;

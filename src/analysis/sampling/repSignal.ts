@@ -1,4 +1,4 @@
-import type { Exercise, Signal } from '@/exercises/exercise';
+import type { AnalysisProfile, Signal } from '@/exercises/profiles/profile';
 import { clamp } from '@/math/clamp';
 import { computeDistance } from '@/math/vector';
 import type { BodyPoints, Point, Side, SidedPose } from './bodyPose';
@@ -15,7 +15,10 @@ const MIN_ORIGIN_GAIN = 0.05;
  * Reads the exercise's signal, in pixels, from consecutive poses. It needs neither the camera angle
  * nor the facing of the set.
  */
-export function createSignalReader({ signal, workingLimb }: Exercise): (pose: SidedPose) => number {
+export function createSignalReader({
+  signal,
+  workingLimb,
+}: AnalysisProfile): (pose: SidedPose) => number {
   const origins: Partial<Record<Side, Point>> = {};
 
   // The origin hardly moves during a rep, so it is held while a bar or a bench hides it.
@@ -60,7 +63,7 @@ function computeTravel(
 }
 
 /** Confidence of the signal's moving keypoint, on the side that is tracked better. */
-export function getSignalConfidence({ signal }: Exercise, pose: SidedPose): number {
+export function getSignalConfidence({ signal }: AnalysisProfile, pose: SidedPose): number {
   return Math.max(pose.left[signal.bodyPart].confidence, pose.right[signal.bodyPart].confidence);
 }
 

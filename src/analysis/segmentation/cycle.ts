@@ -1,4 +1,4 @@
-import type { Exercise, Phase } from '@/exercises/exercise';
+import type { AnalysisProfile, Phase } from '@/exercises/profiles/profile';
 import { findTimeIndex, getItem, sliceSpan, type TimeSpan } from '@/math/arrays';
 import type { Sample } from '../sampling/poseSampler';
 
@@ -155,7 +155,7 @@ export function getProgress(cycle: Cycle, sample: Sample): number {
 }
 
 /** The samples in which a metric with this phase is read; none where the phase was not filmed. */
-export function getPhaseSamples(exercise: Exercise, cycle: Cycle, phase: Phase): Sample[] {
+export function getPhaseSamples(profile: AnalysisProfile, cycle: Cycle, phase: Phase): Sample[] {
   switch (phase) {
     case 'rep':
       return cycle.samples;
@@ -165,26 +165,26 @@ export function getPhaseSamples(exercise: Exercise, cycle: Cycle, phase: Phase):
       if (cycle.isTurnaroundMissing) return [];
       return cycle.samples.filter((sample) => getProgress(cycle, sample) >= 1 - PLATEAU_FRACTION);
     case 'concentric':
-      return sliceSpan(cycle.samples, getHalfSpan(exercise, cycle, 'concentric'));
+      return sliceSpan(cycle.samples, getHalfSpan(profile, cycle, 'concentric'));
     case 'earlyConcentric':
-      return getPhaseSamples(exercise, cycle, 'concentric').filter(
-        (sample) => getLiftedFraction(exercise, cycle, sample) <= 0.5,
+      return getPhaseSamples(profile, cycle, 'concentric').filter(
+        (sample) => getLiftedFraction(profile, cycle, sample) <= 0.5,
       );
   }
 }
 
 /** 0 where the concentric phase begins and 1 where it ends. */
-export function getLiftedFraction(exercise: Exercise, cycle: Cycle, sample: Sample): number {
+export function getLiftedFraction(profile: AnalysisProfile, cycle: Cycle, sample: Sample): number {
   const progress = getProgress(cycle, sample);
-  return exercise.firstPhase === 'concentric' ? progress : 1 - progress;
+  return profile.firstPhase === 'concentric' ? progress : 1 - progress;
 }
 
 export function getHalfSpan(
-  exercise: Exercise,
+  profile: AnalysisProfile,
   { start, turnaround, end }: Cycle,
-  half: Exercise['firstPhase'],
+  half: AnalysisProfile['firstPhase'],
 ): TimeSpan {
-  return half === exercise.firstPhase
+  return half === profile.firstPhase
     ? { fromMs: start.timeMs, toMs: turnaround.timeMs }
     : { fromMs: turnaround.timeMs, toMs: end.timeMs };
 }

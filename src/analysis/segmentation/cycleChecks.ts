@@ -1,5 +1,5 @@
-import type { Exercise, Posture } from '@/exercises/exercise';
 import type { BodyPart } from '@/exercises/measurements';
+import type { AnalysisProfile, Posture } from '@/exercises/profiles/profile';
 import { computeMedian } from '@/math/statistics';
 import { computeDistance } from '@/math/vector';
 import { MIN_CONFIDENCE, type Point } from '../sampling/bodyPose';
@@ -54,7 +54,7 @@ const MIN_RELATIVE_TRAVEL = 0.35;
 const MAX_ZOOM = 1.6;
 
 /** False for a cycle of the signal that walking, sitting down or mounting equipment produced. */
-export function isExerciseCycle(exercise: Exercise, cycle: Cycle): boolean {
+export function isExerciseCycle(profile: AnalysisProfile, cycle: Cycle): boolean {
   const core = cycle.samples.filter((sample) => getProgress(cycle, sample) >= CORE_PROGRESS);
   const entry = core[0] ?? cycle.turnaround;
   const exit = core[core.length - 1] ?? cycle.turnaround;
@@ -72,21 +72,19 @@ export function isExerciseCycle(exercise: Exercise, cycle: Cycle): boolean {
   );
   const isAnchored = (samples: readonly Sample[]): boolean =>
     samples.length === 0 ||
-    samples.some(
-      (sample) => computeAnchorTravel(exercise, sample, cycle.turnaround) <= anchorLimit,
-    );
+    samples.some((sample) => computeAnchorTravel(profile, sample, cycle.turnaround) <= anchorLimit);
   return (
     drift <= scale * MAX_DRIFT &&
     isSameSize(getStance(entry), getStance(exit)) &&
     isAnchored(core.slice(0, END_SAMPLE_COUNT)) &&
     isAnchored(core.slice(-END_SAMPLE_COUNT)) &&
-    hasExercisePosture(exercise, cycle, scale) &&
-    hasJointMovement(exercise, cycle)
+    hasExercisePosture(profile, cycle, scale) &&
+    hasJointMovement(profile, cycle)
   );
 }
 
 /** The least travel of either side and their midpoint, since the model moves and swaps limbs. */
-function computeAnchorTravel({ anchor }: Exercise, from: Sample, to: Sample): number {
+function computeAnchorTravel({ anchor }: AnalysisProfile, from: Sample, to: Sample): number {
   const pairs: [Point, Point][] = [
     [from.left[anchor], to.left[anchor]],
     [from.right[anchor], to.right[anchor]],
@@ -98,8 +96,8 @@ function computeAnchorTravel({ anchor }: Exercise, from: Sample, to: Sample): nu
   return travels.length > 0 ? Math.min(...travels) : 0;
 }
 
-function hasExercisePosture(exercise: Exercise, cycle: Cycle, scale: number): boolean {
-  const { posture, signal } = exercise;
+function hasExercisePosture(profile: AnalysisProfile, cycle: Cycle, scale: number): boolean {
+  const { posture, signal } = profile;
   const trunkRise = getStance(cycle.turnaround).trunkY / cycle.turnaround.scale;
   const { from, to } = TRUNK_RISE_RANGES[posture];
   if (trunkRise < from || trunkRise > to) return false;
@@ -130,7 +128,7 @@ function hasLegsAhead({ samples }: Cycle, scale: number): boolean {
  * A moving camera shifts the whole body, and a walk scales it. A rep changes its shape: the signal's
  * keypoint moves relative to the anchor, by more than the body's size explains.
  */
-function hasJointMovement({ signal, anchor, workingLimb }: Exercise, cycle: Cycle): boolean {
+function hasJointMovement({ signal, anchor, workingLimb }: AnalysisProfile, cycle: Cycle): boolean {
   const { turnaround } = cycle;
   const base = getBaseSample(cycle);
   const zoom = computeZoom(base, turnaround);

@@ -1,4 +1,4 @@
-import { EXERCISE_IDS } from '@/exercises/identifiers';
+import { PROFILE_IDS } from '@/exercises/identifiers';
 import { getFlaggedMetrics } from '@/scripts/evaluate/clip';
 import {
   createJoints,
@@ -25,12 +25,12 @@ import {
 import { analyzeSequence } from '../analyzeSequence';
 import { countReps } from './detectReps';
 
-const SIDE_SQUAT = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' };
+const SIDE_SQUAT = { profileId: 'bodyweight-squat', cameraAngle: 'side' };
 const squats = createSquatSequence();
 
 /** Five reps from the side, with the times of each. */
-function createSet(exerciseId) {
-  const setup = { exerciseId, cameraAngle: 'side' };
+function createSet(profileId) {
+  const setup = { profileId, cameraAngle: 'side' };
   const sequence = createExerciseSequence(setup);
   return { setup, sequence, reps: analyzeSequence(sequence, setup).reps };
 }
@@ -47,11 +47,11 @@ describe('what is not a rep', () => {
     expect(getFlaggedMetrics(report)).toEqual([]);
   });
 
-  test.each(EXERCISE_IDS)('walking to the phone and back is no %s', (exerciseId) => {
+  test.each(PROFILE_IDS)('walking to the phone and back is no %s', (profileId) => {
     const walks = ['fromPhone', 'toPhone', 'fromPhone', 'toPhone'].map((direction) =>
       createWalk(squats, direction),
     );
-    expect(countReps(joinSequences(...walks), { exerciseId, cameraAngle: 'side' })).toBe(0);
+    expect(countReps(joinSequences(...walks), { profileId, cameraAngle: 'side' })).toBe(0);
   });
 
   test('a crouch at the phone', () => {
@@ -68,9 +68,9 @@ describe('what is not a rep', () => {
     expect(counts).toEqual([0, 3]);
   });
 
-  test.each(EXERCISE_IDS)('jitter of 25 px while standing is no %s', (exerciseId) => {
+  test.each(PROFILE_IDS)('jitter of 25 px while standing is no %s', (profileId) => {
     const sequence = addJitter(createRest(squats, 15_000), 25);
-    expect(countReps(sequence, { exerciseId, cameraAngle: 'side' })).toBe(0);
+    expect(countReps(sequence, { profileId, cameraAngle: 'side' })).toBe(0);
   });
 
   test('a bystander whom the tracker follows during a pause', () => {
@@ -174,8 +174,8 @@ describe('within a set', () => {
 
   test.each(['bulgarian-split-squat', 'single-arm-row'])(
     '%s keeps one side when the lifter turns round',
-    (exerciseId) => {
-      const { setup, sequence } = createSet(exerciseId);
+    (profileId) => {
+      const { setup, sequence } = createSet(profileId);
       const otherSide = mirrorSequence(createExerciseSequence({ ...setup, repCount: 4 }));
       const report = analyzeSequence(joinSequences(sequence, otherSide), setup);
       expect(report.reps).toHaveLength(5);
@@ -233,7 +233,7 @@ describe('within a set', () => {
   });
 
   test('push-ups of 0.8 s each are not smoothed away at 8 fps', () => {
-    const setup = { exerciseId: 'push-up', cameraAngle: 'side' };
+    const setup = { profileId: 'push-up', cameraAngle: 'side' };
     const options = { ...setup, repCount: 20, repDurationMs: 3000, framesPerSecond: 60 };
     const slow = createExerciseSequence(options);
     const slowReps = analyzeSequence(slow, setup).reps;

@@ -1,6 +1,6 @@
-import { getExercise } from '@/exercises/catalog';
-import type { Exercise } from '@/exercises/exercise';
-import type { FilmingSetup } from '@/exercises/identifiers';
+import type { AnalysisSetup } from '@/exercises/identifiers';
+import { getProfile } from '@/exercises/profiles/catalog';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { sliceSpan } from '@/math/arrays';
 import { computeMedian, computePercentile, computeSum } from '@/math/statistics';
 import type { PoseSequence } from '@/pose/poseSequence';
@@ -70,19 +70,19 @@ export function getMinimumTravel(scale: number, typicalAmplitude: number): numbe
   return Math.max(scale * MIN_SCALE_FRACTION, typicalAmplitude * MIN_AMPLITUDE_FRACTION);
 }
 
-export function countReps(sequence: PoseSequence, setup: FilmingSetup): number {
-  const exercise = getExercise(setup.exerciseId);
-  return detectReps(sampleSequence(sequence, exercise), exercise).reps.length;
+export function countReps(sequence: PoseSequence, setup: AnalysisSetup): number {
+  const profile = getProfile(setup.profileId);
+  return detectReps(sampleSequence(sequence, profile), profile).reps.length;
 }
 
 /** A first pass finds the typical amplitude, which sets the threshold of the second. */
-export function detectReps(rawSamples: readonly Sample[], exercise: Exercise): RepDetection {
+export function detectReps(rawSamples: readonly Sample[], profile: AnalysisProfile): RepDetection {
   const scale = computeMedian(rawSamples.map((sample) => sample.scale));
   const samples = smoothNoisySignal(rawSamples, scale);
   const filterExerciseCycles = (cycles: readonly Cycle[]): Cycle[] =>
     removeSetupCycles(
-      exercise,
-      cycles.filter((cycle) => isExerciseCycle(exercise, cycle)),
+      profile,
+      cycles.filter((cycle) => isExerciseCycle(profile, cycle)),
     );
   const typicalAmplitude = computeTypicalAmplitude(
     samples,
@@ -90,11 +90,11 @@ export function detectReps(rawSamples: readonly Sample[], exercise: Exercise): R
   );
   const candidates = findCycles(samples, scale, typicalAmplitude);
   const members = selectMajoritySide(
-    exercise,
+    profile,
     addMistrackedReps(candidates, filterExerciseCycles(candidates)),
   );
   const cycles = refitCycles(samples, members, typicalAmplitude);
-  const { reps, unfinishedAttempt } = selectReps(cycles, exercise, typicalAmplitude);
+  const { reps, unfinishedAttempt } = selectReps(cycles, profile, typicalAmplitude);
   const noisePercents = reps.map(({ start, end, amplitude }) => {
     const repSamples = sliceSpan(rawSamples, { fromMs: start.timeMs, toMs: end.timeMs });
     return (100 * measureSignalNoise(repSamples)) / amplitude;
@@ -226,7 +226,7 @@ function hasSlowedDown({ samples, isTurnaroundMissing }: Cycle): boolean {
 /** A rep is counted by its concentric phase, at whichever end of the movement the set started. */
 function selectReps(
   cycles: Cycle[],
-  exercise: Exercise,
+  profile: AnalysisProfile,
   typicalAmplitude: number,
 ): Omit<RepDetection, 'noisePercents'> {
   const hasFullTravel = (cycle: Cycle): boolean => isFullLength(cycle, typicalAmplitude);
@@ -235,7 +235,7 @@ function selectReps(
   if (!firstCycle) return { reps: [], unfinishedAttempt: null };
   const isStartedAtTurnaround = !hasOutboundHalf(firstCycle) && hasFullTravel(firstCycle);
 
-  if (exercise.firstPhase === 'concentric') {
+  if (profile.firstPhase === 'concentric') {
     // When the set began with a lowering, the last lift is a return and need not be filmed to its end.
     const reps = attempts.filter(
       (cycle) =>
@@ -251,9 +251,9 @@ function selectReps(
     return { reps, unfinishedAttempt: null };
   }
   // Dips end with a step down from the bars, which is no attempt.
-  if (exercise.posture === 'hanging') return { reps, unfinishedAttempt: null };
+  if (profile.posture === 'hanging') return { reps, unfinishedAttempt: null };
   // Only a lifter who lies on the floor or a bench can rest at the turnaround before and after a set.
-  return isStartedAtTurnaround && exercise.posture !== 'upright'
+  return isStartedAtTurnaround && profile.posture !== 'upright'
     ? { reps: [firstCycle, ...reps], unfinishedAttempt: null }
     : { reps, unfinishedAttempt: lastAttempt };
 }

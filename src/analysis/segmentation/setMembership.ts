@@ -1,4 +1,4 @@
-import type { Exercise } from '@/exercises/exercise';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { getItem } from '@/math/arrays';
 import { computeMedian } from '@/math/statistics';
 import { computeDistance } from '@/math/vector';
@@ -33,18 +33,18 @@ const MIN_JUMP_DISTANCE = 0.4;
 const MIN_CLEAR_FACING = 0.15;
 
 /** Drops cycles that are unlike the rest, such as a crouch at the phone. */
-export function removeSetupCycles(exercise: Exercise, cycles: readonly Cycle[]): Cycle[] {
+export function removeSetupCycles(profile: AnalysisProfile, cycles: readonly Cycle[]): Cycle[] {
   const remainingCycles = [...cycles];
   while (
     remainingCycles[0] &&
-    !matchesNeighbors(exercise, remainingCycles[0], remainingCycles.slice(0, NEIGHBOR_COUNT))
+    !matchesNeighbors(profile, remainingCycles[0], remainingCycles.slice(0, NEIGHBOR_COUNT))
   ) {
     remainingCycles.shift();
   }
   while (
     remainingCycles.length > 0 &&
     !matchesNeighbors(
-      exercise,
+      profile,
       getItem(remainingCycles, remainingCycles.length - 1),
       remainingCycles.slice(-NEIGHBOR_COUNT),
     )
@@ -62,10 +62,13 @@ export function removeSetupCycles(exercise: Exercise, cycles: readonly Cycle[]):
 }
 
 /** Keeps the side with more reps when the lifter turned round to work the other. */
-export function selectMajoritySide(exercise: Exercise, reps: readonly Cycle[]): readonly Cycle[] {
-  if (!exercise.workingLimb) return reps;
+export function selectMajoritySide(
+  profile: AnalysisProfile,
+  reps: readonly Cycle[],
+): readonly Cycle[] {
+  if (!profile.workingLimb) return reps;
   const facings = reps.map(
-    ({ turnaround }) => measureForward(exercise, turnaround) / turnaround.scale,
+    ({ turnaround }) => measureForward(profile, turnaround) / turnaround.scale,
   );
   const firstSign = Math.sign(facings[0] ?? 0);
   const turnIndex = facings.findIndex((facing) => facing * firstSign < 0);
@@ -82,7 +85,11 @@ export function selectMajoritySide(exercise: Exercise, reps: readonly Cycle[]): 
  * `neighbors` includes `cycle`. With fewer than three neighbors, only an incomplete cycle can be
  * rejected.
  */
-function matchesNeighbors(exercise: Exercise, cycle: Cycle, neighbors: readonly Cycle[]): boolean {
+function matchesNeighbors(
+  profile: AnalysisProfile,
+  cycle: Cycle,
+  neighbors: readonly Cycle[],
+): boolean {
   const others = neighbors.filter((neighbor) => neighbor !== cycle);
   const isComplete = hasOutboundHalf(cycle) && hasReturned(cycle);
   const referenceCycles =
@@ -106,7 +113,7 @@ function matchesNeighbors(exercise: Exercise, cycle: Cycle, neighbors: readonly 
   );
   // Letting go of a bar or a handle also raises the signal, but leaves the hands elsewhere.
   const isRelease =
-    exercise.signal.bodyPart === 'wrist' &&
+    profile.signal.bodyPart === 'wrist' &&
     !hasReturned(cycle) &&
     Math.hypot(handShiftX, handShiftY) > cycle.turnaround.scale * MAX_HAND_SHIFT;
   return (

@@ -1,5 +1,5 @@
 import { summarizeCueReference, type CueReference } from '@/analysis/live/cueReference';
-import type { FilmingSetup } from '@/exercises/identifiers';
+import type { FilmingSetup } from '@/domain/filmingSetup';
 import type { PoseSequence } from '@/pose/poseSequence';
 import { cueReferencesTable } from '../tables';
 import type { Transaction } from '../transaction';
@@ -19,7 +19,7 @@ export class CueReferenceRepository {
     sequence: PoseSequence,
     { exerciseId, cameraAngle }: FilmingSetup,
   ): Promise<void> {
-    const reference = summarizeCueReference(sequence, { exerciseId, cameraAngle });
+    const reference = summarizeCueReference(sequence, { profileId: exerciseId, cameraAngle });
     if (reference) await this.transaction.upsert(cueReferencesTable, { id: setId, reference });
     else this.transaction.delete(cueReferencesTable, [setId]);
   }

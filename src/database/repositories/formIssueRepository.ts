@@ -1,7 +1,7 @@
 import { Q } from '@nozbe/watermelondb';
 
 import type { FormIssue } from '@/domain/formIssue';
-import type { ExerciseId } from '@/exercises/identifiers';
+import type { ProfileId } from '@/exercises/identifiers';
 import { formIssuesTable } from '../tables';
 import type { Transaction } from '../transaction';
 
@@ -9,7 +9,7 @@ import type { Transaction } from '../transaction';
 export class FormIssueRepository {
   constructor(private readonly transaction: Transaction) {}
 
-  listByExercise(exerciseId: ExerciseId): Promise<FormIssue[]> {
+  listByExercise(exerciseId: ProfileId): Promise<FormIssue[]> {
     return this.transaction.list(formIssuesTable, Q.where('exerciseId', exerciseId));
   }
 

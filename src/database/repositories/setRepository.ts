@@ -1,7 +1,7 @@
 import { Q } from '@nozbe/watermelondb';
 
 import { compareSets, type WorkoutSet } from '@/domain/workoutSet';
-import type { ExerciseId } from '@/exercises/identifiers';
+import type { ProfileId } from '@/exercises/identifiers';
 import type { LogChanges } from '../logChanges';
 import { cueReferencesTable, keypointsTable, reportsTable, setsTable } from '../tables';
 import type { Transaction } from '../transaction';
@@ -32,11 +32,11 @@ export class SetRepository {
     return this.transaction.findStoredIds(setsTable, setIds);
   }
 
-  findLatest(exerciseId: ExerciseId): Promise<WorkoutSet | null> {
+  findLatest(exerciseId: ProfileId): Promise<WorkoutSet | null> {
     return this.transaction.findFirst(setsTable, Q.where('exerciseId', exerciseId), NEWEST_FIRST);
   }
 
-  findLatestAnalyzed(exerciseId: ExerciseId): Promise<WorkoutSet | null> {
+  findLatestAnalyzed(exerciseId: ProfileId): Promise<WorkoutSet | null> {
     const isOfExercise = Q.where('exerciseId', exerciseId);
     return this.transaction.findFirst(setsTable, isOfExercise, IS_ANALYZED, NEWEST_FIRST);
   }
@@ -53,24 +53,24 @@ export class SetRepository {
     return this.querySorted(Q.where('sessionId', Q.oneOf(sessionIds)));
   }
 
-  async listBySessionExercise(sessionId: string, exerciseId: ExerciseId): Promise<WorkoutSet[]> {
+  async listBySessionExercise(sessionId: string, exerciseId: ProfileId): Promise<WorkoutSet[]> {
     // The filter is not in the query, because SQLite might scan the exercise's whole history.
     const sets = await this.listBySessions([sessionId]);
     return sets.filter((set) => set.exerciseId === exerciseId);
   }
 
-  listByExercise(exerciseId: ExerciseId, sinceMs: number): Promise<WorkoutSet[]> {
+  listByExercise(exerciseId: ProfileId, sinceMs: number): Promise<WorkoutSet[]> {
     const isInPeriod = Q.where('performedAtMs', Q.gte(sinceMs));
     return this.querySorted(Q.where('exerciseId', exerciseId), isInPeriod);
   }
 
-  listAnalyzed(exerciseId: ExerciseId): Promise<WorkoutSet[]> {
+  listAnalyzed(exerciseId: ProfileId): Promise<WorkoutSet[]> {
     return this.querySorted(Q.where('exerciseId', exerciseId), IS_ANALYZED);
   }
 
   /** Returns the exercise's sets in its latest session up to untilMs, other than sessionId. */
   async listFromPreviousSession(
-    exerciseId: ExerciseId,
+    exerciseId: ProfileId,
     { sessionId, untilMs }: { sessionId: string | null; untilMs?: number },
   ): Promise<WorkoutSet[]> {
     const latestSet = await this.transaction.findFirst(

@@ -57,7 +57,7 @@ async function renderCamera(initialProps = {}) {
   const createView = (props) => (
     <cameraService.View
       ref={ref}
-      setup={{ exerciseId: 'bodyweight-squat', cameraAngle: 'side' }}
+      setup={{ profileId: 'bodyweight-squat', cameraAngle: 'side' }}
       facing="back"
       isActive
       {...listeners}

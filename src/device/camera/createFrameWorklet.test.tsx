@@ -21,7 +21,7 @@ import { isolateWorklet } from '@/test/support/isolateWorklet';
 import { createFrameWorklet } from './createFrameWorklet';
 import { getScaledSize } from './readFramePixels';
 
-const SETUP = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' };
+const SETUP = { profileId: 'bodyweight-squat', cameraAngle: 'side' };
 const PORTRAIT = createSolidPicture(720, 1280);
 const LANDSCAPE = createSolidPicture(1280, 720);
 const SIZES = [PORTRAIT, LANDSCAPE].map(getScaledSize);

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import type { Frame } from 'react-native-vision-camera';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { FilmingSetup } from '@/exercises/identifiers';
+import type { AnalysisSetup } from '@/exercises/identifiers';
 import type { Size } from '@/math/size';
 import { toPoseModelOutputs } from '@/pose/poseModel';
 import type { PoseFrame } from '@/pose/poseSequence';
@@ -75,7 +75,7 @@ export function dropFrame(frame: Frame): void {
  * there, so a new worklet searches for the lifter again.
  */
 export function createFrameWorklet(
-  setup: FilmingSetup,
+  setup: AnalysisSetup,
   resources: TrackingResources,
   { onTrackedFrame, onResizerFailure, onTrackingFailure }: TrackingListener,
 ): (frame: Frame) => void {

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { type CameraFrameOutput, useFrameOutput } from 'react-native-vision-camera';
 
-import type { FilmingSetup } from '@/exercises/identifiers';
+import type { AnalysisSetup } from '@/exercises/identifiers';
 import { cacheResult } from '../cacheResult';
 import { deviceLogger } from '../deviceLogger';
 import { createFrameWorklet, dropFrame, type TrackedFrame } from './createFrameWorklet';
@@ -15,7 +15,7 @@ function ignoreDroppedFrame(): void {}
 
 /** Returns a camera output that tracks the lifter on its own thread. */
 export function useTrackingOutput(
-  { exerciseId, cameraAngle }: FilmingSetup,
+  { profileId, cameraAngle }: AnalysisSetup,
   onTrackedFrame: (frame: TrackedFrame) => void,
   onModelFailure: () => void,
 ): CameraFrameOutput {
@@ -32,7 +32,7 @@ export function useTrackingOutput(
     getTrackingResources()
       .then((resources) => {
         if (!isCurrent) return;
-        const worklet = createFrameWorklet({ exerciseId, cameraAngle }, resources, {
+        const worklet = createFrameWorklet({ profileId, cameraAngle }, resources, {
           onTrackedFrame: (frame) => isCurrent && emitFrame(frame),
           onResizerFailure: (message) => deviceLogger.logError('Resizer.resize', message),
           onTrackingFailure,
@@ -43,7 +43,7 @@ export function useTrackingOutput(
     return () => {
       isCurrent = false;
     };
-  }, [exerciseId, cameraAngle]);
+  }, [profileId, cameraAngle]);
 
   return useFrameOutput({
     targetResolution: CAMERA_RESOLUTION,

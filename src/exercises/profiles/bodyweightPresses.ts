@@ -1,4 +1,4 @@
-import { defineMetric, type Exercise } from '../exercise';
+import { defineMetric, type AnalysisProfile } from './profile';
 
 const SHARED = {
   area: 'chest',
@@ -13,9 +13,9 @@ const SHARED = {
   turnaroundWording: 'at the bottom',
   supportedAngles: ['side', 'front', 'oblique'],
   recommendedAngles: ['side'],
-} as const satisfies Partial<Exercise>;
+} as const satisfies Partial<AnalysisProfile>;
 
-export const PUSH_UP: Exercise = {
+export const PUSH_UP: AnalysisProfile = {
   ...SHARED,
   id: 'push-up',
   name: 'Push-up',
@@ -40,7 +40,7 @@ export const PUSH_UP: Exercise = {
   ],
 };
 
-export const DIPS: Exercise = {
+export const DIPS: AnalysisProfile = {
   ...SHARED,
   id: 'dips',
   name: 'Dips',

@@ -1,6 +1,6 @@
-import { defineMetric, type Exercise } from '../exercise';
+import { defineMetric, type AnalysisProfile } from './profile';
 
-export const HALF_DEADLIFT: Exercise = {
+export const HALF_DEADLIFT: AnalysisProfile = {
   id: 'half-deadlift',
   name: 'Half deadlift',
   area: 'back',

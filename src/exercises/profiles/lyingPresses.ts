@@ -1,4 +1,4 @@
-import { defineMetric, type Exercise } from '../exercise';
+import { defineMetric, type AnalysisProfile } from './profile';
 
 const FOOT_END_NOTE = 'Put the lens about 1.2 m high, so that it sees over your knees.';
 
@@ -21,9 +21,9 @@ const SHARED = {
     headNeck: defineMetric('neckAngle', 'turnaround', 'higher', 'side'),
     symmetry: defineMetric('wristTilt', 'concentric', 'higher', 'foot'),
   },
-} as const satisfies Partial<Exercise>;
+} as const satisfies Partial<AnalysisProfile>;
 
-export const DUMBBELL_BENCH_PRESS: Exercise = {
+export const DUMBBELL_BENCH_PRESS: AnalysisProfile = {
   ...SHARED,
   id: 'dumbbell-bench-press',
   name: 'Dumbbell bench press',
@@ -43,7 +43,7 @@ export const DUMBBELL_BENCH_PRESS: Exercise = {
   ],
 };
 
-export const INCLINE_DUMBBELL_PRESS: Exercise = {
+export const INCLINE_DUMBBELL_PRESS: AnalysisProfile = {
   ...SHARED,
   id: 'incline-dumbbell-press',
   name: 'Incline dumbbell press',
@@ -63,7 +63,7 @@ export const INCLINE_DUMBBELL_PRESS: Exercise = {
   ],
 };
 
-export const BARBELL_BENCH_PRESS: Exercise = {
+export const BARBELL_BENCH_PRESS: AnalysisProfile = {
   ...SHARED,
   id: 'barbell-bench-press',
   name: 'Barbell bench press',

@@ -1,4 +1,4 @@
-import { defineMetric, type Exercise } from '../exercise';
+import { defineMetric, type AnalysisProfile } from './profile';
 
 const SHARED = {
   area: 'back',
@@ -8,9 +8,9 @@ const SHARED = {
   firstPhase: 'concentric',
   supportedAngles: ['side', 'oblique'],
   recommendedAngles: ['side'],
-} as const satisfies Partial<Exercise>;
+} as const satisfies Partial<AnalysisProfile>;
 
-export const SINGLE_ARM_ROW: Exercise = {
+export const SINGLE_ARM_ROW: AnalysisProfile = {
   ...SHARED,
   id: 'single-arm-row',
   name: 'Single-arm row',
@@ -39,7 +39,7 @@ export const SINGLE_ARM_ROW: Exercise = {
   ],
 };
 
-export const SEATED_CABLE_ROW: Exercise = {
+export const SEATED_CABLE_ROW: AnalysisProfile = {
   ...SHARED,
   id: 'seated-cable-row',
   name: 'Seated cable row',

@@ -1,4 +1,4 @@
-import { defineMetric, type Exercise } from '../exercise';
+import { defineMetric, type AnalysisProfile } from './profile';
 
 const SHARED = {
   area: 'shoulders',
@@ -11,9 +11,9 @@ const SHARED = {
   startWording: 'at the bottom',
   turnaroundWording: 'at the top',
   recommendedAngles: ['front'],
-} as const satisfies Partial<Exercise>;
+} as const satisfies Partial<AnalysisProfile>;
 
-export const LATERAL_RAISE: Exercise = {
+export const LATERAL_RAISE: AnalysisProfile = {
   ...SHARED,
   id: 'lateral-raise',
   name: 'Lateral raise',
@@ -40,7 +40,7 @@ export const LATERAL_RAISE: Exercise = {
   ],
 };
 
-export const SEATED_DUMBBELL_SHOULDER_PRESS: Exercise = {
+export const SEATED_DUMBBELL_SHOULDER_PRESS: AnalysisProfile = {
   ...SHARED,
   id: 'seated-dumbbell-shoulder-press',
   name: 'Seated dumbbell shoulder press',

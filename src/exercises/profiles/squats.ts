@@ -1,4 +1,4 @@
-import { defineMetric, type Exercise } from '../exercise';
+import { defineMetric, type AnalysisProfile } from './profile';
 
 const SHARED = {
   area: 'legs',
@@ -11,7 +11,7 @@ const SHARED = {
   startWording: 'at the top',
   turnaroundWording: 'at the bottom',
   supportedAngles: ['side', 'front', 'oblique'],
-} as const satisfies Partial<Exercise>;
+} as const satisfies Partial<AnalysisProfile>;
 
 const SHARED_ROWS = {
   depth: defineMetric('thighAngle', 'turnaround', 'higher', 'side', 'oblique'),
@@ -20,7 +20,7 @@ const SHARED_ROWS = {
   headNeck: defineMetric('neckAngle', 'turnaround', 'either', 'side'),
 };
 
-export const BODYWEIGHT_SQUAT: Exercise = {
+export const BODYWEIGHT_SQUAT: AnalysisProfile = {
   ...SHARED,
   id: 'bodyweight-squat',
   name: 'Bodyweight squat',
@@ -46,7 +46,7 @@ export const BODYWEIGHT_SQUAT: Exercise = {
   ],
 };
 
-export const BULGARIAN_SPLIT_SQUAT: Exercise = {
+export const BULGARIAN_SPLIT_SQUAT: AnalysisProfile = {
   ...SHARED,
   id: 'bulgarian-split-squat',
   name: 'Bulgarian split squat',
@@ -71,7 +71,7 @@ export const BULGARIAN_SPLIT_SQUAT: Exercise = {
   ],
 };
 
-export const BACK_SQUAT: Exercise = {
+export const BACK_SQUAT: AnalysisProfile = {
   ...SHARED,
   id: 'back-squat',
   name: 'Back squat',

@@ -1,4 +1,4 @@
-import { defineMetric, type Exercise } from '../exercise';
+import { defineMetric, type AnalysisProfile } from './profile';
 
 const SHARED = {
   area: 'back',
@@ -8,9 +8,9 @@ const SHARED = {
   firstPhase: 'concentric',
   supportedAngles: ['side', 'front', 'oblique'],
   recommendedAngles: ['oblique'],
-} as const satisfies Partial<Exercise>;
+} as const satisfies Partial<AnalysisProfile>;
 
-export const LAT_PULLDOWN: Exercise = {
+export const LAT_PULLDOWN: AnalysisProfile = {
   ...SHARED,
   id: 'lat-pulldown',
   name: 'Lat pulldown',
@@ -43,7 +43,7 @@ export const LAT_PULLDOWN: Exercise = {
   ],
 };
 
-export const PULL_UP: Exercise = {
+export const PULL_UP: AnalysisProfile = {
   ...SHARED,
   id: 'pull-up',
   name: 'Pull-up',

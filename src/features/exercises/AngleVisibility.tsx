@@ -3,9 +3,9 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Exercise } from '@/exercises/exercise';
 import { METRICS, type CameraAngle } from '@/exercises/identifiers';
 import { getMetricTitle } from '@/exercises/labels';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { getMetricVisibility } from '@/exercises/visibility';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
@@ -15,7 +15,7 @@ import { Column, Row } from '@/ui/layout/Stack';
 import { SPACING } from '@/ui/theme/tokens';
 
 interface AngleVisibilityProps {
-  exercise: Exercise;
+  exercise: AnalysisProfile;
   cameraAngle: CameraAngle;
 }
 

@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import type { Exercise } from '@/exercises/exercise';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
 import { IconButton } from '@/ui/controls/Button';
@@ -15,7 +15,7 @@ import { Demonstration } from '@/ui/figure/Demonstration';
 import { Row } from '@/ui/layout/Stack';
 import { GUTTER, SPACING } from '@/ui/theme/tokens';
 
-export function DemonstrationPanel({ exercise }: { exercise: Exercise }): ReactNode {
+export function DemonstrationPanel({ exercise }: { exercise: AnalysisProfile }): ReactNode {
   const { width, height } = useWindowDimensions();
   const [isPaused, setIsPaused] = useState(useReducedMotion());
   const [faultIndex, setFaultIndex] = useState<number | null>(null);
@@ -28,7 +28,7 @@ export function DemonstrationPanel({ exercise }: { exercise: Exercise }): ReactN
     <>
       <View style={styles.stage}>
         <Demonstration
-          exerciseId={exercise.id}
+          profileId={exercise.id}
           faultIndex={faultIndex}
           isPaused={isPaused}
           width={width}

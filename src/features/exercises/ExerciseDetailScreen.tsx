@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '@/components/hooks/useSettings';
-import { getExercise } from '@/exercises/catalog';
-import type { Exercise } from '@/exercises/exercise';
 import { BODY_AREA_LABELS, CAMERA_ANGLE_LABELS } from '@/exercises/labels';
+import { getProfile } from '@/exercises/profiles/catalog';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { Text } from '@/ui/content/Text';
 import { Button, IconButton } from '@/ui/controls/Button';
 import { NotFoundScreen } from '@/ui/feedback/NotFoundScreen';
@@ -25,7 +25,7 @@ import { useTheme } from '@/ui/theme/useTheme';
 import { DemonstrationPanel } from './DemonstrationPanel';
 import { useLatestSet } from './useLatestSet';
 
-function ExerciseActions({ exercise }: { exercise: Exercise }): ReactNode {
+function ExerciseActions({ exercise }: { exercise: AnalysisProfile }): ReactNode {
   const { isLargeText } = useTheme();
   const { isNarrow } = useBreakpoints();
   const params = { exerciseId: exercise.id };
@@ -48,7 +48,7 @@ function ExerciseActions({ exercise }: { exercise: Exercise }): ReactNode {
   );
 }
 
-function ExerciseDetail({ exercise }: { exercise: Exercise }): ReactNode {
+function ExerciseDetail({ exercise }: { exercise: AnalysisProfile }): ReactNode {
   const { colors } = useTheme();
   const { unit } = useSettings();
   const latestSet = useLatestSet(exercise.id).data;
@@ -104,7 +104,7 @@ function ExerciseDetail({ exercise }: { exercise: Exercise }): ReactNode {
 export function ExerciseDetailScreen(): ReactNode {
   const exerciseId = useExerciseParam();
   if (!exerciseId) return <NotFoundScreen />;
-  return <ExerciseDetail key={exerciseId} exercise={getExercise(exerciseId)} />;
+  return <ExerciseDetail key={exerciseId} exercise={getProfile(exerciseId)} />;
 }
 
 const styles = StyleSheet.create({

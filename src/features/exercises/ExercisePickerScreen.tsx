@@ -2,12 +2,12 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { ExerciseGrid } from '@/components/ExerciseGrid';
+import { useToday } from '@/components/hooks/useToday';
 import { isLocalDate } from '@/domain/localDate';
-import { BODY_AREAS, type BodyArea, type ExerciseId } from '@/exercises/identifiers';
+import { BODY_AREAS, type BodyArea, type ProfileId } from '@/exercises/identifiers';
 import { BODY_AREA_LABELS } from '@/exercises/labels';
 import { ChipSelector, type Option } from '@/ui/controls/Chip';
 import { formatLongDate } from '@/ui/format/formatDate';
-import { useToday } from '@/components/hooks/useToday';
 import { NavigationBar } from '@/ui/layout/NavigationBar';
 import { Screen } from '@/ui/layout/Screen';
 
@@ -22,7 +22,7 @@ export function ExercisePickerScreen(): ReactNode {
   const today = useToday();
   const subtitle = date && isLocalDate(date) ? formatLongDate(date, today) : undefined;
 
-  function openExercise(exerciseId: ExerciseId): void {
+  function openExercise(exerciseId: ProfileId): void {
     if (purpose !== 'log') router.navigate(`/exercises/${exerciseId}`);
     else router.navigate({ pathname: '/set-entry', params: { exerciseId, date } });
   }

@@ -2,9 +2,9 @@ import { useId, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { G, Path, Rect, Text as SvgText } from 'react-native-svg';
 
-import type { Exercise } from '@/exercises/exercise';
 import type { CameraAngle } from '@/exercises/identifiers';
 import { CAMERA_ANGLE_LABELS, CAMERA_ANGLE_PHRASES } from '@/exercises/labels';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { getOfferedAngles } from '@/exercises/visibility';
 import { toDegrees } from '@/math/angles';
 import { getPolarPoint } from '@/math/polarPoint';
@@ -93,7 +93,7 @@ function PhoneMarker({ position, label, isSelected }: PhoneMarkerProps): ReactNo
 }
 
 interface FramingDiagramProps {
-  exercise: Exercise;
+  exercise: AnalysisProfile;
   cameraAngle: CameraAngle;
 }
 
@@ -155,7 +155,7 @@ export function FramingDiagram({ exercise, cameraAngle }: FramingDiagramProps): 
           }}
         >
           <StillFigure
-            exerciseId={exercise.id}
+            profileId={exercise.id}
             progress={0}
             view={VIEW_FROM_ABOVE}
             width={figureSize * scale}

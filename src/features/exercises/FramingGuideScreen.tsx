@@ -4,10 +4,10 @@ import Video from 'lucide-react-native/icons/video';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getExercise } from '@/exercises/catalog';
-import type { Exercise } from '@/exercises/exercise';
 import type { CameraAngle } from '@/exercises/identifiers';
 import { CAMERA_ANGLE_LABELS } from '@/exercises/labels';
+import { getProfile } from '@/exercises/profiles/catalog';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { getFramingNotes, getOfferedAngles } from '@/exercises/visibility';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
@@ -25,7 +25,7 @@ import { AngleVisibility } from './AngleVisibility';
 import { FramingDiagram } from './FramingDiagram';
 import { useLatestSet } from './useLatestSet';
 
-function FramingGuide({ exercise }: { exercise: Exercise }): ReactNode {
+function FramingGuide({ exercise }: { exercise: AnalysisProfile }): ReactNode {
   const [pickedAngle, setPickedAngle] = useState<CameraAngle>();
   // Sets from one angle are comparable, so latestAngle takes precedence over the recommended one.
   const latestAngle = useLatestSet(exercise.id).data?.cameraAngle;
@@ -80,7 +80,7 @@ function FramingGuide({ exercise }: { exercise: Exercise }): ReactNode {
 export function FramingGuideScreen(): ReactNode {
   const exerciseId = useExerciseParam();
   if (!exerciseId) return <NotFoundScreen />;
-  return <FramingGuide key={exerciseId} exercise={getExercise(exerciseId)} />;
+  return <FramingGuide key={exerciseId} exercise={getProfile(exerciseId)} />;
 }
 
 const styles = StyleSheet.create({

@@ -7,8 +7,8 @@ import type { ReactNode } from 'react';
 
 import { AnalysisProgress } from '@/components/AnalysisProgress';
 import { ExerciseGrid } from '@/components/ExerciseGrid';
-import { getExercise } from '@/exercises/catalog';
-import type { ExerciseId } from '@/exercises/identifiers';
+import type { ProfileId } from '@/exercises/identifiers';
+import { getProfile } from '@/exercises/profiles/catalog';
 import { Text } from '@/ui/content/Text';
 import { TripodGlyph } from '@/ui/content/TripodGlyph';
 import { Button } from '@/ui/controls/Button';
@@ -29,8 +29,8 @@ const TIPS = [
   { icon: Lock, text: 'No access to your other videos' },
 ];
 
-function renderHeader(exerciseId: ExerciseId | null): ReactNode {
-  const subtitle = exerciseId ? getExercise(exerciseId).name : undefined;
+function renderHeader(exerciseId: ProfileId | null): ReactNode {
+  const subtitle = exerciseId ? getProfile(exerciseId).name : undefined;
   return <NavigationBar leading="close" title="Analyse a video" subtitle={subtitle} />;
 }
 
@@ -59,7 +59,7 @@ export function ImportScreen(): ReactNode {
             renderIllustration={(size) => (
               <StillFigure
                 {...size}
-                exerciseId={presetExerciseId ?? 'bodyweight-squat'}
+                profileId={presetExerciseId ?? 'bodyweight-squat'}
                 padding={size.height * 0.1}
               />
             )}

@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useAction, type Action } from '@/components/hooks/useAction';
 import type { Draft } from '@/domain/draft';
 import { isStorageFullError } from '@/domain/errorCategory';
-import type { CameraAngle, ExerciseId } from '@/exercises/identifiers';
+import type { CameraAngle, ProfileId } from '@/exercises/identifiers';
 import { createErrorHandler } from '@/services/logger';
 import type { Services } from '@/services/services';
 import { useServices } from '@/services/ServicesContext';
@@ -22,14 +22,14 @@ type ImportStep =
   | { name: 'pick' }
   | { name: 'refused'; refusal: Refusal }
   | { name: 'exercise'; video: ImportableVideo }
-  | { name: 'tracking'; exerciseId: ExerciseId; percent: number }
+  | { name: 'tracking'; exerciseId: ProfileId; percent: number }
   | { name: 'angle'; draft: Draft; detectedAngle: CameraAngle | null };
 
 export interface ImportFlow {
   step: ImportStep;
   pickAction: Action<[]>;
   confirmAction: Action<[Draft, CameraAngle]>;
-  startTracking(video: ImportableVideo, exerciseId: ExerciseId): Promise<void>;
+  startTracking(video: ImportableVideo, exerciseId: ProfileId): Promise<void>;
   cancelTracking(): void;
 }
 
@@ -53,7 +53,7 @@ async function discardImportedDraft(services: Services, draftId: string): Promis
   );
 }
 
-export function useImportFlow(presetExerciseId: ExerciseId | null): ImportFlow {
+export function useImportFlow(presetExerciseId: ProfileId | null): ImportFlow {
   const services = useServices();
   const [step, setStep] = useState<ImportStep>({ name: 'pick' });
   const resourcesRef = useRef<Resources>({});
@@ -69,7 +69,7 @@ export function useImportFlow(presetExerciseId: ExerciseId | null): ImportFlow {
     };
   }, [services]);
 
-  async function startTracking(video: ImportableVideo, exerciseId: ExerciseId): Promise<void> {
+  async function startTracking(video: ImportableVideo, exerciseId: ProfileId): Promise<void> {
     const resources = resourcesRef.current;
     if (resources.controller) return;
     resources.controller = new AbortController();

@@ -2,8 +2,8 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useSettings } from '@/components/hooks/useSettings';
-import { getExercise } from '@/exercises/catalog';
-import type { ExerciseId } from '@/exercises/identifiers';
+import type { ProfileId } from '@/exercises/identifiers';
+import { getProfile } from '@/exercises/profiles/catalog';
 import { ChipSelector } from '@/ui/controls/Chip';
 import { SegmentedControl } from '@/ui/controls/SegmentedControl';
 import { Card } from '@/ui/layout/Card';
@@ -20,7 +20,7 @@ const PERIODS = [
 ];
 
 interface ExerciseChartsProps {
-  exerciseId: ExerciseId;
+  exerciseId: ProfileId;
   progress: ProgressSeries;
   /** Length of the period in months, or null for the whole history. */
   monthCount: number | null;
@@ -36,7 +36,7 @@ export function ExerciseCharts({
   const { unit } = useSettings();
   const [selectedKey, setSelectedKey] = useState<SeriesKey | null>(null);
   const allSeries = useMemo(
-    () => listChartSeries(getExercise(exerciseId), progress, unit),
+    () => listChartSeries(getProfile(exerciseId), progress, unit),
     [exerciseId, progress, unit],
   );
   const [topSetSeries, firstMetricSeries] = allSeries;

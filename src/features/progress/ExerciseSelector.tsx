@@ -3,8 +3,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { getExercise } from '@/exercises/catalog';
-import type { ExerciseId } from '@/exercises/identifiers';
+import type { ProfileId } from '@/exercises/identifiers';
+import { getProfile } from '@/exercises/profiles/catalog';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
 import { ListRow } from '@/ui/controls/ListRow';
@@ -23,8 +23,8 @@ const MIN_INLINE_WIDTH = 170;
 
 interface ExerciseSelectorProps {
   overview: ProgressOverview;
-  value: ExerciseId;
-  onChange(exerciseId: ExerciseId): void;
+  value: ProfileId;
+  onChange(exerciseId: ProfileId): void;
 }
 
 export function ExerciseSelector({ overview, value, onChange }: ExerciseSelectorProps): ReactNode {
@@ -32,7 +32,7 @@ export function ExerciseSelector({ overview, value, onChange }: ExerciseSelector
   const inlineWidth = useWindowDimensions().width - RESERVED_WIDTH;
   const maxWidth = isLargeText || inlineWidth < MIN_INLINE_WIDTH ? '100%' : inlineWidth;
   const [isOpen, setIsOpen] = useState(false);
-  const { name } = getExercise(value);
+  const { name } = getProfile(value);
   return (
     <>
       <Pressable
@@ -57,7 +57,7 @@ export function ExerciseSelector({ overview, value, onChange }: ExerciseSelector
               <ListRow
                 key={exerciseId}
                 leading={<ExerciseThumbnail exerciseId={exerciseId} size={44} />}
-                title={getExercise(exerciseId).name}
+                title={getProfile(exerciseId).name}
                 subtitle={
                   overview.analyzedExerciseIds.includes(exerciseId) ? 'Form and load' : 'Load only'
                 }

@@ -3,7 +3,7 @@ import Video from 'lucide-react-native/icons/video';
 import { useState, type ReactNode } from 'react';
 
 import { useAppQuery } from '@/components/hooks/useAppQuery';
-import type { ExerciseId } from '@/exercises/identifiers';
+import type { ProfileId } from '@/exercises/identifiers';
 import type { Services } from '@/services/services';
 import { Button } from '@/ui/controls/Button';
 import { QueryFallback } from '@/ui/feedback/QueryFallback';
@@ -27,13 +27,13 @@ const DEFAULT_MONTH_COUNT = 3;
 interface ProgressData {
   overview: ProgressOverview;
   /** Null until a set is logged. */
-  chart: { exerciseId: ExerciseId; progress: ProgressSeries } | null;
+  chart: { exerciseId: ProfileId; progress: ProgressSeries } | null;
 }
 
 /** Falls back to the exercise analysed last, or else logged last, when selectedId has no set. */
 async function loadProgress(
   services: Services,
-  selectedId: ExerciseId | null,
+  selectedId: ProfileId | null,
   monthCount: number | null,
 ): Promise<ProgressData> {
   const overview = await getProgressOverview(services);
@@ -46,7 +46,7 @@ async function loadProgress(
 }
 
 export function ProgressScreen(): ReactNode {
-  const [selectedId, setSelectedId] = useState<ExerciseId | null>(null);
+  const [selectedId, setSelectedId] = useState<ProfileId | null>(null);
   const [monthCount, setMonthCount] = useState<number | null>(DEFAULT_MONTH_COUNT);
   const query = useAppQuery(
     ['progress', selectedId, monthCount],

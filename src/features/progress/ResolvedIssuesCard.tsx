@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useToday } from '@/components/hooks/useToday';
 import { RESOLVING_SET_COUNT, type FormIssue } from '@/domain/formIssue';
-import { getExercise } from '@/exercises/catalog';
 import { getMetricTitle } from '@/exercises/labels';
+import { getProfile } from '@/exercises/profiles/catalog';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
 import { Chevron, ListRow } from '@/ui/controls/ListRow';
@@ -22,7 +22,7 @@ const RULE_TEXT = `${RESOLVING_SET_COUNT} unflagged sets in a row resolve a flag
 
 /** Returns "Back squat trunk angle". */
 function formatIssueName({ exerciseId, metric }: FormIssue): string {
-  const exercise = getExercise(exerciseId);
+  const exercise = getProfile(exerciseId);
   return `${exercise.name} ${getMetricTitle(exercise, metric).toLowerCase()}`;
 }
 

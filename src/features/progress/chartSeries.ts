@@ -2,9 +2,9 @@ import { formatValue } from '@/analysis/comparison/formatValue';
 import type { FormIssue } from '@/domain/formIssue';
 import type { TopWeightPoint } from '@/domain/progressSeries';
 import { convertWeight, type WeightUnit } from '@/domain/weight';
-import type { Exercise } from '@/exercises/exercise';
 import type { Metric } from '@/exercises/identifiers';
 import { getMetricTitle, LOAD_QUALIFIERS } from '@/exercises/labels';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import type { ProgressSeries } from '@/useCases/progress/progress';
 import type { ChartPoint } from './chartPoints';
 
@@ -24,7 +24,7 @@ export interface ChartSeries {
 
 /** Plots the weight, or repCount when no point of topWeights has a weight. */
 function createTopSetSeries(
-  exercise: Exercise,
+  exercise: AnalysisProfile,
   topWeights: readonly TopWeightPoint[],
   unit: WeightUnit,
 ): ChartSeries {
@@ -49,7 +49,7 @@ function createTopSetSeries(
 }
 
 function createMetricSeries(
-  exercise: Exercise,
+  exercise: AnalysisProfile,
   { metric, unit, points, issue }: ProgressSeries['metrics'][number],
 ): ChartSeries {
   // Tempo is measured in seconds and compared as a percentage.
@@ -78,7 +78,7 @@ function rankIssue({ issue }: ChartSeries): number {
 
 /** Returns the top-set series, then the metrics with an open issue, a resolved issue and none. */
 export function listChartSeries(
-  exercise: Exercise,
+  exercise: AnalysisProfile,
   { metrics, topWeights }: ProgressSeries,
   unit: WeightUnit,
 ): [ChartSeries, ...ChartSeries[]] {

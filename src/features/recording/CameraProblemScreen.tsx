@@ -5,8 +5,8 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import type { ReactNode } from 'react';
 
-import { getExercise } from '@/exercises/catalog';
-import type { ExerciseId } from '@/exercises/identifiers';
+import type { ProfileId } from '@/exercises/identifiers';
+import { getProfile } from '@/exercises/profiles/catalog';
 import { Button } from '@/ui/controls/Button';
 import { MessageView, type Tip } from '@/ui/feedback/MessageView';
 import { StillFigure } from '@/ui/figure/StillFigure';
@@ -46,7 +46,7 @@ const PROBLEMS = {
 
 interface CameraProblemScreenProps {
   problem: keyof typeof PROBLEMS;
-  exerciseId: ExerciseId;
+  exerciseId: ProfileId;
   onFix(): void;
 }
 
@@ -59,7 +59,7 @@ export function CameraProblemScreen({
   const { fixLabel, ...explanation } = PROBLEMS[problem];
   return (
     <Screen
-      header={<NavigationBar title={getExercise(exerciseId).name} />}
+      header={<NavigationBar title={getProfile(exerciseId).name} />}
       footer={
         <>
           <Button label={fixLabel} onPress={onFix} />
@@ -74,7 +74,7 @@ export function CameraProblemScreen({
       <MessageView
         icon={CameraOff}
         renderIllustration={(size) => (
-          <StillFigure {...size} exerciseId={exerciseId} padding={size.height * 0.07} />
+          <StillFigure {...size} profileId={exerciseId} padding={size.height * 0.07} />
         )}
         {...explanation}
       />

@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAction } from '@/components/hooks/useAction';
-import type { FilmingSetup } from '@/exercises/identifiers';
+import type { FilmingSetup } from '@/domain/filmingSetup';
 import { NotFoundScreen } from '@/ui/feedback/NotFoundScreen';
 import { useCameraAngleParam, useExerciseParam } from '@/ui/routeParams';
 import { DARK_COLORS } from '@/ui/theme/colors';

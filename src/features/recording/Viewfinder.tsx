@@ -1,12 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
-import { useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useMemo, useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAction } from '@/components/hooks/useAction';
 import { useAppQuery } from '@/components/hooks/useAppQuery';
 import { useChangeSettings } from '@/components/hooks/useChangeSettings';
 import { useSettings } from '@/components/hooks/useSettings';
-import type { FilmingSetup } from '@/exercises/identifiers';
+import { getAnalysisSetup, type FilmingSetup } from '@/domain/filmingSetup';
 import type { CameraHandle } from '@/services/camera';
 import { useServices } from '@/services/ServicesContext';
 import { DARK_COLORS } from '@/ui/theme/colors';
@@ -22,6 +22,7 @@ import { useFilmingDisplay } from './useFilmingDisplay';
 
 /** The Camera screen once the permission is granted. */
 export function Viewfinder({ setup }: { setup: FilmingSetup }): ReactNode {
+  const analysisSetup = useMemo(() => getAnalysisSetup(setup), [setup]);
   const services = useServices();
   const settings = useSettings();
   const changeSettings = useChangeSettings();
@@ -62,7 +63,7 @@ export function Viewfinder({ setup }: { setup: FilmingSetup }): ReactNode {
         <services.camera.View
           key={connection.viewKey}
           ref={cameraRef}
-          setup={setup}
+          setup={analysisSetup}
           facing={settings.cameraFacing}
           isActive={connection.isActive}
           onReady={connection.handleReady}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
-import type { ExerciseId } from '@/exercises/identifiers';
+import type { ProfileId } from '@/exercises/identifiers';
 
-export function logWithoutCamera(exerciseId: ExerciseId): void {
+export function logWithoutCamera(exerciseId: ProfileId): void {
   router.replace({ pathname: '/set-entry', params: { exerciseId } });
 }

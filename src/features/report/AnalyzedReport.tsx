@@ -4,8 +4,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { SetReport } from '@/analysis/setReport';
 import { useSetKeypoints } from '@/components/hooks/useSetQueries';
-import { getExercise } from '@/exercises/catalog';
 import type { Metric } from '@/exercises/identifiers';
+import { getProfile } from '@/exercises/profiles/catalog';
 import { createRepComparison, selectResult } from '@/figure/overlay/comparison';
 import { createOverlaySource } from '@/figure/overlay/overlaySource';
 import { Text } from '@/ui/content/Text';
@@ -41,7 +41,7 @@ export function AnalyzedReport({
   initialMetric,
 }: AnalyzedReportProps): ReactNode {
   const { exerciseId, cameraAngle } = filmedSet.setup;
-  const exercise = getExercise(exerciseId);
+  const exercise = getProfile(exerciseId);
   const haptics = useHaptics();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
@@ -49,7 +49,10 @@ export function AnalyzedReport({
   const keypoints = useSetKeypoints(filmedSet.set);
   const sequence = keypoints.data;
   const source = useMemo(
-    () => (sequence ? createOverlaySource(sequence, { exerciseId, cameraAngle }, report) : null),
+    () =>
+      sequence
+        ? createOverlaySource(sequence, { profileId: exerciseId, cameraAngle }, report)
+        : null,
     [sequence, exerciseId, cameraAngle, report],
   );
 

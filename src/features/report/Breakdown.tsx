@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MetricResult, SetReport } from '@/analysis/setReport';
-import type { Exercise } from '@/exercises/exercise';
 import type { Metric } from '@/exercises/identifiers';
 import { getMetricTitle } from '@/exercises/labels';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { isMeasured } from '@/figure/overlay/comparison';
 import { ArrowText } from '@/ui/content/ArrowText';
 import { Text } from '@/ui/content/Text';
@@ -98,7 +98,7 @@ function MetricRow({ title, result, isSelected, onPress }: MetricRowProps): Reac
 }
 
 interface BreakdownProps {
-  exercise: Exercise;
+  exercise: AnalysisProfile;
   report: SetReport;
   selectedMetric: Metric;
   onSelect(metric: Metric): void;

@@ -1,4 +1,4 @@
-import type { FilmingSetup } from '@/exercises/identifiers';
+import type { FilmingSetup } from '@/domain/filmingSetup';
 import type { SetDetails } from '@/useCases/filming/getSetDetails';
 
 /** The set data that every state of the report screen receives. */

@@ -1,8 +1,8 @@
 import { formatValue } from '@/analysis/comparison/formatValue';
 import type { MetricResult, MetricState, SetReport } from '@/analysis/setReport';
 import type { WorkoutSet } from '@/domain/workoutSet';
-import type { Exercise } from '@/exercises/exercise';
 import { getMetricTitle } from '@/exercises/labels';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { getHighlightedParts } from '@/figure/faults';
 import type { ComparedRep, RepComparison } from '@/figure/overlay/comparison';
 import type { BodySegment } from '@/figure/skeleton';
@@ -70,7 +70,7 @@ function describeParts(parts: readonly BodySegment[]): string {
 }
 
 /** Returns the text alternative of the overlay. */
-export function describeComparison(exercise: Exercise, comparison: RepComparison): string {
+export function describeComparison(exercise: AnalysisProfile, comparison: RepComparison): string {
   const { result, subject, reference, isFlagged } = comparison;
   const describeRep = ({ rep, value }: ComparedRep): string =>
     `rep ${rep.index + 1}, ${value === null ? 'not measured' : formatValue(value, result.unit)}`;

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { isStorageFullError } from '@/domain/errorCategory';
-import type { FilmingSetup } from '@/exercises/identifiers';
+import type { FilmingSetup } from '@/domain/filmingSetup';
 import { useServices } from '@/services/ServicesContext';
 import { analyzeSet, type AnalysisResult } from '@/useCases/filming/analyzeSet';
 

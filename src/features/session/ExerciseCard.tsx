@@ -4,8 +4,8 @@ import { StyleSheet, type ViewProps } from 'react-native';
 
 import { useAction } from '@/components/hooks/useAction';
 import type { NumberedSet } from '@/domain/workoutSet';
-import { getExercise } from '@/exercises/catalog';
 import { CAMERA_ANGLE_PHRASES, LOAD_QUALIFIERS } from '@/exercises/labels';
+import { getProfile } from '@/exercises/profiles/catalog';
 import { Text } from '@/ui/content/Text';
 import { IconButton } from '@/ui/controls/Button';
 import { Pressable } from '@/ui/controls/Pressable';
@@ -22,7 +22,7 @@ import { NextSetRow, SetRow, SetTableHeader } from './SetTableRows';
 
 function describeExercise({ exerciseId, sets, cameraAngle }: SessionExercise): string {
   if (cameraAngle) return `Filming from ${CAMERA_ANGLE_PHRASES[cameraAngle]}`;
-  const qualifier = LOAD_QUALIFIERS[getExercise(exerciseId).loadKind];
+  const qualifier = LOAD_QUALIFIERS[getProfile(exerciseId).loadKind];
   const setText = formatCount(sets.length, 'set');
   return qualifier && sets.some(({ weight }) => weight) ? `${setText} · ${qualifier}` : setText;
 }
@@ -51,7 +51,7 @@ export function ExerciseCard({
     haptics.playSuccess();
   }, 'The set could not be saved. Try again.');
   const { exerciseId, sets, previousSets } = entry;
-  const { name } = getExercise(exerciseId);
+  const { name } = getProfile(exerciseId);
   const latestSet = sets.at(-1);
   return (
     <Card onLayout={onLayout} style={styles.card}>

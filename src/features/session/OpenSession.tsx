@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { DeleteSetSheet } from '@/components/DeleteSetSheet';
 import { InterruptedRecordingCard } from '@/components/InterruptedRecordingCard';
 import type { NumberedSet } from '@/domain/workoutSet';
-import type { ExerciseId } from '@/exercises/identifiers';
+import type { ProfileId } from '@/exercises/identifiers';
 import { Button } from '@/ui/controls/Button';
 import { MessageView } from '@/ui/feedback/MessageView';
 import { StillFigure } from '@/ui/figure/StillFigure';
@@ -45,7 +45,7 @@ function SessionBar({ active, onFinish }: OpenSessionProps): ReactNode {
 export function OpenSession({ active, onFinish }: OpenSessionProps): ReactNode {
   const { session, exercises, lastSet } = active;
   const haptics = useHaptics();
-  const [selection, setSelection] = useState<{ exerciseId: ExerciseId; lastSetId?: string }>();
+  const [selection, setSelection] = useState<{ exerciseId: ProfileId; lastSetId?: string }>();
   const [menuEntry, setMenuEntry] = useState<SessionExercise | null>(null);
   const [setToDelete, setSetToDelete] = useState<NumberedSet | null>(null);
   // selection is valid until the next set is saved, whose exercise then becomes current.
@@ -68,7 +68,7 @@ export function OpenSession({ active, onFinish }: OpenSessionProps): ReactNode {
         <MessageView
           icon={Dumbbell}
           renderIllustration={(size) => (
-            <StillFigure {...size} exerciseId="back-squat" padding={size.height / 10} />
+            <StillFigure {...size} profileId="back-squat" padding={size.height / 10} />
           )}
           title="Ready when you are"
           message="Choose an exercise, then film a set or log it by hand. A session without sets is not kept."

@@ -41,7 +41,7 @@ export function PaywallHero(): ReactNode {
             style={[styles.tile, isFlagged && { backgroundColor: colors.surfaceRaised }]}
           >
             <StillFigure
-              exerciseId={tile.exerciseId}
+              profileId={tile.exerciseId}
               faultIndex={faultIndex}
               view={{ yawDeg: tile.yawDeg, pitchDeg: 10 }}
               floor="none"

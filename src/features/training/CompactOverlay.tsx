@@ -29,7 +29,11 @@ function MetricOverlay({ set, report, metric, ...size }: MetricOverlayProps): Re
       cacheKey={`${set.id}:${metric}`}
       subjectColor={getSubjectColor(comparison)}
       createScene={() => {
-        const source = createOverlaySource(sequence, { exerciseId, cameraAngle }, report);
+        const source = createOverlaySource(
+          sequence,
+          { profileId: exerciseId, cameraAngle },
+          report,
+        );
         return createOverlayScene(source, comparison, true);
       }}
     />

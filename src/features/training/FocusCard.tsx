@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { LocalDate } from '@/domain/localDate';
-import { getExercise } from '@/exercises/catalog';
+import { getProfile } from '@/exercises/profiles/catalog';
 import { Text } from '@/ui/content/Text';
 import { Pressable } from '@/ui/controls/Pressable';
 import { StatusBadge } from '@/ui/feedback/StatusBadge';
@@ -24,7 +24,7 @@ export function FocusCard({ focus, today }: { focus: TrainingFocus; today: Local
   const { isLargeText } = useTheme();
   const overlayWidth = Math.min(MAX_OVERLAY_WIDTH, useWindowDimensions().width - MIN_TEXT_WIDTH);
   const { set, result } = focus;
-  const exercise = getExercise(set.exerciseId);
+  const exercise = getProfile(set.exerciseId);
   return (
     <Pressable
       accessibilityHint="Opens the report"

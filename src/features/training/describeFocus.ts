@@ -1,8 +1,8 @@
 import { formatValue } from '@/analysis/comparison/formatValue';
 import type { MetricResult } from '@/analysis/setReport';
-import type { Exercise } from '@/exercises/exercise';
 import type { Metric } from '@/exercises/identifiers';
 import { getMetricCue, getMetricTitle } from '@/exercises/labels';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 
 /** Advice for the metrics that have no live cue. */
 const FALLBACK_ADVICE: Partial<Record<Metric, string>> = {
@@ -11,7 +11,7 @@ const FALLBACK_ADVICE: Partial<Record<Metric, string>> = {
 };
 
 /** Returns the advice for the next set, such as "Chest up at the bottom". */
-export function getFocusAdvice(exercise: Exercise, { metric, phase }: MetricResult): string {
+export function getFocusAdvice(exercise: AnalysisProfile, { metric, phase }: MetricResult): string {
   // The live cue for depth refers to the next rep, so it does not apply between sessions.
   if (metric === 'depth')
     return `Match your best ${getMetricTitle(exercise, metric).toLowerCase()}`;
@@ -21,7 +21,7 @@ export function getFocusAdvice(exercise: Exercise, { metric, phase }: MetricResu
 }
 
 /** Returns "Trunk angle 31° → 45°". */
-export function formatFocusValues(exercise: Exercise, result: MetricResult): string {
+export function formatFocusValues(exercise: AnalysisProfile, result: MetricResult): string {
   const values = [result.bestValue, result.worstValue]
     .filter((value) => value !== null)
     .map((value) => formatValue(value, result.unit));

@@ -1,5 +1,5 @@
-import type { Exercise } from '@/exercises/exercise';
 import type { MeasurementId } from '@/exercises/measurements';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { cosDeg, sinDeg } from '@/math/angles';
 import { addScaledVector, createVector, type Vector3 } from '@/math/vector';
 import type { Skeleton } from '../skeleton';
@@ -39,7 +39,7 @@ export interface AnnotatedRep {
 }
 
 export interface AnnotationInput {
-  exercise: Exercise;
+  profile: AnalysisProfile;
   measurementId: MeasurementId;
   isSideView: boolean;
   subject: AnnotatedRep;

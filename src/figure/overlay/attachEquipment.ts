@@ -1,4 +1,4 @@
-import type { Exercise } from '@/exercises/exercise';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import {
   addVectors,
   getDirection,
@@ -20,18 +20,18 @@ const MAX_BAR_HALF_LENGTH = 0.56;
 export function attachEquipment(
   template: FigurePose,
   joints: Skeleton,
-  exercise: Exercise,
+  profile: AnalysisProfile,
 ): FigurePose {
   const getTravel = (side: Side): Vector3 =>
     subtractVectors(joints[`${side}Wrist`], template.joints[`${side}Wrist`]);
   const getDistance = (point: Vector3, side: Side): number =>
     getLength(subtractVectors(point, template.joints[`${side}Wrist`]));
-  const areHandsFixed = exercise.anchor === 'wrist';
+  const areHandsFixed = profile.anchor === 'wrist';
 
   const equipment = template.equipment.flatMap((item): Equipment[] => {
     if (areHandsFixed) return [item];
     // A hinge's pads are the blocks under its plates.
-    if (item.type === 'pad') return exercise.pattern === 'hinge' ? [] : [item];
+    if (item.type === 'pad') return profile.pattern === 'hinge' ? [] : [item];
     if (item.type === 'rod') return [];
     if (item.type === 'dumbbell') {
       const isLeft = getDistance(item.center, 'left') < getDistance(item.center, 'right');

@@ -60,7 +60,7 @@ const ARC_STEP_COUNT = 12;
 function getMeasuredLine(rig: Skeleton, { pivot, tip }: Dial, input: AnnotationInput): Line {
   if (pivot === tip) return [getJoint(rig, pivot), getJoint(rig, tip, 'left')];
   const isOnLeg = pivot === 'knee' || pivot === 'toe';
-  const isOneSided = tip === 'elbow' || (isOnLeg && input.exercise.workingLimb === 'leg');
+  const isOneSided = tip === 'elbow' || (isOnLeg && input.profile.workingLimb === 'leg');
   // From the front, the figure's left is away from the legend.
   const visibleSide = input.isSideView ? WORKING_SIDE : 'left';
   const side = isOneSided ? visibleSide : undefined;
@@ -83,7 +83,7 @@ function getOrientation(dial: Dial, input: AnnotationInput): { zeroDeg: number; 
 
 /** An arc with ticks, and a ray at each reported angle. Null unless the measurement is an angle. */
 export function createDialAnnotation(input: AnnotationInput): Annotation | null {
-  const { subject, reference, measurementId, isSideView, exercise } = input;
+  const { subject, reference, measurementId, isSideView, profile } = input;
   const dial = DIALS[measurementId];
   if (!dial) return null;
 
@@ -91,7 +91,7 @@ export function createDialAnnotation(input: AnnotationInput): Annotation | null 
   const { zeroDeg, sign } = getOrientation(dial, input);
   const handReach = Math.abs(subject.rig.leftWrist.x - pivot.x) + HAND_CLEARANCE;
   const radius =
-    !isSideView && exercise.area !== 'legs' ? Math.max(dial.radius, handReach) : dial.radius;
+    !isSideView && profile.area !== 'legs' ? Math.max(dial.radius, handReach) : dial.radius;
   const getDirection = (value: number): Vector3 => getUnitVector(zeroDeg + sign * value);
   const getPoint = (value: number, distance = radius): Vector3 =>
     addScaledVector(pivot, getDirection(value), distance);

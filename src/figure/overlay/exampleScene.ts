@@ -1,4 +1,4 @@
-import { getExercise } from '@/exercises/catalog';
+import { getProfile } from '@/exercises/profiles/catalog';
 import { getExercisePose } from '../exercisePose';
 import { getHighlightedParts } from '../faults';
 import { createViewTransform } from '../projection';
@@ -10,7 +10,7 @@ import type { OverlayScene } from './overlayScene';
 import { SIDE_VIEW, transformSkeleton } from './repPoser';
 import { getJoint, getLeanDeg } from './rig';
 
-const EXERCISE = getExercise('back-squat');
+const EXERCISE = getProfile('back-squat');
 const EXTRA_LEAN_DEG = 14;
 
 function createBottomPose(extraLeanDeg: number): FigurePose {
@@ -30,7 +30,7 @@ export function createExampleScene(): OverlayScene {
   const referencePose = createBottomPose(0);
   const subject = measureLean(subjectPose);
   const annotation = createDialAnnotation({
-    exercise: EXERCISE,
+    profile: EXERCISE,
     measurementId: 'trunkLean',
     isSideView: true,
     subject,

@@ -1,6 +1,6 @@
 import { analyzeSequence } from '@/analysis/analyzeSequence';
-import { EXERCISES } from '@/exercises/catalog';
 import { getMeasurement } from '@/exercises/measurements';
+import { PROFILES } from '@/exercises/profiles/catalog';
 import { getVisibleMetrics } from '@/exercises/visibility';
 import { getLength, subtractVectors } from '@/math/vector';
 import { createExerciseSequence } from '@/test/fixtures/demonstrationSequences';
@@ -21,8 +21,8 @@ function distortProportions(sequence) {
   return { ...sequence, width: sequence.width * 1.15 };
 }
 
-function createScene(exerciseId, cameraAngle, metric, deviation, repIndex?) {
-  const setup = { exerciseId, cameraAngle };
+function createScene(profileId, cameraAngle, metric, deviation, repIndex?) {
+  const setup = { profileId, cameraAngle };
   const faults = [{ repIndex: 2, deviation }];
   const sequence = distortProportions(
     createExerciseSequence({ ...setup, repCount: 3, framesPerSecond: 15, faults }),
@@ -68,12 +68,12 @@ function getSegmentLeanDeg(rig, measurementId, view, isOneLegged = false) {
   return getLeanDeg(getJoint(rig, from, jointSide), getJoint(rig, to, jointSide));
 }
 
-const METRIC_CASES = EXERCISES.flatMap((exercise) =>
-  exercise.supportedAngles.flatMap((cameraAngle) =>
-    getVisibleMetrics(exercise, cameraAngle).map((definition) => ({
+const METRIC_CASES = PROFILES.flatMap((profile) =>
+  profile.supportedAngles.flatMap((cameraAngle) =>
+    getVisibleMetrics(profile, cameraAngle).map((definition) => ({
       ...definition,
-      exerciseId: exercise.id,
-      isOneLegged: exercise.workingLimb === 'leg',
+      profileId: profile.id,
+      isOneLegged: profile.workingLimb === 'leg',
       cameraAngle,
       change:
         getMeasurement(definition.measurementId).tolerance *
@@ -86,9 +86,9 @@ const ANGULAR_CASES = METRIC_CASES.filter(
 );
 
 test.each(ANGULAR_CASES)(
-  'the figure shows the reported $measurementId of $exerciseId from $cameraAngle',
-  ({ exerciseId, cameraAngle, metric, measurementId, change, isOneLegged }) => {
-    const { scene, comparison, rig } = createScene(exerciseId, cameraAngle, metric, {
+  'the figure shows the reported $measurementId of $profileId from $cameraAngle',
+  ({ profileId, cameraAngle, metric, measurementId, change, isOneLegged }) => {
+    const { scene, comparison, rig } = createScene(profileId, cameraAngle, metric, {
       [metric]: change,
     });
 
@@ -153,7 +153,7 @@ test('the knee marks are apart by the reported difference', () => {
 });
 
 describe.each(
-  EXERCISES.flatMap(({ id, faults, metrics, recommendedAngles }) =>
+  PROFILES.flatMap(({ id, faults, metrics, recommendedAngles }) =>
     faults.map((fault) => ({
       ...fault,
       id,

@@ -49,7 +49,7 @@ export function createOverlayScene(
   { result, subject, reference, isFlagged }: RepComparison,
   isStill = false,
 ): OverlayScene {
-  const { exercise } = source;
+  const { profile } = source;
   const { measurementId, metric } = result;
   const poser = createRepPoser(source, measurementId);
   const keyStep = getKeyStep(source, subject);
@@ -67,7 +67,7 @@ export function createOverlayScene(
   const annotatedSubject = annotateRep(subject, subjectPoses);
   const annotation = annotatedSubject
     ? createAnnotation({
-        exercise,
+        profile,
         measurementId,
         isSideView: poser.view === SIDE_VIEW,
         subject: annotatedSubject,
@@ -83,8 +83,8 @@ export function createOverlayScene(
     subjectPoses,
     referencePoses,
     keyIndex,
-    highlightedParts: isFlagged ? getHighlightedParts(exercise.id, metric) : [],
-    hasReferenceArms: exercise.area !== 'legs' && exercise.pattern !== 'hinge' && !isTrunkMetric,
+    highlightedParts: isFlagged ? getHighlightedParts(profile.id, metric) : [],
+    hasReferenceArms: profile.area !== 'legs' && profile.pattern !== 'hinge' && !isTrunkMetric,
     annotation,
   };
 }

@@ -2,16 +2,16 @@ import { createBodyTrack, getPoseAt, type BodyTrack } from '@/analysis/bodyTrack
 import type { BodyPose } from '@/analysis/sampling/bodyPose';
 import { createSignalReader } from '@/analysis/sampling/repSignal';
 import type { SetReport } from '@/analysis/setReport';
-import { getExercise } from '@/exercises/catalog';
-import type { Exercise } from '@/exercises/exercise';
-import type { CameraAngle, FilmingSetup } from '@/exercises/identifiers';
+import type { CameraAngle, AnalysisSetup } from '@/exercises/identifiers';
+import { getProfile } from '@/exercises/profiles/catalog';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { clamp } from '@/math/clamp';
 import { computeMedian } from '@/math/statistics';
 import type { PoseSequence } from '@/pose/poseSequence';
 
 /** An analyzed set, with everything that does not depend on the metric or the reps shown. */
 export interface OverlaySource {
-  exercise: Exercise;
+  profile: AnalysisProfile;
   cameraAngle: CameraAngle;
   report: SetReport;
   track: BodyTrack;
@@ -21,30 +21,30 @@ export interface OverlaySource {
   signalRange: { start: number; turnaround: number };
 }
 
-function computeSignal(exercise: Exercise, pose: BodyPose): number {
+function computeSignal(profile: AnalysisProfile, pose: BodyPose): number {
   // A signal reader is stateful and the overlay reads poses in any order, so each gets its own.
-  return createSignalReader(exercise)(pose);
+  return createSignalReader(profile)(pose);
 }
 
 export function createOverlaySource(
   sequence: PoseSequence,
-  setup: FilmingSetup,
+  setup: AnalysisSetup,
   report: SetReport,
 ): OverlaySource {
-  const exercise = getExercise(setup.exerciseId);
+  const profile = getProfile(setup.profileId);
   const track = createBodyTrack(sequence, setup, report.reps);
-  const readSignal = (pose: BodyPose): number => computeSignal(exercise, pose);
+  const readSignal = (pose: BodyPose): number => computeSignal(profile, pose);
   const starts = report.reps.map((rep) => getPoseAt(track, rep.startMs));
   const turnarounds = report.reps.map((rep) => getPoseAt(track, rep.bottomMs));
   const signalRange = {
     start: computeMedian(starts.map(readSignal)),
     turnaround: Math.max(...turnarounds.map(readSignal)),
   };
-  return { exercise, cameraAngle: setup.cameraAngle, report, track, turnarounds, signalRange };
+  return { profile, cameraAngle: setup.cameraAngle, report, track, turnarounds, signalRange };
 }
 
 /** Returns the progress of pose: 0 at the start, 1 at the set's furthest turnaround. */
-export function getProgress({ exercise, signalRange }: OverlaySource, pose: BodyPose): number {
-  const travel = computeSignal(exercise, pose) - signalRange.start;
+export function getProgress({ profile, signalRange }: OverlaySource, pose: BodyPose): number {
+  const travel = computeSignal(profile, pose) - signalRange.start;
   return clamp(travel / (signalRange.turnaround - signalRange.start || 1), 0, 1);
 }

@@ -4,7 +4,7 @@ import { createSquatSequence } from '@/test/fixtures/demonstrationSequences';
 import { createOverlaySource, getProgress } from './overlaySource';
 import { listStepTimesMs, PHASE_STEP_COUNT } from './phaseMap';
 
-const SETUP = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' } as const;
+const SETUP = { profileId: 'bodyweight-squat', cameraAngle: 'side' } as const;
 
 /** Two reps, the second of which stops for a second on its way down. */
 function createSourceWithPause() {

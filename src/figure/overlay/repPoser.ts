@@ -50,11 +50,11 @@ export interface RepPoser {
 
 /** From 45°, a metric is drawn in the plane that it is measured in, so that its angle is true. */
 function selectPlane(source: OverlaySource, measurementId: MeasurementId): OverlayPlane {
-  const { cameraAngle, exercise } = source;
+  const { cameraAngle, profile } = source;
   if (cameraAngle !== 'oblique') return cameraAngle === 'side' ? 'sagittal' : 'frontal';
   const { plane } = getMeasurement(measurementId);
   if (plane === 'sagittal' || plane === 'frontal') return plane;
-  const isRangeFrontal = exercise.metrics.depth?.visibleAngles.includes('front');
+  const isRangeFrontal = profile.metrics.depth?.visibleAngles.includes('front');
   return isRangeFrontal && plane !== 'image' ? 'frontal' : 'sagittal';
 }
 
@@ -75,15 +75,15 @@ function invertRotation(rotateVector: ViewTransform): ViewTransform {
 }
 
 export function createRepPoser(source: OverlaySource, measurementId: MeasurementId): RepPoser {
-  const { exercise, track } = source;
+  const { profile, track } = source;
   const plane = selectPlane(source, measurementId);
-  const frontalView = exercise.isLying ? FOOT_END_VIEW : FRONT_VIEW;
+  const frontalView = profile.isLying ? FOOT_END_VIEW : FRONT_VIEW;
   const view = plane === 'sagittal' ? SIDE_VIEW : frontalView;
   const toView = createViewTransform(view);
   const toWorld = invertRotation(toView);
   const channels = selectChannels(source, measurementId, plane);
 
-  const midRepPose = getExercisePose(exercise.id, { progress: 0.6, isLifting: true });
+  const midRepPose = getExercisePose(profile.id, { progress: 0.6, isLifting: true });
   const midRepRig = transformSkeleton(midRepPose.joints, toView);
   function getArmHeading(side: Side): Vector3 {
     const { x, z } = subtractVectors(
@@ -99,13 +99,13 @@ export function createRepPoser(source: OverlaySource, measurementId: Measurement
     timeMs: number,
     channelValues: ChannelValues,
   ): FigurePose {
-    const template = getExercisePose(exercise.id, {
+    const template = getExercisePose(profile.id, {
       progress: getProgress(source, getPoseAt(track, timeMs)),
-      isLifting: timeMs >= rep.bottomMs === (exercise.firstPhase === 'eccentric'),
+      isLifting: timeMs >= rep.bottomMs === (profile.firstPhase === 'eccentric'),
     });
     const templateRig = transformSkeleton(template.joints, toView);
-    const rig = retargetPose(templateRig, channelValues, exercise, getArmHeading);
-    return attachEquipment(template, transformSkeleton(rig, toWorld), exercise);
+    const rig = retargetPose(templateRig, channelValues, profile, getArmHeading);
+    return attachEquipment(template, transformSkeleton(rig, toWorld), profile);
   }
 
   const readChannelsAt = (rep: ComparedRep, timeMs: number): ChannelValues =>

@@ -1,4 +1,4 @@
-import type { Exercise } from '@/exercises/exercise';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { toDegrees } from '@/math/angles';
 import { clamp } from '@/math/clamp';
 import { subtractVectors, type Vector3 } from '@/math/vector';
@@ -26,14 +26,14 @@ const HEAD_JOINTS = ['nose', 'leftEar', 'rightEar'] as const;
 const UPPER_BODY_JOINTS = [...HEAD_JOINTS, ...listJoints(SIDES, ['shoulder'])];
 const LOWER_BODY_JOINTS = listJoints(SIDES, [...LEG, 'toe']);
 
-function isBarOnBack({ pattern, loadKind }: Exercise): boolean {
+function isBarOnBack({ pattern, loadKind }: AnalysisProfile): boolean {
   return pattern === 'squat' && loadKind === 'barbell';
 }
 
 /** Turns the head and shoulders. The arms turn too under a bar, and otherwise keep their direction. */
 function rotateUpperBody(
   rig: Skeleton,
-  exercise: Exercise,
+  profile: AnalysisProfile,
   pivot: Vector3,
   rotationDeg: number,
 ): void {
@@ -45,18 +45,18 @@ function rotateUpperBody(
       getJoint(rig, 'shoulder', side),
       getJoint(previous, 'shoulder', side),
     );
-    if (isBarOnBack(exercise)) rotateJoints(rig, arm, pivot, rotationDeg);
+    if (isBarOnBack(profile)) rotateJoints(rig, arm, pivot, rotationDeg);
     else translateJoints(rig, arm, travel);
   }
 }
 
-function poseSpine(rig: Skeleton, exercise: Exercise, channelValues: ChannelValues): void {
+function poseSpine(rig: Skeleton, profile: AnalysisProfile, channelValues: ChannelValues): void {
   const { trunkLean, neckLean, earClearance } = channelValues;
   if (trunkLean !== undefined) {
     const hip = getJoint(rig, 'hip');
     const rotationDeg = trunkLean - getLeanDeg(hip, getJoint(rig, 'shoulder'));
-    rotateUpperBody(rig, exercise, hip, rotationDeg);
-    if (exercise.posture === 'hanging') rotateJoints(rig, LOWER_BODY_JOINTS, hip, rotationDeg);
+    rotateUpperBody(rig, profile, hip, rotationDeg);
+    if (profile.posture === 'hanging') rotateJoints(rig, LOWER_BODY_JOINTS, hip, rotationDeg);
   }
   if (neckLean !== undefined) {
     const shoulder = getJoint(rig, 'shoulder');
@@ -66,15 +66,15 @@ function poseSpine(rig: Skeleton, exercise: Exercise, channelValues: ChannelValu
 }
 
 /** The joint that rests on the floor, the bench or the bar, even in a faulty rep. */
-export function getFixedPart({ anchor, posture }: Exercise): PairedPart {
+export function getFixedPart({ anchor, posture }: AnalysisProfile): PairedPart {
   // A lifted hip leaves the bench, and a lifted heel the floor.
   if (posture === 'supine') return 'shoulder';
   return anchor === 'ankle' || anchor === 'nose' ? 'toe' : anchor;
 }
 
-function anchorRig(rig: Skeleton, template: Skeleton, exercise: Exercise): void {
-  const part = getFixedPart(exercise);
-  const side = exercise.workingLimb === 'leg' ? WORKING_SIDE : undefined;
+function anchorRig(rig: Skeleton, template: Skeleton, profile: AnalysisProfile): void {
+  const part = getFixedPart(profile);
+  const side = profile.workingLimb === 'leg' ? WORKING_SIDE : undefined;
   const offset = subtractVectors(getJoint(template, part, side), getJoint(rig, part, side));
   translateJoints(rig, KEYPOINT_NAMES, offset);
 }
@@ -94,8 +94,8 @@ function lowerFeetToFloor(rig: Skeleton, template: Skeleton): void {
 }
 
 /** Moves each supporting limb back to its contact point in template. */
-function restoreContacts(rig: Skeleton, template: Skeleton, exercise: Exercise): void {
-  const { workingLimb, posture } = exercise;
+function restoreContacts(rig: Skeleton, template: Skeleton, profile: AnalysisProfile): void {
+  const { workingLimb, posture } = profile;
   if (workingLimb === 'arm') {
     solveLimb(rig, ARM, SUPPORTING_SIDE, getJoint(template, 'wrist', SUPPORTING_SIDE));
   }
@@ -111,32 +111,32 @@ function restoreContacts(rig: Skeleton, template: Skeleton, exercise: Exercise):
 export function retargetPose(
   template: Skeleton,
   channelValues: ChannelValues,
-  exercise: Exercise,
+  profile: AnalysisProfile,
   getArmHeading: (side: Side) => Vector3,
 ): Skeleton {
   const rig = { ...template };
-  poseSpine(rig, exercise, channelValues);
-  for (const side of exercise.workingLimb ? [WORKING_SIDE] : SIDES) {
+  poseSpine(rig, profile, channelValues);
+  for (const side of profile.workingLimb ? [WORKING_SIDE] : SIDES) {
     poseLeg(rig, side, channelValues);
     poseArm(rig, side, channelValues, getArmHeading(side));
   }
 
   const { shoulderTilt, wristTilt } = channelValues;
-  const girdleTilt = isBarOnBack(exercise) ? wristTilt : shoulderTilt;
+  const girdleTilt = isBarOnBack(profile) ? wristTilt : shoulderTilt;
   if (girdleTilt !== undefined) {
-    rotateUpperBody(rig, exercise, getJoint(rig, 'shoulder'), -girdleTilt);
+    rotateUpperBody(rig, profile, getJoint(rig, 'shoulder'), -girdleTilt);
   } else if (wristTilt !== undefined) {
     tiltWrists(rig, wristTilt);
   }
 
-  anchorRig(rig, template, exercise);
-  if (shoulderTilt !== undefined && exercise.anchor === 'wrist') {
+  anchorRig(rig, template, profile);
+  if (shoulderTilt !== undefined && profile.anchor === 'wrist') {
     for (const side of SIDES) solveLimb(rig, ARM, side, getJoint(template, 'wrist', side));
   }
-  if (exercise.posture === 'prone' && channelValues.trunkLean !== undefined) {
+  if (profile.posture === 'prone' && channelValues.trunkLean !== undefined) {
     lowerFeetToFloor(rig, template);
   }
-  restoreContacts(rig, template, exercise);
+  restoreContacts(rig, template, profile);
   shiftFoot(rig, WORKING_SIDE, channelValues);
   return rig;
 }

@@ -38,7 +38,7 @@ interface Ruler {
   axis: 'x' | 'y';
 }
 
-function selectRuler({ measurementId, exercise, subject, originRig }: AnnotationInput): Ruler {
+function selectRuler({ measurementId, profile, subject, originRig }: AnnotationInput): Ruler {
   const middle = [undefined];
   switch (measurementId) {
     case 'kneeNarrowing':
@@ -54,7 +54,7 @@ function selectRuler({ measurementId, exercise, subject, originRig }: Annotation
     }
     default:
       // In a pull, the shoulders move when the wrists are fixed; otherwise the wrists move.
-      return { part: exercise.anchor === 'wrist' ? 'shoulder' : 'wrist', sides: middle, axis: 'y' };
+      return { part: profile.anchor === 'wrist' ? 'shoulder' : 'wrist', sides: middle, axis: 'y' };
   }
 }
 

@@ -31,7 +31,7 @@ async function renderDemonstration(props) {
     <GestureHandlerRootView>
       <Profiler id="demonstration" onRender={onRender}>
         <Demonstration
-          exerciseId="push-up"
+          profileId="push-up"
           faultIndex={null}
           isPaused
           width={300}

@@ -15,8 +15,8 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { getExercise } from '@/exercises/catalog';
-import type { ExerciseId } from '@/exercises/identifiers';
+import type { ProfileId } from '@/exercises/identifiers';
+import { getProfile } from '@/exercises/profiles/catalog';
 import { createDemonstrationScene } from '@/figure/demonstrationScene';
 import { DEMONSTRATION_REP_MS } from '@/figure/repTiming';
 import type { Size } from '@/math/size';
@@ -26,7 +26,7 @@ import { recordPicture } from './recordPicture';
 import { useFigurePalette } from './useFigurePalette';
 
 interface DemonstrationProps extends Size {
-  exerciseId: ExerciseId;
+  profileId: ProfileId;
   /** Null shows the clean rep. */
   faultIndex: number | null;
   /** The screen owns this state, and starts it as true under Reduce Motion. */
@@ -65,15 +65,15 @@ function useLoopClock(isPlaying: boolean, startMs: number, resetKey: string): Sh
   return clockMs;
 }
 
-function describeDemonstration(exerciseId: ExerciseId, faultIndex: number | null): string {
-  const { name, faults } = getExercise(exerciseId);
+function describeDemonstration(profileId: ProfileId, faultIndex: number | null): string {
+  const { name, faults } = getProfile(profileId);
   const fault = faultIndex === null ? undefined : faults[faultIndex];
   return `${name} demonstration, ${fault ? `showing the fault: ${fault.label}` : 'with no fault'}`;
 }
 
 /** The looping 3D demonstration. It animates and rotates on the UI thread, with no render per frame. */
 export function Demonstration({
-  exerciseId,
+  profileId,
   faultIndex,
   isPaused,
   width,
@@ -84,18 +84,18 @@ export function Demonstration({
   const isFocused = useIsFocused();
   const scene = useMemo(
     () =>
-      createDemonstrationScene(exerciseId, faultIndex, {
+      createDemonstrationScene(profileId, faultIndex, {
         width,
         height,
         padding: PADDING,
         sideMargin: SIDE_MARGIN,
       }),
-    [exerciseId, faultIndex, width, height],
+    [profileId, faultIndex, width, height],
   );
   const clockMs = useLoopClock(
     isFocused && !isPaused,
     scene.peakTimeMs,
-    `${exerciseId}:${faultIndex}`,
+    `${profileId}:${faultIndex}`,
   );
   const rotationDeg = useSharedValue(0);
 
@@ -134,7 +134,7 @@ export function Demonstration({
       <View
         accessible
         role="img"
-        aria-label={describeDemonstration(exerciseId, faultIndex)}
+        aria-label={describeDemonstration(profileId, faultIndex)}
         accessibilityActions={ROTATE_ACTIONS}
         onAccessibilityAction={rotateByAction}
         collapsable={false}

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { ExerciseId } from '@/exercises/identifiers';
+import type { ProfileId } from '@/exercises/identifiers';
 import { RADII } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { StillFigure } from './StillFigure';
 
 interface ExerciseThumbnailProps {
-  exerciseId: ExerciseId;
+  exerciseId: ProfileId;
   /** The width, and the height unless that is given. */
   size?: number;
   height?: number;
@@ -26,7 +26,7 @@ export function ExerciseThumbnail({
     <View
       style={!isBare && { backgroundColor: colors.surfaceRaised, borderRadius: RADII.thumbnail }}
     >
-      <StillFigure exerciseId={exerciseId} width={size} height={height} floor="none" />
+      <StillFigure profileId={exerciseId} width={size} height={height} floor="none" />
     </View>
   );
 }

@@ -18,8 +18,8 @@ export function drawDemonstration(
   palette: FigurePalette,
   { elapsedMs, rotationDeg }: { elapsedMs: number; rotationDeg: number },
 ): void {
-  const { exerciseId, timing, deviation, highlightedParts } = scene;
-  const pose = getExercisePose(exerciseId, getRepMoment(timing, elapsedMs), deviation);
+  const { profileId, timing, deviation, highlightedParts } = scene;
+  const pose = getExercisePose(profileId, getRepMoment(timing, elapsedMs), deviation);
   const camera = { ...scene.camera, yawDeg: scene.camera.yawDeg + rotationDeg };
   drawFloorRing(canvas, renderer, camera, palette, scene.floorRadius);
   drawFloorShadow(canvas, renderer, pose, camera, palette);

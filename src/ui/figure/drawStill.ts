@@ -1,6 +1,6 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import type { ExerciseId } from '@/exercises/identifiers';
+import type { ProfileId } from '@/exercises/identifiers';
 import { getExercisePose, getStandingPose } from '@/figure/exercisePose';
 import { getRepVariant } from '@/figure/faults';
 import {
@@ -20,7 +20,7 @@ import type { FigureRenderer } from './figureRenderer';
 
 export interface StillOptions {
   /** The exercise to draw. When it is undefined, the figure is in its standing pose. */
-  exerciseId?: ExerciseId;
+  profileId?: ProfileId;
   faultIndex?: number | null;
   /** Position in the rep: 0 at its start and 1 at its turnaround. Defaults to peakProgress. */
   progress?: number;
@@ -40,14 +40,14 @@ const CONTOUR_WIDTH = 1.3;
 /** The visible core of the shadow, which has to fit in the box. */
 const SHADOW_CORE_RADIUS = 0.4;
 
-function getSubject({ exerciseId, faultIndex, progress }: StillOptions): Subject {
-  if (!exerciseId) return { pose: getStandingPose(), highlightedParts: [] };
+function getSubject({ profileId, faultIndex, progress }: StillOptions): Subject {
+  if (!profileId) return { pose: getStandingPose(), highlightedParts: [] };
   const { deviation, highlightedParts, peakProgress } = getRepVariant(
-    exerciseId,
+    profileId,
     faultIndex ?? null,
   );
   const moment = { progress: progress ?? peakProgress, isLifting: true };
-  const pose = getExercisePose(exerciseId, moment, deviation);
+  const pose = getExercisePose(profileId, moment, deviation);
   return { pose, highlightedParts };
 }
 
@@ -59,10 +59,10 @@ export function drawStill(
   box: FigureBox,
   palette: FigurePalette,
 ): void {
-  const { exerciseId, variant = 'solid', floor = 'shadow' } = options;
+  const { profileId, variant = 'solid', floor = 'shadow' } = options;
   const { highlightedParts, ...subject } = getSubject(options);
   const pose = variant === 'solid' ? subject.pose : { ...subject.pose, equipment: [] };
-  const view = options.view ?? (exerciseId ? getThumbnailView(exerciseId) : STANDING_VIEW);
+  const view = options.view ?? (profileId ? getThumbnailView(profileId) : STANDING_VIEW);
   const floorRadius = floor === 'ring' ? getFloorRadius([pose]) : SHADOW_CORE_RADIUS;
   const volumes = [
     ...getPoseVolumes(pose),

@@ -1,6 +1,6 @@
-import { getExercise } from '@/exercises/catalog';
-import type { ExerciseId } from '@/exercises/identifiers';
+import type { ProfileId } from '@/exercises/identifiers';
 import { BODY_AREA_LABELS } from '@/exercises/labels';
+import { getProfile } from '@/exercises/profiles/catalog';
 import { formatCount } from './formatCount';
 
 const MS_PER_MINUTE = 60_000;
@@ -17,8 +17,8 @@ export function formatSessionTotals(setCount: number, durationMs: number): strin
 }
 
 /** Names a session by its body areas: "Legs", "Chest and shoulders", "Full body". */
-export function formatSessionTitle(exerciseIds: readonly ExerciseId[]): string {
-  const areas = [...new Set(exerciseIds.map((exerciseId) => getExercise(exerciseId).area))];
+export function formatSessionTitle(exerciseIds: readonly ProfileId[]): string {
+  const areas = [...new Set(exerciseIds.map((exerciseId) => getProfile(exerciseId).area))];
   if (areas.length > 2) return areas.includes('legs') ? 'Full body' : 'Upper body';
   return areas
     .map((area, index) =>

@@ -14,7 +14,7 @@ import { drawOverlay, STILL_MOTION } from './drawOverlay';
 import { createAnnotationStyle, getSubjectColor } from './overlayStyle';
 
 const SIZE = 160;
-const SETUP = { exerciseId: 'back-squat', cameraAngle: 'side' } as const;
+const SETUP = { profileId: 'back-squat', cameraAngle: 'side' } as const;
 
 let renderer;
 

@@ -1,6 +1,7 @@
 import { createDemonstrationSet } from '@/dev/figure/demonstrationSet';
 import { loadNodeSkia } from '@/dev/figure/loadNodeSkia';
 import { createSceneRenderer } from '@/dev/figure/sceneRenderer';
+import { getAnalysisSetup } from '@/domain/filmingSetup';
 import { createSquatSequence } from '@/test/fixtures/demonstrationSequences';
 import { createTestServices } from '@/test/support/createTestServices';
 import { chargeAnalyses, filmAnalyzedSet, filmSet } from '@/test/support/setFixtures';
@@ -124,7 +125,7 @@ describe('decoding the video', () => {
 
   test('replaces sparse live tracking and finds the reps', async () => {
     const demonstration = createDemonstrationSet({
-      ...SIDE_SQUAT,
+      ...getAnalysisSetup(SIDE_SQUAT),
       repCount: 1,
       leadInMs: 400,
       leadOutMs: 400,

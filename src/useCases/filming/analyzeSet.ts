@@ -1,9 +1,10 @@
 import { analyzeSequence } from '@/analysis/analyzeSequence';
 import { findAngleMismatch } from '@/analysis/cameraAngle';
 import type { SetReport } from '@/analysis/setReport';
+import { getAnalysisSetup, type FilmingSetup } from '@/domain/filmingSetup';
 import { isTrackingSparse } from '@/domain/trackingDensity';
 import { summarizeReport, type WorkoutSet } from '@/domain/workoutSet';
-import type { CameraAngle, FilmingSetup } from '@/exercises/identifiers';
+import type { CameraAngle } from '@/exercises/identifiers';
 import type { PoseSequence } from '@/pose/poseSequence';
 import type { Services } from '@/services/services';
 import { trackSavedVideo, type TrackingFailure, type TrackingOptions } from './trackSavedVideo';
@@ -79,10 +80,17 @@ export async function analyzeSet(
   const { sequence, isNew } = keypoints;
   let analysis: { report: SetReport } | { detectedAngle: CameraAngle };
   try {
-    const detectedAngle = input.isAngleConfirmed ? null : findAngleMismatch(sequence, setup);
+    const detectedAngle = input.isAngleConfirmed
+      ? null
+      : findAngleMismatch(sequence, getAnalysisSetup(setup));
     analysis = detectedAngle
       ? { detectedAngle }
-      : { report: analyzeSequence(sequence, { ...setup, femurTibiaRatio: femurRatio.mean }) };
+      : {
+          report: analyzeSequence(sequence, {
+            ...getAnalysisSetup(setup),
+            femurTibiaRatio: femurRatio.mean,
+          }),
+        };
   } catch (error) {
     services.logger.logError('analyzeSequence', error);
     return { outcome: 'analysisError' };

@@ -1,7 +1,7 @@
 import { countReps } from '@/analysis/segmentation/detectReps';
 import type { Draft } from '@/domain/draft';
+import { getAnalysisSetup, type FilmingSetup } from '@/domain/filmingSetup';
 import { isTrackingSparse } from '@/domain/trackingDensity';
-import type { FilmingSetup } from '@/exercises/identifiers';
 import type { PoseSequence } from '@/pose/poseSequence';
 import type { Services } from '@/services/services';
 import {
@@ -148,6 +148,6 @@ export async function getDraftDetails(
   const content = await loadDraftContent(services, draftId);
   if (!content) return null;
   const { sequence, ...details } = content;
-  const repCount = sequence ? countReps(sequence, content.draft) : 0;
+  const repCount = sequence ? countReps(sequence, getAnalysisSetup(content.draft)) : 0;
   return { ...details, detectedRepCount: repCount > 0 ? repCount : null };
 }

@@ -1,5 +1,5 @@
 import type { CueReference } from '@/analysis/live/cueReference';
-import type { FilmingSetup } from '@/exercises/identifiers';
+import type { FilmingSetup } from '@/domain/filmingSetup';
 import type { Services } from '@/services/services';
 
 export interface CueContext {

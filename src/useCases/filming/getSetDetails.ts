@@ -25,7 +25,7 @@ async function readReport(
   const sequence = status === 'analysed' ? await repositories.keypoints.find(id) : null;
   if (!sequence || !cameraAngle) return null;
   const { mean: femurTibiaRatio } = await repositories.state.getFemurRatio();
-  const report = analyzeSequence(sequence, { exerciseId, cameraAngle, femurTibiaRatio });
+  const report = analyzeSequence(sequence, { profileId: exerciseId, cameraAngle, femurTibiaRatio });
   return report.status === 'analysed' ? report : null;
 }
 

@@ -1,8 +1,8 @@
 import { detectCameraAngle } from '@/analysis/cameraAngle';
 import { MAX_VIDEO_DURATION_MS, type Draft } from '@/domain/draft';
 import { MIN_RECORDING_BYTES } from '@/domain/storage';
-import { getExercise } from '@/exercises/catalog';
-import type { CameraAngle, ExerciseId } from '@/exercises/identifiers';
+import type { CameraAngle, ProfileId } from '@/exercises/identifiers';
+import { getProfile } from '@/exercises/profiles/catalog';
 import type { Services } from '@/services/services';
 import type { PickedVideo } from '@/services/video';
 import { trackSavedVideo, type TrackingFailure, type TrackingOptions } from './trackSavedVideo';
@@ -57,10 +57,10 @@ export async function importVideo(
     video,
     exerciseId,
     ...options
-  }: TrackingOptions & { video: ImportableVideo; exerciseId: ExerciseId },
+  }: TrackingOptions & { video: ImportableVideo; exerciseId: ProfileId },
 ): Promise<ImportVideoResult> {
   const { database, clock, videoStorage } = services;
-  const [recommendedAngle = 'side'] = getExercise(exerciseId).recommendedAngles;
+  const [recommendedAngle = 'side'] = getProfile(exerciseId).recommendedAngles;
   const setup = { exerciseId, cameraAngle: recommendedAngle };
   const tracking = await trackSavedVideo(services, { ...options, uri: video.uri, setup });
   if (tracking.outcome !== 'tracked') {

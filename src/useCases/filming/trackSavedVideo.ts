@@ -1,6 +1,6 @@
 import { decodeKeypoints, encodeKeypoints } from '@/database/keypointRecord';
 import { isStorageFullError } from '@/domain/errorCategory';
-import type { FilmingSetup } from '@/exercises/identifiers';
+import { getAnalysisSetup, type FilmingSetup } from '@/domain/filmingSetup';
 import type { PoseSequence } from '@/pose/poseSequence';
 import { trackVideo } from '@/pose/trackVideo';
 import { createErrorHandler } from '@/services/logger';
@@ -33,7 +33,7 @@ export async function trackSavedVideo(
   let isInDecoder = false;
   try {
     const sequence = await trackVideo({
-      setup,
+      setup: getAnalysisSetup(setup),
       model,
       durationMs,
       onProgress,

@@ -1,10 +1,10 @@
 import type { Session } from '@/domain/session';
 import { listExerciseIds, type WorkoutSet } from '@/domain/workoutSet';
-import type { CameraAngle, ExerciseId } from '@/exercises/identifiers';
+import type { CameraAngle, ProfileId } from '@/exercises/identifiers';
 import type { Services } from '@/services/services';
 
 export interface SessionExercise {
-  exerciseId: ExerciseId;
+  exerciseId: ProfileId;
   sets: WorkoutSet[];
   /** Holds the exercise's sets in the last session that had it. */
   previousSets: WorkoutSet[];

@@ -1,6 +1,6 @@
 import { toDate, toLocalDate, type LocalDate } from '@/domain/localDate';
 import type { WorkoutSet } from '@/domain/workoutSet';
-import type { ExerciseId } from '@/exercises/identifiers';
+import type { ProfileId } from '@/exercises/identifiers';
 import type { Services } from '@/services/services';
 import { findSessionToJoin } from './assignSession';
 
@@ -15,7 +15,7 @@ export interface SetEntryDefaults {
 
 export function getSetEntryDefaults(
   { database, clock }: Services,
-  { exerciseId, date }: { exerciseId: ExerciseId; date?: LocalDate },
+  { exerciseId, date }: { exerciseId: ProfileId; date?: LocalDate },
 ): Promise<SetEntryDefaults> {
   return database.read(async (repositories) => {
     const nowMs = clock.getNowMs();
@@ -39,7 +39,7 @@ export function getSetEntryDefaults(
 
 export function getLatestSet(
   { database }: Services,
-  { exerciseId }: { exerciseId: ExerciseId },
+  { exerciseId }: { exerciseId: ProfileId },
 ): Promise<WorkoutSet | null> {
   return database.read(({ sets }) => sets.findLatest(exerciseId));
 }

@@ -1,13 +1,13 @@
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
 import { getSessionDurationMs, type Session } from '@/domain/session';
 import { listExerciseIds } from '@/domain/workoutSet';
-import type { ExerciseId } from '@/exercises/identifiers';
+import type { ProfileId } from '@/exercises/identifiers';
 
 export interface SessionSummary {
   session: Session;
   setCount: number;
   /** Exercises are in order of their first set. */
-  exerciseIds: ExerciseId[];
+  exerciseIds: ProfileId[];
   /** Is 0 for a session that was added to a past day. */
   durationMs: number;
 }

@@ -3,14 +3,13 @@ import { getRecordedAtMs } from '@/domain/draft';
 import type { LocalDate } from '@/domain/localDate';
 import { setValuesSchema, type SetValues } from '@/domain/setEntry';
 import { UNFILMED_SET_FIELDS, type WorkoutSet } from '@/domain/workoutSet';
-import type { ExerciseId } from '@/exercises/identifiers';
+import type { ProfileId } from '@/exercises/identifiers';
 import type { Services } from '@/services/services';
 import { loadDraftContent } from '../filming/drafts';
 import { deleteUnreferencedVideos } from '../filming/videoFiles';
 import { assignSession } from './assignSession';
 
-type SaveSetInput = SetValues &
-  ({ exerciseId: ExerciseId; date?: LocalDate } | { draftId: string });
+type SaveSetInput = SetValues & ({ exerciseId: ProfileId; date?: LocalDate } | { draftId: string });
 
 function validateValues({ weight, repCount }: SetValues): SetValues {
   return setValuesSchema.assert({ weight, repCount });

@@ -9,13 +9,13 @@ import {
   type TopWeightPoint,
 } from '@/domain/progressSeries';
 import { compareSets, listExerciseIds, type WorkoutSet } from '@/domain/workoutSet';
-import { EXERCISE_IDS, type ExerciseId } from '@/exercises/identifiers';
+import { PROFILE_IDS, type ProfileId } from '@/exercises/identifiers';
 import type { Services } from '@/services/services';
 
 /** Each list starts with the most recent. */
 export interface ProgressOverview {
-  exerciseIds: ExerciseId[];
-  analyzedExerciseIds: ExerciseId[];
+  exerciseIds: ProfileId[];
+  analyzedExerciseIds: ProfileId[];
   resolvedIssues: FormIssue[];
   openIssues: FormIssue[];
   femurRatio: FemurRatio;
@@ -27,9 +27,9 @@ export interface ProgressSeries {
 }
 
 async function listExercisesByRecency(
-  findSet: (exerciseId: ExerciseId) => Promise<WorkoutSet | null>,
-): Promise<ExerciseId[]> {
-  const sets = await Promise.all(EXERCISE_IDS.map(findSet));
+  findSet: (exerciseId: ProfileId) => Promise<WorkoutSet | null>,
+): Promise<ProfileId[]> {
+  const sets = await Promise.all(PROFILE_IDS.map(findSet));
   return listExerciseIds(sets.filter((set) => set !== null).sort(compareSets)).reverse();
 }
 
@@ -48,7 +48,7 @@ export function getProgressOverview({ database }: Services): Promise<ProgressOve
 /** monthCount is the length of the period that ends today; null is all time. */
 export function getProgressSeries(
   { database, clock }: Services,
-  { exerciseId, monthCount }: { exerciseId: ExerciseId; monthCount: number | null },
+  { exerciseId, monthCount }: { exerciseId: ProfileId; monthCount: number | null },
 ): Promise<ProgressSeries> {
   const sinceMs =
     monthCount === null ? 0 : startOfDay(subMonths(clock.getNowMs(), monthCount)).getTime();

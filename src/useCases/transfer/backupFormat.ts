@@ -5,7 +5,7 @@ import { isLocalDate } from '@/domain/localDate';
 import { setValuesSchema } from '@/domain/setEntry';
 import { settingsSchema, weeklyTargetSchema } from '@/domain/settings';
 import { MEGABYTE } from '@/domain/storage';
-import { CAMERA_ANGLES, EXERCISE_IDS } from '@/exercises/identifiers';
+import { CAMERA_ANGLES, PROFILE_IDS } from '@/exercises/identifiers';
 import { reportSchema } from './reportSchema';
 
 /*
@@ -45,7 +45,7 @@ const sessionRecordSchema = type({
 const setRecordSchema = setValuesSchema.merge({
   type: "'set'",
   id: idSchema,
-  exerciseId: type.enumerated(...EXERCISE_IDS),
+  exerciseId: type.enumerated(...PROFILE_IDS),
   performedAtMs: timeSchema,
   cameraAngle: type.enumerated(...CAMERA_ANGLES).or('null'),
   videoDurationMs: 'number | null',

@@ -1,19 +1,19 @@
 import { analyzeSequence } from '@/analysis/analyzeSequence';
-import { EXERCISES } from '@/exercises/catalog';
+import { PROFILES } from '@/exercises/profiles/catalog';
 import {
   createExerciseSequence,
   createSquatSequence,
 } from '@/test/fixtures/demonstrationSequences';
 import { reportSchema } from './reportSchema';
 
-const SQUAT_SETUP = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' };
+const SQUAT_SETUP = { profileId: 'bodyweight-squat', cameraAngle: 'side' };
 
 /** JSON turns NaN and Infinity into null. */
 const toStoredReport = (sequence, setup) =>
   JSON.parse(JSON.stringify(analyzeSequence(sequence, setup)));
 
-test.each(EXERCISES)('accepts a flagged report of $id', ({ id, recommendedAngles }) => {
-  const setup = { exerciseId: id, cameraAngle: recommendedAngles[0] };
+test.each(PROFILES)('accepts a flagged report of $id', ({ id, recommendedAngles }) => {
+  const setup = { profileId: id, cameraAngle: recommendedAngles[0] };
   const faults = [{ repIndex: 2, faultIndex: 0 }];
   const sequence = createExerciseSequence({ ...setup, repCount: 3, faults, framesPerSecond: 15 });
   const report = toStoredReport(sequence, setup);

@@ -1,14 +1,12 @@
 import { type, type Type } from 'arktype';
 
 import type { SetReport } from '@/analysis/setReport';
-import { EXERCISES } from '@/exercises/catalog';
 import { CAMERA_ANGLES, METRICS } from '@/exercises/identifiers';
 import { getMetricMeasurementId } from '@/exercises/labels';
+import { PROFILES } from '@/exercises/profiles/catalog';
 
 const MEASUREMENT_IDS = new Set(
-  EXERCISES.flatMap((exercise) =>
-    METRICS.map((metric) => getMetricMeasurementId(exercise, metric)),
-  ),
+  PROFILES.flatMap((exercise) => METRICS.map((metric) => getMetricMeasurementId(exercise, metric))),
 );
 
 const metricSchema = type.enumerated(...METRICS);

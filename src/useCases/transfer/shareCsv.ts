@@ -3,8 +3,8 @@ import { unparse } from 'papaparse';
 
 import { toLocalDate } from '@/domain/localDate';
 import { numberSets, type NumberedSet, type SetStatus } from '@/domain/workoutSet';
-import { getExercise } from '@/exercises/catalog';
 import { CAMERA_ANGLE_LABELS, getMetricTitle } from '@/exercises/labels';
+import { getProfile } from '@/exercises/profiles/catalog';
 import type { Services } from '@/services/services';
 import { catchBackupProblem, type BackupResult, type TransferOptions } from './backupError';
 import { forEachSession } from './forEachSession';
@@ -37,7 +37,7 @@ function formatRecords(records: CsvRecord[]): string {
 }
 
 function toCsvRecord({ set, setNumber }: NumberedSet, sessionNumber: number): CsvRecord {
-  const exercise = getExercise(set.exerciseId);
+  const exercise = getProfile(set.exerciseId);
   const flaggedMetrics = set.metricSummaries.filter(({ state }) => state === 'flagged');
   return [
     set.localDate,

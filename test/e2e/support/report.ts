@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { FigureSetRequest } from '@/dev/sampleHistory/writeFigureSet';
 
-const DEFAULT_REQUEST = { exerciseId: 'back-squat', cameraAngle: 'side', video: 'none' } as const;
+const DEFAULT_REQUEST = { profileId: 'back-squat', cameraAngle: 'side', video: 'none' } as const;
 
 /** Saves a set with the figure's exact keypoints, without the model, and opens its report route. */
 export async function openFigureSet(

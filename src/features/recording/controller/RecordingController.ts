@@ -3,8 +3,8 @@ import { createLiveAnalyzer, type LiveAnalyzer } from '@/analysis/live/liveAnaly
 import type { Cue } from '@/analysis/setReport';
 import { MAX_VIDEO_DURATION_MS } from '@/domain/draft';
 import { isStorageFullError } from '@/domain/errorCategory';
+import { getAnalysisSetup, type FilmingSetup } from '@/domain/filmingSetup';
 import type { Settings } from '@/domain/settings';
-import type { FilmingSetup } from '@/exercises/identifiers';
 import type { CameraHandle, LiveFrame, RecordingResult } from '@/services/camera';
 import { createErrorHandler } from '@/services/logger';
 import type { Services } from '@/services/services';
@@ -115,7 +115,10 @@ export class RecordingController {
     const { t: timeMs, joints } = frame.poseFrame;
     // After the first rep the framing is not shown, and the lifter walking back would change it.
     if (!this.state.hasRep) {
-      const framing = this.filterFraming(checkFraming(joints, this.setup), timeMs);
+      const framing = this.filterFraming(
+        checkFraming(joints, getAnalysisSetup(this.setup)),
+        timeMs,
+      );
       this.dispatch({ type: 'framingChanged', framing });
     }
     if (!recording || recording.result || !frame.isRecorded) return;
@@ -186,7 +189,11 @@ export class RecordingController {
   }
 
   private analyzeFrame(recording: ActiveRecording, { size, poseFrame }: LiveFrame): void {
-    recording.analyzer ??= createLiveAnalyzer({ ...this.setup, ...recording.cueContext, size });
+    recording.analyzer ??= createLiveAnalyzer({
+      ...getAnalysisSetup(this.setup),
+      ...recording.cueContext,
+      size,
+    });
     const { analyzer } = recording;
     const cue = analyzer.addFrame(poseFrame);
     this.dispatch({ type: 'repsCounted', repCount: analyzer.getRepCount() });

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { FilmingSetup } from '@/exercises/identifiers';
+import { getAnalysisSetup, type FilmingSetup } from '@/domain/filmingSetup';
 import type { Size } from '@/math/size';
 import { GuideFigure } from '@/ui/figure/GuideFigure';
 import { SPACING } from '@/ui/theme/tokens';
@@ -39,7 +39,7 @@ export function GuideArea({ setup, state, isGuideVisible }: GuideAreaProps): Rea
     >
       {size && (
         <FadeView isVisible={isGuideVisible} style={styles.layer}>
-          <GuideFigure {...setup} {...size} color={color} />
+          <GuideFigure {...getAnalysisSetup(setup)} {...size} color={color} />
         </FadeView>
       )}
       {state.countdownSec !== null && (

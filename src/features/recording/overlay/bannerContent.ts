@@ -1,6 +1,6 @@
-import { getExercise } from '@/exercises/catalog';
-import type { ExerciseId } from '@/exercises/identifiers';
+import type { ProfileId } from '@/exercises/identifiers';
 import { getMetricTitle } from '@/exercises/labels';
+import { getProfile } from '@/exercises/profiles/catalog';
 import type { RecordingState } from '../controller/recordingState';
 
 export type BannerKind = 'noPerson' | 'cutOff' | 'inFrame' | 'go' | 'cue' | 'noTracking';
@@ -20,11 +20,11 @@ const NO_TRACKING: BannerContent = {
 /** Returns the banner for state, or null. Once hasRep is true, only the cue has a banner. */
 export function getBannerContent(
   state: RecordingState,
-  { exerciseId, canTrack }: { exerciseId: ExerciseId; canTrack: boolean },
+  { exerciseId, canTrack }: { exerciseId: ProfileId; canTrack: boolean },
 ): BannerContent | null {
   const { phase, framing, cue } = state;
   if (cue && state.cueEndsAtMs !== null) {
-    const metricTitle = getMetricTitle(getExercise(exerciseId), cue.metric);
+    const metricTitle = getMetricTitle(getProfile(exerciseId), cue.metric);
     return { kind: 'cue', title: cue.text, detail: `${metricTitle} changed on this rep` };
   }
   if (state.hasRep || state.stopReason) return null;

@@ -1,6 +1,6 @@
-import { getExercise } from '@/exercises/catalog';
-import type { FilmingSetup } from '@/exercises/identifiers';
+import type { FilmingSetup } from '@/domain/filmingSetup';
 import { CAMERA_ANGLE_LABELS } from '@/exercises/labels';
+import { getProfile } from '@/exercises/profiles/catalog';
 import type { RecordingState } from '../controller/recordingState';
 
 interface CaptionContext {
@@ -14,7 +14,7 @@ export function getCaption(
   { phase, stopReason }: RecordingState,
   { setup, isHandsFree, isLandscape }: CaptionContext,
 ): string {
-  const { name, posture } = getExercise(setup.exerciseId);
+  const { name, posture } = getProfile(setup.exerciseId);
   if (stopReason) return 'Saving your set';
   if (phase === 'positioning') return 'Recording · Counts you in once you are in frame';
   if (phase === 'countdown' || phase === 'lifting') return `Recording · ${name}`;

@@ -40,14 +40,14 @@ interface ComparisonPanelProps {
 export function ComparisonPanel({ source, comparison, videoUri }: ComparisonPanelProps): ReactNode {
   const isLargeText = useTheme().fontScale > MAX_CORNER_LEGEND_FONT_SCALE;
   const { width, height: windowHeight } = useWindowDimensions();
-  const { exercise } = source;
+  const { profile } = source;
   const scene = useMemo(() => createOverlayScene(source, comparison), [source, comparison]);
   const control = usePhaseControl(comparison, scene.keyIndex);
   const { phase, focus, isPlaying } = control;
   const [isVideoSelected, setIsVideoSelected] = useState(false);
   const isVideoShown = isVideoSelected && videoUri !== null;
 
-  const isLying = exercise.isLying || exercise.posture === 'prone';
+  const isLying = profile.isLying || profile.posture === 'prone';
   const { min, max } = STAGE_HEIGHT_RANGE;
   const height = Math.round(
     clamp((windowHeight - RESERVED_HEIGHT) * (isLying ? LYING_HEIGHT_RATIO : 1), min, max),
@@ -75,7 +75,7 @@ export function ComparisonPanel({ source, comparison, videoUri }: ComparisonPane
             />
           </ThemeProvider>
         ) : (
-          <View accessible role="img" aria-label={describeComparison(exercise, comparison)}>
+          <View accessible role="img" aria-label={describeComparison(profile, comparison)}>
             <RepOverlay
               width={width}
               height={height}
@@ -97,7 +97,7 @@ export function ComparisonPanel({ source, comparison, videoUri }: ComparisonPane
           icon={isPlaying ? Pause : Play}
           onPress={isPlaying ? control.pause : control.play}
         />
-        <PhaseScrubber exercise={exercise} control={control} />
+        <PhaseScrubber profile={profile} control={control} />
         {videoUri !== null && (
           <Column align="center" style={styles.switch}>
             <IconButton

@@ -104,7 +104,7 @@ export function FrameBlend({
       <View
         accessible
         role="img"
-        aria-label={`On video. ${describeComparison(source.exercise, comparison)}`}
+        aria-label={`On video. ${describeComparison(source.profile, comparison)}`}
         aria-busy={progress < 1}
       >
         <Canvas style={{ width, height }}>

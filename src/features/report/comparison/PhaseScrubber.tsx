@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Exercise } from '@/exercises/exercise';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { TURNAROUND_PHASE } from '@/figure/overlay/phaseMap';
 import { clamp } from '@/math/clamp';
 import { Text } from '@/ui/content/Text';
@@ -26,7 +26,7 @@ const DRAG_THRESHOLD = 6;
 const WIDE_RULER_WIDTH = 200;
 const ACCESSIBILITY_STEP = 0.25;
 
-function listPhaseNames({ pattern, firstPhase, turnaroundWording }: Exercise): string[] {
+function listPhaseNames({ pattern, firstPhase, turnaroundWording }: AnalysisProfile): string[] {
   const turnaround = ['Bottom', 'Top'].find((name) =>
     turnaroundWording.endsWith(name.toLowerCase()),
   );
@@ -44,17 +44,17 @@ function getZoneIndex(phase: number): number {
 }
 
 interface PhaseScrubberProps {
-  exercise: Exercise;
+  profile: AnalysisProfile;
   control: PhaseControl;
 }
 
-export function PhaseScrubber({ exercise, control }: PhaseScrubberProps): ReactNode {
+export function PhaseScrubber({ profile, control }: PhaseScrubberProps): ReactNode {
   const { phase, isScrubbing, keyPhase, pause } = control;
   const { colors } = useTheme();
   const haptics = useHaptics();
   const [width, onLayout] = useMeasuredWidth();
   const [zoneIndex, setZoneIndex] = useState(getZoneIndex(keyPhase));
-  const phaseNames = listPhaseNames(exercise);
+  const phaseNames = listPhaseNames(profile);
 
   const enterZone = (index: number, isTouchDriven: boolean): void => {
     setZoneIndex(index);

@@ -32,7 +32,7 @@ export function createThumbnailPoseSource(
   source: OverlaySource,
   result: MeasuredResult,
 ): ThumbnailPoseSource {
-  const { report, exercise } = source;
+  const { report, profile } = source;
   const { subject, reference, isFlagged } = createRepComparison(report, result);
   const keyStep = getKeyStep(source, subject);
   const repPoser = createRepPoser(source, result.measurementId);
@@ -44,7 +44,7 @@ export function createThumbnailPoseSource(
     getPose,
     getHighlight: (repIndex) =>
       isFlagged && repIndex === subject.rep.index
-        ? getHighlightedParts(exercise.id, result.metric)
+        ? getHighlightedParts(profile.id, result.metric)
         : [],
   };
 }

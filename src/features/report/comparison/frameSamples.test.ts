@@ -4,7 +4,7 @@ import { createOverlaySource } from '@/figure/overlay/overlaySource';
 import { createSquatSequence } from '@/test/fixtures/demonstrationSequences';
 import { listFrameSamples, computeFrameBounds } from './frameSamples';
 
-const SETUP = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' } as const;
+const SETUP = { profileId: 'bodyweight-squat', cameraAngle: 'side' } as const;
 const SEQUENCE = createSquatSequence({ repCount: 2, faults: [{ repIndex: 1, trunkLeanDeg: 20 }] });
 const REPORT = analyzeSequence(SEQUENCE, SETUP);
 

@@ -28,8 +28,8 @@ export interface FrameSample {
 export interface Rectangle extends Size, Vector2 {}
 
 function listChains(source: OverlaySource, { result }: RepComparison, pose: BodyPose): Point[][] {
-  const { exercise, cameraAngle } = source;
-  const rangeId = exercise.metrics.depth?.measurementId ?? result.measurementId;
+  const { profile, cameraAngle } = source;
+  const rangeId = profile.metrics.depth?.measurementId ?? result.measurementId;
   const { bodyParts: measuredParts, plane } = getMeasurement(result.measurementId);
   // Tempo and consistency show the limb that sets the range.
   const parts: readonly BodyPart[] =
@@ -39,7 +39,7 @@ function listChains(source: OverlaySource, { result }: RepComparison, pose: Body
   // Except in a side view, the midpoint of two limbs is on neither, so both sides are drawn.
   const isOnLimbs =
     parts.some((part) => part === 'knee' || part === 'elbow') || !parts.includes('hip');
-  const isTwoSided = cameraAngle !== 'side' && isOnLimbs && !exercise.workingLimb;
+  const isTwoSided = cameraAngle !== 'side' && isOnLimbs && !profile.workingLimb;
   const sides = isTwoSided ? [pose.left, pose.right] : [pose.center];
   return sides.map((points) => parts.map((part) => points[part]));
 }
@@ -54,7 +54,7 @@ export function listFrameSamples(
   comparison: RepComparison,
   comparedRep: ComparedRep,
 ): FrameSample[] {
-  const { track, exercise } = source;
+  const { track, profile } = source;
   const { subject } = comparison;
   const keyStep = getKeyStep(source, subject);
   const subjectTimesMs = listStepTimesMs(source, subject.rep);
@@ -63,7 +63,7 @@ export function listFrameSamples(
     comparedRep === subject ? subjectTimesMs : listStepTimesMs(source, comparedRep.rep);
 
   const getAnchor = (repTimesMs: number[], step: number): Point =>
-    getPoseAt(track, getItem(repTimesMs, step)).center[getFixedPart(exercise)];
+    getPoseAt(track, getItem(repTimesMs, step)).center[getFixedPart(profile)];
   const [keyAnchor, subjectKeyAnchor] = [
     getAnchor(timesMs, keyStep),
     getAnchor(subjectTimesMs, keyStep),

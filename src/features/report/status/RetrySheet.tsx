@@ -3,8 +3,9 @@ import { useState, type ReactNode } from 'react';
 
 import { CameraAngleTiles } from '@/components/CameraAngleTiles';
 import { ExerciseGrid } from '@/components/ExerciseGrid';
-import { getExercise } from '@/exercises/catalog';
-import type { ExerciseId, FilmingSetup } from '@/exercises/identifiers';
+import type { FilmingSetup } from '@/domain/filmingSetup';
+import type { ProfileId } from '@/exercises/identifiers';
+import { getProfile } from '@/exercises/profiles/catalog';
 import { getOfferedAngles } from '@/exercises/visibility';
 import { Button } from '@/ui/controls/Button';
 import { ListRow } from '@/ui/controls/ListRow';
@@ -21,8 +22,8 @@ export function RetrySheet({ initialSetup, onClose, onRetry }: RetrySheetProps):
   const [setup, setSetup] = useState(initialSetup);
   const [isChoosingExercise, setIsChoosingExercise] = useState(false);
 
-  function selectExercise(exerciseId: ExerciseId): void {
-    const exercise = getExercise(exerciseId);
+  function selectExercise(exerciseId: ProfileId): void {
+    const exercise = getProfile(exerciseId);
     const isAngleOffered = getOfferedAngles(exercise).includes(setup.cameraAngle);
     const cameraAngle = isAngleOffered ? setup.cameraAngle : exercise.recommendedAngles[0];
     setSetup({ exerciseId, cameraAngle });
@@ -44,7 +45,7 @@ export function RetrySheet({ initialSetup, onClose, onRetry }: RetrySheetProps):
       actions={<Button label="Analyse again" icon={RotateCw} onPress={() => onRetry(setup)} />}
     >
       <ListRow
-        title={getExercise(setup.exerciseId).name}
+        title={getProfile(setup.exerciseId).name}
         subtitle="Change exercise"
         leading={<ExerciseThumbnail exerciseId={setup.exerciseId} size={48} />}
         onPress={() => setIsChoosingExercise(true)}

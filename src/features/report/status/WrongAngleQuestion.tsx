@@ -47,7 +47,7 @@ export function WrongAngleQuestion({
         renderIllustration={(size) => (
           <StillFigure
             {...size}
-            exerciseId={exerciseId}
+            profileId={exerciseId}
             view={getCameraView(exerciseId, detectedAngle)}
             padding={size.height * 0.1}
           />

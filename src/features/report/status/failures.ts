@@ -16,7 +16,7 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import type { FailureReason } from '@/analysis/setReport';
 import { ERROR_LOG_ADVICE } from '@/components/errorLogAdvice';
 import type { WorkoutSet } from '@/domain/workoutSet';
-import { getExercise } from '@/exercises/catalog';
+import { getProfile } from '@/exercises/profiles/catalog';
 import type { Glyph } from '@/ui/content/Icon';
 import { TripodGlyph } from '@/ui/content/TripodGlyph';
 import type { Tip } from '@/ui/feedback/MessageView';
@@ -122,7 +122,7 @@ const FAILURES: Record<FailureCause, Failure> = {
 
 /** Returns the distinct reasons why the metrics were not visible. */
 function listHiddenReasons({ report, setup }: FilmedSet): Tip[] {
-  const blockedReason = getExercise(setup.exerciseId).blockedAngles?.[setup.cameraAngle];
+  const blockedReason = getProfile(setup.exerciseId).blockedAngles?.[setup.cameraAngle];
   const reasons = blockedReason
     ? [blockedReason]
     : (report?.metrics ?? []).flatMap(({ reason }) => reason ?? []);

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useAllowance } from '@/components/hooks/useAllowance';
-import { getExercise } from '@/exercises/catalog';
+import { getProfile } from '@/exercises/profiles/catalog';
 import { Button } from '@/ui/controls/Button';
 import { discardDraft } from '@/useCases/filming/drafts';
 import { DiscardSheet } from './DiscardSheet';
@@ -23,7 +23,7 @@ export function DraftSetForm({
   initialAllowance,
 }: DraftSetEntry): ReactNode {
   const { draft, detectedRepCount } = details;
-  const exercise = getExercise(draft.exerciseId);
+  const exercise = getProfile(draft.exerciseId);
   // The lifter can subscribe from this screen and come back to it.
   const allowance = useAllowance().data ?? initialAllowance;
   const initialValues = getInitialValues(defaults.previousSet, detectedRepCount);

@@ -6,7 +6,7 @@ import { DeleteSetSheet } from '@/components/DeleteSetSheet';
 import { useAction } from '@/components/hooks/useAction';
 import { useToday } from '@/components/hooks/useToday';
 import type { SetValues } from '@/domain/setEntry';
-import { getExercise } from '@/exercises/catalog';
+import { getProfile } from '@/exercises/profiles/catalog';
 import { Button, IconButton } from '@/ui/controls/Button';
 import { formatRelativeDate } from '@/ui/format/formatDate';
 import { useHaptics } from '@/ui/hooks/useHaptics';
@@ -20,7 +20,7 @@ import { SAVE_FAILURE_MESSAGE } from './useSaveSet';
 import { useSetForm } from './useSetForm';
 
 export function EditSetForm({ set, setNumber }: EditedSetEntry): ReactNode {
-  const exercise = getExercise(set.exerciseId);
+  const exercise = getProfile(set.exerciseId);
   const today = useToday();
   const haptics = useHaptics();
   const [isDeleting, setIsDeleting] = useState(false);

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { getExercise } from '@/exercises/catalog';
+import { getProfile } from '@/exercises/profiles/catalog';
 import { Button } from '@/ui/controls/Button';
 import { DiscardSheet } from './DiscardSheet';
 import { getInitialValues } from './getInitialValues';
@@ -12,7 +12,7 @@ import { useSetForm } from './useSetForm';
 import { useSetSubtitle } from './useSetSubtitle';
 
 export function NewSetForm({ exerciseId, date, defaults }: NewSetEntry): ReactNode {
-  const exercise = getExercise(exerciseId);
+  const exercise = getProfile(exerciseId);
   const form = useSetForm(getInitialValues(defaults.previousSet), exercise.loadKind);
   const guard = useLeaveGuard(form.isChanged);
   const saveAction = useSaveSet(guard);

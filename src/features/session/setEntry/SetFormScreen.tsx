@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { useSettings } from '@/components/hooks/useSettings';
 import type { SetValues } from '@/domain/setEntry';
 import { formatWeight } from '@/domain/weight';
-import type { Exercise } from '@/exercises/exercise';
 import { LOAD_QUALIFIERS } from '@/exercises/labels';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { Chip } from '@/ui/controls/Chip';
 import { NavigationBar } from '@/ui/layout/NavigationBar';
 import { Screen } from '@/ui/layout/Screen';
@@ -19,7 +19,7 @@ import type { SetForm } from './useSetForm';
 type FieldName = 'weight' | 'repCount';
 
 interface SetFormScreenProps {
-  exercise: Exercise;
+  exercise: AnalysisProfile;
   subtitle: string;
   form: SetForm;
   lastTimeValues?: SetValues | null;
@@ -31,7 +31,7 @@ interface SetFormScreenProps {
   children?: ReactNode;
 }
 
-function getWeightHeading({ loadKind }: Exercise): string {
+function getWeightHeading({ loadKind }: AnalysisProfile): string {
   const qualifier = LOAD_QUALIFIERS[loadKind];
   if (!qualifier) return 'Weight';
   return loadKind === 'bodyweight' ? qualifier : `Weight · ${qualifier}`;

@@ -2,7 +2,7 @@ import type { Allowance } from '@/domain/allowance';
 import { getOldRecordingDate, getRecordedAtMs } from '@/domain/draft';
 import { isLocalDate, toLocalDate, type LocalDate } from '@/domain/localDate';
 import type { WorkoutSet } from '@/domain/workoutSet';
-import type { ExerciseId } from '@/exercises/identifiers';
+import type { ProfileId } from '@/exercises/identifiers';
 import type { Services } from '@/services/services';
 import { getDraftDetails, type DraftDetails } from '@/useCases/filming/drafts';
 import { getSetDetails } from '@/useCases/filming/getSetDetails';
@@ -11,7 +11,7 @@ import { getAllowance } from '@/useCases/subscription/subscription';
 
 export interface NewSetEntry {
   kind: 'new';
-  exerciseId: ExerciseId;
+  exerciseId: ProfileId;
   date?: LocalDate;
   defaults: SetEntryDefaults;
 }
@@ -32,7 +32,7 @@ export interface EditedSetEntry {
 }
 
 interface SetEntryParams {
-  exerciseId: ExerciseId | null;
+  exerciseId: ProfileId | null;
   date?: string;
   draftId?: string;
   setId?: string;

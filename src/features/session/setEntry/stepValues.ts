@@ -1,6 +1,6 @@
 import { MAX_REP_COUNT, MAX_WEIGHT, MIN_REP_COUNT } from '@/domain/setEntry';
 import type { WeightUnit } from '@/domain/weight';
-import type { LoadKind } from '@/exercises/exercise';
+import type { LoadKind } from '@/exercises/profiles/profile';
 import { clamp } from '@/math/clamp';
 
 /** Weight increments: the smallest pair of plates, and the gap between dumbbells. */

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useSettings } from '@/components/hooks/useSettings';
 import { parseSetEntry, type ParsedSetEntry, type SetValues } from '@/domain/setEntry';
 import { convertWeight, formatWeightValue, type Weight } from '@/domain/weight';
-import type { LoadKind } from '@/exercises/exercise';
+import type { LoadKind } from '@/exercises/profiles/profile';
 import { stepRepCount, stepWeight } from './stepValues';
 
 export interface SetFormField {

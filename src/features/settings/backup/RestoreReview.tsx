@@ -119,7 +119,7 @@ export function RestoredView({ summary: { newSetCount } }: { summary: BackupSumm
       <MessageView
         icon={CircleCheck}
         renderIllustration={(size) => (
-          <StillFigure {...size} exerciseId="back-squat" padding={SPACING.md} />
+          <StillFigure {...size} profileId="back-squat" padding={SPACING.md} />
         )}
         iconColor="accent"
         title="Backup restored"

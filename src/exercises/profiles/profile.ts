@@ -1,5 +1,5 @@
-import type { BodyArea, CameraAngle, ExerciseId, Metric } from './identifiers';
-import type { BodyPart, PoseMeasurementId } from './measurements';
+import type { BodyArea, CameraAngle, ProfileId, Metric } from '../identifiers';
+import type { BodyPart, PoseMeasurementId } from '../measurements';
 
 /** The trunk's orientation during the set. */
 export type Posture = 'upright' | 'seated' | 'hanging' | 'bentOver' | 'prone' | 'supine';
@@ -41,8 +41,8 @@ export interface Fault {
   cue: string;
 }
 
-export interface Exercise {
-  id: ExerciseId;
+export interface AnalysisProfile {
+  id: ProfileId;
   name: string;
   area: BodyArea;
   pattern: Pattern;
