@@ -1,4 +1,3 @@
-import { notifyManager } from '@tanstack/react-query';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { requireContext } from 'expo-router/internal/testing';
@@ -8,18 +7,13 @@ import { Platform } from 'react-native';
 import { ServicesContext } from '@/services/ServicesContext';
 import { completeOnboarding, getSettings } from '@/useCases/settings';
 import { createTestServices, type TestServices } from './createTestServices';
+import './forbidConsoleErrors';
 import './forbidNetwork';
 
 const ROUTES_DIRECTORY = nodePath.resolve(__dirname, '../../src/app');
 
 // The first render of a screen also transforms its modules.
 configure({ asyncUtilTimeout: 30_000 });
-
-// A query's result arrives between the steps of a test.
-notifyManager.setNotifyFunction((notify) => void act(notify));
-
-// Real timers and real files update the screen between steps too, which is no cause for a warning.
-beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
 
 interface RenderOptions<Services> {
   path?: string;
