@@ -32,9 +32,9 @@ test('check 7: the Framing Guide lists depth as not visible for a squat from the
   await pressControl('Film a set');
   await pressControl('Front', 'radio');
 
-  const hiddenRows = within(screen.getByLabelText('It cannot see'));
-  expect(hiddenRows.getByText('Depth')).toBeOnTheScreen();
-  expect(hiddenRows.getByText('The bend points toward the camera.')).toBeOnTheScreen();
+  const hiddenMetrics = within(screen.getByLabelText('It cannot see'));
+  expect(hiddenMetrics.getByText('Depth')).toBeOnTheScreen();
+  expect(hiddenMetrics.getByText('The bend points toward the camera.')).toBeOnTheScreen();
   expect(within(screen.getByLabelText('This angle can see')).queryByText('Depth')).toBeNull();
 });
 
@@ -43,6 +43,7 @@ test.each([
   ['back-squat', 0],
 ])('the Framing Guide of %s offers %i foot-end angle', async (exerciseId, expectedCount) => {
   await renderApp({ path: `/framing?exerciseId=${exerciseId}` });
+  await screen.findByRole('radio', { name: 'Side' });
 
   expect(screen.queryAllByRole('radio', { name: 'Foot end' })).toHaveLength(expectedCount);
 });
@@ -66,7 +67,7 @@ test('the Exercise Picker filters by body area', async () => {
 });
 
 test.each(['/nowhere', '/exercises/bicep-curl', '/framing', '/legal/other'])(
-  '%s explains that nothing is there and leads to Training',
+  '%s shows the not-found screen, which links to Training',
   async (path) => {
     await renderApp({ path });
     expect(screen.getByText('Nothing here')).toBeOnTheScreen();

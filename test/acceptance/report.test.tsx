@@ -8,7 +8,10 @@ import { chargeAnalyses } from '../support/setFixtures';
 
 const CAMERA_PATH = '/camera?exerciseId=bodyweight-squat&cameraAngle=side';
 
-async function filmAndAnalyze(sequence = createSquatSequence(), services = createCameraServices()) {
+async function filmAndAnalyzeSet(
+  sequence = createSquatSequence(),
+  services = createCameraServices(),
+) {
   await renderApp({ path: CAMERA_PATH, services });
   await filmThroughCamera(services, sequence);
   await pressControl('Save and analyse');
@@ -19,7 +22,7 @@ test('check 3: the sixth free analysis gives a report and leaves none', async ()
   const services = createCameraServices();
   await chargeAnalyses(services, 5);
 
-  await filmAndAnalyze(createSquatSequence(), services);
+  await filmAndAnalyzeSet(createSquatSequence(), services);
 
   expect(screen.getByRole('heading', { name: 'Your reps matched' })).toBeOnTheScreen();
   await pressControl('Next set');
@@ -28,23 +31,23 @@ test('check 3: the sixth free analysis gives a report and leaves none', async ()
 });
 
 test('check 6: from the side, knee path is not visible with a reason, and not OK', async () => {
-  await filmAndAnalyze();
+  await filmAndAnalyzeSet();
 
-  const row = within(screen.getByTestId('metric-kneePath'));
+  const metricRow = within(screen.getByTestId('metric-kneePath'));
   expect(
-    row.getByText(
+    metricRow.getByText(
       /not visible from this angle: inward knee travel is perpendicular to the camera/i,
     ),
   ).toBeOnTheScreen();
-  expect(row.queryByText('OK')).toBeNull();
+  expect(metricRow.queryByText('OK')).toBeNull();
 });
 
 test('check 8: one deeply leaning rep highlights the trunk and gives both angles', async () => {
-  await filmAndAnalyze(createSquatSequence({ faults: [{ repIndex: 3, trunkLeanDeg: 20 }] }));
+  await filmAndAnalyzeSet(createSquatSequence({ faults: [{ repIndex: 3, trunkLeanDeg: 20 }] }));
 
-  const row = within(screen.getByTestId('metric-trunk'));
-  expect(row.getByText('Flagged')).toBeOnTheScreen();
-  expect(row.getByText(/^\d+° → \d+°$/)).toBeOnTheScreen();
+  const metricRow = within(screen.getByTestId('metric-trunk'));
+  expect(metricRow.getByText('Flagged')).toBeOnTheScreen();
+  expect(metricRow.getByText(/^\d+° → \d+°$/)).toBeOnTheScreen();
   expect(
     screen.getByRole('heading', { name: /trunk lean was 20°\sfurther forward \(\d+°\s→\s\d+°\)/ }),
   ).toBeOnTheScreen();

@@ -9,15 +9,15 @@ import { getAllowance } from '@/useCases/subscription/subscription';
 import { videoPlayers } from '../fakes/FakeExpoVideo';
 import { createExerciseSequence, createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createTestServices } from '../support/createTestServices';
-import { findHeading, LEANING_SET, openSet } from '../support/openSet';
+import { findHeading, LEANING_SEQUENCE, openSet } from '../support/openSet';
 import { pressControl, renderApp } from '../support/renderApp';
 import { chargeAnalyses, filmSet, logSet } from '../support/setFixtures';
 
-const EMPTY_ROOM = {
-  ...LEANING_SET,
-  frames: LEANING_SET.frames.slice(0, 30).map(({ t }) => ({ t, joints: null })),
+const NO_PERSON_SEQUENCE = {
+  ...LEANING_SEQUENCE,
+  frames: LEANING_SEQUENCE.frames.slice(0, 30).map(({ t }) => ({ t, joints: null })),
 };
-const UNTRACKED = { ...LEANING_SET, frames: [] };
+const UNTRACKED_SEQUENCE = { ...LEANING_SEQUENCE, frames: [] };
 
 describe('a set without a report', () => {
   test('can be watched without using an analysis', async () => {
@@ -51,13 +51,13 @@ describe('a set without a report', () => {
     expect((await getDetails()).set.cameraAngle).toBe('front');
   });
 
-  test('says that no reps were found', async () => {
+  test('shows "No reps found" for a sequence without reps', async () => {
     await openSet({ sequence: createSquatSequence({ repCount: 0 }) });
 
     expect(await findHeading('No reps found')).toBeOnTheScreen();
   });
 
-  test('says what hid the movement when no row is visible', async () => {
+  test('names the occlusion when no metric is visible', async () => {
     const services = createTestServices();
     const setup = { exerciseId: 'seated-cable-row', cameraAngle: 'front' } as const;
     const set = await filmSet(services, {
@@ -72,7 +72,7 @@ describe('a set without a report', () => {
   });
 
   test('is retried from its video with a corrected exercise and angle', async () => {
-    const { services, getDetails } = await openSet({ sequence: EMPTY_ROOM });
+    const { services, getDetails } = await openSet({ sequence: NO_PERSON_SEQUENCE });
     await findHeading('No person found');
     services.videoDecoder.requests = [];
 
@@ -99,7 +99,7 @@ describe('a set without a report', () => {
       await onFrame(videoDecoder.renderFrame(0));
       await new Promise((resolve) => signal.addEventListener('abort', resolve));
     };
-    const { getDetails } = await openSet({ services, sequence: UNTRACKED });
+    const { getDetails } = await openSet({ services, sequence: UNTRACKED_SEQUENCE });
 
     await pressControl('Analyse later');
 
@@ -117,13 +117,13 @@ describe('a set without a report', () => {
       'Analysis did not start',
       (services) => (services.loadPoseModel = () => Promise.reject(new Error('no model'))),
     ],
-  ])('says "%s" when that stops the analysis', async (title, breakServices) => {
+  ])('shows "%s" when that fault stops the analysis', async (title, injectFault) => {
     const services = createTestServices();
 
     await openSet({
       services,
-      sequence: UNTRACKED,
-      prepare: async (set) => breakServices(services, set),
+      sequence: UNTRACKED_SEQUENCE,
+      prepareSet: async (set) => injectFault(services, set),
     });
 
     expect(await findHeading(title)).toBeOnTheScreen();
@@ -141,13 +141,13 @@ describe('a set without a report', () => {
     expect(await findHeading('Breakdown')).toBeOnTheScreen();
   });
 
-  test('says so when it has been deleted', async () => {
+  test('shows "This set is gone" for an unknown setId', async () => {
     await renderApp({ path: '/report/unknown' });
 
     expect(await findHeading('This set is gone')).toBeOnTheScreen();
   });
 
-  test('says so when it was only logged', async () => {
+  test('shows "Logged without video" when it was not filmed', async () => {
     const services = createTestServices();
     const set = await logSet(services);
 
@@ -175,7 +175,7 @@ describe('importing a video', () => {
     expect(services.videoDecoder.requests).toEqual([]);
   });
 
-  test('leads to Set Entry with the confirmed angle', async () => {
+  test('saves a set with the confirmed angle', async () => {
     const services = await pickVideo({ durationMs: 200 });
     await pressControl('Back squat');
 
@@ -190,9 +190,10 @@ describe('importing a video', () => {
     expect(sets[0].set).toMatchObject({ exerciseId: 'back-squat', cameraAngle: 'front' });
   });
 
-  test('leaves no file behind when the lifter closes it at the angle', async () => {
+  test('deletes the imported video when the lifter closes the angle step', async () => {
     const services = await pickVideo({ durationMs: 200 }, { query: '?exerciseId=back-squat' });
     await findHeading('Where was the camera?');
+    expect(await services.videoStorage.listVideos()).toHaveLength(1);
 
     await pressControl('Close');
 
@@ -202,6 +203,7 @@ describe('importing a video', () => {
   test('deletes the copy that the picker made when the lifter closes it', async () => {
     const services = await pickVideo({ durationMs: 200 });
     await findHeading('Which exercise is it?');
+    expect(fs.existsSync(services.videoPicker.temporaryPath)).toBe(true);
 
     await pressControl('Close');
 

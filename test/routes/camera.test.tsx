@@ -6,6 +6,7 @@ import { createDraft, listDrafts } from '@/useCases/filming/drafts';
 import { getSettings } from '@/useCases/settings';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createCameraServices } from '../support/createCameraServices';
+import { advanceTimers, installFakeTimers } from '../support/fakeTimers';
 import { startRecording } from '../support/filming';
 import { pressControl, renderApp } from '../support/renderApp';
 
@@ -46,7 +47,8 @@ describe('camera permission', () => {
     const services = createCameraServices();
     services.camera.permission = 'undetermined';
     await openCamera(services);
-    expect(await screen.findByRole('button', { name: 'Record' })).toBeOnTheScreen();
+    await screen.findByRole('button', { name: 'Record', disabled: false });
+    expect(services.camera.permission).toBe('granted');
   });
 
   it('is read again on return from the system settings', async () => {
@@ -72,15 +74,17 @@ describe('before recording', () => {
     expect(screen.getByText('Your feet are out of frame')).toBeOnTheScreen();
   });
 
-  it('hides the text after a tap, and shows it again', async () => {
+  it('hides the text for 4 seconds after a tap', async () => {
+    installFakeTimers();
     const { camera } = await openReadyCamera();
     act(() => camera.play(createStandingSequence()));
     await pressControl('Hide text');
     expect(screen.queryByText('Body fully in frame')).toBeNull();
-    expect(await screen.findByText('Body fully in frame')).toBeOnTheScreen();
+    await advanceTimers(4000);
+    expect(screen.getByText('Body fully in frame')).toBeOnTheScreen();
   });
 
-  it('remembers the front camera', async () => {
+  it('stores the choice of the front camera', async () => {
     const services = await openReadyCamera();
     await pressControl('Use the front camera');
     await waitFor(() => expect(services.camera.facing).toBe('front'));
@@ -148,6 +152,7 @@ describe('while recording', () => {
   it('deletes the draft and its video on Discard', async () => {
     const services = await openCamera();
     await startRecording();
+    expect(await services.videoStorage.listVideos()).toHaveLength(1);
     await act(async () => router.back());
     await pressControl('Discard recording');
     await waitFor(async () => expect(await services.videoStorage.listVideos()).toEqual([]));
@@ -155,7 +160,7 @@ describe('while recording', () => {
     expect(services.camera.isActive).toBe(false);
   });
 
-  it('offers what was recorded when the app goes to the background', async () => {
+  it('opens Set Entry with the recorded reps when the app goes to the background', async () => {
     const services = await openCamera();
     await startRecording();
     act(() => services.camera.play(createSquatSequence({ repCount: 2 })));
@@ -177,7 +182,7 @@ describe('while recording', () => {
     expect(screen.getByLabelText('Reps')).toHaveDisplayValue('2');
   });
 
-  it('opens Set Entry by itself after a hands-free set', async () => {
+  it('opens Set Entry automatically after a hands-free set', async () => {
     const { camera } = await openReadyCamera();
     await pressControl('Hands-free', 'radio');
     await screen.findByRole('radio', { name: 'Hands-free', checked: true });
@@ -203,6 +208,7 @@ describe('a draft left by a crash', () => {
 
   it('is deleted once Discard is confirmed', async () => {
     const services = await openTrainingWithDraft();
+    await screen.findByText('Interrupted recording');
     await pressControl('Discard');
     await pressControl('Discard recording');
     await waitFor(() => expect(screen.queryByText('Interrupted recording')).toBeNull());

@@ -9,9 +9,9 @@ import { findHeading, openSet } from '../support/openSet';
 import { pressControl } from '../support/renderApp';
 
 async function openReport(options: Parameters<typeof openSet>[0] = {}) {
-  const opened = await openSet(options);
+  const openedSet = await openSet(options);
   await findHeading('Breakdown');
-  return { ...opened, report: (await opened.getDetails()).report };
+  return { ...openedSet, report: (await openedSet.getDetails()).report };
 }
 
 function listStringsOutsideText(node): string[] {
@@ -35,17 +35,24 @@ describe('a report', () => {
     expect(screen.queryByText(/correct/i)).toBeNull();
   });
 
-  test('shows the reps of a tapped row and seeks the video to them', async () => {
+  test('compares the reps of a pressed metric', async () => {
+    await openReport();
+
+    await act(async () => fireEvent.press(screen.getByTestId('row-depth')));
+
+    expect(screen.getByRole('img', { name: /^Depth, two reps/ })).toBeOnTheScreen();
+  });
+
+  test('seeks the video to the worst rep of a pressed metric', async () => {
     const { report } = await openReport();
     const depth = report.metrics.find(({ metric }) => metric === 'depth');
 
     await act(async () => fireEvent.press(screen.getByTestId('metric-depth')));
 
-    expect(screen.getByRole('img', { name: /^Depth, two reps/ })).toBeOnTheScreen();
     expect(videoPlayers[0].currentTime).toBe(depth.repTimesMs[depth.worstRepIndex] / 1000);
   });
 
-  test('compares a tapped rep with the best one', async () => {
+  test('compares a pressed rep with the best one', async () => {
     await openReport();
 
     await pressControl(/^Rep 4,/);
@@ -67,14 +74,14 @@ describe('a report', () => {
     const services = createTestServices();
     await openSet({
       services,
-      prepare: (set) => services.videoStorage.deleteVideo(set.videoFileName),
+      prepareSet: (set) => services.videoStorage.deleteVideo(set.videoFileName),
     });
     await screen.findByText('Video file not found');
 
     expect(listStringsOutsideText(screen.toJSON())).toEqual([]);
   });
 
-  test('stays when its video is deleted', async () => {
+  test('remains open when its video is deleted', async () => {
     const { services } = await openReport();
 
     await pressControl('More');
@@ -86,7 +93,7 @@ describe('a report', () => {
     expect(screen.getByRole('heading', { name: /trunk lean/ })).toBeOnTheScreen();
   });
 
-  test('goes when its set is deleted', async () => {
+  test('closes when its set is deleted', async () => {
     const { getDetails } = await openReport();
 
     await pressControl('More');
@@ -99,12 +106,12 @@ describe('a report', () => {
 
   test('of a finished session ends with Done instead of Next set', async () => {
     const services = createTestServices();
-    const prepare = async ({ id }) => {
+    const prepareSet = async ({ id }) => {
       await analyzeSet(services, { setId: id });
       await finishSession(services);
     };
 
-    await openReport({ services, prepare, query: '' });
+    await openReport({ services, prepareSet, query: '' });
 
     expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
   });
@@ -121,7 +128,7 @@ describe('the video of a report', () => {
     });
   });
 
-  test('jumps to the next rep', async () => {
+  test('seeks to the next rep', async () => {
     const { report } = await openReport();
 
     await pressControl('Next rep');
@@ -129,7 +136,7 @@ describe('the video of a report', () => {
     expect(videoPlayers[0].currentTime).toBe(report.reps[1].startMs / 1000);
   });
 
-  test('slows down without starting to play', async () => {
+  test('halves its playback rate without starting to play', async () => {
     await openReport();
 
     await pressControl('Speed: normal');
@@ -137,7 +144,7 @@ describe('the video of a report', () => {
     expect(videoPlayers[0]).toMatchObject({ rate: 0.5, playing: false });
   });
 
-  test('continues in the card from where the full screen left off', async () => {
+  test('keeps currentTime on exit from full screen', async () => {
     await openReport();
     await pressControl('Full screen');
     act(() => videoPlayers[1].advanceTo(7));
@@ -147,7 +154,7 @@ describe('the video of a report', () => {
     expect(videoPlayers.map(({ currentTime }) => currentTime)).toEqual([7]);
   });
 
-  test('is not driven after its release when the screen closes during playback', async () => {
+  test('releases its player when the screen closes during playback', async () => {
     await openReport();
     await pressControl('Play video');
 
@@ -157,7 +164,7 @@ describe('the video of a report', () => {
     expect(videoPlayers).toEqual([]);
   });
 
-  test('says so when it will not play', async () => {
+  test('shows an error when the player fails', async () => {
     await openReport();
 
     act(() => videoPlayers[0].setStatus('error'));

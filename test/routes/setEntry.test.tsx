@@ -17,7 +17,7 @@ const NEW_SET_PATH = '/set-entry?exerciseId=back-squat';
 const findField = (label: string) => screen.findByLabelText(label, { exact: true });
 const navigateBack = () => act(async () => router.back());
 
-async function typeInto(label: string, text: string) {
+async function enterText(label: string, text: string) {
   fireEvent.changeText(await findField(label), text);
 }
 
@@ -42,7 +42,7 @@ describe('a new set', () => {
 
   test('accepts a decimal comma', async () => {
     await renderApp({ path: NEW_SET_PATH });
-    await typeInto('Weight', ' 62,5 ');
+    await enterText('Weight', ' 62,5 ');
     await pressControl('Save set');
 
     expect(await screen.findByRole('button', { name: /^Set 1, 62.5 kg × 10/ })).toBeOnTheScreen();
@@ -50,7 +50,7 @@ describe('a new set', () => {
 
   test('shows the range and disables Save for a weight above the limit', async () => {
     await renderApp({ path: NEW_SET_PATH });
-    await typeInto('Weight', '1001');
+    await enterText('Weight', '1001');
 
     expect(screen.getByText('Enter 0 to 1000 kg, or leave it blank.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save set' })).toBeDisabled();
@@ -58,7 +58,7 @@ describe('a new set', () => {
 
   test('keeps its values after a failed save, and is saved by the next attempt', async () => {
     const { services } = await renderApp({ path: NEW_SET_PATH });
-    await typeInto('Weight', '80');
+    await enterText('Weight', '80');
     services.databaseFaults.failWrites();
     await pressControl('Save set');
     await screen.findByText(/The set could not be saved/);
@@ -83,7 +83,7 @@ describe('a new set', () => {
 
   test('keeps typed values when the lifter declines to leave', async () => {
     await renderApp({ path: NEW_SET_PATH });
-    await typeInto('Reps', '7');
+    await enterText('Reps', '7');
     await navigateBack();
     await pressControl('Keep editing');
 
@@ -200,7 +200,7 @@ describe('a filmed set', () => {
     await waitFor(async () => expect(await listDrafts(services)).toEqual([]));
   });
 
-  test('is logged without a video when a crash left none that plays', async () => {
+  test('is logged without a video when its file is unplayable after a crash', async () => {
     const services = createTestServices();
     const draft = await createDraft(services, { exerciseId: 'back-squat', cameraAngle: 'side' });
     services.videoStorage.writeVideo(draft.videoFileName, null);

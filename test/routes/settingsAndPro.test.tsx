@@ -4,6 +4,7 @@ import fs from 'node:fs';
 import { getSettings, updateSettings } from '@/useCases/settings';
 import { getAllowance, purchasePro } from '@/useCases/subscription/subscription';
 import { createTestServices } from '../support/createTestServices';
+import { takeConsoleErrors } from '../support/forbidConsoleErrors';
 import { pressControl, renderApp } from '../support/renderApp';
 import { filmSet } from '../support/setFixtures';
 
@@ -22,16 +23,22 @@ describe('Settings', () => {
     await waitFor(async () => expect(await getSettings(services)).toMatchObject(expectedSettings));
   });
 
-  test('controls give no haptic when haptics are off', async () => {
-    const services = createTestServices();
-    await updateSettings(services, { isHapticsEnabled: false });
-    await renderApp({ services, path: '/settings' });
+  test.each([
+    [true, 1],
+    [false, 0],
+  ])(
+    'with isHapticsEnabled %s, a control plays %i haptic',
+    async (isHapticsEnabled, expectedCount) => {
+      const services = createTestServices();
+      await updateSettings(services, { isHapticsEnabled });
+      await renderApp({ services, path: '/settings' });
 
-    await pressControl('lb', 'radio');
-    await screen.findByRole('radio', { name: 'lb', checked: true });
+      await pressControl('lb', 'radio');
+      await screen.findByRole('radio', { name: 'lb', checked: true });
 
-    expect(services.haptics.selectionCount).toBe(0);
-  });
+      expect(services.haptics.selectionCount).toBe(expectedCount);
+    },
+  );
 
   test('a failed write is reported and leaves the setting unchanged', async () => {
     const { services } = await renderApp({ path: '/settings' });
@@ -106,13 +113,13 @@ describe('launch', () => {
 
   test('a database that does not open shows an error and is left unchanged', async () => {
     const services = createTestServices();
-    const damagedContent = 'not a database'.repeat(100);
-    fs.writeFileSync(services.databasePath, damagedContent);
+    const corruptContent = 'not a database'.repeat(100);
+    fs.writeFileSync(services.databasePath, corruptContent);
 
     await renderApp({ services, isFirstRun: true });
 
     expect(screen.getByText('Your log will not open')).toBeOnTheScreen();
-    expect(fs.readFileSync(services.databasePath, 'utf8')).toBe(damagedContent);
+    expect(fs.readFileSync(services.databasePath, 'utf8')).toBe(corruptContent);
   });
 
   test('Try again opens a database that has become readable', async () => {
@@ -128,7 +135,6 @@ describe('launch', () => {
 
   test('a screen that throws shows the error boundary', async () => {
     const services = createTestServices();
-    const errorSpy = jest.spyOn(console, 'error').mockImplementation();
     services.display.setOrientationMode = () => {
       throw new Error('setOrientationMode failed.');
     };
@@ -136,6 +142,8 @@ describe('launch', () => {
     await renderApp({ services });
 
     expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
-    errorSpy.mockRestore();
+    expect(takeConsoleErrors()).toMatchObject([
+      { message: expect.stringContaining('setOrientationMode failed.') },
+    ]);
   });
 });

@@ -1,18 +1,16 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { setTimeout as delay } from 'node:timers/promises';
 
 import { getActiveSession } from '@/useCases/log/getActiveSession';
 import { finishSession } from '@/useCases/log/sessions';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
+import { advanceTimers, installFakeTimers } from '../support/fakeTimers';
 import { createCameraServices } from '../support/createCameraServices';
 import { createTestServices, type TestServices } from '../support/createTestServices';
 import { pressControl, renderApp } from '../support/renderApp';
 import { filmAnalyzedSet, filmSet, logSet } from '../support/setFixtures';
 
 const REST_DURATION_MS = 90_000;
-/** Longer than the interval at which the end of a rest is checked. */
-const REST_POLL_TIMEOUT_MS = 600;
 
 const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
 
@@ -54,11 +52,13 @@ describe('the Training tab', () => {
   });
 
   test('starts a new week at midnight', async () => {
+    installFakeTimers();
     const services = createTestServices({}, { nowMs: new Date(2027, 0, 17, 23, 59, 58).getTime() });
     await logSet(services);
     await renderApp({ services });
     await screen.findByLabelText('1 of 3 sessions this week');
     services.clock.advance(2000);
+    await advanceTimers(2000);
 
     expect(await screen.findByLabelText('0 of 3 sessions this week')).toBeOnTheScreen();
   });
@@ -121,6 +121,7 @@ describe('the session', () => {
   test('closes its exercise menu on a tap outside', async () => {
     await renderSession();
     await pressControl(/^More for/);
+    await screen.findByText('Log another set');
     await pressControl('Dismiss');
 
     await waitFor(() => expect(screen.queryByText('Log another set')).not.toBeOnTheScreen());
@@ -154,7 +155,7 @@ describe('the rest timer', () => {
     expect(await screen.findByLabelText('0:40 of rest left')).toBeOnTheScreen();
   });
 
-  test('catches up on return from a screen that covered it', async () => {
+  test('counts the time spent on another screen', async () => {
     const services = await renderSession();
     await pressControl('Add exercise');
     services.clock.advance(50_000);
@@ -163,7 +164,7 @@ describe('the rest timer', () => {
     expect(await screen.findByLabelText('0:40 of rest left')).toBeOnTheScreen();
   });
 
-  test('gains 15 seconds', async () => {
+  test('is extended by 15 seconds', async () => {
     await renderSession();
     await pressControl('Add 15 seconds of rest');
 
@@ -172,23 +173,31 @@ describe('the rest timer', () => {
 
   test('disappears on Skip', async () => {
     await renderSession();
+    await screen.findByRole('timer');
     await pressControl('Skip rest');
 
     await waitFor(() => expect(screen.queryByRole('timer')).not.toBeOnTheScreen());
   });
+});
 
-  test('plays one haptic at its end', async () => {
+describe('the end of a rest', () => {
+  /** Long enough for any haptic, or a repeat of it, to play. */
+  const OBSERVATION_DURATION_MS = 5000;
+
+  beforeEach(installFakeTimers);
+
+  test('plays one haptic', async () => {
     const services = await renderSession();
     services.clock.advance(REST_DURATION_MS);
-    await act(() => delay(2 * REST_POLL_TIMEOUT_MS));
+    await advanceTimers(OBSERVATION_DURATION_MS);
 
     expect(services.haptics.successCount).toBe(1);
   });
 
-  test('plays no haptic for an end that passed in the background', async () => {
+  test('plays no haptic when it passed in the background', async () => {
     const services = await renderSession();
     services.clock.advance(2 * REST_DURATION_MS);
-    await act(() => delay(REST_POLL_TIMEOUT_MS));
+    await advanceTimers(OBSERVATION_DURATION_MS);
 
     expect(services.haptics.successCount).toBe(0);
   });
@@ -198,7 +207,7 @@ describe('the rest timer', () => {
     await act(async () => router.push('/camera?exerciseId=back-squat&cameraAngle=side'));
     await findButton('Record');
     services.clock.advance(REST_DURATION_MS);
-    await act(() => delay(REST_POLL_TIMEOUT_MS));
+    await advanceTimers(OBSERVATION_DURATION_MS);
 
     expect(services.haptics.successCount).toBe(0);
   });
@@ -228,7 +237,7 @@ describe('History', () => {
 });
 
 describe('Progress', () => {
-  test('leaves a set that could not show the row out of its values', async () => {
+  test('excludes a set whose metric was not visible from the chart values', async () => {
     const services = createTestServices();
     await filmAnalyzedSet(services, { sequence: createLeaningSequence() });
     await filmAnalyzedSet(services, { cameraAngle: 'front' });
@@ -239,12 +248,16 @@ describe('Progress', () => {
     expect(screen.getByText('Gaps could not be measured.')).toBeOnTheScreen();
   });
 
-  test('lets VoiceOver adjust the chart', async () => {
+  test('lets VoiceOver step the chart to the previous set', async () => {
     const services = createTestServices();
+    await logSet(services, { weightKg: 60, date: '2027-01-11' });
     await logSet(services, { weightKg: 80 });
     await renderApp({ path: '/progress', services });
+    const chart = await screen.findByRole('adjustable', { value: { text: /^80 kg/ } });
 
-    expect(await screen.findByRole('adjustable', { name: /^Top weight chart/ })).toBeOnTheScreen();
+    fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+
+    expect(chart).toHaveAccessibilityValue({ text: /^60 kg/ });
   });
 
   test('includes older sets under a longer period', async () => {
@@ -258,7 +271,7 @@ describe('Progress', () => {
     expect(await screen.findByText('from 60 kg in June')).toBeOnTheScreen();
   });
 
-  test('lists a row as resolved after three unflagged sets', async () => {
+  test('lists a metric as resolved after three unflagged sets', async () => {
     const services = createTestServices();
     await filmAnalyzedSet(services, { sequence: createLeaningSequence() });
     for (let index = 0; index < 3; index++) await filmAnalyzedSet(services);

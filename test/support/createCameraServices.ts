@@ -1,7 +1,7 @@
 import { FakeCamera } from '../fakes/FakeCamera';
 import { createTestServices } from './createTestServices';
 
-/** Test services whose camera is a FakeCamera that writes into their video storage. */
+/** Returns test services whose camera is a FakeCamera that writes into their video storage. */
 export function createCameraServices(
   ...[overrides, options]: Parameters<typeof createTestServices>
 ) {

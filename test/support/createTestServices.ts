@@ -19,7 +19,7 @@ import { FakeFileExchange } from '../fakes/FakeFileExchange';
 import { FakeLogStorage } from '../fakes/FakeLogStorage';
 import { FakeVideoDecoder, FakeVideoPicker, FakeVideoStorage } from '../fakes/FakeVideo';
 
-const INERT_CAMERA: CameraService = {
+const NO_OP_CAMERA: CameraService = {
   getPermission: async () => 'granted',
   requestPermission: async () => 'granted',
   openSystemSettings: async () => undefined,
@@ -45,7 +45,7 @@ function createFakes(nowMs: number) {
     databasePath: path.join(directory, 'formline.db'),
     databaseFaults: new DatabaseFaults(),
     billing: new FakeBillingService(clock),
-    camera: INERT_CAMERA,
+    camera: NO_OP_CAMERA,
     clock,
     cueOutput: new FakeCueOutput(),
     display: new FakeDisplay(),
@@ -76,7 +76,7 @@ function launchServices(fakes: Fakes): TestServices {
   return { ...fakes, database, relaunch: () => launchServices(fakes) };
 }
 
-/** Returns the services of a new phone. By default it is Wednesday 13 January 2027, 18:00. */
+/** Returns services with empty storage. nowMs defaults to Wednesday 13 January 2027, 18:00. */
 export function createTestServices(
   overrides: Partial<Services> = {},
   { nowMs = new Date(2027, 0, 13, 18).getTime() } = {},

@@ -14,9 +14,9 @@ export function readCanvasPixels(skia: SkiaApi, size: number, draw: (canvas: SkC
 }
 
 export function countOrangePixels(pixels: Buffer) {
-  let count = 0;
+  let pixelCount = 0;
   for (let offset = 0; offset < pixels.length; offset += 4) {
-    if (pixels[offset] > pixels[offset + 2] + 40) count++;
+    if (pixels[offset] > pixels[offset + 2] + 40) pixelCount++;
   }
-  return count;
+  return pixelCount;
 }

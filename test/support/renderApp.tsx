@@ -18,7 +18,7 @@ configure({ asyncUtilTimeout: 30_000 });
 interface RenderOptions<Services> {
   path?: string;
   services?: Services;
-  /** Leaves the first-run notice uncompleted. */
+  /** Skips completeOnboarding, so that the first-run screen opens. */
   isFirstRun?: boolean;
 }
 

@@ -25,7 +25,7 @@ export function logSet(services: TestServices, options: SetOptions & { date?: Lo
   return saveSet(services, { exerciseId, date, ...toSetValues(options) });
 }
 
-/** Returns a finished draft. By default it is five even bodyweight squats from the side. */
+/** Returns a finished draft. The default is five equal side-view bodyweight squats. */
 export async function recordDraft(services: TestServices, options: FilmOptions = {}) {
   const { exerciseId = 'bodyweight-squat', cameraAngle = 'side' } = options;
   const sequence = options.sequence ?? createSquatSequence({ profileId: exerciseId, cameraAngle });
@@ -49,7 +49,7 @@ export async function filmAnalyzedSet(services: TestServices, options: FilmOptio
   return set;
 }
 
-/** Uses analysisCount of this month's allowance without adding a set. */
+/** Charges analysisCount to this month's allowance without adding a set. */
 export async function chargeAnalyses({ database, clock }: TestServices, analysisCount: number) {
   for (let index = 0; index < analysisCount; index++) {
     await database.write(({ allowance }) => allowance.chargeAnalysis(clock.getNowMs()));
