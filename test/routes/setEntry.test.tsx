@@ -64,11 +64,10 @@ describe('a new set', () => {
     await screen.findByText(/The set could not be saved/);
 
     services.databaseFaults.allowWrites();
-    // A press that follows the first too closely is ignored as a double tap.
-    await waitFor(async () => {
-      fireEvent.press(screen.getByRole('button', { name: 'Save set' }));
-      expect(await listSets(services)).toMatchObject([{ weight: { value: 80 } }]);
-    });
+    await pressControl('Save set');
+    await screen.findByRole('button', { name: 'Finish' });
+
+    expect(await listSets(services)).toMatchObject([{ weight: { value: 80 } }]);
   });
 
   test('is saved once on a double tap', async () => {
