@@ -43,7 +43,7 @@ async function setAppState(state: AppStateStatus) {
 }
 
 describe('camera permission', () => {
-  it('is requested when the screen first opens', async () => {
+  test('is requested when the screen first opens', async () => {
     const services = createCameraServices();
     services.camera.permission = 'undetermined';
     await openCamera(services);
@@ -51,7 +51,7 @@ describe('camera permission', () => {
     expect(services.camera.permission).toBe('granted');
   });
 
-  it('is read again on return from the system settings', async () => {
+  test('is read again on return from the system settings', async () => {
     const services = createCameraServices();
     services.camera.permission = 'denied';
     await openCamera(services);
@@ -64,7 +64,7 @@ describe('camera permission', () => {
 });
 
 describe('before recording', () => {
-  it('names the body part that is out of frame', async () => {
+  test('names the body part that is out of frame', async () => {
     const { camera } = await openReadyCamera();
     const sequence = createStandingSequence();
     for (const { joints } of sequence.frames) {
@@ -74,7 +74,7 @@ describe('before recording', () => {
     expect(screen.getByText('Your feet are out of frame')).toBeOnTheScreen();
   });
 
-  it('hides the text for 4 seconds after a tap', async () => {
+  test('hides the text for 4 seconds after a tap', async () => {
     installFakeTimers();
     const { camera } = await openReadyCamera();
     act(() => camera.play(createStandingSequence()));
@@ -84,14 +84,14 @@ describe('before recording', () => {
     expect(screen.getByText('Body fully in frame')).toBeOnTheScreen();
   });
 
-  it('stores the choice of the front camera', async () => {
+  test('stores the choice of the front camera', async () => {
     const services = await openReadyCamera();
     await pressControl('Use the front camera');
     await waitFor(() => expect(services.camera.facing).toBe('front'));
     expect((await getSettings(services)).cameraFacing).toBe('front');
   });
 
-  it('offers Record again once a busy camera is free', async () => {
+  test('offers Record again once a busy camera is free', async () => {
     const { camera } = await openReadyCamera();
     act(() => camera.fail('cameraUnavailable'));
     expect(screen.getByText('The camera is busy')).toBeOnTheScreen();
@@ -99,7 +99,7 @@ describe('before recording', () => {
     expect(screen.getByRole('button', { name: 'Record' })).toBeEnabled();
   });
 
-  it('warns below 500 MB, and still records', async () => {
+  test('warns below 500 MB, and still records', async () => {
     const services = createCameraServices();
     services.videoStorage.freeBytes = 420e6;
     await openCamera(services);
@@ -109,7 +109,7 @@ describe('before recording', () => {
     expect(services.camera.isRecording).toBe(true);
   });
 
-  it('refuses Record when free space has fallen below 100 MB', async () => {
+  test('refuses Record when free space has fallen below 100 MB', async () => {
     const services = await openReadyCamera();
     services.videoStorage.freeBytes = 84e6;
     await pressControl('Record');
@@ -117,7 +117,7 @@ describe('before recording', () => {
     expect(await listDrafts(services)).toEqual([]);
   });
 
-  it('releases the camera and the display when another screen covers it', async () => {
+  test('releases the camera and the display when another screen covers it', async () => {
     const { camera, display } = await openReadyCamera();
     expect(display).toMatchObject({ isKeptAwake: true, orientationMode: 'any' });
     await act(async () => router.push('/exercises'));
@@ -127,13 +127,13 @@ describe('before recording', () => {
 });
 
 describe('while recording', () => {
-  it('locks the orientation', async () => {
+  test('locks the orientation', async () => {
     const { display } = await openCamera();
     await startRecording();
     expect(display.orientationMode).toBe('current');
   });
 
-  it('records a video although the model did not load', async () => {
+  test('records a video although the model did not load', async () => {
     const { camera } = await openReadyCamera();
     act(() => camera.fail('modelUnavailable'));
     await startRecording();
@@ -141,7 +141,7 @@ describe('while recording', () => {
     expect(await findSetEntry()).toBeOnTheScreen();
   });
 
-  it('asks before Back leaves, and keeps recording', async () => {
+  test('asks before Back leaves, and keeps recording', async () => {
     const { camera } = await openCamera();
     await startRecording();
     await act(async () => router.back());
@@ -149,7 +149,7 @@ describe('while recording', () => {
     expect(camera.isRecording).toBe(true);
   });
 
-  it('deletes the draft and its video on Discard', async () => {
+  test('deletes the draft and its video on Discard', async () => {
     const services = await openCamera();
     await startRecording();
     expect(await services.videoStorage.listVideos()).toHaveLength(1);
@@ -160,7 +160,7 @@ describe('while recording', () => {
     expect(services.camera.isActive).toBe(false);
   });
 
-  it('opens Set Entry with the recorded reps when the app goes to the background', async () => {
+  test('opens Set Entry with the recorded reps when the app goes to the background', async () => {
     const services = await openCamera();
     await startRecording();
     act(() => services.camera.play(createSquatSequence({ repCount: 2 })));
@@ -169,7 +169,7 @@ describe('while recording', () => {
     expect(screen.getByLabelText('Reps')).toHaveDisplayValue('2');
   });
 
-  it('offers to try again when the last write fails', async () => {
+  test('offers to try again when the last write fails', async () => {
     const { camera, databaseFaults } = await openCamera();
     await startRecording();
     databaseFaults.failWrites();
@@ -182,7 +182,7 @@ describe('while recording', () => {
     expect(screen.getByLabelText('Reps')).toHaveDisplayValue('2');
   });
 
-  it('opens Set Entry automatically after a hands-free set', async () => {
+  test('opens Set Entry automatically after a hands-free set', async () => {
     const { camera } = await openReadyCamera();
     await pressControl('Hands-free', 'radio');
     await screen.findByRole('radio', { name: 'Hands-free', checked: true });
@@ -200,18 +200,18 @@ describe('a draft left by a crash', () => {
     return services;
   }
 
-  it('opens in Set Entry from the Training tab', async () => {
+  test('opens in Set Entry from the Training tab', async () => {
     await openTrainingWithDraft();
     await pressControl('Review');
     expect(await screen.findByRole('button', { name: 'Save set' })).toBeOnTheScreen();
   });
 
-  it('is deleted once Discard is confirmed', async () => {
+  test('is deleted once Discard is confirmed', async () => {
     const services = await openTrainingWithDraft();
     await screen.findByText('Interrupted recording');
     await pressControl('Discard');
     await pressControl('Discard recording');
-    await waitFor(() => expect(screen.queryByText('Interrupted recording')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Interrupted recording')).not.toBeOnTheScreen());
     expect(await listDrafts(services)).toEqual([]);
   });
 });
