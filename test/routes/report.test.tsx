@@ -38,7 +38,7 @@ describe('a report', () => {
   test('compares the reps of a pressed metric', async () => {
     await openReport();
 
-    await act(async () => fireEvent.press(screen.getByTestId('row-depth')));
+    await act(async () => fireEvent.press(screen.getByTestId('metric-depth')));
 
     expect(screen.getByRole('img', { name: /^Depth, two reps/ })).toBeOnTheScreen();
   });
