@@ -4,9 +4,9 @@ import { router } from 'expo-router';
 import { getActiveSession } from '@/useCases/log/getActiveSession';
 import { finishSession } from '@/useCases/log/sessions';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
-import { advanceTimers, installFakeTimers } from '../support/fakeTimers';
 import { createCameraServices } from '../support/createCameraServices';
 import { createTestServices, type TestServices } from '../support/createTestServices';
+import { advanceTimers, installFakeTimers } from '../support/fakeTimers';
 import { pressControl, renderApp } from '../support/renderApp';
 import { filmAnalyzedSet, filmSet, logSet } from '../support/setFixtures';
 
