@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 
 import { purchasePro } from '@/useCases/subscription/subscription';
 import { createTestServices } from '../support/createTestServices';
+import { takeConsoleErrors } from '../support/forbidConsoleErrors';
 import { pressControl, pressTab, renderApp } from '../support/renderApp';
 
 test.each([
@@ -45,14 +46,15 @@ describe('a database read', () => {
 
 test('Try again on the error boundary renders the app again', async () => {
   const services = createTestServices();
-  const errorSpy = jest.spyOn(console, 'error').mockImplementation();
   const displaySpy = jest.spyOn(services.display, 'setOrientationMode').mockImplementation(() => {
     throw new Error('setOrientationMode failed.');
   });
   await renderApp({ services });
   await screen.findByText('Something went wrong');
   displaySpy.mockRestore();
-  errorSpy.mockRestore();
+  expect(takeConsoleErrors()).toMatchObject([
+    { message: expect.stringContaining('setOrientationMode failed.') },
+  ]);
 
   await pressControl('Try again');
 

@@ -1,5 +1,5 @@
-import { cleanup } from '@testing-library/react-native/pure';
+import { cleanupAsync } from '@testing-library/react-native/pure';
 
 // The library's own hook yields to the event loop before it unmounts, so a real timer could update
-// a component outside act. This hook is registered first and unmounts synchronously.
-afterEach(cleanup);
+// a component outside act. This hook is registered first and unmounts without that gap.
+afterEach(cleanupAsync);
