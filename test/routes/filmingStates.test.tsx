@@ -158,7 +158,12 @@ test.each([
     const services = createTestServices();
     const setup = { exerciseId, cameraAngle };
     const script = FIGURE_SCRIPTS[scenario];
-    const figureSet = createFigureSet({ setup, script, isLandscape: false, isHandsFree: false });
+    const figureSet = createFigureSet({
+      setup: getAnalysisSetup(setup),
+      script,
+      isLandscape: false,
+      isHandsFree: false,
+    });
     const set = await filmSet(services, { ...setup, sequence: projectSet(figureSet) });
 
     await renderApp({ path: `/report/${set.id}?analyze=1`, services });
