@@ -44,3 +44,16 @@ export interface PoseFrame {
 export interface PoseSequence extends Size {
   frames: PoseFrame[];
 }
+
+/**
+ * Returns whether the tracker repeated the joints of `previous` in `frame` instead of running the
+ * model. Such a frame shows that the lifter was still, and says nothing about tracking noise.
+ */
+export function isPoseReused(previous: PoseFrame | undefined, { joints }: PoseFrame): boolean {
+  const previousJoints = previous?.joints;
+  if (!joints || !previousJoints) return false;
+  return KEYPOINT_NAMES.every(
+    (name) =>
+      joints[name].x === previousJoints[name].x && joints[name].y === previousJoints[name].y,
+  );
+}
