@@ -2,6 +2,7 @@ import { formatValue } from '@/analysis/comparison/formatValue';
 import type { FailureReason, MetricState } from '@/analysis/setReport';
 import type { AnalysisSetup } from '@/exercises/identifiers';
 import { CAMERA_ANGLE_PHRASES, getMetricTitle } from '@/exercises/labels';
+import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { getProfile } from '@/exercises/profiles/catalog';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import type { FileReport } from './analyzeFile';
@@ -90,7 +91,10 @@ function formatNotes({
 export function formatReport(report: FileReport, setup: AnalysisSetup): string {
   const profile = getProfile(setup.profileId);
   const sections = [
-    [`${profile.name} from ${CAMERA_ANGLE_PHRASES[setup.cameraAngle]}`, formatHeadline(report)],
+    [
+      `${getProfileExercise(profile.id).name} from ${CAMERA_ANGLE_PHRASES[setup.cameraAngle]}`,
+      formatHeadline(report),
+    ],
     formatMetrics(report, profile),
     formatReps(report, profile),
     formatNotes(report),

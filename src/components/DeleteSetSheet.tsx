@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 
 import type { WorkoutSet } from '@/domain/workoutSet';
-import { getProfile } from '@/exercises/profiles/catalog';
+import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { DeletionActions } from '@/ui/controls/DeletionActions';
 import { formatDayAndMonth } from '@/ui/format/formatDate';
 import { BottomSheet } from '@/ui/layout/BottomSheet';
@@ -37,7 +37,7 @@ export function useDeleteSetSheet({
     await deleteSet(services, { setId: set.id });
     onDeleted();
   }, 'The set could not be deleted. It is still in your log.');
-  const exerciseName = getProfile(set.exerciseId).name;
+  const exerciseName = getProfileExercise(set.exerciseId).name;
   return {
     title: 'Delete this set?',
     message: `${describeDeletion(set)} This cannot be undone.`,

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { BODY_AREAS, type BodyArea, type ProfileId } from '@/exercises/identifiers';
-import { BODY_AREA_LABELS } from '@/exercises/labels';
-import { PROFILES } from '@/exercises/profiles/catalog';
+import { PROFILE_IDS, type ProfileId } from '@/exercises/identifiers';
+import { getProfileExercise } from '@/exercises/library/builtInExercises';
+import { getBodyRegion, type BodyRegion } from '@/exercises/library/exercise';
+import { BODY_AREA_LABELS } from '@/exercises/library/labels';
 import { Text } from '@/ui/content/Text';
 import { Pressable } from '@/ui/controls/Pressable';
 import { ExerciseThumbnail } from '@/ui/figure/ExerciseThumbnail';
@@ -14,22 +15,26 @@ import { Row } from '@/ui/layout/Stack';
 import { CARD_GAP, GUTTER, RADII, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 
+export const FILMABLE_REGIONS: readonly BodyRegion[] = ['legs', 'chest', 'shoulders', 'back'];
+
 const MIN_TILE_WIDTH = 100;
 const FIGURE_SIZE = 98;
 
 interface ExerciseGridProps {
-  areas?: readonly BodyArea[];
+  areas?: readonly BodyRegion[];
   onSelect(exerciseId: ProfileId): void;
 }
 
-export function ExerciseGrid({ areas = BODY_AREAS, onSelect }: ExerciseGridProps): ReactNode {
+export function ExerciseGrid({ areas = FILMABLE_REGIONS, onSelect }: ExerciseGridProps): ReactNode {
   const { colors, isLargeText } = useTheme();
   const [width, onLayout] = useMeasuredWidth(useWindowDimensions().width - 2 * GUTTER);
   const columnCount = isLargeText || width < 3 * MIN_TILE_WIDTH + 2 * CARD_GAP ? 2 : 3;
   const tileWidth = Math.floor((width - CARD_GAP * (columnCount - 1)) / columnCount);
 
   return areas.map((area) => {
-    const exercises = PROFILES.filter((exercise) => exercise.area === area);
+    const exercises = PROFILE_IDS.filter(
+      (id) => getBodyRegion(getProfileExercise(id).area) === area,
+    ).map((id) => ({ id, name: getProfileExercise(id).name }));
     return (
       <View key={area} onLayout={onLayout}>
         <SectionHeader

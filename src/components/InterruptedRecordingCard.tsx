@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { toLocalDate } from '@/domain/localDate';
-import { getProfile } from '@/exercises/profiles/catalog';
+import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { Text } from '@/ui/content/Text';
 import { Button } from '@/ui/controls/Button';
 import { DeletionActions } from '@/ui/controls/DeletionActions';
@@ -37,7 +37,7 @@ export function InterruptedRecordingCard({ style }: { style?: StyleProp<ViewStyl
           <Text preset="overline" color="flagged" role="heading">
             {isInterrupted ? 'Interrupted recording' : 'Unsaved video'}
           </Text>
-          <Text preset="headline">{getProfile(draft.exerciseId).name}</Text>
+          <Text preset="headline">{getProfileExercise(draft.exerciseId).name}</Text>
           <Text preset="caption">
             {formatRelativeDate(toLocalDate(draft.startedAtMs), today)} · not in your log yet
           </Text>

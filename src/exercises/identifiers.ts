@@ -16,8 +16,6 @@ export const PROFILE_IDS = [
   'pull-up',
 ] as const;
 
-export const BODY_AREAS = ['legs', 'chest', 'shoulders', 'back'] as const;
-
 export const CAMERA_ANGLES = ['side', 'oblique', 'front', 'foot'] as const;
 
 /** The report's metrics, in display order. */
@@ -33,7 +31,6 @@ export const METRICS = [
 ] as const;
 
 export type ProfileId = (typeof PROFILE_IDS)[number];
-export type BodyArea = (typeof BODY_AREAS)[number];
 export type CameraAngle = (typeof CAMERA_ANGLES)[number];
 export type Metric = (typeof METRICS)[number];
 

@@ -1,13 +1,6 @@
-import type { BodyArea, CameraAngle, Metric } from './identifiers';
+import type { CameraAngle, Metric } from './identifiers';
 import { getMeasurement, type BodyPart, type MeasurementId } from './measurements';
 import type { AnalysisProfile, LoadKind } from './profiles/profile';
-
-export const BODY_AREA_LABELS: Record<BodyArea, string> = {
-  legs: 'Legs',
-  chest: 'Chest',
-  shoulders: 'Shoulders',
-  back: 'Back',
-};
 
 export const CAMERA_ANGLE_LABELS: Record<CameraAngle, string> = {
   side: 'Side',

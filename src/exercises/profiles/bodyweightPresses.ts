@@ -1,7 +1,6 @@
 import { defineMetric, type AnalysisProfile } from './profile';
 
 const SHARED = {
-  area: 'chest',
   pattern: 'bodyweightPress',
   isLying: false,
   workingLimb: null,
@@ -18,7 +17,6 @@ const SHARED = {
 export const PUSH_UP: AnalysisProfile = {
   ...SHARED,
   id: 'push-up',
-  name: 'Push-up',
   posture: 'prone',
   framingNotes: { all: 'Film in landscape, from about knee height.' },
   metrics: {
@@ -43,7 +41,6 @@ export const PUSH_UP: AnalysisProfile = {
 export const DIPS: AnalysisProfile = {
   ...SHARED,
   id: 'dips',
-  name: 'Dips',
   posture: 'hanging',
   framingNotes: { all: 'Leave room above your head for the top of each rep.' },
   metrics: {

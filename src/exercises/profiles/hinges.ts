@@ -2,8 +2,6 @@ import { defineMetric, type AnalysisProfile } from './profile';
 
 export const HALF_DEADLIFT: AnalysisProfile = {
   id: 'half-deadlift',
-  name: 'Half deadlift',
-  area: 'back',
   pattern: 'hinge',
   posture: 'upright',
   isLying: false,

@@ -3,7 +3,6 @@ import { defineMetric, type AnalysisProfile } from './profile';
 const FOOT_END_NOTE = 'Put the lens about 1.2 m high, so that it sees over your knees.';
 
 const SHARED = {
-  area: 'chest',
   pattern: 'lyingPress',
   posture: 'supine',
   isLying: true,
@@ -26,7 +25,6 @@ const SHARED = {
 export const DUMBBELL_BENCH_PRESS: AnalysisProfile = {
   ...SHARED,
   id: 'dumbbell-bench-press',
-  name: 'Dumbbell bench press',
   loadKind: 'dumbbell',
   recommendedAngles: ['foot'],
   framingNotes: { foot: FOOT_END_NOTE },
@@ -46,7 +44,6 @@ export const DUMBBELL_BENCH_PRESS: AnalysisProfile = {
 export const INCLINE_DUMBBELL_PRESS: AnalysisProfile = {
   ...SHARED,
   id: 'incline-dumbbell-press',
-  name: 'Incline dumbbell press',
   loadKind: 'dumbbell',
   recommendedAngles: ['foot'],
   framingNotes: { foot: FOOT_END_NOTE },
@@ -66,7 +63,6 @@ export const INCLINE_DUMBBELL_PRESS: AnalysisProfile = {
 export const BARBELL_BENCH_PRESS: AnalysisProfile = {
   ...SHARED,
   id: 'barbell-bench-press',
-  name: 'Barbell bench press',
   loadKind: 'barbell',
   recommendedAngles: ['foot', 'oblique'],
   framingNotes: {

@@ -1,4 +1,4 @@
-import type { BodyArea, CameraAngle, ProfileId, Metric } from '../identifiers';
+import type { CameraAngle, ProfileId, Metric } from '../identifiers';
 import type { BodyPart, PoseMeasurementId } from '../measurements';
 
 /** The trunk's orientation during the set. */
@@ -43,8 +43,6 @@ export interface Fault {
 
 export interface AnalysisProfile {
   id: ProfileId;
-  name: string;
-  area: BodyArea;
   pattern: Pattern;
   posture: Posture;
   isLying: boolean;

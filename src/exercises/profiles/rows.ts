@@ -1,7 +1,6 @@
 import { defineMetric, type AnalysisProfile } from './profile';
 
 const SHARED = {
-  area: 'back',
   pattern: 'row',
   isLying: false,
   anchor: 'hip',
@@ -13,7 +12,6 @@ const SHARED = {
 export const SINGLE_ARM_ROW: AnalysisProfile = {
   ...SHARED,
   id: 'single-arm-row',
-  name: 'Single-arm row',
   posture: 'bentOver',
   workingLimb: 'arm',
   loadKind: 'dumbbell',
@@ -42,7 +40,6 @@ export const SINGLE_ARM_ROW: AnalysisProfile = {
 export const SEATED_CABLE_ROW: AnalysisProfile = {
   ...SHARED,
   id: 'seated-cable-row',
-  name: 'Seated cable row',
   posture: 'seated',
   workingLimb: null,
   loadKind: 'machine',

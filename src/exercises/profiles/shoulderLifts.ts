@@ -1,7 +1,6 @@
 import { defineMetric, type AnalysisProfile } from './profile';
 
 const SHARED = {
-  area: 'shoulders',
   pattern: 'shoulderLift',
   isLying: false,
   workingLimb: null,
@@ -16,7 +15,6 @@ const SHARED = {
 export const LATERAL_RAISE: AnalysisProfile = {
   ...SHARED,
   id: 'lateral-raise',
-  name: 'Lateral raise',
   posture: 'upright',
   signal: { bodyPart: 'elbow', origin: 'shoulder', direction: 'up' },
   supportedAngles: ['front', 'oblique'],
@@ -43,7 +41,6 @@ export const LATERAL_RAISE: AnalysisProfile = {
 export const SEATED_DUMBBELL_SHOULDER_PRESS: AnalysisProfile = {
   ...SHARED,
   id: 'seated-dumbbell-shoulder-press',
-  name: 'Seated dumbbell shoulder press',
   posture: 'seated',
   signal: { bodyPart: 'wrist', origin: 'shoulder', direction: 'up' },
   supportedAngles: ['side', 'front', 'oblique'],

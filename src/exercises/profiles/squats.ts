@@ -1,7 +1,6 @@
 import { defineMetric, type AnalysisProfile } from './profile';
 
 const SHARED = {
-  area: 'legs',
   pattern: 'squat',
   posture: 'upright',
   isLying: false,
@@ -23,7 +22,6 @@ const SHARED_ROWS = {
 export const BODYWEIGHT_SQUAT: AnalysisProfile = {
   ...SHARED,
   id: 'bodyweight-squat',
-  name: 'Bodyweight squat',
   workingLimb: null,
   loadKind: 'bodyweight',
   recommendedAngles: ['side'],
@@ -49,7 +47,6 @@ export const BODYWEIGHT_SQUAT: AnalysisProfile = {
 export const BULGARIAN_SPLIT_SQUAT: AnalysisProfile = {
   ...SHARED,
   id: 'bulgarian-split-squat',
-  name: 'Bulgarian split squat',
   workingLimb: 'leg',
   loadKind: 'dumbbell',
   recommendedAngles: ['side'],
@@ -74,7 +71,6 @@ export const BULGARIAN_SPLIT_SQUAT: AnalysisProfile = {
 export const BACK_SQUAT: AnalysisProfile = {
   ...SHARED,
   id: 'back-squat',
-  name: 'Back squat',
   workingLimb: null,
   loadKind: 'barbell',
   recommendedAngles: ['oblique', 'side'],

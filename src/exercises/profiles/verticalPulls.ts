@@ -1,7 +1,6 @@
 import { defineMetric, type AnalysisProfile } from './profile';
 
 const SHARED = {
-  area: 'back',
   pattern: 'verticalPull',
   isLying: false,
   workingLimb: null,
@@ -13,7 +12,6 @@ const SHARED = {
 export const LAT_PULLDOWN: AnalysisProfile = {
   ...SHARED,
   id: 'lat-pulldown',
-  name: 'Lat pulldown',
   posture: 'seated',
   loadKind: 'machine',
   signal: { bodyPart: 'wrist', origin: 'shoulder', direction: 'down' },
@@ -46,7 +44,6 @@ export const LAT_PULLDOWN: AnalysisProfile = {
 export const PULL_UP: AnalysisProfile = {
   ...SHARED,
   id: 'pull-up',
-  name: 'Pull-up',
   posture: 'hanging',
   loadKind: 'bodyweight',
   signal: { bodyPart: 'shoulder', origin: 'wrist', direction: 'up' },

@@ -5,7 +5,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '@/components/hooks/useSettings';
-import { BODY_AREA_LABELS, CAMERA_ANGLE_LABELS } from '@/exercises/labels';
+import { CAMERA_ANGLE_LABELS } from '@/exercises/labels';
+import { getProfileExercise } from '@/exercises/library/builtInExercises';
+import { getBodyRegion } from '@/exercises/library/exercise';
+import { BODY_AREA_LABELS } from '@/exercises/library/labels';
 import { getProfile } from '@/exercises/profiles/catalog';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { Text } from '@/ui/content/Text';
@@ -52,13 +55,13 @@ function ExerciseDetail({ exercise }: { exercise: AnalysisProfile }): ReactNode 
   const { colors } = useTheme();
   const { unit } = useSettings();
   const latestSet = useLatestSet(exercise.id).data;
-  const area = BODY_AREA_LABELS[exercise.area];
+  const area = BODY_AREA_LABELS[getBodyRegion(getProfileExercise(exercise.id).area)];
 
   return (
     <Screen
       header={
         <NavigationBar
-          title={exercise.name}
+          title={getProfileExercise(exercise.id).name}
           subtitle={latestSet ? `${area} · last time ${formatSet(latestSet, unit)}` : area}
           trailing={
             <IconButton

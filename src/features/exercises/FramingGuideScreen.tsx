@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import type { CameraAngle } from '@/exercises/identifiers';
 import { CAMERA_ANGLE_LABELS } from '@/exercises/labels';
+import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { getProfile } from '@/exercises/profiles/catalog';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { getFramingNotes, getOfferedAngles } from '@/exercises/visibility';
@@ -38,7 +39,9 @@ function FramingGuide({ exercise }: { exercise: AnalysisProfile }): ReactNode {
 
   return (
     <Screen
-      header={<NavigationBar title="Place your phone" subtitle={exercise.name} />}
+      header={
+        <NavigationBar title="Place your phone" subtitle={getProfileExercise(exercise.id).name} />
+      }
       footer={
         <Button
           label="Open camera"

@@ -7,7 +7,7 @@ import { openSet } from '@/components/openSet';
 import { SetLoad } from '@/components/SetLoad';
 import { getSetBadge, SetStatusBadge } from '@/components/SetStatusBadge';
 import type { NumberedSet } from '@/domain/workoutSet';
-import { getProfile } from '@/exercises/profiles/catalog';
+import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { Text } from '@/ui/content/Text';
 import { Button } from '@/ui/controls/Button';
 import { Chevron } from '@/ui/controls/ListRow';
@@ -27,7 +27,7 @@ export function HistorySetRow({
 }: NumberedSet & { onDelete(): void }): ReactNode {
   const { unit } = useSettings();
   const { isLargeText } = useTheme();
-  const { name } = getProfile(set.exerciseId);
+  const { name } = getProfileExercise(set.exerciseId);
   const hasButton = set.status === 'pending' || set.status === 'failed';
   const isBadgeStacked = useBreakpoints().isNarrow || isLargeText;
   const badge = set.status === 'analysed' && <SetStatusBadge set={set} />;

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { AnalysisProgress } from '@/components/AnalysisProgress';
 import { ExerciseGrid } from '@/components/ExerciseGrid';
 import type { ProfileId } from '@/exercises/identifiers';
-import { getProfile } from '@/exercises/profiles/catalog';
+import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { Text } from '@/ui/content/Text';
 import { TripodGlyph } from '@/ui/content/TripodGlyph';
 import { Button } from '@/ui/controls/Button';
@@ -30,7 +30,7 @@ const TIPS = [
 ];
 
 function renderHeader(exerciseId: ProfileId | null): ReactNode {
-  const subtitle = exerciseId ? getProfile(exerciseId).name : undefined;
+  const subtitle = exerciseId ? getProfileExercise(exerciseId).name : undefined;
   return <NavigationBar leading="close" title="Analyse a video" subtitle={subtitle} />;
 }
 

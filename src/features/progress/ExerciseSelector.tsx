@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ProfileId } from '@/exercises/identifiers';
-import { getProfile } from '@/exercises/profiles/catalog';
+import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
 import { ListRow } from '@/ui/controls/ListRow';
@@ -32,7 +32,7 @@ export function ExerciseSelector({ overview, value, onChange }: ExerciseSelector
   const inlineWidth = useWindowDimensions().width - RESERVED_WIDTH;
   const maxWidth = isLargeText || inlineWidth < MIN_INLINE_WIDTH ? '100%' : inlineWidth;
   const [isOpen, setIsOpen] = useState(false);
-  const { name } = getProfile(value);
+  const { name } = getProfileExercise(value);
   return (
     <>
       <Pressable
@@ -57,7 +57,7 @@ export function ExerciseSelector({ overview, value, onChange }: ExerciseSelector
               <ListRow
                 key={exerciseId}
                 leading={<ExerciseThumbnail exerciseId={exerciseId} size={44} />}
-                title={getProfile(exerciseId).name}
+                title={getProfileExercise(exerciseId).name}
                 subtitle={
                   overview.analyzedExerciseIds.includes(exerciseId) ? 'Form and load' : 'Load only'
                 }

@@ -6,7 +6,7 @@ import PhoneOff from 'lucide-react-native/icons/phone-off';
 import type { ReactNode } from 'react';
 
 import type { ProfileId } from '@/exercises/identifiers';
-import { getProfile } from '@/exercises/profiles/catalog';
+import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { Button } from '@/ui/controls/Button';
 import { MessageView, type Tip } from '@/ui/feedback/MessageView';
 import { StillFigure } from '@/ui/figure/StillFigure';
@@ -59,7 +59,7 @@ export function CameraProblemScreen({
   const { fixLabel, ...explanation } = PROBLEMS[problem];
   return (
     <Screen
-      header={<NavigationBar title={getProfile(exerciseId).name} />}
+      header={<NavigationBar title={getProfileExercise(exerciseId).name} />}
       footer={
         <>
           <Button label={fixLabel} onPress={onFix} />

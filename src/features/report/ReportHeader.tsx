@@ -9,7 +9,7 @@ import { useDeleteSetSheet } from '@/components/DeleteSetSheet';
 import { useAction } from '@/components/hooks/useAction';
 import { useSettings } from '@/components/hooks/useSettings';
 import { CAMERA_ANGLE_LABELS } from '@/exercises/labels';
-import { getProfile } from '@/exercises/profiles/catalog';
+import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { Icon } from '@/ui/content/Icon';
 import { IconButton } from '@/ui/controls/Button';
 import { DeletionActions } from '@/ui/controls/DeletionActions';
@@ -68,7 +68,10 @@ function SetMenu({ filmedSet, onClose }: { filmedSet: FilmedSet; onClose(): void
     router.push({ pathname: '/set-entry', params: { setId: set.id } });
   };
   return (
-    <BottomSheet title={`${getProfile(set.exerciseId).name}, set ${setNumber}`} onClose={onClose}>
+    <BottomSheet
+      title={`${getProfileExercise(set.exerciseId).name}, set ${setNumber}`}
+      onClose={onClose}
+    >
       <Column>
         <DividedList>
           <ListRow
@@ -109,7 +112,7 @@ export function ReportHeader({ filmedSet, hasMenu = true }: ReportHeaderProps): 
     <>
       <NavigationBar
         leading="close"
-        title={getProfile(setup.exerciseId).name}
+        title={getProfileExercise(setup.exerciseId).name}
         subtitle={`Set ${setNumber} · ${formatSet(set, unit)} · ${CAMERA_ANGLE_LABELS[setup.cameraAngle]}`}
         trailing={
           hasMenu && <IconButton label="More" icon={Ellipsis} onPress={() => setIsMenuOpen(true)} />

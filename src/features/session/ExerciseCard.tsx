@@ -5,6 +5,7 @@ import { StyleSheet, type ViewProps } from 'react-native';
 import { useAction } from '@/components/hooks/useAction';
 import type { NumberedSet } from '@/domain/workoutSet';
 import { CAMERA_ANGLE_PHRASES, LOAD_QUALIFIERS } from '@/exercises/labels';
+import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { getProfile } from '@/exercises/profiles/catalog';
 import { Text } from '@/ui/content/Text';
 import { IconButton } from '@/ui/controls/Button';
@@ -51,7 +52,7 @@ export function ExerciseCard({
     haptics.playSuccess();
   }, 'The set could not be saved. Try again.');
   const { exerciseId, sets, previousSets } = entry;
-  const { name } = getProfile(exerciseId);
+  const { name } = getProfileExercise(exerciseId);
   const latestSet = sets.at(-1);
   return (
     <Card onLayout={onLayout} style={styles.card}>

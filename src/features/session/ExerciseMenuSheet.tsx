@@ -5,7 +5,7 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getProfile } from '@/exercises/profiles/catalog';
+import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { Icon } from '@/ui/content/Icon';
 import { ListRow } from '@/ui/controls/ListRow';
 import { BottomSheet } from '@/ui/layout/BottomSheet';
@@ -33,7 +33,7 @@ export function ExerciseMenuSheet({ entry, onClose }: ExerciseMenuSheetProps): R
     },
   ];
   return (
-    <BottomSheet title={getProfile(entry.exerciseId).name} onClose={onClose}>
+    <BottomSheet title={getProfileExercise(entry.exerciseId).name} onClose={onClose}>
       <View>
         <DividedList>
           {items.map(({ icon, title, openScreen }) => (

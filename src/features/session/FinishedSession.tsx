@@ -8,7 +8,7 @@ import { useTrainingSummary } from '@/components/hooks/useTrainingSummary';
 import { SetLoad } from '@/components/SetLoad';
 import { WeekGauge } from '@/components/WeekGauge';
 import type { WeekProgress } from '@/domain/streak';
-import { getProfile } from '@/exercises/profiles/catalog';
+import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { computeSum } from '@/math/statistics';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
@@ -41,7 +41,7 @@ function Total({ value, caption }: { value: number; caption: string }): ReactNod
 function TopSetRow({ entry }: { entry: SessionExercise }): ReactNode {
   const topSet = findTopSet(entry.sets);
   if (!topSet) return null;
-  const { name } = getProfile(entry.exerciseId);
+  const { name } = getProfileExercise(entry.exerciseId);
   return (
     <Row accessible gap={SPACING.md} style={styles.topSet}>
       <ExerciseThumbnail exerciseId={entry.exerciseId} size={48} />

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTrainingSummary } from '@/components/hooks/useTrainingSummary';
-import { getProfile } from '@/exercises/profiles/catalog';
+import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { Icon } from '@/ui/content/Icon';
 import { ListRow } from '@/ui/controls/ListRow';
 import { ExerciseThumbnail } from '@/ui/figure/ExerciseThumbnail';
@@ -41,7 +41,7 @@ export function SuggestedExercises({
           <ListRow
             key={exerciseId}
             leading={<ExerciseThumbnail exerciseId={exerciseId} size={44} />}
-            title={getProfile(exerciseId).name}
+            title={getProfileExercise(exerciseId).name}
             trailing={<Icon icon={Plus} color="textSecondary" />}
             onPress={() => router.push(`/set-entry?exerciseId=${exerciseId}`)}
           />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { LocalDate } from '@/domain/localDate';
+import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { getProfile } from '@/exercises/profiles/catalog';
 import { Text } from '@/ui/content/Text';
 import { Pressable } from '@/ui/controls/Pressable';
@@ -38,7 +39,7 @@ export function FocusCard({ focus, today }: { focus: TrainingFocus; today: Local
               {getFocusAdvice(exercise, result)}
             </Text>
             <Text preset="caption">
-              {`${exercise.name} · ${formatRelativeDate(set.localDate, today)}`}
+              {`${getProfileExercise(exercise.id).name} · ${formatRelativeDate(set.localDate, today)}`}
             </Text>
           </Column>
           <StatusBadge status="flagged" label={formatFocusValues(exercise, result)} />

@@ -91,7 +91,7 @@ export function createDialAnnotation(input: AnnotationInput): Annotation | null 
   const { zeroDeg, sign } = getOrientation(dial, input);
   const handReach = Math.abs(subject.rig.leftWrist.x - pivot.x) + HAND_CLEARANCE;
   const radius =
-    !isSideView && profile.area !== 'legs' ? Math.max(dial.radius, handReach) : dial.radius;
+    !isSideView && profile.pattern !== 'squat' ? Math.max(dial.radius, handReach) : dial.radius;
   const getDirection = (value: number): Vector3 => getUnitVector(zeroDeg + sign * value);
   const getPoint = (value: number, distance = radius): Vector3 =>
     addScaledVector(pivot, getDirection(value), distance);

@@ -84,7 +84,7 @@ export function createOverlayScene(
     referencePoses,
     keyIndex,
     highlightedParts: isFlagged ? getHighlightedParts(profile.id, metric) : [],
-    hasReferenceArms: profile.area !== 'legs' && profile.pattern !== 'hinge' && !isTrunkMetric,
+    hasReferenceArms: profile.pattern !== 'squat' && profile.pattern !== 'hinge' && !isTrunkMetric,
     annotation,
   };
 }

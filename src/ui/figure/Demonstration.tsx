@@ -16,6 +16,7 @@ import {
 } from 'react-native-reanimated';
 
 import type { ProfileId } from '@/exercises/identifiers';
+import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { getProfile } from '@/exercises/profiles/catalog';
 import { createDemonstrationScene } from '@/figure/demonstrationScene';
 import { DEMONSTRATION_REP_MS } from '@/figure/repTiming';
@@ -66,7 +67,8 @@ function useLoopClock(isPlaying: boolean, startMs: number, resetKey: string): Sh
 }
 
 function describeDemonstration(profileId: ProfileId, faultIndex: number | null): string {
-  const { name, faults } = getProfile(profileId);
+  const { name } = getProfileExercise(profileId);
+  const { faults } = getProfile(profileId);
   const fault = faultIndex === null ? undefined : faults[faultIndex];
   return `${name} demonstration, ${fault ? `showing the fault: ${fault.label}` : 'with no fault'}`;
 }

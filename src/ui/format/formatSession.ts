@@ -1,6 +1,7 @@
 import type { ProfileId } from '@/exercises/identifiers';
-import { BODY_AREA_LABELS } from '@/exercises/labels';
-import { getProfile } from '@/exercises/profiles/catalog';
+import { getProfileExercise } from '@/exercises/library/builtInExercises';
+import { getBodyRegion } from '@/exercises/library/exercise';
+import { BODY_AREA_LABELS } from '@/exercises/library/labels';
 import { formatCount } from './formatCount';
 
 const MS_PER_MINUTE = 60_000;
@@ -18,7 +19,9 @@ export function formatSessionTotals(setCount: number, durationMs: number): strin
 
 /** Names a session by its body areas: "Legs", "Chest and shoulders", "Full body". */
 export function formatSessionTitle(exerciseIds: readonly ProfileId[]): string {
-  const areas = [...new Set(exerciseIds.map((exerciseId) => getProfile(exerciseId).area))];
+  const areas = [
+    ...new Set(exerciseIds.map((exerciseId) => getBodyRegion(getProfileExercise(exerciseId).area))),
+  ];
   if (areas.length > 2) return areas.includes('legs') ? 'Full body' : 'Upper body';
   return areas
     .map((area, index) =>

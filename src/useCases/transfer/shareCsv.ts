@@ -4,6 +4,7 @@ import { unparse } from 'papaparse';
 import { toLocalDate } from '@/domain/localDate';
 import { numberSets, type NumberedSet, type SetStatus } from '@/domain/workoutSet';
 import { CAMERA_ANGLE_LABELS, getMetricTitle } from '@/exercises/labels';
+import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { getProfile } from '@/exercises/profiles/catalog';
 import type { Services } from '@/services/services';
 import { catchBackupProblem, type BackupResult, type TransferOptions } from './backupError';
@@ -42,7 +43,7 @@ function toCsvRecord({ set, setNumber }: NumberedSet, sessionNumber: number): Cs
   return [
     set.localDate,
     sessionNumber,
-    exercise.name,
+    getProfileExercise(exercise.id).name,
     setNumber,
     set.weight?.value ?? null,
     set.weight?.unit ?? null,

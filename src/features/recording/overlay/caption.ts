@@ -1,5 +1,6 @@
 import type { FilmingSetup } from '@/domain/filmingSetup';
 import { CAMERA_ANGLE_LABELS } from '@/exercises/labels';
+import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { getProfile } from '@/exercises/profiles/catalog';
 import type { RecordingState } from '../controller/recordingState';
 
@@ -14,7 +15,8 @@ export function getCaption(
   { phase, stopReason }: RecordingState,
   { setup, isHandsFree, isLandscape }: CaptionContext,
 ): string {
-  const { name, posture } = getProfile(setup.exerciseId);
+  const { name } = getProfileExercise(setup.exerciseId);
+  const { posture } = getProfile(setup.exerciseId);
   if (stopReason) return 'Saving your set';
   if (phase === 'positioning') return 'Recording · Counts you in once you are in frame';
   if (phase === 'countdown' || phase === 'lifting') return `Recording · ${name}`;

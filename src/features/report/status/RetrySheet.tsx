@@ -5,6 +5,7 @@ import { CameraAngleTiles } from '@/components/CameraAngleTiles';
 import { ExerciseGrid } from '@/components/ExerciseGrid';
 import type { FilmingSetup } from '@/domain/filmingSetup';
 import type { ProfileId } from '@/exercises/identifiers';
+import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { getProfile } from '@/exercises/profiles/catalog';
 import { getOfferedAngles } from '@/exercises/visibility';
 import { Button } from '@/ui/controls/Button';
@@ -45,7 +46,7 @@ export function RetrySheet({ initialSetup, onClose, onRetry }: RetrySheetProps):
       actions={<Button label="Analyse again" icon={RotateCw} onPress={() => onRetry(setup)} />}
     >
       <ListRow
-        title={getProfile(setup.exerciseId).name}
+        title={getProfileExercise(setup.exerciseId).name}
         subtitle="Change exercise"
         leading={<ExerciseThumbnail exerciseId={setup.exerciseId} size={48} />}
         onPress={() => setIsChoosingExercise(true)}

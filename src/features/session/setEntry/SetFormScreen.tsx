@@ -5,6 +5,7 @@ import { useSettings } from '@/components/hooks/useSettings';
 import type { SetValues } from '@/domain/setEntry';
 import { formatWeight } from '@/domain/weight';
 import { LOAD_QUALIFIERS } from '@/exercises/labels';
+import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { Chip } from '@/ui/controls/Chip';
 import { NavigationBar } from '@/ui/layout/NavigationBar';
@@ -70,7 +71,7 @@ export function SetFormScreen({
       header={
         <NavigationBar
           leading="close"
-          title={exercise.name}
+          title={getProfileExercise(exercise.id).name}
           subtitle={subtitle}
           trailing={trailing}
         />

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { SetSummary } from '@/components/SetSummary';
 import type { LocalDate } from '@/domain/localDate';
 import { formatBytes } from '@/domain/storage';
-import { getProfile } from '@/exercises/profiles/catalog';
+import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { IconButton } from '@/ui/controls/Button';
 import { Pressable } from '@/ui/controls/Pressable';
 import { formatCalendarDate } from '@/ui/format/formatDate';
@@ -17,7 +17,7 @@ import type { SetVideo } from '@/useCases/filming/storage';
 
 export function describeVideo({ set, byteCount }: SetVideo, today: LocalDate): string {
   const date = formatCalendarDate(set.localDate, today);
-  return `${getProfile(set.exerciseId).name} · ${formatBytes(byteCount)}\n${date}`;
+  return `${getProfileExercise(set.exerciseId).name} · ${formatBytes(byteCount)}\n${date}`;
 }
 
 interface VideoRowProps {

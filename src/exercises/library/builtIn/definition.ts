@@ -1,0 +1,16 @@
+import type { ProfileId } from '../../identifiers';
+import type { Equipment, ExerciseId, LoggingMode } from '../exercise';
+
+export interface ExerciseDefinition {
+  name: string;
+  equipment: Equipment;
+  /** Defaults to `bodyweight` for bodyweight equipment, and to `weightReps` for the rest. */
+  loggingMode?: LoggingMode;
+  /** The profile that a variation borrows. An exercise whose id is a ProfileId needs none. */
+  profileId?: ProfileId;
+  /** Other names of the same exercise, in any word order. See `getMatchKey`. */
+  aliases?: readonly string[];
+}
+
+/** The exercises of one body area. An id is stored with every set, so it never changes. */
+export type ExerciseTable = Record<ExerciseId, ExerciseDefinition>;
