@@ -23,6 +23,7 @@ const PURE_DIRECTORIES = [
   'figure',
   'math',
   'pose',
+  'reportText',
 ];
 const IMPURE_DIRECTORIES = [
   'app',

@@ -3,14 +3,16 @@ import path from 'node:path';
 import { analyzeSequence } from '@/analysis/analyzeSequence';
 import { findAngleMismatch } from '@/analysis/cameraAngle';
 import { replayLiveCue } from '@/analysis/live/liveAnalyzer';
-import type { Cue, SetReport } from '@/analysis/setReport';
+import type { Cue, MetricResult, SetReport } from '@/analysis/setReport';
 import { decodeKeypoints, encodeKeypoints } from '@/database/keypointRecord';
 import type { CameraAngle, AnalysisSetup } from '@/exercises/identifiers';
 import type { PoseSequence } from '@/pose/poseSequence';
+import { formatMetricText, formatReason } from '@/reportText/metricText';
 import { trackVideoFile } from '../video/trackVideoFile';
 import { readKeypointFile } from './readKeypointFile';
 
 export interface FileReport extends SetReport {
+  metrics: (MetricResult & { reason: string | null; text: string })[];
   /** The cue that live analysis produces for this recording, or null. */
   cue: Cue | null;
   /** The detected angle when the body is clearly not at the given one; otherwise null. */
@@ -37,8 +39,14 @@ export async function analyzeFile(
   const sequence = decodeKeypoints(
     encodeKeypoints(await loadSequence(filePath, setup, onProgress)),
   );
+  const report = analyzeSequence(sequence, setup);
   return {
-    ...analyzeSequence(sequence, setup),
+    ...report,
+    metrics: report.metrics.map((result) => ({
+      ...result,
+      reason: formatReason(result, setup),
+      text: formatMetricText(result, setup),
+    })),
     cue: replayLiveCue(sequence, setup),
     angleMismatch: findAngleMismatch(sequence, setup),
   };

@@ -1,10 +1,10 @@
-import { formatValue } from '@/analysis/comparison/formatValue';
 import type { FailureReason, MetricState } from '@/analysis/setReport';
 import type { AnalysisSetup } from '@/exercises/identifiers';
 import { CAMERA_ANGLE_PHRASES, getMetricTitle } from '@/exercises/labels';
 import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { getProfile } from '@/exercises/profiles/catalog';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
+import { formatValue } from '@/reportText/formatValue';
 import type { FileReport } from './analyzeFile';
 import { formatTable } from './formatTable';
 
@@ -37,11 +37,11 @@ function formatHeadline(report: FileReport): string {
 
 function formatMetrics(report: FileReport, profile: AnalysisProfile): string[] {
   return formatTable(
-    report.metrics.map(({ metric, state, worstRepIndex, text, note }) => [
+    report.metrics.map(({ metric, state, worstRepIndex, text }) => [
       getMetricTitle(profile, metric),
       STATE_LABELS[state],
       state === 'flagged' && worstRepIndex !== null ? `rep ${worstRepIndex + 1}` : '',
-      note ? `${text} ${note}` : text,
+      text,
     ]),
   );
 }

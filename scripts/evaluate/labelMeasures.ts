@@ -54,7 +54,7 @@ export const FALSE_FLAGS: Measure = {
           isMiss: getFlaggedMetrics(report).length > 0,
           description: `${name}: ${report.metrics
             .filter((metricResult) => metricResult.state === 'flagged')
-            .map((metricResult) => metricResult.text)
+            .map(({ metric, bestValue, worstValue }) => `${metric} ${bestValue} → ${worstValue}`)
             .join('; ')}`,
         })),
       0.1,
@@ -76,7 +76,7 @@ export const MEASURED_METRICS: Measure = {
             const metricResult = report.metrics.find((candidate) => candidate.metric === metric);
             return {
               isMiss: !metricResult || metricResult.state === 'notVisible',
-              description: `${name}: ${metric}: ${metricResult?.reason ?? report.failureReason}`,
+              description: `${name}: ${metric}: ${metricResult?.reasonCode ?? report.failureReason}`,
             };
           });
         }),

@@ -8,6 +8,7 @@ import { getProfile } from '@/exercises/profiles/catalog';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { getMetricVisibility } from '@/exercises/visibility';
 import { findMaximum } from '@/math/arrays';
+import { computeMedian } from '@/math/statistics';
 import type { PoseSequence } from '@/pose/poseSequence';
 import {
   createEmptyResult,
@@ -22,11 +23,18 @@ import {
   measureTempoMetric,
 } from './comparison/signalResults';
 import { measureFemurTibiaSample } from './measurement/femurTibia';
+import { measureLift } from './measurement/measureLift';
 import { measurePoseMetrics, type UnmeasuredMetric } from './measurement/measureSet';
 import { createMeasuringContext } from './measurement/measuringContext';
 import { sampleSequence } from './sampling/poseSampler';
 import { detectReps, type RepDetection } from './segmentation/detectReps';
-import type { FailureReason, MetricResult, SetReport } from './setReport';
+import {
+  ANALYSIS_VERSION,
+  type FailureReason,
+  type MetricResult,
+  type Rep,
+  type SetReport,
+} from './setReport';
 
 export interface AnalysisOptions extends AnalysisSetup {
   /** The lifter's mean ratio, once getUsableFemurTibiaRatio gives one. */
@@ -38,6 +46,9 @@ export interface AnalysisOptions extends AnalysisSetup {
  * a person for a few frames.
  */
 const MIN_PERSON_SAMPLE_COUNT = 8;
+
+/** A rep with less than this fraction of the set's typical travel is partial. */
+const PARTIAL_TRAVEL_FRACTION = 0.6;
 
 export function analyzeSequence(sequence: PoseSequence, options: AnalysisOptions): SetReport {
   const { cameraAngle, femurTibiaRatio = null } = options;
@@ -63,27 +74,44 @@ export function analyzeSequence(sequence: PoseSequence, options: AnalysisOptions
     result.repValues.some((value) => value !== null),
   );
   return {
+    analysisVersion: ANALYSIS_VERSION,
     status: hasMeasuredMetric ? 'analysed' : 'failed',
     failureReason: hasMeasuredMetric ? null : 'noVisibleMetric',
-    reps: reps.map(({ start, turnaround, end }, index) => ({
-      index,
-      startMs: start.timeMs,
-      bottomMs: turnaround.timeMs,
-      endMs: end.timeMs,
-      score: scores[index] ?? 0,
-    })),
+    reps: describeReps(profile, detection, scores),
     bestRepIndex,
     worstRepIndex,
     metrics,
     headlineMetric: selectHeadlineMetric(metrics, worstRepIndex),
     unfinishedAttemptMs,
+    unconfirmedCue: null,
+    setComparison: null,
     isApproximate: cameraAngle === 'oblique',
     femurTibiaSample: measureFemurTibiaSample(profile, cameraAngle, reps),
   };
 }
 
+function describeReps(profile: AnalysisProfile, { reps }: RepDetection, scores: number[]): Rep[] {
+  const typicalTravel = computeMedian(reps.map((rep) => rep.amplitude));
+  const lifts = reps.map((rep) => measureLift(profile, rep));
+  const maxSpeed = Math.max(...lifts.map((lift) => lift?.speed ?? 0));
+  return reps.map(({ start, turnaround, end, amplitude }, index) => {
+    const lift = lifts[index] ?? null;
+    return {
+      index,
+      startMs: start.timeMs,
+      bottomMs: turnaround.timeMs,
+      endMs: end.timeMs,
+      score: scores[index] ?? 0,
+      isPartial: amplitude < typicalTravel * PARTIAL_TRAVEL_FRACTION,
+      liftingTimeMs: lift && Math.round(lift.durationMs),
+      relativeSpeedPercent: lift && Math.round((100 * lift.speed) / maxSpeed),
+    };
+  });
+}
+
 function createFailedReport(failureReason: FailureReason): SetReport {
   return {
+    analysisVersion: ANALYSIS_VERSION,
     status: 'failed',
     failureReason,
     reps: [],
@@ -92,6 +120,8 @@ function createFailedReport(failureReason: FailureReason): SetReport {
     metrics: [],
     headlineMetric: null,
     unfinishedAttemptMs: null,
+    unconfirmedCue: null,
+    setComparison: null,
     isApproximate: false,
     femurTibiaSample: null,
   };
@@ -117,7 +147,8 @@ function compareReps(
     const visibility = getMetricVisibility(profile, metric, cameraAngle);
     if (visibility.state === 'notApplicable') return createEmptyResult(profile, metric);
     if (visibility.state === 'notVisible') {
-      return createNotVisibleResult(profile, metric, { ...visibility, isDueToAngle: true });
+      const { suggestedAngle } = visibility;
+      return createNotVisibleResult(profile, metric, { reasonCode: 'cameraAngle', suggestedAngle });
     }
     const poseMetric = poseMetrics.find((candidate) => candidate.metric === metric);
     if (poseMetric?.state === 'measured')

@@ -1,9 +1,40 @@
 import type { CameraAngle, Metric } from '@/exercises/identifiers';
-import type { MeasurementId, MeasurementUnit } from '@/exercises/measurements';
+import type { BodyPart, MeasurementId, MeasurementUnit } from '@/exercises/measurements';
+
+/** Increase it when a release changes any result: older reports are then recomputed. */
+export const ANALYSIS_VERSION = 2;
 
 export type MetricState = 'ok' | 'flagged' | 'notVisible' | 'notApplicable' | 'notCompared';
 export type MetricUnit = MeasurementUnit;
 export type FailureReason = 'noPerson' | 'noReps' | 'noVisibleMetric';
+
+/** Where in the rep a value was read. */
+export const REPORTED_PHASES = ['bottom', 'top', 'end', 'ascent', 'descent', 'rep', 'set'] as const;
+
+/** Why a metric is notVisible (the first four) or notCompared (the others). */
+export const REASON_CODES = [
+  'cameraAngle',
+  'hiddenBodyPart',
+  'unsteadyTracking',
+  'cameraMovement',
+  'tooFewReps',
+  'noCompleteLowering',
+] as const;
+
+/** Why a metric is ok although a rep is beyond the best one by more than the tolerance. */
+export const EXEMPTIONS = [
+  /** The rep is within the tolerance of referenceValue. */
+  'nearReference',
+  /** The difference is under the metric's absolute minimum, such as 0.3 s. */
+  'smallDifference',
+  /** The uncertainty of the readings can explain the difference. */
+  'withinUncertainty',
+  'kneesOutsideFeet',
+] as const;
+
+export type ReportedPhase = (typeof REPORTED_PHASES)[number];
+export type ReasonCode = (typeof REASON_CODES)[number];
+export type Exemption = (typeof EXEMPTIONS)[number];
 
 export interface Rep {
   index: number;
@@ -12,16 +43,12 @@ export interface Rep {
   bottomMs: number;
   endMs: number;
   score: number;
-}
-
-/** A sentence in three parts that join without separators, so that a screen can color `emphasis`. */
-export interface Finding {
-  /** "At the bottom, trunk lean was " */
-  lead: string;
-  /** "14° further forward" */
-  emphasis: string;
-  /** " (31° → 45°)" */
-  detail: string;
+  /** True with under 60% of the set's typical travel. */
+  isPartial: boolean;
+  /** Duration of the middle 80% of the lifting phase; null where it was not measured. */
+  liftingTimeMs: number | null;
+  /** Mean speed over liftingTimeMs, as a whole percentage of the set's fastest rep. */
+  relativeSpeedPercent: number | null;
 }
 
 export interface MetricResult {
@@ -29,34 +56,45 @@ export interface MetricResult {
   /** Null when the metric does not apply. */
   measurementId: MeasurementId | null;
   state: MetricState;
-  /** Why the metric is not visible; null in every other state. */
-  reason: string | null;
+  /** Null unless state is notVisible or notCompared. */
+  reasonCode: ReasonCode | null;
+  /** Null unless reasonCode is hiddenBodyPart. */
+  hiddenBodyPart: BodyPart | null;
   /** An angle that would show a metric that is not visible. */
   suggestedAngle: CameraAngle | null;
-  /** Where in the rep worstValue was read: bottom, top, end, ascent, descent, rep or set. */
-  phase: string;
+  phase: ReportedPhase;
+  /** The lifter's side that repValues describe; null for both sides, or when it is unknown. */
+  side: 'left' | 'right' | null;
   /** Unit of the values. The tolerance and deviation of a `second` metric are percentages. */
   unit: MetricUnit;
+  /** repValues[bestRepIndex]. Null for consistency. */
   bestValue: number | null;
-  /** Consistency has only this value: the variation of the whole set. */
+  /** repValues[worstRepIndex]. For consistency, the variation of the whole set. */
   worstValue: number | null;
+  /** The set's typical value, which a flagged rep is also beyond. Null unless reps were compared. */
+  referenceValue: number | null;
   /** The set's best rep, unless this metric could not be measured in it. */
   bestRepIndex: number | null;
   worstRepIndex: number | null;
+  /** Ascending. Contains worstRepIndex when state is flagged, and is empty otherwise. */
+  flaggedRepIndices: number[];
+  /** The tolerance used: the default plus femurAllowance and noiseAllowance. */
   tolerance: number;
+  femurAllowance: number;
+  noiseAllowance: number;
   /** Distance of worstValue from bestValue in the unit of tolerance, for meters and charts. */
   deviation: number | null;
-  /** One per rep; null where that rep could not be measured. */
+  /** Null unless state is ok. */
+  exemption: Exemption | null;
+  /**
+   * One per rep, rounded as shown; null where that rep could not be measured. For consistency, each
+   * rep's travel as a percentage of the set's typical travel.
+   */
   repValues: (number | null)[];
   /** When each of repValues was read. */
   repTimesMs: (number | null)[];
   /** For a value that is a change between two poses, the time of the first; otherwise null. */
   repOriginTimesMs: (number | null)[];
-  text: string;
-  /** `text` in parts; null unless the metric is flagged. */
-  finding: Finding | null;
-  /** Further sentences, such as why the tolerance is wider than the default. */
-  note: string | null;
 }
 
 export interface Cue {
@@ -65,7 +103,28 @@ export interface Cue {
   text: string;
 }
 
+/** One metric that both sets measured, read at the same point of the lift. */
+export interface SetMetricComparison {
+  metric: Metric;
+  measurementId: MeasurementId;
+  /** Never flagged unless the sets have the same position. */
+  state: 'ok' | 'flagged';
+  phase: ReportedPhase;
+  unit: MetricUnit;
+  /** The reference set's median, rounded as shown. */
+  referenceValue: number;
+  /** This set's median, rounded as shown. */
+  value: number;
+  tolerance: number;
+}
+
+export interface SetComparison {
+  isSamePosition: boolean;
+  metrics: SetMetricComparison[];
+}
+
 export interface SetReport {
+  analysisVersion: number;
   status: 'analysed' | 'failed';
   failureReason: FailureReason | null;
   reps: Rep[];
@@ -78,6 +137,10 @@ export interface SetReport {
   headlineMetric: Metric | null;
   /** Start of an attempt that never returned. It is not in `reps`. */
   unfinishedAttemptMs: number | null;
+  /** The live cue of this recording, when its rep is not flagged in its metric. */
+  unconfirmedCue: Pick<Cue, 'metric' | 'timeMs'> | null;
+  /** The comparison with the session's best earlier set. The analysis of one set leaves it null. */
+  setComparison: (SetComparison & { referenceSetId: string }) | null;
   /** True from 45°, where horizontal distances are corrected for the camera's estimated yaw. */
   isApproximate: boolean;
   /** Null unless this is a two-legged squat from the side with both leg segments in view. */

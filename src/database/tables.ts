@@ -1,5 +1,5 @@
 import type { CueReference } from '@/analysis/live/cueReference';
-import type { SetReport } from '@/analysis/setReport';
+import type { StoredReport } from '@/analysis/reportUpgrade';
 import type { Draft } from '@/domain/draft';
 import type { FormIssue } from '@/domain/formIssue';
 import type { Session } from '@/domain/session';
@@ -65,7 +65,7 @@ export const keypointsTable: Table<Entity & { record: string }> = {
 };
 
 /** The id is that of an analysed or failed set. */
-export const reportsTable: Table<Entity & { report: SetReport }> = {
+export const reportsTable: Table<Entity & { report: StoredReport }> = {
   name: 'reports',
   columns: { report: 'json' },
   indexes: [],

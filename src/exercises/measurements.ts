@@ -179,6 +179,8 @@ const MEASUREMENTS = {
 
 export type MeasurementId = keyof typeof MEASUREMENTS;
 
+export const MEASUREMENT_IDS = Object.keys(MEASUREMENTS) as MeasurementId[];
+
 /** The measurements that are read from a pose, not from the signal. */
 export type PoseMeasurementId = Exclude<MeasurementId, 'eccentricDuration' | 'rangeVariation'>;
 

@@ -4,20 +4,9 @@ import { getMeasurement, type BodyPart } from '@/exercises/measurements';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import type { MeasuredMetric } from '../measurement/measureSet';
 import type { MetricResult } from '../setReport';
-import {
-  createFinding,
-  formatMatchText,
-  formatNote,
-  formatNotVisibleText,
-  formatSingleValueText,
-  formatUntrackedReason,
-  getPhaseLabel,
-  joinFinding,
-  joinNotes,
-  NEAR_TYPICAL_NOTE,
-} from './findingText';
-import { roundValue } from './formatValue';
 import { compareMetric, computeExcess } from './ranking';
+import { getReportedPhase } from './reportedPhase';
+import { roundValue } from './roundValue';
 
 /** A metric without values, which each other state starts from. */
 export function createEmptyResult(profile: AnalysisProfile, metric: Metric): MetricResult {
@@ -27,38 +16,35 @@ export function createEmptyResult(profile: AnalysisProfile, metric: Metric): Met
     metric,
     measurementId,
     state: 'notApplicable',
-    reason: null,
+    reasonCode: null,
+    hiddenBodyPart: null,
     suggestedAngle: null,
     phase: 'set',
+    side: null,
     unit: measurement?.unit ?? 'degree',
     bestValue: null,
     worstValue: null,
+    referenceValue: null,
     bestRepIndex: null,
     worstRepIndex: null,
+    flaggedRepIndices: [],
     tolerance: measurement?.tolerance ?? 0,
+    femurAllowance: 0,
+    noiseAllowance: 0,
     deviation: null,
+    exemption: null,
     repValues: [],
     repTimesMs: [],
     repOriginTimesMs: [],
-    text: 'Does not apply to this exercise.',
-    finding: null,
-    note: null,
   };
 }
 
 export function createNotVisibleResult(
   profile: AnalysisProfile,
   metric: Metric,
-  cause: { reason: string; suggestedAngle: CameraAngle | null; isDueToAngle: boolean },
+  cause: Pick<MetricResult, 'reasonCode' | 'suggestedAngle'>,
 ): MetricResult {
-  const { reason, suggestedAngle, isDueToAngle } = cause;
-  return {
-    ...createEmptyResult(profile, metric),
-    state: 'notVisible',
-    reason,
-    suggestedAngle,
-    text: formatNotVisibleText(reason, suggestedAngle, isDueToAngle),
-  };
+  return { ...createEmptyResult(profile, metric), state: 'notVisible', ...cause };
 }
 
 /** hiddenBodyPart is null when the keypoints were seen, but too unsteadily. */
@@ -68,8 +54,11 @@ export function createUntrackedResult(
   hiddenBodyPart: BodyPart | null,
   suggestedAngle: CameraAngle | null = null,
 ): MetricResult {
-  const reason = formatUntrackedReason(hiddenBodyPart);
-  return createNotVisibleResult(profile, metric, { reason, suggestedAngle, isDueToAngle: false });
+  const reasonCode = hiddenBodyPart ? 'hiddenBodyPart' : 'unsteadyTracking';
+  return {
+    ...createNotVisibleResult(profile, metric, { reasonCode, suggestedAngle }),
+    hiddenBodyPart,
+  };
 }
 
 export function createPoseResult(
@@ -77,43 +66,45 @@ export function createPoseResult(
   measuredMetric: MeasuredMetric,
   scores: readonly number[],
 ): MetricResult {
-  const { metric, measurementId, phase } = measuredMetric.definition;
+  const { metric, phase } = measuredMetric.definition;
   const comparison = compareMetric(measuredMetric, scores);
   const { liftedFraction, readings } = measuredMetric.reportedCheckpoint;
-  const phaseLabel = getPhaseLabel(profile, phase, liftedFraction);
   const result: MetricResult = {
     ...createEmptyResult(profile, metric),
-    phase: phaseLabel.name,
+    phase: getReportedPhase(profile, phase, liftedFraction),
     tolerance: measuredMetric.tolerance,
     repValues: measuredMetric.values,
     repTimesMs: readings.map((reading) => reading?.pose.timeMs ?? null),
     repOriginTimesMs: readings.map((reading) => reading?.origin?.timeMs ?? null),
-    note: formatNote(measuredMetric, measurementId),
+    femurAllowance: measuredMetric.allowanceDeg,
+    noiseAllowance: measuredMetric.noiseWidening,
   };
   if (!comparison) {
     const bestRepIndex = measuredMetric.values.findIndex((value) => value !== null);
     const bestValue = measuredMetric.values[bestRepIndex] ?? 0;
-    const text = formatSingleValueText(measurementId, phaseLabel.wording, bestValue);
-    return { ...result, state: 'notCompared', bestValue, bestRepIndex, text };
+    return { ...result, state: 'notCompared', reasonCode: 'tooFewReps', bestValue, bestRepIndex };
   }
 
   const { reference, ...pair } = comparison;
   const { bestValue, worstValue } = pair;
-  const getExcess = (base: number): number =>
-    computeExcess(worstValue, base, measuredMetric.faultDirection);
-  const excess = Math.min(getExcess(bestValue), getExcess(roundValue(reference, result.unit)));
-  if (excess <= measuredMetric.tolerance) {
-    // Beyond what steady tracking would allow, the difference is either a fault or noise.
-    const isUndecided = excess > measuredMetric.tolerance - measuredMetric.noiseWidening;
-    if (isUndecided) return createUntrackedResult(profile, metric, null);
-    const text = formatMatchText(measurementId, phaseLabel.wording);
-    const note = joinNotes(
-      getExcess(bestValue) > measuredMetric.tolerance ? NEAR_TYPICAL_NOTE : null,
-      result.note,
+  const { tolerance, faultDirection } = measuredMetric;
+  const referenceValue = roundValue(reference, result.unit);
+  const getExcess = (value: number): number =>
+    Math.min(
+      ...[bestValue, referenceValue].map((base) => computeExcess(value, base, faultDirection)),
     );
-    return { ...result, ...pair, state: 'ok', deviation: Math.max(0, excess), text, note };
+  const comparedResult = { ...result, ...pair, referenceValue };
+  const excess = getExcess(worstValue);
+  const deviation = computeExcess(worstValue, bestValue, faultDirection);
+  if (excess <= tolerance) {
+    // Beyond what steady tracking would allow, the difference is either a fault or noise.
+    const isUndecided = excess > tolerance - measuredMetric.noiseWidening;
+    if (isUndecided) return createUntrackedResult(profile, metric, null);
+    const exemption = deviation > tolerance ? 'nearReference' : null;
+    return { ...comparedResult, state: 'ok', deviation: Math.max(0, excess), exemption };
   }
-  const finding = createFinding(measurementId, phaseLabel.wording, bestValue, worstValue);
-  const deviation = getExcess(bestValue);
-  return { ...result, ...pair, state: 'flagged', deviation, finding, text: joinFinding(finding) };
+  const flaggedRepIndices = measuredMetric.values.flatMap((value, index) =>
+    value !== null && getExcess(value) > tolerance ? index : [],
+  );
+  return { ...comparedResult, state: 'flagged', deviation, flaggedRepIndices };
 }

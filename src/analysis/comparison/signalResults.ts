@@ -10,23 +10,13 @@ import type { Sample } from '../sampling/poseSampler';
 import { getSignalConfidence } from '../sampling/repSignal';
 import { getBaseSample, type Cycle } from '../segmentation/cycle';
 import type { RepDetection } from '../segmentation/detectReps';
-import type { Finding, MetricResult } from '../setReport';
-import {
-  createFinding,
-  formatMatchText,
-  formatNoiseNote,
-  formatSingleValueText,
-  joinFinding,
-  joinNotes,
-  NEAR_TYPICAL_NOTE,
-} from './findingText';
-import { formatValue, roundValue } from './formatValue';
+import type { MetricResult } from '../setReport';
 import { createEmptyResult, createUntrackedResult } from './metricResults';
 import { compareMetric, computeReference, type RankedMetric } from './ranking';
+import { roundValue } from './roundValue';
 
 /** A difference in lowering time must also exceed this, since 25% of a quick rep is a few frames. */
 const MIN_TEMPO_DIFFERENCE_TENTHS = 3;
-const SMALL_DIFFERENCE_NOTE = 'A difference of up to 0.3 s is not flagged.';
 
 const MIN_CONSISTENCY_REP_COUNT = 3;
 
@@ -35,7 +25,6 @@ const MIN_CONSISTENCY_REP_COUNT = 3;
  * few pixels.
  */
 const MIN_RANGE_DIFFERENCE = 0.2;
-const SMALL_RANGE_NOTE = 'A difference of up to about 10 cm is not flagged.';
 
 /** Tolerance, in percent, that each percent of the signal's noise over its amplitude requires. */
 const TEMPO_TOLERANCE_PER_NOISE = 45;
@@ -66,7 +55,7 @@ function createFlaggedResult(
   profile: AnalysisProfile,
   { reps }: TrackedReps,
   result: MetricResult,
-  finding: Finding,
+  flaggedRepIndices: number[],
 ): MetricResult {
   const { bodyPart } = profile.signal;
   const isTracked = (rep: Cycle | null | undefined, side: Side): boolean =>
@@ -76,7 +65,7 @@ function createFlaggedResult(
   );
   const worstRep = reps[result.worstRepIndex ?? -1];
   return trackedSides.length > 0 && trackedSides.every((side) => isTracked(worstRep, side))
-    ? { ...result, state: 'flagged', finding, text: joinFinding(finding) }
+    ? { ...result, state: 'flagged', flaggedRepIndices }
     : createUntrackedResult(profile, result.metric, bodyPart);
 }
 
@@ -148,40 +137,39 @@ export function createTempoResult(
     repValues: [...tempoMetric.values],
     repTimesMs: tempoMetric.lowerings.map((span) => span && Math.round(span.toMs)),
     repOriginTimesMs: tempoMetric.lowerings.map((span) => span && Math.round(span.fromMs)),
-    note: formatNoiseNote(tolerance - emptyResult.tolerance, 'percent'),
+    noiseAllowance: tolerance - emptyResult.tolerance,
   };
   const comparison = compareMetric(tempoMetric, scores);
   if (!comparison) {
     const bestRepIndex = tempoMetric.values.findIndex((value) => value !== null);
     const bestValue = tempoMetric.values[bestRepIndex] ?? null;
     if (bestValue === null) {
-      return { ...result, state: 'notCompared', text: 'No complete lowering was filmed.' };
+      return { ...result, state: 'notCompared', reasonCode: 'noCompleteLowering' };
     }
-    const text = formatSingleValueText('eccentricDuration', null, bestValue);
-    return { ...result, state: 'notCompared', bestValue, bestRepIndex, text };
+    return { ...result, state: 'notCompared', reasonCode: 'tooFewReps', bestValue, bestRepIndex };
   }
 
   const { reference, ...pair } = comparison;
   const { bestValue, worstValue } = pair;
-  const getPercent = (base: number): number =>
-    Math.round((100 * Math.abs(worstValue - base)) / base);
-  const exceedsTolerance = (base: number): boolean =>
-    getPercent(base) > tolerance &&
-    Math.round(Math.abs(worstValue - base) * 10) > MIN_TEMPO_DIFFERENCE_TENTHS;
-  if (!exceedsTolerance(bestValue) || !exceedsTolerance(reference)) {
+  const comparedResult = { ...result, ...pair, referenceValue: roundValue(reference, 'second') };
+  const getPercent = (base: number, value = worstValue): number =>
+    Math.round((100 * Math.abs(value - base)) / base);
+  const exceedsTolerance = (base: number, value = worstValue): boolean =>
+    getPercent(base, value) > tolerance &&
+    Math.round(Math.abs(value - base) * 10) > MIN_TEMPO_DIFFERENCE_TENTHS;
+  const isFlagged = (value: number | null): boolean =>
+    value !== null && exceedsTolerance(bestValue, value) && exceedsTolerance(reference, value);
+  if (!isFlagged(worstValue)) {
     const deviation = Math.min(getPercent(bestValue), getPercent(reference), tolerance);
-    const text = formatMatchText('eccentricDuration', null);
-    const exemption = exceedsTolerance(bestValue) ? NEAR_TYPICAL_NOTE : SMALL_DIFFERENCE_NOTE;
-    const note = joinNotes(getPercent(bestValue) > tolerance ? exemption : null, result.note);
-    return { ...result, ...pair, state: 'ok', deviation, text, note };
+    const cause = exceedsTolerance(bestValue) ? 'nearReference' : 'smallDifference';
+    const exemption = getPercent(bestValue) > tolerance ? cause : null;
+    return { ...comparedResult, state: 'ok', deviation, exemption };
   }
-  const finding = createFinding('eccentricDuration', null, bestValue, worstValue);
-  const deviation = getPercent(bestValue);
   return createFlaggedResult(
     profile,
     tempoMetric.tracked,
-    { ...result, ...pair, deviation },
-    finding,
+    { ...comparedResult, deviation: getPercent(bestValue) },
+    tempoMetric.values.flatMap((value, index) => (isFlagged(value) ? index : [])),
   );
 }
 
@@ -203,8 +191,7 @@ export function createConsistencyResult(
   );
   const measured = amplitudes.filter((amplitude) => amplitude !== null);
   if (measured.length < MIN_CONSISTENCY_REP_COUNT) {
-    const text = `Needs three or more ${reps.length > measured.length ? 'whole reps in view' : 'reps'}.`;
-    return { ...emptyResult, state: 'notCompared', text };
+    return { ...emptyResult, state: 'notCompared', reasonCode: 'tooFewReps' };
   }
 
   const toPercent = (amplitude: number): number =>
@@ -224,19 +211,12 @@ export function createConsistencyResult(
     repValues,
     repTimesMs: reps.map((rep) => rep.turnaround.timeMs),
     repOriginTimesMs: reps.map(() => null),
-    note: formatNoiseNote(tolerance - emptyResult.tolerance, 'percent'),
+    noiseAllowance: tolerance - emptyResult.tolerance,
   };
-  const text = 'Your range of motion was similar on every rep.';
-  if (variation <= tolerance) return { ...result, state: 'ok', text };
+  if (variation <= tolerance) return { ...result, state: 'ok' };
   const scale = computeMedian(reps.map((rep) => rep.turnaround.scale));
   if (Math.max(...measured) - Math.min(...measured) <= scale * MIN_RANGE_DIFFERENCE) {
-    const note = joinNotes(SMALL_RANGE_NOTE, result.note);
-    return { ...result, state: 'ok', deviation: tolerance, text, note };
+    return { ...result, state: 'ok', deviation: tolerance, exemption: 'smallDifference' };
   }
-  const finding = {
-    lead: 'Your range of motion ',
-    emphasis: `varied by ${formatValue(variation, 'percent')}`,
-    detail: ' from rep to rep',
-  };
-  return createFlaggedResult(profile, tracked, result, finding);
+  return createFlaggedResult(profile, tracked, result, pair ? [pair.worstRepIndex] : []);
 }

@@ -3,7 +3,7 @@ import { getMeasurement, type BodyPart } from '@/exercises/measurements';
 import type { FaultDirection } from '@/exercises/profiles/profile';
 import { getVisibleMetrics, type VisibleMetric } from '@/exercises/visibility';
 import { computeMedian } from '@/math/statistics';
-import { roundValue } from '../comparison/formatValue';
+import { roundValue } from '../comparison/roundValue';
 import { MIN_CONFIDENCE } from '../sampling/bodyPose';
 import type { Cycle } from '../segmentation/cycle';
 import { selectCheckpoint, type Checkpoint } from './checkpoints';

@@ -1,3 +1,4 @@
+import { upgradeReport } from '@/analysis/reportUpgrade';
 import type { SetReport } from '@/analysis/setReport';
 import { reportsTable } from '../tables';
 import type { Transaction } from '../transaction';
@@ -8,7 +9,7 @@ export class ReportRepository {
   /** Returns null when the report is missing or its JSON is damaged. */
   async find(setId: string): Promise<SetReport | null> {
     const row = await this.transaction.find(reportsTable, setId);
-    return row?.report ?? null;
+    return row?.report ? upgradeReport(row.report) : null;
   }
 
   insert(setId: string, report: SetReport): void {

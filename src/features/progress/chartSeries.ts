@@ -1,10 +1,10 @@
-import { formatValue } from '@/analysis/comparison/formatValue';
 import type { FormIssue } from '@/domain/formIssue';
 import type { TopWeightPoint } from '@/domain/progressSeries';
 import { convertWeight, type WeightUnit } from '@/domain/weight';
 import type { Metric } from '@/exercises/identifiers';
 import { getMetricTitle, LOAD_QUALIFIERS } from '@/exercises/labels';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
+import { formatValue } from '@/reportText/formatValue';
 import type { ProgressSeries } from '@/useCases/progress/progress';
 import type { ChartPoint } from './chartPoints';
 

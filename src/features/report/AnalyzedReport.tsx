@@ -87,6 +87,7 @@ export function AnalyzedReport({
     <Screen scrollRef={scrollRef} header={header} footer={<LeaveButton filmedSet={filmedSet} />}>
       <Headline
         report={report}
+        setup={{ profileId: exerciseId, cameraAngle }}
         result={comparison.result}
         isMetricSelected={metric !== undefined}
       />
@@ -104,6 +105,7 @@ export function AnalyzedReport({
       )}
       <Breakdown
         exercise={exercise}
+        setup={{ profileId: exerciseId, cameraAngle }}
         report={report}
         selectedMetric={comparison.result.metric}
         onSelect={selectMetric}

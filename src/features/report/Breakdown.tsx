@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MetricResult, SetReport } from '@/analysis/setReport';
-import type { Metric } from '@/exercises/identifiers';
+import type { AnalysisSetup, Metric } from '@/exercises/identifiers';
 import { getMetricTitle } from '@/exercises/labels';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { isMeasured } from '@/figure/overlay/comparison';
+import { formatMetricText } from '@/reportText/metricText';
 import { ArrowText } from '@/ui/content/ArrowText';
 import { Text } from '@/ui/content/Text';
 import { Pressable } from '@/ui/controls/Pressable';
@@ -15,12 +16,7 @@ import { SectionHeader } from '@/ui/layout/SectionHeader';
 import { Row } from '@/ui/layout/Stack';
 import { CARD_GAP, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
-import {
-  formatMetricSentence,
-  formatMetricValues,
-  formatTolerance,
-  summarizeMetrics,
-} from './reportText';
+import { formatMetricValues, formatTolerance, summarizeMetrics } from './reportText';
 
 const METER = { width: 84, height: 14, barHeight: 4, toleranceFraction: 0.65 };
 
@@ -40,12 +36,13 @@ function ToleranceMeter({ result }: { result: MetricResult }): ReactNode {
 
 interface MetricRowProps {
   title: string;
+  sentence: string;
   result: MetricResult;
   isSelected: boolean;
   onPress(): void;
 }
 
-function MetricRow({ title, result, isSelected, onPress }: MetricRowProps): ReactNode {
+function MetricRow({ title, sentence, result, isSelected, onPress }: MetricRowProps): ReactNode {
   const { state } = result;
   const values = formatMetricValues(result);
   const isCompared = state === 'ok' || state === 'flagged';
@@ -60,7 +57,7 @@ function MetricRow({ title, result, isSelected, onPress }: MetricRowProps): Reac
       </Row>
       {state !== 'notApplicable' && (
         <Text preset="caption" style={styles.sentence}>
-          {formatMetricSentence(result)}
+          {sentence}
         </Text>
       )}
       {isCompared && values !== null && (
@@ -99,6 +96,7 @@ function MetricRow({ title, result, isSelected, onPress }: MetricRowProps): Reac
 
 interface BreakdownProps {
   exercise: AnalysisProfile;
+  setup: AnalysisSetup;
   report: SetReport;
   selectedMetric: Metric;
   onSelect(metric: Metric): void;
@@ -106,6 +104,7 @@ interface BreakdownProps {
 
 export function Breakdown({
   exercise,
+  setup,
   report,
   selectedMetric,
   onSelect,
@@ -118,6 +117,7 @@ export function Breakdown({
           <MetricRow
             key={result.metric}
             title={getMetricTitle(exercise, result.metric)}
+            sentence={formatMetricText(result, setup)}
             result={result}
             isSelected={result.metric === selectedMetric}
             onPress={() => onSelect(result.metric)}

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 
 import type { MetricResult, SetReport } from '@/analysis/setReport';
+import type { AnalysisSetup } from '@/exercises/identifiers';
+import { formatMetricText } from '@/reportText/metricText';
 import { ArrowText } from '@/ui/content/ArrowText';
 import { Text } from '@/ui/content/Text';
 import { formatCount } from '@/ui/format/formatCount';
@@ -8,10 +10,9 @@ import { Column } from '@/ui/layout/Stack';
 import { SPACING } from '@/ui/theme/tokens';
 import { countMetrics } from './reportText';
 
-const NO_BREAK_SPACE = '\u00A0';
-
 interface HeadlineProps {
   report: SetReport;
+  setup: AnalysisSetup;
   /** The result of the metric that the overlay shows. */
   result: MetricResult;
   /** False while the report shows its default metric. */
@@ -21,9 +22,10 @@ interface HeadlineProps {
 function getDefaultHeadline({
   report,
   result,
+  setup,
   isMetricSelected,
 }: HeadlineProps): [string, string?] {
-  if (isMetricSelected) return [result.text.replace(/\.$/, '')];
+  if (isMetricSelected || result.state === 'flagged') return [formatMetricText(result, setup)];
   if (report.reps.length === 1) {
     return ['One rep, nothing to compare yet', 'Film two or more to see best against worst.'];
   }
@@ -37,29 +39,13 @@ function getDefaultHeadline({
 }
 
 export function Headline(props: HeadlineProps): ReactNode {
-  const { finding } = props.result;
-  const [title, subtitle] = finding ? [] : getDefaultHeadline(props);
-  const hasValues = finding?.detail.includes('→');
+  const [title, subtitle] = getDefaultHeadline(props);
   return (
     <Column gap={SPACING.xs} style={{ marginTop: 6 }}>
-      <Text preset="title2" role="heading">
+      <ArrowText preset="title2" role="heading">
         {title}
-        {finding && (
-          <>
-            {finding.lead}
-            <Text preset="title2" color="flagged">
-              {finding.emphasis.replace(' ', NO_BREAK_SPACE)}
-            </Text>
-            <ArrowText preset="title2">
-              {hasValues ? finding.detail.replace(/(\S) /g, `$1${NO_BREAK_SPACE}`) : finding.detail}
-            </ArrowText>
-          </>
-        )}
-      </Text>
+      </ArrowText>
       {subtitle !== undefined && <Text color="textSecondary">{subtitle}</Text>}
-      {finding && props.report.isApproximate && (
-        <Text preset="caption">Approximate: filmed from 45°.</Text>
-      )}
     </Column>
   );
 }

@@ -1,4 +1,3 @@
-import { formatValue } from '@/analysis/comparison/formatValue';
 import type { MetricResult, MetricState, SetReport } from '@/analysis/setReport';
 import type { WorkoutSet } from '@/domain/workoutSet';
 import { getMetricTitle } from '@/exercises/labels';
@@ -6,6 +5,7 @@ import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { getHighlightedParts } from '@/figure/faults';
 import type { ComparedRep, RepComparison } from '@/figure/overlay/comparison';
 import type { BodySegment } from '@/figure/skeleton';
+import { formatValue } from '@/reportText/formatValue';
 import { formatCount } from '@/ui/format/formatCount';
 import { formatClockDuration } from '@/ui/format/formatDuration';
 
@@ -39,19 +39,6 @@ export function summarizeMetrics(report: SetReport): string {
 export function formatMetricValues({ bestValue, worstValue, unit }: MetricResult): string | null {
   const values = [bestValue, worstValue].filter((value) => value !== null);
   return values.map((value) => formatValue(value, unit)).join(' → ') || null;
-}
-
-/** Returns a metric's sentence without the values, which are displayed separately. */
-export function formatMetricSentence(result: MetricResult): string {
-  const { finding, text, note } = result;
-  // "Thigh angle at the bottom was 4°." becomes the caption of the value beside it.
-  if (result.state === 'notCompared' && result.bestValue !== null)
-    return text.replace(/ was .*/, '');
-  const hasValuesInDetail = finding?.detail.includes('→');
-  const sentence = finding
-    ? `${hasValuesInDetail ? finding.lead + finding.emphasis : text}.`
-    : text;
-  return note ? `${sentence} ${note}` : sentence;
 }
 
 export function formatTolerance({ tolerance, unit }: MetricResult): string {

@@ -1,8 +1,8 @@
-import { formatValue } from '@/analysis/comparison/formatValue';
 import type { MetricResult } from '@/analysis/setReport';
 import type { Metric } from '@/exercises/identifiers';
 import { getMetricCue, getMetricTitle } from '@/exercises/labels';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
+import { formatValue } from '@/reportText/formatValue';
 
 /** Advice for the metrics that have no live cue. */
 const FALLBACK_ADVICE: Partial<Record<Metric, string>> = {

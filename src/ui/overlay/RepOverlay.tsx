@@ -10,7 +10,6 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { formatValue } from '@/analysis/comparison/formatValue';
 import type { AnnotationLabel } from '@/figure/overlay/annotation';
 import type { RepComparison } from '@/figure/overlay/comparison';
 import { layOutOverlay } from '@/figure/overlay/overlayLayout';
@@ -18,6 +17,7 @@ import type { OverlayScene } from '@/figure/overlay/overlayScene';
 import { clamp } from '@/math/clamp';
 import { smoothstep } from '@/math/interpolation';
 import type { Size } from '@/math/size';
+import { formatValue } from '@/reportText/formatValue';
 import { Text } from '../content/Text';
 import { getFigureRenderer } from '../figure/getFigureRenderer';
 import { recordPicture } from '../figure/recordPicture';

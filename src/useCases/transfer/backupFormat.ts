@@ -6,7 +6,7 @@ import { setValuesSchema } from '@/domain/setEntry';
 import { settingsSchema, weeklyTargetSchema } from '@/domain/settings';
 import { MEGABYTE } from '@/domain/storage';
 import { CAMERA_ANGLES, PROFILE_IDS } from '@/exercises/identifiers';
-import { reportSchema } from './reportSchema';
+import { storedReportSchema } from './reportSchema';
 
 /*
  * A backup is JSON Lines: a header, the settings, each session followed by its sets, and an end
@@ -50,7 +50,7 @@ const setRecordSchema = setValuesSchema.merge({
   cameraAngle: type.enumerated(...CAMERA_ANGLES).or('null'),
   videoDurationMs: 'number | null',
   keypoints: type('string').narrow(isKeypointRecord).or('null'),
-  report: reportSchema.or('null'),
+  report: storedReportSchema.or('null'),
 });
 
 export const bodyRecordSchema = sessionRecordSchema

@@ -1,25 +1,25 @@
 import { type, type Type } from 'arktype';
 
-import type { SetReport } from '@/analysis/setReport';
+import { upgradeReport, type VersionOneReport } from '@/analysis/reportUpgrade';
+import { EXEMPTIONS, REASON_CODES, REPORTED_PHASES, type SetReport } from '@/analysis/setReport';
 import { CAMERA_ANGLES, METRICS } from '@/exercises/identifiers';
-import { getMetricMeasurementId } from '@/exercises/labels';
-import { PROFILES } from '@/exercises/profiles/catalog';
-
-const MEASUREMENT_IDS = new Set(
-  PROFILES.flatMap((exercise) => METRICS.map((metric) => getMetricMeasurementId(exercise, metric))),
-);
+import { BODY_PARTS, MEASUREMENT_IDS } from '@/exercises/measurements';
 
 const metricSchema = type.enumerated(...METRICS);
 const repIndexSchema = type('number.integer >= 0').or('null');
 
-const metricResultSchema = type({
+const measurementIdSchema = type.enumerated(...MEASUREMENT_IDS);
+const phaseSchema = type.enumerated(...REPORTED_PHASES);
+const unitSchema = type("'degree' | 'percent' | 'second'");
+
+// The base schemas hold the fields that every version has.
+const baseMetricResultSchema = type({
   metric: metricSchema,
-  measurementId: type.enumerated(...MEASUREMENT_IDS, null),
+  measurementId: measurementIdSchema.or('null'),
   state: "'ok' | 'flagged' | 'notVisible' | 'notApplicable' | 'notCompared'",
-  reason: 'string | null',
   suggestedAngle: type.enumerated(...CAMERA_ANGLES, null),
-  phase: 'string',
-  unit: "'degree' | 'percent' | 'second'",
+  phase: phaseSchema,
+  unit: unitSchema,
   bestValue: 'number | null',
   worstValue: 'number | null',
   bestRepIndex: repIndexSchema,
@@ -29,12 +29,9 @@ const metricResultSchema = type({
   repValues: '(number | null)[]',
   repTimesMs: '(number | null)[]',
   repOriginTimesMs: '(number | null)[]',
-  text: 'string',
-  finding: type({ lead: 'string', emphasis: 'string', detail: 'string' }).or('null'),
-  note: 'string | null',
 });
 
-const repSchema = type({
+const baseRepSchema = type({
   index: 'number',
   startMs: 'number',
   bottomMs: 'number',
@@ -52,6 +49,7 @@ function canDisplayReport(report: SetReport): boolean {
     ranking.bestRepIndex ?? 0,
     ranking.worstRepIndex ?? 0,
   ]);
+  repIndices.push(...report.metrics.flatMap((result) => result.flaggedRepIndices));
   return (
     measuredMetrics.length > 0 &&
     measuredMetrics.every((result) => result.measurementId !== null) &&
@@ -59,16 +57,70 @@ function canDisplayReport(report: SetReport): boolean {
   );
 }
 
-/** The annotation makes the compiler refuse a field of SetReport that is not validated here. */
-export const reportSchema: Type<SetReport> = type({
+const baseReportSchema = type({
   status: "'analysed' | 'failed'",
   failureReason: "'noPerson' | 'noReps' | 'noVisibleMetric' | null",
-  reps: repSchema.array(),
   bestRepIndex: repIndexSchema,
   worstRepIndex: repIndexSchema,
-  metrics: metricResultSchema.array(),
   headlineMetric: metricSchema.or('null'),
   unfinishedAttemptMs: 'number | null',
   isApproximate: 'boolean',
   femurTibiaSample: 'number | null',
-}).narrow(canDisplayReport);
+});
+
+const versionOneReportSchema: Type<VersionOneReport> = baseReportSchema.merge({
+  reps: baseRepSchema.array(),
+  metrics: baseMetricResultSchema.merge({ text: 'string' }).array(),
+});
+
+const setComparisonSchema = type({
+  referenceSetId: 'string',
+  isSamePosition: 'boolean',
+  metrics: type({
+    metric: metricSchema,
+    measurementId: measurementIdSchema,
+    state: "'ok' | 'flagged'",
+    phase: phaseSchema,
+    unit: unitSchema,
+    referenceValue: 'number',
+    value: 'number',
+    tolerance: 'number',
+  }).array(),
+});
+
+/** The annotation makes the compiler refuse a field of SetReport that is not validated here. */
+const currentReportSchema: Type<SetReport> = baseReportSchema.merge({
+  analysisVersion: 'number.integer >= 1',
+  reps: baseRepSchema
+    .merge({
+      isPartial: 'boolean',
+      liftingTimeMs: 'number | null',
+      relativeSpeedPercent: 'number | null',
+    })
+    .array(),
+  metrics: baseMetricResultSchema
+    .merge({
+      reasonCode: type.enumerated(...REASON_CODES, null),
+      hiddenBodyPart: type.enumerated(...BODY_PARTS, null),
+      side: "'left' | 'right' | null",
+      referenceValue: 'number | null',
+      flaggedRepIndices: type('number.integer >= 0').array(),
+      femurAllowance: 'number',
+      noiseAllowance: 'number',
+      exemption: type.enumerated(...EXEMPTIONS, null),
+    })
+    .array(),
+  unconfirmedCue: type({ metric: metricSchema, timeMs: 'number' }).or('null'),
+  setComparison: setComparisonSchema.or('null'),
+});
+
+export const reportSchema = currentReportSchema.narrow(canDisplayReport);
+
+/** Accepts the report of any released version, and returns it in the current shape. */
+export const storedReportSchema = type('object').pipe(
+  (report) =>
+    !('analysisVersion' in report) && versionOneReportSchema.allows(report)
+      ? upgradeReport(report)
+      : report,
+  reportSchema,
+);

@@ -2,11 +2,11 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { formatValue } from '@/analysis/comparison/formatValue';
 import type { Rep, SetReport } from '@/analysis/setReport';
 import type { RepComparison } from '@/figure/overlay/comparison';
 import type { OverlaySource } from '@/figure/overlay/overlaySource';
 import { clamp } from '@/math/clamp';
+import { formatValue } from '@/reportText/formatValue';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
 import { Pressable } from '@/ui/controls/Pressable';

@@ -15,8 +15,10 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 
 import type { FailureReason } from '@/analysis/setReport';
 import { ERROR_LOG_ADVICE } from '@/components/errorLogAdvice';
+import { getAnalysisSetup } from '@/domain/filmingSetup';
 import type { WorkoutSet } from '@/domain/workoutSet';
 import { getProfile } from '@/exercises/profiles/catalog';
+import { formatReason } from '@/reportText/metricText';
 import type { Glyph } from '@/ui/content/Icon';
 import { TripodGlyph } from '@/ui/content/TripodGlyph';
 import type { Tip } from '@/ui/feedback/MessageView';
@@ -125,7 +127,9 @@ function listHiddenReasons({ report, setup }: FilmedSet): Tip[] {
   const blockedReason = getProfile(setup.exerciseId).blockedAngles?.[setup.cameraAngle];
   const reasons = blockedReason
     ? [blockedReason]
-    : (report?.metrics ?? []).flatMap(({ reason }) => reason ?? []);
+    : (report?.metrics ?? []).flatMap(
+        (result) => formatReason(result, getAnalysisSetup(setup)) ?? [],
+      );
   return [...new Set(reasons)].map((text) => ({ icon: EyeOff, text }));
 }
 

@@ -4,9 +4,3 @@ import type { MetricUnit } from '../setReport';
 export function roundValue(value: number, unit: MetricUnit): number {
   return (unit === 'second' ? Math.round(value * 10) / 10 : Math.round(value)) + 0;
 }
-
-export function formatValue(value: number, unit: MetricUnit): string {
-  const rounded = roundValue(value, unit);
-  if (unit === 'second') return `${rounded.toFixed(1)} s`;
-  return `${rounded < 0 ? '−' : ''}${Math.abs(rounded)}${unit === 'degree' ? '°' : '%'}`;
-}
