@@ -6,6 +6,7 @@ import { browserCueOutput } from './fakes/browserCueOutput';
 import { browserFileExchange } from './fakes/browserFileExchange';
 import { createPreviewBilling } from './fakes/createPreviewBilling';
 import { createPreviewLogger } from './fakes/createPreviewLogger';
+import { FakeNotifications } from './fakes/FakeNotifications';
 import { loadBrowserPoseModel } from './model/loadBrowserPoseModel';
 import { createPreviewVideoServices } from './video/createPreviewVideoServices';
 
@@ -31,5 +32,6 @@ export function createPreviewServices(): Services {
     haptics: { playSelection: noop, playSuccess: noop },
     loadPoseModel: loadBrowserPoseModel,
     logger,
+    notifications: new FakeNotifications(),
   };
 }

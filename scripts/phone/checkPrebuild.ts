@@ -2,12 +2,15 @@ import { cpSync, existsSync, readdirSync, readFileSync, symlinkSync } from 'node
 import path from 'node:path';
 
 import { type Check, PROJECT_DIRECTORY, runChecks, runExpo } from './checkSupport';
+import { collectNotificationChecks } from './notificationChecks';
 
 const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'plugins'];
-/** Only CAMERA is shown to the lifter; Android grants the others at install time. */
+/** The lifter grants CAMERA, POST_NOTIFICATIONS and SCHEDULE_EXACT_ALARM; Android, the others. */
 const EXPECTED_PERMISSIONS = [
   'android.permission.CAMERA',
   'android.permission.MODIFY_AUDIO_SETTINGS',
+  'android.permission.POST_NOTIFICATIONS',
+  'android.permission.SCHEDULE_EXACT_ALARM',
   'android.permission.VIBRATE',
   'com.android.vending.BILLING',
 ];
@@ -116,5 +119,9 @@ runChecks((projectDirectory) => {
     'junction',
   );
   runExpo(['prebuild', '--no-install'], projectDirectory);
-  return [...collectAndroidChecks(projectDirectory), ...collectIosChecks(projectDirectory)];
+  return [
+    ...collectAndroidChecks(projectDirectory),
+    ...collectIosChecks(projectDirectory),
+    ...collectNotificationChecks(projectDirectory),
+  ];
 });

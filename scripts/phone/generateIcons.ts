@@ -25,6 +25,7 @@ const ICONS: Record<string, Icon> = {
   icon: { ...DARK, backgroundColor: '#0B0F0E', logoFraction: 0.62 },
   adaptive_icon: { ...DARK, logoFraction: 0.41 },
   monochrome_icon: { tickColor: '#FFFFFF', needleColor: '#FFFFFF', logoFraction: 0.41 },
+  notification_icon: { tickColor: '#FFFFFF', needleColor: '#FFFFFF', logoFraction: 0.92 },
   splash_dark: { ...DARK, logoFraction: 0.48 },
   splash_light: { ...LIGHT, logoFraction: 0.48 },
 };

@@ -6,6 +6,7 @@ import { createBillingService } from './createBillingService';
 import { createCueOutput } from './createCueOutput';
 import { createDeviceDatabase } from './createDeviceDatabase';
 import { createDisplay } from './createDisplay';
+import { createNotifications } from './createNotifications';
 import { deviceLogger } from './deviceLogger';
 import { fileExchange } from './fileExchange';
 import { deleteTemporaryFiles } from './files';
@@ -31,6 +32,7 @@ export function createDeviceServices(): Services {
     haptics,
     loadPoseModel: cacheResult(loadPoseModel),
     logger: deviceLogger,
+    notifications: createNotifications(),
     videoDecoder,
     videoPicker,
     videoStorage,

@@ -9,33 +9,19 @@ let mockPermission;
 
 // Only the native modules are mocked, so the library's own validation and conversions run.
 jest.mock('expo-notifications/build/NotificationScheduler', () => ({
-  __esModule: true,
-  default: {
-    async scheduleNotificationAsync(identifier, content, trigger) {
-      await Promise.resolve();
-      mockScheduled.set(identifier, { content, trigger });
-    },
-    cancelScheduledNotificationAsync: async (identifier) => mockScheduled.delete(identifier),
+  async scheduleNotificationAsync(identifier, content, trigger) {
+    await Promise.resolve();
+    mockScheduled.set(identifier, { content, trigger });
   },
-}));
-jest.mock('expo-notifications/build/NotificationPresenterModule', () => ({
-  __esModule: true,
-  default: { dismissAllNotificationsAsync: async () => {} },
+  cancelScheduledNotificationAsync: async (identifier) => mockScheduled.delete(identifier),
 }));
 jest.mock('expo-notifications/build/NotificationChannelManager', () => ({
-  __esModule: true,
-  default: { setNotificationChannelAsync: async (channelId) => mockChannelIds.add(channelId) },
+  setNotificationChannelAsync: async (channelId) => mockChannelIds.add(channelId),
 }));
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
 jest.mock('expo-notifications/build/NotificationPermissionsModule', () => ({
-  __esModule: true,
-  default: {
-    getPermissionsAsync: async () => mockPermission,
-    requestPermissionsAsync: async () => mockPermission,
-  },
-}));
-jest.mock('expo-notifications/build/ServerRegistrationModule', () => ({
-  __esModule: true,
-  default: { getRegistrationInfoAsync: async () => null },
+  getPermissionsAsync: async () => mockPermission,
+  requestPermissionsAsync: async () => mockPermission,
 }));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 

@@ -20,7 +20,7 @@ export const BAR_OPTIONS: Record<WeightUnit, number[]> = {
 export const DEFAULT_BAR_WEIGHTS: Record<WeightUnit, number> = { kg: 20, lb: 45 };
 
 /** Every plate weight is a multiple of this, so the search is over whole numbers. */
-export const PLATE_RESOLUTION = 0.25;
+const PLATE_RESOLUTION = 0.25;
 
 export interface Barbell {
   barWeight: number;

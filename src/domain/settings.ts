@@ -1,5 +1,6 @@
 import { type } from 'arktype';
 
+import { BAR_OPTIONS, DEFAULT_PLATE_WEIGHTS, PLATE_OPTIONS } from './plates';
 import { WEIGHT_UNITS } from './weight';
 
 export const MIN_WEEKLY_TARGET = 1;
@@ -18,6 +19,16 @@ export const settingsSchema = type({
   isOnboarded: 'boolean',
   /** 0 turns the rest timer off. */
   restDurationSec: type('number.integer').atLeast(0).atMost(MAX_REST_DURATION_SEC),
+  isRestNotificationEnabled: 'boolean',
+  plateWeights: {
+    kg: type.enumerated(...PLATE_OPTIONS.kg).array(),
+    lb: type.enumerated(...PLATE_OPTIONS.lb).array(),
+  },
+  /** Holds, by exerciseId, each bar that the lifter chose. */
+  barWeights: {
+    kg: { '[string]': type.enumerated(...BAR_OPTIONS.kg) },
+    lb: { '[string]': type.enumerated(...BAR_OPTIONS.lb) },
+  },
   isHandsFreeEnabled: 'boolean',
   cameraFacing: "'back' | 'front'",
 });
@@ -31,6 +42,9 @@ export const DEFAULT_SETTINGS: Settings = {
   isHapticsEnabled: true,
   isOnboarded: false,
   restDurationSec: 90,
+  isRestNotificationEnabled: false,
+  plateWeights: DEFAULT_PLATE_WEIGHTS,
+  barWeights: { kg: {}, lb: {} },
   isHandsFreeEnabled: false,
   cameraFacing: 'back',
 };

@@ -5,6 +5,7 @@ import type { CameraService } from './camera';
 import type { CueOutput, Haptics } from './feedback';
 import type { FileExchange } from './fileExchange';
 import type { Logger } from './logger';
+import type { Notifications } from './notifications';
 import type { Clock, Display } from './system';
 import type { VideoDecoder, VideoPicker, VideoStorage } from './video';
 
@@ -21,6 +22,7 @@ export interface Services {
   /** Loads the model on the first call and returns the same instance afterwards. */
   loadPoseModel(): Promise<PoseModel>;
   logger: Logger;
+  notifications: Notifications;
   videoDecoder: VideoDecoder;
   videoPicker: VideoPicker;
   videoStorage: VideoStorage;

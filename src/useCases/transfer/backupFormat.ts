@@ -3,7 +3,7 @@ import { type } from 'arktype';
 import { isKeypointRecord } from '@/database/keypointRecord';
 import { isLocalDate } from '@/domain/localDate';
 import { setValuesSchema } from '@/domain/setEntry';
-import { settingsSchema, weeklyTargetSchema } from '@/domain/settings';
+import { DEFAULT_SETTINGS, settingsSchema, weeklyTargetSchema } from '@/domain/settings';
 import { MEGABYTE } from '@/domain/storage';
 import { CAMERA_ANGLES, PROFILE_IDS } from '@/exercises/identifiers';
 import { storedReportSchema } from './reportSchema';
@@ -29,7 +29,7 @@ export const headerSchema = type({
 export const settingsRecordSchema = type({
   type: "'settings'",
   createdAtMs: timeSchema,
-  settings: settingsSchema,
+  settings: type('object').pipe((stored) => ({ ...DEFAULT_SETTINGS, ...stored }), settingsSchema),
   targetHistory: type({ fromWeek: localDateSchema, weeklyTarget: weeklyTargetSchema }).array(),
 });
 
