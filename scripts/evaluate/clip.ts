@@ -4,6 +4,7 @@ import type { PoseSequence } from '@/pose/poseSequence';
 
 export const SOURCES = [
   'real footage',
+  'stereo',
   'motion capture',
   'rendered video',
   'figure keypoints',
@@ -33,6 +34,8 @@ export interface Clip extends Labels {
   setup: AnalysisSetup;
   sequence: PoseSequence;
   report: SetReport;
+  /** The keypoints of the same video after re-encoding; absent for a clip without a video. */
+  reencodedSequence?: PoseSequence;
 }
 
 /** One case of a measure. `description` is printed when isMiss is true. */

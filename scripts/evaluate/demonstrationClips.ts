@@ -24,17 +24,21 @@ import {
 
 const CASES = [...CLEAN_CASES, ...FAULT_CASES];
 
-export function createProjectedClips(): Clip[] {
-  return CASES.map((demonstration) => {
+function selectCases(namePattern: RegExp): DemonstrationCase[] {
+  return CASES.filter(({ name }) => namePattern.test(name));
+}
+
+export function createProjectedClips(namePattern: RegExp): Clip[] {
+  return selectCases(namePattern).map((demonstration) => {
     const set = createDemonstrationSet(demonstration.options);
     return createClip(demonstration, set, 'figure keypoints', projectSet(set));
   });
 }
 
-export async function loadRenderedClips(): Promise<Clip[]> {
+export async function loadRenderedClips(namePattern: RegExp): Promise<Clip[]> {
   const sourceHash = hashSources([...TRACKER_DIRECTORIES, ...RENDERER_DIRECTORIES]);
   const clips: Clip[] = [];
-  for (const demonstration of CASES) {
+  for (const demonstration of selectCases(namePattern)) {
     const { name, options } = demonstration;
     const set = createDemonstrationSet(options);
     const sequence = await loadCachedKeypoints(name, [sourceHash, JSON.stringify(options)], () =>

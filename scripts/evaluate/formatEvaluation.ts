@@ -1,6 +1,7 @@
 import { ADDED_FAULTS, CUED_FAULTS } from './addedFaultMeasures';
 import { ANGLE_ERROR, DIFFERENCE_ERROR } from './angleMeasures';
 import { SOURCES, type Clip, type Measure } from './clip';
+import { COUNT_MEASURES } from './countMeasures';
 import {
   FALSE_ANGLE_MISMATCHES,
   FALSE_FLAGS,
@@ -14,6 +15,7 @@ import { EARLY_ENDS, FALSE_CUES, INVARIANCE_MEASURES } from './replayMeasures';
 const MEASURES: readonly Measure[] = [
   REP_COUNT,
   FALSE_DETECTIONS,
+  ...COUNT_MEASURES,
   FALSE_FLAGS,
   MEASURED_METRICS,
   LABELED_FAULTS,
@@ -32,13 +34,14 @@ function formatTableRow(cells: readonly string[]): string {
 }
 
 /** A Markdown table with one column per source, followed by every miss. */
-export function formatEvaluation(clips: readonly Clip[]): string {
+export function formatEvaluation(clips: readonly Clip[], titlePattern = /./): string {
   const sources = SOURCES.filter((source) => clips.some((clip) => clip.source === source));
   const header = ['Measure', 'Target', ...sources];
   const tableLines = [formatTableRow(header), formatTableRow(header.map(() => '---'))];
   const missLines: string[] = [];
 
   for (const { title, target, evaluate } of MEASURES) {
+    if (!titlePattern.test(title)) continue;
     const cells = sources.map((source) => {
       const result = evaluate(clips.filter((clip) => clip.source === source));
       if (!result) return '–';

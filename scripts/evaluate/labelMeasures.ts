@@ -14,13 +14,13 @@ function getCountError({ report, repCount }: Clip): number {
 
 export const REP_COUNT: Measure = {
   title: 'Rep count within the label’s tolerance',
-  target: '96% or more, none off by more than one',
+  target: '99% or more, none off by more than one',
   evaluate(clips) {
     const outcomes = clips.map((clip) => ({
       isMiss: getCountError(clip) > clip.repCountTolerance,
       description: `${clip.name}: ${clip.report.reps.length} reps; expected ${clip.repCount}`,
     }));
-    const result = summarizeHits(outcomes, 0.96);
+    const result = summarizeHits(outcomes, 0.99);
     const isEveryErrorWithinLimit = clips.every(
       (clip) => getCountError(clip) <= Math.max(1, clip.repCountTolerance),
     );

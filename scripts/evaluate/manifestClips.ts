@@ -4,15 +4,19 @@ import path from 'node:path';
 
 import { analyzeSequence } from '@/analysis/analyzeSequence';
 import { CAMERA_ANGLES, PROFILE_IDS, METRICS } from '@/exercises/identifiers';
+import type { PoseSequence } from '@/pose/poseSequence';
 import { readKeypointFile } from '../analyze/readKeypointFile';
 import { assertReadableFile } from '../video/assertReadableFile';
 import { InputError } from '../video/inputError';
 import { trackVideoFile } from '../video/trackVideoFile';
-import type { Clip } from './clip';
+import type { Clip, Source } from './clip';
 import { hashSources, loadCachedKeypoints, TRACKER_DIRECTORIES } from './keypointCache';
+import { trackReencodedVideo } from './trackReencodedVideo';
 
 const entrySchema = type({
   file: 'string',
+  /** For a keypoint file: the keypoints of its video after re-encoding. */
+  'reencodedFile?': 'string',
   exerciseId: type.enumerated(...PROFILE_IDS, null),
   cameraAngle: type.enumerated(...CAMERA_ANGLES, null),
   repCount: 'number.integer >= 0',
@@ -28,7 +32,7 @@ const entrySchema = type({
 });
 const parseManifest = type('string.json.parse').to(entrySchema.array());
 
-export async function loadManifestClips(manifestPath: string): Promise<Clip[]> {
+export async function loadManifestClips(manifestPath: string, namePattern = /./): Promise<Clip[]> {
   assertReadableFile(manifestPath);
   const entries = parseManifest(readFileSync(manifestPath, 'utf8'));
   if (entries instanceof type.errors) {
@@ -37,32 +41,51 @@ export async function loadManifestClips(manifestPath: string): Promise<Clip[]> {
 
   const trackerHash = hashSources(TRACKER_DIRECTORIES);
   const clips: Clip[] = [];
-  for (const { file, exerciseId, cameraAngle, ...labels } of entries) {
+  for (const { file, reencodedFile, exerciseId, cameraAngle, ...labels } of entries) {
     const filePath = path.resolve(path.dirname(manifestPath), file);
-    assertReadableFile(filePath);
     const { name, ext } = path.parse(file);
+    if (!namePattern.test(name)) continue;
+    assertReadableFile(filePath);
     const isKeypointFile = ext === '.json';
     // A clip without an exercise has no reps, and must have none as a squat either.
     const setup = {
       profileId: exerciseId ?? 'bodyweight-squat',
       cameraAngle: cameraAngle ?? 'side',
     };
-    const sequence = isKeypointFile
-      ? await readKeypointFile(filePath)
-      : await loadCachedKeypoints(
-          name,
-          [trackerHash, JSON.stringify(setup), readFileSync(filePath)],
-          () => trackVideoFile(filePath, setup),
-        );
-    const source = isKeypointFile && labels.referenceReps ? 'motion capture' : 'real footage';
+    const trackCached = (cacheName: string, track: typeof trackVideoFile): Promise<PoseSequence> =>
+      loadCachedKeypoints(
+        cacheName,
+        [trackerHash, JSON.stringify(setup), readFileSync(filePath)],
+        () => track(filePath, setup),
+      );
+    const sequence = await (isKeypointFile
+      ? readKeypointFile(filePath)
+      : trackCached(name, trackVideoFile));
+    const reencodedSequence = isKeypointFile
+      ? await readOptionalKeypoints(manifestPath, reencodedFile)
+      : await trackCached(`${name} re-encoded`, trackReencodedVideo);
     clips.push({
       ...labels,
       name,
-      source,
+      source: getSource(name, isKeypointFile && Boolean(labels.referenceReps)),
       setup,
       sequence,
+      reencodedSequence,
       report: analyzeSequence(sequence, setup),
     });
   }
   return clips;
+}
+
+async function readOptionalKeypoints(
+  manifestPath: string,
+  file: string | undefined,
+): Promise<PoseSequence | undefined> {
+  return file ? readKeypointFile(path.resolve(path.dirname(manifestPath), file)) : undefined;
+}
+
+/** The stereo sets come from another tracker, and their reps were recorded one by one. */
+function getSource(name: string, isMotionCapture: boolean): Source {
+  if (isMotionCapture) return 'motion capture';
+  return name.includes('_stereo') ? 'stereo' : 'real footage';
 }

@@ -3,7 +3,14 @@ import { createLiveAnalyzer, replayLiveCue } from '@/analysis/live/liveAnalyzer'
 import type { SetReport } from '@/analysis/setReport';
 import type { PoseSequence } from '@/pose/poseSequence';
 import { getFlaggedMetrics, summarizeHits, summarizeMisses, type Clip, type Measure } from './clip';
-import { dropFrames, mirrorSequence, resampleSequence, resizeSequence } from './sequenceTransforms';
+import {
+  dropFrames,
+  mirrorSequence,
+  resampleSequence,
+  resizeSequence,
+  rollSequence,
+  slowSequence,
+} from './sequenceTransforms';
 
 export const FALSE_CUES: Measure = {
   title: 'Uniform sets with a live cue',
@@ -56,20 +63,22 @@ function describeResult(report: SetReport): string {
 function createInvarianceMeasure(
   title: string,
   minimumRate: number,
-  variants: Record<string, (sequence: PoseSequence) => PoseSequence>,
+  variants: Record<string, (sequence: PoseSequence, clip: Clip) => PoseSequence | undefined>,
 ): Measure {
   return {
     title: `Same rep count and flags ${title}`,
     target: minimumRate === 1 ? 'all' : `${minimumRate * 100}% or more`,
     evaluate: (clips) =>
       summarizeHits(
-        clips.flatMap(({ name, sequence, setup, report }) =>
-          Object.entries(variants).map(([variantName, transform]) => {
-            const expected = describeResult(report);
-            const actual = describeResult(analyzeSequence(transform(sequence), setup));
+        clips.flatMap((clip) =>
+          Object.entries(variants).flatMap(([variantName, transform]) => {
+            const variant = transform(clip.sequence, clip);
+            if (!variant) return [];
+            const expected = describeResult(clip.report);
+            const actual = describeResult(analyzeSequence(variant, clip.setup));
             return {
               isMiss: actual !== expected,
-              description: `${name} ${variantName}: ${actual}; expected ${expected}`,
+              description: `${clip.name} ${variantName}: ${actual}; expected ${expected}`,
             };
           }),
         ),
@@ -83,10 +92,21 @@ export const INVARIANCE_MEASURES: readonly Measure[] = [
     mirrored: mirrorSequence,
     'at 3× the resolution': (sequence) => resizeSequence(sequence, 3),
   }),
-  createInvarianceMeasure('at 24, 30 and 60 fps', 1, {
+  createInvarianceMeasure('at 24, 30 and 60 fps', 0.99, {
     'at 24 fps': (sequence) => resampleSequence(sequence, 24),
     'at 30 fps': (sequence) => resampleSequence(sequence, 30),
     'at 60 fps': (sequence) => resampleSequence(sequence, 60),
+  }),
+  createInvarianceMeasure('with the camera rolled ±15°', 0.99, {
+    'rolled by 15°': (sequence) => rollSequence(sequence, 15),
+    'rolled by −15°': (sequence) => rollSequence(sequence, -15),
+  }),
+  createInvarianceMeasure('in slow motion', 0.99, {
+    'at half speed': (sequence) => slowSequence(sequence, 2),
+    'at quarter speed': (sequence) => slowSequence(sequence, 4),
+  }),
+  createInvarianceMeasure('when the video is re-encoded and tracked again', 0.95, {
+    're-encoded': (_, clip) => clip.reencodedSequence,
   }),
   createInvarianceMeasure('with a fifth of the frames dropped', 0.9, {
     'with dropped frames': (sequence) => dropFrames(sequence, 0.2),

@@ -1,4 +1,5 @@
-import { findTimeIndex } from '@/math/arrays';
+import { cosDeg, sinDeg } from '@/math/angles';
+import { findTimeIndex, type TimeSpan } from '@/math/arrays';
 import { lerp } from '@/math/interpolation';
 import {
   KEYPOINT_NAMES,
@@ -81,4 +82,43 @@ export function dropFrames(sequence: PoseSequence, fraction: number): PoseSequen
     (_, index) => (index * index * goldenRatio) % 1 >= fraction,
   );
   return { ...sequence, frames };
+}
+
+/** Rotates the keypoints about the frame's center, clockwise for a positive angleDeg. */
+export function rollSequence(sequence: PoseSequence, angleDeg: number): PoseSequence {
+  const { width, height } = sequence;
+  const [sine, cosine] = [sinDeg(angleDeg), cosDeg(angleDeg)];
+  return mapJoints(sequence, (joints) =>
+    createJoints((name) => {
+      const dx = (joints[name].x - 0.5) * width;
+      const dy = (joints[name].y - 0.5) * height;
+      return {
+        ...joints[name],
+        x: 0.5 + (dx * cosine - dy * sine) / width,
+        y: 0.5 + (dx * sine + dy * cosine) / height,
+      };
+    }),
+  );
+}
+
+/** Removes the person from the frames of the span, as a passer-by does. */
+export function hideLifter(sequence: PoseSequence, { fromMs, toMs }: TimeSpan): PoseSequence {
+  return mapJoints(sequence, (joints, timeMs) =>
+    timeMs >= fromMs && timeMs <= toMs ? null : joints,
+  );
+}
+
+/** Plays the sequence `factor` times as slowly, at the 15 fps at which a video is tracked. */
+export function slowSequence(sequence: PoseSequence, factor: number): PoseSequence {
+  const frames = sequence.frames.map(({ t, joints }) => ({ t: t * factor, joints }));
+  return resampleSequence({ ...sequence, frames }, 15);
+}
+
+/** Removes the frames inside the span, and moves the later ones up to one frame after its start. */
+export function removeSpan(sequence: PoseSequence, { fromMs, toMs }: TimeSpan): PoseSequence {
+  const before = sequence.frames.filter(({ t }) => t <= fromMs);
+  const after = sequence.frames.filter(({ t }) => t >= toMs);
+  const offsetMs = (sequence.frames[before.length]?.t ?? 0) - (after[0]?.t ?? 0);
+  const moved = after.map(({ t, joints }) => ({ t: t + offsetMs, joints }));
+  return { ...sequence, frames: [...before, ...moved] };
 }
