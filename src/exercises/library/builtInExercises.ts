@@ -56,3 +56,9 @@ export function getProfileExercise(profileId: ProfileId): Exercise {
   if (!exercise) throw new Error(`No built-in exercise has the id of profile "${profileId}".`);
   return exercise;
 }
+
+/** Empty for a custom exercise. */
+export function getAliases(exerciseId: ExerciseId): readonly string[] {
+  const exercise = findBuiltInExercise(exerciseId);
+  return (exercise && TABLES[exercise.area][exerciseId]?.aliases) ?? [];
+}
