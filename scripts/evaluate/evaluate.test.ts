@@ -18,7 +18,8 @@ afterAll(() => rmSync(directory, { recursive: true }));
 
 function writeManifest(labels) {
   const entry = {
-    ...SIDE_SQUAT,
+    exerciseId: SIDE_SQUAT.profileId,
+    cameraAngle: SIDE_SQUAT.cameraAngle,
     file: 'squats.json',
     repCount: 3,
     repCountTolerance: 0,

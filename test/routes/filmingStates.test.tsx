@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { createFigureSet } from '@/dev/camera/createFigureSet';
 import { FIGURE_SCRIPTS } from '@/dev/camera/figureScenarios';
 import { projectSet } from '@/dev/figure/projectSet';
+import { getAnalysisSetup } from '@/domain/filmingSetup';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createCameraServices } from '../support/createCameraServices';
 import { createTestServices } from '../support/createTestServices';
