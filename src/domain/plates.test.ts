@@ -22,7 +22,7 @@ test('225 lb is two 45s per side', () => {
   expect(computePlateLoad(225, barbell).plates).toEqual([45, 45]);
 });
 
-test('the heaviest plate is skipped when it leaves a rest that no plates make up', () => {
+test('the heaviest plate is skipped when it leaves a remainder that no plates make up', () => {
   expect(computePlateLoad(80, { barWeight: 20, plateWeights: [25, 15] }).plates).toEqual([15, 15]);
 });
 

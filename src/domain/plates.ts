@@ -1,3 +1,4 @@
+import type { Settings } from './settings';
 import type { WeightUnit } from './weight';
 
 /** Plate weights that a lifter can switch on, heaviest first. */
@@ -17,18 +18,26 @@ export const BAR_OPTIONS: Record<WeightUnit, number[]> = {
   lb: [55, 45, 35, 25, 15, 0],
 };
 
-export const DEFAULT_BAR_WEIGHTS: Record<WeightUnit, number> = { kg: 20, lb: 45 };
+const DEFAULT_BAR_WEIGHTS: Record<WeightUnit, number> = { kg: 20, lb: 45 };
 
 /** Every plate weight is a multiple of this, so the search is over whole numbers. */
 const PLATE_RESOLUTION = 0.25;
 
-export interface Barbell {
+interface Barbell {
   barWeight: number;
   /** Each weight is available in any number. */
   plateWeights: readonly number[];
 }
 
-export interface PlateLoad {
+export function getBarbell(settings: Settings, exerciseId: string): Barbell {
+  const { unit, barWeights, plateWeights } = settings;
+  return {
+    barWeight: barWeights[unit][exerciseId] ?? DEFAULT_BAR_WEIGHTS[unit],
+    plateWeights: plateWeights[unit],
+  };
+}
+
+interface PlateLoad {
   /** The plates on one side, heaviest first. */
   plates: number[];
   /** The bar with the plates on both sides. It is below totalWeight when no load matches that. */
@@ -37,7 +46,7 @@ export interface PlateLoad {
 
 /**
  * Returns the heaviest load that does not exceed totalWeight, or null when the bar alone does.
- * Heavy plates come first, unless they leave a rest that the others cannot make up.
+ * Heavy plates come first, unless they leave a remainder that the others cannot make up.
  */
 export function computePlateLoad(
   totalWeight: number,

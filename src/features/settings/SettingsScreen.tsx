@@ -6,15 +6,18 @@ import { StyleSheet } from 'react-native';
 import { useAppQuery } from '@/components/hooks/useAppQuery';
 import { useChangeSettings } from '@/components/hooks/useChangeSettings';
 import { useSettings } from '@/components/hooks/useSettings';
-import { MAX_REST_DURATION_SEC, MAX_WEEKLY_TARGET, MIN_WEEKLY_TARGET } from '@/domain/settings';
+import { PlateSheet } from '@/components/PlateSheet';
+import { RestDurationRow } from '@/components/RestDurationRow';
+import { RestNotificationSetting } from '@/components/RestNotificationSetting';
+import { MAX_WEEKLY_TARGET, MIN_WEEKLY_TARGET } from '@/domain/settings';
 import { formatBytes } from '@/domain/storage';
 import { WEIGHT_UNITS } from '@/domain/weight';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
 import { Chevron, ListRow } from '@/ui/controls/ListRow';
 import { SegmentedControl } from '@/ui/controls/SegmentedControl';
+import { StepperRow } from '@/ui/controls/StepperRow';
 import { SwitchRow } from '@/ui/controls/SwitchRow';
-import { formatClockDuration } from '@/ui/format/formatDuration';
 import { ListCard } from '@/ui/layout/Card';
 import { LargeHeader } from '@/ui/layout/NavigationBar';
 import { Screen } from '@/ui/layout/Screen';
@@ -23,10 +26,8 @@ import { SPACING } from '@/ui/theme/tokens';
 import { getVideoUsage } from '@/useCases/filming/storage';
 import { DeleteAllDataSheet } from './DeleteAllDataSheet';
 import { PlanCard } from './PlanCard';
-import { StepperRow } from './StepperRow';
 
 const UNIT_OPTIONS = WEIGHT_UNITS.map((unit) => ({ value: unit, label: unit }));
-const REST_STEP_SEC = 15;
 
 function SettingsGroup({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (
@@ -58,6 +59,7 @@ function VideoUsageRow(): ReactNode {
 export function SettingsScreen(): ReactNode {
   const settings = useSettings();
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
+  const [isPlateSheetOpen, setIsPlateSheetOpen] = useState(false);
   const changeSettings = useChangeSettings();
 
   return (
@@ -84,13 +86,16 @@ export function SettingsScreen(): ReactNode {
           formatValue={String}
           onChange={(weeklyTarget) => changeSettings({ weeklyTarget })}
         />
-        <StepperRow
-          title="Rest timer"
-          subtitle="After each set"
-          value={settings.restDurationSec}
-          range={{ min: 0, max: MAX_REST_DURATION_SEC, step: REST_STEP_SEC }}
-          formatValue={(seconds) => (seconds === 0 ? 'Off' : formatClockDuration(seconds * 1000))}
+        <RestDurationRow
+          subtitle="Unless an exercise has its own"
+          durationSec={settings.restDurationSec}
           onChange={(restDurationSec) => changeSettings({ restDurationSec })}
+        />
+        <RestNotificationSetting />
+        <ListRow
+          title="Plates"
+          subtitle={settings.plateWeights[settings.unit].join(' · ') || 'None'}
+          onPress={() => setIsPlateSheetOpen(true)}
         />
       </SettingsGroup>
       <SettingsGroup title="Live cue · once a set at most">
@@ -124,6 +129,7 @@ export function SettingsScreen(): ReactNode {
         <ListRow title="Privacy" onPress={() => router.navigate('/legal/privacy')} />
         <ListRow title="Credits" onPress={() => router.navigate('/legal/credits')} />
       </SettingsGroup>
+      {isPlateSheetOpen && <PlateSheet onClose={() => setIsPlateSheetOpen(false)} />}
       {isDeleteSheetOpen && <DeleteAllDataSheet onClose={() => setIsDeleteSheetOpen(false)} />}
     </Screen>
   );

@@ -13,13 +13,23 @@ interface ChipProps {
   icon?: Glyph;
   /** Omit for a chip that is an action and not one of several options. */
   isSelected?: boolean;
+  /** Pass 'checkbox' where several options can be selected. */
+  role?: 'radio' | 'checkbox';
   /** Uses the secondary text color while unselected, as a SegmentedControl requires. */
   isSegment?: boolean;
   onPress(): void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Chip({ label, icon, isSelected, isSegment, onPress, style }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  icon,
+  isSelected,
+  role = 'radio',
+  isSegment,
+  onPress,
+  style,
+}: ChipProps): ReactNode {
   const { colors } = useTheme();
   const haptics = useHaptics();
   const unselectedColor = isSegment ? 'textSecondary' : 'textPrimary';
@@ -27,7 +37,7 @@ export function Chip({ label, icon, isSelected, isSegment, onPress, style }: Chi
   const backgroundColor = isSelected ? colors.primary : colors.surfaceRaised;
   return (
     <Pressable
-      role={isSelected === undefined ? 'button' : 'radio'}
+      role={isSelected === undefined ? 'button' : role}
       aria-checked={isSelected}
       onPress={() => {
         haptics.playSelection();

@@ -11,8 +11,9 @@ interface Tap {
   pageX: number;
   pageY: number;
   releaseTimeMs: number;
+  isStep: boolean;
   /** Whether the same control accepts the next tap without a timeout. */
-  canRepeat: boolean;
+  canRetry: boolean;
 }
 
 // Module state, because the two taps can reach different screens and different Modal windows.
@@ -37,7 +38,7 @@ function isSecondTap({ nativeEvent }: GestureResponderEvent, firstTap: Tap): boo
 
 /** Lets the most recently tapped control be tapped again at once, after its action has failed. */
 export function allowImmediateRetry(): void {
-  if (previousTap) previousTap.canRepeat = true;
+  if (previousTap) previousTap.canRetry = true;
 }
 
 interface TapHandlers {
@@ -47,9 +48,10 @@ interface TapHandlers {
 
 /**
  * Returns Pressable props that call onPress unless the press is the second tap of a double tap,
- * whichever control received the first. With canRepeat, consecutive taps on this control all count.
+ * whichever control received the first. Consecutive taps on controls with isStep all count, also on
+ * adjacent ones, such as two keys of the number pad.
  */
-export function useTapHandlers(onPress: () => void, canRepeat = false): TapHandlers {
+export function useTapHandlers(onPress: () => void, isStep = false): TapHandlers {
   const controlId = useId();
   return {
     onTouchStart(event) {
@@ -58,12 +60,14 @@ export function useTapHandlers(onPress: () => void, canRepeat = false): TapHandl
     onPress(event) {
       // An activation by TalkBack or a keyboard has no position.
       if (event?.nativeEvent.pageX === undefined) return onPress();
-      const isRepeat = previousTap?.canRepeat && previousTap.controlId === controlId;
+      const isRetry = previousTap?.canRetry && previousTap.controlId === controlId;
+      const isRepeat = isRetry || (isStep && previousTap?.isStep);
       const isIgnored = previousTap !== null && !isRepeat && isSecondTap(event, previousTap);
       touchDownTimeMs = null;
       if (isIgnored) return;
       const { pageX, pageY } = event.nativeEvent;
-      previousTap = { controlId, pageX, pageY, releaseTimeMs: getEventTimeMs(event), canRepeat };
+      const releaseTimeMs = getEventTimeMs(event);
+      previousTap = { controlId, pageX, pageY, releaseTimeMs, isStep, canRetry: false };
       onPress();
     },
   };

@@ -46,7 +46,7 @@ export function QueryFallback({ query, header, isTab }: QueryFallbackProps): Rea
           icon={TriangleAlert}
           iconColor="flagged"
           title="This did not load"
-          message="Formline could not read your log just now. Nothing has been changed or deleted."
+          message="Formline could not read your log just now. Everything you saved is still there."
         />
       ) : (
         <LoadingView />

@@ -1,5 +1,13 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -13,6 +21,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { Text } from '../content/Text';
 import { useTapHandlers } from '../controls/doubleTap';
 import { ToastOutlet } from '../feedback/Toast';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { GUTTER, RADII, SPACING } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { Column } from './Stack';
@@ -50,6 +59,7 @@ function SheetView({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const paddingBottom = useIsKeyboardVisible() ? SPACING.md : Math.max(insets.bottom, GUTTER);
   const scrimTapHandlers = useTapHandlers(onClose);
   const offset = useSharedValue(height);
   useEffect(() => {
@@ -75,15 +85,11 @@ function SheetView({
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
       >
-        <Pressable role="button" aria-label="Dismiss" style={styles.scrim} {...scrimTapHandlers} />
+        <Pressable role="button" aria-label="Dismiss" style={styles.fill} {...scrimTapHandlers} />
       </Animated.View>
       <Animated.View
         onAccessibilityEscape={onClose}
-        style={[
-          styles.sheet,
-          { backgroundColor: colors.surface, paddingBottom: Math.max(insets.bottom, GUTTER) },
-          sheetStyle,
-        ]}
+        style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom }, sheetStyle]}
       >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false} style={styles.header}>
@@ -96,6 +102,7 @@ function SheetView({
         </GestureDetector>
         <ScrollView
           bounces={false}
+          keyboardShouldPersistTaps="handled"
           style={styles.scrollView}
           contentContainerStyle={styles.content}
         >
@@ -135,7 +142,9 @@ function SheetModal({ onClose, ...props }: SheetProps): ReactNode {
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={dismissSheet}
     >
-      <SheetView {...props} isDismissing={isDismissing} onClose={dismissSheet} />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <SheetView {...props} isDismissing={isDismissing} onClose={dismissSheet} />
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
@@ -150,7 +159,7 @@ export function BottomSheet({
 
 const styles = StyleSheet.create({
   root: { flex: 1, justifyContent: 'flex-end' },
-  scrim: { flex: 1 },
+  fill: { flex: 1 },
   sheet: {
     flexShrink: 1,
     width: '100%',

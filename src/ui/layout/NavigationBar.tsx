@@ -20,7 +20,8 @@ const MAX_TITLE_SCALE = 1.3;
 
 interface NavigationBarProps {
   title?: string;
-  subtitle?: string;
+  /** A string is shown as a caption. */
+  subtitle?: ReactNode;
   leading?: keyof typeof LEADING_BUTTONS;
   onLeadingPress?(): void;
   trailing?: ReactNode;
@@ -44,10 +45,12 @@ export function NavigationBar({
             {title}
           </Text>
         )}
-        {subtitle !== undefined && (
+        {typeof subtitle === 'string' ? (
           <Text preset="caption" align="center" maxFontScale={MAX_TITLE_SCALE}>
             {subtitle}
           </Text>
+        ) : (
+          subtitle
         )}
       </View>
       <View style={[styles.side, styles.trailing]}>{trailing}</View>

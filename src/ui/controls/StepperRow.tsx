@@ -3,11 +3,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { clamp } from '@/math/clamp';
-import { Text } from '@/ui/content/Text';
-import { ListRow } from '@/ui/controls/ListRow';
-import { StepIconButton } from '@/ui/controls/StepButton';
-import { useHaptics } from '@/ui/hooks/useHaptics';
-import { Row } from '@/ui/layout/Stack';
+import { Text } from '../content/Text';
+import { useHaptics } from '../hooks/useHaptics';
+import { Row } from '../layout/Stack';
+import { ListRow } from './ListRow';
+import { StepIconButton } from './StepButton';
 
 interface StepperRowProps {
   title: string;
