@@ -4,6 +4,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { ExercisePickerProvider } from '@/components/exercises/useExercisePicker';
 import { useAppQuery } from '@/components/hooks/useAppQuery';
 import { SettingsContext } from '@/components/hooks/useSettings';
 import { useServices } from '@/services/ServicesContext';
@@ -43,7 +44,9 @@ function LaunchGate(): ReactNode {
     settings.data && (
       <SettingsContext value={settings.data}>
         <IsHapticsEnabledContext value={settings.data.isHapticsEnabled}>
-          <RootStack />
+          <ExercisePickerProvider>
+            <RootStack />
+          </ExercisePickerProvider>
         </IsHapticsEnabledContext>
       </SettingsContext>
     )

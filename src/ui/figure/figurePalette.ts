@@ -55,3 +55,16 @@ const LIGHT_PALETTE: FigurePalette = {
 export function getFigurePalette(isDark: boolean): FigurePalette {
   return isDark ? DARK_PALETTE : LIGHT_PALETTE;
 }
+
+/** The gray figure of an exercise that has no demonstration. `highlight` is its worked area. */
+export function getAreaMaterials(isDark: boolean): Materials {
+  const gray = parseColor(isDark ? '#98A4A3' : '#BAC2C0');
+  return {
+    ...getFigurePalette(isDark),
+    body: gray,
+    shirt: gray,
+    shoe: gray,
+    shorts: parseColor(isDark ? '#667373' : '#97A2A1'),
+    highlight: parseColor(isDark ? '#86F5D4' : '#1FC79C'),
+  };
+}

@@ -1,6 +1,7 @@
 import type {
   AlphaType,
   BlendMode,
+  BlurStyle,
   ColorType,
   FilterMode,
   MipmapMode,
@@ -14,7 +15,10 @@ import type {
 // Importing the enums as values would load React Native, and the drawing code also runs in Node.
 // The compiler checks each number against its enum member.
 export const ALPHA_TYPE_OPAQUE: AlphaType.Opaque = 1;
+export const BLEND_MODE_DESTINATION_OUT: BlendMode.DstOut = 8;
 export const BLEND_MODE_MODULATE: BlendMode.Modulate = 13;
+export const BLEND_MODE_SOURCE_IN: BlendMode.SrcIn = 5;
+export const BLUR_STYLE_NORMAL: BlurStyle.Normal = 0;
 export const COLOR_TYPE_RGBA: ColorType.RGBA_8888 = 4;
 export const FILTER_MODE_LINEAR: FilterMode.Linear = 1;
 export const MIPMAP_MODE_NONE: MipmapMode.None = 0;

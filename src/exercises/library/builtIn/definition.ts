@@ -1,4 +1,4 @@
-import type { ProfileId } from '../../identifiers';
+import type { ProfileId } from '@/exercises/identifiers';
 import type { Equipment, ExerciseId, LoggingMode } from '../exercise';
 
 export interface ExerciseDefinition {

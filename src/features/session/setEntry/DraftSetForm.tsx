@@ -2,16 +2,16 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useAllowance } from '@/components/hooks/useAllowance';
+import { DiscardSheet } from '@/components/leaveGuard/DiscardSheet';
+import { useLeaveGuard } from '@/components/leaveGuard/useLeaveGuard';
 import { getProfile } from '@/exercises/profiles/catalog';
 import { Button } from '@/ui/controls/Button';
 import { discardDraft } from '@/useCases/filming/drafts';
-import { DiscardSheet } from './DiscardSheet';
 import { DraftActions } from './DraftActions';
 import { DraftVideoCard } from './DraftVideoCard';
 import { getInitialValues } from './getInitialValues';
 import type { DraftSetEntry } from './loadSetEntry';
 import { SetFormScreen } from './SetFormScreen';
-import { useLeaveGuard } from './useLeaveGuard';
 import { useSaveSet } from './useSaveSet';
 import { useSetForm } from './useSetForm';
 import { useSetSubtitle } from './useSetSubtitle';

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { DiscardSheet } from '@/components/leaveGuard/DiscardSheet';
+import { useLeaveGuard } from '@/components/leaveGuard/useLeaveGuard';
 import { getProfile } from '@/exercises/profiles/catalog';
 import { Button } from '@/ui/controls/Button';
-import { DiscardSheet } from './DiscardSheet';
 import { getInitialValues } from './getInitialValues';
 import type { NewSetEntry } from './loadSetEntry';
 import { SetFormScreen } from './SetFormScreen';
-import { useLeaveGuard } from './useLeaveGuard';
 import { useSaveSet } from './useSaveSet';
 import { useSetForm } from './useSetForm';
 import { useSetSubtitle } from './useSetSubtitle';

@@ -1,12 +1,12 @@
 import { router, useNavigation } from 'expo-router';
 
 import { useAction, type Action } from '@/components/hooks/useAction';
+import type { LeaveGuard } from '@/components/leaveGuard/useLeaveGuard';
 import type { WorkoutSet } from '@/domain/workoutSet';
 import { createErrorHandler } from '@/services/logger';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { getActiveSession } from '@/useCases/log/getActiveSession';
 import { saveSet } from '@/useCases/log/sets';
-import type { LeaveGuard } from './useLeaveGuard';
 
 export const SAVE_FAILURE_MESSAGE = 'The set could not be saved. Nothing is lost, so try again.';
 

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 
-import { useAction } from '@/components/hooks/useAction';
 import type { Services } from '@/services/services';
 import { DeletionActions } from '@/ui/controls/DeletionActions';
 import { BottomSheet } from '@/ui/layout/BottomSheet';
+import { useAction } from '../hooks/useAction';
 import type { LeaveGuard } from './useLeaveGuard';
 
 interface DiscardSheetProps {
   guard: LeaveGuard;
   title: string;
   message: string;
-  /** Deletes the stored data of the unsaved set. */
+  /** Deletes what the unsaved changes have already stored. */
   discard?(services: Services): Promise<void>;
 }
 
