@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { CompactOverlay } from '@/components/CompactOverlay';
 import type { LocalDate } from '@/domain/localDate';
 import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { getProfile } from '@/exercises/profiles/catalog';
@@ -14,7 +15,6 @@ import { Column } from '@/ui/layout/Stack';
 import { SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 import type { TrainingFocus } from '@/useCases/log/getTrainingSummary';
-import { CompactOverlay } from './CompactOverlay';
 import { formatFocusValues, getFocusAdvice } from './describeFocus';
 
 const OVERLAY_HEIGHT = 164;

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { SetReport } from '@/analysis/setReport';
-import { useSetDetails, useSetKeypoints } from '@/components/hooks/useSetQueries';
 import type { WorkoutSet } from '@/domain/workoutSet';
 import type { Metric } from '@/exercises/identifiers';
 import { createRepComparison, selectResult } from '@/figure/overlay/comparison';
@@ -11,6 +10,7 @@ import { createOverlaySource } from '@/figure/overlay/overlaySource';
 import type { Size } from '@/math/size';
 import { getSubjectColor } from '@/ui/overlay/overlayStyle';
 import { StillOverlay } from '@/ui/overlay/StillOverlay';
+import { useSetDetails, useSetKeypoints } from './hooks/useSetQueries';
 
 interface MetricOverlayProps extends Size {
   set: WorkoutSet;
