@@ -11,13 +11,15 @@ const EXCLUSIONS = ['root', 'file', 'database', 'sharedpref', 'external']
   .map((domain) => `    <exclude domain="${domain}" path="." />`)
   .join('\n');
 
-// From Android 12, allowBackup=false stops cloud backup but not device-to-device transfer.
+// From Android 12, allowBackup=false stops cloud backup but not device-to-device transfer. That
+// transfer drops all of an app's data when it exceeds 2 GB, so videos must not endanger the log.
 const DATA_EXTRACTION_RULES = `<data-extraction-rules>
   <cloud-backup>
 ${EXCLUSIONS}
   </cloud-backup>
   <device-transfer>
-${EXCLUSIONS}
+    <include domain="file" path="." />
+    <exclude domain="file" path="videos" />
   </device-transfer>
 </data-extraction-rules>
 `;
@@ -55,7 +57,7 @@ function withExcludedDocuments(config) {
   });
 }
 
-/** Keeps videos, keypoints and history out of iCloud backup, Android backup and device transfer. */
+/** Keeps videos, keypoints and history out of iCloud backup and Android's cloud backup. */
 module.exports = function withBackupExclusion(config) {
   return withPlugins(config, [
     [

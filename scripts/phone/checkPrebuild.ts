@@ -60,14 +60,21 @@ function collectAndroidChecks(projectDirectory: string): Check[] {
     readFileSync(path.join(sourceDirectory, filePath), 'utf8');
   const manifest = readSource('main/AndroidManifest.xml');
   const backupRules = readSource('main/res/xml/data_extraction_rules.xml');
+  const [cloudRules = '', transferRules = ''] = backupRules.split('<device-transfer>');
   const permissions = readReleasePermissions(sourceDirectory);
   return [
     checkEqual('Android release permissions', permissions, EXPECTED_PERMISSIONS),
     ['Android disables backup', manifest.includes('android:allowBackup="false"')],
     [
-      'Android excludes the files from cloud backup and device transfer',
+      'Android excludes the files from cloud backup',
       manifest.includes('android:dataExtractionRules="@xml/data_extraction_rules"') &&
-        backupRules.match(/<exclude domain="file" path="\."/g)?.length === 2,
+        cloudRules.includes('<exclude domain="file" path="." />') &&
+        !cloudRules.includes('<include'),
+    ],
+    [
+      'Android moves the log in a direct transfer to a new phone',
+      transferRules.includes('<include domain="file" path="." />') &&
+        !transferRules.includes('<exclude domain="file" path="." />'),
     ],
     ['Android checks for no update', /updates\.ENABLED" android:value="false"/.test(manifest)],
     ['Android can rotate', manifest.includes('android:screenOrientation="unspecified"')],
