@@ -23,4 +23,6 @@ export const browserFileExchange: FileExchange = {
       discard: async () => undefined,
     };
   },
+
+  deleteTemporaryFiles: async () => undefined,
 };

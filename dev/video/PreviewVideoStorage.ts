@@ -1,3 +1,4 @@
+import type { ContentWriter } from '@/services/fileExchange';
 import type { StoredVideo, VideoStorage } from '@/services/video';
 import { getControls } from '../controls/previewControls';
 
@@ -42,6 +43,17 @@ export class PreviewVideoStorage implements VideoStorage {
 
   async importVideo(sourceUri: string, fileName: string): Promise<void> {
     await this.writeVideo(fileName, await (await fetch(sourceUri)).blob());
+  }
+
+  async readVideoChunk(fileName: string, offset: number, byteCount: number): Promise<Uint8Array> {
+    const file = await (await (await openDirectory()).getFileHandle(fileName)).getFile();
+    return new Uint8Array(await file.slice(offset, offset + byteCount).arrayBuffer());
+  }
+
+  async createVideo(fileName: string, writeContent: ContentWriter): Promise<void> {
+    const chunks: BlobPart[] = [];
+    await writeContent(async (chunk) => void chunks.push(chunk.slice()));
+    await this.writeVideo(fileName, new Blob(chunks));
   }
 
   async deleteVideo(fileName: string): Promise<void> {

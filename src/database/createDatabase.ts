@@ -4,7 +4,7 @@ import randomId from '@nozbe/watermelondb/utils/common/randomId';
 import { createTaskQueue } from '@/concurrency/createTaskQueue';
 import type { ErrorListener } from './errorListener';
 import { LogChanges } from './logChanges';
-import { openConnection, type AdapterFactory } from './openConnection';
+import { openConnection, type Adapter, type AdapterFactory } from './openConnection';
 import {
   createRepositories,
   type ReadRepositories,
@@ -41,6 +41,8 @@ export interface Database {
   ): Promise<Result>;
   /** Deletes the hidden rows of a staged write that was interrupted. */
   discardStagedRows(): Promise<void>;
+  /** Shrinks the file and erases the content of deleted rows. Its time grows with the rows that remain. */
+  compact(): Promise<void>;
 }
 
 async function collectChanges<Result>(
@@ -128,5 +130,7 @@ export function createDatabase(createAdapter: AdapterFactory, logError: ErrorLis
         }
       }),
     discardStagedRows: () => enqueueWork(rollBackStagedRows),
+    compact: () =>
+      enqueueWork(async ({ adapter }) => (adapter.underlyingAdapter as Adapter).compactFile?.()),
   };
 }

@@ -1,5 +1,7 @@
 import { appSchema } from '@nozbe/watermelondb';
 import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
+import type { SQLiteQuery } from '@nozbe/watermelondb/adapters/sqlite/type';
+import { toPromise } from '@nozbe/watermelondb/utils/fp/Result';
 
 import type { AdapterOptions } from './openConnection';
 
@@ -17,6 +19,19 @@ class NonResettingAdapter extends SQLiteAdapter {
   override _setUpWithSchema(callback: Parameters<SQLiteAdapter['_setUpWithSchema']>[0]): void {
     const parameters = [this.dbName, this._encodedSchema(), NEW_FILE_VERSION, this.schema.version];
     this._dispatcher.call('setUpWithMigrations', parameters, callback);
+  }
+
+  /**
+   * VACUUM cannot run in a transaction, and without JSI every write is a batch inside one. So the
+   * batch ends that transaction and opens another for the driver to commit. Android also keeps
+   * old pages in its write-ahead log until that is truncated.
+   */
+  async compactFile(): Promise<void> {
+    const sqls = ['commit', 'vacuum', 'begin'].map((sql): SQLiteQuery => [sql, []]);
+    await toPromise((callback) => this.unsafeExecute({ sqls }, callback));
+    await toPromise((callback) =>
+      this._dispatcher.call('unsafeQueryRaw', ['pragma wal_checkpoint(truncate)', []], callback),
+    );
   }
 }
 

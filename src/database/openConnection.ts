@@ -16,9 +16,12 @@ export interface AdapterOptions {
   onSetUpError(error: Error): void;
 }
 
-export type AdapterFactory = (
-  options: AdapterOptions,
-) => DatabaseAdapter | Promise<DatabaseAdapter>;
+export interface Adapter extends DatabaseAdapter {
+  /** Rewrites the file without its deleted rows. An adapter that has no file omits it. */
+  compactFile?(): Promise<void>;
+}
+
+export type AdapterFactory = (options: AdapterOptions) => Adapter | Promise<Adapter>;
 
 // WatermelonDB needs a model class to query a table. No instance is ever created.
 const modelClasses = TABLES.map(

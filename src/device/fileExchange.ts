@@ -1,19 +1,15 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, FileMode } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { FileExchange, SharedFile } from '@/services/fileExchange';
-import { deleteIfExists, getShareDirectory, readFileChunk } from './files';
-
-async function writeFile(file: File, writeContent: SharedFile['writeContent']): Promise<void> {
-  file.create({ intermediates: true });
-  const handle = file.open(FileMode.WriteOnly);
-  try {
-    await writeContent(async (chunk) => handle.writeBytes(chunk));
-  } finally {
-    handle.close();
-  }
-}
+import type { FileExchange } from '@/services/fileExchange';
+import {
+  deleteIfExists,
+  deleteTemporaryFiles,
+  getShareDirectory,
+  streamFileChunk,
+  writeFile,
+} from './files';
 
 export const fileExchange: FileExchange = {
   async shareFile({ fileName, mimeType, writeContent }) {
@@ -21,12 +17,7 @@ export const fileExchange: FileExchange = {
     // Android's receiver may read a file after the sheet closes, so it is kept until the next share.
     deleteIfExists(directory);
     const file = new File(directory, fileName);
-    try {
-      await writeFile(file, writeContent);
-    } catch (error) {
-      deleteIfExists(file);
-      throw error;
-    }
+    await writeFile(file, writeContent);
     await shareAsync(file.uri, { mimeType });
   },
 
@@ -40,12 +31,10 @@ export const fileExchange: FileExchange = {
     return {
       fileName: asset.name,
       byteCount: copy.size,
-      async readChunk(offset, byteCount) {
-        // The read is synchronous, so a loop of them would block progress updates and cancellation.
-        await new Promise((resolve) => setTimeout(resolve));
-        return readFileChunk(copy, offset, byteCount);
-      },
+      readChunk: (offset, byteCount) => streamFileChunk(copy, offset, byteCount),
       discard: async () => deleteIfExists(copy),
     };
   },
+
+  deleteTemporaryFiles,
 };

@@ -55,6 +55,21 @@ describe('videoStorage', () => {
     await expect(videoStorage.deleteVideo('a.mp4')).resolves.toBeUndefined();
   });
 
+  test('reads back the chunks of a created video', async () => {
+    await videoStorage.createVideo('a.mp4', async (writeChunk) => {
+      await writeChunk(Uint8Array.of(1, 2));
+      await writeChunk(Uint8Array.of(3));
+    });
+    expect([...(await videoStorage.readVideoChunk('a.mp4', 1, 10))]).toEqual([2, 3]);
+    expect(await videoStorage.listVideos()).toEqual([{ fileName: 'a.mp4', byteCount: 3 }]);
+  });
+
+  test('keeps nothing of a video whose content fails', async () => {
+    const writeContent = () => Promise.reject(new Error('Cancelled.'));
+    await expect(videoStorage.createVideo('a.mp4', writeContent)).rejects.toThrow('Cancelled.');
+    expect(await videoStorage.listVideos()).toEqual([]);
+  });
+
   test('deletes only the named video', async () => {
     writeMockFile(Paths.document, 'videos/a.mp4', 'a');
     writeMockFile(Paths.document, 'videos/b.mp4', 'bb');

@@ -1,5 +1,7 @@
 import { Directory, type File, FileMode, Paths } from 'expo-file-system';
 
+import type { ContentWriter } from '@/services/fileExchange';
+
 const SHARE_DIRECTORY_NAME = 'Share';
 /** expo-image-picker, expo-document-picker and expo-image-manipulator write into the other three. */
 const TEMPORARY_DIRECTORY_NAMES = [
@@ -25,6 +27,28 @@ export function readFileChunk(file: File, offset: number, byteCount: number): Ui
     return handle.readBytes(byteCount);
   } finally {
     handle.close();
+  }
+}
+
+/** The read is synchronous, so a loop of them would block progress updates and cancellation. */
+export async function streamFileChunk(
+  file: File,
+  offset: number,
+  byteCount: number,
+): Promise<Uint8Array> {
+  await new Promise((resolve) => setTimeout(resolve));
+  return readFileChunk(file, offset, byteCount);
+}
+
+/** Leaves no file when writeContent rejects. */
+export async function writeFile(file: File, writeContent: ContentWriter): Promise<void> {
+  file.create({ intermediates: true, overwrite: true });
+  const handle = file.open(FileMode.WriteOnly);
+  try {
+    await writeContent(async (chunk) => handle.writeBytes(chunk)).finally(() => handle.close());
+  } catch (error) {
+    deleteIfExists(file);
+    throw error;
   }
 }
 

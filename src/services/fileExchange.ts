@@ -1,8 +1,12 @@
+export type ChunkWriter = (chunk: Uint8Array) => Promise<void>;
+
+/** Produces a file's content in chunks, so that it is never in memory whole. */
+export type ContentWriter = (writeChunk: ChunkWriter) => Promise<void>;
+
 export interface SharedFile {
   fileName: string;
   mimeType: string;
-  /** Produces the content in chunks, so that it is never in memory whole. */
-  writeContent(writeChunk: (chunk: Uint8Array) => Promise<void>): Promise<void>;
+  writeContent: ContentWriter;
 }
 
 export interface PickedFile {
@@ -19,4 +23,6 @@ export interface FileExchange {
   shareFile(file: SharedFile): Promise<void>;
   /** Opens the system picker. Resolves to null when it is cancelled. */
   pickFile(): Promise<PickedFile | null>;
+  /** Deletes the copies that sharing and picking left in the cache. */
+  deleteTemporaryFiles(): Promise<void>;
 }

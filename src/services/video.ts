@@ -1,4 +1,5 @@
 import type { PixelFrame } from '@/pose/pixelFrame';
+import type { ContentWriter } from './fileExchange';
 
 export interface StoredVideo {
   fileName: string;
@@ -12,6 +13,10 @@ export interface VideoStorage {
   listVideos(): Promise<StoredVideo[]>;
   /** Moves the picked video from sourceUri to fileName. */
   importVideo(sourceUri: string, fileName: string): Promise<void>;
+  /** Returns at most byteCount bytes from offset. */
+  readVideoChunk(fileName: string, offset: number, byteCount: number): Promise<Uint8Array>;
+  /** Creates the file only when writeContent resolves. It must not exist yet. */
+  createVideo(fileName: string, writeContent: ContentWriter): Promise<void>;
   /** Does nothing when the file does not exist. */
   deleteVideo(fileName: string): Promise<void>;
   getFreeBytes(): Promise<number>;

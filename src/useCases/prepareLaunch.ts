@@ -2,6 +2,12 @@ import { createErrorHandler } from '@/services/logger';
 import type { Services } from '@/services/services';
 import { deleteOrphanVideos } from './filming/videoFiles';
 
+/** Completes a deleteAllData that was interrupted before it compacted the file. */
+async function compactBeforeFirstRun({ database }: Services): Promise<void> {
+  const { isOnboarded } = await database.read(({ state }) => state.getSettings());
+  if (!isOnboarded) await database.compact();
+}
+
 /**
  * Opens the database and cleans up after the last run. It rejects only when the database cannot be
  * opened: on a full disk the cleanup may fail, and the app must still start so space can be freed.
@@ -12,6 +18,7 @@ export async function prepareLaunch(services: Services): Promise<void> {
   const cleanupSteps = [
     () => deleteOrphanVideos(services),
     () => database.discardStagedRows(),
+    () => compactBeforeFirstRun(services),
     () => database.write(({ sessions }) => sessions.endIfTimedOut(clock.getNowMs())),
   ];
   for (const runStep of cleanupSteps)

@@ -27,6 +27,10 @@ export class FakeFileExchange implements FileExchange {
     this.sharedFiles.push({ fileName, mimeType, path: filePath, maxChunkBytes });
   }
 
+  async deleteTemporaryFiles() {
+    for (const file of this.sharedFiles) fs.rmSync(file.path, { force: true });
+  }
+
   async pickFile(): Promise<PickedFile | null> {
     const filePath = this.selectedPath;
     if (filePath === null) return null;

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import type { PixelFrame } from '@/pose/pixelFrame';
+import type { ContentWriter } from '@/services/fileExchange';
 import type {
   DecodeRequest,
   PickedVideo,
@@ -47,6 +48,16 @@ export class FakeVideoStorage implements VideoStorage {
 
   async importVideo(sourceUri: string, fileName: string) {
     fs.renameSync(fileURLToPath(sourceUri), this.getPath(fileName));
+  }
+
+  async readVideoChunk(fileName: string, offset: number, byteCount: number) {
+    return fs.readFileSync(this.getPath(fileName)).subarray(offset, offset + byteCount);
+  }
+
+  async createVideo(fileName: string, writeContent: ContentWriter) {
+    const chunks: Uint8Array[] = [];
+    await writeContent(async (chunk) => void chunks.push(chunk));
+    fs.writeFileSync(this.getPath(fileName), Buffer.concat(chunks), { flag: 'wx' });
   }
 
   async deleteVideo(fileName: string) {

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { VideoStorage } from '@/services/video';
-import { deleteIfExists } from '../files';
+import { deleteIfExists, streamFileChunk, writeFile } from '../files';
 
 /** The system never purges the document directory, and the config plugin excludes it from backups. */
 function getVideoDirectory(): Directory {
@@ -28,6 +28,14 @@ export const videoStorage: VideoStorage = {
   async importVideo(sourceUri, fileName) {
     getVideoDirectory().create({ idempotent: true });
     await new File(sourceUri).move(getVideoFile(fileName));
+  },
+  readVideoChunk: (fileName, offset, byteCount) =>
+    streamFileChunk(getVideoFile(fileName), offset, byteCount),
+  async createVideo(fileName, writeContent) {
+    // No set refers to this name, so the next launch deletes what a crash leaves.
+    const partialFile = getVideoFile(`${fileName}.partial`);
+    await writeFile(partialFile, writeContent);
+    await partialFile.move(getVideoFile(fileName));
   },
   async deleteVideo(fileName) {
     deleteIfExists(getVideoFile(fileName));
