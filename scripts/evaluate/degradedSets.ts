@@ -24,8 +24,8 @@ const GAP_DURATIONS_MS = [300, 900, 1500];
 const GAP_POSITIONS = [0, 0.5, 1, 1.5];
 
 /**
- * Removes the frames in which the rep is beyond travelFraction. Null when the rep was not filmed
- * from its start to its return.
+ * Removes the frames in which the rep is beyond travelFraction. Null when the rep is partial
+ * already, or was not filmed from its start to its return.
  */
 export function cutRepShort(
   sequence: PoseSequence,
@@ -35,7 +35,7 @@ export function cutRepShort(
 ): PoseSequence | null {
   const profile = getProfile(setup.profileId);
   const rep = getItem(detectReps(sampleSequence(sequence, profile), profile).reps, repIndex);
-  if (!hasOutboundHalf(rep) || !hasReturned(rep)) return null;
+  if (rep.isPartial || !hasOutboundHalf(rep) || !hasReturned(rep)) return null;
 
   const crossingsMs = rep.samples.slice(1).flatMap((sample, index) => {
     const previous = getItem(rep.samples, index);

@@ -81,8 +81,7 @@ function findTrackedReps(
     getEnds(rep).every((end) => getSignalConfidence(profile, end) >= MIN_REP_CONFIDENCE);
   return {
     reps: reps.map((rep, repIndex) => {
-      const isNoiseWithinLimit =
-        !rep.isMistracked && (noisePercents[repIndex] ?? 0) <= MAX_REP_NOISE_PERCENT;
+      const isNoiseWithinLimit = (noisePercents[repIndex] ?? 0) <= MAX_REP_NOISE_PERCENT;
       return isNoiseWithinLimit && isSignalTracked(rep) ? rep : null;
     }),
     noisePercent: computeMedian(noisePercents),

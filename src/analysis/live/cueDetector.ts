@@ -13,8 +13,6 @@ import { createMeasuringContext, type MeasuringContext } from '../measurement/me
 import { POSE_READERS } from '../measurement/poseReaders';
 import { isValidPose, measureJitter } from '../measurement/trackingQuality';
 import type { Cycle } from '../segmentation/cycle';
-import { isExerciseCycle } from '../segmentation/cycleChecks';
-import { getStance, isSameStance } from '../segmentation/stance';
 import type { Cue } from '../setReport';
 import {
   createCueTarget,
@@ -131,18 +129,6 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
       : 0;
   }
 
-  function isPartOfSet({ cycle }: LiveAttempt): boolean {
-    const lastRep = repTracker.getRecentReps().slice(-1)[0];
-    const stance = getStance(cycle.end);
-    return (
-      isExerciseCycle(profile, cycle) &&
-      (!lastRep ||
-        [lastRep.start, lastRep.turnaround].some((sample) =>
-          isSameStance(stance, getStance(sample)),
-        ))
-    );
-  }
-
   return {
     addRep() {
       const repCount = repTracker.getRepCount();
@@ -168,7 +154,7 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
         })),
         ({ deviation }) => deviation,
       );
-      if (!worst || worst.deviation === 0 || !isPartOfSet(attempt)) return null;
+      if (!worst || worst.deviation === 0) return null;
       const { metric } = worst.definition;
       const text = getMetricCue(profile, metric);
       return text ? { metric, timeMs, text } : null;

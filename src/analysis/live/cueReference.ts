@@ -2,7 +2,7 @@ import type { AnalysisSetup, Metric } from '@/exercises/identifiers';
 import { getProfile } from '@/exercises/profiles/catalog';
 import { findMaximum } from '@/math/arrays';
 import type { Size } from '@/math/size';
-import { computeMean } from '@/math/statistics';
+import { computeMean, computeMedian } from '@/math/statistics';
 import type { PoseSequence } from '@/pose/poseSequence';
 import { computeReference, rankReps } from '../comparison/ranking';
 import type { SegmentLengths } from '../measurement/bodyView';
@@ -18,9 +18,9 @@ import {
 } from '../measurement/measuringContext';
 import { POSE_READERS } from '../measurement/poseReaders';
 import { computeTypicalBoneLengths } from '../measurement/trackingQuality';
+import { getMidpoint } from '../sampling/geometry';
 import { sampleSequence } from '../sampling/poseSampler';
 import { detectReps } from '../segmentation/detectReps';
-import { computeMedianStance } from '../segmentation/stance';
 
 /** What the live cue compares one metric with. */
 export interface CueTarget {
@@ -126,7 +126,10 @@ export function scaleLengths(lengths: SegmentLengths, factor: number): SegmentLe
 }
 
 export function getFilmingPosition(context: MeasuringContext, size: Size): FilmingPosition {
-  const { hipX, hipY, scale } = computeMedianStance(context.starts);
+  const hips = context.starts.map((start) => getMidpoint(start, 'hip'));
+  const hipX = computeMedian(hips.map((hip) => hip.x));
+  const hipY = computeMedian(hips.map((hip) => hip.y));
+  const scale = computeMedian(context.starts.map((start) => start.scale));
   return {
     hipX: hipX / size.height,
     hipY: hipY / size.height,

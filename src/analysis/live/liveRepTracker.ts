@@ -1,15 +1,11 @@
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
-import { computeMedian } from '@/math/statistics';
+import { findTimeIndex } from '@/math/arrays';
 import type { Sample } from '../sampling/poseSampler';
-import { createCycle, MIN_RETURN_FRACTION, type Cycle } from '../segmentation/cycle';
-import { isExerciseCycle } from '../segmentation/cycleChecks';
-import { getMinimumTravel, isRepSized, MIN_REP_PERIOD_MS } from '../segmentation/detectReps';
-import { getStance, isSameStance } from '../segmentation/stance';
-import {
-  createTurningState,
-  updateTurningState,
-  type TurningState,
-} from '../segmentation/turningPoints';
+import { getProgress, hasOutboundHalf, hasReturned, type Cycle } from '../segmentation/cycle';
+import { detectReps } from '../segmentation/detectReps';
+import { findCycles, type CycleSize } from '../segmentation/findCycles';
+import { createSetContext, getCycleSize, type SetPattern } from '../segmentation/setPattern';
+import { isSetUpMovement } from '../segmentation/setUpRules';
 
 /** The movement in progress. Until it has turned, its amplitude is the expected one. */
 export interface LiveAttempt {
@@ -20,116 +16,109 @@ export interface LiveAttempt {
 export interface LiveRepTracker {
   /** Returns the rep that this sample completes. */
   addSample(sample: Sample): Cycle | null;
-  /** expectedAmplitude is used as the typical amplitude until the first rep is complete. */
+  /**
+   * Null at rest and during a set-up movement. expectedAmplitude is used as the typical amplitude
+   * until the first rep is complete.
+   */
   getAttempt(expectedAmplitude: number): LiveAttempt | null;
   getRepCount(): number;
   /** The last few reps, oldest first. */
   getRecentReps(): readonly Cycle[];
 }
 
-/** No rep lasts this long, and a bounded buffer keeps the cost per frame flat. */
-const BUFFER_DURATION_MS = 20_000;
+/** The detector sees this many of the last reps, which keeps the cost per frame flat. */
 const RECENT_REP_COUNT = 5;
 
-/** A single movement this long before the next is more likely the setup than a first rep. */
-const MAX_FIRST_PAUSE_MS = 8000;
+/** No rep lasts this long, so the older samples of a rest or a set-up are dropped. */
+const MAX_PENDING_MS = 20_000;
 
-// The next three thresholds are fractions of the amplitude.
-const DEPARTURE_FRACTION = 0.3;
+// The next two thresholds are fractions of the amplitude.
 const TURN_FRACTION = 0.08;
-const COMPLETION_FRACTION = 0.9;
+const COMPLETION_PROGRESS = 0.1;
 
+/** Runs the report's detector on the last few reps, each time that a cycle of the signal ends. */
 export function createLiveRepTracker(profile: AnalysisProfile): LiveRepTracker {
-  const samples: Sample[] = [];
+  let samples: Sample[] = [];
   let recentReps: Cycle[] = [];
-  let repCount = 0;
-  let typicalAmplitude = 0;
-  let state: TurningState | null = null;
-  /** The valley before the movement in progress; null between movements. */
-  let valley: Sample | null = null;
+  let pattern: SetPattern | null = null;
+  /** The number of reps whose samples were dropped. */
+  let earlierRepCount = 0;
+  /** The turnaround of the last cycle that the detector has judged. */
+  let judgedMs = -Infinity;
+  let pendingCycle: Cycle | undefined;
 
   function addSample(sample: Sample): Cycle | null {
     samples.push(sample);
-    state ??= createTurningState(sample);
-    trimBuffer(state, sample.timeMs);
-
-    const { highest: peak, lowest } = state;
-    const minimumTravel = getMinimumTravel(sample.scale, typicalAmplitude);
-    const point = updateTurningState(state, sample, minimumTravel);
-    const valleyBefore = valley;
-    if (point?.kind === 'valley') valley = point.sample;
-    if (!valleyBefore) return null;
-
-    // A rep is complete when it is back at the start, or when the next one begins short of that.
-    const valleyAfter = point?.kind === 'valley' ? lowest : sample;
-    // The valley before a first rep can lie in the walk-in, far beyond the start position.
-    const rise = peak.signal - valleyBefore.signal;
-    const requiredFall =
-      point?.kind === 'valley'
-        ? Math.min(rise, typicalAmplitude) * MIN_RETURN_FRACTION
-        : Math.min(rise, typicalAmplitude || rise) * COMPLETION_FRACTION;
-    if (peak.signal - valleyAfter.signal < requiredFall) {
-      valley = valleyBefore;
-      return null;
-    }
-    if (point?.kind !== 'valley') valley = null;
-    const cycle = createCycle(samples, { valleyBefore, peak, valleyAfter }, typicalAmplitude);
-    return isRepSized(cycle, minimumTravel) && isExerciseCycle(profile, cycle)
-      ? addRep(cycle)
-      : null;
+    const pendingMs = Math.max(judgedMs, sample.timeMs - MAX_PENDING_MS);
+    const size: CycleSize = pattern ?? getCycleSize(sample.scale);
+    const cycles = findCycles(samples.slice(findTimeIndex(samples, pendingMs)), profile, size);
+    const [cycle, nextCycle] = cycles.filter(hasOutboundHalf);
+    pendingCycle = nextCycle ?? cycle;
+    dropOldSamples(pendingMs);
+    // A cycle is complete when it is back at the start, or when the next one begins short of that.
+    if (!cycle || !(nextCycle || isBackAtStart(cycle, size))) return null;
+    judgedMs = cycle.turnaround.timeMs;
+    pendingCycle = nextCycle;
+    return updateReps(nextCycle?.start.timeMs ?? sample.timeMs);
   }
 
-  /** A turning point that leaves the buffer, after a long rest, moves to its oldest sample. */
-  function trimBuffer(turningState: TurningState, timeMs: number): void {
-    while ((samples[0]?.timeMs ?? timeMs) < timeMs - BUFFER_DURATION_MS) {
-      const removed = samples.shift();
-      const [oldest = turningState.lowest] = samples;
-      if (turningState.lowest === removed) turningState.lowest = oldest;
-      if (turningState.highest === removed) turningState.highest = oldest;
-      if (valley === removed) valley = oldest;
-    }
+  /** Keeps the recent reps, and what may be part of the next one. */
+  function dropOldSamples(pendingMs: number): void {
+    const keptMs = pendingMs - MAX_PENDING_MS;
+    const repsEndMs = recentReps[recentReps.length - 1]?.end.timeMs ?? -Infinity;
+    const fromIndex = findTimeIndex(samples, repsEndMs + 1);
+    samples.splice(fromIndex, Math.max(0, findTimeIndex(samples, keptMs) - fromIndex));
   }
 
-  function addRep(cycle: Cycle): Cycle | null {
-    const previous = recentReps[recentReps.length - 1];
-    if (previous) {
-      if (cycle.turnaround.timeMs - previous.turnaround.timeMs < MIN_REP_PERIOD_MS) return null;
-      const isSameMovement =
-        isSameStance(getStance(cycle.turnaround), getStance(previous.turnaround)) &&
-        typicalAmplitude >= getMinimumTravel(0, cycle.amplitude) &&
-        (repCount > 1 || cycle.start.timeMs - previous.end.timeMs <= MAX_FIRST_PAUSE_MS);
-      if (!isSameMovement && repCount > 2) return null;
-      // What came before was the setup, such as an unrack or picking up the dumbbells.
-      if (!isSameMovement) [recentReps, repCount] = [[], 0];
+  function updateReps(completedMs: number): Cycle | null {
+    const lastTurnaroundMs = recentReps[recentReps.length - 1]?.turnaround.timeMs ?? -Infinity;
+    const detection = detectReps(samples, profile);
+    const reps = detection.reps.filter((rep) => rep.turnaround.timeMs < completedMs);
+    pattern = detection.pattern;
+    recentReps = reps.slice(-RECENT_REP_COUNT);
+    const [oldestRep] = recentReps;
+    if (oldestRep && reps.length > recentReps.length) {
+      earlierRepCount += reps.length - recentReps.length;
+      samples = samples.slice(findTimeIndex(samples, oldestRep.start.timeMs));
     }
-    repCount++;
-    recentReps = [...recentReps, cycle].slice(-RECENT_REP_COUNT);
-    typicalAmplitude = computeMedian(recentReps.map((rep) => rep.amplitude));
-    return cycle;
+    const lastRep = reps[reps.length - 1];
+    return lastRep && lastRep.start.timeMs > lastTurnaroundMs ? lastRep : null;
   }
 
   function getAttempt(expectedAmplitude: number): LiveAttempt | null {
     const sample = samples[samples.length - 1];
-    const amplitude = typicalAmplitude || expectedAmplitude;
-    if (!state || !sample || amplitude === 0) return null;
+    const amplitude = pattern?.typicalAmplitude ?? expectedAmplitude;
+    if (!pendingCycle || !sample || amplitude === 0) return null;
 
-    const isDeparting =
-      state.direction !== 'rising' &&
-      sample.signal - state.lowest.signal >= amplitude * DEPARTURE_FRACTION;
-    const valleyBefore = isDeparting ? state.lowest : valley;
-    const peak = isDeparting ? sample : state.highest;
-    if (!valleyBefore) return null;
-
-    const cycle = createCycle(
-      samples,
-      { valleyBefore, peak, valleyAfter: sample, isAfterRep: repCount > 0 },
-      amplitude,
-    );
-    const hasTurned = peak.signal - sample.signal >= amplitude * TURN_FRACTION;
-    if (cycle.amplitude < amplitude * DEPARTURE_FRACTION) return null;
+    const { start, turnaround } = pendingCycle;
+    const hasTurned = turnaround.signal - sample.signal >= amplitude * TURN_FRACTION;
+    const cycle = {
+      ...pendingCycle,
+      end: sample,
+      samples: samples.slice(findTimeIndex(samples, start.timeMs)),
+      isTurnaroundMissing: hasTurned ? turnaround.isBesideGap : pendingCycle.isTurnaroundMissing,
+      isPartial: hasTurned && pendingCycle.isPartial,
+    };
+    const set = pattern && {
+      ...createSetContext(cycle, pattern, recentReps),
+      isInProgress: true,
+    };
+    if (isSetUpMovement(cycle, profile, set)) return null;
     if (!hasTurned) cycle.amplitude = Math.max(cycle.amplitude, amplitude);
     return { cycle, hasTurned };
   }
 
-  return { addSample, getAttempt, getRepCount: () => repCount, getRecentReps: () => recentReps };
+  return {
+    addSample,
+    getAttempt,
+    getRepCount: () => earlierRepCount + recentReps.length,
+    getRecentReps: () => recentReps,
+  };
+}
+
+/** The start of a first cycle can lie in the walk-in, far beyond the start position. */
+function isBackAtStart(cycle: Cycle, { typicalAmplitude }: CycleSize): boolean {
+  const returnTravel = (1 - getProgress(cycle, cycle.end)) * cycle.amplitude;
+  const travel = Math.min(cycle.amplitude, typicalAmplitude || cycle.amplitude);
+  return hasReturned(cycle) && returnTravel >= travel * (1 - COMPLETION_PROGRESS);
 }

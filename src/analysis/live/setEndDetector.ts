@@ -1,6 +1,6 @@
 import type { Sample } from '../sampling/poseSampler';
 import type { Cycle } from '../segmentation/cycle';
-import { getStance, isSameStance, type Stance } from '../segmentation/stance';
+import { computeShift, isSameSize, MAX_POSITION_SHIFT } from '../segmentation/stance';
 
 export interface SetEndDetector {
   /** repCount starts again at 1 when the earlier movements turned out to be the setup. */
@@ -35,7 +35,7 @@ const ACTIVITY_FRACTION = 0.4;
 const STANCE_COUNT = 8;
 
 export function createSetEndDetector(): SetEndDetector {
-  let repStances: Stance[] = [];
+  let repStances: Sample[] = [];
   let activityTravel = 0;
   let lastActivity: Sample | null = null;
   let lastSampleMs = 0;
@@ -46,9 +46,7 @@ export function createSetEndDetector(): SetEndDetector {
     addRep(rep, repCount) {
       isSingleRep = repCount === 1;
       if (isSingleRep) repStances = [];
-      repStances = [...repStances, getStance(rep.start), getStance(rep.turnaround)].slice(
-        -STANCE_COUNT,
-      );
+      repStances = [...repStances, rep.start, rep.turnaround].slice(-STANCE_COUNT);
       activityTravel = rep.amplitude * ACTIVITY_FRACTION;
       lastActivity = rep.end;
       awayMs = 0;
@@ -58,8 +56,11 @@ export function createSetEndDetector(): SetEndDetector {
       const elapsedMs = sample.timeMs - lastSampleMs;
       lastSampleMs = sample.timeMs;
       if (!lastActivity) return;
-      const stance = getStance(sample);
-      const isInPosition = repStances.some((repStance) => isSameStance(stance, repStance));
+      const isInPosition = repStances.some(
+        (stance) =>
+          computeShift(stance, sample, 'shoulder') <= MAX_POSITION_SHIFT &&
+          isSameSize(stance, sample),
+      );
       awayMs = isInPosition ? 0 : awayMs + Math.min(elapsedMs, MAX_STEP_MS);
       if (isInPosition && Math.abs(sample.signal - lastActivity.signal) >= activityTravel) {
         lastActivity = sample;

@@ -15,7 +15,7 @@ export interface Lift {
 /** Measures the middle 80% of the lifting phase; null unless all of it was filmed. */
 export function measureLift(profile: AnalysisProfile, cycle: Cycle): Lift | null {
   const isStartNeeded = profile.firstPhase === 'concentric';
-  if (cycle.isMistracked || cycle.isTurnaroundMissing) return null;
+  if (cycle.isTurnaroundMissing) return null;
   if (isStartNeeded && cycle.isStartMissing) return null;
   const samples = sliceSpan(cycle.samples, getHalfSpan(profile, cycle, 'concentric'));
   const firstSignal = getItem(samples, 0).signal;

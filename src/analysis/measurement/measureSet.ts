@@ -97,7 +97,7 @@ function measurePoseMetric(
   const tolerance = Math.max(defaultTolerance + allowanceDeg, noiseTolerance);
   const checkpoints = getCheckpoints(definition.phase).map((liftedFraction) => {
     const readings = reps.map((rep, repIndex) =>
-      !rep.isMistracked && isJitterWithinLimit(jitters[repIndex] ?? 0, defaultTolerance)
+      isJitterWithinLimit(jitters[repIndex] ?? 0, defaultTolerance)
         ? measureCheckpoint(context, definition, rep, liftedFraction)
         : null,
     );

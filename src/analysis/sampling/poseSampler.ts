@@ -1,7 +1,7 @@
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import type { Size } from '@/math/size';
 import { computeMedian, computeMedianOfThree } from '@/math/statistics';
-import type { PoseFrame, PoseSequence } from '@/pose/poseSequence';
+import { isPoseReused, type PoseFrame, type PoseSequence } from '@/pose/poseSequence';
 import { mapBodyParts, type BodyPoints, type SidedPose } from './bodyPose';
 import { alignSides, createFramePose, type FramePose } from './framePose';
 import { createGlitchDetector } from './glitchDetector';
@@ -14,6 +14,14 @@ export interface Sample extends SidedPose {
   scale: number;
   /** The pose before filtering, from which tracking noise is measured. */
   unfiltered: FramePose;
+  /** How far the median filter moved the signal, in pixels. */
+  signalNoise: number;
+  /** Whether the tracker repeated the pose of a still lifter. It says nothing about noise. */
+  isReused: boolean;
+  /** Whether tracking was lost between the previous sample and this one. */
+  isAfterGap: boolean;
+  /** Whether the sample borders on a gap, or stands in for one. No value is read from it. */
+  isBesideGap: boolean;
 }
 
 export interface PoseSampler {
@@ -33,10 +41,16 @@ const SAMPLE_INTERVAL_MS = 1000 / 15;
 const EARLY_MARGIN_MS = 8;
 
 /**
- * Maximum gap to a neighbor in the median filter: two dropped frames. With a longer gap the filter
- * clips the turnaround.
+ * A longer time without a pose is a gap: more than two dropped samples, which can hold a turnaround.
+ * In a stream that is slower than the samples, it is GAP_FRAME_COUNT of its frames.
  */
-const MAX_NEIGHBOR_GAP_MS = 220;
+const MAX_INTERVAL_MS = 220;
+const GAP_FRAME_COUNT = 2.5;
+
+/** A frame that was taken as a sample, before filtering. */
+interface SampledFrame extends Pick<Sample, 'isReused' | 'isAfterGap'> {
+  pose: FramePose;
+}
 
 export function createPoseSampler(
   profile: AnalysisProfile,
@@ -44,34 +58,66 @@ export function createPoseSampler(
   onSample: (sample: Sample) => void,
 ): PoseSampler {
   const readSignal = createSignalReader(profile);
-  let previous: FramePose | null = null;
-  let current: FramePose | null = null;
+  const readUnfilteredSignal = createSignalReader(profile);
   const isGlitch = createGlitchDetector(profile);
+  let previous: SampledFrame | null = null;
+  let current: SampledFrame | null = null;
+  let lastFrame: PoseFrame | null = null;
+  let frameIntervalMs = Infinity;
   let dueMs = -Infinity;
 
-  function emitSample(next: SidedPose | null): void {
+  function emitSample(next: SampledFrame | null): void {
     if (!current) return;
-    const pose = previous && next ? filterPose(previous, current, next) : current;
-    const { timeMs, left, right } = pose;
-    const scale = computeBodyScale(pose);
-    onSample({ timeMs, left, right, signal: readSignal(pose), scale, unfiltered: current });
+    const { pose: unfiltered, isReused, isAfterGap } = current;
+    const isBesideGap = isAfterGap || Boolean(next?.isAfterGap);
+    const pose =
+      previous && next && !isBesideGap
+        ? filterPose(previous.pose, unfiltered, next.pose)
+        : unfiltered;
+    const signal = readSignal(pose);
+    onSample({
+      timeMs: pose.timeMs,
+      left: pose.left,
+      right: pose.right,
+      signal,
+      scale: computeBodyScale(pose),
+      unfiltered,
+      signalNoise: Math.abs(readUnfilteredSignal(unfiltered) - signal),
+      isReused,
+      isAfterGap,
+      isBesideGap,
+    });
   }
 
-  function addFrame({ t, joints }: PoseFrame): void {
-    if (!joints || t < dueMs - EARLY_MARGIN_MS) return;
-    if (isGlitch(t, joints)) return;
+  function addFrame(frame: PoseFrame): void {
+    const { t, joints } = frame;
+    const previousFrame = lastFrame;
+    lastFrame = frame;
+    if (previousFrame) frameIntervalMs = Math.min(frameIntervalMs, t - previousFrame.t);
+    if (!joints || t < dueMs - EARLY_MARGIN_MS || isGlitch(t, joints)) return;
     // Keeping to the schedule gives 15 samples a second from 20 or 24 frames too.
     const isOnSchedule = t > dueMs && t - dueMs < SAMPLE_INTERVAL_MS * 0.6;
     dueMs = (isOnSchedule ? dueMs : t) + SAMPLE_INTERVAL_MS;
 
-    const next = createFramePose(t, joints, size);
-    if (current) alignSides(next, current);
+    const pose = createFramePose(t, joints, size);
+    if (current) alignSides(pose, current.pose);
+    const maxIntervalMs = Math.max(MAX_INTERVAL_MS, frameIntervalMs * GAP_FRAME_COUNT);
+    const next = {
+      pose,
+      isReused: previousFrame !== null && isPoseReused(previousFrame, frame),
+      isAfterGap: current !== null && t - current.pose.timeMs > maxIntervalMs,
+    };
     emitSample(next);
     previous = current;
     current = next;
   }
 
   return { addFrame, flush: () => emitSample(null) };
+}
+
+/** Whether a gap lies among the samples or borders on them. */
+export function hasGap(samples: readonly Sample[]): boolean {
+  return samples.some((sample) => sample.isBesideGap);
 }
 
 export function sampleSequence(sequence: PoseSequence, profile: AnalysisProfile): Sample[] {
@@ -87,8 +133,6 @@ export function computeMedianYawDeg(samples: readonly Sample[]): number {
 }
 
 function filterPose(previous: SidedPose, current: SidedPose, next: SidedPose): SidedPose {
-  const gapMs = Math.max(current.timeMs - previous.timeMs, next.timeMs - current.timeMs);
-  if (gapMs > MAX_NEIGHBOR_GAP_MS) return current;
   return {
     timeMs: current.timeMs,
     left: filterPoints(previous.left, current.left, next.left),

@@ -1,7 +1,7 @@
 import type { AnalysisProfile, Signal } from '@/exercises/profiles/profile';
 import { clamp } from '@/math/clamp';
 import { computeDistance } from '@/math/vector';
-import type { BodyPoints, Point, Side, SidedPose } from './bodyPose';
+import type { Point, Side, SidedPose } from './bodyPose';
 import { getMidpoint, interpolatePoint } from './geometry';
 
 /** Trunk length over the distance between the shoulder keypoints, in a typical adult. */
@@ -23,7 +23,7 @@ export function createSignalReader({
 
   // The origin hardly moves during a rep, so it is held while a bar or a bench hides it.
   function readSide(pose: SidedPose, side: Side): number {
-    if (!signal.origin) return computeTravel(signal, pose[side], null);
+    if (!signal.origin) return computeTravel(signal, pose, side, null);
     const point = pose[side][signal.origin];
     const { from, to } = ORIGIN_CONFIDENCE_RANGE;
     const gain = clamp((point.confidence - from) / (to - from), MIN_ORIGIN_GAIN, 1);
@@ -32,7 +32,7 @@ export function createSignalReader({
       !previousOrigin || point.confidence > previousOrigin.confidence + (to - from) / 2;
     const origin = isImproved ? point : interpolatePoint(previousOrigin, point, gain);
     origins[side] = origin;
-    return computeTravel(signal, pose[side], origin);
+    return computeTravel(signal, pose, side, origin);
   }
 
   return (pose) => {
@@ -51,12 +51,17 @@ export function createSignalReader({
 
 function computeTravel(
   { bodyPart, direction }: Signal,
-  points: BodyPoints,
+  pose: SidedPose,
+  side: Side,
   origin: Point | null,
 ): number {
-  const point = points[bodyPart];
+  const point = pose[side][bodyPart];
   if (direction === 'backward') {
-    return ((origin?.x ?? 0) - point.x) * Math.sign(points.knee.x - points.hip.x);
+    // The thighs of a seated lifter point forward, whatever the facing and the camera's roll.
+    const [hip, knee] = [getMidpoint(pose, 'hip'), getMidpoint(pose, 'knee')];
+    const { x, y } = origin ?? hip;
+    const reach = (point.x - x) * (knee.x - hip.x) + (point.y - y) * (knee.y - hip.y);
+    return -reach / computeDistance(hip, knee) || 0;
   }
   const height = point.y - (origin?.y ?? 0);
   return direction === 'up' ? height : -height;

@@ -81,12 +81,12 @@ describe('what is not a rep', () => {
     expect(countReps(joinSequences(squats, rest, bystander, rest, squats), SIDE_SQUAT)).toBe(10);
   });
 
-  test('the dip of an unrack', () => {
+  test('the dip of an unrack, some seconds before the set', () => {
     const unrack = createSquatSequence({
       repCount: 1,
       faults: [{ repIndex: 0, thighAngleDeg: 50 }],
     });
-    expect(countReps(joinSequences(unrack, squats), SIDE_SQUAT)).toBe(5);
+    expect(countReps(joinSequences(unrack, createRest(squats, 5000), squats), SIDE_SQUAT)).toBe(5);
   });
 
   test('a camera that bobs while the lifter stands', () => {

@@ -1,24 +1,15 @@
 import type { AnalysisSetup } from '@/exercises/identifiers';
 import { getProfile } from '@/exercises/profiles/catalog';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
-import { sliceSpan } from '@/math/arrays';
-import { computeMedian, computePercentile, computeSum } from '@/math/statistics';
+import { findMaximum } from '@/math/arrays';
 import type { PoseSequence } from '@/pose/poseSequence';
 import { sampleSequence, type Sample } from '../sampling/poseSampler';
-import {
-  createCycle,
-  getDurationMs,
-  getRelativeSpeed,
-  hasOutboundHalf,
-  hasReturned,
-  MIN_RETURN_FRACTION,
-  type Cycle,
-  type CycleBounds,
-} from './cycle';
-import { isExerciseCycle } from './cycleChecks';
-import { addMistrackedReps, selectMajoritySide, removeSetupCycles } from './setMembership';
-import { measureSignalNoise, smoothNoisySignal } from './signalNoise';
-import { findTurningPoints } from './turningPoints';
+import { bridgeGaps } from './bridgeGaps';
+import { hasOutboundHalf, hasReturned, MIN_FULL_FRACTION, type Cycle } from './cycle';
+import { findCycles, getRelativeSpeed } from './findCycles';
+import { createSetContext, findSetPattern, type SetPattern } from './setPattern';
+import { isSetUpMovement } from './setUpRules';
+import { measureSignalNoise } from './signalNoise';
 
 export interface RepDetection {
   reps: Cycle[];
@@ -26,26 +17,9 @@ export interface RepDetection {
   unfinishedAttempt: Cycle | null;
   /** The signal's noise during each rep, as a percentage of the rep's amplitude. */
   noisePercents: number[];
+  /** Null when no movement looks like the exercise. */
+  pattern: SetPattern | null;
 }
-
-/** A rep travels at least this fraction of the trunk length, and of the set's typical amplitude. */
-const MIN_SCALE_FRACTION = 0.15;
-const MIN_AMPLITUDE_FRACTION = 0.4;
-
-/** The fastest push-ups take longer, so anything shorter is a tracking glitch. */
-export const MIN_REP_PERIOD_MS = 600;
-const MIN_REP_DURATION_MS = 400;
-
-/**
- * Minimum amplitude of a half cycle at an end of the recording, as a fraction of typicalAmplitude.
- */
-const FULL_LENGTH_FRACTION = 0.7;
-
-/**
- * Minimum duration of a cycle without full travel, as a fraction of the median duration. A shorter
- * one is a tracking error.
- */
-const MIN_PARTIAL_DURATION_FRACTION = 0.45;
 
 /**
  * Maximum speed at the last sample of a lift, as a fraction of its peak speed. A smooth lift is
@@ -53,207 +27,91 @@ const MIN_PARTIAL_DURATION_FRACTION = 0.45;
  */
 const MAX_FINAL_SPEED_FRACTION = 0.5;
 
-/**
- * A set with fewer reps has no measurable period, so one rep must travel
- * MIN_SHORT_SET_AMPLITUDE_RATIO trunk lengths.
- */
-const MIN_PERIODIC_REP_COUNT = 3;
-const MIN_SHORT_SET_AMPLITUDE_RATIO = 0.3;
-
-/**
- * Maximum median noise of a set. Reps with hidden arms reach half of it; cycles of pure jitter
- * exceed it.
- */
-const MAX_SET_NOISE_PERCENT = 8;
-
-export function getMinimumTravel(scale: number, typicalAmplitude: number): number {
-  return Math.max(scale * MIN_SCALE_FRACTION, typicalAmplitude * MIN_AMPLITUDE_FRACTION);
-}
-
 export function countReps(sequence: PoseSequence, setup: AnalysisSetup): number {
   const profile = getProfile(setup.profileId);
   return detectReps(sampleSequence(sequence, profile), profile).reps.length;
 }
 
-/** A first pass finds the typical amplitude, which sets the threshold of the second. */
-export function detectReps(rawSamples: readonly Sample[], profile: AnalysisProfile): RepDetection {
-  const scale = computeMedian(rawSamples.map((sample) => sample.scale));
-  const samples = smoothNoisySignal(rawSamples, scale);
-  const filterExerciseCycles = (cycles: readonly Cycle[]): Cycle[] =>
-    removeSetupCycles(
-      profile,
-      cycles.filter((cycle) => isExerciseCycle(profile, cycle)),
-    );
-  const typicalAmplitude = computeTypicalAmplitude(
-    samples,
-    filterExerciseCycles(findCycles(samples, scale, 0).filter(hasOutboundHalf)),
-  );
-  const candidates = findCycles(samples, scale, typicalAmplitude);
-  const members = selectMajoritySide(
-    profile,
-    addMistrackedReps(candidates, filterExerciseCycles(candidates)),
-  );
-  const cycles = refitCycles(samples, members, typicalAmplitude);
-  const { reps, unfinishedAttempt } = selectReps(cycles, profile, typicalAmplitude);
-  const noisePercents = reps.map(({ start, end, amplitude }) => {
-    const repSamples = sliceSpan(rawSamples, { fromMs: start.timeMs, toMs: end.timeMs });
-    return (100 * measureSignalNoise(repSamples)) / amplitude;
-  });
-  return isPlausibleSet(reps, noisePercents)
-    ? { reps, unfinishedAttempt, noisePercents }
-    : { reps: [], unfinishedAttempt: null, noisePercents: [] };
+/** The set's pattern sizes the candidate cycles, and those that are no set-up movement are reps. */
+export function detectReps(
+  trackedSamples: readonly Sample[],
+  profile: AnalysisProfile,
+): RepDetection {
+  const samples = bridgeGaps(trackedSamples);
+  const pattern = findSetPattern(samples, profile);
+  if (!pattern) return { reps: [], unfinishedAttempt: null, noisePercents: [], pattern };
+  const cycles = removeSetUpMovements(findCycles(samples, profile, pattern), profile, pattern);
+  const { reps, unfinishedAttempt } = selectReps(cycles, profile, pattern);
+  const noisePercents = reps.map((rep) => (100 * measureSignalNoise(rep.samples)) / rep.amplitude);
+  return { reps, unfinishedAttempt, noisePercents, pattern };
 }
 
-/** False for the cycles of a person who shifts their weight, or of keypoints that only jitter. */
-function isPlausibleSet(reps: readonly Cycle[], noisePercents: readonly number[]): boolean {
-  if (reps.length === 0) return true;
-  const isLarge = (rep: Cycle): boolean =>
-    rep.amplitude >= rep.start.scale * MIN_SHORT_SET_AMPLITUDE_RATIO;
-  return (
-    computeMedian(noisePercents) <= MAX_SET_NOISE_PERCENT &&
-    (reps.length >= MIN_PERIODIC_REP_COUNT || reps.some(isLarge))
-  );
-}
-
-/**
- * Each cycle counts by its longer side, since a stall splits a rep into two asymmetric cycles. The
- * signal's range bounds that, since the longer side of a first or last rep can be a walk.
- */
-function computeTypicalAmplitude(samples: readonly Sample[], cycles: readonly Cycle[]): number {
-  const travels = cycles
-    .map(({ bounds: { valleyBefore, peak, valleyAfter } }) => {
-      return peak.signal - Math.min((valleyBefore ?? peak).signal, (valleyAfter ?? peak).signal);
-    })
-    .sort((first, second) => first - second);
-  // The median is weighted by travel, so that many small jitter cycles do not dominate it.
-  let remainingWeight = computeSum(travels) / 2;
-  const medianTravel = travels.find((travel) => (remainingWeight -= travel) <= 0) ?? 0;
-  const first = cycles[0];
-  const last = cycles[cycles.length - 1];
-  if (!first || !last) return 0;
-  const span = { fromMs: first.start.timeMs, toMs: last.end.timeMs };
-  const signals = sliceSpan(samples, span).map((sample) => sample.signal);
-  return Math.min(
-    medianTravel,
-    computePercentile(signals, 0.98) - computePercentile(signals, 0.02),
-  );
-}
-
-/**
- * Recomputes the cycle ends: an end without an adjacent rep is limited to the level of the nearby
- * shared valleys.
- */
-function refitCycles(
-  samples: readonly Sample[],
-  cycles: readonly Cycle[],
-  typicalAmplitude: number,
+/** Works outward from the typical rep, so that each cycle is compared with the reps beside it. */
+function removeSetUpMovements(
+  candidates: readonly Cycle[],
+  profile: AnalysisProfile,
+  pattern: SetPattern,
 ): Cycle[] {
-  const sharedValleys = cycles.map(({ bounds: { valleyAfter } }, index) =>
-    cycles[index + 1]?.bounds.valleyBefore === valleyAfter ? valleyAfter : null,
+  const typicalMs = pattern.typicalRep.turnaround.timeMs;
+  const seed = findMaximum(
+    candidates,
+    ({ turnaround }) => -Math.abs(turnaround.timeMs - typicalMs),
   );
-  return cycles.map(({ bounds, isMistracked }, index) => {
-    const nearbyLevels = sharedValleys
-      .slice(Math.max(0, index - 2), index + 2)
-      .flatMap((valley) => valley?.signal ?? []);
-    const expectedAmplitude =
-      nearbyLevels.length > 0 ? bounds.peak.signal - Math.min(...nearbyLevels) : typicalAmplitude;
-    const isAfterRep = Boolean(sharedValleys[index - 1]);
-    const isBeforeRep = Boolean(sharedValleys[index]);
-    const cycle = createCycle(samples, { ...bounds, isAfterRep, isBeforeRep }, expectedAmplitude);
-    return { ...cycle, isMistracked };
-  });
-}
-
-function findCycles(samples: readonly Sample[], scale: number, typicalAmplitude: number): Cycle[] {
-  const minimumTravel = getMinimumTravel(scale, typicalAmplitude);
-  const points = findTurningPoints(samples, minimumTravel);
-  const boundsList = points.flatMap(({ kind, sample }, index) =>
-    kind === 'peak'
-      ? {
-          valleyBefore: points[index - 1]?.sample ?? null,
-          peak: sample,
-          valleyAfter: points[index + 1]?.sample ?? null,
-        }
-      : [],
-  );
-  const cycles = mergeDoublePeaks(boundsList, typicalAmplitude)
-    .map((bounds) => createCycle(samples, bounds, typicalAmplitude))
-    .filter((cycle) => isRepSized(cycle, minimumTravel));
-  const minDurationMs = computeMedian(cycles.map(getDurationMs)) * MIN_PARTIAL_DURATION_FRACTION;
-  return cycles.filter(
-    (cycle) => isFullLength(cycle, typicalAmplitude) || getDurationMs(cycle) >= minDurationMs,
-  );
-}
-
-function isFullLength(cycle: Cycle, typicalAmplitude: number): boolean {
-  return cycle.amplitude >= typicalAmplitude * FULL_LENGTH_FRACTION;
-}
-
-export function isRepSized(cycle: Cycle, minimumTravel: number): boolean {
-  return cycle.amplitude >= minimumTravel && getDurationMs(cycle) >= MIN_REP_DURATION_MS;
-}
-
-/** Joins two peaks when the signal does not return halfway between them, or returns only briefly. */
-function mergeDoublePeaks(
-  boundsList: readonly CycleBounds[],
-  typicalAmplitude: number,
-): CycleBounds[] {
-  const merged: CycleBounds[] = [];
-  for (const bounds of boundsList) {
-    const previous = merged[merged.length - 1];
-    if (!previous?.valleyAfter) {
-      merged.push({ ...bounds });
-      continue;
+  if (!seed) return [];
+  const extendSet = (outwardCycles: readonly Cycle[]): Cycle[] => {
+    const members = [seed];
+    for (const cycle of outwardCycles) {
+      const set = createSetContext(cycle, pattern, members);
+      if (!isSetUpMovement(cycle, profile, set)) members.push(cycle);
     }
-    const { peak, valleyBefore, valleyAfter } = previous;
-    const rise = Math.min(peak.signal - (valleyBefore ?? peak).signal, typicalAmplitude);
-    const isReturned = peak.signal - valleyAfter.signal >= rise * MIN_RETURN_FRACTION;
-    if (isReturned && bounds.peak.timeMs - peak.timeMs >= MIN_REP_PERIOD_MS) {
-      merged.push({ ...bounds });
-      continue;
-    }
-    previous.valleyAfter = bounds.valleyAfter;
-    if (bounds.peak.signal > peak.signal) previous.peak = bounds.peak;
+    return members.slice(1);
+  };
+  const seedIndex = candidates.indexOf(seed);
+  return [
+    ...extendSet(candidates.slice(0, seedIndex).reverse()).reverse(),
+    seed,
+    ...extendSet(candidates.slice(seedIndex + 1)),
+  ];
+}
+
+/** A rep is counted by its concentric phase, at whichever end of the movement the set started. */
+function selectReps(
+  cycles: readonly Cycle[],
+  profile: AnalysisProfile,
+  { typicalAmplitude, typicalRep }: SetPattern,
+): Pick<RepDetection, 'reps' | 'unfinishedAttempt'> {
+  const isFull = (cycle: Cycle): boolean => cycle.amplitude >= typicalAmplitude * MIN_FULL_FRACTION;
+  const [firstCycle] = cycles;
+  const attempts = cycles.filter(hasOutboundHalf);
+  const lastAttempt = attempts[attempts.length - 1];
+  const isLiftFirst = profile.firstPhase === 'concentric';
+  // A lift that is followed by another one is a rep however little the weight was lowered.
+  const reps = attempts.filter(
+    (cycle) => hasReturned(cycle) || (isLiftFirst && cycle !== lastAttempt),
+  );
+  if (!firstCycle || !lastAttempt || hasReturned(lastAttempt)) {
+    return { reps, unfinishedAttempt: null };
   }
-  return merged;
+
+  const isStartedAtTurnaround = !hasOutboundHalf(firstCycle) && isFull(firstCycle);
+  if (isLiftFirst) {
+    const shortfall = typicalRep.turnaround.signal - lastAttempt.turnaround.signal;
+    const hasArrived =
+      isFull(lastAttempt) || shortfall <= typicalAmplitude * (1 - MIN_FULL_FRACTION);
+    // When the set began with a lowering, the last lift is a return and need not be filmed to its end.
+    const isLifted = hasArrived && (isStartedAtTurnaround || hasSlowedDown(lastAttempt));
+    return { reps: isLifted ? [...reps, lastAttempt] : reps, unfinishedAttempt: null };
+  }
+  // Dips end with a step down from the bars, which is no attempt.
+  if (!isFull(lastAttempt) || profile.posture === 'hanging')
+    return { reps, unfinishedAttempt: null };
+  // Only a lifter who lies on the floor or a bench can rest at the turnaround before and after a set.
+  return isStartedAtTurnaround && profile.posture !== 'upright'
+    ? { reps: [firstCycle, ...reps], unfinishedAttempt: null }
+    : { reps, unfinishedAttempt: lastAttempt };
 }
 
 /** False when the recording ended in the middle of the lift. */
 function hasSlowedDown({ samples, isTurnaroundMissing }: Cycle): boolean {
   return !isTurnaroundMissing || getRelativeSpeed(samples, 'last') <= MAX_FINAL_SPEED_FRACTION;
-}
-
-/** A rep is counted by its concentric phase, at whichever end of the movement the set started. */
-function selectReps(
-  cycles: Cycle[],
-  profile: AnalysisProfile,
-  typicalAmplitude: number,
-): Omit<RepDetection, 'noisePercents'> {
-  const hasFullTravel = (cycle: Cycle): boolean => isFullLength(cycle, typicalAmplitude);
-  const attempts = cycles.filter(hasOutboundHalf);
-  const [firstCycle] = cycles;
-  if (!firstCycle) return { reps: [], unfinishedAttempt: null };
-  const isStartedAtTurnaround = !hasOutboundHalf(firstCycle) && hasFullTravel(firstCycle);
-
-  if (profile.firstPhase === 'concentric') {
-    // When the set began with a lowering, the last lift is a return and need not be filmed to its end.
-    const reps = attempts.filter(
-      (cycle) =>
-        hasReturned(cycle) ||
-        (hasFullTravel(cycle) && (isStartedAtTurnaround || hasSlowedDown(cycle))),
-    );
-    return { reps, unfinishedAttempt: null };
-  }
-
-  const reps = attempts.filter(hasReturned);
-  const lastAttempt = attempts[attempts.length - 1];
-  if (!lastAttempt || hasReturned(lastAttempt) || !hasFullTravel(lastAttempt)) {
-    return { reps, unfinishedAttempt: null };
-  }
-  // Dips end with a step down from the bars, which is no attempt.
-  if (profile.posture === 'hanging') return { reps, unfinishedAttempt: null };
-  // Only a lifter who lies on the floor or a bench can rest at the turnaround before and after a set.
-  return isStartedAtTurnaround && profile.posture !== 'upright'
-    ? { reps: [firstCycle, ...reps], unfinishedAttempt: null }
-    : { reps, unfinishedAttempt: lastAttempt };
 }

@@ -1,4 +1,5 @@
 import { defineMetric, type AnalysisProfile } from './profile';
+import { TRUNK_DOWN, TRUNK_UP } from './repPositions';
 
 const SHARED = {
   pattern: 'bodyweightPress',
@@ -18,6 +19,7 @@ export const PUSH_UP: AnalysisProfile = {
   ...SHARED,
   id: 'push-up',
   posture: 'prone',
+  repPositions: [TRUNK_DOWN],
   framingNotes: { all: 'Film in landscape, from about knee height.' },
   metrics: {
     depth: defineMetric('armElevation', 'turnaround', 'lower', 'side', 'oblique'),
@@ -42,6 +44,7 @@ export const DIPS: AnalysisProfile = {
   ...SHARED,
   id: 'dips',
   posture: 'hanging',
+  repPositions: [TRUNK_UP],
   framingNotes: { all: 'Leave room above your head for the top of each rep.' },
   metrics: {
     depth: defineMetric('armElevation', 'turnaround', 'either', 'side', 'oblique'),

@@ -1,4 +1,5 @@
 import { defineMetric, type AnalysisProfile } from './profile';
+import { TRUNK_UP } from './repPositions';
 
 export const HALF_DEADLIFT: AnalysisProfile = {
   id: 'half-deadlift',
@@ -9,6 +10,7 @@ export const HALF_DEADLIFT: AnalysisProfile = {
   loadKind: 'barbell',
   signal: { bodyPart: 'shoulder', origin: null, direction: 'up' },
   anchor: 'ankle',
+  repPositions: [TRUNK_UP],
   firstPhase: 'concentric',
   startWording: 'at the bottom',
   turnaroundWording: 'at the top',

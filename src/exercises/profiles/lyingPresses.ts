@@ -1,4 +1,5 @@
 import { defineMetric, type AnalysisProfile } from './profile';
+import { HANDS_UP } from './repPositions';
 
 const FOOT_END_NOTE = 'Put the lens about 1.2 m high, so that it sees over your knees.';
 
@@ -9,6 +10,7 @@ const SHARED = {
   workingLimb: null,
   signal: { bodyPart: 'wrist', origin: 'shoulder', direction: 'down' },
   anchor: 'hip',
+  repPositions: [HANDS_UP],
   firstPhase: 'eccentric',
   startWording: 'at the top',
   turnaroundWording: 'at the bottom',

@@ -27,6 +27,14 @@ export interface Signal {
   direction: 'up' | 'down' | 'backward';
 }
 
+/** A relation between two keypoints that every rep has at one of its ends, however bad its form. */
+export interface RepPosition {
+  upperPart: BodyPart;
+  lowerPart: BodyPart;
+  /** Minimum height of upperPart above lowerPart, in trunk lengths; negative where it may be below. */
+  minimumRise: number;
+}
+
 interface FocusPoint {
   text: string;
   /** The metric that checks it; null for a reminder. */
@@ -52,6 +60,8 @@ export interface AnalysisProfile {
   signal: Signal;
   /** The keypoint that stays in position during a rep. */
   anchor: BodyPart;
+  /** A movement that lacks one of these is no rep. */
+  repPositions: readonly RepPosition[];
   firstPhase: 'eccentric' | 'concentric';
   startWording: string;
   turnaroundWording: string;

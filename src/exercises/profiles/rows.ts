@@ -1,4 +1,5 @@
 import { defineMetric, type AnalysisProfile } from './profile';
+import { SEATED, TRUNK_UP } from './repPositions';
 
 const SHARED = {
   pattern: 'row',
@@ -13,6 +14,7 @@ export const SINGLE_ARM_ROW: AnalysisProfile = {
   ...SHARED,
   id: 'single-arm-row',
   posture: 'bentOver',
+  repPositions: [],
   workingLimb: 'arm',
   loadKind: 'dumbbell',
   signal: { bodyPart: 'elbow', origin: 'hip', direction: 'up' },
@@ -41,6 +43,7 @@ export const SEATED_CABLE_ROW: AnalysisProfile = {
   ...SHARED,
   id: 'seated-cable-row',
   posture: 'seated',
+  repPositions: [TRUNK_UP, SEATED],
   workingLimb: null,
   loadKind: 'machine',
   signal: { bodyPart: 'wrist', origin: 'hip', direction: 'backward' },

@@ -1,4 +1,5 @@
 import { defineMetric, type AnalysisProfile } from './profile';
+import { HANDS_UP, TRUNK_UP } from './repPositions';
 
 const SHARED = {
   pattern: 'shoulderLift',
@@ -16,6 +17,7 @@ export const LATERAL_RAISE: AnalysisProfile = {
   ...SHARED,
   id: 'lateral-raise',
   posture: 'upright',
+  repPositions: [TRUNK_UP],
   signal: { bodyPart: 'elbow', origin: 'shoulder', direction: 'up' },
   supportedAngles: ['front', 'oblique'],
   framingNotes: { all: 'Leave room for both arms at full reach.' },
@@ -42,6 +44,7 @@ export const SEATED_DUMBBELL_SHOULDER_PRESS: AnalysisProfile = {
   ...SHARED,
   id: 'seated-dumbbell-shoulder-press',
   posture: 'seated',
+  repPositions: [TRUNK_UP, HANDS_UP],
   signal: { bodyPart: 'wrist', origin: 'shoulder', direction: 'up' },
   supportedAngles: ['side', 'front', 'oblique'],
   framingNotes: { all: 'Leave room for your hands at the top.' },

@@ -1,4 +1,5 @@
 import { defineMetric, type AnalysisProfile } from './profile';
+import { TRUNK_UP } from './repPositions';
 
 const SHARED = {
   pattern: 'squat',
@@ -6,6 +7,7 @@ const SHARED = {
   isLying: false,
   signal: { bodyPart: 'hip', origin: null, direction: 'down' },
   anchor: 'ankle',
+  repPositions: [TRUNK_UP],
   firstPhase: 'eccentric',
   startWording: 'at the top',
   turnaroundWording: 'at the bottom',

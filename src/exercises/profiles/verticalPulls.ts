@@ -1,10 +1,12 @@
 import { defineMetric, type AnalysisProfile } from './profile';
+import { HANDS_UP, TRUNK_UP } from './repPositions';
 
 const SHARED = {
   pattern: 'verticalPull',
   isLying: false,
   workingLimb: null,
   firstPhase: 'concentric',
+  repPositions: [TRUNK_UP, HANDS_UP],
   supportedAngles: ['side', 'front', 'oblique'],
   recommendedAngles: ['oblique'],
 } as const satisfies Partial<AnalysisProfile>;

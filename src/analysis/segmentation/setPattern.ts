@@ -1,0 +1,137 @@
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
+import { findMaximum, getItem } from '@/math/arrays';
+import { computeMedian, computeSum } from '@/math/statistics';
+import type { Sample } from '../sampling/poseSampler';
+import { hasOutboundHalf, hasReturned, MIN_FULL_FRACTION, type Cycle } from './cycle';
+import { findCycles, type CycleSize } from './findCycles';
+import { isElsewhere, isSetUpMovement, isTurnedRound, type SetContext } from './setUpRules';
+
+/** The size, position and rhythm of a set, taken from its clearest reps. */
+export interface SetPattern extends CycleSize {
+  typicalRep: Cycle;
+  fullReps: readonly Cycle[];
+  /** The usual time from one rep to the next. */
+  periodMs: number;
+}
+
+/**
+ * The reversals, in trunk lengths, at which the set is searched for. A typical rep travels at least
+ * the first; the larger ones keep a noisy rep in one piece.
+ */
+const SEARCH_TRAVELS = [0.15, 0.3, 0.6];
+
+/** Fewer reps have no rhythm to tell them from a shift of weight, and must travel further. */
+const MIN_PERIODIC_REP_COUNT = 3;
+const MIN_SHORT_SET_TRAVEL = 0.25;
+
+/** The smallest reversal that begins a cycle, as a fraction of the typical amplitude. */
+const MIN_REVERSAL_FRACTION = 0.15;
+
+/** Jitter alone reverses the signal by up to this many times its median signalNoise. */
+const TRAVEL_PER_NOISE = 12;
+
+/** The size at which cycles are found before a set has a pattern. `scale` is the trunk length. */
+export function getCycleSize(scale: number): CycleSize {
+  return { minimumTravel: scale * Math.min(...SEARCH_TRAVELS), typicalAmplitude: 0 };
+}
+
+/** Null when no movement looks like the exercise. */
+export function findSetPattern(
+  samples: readonly Sample[],
+  profile: AnalysisProfile,
+): SetPattern | null {
+  const noises = samples.filter((sample) => !sample.isReused).map((sample) => sample.signalNoise);
+  const noiseTravel = (computeMedian(noises) || 0) * TRAVEL_PER_NOISE;
+  const scale = computeMedian(samples.map((sample) => sample.scale));
+  const patterns = SEARCH_TRAVELS.flatMap(
+    (travel) => findPatternAbove(samples, profile, Math.max(scale * travel, noiseTravel)) ?? [],
+  );
+  // Squares favor whole reps over their fragments, and one large movement alone scores nothing.
+  const pattern = findMaximum(
+    patterns,
+    ({ fullReps, typicalAmplitude }) => (fullReps.length - 1) * typicalAmplitude ** 2,
+  );
+  return pattern
+    ? { ...pattern, minimumTravel: Math.max(pattern.minimumTravel, noiseTravel) }
+    : null;
+}
+
+function findPatternAbove(
+  samples: readonly Sample[],
+  profile: AnalysisProfile,
+  minimumTravel: number,
+): SetPattern | null {
+  const cycles = findCycles(samples, profile, { minimumTravel, typicalAmplitude: 0 }).filter(
+    (cycle) => hasOutboundHalf(cycle) && !isSetUpMovement(cycle, profile, null),
+  );
+  const group = findMaximum(groupByPosition(cycles, profile), sumTravel);
+  if (!group) return null;
+
+  const typicalRep = findTypicalRep(group);
+  const typicalAmplitude = typicalRep.amplitude;
+  const fullReps = group.filter(
+    ({ amplitude }) => amplitude >= typicalAmplitude * MIN_FULL_FRACTION,
+  );
+  if (fullReps.length < MIN_PERIODIC_REP_COUNT && getTravel(typicalRep) < MIN_SHORT_SET_TRAVEL) {
+    return null;
+  }
+  const periodsMs = fullReps
+    .slice(1)
+    .map((rep, index) => rep.turnaround.timeMs - getItem(fullReps, index).turnaround.timeMs);
+  return {
+    typicalRep,
+    fullReps,
+    typicalAmplitude,
+    minimumTravel: typicalAmplitude * MIN_REVERSAL_FRACTION,
+    periodMs: computeMedian(periodsMs) || typicalRep.end.timeMs - typicalRep.start.timeMs,
+  };
+}
+
+/** `members` are the reps accepted so far, with the nearest to `cycle` last. */
+export function createSetContext(
+  cycle: Cycle,
+  { typicalRep, typicalAmplitude, fullReps, periodMs }: SetPattern,
+  members: readonly Cycle[],
+): SetContext {
+  const nearestFullRep = members.findLast((member) => !member.isPartial && hasReturned(member));
+  const distancesMs = [...members.slice(-1), ...fullReps]
+    .map(({ turnaround: { timeMs } }) => timeMs)
+    .filter((timeMs) => timeMs < cycle.start.timeMs || timeMs > cycle.end.timeMs)
+    .map((timeMs) => Math.abs(timeMs - cycle.turnaround.timeMs));
+  return {
+    references: [typicalRep, nearestFullRep ?? typicalRep],
+    typicalAmplitude,
+    periodsToNearestRep: Math.min(...distancesMs) / periodMs,
+  };
+}
+
+/** Each cycle joins the first group whose last cycle it could follow as a rep. */
+function groupByPosition(cycles: readonly Cycle[], profile: AnalysisProfile): Cycle[][] {
+  const groups: Cycle[][] = [];
+  for (const cycle of cycles) {
+    const group = groups.find(
+      (members) =>
+        !isElsewhere(cycle, profile, members.slice(-1)) &&
+        !isTurnedRound(cycle, profile, members.slice(-1)),
+    );
+    if (group) group.push(cycle);
+    else groups.push([cycle]);
+  }
+  return groups;
+}
+
+/** In trunk lengths. */
+function getTravel({ amplitude, turnaround }: Cycle): number {
+  return amplitude / turnaround.scale;
+}
+
+function sumTravel(cycles: readonly Cycle[]): number {
+  return computeSum(cycles.map(getTravel));
+}
+
+/** The median is weighted by travel, so that neither wobbles nor partial reps dominate it. */
+function findTypicalRep(cycles: readonly Cycle[]): Cycle {
+  const sorted = [...cycles].sort((first, second) => first.amplitude - second.amplitude);
+  let remainingTravel = sumTravel(cycles) / 2;
+  return sorted.find((cycle) => (remainingTravel -= getTravel(cycle)) <= 0) ?? getItem(sorted, 0);
+}

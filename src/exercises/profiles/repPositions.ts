@@ -1,0 +1,22 @@
+import type { RepPosition } from './profile';
+
+// Each limit leaves room for a camera that is rolled by 20°.
+
+/** The trunk is at least 12° above level. */
+export const TRUNK_UP: RepPosition = { upperPart: 'shoulder', lowerPart: 'hip', minimumRise: 0.2 };
+
+/** The trunk is at most 53° above level. */
+export const TRUNK_DOWN: RepPosition = {
+  upperPart: 'hip',
+  lowerPart: 'shoulder',
+  minimumRise: -0.8,
+};
+
+export const HANDS_UP: RepPosition = {
+  upperPart: 'wrist',
+  lowerPart: 'shoulder',
+  minimumRise: 0.2,
+};
+
+/** The knees of a standing lifter are about 0.85 trunk lengths below the hips. */
+export const SEATED: RepPosition = { upperPart: 'knee', lowerPart: 'hip', minimumRise: -0.6 };
