@@ -13,7 +13,9 @@ export async function attachPlaceholderVideos({ database, videoStorage }: Servic
     for (const set of setsByExercise.flat()) {
       if (set.status === 'logged' || set.videoFileName !== null) continue;
       const videoFileName = getVideoFileName(set.id, 'mp4');
-      const uri = URL.createObjectURL(new Blob([new Uint8Array(set.repCount * BYTES_PER_REP)]));
+      const uri = URL.createObjectURL(
+        new Blob([new Uint8Array((set.repCount ?? 1) * BYTES_PER_REP)]),
+      );
       await videoStorage.importVideo(uri, videoFileName);
       URL.revokeObjectURL(uri);
       repositories.sets.update(set, { videoFileName });

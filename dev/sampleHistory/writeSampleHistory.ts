@@ -10,7 +10,7 @@ import {
   toLocalDate,
   type LocalDate,
 } from '@/domain/localDate';
-import type { SetValues } from '@/domain/setEntry';
+import type { Weight } from '@/domain/weight';
 import type { ProfileId } from '@/exercises/identifiers';
 import type { Services } from '@/services/services';
 import { analyzeSet } from '@/useCases/filming/analyzeSet';
@@ -35,6 +35,7 @@ const WEEKS_PER_EXTRA_REP = 4;
 /** One session is missed in this week, so that the streak is shorter than the history. */
 const SHORT_WEEK_INDEX = 3;
 
+type SetValues = { weight: Weight | null; repCount: number };
 type SampleServices = Services & { clock: FakeClock };
 
 function getSetValues({ load }: PlannedExercise, repCount: number, weekIndex: number): SetValues {

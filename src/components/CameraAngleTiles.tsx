@@ -2,8 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { FilmingSetup } from '@/domain/filmingSetup';
-import type { CameraAngle } from '@/exercises/identifiers';
+import type { AnalysisSetup, CameraAngle } from '@/exercises/identifiers';
 import { CAMERA_ANGLE_LABELS } from '@/exercises/labels';
 import { getProfile } from '@/exercises/profiles/catalog';
 import { getOfferedAngles } from '@/exercises/visibility';
@@ -19,19 +18,19 @@ import { useTheme } from '@/ui/theme/useTheme';
 
 const MAX_ROW_WIDTH = 480;
 
-interface CameraAngleTilesProps extends FilmingSetup {
+interface CameraAngleTilesProps extends AnalysisSetup {
   onChange(cameraAngle: CameraAngle): void;
 }
 
 /** Shows the exercise from each camera angle, for comparison with an existing video. */
 export function CameraAngleTiles({
-  exerciseId,
+  profileId,
   cameraAngle,
   onChange,
 }: CameraAngleTilesProps): ReactNode {
   const { colors } = useTheme();
   const haptics = useHaptics();
-  const angles = getOfferedAngles(getProfile(exerciseId));
+  const angles = getOfferedAngles(getProfile(profileId));
   const rowWidth = Math.min(MAX_ROW_WIDTH, useWindowDimensions().width - 2 * GUTTER);
   const figureSize = Math.min(88, Math.floor(rowWidth / angles.length) - SPACING.lg);
   return (
@@ -51,8 +50,8 @@ export function CameraAngleTiles({
             style={[styles.tile, { backgroundColor }, isSelected && { borderColor: colors.accent }]}
           >
             <StillFigure
-              profileId={exerciseId}
-              view={getCameraView(exerciseId, angle)}
+              profileId={profileId}
+              view={getCameraView(profileId, angle)}
               width={figureSize}
               height={figureSize}
               floor="none"

@@ -20,8 +20,8 @@ interface MetricOverlayProps extends Size {
 
 function MetricOverlay({ set, report, metric, ...size }: MetricOverlayProps): ReactNode {
   const sequence = useSetKeypoints(set).data;
-  const { exerciseId, cameraAngle } = set;
-  if (!sequence || !cameraAngle) return null;
+  const { profileId, cameraAngle } = set;
+  if (!sequence || !profileId || !cameraAngle) return null;
   const comparison = createRepComparison(report, selectResult(report, metric));
   return (
     <StillOverlay
@@ -29,11 +29,7 @@ function MetricOverlay({ set, report, metric, ...size }: MetricOverlayProps): Re
       cacheKey={`${set.id}:${metric}`}
       subjectColor={getSubjectColor(comparison)}
       createScene={() => {
-        const source = createOverlaySource(
-          sequence,
-          { profileId: exerciseId, cameraAngle },
-          report,
-        );
+        const source = createOverlaySource(sequence, { profileId, cameraAngle }, report);
         return createOverlayScene(source, comparison, true);
       }}
     />

@@ -1,12 +1,12 @@
 import type { ComponentProps, ReactNode } from 'react';
 
 import type { WorkoutSet } from '@/domain/workoutSet';
-import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { DeletionActions } from '@/ui/controls/DeletionActions';
 import { formatDayAndMonth } from '@/ui/format/formatDate';
 import { BottomSheet } from '@/ui/layout/BottomSheet';
 import { deleteSet } from '@/useCases/log/sets';
 import { useAction } from './hooks/useAction';
+import { useExercise } from './hooks/useExercise';
 import { SetSummary } from './SetSummary';
 
 function describeDeletion({ status, videoFileName }: WorkoutSet): string {
@@ -37,7 +37,7 @@ export function useDeleteSetSheet({
     await deleteSet(services, { setId: set.id });
     onDeleted();
   }, 'The set could not be deleted. It is still in your log.');
-  const exerciseName = getProfileExercise(set.exerciseId).name;
+  const exerciseName = useExercise(set.exerciseId).name;
   return {
     title: 'Delete this set?',
     message: `${describeDeletion(set)} This cannot be undone.`,

@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { toLocalDate } from '@/domain/localDate';
-import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { Text } from '@/ui/content/Text';
 import { Button } from '@/ui/controls/Button';
 import { DeletionActions } from '@/ui/controls/DeletionActions';
@@ -16,6 +15,7 @@ import { SPACING } from '@/ui/theme/tokens';
 import { discardDraft, listDrafts } from '@/useCases/filming/drafts';
 import { useAction } from './hooks/useAction';
 import { useAppQuery } from './hooks/useAppQuery';
+import { useExerciseLookup } from './hooks/useExercise';
 import { useToday } from './hooks/useToday';
 
 /** Shows the oldest draft that was not saved as a set. Renders nothing when there is none. */
@@ -24,6 +24,7 @@ export function InterruptedRecordingCard({ style }: { style?: StyleProp<ViewStyl
   const today = useToday();
   const [confirmingDraftId, setConfirmingDraftId] = useState<string | null>(null);
   const discardAction = useAction(discardDraft, 'The recording could not be discarded. Try again.');
+  const exercise = useExerciseLookup(draft?.exerciseId ?? null);
   if (!draft) return null;
 
   const draftId = draft.id;
@@ -32,12 +33,12 @@ export function InterruptedRecordingCard({ style }: { style?: StyleProp<ViewStyl
   return (
     <Card style={[styles.card, style]}>
       <Row gap={SPACING.md}>
-        <ExerciseThumbnail exerciseId={draft.exerciseId} />
+        <ExerciseThumbnail exerciseId={draft.profileId} />
         <Column isFlexible gap={2}>
           <Text preset="overline" color="flagged" role="heading">
             {isInterrupted ? 'Interrupted recording' : 'Unsaved video'}
           </Text>
-          <Text preset="headline">{getProfileExercise(draft.exerciseId).name}</Text>
+          <Text preset="headline">{exercise?.name}</Text>
           <Text preset="caption">
             {formatRelativeDate(toLocalDate(draft.startedAtMs), today)} · not in your log yet
           </Text>

@@ -1,30 +1,40 @@
 import type { ReactNode } from 'react';
 
-import type { SetValues } from '@/domain/setEntry';
-import { formatWeightValue } from '@/domain/weight';
+import { BLANK_SET_VALUES, type SetValues } from '@/domain/setValues';
+import type { LoggingMode } from '@/exercises/library/exercise';
 import { Text } from '@/ui/content/Text';
-import { selectPlural } from '@/ui/format/formatCount';
+import { formatSetValues } from '@/ui/format/formatSet';
 import { useSettings } from './hooks/useSettings';
 
 const MAX_UNIT_SCALE = 1.6;
+/** Captures the units and the multiplication sign, so that split keeps them. */
+const NON_NUMERAL_PATTERN = /( [a-z]+(?: in )?| × )/;
 
-/** Renders "80 kg × 5" in the lifter's unit, or "12 reps" for bodyweight. */
-export function SetLoad({ values: { weight, repCount } }: { values: SetValues }): ReactNode {
+interface SetLoadProps {
+  values: Partial<SetValues>;
+  loggingMode?: LoggingMode;
+}
+
+/** Renders the text of formatSetValues in the lifter's unit, with large numerals. */
+export function SetLoad({ values, loggingMode = 'weightReps' }: SetLoadProps): ReactNode {
   const { unit } = useSettings();
+  const parts = formatSetValues({ ...BLANK_SET_VALUES, ...values }, loggingMode, unit).split(
+    NON_NUMERAL_PATTERN,
+  );
   return (
     <Text preset="numeralS">
-      {weight ? formatWeightValue(weight, unit) : repCount}
-      <Text preset="caption" maxFontScale={MAX_UNIT_SCALE}>
-        {` ${weight ? unit : selectPlural(repCount, 'rep')}`}
-      </Text>
-      {weight && (
-        <>
-          <Text preset="numeralS" color="textSecondary">
-            {' × '}
+      {parts.map((part, index) => {
+        if (index % 2 === 0) return part;
+        return part === ' × ' ? (
+          <Text key={index} preset="numeralS" color="textSecondary">
+            {part}
           </Text>
-          {repCount}
-        </>
-      )}
+        ) : (
+          <Text key={index} preset="caption" maxFontScale={MAX_UNIT_SCALE}>
+            {part}
+          </Text>
+        );
+      })}
     </Text>
   );
 }

@@ -7,11 +7,14 @@ import { createTestServices } from '@/test/support/createTestServices';
 import { logSet } from '@/test/support/setFixtures';
 import { createDatabase } from './createDatabase';
 import { createSqliteAdapter } from './createSqliteAdapter';
+import { schema } from './schema';
 
 const NOW_MS = Date.UTC(2027, 0, 13);
 
 const getUsedCount = async (database) =>
   (await database.read(({ allowance }) => allowance.get(NOW_MS))).usedCount;
+
+const NEXT_VERSION = schema.version + 1;
 
 function runOnFile(databasePath, work) {
   const sqlite = new Sqlite(databasePath);
@@ -23,13 +26,13 @@ function runOnFile(databasePath, work) {
 const countStoredSets = (databasePath) =>
   runOnFile(databasePath, (sqlite) => sqlite.prepare('select count(*) from sets').pluck().get());
 
-/** Returns the database as an app with schema version 2 and these migrations would open it. */
+/** Returns the database as an app with the next schema version and these migrations would open it. */
 function createNextVersion(databasePath, migrations) {
   return createDatabase(
     (options) =>
       createSqliteAdapter(databasePath, {
         ...options,
-        schema: appSchema({ version: 2, tables: Object.values(options.schema.tables) }),
+        schema: appSchema({ version: NEXT_VERSION, tables: Object.values(options.schema.tables) }),
         migrations: schemaMigrations({ migrations }),
       }),
     console.error,
@@ -43,11 +46,14 @@ describe('open', () => {
     await logSet(services);
   });
 
-  test.each([2, 0, -1])('rejects a file of version %d and leaves its sets', async (version) => {
-    runOnFile(services.databasePath, (sqlite) => sqlite.pragma(`user_version = ${version}`));
-    await expect(services.relaunch().database.open()).rejects.toHaveProperty('message');
-    expect(countStoredSets(services.databasePath)).toBe(1);
-  });
+  test.each([NEXT_VERSION, 0, -1])(
+    'rejects a file of version %d and leaves its sets',
+    async (version) => {
+      runOnFile(services.databasePath, (sqlite) => sqlite.pragma(`user_version = ${version}`));
+      await expect(services.relaunch().database.open()).rejects.toHaveProperty('message');
+      expect(countStoredSets(services.databasePath)).toBe(1);
+    },
+  );
 
   test('rejects when a migration is missing and leaves the sets', async () => {
     await expect(createNextVersion(services.databasePath, []).open()).rejects.toThrow(
@@ -58,13 +64,15 @@ describe('open', () => {
 
   test('rejects when a migration fails and leaves the sets', async () => {
     const steps = [unsafeExecuteSql('delete from sets; delete from missing_table;')];
-    const database = createNextVersion(services.databasePath, [{ toVersion: 2, steps }]);
+    const database = createNextVersion(services.databasePath, [{ toVersion: NEXT_VERSION, steps }]);
     await expect(database.open()).rejects.toMatchObject({ code: 'SQLITE_ERROR' });
     expect(countStoredSets(services.databasePath)).toBe(1);
   });
 
   test('migrates an older file with its sets', async () => {
-    const database = createNextVersion(services.databasePath, [{ toVersion: 2, steps: [] }]);
+    const database = createNextVersion(services.databasePath, [
+      { toVersion: NEXT_VERSION, steps: [] },
+    ]);
     expect(await database.read(({ sets }) => sets.countAll())).toBe(1);
   });
 

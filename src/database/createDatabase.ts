@@ -13,6 +13,7 @@ import {
 import { readPendingStagingId, StagedTransaction } from './stagedTransaction';
 import { Transaction } from './transaction';
 import { updateDerivedData } from './updateDerivedData';
+import { upgradeRows } from './upgradeRows';
 
 interface WriteOptions {
   /** Skips the listeners, for a change that no screen shows. */
@@ -48,8 +49,8 @@ export interface Database {
 async function collectChanges<Result>(
   transaction: Transaction,
   work: (repositories: Repositories) => Promise<Result>,
+  changes = new LogChanges(),
 ): Promise<Result> {
-  const changes = new LogChanges();
   const repositories = createRepositories(transaction, changes);
   const result = await work(repositories);
   await updateDerivedData(repositories, changes);
@@ -66,6 +67,11 @@ export function createDatabase(createAdapter: AdapterFactory, logError: ErrorLis
     if (!openedConnection) {
       const connection = await openConnection(createAdapter);
       pendingStagingId = await readPendingStagingId(connection, logError);
+      const transaction = new Transaction(connection, pendingStagingId, logError);
+      await upgradeRows(transaction, async (work) => {
+        await collectChanges(transaction, work);
+        await transaction.commit();
+      });
       openedConnection = connection;
     }
     return openedConnection;
@@ -115,8 +121,15 @@ export function createDatabase(createAdapter: AdapterFactory, logError: ErrorLis
         const transaction = new StagedTransaction(connection, pendingStagingId, logError);
         try {
           await transaction.begin();
-          const result = await collectChanges(transaction, (repositories) =>
-            work(repositories, () => transaction.flush()),
+          const changes = new LogChanges();
+          const flushRows = async (): Promise<void> => {
+            await transaction.flush();
+            changes.recordFlush();
+          };
+          const result = await collectChanges(
+            transaction,
+            (repositories) => work(repositories, flushRows),
+            changes,
           );
           await transaction.publish();
           pendingStagingId = null;

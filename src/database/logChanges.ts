@@ -2,15 +2,39 @@ import { getWeekStart, type LocalDate } from '@/domain/localDate';
 import type { Session } from '@/domain/session';
 import type { TargetChange } from '@/domain/streak';
 import type { WorkoutSet } from '@/domain/workoutSet';
+import type { ExerciseId, LoggingMode } from '@/exercises/library/exercise';
 
-/** An update that changes none of these fields leaves the derived data as it is. */
-const DERIVED_DATA_INPUTS: (keyof WorkoutSet)[] = [
+/** An update that changes none of these fields leaves the form issues and femur samples as they are. */
+const ANALYSIS_INPUTS: (keyof WorkoutSet)[] = [
   'exerciseId',
   'performedAtMs',
   'status',
   'metricSummaries',
   'femurTibiaRatio',
 ];
+
+/** An update that changes none of these fields leaves the records as they are. */
+const RECORD_INPUTS: (keyof WorkoutSet)[] = [
+  'exerciseId',
+  'sessionId',
+  'localDate',
+  'performedAtMs',
+  'type',
+  'weight',
+  'repCount',
+  'durationSec',
+  'distanceM',
+];
+
+/** An updated set is both removed and added. */
+export interface ExerciseChanges {
+  addedSets: Map<string, WorkoutSet>;
+  removedSetIds: Set<string>;
+  /** Is true when addedSets and removedSetIds do not describe the whole change. */
+  isReplayNeeded: boolean;
+  /** Is null unless the write stores the exercise's loggingMode. */
+  loggingMode: LoggingMode | null;
+}
 
 /**
  * The changes of one write that affect derived data. Repositories record them, and
@@ -21,6 +45,7 @@ export class LogChanges {
   readonly sessionCountChanges = new Map<LocalDate, number>();
   readonly addedAnalyzedSets: WorkoutSet[] = [];
   readonly removedAnalyzedSets: WorkoutSet[] = [];
+  readonly changesByExercise = new Map<ExerciseId, ExerciseChanges>();
   /** Is null unless the write saves a target history. */
   targetHistory: TargetChange[] | null = null;
 
@@ -30,9 +55,41 @@ export class LogChanges {
   }
 
   recordSetChange(before: WorkoutSet | null, after: WorkoutSet | null): void {
-    if (DERIVED_DATA_INPUTS.every((field) => before?.[field] === after?.[field])) return;
+    const isChanged = (field: keyof WorkoutSet): boolean => before?.[field] !== after?.[field];
+    if (RECORD_INPUTS.some(isChanged)) {
+      if (before) {
+        const { addedSets, removedSetIds } = this.getExerciseChanges(before.exerciseId);
+        addedSets.delete(before.id);
+        removedSetIds.add(before.id);
+      }
+      if (after) this.getExerciseChanges(after.exerciseId).addedSets.set(after.id, after);
+    }
+    if (!ANALYSIS_INPUTS.some(isChanged)) return;
     if (before?.status === 'analysed') this.removedAnalyzedSets.push(before);
     if (after?.status === 'analysed') this.addedAnalyzedSets.push(after);
+  }
+
+  recordLoggingMode(exerciseId: ExerciseId, loggingMode: LoggingMode): void {
+    Object.assign(this.getExerciseChanges(exerciseId), { loggingMode, isReplayNeeded: true });
+  }
+
+  /** Releases the added sets, which a staged write reads back once it has flushed them. */
+  recordFlush(): void {
+    for (const changes of this.changesByExercise.values()) {
+      changes.addedSets.clear();
+      changes.isReplayNeeded = true;
+    }
+  }
+
+  private getExerciseChanges(exerciseId: ExerciseId): ExerciseChanges {
+    const changes = this.changesByExercise.get(exerciseId) ?? {
+      addedSets: new Map(),
+      removedSetIds: new Set(),
+      isReplayNeeded: false,
+      loggingMode: null,
+    };
+    this.changesByExercise.set(exerciseId, changes);
+    return changes;
   }
 
   private addSessionCount(session: Session | null, increment: number): void {

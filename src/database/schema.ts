@@ -5,30 +5,36 @@ import { STAGED_TABLES, TABLES, type Table } from './tables';
 /** Names the staged write that inserted a row; null for any other row. */
 export const STAGING_COLUMN = 'stagingId';
 
-function encodeIndex(tableName: string, columnNames: string[]): string {
-  const indexName = [tableName, ...columnNames].join('_');
-  const columnList = columnNames.map((name) => `"${name}"`).join(', ');
-  return `create index "${indexName}" on "${tableName}" (${columnList});`;
+/** isIndexed cannot express an index over several columns. */
+export function encodeIndexes(tableName: string, indexes: string[][]): string {
+  const statements = indexes.map((columnNames) => {
+    const indexName = [tableName, ...columnNames].join('_');
+    const columnList = columnNames.map((name) => `"${name}"`).join(', ');
+    return `create index "${indexName}" on "${tableName}" (${columnList});`;
+  });
+  return statements.join('');
+}
+
+export function toColumnSchemas(
+  columns: Record<string, ColumnSchema['type'] | 'json'>,
+): ColumnSchema[] {
+  return Object.entries(columns).map(([name, type]) => ({
+    name,
+    type: type === 'json' ? 'string' : type,
+    isOptional: true,
+  }));
 }
 
 function createTableSchema(table: Table): TableSchema {
-  const fieldColumns = Object.entries<ColumnSchema['type'] | 'json'>(table.columns).map(
-    ([name, type]): ColumnSchema => ({
-      name,
-      type: type === 'json' ? 'string' : type,
-      isOptional: true,
-    }),
-  );
-  const stagingColumns: ColumnSchema[] = STAGED_TABLES.includes(table)
-    ? [{ name: STAGING_COLUMN, type: 'string', isOptional: true }]
+  const stagingColumns = STAGED_TABLES.includes(table)
+    ? toColumnSchemas({ [STAGING_COLUMN]: 'string' })
     : [];
   return tableSchema({
     name: table.name,
-    columns: [...stagingColumns, ...fieldColumns],
-    // isIndexed cannot express an index over several columns.
-    unsafeSql: (sql) => sql + table.indexes.map((index) => encodeIndex(table.name, index)).join(''),
+    columns: [...stagingColumns, ...toColumnSchemas(table.columns)],
+    unsafeSql: (sql) => sql + encodeIndexes(table.name, table.indexes),
   });
 }
 
 /** A change to tables.ts needs a new version here and a step in migrations.ts. */
-export const schema = appSchema({ version: 1, tables: TABLES.map(createTableSchema) });
+export const schema = appSchema({ version: 2, tables: TABLES.map(createTableSchema) });

@@ -1,7 +1,10 @@
 import type { CueReference } from '@/analysis/live/cueReference';
 import type { StoredReport } from '@/analysis/reportUpgrade';
+import type { CustomExercise } from '@/domain/customExercise';
 import type { Draft } from '@/domain/draft';
 import type { FormIssue } from '@/domain/formIssue';
+import type { RecordEntry } from '@/domain/records';
+import type { Routine } from '@/domain/routine';
 import type { Session } from '@/domain/session';
 import type { WeekTally } from '@/domain/streak';
 import type { WorkoutSet } from '@/domain/workoutSet';
@@ -28,8 +31,23 @@ export const sessionsTable: Table<Session> = {
     lastSetAtMs: 'number',
     endedAtMs: 'number',
     restTimer: 'json',
+    name: 'string',
+    note: 'string',
+    routineId: 'string',
+    exercises: 'json',
+    modifiedAtMs: 'number',
+    importId: 'string',
+    importKey: 'string',
   },
-  indexes: [['localDate'], ['startedAtMs'], ['endedAtMs']],
+  indexes: [
+    ['localDate'],
+    ['startedAtMs'],
+    ['endedAtMs'],
+    ['routineId', 'startedAtMs'],
+    ['name', 'startedAtMs'],
+    ['importKey'],
+    ['modifiedAtMs'],
+  ],
 };
 
 export const setsTable: Table<WorkoutSet> = {
@@ -48,13 +66,70 @@ export const setsTable: Table<WorkoutSet> = {
     failureReason: 'string',
     metricSummaries: 'json',
     femurTibiaRatio: 'number',
+    position: 'number',
+    type: 'string',
+    durationSec: 'number',
+    distanceM: 'number',
+    rpe: 'number',
+    note: 'string',
+    profileId: 'string',
+    modifiedAtMs: 'number',
+    importId: 'string',
   },
   indexes: [
     ['sessionId'],
     ['videoFileName'],
     ['exerciseId', 'performedAtMs'],
     ['exerciseId', 'status', 'performedAtMs'],
+    ['importId'],
   ],
+};
+
+export const exercisesTable: Table<CustomExercise> = {
+  name: 'exercises',
+  columns: {
+    name: 'string',
+    area: 'string',
+    equipment: 'string',
+    loggingMode: 'string',
+    profileId: 'string',
+    isArchived: 'boolean',
+    modifiedAtMs: 'number',
+    importId: 'string',
+  },
+  indexes: [],
+};
+
+export const routinesTable: Table<Routine> = {
+  name: 'routines',
+  columns: { name: 'string', exercises: 'json', modifiedAtMs: 'number', importId: 'string' },
+  indexes: [],
+};
+
+/** The id is that of a set. */
+export const recordsTable: Table<RecordEntry> = {
+  name: 'records',
+  columns: {
+    exerciseId: 'string',
+    sessionId: 'string',
+    localDate: 'string',
+    performedAtMs: 'number',
+    weight: 'json',
+    repCount: 'number',
+    durationSec: 'number',
+    distanceM: 'number',
+    marks: 'json',
+    isStanding: 'boolean',
+    isFirstSession: 'boolean',
+  },
+  indexes: [['sessionId'], ['exerciseId', 'isStanding']],
+};
+
+/** The id is that of an exercise that has a set. */
+export const exerciseUsageTable: Table<Entity & { lastSetAtMs: number }> = {
+  name: 'exercise_usage',
+  columns: { lastSetAtMs: 'number' },
+  indexes: [],
 };
 
 /** The id is that of a set or a finished draft. See keypointRecord.ts for the format. */
@@ -88,6 +163,7 @@ export const draftsTable: Table<Draft> = {
     videoFileName: 'string',
     durationMs: 'number',
     isInterrupted: 'boolean',
+    profileId: 'string',
   },
   indexes: [],
 };
@@ -137,7 +213,14 @@ export const stateTable: Table<Entity & { value: unknown }> = {
 };
 
 /** A staged write may flush inserts into these tables only. */
-export const STAGED_TABLES: Table[] = [sessionsTable, setsTable, keypointsTable, reportsTable];
+export const STAGED_TABLES: Table[] = [
+  sessionsTable,
+  setsTable,
+  keypointsTable,
+  reportsTable,
+  exercisesTable,
+  routinesTable,
+];
 
 /** These tables hold only the lifter's training. */
 export const TRAINING_TABLES: Table[] = [
@@ -147,6 +230,8 @@ export const TRAINING_TABLES: Table[] = [
   draftChunksTable,
   weeksTable,
   formIssuesTable,
+  recordsTable,
+  exerciseUsageTable,
 ];
 
 export const TABLES: Table[] = [...TRAINING_TABLES, analysisUsageTable, stateTable];

@@ -3,9 +3,10 @@ import { replayFormIssues } from '@/domain/formIssue';
 import type { LocalDate } from '@/domain/localDate';
 import { getPreviousWeek, tallyWeeks } from '@/domain/streak';
 import { compareSets, listExerciseIds, type WorkoutSet } from '@/domain/workoutSet';
-import type { ProfileId } from '@/exercises/identifiers';
+import type { ExerciseId } from '@/exercises/library/exercise';
 import type { LogChanges } from './logChanges';
 import type { Repositories } from './repositories/createRepositories';
+import { updateRecords } from './updateRecords';
 
 const MIN_WEEK_START: LocalDate = '1970-01-05';
 
@@ -35,7 +36,7 @@ async function updateWeeks(
 async function updateFormIssues(
   { formIssues, sets }: Repositories,
   changes: LogChanges,
-  exerciseId: ProfileId,
+  exerciseId: ExerciseId,
 ): Promise<void> {
   const isOfExercise = (set: WorkoutSet): boolean => set.exerciseId === exerciseId;
   const addedSets = changes.addedAnalyzedSets.filter(isOfExercise).sort(compareSets);
@@ -81,4 +82,5 @@ export async function updateDerivedData(
     await updateFormIssues(repositories, changes, exerciseId);
   }
   await updateFemurSamples(repositories, changes);
+  await updateRecords(repositories, changes.changesByExercise);
 }

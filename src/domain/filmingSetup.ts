@@ -1,11 +1,11 @@
-import type { AnalysisSetup, CameraAngle, ProfileId } from '@/exercises/identifiers';
+import type { AnalysisSetup } from '@/exercises/identifiers';
+import type { ExerciseId } from '@/exercises/library/exercise';
 
-/** The exercise that the lifter films, and from where. */
-export interface FilmingSetup {
-  exerciseId: ProfileId;
-  cameraAngle: CameraAngle;
+/** The exercise that the lifter films, the profile that it is analysed with, and the angle. */
+export interface FilmingSetup extends AnalysisSetup {
+  exerciseId: ExerciseId;
 }
 
-export function getAnalysisSetup({ exerciseId, cameraAngle }: FilmingSetup): AnalysisSetup {
-  return { profileId: exerciseId, cameraAngle };
+export function getAnalysisSetup({ profileId, cameraAngle }: AnalysisSetup): AnalysisSetup {
+  return { profileId, cameraAngle };
 }

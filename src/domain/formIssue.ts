@@ -1,4 +1,5 @@
-import type { ProfileId, Metric } from '@/exercises/identifiers';
+import type { Metric } from '@/exercises/identifiers';
+import type { ExerciseId } from '@/exercises/library/exercise';
 import type { WorkoutSet } from './workoutSet';
 
 export const RESOLVING_SET_COUNT = 3;
@@ -6,7 +7,7 @@ export const RESOLVING_SET_COUNT = 3;
 /** A form issue is a metric of one exercise that has been flagged at least once. */
 export interface FormIssue {
   id: string;
-  exerciseId: ProfileId;
+  exerciseId: ExerciseId;
   metric: Metric;
   firstFlaggedAtMs: number;
   lastFlaggedAtMs: number;

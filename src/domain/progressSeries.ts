@@ -2,7 +2,7 @@ import type { MetricState, MetricUnit } from '@/analysis/setReport';
 import { METRICS, type Metric } from '@/exercises/identifiers';
 import type { LocalDate } from './localDate';
 import type { SetValues } from './setEntry';
-import { toKilograms } from './weight';
+import { compareWeights } from './weight';
 import type { WorkoutSet } from './workoutSet';
 
 interface ChartPoint {
@@ -48,8 +48,9 @@ export function computeMetricSeries(sets: WorkoutSet[]): MetricSeries[] {
 }
 
 export function compareEffort(first: SetValues, second: SetValues): number {
-  const getKilograms = ({ weight }: SetValues): number => (weight ? toKilograms(weight) : 0);
-  return getKilograms(first) - getKilograms(second) || first.repCount - second.repCount;
+  return (
+    compareWeights(first.weight, second.weight) || (first.repCount ?? 0) - (second.repCount ?? 0)
+  );
 }
 
 /** Returns each day's heaviest set, and among equals the one with the most reps. */

@@ -9,7 +9,7 @@ export const MAX_REP_COUNT = 100;
 export interface SetValues {
   /** Null is bodyweight. */
   weight: Weight | null;
-  repCount: number;
+  repCount: number | null;
 }
 
 interface SetEntryInput {

@@ -1,14 +1,25 @@
 import type { FailureReason, MetricResult, SetReport } from '@/analysis/setReport';
 import type { CameraAngle, ProfileId } from '@/exercises/identifiers';
+import type { ExerciseId } from '@/exercises/library/exercise';
 import type { LocalDate } from './localDate';
-import type { SetValues } from './setEntry';
+import { BLANK_SET_FIELDS, isWarmUp, type SetFields } from './setValues';
 
 export const SET_STATUSES = ['logged', 'pending', 'analysed', 'failed'] as const;
 
 export type SetStatus = (typeof SET_STATUSES)[number];
 
 /** Holds the fields of a MetricResult that lists and charts need. */
-type MetricSummary = Pick<MetricResult, 'metric' | 'state' | 'unit' | 'deviation' | 'tolerance'>;
+export type MetricSummary = Pick<
+  MetricResult,
+  | 'metric'
+  | 'measurementId'
+  | 'state'
+  | 'unit'
+  | 'bestValue'
+  | 'worstValue'
+  | 'deviation'
+  | 'tolerance'
+>;
 
 /** Holds the fields of a set that an analysis writes. */
 interface SetOutcome {
@@ -19,13 +30,20 @@ interface SetOutcome {
   femurTibiaRatio: number | null;
 }
 
-export interface WorkoutSet extends SetValues, SetOutcome {
+export interface WorkoutSet extends SetFields, SetOutcome {
   id: string;
   sessionId: string;
-  exerciseId: ProfileId;
+  exerciseId: ExerciseId;
+  /** Orders the planned and logged sets of one exercise in a session. */
+  position: number;
   /** Equals the date of its session, also for a set after midnight. */
   localDate: LocalDate;
   performedAtMs: number;
+  /** Is the time of the lifter's last edit. An analysis does not change it. */
+  modifiedAtMs: number;
+  importId: string | null;
+  /** Is the profile that the set was filmed with. It and cameraAngle are null when status is logged. */
+  profileId: ProfileId | null;
   cameraAngle: CameraAngle | null;
   /** Is null when the set was not filmed, or its video was deleted or omitted from a backup. */
   videoFileName: string | null;
@@ -34,6 +52,7 @@ export interface WorkoutSet extends SetValues, SetOutcome {
 
 export const UNFILMED_SET_FIELDS = {
   status: 'logged',
+  profileId: null,
   cameraAngle: null,
   videoFileName: null,
   videoDurationMs: null,
@@ -41,6 +60,22 @@ export const UNFILMED_SET_FIELDS = {
   metricSummaries: [],
   femurTibiaRatio: null,
 } satisfies Partial<WorkoutSet>;
+
+type RequiredSetField = 'id' | 'sessionId' | 'exerciseId' | 'localDate' | 'performedAtMs';
+
+/** Returns an unfilmed working set, unless fields says otherwise. */
+export function createLoggedSet(
+  fields: Pick<WorkoutSet, RequiredSetField> & Partial<WorkoutSet>,
+): WorkoutSet {
+  return {
+    ...BLANK_SET_FIELDS,
+    ...UNFILMED_SET_FIELDS,
+    position: fields.performedAtMs,
+    modifiedAtMs: fields.performedAtMs,
+    importId: null,
+    ...fields,
+  };
+}
 
 export function countFlags(set: WorkoutSet): number {
   return set.metricSummaries.filter(({ state }) => state === 'flagged').length;
@@ -52,10 +87,13 @@ export function summarizeReport(report: SetReport): SetOutcome {
     status: report.status,
     failureReason: report.failureReason,
     metricSummaries: (isAnalyzed ? report.metrics : []).map(
-      ({ metric, state, unit, deviation, tolerance }) => ({
+      ({ metric, measurementId, state, unit, bestValue, worstValue, deviation, tolerance }) => ({
         metric,
+        measurementId,
         state,
         unit,
+        bestValue,
+        worstValue,
         deviation,
         tolerance,
       }),
@@ -64,29 +102,43 @@ export function summarizeReport(report: SetReport): SetOutcome {
   };
 }
 
+type TimedSet = Pick<WorkoutSet, 'id' | 'performedAtMs'>;
+type PositionedSet = Pick<WorkoutSet, 'id' | 'position'> & { performedAtMs?: number };
+
 /** Orders sets by recording time. The id makes the order total. */
-export function compareSets(first: WorkoutSet, second: WorkoutSet): number {
+export function compareSets(first: TimedSet, second: TimedSet): number {
   return first.performedAtMs - second.performedAtMs || (first.id < second.id ? -1 : 1);
+}
+
+/** Orders the sets of one exercise in one session as its table shows them. */
+export function comparePositions(first: PositionedSet, second: PositionedSet): number {
+  return (
+    first.position - second.position ||
+    (first.performedAtMs ?? 0) - (second.performedAtMs ?? 0) ||
+    (first.id < second.id ? -1 : 1)
+  );
 }
 
 export interface NumberedSet {
   set: WorkoutSet;
-  /** Is the position among the sets of its exercise in its session, from 1. */
+  /** Counts from 1 within its session and exercise. Warm-ups are numbered separately. */
   setNumber: number;
 }
 
-/** sets must be in recording order and contain whole sessions. */
+/** sets must hold all sets of an exercise in a session, or none. The result keeps their order. */
 export function numberSets(sets: WorkoutSet[]): NumberedSet[] {
   const counts = new Map<string, number>();
-  return sets.map((set) => {
-    const key = `${set.sessionId}/${set.exerciseId}`;
+  const setNumbers = new Map<string, number>();
+  for (const set of [...sets].sort(comparePositions)) {
+    const key = `${set.sessionId}/${set.exerciseId}/${isWarmUp(set)}`;
     const setNumber = (counts.get(key) ?? 0) + 1;
     counts.set(key, setNumber);
-    return { set, setNumber };
-  });
+    setNumbers.set(set.id, setNumber);
+  }
+  return sets.map((set) => ({ set, setNumber: setNumbers.get(set.id) ?? 0 }));
 }
 
 /** Returns the exercises of sets in order of first appearance. */
-export function listExerciseIds(sets: WorkoutSet[]): ProfileId[] {
+export function listExerciseIds(sets: WorkoutSet[]): ExerciseId[] {
   return [...new Set(sets.map((set) => set.exerciseId))];
 }

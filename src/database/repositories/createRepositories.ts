@@ -3,9 +3,13 @@ import type { Transaction } from '../transaction';
 import { AllowanceRepository } from './allowanceRepository';
 import { CueReferenceRepository } from './cueReferenceRepository';
 import { DraftRepository } from './draftRepository';
+import { ExerciseRepository } from './exerciseRepository';
+import { ExerciseUsageRepository } from './exerciseUsageRepository';
 import { FormIssueRepository } from './formIssueRepository';
 import { KeypointRepository } from './keypointRepository';
+import { RecordRepository } from './recordRepository';
 import { ReportRepository } from './reportRepository';
+import { RoutineRepository } from './routineRepository';
 import { SessionRepository } from './sessionRepository';
 import { SetRepository } from './setRepository';
 import { StateRepository } from './stateRepository';
@@ -17,9 +21,13 @@ export interface Repositories {
   allowance: AllowanceRepository;
   cueReferences: CueReferenceRepository;
   drafts: DraftRepository;
+  exercises: ExerciseRepository;
+  exerciseUsage: ExerciseUsageRepository;
   formIssues: FormIssueRepository;
   keypoints: KeypointRepository;
+  records: RecordRepository;
   reports: ReportRepository;
+  routines: RoutineRepository;
   sessions: SessionRepository;
   sets: SetRepository;
   state: StateRepository;
@@ -43,9 +51,13 @@ export function createRepositories(transaction: Transaction, changes: LogChanges
     allowance: new AllowanceRepository(transaction, state),
     cueReferences: new CueReferenceRepository(transaction),
     drafts: new DraftRepository(transaction),
+    exercises: new ExerciseRepository(transaction, changes),
+    exerciseUsage: new ExerciseUsageRepository(transaction),
     formIssues: new FormIssueRepository(transaction),
     keypoints: new KeypointRepository(transaction),
+    records: new RecordRepository(transaction),
     reports: new ReportRepository(transaction),
+    routines: new RoutineRepository(transaction),
     sessions: new SessionRepository(transaction, changes),
     sets: new SetRepository(transaction, changes),
     state,

@@ -1,5 +1,5 @@
 import { summarizeCueReference, type CueReference } from '@/analysis/live/cueReference';
-import type { FilmingSetup } from '@/domain/filmingSetup';
+import type { AnalysisSetup } from '@/exercises/identifiers';
 import type { PoseSequence } from '@/pose/poseSequence';
 import { cueReferencesTable } from '../tables';
 import type { Transaction } from '../transaction';
@@ -17,9 +17,9 @@ export class CueReferenceRepository {
   async save(
     setId: string,
     sequence: PoseSequence,
-    { exerciseId, cameraAngle }: FilmingSetup,
+    { profileId, cameraAngle }: AnalysisSetup,
   ): Promise<void> {
-    const reference = summarizeCueReference(sequence, { profileId: exerciseId, cameraAngle });
+    const reference = summarizeCueReference(sequence, { profileId, cameraAngle });
     if (reference) await this.transaction.upsert(cueReferencesTable, { id: setId, reference });
     else this.transaction.delete(cueReferencesTable, [setId]);
   }

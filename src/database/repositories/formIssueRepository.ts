@@ -1,7 +1,7 @@
 import { Q } from '@nozbe/watermelondb';
 
 import type { FormIssue } from '@/domain/formIssue';
-import type { ProfileId } from '@/exercises/identifiers';
+import type { ExerciseId } from '@/exercises/library/exercise';
 import { formIssuesTable } from '../tables';
 import type { Transaction } from '../transaction';
 
@@ -9,7 +9,7 @@ import type { Transaction } from '../transaction';
 export class FormIssueRepository {
   constructor(private readonly transaction: Transaction) {}
 
-  listByExercise(exerciseId: ProfileId): Promise<FormIssue[]> {
+  listByExercise(exerciseId: ExerciseId): Promise<FormIssue[]> {
     return this.transaction.list(formIssuesTable, Q.where('exerciseId', exerciseId));
   }
 

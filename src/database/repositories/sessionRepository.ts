@@ -1,7 +1,14 @@
 import { Q } from '@nozbe/watermelondb';
 
 import type { LocalDate } from '@/domain/localDate';
-import { getLastActivityMs, isSessionActive, type Session } from '@/domain/session';
+import type { Routine } from '@/domain/routine';
+import {
+  dropFutureRestTimer,
+  getLastActivityMs,
+  getSessionEndMs,
+  isSessionActive,
+  type Session,
+} from '@/domain/session';
 import type { LogChanges } from '../logChanges';
 import { sessionsTable } from '../tables';
 import type { Transaction } from '../transaction';
@@ -30,7 +37,7 @@ export class SessionRepository {
 
   async findActive(nowMs: number): Promise<Session | null> {
     const session = await this.findOpen();
-    return session && isSessionActive(session, nowMs) ? session : null;
+    return session && isSessionActive(session, nowMs) ? dropFutureRestTimer(session, nowMs) : null;
   }
 
   /** Returns the earliest session that has a set. */
@@ -55,10 +62,29 @@ export class SessionRepository {
     return [...new Set(sessions.map((session) => session.localDate))].sort();
   }
 
-  /** Returns the sessions with sets, newest first. */
-  listLatest(maxCount: number): Promise<Session[]> {
-    const newestFirst = Q.sortBy('startedAtMs', Q.desc);
-    return this.transaction.list(sessionsTable, HAS_SETS, newestFirst, Q.take(maxCount));
+  /** Returns the sessions with sets that started up to untilMs, newest first. */
+  listLatest(maxCount: number, untilMs = Number.MAX_SAFE_INTEGER): Promise<Session[]> {
+    return this.queryLatest(maxCount, untilMs);
+  }
+
+  /** Returns the latest session up to untilMs that was started from routine or has its name. */
+  async findLatestByRoutine(routine: Routine, untilMs: number): Promise<Session | null> {
+    const [byId] = await this.queryLatest(1, untilMs, Q.where('routineId', routine.id));
+    const [byName] = await this.queryLatest(1, untilMs, Q.where('name', routine.name));
+    if (!byId || !byName) return byId ?? byName ?? null;
+    return byName.routineId === null && byName.startedAtMs > byId.startedAtMs ? byName : byId;
+  }
+
+  listByIds(sessionIds: string[]): Promise<Session[]> {
+    return this.transaction.listByIds(sessionsTable, sessionIds);
+  }
+
+  listByImport(importId: string): Promise<Session[]> {
+    return this.transaction.list(sessionsTable, Q.where('importId', importId));
+  }
+
+  listByImportKeys(importKeys: string[]): Promise<Session[]> {
+    return this.transaction.list(sessionsTable, Q.where('importKey', Q.oneOf(importKeys)));
   }
 
   /** Returns one page of the sessions with sets, oldest first. It is empty after the last page. */
@@ -85,9 +111,11 @@ export class SessionRepository {
   }
 
   /** Ends session, or deletes it when it has no set. */
-  end(session: Session, endedAtMs: number): void {
-    if (session.lastSetAtMs === null) this.delete(session);
-    else this.update(session, { endedAtMs, restTimer: null });
+  end(session: Session, finishedAtMs: number): void {
+    if (session.lastSetAtMs === null) return this.delete(session);
+    const endedAtMs = getSessionEndMs(session.lastSetAtMs, finishedAtMs);
+    const modifiedAtMs = Math.max(session.modifiedAtMs + 1, endedAtMs);
+    this.update(session, { endedAtMs, restTimer: null, modifiedAtMs });
   }
 
   /** Ends the open session if it has timed out. Returns the active session. */
@@ -96,5 +124,20 @@ export class SessionRepository {
     if (!session || isSessionActive(session, nowMs)) return session;
     this.end(session, getLastActivityMs(session));
     return null;
+  }
+
+  private queryLatest(
+    maxCount: number,
+    untilMs: number,
+    ...clauses: Q.Clause[]
+  ): Promise<Session[]> {
+    return this.transaction.list(
+      sessionsTable,
+      ...clauses,
+      Q.where('startedAtMs', Q.lte(untilMs)),
+      HAS_SETS,
+      Q.sortBy('startedAtMs', Q.desc),
+      Q.take(maxCount),
+    );
   }
 }

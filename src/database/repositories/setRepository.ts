@@ -1,7 +1,12 @@
 import { Q } from '@nozbe/watermelondb';
 
-import { compareSets, type WorkoutSet } from '@/domain/workoutSet';
-import type { ProfileId } from '@/exercises/identifiers';
+import {
+  comparePositions,
+  compareSets,
+  type SetStatus,
+  type WorkoutSet,
+} from '@/domain/workoutSet';
+import type { ExerciseId } from '@/exercises/library/exercise';
 import type { LogChanges } from '../logChanges';
 import { cueReferencesTable, keypointsTable, reportsTable, setsTable } from '../tables';
 import type { Transaction } from '../transaction';
@@ -11,7 +16,12 @@ const NEWEST_FIRST = Q.sortBy('performedAtMs', Q.desc);
 // Unlike "is not null", a range can use the index.
 const HAS_VIDEO = Q.where('videoFileName', Q.gt(''));
 
-/** Every list of sets is in recording order. */
+interface LatestSetFilter {
+  untilMs?: number;
+  excludedIds?: string[];
+}
+
+/** A list of sets is in recording order unless its method says otherwise. */
 export class SetRepository {
   constructor(
     private readonly transaction: Transaction,
@@ -32,11 +42,43 @@ export class SetRepository {
     return this.transaction.findStoredIds(setsTable, setIds);
   }
 
-  findLatest(exerciseId: ProfileId): Promise<WorkoutSet | null> {
-    return this.transaction.findFirst(setsTable, Q.where('exerciseId', exerciseId), NEWEST_FIRST);
+  findLatest(
+    exerciseId: ExerciseId,
+    { untilMs = Number.MAX_SAFE_INTEGER, excludedIds = [] }: LatestSetFilter = {},
+  ): Promise<WorkoutSet | null> {
+    return this.transaction.findFirst(
+      setsTable,
+      Q.where('exerciseId', exerciseId),
+      Q.where('performedAtMs', Q.lte(untilMs)),
+      Q.where('id', Q.notIn(excludedIds)),
+      NEWEST_FIRST,
+    );
   }
 
-  findLatestAnalyzed(exerciseId: ProfileId): Promise<WorkoutSet | null> {
+  /** Returns the latest set up to untilMs that has status. */
+  findLatestByStatus(
+    exerciseId: ExerciseId,
+    status: SetStatus,
+    untilMs: number,
+  ): Promise<WorkoutSet | null> {
+    return this.transaction.findFirst(
+      setsTable,
+      Q.where('exerciseId', exerciseId),
+      Q.where('status', status),
+      Q.where('performedAtMs', Q.lte(untilMs)),
+      NEWEST_FIRST,
+    );
+  }
+
+  countByExercise(exerciseId: ExerciseId): Promise<number> {
+    return this.transaction.count(setsTable, Q.where('exerciseId', exerciseId));
+  }
+
+  listByImport(importId: string): Promise<WorkoutSet[]> {
+    return this.querySorted(Q.where('importId', importId));
+  }
+
+  findLatestAnalyzed(exerciseId: ExerciseId): Promise<WorkoutSet | null> {
     const isOfExercise = Q.where('exerciseId', exerciseId);
     return this.transaction.findFirst(setsTable, isOfExercise, IS_ANALYZED, NEWEST_FIRST);
   }
@@ -53,30 +95,31 @@ export class SetRepository {
     return this.querySorted(Q.where('sessionId', Q.oneOf(sessionIds)));
   }
 
-  async listBySessionExercise(sessionId: string, exerciseId: ProfileId): Promise<WorkoutSet[]> {
+  /** Returns the sets in the order of their table. */
+  async listBySessionExercise(sessionId: string, exerciseId: ExerciseId): Promise<WorkoutSet[]> {
     // The filter is not in the query, because SQLite might scan the exercise's whole history.
     const sets = await this.listBySessions([sessionId]);
-    return sets.filter((set) => set.exerciseId === exerciseId);
+    return sets.filter((set) => set.exerciseId === exerciseId).sort(comparePositions);
   }
 
-  listByExercise(exerciseId: ProfileId, sinceMs: number): Promise<WorkoutSet[]> {
+  listByExercise(exerciseId: ExerciseId, sinceMs = Number.MIN_SAFE_INTEGER): Promise<WorkoutSet[]> {
     const isInPeriod = Q.where('performedAtMs', Q.gte(sinceMs));
     return this.querySorted(Q.where('exerciseId', exerciseId), isInPeriod);
   }
 
-  listAnalyzed(exerciseId: ProfileId): Promise<WorkoutSet[]> {
+  listAnalyzed(exerciseId: ExerciseId): Promise<WorkoutSet[]> {
     return this.querySorted(Q.where('exerciseId', exerciseId), IS_ANALYZED);
   }
 
-  /** Returns the exercise's sets in its latest session up to untilMs, other than sessionId. */
+  /** Returns the exercise's sets in its latest session up to untilMs, other than sessionId, in table order. */
   async listFromPreviousSession(
-    exerciseId: ProfileId,
-    { sessionId, untilMs }: { sessionId: string | null; untilMs?: number },
+    exerciseId: ExerciseId,
+    { sessionId, untilMs }: { sessionId: string | null; untilMs: number },
   ): Promise<WorkoutSet[]> {
     const latestSet = await this.transaction.findFirst(
       setsTable,
       Q.where('exerciseId', exerciseId),
-      Q.where('performedAtMs', Q.lte(untilMs ?? Number.MAX_SAFE_INTEGER)),
+      Q.where('performedAtMs', Q.lte(untilMs)),
       Q.where('sessionId', Q.notEq(sessionId)),
       NEWEST_FIRST,
     );

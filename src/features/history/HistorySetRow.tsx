@@ -2,18 +2,18 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
+import { useExercise } from '@/components/hooks/useExercise';
 import { useSettings } from '@/components/hooks/useSettings';
 import { openSet } from '@/components/openSet';
 import { SetLoad } from '@/components/SetLoad';
 import { getSetBadge, SetStatusBadge } from '@/components/SetStatusBadge';
 import type { NumberedSet } from '@/domain/workoutSet';
-import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { Text } from '@/ui/content/Text';
 import { Button } from '@/ui/controls/Button';
 import { Chevron } from '@/ui/controls/ListRow';
 import { Pressable } from '@/ui/controls/Pressable';
 import { getDeleteActionProps, SwipeToDelete } from '@/ui/controls/SwipeToDelete';
-import { ExerciseThumbnail } from '@/ui/figure/ExerciseThumbnail';
 import { formatSet } from '@/ui/format/formatSet';
 import { Column, Row } from '@/ui/layout/Stack';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
@@ -27,7 +27,8 @@ export function HistorySetRow({
 }: NumberedSet & { onDelete(): void }): ReactNode {
   const { unit } = useSettings();
   const { isLargeText } = useTheme();
-  const { name } = getProfileExercise(set.exerciseId);
+  const exercise = useExercise(set.exerciseId);
+  const { name } = exercise;
   const hasButton = set.status === 'pending' || set.status === 'failed';
   const isBadgeStacked = useBreakpoints().isNarrow || isLargeText;
   const badge = set.status === 'analysed' && <SetStatusBadge set={set} />;
@@ -40,7 +41,7 @@ export function HistorySetRow({
           style={[styles.summary, isLargeText && styles.fullWidth]}
           {...getDeleteActionProps(onDelete)}
         >
-          <ExerciseThumbnail exerciseId={set.exerciseId} size={48} />
+          <ExerciseThumbnail exercise={exercise} size={48} />
           <Column isFlexible>
             <SetLoad values={set} />
             <Text preset="caption">

@@ -25,7 +25,7 @@ interface AngleConfirmationProps {
 
 export function AngleConfirmation({
   header,
-  draft: { exerciseId, cameraAngle: initialAngle, videoFileName, durationMs },
+  draft: { profileId, cameraAngle: initialAngle, videoFileName, durationMs },
   detectedAngle,
   isSaving,
   onConfirm,
@@ -57,11 +57,7 @@ export function AngleConfirmation({
           ? 'That is how it looks to us. The angle decides what can be measured.'
           : 'We could not tell from the video. Pick the closest view.'}
       </Text>
-      <CameraAngleTiles
-        exerciseId={exerciseId}
-        cameraAngle={cameraAngle}
-        onChange={setCameraAngle}
-      />
+      <CameraAngleTiles profileId={profileId} cameraAngle={cameraAngle} onChange={setCameraAngle} />
     </Screen>
   );
 }

@@ -125,7 +125,7 @@ export function ImportScreen(): ReactNode {
     case 'angle':
       return (
         <AngleConfirmation
-          header={renderHeader(step.draft.exerciseId)}
+          header={renderHeader(step.draft.profileId)}
           draft={step.draft}
           detectedAngle={step.detectedAngle}
           isSaving={confirmAction.isPending}

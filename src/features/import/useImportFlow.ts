@@ -124,7 +124,7 @@ export function useImportFlow(presetExerciseId: ProfileId | null): ImportFlow {
 
   const confirmAction = useAction(async (_, draft: Draft, cameraAngle: CameraAngle) => {
     const draftId = draft.id;
-    await updateDraftSetup(services, { draftId, exerciseId: draft.exerciseId, cameraAngle });
+    await updateDraftSetup(services, { draftId, cameraAngle });
     resourcesRef.current.draftId = undefined;
     router.replace({ pathname: '/set-entry', params: { draftId } });
   }, 'The angle could not be saved. Try again.');

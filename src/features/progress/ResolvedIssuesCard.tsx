@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/components/hooks/useToday';
 import { RESOLVING_SET_COUNT, type FormIssue } from '@/domain/formIssue';
 import { getMetricTitle } from '@/exercises/labels';
-import { getProfileExercise } from '@/exercises/library/builtInExercises';
+import { findBuiltInExercise, getProfileExercise } from '@/exercises/library/builtInExercises';
 import { getProfile } from '@/exercises/profiles/catalog';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
@@ -23,7 +23,7 @@ const RULE_TEXT = `${RESOLVING_SET_COUNT} unflagged sets in a row resolve a flag
 
 /** Returns "Back squat trunk angle". */
 function formatIssueName({ exerciseId, metric }: FormIssue): string {
-  const exercise = getProfile(exerciseId);
+  const exercise = getProfile(findBuiltInExercise(exerciseId)?.profileId ?? 'back-squat');
   return `${getProfileExercise(exercise.id).name} ${getMetricTitle(exercise, metric).toLowerCase()}`;
 }
 

@@ -5,8 +5,8 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import type { ReactNode } from 'react';
 
-import type { ProfileId } from '@/exercises/identifiers';
-import { getProfileExercise } from '@/exercises/library/builtInExercises';
+import { useExercise } from '@/components/hooks/useExercise';
+import type { FilmingSetup } from '@/domain/filmingSetup';
 import { Button } from '@/ui/controls/Button';
 import { MessageView, type Tip } from '@/ui/feedback/MessageView';
 import { StillFigure } from '@/ui/figure/StillFigure';
@@ -46,20 +46,21 @@ const PROBLEMS = {
 
 interface CameraProblemScreenProps {
   problem: keyof typeof PROBLEMS;
-  exerciseId: ProfileId;
+  setup: FilmingSetup;
   onFix(): void;
 }
 
 /** Shows why the camera is unavailable, with a recovery action and logging without the camera. */
 export function CameraProblemScreen({
   problem,
-  exerciseId,
+  setup: { exerciseId, profileId },
   onFix,
 }: CameraProblemScreenProps): ReactNode {
+  const { name } = useExercise(exerciseId);
   const { fixLabel, ...explanation } = PROBLEMS[problem];
   return (
     <Screen
-      header={<NavigationBar title={getProfileExercise(exerciseId).name} />}
+      header={<NavigationBar title={name} />}
       footer={
         <>
           <Button label={fixLabel} onPress={onFix} />
@@ -74,7 +75,7 @@ export function CameraProblemScreen({
       <MessageView
         icon={CameraOff}
         renderIllustration={(size) => (
-          <StillFigure {...size} profileId={exerciseId} padding={size.height * 0.07} />
+          <StillFigure {...size} profileId={profileId} padding={size.height * 0.07} />
         )}
         {...explanation}
       />

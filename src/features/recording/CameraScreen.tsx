@@ -1,14 +1,18 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAction } from '@/components/hooks/useAction';
+import { useExerciseLookup } from '@/components/hooks/useExercise';
 import type { FilmingSetup } from '@/domain/filmingSetup';
 import { NotFoundScreen } from '@/ui/feedback/NotFoundScreen';
-import { useCameraAngleParam, useExerciseParam } from '@/ui/routeParams';
+import { useCameraAngleParam } from '@/ui/routeParams';
 import { DARK_COLORS } from '@/ui/theme/colors';
 import { CameraProblemScreen } from './CameraProblemScreen';
 import { useCameraPermission } from './useCameraPermission';
 import { Viewfinder } from './Viewfinder';
+
+const BLANK_VIEW = <View style={{ flex: 1, backgroundColor: DARK_COLORS.background }} />;
 
 function PermissionGate({ setup }: { setup: FilmingSetup }): ReactNode {
   const { permission, requestPermission } = useCameraPermission();
@@ -16,25 +20,25 @@ function PermissionGate({ setup }: { setup: FilmingSetup }): ReactNode {
     ({ camera }) => (permission === 'denied' ? camera.openSystemSettings() : requestPermission()),
     'Open your phone’s settings and allow Formline to use the camera.',
   );
-  if (!permission) return <View style={{ flex: 1, backgroundColor: DARK_COLORS.background }} />;
+  if (!permission) return BLANK_VIEW;
   if (permission === 'granted') return <Viewfinder setup={setup} />;
   return (
-    <CameraProblemScreen
-      problem={permission}
-      exerciseId={setup.exerciseId}
-      onFix={() => void grantAccess.run()}
-    />
+    <CameraProblemScreen problem={permission} setup={setup} onFix={() => void grantAccess.run()} />
   );
 }
 
 export function CameraScreen(): ReactNode {
-  const exerciseId = useExerciseParam();
-  const cameraAngle = useCameraAngleParam(exerciseId);
+  const params = useLocalSearchParams();
+  const exerciseId = typeof params.exerciseId === 'string' ? params.exerciseId : null;
+  const exercise = useExerciseLookup(exerciseId);
+  const profileId = exercise?.profileId ?? null;
+  const cameraAngle = useCameraAngleParam(profileId);
   // The camera builds its tracker for each new setup object.
   const setup = useMemo(
-    () => exerciseId && cameraAngle && { exerciseId, cameraAngle },
-    [exerciseId, cameraAngle],
+    () => exerciseId && profileId && cameraAngle && { exerciseId, profileId, cameraAngle },
+    [exerciseId, profileId, cameraAngle],
   );
+  if (exercise === undefined) return BLANK_VIEW;
   if (!setup) return <NotFoundScreen />;
   return <PermissionGate key={`${exerciseId}/${cameraAngle}`} setup={setup} />;
 }

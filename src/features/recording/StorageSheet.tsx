@@ -3,7 +3,7 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { ReactNode } from 'react';
 
 import { formatBytes, getStorageLevel, MIN_RECORDING_BYTES } from '@/domain/storage';
-import type { ProfileId } from '@/exercises/identifiers';
+import type { ExerciseId } from '@/exercises/library/exercise';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
 import { Button } from '@/ui/controls/Button';
@@ -16,7 +16,7 @@ const MIN_SPACE_TEXT = formatBytes(MIN_RECORDING_BYTES);
 
 interface StorageSheetProps {
   freeBytes: number;
-  exerciseId: ProfileId;
+  exerciseId: ExerciseId;
   onWarningDismiss(): void;
 }
 

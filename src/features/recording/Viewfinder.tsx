@@ -72,11 +72,7 @@ export function Viewfinder({ setup }: { setup: FilmingSetup }): ReactNode {
         />
       </View>
       {problem ? (
-        <CameraProblemScreen
-          problem={problem}
-          exerciseId={setup.exerciseId}
-          onFix={resolveProblem}
-        />
+        <CameraProblemScreen problem={problem} setup={setup} onFix={resolveProblem} />
       ) : (
         <ThemeProvider isAlwaysDark>
           {isFocused && <StatusBar style="light" />}

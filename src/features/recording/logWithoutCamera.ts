@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
-import type { ProfileId } from '@/exercises/identifiers';
+import type { ExerciseId } from '@/exercises/library/exercise';
 
-export function logWithoutCamera(exerciseId: ProfileId): void {
+export function logWithoutCamera(exerciseId: ExerciseId): void {
   router.replace({ pathname: '/set-entry', params: { exerciseId } });
 }

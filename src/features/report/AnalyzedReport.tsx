@@ -40,8 +40,8 @@ export function AnalyzedReport({
   report,
   initialMetric,
 }: AnalyzedReportProps): ReactNode {
-  const { exerciseId, cameraAngle } = filmedSet.setup;
-  const exercise = getProfile(exerciseId);
+  const { profileId, cameraAngle } = filmedSet.setup;
+  const exercise = getProfile(profileId);
   const haptics = useHaptics();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
@@ -49,11 +49,8 @@ export function AnalyzedReport({
   const keypoints = useSetKeypoints(filmedSet.set);
   const sequence = keypoints.data;
   const source = useMemo(
-    () =>
-      sequence
-        ? createOverlaySource(sequence, { profileId: exerciseId, cameraAngle }, report)
-        : null,
-    [sequence, exerciseId, cameraAngle, report],
+    () => (sequence ? createOverlaySource(sequence, { profileId, cameraAngle }, report) : null),
+    [sequence, profileId, cameraAngle, report],
   );
 
   // selection is null until the lifter selects a metric or a rep.
@@ -87,7 +84,7 @@ export function AnalyzedReport({
     <Screen scrollRef={scrollRef} header={header} footer={<LeaveButton filmedSet={filmedSet} />}>
       <Headline
         report={report}
-        setup={{ profileId: exerciseId, cameraAngle }}
+        setup={{ profileId, cameraAngle }}
         result={comparison.result}
         isMetricSelected={metric !== undefined}
       />
@@ -105,7 +102,7 @@ export function AnalyzedReport({
       )}
       <Breakdown
         exercise={exercise}
-        setup={{ profileId: exerciseId, cameraAngle }}
+        setup={{ profileId, cameraAngle }}
         report={report}
         selectedMetric={comparison.result.metric}
         onSelect={selectMetric}

@@ -7,9 +7,9 @@ import { useState, type ReactNode } from 'react';
 
 import { useDeleteSetSheet } from '@/components/DeleteSetSheet';
 import { useAction } from '@/components/hooks/useAction';
+import { useExercise } from '@/components/hooks/useExercise';
 import { useSettings } from '@/components/hooks/useSettings';
 import { CAMERA_ANGLE_LABELS } from '@/exercises/labels';
-import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { Icon } from '@/ui/content/Icon';
 import { IconButton } from '@/ui/controls/Button';
 import { DeletionActions } from '@/ui/controls/DeletionActions';
@@ -42,6 +42,7 @@ function SetMenu({ filmedSet, onClose }: { filmedSet: FilmedSet; onClose(): void
   };
   const deleteSetSheet = useDeleteSetSheet({ set, setNumber, onClose, onDeleted: leaveReport });
 
+  const exerciseName = useExercise(set.exerciseId).name;
   if (page === 'deleteSet') return <BottomSheet {...deleteSetSheet} />;
 
   if (page === 'deleteVideo') {
@@ -68,10 +69,7 @@ function SetMenu({ filmedSet, onClose }: { filmedSet: FilmedSet; onClose(): void
     router.push({ pathname: '/set-entry', params: { setId: set.id } });
   };
   return (
-    <BottomSheet
-      title={`${getProfileExercise(set.exerciseId).name}, set ${setNumber}`}
-      onClose={onClose}
-    >
+    <BottomSheet title={`${exerciseName}, set ${setNumber}`} onClose={onClose}>
       <Column>
         <DividedList>
           <ListRow
@@ -107,12 +105,13 @@ interface ReportHeaderProps {
 export function ReportHeader({ filmedSet, hasMenu = true }: ReportHeaderProps): ReactNode {
   const { set, setup, setNumber } = filmedSet;
   const { unit } = useSettings();
+  const exerciseName = useExercise(setup.exerciseId).name;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
     <>
       <NavigationBar
         leading="close"
-        title={getProfileExercise(setup.exerciseId).name}
+        title={exerciseName}
         subtitle={`Set ${setNumber} · ${formatSet(set, unit)} · ${CAMERA_ANGLE_LABELS[setup.cameraAngle]}`}
         trailing={
           hasMenu && <IconButton label="More" icon={Ellipsis} onPress={() => setIsMenuOpen(true)} />

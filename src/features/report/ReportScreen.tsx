@@ -34,8 +34,8 @@ export function ReportScreen(): ReactNode {
     );
   }
 
-  const { exerciseId, cameraAngle, status } = details.set;
-  if (cameraAngle === null || status === 'logged') {
+  const { exerciseId, profileId, cameraAngle, status } = details.set;
+  if (profileId === null || cameraAngle === null || status === 'logged') {
     const editSet = (): void => router.replace({ pathname: '/set-entry', params: { setId } });
     return (
       <Screen header={header} footer={<Button label="Edit set" onPress={editSet} />}>
@@ -48,7 +48,7 @@ export function ReportScreen(): ReactNode {
     );
   }
 
-  const filmedSet = { ...details, setup: { exerciseId, cameraAngle } };
+  const filmedSet = { ...details, setup: { exerciseId, profileId, cameraAngle } };
   if (status === 'analysed' && details.report) {
     const initialMetric = METRICS.find((metric) => metric === params.metric);
     return (

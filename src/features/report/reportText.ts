@@ -74,7 +74,7 @@ export function listReportNotes(set: WorkoutSet, report: SetReport): string[] {
   const { reps, unfinishedAttemptMs, isApproximate } = report;
   return [
     reps.length !== set.repCount &&
-      `You logged ${formatCount(set.repCount, 'rep')}; the video shows ${reps.length}.`,
+      `You logged ${formatCount(set.repCount ?? 0, 'rep')}; the video shows ${reps.length}.`,
     unfinishedAttemptMs !== null &&
       `The attempt at ${formatClockDuration(unfinishedAttemptMs)} was not finished, so it is not compared.`,
     isApproximate && 'From 45°, values are approximate.',

@@ -74,7 +74,7 @@ export function FinishedSession({ finished, durationMs }: FinishedSessionProps):
   const { exercises, setCount } = finished;
   const sets = exercises.flatMap((entry) => entry.sets);
   const volume = computeVolume(sets, unit);
-  const repCount = computeSum(sets.map((set) => set.repCount));
+  const repCount = computeSum(sets.map((set) => set.repCount ?? 0));
   const minuteCount = Math.max(1, toMinuteCount(durationMs));
   return (
     <Screen

@@ -3,11 +3,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
 import { useTrainingSummary } from '@/components/hooks/useTrainingSummary';
-import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { Icon } from '@/ui/content/Icon';
 import { ListRow } from '@/ui/controls/ListRow';
-import { ExerciseThumbnail } from '@/ui/figure/ExerciseThumbnail';
 import { formatRelativeDate } from '@/ui/format/formatDate';
 import { ListCard } from '@/ui/layout/Card';
 import { SectionHeader } from '@/ui/layout/SectionHeader';
@@ -21,14 +20,12 @@ export function SuggestedExercises({
   entries: readonly SessionExercise[];
 }): ReactNode {
   const summary = useTrainingSummary().data;
-  const loggedIds = entries.map(({ exerciseId }) => exerciseId);
-  const matchingSession = summary?.recentSessions.find(({ exerciseIds }) =>
-    exerciseIds.some((exerciseId) => loggedIds.includes(exerciseId)),
+  const loggedIds: string[] = entries.map(({ exerciseId }) => exerciseId);
+  const matchingSession = summary?.recentSessions.find(({ exercises }) =>
+    exercises.some(({ id }) => loggedIds.includes(id)),
   );
-  const suggestedIds = matchingSession?.exerciseIds.filter(
-    (exerciseId) => !loggedIds.includes(exerciseId),
-  );
-  if (!summary || !matchingSession || !suggestedIds?.length) return null;
+  const suggestions = matchingSession?.exercises.filter(({ id }) => !loggedIds.includes(id));
+  if (!summary || !matchingSession || !suggestions?.length) return null;
   return (
     <View>
       <SectionHeader
@@ -37,13 +34,13 @@ export function SuggestedExercises({
         style={{ marginTop: SPACING.md }}
       />
       <ListCard>
-        {suggestedIds.map((exerciseId) => (
+        {suggestions.map((exercise) => (
           <ListRow
-            key={exerciseId}
-            leading={<ExerciseThumbnail exerciseId={exerciseId} size={44} />}
-            title={getProfileExercise(exerciseId).name}
+            key={exercise.id}
+            leading={<ExerciseThumbnail exercise={exercise} size={44} />}
+            title={exercise.name}
             trailing={<Icon icon={Plus} color="textSecondary" />}
-            onPress={() => router.push(`/set-entry?exerciseId=${exerciseId}`)}
+            onPress={() => router.push(`/set-entry?exerciseId=${exercise.id}`)}
           />
         ))}
       </ListCard>

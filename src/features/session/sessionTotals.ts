@@ -16,6 +16,6 @@ export function isImprovement(topSet: SetValues, previousSets: readonly SetValue
 /** Returns the sum of weight × repCount, in unit. */
 export function computeVolume(sets: readonly SetValues[], unit: WeightUnit): number {
   const getVolume = ({ weight, repCount }: SetValues): number =>
-    weight ? convertWeight(weight, unit) * repCount : 0;
+    weight ? convertWeight(weight, unit) * (repCount ?? 0) : 0;
   return Math.round(computeSum(sets.map(getVolume)));
 }

@@ -25,7 +25,7 @@ export function FocusCard({ focus, today }: { focus: TrainingFocus; today: Local
   const { isLargeText } = useTheme();
   const overlayWidth = Math.min(MAX_OVERLAY_WIDTH, useWindowDimensions().width - MIN_TEXT_WIDTH);
   const { set, result } = focus;
-  const exercise = getProfile(set.exerciseId);
+  const exercise = getProfile(set.profileId ?? 'back-squat');
   return (
     <Pressable
       accessibilityHint="Opens the report"

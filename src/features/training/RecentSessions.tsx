@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
 import type { LocalDate } from '@/domain/localDate';
 import { ListRow } from '@/ui/controls/ListRow';
-import { ExerciseThumbnail } from '@/ui/figure/ExerciseThumbnail';
 import { formatRelativeDate } from '@/ui/format/formatDate';
-import { formatSessionTitle, formatSessionTotals } from '@/ui/format/formatSession';
+import { formatSessionTotals } from '@/ui/format/formatSession';
 import { ListCard } from '@/ui/layout/Card';
 import { SectionHeader } from '@/ui/layout/SectionHeader';
 import type { SessionSummary } from '@/useCases/log/sessionSummary';
@@ -21,11 +21,11 @@ export function RecentSessions({ sessions, today }: RecentSessionsProps): ReactN
     <>
       <SectionHeader title="Recent sessions" />
       <ListCard>
-        {sessions.map(({ session, exerciseIds, setCount, durationMs }) => (
+        {sessions.map(({ session, name, exercises, setCount, durationMs }) => (
           <ListRow
             key={session.id}
-            leading={exerciseIds[0] && <ExerciseThumbnail exerciseId={exerciseIds[0]} size={48} />}
-            title={formatSessionTitle(exerciseIds)}
+            leading={exercises[0] && <ExerciseThumbnail exercise={exercises[0]} size={48} />}
+            title={name}
             subtitle={`${formatRelativeDate(session.localDate, today)} · ${formatSessionTotals(setCount, durationMs)}`}
             onPress={() => router.navigate(`/history?date=${session.localDate}`)}
           />

@@ -15,7 +15,11 @@ import { getCueReference } from './getCueReference';
 import { getSetDetails, getSetKeypoints } from './getSetDetails';
 import { deleteSetVideo } from './storage';
 
-const SIDE_SQUAT = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' };
+const SIDE_SQUAT = {
+  exerciseId: 'bodyweight-squat',
+  profileId: 'bodyweight-squat',
+  cameraAngle: 'side',
+};
 
 /** Live tracking that processed frames at the given rate and found nobody. */
 function createEmptySequence(framesPerSecond, durationMs = 200) {
@@ -204,6 +208,7 @@ test('the femur ratio needs three samples, also after a deletion', async () => {
 test('getCueReference uses this session’s pending sets of the same angle', async () => {
   await filmSet(services);
   await finishSession(services);
+  services.clock.advance(2 * 60 * 60 * 1000);
   await filmSet(services);
   await filmSet(services, { cameraAngle: 'front' });
   expect((await getCueReference(services, SIDE_SQUAT)).references).toHaveLength(1);

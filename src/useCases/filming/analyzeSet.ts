@@ -7,6 +7,7 @@ import { summarizeReport, type WorkoutSet } from '@/domain/workoutSet';
 import type { CameraAngle } from '@/exercises/identifiers';
 import type { PoseSequence } from '@/pose/poseSequence';
 import type { Services } from '@/services/services';
+import { readProfileId } from './drafts';
 import { trackSavedVideo, type TrackingFailure, type TrackingOptions } from './trackSavedVideo';
 import { findVideoUri } from './videoFiles';
 
@@ -22,7 +23,7 @@ export type AnalysisResult =
 interface AnalyzeSetInput extends TrackingOptions {
   setId: string;
   /** Corrects the set's exercise or angle. */
-  setup?: FilmingSetup;
+  setup?: Omit<FilmingSetup, 'profileId'>;
   /** Is true after the lifter has answered a wrongAngle result. */
   isAngleConfirmed?: boolean;
 }
@@ -70,11 +71,15 @@ export async function analyzeSet(
   );
   if (!set) return { outcome: 'setMissing' };
   if (set.status === 'analysed') return { outcome: 'analysed' };
-  if (set.cameraAngle === null) return { outcome: 'videoMissing' };
+  if (set.profileId === null || set.cameraAngle === null) return { outcome: 'videoMissing' };
   if (!allowance.canAnalyze) return { outcome: 'limitReached' };
 
   const { exerciseId = set.exerciseId, cameraAngle = set.cameraAngle } = input.setup ?? {};
-  const setup = { exerciseId, cameraAngle };
+  const profileId =
+    exerciseId === set.exerciseId
+      ? set.profileId
+      : await database.read((repositories) => readProfileId(repositories, exerciseId));
+  const setup = { exerciseId, profileId, cameraAngle };
   const keypoints = await loadKeypoints(services, set, storedSequence, { ...input, setup });
   if (typeof keypoints === 'string') return { outcome: keypoints };
   const { sequence, isNew } = keypoints;

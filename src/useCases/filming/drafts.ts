@@ -1,7 +1,10 @@
 import { countReps } from '@/analysis/segmentation/detectReps';
+import type { ReadRepositories } from '@/database/repositories/createRepositories';
 import type { Draft } from '@/domain/draft';
 import { getAnalysisSetup, type FilmingSetup } from '@/domain/filmingSetup';
 import { isTrackingSparse } from '@/domain/trackingDensity';
+import type { CameraAngle, ProfileId } from '@/exercises/identifiers';
+import type { ExerciseId } from '@/exercises/library/exercise';
 import type { PoseSequence } from '@/pose/poseSequence';
 import type { Services } from '@/services/services';
 import {
@@ -31,16 +34,27 @@ export interface DraftDetails extends Omit<DraftContent, 'sequence'> {
   detectedRepCount: number | null;
 }
 
+/** Rejects when the exercise cannot be filmed. */
+export async function readProfileId(
+  { exercises }: ReadRepositories,
+  exerciseId: ExerciseId,
+): Promise<ProfileId> {
+  const { profileId } = await exercises.get(exerciseId);
+  if (profileId === null) throw new Error('exerciseId names an exercise without a profileId.');
+  return profileId;
+}
+
 /** Call it before the recording starts, so that the video file is never unreferenced. */
 export function createDraft(
   { database, clock }: Services,
-  { exerciseId, cameraAngle }: FilmingSetup,
+  { exerciseId, cameraAngle }: Omit<FilmingSetup, 'profileId'>,
 ): Promise<Draft> {
   const id = database.createId();
   return database.write(async (repositories) => {
     const draft: Draft = {
       id,
       exerciseId,
+      profileId: await readProfileId(repositories, exerciseId),
       cameraAngle,
       source: 'camera',
       startedAtMs: clock.getNowMs(),
@@ -85,11 +99,11 @@ export function finishDraft(
 
 export function updateDraftSetup(
   { database }: Services,
-  { draftId, exerciseId, cameraAngle }: FilmingSetup & { draftId: string },
+  { draftId, cameraAngle }: { draftId: string; cameraAngle: CameraAngle },
 ): Promise<void> {
   return database.write(async (repositories) => {
     const draft = await repositories.drafts.find(draftId);
-    if (draft) repositories.drafts.update(draft, { exerciseId, cameraAngle });
+    if (draft) repositories.drafts.update(draft, { cameraAngle });
   });
 }
 

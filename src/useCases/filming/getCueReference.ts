@@ -10,7 +10,7 @@ export interface CueContext {
 
 export function getCueReference(
   { database, clock }: Services,
-  { exerciseId, cameraAngle }: FilmingSetup,
+  { exerciseId, cameraAngle }: Omit<FilmingSetup, 'profileId'>,
 ): Promise<CueContext> {
   return database.read(async (repositories) => {
     const session = await repositories.sessions.findActive(clock.getNowMs());

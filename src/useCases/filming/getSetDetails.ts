@@ -1,7 +1,7 @@
 import { analyzeSequence } from '@/analysis/analyzeSequence';
 import type { SetReport } from '@/analysis/setReport';
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
-import type { NumberedSet, WorkoutSet } from '@/domain/workoutSet';
+import { numberSets, type NumberedSet, type WorkoutSet } from '@/domain/workoutSet';
 import type { PoseSequence } from '@/pose/poseSequence';
 import type { Services } from '@/services/services';
 import { findVideoUri } from './videoFiles';
@@ -19,13 +19,13 @@ async function readReport(
   repositories: ReadRepositories,
   set: WorkoutSet,
 ): Promise<SetReport | null> {
-  const { id, status, exerciseId, cameraAngle } = set;
+  const { id, status, profileId, cameraAngle } = set;
   const storedReport = await repositories.reports.find(id);
   if (storedReport) return storedReport;
   const sequence = status === 'analysed' ? await repositories.keypoints.find(id) : null;
-  if (!sequence || !cameraAngle) return null;
+  if (!sequence || !profileId || !cameraAngle) return null;
   const { mean: femurTibiaRatio } = await repositories.state.getFemurRatio();
-  const report = analyzeSequence(sequence, { profileId: exerciseId, cameraAngle, femurTibiaRatio });
+  const report = analyzeSequence(sequence, { profileId, cameraAngle, femurTibiaRatio });
   return report.status === 'analysed' ? report : null;
 }
 
@@ -40,7 +40,7 @@ export async function getSetDetails(
     const activeSession = await repositories.sessions.findActive(services.clock.getNowMs());
     return {
       set,
-      setNumber: sets.findIndex(({ id }) => id === setId) + 1,
+      setNumber: numberSets(sets).find((numbered) => numbered.set.id === setId)?.setNumber ?? 1,
       report: await readReport(repositories, set),
       isInActiveSession: activeSession?.id === set.sessionId,
     };

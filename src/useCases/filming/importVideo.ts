@@ -1,10 +1,12 @@
 import { detectCameraAngle } from '@/analysis/cameraAngle';
 import { MAX_VIDEO_DURATION_MS, type Draft } from '@/domain/draft';
 import { MIN_RECORDING_BYTES } from '@/domain/storage';
-import type { CameraAngle, ProfileId } from '@/exercises/identifiers';
+import type { CameraAngle } from '@/exercises/identifiers';
+import type { ExerciseId } from '@/exercises/library/exercise';
 import { getProfile } from '@/exercises/profiles/catalog';
 import type { Services } from '@/services/services';
 import type { PickedVideo } from '@/services/video';
+import { readProfileId } from './drafts';
 import { trackSavedVideo, type TrackingFailure, type TrackingOptions } from './trackSavedVideo';
 import { deleteUnreferencedVideos, getVideoFileName, probeDurationMs } from './videoFiles';
 
@@ -57,18 +59,19 @@ export async function importVideo(
     video,
     exerciseId,
     ...options
-  }: TrackingOptions & { video: ImportableVideo; exerciseId: ProfileId },
+  }: TrackingOptions & { video: ImportableVideo; exerciseId: ExerciseId },
 ): Promise<ImportVideoResult> {
   const { database, clock, videoStorage } = services;
-  const [recommendedAngle = 'side'] = getProfile(exerciseId).recommendedAngles;
-  const setup = { exerciseId, cameraAngle: recommendedAngle };
+  const profileId = await database.read((repositories) => readProfileId(repositories, exerciseId));
+  const [recommendedAngle = 'side'] = getProfile(profileId).recommendedAngles;
+  const setup = { exerciseId, profileId, cameraAngle: recommendedAngle };
   const tracking = await trackSavedVideo(services, { ...options, uri: video.uri, setup });
   if (tracking.outcome !== 'tracked') {
     return { outcome: tracking.outcome === 'videoUnreadable' ? 'unreadable' : tracking.outcome };
   }
   let detectedAngle: CameraAngle | null;
   try {
-    detectedAngle = detectCameraAngle(tracking.sequence, exerciseId);
+    detectedAngle = detectCameraAngle(tracking.sequence, profileId);
   } catch (error) {
     services.logger.logError('detectCameraAngle', error);
     return { outcome: 'analysisError' };
@@ -77,6 +80,7 @@ export async function importVideo(
   const draft: Draft = {
     id,
     exerciseId,
+    profileId,
     cameraAngle: detectedAngle ?? recommendedAngle,
     source: 'library',
     startedAtMs: clock.getNowMs(),

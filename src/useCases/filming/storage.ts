@@ -1,5 +1,5 @@
 import { getStorageLevel, type StorageLevel } from '@/domain/storage';
-import type { WorkoutSet } from '@/domain/workoutSet';
+import { listExerciseIds, type WorkoutSet } from '@/domain/workoutSet';
 import type { Services } from '@/services/services';
 import { classifyVideos } from './videoFiles';
 
@@ -15,6 +15,7 @@ export interface VideoUsage {
 
 export interface SetVideo {
   set: WorkoutSet;
+  exerciseName: string;
   byteCount: number;
 }
 
@@ -41,9 +42,13 @@ export async function listSetVideos({ database, videoStorage }: Services): Promi
     files.map(({ fileName, byteCount }) => [fileName, byteCount]),
   );
   const sets = await database.read(({ sets }) => sets.listWithVideo());
+  const exercises = await database.read(({ exercises }) =>
+    exercises.listByIds(listExerciseIds(sets)),
+  );
   return sets.flatMap((set) => {
     const byteCount = byteCounts.get(set.videoFileName);
-    return byteCount === undefined ? [] : [{ set, byteCount }];
+    const exerciseName = exercises.find(({ id }) => id === set.exerciseId)?.name ?? '';
+    return byteCount === undefined ? [] : [{ set, exerciseName, byteCount }];
   });
 }
 

@@ -1,90 +1,151 @@
-import type { ReadRepositories, Repositories } from '@/database/repositories/createRepositories';
+import type { ReadRepositories } from '@/database/repositories/createRepositories';
 import { getOldRecordingDate } from '@/domain/draft';
 import { addLocalDays, toDate, toLocalDate, type LocalDate } from '@/domain/localDate';
-import { createSession, wasSessionActive, type Session } from '@/domain/session';
-import type { WorkoutSet } from '@/domain/workoutSet';
-import type { Services } from '@/services/services';
+import {
+  createSession,
+  getFutureCutoffMs,
+  getLastActivityMs,
+  isInContinuationWindow,
+  wasSessionActive,
+  type Session,
+} from '@/domain/session';
+import { dropPlannedSets, updateSessionFields, type Workout } from '@/domain/workout';
+import { loadWorkout } from './workoutStore';
 
-interface SetTiming {
+export interface SetTiming {
   /** Is the day chosen in History. */
   date?: LocalDate;
   /** Is the time at which the recording ended. */
   recordedAtMs?: number;
 }
 
-type SessionAssignment = Pick<WorkoutSet, 'sessionId' | 'localDate' | 'performedAtMs'>;
+interface SessionAssignment {
+  /** Is null when the set needs a new session. */
+  storedWorkout: Workout | null;
+  /** Is the workout that the set joins, reopened if the set continues it. */
+  workout: Workout;
+  performedAtMs: number;
+}
+
+interface AssignmentContext {
+  activeSession: Session | null;
+  nowMs: number;
+  /** Is the id for a new session. */
+  newSessionId: string;
+}
 
 /** A session that has timed out may not have its end stored yet. */
 function toEndedSession(session: Session): Session {
   return { ...session, endedAtMs: session.endedAtMs ?? session.lastSetAtMs };
 }
 
-/** Returns the session that a set on date joins, or with no date a set done now. */
-export async function findSessionToJoin(
-  repositories: ReadRepositories,
-  activeSession: Session | null,
-  date: LocalDate | undefined,
+/** Returns the ended session that a set at nowMs would continue. */
+export async function findContinuedSession(
+  { sessions }: ReadRepositories,
+  nowMs: number,
 ): Promise<Session | null> {
-  if (date === undefined || activeSession?.localDate === date) return activeSession;
-  const session = (await repositories.sessions.listByDateRange(date, date)).at(-1);
+  const [session] = await sessions.listLatest(1, getFutureCutoffMs(nowMs));
+  return session && isInContinuationWindow(session, nowMs) ? session : null;
+}
+
+/** The planned sets that Finish dropped stay dropped. */
+export function continueWorkout(workout: Workout): Workout {
+  return updateSessionFields(dropPlannedSets(workout), { endedAtMs: null });
+}
+
+/** Returns the latest session of date, which is never the active session. */
+async function findSessionOnDate(
+  { sessions }: ReadRepositories,
+  date: LocalDate,
+): Promise<Session | null> {
+  const session = (await sessions.listByDateRange(date, date)).at(-1);
   return session ? toEndedSession(session) : null;
 }
 
-/** Returns the session that was active when a recording ended. */
+/** Returns the session during or next to which a recording ended. */
 async function findRecordingSession(
-  repositories: ReadRepositories,
-  activeSession: Session | null,
-  { recordedAtMs, nowMs }: { recordedAtMs: number; nowMs: number },
+  { sessions }: ReadRepositories,
+  recordedAtMs: number,
+  { activeSession, nowMs }: AssignmentContext,
 ): Promise<Session | null> {
   if (activeSession && activeSession.startedAtMs <= recordedAtMs) return activeSession;
   const date = toLocalDate(recordedAtMs);
-  const sessions = await repositories.sessions.listByDateRange(addLocalDays(date, -1), date);
-  const session = sessions.findLast((endedSession) =>
-    wasSessionActive(endedSession, recordedAtMs, nowMs),
+  const nearbySessions = await sessions.listByDateRange(
+    addLocalDays(date, -1),
+    addLocalDays(date, 1),
   );
-  return session ? toEndedSession(session) : null;
+  const endedSessions = nearbySessions.filter(({ id }) => id !== activeSession?.id);
+  const session =
+    endedSessions.findLast((candidate) => wasSessionActive(candidate, recordedAtMs, nowMs)) ??
+    endedSessions.find((candidate) => isInContinuationWindow(candidate, recordedAtMs));
+  if (session) return toEndedSession(session);
+  const isOld = getOldRecordingDate(recordedAtMs, nowMs) !== undefined;
+  return isOld ? null : activeSession;
 }
 
-/** Finds or creates the session of a new set, and updates its lastSetAtMs and restTimer. */
+async function findJoinedSession(
+  repositories: ReadRepositories,
+  { date, recordedAtMs }: SetTiming,
+  context: AssignmentContext,
+): Promise<Session | null> {
+  const { activeSession, nowMs } = context;
+  if (recordedAtMs !== undefined) return findRecordingSession(repositories, recordedAtMs, context);
+  const isToday = date === undefined || date === toLocalDate(nowMs);
+  if (activeSession && (isToday || activeSession.localDate === date)) return activeSession;
+  const continuedSession = isToday ? await findContinuedSession(repositories, nowMs) : null;
+  return continuedSession ?? (date === undefined ? null : findSessionOnDate(repositories, date));
+}
+
+/** Returns the first time from timeMs on that no set of workout has, so that order is kept. */
+function findFreeTimeMs({ sets }: Workout, timeMs: number): number {
+  let freeTimeMs = timeMs;
+  for (const set of sets) if (set.performedAtMs === freeTimeMs) freeTimeMs++;
+  return freeTimeMs;
+}
+
+/** Chooses the session and the time of a new set. It writes nothing. */
 export async function assignSession(
-  { database, clock }: Services,
-  repositories: Repositories,
-  { date: chosenDate, recordedAtMs }: SetTiming,
+  repositories: ReadRepositories,
+  timing: SetTiming,
+  context: AssignmentContext,
 ): Promise<SessionAssignment> {
-  const nowMs = clock.getNowMs();
+  const { activeSession, nowMs, newSessionId } = context;
+  const { date, recordedAtMs } = timing;
   const today = toLocalDate(nowMs);
-  if (chosenDate !== undefined && chosenDate > today) {
-    throw new Error(`date is ${chosenDate}; expected ${today} or earlier.`);
+  const isPastDate = date !== undefined && date !== today;
+  const isLive = !isPastDate && getOldRecordingDate(recordedAtMs, nowMs) === undefined;
+  const timeMs = recordedAtMs ?? (isPastDate ? toDate(date).getTime() : nowMs);
+
+  const session = await findJoinedSession(repositories, timing, context);
+  if (!session) {
+    // After a flight west, an existing session can be dated tomorrow. A new one cannot.
+    if (date !== undefined && date > today) {
+      throw new Error(`date is ${date}; expected ${today} or earlier.`);
+    }
+    const endedAtMs = isLive && !activeSession ? null : timeMs;
+    const workout = { session: { ...createSession(newSessionId, timeMs), endedAtMs }, sets: [] };
+    return { storedWorkout: null, workout, performedAtMs: timeMs };
   }
-  const oldRecordingDate = getOldRecordingDate(recordedAtMs, nowMs);
-  const date = oldRecordingDate ?? chosenDate;
-  const isLive = oldRecordingDate === undefined && (date === undefined || date === today);
-  const timeMs = recordedAtMs ?? (isLive ? nowMs : toDate(date ?? today).getTime());
 
-  const activeSession = await repositories.sessions.endIfTimedOut(nowMs);
-  const recordingSession =
-    recordedAtMs === undefined
-      ? null
-      : await findRecordingSession(repositories, activeSession, { recordedAtMs, nowMs });
-  const joinedSession =
-    recordingSession ?? (await findSessionToJoin(repositories, activeSession, date));
-  const canOpenSession = isLive && activeSession === null;
-  const session = joinedSession ?? {
-    ...createSession(database.createId(), timeMs),
-    endedAtMs: canOpenSession ? null : timeMs,
-  };
-
+  const storedWorkout = await loadWorkout(repositories, session);
+  const { endedAtMs } = session;
+  const isInWindow = isLive && isInContinuationWindow(session, nowMs);
+  const isContinued =
+    endedAtMs !== null &&
+    !activeSession &&
+    isInWindow &&
+    date === undefined &&
+    (recordedAtMs === undefined || recordedAtMs > endedAtMs);
+  const workout = isContinued ? continueWorkout(storedWorkout) : storedWorkout;
+  if (recordedAtMs !== undefined) {
+    return { storedWorkout, workout, performedAtMs: findFreeTimeMs(workout, recordedAtMs) };
+  }
   // A set added to an ended session has no time of its own, so it follows the last one.
-  const nextTimeMs = (session.lastSetAtMs ?? session.startedAtMs - 1) + 1;
-  const isOpen = session.endedAtMs === null;
-  const performedAtMs = isOpen && isLive ? Math.max(timeMs, nextTimeMs) : nextTimeMs;
-  const { restDurationSec } = await repositories.state.getSettings();
-  const restTimer = { startedAtMs: timeMs, endsAtMs: timeMs + restDurationSec * 1000 };
-  const fields = {
-    lastSetAtMs: performedAtMs,
-    restTimer: isOpen && restTimer.endsAtMs > nowMs ? restTimer : null,
+  const nextTimeMs = session.lastSetAtMs === null ? nowMs : getLastActivityMs(session) + 1;
+  const isOpen = workout.session.endedAtMs === null;
+  return {
+    storedWorkout,
+    workout,
+    performedAtMs: isOpen ? Math.max(nowMs, nextTimeMs) : nextTimeMs,
   };
-  if (joinedSession) repositories.sessions.update(joinedSession, fields);
-  else repositories.sessions.insert({ ...session, ...fields });
-  return { sessionId: session.id, localDate: session.localDate, performedAtMs };
 }

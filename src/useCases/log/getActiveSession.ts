@@ -2,6 +2,7 @@ import type { Session } from '@/domain/session';
 import { listExerciseIds, type WorkoutSet } from '@/domain/workoutSet';
 import type { CameraAngle, ProfileId } from '@/exercises/identifiers';
 import type { Services } from '@/services/services';
+import { listLastSets } from './workoutStore';
 
 export interface SessionExercise {
   exerciseId: ProfileId;
@@ -29,10 +30,11 @@ export function getActiveSession({ database, clock }: Services): Promise<ActiveS
       listExerciseIds(sessionSets).map(async (exerciseId) => {
         const sets = sessionSets.filter((set) => set.exerciseId === exerciseId);
         return {
-          exerciseId,
+          exerciseId: exerciseId as ProfileId,
           sets,
-          previousSets: await repositories.sets.listFromPreviousSession(exerciseId, {
+          previousSets: await listLastSets(repositories, exerciseId, {
             sessionId: session.id,
+            nowMs: clock.getNowMs(),
           }),
           cameraAngle: sets.findLast((set) => set.cameraAngle !== null)?.cameraAngle ?? null,
         };

@@ -1,13 +1,23 @@
-import { toDate, toLocalDate, type LocalDate } from '@/domain/localDate';
-import type { WorkoutSet } from '@/domain/workoutSet';
-import type { ProfileId } from '@/exercises/identifiers';
+import { toLocalDate } from '@/domain/localDate';
+import { filterSameGroup } from '@/domain/prefill';
+import { getFutureCutoffMs, type PlannedSet } from '@/domain/session';
+import { findNextPlannedSet } from '@/domain/setOrder';
+import { BLANK_SET_FIELDS } from '@/domain/setValues';
+import { isLogged, listSetEntries } from '@/domain/workout';
+import { compareSets, type WorkoutSet } from '@/domain/workoutSet';
+import type { CameraAngle } from '@/exercises/identifiers';
+import type { ExerciseId } from '@/exercises/library/exercise';
 import type { Services } from '@/services/services';
-import { findSessionToJoin } from './assignSession';
+import { assignSession, type SetTiming } from './assignSession';
+
+const FILMED_STATUSES = ['pending', 'analysed', 'failed'] as const;
 
 export interface SetEntryDefaults {
   /** Is the number that the new set will have, from 1. */
   setNumber: number;
-  /** Is the set to prefill from: the last one in this session, or else lastTimeSet. */
+  /** Is the planned set that the new set will fill. */
+  plannedSet: PlannedSet | null;
+  /** Is the set before the new one in this session, or else lastTimeSet. */
   previousSet: WorkoutSet | null;
   /** Is the set with the same number in the previous session, or else that session's last. */
   lastTimeSet: WorkoutSet | null;
@@ -15,31 +25,56 @@ export interface SetEntryDefaults {
 
 export function getSetEntryDefaults(
   { database, clock }: Services,
-  { exerciseId, date }: { exerciseId: ProfileId; date?: LocalDate },
+  { exerciseId, ...timing }: SetTiming & { exerciseId: ExerciseId },
 ): Promise<SetEntryDefaults> {
   return database.read(async (repositories) => {
     const nowMs = clock.getNowMs();
-    const session = await findSessionToJoin(
-      repositories,
-      await repositories.sessions.findActive(nowMs),
-      date,
+    const activeSession = await repositories.sessions.findActive(nowMs);
+    const context = { activeSession, nowMs, newSessionId: database.createId() };
+    const { workout, performedAtMs } = await assignSession(repositories, timing, context);
+    const plannedSet = findNextPlannedSet(workout, exerciseId, performedAtMs);
+    const newSet = plannedSet ?? BLANK_SET_FIELDS;
+    const earlierEntries = filterSameGroup(listSetEntries(workout, exerciseId), newSet).filter(
+      (entry) =>
+        plannedSet
+          ? entry.position < plannedSet.position
+          : isLogged(entry) && entry.performedAtMs < performedAtMs,
     );
-    const sets = session
-      ? await repositories.sets.listBySessionExercise(session.id, exerciseId)
-      : [];
-    const isPastDay = date !== undefined && date < toLocalDate(nowMs);
+    const isPastDay = workout.session.localDate < toLocalDate(nowMs);
     const previousSessionSets = await repositories.sets.listFromPreviousSession(exerciseId, {
-      sessionId: session?.id ?? null,
-      untilMs: isPastDay ? toDate(date).getTime() : undefined,
+      sessionId: workout.session.id,
+      untilMs: isPastDay ? performedAtMs : getFutureCutoffMs(nowMs),
     });
-    const lastTimeSet = previousSessionSets[sets.length] ?? previousSessionSets.at(-1) ?? null;
-    return { setNumber: sets.length + 1, previousSet: sets.at(-1) ?? lastTimeSet, lastTimeSet };
+    const lastSets = filterSameGroup(previousSessionSets, newSet);
+    const lastTimeSet = lastSets[earlierEntries.length] ?? lastSets.at(-1) ?? null;
+    return {
+      setNumber: earlierEntries.length + 1,
+      plannedSet,
+      previousSet: earlierEntries.findLast(isLogged) ?? lastTimeSet,
+      lastTimeSet,
+    };
   });
 }
 
 export function getLatestSet(
-  { database }: Services,
-  { exerciseId }: { exerciseId: ProfileId },
+  { clock, database }: Services,
+  { exerciseId }: { exerciseId: ExerciseId },
 ): Promise<WorkoutSet | null> {
-  return database.read(({ sets }) => sets.findLatest(exerciseId));
+  const untilMs = getFutureCutoffMs(clock.getNowMs());
+  return database.read(({ sets }) => sets.findLatest(exerciseId, { untilMs }));
+}
+
+/** Returns the angle of the exercise's latest filmed set, whatever was logged since. */
+export function getLastCameraAngle(
+  { clock, database }: Services,
+  { exerciseId }: { exerciseId: ExerciseId },
+): Promise<CameraAngle | null> {
+  const untilMs = getFutureCutoffMs(clock.getNowMs());
+  return database.read(async ({ sets }) => {
+    const latestSets = await Promise.all(
+      FILMED_STATUSES.map((status) => sets.findLatestByStatus(exerciseId, status, untilMs)),
+    );
+    const filmedSets = latestSets.filter((set) => set !== null).sort(compareSets);
+    return filmedSets.at(-1)?.cameraAngle ?? null;
+  });
 }

@@ -3,6 +3,7 @@ import type { ReadRepositories } from '@/database/repositories/createRepositorie
 import type { Allowance } from '@/domain/allowance';
 import type { FormIssue } from '@/domain/formIssue';
 import { getWeekEnd, getWeekStart, toLocalDate, type LocalDate } from '@/domain/localDate';
+import { getFutureCutoffMs } from '@/domain/session';
 import {
   computeStreak,
   getPreviousWeek,
@@ -58,7 +59,10 @@ export function getTrainingSummary({ database, clock }: Services): Promise<Train
     const weekStart = getWeekStart(today);
     const weeks = await repositories.weeks.listByDateRange(getPreviousWeek(weekStart), weekStart);
     const activeSession = await repositories.sessions.findActive(nowMs);
-    const latestSessions = await repositories.sessions.listLatest(RECENT_SESSION_COUNT + 1);
+    const latestSessions = await repositories.sessions.listLatest(
+      RECENT_SESSION_COUNT + 1,
+      getFutureCutoffMs(nowMs),
+    );
     const recentSessions = latestSessions
       .filter(({ id }) => id !== activeSession?.id)
       .slice(0, RECENT_SESSION_COUNT);

@@ -1,13 +1,18 @@
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
 import { getSessionDurationMs, type Session } from '@/domain/session';
-import { listExerciseIds } from '@/domain/workoutSet';
-import type { ProfileId } from '@/exercises/identifiers';
+import { omitWarmUps } from '@/domain/setValues';
+import { dropPlannedSets } from '@/domain/workout';
+import { getWorkoutName } from '@/domain/workoutView';
+import type { Exercise } from '@/exercises/library/exercise';
+import { loadWorkout } from './workoutStore';
 
 export interface SessionSummary {
   session: Session;
+  name: string;
+  /** Counts the logged sets other than warm-ups. */
   setCount: number;
-  /** Exercises are in order of their first set. */
-  exerciseIds: ProfileId[];
+  /** Holds the exercises that have a logged set, in workout order. */
+  exercises: Exercise[];
   /** Is 0 for a session that was added to a past day. */
   durationMs: number;
 }
@@ -16,11 +21,14 @@ export async function summarizeSession(
   repositories: ReadRepositories,
   session: Session,
 ): Promise<SessionSummary> {
-  const sets = await repositories.sets.listBySessions([session.id]);
+  const workout = dropPlannedSets(await loadWorkout(repositories, session));
+  const exerciseIds = workout.session.exercises.map(({ exerciseId }) => exerciseId);
+  const exercises = await repositories.exercises.listByIds(exerciseIds);
   return {
     session,
-    setCount: sets.length,
-    exerciseIds: listExerciseIds(sets),
+    name: getWorkoutName(session, exercises),
+    setCount: omitWarmUps(workout.sets).length,
+    exercises,
     durationMs: getSessionDurationMs(session),
   };
 }

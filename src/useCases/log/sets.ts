@@ -1,47 +1,105 @@
 import type { Repositories } from '@/database/repositories/createRepositories';
 import { getRecordedAtMs } from '@/domain/draft';
 import type { LocalDate } from '@/domain/localDate';
-import { setValuesSchema, type SetValues } from '@/domain/setEntry';
-import { UNFILMED_SET_FIELDS, type WorkoutSet } from '@/domain/workoutSet';
-import type { ProfileId } from '@/exercises/identifiers';
+import { insertLoggedSet, removeSetEntry } from '@/domain/setEdits';
+import { findNextPlannedSet } from '@/domain/setOrder';
+import {
+  BLANK_SET_FIELDS,
+  BLANK_SET_VALUES,
+  hasResult,
+  mergeSetFields,
+  pickSetValues,
+  type SetFields,
+} from '@/domain/setValues';
+import { createLoggedSet, type WorkoutSet } from '@/domain/workoutSet';
+import type { ExerciseId } from '@/exercises/library/exercise';
 import type { Services } from '@/services/services';
 import { loadDraftContent } from '../filming/drafts';
 import { deleteUnreferencedVideos } from '../filming/videoFiles';
-import { assignSession } from './assignSession';
+import { assignSession, type SetTiming } from './assignSession';
+import { startRestTimer } from './restTimer';
+import { changeWorkout, getModificationMs, saveWorkout } from './workoutStore';
 
-type SaveSetInput = SetValues & ({ exerciseId: ProfileId; date?: LocalDate } | { draftId: string });
+type SaveSetInput = Partial<SetFields> &
+  ({ exerciseId: ExerciseId; date?: LocalDate } | { draftId: string });
 
-function validateValues({ weight, repCount }: SetValues): SetValues {
-  return setValuesSchema.assert({ weight, repCount });
+interface NewSet {
+  exerciseId: ExerciseId;
+  changes: Partial<SetFields>;
+  timing: SetTiming;
+  /** Holds the id and the video fields of a filmed set. */
+  filmedFields?: Partial<WorkoutSet>;
+}
+
+export function assertHasResult(fields: SetFields): SetFields {
+  if (hasResult(fields)) return fields;
+  throw new Error('repCount, durationSec and distanceM are null; expected at least one value.');
+}
+
+async function insertSet(
+  { clock, database }: Services,
+  repositories: Repositories,
+  { exerciseId, changes, timing, filmedFields }: NewSet,
+): Promise<WorkoutSet> {
+  const nowMs = clock.getNowMs();
+  const activeSession = await repositories.sessions.endIfTimedOut(nowMs);
+  const { storedWorkout, workout, performedAtMs } = await assignSession(repositories, timing, {
+    activeSession,
+    nowMs,
+    newSessionId: database.createId(),
+  });
+  const plannedSet = findNextPlannedSet(workout, exerciseId, performedAtMs);
+  const defaults = { ...(plannedSet ?? BLANK_SET_FIELDS), ...BLANK_SET_VALUES };
+  const set = createLoggedSet({
+    ...assertHasResult(mergeSetFields(defaults, changes)),
+    id: plannedSet?.id ?? database.createId(),
+    sessionId: workout.session.id,
+    localDate: workout.session.localDate,
+    exerciseId,
+    performedAtMs,
+    modifiedAtMs: nowMs,
+    ...filmedFields,
+  });
+  const changed = await startRestTimer(
+    repositories,
+    insertLoggedSet(workout, set, plannedSet),
+    set,
+    {
+      startedAtMs: timing.recordedAtMs ?? nowMs,
+      nowMs,
+    },
+  );
+  const { sets } = saveWorkout(repositories, storedWorkout, changed, nowMs);
+  return sets.find(({ id }) => id === set.id) ?? set;
 }
 
 async function saveDraftAsSet(
   services: Services,
   draftId: string,
-  values: SetValues,
+  changes: Partial<SetFields>,
 ): Promise<WorkoutSet> {
   const content = await loadDraftContent(services, draftId);
   const set = await services.database.write(async (repositories) => {
     const draft = await repositories.drafts.find(draftId);
     if (!draft || !content) return repositories.sets.get(draftId);
     const { sequence, videoUri, durationMs, canAnalyze } = content;
-    const recordedAtMs = getRecordedAtMs(draft, durationMs);
-    const newSet: WorkoutSet = {
-      ...UNFILMED_SET_FIELDS,
-      ...values,
-      ...(await assignSession(services, repositories, { recordedAtMs })),
-      id: draft.id,
-      exerciseId: draft.exerciseId,
-      ...(canAnalyze && { status: 'pending', cameraAngle: draft.cameraAngle }),
-      ...(videoUri !== null && { videoFileName: draft.videoFileName, videoDurationMs: durationMs }),
-    };
-    repositories.sets.insert(newSet);
-    repositories.drafts.delete(draft.id);
-    await repositories.keypoints.deleteDraftChunks(draft.id);
-    if (!canAnalyze) repositories.keypoints.delete(draft.id);
+    const { id, exerciseId, profileId, cameraAngle, videoFileName } = draft;
+    const newSet = await insertSet(services, repositories, {
+      exerciseId,
+      changes,
+      timing: { recordedAtMs: getRecordedAtMs(draft, durationMs) },
+      filmedFields: {
+        id,
+        ...(canAnalyze && { status: 'pending', profileId, cameraAngle }),
+        ...(videoUri !== null && { videoFileName, videoDurationMs: durationMs }),
+      },
+    });
+    repositories.drafts.delete(id);
+    await repositories.keypoints.deleteDraftChunks(id);
+    if (!canAnalyze) repositories.keypoints.delete(id);
     else if (sequence) {
-      if (draft.durationMs === null) await repositories.keypoints.save(draft.id, sequence);
-      await repositories.cueReferences.save(draft.id, sequence, draft);
+      if (draft.durationMs === null) await repositories.keypoints.save(id, sequence);
+      await repositories.cueReferences.save(id, sequence, draft);
     }
     return newSet;
   });
@@ -51,58 +109,42 @@ async function saveDraftAsSet(
   return set;
 }
 
-/** Stores a logged set, or a draft as a pending set. A draft that is already saved returns its set. */
+/**
+ * Stores a logged set, or a draft as a pending set, in place of the exercise's next planned set if
+ * it has one. A draft that is already saved returns its set.
+ */
 export async function saveSet(services: Services, input: SaveSetInput): Promise<WorkoutSet> {
-  const values = validateValues(input);
-  if ('draftId' in input) return saveDraftAsSet(services, input.draftId, values);
-  return services.database.write(async (repositories) => {
-    const set: WorkoutSet = {
-      ...UNFILMED_SET_FIELDS,
-      ...values,
-      ...(await assignSession(services, repositories, { date: input.date })),
-      id: services.database.createId(),
-      exerciseId: input.exerciseId,
-    };
-    repositories.sets.insert(set);
-    return set;
-  });
+  if ('draftId' in input) return saveDraftAsSet(services, input.draftId, input);
+  const { exerciseId, date } = input;
+  return services.database.write((repositories) =>
+    insertSet(services, repositories, { exerciseId, changes: input, timing: { date } }),
+  );
 }
 
-/** Logs the exercise, weight and reps of setId again, now. */
+/** Logs the exercise and values of setId again, now. */
 export async function repeatSet(
   services: Services,
   { setId }: { setId: string },
 ): Promise<WorkoutSet> {
   const set = await services.database.read(({ sets }) => sets.get(setId));
-  return saveSet(services, { exerciseId: set.exerciseId, ...validateValues(set) });
+  return saveSet(services, { exerciseId: set.exerciseId, ...pickSetValues(set) });
 }
 
+/** Changes one logged set. Unlike editSet, it carries nothing to planned sets. */
 export function updateSet(
-  { database }: Services,
-  input: SetValues & { setId: string },
+  { clock, database }: Services,
+  input: Partial<SetFields> & { setId: string },
 ): Promise<void> {
   return database.write(async (repositories) => {
     const set = await repositories.sets.get(input.setId);
-    repositories.sets.update(set, validateValues(input));
+    repositories.sets.update(set, {
+      ...assertHasResult(mergeSetFields(set, input)),
+      modifiedAtMs: getModificationMs(set, clock.getNowMs()),
+    });
   });
-}
-
-async function removeFromSession(repositories: Repositories, set: WorkoutSet): Promise<void> {
-  const session = await repositories.sessions.find(set.sessionId);
-  const sessionSets = await repositories.sets.listBySessions([set.sessionId]);
-  if (!session || sessionSets.length > 1) return;
-  if (session.endedAtMs !== null) repositories.sessions.delete(session);
-  else repositories.sessions.update(session, { lastSetAtMs: null, restTimer: null });
 }
 
 /** Deletes a set with its keypoints, report and video. The analysis is not refunded. */
-export async function deleteSet(services: Services, { setId }: { setId: string }): Promise<void> {
-  const videoFileName = await services.database.write(async (repositories) => {
-    const set = await repositories.sets.find(setId);
-    if (!set) return null;
-    repositories.sets.delete(set);
-    await removeFromSession(repositories, set);
-    return set.videoFileName;
-  });
-  if (videoFileName !== null) await deleteUnreferencedVideos(services, [videoFileName]);
+export function deleteSet(services: Services, { setId }: { setId: string }): Promise<void> {
+  return changeWorkout(services, { setId }, (workout) => removeSetEntry(workout, setId));
 }

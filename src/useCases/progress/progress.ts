@@ -30,7 +30,9 @@ async function listExercisesByRecency(
   findSet: (exerciseId: ProfileId) => Promise<WorkoutSet | null>,
 ): Promise<ProfileId[]> {
   const sets = await Promise.all(PROFILE_IDS.map(findSet));
-  return listExerciseIds(sets.filter((set) => set !== null).sort(compareSets)).reverse();
+  return listExerciseIds(
+    sets.filter((set) => set !== null).sort(compareSets),
+  ).reverse() as ProfileId[];
 }
 
 export function getProgressOverview({ database }: Services): Promise<ProgressOverview> {

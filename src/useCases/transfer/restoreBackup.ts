@@ -1,7 +1,7 @@
 import type { Repositories } from '@/database/repositories/createRepositories';
-import { getLastActivityMs } from '@/domain/session';
+import { createSession, getLastActivityMs } from '@/domain/session';
 import { mergeTargetHistories } from '@/domain/streak';
-import { summarizeReport, UNFILMED_SET_FIELDS, type WorkoutSet } from '@/domain/workoutSet';
+import { createLoggedSet, summarizeReport, type WorkoutSet } from '@/domain/workoutSet';
 import type { PickedFile } from '@/services/fileExchange';
 import type { Services } from '@/services/services';
 import {
@@ -22,15 +22,13 @@ interface RestoreState {
 
 function toWorkoutSet({ session, set }: BackupEntry): WorkoutSet {
   const { type: _type, keypoints: _keypoints, report, ...fields } = set;
-  return {
-    ...UNFILMED_SET_FIELDS,
+  return createLoggedSet({
     ...fields,
-    ...(set.cameraAngle && { status: 'pending' }),
+    ...(set.cameraAngle && { status: 'pending', profileId: set.exerciseId }),
     ...(report && summarizeReport(report)),
     sessionId: session.id,
     localDate: session.localDate,
-    videoFileName: null,
-  };
+  });
 }
 
 async function stagePage(
@@ -46,7 +44,10 @@ async function stagePage(
       restoreState.extendedSessions.set(session.id, session);
     } else if (!stagedSessionIds.has(session.id)) {
       stagedSessionIds.add(session.id);
-      repositories.sessions.insert({ ...session, restTimer: null });
+      repositories.sessions.insert({
+        ...createSession(session.id, session.startedAtMs),
+        ...session,
+      });
       restoreState.hasNewSession = true;
     }
     const { id, keypoints, report } = entry.set;

@@ -44,10 +44,10 @@ async function readSetRecord(repositories: ReadRepositories, set: WorkoutSet): P
   return {
     type: 'set',
     id,
-    exerciseId,
+    exerciseId: exerciseId as SetRecord['exerciseId'],
     performedAtMs,
     weight,
-    repCount,
+    repCount: repCount ?? 0,
     cameraAngle,
     videoDurationMs,
     keypoints: keypoints && isKeypointRecord(keypoints) ? keypoints : null,

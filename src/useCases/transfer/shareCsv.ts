@@ -3,6 +3,7 @@ import { unparse } from 'papaparse';
 
 import { toLocalDate } from '@/domain/localDate';
 import { numberSets, type NumberedSet, type SetStatus } from '@/domain/workoutSet';
+import type { ProfileId } from '@/exercises/identifiers';
 import { CAMERA_ANGLE_LABELS, getMetricTitle } from '@/exercises/labels';
 import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { getProfile } from '@/exercises/profiles/catalog';
@@ -38,7 +39,7 @@ function formatRecords(records: CsvRecord[]): string {
 }
 
 function toCsvRecord({ set, setNumber }: NumberedSet, sessionNumber: number): CsvRecord {
-  const exercise = getProfile(set.exerciseId);
+  const exercise = getProfile(set.profileId ?? (set.exerciseId as ProfileId));
   const flaggedMetrics = set.metricSummaries.filter(({ state }) => state === 'flagged');
   return [
     set.localDate,

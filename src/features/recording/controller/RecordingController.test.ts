@@ -8,7 +8,11 @@ import { getDraftDetails, listDrafts, loadDraftContent } from '@/useCases/filmin
 import { RecordingController, type RecordingSettings } from './RecordingController';
 import type { RecordingPhase } from './recordingState';
 
-const SETUP = { exerciseId: 'bodyweight-squat', cameraAngle: 'side' } as const;
+const SETUP = {
+  exerciseId: 'bodyweight-squat',
+  profileId: 'bodyweight-squat',
+  cameraAngle: 'side',
+} as const;
 const HANDS_FREE = { isHandsFreeEnabled: true };
 
 const createLeaningSet = (...repIndices: number[]) =>

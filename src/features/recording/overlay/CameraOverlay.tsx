@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useExercise } from '@/components/hooks/useExercise';
 import { useSettings } from '@/components/hooks/useSettings';
 import type { FilmingSetup } from '@/domain/filmingSetup';
 import { clamp } from '@/math/clamp';
@@ -61,7 +62,8 @@ export function CameraOverlay({ setup, canTrack, ...controls }: CameraOverlayPro
   const stageWidth = width - insets.left - columnWidth - 2 * GUTTER;
   const bannerHeight = clamp(height * BANNER_HEIGHT_RATIO, MIN_BANNER_HEIGHT, FULL_BANNER_HEIGHT);
   const bottomPadding = Math.max(insets.bottom, SPACING.md);
-  const banner = getBannerContent(state, { exerciseId: setup.exerciseId, canTrack });
+  const exerciseName = useExercise(setup.exerciseId).name;
+  const banner = getBannerContent(state, { profileId: setup.profileId, canTrack });
 
   const isGuideVisible = isGuideNeeded(state);
   const canSelectMode = state.phase === 'idle' && canTrack;
@@ -74,7 +76,7 @@ export function CameraOverlay({ setup, canTrack, ...controls }: CameraOverlayPro
       maxFontScale={isLandscape ? 1.15 : 1.3}
       style={styles.caption}
     >
-      {getCaption(state, { setup, isHandsFree, isLandscape })}
+      {getCaption(state, { setup, exerciseName, isHandsFree, isLandscape })}
     </Text>
   );
 

@@ -20,11 +20,11 @@ const NO_TRACKING: BannerContent = {
 /** Returns the banner for state, or null. Once hasRep is true, only the cue has a banner. */
 export function getBannerContent(
   state: RecordingState,
-  { exerciseId, canTrack }: { exerciseId: ProfileId; canTrack: boolean },
+  { profileId, canTrack }: { profileId: ProfileId; canTrack: boolean },
 ): BannerContent | null {
   const { phase, framing, cue } = state;
   if (cue && state.cueEndsAtMs !== null) {
-    const metricTitle = getMetricTitle(getProfile(exerciseId), cue.metric);
+    const metricTitle = getMetricTitle(getProfile(profileId), cue.metric);
     return { kind: 'cue', title: cue.text, detail: `${metricTitle} changed on this rep` };
   }
   if (state.hasRep || state.stopReason) return null;

@@ -35,7 +35,7 @@ export function FailedReport({ filmedSet, cause, onRetry }: FailedReportProps): 
         padding={size.height * 0.08}
       />
     ) : (
-      <StillFigure {...size} profileId={filmedSet.setup.exerciseId} padding={size.height * 0.1} />
+      <StillFigure {...size} profileId={filmedSet.setup.profileId} padding={size.height * 0.1} />
     );
 
   return (

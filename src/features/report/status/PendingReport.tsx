@@ -47,7 +47,7 @@ function PendingContent({
           <StillFigure
             {...size}
             padding={size.height * 0.1}
-            profileId={filmedSet.setup.exerciseId}
+            profileId={filmedSet.setup.profileId}
           />
         )}
       />

@@ -3,9 +3,9 @@ import { useState, type ReactNode } from 'react';
 
 import { CameraAngleTiles } from '@/components/CameraAngleTiles';
 import { ExerciseGrid } from '@/components/ExerciseGrid';
+import { useExercise } from '@/components/hooks/useExercise';
 import type { FilmingSetup } from '@/domain/filmingSetup';
 import type { ProfileId } from '@/exercises/identifiers';
-import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { getProfile } from '@/exercises/profiles/catalog';
 import { getOfferedAngles } from '@/exercises/visibility';
 import { Button } from '@/ui/controls/Button';
@@ -22,12 +22,13 @@ interface RetrySheetProps {
 export function RetrySheet({ initialSetup, onClose, onRetry }: RetrySheetProps): ReactNode {
   const [setup, setSetup] = useState(initialSetup);
   const [isChoosingExercise, setIsChoosingExercise] = useState(false);
+  const exerciseName = useExercise(setup.exerciseId).name;
 
   function selectExercise(exerciseId: ProfileId): void {
     const exercise = getProfile(exerciseId);
     const isAngleOffered = getOfferedAngles(exercise).includes(setup.cameraAngle);
     const cameraAngle = isAngleOffered ? setup.cameraAngle : exercise.recommendedAngles[0];
-    setSetup({ exerciseId, cameraAngle });
+    setSetup({ exerciseId, profileId: exerciseId, cameraAngle });
     setIsChoosingExercise(false);
   }
 
@@ -46,9 +47,9 @@ export function RetrySheet({ initialSetup, onClose, onRetry }: RetrySheetProps):
       actions={<Button label="Analyse again" icon={RotateCw} onPress={() => onRetry(setup)} />}
     >
       <ListRow
-        title={getProfileExercise(setup.exerciseId).name}
+        title={exerciseName}
         subtitle="Change exercise"
-        leading={<ExerciseThumbnail exerciseId={setup.exerciseId} size={48} />}
+        leading={<ExerciseThumbnail exerciseId={setup.profileId} size={48} />}
         onPress={() => setIsChoosingExercise(true)}
       />
       <CameraAngleTiles

@@ -43,7 +43,7 @@ export function UnanalyzedReport({
           <LoadingView />
         ) : (
           <AnalysisProgress
-            exerciseId={setup.exerciseId}
+            exerciseId={setup.profileId}
             percent={percent}
             steps={[
               { text: 'Following your movement', state: isTracked ? 'done' : 'active' },

@@ -23,7 +23,7 @@ export function WrongAngleQuestion({
   detectedAngle,
   onAnswer,
 }: WrongAngleQuestionProps): ReactNode {
-  const { exerciseId, cameraAngle } = filmedSet.setup;
+  const { profileId, cameraAngle } = filmedSet.setup;
   const detectedPhrase = CAMERA_ANGLE_PHRASES[detectedAngle];
   const pickedPhrase = CAMERA_ANGLE_PHRASES[cameraAngle];
   return (
@@ -47,8 +47,8 @@ export function WrongAngleQuestion({
         renderIllustration={(size) => (
           <StillFigure
             {...size}
-            profileId={exerciseId}
-            view={getCameraView(exerciseId, detectedAngle)}
+            profileId={profileId}
+            view={getCameraView(profileId, detectedAngle)}
             padding={size.height * 0.1}
           />
         )}

@@ -124,7 +124,7 @@ const FAILURES: Record<FailureCause, Failure> = {
 
 /** Returns the distinct reasons why the metrics were not visible. */
 function listHiddenReasons({ report, setup }: FilmedSet): Tip[] {
-  const blockedReason = getProfile(setup.exerciseId).blockedAngles?.[setup.cameraAngle];
+  const blockedReason = getProfile(setup.profileId).blockedAngles?.[setup.cameraAngle];
   const reasons = blockedReason
     ? [blockedReason]
     : (report?.metrics ?? []).flatMap(

@@ -23,7 +23,7 @@ export function DraftSetForm({
   initialAllowance,
 }: DraftSetEntry): ReactNode {
   const { draft, detectedRepCount } = details;
-  const exercise = getProfile(draft.exerciseId);
+  const exercise = getProfile(draft.profileId);
   // The lifter can subscribe from this screen and come back to it.
   const allowance = useAllowance().data ?? initialAllowance;
   const initialValues = getInitialValues(defaults.previousSet, detectedRepCount);

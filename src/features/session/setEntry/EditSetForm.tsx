@@ -8,6 +8,7 @@ import { useToday } from '@/components/hooks/useToday';
 import { DiscardSheet } from '@/components/leaveGuard/DiscardSheet';
 import { useLeaveGuard } from '@/components/leaveGuard/useLeaveGuard';
 import type { SetValues } from '@/domain/setEntry';
+import type { ProfileId } from '@/exercises/identifiers';
 import { getProfile } from '@/exercises/profiles/catalog';
 import { Button, IconButton } from '@/ui/controls/Button';
 import { formatRelativeDate } from '@/ui/format/formatDate';
@@ -20,7 +21,7 @@ import { SAVE_FAILURE_MESSAGE } from './useSaveSet';
 import { useSetForm } from './useSetForm';
 
 export function EditSetForm({ set, setNumber }: EditedSetEntry): ReactNode {
-  const exercise = getProfile(set.exerciseId);
+  const exercise = getProfile(set.profileId ?? (set.exerciseId as ProfileId));
   const today = useToday();
   const haptics = useHaptics();
   const [isDeleting, setIsDeleting] = useState(false);

@@ -8,5 +8,5 @@ export function getInitialValues(
   detectedRepCount: number | null = null,
 ): SetValues {
   const { weight, repCount } = previousValues ?? FIRST_SET_VALUES;
-  return { weight, repCount: Math.min(MAX_REP_COUNT, detectedRepCount || repCount) };
+  return { weight, repCount: Math.min(MAX_REP_COUNT, detectedRepCount || (repCount ?? 1)) };
 }

@@ -51,7 +51,7 @@ export function useSetForm(initialValues: SetValues, loadKind: LoadKind): SetFor
       text: repCountText,
       setText: setRepCountText,
       getSteppedText: (fromText, stepCount) =>
-        String(stepRepCount(parseField({ repCountText: fromText }).repCount, stepCount)),
+        String(stepRepCount(parseField({ repCountText: fromText }).repCount ?? 1, stepCount)),
     },
     setValues({ weight, repCount }) {
       setSourceWeight(weight);

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { SetSummary } from '@/components/SetSummary';
 import type { LocalDate } from '@/domain/localDate';
 import { formatBytes } from '@/domain/storage';
-import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { IconButton } from '@/ui/controls/Button';
 import { Pressable } from '@/ui/controls/Pressable';
 import { formatCalendarDate } from '@/ui/format/formatDate';
@@ -15,9 +14,12 @@ import { RADII, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 import type { SetVideo } from '@/useCases/filming/storage';
 
-export function describeVideo({ set, byteCount }: SetVideo, today: LocalDate): string {
+export function describeVideo(
+  { set, exerciseName, byteCount }: SetVideo,
+  today: LocalDate,
+): string {
   const date = formatCalendarDate(set.localDate, today);
-  return `${getProfileExercise(set.exerciseId).name} · ${formatBytes(byteCount)}\n${date}`;
+  return `${exerciseName} · ${formatBytes(byteCount)}\n${date}`;
 }
 
 interface VideoRowProps {

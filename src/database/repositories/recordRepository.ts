@@ -1,0 +1,43 @@
+import { Q } from '@nozbe/watermelondb';
+
+import type { RecordEntry } from '@/domain/records';
+import { compareSets } from '@/domain/workoutSet';
+import type { ExerciseId } from '@/exercises/library/exercise';
+import { recordsTable } from '../tables';
+import type { Transaction } from '../transaction';
+
+/** Records are derived from the sets. Only updateDerivedData writes them. Lists are in set order. */
+export class RecordRepository {
+  constructor(private readonly transaction: Transaction) {}
+
+  findStoredIds(setIds: string[]): Promise<Set<string>> {
+    return this.transaction.findStoredIds(recordsTable, setIds);
+  }
+
+  listBySessions(sessionIds: string[]): Promise<RecordEntry[]> {
+    return this.querySorted(Q.where('sessionId', Q.oneOf(sessionIds)));
+  }
+
+  listByExercise(exerciseId: ExerciseId): Promise<RecordEntry[]> {
+    return this.querySorted(Q.where('exerciseId', exerciseId));
+  }
+
+  listStanding(exerciseId: ExerciseId): Promise<RecordEntry[]> {
+    return this.querySorted(Q.where('exerciseId', exerciseId), Q.where('isStanding', true));
+  }
+
+  /** Inserts entries. The caller deletes the stored entries with the same ids first. */
+  insertAll(entries: RecordEntry[]): void {
+    for (const entry of entries) this.transaction.insert(recordsTable, entry);
+  }
+
+  deleteAll(entries: RecordEntry[]): void {
+    const ids = entries.map(({ id }) => id);
+    this.transaction.delete(recordsTable, ids);
+  }
+
+  private async querySorted(...clauses: Q.Clause[]): Promise<RecordEntry[]> {
+    const entries = await this.transaction.list(recordsTable, ...clauses);
+    return entries.sort(compareSets);
+  }
+}
