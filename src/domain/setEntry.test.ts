@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { parseSetEntry } from './setEntry';
-import { convertWeight, formatWeightValue, toKilograms, WEIGHT_UNITS } from './weight';
+import { convertWeight, convertWeightExactly, formatWeightValue, WEIGHT_UNITS } from './weight';
 
 const parseEntryText = (weightText, repCountText = '5') =>
   parseSetEntry({ weightText, repCountText, unit: 'kg' });
@@ -71,7 +71,9 @@ test('a displayed weight is within 0.05 kg of the entered one', () => {
   fc.assert(
     fc.property(weightArbitrary, unitArbitrary, (weight, unit) => {
       const displayed = { value: convertWeight(weight, unit), unit };
-      expect(Math.abs(toKilograms(displayed) - toKilograms(weight))).toBeLessThanOrEqual(0.0501);
+      expect(
+        Math.abs(convertWeightExactly(displayed, 'kg') - convertWeightExactly(weight, 'kg')),
+      ).toBeLessThanOrEqual(0.0501);
     }),
     { seed: 2 },
   );
