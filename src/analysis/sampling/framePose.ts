@@ -1,9 +1,8 @@
-import type { BodyPart } from '@/exercises/measurements';
 import { toDegrees } from '@/math/angles';
 import type { Size } from '@/math/size';
-import { computeDistance } from '@/math/vector';
+
 import type { Joints, Keypoint } from '@/pose/poseSequence';
-import type { BodyPoints, Point, SidedPose } from './bodyPose';
+import type { Point, SidedPose } from './bodyPose';
 
 export interface FramePose extends SidedPose {
   /** 0° when the lifter faces the camera or away from it, and 90° from the side. */
@@ -14,14 +13,6 @@ export interface FramePose extends SidedPose {
  * A keypoint further outside the frame than this fraction is extrapolated and gets confidence 0.
  */
 const OUTSIDE_MARGIN = 0.04;
-
-/** Sides are exchanged only when that at least halves the limbs' travel since the last frame. */
-const SWAP_TRAVEL_RATIO = 0.5;
-
-const LIMBS: readonly (readonly BodyPart[])[] = [
-  ['shoulder', 'elbow', 'wrist'],
-  ['hip', 'knee', 'ankle', 'toe'],
-];
 
 /** Converts to pixels with y up, since angles in normalized coordinates depend on the aspect ratio. */
 export function createFramePose(timeMs: number, joints: Joints, size: Size): FramePose {
@@ -68,23 +59,4 @@ function computeYawDeg({ leftShoulder, rightShoulder, leftHip, rightHip }: Joint
 
 function isOutside(fraction: number): boolean {
   return fraction < -OUTSIDE_MARGIN || fraction > 1 + OUTSIDE_MARGIN;
-}
-
-/** Undoes, in `pose`, the model's exchanges of left and right limbs between frames. */
-export function alignSides(pose: SidedPose, previous: SidedPose): void {
-  const { left, right } = pose;
-  for (const limb of LIMBS) {
-    const unswappedTravel =
-      sumTravel(limb, previous.left, left) + sumTravel(limb, previous.right, right);
-    const swappedTravel =
-      sumTravel(limb, previous.left, right) + sumTravel(limb, previous.right, left);
-    if (swappedTravel >= unswappedTravel * SWAP_TRAVEL_RATIO) continue;
-    for (const bodyPart of limb) {
-      [left[bodyPart], right[bodyPart]] = [right[bodyPart], left[bodyPart]];
-    }
-  }
-}
-
-function sumTravel(limb: readonly BodyPart[], from: BodyPoints, to: BodyPoints): number {
-  return limb.reduce((sum, bodyPart) => sum + computeDistance(from[bodyPart], to[bodyPart]), 0);
 }

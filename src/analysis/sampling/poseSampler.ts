@@ -3,9 +3,11 @@ import type { Size } from '@/math/size';
 import { computeMedian, computeMedianOfThree } from '@/math/statistics';
 import { isPoseReused, type PoseFrame, type PoseSequence } from '@/pose/poseSequence';
 import { mapBodyParts, type BodyPoints, type SidedPose } from './bodyPose';
-import { alignSides, createFramePose, type FramePose } from './framePose';
+import { createRollEstimator } from './cameraRoll';
+import { createFramePose, type FramePose } from './framePose';
 import { createGlitchDetector } from './glitchDetector';
 import { computeBodyScale, createSignalReader } from './repSignal';
+import { createSideAligner } from './sideAligner';
 
 /** A median-filtered pose in frame pixels, with what segmentation reads from it. */
 export interface Sample extends SidedPose {
@@ -16,6 +18,8 @@ export interface Sample extends SidedPose {
   unfiltered: FramePose;
   /** How far the median filter moved the signal, in pixels. */
   signalNoise: number;
+  /** The camera's roll as estimated up to this sample; null until the lifter has stood in view. */
+  rollDeg: number | null;
   /** Whether the tracker repeated the pose of a still lifter. It says nothing about noise. */
   isReused: boolean;
   /** Whether tracking was lost between the previous sample and this one. */
@@ -59,6 +63,8 @@ export function createPoseSampler(
 ): PoseSampler {
   const readSignal = createSignalReader(profile);
   const readUnfilteredSignal = createSignalReader(profile);
+  const estimateRollDeg = createRollEstimator(profile);
+  const alignSides = createSideAligner();
   const isGlitch = createGlitchDetector(profile);
   let previous: SampledFrame | null = null;
   let current: SampledFrame | null = null;
@@ -74,7 +80,8 @@ export function createPoseSampler(
       previous && next && !isBesideGap
         ? filterPose(previous.pose, unfiltered, next.pose)
         : unfiltered;
-    const signal = readSignal(pose);
+    const rollDeg = estimateRollDeg(pose);
+    const signal = readSignal(pose, rollDeg ?? 0);
     onSample({
       timeMs: pose.timeMs,
       left: pose.left,
@@ -82,7 +89,8 @@ export function createPoseSampler(
       signal,
       scale: computeBodyScale(pose),
       unfiltered,
-      signalNoise: Math.abs(readUnfilteredSignal(unfiltered) - signal),
+      signalNoise: Math.abs(readUnfilteredSignal(unfiltered, rollDeg ?? 0) - signal),
+      rollDeg,
       isReused,
       isAfterGap,
       isBesideGap,
@@ -100,7 +108,7 @@ export function createPoseSampler(
     dueMs = (isOnSchedule ? dueMs : t) + SAMPLE_INTERVAL_MS;
 
     const pose = createFramePose(t, joints, size);
-    if (current) alignSides(pose, current.pose);
+    alignSides(pose);
     const maxIntervalMs = Math.max(MAX_INTERVAL_MS, frameIntervalMs * GAP_FRAME_COUNT);
     const next = {
       pose,

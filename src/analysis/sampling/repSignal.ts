@@ -1,4 +1,6 @@
+import type { BodyPart } from '@/exercises/measurements';
 import type { AnalysisProfile, Signal } from '@/exercises/profiles/profile';
+import { cosDeg, sinDeg } from '@/math/angles';
 import { clamp } from '@/math/clamp';
 import { computeDistance } from '@/math/vector';
 import type { Point, Side, SidedPose } from './bodyPose';
@@ -11,20 +13,42 @@ const TRUNK_PER_SHOULDER_WIDTH = 1.35;
 const ORIGIN_CONFIDENCE_RANGE = { from: 0.4, to: 0.8 };
 const MIN_ORIGIN_GAIN = 0.05;
 
+/** rollDeg is the camera's roll, as far as it is known at this pose. */
+type SignalReader = (pose: SidedPose, rollDeg?: number) => number;
+
 /**
  * Reads the exercise's signal, in pixels, from consecutive poses. It needs neither the camera angle
  * nor the facing of the set.
  */
-export function createSignalReader({
-  signal,
-  workingLimb,
-}: AnalysisProfile): (pose: SidedPose) => number {
+export function createSignalReader(profile: AnalysisProfile): SignalReader {
+  const { signal } = profile;
+  return signal.origin ? createRelativeReader(profile, signal.origin) : createHeightReader(signal);
+}
+
+/** Reads along the true vertical: a rolled camera turns hips that move back into hips that sink. */
+function createHeightReader({ bodyPart, direction }: Signal): SignalReader {
+  let previousRollDeg = 0;
+  let offset = 0;
+  return (pose, rollDeg = 0) => {
+    const { x, y } = getMidpoint(pose, bodyPart);
+    const getHeight = (angleDeg: number): number => x * sinDeg(angleDeg) + y * cosDeg(angleDeg);
+    const height = getHeight(rollDeg);
+    // A new estimate of the roll is no movement.
+    offset += getHeight(previousRollDeg) - height;
+    previousRollDeg = rollDeg;
+    return direction === 'up' ? height + offset : -height - offset;
+  };
+}
+
+function createRelativeReader(
+  { signal, workingLimb }: AnalysisProfile,
+  originPart: BodyPart,
+): SignalReader {
   const origins: Partial<Record<Side, Point>> = {};
 
   // The origin hardly moves during a rep, so it is held while a bar or a bench hides it.
   function readSide(pose: SidedPose, side: Side): number {
-    if (!signal.origin) return computeTravel(signal, pose, side, null);
-    const point = pose[side][signal.origin];
+    const point = pose[side][originPart];
     const { from, to } = ORIGIN_CONFIDENCE_RANGE;
     const gain = clamp((point.confidence - from) / (to - from), MIN_ORIGIN_GAIN, 1);
     const previousOrigin = origins[side];
@@ -32,15 +56,14 @@ export function createSignalReader({
       !previousOrigin || point.confidence > previousOrigin.confidence + (to - from) / 2;
     const origin = isImproved ? point : interpolatePoint(previousOrigin, point, gain);
     origins[side] = origin;
-    return computeTravel(signal, pose, side, origin);
+    return computeTravel(signal, pose, pose[side][signal.bodyPart], origin);
   }
 
   return (pose) => {
     const leftValue = readSide(pose, 'left');
     const rightValue = readSide(pose, 'right');
-    // The supporting arm adds a constant, so the working one need not be known.
+    // The resting arm adds a constant, so the working one need not be known, and may alternate.
     if (workingLimb === 'arm') return leftValue + rightValue;
-    if (!signal.origin) return (leftValue + rightValue) / 2;
 
     // The model extrapolates a hidden arm, so each side is weighted by its confidence.
     const leftWeight = pose.left[signal.bodyPart].confidence ** 2 + 0.01;
@@ -50,21 +73,16 @@ export function createSignalReader({
 }
 
 function computeTravel(
-  { bodyPart, direction }: Signal,
+  { direction }: Signal,
   pose: SidedPose,
-  side: Side,
-  origin: Point | null,
+  point: Point,
+  origin: Point,
 ): number {
-  const point = pose[side][bodyPart];
-  if (direction === 'backward') {
-    // The thighs of a seated lifter point forward, whatever the facing and the camera's roll.
-    const [hip, knee] = [getMidpoint(pose, 'hip'), getMidpoint(pose, 'knee')];
-    const { x, y } = origin ?? hip;
-    const reach = (point.x - x) * (knee.x - hip.x) + (point.y - y) * (knee.y - hip.y);
-    return -reach / computeDistance(hip, knee) || 0;
-  }
-  const height = point.y - (origin?.y ?? 0);
-  return direction === 'up' ? height : -height;
+  if (direction !== 'backward') return direction === 'up' ? point.y - origin.y : origin.y - point.y;
+  // The thighs of a seated lifter point forward, whatever the facing and the camera's roll.
+  const [hip, knee] = [getMidpoint(pose, 'hip'), getMidpoint(pose, 'knee')];
+  const reach = (point.x - origin.x) * (knee.x - hip.x) + (point.y - origin.y) * (knee.y - hip.y);
+  return -reach / computeDistance(hip, knee) || 0;
 }
 
 /** Confidence of the signal's moving keypoint, on the side that is tracked better. */

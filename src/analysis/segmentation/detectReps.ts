@@ -1,12 +1,12 @@
 import type { AnalysisSetup } from '@/exercises/identifiers';
 import { getProfile } from '@/exercises/profiles/catalog';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
-import { findMaximum } from '@/math/arrays';
+import { findMaximum, getItem } from '@/math/arrays';
 import type { PoseSequence } from '@/pose/poseSequence';
 import { sampleSequence, type Sample } from '../sampling/poseSampler';
 import { bridgeGaps } from './bridgeGaps';
 import { hasOutboundHalf, hasReturned, MIN_FULL_FRACTION, type Cycle } from './cycle';
-import { findCycles, getRelativeSpeed } from './findCycles';
+import { findCycles } from './findCycles';
 import { createSetContext, findSetPattern, type SetPattern } from './setPattern';
 import { isSetUpMovement } from './setUpRules';
 import { measureSignalNoise } from './signalNoise';
@@ -20,12 +20,6 @@ export interface RepDetection {
   /** Null when no movement looks like the exercise. */
   pattern: SetPattern | null;
 }
-
-/**
- * Maximum speed at the last sample of a lift, as a fraction of its peak speed. A smooth lift is
- * slower in its last 7%.
- */
-const MAX_FINAL_SPEED_FRACTION = 0.5;
 
 export function countReps(sequence: PoseSequence, setup: AnalysisSetup): number {
   const profile = getProfile(setup.profileId);
@@ -41,7 +35,12 @@ export function detectReps(
   const pattern = findSetPattern(samples, profile);
   if (!pattern) return { reps: [], unfinishedAttempt: null, noisePercents: [], pattern };
   const cycles = removeSetUpMovements(findCycles(samples, profile, pattern), profile, pattern);
-  const { reps, unfinishedAttempt } = selectReps(cycles, profile, pattern);
+  const { reps, unfinishedAttempt } = selectReps(
+    cycles,
+    profile,
+    pattern,
+    getItem(samples, samples.length - 1).timeMs,
+  );
   const noisePercents = reps.map((rep) => (100 * measureSignalNoise(rep.samples)) / rep.amplitude);
   return { reps, unfinishedAttempt, noisePercents, pattern };
 }
@@ -78,7 +77,8 @@ function removeSetUpMovements(
 function selectReps(
   cycles: readonly Cycle[],
   profile: AnalysisProfile,
-  { typicalAmplitude, typicalRep }: SetPattern,
+  { typicalAmplitude, typicalRep, periodMs }: SetPattern,
+  recordingEndMs: number,
 ): Pick<RepDetection, 'reps' | 'unfinishedAttempt'> {
   const isFull = (cycle: Cycle): boolean => cycle.amplitude >= typicalAmplitude * MIN_FULL_FRACTION;
   const [firstCycle] = cycles;
@@ -99,7 +99,10 @@ function selectReps(
     const hasArrived =
       isFull(lastAttempt) || shortfall <= typicalAmplitude * (1 - MIN_FULL_FRACTION);
     // When the set began with a lowering, the last lift is a return and need not be filmed to its end.
-    const isLifted = hasArrived && (isStartedAtTurnaround || hasSlowedDown(lastAttempt));
+    // A partial one that stays up is the weight being put away, unless the recording ends there.
+    const isLifted = lastAttempt.isTurnaroundMissing
+      ? hasArrived && isStartedAtTurnaround
+      : hasArrived || recordingEndMs - lastAttempt.turnaround.timeMs < periodMs / 2;
     return { reps: isLifted ? [...reps, lastAttempt] : reps, unfinishedAttempt: null };
   }
   // Dips end with a step down from the bars, which is no attempt.
@@ -109,9 +112,4 @@ function selectReps(
   return isStartedAtTurnaround && profile.posture !== 'upright'
     ? { reps: [firstCycle, ...reps], unfinishedAttempt: null }
     : { reps, unfinishedAttempt: lastAttempt };
-}
-
-/** False when the recording ended in the middle of the lift. */
-function hasSlowedDown({ samples, isTurnaroundMissing }: Cycle): boolean {
-  return !isTurnaroundMissing || getRelativeSpeed(samples, 'last') <= MAX_FINAL_SPEED_FRACTION;
 }

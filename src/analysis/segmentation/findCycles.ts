@@ -130,7 +130,7 @@ function createCycle(
 }
 
 /** How fast the signal rises at one end of `samples`, as a fraction of its top speed. */
-export function getRelativeSpeed(samples: readonly Sample[], end: 'first' | 'last'): number {
+function getRelativeSpeed(samples: readonly Sample[], end: 'first' | 'last'): number {
   const speeds = samples.slice(2).map((sample, index) => {
     const earlier = getItem(samples, index);
     return (sample.signal - earlier.signal) / (sample.timeMs - earlier.timeMs);

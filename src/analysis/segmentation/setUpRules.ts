@@ -132,6 +132,7 @@ export const SET_UP_RULES = {
   emptyHanded: (cycle, _, set) =>
     set !== null &&
     !set.isInProgress &&
+    !cycle.isPartial &&
     !hasReturned(cycle) &&
     set.references.every((reference) => areHandsElsewhere(cycle, reference)),
 
@@ -208,8 +209,10 @@ function getCoreEnds(cycle: Cycle): [Sample, Sample] {
 /** The travel of the tracked side that moved less, in pixels, so that one foot may step. */
 function computeLeastTravel(from: Sample, to: Sample, bodyPart: BodyPart): number {
   const pairs = SIDES.map((side) => [from[side][bodyPart], to[side][bodyPart]] as const);
+  // The midpoint stays put when the model exchanges the sides.
+  const midpointTravel = computeDistance(getMidpoint(from, bodyPart), getMidpoint(to, bodyPart));
   const isTracked = pairs.some((pair) => pair.every((point) => point.confidence >= MIN_CONFIDENCE));
-  return isTracked ? Math.min(...pairs.map((pair) => computeDistance(...pair))) : 0;
+  return isTracked ? Math.min(midpointTravel, ...pairs.map((pair) => computeDistance(...pair))) : 0;
 }
 
 /** Whether bodyPart moves against `origin` on either side, by more than the body's size explains. */
