@@ -1,5 +1,6 @@
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import {
+  addScaledVector,
   addVectors,
   getDirection,
   getLength,
@@ -10,12 +11,12 @@ import {
 import type { Equipment } from '../equipment';
 import type { FigurePose, Side, Skeleton } from '../skeleton';
 
-/** Maximum half length of a bar in meters, so that the annotation fits beside it. */
-const MAX_BAR_HALF_LENGTH = 0.56;
+/** Maximum drawn length of a cable in meters. The machine at its other end is omitted. */
+const MAX_CABLE_LENGTH = 0.5;
 
 /**
- * Returns `joints` with the template's equipment, translated with the hands. Plates are omitted
- * because they occlude the body, and machines because they reduce its scale.
+ * Returns `joints` with the template's equipment, translated with the hands. A machine's frame is
+ * omitted because it would reduce the body's scale.
  */
 export function attachEquipment(
   template: FigurePose,
@@ -26,13 +27,19 @@ export function attachEquipment(
     subtractVectors(joints[`${side}Wrist`], template.joints[`${side}Wrist`]);
   const getDistance = (point: Vector3, side: Side): number =>
     getLength(subtractVectors(point, template.joints[`${side}Wrist`]));
+  const meanTravel = getMidpoint(getTravel('left'), getTravel('right'));
   const areHandsFixed = profile.anchor === 'wrist';
 
   const equipment = template.equipment.flatMap((item): Equipment[] => {
     if (areHandsFixed) return [item];
     // A hinge's pads are the blocks under its plates.
     if (item.type === 'pad') return profile.pattern === 'hinge' ? [] : [item];
-    if (item.type === 'rod') return [];
+    if (item.type === 'rod') {
+      if (item.material === 'frame') return [];
+      const from = addVectors(item.from, meanTravel);
+      const length = Math.min(MAX_CABLE_LENGTH, getLength(subtractVectors(item.to, from)));
+      return [{ ...item, from, to: addScaledVector(from, getDirection(from, item.to), length) }];
+    }
     if (item.type === 'dumbbell') {
       const isLeft = getDistance(item.center, 'left') < getDistance(item.center, 'right');
       return [{ ...item, center: addVectors(item.center, getTravel(isLeft ? 'left' : 'right')) }];
@@ -40,10 +47,8 @@ export function attachEquipment(
     return [
       {
         ...item,
-        center: addVectors(item.center, getMidpoint(getTravel('left'), getTravel('right'))),
+        center: addVectors(item.center, meanTravel),
         axis: getDirection(joints.rightWrist, joints.leftWrist),
-        halfLength: Math.min(item.halfLength, MAX_BAR_HALF_LENGTH),
-        hasPlates: false,
       },
     ];
   });

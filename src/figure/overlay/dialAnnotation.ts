@@ -49,8 +49,6 @@ const DIALS: Partial<Record<MeasurementId, Dial>> = {
 const MAJOR_TICK_DEG = 15;
 /** Minimum arc length by which the scale extends past the values, in meters. */
 const SCALE_MARGIN = 0.18;
-/** Minimum distance in meters from the zero to a value, below which their labels overlap. */
-const MIN_ZERO_LABEL_DISTANCE = 0.2;
 
 /** Minimum distance from the wrist to the arc, in meters. */
 const HAND_CLEARANCE = 0.22;
@@ -114,10 +112,7 @@ export function createDialAnnotation(input: AnnotationInput): Annotation | null 
   const firstDeg = Math.floor(Math.min(...scaleEnds) / MAJOR_TICK_DEG) * MAJOR_TICK_DEG;
   const lastDeg = Math.ceil(Math.max(...scaleEnds) / MAJOR_TICK_DEG) * MAJOR_TICK_DEG;
   const tickDeg = radius > 0.7 ? 2.5 : 5;
-  const hasZeroLabel =
-    firstDeg <= 0 &&
-    lastDeg >= 0 &&
-    values.every((value) => Math.abs(sinDeg(value)) * radius > MIN_ZERO_LABEL_DISTANCE);
+  const hasZeroLabel = firstDeg <= 0 && lastDeg >= 0;
 
   const arcValues = listIntegers(0, ARC_STEP_COUNT).map((step) =>
     lerp(reference?.value ?? subject.value, subject.value, step / ARC_STEP_COUNT),

@@ -39,6 +39,7 @@ export function createExampleScene(): OverlayScene {
   });
   return {
     view: SIDE_VIEW,
+    isMirrored: false,
     subjectPoses: [subjectPose],
     referencePoses: [referencePose],
     keyIndex: 0,

@@ -1,24 +1,17 @@
 import { getItem } from '@/math/arrays';
 import type { Size } from '@/math/size';
-import {
-  addScaledVector,
-  createVector,
-  computeDotProduct,
-  getMidpoint,
-  scaleVector,
-  subtractVectors,
-  Y_AXIS,
-  type Vector3,
-} from '@/math/vector';
+import { addScaledVector, createVector, Y_AXIS, type Vector3 } from '@/math/vector';
 import { fitCameraToVolumes, getPoseVolumes, type BoundingVolume } from '../fitCamera';
-import { createViewTransform, type FigureCamera } from '../projection';
+import { createViewTransform, type FigureCamera, type ViewTransform } from '../projection';
 import type { FigurePose } from '../skeleton';
 import type { AnnotationLabel } from './annotation';
+import { layOutLabels, type LabelBox, type LabelSizeGetter } from './labelLayout';
+import { listObstacles } from './obstacles';
 import type { OverlayScene } from './overlayScene';
 
 export interface OverlayFrame extends Size {
   /** The size of a label in points. Without it, the layout leaves no room for labels. */
-  getLabelSize?(role: AnnotationLabel['role']): Size;
+  getLabelSize?: LabelSizeGetter;
   /** Size of the legend, which occupies the top left corner. */
   legendSize?: Size;
 }
@@ -38,9 +31,12 @@ export interface OverlayLayout {
 }
 
 const PADDING = 12;
-const LABEL_GAP = 3;
-/** Iteration count of the fit: the labels' size in meters and the scale depend on each other. */
-const FIT_ITERATION_COUNT = 4;
+/** Iteration limit of the fit: the labels' size in meters and the scale depend on each other. */
+const MAX_ITERATION_COUNT = 8;
+/** Labels are laid out for this fraction of the scale, so the fit ends with boxes that are large enough. */
+const LABEL_SCALE_MARGIN = 0.97;
+/** Minimum distance from a label to the end of a tick, in meters. */
+const TICK_CLEARANCE = 0.005;
 /** Candidate margins that avoid the legend, as fractions of its width and height. */
 const LEGEND_MARGINS = [0, 0.25, 0.5, 0.75, 1].flatMap((fraction) => [
   { left: fraction, top: 0 },
@@ -52,64 +48,24 @@ const MIN_SCALE_GAIN = 1.02;
 const SHADOW_DEPTH = 0.05;
 const LEVEL_VIEW = { yawDeg: 0, pitchDeg: 0 };
 
-interface LabelBox extends Size {
-  role: AnnotationLabel['role'];
-  /** Position in view-space meters, the unit of width and height. */
-  center: Vector3;
-}
-
-const getExtent = ({ width, height }: Size, direction: Vector3): number =>
-  (Math.abs(direction.x) * width + Math.abs(direction.y) * height) / 2;
-
-/** Puts each label beyond its mark, and slides the two values apart where they would overlap. */
-function layOutLabels(
-  scene: OverlayScene,
-  frame: OverlayFrame,
-  pointsPerMeter: number,
-): LabelBox[] {
-  const { getLabelSize } = frame;
-  if (!getLabelSize) return [];
-  const { labels } = scene.annotation;
-  const boxes = labels.map(({ role, position, direction }) => {
-    const { width, height } = getLabelSize(role);
-    const size = { width: width / pointsPerMeter, height: height / pointsPerMeter };
-    const distance = getExtent(size, direction) + LABEL_GAP / pointsPerMeter;
-    return { ...size, role, center: addScaledVector(position, direction, distance) };
-  });
-
-  const [first, second] = boxes.filter(({ role }) => role !== 'zero');
-  if (!first || !second) return boxes;
-  const [firstLabel, secondLabel] = [
-    getItem(labels, labels.length - 2),
-    getItem(labels, labels.length - 1),
-  ];
-  const outward = getMidpoint(firstLabel.direction, secondLabel.direction);
-  const tangent = createVector(outward.y, -outward.x, 0);
-  const isAhead =
-    computeDotProduct(subtractVectors(secondLabel.position, firstLabel.position), tangent) >= 0;
-  const step = scaleVector(tangent, (isAhead ? 1 : -1) / pointsPerMeter);
-  const areOverlapping = (): boolean =>
-    Math.abs(first.center.x - second.center.x) < (first.width + second.width) / 2 &&
-    Math.abs(first.center.y - second.center.y) < (first.height + second.height) / 2;
-  while (areOverlapping()) {
-    first.center = addScaledVector(first.center, step, -1);
-    second.center = addScaledVector(second.center, step, 1);
-  }
-  return boxes;
-}
-
 const toVolume = (center: Vector3): BoundingVolume => ({ center, radius: 0 });
 
-function listBodyVolumes(scene: OverlayScene, poses: readonly FigurePose[]): BoundingVolume[] {
-  const toView = createViewTransform(scene.view);
+function transformVolumes(
+  volumes: readonly BoundingVolume[],
+  transform: ViewTransform,
+): BoundingVolume[] {
+  return volumes.map(({ center, radius, axis }) => ({
+    center: transform(center),
+    radius,
+    axis: axis && transform(axis),
+  }));
+}
+
+function listBodyVolumes(poses: readonly FigurePose[]): BoundingVolume[] {
   const shadows = poses.map(({ joints }) =>
     toVolume(addScaledVector(joints.rightToe, Y_AXIS, -SHADOW_DEPTH)),
   );
-  return [...poses.flatMap(getPoseVolumes), ...shadows].map(({ center, radius, axis }) => ({
-    center: toView(center),
-    radius,
-    axis: axis && toView(axis),
-  }));
+  return [...poses.flatMap(getPoseVolumes), ...shadows];
 }
 
 function listLabelCorners({ center, width, height }: LabelBox): Vector3[] {
@@ -141,30 +97,43 @@ function fitAroundLegend(volumes: readonly BoundingVolume[], frame: OverlayFrame
 }
 
 export function layOutOverlay(scene: OverlayScene, frame: OverlayFrame): OverlayLayout {
-  const { subjectPoses, referencePoses, keyIndex, annotation, view } = scene;
+  const { subjectPoses, referencePoses, keyIndex, annotation, view, isMirrored } = scene;
+  const { getLabelSize } = frame;
+  const toView = createViewTransform(view);
+  const applyMirror = (point: Vector3): Vector3 => (isMirrored ? { ...point, x: -point.x } : point);
+  const fitVolumes = (volumes: readonly BoundingVolume[]): FigureCamera => ({
+    ...fitAroundLegend(transformVolumes(volumes, applyMirror), frame),
+    ...view,
+  });
+
   const reps = referencePoses ? [subjectPoses, referencePoses] : [subjectPoses];
+  const keyPoses = reps.map((poses) => getItem(poses, keyIndex));
   const marks = [...annotation.ticks, ...annotation.referenceLines, ...annotation.subjectLines];
   const keyVolumes = [
-    ...listBodyVolumes(
-      scene,
-      reps.map((poses) => getItem(poses, keyIndex)),
-    ),
+    ...transformVolumes(listBodyVolumes(keyPoses), toView),
     ...marks.flat().map(toVolume),
   ];
+  const obstacles = [
+    ...transformVolumes(keyPoses.flatMap(listObstacles), toView),
+    ...annotation.ticks.flat().map((center) => ({ center, radius: TICK_CLEARANCE })),
+  ];
 
-  let camera = fitAroundLegend(keyVolumes, frame);
-  for (let iteration = 0; frame.getLabelSize && iteration < FIT_ITERATION_COUNT; iteration++) {
-    const corners = layOutLabels(scene, frame, camera.pointsPerMeter).flatMap(listLabelCorners);
-    camera = fitAroundLegend([...keyVolumes, ...corners.map(toVolume)], frame);
+  let closeCamera = fitVolumes(keyVolumes);
+  let boxes: LabelBox[] = [];
+  for (let iteration = 0; getLabelSize && iteration < MAX_ITERATION_COUNT; iteration++) {
+    const layoutScale = closeCamera.pointsPerMeter * LABEL_SCALE_MARGIN;
+    boxes = layOutLabels(annotation.labels, obstacles, getLabelSize, layoutScale);
+    closeCamera = fitVolumes([...keyVolumes, ...boxes.flatMap(listLabelCorners).map(toVolume)]);
+    if (closeCamera.pointsPerMeter >= layoutScale) break;
   }
-  const wideCamera = fitAroundLegend(listBodyVolumes(scene, reps.flat()), frame);
-  const { originX, originY, pointsPerMeter } = camera;
+
+  const { originX, originY, pointsPerMeter } = closeCamera;
   return {
-    closeCamera: { ...camera, ...view },
-    wideCamera: { ...wideCamera, ...view },
-    labels: layOutLabels(scene, frame, pointsPerMeter).map(({ role, center, width, height }) => ({
+    closeCamera,
+    wideCamera: fitVolumes(transformVolumes(listBodyVolumes(reps.flat()), toView)),
+    labels: boxes.map(({ role, center, width, height }) => ({
       role,
-      left: originX + (center.x - width / 2) * pointsPerMeter,
+      left: originX + (applyMirror(center).x - width / 2) * pointsPerMeter,
       top: originY - (center.y + height / 2) * pointsPerMeter,
       width: width * pointsPerMeter,
       height: height * pointsPerMeter,

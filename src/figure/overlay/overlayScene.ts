@@ -20,6 +20,8 @@ import { createScaleAnnotation } from './scaleAnnotation';
 /** Everything that the overlay draws. It is plain data, so a worklet can capture it. */
 export interface OverlayScene {
   view: FigureView;
+  /** True when the drawing is flipped horizontally, so that it faces the way the video does. */
+  isMirrored: boolean;
   /** The subject's poses, at equal steps of phase. */
   subjectPoses: FigurePose[];
   referencePoses: FigurePose[] | null;
@@ -80,6 +82,7 @@ export function createOverlayScene(
     MEASUREMENT_CHANNELS[measurementId].includes('trunkLean') && metric !== 'depth';
   return {
     view: poser.view,
+    isMirrored: poser.isMirrored,
     subjectPoses,
     referencePoses,
     keyIndex,

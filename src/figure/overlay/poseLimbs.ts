@@ -90,6 +90,24 @@ export function poseArm(
   }
 }
 
+/** The left arm with the hands clasped, as directions of its bones in a front view. */
+const CLASPED_ARM = {
+  upperArm: createVector(0.2, -0.85, 0.5),
+  forearm: createVector(-0.72, 0.55, 0.42),
+};
+
+/** Joins the hands before the chest. From the front, arms that reach forward look like stumps. */
+export function claspHands(rig: Skeleton): void {
+  for (const side of SIDES) {
+    const extendArm = (root: Vector3, bone: keyof typeof CLASPED_ARM): Vector3 => {
+      const direction = { ...CLASPED_ARM[bone], x: SIDE_SIGNS[side] * CLASPED_ARM[bone].x };
+      return addScaledVector(root, normalizeVector(direction), BONE_LENGTHS[bone]);
+    };
+    rig[`${side}Elbow`] = extendArm(rig[`${side}Shoulder`], 'upperArm');
+    rig[`${side}Wrist`] = extendArm(rig[`${side}Elbow`], 'forearm');
+  }
+}
+
 const SPAN_STEP = 0.01;
 
 /** Lowers one hand until the line between the wrists has tiltDeg, which is positive with the left up. */

@@ -25,6 +25,7 @@ import {
 import type { ComparedRep } from './comparison';
 import { getProgress, type OverlaySource } from './overlaySource';
 import { listStepTimesMs } from './phaseMap';
+import { claspHands } from './poseLimbs';
 import { retargetPose } from './retargetPose';
 import { getJoint } from './rig';
 
@@ -39,6 +40,7 @@ const EASING_STEP_COUNT = 4;
 /** Poses the figure as the lifter was, for one metric. */
 export interface RepPoser {
   view: FigureView;
+  isMirrored: boolean;
   /** The pose at the moment that a value was read from. */
   getPoseAtTime(rep: ComparedRep, timeMs: number): FigurePose;
   /**
@@ -83,6 +85,8 @@ export function createRepPoser(source: OverlaySource, measurementId: Measurement
   const toWorld = invertRotation(toView);
   const channels = selectChannels(source, measurementId, plane);
 
+  const hasFreeArms = profile.anchor !== 'wrist' && profile.loadKind === 'bodyweight';
+
   const midRepPose = getExercisePose(profile.id, { progress: 0.6, isLifting: true });
   const midRepRig = transformSkeleton(midRepPose.joints, toView);
   function getArmHeading(side: Side): Vector3 {
@@ -105,6 +109,7 @@ export function createRepPoser(source: OverlaySource, measurementId: Measurement
     });
     const templateRig = transformSkeleton(template.joints, toView);
     const rig = retargetPose(templateRig, channelValues, profile, getArmHeading);
+    if (hasFreeArms && plane === 'frontal') claspHands(rig);
     return attachEquipment(template, transformSkeleton(rig, toWorld), profile);
   }
 
@@ -128,6 +133,8 @@ export function createRepPoser(source: OverlaySource, measurementId: Measurement
 
   return {
     view,
+    // From 45°, xScale has the sign of forward, which says nothing about left and right.
+    isMirrored: track.view.xScale < 0 && (plane === 'sagittal' || source.cameraAngle !== 'oblique'),
     getPoseAtTime: (rep, timeMs) => createPose(rep, timeMs, readChannelsAt(rep, timeMs)),
     listPoses,
   };

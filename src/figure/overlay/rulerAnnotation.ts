@@ -2,6 +2,7 @@ import { listIntegers } from '@/math/arrays';
 import {
   addScaledVector,
   computeDotProduct,
+  createVector,
   scaleVector,
   subtractVectors,
   X_AXIS,
@@ -75,8 +76,19 @@ export function createRulerAnnotation(input: AnnotationInput): Annotation {
   const subjectJoints = getJoints(subject.rig);
   const referenceJoints = reference ? getJoints(reference.rig) : [];
   const createLine = (joint: Vector3): Line => [joint, getPoint(joint[axis], LINE_OVERSHOOT)];
-  const createLabel = (role: AnnotationLabel['role'], joint?: Vector3): AnnotationLabel[] =>
-    joint ? [{ role, position: createLine(joint)[1], direction: outward }] : [];
+  // Values under a ruler that spans both legs would read as left and right, so they are stacked
+  // beside the joint instead, the reference's above.
+  const isBesideJoint = part === 'knee';
+  const outerX = Math.max(
+    ...[...subjectJoints, ...referenceJoints].map(({ x }) => x),
+    subject.rig.leftHip.x,
+  );
+  function createLabel(role: AnnotationLabel['role'], joint?: Vector3): AnnotationLabel[] {
+    if (!joint) return [];
+    if (!isBesideJoint) return [{ role, position: createLine(joint)[1], direction: outward }];
+    const position = createVector(outerX + BODY_CLEARANCE, getJoint(subject.rig, part).y, 0);
+    return [{ role, position, direction: X_AXIS }];
+  }
 
   const tickPositions = [...subjectJoints, ...referenceJoints].map((joint) =>
     Math.round(joint[axis] / TICK_SPACING),
@@ -100,7 +112,7 @@ export function createRulerAnnotation(input: AnnotationInput): Annotation {
       };
     }),
     labels: [
-      ...createLabel('reference', referenceJoints.at(-1)),
+      ...createLabel('reference', referenceJoints[0]),
       ...createLabel('subject', subjectJoints[0]),
     ],
   };

@@ -31,8 +31,6 @@ const MARK_LENGTH = 0.16;
 const UPRIGHT_LENGTH = 0.9;
 const MAX_TICK_COUNT = 40;
 const SCALE_MARGIN_FACTOR = 1.1;
-/** Minimum value, as a fraction of the scale, whose label does not overlap the zero's. */
-const MIN_ZERO_LABEL_FRACTION = 0.25;
 
 interface ScaleLayout {
   start: Vector3;
@@ -82,7 +80,6 @@ export function createScaleAnnotation(input: AnnotationInput, graduation: Gradua
     inner: values.map((value) => getPoint(value, -MARK_LENGTH)),
     outer: values.map((value) => getPoint(value)),
   };
-  const hasZeroLabel = Math.min(...values) > total * MIN_ZERO_LABEL_FRACTION;
   return {
     ...EMPTY_ANNOTATION,
     ticks: listIntegers(0, majorCount * tickCount).map((index) =>
@@ -97,7 +94,7 @@ export function createScaleAnnotation(input: AnnotationInput, graduation: Gradua
     subjectLines: [createMark(subject.value)],
     bands: reference ? [band] : [],
     labels: [
-      ...(hasZeroLabel ? [createLabel('zero', 0)] : []),
+      createLabel('zero', 0),
       ...(reference ? [createLabel('reference', reference.value)] : []),
       createLabel('subject', subject.value),
     ],

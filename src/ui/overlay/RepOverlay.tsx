@@ -37,8 +37,6 @@ const DEFAULT_GLYPH_WIDTH = 0.5;
 const LABEL_PADDING = 3;
 /** A label's box is wider than its estimated text by this much on each side, so that it never wraps. */
 const LABEL_BOX_MARGIN = 12;
-/** A label can fall on the figure, where it needs a background. */
-const LABEL_BACKGROUND_ALPHA = 'D9';
 
 type LabelRole = AnnotationLabel['role'];
 
@@ -136,15 +134,7 @@ export function RepOverlay({
               { top, left: left - LABEL_BOX_MARGIN, width: labelWidth + 2 * LABEL_BOX_MARGIN },
             ]}
           >
-            <Text
-              preset={getLabelPreset(role, width)}
-              color={labelColors[role]}
-              maxFontScale={1}
-              style={[
-                styles.label,
-                { backgroundColor: colors.background + LABEL_BACKGROUND_ALPHA },
-              ]}
-            >
+            <Text preset={getLabelPreset(role, width)} color={labelColors[role]} maxFontScale={1}>
               {formatLabel(comparison, role)}
             </Text>
           </View>
@@ -156,5 +146,4 @@ export function RepOverlay({
 
 const styles = StyleSheet.create({
   labelBox: { position: 'absolute', alignItems: 'center' },
-  label: { paddingHorizontal: LABEL_PADDING, borderRadius: 8, overflow: 'hidden' },
 });

@@ -59,6 +59,11 @@ export function drawOverlay(
   const opacity = focus * focus * Math.min(1, 2 * sweep);
   const context = { canvas, skia: renderer.skia, camera, style, opacity, sweep };
 
+  canvas.save();
+  if (scene.isMirrored) {
+    canvas.translate(2 * camera.originX, 0);
+    canvas.scale(-1, 1);
+  }
   drawFloorShadow(canvas, renderer, subject, camera, palette);
   if (opacity > 0 && !annotation.isInFront) drawMarks(context, annotation);
   if (reference) {
@@ -71,4 +76,5 @@ export function drawOverlay(
   drawFigure(canvas, renderer, subject, camera, { palette, highlightedParts });
   if (opacity > 0 && annotation.isInFront) drawMarks(context, annotation);
   if (opacity > 0) drawAccents(context, annotation);
+  canvas.restore();
 }

@@ -42,3 +42,13 @@ test('computeFrameBounds keeps the measured segments inside the stage', () => {
     expect(Math.abs(frame.y + y * frame.height - stage.height / 2)).toBeLessThan(stage.height / 2);
   }
 });
+
+test('computeFrameBounds keeps the top of the head inside a wide stage', () => {
+  const { source, samples } = sampleBestRep(0);
+  const { leftEar, leftShoulder } = SEQUENCE.frames[0].joints;
+  const crownY = leftEar.y - 0.7 * (leftShoulder.y - leftEar.y);
+
+  const frame = computeFrameBounds(source, samples, { width: 350, height: 200 });
+
+  expect(frame.y + crownY * frame.height).toBeGreaterThan(0);
+});

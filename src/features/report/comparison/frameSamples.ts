@@ -1,5 +1,6 @@
 import { getPoseAt, toFramePosition } from '@/analysis/bodyTrack';
 import { MIN_CONFIDENCE, type BodyPose, type Point } from '@/analysis/sampling/bodyPose';
+import { getMidpoint } from '@/analysis/sampling/geometry';
 import { BODY_PARTS, getMeasurement, type BodyPart } from '@/exercises/measurements';
 import type { ComparedRep, RepComparison } from '@/figure/overlay/comparison';
 import type { OverlaySource } from '@/figure/overlay/overlaySource';
@@ -10,8 +11,11 @@ import { clamp } from '@/math/clamp';
 import type { Size } from '@/math/size';
 import { computeDistance, type Vector2 } from '@/math/vector';
 
-/** Margin around the keypoints for the head, hands and weights, as a fraction of their extent. */
-const CROP_MARGINS = { preferred: 0.18, minimum: 0.05 };
+/** Margin around the body for the hands and weights, as a fraction of its extent. */
+const CROP_MARGINS = { preferred: 0.12, minimum: 0.03 };
+
+/** Distance from the ears to the outline of the head and hair, in trunk lengths. */
+const HEAD_RADIUS = 0.4;
 
 /** Anchor distance between two reps, in trunk lengths, above which their frames are aligned. */
 const MIN_ALIGNED_DISTANCE = 0.15;
@@ -90,11 +94,19 @@ export function computeFrameBounds(
   samples: readonly FrameSample[],
   stage: Size,
 ): Rectangle {
+  // A trunk seen from the foot end is foreshortened.
+  const headRadius = HEAD_RADIUS * Math.max(track.lengths.trunk, track.lengths.shin);
   const positions = samples.flatMap(({ timeMs }) => {
-    const { left, right } = getPoseAt(track, timeMs);
-    return BODY_PARTS.flatMap((part) => [left[part], right[part]]).map((point) =>
+    const pose = getPoseAt(track, timeMs);
+    const joints = BODY_PARTS.flatMap((part) => [pose.left[part], pose.right[part]]).map((point) =>
       toFramePosition(track, point),
     );
+    const ear = toFramePosition(track, getMidpoint(pose, 'ear'));
+    const headCorners = [-1, 1].map((sign) => ({
+      x: ear.x + (sign * headRadius) / track.size.width,
+      y: ear.y + (sign * headRadius) / track.size.height,
+    }));
+    return [...joints, ...headCorners];
   });
   const getRange = (axis: 'x' | 'y'): { midpoint: number; extent: number } => {
     const values = positions.map((position) => clamp(position[axis], 0, 1));
