@@ -16,16 +16,16 @@ async function formatSquats(options) {
 describe('the readable report', () => {
   test('names the flagged metric and numbers its rep from 1', async () => {
     const text = await formatSquats({ faults: [{ repIndex: 3, trunkLeanDeg: 20 }] });
-    expect(text).toMatch(/^Trunk angle +FLAGGED +rep 4 +At the bottom, trunk lean was/m);
+    expect(text).toMatch(/^Trunk angle +FLAGGED +rep 4 +At the bottom, rep 4 leaned/m);
   });
 
-  test('says that the reps were alike when no metric is flagged', async () => {
-    expect(await formatSquats({})).toContain('The 5 reps were alike');
+  test('says that the reps matched when no metric is flagged', async () => {
+    expect(await formatSquats({})).toContain('All 5 reps matched');
   });
 
   test('says that one rep cannot be compared', async () => {
     expect(await formatSquats({ repCount: 1 })).toContain(
-      'One rep, so there is nothing to compare',
+      'One rep, nothing to compare',
     );
   });
 

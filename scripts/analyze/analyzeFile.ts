@@ -7,12 +7,13 @@ import type { Cue, MetricResult, SetReport } from '@/analysis/setReport';
 import { decodeKeypoints, encodeKeypoints } from '@/database/keypointRecord';
 import type { CameraAngle, AnalysisSetup } from '@/exercises/identifiers';
 import type { PoseSequence } from '@/pose/poseSequence';
-import { formatMetricText, formatReason } from '@/reportText/metricText';
+import { formatMetricNote, formatMetricSentence, formatReason } from '@/reportText/metricText';
+import { toPlainText } from '@/reportText/richText';
 import { trackVideoFile } from '../video/trackVideoFile';
 import { readKeypointFile } from './readKeypointFile';
 
 export interface FileReport extends SetReport {
-  metrics: (MetricResult & { reason: string | null; text: string })[];
+  metrics: (MetricResult & { reason: string | null; text: string; note: string | null })[];
   /** The cue that live analysis produces for this recording, or null. */
   cue: Cue | null;
   /** The detected angle when the body is clearly not at the given one; otherwise null. */
@@ -45,7 +46,8 @@ export async function analyzeFile(
     metrics: report.metrics.map((result) => ({
       ...result,
       reason: formatReason(result, setup),
-      text: formatMetricText(result, setup),
+      text: toPlainText(formatMetricSentence(report, result, setup)),
+      note: formatMetricNote(result),
     })),
     cue: replayLiveCue(sequence, setup),
     angleMismatch: findAngleMismatch(sequence, setup),

@@ -1,17 +1,22 @@
-import type { FailureReason, MetricState } from '@/analysis/setReport';
+import type { MetricState, Rep } from '@/analysis/setReport';
 import type { AnalysisSetup } from '@/exercises/identifiers';
 import { CAMERA_ANGLE_PHRASES, getMetricTitle } from '@/exercises/labels';
 import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { getProfile } from '@/exercises/profiles/catalog';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { formatValue } from '@/reportText/formatValue';
+import { listFacts } from '@/reportText/facts';
+import { formatRepList } from '@/reportText/formatList';
+import { summarizeLiftSpeed } from '@/reportText/liftSpeed';
+import { toPlainText } from '@/reportText/richText';
+import { getSetAnswer } from '@/reportText/setAnswer';
+import { getUnseenCause } from '@/reportText/unseenCause';
 import type { FileReport } from './analyzeFile';
 import { formatTable } from './formatTable';
 
-const FAILURE_TEXTS: Record<FailureReason, string> = {
+const FAILURE_TEXTS = {
   noPerson: 'No person was found.',
   noReps: 'A person was found, but no reps of this exercise.',
-  noVisibleMetric: 'Reps were found, but nothing could be measured.',
 };
 
 const STATE_LABELS: Record<MetricState, string> = {
@@ -26,24 +31,31 @@ function formatTime(timeMs: number): string {
   return formatValue(timeMs / 1000, 'second');
 }
 
-function formatHeadline(report: FileReport): string {
-  if (report.failureReason) return FAILURE_TEXTS[report.failureReason];
-  if (report.reps.length === 1) return 'One rep, so there is nothing to compare it with.';
-  const result = report.metrics.find(({ metric }) => metric === report.headlineMetric);
-  if (!result) return `The ${report.reps.length} reps were alike in every row that was measured.`;
-  if (result.worstRepIndex === null || result.bestRepIndex === null) return result.text;
-  return `Rep ${result.worstRepIndex + 1} against rep ${result.bestRepIndex + 1}: ${result.text}`;
+function formatAnswer(report: FileReport, setup: AnalysisSetup): string[] {
+  if (report.failureReason === 'noVisibleMetric') return [getUnseenCause(report, setup).sentence];
+  if (report.failureReason) return [FAILURE_TEXTS[report.failureReason]];
+  const { headline, cue } = getSetAnswer(report, setup);
+  return cue === null ? [headline] : [headline, `Cue for your next set: ${cue}`];
 }
 
 function formatMetrics(report: FileReport, profile: AnalysisProfile): string[] {
   return formatTable(
-    report.metrics.map(({ metric, state, worstRepIndex, text }) => [
+    report.metrics.map(({ metric, state, flaggedRepIndices, text, note }) => [
       getMetricTitle(profile, metric),
       STATE_LABELS[state],
-      state === 'flagged' && worstRepIndex !== null ? `rep ${worstRepIndex + 1}` : '',
-      text,
+      flaggedRepIndices.length > 0 ? formatRepList(flaggedRepIndices) : '',
+      note ? `${text} ${note}` : text,
     ]),
   );
+}
+
+function formatFacts(report: FileReport): string[] {
+  if (report.status === 'failed') return [];
+  const speed = summarizeLiftSpeed(report);
+  return [
+    ...(speed ? [`${toPlainText(speed.text)}. ${speed.detail}`] : []),
+    ...listFacts(report).map(({ text, detail }) => `${text}. ${detail ?? ''}`.trim()),
+  ];
 }
 
 function formatReps(report: FileReport, profile: AnalysisProfile): string[] {
@@ -51,22 +63,24 @@ function formatReps(report: FileReport, profile: AnalysisProfile): string[] {
   const results = report.metrics.filter((result) =>
     result.repValues.some((value) => value !== null),
   );
-  const getRankLabel = (index: number): string => {
-    if (report.worstRepIndex === null) return '';
-    if (index === report.bestRepIndex) return 'best';
-    return index === report.worstRepIndex ? 'worst' : '';
-  };
+  const formatRemarks = ({ index, isPartial }: Rep): string =>
+    [
+      report.headlineMetric !== null && index === report.bestRepIndex && 'best',
+      results.some(({ flaggedRepIndices }) => flaggedRepIndices.includes(index)) && 'flagged',
+      isPartial && 'partial',
+    ].filter(Boolean).join(', ');
   return formatTable([
-    ['Rep', 'Start', 'End', ...results.map(({ metric }) => getMetricTitle(profile, metric))],
-    ...report.reps.map(({ index, startMs, endMs }) => [
-      String(index + 1),
-      formatTime(startMs),
-      formatTime(endMs),
+    ['Rep', 'Start', 'End', 'Speed', ...results.map(({ metric }) => getMetricTitle(profile, metric))],
+    ...report.reps.map((rep) => [
+      String(rep.index + 1),
+      formatTime(rep.startMs),
+      formatTime(rep.endMs),
+      rep.relativeSpeedPercent === null ? '-' : formatValue(rep.relativeSpeedPercent, 'percent'),
       ...results.map(({ repValues, unit }) => {
-        const value = repValues[index] ?? null;
+        const value = repValues[rep.index] ?? null;
         return value === null ? '-' : formatValue(value, unit);
       }),
-      getRankLabel(index),
+      formatRemarks(rep),
     ]),
   ]);
 }
@@ -93,9 +107,10 @@ export function formatReport(report: FileReport, setup: AnalysisSetup): string {
   const sections = [
     [
       `${getProfileExercise(profile.id).name} from ${CAMERA_ANGLE_PHRASES[setup.cameraAngle]}`,
-      formatHeadline(report),
+      ...formatAnswer(report, setup),
     ],
     formatMetrics(report, profile),
+    formatFacts(report),
     formatReps(report, profile),
     formatNotes(report),
   ];

@@ -1,6 +1,8 @@
-import { PROFILE_IDS, type AnalysisSetup } from '@/exercises/identifiers';
+import type { FilmingSetup } from '@/domain/filmingSetup';
+import { BUILT_IN_EXERCISES } from '@/exercises/library/builtInExercises';
 import { getProfile } from '@/exercises/profiles/catalog';
 import { getOfferedAngles } from '@/exercises/visibility';
+import { getItem } from '@/math/arrays';
 import { getOnlyFilePath, parseChoice, splitArguments } from './commandArguments';
 
 export const USAGE =
@@ -13,9 +15,11 @@ const OPTIONS = {
   help: { type: 'boolean', short: 'h', default: false },
 } as const;
 
+const FILMABLE_EXERCISES = BUILT_IN_EXERCISES.flatMap(({ id, profileId }) => profileId ? { id, profileId } : []);
+
 export interface AnalyzeRequest {
   filePath: string;
-  setup: AnalysisSetup;
+  setup: FilmingSetup;
   isJson: boolean;
 }
 
@@ -23,7 +27,9 @@ export function parseAnalyzeArguments(args: string[]): AnalyzeRequest | 'help' {
   const { values, positionals } = splitArguments(args, OPTIONS, USAGE);
   if (values.help) return 'help';
   const filePath = getOnlyFilePath(positionals, USAGE);
-  const profileId = parseChoice('exercise', values.exercise, PROFILE_IDS);
+  const exerciseIds = FILMABLE_EXERCISES.map(({ id }) => id);
+  const exerciseId = parseChoice('exercise', values.exercise, exerciseIds);
+  const { profileId } = getItem(FILMABLE_EXERCISES, exerciseIds.indexOf(exerciseId));
   const cameraAngle = parseChoice('angle', values.angle, getOfferedAngles(getProfile(profileId)));
-  return { filePath, setup: { profileId, cameraAngle }, isJson: values.json };
+  return { filePath, setup: { exerciseId, profileId, cameraAngle }, isJson: values.json };
 }

@@ -11,7 +11,7 @@ import { QueryFallback } from '@/ui/feedback/QueryFallback';
 import { NavigationBar } from '@/ui/layout/NavigationBar';
 import { Screen } from '@/ui/layout/Screen';
 import { navigateBack } from '@/ui/navigation';
-import { AnalyzedReport } from './AnalyzedReport';
+import { AnalyzedReport } from './analyzed/AnalyzedReport';
 import { UnanalyzedReport } from './status/UnanalyzedReport';
 
 export function ReportScreen(): ReactNode {

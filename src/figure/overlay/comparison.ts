@@ -1,3 +1,4 @@
+import { getSpread } from '@/analysis/repValues';
 import type { MetricResult, Rep, SetReport } from '@/analysis/setReport';
 import type { Metric } from '@/exercises/identifiers';
 import type { MeasurementId } from '@/exercises/measurements';
@@ -20,9 +21,9 @@ export interface MeasuredResult extends MetricResult {
 /** One metric of a report, and the reps that are shown for it. */
 export interface RepComparison {
   result: MeasuredResult;
-  /** The rep drawn solid. It is the metric's worst unless the lifter picks another. */
+  /** The rep drawn solid. By default it is the worst rep of a flagged metric. */
   subject: ComparedRep;
-  /** The best rep, drawn behind subject; null when subject is the best rep itself. */
+  /** Drawn behind subject: the best rep of a flagged metric, or else the rep least like subject. */
   reference: ComparedRep | null;
   /** True when the metric is flagged for subject. */
   isFlagged: boolean;
@@ -60,18 +61,30 @@ export function getComparedRep(
   };
 }
 
+/** Without a flag no rep is the worst, so the two least alike reps are compared. */
+function selectRepIndices(report: SetReport, result: MetricResult, repIndex?: number): [number, number] {
+  const spread = result.state === 'flagged' ? null : getSpread(result);
+  if (!spread) {
+    const bestIndex = result.bestRepIndex ?? report.bestRepIndex ?? 0;
+    return [repIndex ?? result.worstRepIndex ?? bestIndex, bestIndex];
+  }
+  const { lowest, highest } = spread;
+  const subjectIndex = repIndex ?? highest.repIndex;
+  const value = result.repValues[subjectIndex] ?? highest.value;
+  const isNearerLowest = subjectIndex === lowest.repIndex || 2 * value < lowest.value + highest.value;
+  return [subjectIndex, (isNearerLowest ? highest : lowest).repIndex];
+}
+
 export function createRepComparison(
   report: SetReport,
   result: MeasuredResult,
   repIndex?: number,
 ): RepComparison {
-  const bestIndex = result.bestRepIndex ?? report.bestRepIndex ?? 0;
-  const subjectIndex = repIndex ?? result.worstRepIndex ?? report.worstRepIndex ?? bestIndex;
-  const subject = getComparedRep(report, result, subjectIndex);
+  const [subjectIndex, referenceIndex] = selectRepIndices(report, result, repIndex);
   return {
     result,
-    subject,
-    reference: subjectIndex === bestIndex ? null : getComparedRep(report, result, bestIndex),
-    isFlagged: result.state === 'flagged' && subjectIndex === result.worstRepIndex,
+    subject: getComparedRep(report, result, subjectIndex),
+    reference: subjectIndex === referenceIndex ? null : getComparedRep(report, result, referenceIndex),
+    isFlagged: result.flaggedRepIndices.includes(subjectIndex),
   };
 }

@@ -8,27 +8,26 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { RepComparison } from '@/figure/overlay/comparison';
 import { createOverlayScene } from '@/figure/overlay/overlayScene';
 import type { OverlaySource } from '@/figure/overlay/overlaySource';
-import { clamp } from '@/math/clamp';
-import { Text } from '@/ui/content/Text';
-import { IconButton } from '@/ui/controls/Button';
-import { Column, Row } from '@/ui/layout/Stack';
+import { findSetFinding } from '@/reportText/setFinding';
+import { Button, IconButton } from '@/ui/controls/Button';
+import { Row } from '@/ui/layout/Stack';
 import { RepOverlay } from '@/ui/overlay/RepOverlay';
 import { ThemeProvider } from '@/ui/theme/ThemeProvider';
-import { GUTTER, MIN_TOUCH_SIZE, SPACING } from '@/ui/theme/tokens';
+import { GUTTER, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
-import { describeComparison } from '../reportText';
+import { CHECK_LEGEND_SIZE, CheckLegend } from './CheckLegend';
+import { describeComparison } from './describeComparison';
 import { FrameBlend } from './FrameBlend';
 import { Legend } from './Legend';
 import { PhaseScrubber } from './PhaseScrubber';
 import { usePhaseControl } from './usePhaseControl';
 
-const STAGE_HEIGHT_RANGE = { min: 250, max: 400 };
-/** Height of the bars, headline, scrubber and rep strip in the initial viewport. */
-const RESERVED_HEIGHT = 474;
-/** Stage height for a lying exercise, as a fraction of that for an upright one. */
-const LYING_HEIGHT_RATIO = 0.86;
+/** The stage takes the height that the rest of the answer leaves, but at least this. */
+const MIN_STAGE_HEIGHT = 220;
+const MIN_WIDE_WINDOW_WIDTH = 360;
 const MAX_CORNER_LEGEND_FONT_SCALE = 1.1;
-const LEGEND_SIZE = { width: GUTTER + 60, height: 124 };
+const LEGEND_SIZE = { width: GUTTER + 60, height: 116 };
+const CHECK_LEGEND_AREA = { width: GUTTER + CHECK_LEGEND_SIZE.width, height: SPACING.md + CHECK_LEGEND_SIZE.height };
 
 interface ComparisonPanelProps {
   source: OverlaySource;
@@ -39,8 +38,9 @@ interface ComparisonPanelProps {
 /** Shows the two reps as figures or as video frames, controlled by one scrubber. */
 export function ComparisonPanel({ source, comparison, videoUri }: ComparisonPanelProps): ReactNode {
   const isLargeText = useTheme().fontScale > MAX_CORNER_LEGEND_FONT_SCALE;
-  const { width, height: windowHeight } = useWindowDimensions();
-  const { profile } = source;
+  const { width } = useWindowDimensions();
+  const [height, setHeight] = useState(MIN_STAGE_HEIGHT);
+  const { profile, report } = source;
   const scene = useMemo(() => createOverlayScene(source, comparison), [source, comparison]);
   const control = usePhaseControl(comparison, scene.keyIndex);
   const { phase, focus, isPlaying } = control;
@@ -48,19 +48,24 @@ export function ComparisonPanel({ source, comparison, videoUri }: ComparisonPane
   const isVideoShown = isVideoSelected && videoUri !== null;
 
   const isLying = profile.isLying || profile.posture === 'prone';
-  const { min, max } = STAGE_HEIGHT_RANGE;
-  const height = Math.round(
-    clamp((windowHeight - RESERVED_HEIGHT) * (isLying ? LYING_HEIGHT_RATIO : 1), min, max),
-  );
+  const isWide = width >= MIN_WIDE_WINDOW_WIDTH && !isLargeText;
   const hasLegend = comparison.result.repValues.length > 1;
   const hasCornerLegend = hasLegend && !isLargeText;
+  // A lying figure needs the whole width.
+  const hasCheckLegend = hasCornerLegend && isWide && !isLying && !findSetFinding(report) && comparison.result.state === 'ok' && height >= CHECK_LEGEND_SIZE.height + SPACING.md;
+  const legendSize = hasCheckLegend ? CHECK_LEGEND_AREA : LEGEND_SIZE;
+  const switchProps = {
+    icon: isVideoShown ? PersonStanding : Video,
+    onPress: () => setIsVideoSelected(!isVideoShown),
+  };
+  const switchLabel = isVideoShown ? 'Show the figure' : 'Show both reps on video';
 
   return (
     <>
       {hasLegend && isLargeText && (
         <Legend isInline comparison={comparison} style={styles.inlineLegend} />
       )}
-      <View style={[styles.stage, { height }]}>
+      <View onLayout={({ nativeEvent }) => setHeight(Math.floor(nativeEvent.layout.height))} style={styles.stage}><View style={styles.stageContent}>
         {isVideoShown ? (
           <ThemeProvider isAlwaysDark>
             <FrameBlend
@@ -81,43 +86,37 @@ export function ComparisonPanel({ source, comparison, videoUri }: ComparisonPane
               height={height}
               scene={scene}
               comparison={comparison}
-              legendSize={hasCornerLegend ? LEGEND_SIZE : undefined}
+              legendSize={hasCornerLegend ? legendSize : undefined}
               phase={phase}
               focus={focus}
             />
-            {hasCornerLegend && (
+            {hasCheckLegend && <CheckLegend profile={profile} report={report} style={styles.cornerLegend} />}
+            {hasCornerLegend && !hasCheckLegend && (
               <Legend isInline={false} comparison={comparison} style={styles.cornerLegend} />
             )}
           </View>
         )}
-      </View>
-      <Row align="flex-start" gap={14}>
+      </View></View>
+      <Row gap={14}>
         <IconButton
           label={isPlaying ? 'Pause the rep' : 'Play the rep'}
           icon={isPlaying ? Pause : Play}
           onPress={isPlaying ? control.pause : control.play}
         />
         <PhaseScrubber profile={profile} control={control} />
-        {videoUri !== null && (
-          <Column align="center" style={styles.switch}>
-            <IconButton
-              label={isVideoShown ? 'Show the figure' : 'Show both reps on video'}
-              icon={isVideoShown ? PersonStanding : Video}
-              onPress={() => setIsVideoSelected(!isVideoShown)}
-            />
-            <Text aria-hidden preset="caption" maxFontScale={1}>
-              {isVideoShown ? 'Figure' : 'Video'}
-            </Text>
-          </Column>
-        )}
+        {videoUri !== null && (isWide ? (
+          <Button {...switchProps} isSmall variant="tonal" label={isVideoShown ? 'Figure' : 'Video'} aria-label={switchLabel} style={styles.switch} />
+        ) : (<IconButton {...switchProps} label={switchLabel} />))}
       </Row>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { alignItems: 'center', justifyContent: 'center', marginHorizontal: -GUTTER },
+  stage: { flexGrow: 1, minHeight: MIN_STAGE_HEIGHT, marginHorizontal: -GUTTER },
+  // Out of the flow, so that the size of the drawing never feeds back into the stage's height.
+  stageContent: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   inlineLegend: { marginTop: SPACING.sm },
-  cornerLegend: { position: 'absolute', left: GUTTER, top: SPACING.xl },
-  switch: { width: MIN_TOUCH_SIZE },
+  cornerLegend: { position: 'absolute', left: GUTTER, top: SPACING.md },
+  switch: { minWidth: 104 },
 });

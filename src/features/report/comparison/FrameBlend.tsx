@@ -17,7 +17,7 @@ import { Column, Row } from '@/ui/layout/Stack';
 import { getSubjectColor } from '@/ui/overlay/overlayStyle';
 import { RADII, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
-import { describeComparison } from '../reportText';
+import { describeComparison } from './describeComparison';
 import { drawFrameBlend, type BlendLayer } from './drawFrameBlend';
 import { listFrameSamples, computeFrameBounds } from './frameSamples';
 import { Legend } from './Legend';

@@ -9,10 +9,10 @@ import { getSubjectColor } from '@/ui/overlay/overlayStyle';
 import type { ColorName } from '@/ui/theme/colors';
 import { SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
-import { getSubjectLabel } from '../reportText';
+import { getRankLabel } from './describeComparison';
 
 interface LegendEntryProps {
-  label: string;
+  label: string | null;
   comparedRep: ComparedRep;
   color: ColorName;
   isDashed?: boolean;
@@ -43,9 +43,9 @@ function LegendEntry({
         />
       </Svg>
       <Text preset="captionStrong" color={color}>
-        {label}
+        Rep {comparedRep.rep.index + 1}
       </Text>
-      <Text preset="caption">Rep {comparedRep.rep.index + 1}</Text>
+      {label !== null && <Text preset="caption">{label}</Text>}
     </Stack>
   );
 }
@@ -58,21 +58,21 @@ interface LegendProps {
 }
 
 export function Legend({ comparison, isInline, style }: LegendProps): ReactNode {
-  const { subject, reference } = comparison;
+  const { result, subject, reference } = comparison;
   const entries = (
     <>
       {reference && (
         <LegendEntry
           isDashed
           isInline={isInline}
-          label="Best"
+          label={getRankLabel(result, reference)}
           color="accent"
           comparedRep={reference}
         />
       )}
       <LegendEntry
         isInline={isInline}
-        label={getSubjectLabel(comparison)}
+        label={getRankLabel(result, subject)}
         color={getSubjectColor(comparison)}
         comparedRep={subject}
       />

@@ -12,12 +12,11 @@ import { TickRuler } from '@/ui/content/TickRuler';
 import { getSliderProps } from '@/ui/controls/getSliderProps';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { useMeasuredWidth } from '@/ui/hooks/useMeasuredWidth';
-import { Row } from '@/ui/layout/Stack';
 import { MIN_TOUCH_SIZE } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 import type { PhaseControl } from './usePhaseControl';
 
-const THUMB = { width: 12, height: 34, borderWidth: 3 };
+const THUMB = { width: 12, height: 30, borderWidth: 3 };
 const KEY_MARK_SIZE = 4;
 /** Distance from keyPhase, in points, within which the thumb snaps to it. */
 const SNAP_DISTANCE = 9;
@@ -122,36 +121,24 @@ export function PhaseScrubber({ profile, control }: PhaseScrubberProps): ReactNo
             ]}
           />
         </View>
-        <Row>
-          {phaseNames.map((name, index) => (
-            <Text
-              key={name}
-              preset={index === zoneIndex ? 'captionStrong' : 'caption'}
-              color={index === zoneIndex ? 'textPrimary' : 'textSecondary'}
-              align={([undefined, 'center', 'right'] as const)[index]}
-              maxFontScale={width < WIDE_RULER_WIDTH ? 1 : 1.3}
-              style={styles.phaseName}
-            >
-              {name}
-            </Text>
-          ))}
-        </Row>
+        <Text preset="footnote" color="textSecondary" align="center" maxFontScale={1.3}>
+          {phaseNames[zoneIndex]}
+        </Text>
       </View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  scrubber: { flex: 1 },
-  ruler: { height: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  scrubber: { flex: 1, minHeight: MIN_TOUCH_SIZE },
+  ruler: { height: THUMB.height + 2, justifyContent: 'center' },
   keyMark: {
     position: 'absolute',
-    top: 6,
+    top: 0,
     width: KEY_MARK_SIZE,
     height: KEY_MARK_SIZE,
     marginLeft: -KEY_MARK_SIZE / 2,
     borderRadius: KEY_MARK_SIZE / 2,
   },
   thumb: { ...THUMB, position: 'absolute', left: -THUMB.width / 2, borderRadius: THUMB.width / 2 },
-  phaseName: { flex: 1 },
 });

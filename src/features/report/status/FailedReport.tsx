@@ -12,8 +12,9 @@ import { ReportHeader } from '../ReportHeader';
 import type { AnalysisRequest } from '../useAnalysis';
 import { VideoSection } from '../video/VideoSection';
 import { AnalyzeButton } from './AnalyzeButton';
-import { describeFailure, type FailureCause } from './failures';
+import { FAILURES, type FailureCause } from './failures';
 import { RetrySheet } from './RetrySheet';
+import { UnseenReport } from './UnseenReport';
 
 interface FailedReportProps {
   filmedSet: FilmedSet;
@@ -24,7 +25,14 @@ interface FailedReportProps {
 export function FailedReport({ filmedSet, cause, onRetry }: FailedReportProps): ReactNode {
   const { colors } = useTheme();
   const [isCorrecting, setIsCorrecting] = useState(false);
-  const { retry, ...message } = describeFailure(cause, filmedSet);
+  const retrySheet = isCorrecting && (
+    <RetrySheet initialSetup={filmedSet.setup} onClose={() => setIsCorrecting(false)} onRetry={(setup) => onRetry({ setup })} />
+  );
+  if (cause === 'noVisibleMetric') {
+    return (<><UnseenReport filmedSet={filmedSet} onCorrect={() => setIsCorrecting(true)} />{retrySheet}</>);
+  }
+
+  const { retry, ...message } = FAILURES[cause];
   const renderIllustration = (size: Size): ReactNode =>
     cause === 'noPerson' ? (
       <StillFigure
@@ -59,13 +67,7 @@ export function FailedReport({ filmedSet, cause, onRetry }: FailedReportProps): 
       {filmedSet.videoUri !== null && cause !== 'videoUnreadable' && (
         <VideoSection filmedSet={filmedSet} />
       )}
-      {isCorrecting && (
-        <RetrySheet
-          initialSetup={filmedSet.setup}
-          onClose={() => setIsCorrecting(false)}
-          onRetry={(setup) => onRetry({ setup })}
-        />
-      )}
+      {retrySheet}
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import Cpu from 'lucide-react-native/icons/cpu';
 import Database from 'lucide-react-native/icons/database';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileWarning from 'lucide-react-native/icons/file-exclamation-point';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import MoveVertical from 'lucide-react-native/icons/move-vertical';
@@ -15,14 +14,10 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 
 import type { FailureReason } from '@/analysis/setReport';
 import { ERROR_LOG_ADVICE } from '@/components/errorLogAdvice';
-import { getAnalysisSetup } from '@/domain/filmingSetup';
 import type { WorkoutSet } from '@/domain/workoutSet';
-import { getProfile } from '@/exercises/profiles/catalog';
-import { formatReason } from '@/reportText/metricText';
 import type { Glyph } from '@/ui/content/Icon';
 import { TripodGlyph } from '@/ui/content/TripodGlyph';
 import type { Tip } from '@/ui/feedback/MessageView';
-import type { FilmedSet } from '../filmedSet';
 import type { AnalysisOutcome } from '../useAnalysis';
 
 /** Outcomes that end an attempt without changing the stored set. */
@@ -49,7 +44,8 @@ interface Failure {
 
 const SET_SAVED_TEXT = 'Your set is saved and no analysis was used.';
 
-const FAILURES: Record<FailureCause, Failure> = {
+/** UnseenReport has its own layout for noVisibleMetric. */
+export const FAILURES: Record<Exclude<FailureCause, 'noVisibleMetric'>, Failure> = {
   noPerson: {
     icon: SearchX,
     title: 'No person found',
@@ -70,12 +66,6 @@ const FAILURES: Record<FailureCause, Failure> = {
       { icon: MoveVertical, text: 'Film each rep from start to finish' },
       { icon: TripodGlyph, text: 'Keep the phone still' },
     ],
-    retry: 'corrected',
-  },
-  noVisibleMetric: {
-    icon: EyeOff,
-    title: 'Too little to measure',
-    message: `We could not see enough of the movement to compare your reps. ${SET_SAVED_TEXT}`,
     retry: 'corrected',
   },
   videoMissing: {
@@ -121,22 +111,6 @@ const FAILURES: Record<FailureCause, Failure> = {
     retry: 'direct',
   },
 };
-
-/** Returns the distinct reasons why the metrics were not visible. */
-function listHiddenReasons({ report, setup }: FilmedSet): Tip[] {
-  const blockedReason = getProfile(setup.profileId).blockedAngles?.[setup.cameraAngle];
-  const reasons = blockedReason
-    ? [blockedReason]
-    : (report?.metrics ?? []).flatMap(
-        (result) => formatReason(result, getAnalysisSetup(setup)) ?? [],
-      );
-  return [...new Set(reasons)].map((text) => ({ icon: EyeOff, text }));
-}
-
-export function describeFailure(cause: FailureCause, filmedSet: FilmedSet): Failure {
-  const failure = FAILURES[cause];
-  return cause === 'noVisibleMetric' ? { ...failure, tips: listHiddenReasons(filmedSet) } : failure;
-}
 
 /** Returns the failure of the latest attempt, or else the set's stored failureReason. */
 export function getFailureCause(

@@ -23,7 +23,7 @@ const ACCESSIBILITY_STEP_MS = 2000;
 interface RepTimelineProps {
   playback: Playback;
   reps: readonly Rep[];
-  flaggedRepIndex: number | null;
+  flaggedRepIndices: readonly number[];
   durationMs: number;
 }
 
@@ -31,7 +31,7 @@ interface RepTimelineProps {
 export function RepTimeline({
   playback,
   reps,
-  flaggedRepIndex,
+  flaggedRepIndices,
   durationMs,
 }: RepTimelineProps): ReactNode {
   const { colors } = useTheme();
@@ -73,7 +73,7 @@ export function RepTimeline({
           style={[styles.track, { gap: segments.length > DENSE_SEGMENT_COUNT ? 1 : 3 }]}
         >
           {segments.map(({ startMs }, index) => {
-            const isFlagged = index === flaggedRepIndex;
+            const isFlagged = flaggedRepIndices.includes(index);
             const backgroundColor = isFlagged ? colors.flagged : colors.outline;
             return (
               <View

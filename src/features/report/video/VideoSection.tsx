@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useSetKeypoints } from '@/components/hooks/useSetQueries';
-import type { RepComparison } from '@/figure/overlay/comparison';
+import type { WorkoutSet } from '@/domain/workoutSet';
 import { Card } from '@/ui/layout/Card';
 import { SectionHeader } from '@/ui/layout/SectionHeader';
 import { ThemeProvider } from '@/ui/theme/ThemeProvider';
@@ -74,14 +74,25 @@ function VideoCard({ content, seekRequest }: VideoCardProps): ReactNode {
   );
 }
 
+function describeMissingVideo(set: WorkoutSet): { title: string; message: string } {
+  const reassurance = 'Everything else about the set is kept.';
+  if (set.videoFileName !== null) {
+    return { title: 'Video file not found', message: `It is no longer in Formline’s storage. ${reassurance}` };
+  }
+  const cause = set.isRecordingCutShort
+    ? 'The recording was cut short, and its video was not kept.'
+    : 'It was deleted, or left out of a backup.';
+  return { title: 'No video on this phone', message: `${cause} ${reassurance}` };
+}
+
 interface VideoSectionProps {
   filmedSet: FilmedSet;
-  /** The comparison whose flagged rep is marked on the timeline. */
-  comparison?: RepComparison;
+  /** The reps that are marked on the timeline. */
+  flaggedRepIndices?: readonly number[];
   seekRequest?: SeekRequest;
 }
 
-export function VideoSection({ filmedSet, comparison, seekRequest }: VideoSectionProps): ReactNode {
+export function VideoSection({ filmedSet, flaggedRepIndices = [], seekRequest }: VideoSectionProps): ReactNode {
   const { set, report, videoUri } = filmedSet;
   const sequence = useSetKeypoints(set).data;
 
@@ -89,14 +100,7 @@ export function VideoSection({ filmedSet, comparison, seekRequest }: VideoSectio
     return (
       <>
         <SectionHeader title="Video" />
-        <VideoNotice
-          title={set.videoFileName === null ? 'No video on this phone' : 'Video file not found'}
-          message={
-            set.videoFileName === null
-              ? 'It was deleted, or left out of a backup. Everything else about the set is kept.'
-              : 'It is no longer in Formline’s storage. Everything else about the set is kept.'
-          }
-        />
+        <VideoNotice {...describeMissingVideo(set)} />
       </>
     );
   }
@@ -105,8 +109,7 @@ export function VideoSection({ filmedSet, comparison, seekRequest }: VideoSectio
     uri: videoUri,
     durationMs: set.videoDurationMs ?? 0,
     reps: report?.reps ?? [],
-    flaggedRepIndex:
-      comparison?.result.state === 'flagged' ? comparison.result.worstRepIndex : null,
+    flaggedRepIndices,
     sequence: sequence?.frames.some(({ joints }) => joints) ? sequence : null,
   };
   return (

@@ -6,7 +6,7 @@ export interface PlayerContent {
   durationMs: number;
   /** Empty before the set is analyzed. */
   reps: readonly Rep[];
-  flaggedRepIndex: number | null;
+  flaggedRepIndices: readonly number[];
   /** The keypoints, or null when no frame has joints. */
   sequence: PoseSequence | null;
 }

@@ -1,0 +1,51 @@
+import { roundValue } from './comparison/roundValue';
+import type { MetricResult } from './setReport';
+import type { Metric } from '@/exercises/identifiers';
+import type { AnalysisProfile, FaultDirection } from '@/exercises/profiles/profile';
+import { findMaximum } from '@/math/arrays';
+
+export interface RepValue {
+  repIndex: number;
+  value: number;
+}
+
+export interface Spread {
+  lowest: RepValue;
+  highest: RepValue;
+  /** In the unit of the values. */
+  size: number;
+  exceedsTolerance: boolean;
+}
+
+export function listRepValues(values: readonly (number | null)[]): RepValue[] {
+  return values.flatMap((value, repIndex) => (value === null ? [] : { repIndex, value }));
+}
+
+export function listUnmeasuredRepIndices(values: readonly (number | null)[]): number[] {
+  return values.flatMap((value, repIndex) => (value === null ? repIndex : []));
+}
+
+export function isCompared({ state }: MetricResult): boolean {
+  return state === 'ok' || state === 'flagged';
+}
+
+export function isPoseMetric(metric: Metric): boolean {
+  return metric !== 'tempo' && metric !== 'consistency';
+}
+
+export function getFaultDirection(profile: AnalysisProfile, metric: Metric): FaultDirection {
+  if (metric === 'tempo' || metric === 'consistency') return 'either';
+  return profile.metrics[metric]?.faultDirection ?? 'either';
+}
+
+/** Returns the two least alike reps; null with fewer than two measured reps. */
+export function getSpread({ repValues, unit, tolerance }: MetricResult): Spread | null {
+  const measured = listRepValues(repValues);
+  const lowest = findMaximum(measured, ({ value }) => -value);
+  const others = measured.filter((repValue) => repValue !== lowest).reverse();
+  const highest = findMaximum(others, ({ value }) => value);
+  if (!lowest || !highest) return null;
+  const size = roundValue(highest.value - lowest.value, unit);
+  const comparedSize = unit === 'second' ? Math.round((100 * size) / lowest.value) : size;
+  return { lowest, highest, size, exceedsTolerance: comparedSize > Math.round(tolerance) };
+}

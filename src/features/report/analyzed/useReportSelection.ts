@@ -1,0 +1,64 @@
+import { useMemo, useState } from 'react';
+
+import type { SetReport } from '@/analysis/setReport';
+import type { Metric } from '@/exercises/identifiers';
+import { createRepComparison, selectResult, type RepComparison } from '@/figure/overlay/comparison';
+import { getItem } from '@/math/arrays';
+import { findWideSpreadResult } from '@/reportText/headline';
+import type { LeadSubject } from '@/reportText/lead';
+import { findSetFinding } from '@/reportText/setFinding';
+import type { SeekRequest } from '../video/usePlayback';
+
+interface Selection {
+  metric?: Metric;
+  repIndex?: number;
+}
+
+interface ReportSelection {
+  /** The reps that the overlay draws. An unmeasured rep cannot be drawn, so it is never one. */
+  comparison: RepComparison;
+  subject: LeadSubject;
+  /** Is undefined until the lifter selects a metric or a rep. */
+  seekRequest?: SeekRequest;
+  selectMetric(metric: Metric): void;
+  selectRep(repIndex: number): void;
+}
+
+/** Holds the metric and the rep that the report shows. */
+export function useReportSelection(report: SetReport, initialMetric?: Metric): ReportSelection {
+  const [selection, setSelection] = useState<Selection | null>(null);
+  const metric = selection?.metric ?? initialMetric;
+  const result = useMemo(
+    () => selectResult(report, metric ?? (findSetFinding(report) ?? findWideSpreadResult(report))?.metric),
+    [report, metric],
+  );
+
+  // A recomputed report can have fewer reps than the one in which the rep was selected.
+  const repIndex = report.reps[selection?.repIndex ?? -1]?.index;
+  const drawnRepIndex = result.repValues[repIndex ?? -1] === null ? undefined : repIndex;
+  const comparison = useMemo(
+    () => createRepComparison(report, result, drawnRepIndex),
+    [report, result, drawnRepIndex],
+  );
+  const seekTimeMs =
+    repIndex !== undefined && drawnRepIndex === undefined
+      ? getItem(report.reps, repIndex).startMs
+      : comparison.subject.keyTimeMs;
+  const seekRequest = useMemo(
+    () => (selection ? { timeMs: seekTimeMs } : undefined),
+    [selection, seekTimeMs],
+  );
+
+  const referenceRepIndex = comparison.reference?.rep.index ?? null;
+  return {
+    comparison,
+    subject: {
+      result,
+      isMetricSelected: metric !== undefined,
+      reps: repIndex === undefined ? null : { repIndex, referenceRepIndex },
+    },
+    seekRequest,
+    selectMetric: (selectedMetric) => setSelection({ metric: selectedMetric }),
+    selectRep: (selectedRepIndex) => setSelection({ metric, repIndex: selectedRepIndex }),
+  };
+}

@@ -1,0 +1,84 @@
+import type { MetricResult, SetReport } from '@/analysis/setReport';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
+import { getMetricTitle } from '@/exercises/labels';
+import { getRepChange } from './changeSentence';
+import { formatRepList } from './formatList';
+import { summarizeLiftSpeed, type LiftSpeedSummary } from './liftSpeed';
+import { getSpread, isCompared, isPoseMetric } from '@/analysis/repValues';
+import { capitalizeText, composeText, emphasize, type RichText } from './richText';
+import type { SetFinding } from './setFinding';
+import { getChangeWording } from './wording';
+
+/** A rep under 70% of the fastest speed was ground out, which a report without a flag must say. */
+const MIN_NOTABLE_SLOWDOWN_PERCENT = 30;
+
+/** Returns the speeds when a whole rep after the fastest one was much slower. */
+export function findNotableSlowdown(report: SetReport): LiftSpeedSummary | null {
+  const summary = summarizeLiftSpeed(report);
+  if (!summary || summary.slowestRepIndex === null) return null;
+  const isNotable =
+    summary.slowdownPercent > MIN_NOTABLE_SLOWDOWN_PERCENT &&
+    summary.slowestRepIndex > summary.fastestRepIndex;
+  return isNotable ? summary : null;
+}
+
+/** Returns the pose metric without a flag whose reps are further apart than its tolerance. */
+export function findWideSpreadResult({ metrics }: SetReport): MetricResult | undefined {
+  return metrics.find(
+    (result) => result.state === 'ok' && isPoseMetric(result.metric) && getSpread(result)?.exceedsTolerance,
+  );
+}
+
+/** Names every flagged rep. Reps that went opposite ways share a neutral verb. */
+function formatFlaggedRepsHeadline(profile: AnalysisProfile, result: MetricResult): RichText {
+  const headlines = new Set(
+    result.flaggedRepIndices.flatMap((repIndex) => {
+      const change = getRepChange(result, result.bestRepIndex, repIndex);
+      return change ? getChangeWording(profile, change).headline : [];
+    }),
+  );
+  const [onlyHeadline] = headlines.size === 1 ? headlines : [];
+  const start = onlyHeadline ?? `${getMetricTitle(profile, result.metric)} changed`;
+  const reps = emphasize(formatRepList(result.flaggedRepIndices), 'flagged');
+  return composeText`${capitalizeText(start)} on ${reps}`;
+}
+
+function formatUnflaggedHeadline(report: SetReport): RichText {
+  const { reps } = report;
+  if (reps.length === 1) return composeText`One rep, nothing to compare yet`;
+  const partialIndices = reps.filter((rep) => rep.isPartial).map((rep) => rep.index);
+  if (partialIndices.length > 0) return composeText`Cut short on ${formatRepList(partialIndices)}`;
+
+  const results = report.metrics.filter((result) => isCompared(result) && isPoseMetric(result.metric));
+  const valueCounts = reps.map(
+    ({ index }) => results.filter((result) => result.repValues[index] !== null).length,
+  );
+  const measuredCount = valueCounts.filter((valueCount) => valueCount > 0).length;
+  if (measuredCount < 2) return composeText`Too little was seen to compare`;
+
+  const matched = emphasize('matched', 'accent');
+  if (findWideSpreadResult(report)) return composeText`Reps varied, with none flagged`;
+  if (measuredCount < reps.length) return composeText`The ${measuredCount} measured reps ${matched}`;
+  if (valueCounts.some((valueCount) => valueCount < results.length)) {
+    return composeText`Reps ${matched} where measured`;
+  }
+  const slowestRepIndex = findNotableSlowdown(report)?.slowestRepIndex ?? null;
+  if (slowestRepIndex !== null) {
+    return composeText`Rep ${slowestRepIndex + 1} slowed, positions ${matched}`;
+  }
+  return composeText`${reps.length === 2 ? 'Both' : `All ${reps.length}`} reps ${matched}`;
+}
+
+/** Returns the answer that a report leads with, such as "Chest dropped on reps 4 and 5". */
+export function formatHeadline(
+  profile: AnalysisProfile,
+  report: SetReport,
+  finding: SetFinding | null,
+): RichText {
+  if (finding?.scope === 'set' && finding.change) {
+    const start = capitalizeText(getChangeWording(profile, finding.change).headline);
+    return composeText`${start} ${emphasize('against your best set', 'flagged')}`;
+  }
+  const result = report.metrics.find(({ metric }) => metric === finding?.metric);
+  return result ? formatFlaggedRepsHeadline(profile, result) : formatUnflaggedHeadline(report);
+}

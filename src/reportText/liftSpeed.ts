@@ -1,0 +1,61 @@
+import type { SetReport } from '@/analysis/setReport';
+import { findMaximum } from '@/math/arrays';
+import { computeMedian } from '@/math/statistics';
+import { formatRepList } from './formatList';
+import { formatValue, formatValuePair } from './formatValue';
+import { listRepValues, listUnmeasuredRepIndices } from '@/analysis/repValues';
+import { capitalizeText, composeText, emphasize, type RichText } from './richText';
+
+/** Smaller differences are within the error of the speeds, so no rep is named. */
+const MAX_EVEN_SLOWDOWN_PERCENT = 10;
+
+export interface LiftSpeedSummary {
+  fastestRepIndex: number;
+  /** Null when the speeds were even. */
+  slowestRepIndex: number | null;
+  slowdownPercent: number;
+  /** "Rep 5 was 42% slower than your fastest" */
+  text: RichText;
+  /** The lifting times, which unlike the percentages compare across sets. */
+  detail: string;
+}
+
+/** Returns each set's median lifting time, as in "0.9 s → 1.4 s"; null unless both have one. */
+export function formatLiftingTimes(fromReport: SetReport, toReport: SetReport): string | null {
+  const [fromSeconds, toSeconds] = [fromReport, toReport].map(({ reps }) => {
+    const timesMs = reps.flatMap((rep) => (rep.isPartial ? [] : (rep.liftingTimeMs ?? [])));
+    return timesMs.length > 0 ? computeMedian(timesMs) / 1000 : undefined;
+  });
+  return fromSeconds && toSeconds ? formatValuePair(fromSeconds, toSeconds, 'second') : null;
+}
+
+/** Returns null with fewer than two measured reps. */
+export function summarizeLiftSpeed({ reps }: SetReport): LiftSpeedSummary | null {
+  const percents = reps.map((rep) => rep.relativeSpeedPercent);
+  const measured = listRepValues(percents);
+  const fastest = findMaximum(measured, ({ value }) => value);
+  const others = measured.filter((repValue) => repValue !== fastest).reverse();
+  const slowest = findMaximum(others, ({ value }) => -value);
+  if (!fastest || !slowest) return null;
+
+  const slowdownPercent = 100 - slowest.value;
+  const isEven = slowdownPercent <= MAX_EVEN_SLOWDOWN_PERCENT;
+  const amount = formatValue(slowdownPercent, 'percent');
+  const evenText =
+    slowdownPercent === 0
+      ? composeText`No measured rep was slower than another`
+      : composeText`Speed stayed within ${emphasize(amount)} of your fastest`;
+  const formatLift = (repIndex: number): string =>
+    `${formatValue((reps[repIndex]?.liftingTimeMs ?? 0) / 1000, 'second')} on rep ${repIndex + 1}`;
+  const unmeasuredIndices = listUnmeasuredRepIndices(percents);
+  const omission = ` ${capitalizeText(formatRepList(unmeasuredIndices))} could not be timed.`;
+  return {
+    fastestRepIndex: fastest.repIndex,
+    slowestRepIndex: isEven ? null : slowest.repIndex,
+    slowdownPercent,
+    text: isEven
+      ? evenText
+      : composeText`Rep ${slowest.repIndex + 1} was ${emphasize(`${amount} slower`)} than your fastest`,
+    detail: `The lift took ${formatLift(fastest.repIndex)} and ${formatLift(slowest.repIndex)}.${unmeasuredIndices.length > 0 ? omission : ''}`,
+  };
+}
