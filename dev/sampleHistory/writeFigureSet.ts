@@ -1,3 +1,5 @@
+import type { Cue } from '@/analysis/setReport';
+import type { PoseSequence } from '@/pose/poseSequence';
 import type { Services } from '@/services/services';
 import { createDraft, finishDraft } from '@/useCases/filming/drafts';
 import { saveSet } from '@/useCases/log/sets';
@@ -13,17 +15,32 @@ export interface FigureSetRequest extends FigureVideoOptions {
   video: 'playable' | 'damaged' | 'none' | 'lost';
   /** False stores no keypoints, as when live tracking detected no person. */
   isTracked?: boolean;
+  /** Replaces the scenario's keypoints. */
+  sequence?: PoseSequence;
+  weightKg?: number;
+  repCount?: number;
+  isInterrupted?: boolean;
+  cue?: Cue;
 }
 
 /** Saves a pending set with the figure's exact keypoints, without the model. Resolves to its id. */
 export async function writeFigureSet(
   services: Services,
-  { video, isTracked = true, ...options }: FigureSetRequest,
+  {
+    video,
+    isTracked = true,
+    weightKg = 60,
+    repCount,
+    isInterrupted = false,
+    cue,
+    ...request
+  }: FigureSetRequest,
 ): Promise<string> {
+  const { sequence: givenSequence, ...options } = request;
   const { scenario, isLandscape = false, ...setup } = options;
   const script = FIGURE_SCRIPTS[scenario];
   const set = createFigureSet({ setup, script, isLandscape, isHandsFree: false });
-  const projected = projectSet(set);
+  const projected = givenSequence ?? projectSet(set);
   const frames = projected.frames.map((frame) => (isTracked ? frame : { ...frame, joints: null }));
 
   const { id: draftId, videoFileName } = await createDraft(services, {
@@ -41,10 +58,14 @@ export async function writeFigureSet(
   await finishDraft(services, {
     draftId,
     sequence,
-    durationMs: set.durationMs,
-    isInterrupted: false,
+    durationMs: givenSequence?.frames.at(-1)?.t ?? set.durationMs,
+    isInterrupted,
+    cue,
   });
-  const values = { weight: { value: 60, unit: 'kg' }, repCount: script.repCount || 5 } as const;
+  const values = {
+    weight: { value: weightKg, unit: 'kg' },
+    repCount: repCount ?? (script.repCount || 5),
+  } as const;
   const { id } = await saveSet(services, { draftId, ...values });
   if (video === 'lost') await services.videoStorage.deleteVideo(videoFileName);
   return id;

@@ -4,7 +4,11 @@ import { analyzeFile } from './analyzeFile';
 import { formatReport } from './formatReport';
 
 const { directory, getPath, writeFile } = createTemporaryDirectory();
-const SETUP = { profileId: 'bodyweight-squat', cameraAngle: 'side' };
+const SETUP = {
+  exerciseId: 'bodyweight-squat',
+  profileId: 'bodyweight-squat',
+  cameraAngle: 'side',
+};
 
 const toKeypointJson = (frames) => JSON.stringify({ width: 288, height: 512, frames });
 
@@ -24,9 +28,7 @@ describe('the readable report', () => {
   });
 
   test('says that one rep cannot be compared', async () => {
-    expect(await formatSquats({ repCount: 1 })).toContain(
-      'One rep, nothing to compare',
-    );
+    expect(await formatSquats({ repCount: 1 })).toContain('One rep, nothing to compare');
   });
 
   test('gives the reason for a failed analysis', async () => {

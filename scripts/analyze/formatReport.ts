@@ -1,12 +1,13 @@
 import type { MetricState, Rep } from '@/analysis/setReport';
+import type { FilmingSetup } from '@/domain/filmingSetup';
 import type { AnalysisSetup } from '@/exercises/identifiers';
 import { CAMERA_ANGLE_PHRASES, getMetricTitle } from '@/exercises/labels';
-import { getProfileExercise } from '@/exercises/library/builtInExercises';
+import { findBuiltInExercise } from '@/exercises/library/builtInExercises';
 import { getProfile } from '@/exercises/profiles/catalog';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
-import { formatValue } from '@/reportText/formatValue';
 import { listFacts } from '@/reportText/facts';
 import { formatRepList } from '@/reportText/formatList';
+import { formatValue } from '@/reportText/formatValue';
 import { summarizeLiftSpeed } from '@/reportText/liftSpeed';
 import { toPlainText } from '@/reportText/richText';
 import { getSetAnswer } from '@/reportText/setAnswer';
@@ -68,9 +69,17 @@ function formatReps(report: FileReport, profile: AnalysisProfile): string[] {
       report.headlineMetric !== null && index === report.bestRepIndex && 'best',
       results.some(({ flaggedRepIndices }) => flaggedRepIndices.includes(index)) && 'flagged',
       isPartial && 'partial',
-    ].filter(Boolean).join(', ');
+    ]
+      .filter(Boolean)
+      .join(', ');
   return formatTable([
-    ['Rep', 'Start', 'End', 'Speed', ...results.map(({ metric }) => getMetricTitle(profile, metric))],
+    [
+      'Rep',
+      'Start',
+      'End',
+      'Speed',
+      ...results.map(({ metric }) => getMetricTitle(profile, metric)),
+    ],
     ...report.reps.map((rep) => [
       String(rep.index + 1),
       formatTime(rep.startMs),
@@ -102,11 +111,11 @@ function formatNotes({
 }
 
 /** Numbers the reps from 1, as the app does. */
-export function formatReport(report: FileReport, setup: AnalysisSetup): string {
+export function formatReport(report: FileReport, setup: FilmingSetup): string {
   const profile = getProfile(setup.profileId);
   const sections = [
     [
-      `${getProfileExercise(profile.id).name} from ${CAMERA_ANGLE_PHRASES[setup.cameraAngle]}`,
+      `${findBuiltInExercise(setup.exerciseId)?.name} from ${CAMERA_ANGLE_PHRASES[setup.cameraAngle]}`,
       ...formatAnswer(report, setup),
     ],
     formatMetrics(report, profile),

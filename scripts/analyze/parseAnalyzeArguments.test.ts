@@ -5,7 +5,7 @@ const parseLine = (line) => parseAnalyzeArguments(line.split(' '));
 test('returns the file, the setup and the output format', () => {
   expect(parseLine('set.mov --exercise dips --angle side --json')).toEqual({
     filePath: 'set.mov',
-    setup: { profileId: 'dips', cameraAngle: 'side' },
+    setup: { exerciseId: 'dips', profileId: 'dips', cameraAngle: 'side' },
     isJson: true,
   });
 });
@@ -17,7 +17,8 @@ test('--help needs no other argument', () => {
 test.each([
   ['--exercise dips --angle side', 'Expected 1 file; received 0.'],
   ['a.mov b.mov --exercise dips --angle side', 'Expected 1 file; received 2.'],
-  ['a.mov --angle side', '--exercise is missing; expected one of bodyweight-squat, '],
+  ['a.mov --angle side', '--exercise is missing; expected one of '],
+  ['a.mov --exercise plank --angle side', '--exercise is "plank"; expected one of '],
   ['a.mov --exercise curl --angle side', '--exercise is "curl"; expected one of '],
   [
     'a.mov --exercise dips --angle foot',

@@ -15,7 +15,9 @@ const OPTIONS = {
   help: { type: 'boolean', short: 'h', default: false },
 } as const;
 
-const FILMABLE_EXERCISES = BUILT_IN_EXERCISES.flatMap(({ id, profileId }) => profileId ? { id, profileId } : []);
+const FILMABLE_EXERCISES = BUILT_IN_EXERCISES.flatMap(({ id, profileId }) =>
+  profileId ? { id, profileId } : [],
+);
 
 export interface AnalyzeRequest {
   filePath: string;

@@ -52,7 +52,8 @@ function checkChange(text: string, report: SetReport, result: MetricResult): Cla
     'the other rep’s value': result.repValues[otherNumber - 1] === fromValue,
     '"your best"':
       !text.includes('your best') ||
-      (otherNumber - 1 === report.bestRepIndex && !result.flaggedRepIndices.includes(otherNumber - 1)),
+      (otherNumber - 1 === report.bestRepIndex &&
+        !result.flaggedRepIndices.includes(otherNumber - 1)),
   };
 }
 
@@ -73,7 +74,9 @@ function checkSpread(text: string, result: MetricResult): Claims {
     'a reason for a wide spread': isSpreadWithinTolerance(result) || text.includes('Not flagged:'),
     'the distance from the typical rep':
       limit === undefined ||
-      (text.includes('worse than') ? [min, max].some(isWithinLimit) : [min, max].every(isWithinLimit)),
+      (text.includes('worse than')
+        ? [min, max].some(isWithinLimit)
+        : [min, max].every(isWithinLimit)),
     '"every rep"': !text.includes('every rep') || (isComplete && min === max),
     'the count of measured reps': isComplete || text.includes(`the ${values.length} measured reps`),
     '"outside your feet"': !text.includes('outside your feet') || max <= 0,
@@ -87,7 +90,10 @@ function checkMetricSentence(text: string, report: SetReport, result: MetricResu
     'a sentence': text !== '' && !/NaN|undefined|null|Infinity/.test(text),
     'what a percentage is of': unit !== 'percent' || !text.includes('%') || text.includes('% of '),
     'a reason for a wide variation':
-      !isConsistency || state !== 'ok' || (worstValue ?? 0) <= tolerance || text.includes('Not flagged:'),
+      !isConsistency ||
+      state !== 'ok' ||
+      (worstValue ?? 0) <= tolerance ||
+      text.includes('Not flagged:'),
     ...checkChange(text, report, result),
     ...(state === 'ok' && !isConsistency ? checkSpread(text, result) : {}),
   };
@@ -134,7 +140,8 @@ function checkSpeed(text: string, { reps }: SetReport): Claims {
   return {
     'a fastest rep at 100%': Math.max(...percents) === 100,
     'the slowdown': (parseNumbers(text, NUMBER)?.[0] ?? 0) === 100 - minPercent,
-    'the slowest rep': repIndex === undefined || reps[repIndex]?.relativeSpeedPercent === minPercent,
+    'the slowest rep':
+      repIndex === undefined || reps[repIndex]?.relativeSpeedPercent === minPercent,
   };
 }
 
@@ -142,14 +149,17 @@ function checkFact(text: string, result: MetricResult): Claims {
   const [count, total] = parseNumbers(text, '(\\d+) of (\\d+)') ?? [];
   if (count === undefined) return {};
   const values = listValues(result);
-  const countWhere = (predicate: (value: number) => boolean): number => values.filter(predicate).length;
+  const countWhere = (predicate: (value: number) => boolean): number =>
+    values.filter(predicate).length;
   return {
     'the total': total === values.length,
     '"measured"': text.includes('measured') === values.length < result.repValues.length,
     '"below parallel"': !text.startsWith('Below') || count === countWhere((value) => value < -5),
     '"above parallel"': !text.startsWith('Above') || count === countWhere((value) => value > 5),
-    '"inside" or "below"': !/inside|below your/.test(text) || count <= countWhere((value) => value > 0),
-    '"outside" or "above"': !/outside|above your/.test(text) || count <= countWhere((value) => value < 0),
+    '"inside" or "below"':
+      !/inside|below your/.test(text) || count <= countWhere((value) => value > 0),
+    '"outside" or "above"':
+      !/outside|above your/.test(text) || count <= countWhere((value) => value < 0),
   };
 }
 
@@ -176,7 +186,8 @@ export function findContradictions(report: SetReport, setup: AnalysisSetup): str
       checkText(repSentence, (text) => checkChange(text, report, result));
     }
   }
-  for (const fact of listFacts(report)) checkText(fact.text, (text) => checkFact(text, fact.result));
+  for (const fact of listFacts(report))
+    checkText(fact.text, (text) => checkFact(text, fact.result));
   const speed = summarizeLiftSpeed(report);
   if (speed) checkText(toPlainText(speed.text), (text) => checkSpeed(text, report));
   return contradictions;

@@ -1,8 +1,8 @@
-import { roundValue } from './comparison/roundValue';
-import type { MetricResult } from './setReport';
 import type { Metric } from '@/exercises/identifiers';
 import type { AnalysisProfile, FaultDirection } from '@/exercises/profiles/profile';
 import { findMaximum } from '@/math/arrays';
+import { roundValue } from './comparison/roundValue';
+import type { MetricResult } from './setReport';
 
 export interface RepValue {
   repIndex: number;

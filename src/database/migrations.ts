@@ -56,10 +56,13 @@ const VERSION_2_STEPS = [
       profileId: 'string',
       modifiedAtMs: 'number',
       importId: 'string',
+      cue: 'json',
+      isRecordingCutShort: 'boolean',
+      analysisVersion: 'number',
     },
-    [['importId']],
+    [['importId'], ['status', 'analysisVersion']],
   ),
-  ...listExtendSteps('drafts', { profileId: 'string' }, []),
+  ...listExtendSteps('drafts', { profileId: 'string', cue: 'json' }, []),
   ...listCreateSteps(
     'exercises',
     {

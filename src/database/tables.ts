@@ -75,6 +75,9 @@ export const setsTable: Table<WorkoutSet> = {
     profileId: 'string',
     modifiedAtMs: 'number',
     importId: 'string',
+    cue: 'json',
+    isRecordingCutShort: 'boolean',
+    analysisVersion: 'number',
   },
   indexes: [
     ['sessionId'],
@@ -82,6 +85,7 @@ export const setsTable: Table<WorkoutSet> = {
     ['exerciseId', 'performedAtMs'],
     ['exerciseId', 'status', 'performedAtMs'],
     ['importId'],
+    ['status', 'analysisVersion'],
   ],
 };
 
@@ -164,6 +168,7 @@ export const draftsTable: Table<Draft> = {
     durationMs: 'number',
     isInterrupted: 'boolean',
     profileId: 'string',
+    cue: 'json',
   },
   indexes: [],
 };

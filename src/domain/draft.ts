@@ -1,3 +1,4 @@
+import type { Cue } from '@/analysis/setReport';
 import type { FilmingSetup } from './filmingSetup';
 import { toLocalDate, type LocalDate } from './localDate';
 import { SESSION_TIMEOUT_MS } from './session';
@@ -14,6 +15,8 @@ export interface Draft extends FilmingSetup {
   /** Is null until the recording is finished. */
   durationMs: number | null;
   isInterrupted: boolean;
+  /** Is the live cue that the lifter was given. */
+  cue: Cue | null;
 }
 
 /** Returns when the recording ended, or undefined for an imported video. */

@@ -1,4 +1,4 @@
-import type { FailureReason, MetricResult, SetReport } from '@/analysis/setReport';
+import type { Cue, FailureReason, MetricResult, SetReport } from '@/analysis/setReport';
 import type { CameraAngle, ProfileId } from '@/exercises/identifiers';
 import type { ExerciseId } from '@/exercises/library/exercise';
 import type { LocalDate } from './localDate';
@@ -28,6 +28,8 @@ interface SetOutcome {
   /** Is empty unless status is analysed. */
   metricSummaries: MetricSummary[];
   femurTibiaRatio: number | null;
+  /** Is the latest analysis version that has read the set; null before version 2. */
+  analysisVersion: number | null;
 }
 
 export interface WorkoutSet extends SetFields, SetOutcome {
@@ -48,6 +50,10 @@ export interface WorkoutSet extends SetFields, SetOutcome {
   /** Is null when the set was not filmed, or its video was deleted or omitted from a backup. */
   videoFileName: string | null;
   videoDurationMs: number | null;
+  /** Is true when a call or a crash ended the recording. */
+  isRecordingCutShort: boolean;
+  /** Is the live cue that the lifter was given. */
+  cue: Cue | null;
 }
 
 export const UNFILMED_SET_FIELDS = {
@@ -59,6 +65,9 @@ export const UNFILMED_SET_FIELDS = {
   failureReason: null,
   metricSummaries: [],
   femurTibiaRatio: null,
+  analysisVersion: null,
+  isRecordingCutShort: false,
+  cue: null,
 } satisfies Partial<WorkoutSet>;
 
 type RequiredSetField = 'id' | 'sessionId' | 'exerciseId' | 'localDate' | 'performedAtMs';
@@ -81,24 +90,44 @@ export function countFlags(set: WorkoutSet): number {
   return set.metricSummaries.filter(({ state }) => state === 'flagged').length;
 }
 
+/** A flag against the session's best set counts like one within the set. */
+function summarizeMetric(result: MetricResult, { setComparison }: SetReport): MetricSummary {
+  const { metric, measurementId, state, unit, bestValue, worstValue, deviation, tolerance } =
+    result;
+  const summary = {
+    metric,
+    measurementId,
+    state,
+    unit,
+    bestValue,
+    worstValue,
+    deviation,
+    tolerance,
+  };
+  const comparison = setComparison?.metrics.find((candidate) => candidate.metric === metric);
+  if (state === 'flagged' || comparison?.state !== 'flagged') return summary;
+  return {
+    metric,
+    measurementId: comparison.measurementId,
+    state: 'flagged',
+    unit: comparison.unit,
+    bestValue: comparison.referenceValue,
+    worstValue: comparison.value,
+    deviation: Math.abs(comparison.value - comparison.referenceValue),
+    tolerance: comparison.tolerance,
+  };
+}
+
 export function summarizeReport(report: SetReport): SetOutcome {
   const isAnalyzed = report.status === 'analysed';
   return {
     status: report.status,
     failureReason: report.failureReason,
-    metricSummaries: (isAnalyzed ? report.metrics : []).map(
-      ({ metric, measurementId, state, unit, bestValue, worstValue, deviation, tolerance }) => ({
-        metric,
-        measurementId,
-        state,
-        unit,
-        bestValue,
-        worstValue,
-        deviation,
-        tolerance,
-      }),
-    ),
+    metricSummaries: isAnalyzed
+      ? report.metrics.map((result) => summarizeMetric(result, report))
+      : [],
     femurTibiaRatio: isAnalyzed ? report.femurTibiaSample : null,
+    analysisVersion: report.analysisVersion,
   };
 }
 

@@ -1,13 +1,14 @@
+import { getFaultDirection, isCompared, listRepValues } from '@/analysis/repValues';
 import type { MetricResult, SetReport } from '@/analysis/setReport';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { findMaximum } from '@/math/arrays';
 import { formatValuePair } from './formatValue';
 import { getNextSetCue } from './nextSetCue';
-import { getFaultDirection, isCompared, listRepValues } from '@/analysis/repValues';
 import { findSetFinding, type SetFinding } from './setFinding';
 import { getMeasurementName } from './wording';
 
-export type CueState = 'worked' | 'closer' | 'unchanged' | 'further' | 'stillFlagged' | 'notChecked';
+export type CueState =
+  'worked' | 'closer' | 'unchanged' | 'further' | 'stillFlagged' | 'notChecked';
 
 /** What became of the previous set's cue. */
 export interface CueOutcome {
@@ -59,7 +60,9 @@ function measureProgress(
       ? Math.abs(value - change.fromValue)
       : (value - change.fromValue) * Math.sign(change.toValue - change.fromValue);
   const values =
-    'value' in reading ? [reading.value] : listRepValues(reading.repValues).map(({ value }) => value);
+    'value' in reading
+      ? [reading.value]
+      : listRepValues(reading.repValues).map(({ value }) => value);
   const value = findMaximum(values, getExcess);
   if (value === undefined) return null;
   const tolerance = reading.tolerance * (change.unit === 'second' ? change.fromValue / 100 : 1);
@@ -83,13 +86,17 @@ export function getCueOutcome(
   const { metric, change, scope } = finding;
   const result = report.metrics.find((candidate) => candidate.metric === metric);
   const isFlagged = findSetFinding(report, metric) !== null;
-  const progress = result && isCompared(result) ? measureProgress(profile, finding, report, result) : null;
+  const progress =
+    result && isCompared(result) ? measureProgress(profile, finding, report, result) : null;
   // Without a flag, only a set that was measured in every rep can show that the fault is gone.
   const hasEvidence =
-    result?.state === 'ok' && !result.repValues.includes(null) && (scope === 'reps' || progress !== null);
+    result?.state === 'ok' &&
+    !result.repValues.includes(null) &&
+    (scope === 'reps' || progress !== null);
   const measuredState = getCueState(isFlagged, progress);
   const state = measuredState === 'worked' && !hasEvidence ? 'notChecked' : measuredState;
-  const name = metric === 'consistency' ? 'range' : change && getMeasurementName(change.measurementId);
+  const name =
+    metric === 'consistency' ? 'range' : change && getMeasurementName(change.measurementId);
   const { phrase, text } = getNextSetCue(profile, finding);
   return {
     cue: text,

@@ -20,12 +20,16 @@ test('a fact counts the most common position and names the other reps', () => {
 });
 
 test('a fact counts only the measured reps', () => {
-  expect(getFact({ values: { kneePath: [9, null, 8] } }).text).toBe('Knees inside your feet on 2 of 2 measured');
+  expect(getFact({ values: { kneePath: [9, null, 8] } }).text).toBe(
+    'Knees inside your feet on 2 of 2 measured',
+  );
 });
 
 test('hips that sag in a push-up are below the line', () => {
   const setup = { profileId: 'push-up', cameraAngle: 'side' };
-  expect(getFact({ setup, values: { trunk: [12, 13] } }).text).toBe('Hips below your body’s line on 2 of 2');
+  expect(getFact({ setup, values: { trunk: [12, 13] } }).text).toBe(
+    'Hips below your body’s line on 2 of 2',
+  );
 });
 
 test('a measurement without a landmark gives no fact', () => {

@@ -1,8 +1,8 @@
+import { listRepValues } from '@/analysis/repValues';
 import type { MetricResult, SetReport } from '@/analysis/setReport';
 import { getMeasurement, type MeasurementId } from '@/exercises/measurements';
 import { findMaximum } from '@/math/arrays';
 import { formatRepList } from './formatList';
-import { listRepValues } from '@/analysis/repValues';
 import { capitalizeText } from './richText';
 
 /** A position against a landmark. It has no verdict, and is never flagged. */
@@ -81,10 +81,15 @@ function createFact(result: MetricResult): Fact | null {
 
   const subject = `${isSingleKnee ? `${side} ` : ''}${definition.subject}`;
   const scope = measured.length < repValues.length ? ' measured' : '';
-  const count = repValues.length > 1 ? ` on ${largestGroup.repIndices.length} of ${measured.length}${scope}` : '';
+  const count =
+    repValues.length > 1
+      ? ` on ${largestGroup.repIndices.length} of ${measured.length}${scope}`
+      : '';
   const details = groups
     .filter((group) => group !== largestGroup)
-    .map(({ position, repIndices }) => `${capitalizeText(position)} on ${formatRepList(repIndices)}.`);
+    .map(
+      ({ position, repIndices }) => `${capitalizeText(position)} on ${formatRepList(repIndices)}.`,
+    );
   return {
     result,
     title: definition.title,

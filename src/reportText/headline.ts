@@ -1,10 +1,10 @@
+import { getSpread, isCompared, isPoseMetric } from '@/analysis/repValues';
 import type { MetricResult, SetReport } from '@/analysis/setReport';
-import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { getMetricTitle } from '@/exercises/labels';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { getRepChange } from './changeSentence';
 import { formatRepList } from './formatList';
 import { summarizeLiftSpeed, type LiftSpeedSummary } from './liftSpeed';
-import { getSpread, isCompared, isPoseMetric } from '@/analysis/repValues';
 import { capitalizeText, composeText, emphasize, type RichText } from './richText';
 import type { SetFinding } from './setFinding';
 import { getChangeWording } from './wording';
@@ -25,7 +25,8 @@ export function findNotableSlowdown(report: SetReport): LiftSpeedSummary | null 
 /** Returns the pose metric without a flag whose reps are further apart than its tolerance. */
 export function findWideSpreadResult({ metrics }: SetReport): MetricResult | undefined {
   return metrics.find(
-    (result) => result.state === 'ok' && isPoseMetric(result.metric) && getSpread(result)?.exceedsTolerance,
+    (result) =>
+      result.state === 'ok' && isPoseMetric(result.metric) && getSpread(result)?.exceedsTolerance,
   );
 }
 
@@ -49,7 +50,9 @@ function formatUnflaggedHeadline(report: SetReport): RichText {
   const partialIndices = reps.filter((rep) => rep.isPartial).map((rep) => rep.index);
   if (partialIndices.length > 0) return composeText`Cut short on ${formatRepList(partialIndices)}`;
 
-  const results = report.metrics.filter((result) => isCompared(result) && isPoseMetric(result.metric));
+  const results = report.metrics.filter(
+    (result) => isCompared(result) && isPoseMetric(result.metric),
+  );
   const valueCounts = reps.map(
     ({ index }) => results.filter((result) => result.repValues[index] !== null).length,
   );
@@ -58,7 +61,8 @@ function formatUnflaggedHeadline(report: SetReport): RichText {
 
   const matched = emphasize('matched', 'accent');
   if (findWideSpreadResult(report)) return composeText`Reps varied, with none flagged`;
-  if (measuredCount < reps.length) return composeText`The ${measuredCount} measured reps ${matched}`;
+  if (measuredCount < reps.length)
+    return composeText`The ${measuredCount} measured reps ${matched}`;
   if (valueCounts.some((valueCount) => valueCount < results.length)) {
     return composeText`Reps ${matched} where measured`;
   }

@@ -27,9 +27,14 @@ export interface Lead {
 }
 
 /** Returns the other metrics in which a rep is flagged. */
-export function listOtherFlags(report: SetReport, result: MetricResult, repIndex: number): MetricResult[] {
+export function listOtherFlags(
+  report: SetReport,
+  result: MetricResult,
+  repIndex: number,
+): MetricResult[] {
   return report.metrics.filter(
-    ({ metric, flaggedRepIndices }) => metric !== result.metric && flaggedRepIndices.includes(repIndex),
+    ({ metric, flaggedRepIndices }) =>
+      metric !== result.metric && flaggedRepIndices.includes(repIndex),
   );
 }
 
@@ -77,7 +82,10 @@ export function formatLead(
   // The set's own headline would be wrong above a metric that it is not about.
   if (!metricFinding && findSetFinding(report)) {
     const verdict = isCompared(result) ? 'was not flagged' : 'was not compared';
-    return { headline: composeText`${getMetricTitle(profile, result.metric)} ${verdict}`, sentence };
+    return {
+      headline: composeText`${getMetricTitle(profile, result.metric)} ${verdict}`,
+      sentence,
+    };
   }
   return { headline: formatHeadline(profile, report, metricFinding), sentence };
 }

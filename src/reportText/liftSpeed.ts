@@ -1,9 +1,9 @@
+import { listRepValues, listUnmeasuredRepIndices } from '@/analysis/repValues';
 import type { SetReport } from '@/analysis/setReport';
 import { findMaximum } from '@/math/arrays';
 import { computeMedian } from '@/math/statistics';
 import { formatRepList } from './formatList';
 import { formatValue, formatValuePair } from './formatValue';
-import { listRepValues, listUnmeasuredRepIndices } from '@/analysis/repValues';
 import { capitalizeText, composeText, emphasize, type RichText } from './richText';
 
 /** Smaller differences are within the error of the speeds, so no rep is named. */

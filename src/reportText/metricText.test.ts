@@ -5,7 +5,11 @@ import { toPlainText } from './richText';
 
 const createSetup = (profileId, cameraAngle = 'side') => ({ profileId, cameraAngle });
 
-function formatSentence(metric, values, { setup = SIDE_BACK_SQUAT, override = {}, ...options } = {}) {
+function formatSentence(
+  metric,
+  values,
+  { setup = SIDE_BACK_SQUAT, override = {}, ...options } = {},
+) {
   const overrides = { [metric]: override };
   const report = createReport({ setup, values: { [metric]: values }, overrides, ...options });
   return toPlainText(formatMetricSentence(report, getMetricResult(report, metric), setup));
@@ -27,7 +31,9 @@ describe('a flagged metric', () => {
     ['seated-cable-row', [30, 30, 15], 'pulled 15° less far'],
     ['pull-up', [10, 10, 25], 'pulled 15% of arm length less far'],
   ])('words the depth of %s as a lifter would', (profileId, values, expectedText) => {
-    expect(formatSentence('depth', values, { setup: createSetup(profileId) })).toContain(expectedText);
+    expect(formatSentence('depth', values, { setup: createSetup(profileId) })).toContain(
+      expectedText,
+    );
   });
 
   test('says what a percentage is of, and which knee moved', () => {
@@ -41,7 +47,9 @@ describe('a flagged metric', () => {
   });
 
   test('says that a rep was partial', () => {
-    expect(formatSentence('depth', [0, 0, 40], { partialRepIndices: [2] })).toMatch(/It was a partial rep\.$/);
+    expect(formatSentence('depth', [0, 0, 40], { partialRepIndices: [2] })).toMatch(
+      /It was a partial rep\.$/,
+    );
   });
 
   test('of consistency leaves out a variation within the tolerance', () => {
@@ -58,7 +66,9 @@ describe('a metric without a flag', () => {
   });
 
   test('counts the measured reps when one is missing', () => {
-    expect(formatSentence('trunk', [35, null, 35])).toBe('Trunk lean was 35° on the 2 measured reps.');
+    expect(formatSentence('trunk', [35, null, 35])).toBe(
+      'Trunk lean was 35° on the 2 measured reps.',
+    );
   });
 
   test('states a spread beyond the tolerance with its reason', () => {
@@ -81,9 +91,15 @@ test.each([
     { reasonCode: 'cameraAngle', suggestedAngle: 'front' },
     'Not visible from this angle: inward knee travel is perpendicular to the camera. Film from the front.',
   ],
-  [{ reasonCode: 'hiddenBodyPart', hiddenBodyPart: 'knee' }, 'Not visible: your knees were hidden or out of frame.'],
+  [
+    { reasonCode: 'hiddenBodyPart', hiddenBodyPart: 'knee' },
+    'Not visible: your knees were hidden or out of frame.',
+  ],
   [{ reasonCode: 'cameraMovement' }, 'Not visible: the camera moved during the set.'],
-  [{ reasonCode: 'unsteadyTracking' }, 'Not visible: tracking was too unsteady to compare your reps.'],
+  [
+    { reasonCode: 'unsteadyTracking' },
+    'Not visible: tracking was too unsteady to compare your reps.',
+  ],
 ])('a metric that is not visible gives the reason for %j', (cause, expectedText) => {
   const override = { state: 'notVisible', ...cause };
   expect(formatSentence('kneePath', [null], { override })).toBe(expectedText);

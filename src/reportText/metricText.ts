@@ -1,3 +1,9 @@
+import {
+  getSpread,
+  isCompared,
+  listRepValues,
+  listUnmeasuredRepIndices,
+} from '@/analysis/repValues';
 import type { MetricResult, SetReport } from '@/analysis/setReport';
 import { CAMERA_ANGLES, type AnalysisSetup } from '@/exercises/identifiers';
 import { BODY_PART_LABELS, CAMERA_ANGLE_PHRASES, getMetricTitle } from '@/exercises/labels';
@@ -6,8 +12,7 @@ import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { getMetricVisibility } from '@/exercises/visibility';
 import { formatRepSentence, formatSingleRepSentence } from './changeSentence';
 import { formatList, formatRepList } from './formatList';
-import { formatTolerance, formatValue, formatValuePair } from './formatValue';
-import { getSpread, isCompared, listRepValues, listUnmeasuredRepIndices } from '@/analysis/repValues';
+import { formatTolerance, formatValue } from './formatValue';
 import { capitalizeText, composeText, emphasize, joinSentences, type RichText } from './richText';
 import { formatExemption, formatSpreadSentence } from './spreadSentence';
 
@@ -47,7 +52,9 @@ export function formatAngleAdvice(profile: AnalysisProfile, results: MetricResul
     const titles = results
       .filter(({ suggestedAngle }) => suggestedAngle === angle)
       .map(({ metric }) => getMetricTitle(profile, metric).toLowerCase());
-    return titles.length > 0 ? `Film from ${CAMERA_ANGLE_PHRASES[angle]} to see ${formatList(titles)}` : [];
+    return titles.length > 0
+      ? `Film from ${CAMERA_ANGLE_PHRASES[angle]} to see ${formatList(titles)}`
+      : [];
   });
 }
 
@@ -68,7 +75,10 @@ function formatVariationSentence(
   const { state, worstValue: variation, tolerance, worstRepIndex } = result;
   const repSentence =
     state === 'flagged' && worstRepIndex !== null
-      ? formatRepSentence(profile, report, result, { repIndex: worstRepIndex, referenceRepIndex: null })
+      ? formatRepSentence(profile, report, result, {
+          repIndex: worstRepIndex,
+          referenceRepIndex: null,
+        })
       : null;
   // A partial rep flags a set whose variation is within the tolerance, or was not computed.
   if (variation === null || (repSentence && variation <= tolerance)) return repSentence ?? [];
@@ -125,7 +135,8 @@ function formatToleranceNote(result: MetricResult): string {
     noiseAllowance > 0 && `${formatTolerance(noiseAllowance, unit)} for unsteady tracking`,
   ].filter((allowance) => allowance !== false);
   const basis = { tempo: ' of the lowering time', consistency: ' of variation' } as const;
-  const suffix = result.metric === 'tempo' || result.metric === 'consistency' ? basis[result.metric] : '';
+  const suffix =
+    result.metric === 'tempo' || result.metric === 'consistency' ? basis[result.metric] : '';
   const detail = allowances.length > 0 ? `, with ${allowances.join(' and ')}` : '';
   return `Tolerance ${formatTolerance(tolerance, unit)}${suffix}${detail}.`;
 }

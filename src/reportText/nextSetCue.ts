@@ -27,8 +27,11 @@ function getPhrase(profile: AnalysisProfile, { metric, change }: SetFinding): st
     (candidate) => candidate.metric === metric && Math.sign(candidate.change) === sign,
   );
   if (fault) return fault.cue;
-  if (metric === 'depth' && profile.metrics.depth?.faultDirection === 'either') return 'Match your depth';
-  return getMeasurement(change.measurementId).cue ?? DEFAULT_PHRASES[metric] ?? 'Match your best rep';
+  if (metric === 'depth' && profile.metrics.depth?.faultDirection === 'either')
+    return 'Match your depth';
+  return (
+    getMeasurement(change.measurementId).cue ?? DEFAULT_PHRASES[metric] ?? 'Match your best rep'
+  );
 }
 
 export function getNextSetCue(profile: AnalysisProfile, finding: SetFinding): NextSetCue {

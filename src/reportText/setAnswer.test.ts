@@ -1,7 +1,8 @@
 import { createReport, SIDE_BACK_SQUAT } from '@/test/fixtures/reportBuilder';
 import { getSetAnswer } from './setAnswer';
 
-const getAnswer = (options) => getSetAnswer(createReport(options), options.setup ?? SIDE_BACK_SQUAT);
+const getAnswer = (options) =>
+  getSetAnswer(createReport(options), options.setup ?? SIDE_BACK_SQUAT);
 
 test('a flagged set has a headline, a cue and values', () => {
   expect(getAnswer({ values: { trunk: [41, 42, 43, 52, 55] } })).toEqual({
@@ -18,7 +19,16 @@ test('a set without a flag has no cue', () => {
 
 test('a flag against the best set gives a headline and a cue', () => {
   const metrics = [
-    { metric: 'trunk', measurementId: 'trunkLean', state: 'flagged', phase: 'bottom', unit: 'degree', referenceValue: 30, value: 41, tolerance: 8 },
+    {
+      metric: 'trunk',
+      measurementId: 'trunkLean',
+      state: 'flagged',
+      phase: 'bottom',
+      unit: 'degree',
+      referenceValue: 30,
+      value: 41,
+      tolerance: 8,
+    },
   ];
   expect(getAnswer({ values: { trunk: [41, 41, 42] }, setComparison: { metrics } })).toMatchObject({
     headline: 'Chest dropped against your best set',
@@ -33,7 +43,10 @@ test('a slower lowering does not get the cue for a faster one', () => {
 });
 
 test.each([
-  ['Chest dropped on reps 3 and 6 to 8', { values: { trunk: [30, 30, 45, 30, 30, 45, 45, 45, 30] } }],
+  [
+    'Chest dropped on reps 3 and 6 to 8',
+    { values: { trunk: [30, 30, 45, 30, 30, 45, 45, 45, 30] } },
+  ],
   ['Head and neck changed on reps 3 and 4', { values: { headNeck: [0, 0, 20, -20, 0] } }],
   ['Knees moved in on rep 3', { values: { kneePath: [-12, -12, -2] } }],
   ['Knees caved on rep 3', { values: { kneePath: [-12, -12, 9] } }],
@@ -42,7 +55,10 @@ test.each([
   ['The 2 measured reps matched', { values: { trunk: [30, null, 32] } }],
   ['Reps matched where measured', { values: { trunk: [30, 31, 32], depth: [0, null, 0] } }],
   ['Reps varied, with none flagged', { values: { trunk: [30, 30, 15] } }],
-  ['Rep 3 slowed, positions matched', { values: { trunk: [30, 31, 32] }, speedPercents: [100, 80, 40] }],
+  [
+    'Rep 3 slowed, positions matched',
+    { values: { trunk: [30, 31, 32] }, speedPercents: [100, 80, 40] },
+  ],
   ['Cut short on rep 3', { values: { trunk: [30, 31, 32] }, partialRepIndices: [2] }],
   ['Too little was seen to compare', { values: { tempo: [1, 1, 1] } }],
   ['One rep, nothing to compare yet', { values: { trunk: [30] } }],

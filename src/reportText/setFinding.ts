@@ -29,7 +29,8 @@ export function listSetFlags({ setComparison }: SetReport): SetMetricComparison[
 /** Returns the flag of `metric`, or by default the leading one. A flag within the set comes first. */
 export function findSetFinding(report: SetReport, metric?: Metric): SetFinding | null {
   const result = report.metrics.find(
-    (candidate) => candidate.state === 'flagged' && candidate.metric === (metric ?? report.headlineMetric),
+    (candidate) =>
+      candidate.state === 'flagged' && candidate.metric === (metric ?? report.headlineMetric),
   );
   if (result) {
     const change = getRepChange(result, result.bestRepIndex, result.worstRepIndex);

@@ -1,8 +1,8 @@
+import { getFaultDirection, listRepValues, type Spread } from '@/analysis/repValues';
 import type { Exemption, MetricResult } from '@/analysis/setReport';
 import type { MeasurementId } from '@/exercises/measurements';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { formatTolerance, formatValue } from './formatValue';
-import { getFaultDirection, listRepValues, type Spread } from '@/analysis/repValues';
 import { capitalizeText, composeText, emphasize, joinSentences, type RichText } from './richText';
 import { getBasisSuffix, getMeasurementName } from './wording';
 

@@ -19,7 +19,10 @@ const createPoseValuesArbitrary = (repCount, maxOffset) =>
   fc
     .integer({ min: -40, max: 40 })
     .chain((center) =>
-      createValuesArbitrary(repCount, fc.integer({ min: center - maxOffset, max: center + maxOffset })),
+      createValuesArbitrary(
+        repCount,
+        fc.integer({ min: center - maxOffset, max: center + maxOffset }),
+      ),
     );
 
 function scaleToFastest(speeds) {
@@ -35,7 +38,9 @@ const reportOptionsArbitrary = fc
       metric,
       createPoseValuesArbitrary(repCount, maxOffset),
     ]);
-    const secondsArbitrary = fc.integer({ min: 7, max: 7 + maxOffset }).map((tenths) => tenths / 10);
+    const secondsArbitrary = fc
+      .integer({ min: 7, max: 7 + maxOffset })
+      .map((tenths) => tenths / 10);
     return fc.record({
       setup: fc.constant(setup),
       bestRepIndex: fc.nat(repCount - 1),
@@ -43,7 +48,9 @@ const reportOptionsArbitrary = fc
         ...Object.fromEntries(poseValues),
         tempo: createValuesArbitrary(repCount, secondsArbitrary),
       }),
-      speedPercents: createValuesArbitrary(repCount, fc.integer({ min: 30, max: 100 })).map(scaleToFastest),
+      speedPercents: createValuesArbitrary(repCount, fc.integer({ min: 30, max: 100 })).map(
+        scaleToFastest,
+      ),
     });
   });
 

@@ -29,7 +29,9 @@ function isEssential({ metric }: MetricResult): boolean {
 export function getUnseenCause(report: SetReport | null, setup: AnalysisSetup): UnseenCause {
   const { cameraAngle } = setup;
   const { blockedAngles, supportedAngles, recommendedAngles } = getProfile(setup.profileId);
-  const suggestedAngle = recommendedAngles.includes(cameraAngle) ? cameraAngle : recommendedAngles[0];
+  const suggestedAngle = recommendedAngles.includes(cameraAngle)
+    ? cameraAngle
+    : recommendedAngles[0];
   if (!supportedAngles.includes(cameraAngle)) {
     const reason = blockedAngles?.[cameraAngle];
     const start = `This exercise does not show from ${CAMERA_ANGLE_PHRASES[cameraAngle]}, ${CONSEQUENCE}`;
@@ -38,10 +40,13 @@ export function getUnseenCause(report: SetReport | null, setup: AnalysisSetup): 
   }
 
   const results = (report?.metrics ?? []).filter(isEssential);
-  const hasReason = (code: ReasonCode): boolean => results.some(({ reasonCode }) => reasonCode === code);
+  const hasReason = (code: ReasonCode): boolean =>
+    results.some(({ reasonCode }) => reasonCode === code);
   if (hasReason('hiddenBodyPart')) {
     const parts = [
-      ...new Set(results.flatMap(({ hiddenBodyPart: part }) => (part ? BODY_PART_LABELS[part] : []))),
+      ...new Set(
+        results.flatMap(({ hiddenBodyPart: part }) => (part ? BODY_PART_LABELS[part] : [])),
+      ),
     ];
     const subject = parts.length > 0 ? `Your ${formatList(parts)} were` : 'Part of your body was';
     return {

@@ -116,7 +116,12 @@ const WORDINGS: Record<MeasurementId | 'sidewaysLean' | 'hipShift', MeasurementW
     name: 'upper-arm angle',
     describe: ({ pattern }, { phase }) => {
       if (phase === 'top') {
-        return createPair('your arms', 'were', ['Arms rose higher', 'higher'], ['Arms stopped low', 'lower']);
+        return createPair(
+          'your arms',
+          'were',
+          ['Arms rose higher', 'higher'],
+          ['Arms stopped low', 'lower'],
+        );
       }
       // With the hands fixed, the elbows rise against the shoulders as the body goes down.
       return pattern === 'bodyweightPress' ? [DEEPER, SHALLOWER] : [SHALLOWER, DEEPER];
@@ -135,44 +140,73 @@ const WORDINGS: Record<MeasurementId | 'sidewaysLean' | 'hipShift', MeasurementW
   },
   bodyLineAngle: {
     name: 'hip line',
-    describe: () => createPair('your hips', 'were', ['Hips dropped', 'lower'], ['Hips rose', 'higher']),
+    describe: () =>
+      createPair('your hips', 'were', ['Hips dropped', 'lower'], ['Hips rose', 'higher']),
   },
   hipElevation: {
     name: 'hip lift',
-    describe: () => createPair('your hips', 'were', ['Hips lifted', 'higher'], ['Hips dropped', 'lower']),
+    describe: () =>
+      createPair('your hips', 'were', ['Hips lifted', 'higher'], ['Hips dropped', 'lower']),
   },
   kneeNarrowing: KNEE_WORDING,
   kneeOffset: KNEE_WORDING,
   heelLift: {
     name: 'heel lift',
-    describe: () => createPair('your heels', 'were', ['Heels lifted', 'higher'], ['Heels lifted less', 'lower']),
+    describe: () =>
+      createPair('your heels', 'were', ['Heels lifted', 'higher'], ['Heels lifted less', 'lower']),
   },
   footDisplacement: {
     name: 'foot movement',
     basis: 'shin length',
-    describe: () => createPair('your feet', 'moved', ['Feet moved', 'more'], ['Feet moved less', 'less']),
+    describe: () =>
+      createPair('your feet', 'moved', ['Feet moved', 'more'], ['Feet moved less', 'less']),
   },
   neckAngle: {
     name: 'head angle',
     describe: () =>
-      createPair('your head', 'was', ['Head moved forward', 'further forward'], ['Head tipped back', 'further back']),
+      createPair(
+        'your head',
+        'was',
+        ['Head moved forward', 'further forward'],
+        ['Head tipped back', 'further back'],
+      ),
   },
   earClearance: {
     name: 'room below your ears',
     basis: 'trunk length',
     describe: () =>
-      createPair('your shoulders', 'were', ['Shoulders dropped', 'further from your ears'], ['Shoulders shrugged', 'closer to your ears']),
+      createPair(
+        'your shoulders',
+        'were',
+        ['Shoulders dropped', 'further from your ears'],
+        ['Shoulders shrugged', 'closer to your ears'],
+      ),
   },
-  shoulderTilt: { name: 'shoulder tilt', describe: () => describeTilt('your shoulders', 'Shoulders') },
+  shoulderTilt: {
+    name: 'shoulder tilt',
+    describe: () => describeTilt('your shoulders', 'Shoulders'),
+  },
   wristTilt: { name: 'hand tilt', describe: () => describeTilt('your hands', 'Hands') },
   sidewaysLean: {
     name: 'sideways lean',
-    describe: () => createPair(null, 'leaned', ['Leaned sideways', 'more to one side'], ['Leaned less', 'less to one side']),
+    describe: () =>
+      createPair(
+        null,
+        'leaned',
+        ['Leaned sideways', 'more to one side'],
+        ['Leaned less', 'less to one side'],
+      ),
   },
   hipShift: {
     name: 'hip shift',
     basis: 'thigh length',
-    describe: () => createPair('your hips', 'were', ['Hips shifted', 'more to one side'], ['Hips shifted less', 'less to one side']),
+    describe: () =>
+      createPair(
+        'your hips',
+        'were',
+        ['Hips shifted', 'more to one side'],
+        ['Hips shifted less', 'less to one side'],
+      ),
   },
   eccentricDuration: {
     name: 'lowering time',
@@ -184,7 +218,8 @@ const WORDINGS: Record<MeasurementId | 'sidewaysLean' | 'hipShift', MeasurementW
   rangeVariation: {
     name: 'variation in range',
     basis: 'your typical range',
-    describe: () => createPair(null, 'travelled', ['Longer range', 'further'], ['Shorter range', 'less far']),
+    describe: () =>
+      createPair(null, 'travelled', ['Longer range', 'further'], ['Shorter range', 'less far']),
   },
 };
 

@@ -25,7 +25,7 @@ test('check 11: first run, filming, the report, History, Progress and Settings w
     createSquatSequence({ faults: [{ repIndex: 3, trunkLeanDeg: 20 }] }),
   );
   await pressControl('Save and analyse');
-  expect(await screen.findByText('Breakdown')).toBeOnTheScreen();
+  expect(await screen.findByText('Checks')).toBeOnTheScreen();
 
   await pressControl('Close');
   await pressControl('Minimise');

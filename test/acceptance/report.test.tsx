@@ -15,7 +15,7 @@ async function filmAndAnalyzeSet(
   await renderApp({ path: CAMERA_PATH, services });
   await filmThroughCamera(services, sequence);
   await pressControl('Save and analyse');
-  await screen.findByRole('heading', { name: 'Breakdown' });
+  await screen.findByRole('heading', { name: 'Checks' });
 }
 
 test('check 3: the sixth free analysis gives a report and leaves none', async () => {
@@ -24,7 +24,7 @@ test('check 3: the sixth free analysis gives a report and leaves none', async ()
 
   await filmAndAnalyzeSet(createSquatSequence(), services);
 
-  expect(screen.getByRole('heading', { name: 'Your reps matched' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'All 5 reps matched' })).toBeOnTheScreen();
   await pressControl('Next set');
   await pressControl('Minimise');
   expect(await screen.findByText('0 analyses left')).toBeOnTheScreen();
@@ -33,11 +33,11 @@ test('check 3: the sixth free analysis gives a report and leaves none', async ()
 test('check 6: from the side, knee path is not visible with a reason, and not OK', async () => {
   await filmAndAnalyzeSet();
 
+  await pressControl(/not visible/);
+
   const metricRow = within(screen.getByTestId('metric-kneePath'));
   expect(
-    metricRow.getByText(
-      /not visible from this angle: inward knee travel is perpendicular to the camera/i,
-    ),
+    metricRow.getByText(/inward knee travel is perpendicular to the camera/i),
   ).toBeOnTheScreen();
   expect(metricRow.queryByText('OK')).toBeNull();
 });
@@ -46,10 +46,12 @@ test('check 8: one deeply leaning rep highlights the trunk and gives both angles
   await filmAndAnalyzeSet(createSquatSequence({ faults: [{ repIndex: 3, trunkLeanDeg: 20 }] }));
 
   const metricRow = within(screen.getByTestId('metric-trunk'));
-  expect(metricRow.getByText('Flagged')).toBeOnTheScreen();
+  expect(metricRow.getByText(/^Flagged on rep 4/)).toBeOnTheScreen();
   expect(metricRow.getByText(/^\d+° → \d+°$/)).toBeOnTheScreen();
+  expect(screen.getByTestId('lead-sentence')).toHaveTextContent(
+    /rep 4 leaned 20° further forward .* \(\d+°\s→\s\d+°\)/,
+  );
   expect(
-    screen.getByRole('heading', { name: /trunk lean was 20°\sfurther forward \(\d+°\s→\s\d+°\)/ }),
+    screen.getByRole('img', { name: /Rep 4, \d+°, flagged\. Highlighted: trunk\./ }),
   ).toBeOnTheScreen();
-  expect(screen.getByRole('img', { name: /Worst: rep 4.*Highlighted: trunk\./ })).toBeOnTheScreen();
 });

@@ -38,7 +38,7 @@ test('check 5: in the next month, Analyse on the pending set analyses it and the
   await pressControl('Previous month');
   await pressControl('Analyse');
 
-  expect(await screen.findByText('Breakdown')).toBeOnTheScreen();
+  expect(await screen.findByText('Checks')).toBeOnTheScreen();
   expect((await getAllowance(services)).usedCount).toBe(1);
 });
 

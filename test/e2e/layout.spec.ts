@@ -21,5 +21,5 @@ test('a report shows its finding under Reduce Motion', async ({ page, preview })
 
   await openFigureSet(page, { scenario: 'twoReps' });
 
-  await expect(getHeading(page, /trunk lean was \d+°\sfurther forward/)).toBeInViewport();
+  await expect(getHeading(page, /^Chest dropped on rep/)).toBeInViewport();
 });

@@ -14,7 +14,7 @@ test('an imported video yields a report of its fault', async ({ page, preview })
   await getButton(page, 'Continue').click();
   await getButton(page, 'Save and analyse').click();
 
-  await expect(getHeading(page, /trunk lean was/)).toBeVisible();
+  await expect(getHeading(page, /^Chest dropped on rep/)).toBeVisible();
 });
 
 test('Retry tracks the stored video of a set without keypoints', async ({ page, preview }) => {
@@ -24,7 +24,7 @@ test('Retry tracks the stored video of a set without keypoints', async ({ page, 
   await getButton(page, 'Retry analysis').click();
   await getButton(page, 'Analyse again').click();
 
-  await expect(getHeading(page, /trunk lean was/)).toBeVisible(FILMING_WAIT_OPTIONS);
+  await expect(getHeading(page, /^Chest dropped on rep/)).toBeVisible(FILMING_WAIT_OPTIONS);
 });
 
 test('the full-screen player opens at the seeked time', async ({ page, preview }) => {

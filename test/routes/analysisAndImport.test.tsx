@@ -47,7 +47,7 @@ describe('a set without a report', () => {
 
     await pressControl('Yes, from the front');
 
-    await findHeading('Breakdown');
+    await findHeading('Checks');
     expect((await getDetails()).set.cameraAngle).toBe('front');
   });
 
@@ -67,7 +67,7 @@ describe('a set without a report', () => {
 
     await renderApp({ path: `/report/${set.id}?analyze=1`, services });
 
-    await findHeading('Too little to measure');
+    await findHeading('We couldn’t see this set');
     expect(screen.getByText(/weight stack/)).toBeOnTheScreen();
   });
 
@@ -138,7 +138,7 @@ describe('a set without a report', () => {
 
     await pressControl('Retry analysis');
 
-    expect(await findHeading('Breakdown')).toBeOnTheScreen();
+    expect(await findHeading('Checks')).toBeOnTheScreen();
   });
 
   test('shows "This set is gone" for an unknown setId', async () => {

@@ -150,9 +150,9 @@ describe('an import', () => {
 });
 
 test.each([
-  ['back-squat', 'front', 'thirtyReps', /inward knee travel/],
-  ['barbell-bench-press', 'side', 'oneFault', /hip lift/],
-  ['lat-pulldown', 'oblique', 'oneFault', /trunk lean/],
+  ['back-squat', 'front', 'thirtyReps', /^Knees (caved|moved in) on reps? /],
+  ['barbell-bench-press', 'side', 'oneFault', /^Hips lifted on rep 4/],
+  ['lat-pulldown', 'oblique', 'oneFault', /^Leaned back on rep 4/],
 ] as const)(
   'the report of %s (%s, %s) has the heading %s',
   async (exerciseId, cameraAngle, scenario, expectedHeading) => {
@@ -182,9 +182,10 @@ describe('pressing a metric of a report', () => {
   test('shows that metric in the heading', async () => {
     await openSet();
 
+    await pressMetric('checks-ok');
     await pressMetric('metric-depth');
 
-    expect(await findHeading(/Thigh angle/)).toBeOnTheScreen();
+    expect(await findHeading('Depth was not flagged')).toBeOnTheScreen();
   });
 
   test('names its worst rep on the video timeline', async () => {

@@ -153,7 +153,7 @@ describe('a filmed set', () => {
   test('opens its report over the session when it is analysed', async () => {
     await renderDraft();
     await pressControl('Save and analyse');
-    await screen.findByText('Breakdown');
+    await screen.findByText('Checks');
     await navigateBack();
 
     expect(await screen.findByRole('button', { name: 'Film set 2' })).toBeOnTheScreen();

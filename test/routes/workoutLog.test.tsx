@@ -39,7 +39,7 @@ describe('the Training tab', () => {
     await renderApp({ services });
     await pressControl(/Focus for today/);
 
-    expect(await screen.findByText('Breakdown')).toBeOnTheScreen();
+    expect(await screen.findByText('Checks')).toBeOnTheScreen();
   });
 
   test('opens the day of a recent session in History', async () => {

@@ -85,7 +85,7 @@ test('filmed sets up to the allowance', async ({ page, preview, capture }) => {
   await capture('set-entry-discard-recording');
   await getButton(page, 'Keep editing').click();
   await getButton(page, 'Save and analyse').click();
-  await getHeading(page, 'Breakdown').waitFor();
+  await getHeading(page, 'Checks').waitFor();
   await page.evaluate(() => window.formlinePreview.navigateBack());
 
   await preview.setControls({ figureScenario: 'oneRep' });
@@ -93,7 +93,7 @@ test('filmed sets up to the allowance', async ({ page, preview, capture }) => {
   await filmSet(page);
   await expect(page.getByText('Uses your last free analysis this month')).toBeVisible();
   await getButton(page, 'Save and analyse').click();
-  await getHeading(page, 'Breakdown').waitFor();
+  await getHeading(page, 'Checks').waitFor();
   await page.evaluate(() => window.formlinePreview.navigateBack());
 
   await preview.setControls({ figureScenario: 'interrupted' });

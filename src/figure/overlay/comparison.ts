@@ -62,7 +62,11 @@ export function getComparedRep(
 }
 
 /** Without a flag no rep is the worst, so the two least alike reps are compared. */
-function selectRepIndices(report: SetReport, result: MetricResult, repIndex?: number): [number, number] {
+function selectRepIndices(
+  report: SetReport,
+  result: MetricResult,
+  repIndex?: number,
+): [number, number] {
   const spread = result.state === 'flagged' ? null : getSpread(result);
   if (!spread) {
     const bestIndex = result.bestRepIndex ?? report.bestRepIndex ?? 0;
@@ -71,7 +75,8 @@ function selectRepIndices(report: SetReport, result: MetricResult, repIndex?: nu
   const { lowest, highest } = spread;
   const subjectIndex = repIndex ?? highest.repIndex;
   const value = result.repValues[subjectIndex] ?? highest.value;
-  const isNearerLowest = subjectIndex === lowest.repIndex || 2 * value < lowest.value + highest.value;
+  const isNearerLowest =
+    subjectIndex === lowest.repIndex || 2 * value < lowest.value + highest.value;
   return [subjectIndex, (isNearerLowest ? highest : lowest).repIndex];
 }
 
@@ -84,7 +89,8 @@ export function createRepComparison(
   return {
     result,
     subject: getComparedRep(report, result, subjectIndex),
-    reference: subjectIndex === referenceIndex ? null : getComparedRep(report, result, referenceIndex),
+    reference:
+      subjectIndex === referenceIndex ? null : getComparedRep(report, result, referenceIndex),
     isFlagged: result.flaggedRepIndices.includes(subjectIndex),
   };
 }

@@ -62,6 +62,7 @@ export function createDraft(
       durationMs: null,
       // It stays true unless finishDraft is reached.
       isInterrupted: true,
+      cue: null,
     };
     repositories.drafts.insert(draft);
     return draft;
@@ -85,13 +86,13 @@ export async function appendDraftKeypoints(
 /** sequence holds every frame of the recording and replaces the autosaves. */
 export function finishDraft(
   { database }: Services,
-  input: DraftKeypoints & { durationMs: number; isInterrupted: boolean },
+  input: DraftKeypoints & { durationMs: number; isInterrupted: boolean; cue?: Draft['cue'] },
 ): Promise<void> {
-  const { draftId, sequence, durationMs, isInterrupted } = input;
+  const { draftId, sequence, durationMs, isInterrupted, cue = null } = input;
   return database.write(async (repositories) => {
     const draft = await repositories.drafts.find(draftId);
     if (!draft) return;
-    repositories.drafts.update(draft, { durationMs, isInterrupted });
+    repositories.drafts.update(draft, { durationMs, isInterrupted, cue });
     await repositories.keypoints.save(draftId, sequence);
     await repositories.keypoints.deleteDraftChunks(draftId);
   });

@@ -88,6 +88,7 @@ export async function importVideo(
     videoFileName: getVideoFileName(id, /\.mov$/i.test(video.uri) ? 'mov' : 'mp4'),
     durationMs: video.durationMs,
     isInterrupted: false,
+    cue: null,
   };
   try {
     await videoStorage.importVideo(video.uri, draft.videoFileName);

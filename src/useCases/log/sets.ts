@@ -90,7 +90,8 @@ async function saveDraftAsSet(
       timing: { recordedAtMs: getRecordedAtMs(draft, durationMs) },
       filmedFields: {
         id,
-        ...(canAnalyze && { status: 'pending', profileId, cameraAngle }),
+        ...(canAnalyze && { status: 'pending', profileId, cameraAngle, cue: draft.cue }),
+        isRecordingCutShort: canAnalyze && draft.isInterrupted,
         ...(videoUri !== null && { videoFileName, videoDurationMs: durationMs }),
       },
     });

@@ -30,10 +30,10 @@ export class DraftWriter {
     );
   }
 
-  finish(result: RecordingResult): Promise<void> {
+  finish(result: RecordingResult, cue: Draft['cue']): Promise<void> {
     const sequence = { ...this.size, frames: this.frames };
     return this.enqueueTask(() =>
-      finishDraft(this.services, { draftId: this.draft.id, sequence, ...result }),
+      finishDraft(this.services, { draftId: this.draft.id, sequence, cue, ...result }),
     );
   }
 

@@ -220,7 +220,7 @@ export class RecordingController {
 
   private async saveDraft(): Promise<void> {
     if (!this.recording?.result) return;
-    await this.recording.writer.finish(this.recording.result).then(
+    await this.recording.writer.finish(this.recording.result, this.state.cue).then(
       () => this.dispatch({ type: 'saved' }),
       (error: unknown) => {
         this.services.logger.logError('finishDraft', error);

@@ -6,7 +6,6 @@ import type { SetReport } from '@/analysis/setReport';
 import { useSetKeypoints } from '@/components/hooks/useSetQueries';
 import { useSettings } from '@/components/hooks/useSettings';
 import { useToday } from '@/components/hooks/useToday';
-import { getAnalysisSetup } from '@/domain/filmingSetup';
 import type { Metric } from '@/exercises/identifiers';
 import { getProfile } from '@/exercises/profiles/catalog';
 import { createRepComparison, selectResult } from '@/figure/overlay/comparison';
@@ -47,9 +46,12 @@ interface AnalyzedReportProps {
   initialMetric?: Metric;
 }
 
-export function AnalyzedReport({ filmedSet, report, initialMetric }: AnalyzedReportProps): ReactNode {
-  const { set, previousSet, referenceSet, videoUri } = filmedSet;
-  const setup = getAnalysisSetup(filmedSet.setup);
+export function AnalyzedReport({
+  filmedSet,
+  report,
+  initialMetric,
+}: AnalyzedReportProps): ReactNode {
+  const { set, setup, previousSet, referenceSet, videoUri } = filmedSet;
   const { profileId, cameraAngle } = setup;
   const profile = getProfile(profileId);
   const { unit } = useSettings();
@@ -69,7 +71,8 @@ export function AnalyzedReport({ filmedSet, report, initialMetric }: AnalyzedRep
     [sequence, profileId, cameraAngle, report],
   );
 
-  const scrollTo = (y: number): void => scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
+  const scrollTo = (y: number): void =>
+    scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
 
   function selectMetric(metric: Metric): void {
     haptics.playSelection();
@@ -92,7 +95,10 @@ export function AnalyzedReport({ filmedSet, report, initialMetric }: AnalyzedRep
   const answer = getSetAnswer(report, setup);
   const outcome = previousSet && getCueOutcome(profile, previousSet.report, report);
   const outcomeCard = previousSet && outcome && (
-    <CueOutcomeCard outcome={outcome} weightChange={formatWeightChange(previousSet.set, set, unit)} />
+    <CueOutcomeCard
+      outcome={outcome}
+      weightChange={formatWeightChange(previousSet.set, set, unit)}
+    />
   );
   // The outcome's title repeats the cue, so a cue that stays the same needs no card of its own.
   const newCue = answer.cue === outcome?.cue ? null : answer.cue;
@@ -108,12 +114,21 @@ export function AnalyzedReport({ filmedSet, report, initialMetric }: AnalyzedRep
         <Headline {...formatLead(report, setup, selection.subject, setNames)} />
         {source && <ComparisonPanel source={source} comparison={comparison} videoUri={videoUri} />}
         {report.reps.length > 1 && (
-          <RepStrip profile={profile} report={report} comparison={comparison} onSelect={selectRep} />
+          <RepStrip
+            profile={profile}
+            report={report}
+            comparison={comparison}
+            onSelect={selectRep}
+          />
         )}
         {newCue === null ? outcomeCard : <NextCueCard cue={newCue} />}
       </View>
       {newCue !== null && outcomeCard}
-      <RecordingNotices profile={profile} report={report} isRecordingCutShort={set.isRecordingCutShort} />
+      <RecordingNotices
+        profile={profile}
+        report={report}
+        isRecordingCutShort={set.isRecordingCutShort}
+      />
       <LiftSpeedCard report={report} />
       {listFacts(report).map((fact) => (
         <FactCard key={fact.result.metric} fact={fact} />
@@ -127,7 +142,12 @@ export function AnalyzedReport({ filmedSet, report, initialMetric }: AnalyzedRep
           isToday={set.localDate === today}
         />
       )}
-      <Checks report={report} setup={setup} referenceName={setNames.referenceName} onSelect={selectMetric} />
+      <Checks
+        report={report}
+        setup={setup}
+        referenceName={setNames.referenceName}
+        onSelect={selectMetric}
+      />
       <View onLayout={({ nativeEvent }) => setVideoOffset(nativeEvent.layout.y)}>
         <VideoSection
           filmedSet={filmedSet}

@@ -26,7 +26,11 @@ interface ValueRowProps {
 function ValueRow({ title, values, isFlagged }: ValueRowProps): ReactNode {
   return (
     <Row accessible canWrap style={[cardStyles.spread, styles.row]}>
-      {isFlagged ? <StatusBadge status="flagged" label={title} /> : <Text preset="caption">{title}</Text>}
+      {isFlagged ? (
+        <StatusBadge status="flagged" label={title} />
+      ) : (
+        <Text preset="caption">{title}</Text>
+      )}
       <ArrowText preset="numeralXS" arrowColor="textSecondary">
         {values}
       </ArrowText>
@@ -43,7 +47,13 @@ interface BestSetCardProps {
 }
 
 /** Finds the fault that every rep shares, which no comparison within the set can. */
-export function BestSetCard({ profile, report, referenceReport, setNames, isToday }: BestSetCardProps): ReactNode {
+export function BestSetCard({
+  profile,
+  report,
+  referenceReport,
+  setNames,
+  isToday,
+}: BestSetCardProps): ReactNode {
   const flags = listSetFlags(report);
   const liftingTimes = formatLiftingTimes(referenceReport, report);
   const { referenceName, weightText } = setNames;
@@ -56,11 +66,16 @@ export function BestSetCard({ profile, report, referenceReport, setNames, isToda
         <StatusBadge status={flags.length > 0 ? 'flagged' : 'ok'} />
       </Row>
       {flags.map((flag) => (
-        <StyledText key={flag.metric} color="textSecondary" text={formatSetComparisonSentence(profile, flag, setNames)} />
+        <StyledText
+          key={flag.metric}
+          color="textSecondary"
+          text={formatSetComparisonSentence(profile, flag, setNames)}
+        />
       ))}
       {flags.length === 0 && (
         <Text color="textSecondary">
-          Nothing was flagged in a typical rep{weightText && ` at ${weightText}`}, against {referenceName}.
+          Nothing was flagged in a typical rep{weightText && ` at ${weightText}`}, against{' '}
+          {referenceName}.
         </Text>
       )}
       <Column>

@@ -48,10 +48,17 @@ interface ChecksProps {
   onSelect(metric: Metric): void;
 }
 
-function FlaggedRow({ report, setup, referenceName, onSelect, result }: ChecksProps & { result: MetricResult }): ReactNode {
+function FlaggedRow({
+  report,
+  setup,
+  referenceName,
+  onSelect,
+  result,
+}: ChecksProps & { result: MetricResult }): ReactNode {
   const { metric, flaggedRepIndices } = result;
   const { scope, change } = findSetFinding(report, metric) ?? {};
-  const place = scope === 'set' ? `against ${referenceName}` : `on ${formatRepList(flaggedRepIndices)}`;
+  const place =
+    scope === 'set' ? `against ${referenceName}` : `on ${formatRepList(flaggedRepIndices)}`;
   return (
     <CheckRow
       testID={`metric-${metric}`}
@@ -82,7 +89,9 @@ function FoldedGroup({ report, setup, onSelect, group, results }: FoldedGroupPro
       values={formatMetricValues(result)}
       caption={
         formatReason(result, setup) ??
-        toPlainText(joinSentences(formatMetricSentence(report, result, setup), formatMetricNote(result)))
+        toPlainText(
+          joinSentences(formatMetricSentence(report, result, setup), formatMetricNote(result)),
+        )
       }
       accessibilityHint={isMeasured(result) ? SELECTION_HINT : undefined}
       onPress={isMeasured(result) ? () => onSelect(result.metric) : undefined}
@@ -124,11 +133,13 @@ export function Checks(props: ChecksProps): ReactNode {
     );
   const leadingMetric = findSetFinding(report)?.metric;
   const flaggedResults = listResults('flagged').sort(
-    (first, second) => Number(second.metric === leadingMetric) - Number(first.metric === leadingMetric),
+    (first, second) =>
+      Number(second.metric === leadingMetric) - Number(first.metric === leadingMetric),
   );
-  const groups = FOLDED_GROUPS.map((group) => ({ group, results: listResults(group.state) })).filter(
-    ({ results }) => results.length > 0,
-  );
+  const groups = FOLDED_GROUPS.map((group) => ({
+    group,
+    results: listResults(group.state),
+  })).filter(({ results }) => results.length > 0);
   const counts = [
     ...(flaggedResults.length > 0 ? [`${flaggedResults.length} flagged`] : []),
     ...groups.map(({ group, results }) => `${results.length} ${group.label}`),

@@ -67,7 +67,9 @@ interface CueOutcomeCardProps {
 
 export function CueOutcomeCard({ outcome, weightChange }: CueOutcomeCardProps): ReactNode {
   const { measurement } = outcome;
-  const values = measurement ? composeText` · ${measurement.name} ${emphasize(measurement.values)}` : '';
+  const values = measurement
+    ? composeText` · ${measurement.name} ${emphasize(measurement.values)}`
+    : '';
   return (
     <BadgeCard {...BADGES[outcome.state]}>
       <Text preset="title3">{outcome.title}</Text>

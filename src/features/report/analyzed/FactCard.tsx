@@ -29,8 +29,21 @@ function FactChart({ result, margin, isPositiveDown }: Fact): ReactNode {
   return (
     <View aria-hidden>
       <Svg width={CHART.width} height={CHART.height}>
-        <Rect y={getY(-margin)} width={CHART.width} height={2 * margin * scale} rx={3} fill={colors.surfaceRaised} />
-        <Line x1={0} x2={CHART.width} y1={getY(0)} y2={getY(0)} stroke={colors.outline} strokeDasharray={[3, 3]} />
+        <Rect
+          y={getY(-margin)}
+          width={CHART.width}
+          height={2 * margin * scale}
+          rx={3}
+          fill={colors.surfaceRaised}
+        />
+        <Line
+          x1={0}
+          x2={CHART.width}
+          y1={getY(0)}
+          y2={getY(0)}
+          stroke={colors.outline}
+          strokeDasharray={[3, 3]}
+        />
         {points.map(({ repIndex, value }) => (
           <Circle
             key={repIndex}
@@ -44,7 +57,14 @@ function FactChart({ result, margin, isPositiveDown }: Fact): ReactNode {
       {repValues.length <= MAX_NUMBERED_REP_COUNT && (
         <Row>
           {repValues.map((_value, index) => (
-            <Text key={index} preset="footnote" color="textSecondary" align="center" maxFontScale={1} style={{ width: stride }}>
+            <Text
+              key={index}
+              preset="footnote"
+              color="textSecondary"
+              align="center"
+              maxFontScale={1}
+              style={{ width: stride }}
+            >
               {index + 1}
             </Text>
           ))}

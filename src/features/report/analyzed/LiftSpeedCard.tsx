@@ -41,8 +41,19 @@ export function LiftSpeedCard({ report }: { report: SetReport }): ReactNode {
         align="center"
         style={{ width }}
       >
-        <SpeedTicks isVertical width={width} height={BAR_HEIGHT} percent={percent} color={isFastest ? 'accent' : barColor} />
-        <Text preset={isWide ? 'numeralS' : 'numeralXS'} color={isFastest ? 'accent' : 'textPrimary'} maxFontScale={1} style={styles.value}>
+        <SpeedTicks
+          isVertical
+          width={width}
+          height={BAR_HEIGHT}
+          percent={percent}
+          color={isFastest ? 'accent' : barColor}
+        />
+        <Text
+          preset={isWide ? 'numeralS' : 'numeralXS'}
+          color={isFastest ? 'accent' : 'textPrimary'}
+          maxFontScale={1}
+          style={styles.value}
+        >
           {percent === null ? '–' : `${percent}${isWide ? '%' : ''}`}
         </Text>
         <Text preset="footnote" color="textSecondary" maxFontScale={1.2}>

@@ -17,7 +17,11 @@ interface RecordingNoticesProps {
 }
 
 /** Explains where the report differs from what the lifter saw or heard during the set. */
-export function RecordingNotices({ profile, report, isRecordingCutShort }: RecordingNoticesProps): ReactNode {
+export function RecordingNotices({
+  profile,
+  report,
+  isRecordingCutShort,
+}: RecordingNoticesProps): ReactNode {
   const { unconfirmedCue: cue } = report;
   return (
     <>

@@ -30,7 +30,8 @@ export function ReportNotes({ filmedSet: { set }, profile, report }: ReportNotes
     unfinishedAttemptMs !== null &&
       !set.isRecordingCutShort &&
       `The attempt at ${formatClockDuration(unfinishedAttemptMs)} was not finished, so it is not compared.`,
-    inapplicableTitles.length > 0 && `Not checked in this exercise: ${formatList(inapplicableTitles)}.`,
+    inapplicableTitles.length > 0 &&
+      `Not checked in this exercise: ${formatList(inapplicableTitles)}.`,
     isApproximate && 'From 45°, values are approximate.',
     report.analysisVersion < ANALYSIS_VERSION && 'Measured by an earlier version of Formline.',
     'Estimates from video. Not medical advice.',

@@ -11,7 +11,8 @@ function formatLoad({ weight }: WorkoutSet, unit: WeightUnit): string {
 export function getSetNames({ set, referenceSet }: FilmedSet, unit: WeightUnit): SetNames {
   if (!referenceSet) return { referenceName: 'your best set', weightText: null };
   const name = `${referenceSet.set.type === 'warmUp' ? 'warm-up' : 'set'} ${referenceSet.setNumber}`;
-  if (!set.weight?.value && !referenceSet.set.weight?.value) return { referenceName: name, weightText: null };
+  if (!set.weight?.value && !referenceSet.set.weight?.value)
+    return { referenceName: name, weightText: null };
   return {
     referenceName: `${name} at ${formatLoad(referenceSet.set, unit)}`,
     weightText: formatLoad(set, unit),
@@ -19,7 +20,11 @@ export function getSetNames({ set, referenceSet }: FilmedSet, unit: WeightUnit):
 }
 
 /** Returns "110 kg → 100 kg"; null when the two sets show the same weight. */
-export function formatWeightChange(fromSet: WorkoutSet, toSet: WorkoutSet, unit: WeightUnit): string | null {
+export function formatWeightChange(
+  fromSet: WorkoutSet,
+  toSet: WorkoutSet,
+  unit: WeightUnit,
+): string | null {
   const [fromText, toText] = [formatLoad(fromSet, unit), formatLoad(toSet, unit)];
   return fromText === toText ? null : `${fromText} → ${toText}`;
 }

@@ -29,7 +29,11 @@ export function useReportSelection(report: SetReport, initialMetric?: Metric): R
   const [selection, setSelection] = useState<Selection | null>(null);
   const metric = selection?.metric ?? initialMetric;
   const result = useMemo(
-    () => selectResult(report, metric ?? (findSetFinding(report) ?? findWideSpreadResult(report))?.metric),
+    () =>
+      selectResult(
+        report,
+        metric ?? (findSetFinding(report) ?? findWideSpreadResult(report))?.metric,
+      ),
     [report, metric],
   );
 

@@ -13,7 +13,13 @@ import { Column, Row } from '@/ui/layout/Stack';
 
 const GROUPS = [
   { state: 'ok', title: 'Measured', icon: Check, iconColor: 'accent', color: 'textPrimary' },
-  { state: 'notVisible', title: 'Not visible', icon: EyeOff, iconColor: 'textSecondary', color: 'textSecondary' },
+  {
+    state: 'notVisible',
+    title: 'Not visible',
+    icon: EyeOff,
+    iconColor: 'textSecondary',
+    color: 'textSecondary',
+  },
 ] as const;
 
 const ROW_HEIGHT = 23;

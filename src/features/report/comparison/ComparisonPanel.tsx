@@ -27,7 +27,10 @@ const MIN_STAGE_HEIGHT = 220;
 const MIN_WIDE_WINDOW_WIDTH = 360;
 const MAX_CORNER_LEGEND_FONT_SCALE = 1.1;
 const LEGEND_SIZE = { width: GUTTER + 60, height: 116 };
-const CHECK_LEGEND_AREA = { width: GUTTER + CHECK_LEGEND_SIZE.width, height: SPACING.md + CHECK_LEGEND_SIZE.height };
+const CHECK_LEGEND_AREA = {
+  width: GUTTER + CHECK_LEGEND_SIZE.width,
+  height: SPACING.md + CHECK_LEGEND_SIZE.height,
+};
 
 interface ComparisonPanelProps {
   source: OverlaySource;
@@ -52,7 +55,13 @@ export function ComparisonPanel({ source, comparison, videoUri }: ComparisonPane
   const hasLegend = comparison.result.repValues.length > 1;
   const hasCornerLegend = hasLegend && !isLargeText;
   // A lying figure needs the whole width.
-  const hasCheckLegend = hasCornerLegend && isWide && !isLying && !findSetFinding(report) && comparison.result.state === 'ok' && height >= CHECK_LEGEND_SIZE.height + SPACING.md;
+  const hasCheckLegend =
+    hasCornerLegend &&
+    isWide &&
+    !isLying &&
+    !findSetFinding(report) &&
+    comparison.result.state === 'ok' &&
+    height >= CHECK_LEGEND_SIZE.height + SPACING.md;
   const legendSize = hasCheckLegend ? CHECK_LEGEND_AREA : LEGEND_SIZE;
   const switchProps = {
     icon: isVideoShown ? PersonStanding : Video,
@@ -65,38 +74,45 @@ export function ComparisonPanel({ source, comparison, videoUri }: ComparisonPane
       {hasLegend && isLargeText && (
         <Legend isInline comparison={comparison} style={styles.inlineLegend} />
       )}
-      <View onLayout={({ nativeEvent }) => setHeight(Math.floor(nativeEvent.layout.height))} style={styles.stage}><View style={styles.stageContent}>
-        {isVideoShown ? (
-          <ThemeProvider isAlwaysDark>
-            <FrameBlend
-              width={width - 2 * GUTTER}
-              height={height - 2 * SPACING.sm}
-              uri={videoUri}
-              source={source}
-              comparison={comparison}
-              phase={phase}
-              focus={focus}
-              hasLegend={hasCornerLegend}
-            />
-          </ThemeProvider>
-        ) : (
-          <View accessible role="img" aria-label={describeComparison(profile, comparison)}>
-            <RepOverlay
-              width={width}
-              height={height}
-              scene={scene}
-              comparison={comparison}
-              legendSize={hasCornerLegend ? legendSize : undefined}
-              phase={phase}
-              focus={focus}
-            />
-            {hasCheckLegend && <CheckLegend profile={profile} report={report} style={styles.cornerLegend} />}
-            {hasCornerLegend && !hasCheckLegend && (
-              <Legend isInline={false} comparison={comparison} style={styles.cornerLegend} />
-            )}
-          </View>
-        )}
-      </View></View>
+      <View
+        onLayout={({ nativeEvent }) => setHeight(Math.floor(nativeEvent.layout.height))}
+        style={styles.stage}
+      >
+        <View style={styles.stageContent}>
+          {isVideoShown ? (
+            <ThemeProvider isAlwaysDark>
+              <FrameBlend
+                width={width - 2 * GUTTER}
+                height={height - 2 * SPACING.sm}
+                uri={videoUri}
+                source={source}
+                comparison={comparison}
+                phase={phase}
+                focus={focus}
+                hasLegend={hasCornerLegend}
+              />
+            </ThemeProvider>
+          ) : (
+            <View accessible role="img" aria-label={describeComparison(profile, comparison)}>
+              <RepOverlay
+                width={width}
+                height={height}
+                scene={scene}
+                comparison={comparison}
+                legendSize={hasCornerLegend ? legendSize : undefined}
+                phase={phase}
+                focus={focus}
+              />
+              {hasCheckLegend && (
+                <CheckLegend profile={profile} report={report} style={styles.cornerLegend} />
+              )}
+              {hasCornerLegend && !hasCheckLegend && (
+                <Legend isInline={false} comparison={comparison} style={styles.cornerLegend} />
+              )}
+            </View>
+          )}
+        </View>
+      </View>
       <Row gap={14}>
         <IconButton
           label={isPlaying ? 'Pause the rep' : 'Play the rep'}
@@ -104,9 +120,19 @@ export function ComparisonPanel({ source, comparison, videoUri }: ComparisonPane
           onPress={isPlaying ? control.pause : control.play}
         />
         <PhaseScrubber profile={profile} control={control} />
-        {videoUri !== null && (isWide ? (
-          <Button {...switchProps} isSmall variant="tonal" label={isVideoShown ? 'Figure' : 'Video'} aria-label={switchLabel} style={styles.switch} />
-        ) : (<IconButton {...switchProps} label={switchLabel} />))}
+        {videoUri !== null &&
+          (isWide ? (
+            <Button
+              {...switchProps}
+              isSmall
+              variant="tonal"
+              label={isVideoShown ? 'Figure' : 'Video'}
+              aria-label={switchLabel}
+              style={styles.switch}
+            />
+          ) : (
+            <IconButton {...switchProps} label={switchLabel} />
+          ))}
       </Row>
     </>
   );

@@ -71,18 +71,43 @@ function getStateIcon({ rep, rank, otherFlagTitles }: RepTileContent): Glyph | n
   return rank === 'best' ? Check : null;
 }
 
-function WideFooter({ rep, valueText, width, textScale, color }: RepTileProps & { color: ColorName }): ReactNode {
+function WideFooter({
+  rep,
+  valueText,
+  width,
+  textScale,
+  color,
+}: RepTileProps & { color: ColorName }): ReactNode {
   const { isPartial, relativeSpeedPercent: percent } = rep;
-  const captionProps = { preset: 'footnote', align: 'center', maxFontScale: MAX_TILE_TEXT_SCALE } as const;
+  const captionProps = {
+    preset: 'footnote',
+    align: 'center',
+    maxFontScale: MAX_TILE_TEXT_SCALE,
+  } as const;
   const hasRoom = width >= MIN_SPEED_LABEL_WIDTH * textScale;
-  if (isPartial) return <Text {...captionProps} color="flagged">{'Partial\nrep'}</Text>;
+  if (isPartial)
+    return (
+      <Text {...captionProps} color="flagged">
+        {'Partial\nrep'}
+      </Text>
+    );
   if (valueText === null) {
-    return <Text {...captionProps} color="textSecondary">{hasRoom ? 'Not\nmeasured' : 'Not\nseen'}</Text>;
+    return (
+      <Text {...captionProps} color="textSecondary">
+        {hasRoom ? 'Not\nmeasured' : 'Not\nseen'}
+      </Text>
+    );
   }
   if (percent === null) return null;
   return (
     <>
-      <SpeedTicks isVertical={false} width={Math.min(width - SPACING.lg, 64)} height={11} percent={percent} color={color} />
+      <SpeedTicks
+        isVertical={false}
+        width={Math.min(width - SPACING.lg, 64)}
+        height={11}
+        percent={percent}
+        color={color}
+      />
       <Text {...captionProps} color="textSecondary" style={styles.speed}>
         {hasRoom ? `${percent}% speed` : `${percent}%`}
       </Text>
@@ -91,13 +116,29 @@ function WideFooter({ rep, valueText, width, textScale, color }: RepTileProps & 
 }
 
 export function RepTile(props: RepTileProps): ReactNode {
-  const { rep, valueText, rank, otherFlagTitles, role, width, isWide, textScale, maxValueLength, onPress } = props;
+  const {
+    rep,
+    valueText,
+    rank,
+    otherFlagTitles,
+    role,
+    width,
+    isWide,
+    textScale,
+    maxValueLength,
+    onPress,
+  } = props;
   const { colors } = useTheme();
-  const { fill, color } = rank ? RANK_COLORS[rank] : ({ fill: 'surface', color: 'textPrimary' } as const);
+  const { fill, color } = rank
+    ? RANK_COLORS[rank]
+    : ({ fill: 'surface', color: 'textPrimary' } as const);
   const isFlaggedAnywhere = rank === 'flagged' || otherFlagTitles.length > 0;
   const stateIcon = getStateIcon(props);
   const maxFontSize = MAX_VALUE_FONT_SIZES[isWide ? 'wide' : 'narrow'] * textScale;
-  const fontSize = Math.min(maxFontSize, (width - 2 * BORDER_WIDTH) / (maxValueLength * GLYPH_WIDTH_EM));
+  const fontSize = Math.min(
+    maxFontSize,
+    (width - 2 * BORDER_WIDTH) / (maxValueLength * GLYPH_WIDTH_EM),
+  );
   const valueHeight = Math.ceil(maxFontSize * 1.15);
   const title = rank === 'best' ? `${rep.index + 1} · Best` : `Rep ${rep.index + 1}`;
   // Speed is never orange, also on a flagged rep.
@@ -109,15 +150,27 @@ export function RepTile(props: RepTileProps): ReactNode {
       onPress={onPress}
       style={[
         styles.tile,
-        { width, backgroundColor: colors[fill], borderColor: colors[fill], borderRadius: isWide ? SPACING.lg : SPACING.md },
+        {
+          width,
+          backgroundColor: colors[fill],
+          borderColor: colors[fill],
+          borderRadius: isWide ? SPACING.lg : SPACING.md,
+        },
         role === 'subject' && { borderColor: colors[color] },
         role === 'reference' && !rank && { borderColor: colors.accent, borderStyle: 'dashed' },
         valueText === null && !rank && [styles.unmeasured, { borderColor: colors.outline }],
       ]}
     >
       <Row gap={3}>
-        {isWide && isFlaggedAnywhere && <Icon icon={Flag} size={11} color="flagged" strokeWidth={2.5} />}
-        <Text preset="footnote" color={rank ? color : 'textSecondary'} maxFontScale={MAX_TILE_TEXT_SCALE} numberOfLines={1}>
+        {isWide && isFlaggedAnywhere && (
+          <Icon icon={Flag} size={11} color="flagged" strokeWidth={2.5} />
+        )}
+        <Text
+          preset="footnote"
+          color={rank ? color : 'textSecondary'}
+          maxFontScale={MAX_TILE_TEXT_SCALE}
+          numberOfLines={1}
+        >
           {isWide ? title : rep.index + 1}
         </Text>
       </Row>
@@ -125,7 +178,11 @@ export function RepTile(props: RepTileProps): ReactNode {
         {valueText === null ? (
           <Icon icon={EyeOff} size={16} color="textSecondary" />
         ) : (
-          <Text preset="numeralS" color={color} style={[styles.value, { fontSize, lineHeight: valueHeight }]}>
+          <Text
+            preset="numeralS"
+            color={color}
+            style={[styles.value, { fontSize, lineHeight: valueHeight }]}
+          >
             {valueText}
           </Text>
         )}
@@ -134,9 +191,22 @@ export function RepTile(props: RepTileProps): ReactNode {
         <WideFooter {...props} color={speedColor} />
       ) : (
         <>
-          <SpeedTicks isVertical width={Math.min(width - 10, 24)} height={22} percent={rep.relativeSpeedPercent} color={speedColor} />
+          <SpeedTicks
+            isVertical
+            width={Math.min(width - 10, 24)}
+            height={22}
+            percent={rep.relativeSpeedPercent}
+            color={speedColor}
+          />
           <View style={styles.stateIcon}>
-            {stateIcon && <Icon icon={stateIcon} size={12} strokeWidth={2.5} color={stateIcon === Check ? 'accent' : 'flagged'} />}
+            {stateIcon && (
+              <Icon
+                icon={stateIcon}
+                size={12}
+                strokeWidth={2.5}
+                color={stateIcon === Check ? 'accent' : 'flagged'}
+              />
+            )}
           </View>
         </>
       )}

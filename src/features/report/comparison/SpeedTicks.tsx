@@ -16,7 +16,13 @@ interface SpeedTicksProps extends Size {
 }
 
 /** Decorative: the caller states the speed as text. */
-export function SpeedTicks({ percent, color, isVertical, width, height }: SpeedTicksProps): ReactNode {
+export function SpeedTicks({
+  percent,
+  color,
+  isVertical,
+  width,
+  height,
+}: SpeedTicksProps): ReactNode {
   const { colors } = useTheme();
   const length = isVertical ? height : width;
   const tickCount = Math.max(2, Math.round(length / TICK_SPACING));
@@ -29,7 +35,11 @@ export function SpeedTicks({ percent, color, isVertical, width, height }: SpeedT
     <View aria-hidden>
       <Svg width={width} height={height} strokeLinecap="round">
         <Path d={ticks.join('')} stroke={colors.outline} strokeOpacity={0.35} strokeWidth={1} />
-        <Path d={`M0 0${ticks.slice(0, filledCount).join('')}`} stroke={colors[color]} strokeWidth={2} />
+        <Path
+          d={`M0 0${ticks.slice(0, filledCount).join('')}`}
+          stroke={colors[color]}
+          strokeWidth={2}
+        />
       </Svg>
     </View>
   );

@@ -37,7 +37,9 @@ export function describeComparison(exercise: AnalysisProfile, comparison: RepCom
   const describeRep = (comparedRep: ComparedRep): string => {
     const { rep, value } = comparedRep;
     const valueText = value === null ? 'not measured' : formatValue(value, result.unit);
-    return [`Rep ${rep.index + 1}`, valueText, getRankLabel(result, comparedRep)?.toLowerCase()].filter(Boolean).join(', ');
+    return [`Rep ${rep.index + 1}`, valueText, getRankLabel(result, comparedRep)?.toLowerCase()]
+      .filter(Boolean)
+      .join(', ');
   };
   const title = getMetricTitle(exercise, result.metric);
   if (!reference) return `${title}. ${describeRep(subject)}.`;

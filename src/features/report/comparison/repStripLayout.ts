@@ -11,7 +11,11 @@ export interface RepStripLayout {
 }
 
 /** Tiles fill rowWidth when all fit. Otherwise the last visible one is halved, to show overflow. */
-export function layOutRepStrip(rowWidth: number, repCount: number, textScale: number): RepStripLayout {
+export function layOutRepStrip(
+  rowWidth: number,
+  repCount: number,
+  textScale: number,
+): RepStripLayout {
   for (const { maxCount, minWidth, gap } of [WIDE_TILES, NARROW_TILES]) {
     const tileWidth = (rowWidth + gap) / repCount - gap;
     if (repCount <= maxCount && tileWidth >= minWidth * textScale) {
@@ -20,5 +24,10 @@ export function layOutRepStrip(rowWidth: number, repCount: number, textScale: nu
   }
   const { gap } = NARROW_TILES;
   const visibleCount = Math.floor((rowWidth + GUTTER) / (MIN_TOUCH_SIZE + gap) - 0.5) + 0.5;
-  return { tileWidth: (rowWidth + GUTTER) / visibleCount - gap, gap, isWide: false, isScrollable: true };
+  return {
+    tileWidth: (rowWidth + GUTTER) / visibleCount - gap,
+    gap,
+    isWide: false,
+    isScrollable: true,
+  };
 }

@@ -12,7 +12,9 @@ interface AnalyzeButtonProps extends ButtonProps {
 export function AnalyzeButton({ limitLabel, ...props }: AnalyzeButtonProps): ReactNode {
   const allowance = useAllowance().data;
   if (allowance?.canAnalyze === false) {
-    return <Button label={limitLabel} variant={props.variant} onPress={() => router.push('/paywall')} />;
+    return (
+      <Button label={limitLabel} variant={props.variant} onPress={() => router.push('/paywall')} />
+    );
   }
   return <Button {...props} />;
 }

@@ -26,10 +26,19 @@ export function FailedReport({ filmedSet, cause, onRetry }: FailedReportProps): 
   const { colors } = useTheme();
   const [isCorrecting, setIsCorrecting] = useState(false);
   const retrySheet = isCorrecting && (
-    <RetrySheet initialSetup={filmedSet.setup} onClose={() => setIsCorrecting(false)} onRetry={(setup) => onRetry({ setup })} />
+    <RetrySheet
+      initialSetup={filmedSet.setup}
+      onClose={() => setIsCorrecting(false)}
+      onRetry={(setup) => onRetry({ setup })}
+    />
   );
   if (cause === 'noVisibleMetric') {
-    return (<><UnseenReport filmedSet={filmedSet} onCorrect={() => setIsCorrecting(true)} />{retrySheet}</>);
+    return (
+      <>
+        <UnseenReport filmedSet={filmedSet} onCorrect={() => setIsCorrecting(true)} />
+        {retrySheet}
+      </>
+    );
   }
 
   const { retry, ...message } = FAILURES[cause];

@@ -11,7 +11,6 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { getAnalysisSetup } from '@/domain/filmingSetup';
 import { CAMERA_ANGLE_PHRASES } from '@/exercises/labels';
 import { composeText, emphasize } from '@/reportText/richText';
 import { getUnseenCause, type UnseenCode } from '@/reportText/unseenCause';
@@ -70,7 +69,11 @@ function Picture({ title, caption, icon, color, height, children }: PictureProps
           {title}
         </Text>
       </View>
-      <Row gap={6} justify="center" style={[styles.pictureCaption, { backgroundColor: colors[`${color}Surface`] }]}>
+      <Row
+        gap={6}
+        justify="center"
+        style={[styles.pictureCaption, { backgroundColor: colors[`${color}Surface`] }]}
+      >
         <Icon icon={icon} size={14} color={color} strokeWidth={2.5} />
         <Text preset="captionStrong" color={color} maxFontScale={1.3}>
           {caption}
@@ -81,12 +84,20 @@ function Picture({ title, caption, icon, color, height, children }: PictureProps
 }
 
 /** A set with too little measured is neither clean nor flagged. The advice follows the cause. */
-export function UnseenReport({ filmedSet, onCorrect }: { filmedSet: FilmedSet; onCorrect(): void }): ReactNode {
-  const { set, report, videoUri, isInActiveSession } = filmedSet;
-  const setup = getAnalysisSetup(filmedSet.setup);
+export function UnseenReport({
+  filmedSet,
+  onCorrect,
+}: {
+  filmedSet: FilmedSet;
+  onCorrect(): void;
+}): ReactNode {
+  const { set, setup, report, videoUri, isInActiveSession } = filmedSet;
   const { code, label, sentence, suggestedAngle } = getUnseenCause(report, setup);
   const { goal, tips } = ADVICE[code];
-  const angleTip = { icon: MoveHorizontal, text: `Film from ${CAMERA_ANGLE_PHRASES[suggestedAngle]}, 3 m away` };
+  const angleTip = {
+    icon: MoveHorizontal,
+    text: `Film from ${CAMERA_ANGLE_PHRASES[suggestedAngle]}, 3 m away`,
+  };
   const width = (useWindowDimensions().width - 2 * GUTTER - CARD_GAP) / 2;
   const height = Math.round(width * PICTURE_ASPECT_RATIO);
   const params = { exerciseId: set.exerciseId, cameraAngle: suggestedAngle };
@@ -95,7 +106,11 @@ export function UnseenReport({ filmedSet, onCorrect }: { filmedSet: FilmedSet; o
       header={<ReportHeader filmedSet={filmedSet} />}
       footer={
         isInActiveSession ? (
-          <Button label="Film next set" icon={Video} onPress={() => router.replace({ pathname: '/framing', params })} />
+          <Button
+            label="Film next set"
+            icon={Video}
+            onPress={() => router.replace({ pathname: '/framing', params })}
+          />
         ) : (
           <LeaveButton filmedSet={filmedSet} />
         )
@@ -112,12 +127,24 @@ export function UnseenReport({ filmedSet, onCorrect }: { filmedSet: FilmedSet; o
           {videoUri === null ? (
             <Icon icon={EyeOff} size={40} color="outline" strokeWidth={1.5} />
           ) : (
-            <VideoThumbnail uri={videoUri} timeMs={report?.reps[0]?.bottomMs ?? (set.videoDurationMs ?? 0) / 2} contentFit="contain" />
+            <VideoThumbnail
+              uri={videoUri}
+              timeMs={report?.reps[0]?.bottomMs ?? (set.videoDurationMs ?? 0) / 2}
+              contentFit="contain"
+            />
           )}
         </Picture>
         <Picture title="Next time" caption={goal} icon={Check} color="accent" height={height}>
           <Column style={styles.figure}>
-            <StillFigure width={width} height={height - SPACING.xxxl} profileId={setup.profileId} progress={0} variant="outline" floor="none" padding={SPACING.md} />
+            <StillFigure
+              width={width}
+              height={height - SPACING.xxxl}
+              profileId={setup.profileId}
+              progress={0}
+              variant="outline"
+              floor="none"
+              padding={SPACING.md}
+            />
           </Column>
         </Picture>
       </Row>
@@ -132,9 +159,18 @@ export function UnseenReport({ filmedSet, onCorrect }: { filmedSet: FilmedSet; o
       </ListCard>
       <Row justify="center" gap={6} style={styles.note}>
         <Icon icon={Info} size={14} color="textSecondary" />
-        <StyledText preset="caption" text={composeText`${emphasize('No analysis used.')} Your set is still logged.`} />
+        <StyledText
+          preset="caption"
+          text={composeText`${emphasize('No analysis used.')} Your set is still logged.`}
+        />
       </Row>
-      <AnalyzeButton label="Retry analysis" limitLabel="No analyses left: see Pro" icon={RotateCw} variant="tonal" onPress={onCorrect} />
+      <AnalyzeButton
+        label="Retry analysis"
+        limitLabel="No analyses left: see Pro"
+        icon={RotateCw}
+        variant="tonal"
+        onPress={onCorrect}
+      />
       {videoUri !== null && <VideoSection filmedSet={filmedSet} />}
     </Screen>
   );

@@ -77,7 +77,10 @@ function VideoCard({ content, seekRequest }: VideoCardProps): ReactNode {
 function describeMissingVideo(set: WorkoutSet): { title: string; message: string } {
   const reassurance = 'Everything else about the set is kept.';
   if (set.videoFileName !== null) {
-    return { title: 'Video file not found', message: `It is no longer in Formline’s storage. ${reassurance}` };
+    return {
+      title: 'Video file not found',
+      message: `It is no longer in Formline’s storage. ${reassurance}`,
+    };
   }
   const cause = set.isRecordingCutShort
     ? 'The recording was cut short, and its video was not kept.'
@@ -92,7 +95,11 @@ interface VideoSectionProps {
   seekRequest?: SeekRequest;
 }
 
-export function VideoSection({ filmedSet, flaggedRepIndices = [], seekRequest }: VideoSectionProps): ReactNode {
+export function VideoSection({
+  filmedSet,
+  flaggedRepIndices = [],
+  seekRequest,
+}: VideoSectionProps): ReactNode {
   const { set, report, videoUri } = filmedSet;
   const sequence = useSetKeypoints(set).data;
 
