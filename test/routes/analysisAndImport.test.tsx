@@ -59,7 +59,11 @@ describe('a set without a report', () => {
 
   test('names the occlusion when no metric is visible', async () => {
     const services = createTestServices();
-    const setup = { exerciseId: 'seated-cable-row', cameraAngle: 'front' } as const;
+    const setup = {
+      exerciseId: 'seated-cable-row',
+      profileId: 'seated-cable-row',
+      cameraAngle: 'front',
+    } as const;
     const set = await filmSet(services, {
       ...setup,
       sequence: createExerciseSequence({ ...getAnalysisSetup(setup), repCount: 2 }),

@@ -157,7 +157,7 @@ test.each([
   'the report of %s (%s, %s) has the heading %s',
   async (exerciseId, cameraAngle, scenario, expectedHeading) => {
     const services = createTestServices();
-    const setup = { exerciseId, cameraAngle };
+    const setup = { exerciseId, profileId: exerciseId, cameraAngle };
     const script = FIGURE_SCRIPTS[scenario];
     const figureSet = createFigureSet({
       setup: getAnalysisSetup(setup),
