@@ -51,5 +51,7 @@ export function measureSkeleton(joints: Skeleton, start: Skeleton = joints): Tru
     earClearance: (100 * (ear.y - shoulder.y)) / trunk,
     shoulderTilt: getTiltDeg(joints.leftShoulder, joints.rightShoulder),
     wristTilt: getTiltDeg(joints.leftWrist, joints.rightWrist),
+    sidewaysLean: toDegrees(Math.asin((shoulder.x - hip.x) / trunk)),
+    hipShift: (100 * (hip.x - ankle.x - ankleGap / 2)) / thigh,
   };
 }

@@ -1,9 +1,8 @@
-import { measureCheckpoint } from '@/analysis/measurement/measureMetric';
 import { createMeasuringContext } from '@/analysis/measurement/measuringContext';
+import { readPose } from '@/analysis/measurement/readPose';
 import { sampleSequence } from '@/analysis/sampling/poseSampler';
 import { detectReps } from '@/analysis/segmentation/detectReps';
 import { getProfile } from '@/exercises/profiles/catalog';
-import { defineMetric } from '@/exercises/profiles/profile';
 import { computeMean } from '@/math/statistics';
 import type { Clip, Measure, MeasureResult } from './clip';
 
@@ -12,6 +11,14 @@ interface ErrorSeries {
   /** Measured angle minus reference angle, one per rep. */
   errorsDeg: number[];
 }
+
+const BOTTOM_PROBE = {
+  metric: 'depth',
+  phase: 'turnaround',
+  liftedFraction: 0,
+  side: null,
+  faultDirection: 'higher',
+} as const;
 
 /** Trunk and thigh errors at the bottom of each rep, from the angles that show them. */
 function measureErrors(clip: Clip): ErrorSeries[] {
@@ -33,8 +40,7 @@ function measureErrors(clip: Clip): ErrorSeries[] {
         const rep = reps.find(
           ({ start, end }) => start.timeMs <= bottomMs && bottomMs <= end.timeMs,
         );
-        const definition = defineMetric(measurementId, 'turnaround', 'higher');
-        const reading = rep && measureCheckpoint(context, definition, rep, 0);
+        const reading = rep && readPose(context, { ...BOTTOM_PROBE, measurementId }, rep);
         return reading ? reading.value - reference[`${measurementId}Deg`] : [];
       }),
     }));

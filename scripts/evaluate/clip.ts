@@ -36,6 +36,8 @@ export interface Clip extends Labels {
   report: SetReport;
   /** The keypoints of the same video after re-encoding; absent for a clip without a video. */
   reencodedSequence?: PoseSequence;
+  /** Other sets of the same lifter, against which this one must be flagged in expectedMetrics. */
+  pairs?: { referenceSequence: PoseSequence; expectedMetrics: Metric[] }[];
 }
 
 /** One case of a measure. `description` is printed when isMiss is true. */
@@ -55,6 +57,16 @@ export interface Measure {
   target: string;
   /** Null when `clips` hold no case of this measure. */
   evaluate(clips: readonly Clip[]): MeasureResult | null;
+}
+
+/** For a result that several measures share. */
+export function cacheByClip<Result>(compute: (clip: Clip) => Result): (clip: Clip) => Result {
+  const cache = new WeakMap<Clip, { result: Result }>();
+  return (clip) => {
+    const entry = cache.get(clip) ?? { result: compute(clip) };
+    cache.set(clip, entry);
+    return entry.result;
+  };
 }
 
 /** Summarizes the hit rate, which must be at least minimumRate. */

@@ -41,7 +41,10 @@ test('formatEvaluation marks no target as missed for a clean set with true label
 });
 
 test('formatEvaluation names a clip whose count differs from its label', async () => {
-  const text = formatEvaluation(await loadManifestClips(writeManifest({ repCount: 4 })));
+  const text = formatEvaluation(
+    await loadManifestClips(writeManifest({ repCount: 4 })),
+    /^Rep count/,
+  );
   expect(text).toContain('- squats: 3 reps; expected 4');
 });
 
@@ -56,7 +59,10 @@ test.each([
   ['trunk', 16],
 ])('createFaultAdder changes %s by %d° in the chosen rep', (metric, expectedDeg) => {
   const definition = getProfile(SIDE_SQUAT.profileId).metrics[metric];
-  const report = analyzeSequence(createFaultAdder(squats, SIDE_SQUAT)(definition, [1]), SIDE_SQUAT);
+  const report = analyzeSequence(
+    createFaultAdder(squats, SIDE_SQUAT)(definition, [1], 2),
+    SIDE_SQUAT,
+  );
   const [cleanDeg, faultyDeg] = getMetricResult(report, metric).repValues;
   expect(Math.abs(faultyDeg - cleanDeg - expectedDeg)).toBeLessThanOrEqual(1);
 });

@@ -1,7 +1,8 @@
-import { ADDED_FAULTS, CUED_FAULTS } from './addedFaultMeasures';
+import { ADDED_FAULT_MEASURES, CUED_FAULTS } from './addedFaultMeasures';
 import { ANGLE_ERROR, DIFFERENCE_ERROR } from './angleMeasures';
 import { SOURCES, type Clip, type Measure } from './clip';
 import { COUNT_MEASURES } from './countMeasures';
+import { CONFIRMED_CUES, CONTRADICTIONS, DEGRADED_MEASURES } from './degradedMeasures';
 import {
   FALSE_ANGLE_MISMATCHES,
   FALSE_FLAGS,
@@ -10,6 +11,7 @@ import {
   FALSE_DETECTIONS,
   REP_COUNT,
 } from './labelMeasures';
+import { PAIR_MEASURES } from './pairMeasures';
 import { EARLY_ENDS, FALSE_CUES, INVARIANCE_MEASURES } from './replayMeasures';
 
 const MEASURES: readonly Measure[] = [
@@ -19,11 +21,15 @@ const MEASURES: readonly Measure[] = [
   FALSE_FLAGS,
   MEASURED_METRICS,
   LABELED_FAULTS,
-  ADDED_FAULTS,
+  ...ADDED_FAULT_MEASURES,
+  ...DEGRADED_MEASURES,
+  ...PAIR_MEASURES,
   ANGLE_ERROR,
   DIFFERENCE_ERROR,
   FALSE_CUES,
   CUED_FAULTS,
+  CONFIRMED_CUES,
+  CONTRADICTIONS,
   EARLY_ENDS,
   FALSE_ANGLE_MISMATCHES,
   ...INVARIANCE_MEASURES,

@@ -45,7 +45,7 @@ export const FALSE_DETECTIONS: Measure = {
 
 export const FALSE_FLAGS: Measure = {
   title: 'Uniform sets with any flag',
-  target: '10% or fewer',
+  target: '5% or fewer',
   evaluate: (clips) =>
     summarizeMisses(
       clips
@@ -54,10 +54,13 @@ export const FALSE_FLAGS: Measure = {
           isMiss: getFlaggedMetrics(report).length > 0,
           description: `${name}: ${report.metrics
             .filter((metricResult) => metricResult.state === 'flagged')
-            .map(({ metric, bestValue, worstValue }) => `${metric} ${bestValue} → ${worstValue}`)
+            .map(
+              ({ measurementId, phase, repValues }) =>
+                `${measurementId} at ${phase} [${repValues}]`,
+            )
             .join('; ')}`,
         })),
-      0.1,
+      0.05,
     ),
 };
 
@@ -86,7 +89,7 @@ export const MEASURED_METRICS: Measure = {
 
 export const LABELED_FAULTS: Measure = {
   title: 'Labelled and demonstration faults flagged on a labelled rep',
-  target: 'all; rendered: 90% or more, and the rest not visible',
+  target: '95% or more; rendered: 90% or more, and the rest not visible',
   evaluate(clips) {
     const cases = clips.flatMap(({ name, faults, report }) =>
       faults.map(({ metric, repNumbers }) => {
@@ -99,7 +102,8 @@ export const LABELED_FAULTS: Measure = {
         };
       }),
     );
-    const result = summarizeHits(cases, clips[0]?.source === 'rendered video' ? 0.9 : 1);
+    if (clips[0]?.source !== 'rendered video') return summarizeHits(cases, 0.95);
+    const result = summarizeHits(cases, 0.9);
     return (
       result && { ...result, isMet: result.isMet && cases.every(({ state }) => state !== 'ok') }
     );

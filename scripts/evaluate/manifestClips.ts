@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { analyzeSequence } from '@/analysis/analyzeSequence';
@@ -31,6 +31,14 @@ const entrySchema = type({
   }).array(),
 });
 const parseManifest = type('string.json.parse').to(entrySchema.array());
+
+const parsePairs = type('string.json.parse').to(
+  type({
+    referenceFile: 'string',
+    file: 'string',
+    expectedMetrics: type.enumerated(...METRICS).array(),
+  }).array(),
+);
 
 export async function loadManifestClips(manifestPath: string, namePattern = /./): Promise<Clip[]> {
   assertReadableFile(manifestPath);
@@ -74,7 +82,26 @@ export async function loadManifestClips(manifestPath: string, namePattern = /./)
       report: analyzeSequence(sequence, setup),
     });
   }
-  return clips;
+  return addPairs(clips, path.join(path.dirname(manifestPath), 'pairs.json'));
+}
+
+/** A pair names two clips of the manifest by their files. Without the file there are no pairs. */
+function addPairs(clips: readonly Clip[], pairsPath: string): Clip[] {
+  const pairs = existsSync(pairsPath) ? parsePairs(readFileSync(pairsPath, 'utf8')) : [];
+  if (pairs instanceof type.errors) {
+    throw new InputError(`${pairsPath} is not a list of pairs: ${pairs.summary.split('\n')[0]}`);
+  }
+  const findClip = (file: string): Clip | undefined =>
+    clips.find(({ name }) => name === path.parse(file).name);
+  return clips.map((clip) => ({
+    ...clip,
+    pairs: pairs.flatMap(({ referenceFile, file, expectedMetrics }) => {
+      const referenceSequence = findClip(referenceFile)?.sequence;
+      return referenceSequence && findClip(file) === clip
+        ? { referenceSequence, expectedMetrics }
+        : [];
+    }),
+  }));
 }
 
 async function readOptionalKeypoints(

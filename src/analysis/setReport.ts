@@ -110,6 +110,9 @@ export interface SetMetricComparison {
   /** Never flagged unless the sets have the same position. */
   state: 'ok' | 'flagged';
   phase: ReportedPhase;
+  side: MetricResult['side'];
+  /** Why the metric is ok although `value` is beyond referenceValue by more than the tolerance. */
+  exemption: Exemption | null;
   unit: MetricUnit;
   /** The reference set's median, rounded as shown. */
   referenceValue: number;

@@ -1,4 +1,4 @@
-import type { CueReference } from '@/analysis/live/cueReference';
+import type { SetSummary } from '@/analysis/comparison/setSummary';
 import type { StoredReport } from '@/analysis/reportUpgrade';
 import type { CustomExercise } from '@/domain/customExercise';
 import type { Draft } from '@/domain/draft';
@@ -151,7 +151,7 @@ export const reportsTable: Table<Entity & { report: StoredReport }> = {
 };
 
 /** The id is that of a filmed set. */
-export const cueReferencesTable: Table<Entity & { reference: CueReference }> = {
+export const cueReferencesTable: Table<Entity & { reference: SetSummary }> = {
   name: 'cue_references',
   columns: { reference: 'json' },
   indexes: [],

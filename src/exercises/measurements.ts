@@ -21,8 +21,12 @@ export interface Measurement {
   plane: MeasurementPlane;
   /** In `unit`, except that a duration's tolerance is a percentage. */
   tolerance: number;
+  /** Present when each side is also read by itself, from the front: the tolerance of one side. */
+  sideTolerance?: number;
   /** The keypoints that it reads, in order along the body. Each adjacent pair is a segment. */
   bodyParts: readonly BodyPart[];
+  /** True when only a value above 0, or within one tolerance of it, can be a fault. */
+  isFaultOnlyNearZero?: boolean;
   /** Null when it is never cued. */
   cue: string | null;
   /** What follows the amount in a finding, by the sign of the difference. */
@@ -39,6 +43,8 @@ const KNEE_TRAVEL = {
   plane: 'frontal',
   tolerance: 5,
   bodyParts: ['hip', 'knee', 'ankle'],
+  // 0 is a knee above its foot. Knees that stay wide have not caved.
+  isFaultOnlyNearZero: true,
   wording: MORE_OR_LESS,
 } as const;
 const SAGITTAL_ANGLE = { unit: 'degree', plane: 'sagittal' } as const;
@@ -119,7 +125,8 @@ const MEASUREMENTS = {
     cue: 'Hips down',
     wording: HIGHER_OR_LOWER,
   },
-  kneeNarrowing: { ...KNEE_TRAVEL, cue: 'Knees out' },
+  // One knee varies √2 times as much as the mean of both.
+  kneeNarrowing: { ...KNEE_TRAVEL, sideTolerance: 7, cue: 'Knees out' },
   kneeOffset: { ...KNEE_TRAVEL, cue: 'Knee over your foot' },
   heelLift: {
     ...SAGITTAL_ANGLE,
@@ -157,6 +164,21 @@ const MEASUREMENTS = {
   },
   shoulderTilt: { ...TILT, name: 'shoulder tilt', bodyParts: ['shoulder'], cue: 'Stay level' },
   wristTilt: { ...TILT, name: 'hand tilt', bodyParts: ['wrist'], cue: 'Both sides together' },
+  sidewaysLean: {
+    ...TILT,
+    name: 'sideways lean',
+    bodyParts: ['hip', 'shoulder'],
+    cue: 'Stay centred',
+  },
+  hipShift: {
+    name: 'sideways hip shift',
+    unit: 'percent',
+    plane: 'frontal',
+    tolerance: 10,
+    bodyParts: ['hip', 'ankle'],
+    cue: 'Stay centred',
+    wording: MORE_OR_LESS,
+  },
   eccentricDuration: {
     name: 'lowering time',
     unit: 'second',

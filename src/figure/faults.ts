@@ -39,6 +39,8 @@ const MEASURED_PARTS: Record<PoseMeasurementId, BodySegment[]> = {
   earClearance: ['neck', ...UPPER_ARMS],
   shoulderTilt: ['trunk', ...UPPER_ARMS],
   wristTilt: ARMS,
+  sidewaysLean: ['trunk'],
+  hipShift: ['pelvis', ...THIGHS],
 };
 
 const PEAK_PROGRESS: Record<Phase, number> = {

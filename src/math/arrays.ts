@@ -31,6 +31,21 @@ export function findMaximum<Item>(
   return maximumItem;
 }
 
+/** The first item with the highest keys, of which each breaks the ties of those before it. */
+export function findLexicographicMaximum<Item>(
+  items: readonly Item[],
+  getKeys: (item: Item) => readonly number[],
+): Item | undefined {
+  let maximum: { item: Item; keys: readonly number[] } | undefined;
+  for (const item of items) {
+    const keys = getKeys(item);
+    const maximumKeys = maximum?.keys ?? [];
+    const index = keys.findIndex((key, keyIndex) => key !== maximumKeys[keyIndex]);
+    if (!maximum || (keys[index] ?? 0) > (maximumKeys[index] ?? 0)) maximum = { item, keys };
+  }
+  return maximum?.item;
+}
+
 /** The one or two items with the middle key, in their original order, which negated keys keep. */
 export function findMiddleItems<Item>(
   items: readonly Item[],

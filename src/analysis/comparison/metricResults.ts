@@ -1,12 +1,16 @@
 import type { CameraAngle, Metric } from '@/exercises/identifiers';
 import { getMetricMeasurementId } from '@/exercises/labels';
-import { getMeasurement, type BodyPart } from '@/exercises/measurements';
+import { getMeasurement } from '@/exercises/measurements';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
-import type { MeasuredMetric } from '../measurement/measureSet';
+import { getMetricVisibility } from '@/exercises/visibility';
+import { clamp } from '@/math/clamp';
+import { getDefaultTolerance } from '../measurement/series';
 import type { MetricResult } from '../setReport';
-import { compareMetric, computeExcess } from './ranking';
+import type { ComparedSeries } from './comparedSeries';
+import type { Consistency } from './consistency';
+import { computeDeviation, judgeValue } from './flagRule';
+import { compareReps } from './ranking';
 import { getReportedPhase } from './reportedPhase';
-import { roundValue } from './roundValue';
 
 /** A metric without values, which each other state starts from. */
 export function createEmptyResult(profile: AnalysisProfile, metric: Metric): MetricResult {
@@ -39,72 +43,104 @@ export function createEmptyResult(profile: AnalysisProfile, metric: Metric): Met
   };
 }
 
-export function createNotVisibleResult(
-  profile: AnalysisProfile,
-  metric: Metric,
-  cause: Pick<MetricResult, 'reasonCode' | 'suggestedAngle'>,
-): MetricResult {
-  return { ...createEmptyResult(profile, metric), state: 'notVisible', ...cause };
-}
-
-/** hiddenBodyPart is null when the keypoints were seen, but too unsteadily. */
 export function createUntrackedResult(
   profile: AnalysisProfile,
-  metric: Metric,
-  hiddenBodyPart: BodyPart | null,
-  suggestedAngle: CameraAngle | null = null,
+  cameraAngle: CameraAngle,
+  { probe: { metric }, hiddenBodyPart }: ComparedSeries,
 ): MetricResult {
-  const reasonCode = hiddenBodyPart ? 'hiddenBodyPart' : 'unsteadyTracking';
+  const [bestAngle] = profile.recommendedAngles;
+  // An angle is recommended because plates, knees or the bench hide less from it.
+  const isBestAngleBetter =
+    hiddenBodyPart !== null &&
+    cameraAngle !== bestAngle &&
+    (profile.loadKind === 'barbell' || profile.isLying) &&
+    getMetricVisibility(profile, metric, bestAngle).state === 'visible';
   return {
-    ...createNotVisibleResult(profile, metric, { reasonCode, suggestedAngle }),
+    ...createEmptyResult(profile, metric),
+    state: 'notVisible',
+    reasonCode: hiddenBodyPart ? 'hiddenBodyPart' : 'unsteadyTracking',
     hiddenBodyPart,
+    suggestedAngle: isBestAngleBetter ? bestAngle : null,
   };
 }
 
-export function createPoseResult(
-  profile: AnalysisProfile,
-  measuredMetric: MeasuredMetric,
-  scores: readonly number[],
-): MetricResult {
-  const { metric, phase } = measuredMetric.definition;
-  const comparison = compareMetric(measuredMetric, scores);
-  const { liftedFraction, readings } = measuredMetric.reportedCheckpoint;
-  const result: MetricResult = {
-    ...createEmptyResult(profile, metric),
-    phase: getReportedPhase(profile, phase, liftedFraction),
-    tolerance: measuredMetric.tolerance,
-    repValues: measuredMetric.values,
-    repTimesMs: readings.map((reading) => reading?.pose.timeMs ?? null),
-    repOriginTimesMs: readings.map((reading) => reading?.origin?.timeMs ?? null),
-    femurAllowance: measuredMetric.allowanceDeg,
-    noiseAllowance: measuredMetric.noiseWidening,
+/** A series' values without a comparison. */
+function createMeasuredResult(profile: AnalysisProfile, series: ComparedSeries): MetricResult {
+  const { probe, readings, rule, femurAllowance } = series;
+  return {
+    ...createEmptyResult(profile, probe.metric),
+    measurementId: probe.measurementId,
+    state: 'notCompared',
+    reasonCode: 'tooFewReps',
+    phase: getReportedPhase(profile, probe),
+    side: probe.side,
+    unit: getMeasurement(probe.measurementId).unit,
+    tolerance: rule.tolerance,
+    femurAllowance,
+    noiseAllowance: rule.tolerance - getDefaultTolerance(probe) - femurAllowance,
+    repValues: series.values,
+    repTimesMs: readings.map((reading) => reading?.timeMs ?? null),
+    repOriginTimesMs: readings.map((reading) => reading?.originTimeMs ?? null),
   };
+}
+
+/** For a pose metric or tempo. `order` lists the reps from the best onward. */
+export function createComparedResult(
+  profile: AnalysisProfile,
+  series: ComparedSeries,
+  order: readonly number[],
+): MetricResult {
+  const { rule, values, reference } = series;
+  const result = createMeasuredResult(profile, series);
+  const comparison = compareReps(series, order);
   if (!comparison) {
-    const bestRepIndex = measuredMetric.values.findIndex((value) => value !== null);
-    const bestValue = measuredMetric.values[bestRepIndex] ?? 0;
-    return { ...result, state: 'notCompared', reasonCode: 'tooFewReps', bestValue, bestRepIndex };
+    const bestRepIndex = values.findIndex((value) => value !== null);
+    return { ...result, bestRepIndex, bestValue: values[bestRepIndex] ?? null };
   }
 
-  const { reference, ...pair } = comparison;
-  const { bestValue, worstValue } = pair;
-  const { tolerance, faultDirection } = measuredMetric;
-  const referenceValue = roundValue(reference, result.unit);
-  const getExcess = (value: number): number =>
-    Math.min(
-      ...[bestValue, referenceValue].map((base) => computeExcess(value, base, faultDirection)),
-    );
-  const comparedResult = { ...result, ...pair, referenceValue };
-  const excess = getExcess(worstValue);
-  const deviation = computeExcess(worstValue, bestValue, faultDirection);
-  if (excess <= tolerance) {
-    // Beyond what steady tracking would allow, the difference is either a fault or noise.
-    const isUndecided = excess > tolerance - measuredMetric.noiseWidening;
-    if (isUndecided) return createUntrackedResult(profile, metric, null);
-    const exemption = deviation > tolerance ? 'nearReference' : null;
-    return { ...comparedResult, state: 'ok', deviation: Math.max(0, excess), exemption };
+  const { bestValue, worstValue } = comparison;
+  const comparedResult = { ...result, ...comparison, reasonCode: null, referenceValue: reference };
+  const deviation = computeDeviation(rule, worstValue, bestValue);
+  const verdict = judgeValue(rule, worstValue, [bestValue, reference]);
+  if (verdict === 'flagged') return { ...comparedResult, state: 'flagged', deviation };
+  const bestRepVerdict = judgeValue(rule, worstValue, [bestValue]);
+  const cause = bestRepVerdict === 'flagged' ? verdict : bestRepVerdict;
+  const exemption = cause === 'matched' ? 'nearReference' : cause;
+  return {
+    ...comparedResult,
+    state: 'ok',
+    deviation: clamp(
+      Math.min(deviation, computeDeviation(rule, worstValue, reference)),
+      0,
+      rule.tolerance,
+    ),
+    exemption: deviation > rule.tolerance ? exemption : null,
+  };
+}
+
+export function createConsistencyResult(
+  profile: AnalysisProfile,
+  series: ComparedSeries,
+  consistency: Consistency | null,
+  order: readonly number[],
+): MetricResult {
+  if (!consistency) {
+    const emptyResult = createEmptyResult(profile, 'consistency');
+    return { ...emptyResult, state: 'notCompared', reasonCode: 'tooFewReps' };
   }
-  const flaggedRepIndices = measuredMetric.values.flatMap((value, index) =>
-    value !== null && getExcess(value) > tolerance ? index : [],
-  );
-  return { ...comparedResult, state: 'flagged', deviation, flaggedRepIndices };
+  const { variation, verdict, flaggedRepIndices, worstRepIndex } = consistency;
+  const isBestCandidate = (index: number): boolean =>
+    series.values[index] !== null && index !== worstRepIndex && !flaggedRepIndices.includes(index);
+  return {
+    ...createMeasuredResult(profile, series),
+    state: verdict === 'flagged' ? 'flagged' : 'ok',
+    reasonCode: null,
+    exemption: verdict === 'flagged' || verdict === 'matched' ? null : verdict,
+    worstValue: variation,
+    referenceValue: series.reference,
+    deviation: verdict === 'flagged' ? variation : Math.min(variation, series.rule.tolerance),
+    bestRepIndex: order.find(isBestCandidate) ?? null,
+    worstRepIndex,
+    flaggedRepIndices,
+  };
 }

@@ -1,103 +1,126 @@
-import type { FaultDirection } from '@/exercises/profiles/profile';
 import { findMaximum } from '@/math/arrays';
-import { computeMedian, computeSum } from '@/math/statistics';
-
-/** One metric's values over a set; null where a rep could not be measured. */
-export interface RankedMetric {
-  values: readonly (number | null)[];
-  faultDirection: FaultDirection;
-  tolerance: number;
-}
+import { computeSum } from '@/math/statistics';
+import { computeReference, findFlaggedReps, type ComparedSeries } from './comparedSeries';
+import { computeDeviation, judgeValue } from './flagRule';
 
 export interface Ranking {
   scores: number[];
+  /** Every rep, from the best onward. */
+  order: number[];
   bestRepIndex: number;
   worstRepIndex: number | null;
 }
 
-export interface MetricComparison {
+export interface RankingInput {
+  /** The visible series of each pose metric, and of tempo. */
+  seriesList: readonly ComparedSeries[];
+  /** One per rep; null where the lift was not timed. */
+  relativeSpeedPercents: readonly (number | null)[];
+  /** The reps that consistency flags, which do not depend on the best rep. */
+  inconsistentRepIndices: readonly number[];
+}
+
+/** One series' best and worst rep, and every rep that is beyond both the best and the reference. */
+export interface RepComparison {
   bestRepIndex: number;
   worstRepIndex: number;
   bestValue: number;
   worstValue: number;
-  reference: number;
+  flaggedRepIndices: number[];
 }
 
-/** How far `value` is beyond `base` in the fault direction; negative when it is more favorable. */
-export function computeExcess(value: number, base: number, faultDirection: FaultDirection): number {
-  if (faultDirection === 'either') return Math.abs(value - base);
-  return faultDirection === 'higher' ? value - base : base - value;
+/** Score of an unmeasured value, in tolerances, so that missing data does not make a rep the best. */
+const UNMEASURED_SCORE = 1;
+
+/** A rep lifted below this percentage of the set's fastest speed was a grind. */
+const MIN_BEST_SPEED_PERCENT = 70;
+
+/** Each rep's summed distance from the references, in tolerances. */
+export function computeScores(
+  seriesList: readonly ComparedSeries[],
+  repCount: number,
+  isFaultOnly = false,
+): number[] {
+  const poseSeries = seriesList.filter(({ probe }) => probe.metric !== 'tempo');
+  const scoredSeries = poseSeries.length > 0 ? poseSeries : seriesList;
+  // Unrounded, so that the two middle reps of an even set tie.
+  const references = scoredSeries.map(({ values, rule }) =>
+    computeReference(values, rule.faultDirection),
+  );
+  return Array.from({ length: repCount }, (_, repIndex) => {
+    const terms = scoredSeries.map(({ values, rule }, seriesIndex) => {
+      const value = values[repIndex] ?? null;
+      if (value === null) return isFaultOnly ? 0 : UNMEASURED_SCORE;
+      const deviation = computeDeviation(rule, value, references[seriesIndex] ?? value);
+      return (isFaultOnly ? Math.max(0, deviation) : Math.abs(deviation)) / rule.tolerance;
+    });
+    // Rounding makes equal sums tie whatever the order of their terms.
+    return Math.round(computeSum(terms) * 1000) / 1000;
+  });
 }
 
-/** The median, unless the two opening reps were both better: then the set drifted away from them. */
-export function computeReference({
-  values,
-  faultDirection,
-}: Omit<RankedMetric, 'tolerance'>): number {
-  const measured = values.filter((value) => value !== null);
-  const [first = NaN, second] = measured;
-  if (second === undefined) return first;
-  const isFirstWorse = computeExcess(first, second, faultDirection) > 0;
-  if (measured.length === 2) return faultDirection !== 'either' && isFirstWorse ? second : first;
+export function rankReps(input: RankingInput): Ranking {
+  const { seriesList, relativeSpeedPercents, inconsistentRepIndices } = input;
+  const repCount = relativeSpeedPercents.length;
+  const scores = computeScores(seriesList, repCount);
+  const isGrind = (index: number): boolean =>
+    (relativeSpeedPercents[index] ?? 100) < MIN_BEST_SPEED_PERCENT;
+  const candidates = scores
+    .map((score, index) => ({ score, index }))
+    .sort(
+      (first, second) =>
+        Number(isGrind(first.index)) - Number(isGrind(second.index)) ||
+        first.score - second.score ||
+        first.index - second.index,
+    )
+    .map(({ index }) => index);
+  const moveToFront = (index: number): number[] => [
+    index,
+    ...candidates.filter((other) => other !== index),
+  ];
+  const isFlaggedAsBest = (index: number): boolean =>
+    inconsistentRepIndices.includes(index) ||
+    seriesList.some((series) =>
+      compareReps(series, moveToFront(index))?.flaggedRepIndices.includes(index),
+    );
+  const bestRepIndex = candidates.find((index) => !isFlaggedAsBest(index)) ?? candidates[0] ?? 0;
 
-  const median = computeMedian(measured);
-  const worseInitialValue = isFirstWorse ? first : second;
-  return computeExcess(worseInitialValue, median, faultDirection) < 0 ? worseInitialValue : median;
+  const faultScores = computeScores(seriesList, repCount, true);
+  const latestFirst = [...scores.keys()].filter((index) => index !== bestRepIndex).reverse();
+  const worstRepIndex = findMaximum(latestFirst, (index) => faultScores[index] ?? 0) ?? null;
+  return { scores, order: moveToFront(bestRepIndex), bestRepIndex, worstRepIndex };
 }
 
 /**
- * Score of an unmeasured value, in tolerances, so that missing data does not make a rep the best.
+ * The series' best rep is the first in `order` that it measured and that is not itself beyond the
+ * reference, so that any rep can be flagged. Null with fewer than two measured reps.
  */
-const UNMEASURED_SCORE = 1;
+export function compareReps(
+  series: ComparedSeries,
+  order: readonly number[],
+): RepComparison | null {
+  const { rule, values, reference } = series;
+  const measured = order.flatMap((index) => {
+    const value = values[index] ?? null;
+    return value === null ? [] : { index, value };
+  });
+  const best =
+    measured.find(({ value }) => judgeValue(rule, value, [reference]) !== 'flagged') ?? measured[0];
+  if (!best) return null;
 
-export function rankReps(metrics: readonly RankedMetric[], repCount: number): Ranking {
-  const references = metrics.map(computeReference);
-  const sumExcesses = (repIndex: number, isFaultOnly: boolean): number =>
-    computeSum(
-      metrics.map((metric, metricIndex) => {
-        const value = metric.values[repIndex] ?? null;
-        if (value === null) return isFaultOnly ? 0 : UNMEASURED_SCORE;
-        const direction = isFaultOnly ? metric.faultDirection : 'either';
-        const excess = computeExcess(value, references[metricIndex] ?? value, direction);
-        return Math.max(0, excess) / metric.tolerance;
-      }),
-    );
-
-  const repIndices = Array.from({ length: repCount }, (_, repIndex) => repIndex);
-  const scores = repIndices.map((repIndex) => roundScore(sumExcesses(repIndex, false)));
-  const bestRepIndex = scores.indexOf(Math.min(...scores));
-  const latestFirst = repIndices.filter((repIndex) => repIndex !== bestRepIndex).reverse();
-  const worstRepIndex = findMaximum(latestFirst, (repIndex) =>
-    roundScore(sumExcesses(repIndex, true)),
-  );
-  return { scores, bestRepIndex, worstRepIndex: worstRepIndex ?? null };
-}
-
-/** Rounding makes equal sums tie whatever the order of their terms. */
-function roundScore(score: number): number {
-  return Math.round(score * 1000) / 1000;
-}
-
-/** The set's best rep and the metric's own worst. Null with fewer than two measured reps. */
-export function compareMetric(
-  metric: RankedMetric,
-  scores: readonly number[],
-): MetricComparison | null {
-  const measured = metric.values.flatMap((value, index) =>
-    value === null ? [] : { value, index },
-  );
-  const best = findMaximum(measured, ({ index }) => -(scores[index] ?? Infinity));
-  const reference = computeReference(metric);
-  const latestFirst = measured.filter((rep) => rep !== best).reverse();
-  const worst = findMaximum(latestFirst, ({ value }) =>
-    computeExcess(value, reference, metric.faultDirection),
-  );
-  if (!best || !worst) return null;
+  const flaggedRepIndices = findFlaggedReps(series, [best.value, reference]);
+  const latestFirst = measured
+    .filter(({ index }) =>
+      flaggedRepIndices.length > 0 ? flaggedRepIndices.includes(index) : index !== best.index,
+    )
+    .sort((first, second) => second.index - first.index);
+  const worst = findMaximum(latestFirst, ({ value }) => computeDeviation(rule, value, reference));
+  if (!worst) return null;
   return {
     bestRepIndex: best.index,
     worstRepIndex: worst.index,
     bestValue: best.value,
     worstValue: worst.value,
-    reference,
+    flaggedRepIndices,
   };
 }

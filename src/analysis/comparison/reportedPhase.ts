@@ -1,14 +1,13 @@
-import type { AnalysisProfile, Phase } from '@/exercises/profiles/profile';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
+import type { Probe } from '../measurement/series';
 import type { ReportedPhase } from '../setReport';
-
-/** An early-concentric extreme within this fraction of the lift counts as being at the bottom. */
-const BOTTOM_FRACTION = 0.2;
 
 export function getReportedPhase(
   profile: AnalysisProfile,
-  phase: Phase,
-  liftedFraction: number,
+  { metric, phase, liftedFraction }: Probe,
 ): ReportedPhase {
+  if (metric === 'tempo') return 'descent';
+  if (metric === 'consistency') return 'set';
   switch (phase) {
     case 'start':
     case 'turnaround': {
@@ -16,9 +15,8 @@ export function getReportedPhase(
       return (['bottom', 'top'] as const).find((name) => wording.endsWith(name)) ?? 'end';
     }
     case 'concentric':
-      return 'ascent';
     case 'earlyConcentric':
-      return liftedFraction <= BOTTOM_FRACTION ? 'bottom' : 'ascent';
+      return liftedFraction === 0 ? 'bottom' : 'ascent';
     case 'rep':
       return 'rep';
   }

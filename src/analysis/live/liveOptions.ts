@@ -1,9 +1,9 @@
 import type { Size } from '@/math/size';
 import type { AnalysisOptions } from '../analyzeSequence';
-import type { CueReference } from './cueReference';
+import type { SetSummary } from '../comparison/setSummary';
 
 export interface LiveOptions extends AnalysisOptions {
   size: Size;
   /** This session's earlier sets of the same exercise and angle. */
-  references?: readonly CueReference[];
+  references?: readonly SetSummary[];
 }

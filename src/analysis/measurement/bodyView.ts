@@ -61,6 +61,7 @@ const MIN_SIGNIFICANT_WEIGHT = 0.25;
 /** Percentile used as a segment length: above foreshortened values and below tracking glitches. */
 const LENGTH_PERCENTILE = 0.95;
 
+const TRUNK_PARTS: readonly BodyPart[] = ['shoulder', 'hip'];
 const ARM_PARTS: readonly BodyPart[] = ['elbow', 'wrist'];
 
 /** `poses` contains only the samples of the reps, so that a walk-in does not affect the view. */
@@ -125,9 +126,9 @@ export function resolvePose(pose: SidedPose, view: BodyView): BodyPose {
 
   const interpolateSides = (bodyPart: BodyPart, weight: number): Point => {
     const point = interpolatePoint(left[bodyPart], right[bodyPart], weight);
-    // From the side the far keypoint is always partly hidden, so the point uses the higher
-    // confidence.
-    if (view.isSideView && weight > 0 && weight < 1) {
+    // The body hides a far shoulder or hip, and from the side every far keypoint, so the point uses
+    // the higher confidence.
+    if ((view.isSideView || TRUNK_PARTS.includes(bodyPart)) && weight > 0 && weight < 1) {
       point.confidence = Math.max(left[bodyPart].confidence, right[bodyPart].confidence);
     }
     // From other angles a lost arm is far misplaced, so the point uses the lower confidence.

@@ -1,142 +1,94 @@
-import type { MetricDefinition } from '@/exercises/profiles/profile';
-import { findMaximum, findMiddleItems } from '@/math/arrays';
-import { computeExcess, computeReference } from '../comparison/ranking';
-import type { Reading } from './measureMetric';
-import type { MeasuringContext } from './measuringContext';
-import { POSE_READERS } from './poseReaders';
+import type { AnalysisProfile, Phase } from '@/exercises/profiles/profile';
+import { findTimeIndex, getItem } from '@/math/arrays';
+import { hasGap, type Sample } from '../sampling/poseSampler';
+import { hasOutboundHalf, type Cycle } from '../segmentation/cycle';
 
-/** Every rep's reading at one point of the movement; null where a rep could not be measured. */
+/** A point of the movement at which all reps are read and compared. */
 export interface Checkpoint {
+  phase: Phase;
+  /** 0 where the lift begins and 1 where it ends; 0 in a phase outside the lift. */
   liftedFraction: number;
-  readings: (Reading | null)[];
 }
 
-/** An excess of at least this fraction of the largest counts as equal to it. */
-const EQUAL_EXCESS_FRACTION = 0.95;
-
-/**
- * An excess above this many tolerances needs only half a tolerance at an adjacent checkpoint, as
- * inward knee travel declines quickly.
- */
-const LARGE_EXCESS_TOLERANCES = 1.75;
-
-/** Uncertainty of liftedFraction between two reps, caused by their imprecise ends. */
-const PROGRESS_ERROR = 0.06;
-
-/**
- * Returns one threshold per checkpoint: `tolerance` plus the change of the reference over
- * PROGRESS_ERROR.
- */
-export function computeThresholds(
-  checkpoints: readonly { liftedFraction: number; reference: number }[],
-  tolerance: number,
-): number[] {
-  return checkpoints.map(({ liftedFraction, reference }, index) => {
-    const previous = checkpoints[index - 1];
-    if (!previous) return tolerance;
-    const slope = (reference - previous.reference) / (liftedFraction - previous.liftedFraction);
-    return tolerance + (Math.abs(slope) || 0) * PROGRESS_ERROR;
-  });
+export interface WindowSample {
+  sample: Sample;
+  /** Signed distance from the checkpoint, as a fraction of the rep's travel. */
+  offset: number;
+  weight: number;
 }
 
-/** One rep's excesses, with 0 unless beyond the threshold and confirmed by an adjacent checkpoint. */
-export function filterConfirmedExcesses(
-  excesses: readonly number[],
-  thresholds: readonly number[],
-): number[] {
-  const tolerance = Math.min(...thresholds);
-  return excesses.map((excess, index) => {
-    const neighborExcess = Math.max(excesses[index - 1] ?? 0, excesses[index + 1] ?? 0);
-    const requiredExcess = excess > tolerance * LARGE_EXCESS_TOLERANCES ? tolerance / 2 : tolerance;
-    const isConfirmed = excesses.length === 1 || neighborExcess > requiredExcess;
-    return excess > (thresholds[index] ?? tolerance) && isConfirmed ? excess : 0;
-  });
+export interface SampleWindow {
+  samples: WindowSample[];
+  /** When the lifter left the window's inner half, which has most of its weight; null until then. */
+  exitTimeMs: number | null;
 }
 
 /**
- * The checkpoint at which some rep is furthest beyond tolerance, with its origin subtracted. When
- * no rep is beyond it, the one at which the typical rep is at its extreme.
+ * A reading uses the samples within this fraction of the rep's travel. A window in travel, unlike
+ * one in time, covers the same poses in a fast rep, a paused one and slow motion.
  */
-export function selectCheckpoint(
-  context: MeasuringContext,
-  definition: MetricDefinition,
-  rawCheckpoints: readonly Checkpoint[],
-  tolerance: number,
-): Checkpoint | null {
-  const { faultDirection } = definition;
-  const checkpoints = rawCheckpoints.map((checkpoint) => {
-    const readings = subtractOrigin(context, definition, checkpoint.readings);
-    const values = readings.map((reading) => reading?.value ?? null);
-    const reference = computeReference({ values, faultDirection });
-    const excesses = values.map((value) =>
-      value === null ? 0 : computeExcess(value, reference, faultDirection),
-    );
-    return { liftedFraction: checkpoint.liftedFraction, readings, reference, excesses };
-  });
+const WINDOW_RADIUS = 0.3;
 
-  const thresholds = computeThresholds(checkpoints, tolerance);
-  const sustainedByRep = (checkpoints[0]?.readings ?? []).map((_, repIndex) =>
-    filterConfirmedExcesses(
-      checkpoints.map(({ excesses }) => excesses[repIndex] ?? 0),
-      thresholds,
-    ),
-  );
-  const ranked = checkpoints.map((checkpoint, index) => ({
-    ...checkpoint,
-    excess: Math.max(...sustainedByRep.map((excesses) => excesses[index] ?? 0)),
-  }));
-  const deviating = ranked.filter(({ excess }) => excess > 0);
-  const largestExcess = Math.max(...deviating.map(({ excess }) => excess));
-  return (
-    // Selects the earliest of the approximately equal excesses, which is the onset of the fault.
-    deviating.find(({ excess }) => excess >= largestExcess * EQUAL_EXCESS_FRACTION) ??
-    findMaximum(ranked, ({ reference }) =>
-      Math.round(faultDirection === 'lower' ? -reference : reference),
-    ) ??
-    null
-  );
+/** Weight of the sample beyond each end of a window, without which a fast lift has no line. */
+const OUTSIDE_WEIGHT = 0.01;
+
+/**
+ * Reps are compared at equal fractions of the lift, because the extreme of a whole phase can hide a
+ * fault, such as knees that cave only at the bottom.
+ */
+const LIFTED_FRACTIONS: Partial<Record<Phase, readonly number[]>> = {
+  earlyConcentric: [0, 0.3],
+  concentric: [0, 0.3, 0.6, 0.9],
+};
+
+export function listCheckpoints(phase: Phase): Checkpoint[] {
+  return (LIFTED_FRACTIONS[phase] ?? [0]).map((liftedFraction) => ({ phase, liftedFraction }));
 }
 
-function subtractOrigin(
-  context: MeasuringContext,
-  definition: MetricDefinition,
-  readings: readonly (Reading | null)[],
-): (Reading | null)[] {
-  const { read, origin: originKind } = POSE_READERS[definition.measurementId];
-  if (originKind !== 'setStart' && originKind !== 'typicalRep') return [...readings];
+/** Null when the checkpoint was not filmed, or tracking was lost around it. */
+export function selectWindow(
+  profile: AnalysisProfile,
+  cycle: Cycle,
+  { phase, liftedFraction }: Checkpoint,
+): SampleWindow | null {
+  const { samples, start, turnaround, amplitude } = cycle;
+  const isLiftOutbound = profile.firstPhase === 'concentric';
+  const isFromStart = phase === 'start' || (phase !== 'turnaround' && isLiftOutbound);
+  if (isFromStart && (cycle.isStartMissing || !hasOutboundHalf(cycle))) return null;
+  if (cycle.isTurnaroundMissing && !(isFromStart && liftedFraction === 0)) return null;
 
-  const startReadings = context.starts.map(context.getPose).map((pose) => {
-    return { value: read(pose, context.lengths, pose), pose, origin: null };
-  });
-  const start = findMiddleReading(startReadings, 0);
-  const origin = originKind === 'setStart' ? start : findTypicalReading(readings, start);
-  if (!origin) return [...readings];
-  return readings.map((reading) => {
-    if (!reading) return null;
-    const change = reading.value - origin.value;
-    const value = originKind === 'typicalRep' ? Math.abs(change) : change;
-    return { value, pose: reading.pose, origin: origin.pose };
-  });
-}
+  const getOffset = ({ signal }: Sample): number =>
+    (isFromStart ? signal - start.signal : turnaround.signal - signal) / amplitude - liftedFraction;
+  const turnaroundIndex = findTimeIndex(samples, turnaround.timeMs);
+  const originIndex = isFromStart ? 0 : turnaroundIndex;
+  // The turnaround itself is read on the way in and on the way out.
+  const minIndex = liftedFraction === 0 ? 0 : originIndex;
+  const maxIndex = isFromStart ? turnaroundIndex : samples.length - 1;
 
-/** The median reading; of two middle ones, the nearer to preferredValue, which mirroring keeps. */
-function findMiddleReading(
-  readings: readonly Reading[],
-  preferredValue: number,
-): Reading | undefined {
-  const middles = findMiddleItems(readings, (reading) => reading.value);
-  return findMaximum(middles, (reading) => -Math.abs(reading.value - preferredValue));
-}
+  let firstIndex = originIndex;
+  while (firstIndex <= maxIndex && getOffset(getItem(samples, firstIndex)) < 0) firstIndex++;
+  if (firstIndex > maxIndex) return null;
+  let lastIndex = firstIndex;
+  const isInside = (index: number): boolean =>
+    Math.abs(getOffset(getItem(samples, index))) < WINDOW_RADIUS;
+  if (firstIndex > minIndex) firstIndex--;
+  while (firstIndex > minIndex && isInside(firstIndex)) firstIndex--;
+  while (lastIndex < maxIndex && isInside(lastIndex)) lastIndex++;
 
-/** The median rep, or that of the opening three when the set drifted away from the start's value. */
-function findTypicalReading(
-  readings: readonly (Reading | null)[],
-  start: Reading | undefined,
-): Reading | undefined {
-  const measured = readings.filter((reading) => reading !== null);
-  if (!start || measured.length < 2) return start;
-  const candidates = [measured, measured.slice(0, 3)].flatMap(
-    (reps) => findMiddleReading(reps, start.value) ?? [],
-  );
-  return findMaximum(candidates, (reading) => -Math.abs(reading.value - start.value));
+  const windowSamples = samples.slice(firstIndex, lastIndex + 1);
+  if (hasGap(windowSamples)) return null;
+  const exit = samples
+    .slice(Math.max(firstIndex, originIndex), lastIndex + 1)
+    .find((sample) => getOffset(sample) >= WINDOW_RADIUS / 2);
+  return {
+    samples: windowSamples.map((sample) => {
+      const offset = getOffset(sample);
+      return {
+        sample,
+        offset,
+        weight: Math.max(OUTSIDE_WEIGHT, 1 - Math.abs(offset) / WINDOW_RADIUS),
+      };
+    }),
+    exitTimeMs: exit?.timeMs ?? null,
+  };
 }

@@ -1,5 +1,6 @@
 import type { CameraAngle } from '@/exercises/identifiers';
-import type { AnalysisProfile, MetricDefinition } from '@/exercises/profiles/profile';
+import type { MeasurementId } from '@/exercises/measurements';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { clamp } from '@/math/clamp';
 import { computeMean, computeMedian } from '@/math/statistics';
 import { computeDistance } from '@/math/vector';
@@ -26,10 +27,10 @@ export function computeFemurAllowanceDeg(ratio: number | null): number {
 
 export function getMetricAllowanceDeg(
   profile: AnalysisProfile,
-  definition: MetricDefinition,
+  measurementId: MeasurementId,
   ratio: number | null,
 ): number {
-  const isSquatLean = profile.pattern === 'squat' && definition.measurementId === 'trunkLean';
+  const isSquatLean = profile.pattern === 'squat' && measurementId === 'trunkLean';
   return isSquatLean ? computeFemurAllowanceDeg(ratio) : 0;
 }
 

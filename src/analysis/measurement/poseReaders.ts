@@ -7,6 +7,7 @@ import {
   computeBendDeg,
   computeElevationDeg,
   computeLeanDeg,
+  getMidpoint,
   wrapAngleDeg,
 } from '../sampling/geometry';
 import type { SegmentLengths } from './bodyView';
@@ -18,11 +19,15 @@ import type { SegmentLengths } from './bodyView';
 type Origin = 'setStart' | 'typicalRep' | 'minimum';
 
 export interface PoseReader {
-  /** `start` is the pose at the start of the same rep. */
-  read(pose: BodyPose, lengths: SegmentLengths, start: BodyPose): number;
+  /** `start` is the pose at the start of the same rep. Without `side`, both are read. */
+  read(pose: BodyPose, lengths: SegmentLengths, start: BodyPose, side?: Side | null): number;
   origin?: Origin;
   /** Whether each side must be tracked by itself, and not only their mean. */
   isTwoSided?: boolean;
+}
+
+function computeArcsineDeg(opposite: number, hypotenuse: number): number {
+  return toDegrees(Math.asin(clamp(opposite / hypotenuse, -1, 1)));
 }
 
 function readTrunkLean({ center }: BodyPose): number {
@@ -45,6 +50,21 @@ function computeGap({ left, right, lateralScale }: BodyPose, bodyPart: BodyPart)
   return Math.abs(left[bodyPart].x - right[bodyPart].x) * lateralScale;
 }
 
+/** How far the knees are inside the ankles, in pixels. `side` selects one; null is their mean. */
+function computeKneeInset(
+  pose: BodyPose,
+  { stanceWidth }: SegmentLengths,
+  side?: Side | null,
+): number {
+  const ankleGap = computeGap(pose, 'ankle');
+  // Neither a narrower nor a wider stance than usual makes the knees count as inward.
+  const meanInset = (Math.min(ankleGap, stanceWidth) - computeGap(pose, 'knee')) / 2;
+  if (!side) return meanInset;
+  // A lifter who faces the camera has the left side at +x.
+  const leftwardShift = getMidpoint(pose, 'knee').x - getMidpoint(pose, 'ankle').x;
+  return meanInset + (side === 'left' ? -leftwardShift : leftwardShift);
+}
+
 /** An ankle has moved when it is tracked, and has shifted both in the frame and against the hips. */
 function computeAnkleTravel(start: BodyPose, pose: BodyPose, side: Side): number {
   const from = start[side].ankle;
@@ -63,7 +83,7 @@ export const POSE_READERS: Record<PoseMeasurementId, PoseReader> = {
   },
   armElevation: {
     read: ({ center }, lengths) =>
-      toDegrees(Math.asin(clamp((center.elbow.y - center.shoulder.y) / lengths.upperArm, -1, 1))),
+      computeArcsineDeg(center.elbow.y - center.shoulder.y, lengths.upperArm),
   },
   shoulderExtension: {
     read: ({ center }) =>
@@ -81,11 +101,7 @@ export const POSE_READERS: Record<PoseMeasurementId, PoseReader> = {
   },
   hipElevation: { read: ({ center }) => computeElevationDeg(center.shoulder, center.hip) },
   kneeNarrowing: {
-    read: (pose, lengths) => {
-      // Neither a narrower nor a wider stance than usual makes the knees count as inward.
-      const ankleGap = Math.min(computeGap(pose, 'ankle'), lengths.stanceWidth);
-      return (100 * (ankleGap - computeGap(pose, 'knee'))) / (2 * lengths.thigh);
-    },
+    read: (pose, lengths, _, side) => (100 * computeKneeInset(pose, lengths, side)) / lengths.thigh,
   },
   kneeOffset: {
     read: ({ center }, lengths) => (100 * (center.knee.x - center.ankle.x)) / lengths.thigh,
@@ -109,4 +125,14 @@ export const POSE_READERS: Record<PoseMeasurementId, PoseReader> = {
   },
   shoulderTilt: createTiltReader('shoulder'),
   wristTilt: createTiltReader('wrist'),
+  // Against the trunk's full length, since a forward lean shortens it in the picture.
+  sidewaysLean: {
+    read: ({ center }, lengths) =>
+      computeArcsineDeg(center.shoulder.x - center.hip.x, lengths.trunk),
+    origin: 'typicalRep',
+  },
+  hipShift: {
+    read: ({ center }, lengths) => (100 * (center.hip.x - center.ankle.x)) / lengths.thigh,
+    origin: 'typicalRep',
+  },
 };

@@ -1,4 +1,4 @@
-import { summarizeCueReference, type CueReference } from '@/analysis/live/cueReference';
+import { summarizeSet, type SetSummary } from '@/analysis/comparison/setSummary';
 import type { AnalysisSetup } from '@/exercises/identifiers';
 import type { PoseSequence } from '@/pose/poseSequence';
 import { cueReferencesTable } from '../tables';
@@ -8,7 +8,7 @@ import type { Transaction } from '../transaction';
 export class CueReferenceRepository {
   constructor(private readonly transaction: Transaction) {}
 
-  async listBySetIds(setIds: string[]): Promise<CueReference[]> {
+  async listBySetIds(setIds: string[]): Promise<SetSummary[]> {
     const rows = await this.transaction.listByIds(cueReferencesTable, setIds);
     return rows.map((row) => row.reference);
   }
@@ -19,7 +19,7 @@ export class CueReferenceRepository {
     sequence: PoseSequence,
     { profileId, cameraAngle }: AnalysisSetup,
   ): Promise<void> {
-    const reference = summarizeCueReference(sequence, { profileId, cameraAngle });
+    const reference = summarizeSet(sequence, { profileId, cameraAngle });
     if (reference) await this.transaction.upsert(cueReferencesTable, { id: setId, reference });
     else this.transaction.delete(cueReferencesTable, [setId]);
   }

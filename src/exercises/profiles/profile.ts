@@ -14,6 +14,8 @@ export type PoseMetric = Exclude<Metric, 'tempo' | 'consistency'>;
 
 export interface MetricDefinition {
   measurementId: PoseMeasurementId;
+  /** Further measurements that can flag the metric, from the same angles. */
+  otherMeasurements?: readonly Pick<MetricDefinition, 'measurementId' | 'phase'>[];
   phase: Phase;
   faultDirection: FaultDirection;
   visibleAngles: readonly CameraAngle[];

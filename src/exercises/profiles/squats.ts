@@ -21,6 +21,11 @@ const SHARED_ROWS = {
   headNeck: defineMetric('neckAngle', 'turnaround', 'either', 'side'),
 };
 
+const SIDEWAYS_MEASUREMENTS = [
+  { measurementId: 'sidewaysLean', phase: 'earlyConcentric' },
+  { measurementId: 'hipShift', phase: 'earlyConcentric' },
+] as const;
+
 export const BODYWEIGHT_SQUAT: AnalysisProfile = {
   ...SHARED,
   id: 'bodyweight-squat',
@@ -31,7 +36,10 @@ export const BODYWEIGHT_SQUAT: AnalysisProfile = {
   metrics: {
     ...SHARED_ROWS,
     kneePath: defineMetric('kneeNarrowing', 'earlyConcentric', 'higher', 'front', 'oblique'),
-    symmetry: defineMetric('shoulderTilt', 'concentric', 'higher', 'front'),
+    symmetry: {
+      ...defineMetric('shoulderTilt', 'concentric', 'higher', 'front'),
+      otherMeasurements: SIDEWAYS_MEASUREMENTS,
+    },
   },
   focusPoints: [
     { text: 'Same depth every rep', metric: 'depth' },
@@ -82,7 +90,10 @@ export const BACK_SQUAT: AnalysisProfile = {
   metrics: {
     ...SHARED_ROWS,
     kneePath: defineMetric('kneeNarrowing', 'earlyConcentric', 'higher', 'front', 'oblique'),
-    symmetry: defineMetric('wristTilt', 'concentric', 'higher', 'front'),
+    symmetry: {
+      ...defineMetric('wristTilt', 'concentric', 'higher', 'front'),
+      otherMeasurements: SIDEWAYS_MEASUREMENTS,
+    },
   },
   focusPoints: [
     { text: 'Same depth every rep', metric: 'depth' },

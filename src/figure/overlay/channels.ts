@@ -82,6 +82,8 @@ const CHANNEL_READERS = {
   heelLift: createValueReader('heelLift'),
   shoulderTilt: createValueReader('shoulderTilt'),
   wristTilt: createValueReader('wristTilt'),
+  sidewaysLean: createValueReader('sidewaysLean'),
+  hipShift: createValueReader('hipShift'),
 } satisfies Record<string, ChannelReader>;
 
 export type Channel = keyof typeof CHANNEL_READERS;
@@ -108,6 +110,8 @@ export const MEASUREMENT_CHANNELS: Record<MeasurementId, readonly Channel[]> = {
   earClearance: ['earClearance'],
   shoulderTilt: ['shoulderTilt'],
   wristTilt: ['wristTilt'],
+  sidewaysLean: ['sidewaysLean'],
+  hipShift: ['hipShift'],
   eccentricDuration: [],
   rangeVariation: [],
 };

@@ -34,6 +34,7 @@ const TRUNK = { pivot: 'hip', tip: 'shoulder', radius: 0.95 } as const;
 const DIALS: Partial<Record<MeasurementId, Dial>> = {
   trunkLean: { ...TRUNK, zero: 'up' },
   trunkRange: { ...TRUNK, zero: 'origin' },
+  sidewaysLean: { ...TRUNK, zero: 'origin' },
   hipAngle: { ...TRUNK, zero: ['hip', 'knee'], sign: -1 },
   bodyLineAngle: { ...TRUNK, zero: ['ankle', 'hip'], sign: -1 },
   hipElevation: { pivot: 'shoulder', tip: 'hip', zero: 'level', radius: 1.12 },

@@ -1,9 +1,9 @@
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { toDegrees } from '@/math/angles';
 import { clamp } from '@/math/clamp';
-import { subtractVectors, type Vector3 } from '@/math/vector';
+import { createVector, subtractVectors, type Vector3 } from '@/math/vector';
 import { KEYPOINT_NAMES } from '@/pose/poseSequence';
-import { SIDES, type Side, type Skeleton } from '../skeleton';
+import { BONE_LENGTHS, SIDES, type Side, type Skeleton } from '../skeleton';
 import type { ChannelValues } from './channels';
 import { poseArm, poseLeg, shiftFoot, shrugShoulders, tiltWrists } from './poseLimbs';
 import {
@@ -121,7 +121,16 @@ export function retargetPose(
     poseArm(rig, side, channelValues, getArmHeading(side));
   }
 
-  const { shoulderTilt, wristTilt } = channelValues;
+  const { shoulderTilt, wristTilt, sidewaysLean, hipShift } = channelValues;
+  if (sidewaysLean !== undefined) rotateUpperBody(rig, profile, getJoint(rig, 'hip'), sidewaysLean);
+  if (hipShift !== undefined) {
+    const shift = createVector((hipShift * BONE_LENGTHS.thigh) / 100, 0, 0);
+    translateJoints(
+      rig,
+      [...UPPER_BODY_JOINTS, ...listJoints(SIDES, ['elbow', 'wrist', 'hip'])],
+      shift,
+    );
+  }
   const girdleTilt = isBarOnBack(profile) ? wristTilt : shoulderTilt;
   if (girdleTilt !== undefined) {
     rotateUpperBody(rig, profile, getJoint(rig, 'shoulder'), -girdleTilt);

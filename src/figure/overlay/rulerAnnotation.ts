@@ -46,6 +46,8 @@ function selectRuler({ measurementId, profile, subject, originRig }: AnnotationI
       return { part: 'knee', sides: SIDES, axis: 'x' };
     case 'kneeOffset':
       return { part: 'knee', sides: [WORKING_SIDE], axis: 'x' };
+    case 'hipShift':
+      return { part: 'hip', sides: middle, axis: 'x' };
     case 'earClearance':
       return { part: 'shoulder', sides: middle, axis: 'y' };
     case 'footDisplacement': {

@@ -1,10 +1,10 @@
-import type { CueReference } from '@/analysis/live/cueReference';
+import type { SetSummary } from '@/analysis/comparison/setSummary';
 import type { FilmingSetup } from '@/domain/filmingSetup';
 import type { Services } from '@/services/services';
 
 export interface CueContext {
   /** Holds the references of the active session's sets with the same exerciseId and cameraAngle. */
-  references: CueReference[];
+  references: SetSummary[];
   femurTibiaRatio: number | null;
 }
 

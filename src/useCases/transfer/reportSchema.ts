@@ -81,6 +81,8 @@ const setComparisonSchema = type({
     measurementId: measurementIdSchema,
     state: "'ok' | 'flagged'",
     phase: phaseSchema,
+    side: "'left' | 'right' | null",
+    exemption: type.enumerated(...EXEMPTIONS, null),
     unit: unitSchema,
     referenceValue: 'number',
     value: 'number',

@@ -1,0 +1,80 @@
+import { METRICS, type Metric } from '@/exercises/identifiers';
+import { getMetricVisibility } from '@/exercises/visibility';
+import { getMetricAllowanceDeg } from '../measurement/femurTibia';
+import type { MeasuredSet } from '../measurement/measureSet';
+import type { MetricResult, SetReport } from '../setReport';
+import { isVisible, prepareSeries, selectMetricSeries } from './comparedSeries';
+import { judgeConsistency } from './consistency';
+import {
+  createComparedResult,
+  createConsistencyResult,
+  createEmptyResult,
+  createUntrackedResult,
+} from './metricResults';
+import { rankReps } from './ranking';
+
+export type WithinSetComparison = Pick<
+  SetReport,
+  'reps' | 'metrics' | 'bestRepIndex' | 'worstRepIndex'
+>;
+
+export function compareWithinSet(
+  measuredSet: MeasuredSet,
+  femurTibiaRatio: number | null,
+): WithinSetComparison {
+  const { context, cycles, poseSeries, tempo, lifts } = measuredSet;
+  const { profile, cameraAngle } = context;
+  const seriesList = selectMetricSeries(
+    [...poseSeries, tempo].map((series) =>
+      prepareSeries(
+        series,
+        getMetricAllowanceDeg(profile, series.probe.measurementId, femurTibiaRatio),
+      ),
+    ),
+  );
+  const travel = prepareSeries(measuredSet.consistency);
+  // A rep whose travel was not measured may only look short.
+  const partialRepIndices = cycles.flatMap((cycle, index) =>
+    cycle.isPartial && isVisible(travel) && travel.values[index] !== null ? index : [],
+  );
+  const consistency = isVisible(travel) ? judgeConsistency(travel, partialRepIndices) : null;
+
+  const maxSpeed = Math.max(...lifts.map((lift) => lift?.speed ?? 0));
+  const relativeSpeedPercents = lifts.map(
+    (lift) => lift && Math.round((100 * lift.speed) / maxSpeed),
+  );
+  const { scores, order, bestRepIndex, worstRepIndex } = rankReps({
+    seriesList: seriesList.filter(isVisible),
+    relativeSpeedPercents,
+    inconsistentRepIndices: consistency?.flaggedRepIndices ?? [],
+  });
+
+  const createResult = (metric: Metric): MetricResult => {
+    const emptyResult = createEmptyResult(profile, metric);
+    const visibility = getMetricVisibility(profile, metric, cameraAngle);
+    if (visibility.state === 'notVisible') {
+      const { suggestedAngle } = visibility;
+      return { ...emptyResult, state: 'notVisible', reasonCode: 'cameraAngle', suggestedAngle };
+    }
+    const series = [...seriesList, travel].find(({ probe }) => probe.metric === metric);
+    if (!series) return emptyResult;
+    if (!isVisible(series)) return createUntrackedResult(profile, cameraAngle, series);
+    return series === travel
+      ? createConsistencyResult(profile, travel, consistency, order)
+      : createComparedResult(profile, series, order);
+  };
+  const reps = cycles.map(({ start, turnaround, end }, index) => {
+    const lift = lifts[index] ?? null;
+    return {
+      index,
+      startMs: start.timeMs,
+      bottomMs: turnaround.timeMs,
+      endMs: end.timeMs,
+      score: scores[index] ?? 0,
+      isPartial: partialRepIndices.includes(index),
+      liftingTimeMs: lift && Math.round(lift.durationMs),
+      relativeSpeedPercent: relativeSpeedPercents[index] ?? null,
+    };
+  });
+  return { reps, metrics: METRICS.map(createResult), bestRepIndex, worstRepIndex };
+}

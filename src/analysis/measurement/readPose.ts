@@ -1,0 +1,146 @@
+import { getMeasurement, type BodyPart, type PoseMeasurementId } from '@/exercises/measurements';
+import type { PoseMetric } from '@/exercises/profiles/profile';
+import { findMaximum, getItem } from '@/math/arrays';
+import { clamp } from '@/math/clamp';
+import { lerp } from '@/math/interpolation';
+import { computeMean } from '@/math/statistics';
+import { computeDistance } from '@/math/vector';
+import type { BodyPose } from '../sampling/bodyPose';
+import { hasGap } from '../sampling/poseSampler';
+import type { Cycle } from '../segmentation/cycle';
+import { selectWindow, type WindowSample } from './checkpoints';
+import type { MeasuringContext } from './measuringContext';
+import { POSE_READERS } from './poseReaders';
+import { computeWeightedMean, estimateNoise, fitLine, type Reading } from './reading';
+import type { Probe } from './series';
+
+export interface PoseProbe extends Probe {
+  metric: PoseMetric;
+  measurementId: PoseMeasurementId;
+}
+
+/** A reading with the evidence about the tracking of its keypoints. */
+export interface PoseReading extends Reading {
+  /** Mean confidence of each of the measurement's body parts. */
+  confidences: number[];
+  /** Distance between each two adjacent body parts of the measurement, in pixels. */
+  segmentLengths: number[];
+}
+
+/** Samples on each side of one, over which the extreme of a whole rep is averaged. */
+const EXTREME_RADIUS = 2;
+
+/** Null when the probe's part of the rep was not filmed without a gap. */
+export function readPose(
+  context: MeasuringContext,
+  probe: PoseProbe,
+  cycle: Cycle,
+): PoseReading | null {
+  const { read } = POSE_READERS[probe.measurementId];
+  const start = context.getPose(cycle.start);
+  const readValue = (pose: BodyPose): number => read(pose, context.lengths, start, probe.side);
+  if (probe.phase === 'rep') return readExtent(context, probe, cycle, readValue);
+  const window = selectWindow(context.profile, cycle, probe);
+  return window && readWindow(context, probe, window.samples, readValue);
+}
+
+/** Fits a line through the window's values. Their noise about it is the uncertainty. */
+function readWindow(
+  context: MeasuringContext,
+  { measurementId }: PoseProbe,
+  window: readonly WindowSample[],
+  readValue: (pose: BodyPose) => number,
+): PoseReading | null {
+  const points = window.map(({ sample, offset, weight }) => {
+    const pose = context.getPose(sample);
+    return { pose, offset, weight, value: readValue(pose), isReused: sample.isReused };
+  });
+  const fit = fitLine(points);
+  // A value is not finite when the segment that it is divided by has no length.
+  if (!Number.isFinite(fit.value)) return null;
+
+  const values = points.map((point) => point.value);
+  const value = clamp(fit.value, Math.min(...values), Math.max(...values));
+  const average = (getTerm: (pose: BodyPose) => number): number =>
+    computeWeightedMean(points, ({ pose }) => getTerm(pose));
+  const { bodyParts } = getMeasurement(measurementId);
+  return {
+    value,
+    uncertainty: estimateNoise(
+      points.filter((point) => !point.isReused),
+      fit.slope,
+    ),
+    timeMs: findCrossingMs(points, value),
+    originTimeMs: null,
+    confidences: bodyParts.map((bodyPart) =>
+      average((pose) => getConfidence(measurementId, pose, bodyPart)),
+    ),
+    segmentLengths: bodyParts
+      .slice(1)
+      .map((bodyPart, index) =>
+        average(({ center }) =>
+          computeDistance(center[getItem(bodyParts, index)], center[bodyPart]),
+        ),
+      ),
+  };
+}
+
+function getConfidence(
+  measurementId: PoseMeasurementId,
+  { left, right, center }: BodyPose,
+  bodyPart: BodyPart,
+): number {
+  return POSE_READERS[measurementId].isTwoSided
+    ? Math.min(left[bodyPart].confidence, right[bodyPart].confidence)
+    : center[bodyPart].confidence;
+}
+
+/** Of the times at which the points pass through `value`, the one nearest to offset 0. */
+function findCrossingMs(
+  points: readonly { pose: BodyPose; offset: number; value: number }[],
+  value: number,
+): number {
+  const crossings = points.flatMap((point, index) => {
+    const next = points[index + 1] ?? point;
+    const fraction = value === point.value ? 0 : (value - point.value) / (next.value - point.value);
+    if (fraction < 0 || fraction > 1) return [];
+    return {
+      distance: Math.abs(lerp(point.offset, next.offset, fraction)),
+      timeMs: lerp(point.pose.timeMs, next.pose.timeMs, fraction),
+    };
+  });
+  return Math.round(findMaximum(crossings, ({ distance }) => -distance)?.timeMs ?? NaN);
+}
+
+/** How far the value rose during the rep, from its lowest or from 0 at the start. */
+function readExtent(
+  context: MeasuringContext,
+  probe: PoseProbe,
+  { samples, start, isTurnaroundMissing }: Cycle,
+  readValue: (pose: BodyPose) => number,
+): PoseReading | null {
+  if (isTurnaroundMissing || hasGap(samples)) return null;
+  const values = samples.map((sample) => readValue(context.getPose(sample)));
+  const sliceAround = <Item>(items: readonly Item[], index: number): Item[] =>
+    items.slice(Math.max(0, index - EXTREME_RADIUS), index + EXTREME_RADIUS + 1);
+  const means = values.map((_, index) => computeMean(sliceAround(values, index)));
+  const readAround = (index: number): PoseReading | null => {
+    const window = sliceAround(samples, index).map((sample) => {
+      return { sample, offset: sample.timeMs - (samples[index]?.timeMs ?? NaN), weight: 1 };
+    });
+    return readWindow(context, probe, window, readValue);
+  };
+
+  const highest = readAround(means.indexOf(Math.max(...means)));
+  if (POSE_READERS[probe.measurementId].origin !== 'minimum') {
+    return highest && { ...highest, originTimeMs: start.timeMs };
+  }
+  const lowest = readAround(means.indexOf(Math.min(...means)));
+  if (!highest || !lowest) return null;
+  return {
+    ...highest,
+    value: highest.value - lowest.value,
+    uncertainty: Math.hypot(highest.uncertainty, lowest.uncertainty),
+    originTimeMs: lowest.timeMs,
+  };
+}

@@ -1,0 +1,215 @@
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
+import { getItem, sliceSpan, type TimeSpan } from '@/math/arrays';
+import { lerp } from '@/math/interpolation';
+import { computeMedian } from '@/math/statistics';
+import { hasGap, type Sample } from '../sampling/poseSampler';
+import { getHalfSpan, hasOutboundHalf, type Cycle } from '../segmentation/cycle';
+import { selectWindow, type SampleWindow } from './checkpoints';
+import { findHiddenReps } from './poseSeries';
+import { computeWeightedMean, type Reading } from './reading';
+import type { Probe, Series } from './series';
+
+export interface Lift {
+  durationMs: number;
+  /** In pixels per millisecond, so only ratios within one set have a meaning. */
+  speed: number;
+}
+
+/** What is read from the signal that the reps were segmented on, and not from poses. */
+export interface SignalSeries {
+  /** Lowering times in seconds. */
+  tempo: Series;
+  /** Each rep's travel, as a percentage of the set's typical travel. */
+  consistency: Series;
+  lifts: (Lift | null)[];
+  /** Whether the moving keypoint was tracked in most reps. */
+  isMovementTracked: boolean;
+}
+
+/** The lifting or the lowering half of a rep. */
+interface Half {
+  samples: Sample[];
+  /** Each sample's fraction of `travel`: 0 for the first and 1 for the last. */
+  fractions: number[];
+  /** In pixels. */
+  travel: number;
+  /** As a fraction of `travel`. */
+  uncertainty: number;
+}
+
+/** Fraction left out at each end of a half, where the low speed makes the timing imprecise. */
+const UNTIMED_MARGIN = 0.1;
+
+/** A smooth lowering takes 1.6 to 1.8 times as long as its middle half. More is settling into it. */
+const MAX_MIDDLE_HALF_RATIO = 1.9;
+
+/** A half that covers less of the rep's amplitude than this is incomplete, and is not timed. */
+const MIN_HALF_FRACTION = 0.75;
+
+/** A smaller difference between lowering times is a few frames of a quick rep. */
+const MIN_TEMPO_DIFFERENCE_SEC = 0.3;
+
+/** Most sets have a lift this quick. One without may be slow motion, which multiplies differences. */
+const QUICK_LIFT_MS = 600;
+
+/** A smaller standard deviation of travel, in trunk lengths, is a few pixels of a short range. */
+const MIN_TRAVEL_DEVIATION = 0.1;
+
+const SIGNAL_PROBE = {
+  phase: 'rep',
+  liftedFraction: 0,
+  side: null,
+  faultDirection: 'either',
+} as const;
+const TEMPO_PROBE: Probe = { ...SIGNAL_PROBE, metric: 'tempo', measurementId: 'eccentricDuration' };
+const RANGE_PROBE: Probe = {
+  ...SIGNAL_PROBE,
+  metric: 'consistency',
+  measurementId: 'rangeVariation',
+};
+
+export function measureSignalSeries(
+  profile: AnalysisProfile,
+  reps: readonly Cycle[],
+): SignalSeries {
+  const isHidden = findRepsWithHiddenSignal(profile, reps);
+  const hiddenBodyPart = isHidden.includes(true) ? profile.signal.bodyPart : null;
+  const halves = reps.map((rep, index) => {
+    const select = (half: AnalysisProfile['firstPhase']): Half | null =>
+      isHidden[index] ? null : selectHalf(profile, rep, half);
+    return { lifting: select('concentric'), lowering: select('eccentric') };
+  });
+
+  const lifts = halves.map(({ lifting }) => lifting && measureLift(lifting));
+  const shortestLiftMs = Math.min(
+    ...lifts.flatMap((lift, index) => (reps[index]?.isPartial ? [] : (lift?.durationMs ?? []))),
+  );
+  const slowdown = Number.isFinite(shortestLiftMs)
+    ? Math.max(1, shortestLiftMs / QUICK_LIFT_MS)
+    : 1;
+  const travels = reps.map((rep, index) => (isHidden[index] ? null : readTravel(profile, rep)));
+  const typicalTravel = computeMedian(travels.flatMap((travel) => travel?.value ?? []));
+  const toPercent = (pixels: number): number => (100 * pixels) / typicalTravel;
+  const scale = computeMedian(reps.map((rep) => rep.turnaround.scale));
+  return {
+    lifts,
+    isMovementTracked: isHidden.filter(Boolean).length < reps.length / 2,
+    tempo: {
+      probe: TEMPO_PROBE,
+      readings: halves.map(({ lowering }) => lowering && readLoweringTime(lowering)),
+      hiddenBodyPart,
+      minDifference: MIN_TEMPO_DIFFERENCE_SEC * slowdown,
+    },
+    consistency: {
+      probe: RANGE_PROBE,
+      readings: travels.map(
+        (travel) =>
+          travel && {
+            ...travel,
+            value: toPercent(travel.value),
+            uncertainty: toPercent(travel.uncertainty),
+          },
+      ),
+      hiddenBodyPart,
+      minDifference: toPercent(scale * MIN_TRAVEL_DEVIATION),
+    },
+  };
+}
+
+/** The signal blends both sides, so it jumps when a side that the other reps track is lost. */
+function findRepsWithHiddenSignal(profile: AnalysisProfile, reps: readonly Cycle[]): boolean[] {
+  const { bodyPart } = profile.signal;
+  const endsByRep = reps.map((rep) =>
+    (['start', 'turnaround'] as const).flatMap(
+      (phase) => selectWindow(profile, rep, { phase, liftedFraction: 0 }) ?? [],
+    ),
+  );
+  const trackedSides = (['left', 'right'] as const)
+    .map((side) => {
+      const measureConfidence = ({ samples }: SampleWindow): number =>
+        computeWeightedMean(samples, ({ sample }) => sample[side][bodyPart].confidence);
+      return findHiddenReps(endsByRep.map((ends) => Math.min(1, ...ends.map(measureConfidence))));
+    })
+    .filter((isHidden) => isHidden.includes(false));
+  return reps.map(
+    (_, index) => trackedSides.length === 0 || trackedSides.some((isHidden) => isHidden[index]),
+  );
+}
+
+/** Null unless the half was filmed from end to end without a gap. */
+function selectHalf(
+  profile: AnalysisProfile,
+  cycle: Cycle,
+  half: AnalysisProfile['firstPhase'],
+): Half | null {
+  const isOuterEndMissing = half === profile.firstPhase ? cycle.isStartMissing : cycle.isEndMissing;
+  if (isOuterEndMissing || cycle.isTurnaroundMissing) return null;
+  const samples = sliceSpan(cycle.samples, getHalfSpan(profile, cycle, half));
+  const firstSignal = getItem(samples, 0).signal;
+  const change = getItem(samples, samples.length - 1).signal - firstSignal;
+  const travel = Math.abs(change);
+  if (hasGap(samples) || !(travel > cycle.amplitude * MIN_HALF_FRACTION)) return null;
+
+  // A half moves one way, so its largest reversal shows how far the signal can be off.
+  const fractions = samples.map((sample) => (sample.signal - firstSignal) / change);
+  let [furthest, reversal] = [0, 0];
+  for (const fraction of fractions) {
+    furthest = Math.max(furthest, fraction);
+    reversal = Math.max(reversal, furthest - fraction);
+  }
+  return { samples, fractions, travel, uncertainty: reversal / 2 };
+}
+
+/**
+ * From the last crossing of `margin` to the first crossing of 1 - `margin`, so that a pause at
+ * either end is not timed. `margin` is above 0 and at most 0.5.
+ */
+function findCrossingSpan({ samples, fractions }: Half, margin: number): TimeSpan {
+  const getCrossingMs = (index: number, fraction: number): number => {
+    const [before, after] = [getItem(fractions, index - 1), getItem(fractions, index)];
+    const [from, to] = [getItem(samples, index - 1), getItem(samples, index)];
+    return lerp(from.timeMs, to.timeMs, (fraction - before) / (after - before));
+  };
+  const toIndex = fractions.findIndex((fraction) => fraction >= 1 - margin);
+  let fromIndex = toIndex;
+  while (getItem(fractions, fromIndex - 1) > margin) fromIndex--;
+  return { fromMs: getCrossingMs(fromIndex, margin), toMs: getCrossingMs(toIndex, 1 - margin) };
+}
+
+function measureDurationMs(half: Half, margin: number): number {
+  const { fromMs, toMs } = findCrossingSpan(half, margin);
+  return toMs - fromMs;
+}
+
+function measureLift(lifting: Half): Lift {
+  const durationMs = measureDurationMs(lifting, UNTIMED_MARGIN);
+  return { durationMs, speed: (lifting.travel * (1 - 2 * UNTIMED_MARGIN)) / durationMs };
+}
+
+function readLoweringTime(lowering: Half): Reading {
+  const { fromMs, toMs } = findCrossingSpan(lowering, UNTIMED_MARGIN);
+  const maxDurationMs = measureDurationMs(lowering, 0.25) * MAX_MIDDLE_HALF_RATIO;
+  const durationMs = Math.min(toMs - fromMs, maxDurationMs);
+  const shiftedMargin = Math.min(UNTIMED_MARGIN + lowering.uncertainty, 0.5);
+  return {
+    value: durationMs / 1000,
+    uncertainty: Math.max(0, durationMs - measureDurationMs(lowering, shiftedMargin)) / 1000,
+    timeMs: Math.round(toMs),
+    originTimeMs: Math.round(toMs - durationMs),
+  };
+}
+
+/** In pixels. */
+function readTravel(profile: AnalysisProfile, cycle: Cycle): Reading | null {
+  const { firstPhase } = profile;
+  const lastPhase = firstPhase === 'concentric' ? 'eccentric' : 'concentric';
+  const isStartFilmed = hasOutboundHalf(cycle) && !cycle.isStartMissing;
+  const half = selectHalf(profile, cycle, isStartFilmed ? firstPhase : lastPhase);
+  if (!half) return null;
+  return {
+    value: half.travel,
+    uncertainty: half.travel * half.uncertainty,
+    timeMs: cycle.turnaround.timeMs,
+    originTimeMs: null,
+  };
+}
