@@ -8,7 +8,7 @@ const BYTES_PER_REP = 600_000;
 export async function attachPlaceholderVideos({ database, videoStorage }: Services): Promise<void> {
   await database.write(async (repositories) => {
     const setsByExercise = await Promise.all(
-      PROFILE_IDS.map((exerciseId) => repositories.sets.listByExercise(exerciseId, 0)),
+      PROFILE_IDS.map((exerciseId) => repositories.sets.listByExercise(exerciseId)),
     );
     for (const set of setsByExercise.flat()) {
       if (set.status === 'logged' || set.videoFileName !== null) continue;

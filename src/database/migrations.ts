@@ -40,9 +40,8 @@ const VERSION_2_STEPS = [
       exercises: 'json',
       modifiedAtMs: 'number',
       importId: 'string',
-      importKey: 'string',
     },
-    [['routineId', 'startedAtMs'], ['name', 'startedAtMs'], ['importKey'], ['modifiedAtMs']],
+    [['routineId', 'startedAtMs'], ['name', 'startedAtMs'], ['modifiedAtMs']],
   ),
   ...listExtendSteps(
     'sets',
@@ -104,7 +103,7 @@ const VERSION_2_STEPS = [
       isStanding: 'boolean',
       isFirstSession: 'boolean',
     },
-    [['sessionId'], ['exerciseId', 'isStanding']],
+    [['sessionId'], ['exerciseId', 'isStanding'], ['exerciseId', 'performedAtMs']],
   ),
   ...listCreateSteps('exercise_usage', { lastSetAtMs: 'number' }, []),
 ];

@@ -37,7 +37,6 @@ export const sessionsTable: Table<Session> = {
     exercises: 'json',
     modifiedAtMs: 'number',
     importId: 'string',
-    importKey: 'string',
   },
   indexes: [
     ['localDate'],
@@ -45,7 +44,6 @@ export const sessionsTable: Table<Session> = {
     ['endedAtMs'],
     ['routineId', 'startedAtMs'],
     ['name', 'startedAtMs'],
-    ['importKey'],
     ['modifiedAtMs'],
   ],
 };
@@ -126,7 +124,7 @@ export const recordsTable: Table<RecordEntry> = {
     isStanding: 'boolean',
     isFirstSession: 'boolean',
   },
-  indexes: [['sessionId'], ['exerciseId', 'isStanding']],
+  indexes: [['sessionId'], ['exerciseId', 'isStanding'], ['exerciseId', 'performedAtMs']],
 };
 
 /** The id is that of an exercise that has a set. */

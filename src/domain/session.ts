@@ -56,8 +56,6 @@ export interface Session {
   restTimer: RestTimer | null;
   modifiedAtMs: number;
   importId: string | null;
-  /** Identifies an imported workout in any export of the same history. */
-  importKey: string | null;
 }
 
 export function createSession(id: string, startedAtMs: number): Session {
@@ -74,7 +72,6 @@ export function createSession(id: string, startedAtMs: number): Session {
     restTimer: null,
     modifiedAtMs: startedAtMs,
     importId: null,
-    importKey: null,
   };
 }
 

@@ -48,8 +48,8 @@ const METRIC_TITLES: Record<Metric, string> = {
   consistency: 'Consistency',
 };
 
-export function getMetricTitle(profile: AnalysisProfile, metric: Metric): string {
-  return metric === 'depth' && profile.pattern === 'squat' ? 'Depth' : METRIC_TITLES[metric];
+export function getMetricTitle(profile: AnalysisProfile | null, metric: Metric): string {
+  return metric === 'depth' && profile?.pattern === 'squat' ? 'Depth' : METRIC_TITLES[metric];
 }
 
 /** Null when the metric does not apply to the exercise. */

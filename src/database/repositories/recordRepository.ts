@@ -5,6 +5,7 @@ import { compareSets } from '@/domain/workoutSet';
 import type { ExerciseId } from '@/exercises/library/exercise';
 import { recordsTable } from '../tables';
 import type { Transaction } from '../transaction';
+import { listPeriodClauses, type Period } from './periodClauses';
 
 /** Records are derived from the sets. Only updateDerivedData writes them. Lists are in set order. */
 export class RecordRepository {
@@ -18,8 +19,8 @@ export class RecordRepository {
     return this.querySorted(Q.where('sessionId', Q.oneOf(sessionIds)));
   }
 
-  listByExercise(exerciseId: ExerciseId): Promise<RecordEntry[]> {
-    return this.querySorted(Q.where('exerciseId', exerciseId));
+  listByExercise(exerciseId: ExerciseId, period?: Period): Promise<RecordEntry[]> {
+    return this.querySorted(Q.where('exerciseId', exerciseId), ...listPeriodClauses(period));
   }
 
   listStanding(exerciseId: ExerciseId): Promise<RecordEntry[]> {

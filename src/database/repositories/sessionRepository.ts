@@ -83,10 +83,6 @@ export class SessionRepository {
     return this.transaction.list(sessionsTable, Q.where('importId', importId));
   }
 
-  listByImportKeys(importKeys: string[]): Promise<Session[]> {
-    return this.transaction.list(sessionsTable, Q.where('importKey', Q.oneOf(importKeys)));
-  }
-
   /** Returns one page of the sessions with sets, oldest first. It is empty after the last page. */
   listPage(pageIndex: number): Promise<Session[]> {
     const order = [Q.sortBy('startedAtMs'), Q.sortBy('id')];

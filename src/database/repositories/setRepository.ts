@@ -10,6 +10,7 @@ import type { ExerciseId } from '@/exercises/library/exercise';
 import type { LogChanges } from '../logChanges';
 import { cueReferencesTable, keypointsTable, reportsTable, setsTable } from '../tables';
 import type { Transaction } from '../transaction';
+import { listPeriodClauses, type Period } from './periodClauses';
 
 const IS_ANALYZED = Q.where('status', 'analysed');
 const NEWEST_FIRST = Q.sortBy('performedAtMs', Q.desc);
@@ -102,13 +103,12 @@ export class SetRepository {
     return sets.filter((set) => set.exerciseId === exerciseId).sort(comparePositions);
   }
 
-  listByExercise(exerciseId: ExerciseId, sinceMs = Number.MIN_SAFE_INTEGER): Promise<WorkoutSet[]> {
-    const isInPeriod = Q.where('performedAtMs', Q.gte(sinceMs));
-    return this.querySorted(Q.where('exerciseId', exerciseId), isInPeriod);
+  listByExercise(exerciseId: ExerciseId, period?: Period): Promise<WorkoutSet[]> {
+    return this.querySorted(Q.where('exerciseId', exerciseId), ...listPeriodClauses(period));
   }
 
-  listAnalyzed(exerciseId: ExerciseId): Promise<WorkoutSet[]> {
-    return this.querySorted(Q.where('exerciseId', exerciseId), IS_ANALYZED);
+  listAnalyzed(exerciseId: ExerciseId, period?: Period): Promise<WorkoutSet[]> {
+    return this.querySorted(Q.where('exerciseId', exerciseId), IS_ANALYZED, ...listPeriodClauses(period));
   }
 
   /** Returns the exercise's sets in its latest session up to untilMs, other than sessionId, in table order. */

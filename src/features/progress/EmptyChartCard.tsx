@@ -15,14 +15,14 @@ export function EmptyChartCard(): ReactNode {
   const { colors } = useTheme();
   const [width, onLayout] = useMeasuredWidth();
   const height = Math.min(MAX_HEIGHT, useWindowDimensions().height * WINDOW_HEIGHT_FRACTION);
-  const [startY, middleY, endY] = [0.2 * height, 0.5 * height, 0.82 * height];
+  const [startY, middleY, endY] = [0.82 * height, 0.5 * height, 0.2 * height];
   const trend = `M12 ${startY}C${0.45 * width} ${startY} ${0.55 * width} ${endY} ${width - 12} ${endY}`;
   return (
     <Card style={styles.card}>
       <View aria-hidden onLayout={onLayout} style={{ height }}>
         <Svg width={width} height={height} fill="none" style={StyleSheet.absoluteFill}>
           <Path d={`M0 1H${width}M0 ${height - 1}H${width}`} stroke={colors.divider} />
-          <Path d={`M0 ${middleY}H${width}`} stroke={colors.accent} strokeDasharray="4 4" />
+          <Path d={`M0 ${middleY}H${width}`} stroke={colors.divider} />
           <Path
             d={trend}
             stroke={colors.outline}
@@ -39,14 +39,11 @@ export function EmptyChartCard(): ReactNode {
             strokeWidth={2}
           />
         </Svg>
-        <Text preset="captionStrong" color="accent" maxFontScale={1.2} style={{ top: middleY + 4 }}>
-          Your tolerance
-        </Text>
       </View>
       <Text preset="title2" role="heading" style={styles.title}>
-        Your chart starts with one analysed set
+        Log a set to start your chart
       </Text>
-      <Text color="textSecondary">It shows the gap between your best and worst rep over time.</Text>
+      <Text color="textSecondary">It follows your strength in each exercise. Film a set to chart your form too.</Text>
     </Card>
   );
 }

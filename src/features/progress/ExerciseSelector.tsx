@@ -3,18 +3,16 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { ProfileId } from '@/exercises/identifiers';
-import { getProfileExercise } from '@/exercises/library/builtInExercises';
+import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
+import type { Exercise, ExerciseId } from '@/exercises/library/exercise';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
 import { ListRow } from '@/ui/controls/ListRow';
 import { Pressable } from '@/ui/controls/Pressable';
-import { ExerciseThumbnail } from '@/ui/figure/ExerciseThumbnail';
 import { BottomSheet } from '@/ui/layout/BottomSheet';
 import { DividedList } from '@/ui/layout/Card';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
-import type { ProgressOverview } from '@/useCases/progress/progress';
 
 /** Width of the gutters and of the title in the same row. */
 const RESERVED_WIDTH = 184;
@@ -22,17 +20,17 @@ const RESERVED_WIDTH = 184;
 const MIN_INLINE_WIDTH = 170;
 
 interface ExerciseSelectorProps {
-  overview: ProgressOverview;
-  value: ProfileId;
-  onChange(exerciseId: ProfileId): void;
+  exercises: readonly Exercise[];
+  value: Exercise;
+  onChange(exerciseId: ExerciseId): void;
 }
 
-export function ExerciseSelector({ overview, value, onChange }: ExerciseSelectorProps): ReactNode {
+export function ExerciseSelector({ exercises, value, onChange }: ExerciseSelectorProps): ReactNode {
   const { colors, isLargeText } = useTheme();
   const inlineWidth = useWindowDimensions().width - RESERVED_WIDTH;
   const maxWidth = isLargeText || inlineWidth < MIN_INLINE_WIDTH ? '100%' : inlineWidth;
   const [isOpen, setIsOpen] = useState(false);
-  const { name } = getProfileExercise(value);
+  const { name } = value;
   return (
     <>
       <Pressable
@@ -53,18 +51,15 @@ export function ExerciseSelector({ overview, value, onChange }: ExerciseSelector
       <BottomSheet isVisible={isOpen} title="Your exercises" onClose={() => setIsOpen(false)}>
         <View>
           <DividedList>
-            {overview.exerciseIds.map((exerciseId) => (
+            {exercises.map((exercise) => (
               <ListRow
-                key={exerciseId}
-                leading={<ExerciseThumbnail exerciseId={exerciseId} size={44} />}
-                title={getProfileExercise(exerciseId).name}
-                subtitle={
-                  overview.analyzedExerciseIds.includes(exerciseId) ? 'Form and load' : 'Load only'
-                }
-                trailing={exerciseId === value && <Icon icon={Check} color="accent" />}
+                key={exercise.id}
+                leading={<ExerciseThumbnail exercise={exercise} size={44} />}
+                title={exercise.name}
+                trailing={exercise.id === value.id && <Icon icon={Check} color="accent" />}
                 onPress={() => {
                   setIsOpen(false);
-                  onChange(exerciseId);
+                  onChange(exercise.id);
                 }}
               />
             ))}

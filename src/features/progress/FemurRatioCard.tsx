@@ -13,17 +13,23 @@ import { Column } from '@/ui/layout/Stack';
 import { SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 
+function describeProportions(ratio: number): string {
+  const percent = Math.round(ratio * 100) - 100;
+  if (percent === 0) return 'Your thighs are as long as your shins';
+  return `Your thighs are ${Math.abs(percent)}% ${percent > 0 ? 'longer' : 'shorter'} than your shins`;
+}
+
 function describeRatio({ mean, sampleCount }: FemurRatio): string {
   if (mean === null) {
     const noun = sampleCount > 0 ? 'more squat set' : 'squat set';
-    return `Film ${formatCount(MIN_FEMUR_SAMPLE_COUNT - sampleCount, noun)} from the side.`;
+    return `Film ${formatCount(MIN_FEMUR_SAMPLE_COUNT - sampleCount, noun)} from the side to measure your legs.`;
   }
   const allowanceDeg = computeFemurAllowanceDeg(mean);
   const effect =
     allowanceDeg > 0
-      ? `Adds ${allowanceDeg}° to your trunk tolerance.`
-      : 'Your trunk tolerance stays as it is.';
-  return `${effect} Measured from ${formatCount(sampleCount, 'squat set')}.`;
+      ? `so your squats are allowed ${allowanceDeg}° more lean before a flag.`
+      : 'so your squats need no extra allowance for lean.';
+  return `${describeProportions(mean)}, ${effect}`;
 }
 
 function BoneBars({ ratio }: { ratio: number }): ReactNode {

@@ -14,8 +14,8 @@ export function describeIssue({ okSetCount, resolvedAtMs }: FormIssue, today: Lo
     return `Resolved on ${formatCalendarDate(toLocalDate(resolvedAtMs), today)}`;
   }
   const remainingCount = RESOLVING_SET_COUNT - okSetCount;
-  if (remainingCount === 1) return 'One more unflagged set resolves this';
-  return `${remainingCount} ${okSetCount > 0 ? 'more ' : ''}unflagged sets resolve this`;
+  if (remainingCount === 1) return 'One more set without this flag resolves it';
+  return `${remainingCount} ${okSetCount > 0 ? 'more ' : ''}sets without this flag resolve it`;
 }
 
 /** Draws RESOLVING_SET_COUNT circles, okSetCount of them checked. describeIssue is its text. */

@@ -4,9 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useToday } from '@/components/hooks/useToday';
 import { RESOLVING_SET_COUNT, type FormIssue } from '@/domain/formIssue';
-import { getMetricTitle } from '@/exercises/labels';
-import { findBuiltInExercise, getProfileExercise } from '@/exercises/library/builtInExercises';
-import { getProfile } from '@/exercises/profiles/catalog';
+import type { Exercise } from '@/exercises/library/exercise';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
 import { Chevron, ListRow } from '@/ui/controls/ListRow';
@@ -16,18 +14,25 @@ import { Card, DividedList } from '@/ui/layout/Card';
 import { Row } from '@/ui/layout/Stack';
 import { SPACING } from '@/ui/theme/tokens';
 import type { ProgressOverview } from '@/useCases/progress/progress';
+import { getCheckName } from './formSeries';
 import { describeIssue, IssueProgress } from './IssueProgress';
 
 const PREVIEW_COUNT = 2;
-const RULE_TEXT = `${RESOLVING_SET_COUNT} unflagged sets in a row resolve a flag.`;
+const RULE_TEXT = `A flagged check is resolved after ${RESOLVING_SET_COUNT} sets in a row without that flag.`;
 
-/** Returns "Back squat trunk angle". */
-function formatIssueName({ exerciseId, metric }: FormIssue): string {
-  const exercise = getProfile(findBuiltInExercise(exerciseId)?.profileId ?? 'back-squat');
-  return `${getProfileExercise(exercise.id).name} ${getMetricTitle(exercise, metric).toLowerCase()}`;
+/** Returns "Back squat: trunk angle". */
+function formatIssueName({ exerciseId, metric }: FormIssue, exercises: readonly Exercise[]): string {
+  const exercise = exercises.find(({ id }) => id === exerciseId);
+  return `${exercise?.name}: ${getCheckName(metric, exercise?.profileId ?? null).toLowerCase()}`;
 }
 
-function IssueList({ title, issues }: { title: string; issues: readonly FormIssue[] }): ReactNode {
+interface IssueListProps {
+  title: string;
+  issues: readonly FormIssue[];
+  exercises: readonly Exercise[];
+}
+
+function IssueList({ title, issues, exercises }: IssueListProps): ReactNode {
   const today = useToday();
   if (issues.length === 0) return null;
   return (
@@ -39,7 +44,7 @@ function IssueList({ title, issues }: { title: string; issues: readonly FormIssu
         {issues.map((issue) => (
           <ListRow
             key={issue.id}
-            title={formatIssueName(issue)}
+            title={formatIssueName(issue, exercises)}
             subtitle={describeIssue(issue, today)}
             trailing={<IssueProgress issue={issue} />}
           />
@@ -50,14 +55,14 @@ function IssueList({ title, issues }: { title: string; issues: readonly FormIssu
 }
 
 export function ResolvedIssuesCard({ overview }: { overview: ProgressOverview }): ReactNode {
-  const { resolvedIssues, openIssues } = overview;
+  const { exercises, resolvedIssues, openIssues } = overview;
   const [isOpen, setIsOpen] = useState(false);
   const hasIssues = resolvedIssues.length + openIssues.length > 0;
   const hiddenCount = resolvedIssues.length - PREVIEW_COUNT;
   const card = (
     <Card style={styles.fill}>
       <Text preset="overline" style={styles.title}>
-        Rows resolved
+        Checks resolved
       </Text>
       <Row justify="space-between" style={styles.count}>
         <Text preset="numeralL">{resolvedIssues.length}</Text>
@@ -69,7 +74,7 @@ export function ResolvedIssuesCard({ overview }: { overview: ProgressOverview })
           <View style={styles.check}>
             <Icon icon={Check} size={13} strokeWidth={3} color="accent" />
           </View>
-          <Text preset="caption">{formatIssueName(issue)}</Text>
+          <Text preset="caption">{formatIssueName(issue, exercises)}</Text>
         </Row>
       ))}
       {hiddenCount > 0 && (
@@ -85,12 +90,12 @@ export function ResolvedIssuesCard({ overview }: { overview: ProgressOverview })
       </Pressable>
       <BottomSheet
         isVisible={isOpen}
-        title="Flagged rows"
+        title="Flagged checks"
         message={`${RULE_TEXT} A new flag opens it again.`}
         onClose={() => setIsOpen(false)}
       >
-        <IssueList title="Resolved" issues={resolvedIssues} />
-        <IssueList title="Still open" issues={openIssues} />
+        <IssueList title="Resolved" issues={resolvedIssues} exercises={exercises} />
+        <IssueList title="Still open" issues={openIssues} exercises={exercises} />
       </BottomSheet>
     </>
   );

@@ -21,6 +21,12 @@ export function formatCalendarDate(date: LocalDate, today: LocalDate): string {
   return isCurrentYear ? formatDayAndMonth(date) : format(toDate(date), 'd MMMM yyyy');
 }
 
+/** Returns "Today", "25 Jan", or "25 Jan 2026" when it is not the year of today. */
+export function formatShortDate(date: LocalDate, today: LocalDate): string {
+  if (date === today) return 'Today';
+  return format(toDate(date), isSameYear(toDate(date), toDate(today)) ? 'd MMM' : 'd MMM yyyy');
+}
+
 /** Returns "Monday 25 January", with the year when it is not the year of today. */
 export function formatLongDate(date: LocalDate, today: LocalDate): string {
   return `${formatWeekday(date)} ${formatCalendarDate(date, today)}`;

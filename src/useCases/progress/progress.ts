@@ -1,68 +1,100 @@
 import { startOfDay, subMonths } from 'date-fns';
 
+import type { ReadRepositories } from '@/database/repositories/createRepositories';
 import type { FemurRatio } from '@/domain/femurRatio';
 import type { FormIssue } from '@/domain/formIssue';
 import {
   computeMetricSeries,
-  computeTopWeights,
+  computeStrengthSeries,
   type MetricSeries,
-  type TopWeightPoint,
+  type StrengthSeries,
 } from '@/domain/progressSeries';
-import { compareSets, listExerciseIds, type WorkoutSet } from '@/domain/workoutSet';
-import { PROFILE_IDS, type ProfileId } from '@/exercises/identifiers';
+import { getFutureCutoffMs } from '@/domain/session';
+import type { Exercise, ExerciseId } from '@/exercises/library/exercise';
 import type { Services } from '@/services/services';
+import { readRecentExerciseIds } from './exerciseHistory';
 
 /** Each list starts with the most recent. */
 export interface ProgressOverview {
-  exerciseIds: ProfileId[];
-  analyzedExerciseIds: ProfileId[];
+  exercises: Exercise[];
+  /** Is the latest exercise that has an analysed set, or else the latest; null without a set. */
+  defaultExercise: Exercise | null;
   resolvedIssues: FormIssue[];
   openIssues: FormIssue[];
   femurRatio: FemurRatio;
 }
 
-export interface ProgressSeries {
-  metrics: (MetricSeries & { issue: FormIssue | null })[];
-  topWeights: TopWeightPoint[];
+export interface FormSeries extends MetricSeries {
+  issue: FormIssue | null;
 }
 
-async function listExercisesByRecency(
-  findSet: (exerciseId: ProfileId) => Promise<WorkoutSet | null>,
-): Promise<ProfileId[]> {
-  const sets = await Promise.all(PROFILE_IDS.map(findSet));
-  return listExerciseIds(
-    sets.filter((set) => set !== null).sort(compareSets),
-  ).reverse() as ProfileId[];
+interface SeriesInput {
+  exerciseId: ExerciseId;
+  /** Is the length of the period that ends today. Null is all time. */
+  monthCount: number | null;
 }
 
-export function getProgressOverview({ database }: Services): Promise<ProgressOverview> {
-  return database.read(async (repositories) => ({
-    exerciseIds: await listExercisesByRecency((id) => repositories.sets.findLatest(id)),
-    analyzedExerciseIds: await listExercisesByRecency((id) =>
-      repositories.sets.findLatestAnalyzed(id),
-    ),
-    resolvedIssues: await repositories.formIssues.listResolved(),
-    openIssues: await repositories.formIssues.listOpen(),
-    femurRatio: await repositories.state.getFemurRatio(),
-  }));
+async function findDefaultExercise(
+  { sets }: ReadRepositories,
+  exercises: Exercise[],
+): Promise<Exercise | null> {
+  for (const exercise of exercises.filter(({ profileId }) => profileId !== null)) {
+    if (await sets.findLatestAnalyzed(exercise.id)) return exercise;
+  }
+  return exercises[0] ?? null;
 }
 
-/** monthCount is the length of the period that ends today; null is all time. */
-export function getProgressSeries(
-  { database, clock }: Services,
-  { exerciseId, monthCount }: { exerciseId: ProfileId; monthCount: number | null },
-): Promise<ProgressSeries> {
-  const sinceMs =
-    monthCount === null ? 0 : startOfDay(subMonths(clock.getNowMs(), monthCount)).getTime();
+export function getProgressOverview({ clock, database }: Services): Promise<ProgressOverview> {
   return database.read(async (repositories) => {
-    const sets = await repositories.sets.listByExercise(exerciseId, sinceMs);
-    const issues = await repositories.formIssues.listByExercise(exerciseId);
+    const exerciseIds = await readRecentExerciseIds(repositories, clock.getNowMs());
+    const exercises = await repositories.exercises.listByIds(exerciseIds);
     return {
-      metrics: computeMetricSeries(sets).map((series) => ({
-        ...series,
-        issue: issues.find(({ metric }) => metric === series.metric) ?? null,
-      })),
-      topWeights: computeTopWeights(sets),
+      exercises,
+      defaultExercise: await findDefaultExercise(repositories, exercises),
+      resolvedIssues: await repositories.formIssues.listResolved(),
+      openIssues: await repositories.formIssues.listOpen(),
+      femurRatio: await repositories.state.getFemurRatio(),
     };
+  });
+}
+
+/** The period omits sets that are dated in the future, so that none is charted as the latest. */
+function getPeriod(nowMs: number, monthCount: number | null): { sinceMs: number; untilMs: number } {
+  return {
+    sinceMs:
+      monthCount === null
+        ? Number.MIN_SAFE_INTEGER
+        : startOfDay(subMonths(nowMs, monthCount)).getTime(),
+    untilMs: getFutureCutoffMs(nowMs),
+  };
+}
+
+/** Weights are in the unit of the settings. */
+export function getStrengthSeries(
+  { clock, database }: Services,
+  { exerciseId, monthCount }: SeriesInput,
+): Promise<StrengthSeries[]> {
+  const period = getPeriod(clock.getNowMs(), monthCount);
+  return database.read(async (repositories) =>
+    computeStrengthSeries(await repositories.sets.listByExercise(exerciseId, period), {
+      loggingMode: (await repositories.exercises.get(exerciseId)).loggingMode,
+      unit: (await repositories.state.getSettings()).unit,
+      recordEntries: await repositories.records.listByExercise(exerciseId, period),
+    }),
+  );
+}
+
+export function getFormSeries(
+  { clock, database }: Services,
+  { exerciseId, monthCount }: SeriesInput,
+): Promise<FormSeries[]> {
+  const period = getPeriod(clock.getNowMs(), monthCount);
+  return database.read(async (repositories) => {
+    const sets = await repositories.sets.listAnalyzed(exerciseId, period);
+    const issues = await repositories.formIssues.listByExercise(exerciseId);
+    return computeMetricSeries(sets).map((series) => ({
+      ...series,
+      issue: issues.find(({ metric }) => metric === series.metric) ?? null,
+    }));
   });
 }

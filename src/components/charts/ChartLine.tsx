@@ -2,8 +2,9 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { LineGraph } from 'react-native-graph';
 
+import { getItem } from '@/math/arrays';
 import { useTheme } from '@/ui/theme/useTheme';
-import { PLOT_HEIGHT, PLOT_TOP, sampleCurve, type ChartLayout } from './chartLayout';
+import { PLOT_TOP, sampleLine, type ChartLayout } from './chartLayout';
 import type { ChartPoint } from './chartPoints';
 
 /** LineGraph also pads each edge by its line thickness. */
@@ -24,7 +25,7 @@ interface ChartLineProps {
 export function ChartLine({ points, layout }: ChartLineProps): ReactNode {
   const { colors } = useTheme();
   const graph = useMemo(() => {
-    const samples = sampleCurve(points, layout);
+    const samples = sampleLine(points, layout);
     const lastColumn = samples.length - 1;
     const endMs = lastColumn * MS_PER_COLUMN;
     return {
@@ -40,18 +41,19 @@ export function ChartLine({ points, layout }: ChartLineProps): ReactNode {
       style: [
         styles.line,
         {
-          left: layout.getX(0) - LINE_THICKNESS,
+          left: getItem(layout.xs, 0) - LINE_THICKNESS,
+          height: (layout.height + 2 * LINE_THICKNESS) * SUPERSAMPLING,
           width: (lastColumn + 2 * LINE_THICKNESS) * SUPERSAMPLING,
         },
       ],
     };
   }, [points, layout]);
-  if (points.length < 2) return null;
+  if (graph.points.length < 2) return null;
   return (
     <LineGraph
       {...graph}
       animated={false}
-      color={colors.textPrimary}
+      color={layout.axis === 'date' ? colors.accent : colors.textPrimary}
       lineThickness={LINE_THICKNESS * SUPERSAMPLING}
     />
   );
@@ -61,7 +63,6 @@ const styles = StyleSheet.create({
   line: {
     position: 'absolute',
     top: PLOT_TOP - LINE_THICKNESS,
-    height: (PLOT_HEIGHT + 2 * LINE_THICKNESS) * SUPERSAMPLING,
     transform: [{ scale: 1 / SUPERSAMPLING }],
     transformOrigin: 'left top',
   },
