@@ -86,9 +86,24 @@ const LEGS: SampleExercise[] = [
     filmings: SQUAT_FILMINGS,
   },
   { exerciseId: 'romanian-deadlift', counts: [8, 8, 8], load: [70, 2.5, 3], restDurationSec: 120 },
-  { exerciseId: 'leg-extension', counts: [12, 12, 12], load: [40, 5, 5], supersetId: 'leg-extension' },
-  { exerciseId: 'lying-leg-curl', counts: [12, 12, 10], load: [35, 5, 7], supersetId: 'leg-extension' },
-  { exerciseId: 'standing-calf-raise', counts: [15, 15, 15], load: [50, 5, 5], restDurationSec: 60 },
+  {
+    exerciseId: 'leg-extension',
+    counts: [12, 12, 12],
+    load: [40, 5, 5],
+    supersetId: 'leg-extension',
+  },
+  {
+    exerciseId: 'lying-leg-curl',
+    counts: [12, 12, 10],
+    load: [35, 5, 7],
+    supersetId: 'leg-extension',
+  },
+  {
+    exerciseId: 'standing-calf-raise',
+    counts: [15, 15, 15],
+    load: [50, 5, 5],
+    restDurationSec: 60,
+  },
 ];
 
 const PUSH: SampleExercise[] = [

@@ -48,12 +48,10 @@ function getWorkingFields(exercise: SampleExercise, count: number, weekIndex: nu
 
 function listSampleSets(exercise: SampleExercise, context: SessionContext): SampleSet[] {
   const { exerciseId, counts, warmUps = [], filmings = [], lastSetFields } = exercise;
-  const warmUpSets = warmUps.map(
-    ([value, repCount]): SampleSet => ({
-      exerciseId,
-      fields: { ...BLANK_SET_FIELDS, type: 'warmUp', weight: { value, unit: 'kg' }, repCount },
-    }),
-  );
+  const warmUpSets = warmUps.map(([value, repCount]): SampleSet => ({
+    exerciseId,
+    fields: { ...BLANK_SET_FIELDS, type: 'warmUp', weight: { value, unit: 'kg' }, repCount },
+  }));
   const workingSets = counts.map((count, index) => ({
     exerciseId,
     fields: {

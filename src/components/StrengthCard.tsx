@@ -50,7 +50,10 @@ export function StrengthCard({ exercise, period, style }: StrengthCardProps): Re
       ? ['The chart did not load', { label: 'Try again', onPress: () => void query.refetch() }]
       : monthCount === null
         ? ['Log a set to start your chart', null]
-        : ['No sets in this period', { label: 'Show all time', onPress: () => onChangePeriod(null) }];
+        : [
+            'No sets in this period',
+            { label: 'Show all time', onPress: () => onChangePeriod(null) },
+          ];
     return (
       <>
         <Text preset="title2" align="center">

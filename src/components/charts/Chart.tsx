@@ -93,9 +93,7 @@ export function Chart({
           points={points}
           layout={layout}
           selectedIndex={selectedIndex}
-          zoneEndX={
-            zoneEndValue === Infinity ? width : zoneEndValue && layout.getX(zoneEndValue)
-          }
+          zoneEndX={zoneEndValue === Infinity ? width : zoneEndValue && layout.getX(zoneEndValue)}
         />
         {layout.ticks.map((tick) => (
           <Text key={tick} {...LABEL} style={[styles.tick, { top: layout.getY(tick) - 7 }]}>

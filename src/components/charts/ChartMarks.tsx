@@ -31,7 +31,8 @@ export function Marker({ x, y, radius, kind }: MarkerProps): ReactNode {
     return <Circle cx={x} cy={y} r={radius - 1} {...ring} />;
   }
   const outline = { stroke: colors.surface, strokeWidth: radius / 3 };
-  if (kind !== 'flagged') return <Circle cx={x} cy={y} r={radius} fill={colors.accent} {...outline} />;
+  if (kind !== 'flagged')
+    return <Circle cx={x} cy={y} r={radius} fill={colors.accent} {...outline} />;
   const size = radius * 1.35;
   const diamond = `M${x} ${y - size}l${size} ${size} ${-size} ${size} ${-size} ${-size}z`;
   return <Path d={diamond} fill={colors.flagged} {...outline} />;
@@ -59,7 +60,10 @@ function formatRulerPath({ width, height, labels }: ChartLayout): string {
   const minorXs = listIntegers(0, Math.floor((width - 1) / RULER_SPACING))
     .map((index) => 1 + index * RULER_SPACING)
     .filter((x) => labels.every((label) => Math.abs(label.x - x) > RULER_SPACING / 2));
-  return [...minorXs.map((x) => `M${x} ${top}v5`), ...labels.map(({ x }) => `M${x} ${top}v10`)].join('');
+  return [
+    ...minorXs.map((x) => `M${x} ${top}v5`),
+    ...labels.map(({ x }) => `M${x} ${top}v10`),
+  ].join('');
 }
 
 interface ChartMarksProps {
@@ -71,7 +75,12 @@ interface ChartMarksProps {
 }
 
 /** Draws the grid, gaps, shading and markers as a layer over LineGraph's line. */
-export function ChartMarks({ points, layout, selectedIndex, zoneEndX }: ChartMarksProps): ReactNode {
+export function ChartMarks({
+  points,
+  layout,
+  selectedIndex,
+  zoneEndX,
+}: ChartMarksProps): ReactNode {
   const { colors } = useTheme();
   const gradientId = useId();
   const { axis, width, height, ticks, xs, getX, getY } = layout;

@@ -48,7 +48,10 @@ export function OptionButton<Value>({
       <Pressable
         aria-label={`${title}: ${label}`}
         onPress={() => setIsOpen(true)}
-        style={[styles.button, !isOverline && [styles.pill, { backgroundColor: colors.surfaceRaised }]]}
+        style={[
+          styles.button,
+          !isOverline && [styles.pill, { backgroundColor: colors.surfaceRaised }],
+        ]}
       >
         <Text preset={isOverline ? 'overline' : 'label'} maxFontScale={isOverline ? 1.6 : 1.3}>
           {label}

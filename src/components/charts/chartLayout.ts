@@ -1,4 +1,9 @@
-import { differenceInCalendarDays, eachMonthOfInterval, eachYearOfInterval, format } from 'date-fns';
+import {
+  differenceInCalendarDays,
+  eachMonthOfInterval,
+  eachYearOfInterval,
+  format,
+} from 'date-fns';
 
 import { toDate } from '@/domain/localDate';
 import { findMaximum, getItem } from '@/math/arrays';

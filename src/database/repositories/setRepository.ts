@@ -108,7 +108,11 @@ export class SetRepository {
   }
 
   listAnalyzed(exerciseId: ExerciseId, period?: Period): Promise<WorkoutSet[]> {
-    return this.querySorted(Q.where('exerciseId', exerciseId), IS_ANALYZED, ...listPeriodClauses(period));
+    return this.querySorted(
+      Q.where('exerciseId', exerciseId),
+      IS_ANALYZED,
+      ...listPeriodClauses(period),
+    );
   }
 
   /** Returns the exercise's sets in its latest session up to untilMs, other than sessionId, in table order. */

@@ -3,7 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import { Chart } from '@/components/charts/Chart';
 import { ChartLegend } from '@/components/charts/ChartLegend';
-import { groupPoints, isMeasured, type ChartPoint, type Interval } from '@/components/charts/chartPoints';
+import {
+  groupPoints,
+  isMeasured,
+  type ChartPoint,
+  type Interval,
+} from '@/components/charts/chartPoints';
 import { PeriodButton, type PeriodProps } from '@/components/charts/OptionButton';
 import { useSettings } from '@/components/hooks/useSettings';
 import { useToday } from '@/components/hooks/useToday';
@@ -51,17 +56,15 @@ function listChartPoints(
   view: CheckView,
   unit: WeightUnit,
 ): { points: readonly CheckPoint[]; interval: Interval | null } {
-  const points = series.points.map(
-    (source): CheckPoint => ({
-      source,
-      setId: source.set.id,
-      localDate: source.set.localDate,
-      value: view === 'deviation' ? source.deviation : source.value,
-      marker: source.isFlagged ? 'flagged' : 'ok',
-      weightValue: getWeightValue(source.set, unit),
-      tolerance: view === 'deviation' && source.deviation !== null ? source.tolerance : null,
-    }),
-  );
+  const points = series.points.map((source): CheckPoint => ({
+    source,
+    setId: source.set.id,
+    localDate: source.set.localDate,
+    value: view === 'deviation' ? source.deviation : source.value,
+    marker: source.isFlagged ? 'flagged' : 'ok',
+    weightValue: getWeightValue(source.set, unit),
+    tolerance: view === 'deviation' && source.deviation !== null ? source.tolerance : null,
+  }));
   if (view === 'weight') return { points: points.filter(isMeasured), interval: null };
   return groupPoints(points, ({ source }) => source.deviation);
 }

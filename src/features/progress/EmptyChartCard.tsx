@@ -43,7 +43,9 @@ export function EmptyChartCard(): ReactNode {
       <Text preset="title2" role="heading" style={styles.title}>
         Log a set to start your chart
       </Text>
-      <Text color="textSecondary">It follows your strength in each exercise. Film a set to chart your form too.</Text>
+      <Text color="textSecondary">
+        It follows your strength in each exercise. Film a set to chart your form too.
+      </Text>
     </Card>
   );
 }

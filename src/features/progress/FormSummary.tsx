@@ -31,7 +31,10 @@ function FlagTicks({ sets }: { sets: ReturnType<typeof listFilmedSets> }): React
           key={set.id}
           style={[
             styles.tick,
-            { height: isFlagged ? 22 : 14, backgroundColor: isFlagged ? colors.flagged : colors.accent },
+            {
+              height: isFlagged ? 22 : 14,
+              backgroundColor: isFlagged ? colors.flagged : colors.accent,
+            },
           ]}
         />
       ))}
@@ -73,7 +76,11 @@ export function FormSummary({ exercise, allSeries, onSelect }: FormSummaryProps)
   const { lead, emphasis } = describeFlagLimit(computeFlagLimit(sets, unit), context);
   return (
     <>
-      <SectionHeader title="Form" detail={formatCount(sets.length, 'filmed set')} style={styles.header} />
+      <SectionHeader
+        title="Form"
+        detail={formatCount(sets.length, 'filmed set')}
+        style={styles.header}
+      />
       <ListCard style={styles.card}>
         <ListRow
           title={lead + emphasis}

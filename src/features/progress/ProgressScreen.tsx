@@ -45,7 +45,8 @@ async function loadProgress(
   monthCount: number | null,
 ): Promise<ProgressData> {
   const overview = await getProgressOverview(services);
-  const exercise = overview.exercises.find(({ id }) => id === selectedId) ?? overview.defaultExercise;
+  const exercise =
+    overview.exercises.find(({ id }) => id === selectedId) ?? overview.defaultExercise;
   if (!exercise) return { overview, subject: null };
   const records = await getExerciseRecords(services, { exerciseId: exercise.id });
   const allSeries = await getFormSeries(services, { exerciseId: exercise.id, monthCount });
@@ -105,7 +106,11 @@ export function ProgressScreen(): ReactNode {
     <ExerciseSelector exercises={overview.exercises} value={exercise} onChange={selectExercise} />
   );
   return (
-    <Screen isTab scrollRef={scrollRef} header={<LargeHeader title="Progress" trailing={selector} />}>
+    <Screen
+      isTab
+      scrollRef={scrollRef}
+      header={<LargeHeader title="Progress" trailing={selector} />}
+    >
       {allSeries.length > 0 && (
         <ChipSelector<Metric | null>
           label="Chart"

@@ -38,7 +38,7 @@ function listTiles(
 ): Tile[] {
   const formatWeight = ({ weight }: RecordEntry): string | null =>
     loggingMode === 'assisted'
-      ? formatLoad(weight, 'weightReps', unit) ?? `0 ${unit}`
+      ? (formatLoad(weight, 'weightReps', unit) ?? `0 ${unit}`)
       : formatLoad(weight, loggingMode, unit);
   const tiles: Tile[] = SINGLE_KINDS.flatMap((kind) => {
     const entry = bests[kind];
@@ -55,7 +55,9 @@ function listTiles(
   const longest = repBests.at(-1);
   if (longest) {
     const load = formatLoad(longest.weight, loggingMode, unit);
-    const text = load ? `${longest.repCount} at ${load}` : formatEffort('reps', longest.repCount ?? 0, unit);
+    const text = load
+      ? `${longest.repCount} at ${load}`
+      : formatEffort('reps', longest.repCount ?? 0, unit);
     tiles.push({ kind: 'reps', entry: longest, text });
   }
   const volume = bests.volume && measureEffort('volume', bests.volume, loggingMode, unit);
@@ -88,7 +90,11 @@ export function RecordTiles({ records, loggingMode }: RecordTilesProps): ReactNo
             key={kind}
             accessibilityHint="Opens the workout"
             onPress={() => router.navigate(`/history?date=${entry.localDate}`)}
-            style={[styles.tile, isWrapped && styles.wrappedTile, { backgroundColor: colors.surface }]}
+            style={[
+              styles.tile,
+              isWrapped && styles.wrappedTile,
+              { backgroundColor: colors.surface },
+            ]}
           >
             <Text preset="overline" maxFontScale={1.5} style={styles.title}>
               {getRecordLabel(kind, entry, loggingMode)}

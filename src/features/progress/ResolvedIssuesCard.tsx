@@ -21,7 +21,10 @@ const PREVIEW_COUNT = 2;
 const RULE_TEXT = `A flagged check is resolved after ${RESOLVING_SET_COUNT} sets in a row without that flag.`;
 
 /** Returns "Back squat: trunk angle". */
-function formatIssueName({ exerciseId, metric }: FormIssue, exercises: readonly Exercise[]): string {
+function formatIssueName(
+  { exerciseId, metric }: FormIssue,
+  exercises: readonly Exercise[],
+): string {
   const exercise = exercises.find(({ id }) => id === exerciseId);
   return `${exercise?.name}: ${getCheckName(metric, exercise?.profileId ?? null).toLowerCase()}`;
 }

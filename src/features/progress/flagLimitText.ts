@@ -39,7 +39,8 @@ export function describeFlagLimit(
       detail: flaggedCount === 0 ? matchedText : heavierText,
     };
   }
-  if (lightestFlagValue === null) return { lead: 'No flags in ', emphasis: setText, detail: matchedText };
+  if (lightestFlagValue === null)
+    return { lead: 'No flags in ', emphasis: setText, detail: matchedText };
   return {
     lead: `Flagged in ${flaggedCount} of ${setText}`,
     emphasis: '',

@@ -3,7 +3,9 @@ import { compareWeights, convertWeight, type WeightUnit } from '@/domain/weight'
 import { computeSum } from '@/math/statistics';
 
 function compareEffort(first: SetValues, second: SetValues): number {
-  return compareWeights(first.weight, second.weight) || (first.repCount ?? 0) - (second.repCount ?? 0);
+  return (
+    compareWeights(first.weight, second.weight) || (first.repCount ?? 0) - (second.repCount ?? 0)
+  );
 }
 
 /** Returns the heaviest set, and among equals the one with the highest repCount. */
