@@ -1,3 +1,4 @@
+import type { Exercise } from '@/exercises/library/exercise';
 import type { Settings } from './settings';
 import type { WeightUnit } from './weight';
 
@@ -18,8 +19,6 @@ export const BAR_OPTIONS: Record<WeightUnit, number[]> = {
   lb: [55, 45, 35, 25, 15, 0],
 };
 
-const DEFAULT_BAR_WEIGHTS: Record<WeightUnit, number> = { kg: 20, lb: 45 };
-
 /** Every plate weight is a multiple of this, so the search is over whole numbers. */
 const PLATE_RESOLUTION = 0.25;
 
@@ -29,10 +28,22 @@ interface Barbell {
   plateWeights: readonly number[];
 }
 
+/** These barbell exercises load one end of the bar. */
+const LANDMINE_EXERCISE_IDS = ['landmine-press', 't-bar-row'];
+
+export function hasPlatesPerSide({ id, equipment, loggingMode }: Exercise): boolean {
+  const isBarbellLift = equipment === 'barbell' && loggingMode === 'weightReps';
+  return isBarbellLift && !LANDMINE_EXERCISE_IDS.includes(id);
+}
+
+export function getDefaultBarWeight(unit: WeightUnit): number {
+  return unit === 'kg' ? 20 : 45;
+}
+
 export function getBarbell(settings: Settings, exerciseId: string): Barbell {
   const { unit, barWeights, plateWeights } = settings;
   return {
-    barWeight: barWeights[unit][exerciseId] ?? DEFAULT_BAR_WEIGHTS[unit],
+    barWeight: barWeights[unit][exerciseId] ?? getDefaultBarWeight(unit),
     plateWeights: plateWeights[unit],
   };
 }

@@ -1,74 +1,157 @@
 import { type } from 'arktype';
 
-import { formatWeightValue, WEIGHT_UNITS, type Weight, type WeightUnit } from './weight';
+import type { Exercise, LoggingMode } from '@/exercises/library/exercise';
+import {
+  isLoggable,
+  MAX_DISTANCE_M,
+  MAX_DURATION_SEC,
+  MAX_REP_COUNT,
+  MAX_WEIGHT,
+  MIN_REP_COUNT,
+  pickSetValues,
+  repCountSchema,
+  weightValueSchema,
+  type SetValues,
+} from './setValues';
+import { formatWeightValue, type WeightUnit } from './weight';
 
-export const MAX_WEIGHT = 1000;
-export const MIN_REP_COUNT = 1;
-export const MAX_REP_COUNT = 100;
+export type ValueName = keyof SetValues;
 
-export interface SetValues {
-  /** Null is bodyweight. */
-  weight: Weight | null;
-  repCount: number | null;
-}
+/** Holds the text of each value that the lifter has edited. */
+export type ValueTexts = Partial<Record<ValueName, string>>;
 
-interface SetEntryInput {
-  weightText: string;
-  repCountText: string;
+export interface EntryContext {
+  exercise: Pick<Exercise, 'loggingMode' | 'equipment'>;
   unit: WeightUnit;
 }
 
-export interface ParsedSetEntry {
-  /** Is null when either field has an error. */
-  values: SetValues | null;
-  weightError: string | null;
-  repCountError: string | null;
+export const VALUE_NAMES_BY_MODE: Record<LoggingMode, [ValueName, ...ValueName[]]> = {
+  weightReps: ['weight', 'repCount'],
+  bodyweight: ['weight', 'repCount'],
+  assisted: ['weight', 'repCount'],
+  time: ['durationSec'],
+  distance: ['distanceM', 'durationSec'],
+};
+
+const METERS_PER_UNIT = { m: 1, km: 1000, mi: 1609.344 };
+const MAX_CLOCK_DIGIT_COUNT = 6;
+
+/** A loaded carry is entered in metres, and any other distance follows the weight unit. */
+export function getDistanceUnit({ exercise, unit }: EntryContext): keyof typeof METERS_PER_UNIT {
+  if (['barbell', 'dumbbell', 'kettlebell'].includes(exercise.equipment)) return 'm';
+  return unit === 'kg' ? 'km' : 'mi';
 }
 
-const weightValueSchema = type.number.atLeast(0).atMost(MAX_WEIGHT);
-const repCountSchema = type('number.integer').atLeast(MIN_REP_COUNT).atMost(MAX_REP_COUNT);
+/** Converts the Arabic-Indic, Persian and full-width digits and separators of other keyboards. */
+function normalizeDigits(text: string): string {
+  // Each of these ranges starts at a multiple of 16.
+  return text
+    .replace(/[\u0660-\u0669\u06F0-\u06F9\uFF10-\uFF19]/g, (digit) =>
+      String(digit.charCodeAt(0) % 16),
+    )
+    .replace(/[,\u066B\uFF0C\uFF0E]/g, '.');
+}
 
-export const setValuesSchema = type({
-  weight: type({ value: weightValueSchema, unit: type.enumerated(...WEIGHT_UNITS) }).or('null'),
-  repCount: repCountSchema,
-});
+/** Reads the digits of text from the right, as a timer does: "130" is "1:30", and "9" is "0:09". */
+export function formatClockDigits(text: string): string {
+  const digits = normalizeDigits(text).replace(/\D/g, '').replace(/^0+/, '');
+  if (digits === '') return '';
+  return digits
+    .slice(0, MAX_CLOCK_DIGIT_COUNT)
+    .padStart(3, '0')
+    .replace(/\B(?=(?:\d{2})+$)/g, ':');
+}
+
+/** Returns '' for a blank value. */
+export function formatValueText(name: ValueName, values: SetValues, context: EntryContext): string {
+  if (name === 'weight') return values.weight ? formatWeightValue(values.weight, context.unit) : '';
+  const value = values[name];
+  if (value === null) return '';
+  if (name === 'repCount') return String(value);
+  if (name === 'distanceM') {
+    return String(Number((value / METERS_PER_UNIT[getDistanceUnit(context)]).toFixed(2)));
+  }
+  const seconds = Math.round(value);
+  const parts = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60, seconds % 60];
+  return formatClockDigits(parts.map((part) => String(part).padStart(2, '0')).join(''));
+}
 
 // A third decimal is refused because "1,000" could mean one or one thousand.
-const weightTextSchema = type(/^(?:\d+(?:[.,]\d{0,2})?|[.,]\d{1,2})$/).pipe(
-  (text) => Number(text.replace(',', '.')),
-  weightValueSchema,
-);
+const decimalSchema = type(/^(?:\d+(?:\.\d{0,2})?|\.\d{1,2})$/).pipe((text) => Number(text));
+const weightTextSchema = decimalSchema.pipe(weightValueSchema);
 const repCountTextSchema = type(/^\d+$/).pipe((text) => Number(text), repCountSchema);
+const durationTextSchema = type(/^\d+(?::\d{2}){0,2}$/).pipe(
+  (text) => text.split(':').reduce((seconds, part) => seconds * 60 + Number(part), 0),
+  type.number.moreThan(0).atMost(MAX_DURATION_SEC),
+);
 
-/** Returns undefined for invalid text. */
-function parseWeight(
+/** Returns null for invalid text. */
+function parseValue(
+  name: ValueName,
   text: string,
-  unit: WeightUnit,
-  original: Weight | null,
-): Weight | null | undefined {
-  if (text === '') return null;
-  if (original && text === formatWeightValue(original, unit)) return original;
-  const value = weightTextSchema(text);
-  return value instanceof type.errors ? undefined : { value, unit };
+  context: EntryContext,
+): Partial<SetValues> | null {
+  if (name === 'distanceM') {
+    const distance = decimalSchema(text);
+    if (distance instanceof type.errors) return null;
+    const distanceM = distance * METERS_PER_UNIT[getDistanceUnit(context)];
+    return distanceM > 0 && distanceM <= MAX_DISTANCE_M ? { distanceM } : null;
+  }
+  const schemas = {
+    weight: weightTextSchema,
+    repCount: repCountTextSchema,
+    durationSec: durationTextSchema,
+  };
+  const value = schemas[name](text);
+  if (value instanceof type.errors) return null;
+  return name === 'weight' ? { weight: { value, unit: context.unit } } : { [name]: value };
+}
+
+/** Returns the highest distance that can be entered, in getDistanceUnit. */
+export function getMaxDistance(context: EntryContext): number {
+  return Math.floor(MAX_DISTANCE_M / METERS_PER_UNIT[getDistanceUnit(context)]);
+}
+
+function describeRange(name: ValueName, context: EntryContext): string {
+  const canBeBlank = context.exercise.loggingMode === 'bodyweight';
+  return {
+    weight: `Enter 0 to ${MAX_WEIGHT} ${context.unit}${canBeBlank ? ', or leave it blank' : ''}.`,
+    repCount: `Enter a whole number from ${MIN_REP_COUNT} to ${MAX_REP_COUNT}.`,
+    durationSec: `Enter a time of up to ${MAX_DURATION_SEC / 3600} hours.`,
+    distanceM: `Enter 0.01 to ${getMaxDistance(context)} ${getDistanceUnit(context)}.`,
+  }[name];
+}
+
+export interface ParsedSetEntry {
+  /** A value whose text is invalid is null. */
+  values: SetValues;
+  errors: ValueTexts;
 }
 
 /**
- * Validates the text of Set Entry. When weightText still shows original, that weight is returned
- * as it was entered, so that editing a set after a unit switch does not round it.
+ * Applies texts to original. Text that still shows the original value leaves it as it was entered,
+ * so that editing a set after a unit switch does not round it.
  */
 export function parseSetEntry(
-  { weightText, repCountText, unit }: SetEntryInput,
-  original: Weight | null = null,
+  texts: ValueTexts,
+  original: SetValues,
+  context: EntryContext,
 ): ParsedSetEntry {
-  const weight = parseWeight(weightText.trim(), unit, original);
-  const repCount = repCountTextSchema(repCountText.trim());
-  const isWeightValid = weight !== undefined;
-  const isRepCountValid = typeof repCount === 'number';
-  return {
-    values: isWeightValid && isRepCountValid ? { weight, repCount } : null,
-    weightError: isWeightValid ? null : `Enter 0 to ${MAX_WEIGHT} ${unit}, or leave it blank.`,
-    repCountError: isRepCountValid
-      ? null
-      : `Enter a whole number from ${MIN_REP_COUNT} to ${MAX_REP_COUNT}.`,
-  };
+  let values = pickSetValues(original);
+  const errors: ValueTexts = {};
+  for (const name of VALUE_NAMES_BY_MODE[context.exercise.loggingMode]) {
+    const text = texts[name] === undefined ? undefined : normalizeDigits(texts[name]).trim();
+    if (text === undefined || text === formatValueText(name, original, context)) continue;
+    const parsed = text === '' ? {} : parseValue(name, text, context);
+    if (!parsed) errors[name] = describeRange(name, context);
+    values = { ...values, [name]: null, ...parsed };
+  }
+  return { values, errors };
+}
+
+/** Returns the first value that the lifter must still enter, or null when the set can be logged. */
+export function findMissingValue(values: SetValues, loggingMode: LoggingMode): ValueName | null {
+  if (isLoggable(values, loggingMode)) return null;
+  if (loggingMode === 'bodyweight') return 'repCount';
+  return VALUE_NAMES_BY_MODE[loggingMode].find((name) => values[name] === null) ?? null;
 }

@@ -43,6 +43,19 @@ export interface WorkoutView {
   plannedSetCount: number;
 }
 
+export interface ExerciseRow {
+  exercise: Exercise;
+  row: WorkoutRow;
+}
+
+export function findWorkoutRow(workout: WorkoutView, setId: string | null): ExerciseRow | null {
+  for (const { exercise, rows } of workout.exercises) {
+    const row = rows.find(({ id }) => id === setId);
+    if (row) return { exercise, row };
+  }
+  return null;
+}
+
 export function createWorkoutRows(
   entries: SetEntry[],
   recordEntries: RecordEntry[],

@@ -33,13 +33,17 @@ async function doubleTap(page: Page, control: Locator, firstTapResult: () => Pro
 }
 
 async function openSetEntry(preview: Preview) {
-  await preview.open({ path: '/set-entry?exerciseId=back-squat' });
+  await preview.open({ path: '/set-entry?exerciseId=push-up' });
 }
 
-async function openSessionWithOneSet(page: Page, preview: Preview) {
+/** Set 1 is logged, and sets 2 and 3 are planned. */
+async function openSessionWithPlannedSets(page: Page, preview: Preview) {
   await openSetEntry(preview);
   await getButton(page, 'Save set').click();
-  await getButton(page, /^Set 1,/).waitFor();
+  for (const setNumber of [2, 3]) {
+    await getButton(page, 'Add set to Push-up').click();
+    await getButton(page, new RegExp(`^Set ${setNumber},`)).waitFor();
+  }
 }
 
 /** Minimise is hittable only while the session is the top screen and no sheet covers it. */
@@ -48,10 +52,17 @@ async function expectSessionOnTop(page: Page) {
   await expect(getButton(page, 'Resume session')).toBeVisible();
 }
 
-test('a double tap on Repeat does not open the logged set', async ({ page, preview }) => {
-  await openSessionWithOneSet(page, preview);
-  await doubleTap(page, getButton(page, /^Repeat/), () => getButton(page, /^Set 2,/).waitFor());
-  await expectSessionOnTop(page);
+async function expectOnePlannedSet(page: Page) {
+  await getButton(page, 'Finish').click();
+  await expect(page.getByText('Finish without 1 set?')).toBeVisible();
+}
+
+test('a double tap on Log logs one set', async ({ page, preview }) => {
+  await openSessionWithPlannedSets(page, preview);
+  await doubleTap(page, getButton(page, /^Log /), () =>
+    getButton(page, /^Set 2,.*Logged$/).waitFor(),
+  );
+  await expectOnePlannedSet(page);
 });
 
 test('a double tap that closes a sheet does not reach the screen', async ({ page, preview }) => {
@@ -78,13 +89,13 @@ test('a double tap on a stepper steps twice', async ({ page, preview }) => {
   await expect(field).toHaveValue('12');
 });
 
-test('a mouse double click on Repeat logs one set', async ({ page, preview }) => {
-  await openSessionWithOneSet(page, preview);
-  await getButton(page, /^Repeat/).hover();
+test('a mouse double click on Log logs one set', async ({ page, preview }) => {
+  await openSessionWithPlannedSets(page, preview);
+  await getButton(page, /^Log /).hover();
   await page.mouse.down();
   await page.mouse.up();
-  await getButton(page, /^Set 2,/).waitFor();
+  await getButton(page, /^Set 2,.*Logged$/).waitFor();
   await page.mouse.down({ clickCount: 2 });
   await page.mouse.up({ clickCount: 2 });
-  await expectSessionOnTop(page);
+  await expectOnePlannedSet(page);
 });

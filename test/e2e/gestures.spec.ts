@@ -28,12 +28,11 @@ test('dragging the ruler changes the rep count', async ({ page, preview }) => {
 test('swiping a set in the session deletes it', async ({ page, preview }) => {
   await preview.open({ path: '/set-entry?exerciseId=push-up' });
   await getButton(page, 'Save set').click();
-  await getButton(page, /^Repeat/).click();
 
-  await swipeLeft(getButton(page, /^Set 2,.*Logged$/), 120);
+  await swipeLeft(getButton(page, /^Reps of Push-up, set 1/), 120);
   await getButton(page, 'Delete set').click();
 
-  await expect(getButton(page, /^Set 2,.*Logged$/)).toBeHidden();
+  await expect(getButton(page, /^Set 1,.*Logged$/)).toBeHidden();
 });
 
 test('swiping a set in History deletes it', async ({ page, preview }) => {

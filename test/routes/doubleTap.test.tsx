@@ -1,10 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getActiveSession } from '@/useCases/log/getActiveSession';
+import { getActiveWorkout } from '@/useCases/log/getWorkout';
 import { writeBackupFile } from '../support/backupFixtures';
 import { createCameraServices } from '../support/createCameraServices';
 import { createTestServices } from '../support/createTestServices';
 import { pressControl, renderApp } from '../support/renderApp';
+import { planSession } from '../support/sessionFixtures';
 import { logSet } from '../support/setFixtures';
 
 const NEW_SET_PATH = '/set-entry?exerciseId=back-squat';
@@ -39,10 +40,12 @@ async function renderWithOneSet(path: string) {
   return services;
 }
 
-async function renderAfterRepeatTap() {
-  const services = await renderWithOneSet('/session');
-  await tapButton(/^Repeat/);
-  await findButton(/^Set 2,/);
+async function renderAfterLogTap() {
+  const services = createTestServices();
+  await planSession(services);
+  await renderApp({ path: '/session', services });
+  await tapButton(/^Log 80/);
+  await findButton(/^Set 1,.*Logged$/);
   return services;
 }
 
@@ -78,18 +81,18 @@ describe('the second tap of a double tap', () => {
     expect(fileExchange.sharedFiles).toHaveLength(1);
   });
 
-  test('does not open the set that Repeat has logged', async () => {
-    await renderAfterRepeatTap();
+  test('does not open the number pad on a row that has moved under it', async () => {
+    await renderAfterLogTap();
     await tapButton(/^Set 2,/, SECOND_TAP);
 
-    expect(screen.getByRole('button', { name: 'Finish' })).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Number pad')).toBeNull();
   });
 
   test('does not log a second set after the first is stored', async () => {
-    const services = await renderAfterRepeatTap();
-    await tapButton(/^Repeat/, SECOND_TAP);
+    const services = await renderAfterLogTap();
+    await tapButton(/^Log 80/, SECOND_TAP);
 
-    expect((await getActiveSession(services))?.setCount).toBe(2);
+    expect((await getActiveWorkout(services))?.loggedSetCount).toBe(1);
   });
 
   test('does not dismiss the sheet that the first tap opened', async () => {
@@ -116,17 +119,17 @@ describe('the second tap of a double tap', () => {
 
 describe('a deliberate tap is accepted', () => {
   test('at the same point after the double-tap timeout', async () => {
-    await renderAfterRepeatTap();
-    await tapButton(/^Repeat/, { intervalMs: 301 });
+    await renderAfterLogTap();
+    await tapButton(/^Log 80/, { intervalMs: 301 });
 
-    expect(await findButton(/^Set 3,/)).toBeOnTheScreen();
+    expect(await findButton(/^Set 2,.*Logged$/)).toBeOnTheScreen();
   });
 
   test('on the next row within the double-tap timeout', async () => {
-    await renderAfterRepeatTap();
-    await tapButton(/^Repeat/, { ...SECOND_TAP, offsetY: 46 });
+    await renderAfterLogTap();
+    await tapButton(/^Log 80/, { ...SECOND_TAP, offsetY: 46 });
 
-    expect(await findButton(/^Set 3,/)).toBeOnTheScreen();
+    expect(await findButton(/^Set 2,.*Logged$/)).toBeOnTheScreen();
   });
 
   test('on a stepper at any rate', async () => {
@@ -138,22 +141,31 @@ describe('a deliberate tap is accepted', () => {
     expect(screen.getByLabelText('Reps', { exact: true })).toHaveDisplayValue('8');
   });
 
+  test('on adjacent keys of the number pad at any rate', async () => {
+    await renderAfterLogTap();
+    await tapButton(/^Set 2,/);
+    await tapButton('5');
+    await tapButton('8', { ...SECOND_TAP, offsetY: 20 });
+
+    expect(await findButton('Weight of Back squat, set 2: 58')).toBeOnTheScreen();
+  });
+
   test('immediately after a failed action', async () => {
-    const { services } = await renderApp({ path: NEW_SET_PATH });
+    const services = await renderWithOneSet(NEW_SET_PATH);
     services.databaseFaults.failWrites();
     await tapButton('Save set');
     await screen.findByText(/The set could not be saved/);
     services.databaseFaults.allowWrites();
     await tapButton('Save set', SECOND_TAP);
 
-    expect(await findButton(/^Set 1,/)).toBeOnTheScreen();
+    expect(await findButton(/^Set 2,/)).toBeOnTheScreen();
   });
 
   test('from a screen reader, whose event has no position', async () => {
-    await renderAfterRepeatTap();
-    const repeatButton = await findButton(/^Repeat/);
-    await act(async () => fireEvent.press(repeatButton, { nativeEvent: {} }));
+    await renderAfterLogTap();
+    const logButton = await findButton(/^Log 80/);
+    await act(async () => fireEvent.press(logButton, { nativeEvent: {} }));
 
-    expect(await findButton(/^Set 3,/)).toBeOnTheScreen();
+    expect(await findButton(/^Set 2,.*Logged$/)).toBeOnTheScreen();
   });
 });

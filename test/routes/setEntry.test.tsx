@@ -25,8 +25,11 @@ async function listSets(services: TestServices, date = '2027-01-13') {
   return (await getHistoryDay(services, { date })).sets.map(({ set }) => set);
 }
 
-async function renderDraft(services = createCameraServices()) {
-  const draft = await recordDraft(services, { sequence: createSquatSequence({ repCount: 3 }) });
+async function renderDraft(
+  services = createCameraServices(),
+  sequence = createSquatSequence({ repCount: 3 }),
+) {
+  const draft = await recordDraft(services, { sequence });
   return renderApp({ path: `/set-entry?draftId=${draft.id}`, services });
 }
 
@@ -48,11 +51,52 @@ describe('a new set', () => {
     expect(await screen.findByRole('button', { name: /^Set 1, 62.5 kg × 10/ })).toBeOnTheScreen();
   });
 
+  test('accepts Arabic-Indic and full-width digits', async () => {
+    await renderApp({ path: NEW_SET_PATH });
+    await enterText('Weight', '٦٢٫٥');
+    await enterText('Reps', '１２');
+    await pressControl('Save set');
+
+    expect(await screen.findByRole('button', { name: /^Set 1, 62.5 kg × 12/ })).toBeOnTheScreen();
+  });
+
+  test('of a barbell lift shows no weight, and cannot be saved without one', async () => {
+    await renderApp({ path: NEW_SET_PATH });
+
+    expect((await findField('Weight')).props).toMatchObject({ value: '', placeholder: '–' });
+    expect(screen.getByRole('button', { name: 'Save set' })).toBeDisabled();
+  });
+
+  test.each([
+    ['plank', { Time: '130' }, '1:30'],
+    ['assisted-pull-up', { Assistance: '20', Reps: '8' }, '−20 kg × 8'],
+    ['running', { Distance: '5', Time: '2500' }, '5 km in 25:00'],
+  ])('of %s takes the values of its logging mode', async (exerciseId, texts, expected) => {
+    await renderApp({ path: `/set-entry?exerciseId=${exerciseId}` });
+    for (const [label, text] of Object.entries(texts)) await enterText(label, text);
+    await pressControl('Save set');
+
+    expect(
+      await screen.findByRole('button', { name: `Set 1, ${expected}, Logged` }),
+    ).toBeOnTheScreen();
+  });
+
+  test('can be a warm-up with an RPE and a note', async () => {
+    const { services } = await renderApp({ path: '/set-entry?exerciseId=push-up' });
+    await pressControl('Warm-up', 'radio');
+    await pressControl('RPE 6', 'radio');
+    await enterText('Note', 'Easy');
+    await pressControl('Save set');
+    await screen.findByRole('button', { name: 'Finish' });
+
+    expect(await listSets(services)).toMatchObject([{ type: 'warmUp', rpe: 6, note: 'Easy' }]);
+  });
+
   test('shows the range and disables Save for a weight above the limit', async () => {
     await renderApp({ path: NEW_SET_PATH });
     await enterText('Weight', '1001');
 
-    expect(screen.getByText('Enter 0 to 1000 kg, or leave it blank.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter 0 to 1000 kg.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save set' })).toBeDisabled();
   });
 
@@ -72,6 +116,7 @@ describe('a new set', () => {
 
   test('is saved once on a double tap', async () => {
     const { services } = await renderApp({ path: NEW_SET_PATH });
+    await enterText('Weight', '80');
     const saveButton = await screen.findByRole('button', { name: 'Save set' });
     fireEvent.press(saveButton);
     fireEvent.press(saveButton);
@@ -93,6 +138,7 @@ describe('a new set', () => {
     await renderApp();
     await pressControl('Log a set');
     await pressControl('Back squat');
+    await enterText('Weight', '80');
     await pressControl('Save set');
     await screen.findByRole('button', { name: 'Finish' });
     await navigateBack();
@@ -142,6 +188,17 @@ describe('a filmed set', () => {
     expect(screen.getByText('Counted from video')).toBeOnTheScreen();
   });
 
+  test('of an empty room says so, and is prefilled with no reps', async () => {
+    const services = createCameraServices();
+    await logSet(services, { exerciseId: 'bodyweight-squat', repCount: 10 });
+    const squats = createSquatSequence({ repCount: 3 });
+    const frames = squats.frames.map((frame) => ({ ...frame, joints: null }));
+    await renderDraft(services, { ...squats, frames });
+
+    expect(await screen.findByText('Nobody was seen')).toBeOnTheScreen();
+    expect(await findField('Reps')).toHaveDisplayValue('');
+  });
+
   test('uses no analysis when it is saved for later', async () => {
     const { services } = await renderDraft();
     await pressControl('Save for later');
@@ -156,7 +213,7 @@ describe('a filmed set', () => {
     await screen.findByText('Checks');
     await navigateBack();
 
-    expect(await screen.findByRole('button', { name: 'Film set 2' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Film Bodyweight squat' })).toBeOnTheScreen();
   });
 
   test('from yesterday is numbered in the session that it joins', async () => {
@@ -205,8 +262,12 @@ describe('a filmed set', () => {
     services.videoStorage.writeVideo(draft.videoFileName, null);
     await renderApp({ path: `/set-entry?draftId=${draft.id}`, services });
     await screen.findByText('The video was lost. You can still log the set.');
+    await enterText('Weight', '80');
+    await enterText('Reps', '5');
     await pressControl('Save set');
 
-    expect(await screen.findByRole('button', { name: 'Set 1, 10 reps, Logged' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Set 1, 80 kg × 5, Logged' }),
+    ).toBeOnTheScreen();
   });
 });

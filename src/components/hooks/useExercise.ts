@@ -1,5 +1,6 @@
 import { findBuiltInExercise } from '@/exercises/library/builtInExercises';
 import type { Exercise, ExerciseId } from '@/exercises/library/exercise';
+import { findExercise } from '@/useCases/log/getSetEntryDefaults';
 import { useAppQuery } from './useAppQuery';
 
 const BLANK_EXERCISE: Exercise = {
@@ -18,7 +19,7 @@ export function useExerciseLookup(exerciseId: ExerciseId | null): Exercise | nul
   const isCustom = exerciseId !== null && builtInExercise === null;
   const query = useAppQuery(
     ['customExercise', exerciseId],
-    ({ database }) => database.read(({ exercises }) => exercises.find(exerciseId ?? '')),
+    (services) => findExercise(services, { exerciseId: exerciseId ?? '' }),
     { isEnabled: isCustom },
   );
   if (!isCustom) return builtInExercise;

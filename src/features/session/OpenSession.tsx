@@ -2,111 +2,123 @@ import { router } from 'expo-router';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { DeleteSetSheet } from '@/components/DeleteSetSheet';
+import { useAction } from '@/components/hooks/useAction';
 import { InterruptedRecordingCard } from '@/components/InterruptedRecordingCard';
-import type { NumberedSet } from '@/domain/workoutSet';
-import type { ProfileId } from '@/exercises/identifiers';
+import { findWorkoutRow, type WorkoutView } from '@/domain/workoutView';
 import { Button } from '@/ui/controls/Button';
 import { MessageView } from '@/ui/feedback/MessageView';
 import { StillFigure } from '@/ui/figure/StillFigure';
-import { formatCount } from '@/ui/format/formatCount';
-import { formatClockDuration } from '@/ui/format/formatDuration';
-import { useHaptics } from '@/ui/hooks/useHaptics';
-import { useNowMs } from '@/ui/hooks/useNowMs';
-import { NavigationBar } from '@/ui/layout/NavigationBar';
+import { useStableCallback } from '@/ui/hooks/useStableCallback';
 import { Screen } from '@/ui/layout/Screen';
-import { CARD_GAP } from '@/ui/theme/tokens';
-import type { ActiveSession, SessionExercise } from '@/useCases/log/getActiveSession';
-import { ExerciseCard } from './ExerciseCard';
-import { ExerciseMenuSheet } from './ExerciseMenuSheet';
+import { navigateBack } from '@/ui/navigation';
+import { removeSet, unlogSet } from '@/useCases/log/plannedSets';
+import { filmExercise } from './filmExercise';
+import { NumberPad } from './pad/NumberPad';
+import { useSetEditor } from './pad/useSetEditor';
+import { SessionBar } from './SessionBar';
 import { SessionPanel } from './SessionPanel';
-import { SuggestedExercises } from './SuggestedExercises';
-import { useScrollToCard } from './useScrollToCard';
+import { countUnloggedRows } from './sheets/FinishSheet';
+import { SessionSheet, type SheetRequest } from './sheets/SessionSheet';
+import type { RowEvent } from './table/SetRow';
+import { WorkoutTable } from './table/WorkoutTable';
 
-interface OpenSessionProps {
-  active: ActiveSession;
-  onFinish(): void;
-}
-
-function SessionBar({ active, onFinish }: OpenSessionProps): ReactNode {
-  const elapsedMs = useNowMs(1000) - active.session.startedAtMs;
-  return (
-    <NavigationBar
-      leading="minimize"
-      title="Session"
-      subtitle={`${formatClockDuration(elapsedMs)} · ${formatCount(active.setCount, 'set')}`}
-      trailing={<Button isSmall label="Finish" variant="tonal" onPress={onFinish} />}
-    />
-  );
-}
-
-export function OpenSession({ active, onFinish }: OpenSessionProps): ReactNode {
-  const { session, exercises, lastSet } = active;
-  const haptics = useHaptics();
-  const [selection, setSelection] = useState<{ exerciseId: ProfileId; lastSetId?: string }>();
-  const [menuEntry, setMenuEntry] = useState<SessionExercise | null>(null);
-  const [setToDelete, setSetToDelete] = useState<NumberedSet | null>(null);
-  // selection is valid until the next set is saved, whose exercise then becomes current.
-  const selectedId = selection?.lastSetId === lastSet?.id ? selection?.exerciseId : undefined;
-  const currentEntry =
-    exercises.find(({ exerciseId }) => exerciseId === selectedId) ??
-    exercises.find(({ exerciseId }) => exerciseId === lastSet?.exerciseId);
-  const { screenProps, getCardLayoutHandler } = useScrollToCard(currentEntry?.exerciseId ?? null);
-  const header = <SessionBar active={active} onFinish={onFinish} />;
-  const addExercise = {
-    label: 'Add exercise',
-    icon: Plus,
-    onPress: () => router.push('/exercises'),
-  };
-
-  if (!currentEntry) {
-    return (
-      <Screen {...screenProps} header={header} footer={<Button {...addExercise} />}>
-        <InterruptedRecordingCard />
-        <MessageView
-          icon={Dumbbell}
-          renderIllustration={(size) => (
-            <StillFigure {...size} profileId="back-squat" padding={size.height / 10} />
-          )}
-          title="Ready when you are"
-          message="Choose an exercise, then film a set or log it by hand. A session without sets is not kept."
-        />
-      </Screen>
-    );
-  }
+function EmptySession({ header }: { header: ReactNode }): ReactNode {
   return (
     <Screen
       header={header}
-      panel={<SessionPanel entry={currentEntry} restTimer={session.restTimer} />}
-      {...screenProps}
-      contentStyle={styles.content}
+      footer={<Button label="Add exercise" icon={Plus} onPress={() => router.push('/exercises')} />}
     >
       <InterruptedRecordingCard />
-      {exercises.map((entry) => (
-        <ExerciseCard
-          key={entry.exerciseId}
-          entry={entry}
-          isCurrent={entry === currentEntry}
-          onSelect={() => {
-            haptics.playSelection();
-            setSelection({ exerciseId: entry.exerciseId, lastSetId: lastSet?.id });
-          }}
-          onOpenMenu={() => setMenuEntry(entry)}
-          onDeleteSet={setSetToDelete}
-          onLayout={getCardLayoutHandler(entry.exerciseId)}
-        />
-      ))}
-      <Button {...addExercise} isSmall variant="surface" style={styles.addButton} />
-      <SuggestedExercises entries={exercises} />
-      {menuEntry && <ExerciseMenuSheet entry={menuEntry} onClose={() => setMenuEntry(null)} />}
-      {setToDelete && <DeleteSetSheet {...setToDelete} onClose={() => setSetToDelete(null)} />}
+      <MessageView
+        icon={Dumbbell}
+        renderIllustration={(size) => (
+          <StillFigure {...size} profileId="back-squat" padding={size.height / 10} />
+        )}
+        title="Ready when you are"
+        message="Add today’s exercises, then log each set with a tap or film it. A session without sets is not kept."
+      />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  content: { gap: CARD_GAP, paddingTop: CARD_GAP },
-  addButton: { minHeight: 52 },
-});
+interface OpenSessionProps {
+  workout: WorkoutView;
+  onFinish(): void;
+}
+
+export function OpenSession({ workout, onFinish }: OpenSessionProps): ReactNode {
+  const editor = useSetEditor(workout);
+  const { editedSet } = editor;
+  const [sheet, setSheet] = useState<SheetRequest | null>(null);
+  const sessionId = workout.session.id;
+  const rowAction = useAction(
+    (services, command: typeof removeSet, setId: string) => command(services, { sessionId, setId }),
+    'The set could not be changed. Try again.',
+  );
+
+  const handleRowEvent = useStableCallback((event: RowEvent) => {
+    const { setId } = event;
+    const set = findWorkoutRow(workout, setId)?.row.set;
+    if (event.kind === 'edit') editor.open(setId, event.valueName);
+    else if (event.kind === 'delete') {
+      if (set) setSheet({ kind: 'deleteSet', setId });
+      else void rowAction.run(removeSet, setId);
+    } else if (!set) editor.log(setId);
+    else if (set.status === 'logged') void rowAction.run(unlogSet, setId);
+    else setSheet({ kind: 'unlogSet', setId });
+  });
+
+  function requestFinish(): void {
+    editor.closeThen(() => {
+      if (countUnloggedRows(workout) > 0) setSheet({ kind: 'finish' });
+      else onFinish();
+    });
+  }
+
+  const header = (
+    <SessionBar
+      workout={workout}
+      isRestShown={editedSet !== null}
+      onMinimize={() => editor.closeThen(navigateBack)}
+      onFinish={requestFinish}
+    />
+  );
+  if (workout.exercises.length === 0) return <EmptySession header={header} />;
+  const panel = editedSet ? (
+    <NumberPad
+      editor={editor}
+      editedSet={editedSet}
+      onOpenPlates={() => setSheet({ kind: 'plates', setId: editedSet.row.id })}
+      onOpenNote={() => setSheet({ kind: 'setNote', setId: editedSet.row.id })}
+    />
+  ) : (
+    <SessionPanel
+      workout={workout}
+      onLog={editor.log}
+      onOpenRest={(exerciseId) => setSheet({ kind: 'exercise', exerciseId, page: 'rest' })}
+      onFinish={requestFinish}
+    />
+  );
+  return (
+    <Screen header={header} panel={panel} isScrollable={false}>
+      <WorkoutTable
+        workout={workout}
+        pad={editedSet?.pad ?? null}
+        onRowEvent={handleRowEvent}
+        onFilm={(entry) => editor.closeThen(() => filmExercise(entry))}
+        onOpenMenu={({ exerciseId }) =>
+          editor.closeThen(() => setSheet({ kind: 'exercise', exerciseId, page: 'menu' }))
+        }
+      />
+      {sheet && (
+        <SessionSheet
+          request={sheet}
+          workout={workout}
+          onClose={() => setSheet(null)}
+          onFinish={onFinish}
+        />
+      )}
+    </Screen>
+  );
+}

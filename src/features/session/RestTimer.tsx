@@ -1,74 +1,100 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAction } from '@/components/hooks/useAction';
-import type { Session } from '@/domain/session';
+import { useNotificationPermission } from '@/components/hooks/useNotificationPermission';
+import { useSettings } from '@/components/hooks/useSettings';
+import type { RestTimer as StoredRestTimer } from '@/domain/session';
+import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
 import { TickRuler } from '@/ui/content/TickRuler';
 import { Button } from '@/ui/controls/Button';
+import { Pressable } from '@/ui/controls/Pressable';
 import { StepButton } from '@/ui/controls/StepButton';
 import { formatCountdown } from '@/ui/format/formatDuration';
 import { useHaptics } from '@/ui/hooks/useHaptics';
-import { useNowMs } from '@/ui/hooks/useNowMs';
 import { Column, Row } from '@/ui/layout/Stack';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
-import { SPACING } from '@/ui/theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
 import { extendRestTimer, skipRestTimer } from '@/useCases/log/sessions';
+import { useRemainingRestMs } from './useRemainingRestMs';
 
-const EXTENSION_SEC = 15;
-const REFRESH_INTERVAL_MS = 250;
+const ADJUSTMENT_SEC = 15;
 const FAILURE_MESSAGE = 'The rest timer could not be changed. Try again.';
 
-/** Counts down to a stored end time, so it is right after the app was in the background. */
-export function RestTimer({ timer }: { timer: NonNullable<Session['restTimer']> }): ReactNode {
+interface RestTimerProps {
+  timer: StoredRestTimer;
+  onOpenOptions(): void;
+}
+
+export function RestTimer({ timer, onOpenOptions }: RestTimerProps): ReactNode {
   const haptics = useHaptics();
-  const isCompact = useBreakpoints().isShort;
-  const durationMs = timer.endsAtMs - timer.startedAtMs;
-  // The last tick can precede the start of a new timer.
-  const remainingMs = Math.min(durationMs, timer.endsAtMs - useNowMs(REFRESH_INTERVAL_MS));
-  const extendAction = useAction(async (services) => {
+  const { isLargeText } = useTheme();
+  const { isShort, isCompactWidth } = useBreakpoints();
+  const hasPermission = useNotificationPermission().data;
+  const willNotify = useSettings().isRestNotificationEnabled && hasPermission;
+  const remainingMs = useRemainingRestMs(timer);
+  const adjustAction = useAction(async (services, direction: number) => {
     haptics.playSelection();
-    await extendRestTimer(services, { extensionMs: EXTENSION_SEC * 1000 });
+    await extendRestTimer(services, { extensionMs: direction * ADJUSTMENT_SEC * 1000 });
   }, FAILURE_MESSAGE);
   const skipAction = useAction((services) => skipRestTimer(services), FAILURE_MESSAGE);
   if (remainingMs <= 0) return null;
   const countdown = formatCountdown(remainingMs);
+  const isCompact = isShort || isCompactWidth || isLargeText;
+  const buttonProps = { isSmall: true, variant: 'tonal', style: styles.button } as const;
   return (
-    <Column gap={isCompact ? SPACING.xs : SPACING.sm}>
-      <Row gap={SPACING.sm}>
-        <Row
-          accessible
-          isFlexible
-          role="timer"
+    <Column gap={isShort ? SPACING.xs : SPACING.sm}>
+      <Row gap={6}>
+        <Pressable
           aria-label={`${countdown} of rest left`}
-          align="baseline"
-          gap={SPACING.sm}
+          accessibilityHint="Opens the rest time and its notification"
+          onPress={onOpenOptions}
+          style={styles.countdown}
         >
           <Text preset={isCompact ? 'numeralM' : 'numeralL'} maxFontScale={1} style={styles.time}>
             {countdown}
           </Text>
-          <Text preset="caption" maxFontScale={1.2} numberOfLines={1}>
-            rest
-          </Text>
-        </Row>
+          <Column align="center" gap={2}>
+            <Icon icon={willNotify ? Bell : BellOff} size={15} color="textSecondary" />
+            <Text preset="caption" maxFontScale={1}>
+              rest
+            </Text>
+          </Column>
+        </Pressable>
         <StepButton
-          isSmall
-          label={`+${EXTENSION_SEC} s`}
-          aria-label={`Add ${EXTENSION_SEC} seconds of rest`}
-          variant="tonal"
-          onPress={extendAction.run}
+          {...buttonProps}
+          label={`−${ADJUSTMENT_SEC}`}
+          aria-label={`Take ${ADJUSTMENT_SEC} seconds off the rest`}
+          onPress={() => adjustAction.run(-1)}
         />
-        <Button
-          isSmall
-          label="Skip"
-          aria-label="Skip rest"
-          variant="tonal"
-          onPress={skipAction.run}
+        <StepButton
+          {...buttonProps}
+          label={`+${ADJUSTMENT_SEC}`}
+          aria-label={`Add ${ADJUSTMENT_SEC} seconds of rest`}
+          onPress={() => adjustAction.run(1)}
         />
+        <Button {...buttonProps} label="Skip" aria-label="Skip rest" onPress={skipAction.run} />
       </Row>
-      <TickRuler intervalCount={isCompact ? 48 : 60} progress={remainingMs / durationMs} />
+      <TickRuler
+        intervalCount={isCompactWidth ? 48 : 60}
+        progress={remainingMs / (timer.endsAtMs - timer.startedAtMs)}
+      />
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ time: { flexShrink: 0 } });
+const styles = StyleSheet.create({
+  countdown: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  time: { flexShrink: 0 },
+  button: { minWidth: 52, paddingHorizontal: SPACING.md },
+});

@@ -1,63 +1,74 @@
+import Check from 'lucide-react-native/icons/check';
+import Flag from 'lucide-react-native/icons/flag-triangle-right';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Session } from '@/domain/session';
-import { Button } from '@/ui/controls/Button';
-import { Column, Row } from '@/ui/layout/Stack';
-import { CARD_GAP, GUTTER, RADII, SPACING } from '@/ui/theme/tokens';
-import { useTheme } from '@/ui/theme/useTheme';
-import type { SessionExercise } from '@/useCases/log/getActiveSession';
-import { filmNextSet, logNextSet } from './nextSet';
+import { useSettings } from '@/components/hooks/useSettings';
+import { isLoggable } from '@/domain/setValues';
+import { findWorkoutRow, type WorkoutView } from '@/domain/workoutView';
+import { Button, IconButton, type ButtonProps } from '@/ui/controls/Button';
+import { formatSetValues } from '@/ui/format/formatSet';
+import { Row } from '@/ui/layout/Stack';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
+import { CARD_GAP, SPACING } from '@/ui/theme/tokens';
+import { CueBanner } from './CueBanner';
+import { filmExercise } from './filmExercise';
+import { Panel } from './Panel';
 import { RestTimer } from './RestTimer';
+import { formatSetName } from './valueLabels';
 
 interface SessionPanelProps {
-  entry: SessionExercise;
-  restTimer: Session['restTimer'];
+  workout: WorkoutView;
+  onLog(setId: string): void;
+  onOpenRest(exerciseId: string): void;
+  onFinish(): void;
 }
 
-export function SessionPanel({ entry, restTimer }: SessionPanelProps): ReactNode {
-  const { colors } = useTheme();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
+export function SessionPanel({
+  workout,
+  onLog,
+  onOpenRest,
+  onFinish,
+}: SessionPanelProps): ReactNode {
+  const { unit } = useSettings();
+  const { isShort } = useBreakpoints();
+  const { exercises, session } = workout;
+  const next = findWorkoutRow(workout, workout.nextSetId);
+  const rested = findWorkoutRow(workout, session.restTimer?.setId ?? null);
+  // With no set planned, the current exercise is that of the latest logged set.
+  const currentEntry = exercises.find(({ rows }) =>
+    rows.some((row) => (next ? row === next.row : row.set?.performedAtMs === session.lastSetAtMs)),
+  );
+
+  function getMainButton(): ButtonProps {
+    if (!next) return { label: 'Finish workout', icon: Flag, onPress: onFinish };
+    const { row, exercise } = next;
+    const onPress = (): void => onLog(row.id);
+    if (!isLoggable(row, exercise.loggingMode)) {
+      return { label: `Enter ${formatSetName(row).toLowerCase()}`, icon: Pencil, onPress };
+    }
+    const label = `Log ${formatSetValues(row, exercise.loggingMode, unit)}`;
+    return { label, icon: Check, accessibilityHint: exercise.name, onPress };
+  }
+
   return (
-    <Column
-      gap={SPACING.md}
-      style={[
-        styles.panel,
-        { backgroundColor: colors.surface, borderColor: colors.divider, paddingBottom },
-      ]}
-    >
-      {restTimer && <RestTimer timer={restTimer} />}
+    <Panel gap={isShort ? SPACING.sm : SPACING.md}>
+      {currentEntry && <CueBanner entry={currentEntry} />}
+      {session.restTimer && rested && (
+        <RestTimer timer={session.restTimer} onOpenOptions={() => onOpenRest(rested.exercise.id)} />
+      )}
       <Row gap={CARD_GAP}>
-        <Button
-          label="Log set"
-          variant="tonal"
-          onPress={() => logNextSet(entry)}
-          style={styles.logButton}
-        />
-        <Button
-          label={`Film set ${entry.sets.length + 1}`}
-          icon={Video}
-          onPress={() => filmNextSet(entry)}
-          style={styles.filmButton}
-        />
+        {currentEntry?.exercise.profileId && (
+          <IconButton
+            label={next ? `Film ${formatSetName(next.row).toLowerCase()}` : 'Film another set'}
+            icon={Video}
+            size={56}
+            onPress={() => filmExercise(currentEntry)}
+          />
+        )}
+        <Button {...getMainButton()} style={{ flex: 1 }} />
       </Row>
-    </Column>
+    </Panel>
   );
 }
-
-const styles = StyleSheet.create({
-  panel: {
-    paddingHorizontal: GUTTER,
-    paddingTop: 14,
-    // The border separates the panel from a card that scrolls under it. Its sides are off screen.
-    marginHorizontal: -1,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderTopLeftRadius: RADII.sheet,
-    borderTopRightRadius: RADII.sheet,
-  },
-  logButton: { flexGrow: 1 },
-  filmButton: { flexGrow: 3, flexShrink: 1 },
-});

@@ -3,46 +3,54 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
 
 import { useAction } from '@/components/hooks/useAction';
-import { useAppQuery } from '@/components/hooks/useAppQuery';
+import { useActiveWorkout } from '@/components/hooks/useActiveWorkout';
+import type { WorkoutView } from '@/domain/workoutView';
 import { Button } from '@/ui/controls/Button';
 import { MessageView } from '@/ui/feedback/MessageView';
 import { QueryFallback } from '@/ui/feedback/QueryFallback';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { NavigationBar } from '@/ui/layout/NavigationBar';
 import { Screen } from '@/ui/layout/Screen';
-import { getActiveSession, type ActiveSession } from '@/useCases/log/getActiveSession';
 import { finishSession } from '@/useCases/log/sessions';
-import { FinishedSession, type FinishedSessionProps } from './FinishedSession';
+import { FinishedSession } from './finish/FinishedSession';
 import { OpenSession } from './OpenSession';
 
 export function SessionScreen(): ReactNode {
   const haptics = useHaptics();
-  const query = useAppQuery(['activeSession'], getActiveSession);
+  const query = useActiveWorkout();
   // Stored when Finish is pressed, because query.data becomes null once the write commits.
-  const [finishingSession, setFinishingSession] = useState<ActiveSession | null>(null);
-  const [summary, setSummary] = useState<FinishedSessionProps | null>(null);
+  const [finishingWorkout, setFinishingWorkout] = useState<WorkoutView | null>(null);
+  const [finishedSessionId, setFinishedSessionId] = useState<string | null>(null);
 
-  const finishAction = useAction(async (services, finished: ActiveSession) => {
-    setFinishingSession(finished);
-    try {
-      await finishSession(services);
-    } catch (error) {
-      setFinishingSession(null);
+  const finishAction = useAction(async (services, workout: WorkoutView) => {
+    setFinishingWorkout(workout);
+    const sessionId = await finishSession(services).catch((error) => {
+      setFinishingWorkout(null);
       throw error;
-    }
-    if (finished.setCount === 0) return router.dismissTo('/');
+    });
+    if (sessionId === null) return router.dismissTo('/');
     haptics.playSuccess();
-    setSummary({ finished, durationMs: services.clock.getNowMs() - finished.session.startedAtMs });
+    setFinishedSessionId(sessionId);
+    setFinishingWorkout(null);
   }, 'The session could not be finished. Your sets are saved, so try again.');
 
-  if (summary) return <FinishedSession {...summary} />;
-  const active = finishingSession ?? query.data;
-  if (active) return <OpenSession active={active} onFinish={() => finishAction.run(active)} />;
+  if (finishedSessionId !== null) {
+    return (
+      <FinishedSession
+        sessionId={finishedSessionId}
+        onReopened={() => setFinishedSessionId(null)}
+      />
+    );
+  }
+  // After a failed read the last data would show a saved set as not logged.
+  const workout = finishingWorkout ?? (query.isError ? undefined : query.data);
+  if (workout) return <OpenSession workout={workout} onFinish={() => finishAction.run(workout)} />;
 
   const header = <NavigationBar leading="minimize" title="Session" />;
   // The cache can still hold the null from before this session began.
-  if (active === undefined || query.isFetching)
+  if (workout === undefined || query.isFetching) {
     return <QueryFallback query={query} header={header} />;
+  }
   return (
     <Screen
       header={header}

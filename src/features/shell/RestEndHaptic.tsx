@@ -1,10 +1,9 @@
 import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
-import { useAppQuery } from '@/components/hooks/useAppQuery';
+import { useActiveWorkout } from '@/components/hooks/useActiveWorkout';
 import { useServices } from '@/services/ServicesContext';
 import { useHaptics } from '@/ui/hooks/useHaptics';
-import { getActiveSession } from '@/useCases/log/getActiveSession';
 
 const POLL_INTERVAL_MS = 250;
 /** Maximum delay of the haptic. A longer delay means the app was in the background at endsAtMs. */
@@ -15,8 +14,7 @@ export function RestEndHaptic(): null {
   const { clock } = useServices();
   const haptics = useHaptics();
   const pathname = usePathname();
-  const endsAtMs = useAppQuery(['activeSession'], getActiveSession).data?.session.restTimer
-    ?.endsAtMs;
+  const endsAtMs = useActiveWorkout().data?.session.restTimer?.endsAtMs;
 
   const playHaptic = useEffectEvent(() => {
     // While filming, a vibration means a cue, and it would shake the phone.

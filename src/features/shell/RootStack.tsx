@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSettings } from '@/components/hooks/useSettings';
 import { useTheme } from '@/ui/theme/useTheme';
 import { RestEndHaptic } from './RestEndHaptic';
+import { RestEndNotification } from './RestEndNotification';
 import { useEntitlementRefresh } from './useEntitlementRefresh';
 
 const PUSHED_ROUTES = [
@@ -56,6 +57,7 @@ export function RootStack(): ReactNode {
         </Stack.Protected>
       </Stack>
       <RestEndHaptic />
+      <RestEndNotification />
     </>
   );
 }

@@ -7,12 +7,12 @@ import { RADII, SPACING } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { ThemedTextInput } from './ThemedTextInput';
 
-interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onBlur'> {
   label: string;
   error?: string | null;
 }
 
-export function TextField({ label, error = null, ...props }: TextFieldProps): ReactNode {
+export function TextField({ label, error = null, onFocus, ...props }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.accent : colors.surfaceRaised;
@@ -24,7 +24,10 @@ export function TextField({ label, error = null, ...props }: TextFieldProps): Re
       <ThemedTextInput
         label={label}
         aria-invalid={error !== null}
-        onFocus={() => setIsFocused(true)}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
         onBlur={() => setIsFocused(false)}
         style={[
           styles.input,

@@ -1,7 +1,7 @@
 import { createSquatSequence } from '@/test/fixtures/demonstrationSequences';
 import { createTestServices } from '@/test/support/createTestServices';
 import { logSet, recordDraft } from '@/test/support/setFixtures';
-import { getActiveSession } from '../log/getActiveSession';
+import { getActiveWorkout } from '../log/getWorkout';
 import { finishSession } from '../log/sessions';
 import { saveSet } from '../log/sets';
 import { prepareLaunch } from '../prepareLaunch';
@@ -69,7 +69,7 @@ test('saving a draft twice gives one set with its video', async () => {
   const input = { draftId: (await recordDraft(services)).id, ...VALUES };
   const [first, second] = await Promise.all([saveSet(services, input), saveSet(services, input)]);
   expect(second).toEqual(first);
-  expect((await getActiveSession(services)).setCount).toBe(1);
+  expect((await getActiveWorkout(services)).loggedSetCount).toBe(1);
   expect(await services.videoStorage.listVideos()).toHaveLength(1);
 });
 
@@ -84,7 +84,7 @@ test('a draft saved days later belongs to the day it was recorded', async () => 
   const { id: draftId } = await recordDraft(services);
   services.clock.setNow(new Date(2027, 0, 19, 9).getTime());
   expect((await saveSet(services, { draftId, ...VALUES })).localDate).toBe('2027-01-13');
-  expect(await getActiveSession(services)).toBeNull();
+  expect(await getActiveWorkout(services)).toBeNull();
 });
 
 test('a draft saved after Finish joins the session that it was recorded in', async () => {
@@ -120,6 +120,6 @@ describe('a draft saved after its session has timed out', () => {
     const { draftId } = await recordAfterLoggedSet(new Date(2027, 0, 14, 7));
     services.clock.setNow(new Date(2027, 0, 14, 10, 5).getTime());
     await saveSet(services, { draftId, ...VALUES });
-    expect(await getActiveSession(services)).toBeNull();
+    expect(await getActiveWorkout(services)).toBeNull();
   });
 });

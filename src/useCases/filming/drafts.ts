@@ -1,4 +1,5 @@
-import { countReps } from '@/analysis/segmentation/detectReps';
+import { analyzeSequence } from '@/analysis/analyzeSequence';
+import type { FailureReason } from '@/analysis/setReport';
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
 import type { Draft } from '@/domain/draft';
 import { getAnalysisSetup, type FilmingSetup } from '@/domain/filmingSetup';
@@ -32,6 +33,8 @@ interface DraftContent {
 export interface DraftDetails extends Omit<DraftContent, 'sequence'> {
   /** Is null when no rep was found. */
   detectedRepCount: number | null;
+  /** Is why an analysis of the recorded keypoints would fail, or null. */
+  failureReason: FailureReason | null;
 }
 
 /** Rejects when the exercise cannot be filmed. */
@@ -163,6 +166,12 @@ export async function getDraftDetails(
   const content = await loadDraftContent(services, draftId);
   if (!content) return null;
   const { sequence, ...details } = content;
-  const repCount = sequence ? countReps(sequence, getAnalysisSetup(content.draft)) : 0;
-  return { ...details, detectedRepCount: repCount > 0 ? repCount : null };
+  const report = sequence && analyzeSequence(sequence, getAnalysisSetup(content.draft));
+  // Sparse keypoints say little about the video, which the analysis then tracks again.
+  const isConclusive = sequence !== null && !isTrackingSparse(sequence, content.durationMs);
+  return {
+    ...details,
+    detectedRepCount: report?.reps.length || null,
+    failureReason: isConclusive ? (report?.failureReason ?? null) : null,
+  };
 }

@@ -6,7 +6,7 @@ import { BLANK_SET_FIELDS } from '@/domain/setValues';
 import { isLogged, listSetEntries } from '@/domain/workout';
 import { compareSets, type WorkoutSet } from '@/domain/workoutSet';
 import type { CameraAngle } from '@/exercises/identifiers';
-import type { ExerciseId } from '@/exercises/library/exercise';
+import type { Exercise, ExerciseId } from '@/exercises/library/exercise';
 import type { Services } from '@/services/services';
 import { assignSession, type SetTiming } from './assignSession';
 
@@ -21,6 +21,13 @@ export interface SetEntryDefaults {
   previousSet: WorkoutSet | null;
   /** Is the set with the same number in the previous session, or else that session's last. */
   lastTimeSet: WorkoutSet | null;
+}
+
+export function findExercise(
+  { database }: Services,
+  { exerciseId }: { exerciseId: ExerciseId },
+): Promise<Exercise | null> {
+  return database.read(({ exercises }) => exercises.find(exerciseId));
 }
 
 export function getSetEntryDefaults(

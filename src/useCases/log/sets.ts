@@ -8,7 +8,6 @@ import {
   BLANK_SET_VALUES,
   hasResult,
   mergeSetFields,
-  pickSetValues,
   type SetFields,
 } from '@/domain/setValues';
 import { createLoggedSet, type WorkoutSet } from '@/domain/workoutSet';
@@ -120,15 +119,6 @@ export async function saveSet(services: Services, input: SaveSetInput): Promise<
   return services.database.write((repositories) =>
     insertSet(services, repositories, { exerciseId, changes: input, timing: { date } }),
   );
-}
-
-/** Logs the exercise and values of setId again, now. */
-export async function repeatSet(
-  services: Services,
-  { setId }: { setId: string },
-): Promise<WorkoutSet> {
-  const set = await services.database.read(({ sets }) => sets.get(setId));
-  return saveSet(services, { exerciseId: set.exerciseId, ...pickSetValues(set) });
 }
 
 /** Changes one logged set. Unlike editSet, it carries nothing to planned sets. */

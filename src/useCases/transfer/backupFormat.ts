@@ -2,8 +2,8 @@ import { type } from 'arktype';
 
 import { isKeypointRecord } from '@/database/keypointRecord';
 import { isLocalDate } from '@/domain/localDate';
-import { setValuesSchema } from '@/domain/setEntry';
 import { DEFAULT_SETTINGS, settingsSchema, weeklyTargetSchema } from '@/domain/settings';
+import { setFieldsSchema } from '@/domain/setValues';
 import { MEGABYTE } from '@/domain/storage';
 import { CAMERA_ANGLES, PROFILE_IDS } from '@/exercises/identifiers';
 import { storedReportSchema } from './reportSchema';
@@ -42,7 +42,7 @@ const sessionRecordSchema = type({
   endedAtMs: timeSchema,
 });
 
-const setRecordSchema = setValuesSchema.merge({
+const setRecordSchema = setFieldsSchema.pick('weight', 'repCount').merge({
   type: "'set'",
   id: idSchema,
   exerciseId: type.enumerated(...PROFILE_IDS),

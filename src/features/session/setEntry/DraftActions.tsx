@@ -21,10 +21,17 @@ function describeAllowance({ isPro, canAnalyze, remainingCount, resetsOn }: Allo
 interface DraftActionsProps {
   allowance: Allowance;
   isDisabled: boolean;
+  /** False when the recorded keypoints would fail the analysis. */
+  isMeasurable: boolean;
   onSave(isAnalysisRequested: boolean): void;
 }
 
-export function DraftActions({ allowance, isDisabled, onSave }: DraftActionsProps): ReactNode {
+export function DraftActions({
+  allowance,
+  isDisabled,
+  isMeasurable,
+  onSave,
+}: DraftActionsProps): ReactNode {
   const { canAnalyze } = allowance;
   // On a small phone the keyboard leaves room for the focused field and one button.
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -37,7 +44,9 @@ export function DraftActions({ allowance, isDisabled, onSave }: DraftActionsProp
         <Row gap={CARD_GAP}>
           <Column isFlexible>
             <Text preset="caption" maxFontScale={1.3}>
-              {describeAllowance(allowance)}
+              {canAnalyze && !isMeasurable
+                ? 'No analysis is used if nothing can be measured'
+                : describeAllowance(allowance)}
             </Text>
           </Column>
           <Button isSmall variant="tonal" {...secondaryAction} />

@@ -4,12 +4,11 @@ import type { ReactNode } from 'react';
 import { useAllowance } from '@/components/hooks/useAllowance';
 import { DiscardSheet } from '@/components/leaveGuard/DiscardSheet';
 import { useLeaveGuard } from '@/components/leaveGuard/useLeaveGuard';
-import { getProfile } from '@/exercises/profiles/catalog';
 import { Button } from '@/ui/controls/Button';
 import { discardDraft } from '@/useCases/filming/drafts';
 import { DraftActions } from './DraftActions';
 import { DraftVideoCard } from './DraftVideoCard';
-import { getInitialValues } from './getInitialValues';
+import { getDraftFields } from './getInitialFields';
 import type { DraftSetEntry } from './loadSetEntry';
 import { SetFormScreen } from './SetFormScreen';
 import { useSaveSet } from './useSaveSet';
@@ -17,24 +16,23 @@ import { useSetForm } from './useSetForm';
 import { useSetSubtitle } from './useSetSubtitle';
 
 export function DraftSetForm({
+  exercise,
   details,
   date,
   defaults,
   initialAllowance,
 }: DraftSetEntry): ReactNode {
   const { draft, detectedRepCount } = details;
-  const exercise = getProfile(draft.profileId);
   // The lifter can subscribe from this screen and come back to it.
   const allowance = useAllowance().data ?? initialAllowance;
-  const initialValues = getInitialValues(defaults.previousSet, detectedRepCount);
-  const form = useSetForm(initialValues, exercise.loadKind);
+  const form = useSetForm(getDraftFields(defaults, details), exercise);
   const guard = useLeaveGuard(true);
   const saveAction = useSaveSet(guard);
-  const { values } = form;
-  const subtitle = useSetSubtitle(defaults.setNumber, date);
+  const { result } = form;
+  const subtitle = useSetSubtitle(defaults, form.details.type, date);
 
   function saveDraft(isAnalysisRequested: boolean): void {
-    if (values) void saveAction.run({ ...values, draftId: draft.id }, { isAnalysisRequested });
+    if (result) void saveAction.run({ ...result, draftId: draft.id }, { isAnalysisRequested });
   }
 
   function openCamera(): void {
@@ -48,12 +46,17 @@ export function DraftSetForm({
       subtitle={subtitle}
       form={form}
       lastTimeValues={defaults.lastTimeSet}
-      isRepCountDetected={form.repCount.text === String(detectedRepCount)}
+      detectedRepCount={detectedRepCount}
       footer={
         details.canAnalyze ? (
-          <DraftActions allowance={allowance} isDisabled={!values} onSave={saveDraft} />
+          <DraftActions
+            allowance={allowance}
+            isDisabled={!result}
+            isMeasurable={details.failureReason === null}
+            onSave={saveDraft}
+          />
         ) : (
-          <Button label="Save set" isDisabled={!values} onPress={() => saveDraft(false)} />
+          <Button label="Save set" isDisabled={!result} onPress={() => saveDraft(false)} />
         )
       }
     >

@@ -2,6 +2,7 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { FailureReason } from '@/analysis/setReport';
 import { CAMERA_ANGLE_LABELS } from '@/exercises/labels';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
@@ -14,11 +15,21 @@ import { RADII, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 import type { DraftDetails } from '@/useCases/filming/drafts';
 
+const FAILURE_TEXTS: Record<FailureReason, { title: string; caption: string }> = {
+  noPerson: { title: 'Nobody was seen', caption: 'Keep head and feet in frame, about 3 m away.' },
+  noReps: { title: 'No reps were seen', caption: 'Check the exercise, and film whole reps.' },
+  noVisibleMetric: {
+    title: 'Too little was seen',
+    caption: 'Keep your whole body in view, with nothing in front.',
+  },
+};
+
 function describeDraft(
   details: DraftDetails,
   isCompact: boolean,
 ): { title: string; caption: string } {
-  const { draft, videoUri, durationMs, canAnalyze } = details;
+  const { draft, videoUri, durationMs, canAnalyze, failureReason } = details;
+  if (failureReason !== null) return FAILURE_TEXTS[failureReason];
   if (videoUri === null) {
     const caption = canAnalyze
       ? 'The video was lost, but your movement was kept.'
@@ -40,8 +51,9 @@ export function DraftVideoCard({ details, onRetake }: DraftVideoCardProps): Reac
   const { colors, isLargeText } = useTheme();
   const isCompact = useBreakpoints().isCompactHeight;
   const { title, caption } = describeDraft(details, isCompact || isLargeText);
+  const isFailure = details.failureReason !== null;
   const retakeButton = details.draft.source === 'camera' && (
-    <Button isSmall label="Retake" variant="tonal" onPress={onRetake} />
+    <Button isSmall label="Retake" variant={isFailure ? 'primary' : 'tonal'} onPress={onRetake} />
   );
   return (
     <Row gap={SPACING.md} style={!isCompact && styles.regularCard}>
@@ -60,7 +72,12 @@ export function DraftVideoCard({ details, onRetake }: DraftVideoCardProps): Reac
         )}
       </View>
       <Column isFlexible align="flex-start" gap={isLargeText ? SPACING.xs : 0}>
-        <Text preset={isCompact ? 'labelStrong' : 'headline'} maxFontScale={1.5}>
+        <Text
+          preset={isCompact ? 'labelStrong' : 'headline'}
+          color={isFailure ? 'flagged' : undefined}
+          role={isFailure ? 'alert' : undefined}
+          maxFontScale={1.5}
+        >
           {title}
         </Text>
         <Text preset="caption">{caption}</Text>

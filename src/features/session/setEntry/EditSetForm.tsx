@@ -7,33 +7,31 @@ import { useAction } from '@/components/hooks/useAction';
 import { useToday } from '@/components/hooks/useToday';
 import { DiscardSheet } from '@/components/leaveGuard/DiscardSheet';
 import { useLeaveGuard } from '@/components/leaveGuard/useLeaveGuard';
-import type { SetValues } from '@/domain/setEntry';
-import type { ProfileId } from '@/exercises/identifiers';
-import { getProfile } from '@/exercises/profiles/catalog';
+import type { SetFields } from '@/domain/setValues';
 import { Button, IconButton } from '@/ui/controls/Button';
 import { formatRelativeDate } from '@/ui/format/formatDate';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { navigateBack } from '@/ui/navigation';
 import { updateSet } from '@/useCases/log/sets';
+import { SAVE_FAILURE_MESSAGE } from '../useWorkoutAction';
+import { formatSetName } from '../valueLabels';
 import type { EditedSetEntry } from './loadSetEntry';
 import { SetFormScreen } from './SetFormScreen';
-import { SAVE_FAILURE_MESSAGE } from './useSaveSet';
 import { useSetForm } from './useSetForm';
 
-export function EditSetForm({ set, setNumber }: EditedSetEntry): ReactNode {
-  const exercise = getProfile(set.profileId ?? (set.exerciseId as ProfileId));
+export function EditSetForm({ exercise, set, setNumber }: EditedSetEntry): ReactNode {
   const today = useToday();
   const haptics = useHaptics();
   const [isDeleting, setIsDeleting] = useState(false);
-  const form = useSetForm(set, exercise.loadKind);
+  const form = useSetForm(set, exercise, true);
   const guard = useLeaveGuard(form.isChanged);
-  const saveAction = useAction(async (services, values: SetValues) => {
+  const saveAction = useAction(async (services, fields: SetFields) => {
     if (guard.isLeaving) return;
-    await updateSet(services, { setId: set.id, ...values });
+    await updateSet(services, { setId: set.id, ...fields });
     haptics.playSuccess();
     guard.leave(navigateBack);
   }, SAVE_FAILURE_MESSAGE);
-  const { values } = form;
+  const { result } = form;
 
   function requestDeletion(): void {
     Keyboard.dismiss();
@@ -45,21 +43,21 @@ export function EditSetForm({ set, setNumber }: EditedSetEntry): ReactNode {
   return (
     <SetFormScreen
       exercise={exercise}
-      subtitle={`Edit set ${setNumber} · ${formatRelativeDate(set.localDate, today)}`}
+      subtitle={`Edit ${formatSetName({ type: set.type, setNumber }).toLowerCase()} · ${formatRelativeDate(set.localDate, today)}`}
       form={form}
       trailing={canDelete && <IconButton label="Delete" icon={Trash} onPress={requestDeletion} />}
       footer={
         <Button
           label="Save changes"
-          isDisabled={!values}
-          onPress={() => values && saveAction.run(values)}
+          isDisabled={!result}
+          onPress={() => result && saveAction.run(result)}
         />
       }
     >
       <DiscardSheet
         guard={guard}
         title="Discard your changes?"
-        message="The set keeps the weight and reps it had."
+        message="The set stays as it was."
       />
       {isDeleting && !guard.isLeaving && (
         <DeleteSetSheet

@@ -2,22 +2,21 @@ import type { ReactNode } from 'react';
 
 import { DiscardSheet } from '@/components/leaveGuard/DiscardSheet';
 import { useLeaveGuard } from '@/components/leaveGuard/useLeaveGuard';
-import { getProfile } from '@/exercises/profiles/catalog';
 import { Button } from '@/ui/controls/Button';
-import { getInitialValues } from './getInitialValues';
+import { getNewSetFields } from './getInitialFields';
 import type { NewSetEntry } from './loadSetEntry';
 import { SetFormScreen } from './SetFormScreen';
 import { useSaveSet } from './useSaveSet';
 import { useSetForm } from './useSetForm';
 import { useSetSubtitle } from './useSetSubtitle';
 
-export function NewSetForm({ exerciseId, date, defaults }: NewSetEntry): ReactNode {
-  const exercise = getProfile(exerciseId);
-  const form = useSetForm(getInitialValues(defaults.previousSet), exercise.loadKind);
+export function NewSetForm({ exercise, date, defaults }: NewSetEntry): ReactNode {
+  const form = useSetForm(getNewSetFields(defaults, exercise), exercise);
   const guard = useLeaveGuard(form.isChanged);
   const saveAction = useSaveSet(guard);
-  const { values } = form;
-  const subtitle = useSetSubtitle(defaults.setNumber, date);
+  const { result } = form;
+  const subtitle = useSetSubtitle(defaults, form.details.type, date);
+  const options = { isFromHistory: date !== undefined };
   return (
     <SetFormScreen
       exercise={exercise}
@@ -27,10 +26,9 @@ export function NewSetForm({ exerciseId, date, defaults }: NewSetEntry): ReactNo
       footer={
         <Button
           label="Save set"
-          isDisabled={!values}
+          isDisabled={!result}
           onPress={() =>
-            values &&
-            saveAction.run({ ...values, exerciseId, date }, { isFromHistory: date !== undefined })
+            result && saveAction.run({ ...result, exerciseId: exercise.id, date }, options)
           }
         />
       }
@@ -38,7 +36,7 @@ export function NewSetForm({ exerciseId, date, defaults }: NewSetEntry): ReactNo
       <DiscardSheet
         guard={guard}
         title="Discard this set?"
-        message="The weight and reps you entered have not been saved."
+        message="What you entered has not been saved."
       />
     </SetFormScreen>
   );

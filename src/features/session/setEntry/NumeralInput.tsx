@@ -36,8 +36,8 @@ export function NumeralInput({
   const shownText = value || placeholder;
   const hasUnit = unit !== undefined && shownText !== '';
   const unitWidth = hasUnit ? UNIT_WIDTH : 0;
-  // A decimal separator is about half as wide as a digit.
-  const digitCount = Math.max(1, shownText.length - (/[.,]/.test(shownText) ? 0.5 : 0));
+  // A separator is about half as wide as a digit.
+  const digitCount = Math.max(1, shownText.length - (shownText.match(/[.,:]/g)?.length ?? 0) / 2);
   const fittedSize = (width - unitWidth) / (digitCount * DIGIT_WIDTH_EM);
   const fontSize = Math.min(FONT_SIZE, height, fittedSize);
   const { lineHeight, ...textStyle } = getTextStyle('numeralXL', fontSize / FONT_SIZE);

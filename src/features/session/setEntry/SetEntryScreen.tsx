@@ -5,19 +5,14 @@ import { useAppQuery } from '@/components/hooks/useAppQuery';
 import { NotFoundScreen } from '@/ui/feedback/NotFoundScreen';
 import { QueryFallback } from '@/ui/feedback/QueryFallback';
 import { NavigationBar } from '@/ui/layout/NavigationBar';
-import { useExerciseParam } from '@/ui/routeParams';
 import { DraftSetForm } from './DraftSetForm';
 import { EditSetForm } from './EditSetForm';
-import { loadSetEntry } from './loadSetEntry';
+import { loadSetEntry, type SetEntryParams } from './loadSetEntry';
 import { NewSetForm } from './NewSetForm';
 
 export function SetEntryScreen(): ReactNode {
-  const { date, draftId, setId } = useLocalSearchParams<{
-    date?: string;
-    draftId?: string;
-    setId?: string;
-  }>();
-  const params = { exerciseId: useExerciseParam(), date, draftId, setId };
+  const { exerciseId, date, draftId, setId } = useLocalSearchParams<SetEntryParams>();
+  const params = { exerciseId, date, draftId, setId };
   // The query is static: saving deletes the draft, which must not change the form as it exits.
   const query = useAppQuery(['setEntry', params], (services) => loadSetEntry(services, params), {
     isStatic: true,

@@ -27,9 +27,8 @@ interface StepperProps {
   label: string;
   /** Replaces label on screen to say what the value means, as "Weight · per dumbbell" does. */
   heading?: string;
-  note: string | null;
+  note: string;
   field: SetFormField;
-  error: string | null;
   unit?: string;
   placeholder?: string;
   keyboardType: KeyboardTypeOptions;
@@ -43,7 +42,6 @@ export function Stepper({
   heading = label,
   note,
   field,
-  error,
   placeholder,
   isCompact,
   onFocus,
@@ -51,6 +49,7 @@ export function Stepper({
   ...inputProps
 }: StepperProps): ReactNode {
   const { colors } = useTheme();
+  const { error } = field;
   const haptics = useHaptics();
   const [isFocused, setIsFocused] = useState(false);
   const dragStartText = useRef(field.text);
@@ -78,7 +77,9 @@ export function Stepper({
     >
       <Row canWrap justify="space-between" style={styles.heading}>
         <Text preset="overline">{heading}</Text>
-        {note !== null && <Text preset="caption">{note}</Text>}
+        <Text preset="caption" color={field.isMissing ? 'flagged' : undefined}>
+          {note}
+        </Text>
       </Row>
       <Row gap={SPACING.xs}>
         <StepIconButton

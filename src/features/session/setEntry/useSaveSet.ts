@@ -5,10 +5,9 @@ import type { LeaveGuard } from '@/components/leaveGuard/useLeaveGuard';
 import type { WorkoutSet } from '@/domain/workoutSet';
 import { createErrorHandler } from '@/services/logger';
 import { useHaptics } from '@/ui/hooks/useHaptics';
-import { getActiveSession } from '@/useCases/log/getActiveSession';
+import { getActiveWorkout } from '@/useCases/log/getWorkout';
 import { saveSet } from '@/useCases/log/sets';
-
-export const SAVE_FAILURE_MESSAGE = 'The set could not be saved. Nothing is lost, so try again.';
+import { SAVE_FAILURE_MESSAGE } from '../useWorkoutAction';
 
 type NewSet = Parameters<typeof saveSet>[1];
 
@@ -43,10 +42,10 @@ export function useSaveSet(guard: LeaveGuard): Action<[NewSet, SaveOptions]> {
     const set = await saveSet(services, newSet);
     haptics.playSuccess();
     // The set is stored by now, so a failed read must not be reported as a failed save.
-    const activeSession = await getActiveSession(services).catch(
-      createErrorHandler(services.logger, 'getActiveSession'),
+    const activeWorkout = await getActiveWorkout(services).catch(
+      createErrorHandler(services.logger, 'getActiveWorkout'),
     );
-    const isInSession = !options.isFromHistory && activeSession?.session.id === set.sessionId;
+    const isInSession = !options.isFromHistory && activeWorkout?.session.id === set.sessionId;
     guard.leave(() => showSet(set, isInSession, options.isAnalysisRequested));
   }, SAVE_FAILURE_MESSAGE);
 }

@@ -1,9 +1,19 @@
-import type { LocalDate } from '@/domain/localDate';
-import { formatRelativeDate } from '@/ui/format/formatDate';
 import { useToday } from '@/components/hooks/useToday';
+import type { LocalDate } from '@/domain/localDate';
+import { isWarmUp, type SetType } from '@/domain/setValues';
+import { formatRelativeDate } from '@/ui/format/formatDate';
+import type { SetEntryDefaults } from '@/useCases/log/getSetEntryDefaults';
+import { formatSetName, SET_TYPE_LABELS } from '../valueLabels';
 
 /** Returns "Set 2", or "Set 2 · Yesterday" for a set that has a date of its own. */
-export function useSetSubtitle(setNumber: number, date: LocalDate | undefined): string {
+export function useSetSubtitle(
+  { setNumber, plannedSet }: SetEntryDefaults,
+  type: SetType,
+  date: LocalDate | undefined,
+): string {
   const today = useToday();
-  return date ? `Set ${setNumber} · ${formatRelativeDate(date, today)}` : `Set ${setNumber}`;
+  // Warm-ups are numbered separately, so setNumber no longer holds after a change to or from one.
+  const isNumberValid = isWarmUp({ type }) === (plannedSet !== null && isWarmUp(plannedSet));
+  const name = isNumberValid ? formatSetName({ type, setNumber }) : `${SET_TYPE_LABELS[type]} set`;
+  return date ? `${name} · ${formatRelativeDate(date, today)}` : name;
 }
