@@ -9,6 +9,7 @@ const FEATURES = [
   'progress',
   'recording',
   'report',
+  'routines',
   'session',
   'settings',
   'shell',

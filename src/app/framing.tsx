@@ -1,1 +1,1 @@
-export { FramingGuideScreen as default } from '@/features/exercises/FramingGuideScreen';
+export { FramingGuideScreen as default } from '@/features/exercises/framing/FramingGuideScreen';

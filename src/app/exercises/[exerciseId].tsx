@@ -1,1 +1,1 @@
-export { ExerciseDetailScreen as default } from '@/features/exercises/ExerciseDetailScreen';
+export { ExerciseScreen as default } from '@/features/exercises/page/ExerciseScreen';

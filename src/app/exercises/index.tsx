@@ -1,1 +1,1 @@
-export { ExercisePickerScreen as default } from '@/features/exercises/ExercisePickerScreen';
+export { LibraryScreen as default } from '@/features/exercises/library/LibraryScreen';

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { createContext, use, useState, type ReactNode } from 'react';
+import { createContext, use, useCallback, useState, type ReactNode } from 'react';
 
 import type { Exercise, ExerciseId } from '@/exercises/library/exercise';
 
@@ -38,10 +38,13 @@ export function ExercisePickerProvider({ children }: { children: ReactNode }): R
 /** Returns a function that opens the library over the current screen, to pick exercises. */
 export function useExercisePicker(): (request: PickRequest, pathname?: PickPathname) => void {
   const setRequest = use(SetPickRequestContext);
-  return (request, pathname = '/exercises') => {
-    setRequest(request);
-    router.push({ pathname, params: { isPicking: 'true' } });
-  };
+  return useCallback(
+    (request, pathname = '/exercises') => {
+      setRequest(request);
+      router.push({ pathname, params: { isPicking: 'true' } });
+    },
+    [setRequest],
+  );
 }
 
 /** The request that opened the current screen; null when it was opened without one. */

@@ -1,9 +1,13 @@
+import { router } from 'expo-router';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Text } from '@/ui/content/Text';
+import { Button } from '@/ui/controls/Button';
 import { StillFigure } from '@/ui/figure/StillFigure';
 import { Card } from '@/ui/layout/Card';
+import { Row } from '@/ui/layout/Stack';
 import { SPACING } from '@/ui/theme/tokens';
 import { LogSetButton } from './LogSetButton';
 
@@ -31,7 +35,16 @@ export function EmptyTrainingCard(): ReactNode {
       <Text color="textSecondary" align="center" style={styles.message}>
         Start one or log a set.
       </Text>
-      <LogSetButton variant="tonal" />
+      <Row canWrap gap={SPACING.sm} justify="center">
+        <LogSetButton variant="tonal" />
+        <Button
+          isSmall
+          label="Plan a routine"
+          icon={ListPlus}
+          variant="tonal"
+          onPress={() => router.push('/routine')}
+        />
+      </Row>
     </Card>
   );
 }

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { CompactOverlay } from '@/components/CompactOverlay';
+import { useExercise } from '@/components/hooks/useExercise';
 import type { LocalDate } from '@/domain/localDate';
-import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { getProfile } from '@/exercises/profiles/catalog';
 import { Text } from '@/ui/content/Text';
 import { Pressable } from '@/ui/controls/Pressable';
@@ -17,32 +17,32 @@ import { useTheme } from '@/ui/theme/useTheme';
 import type { TrainingFocus } from '@/useCases/log/getTrainingSummary';
 import { formatFocusValues, getFocusAdvice } from './describeFocus';
 
-const OVERLAY_HEIGHT = 164;
-const MAX_OVERLAY_WIDTH = 140;
+const OVERLAY_HEIGHT = 132;
+const MAX_OVERLAY_WIDTH = 112;
 const MIN_TEXT_WIDTH = 226;
 
 export function FocusCard({ focus, today }: { focus: TrainingFocus; today: LocalDate }): ReactNode {
   const { isLargeText } = useTheme();
   const overlayWidth = Math.min(MAX_OVERLAY_WIDTH, useWindowDimensions().width - MIN_TEXT_WIDTH);
   const { set, result } = focus;
-  const exercise = getProfile(set.profileId ?? 'back-squat');
+  const { name } = useExercise(set.exerciseId);
+  if (set.profileId === null) return null;
+  const profile = getProfile(set.profileId);
   return (
     <Pressable
       accessibilityHint="Opens the report"
       onPress={() => router.push(`/report/${set.id}?metric=${result.metric}`)}
     >
       <Card style={styles.card}>
-        <Column isFlexible justify="space-between" gap={SPACING.md} style={styles.text}>
+        <Column isFlexible justify="space-between" gap={SPACING.sm} style={styles.text}>
           <Column gap={SPACING.xs}>
             <Text preset="overline">Focus for today</Text>
             <Text preset="title2" style={styles.advice}>
-              {getFocusAdvice(exercise, result)}
+              {getFocusAdvice(profile, result)}
             </Text>
-            <Text preset="caption">
-              {`${getProfileExercise(exercise.id).name} · ${formatRelativeDate(set.localDate, today)}`}
-            </Text>
+            <Text preset="caption">{`${name} · ${formatRelativeDate(set.localDate, today)}`}</Text>
           </Column>
-          <StatusBadge status="flagged" label={formatFocusValues(exercise, result)} />
+          <StatusBadge status="flagged" label={formatFocusValues(profile, result)} />
         </Column>
         {!isLargeText && (
           <CompactOverlay
@@ -58,7 +58,12 @@ export function FocusCard({ focus, today }: { focus: TrainingFocus; today: Local
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.xs, paddingLeft: 18 },
-  text: { alignSelf: 'stretch', paddingVertical: 14 },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: SPACING.xs,
+    paddingLeft: SPACING.lg,
+  },
+  text: { alignSelf: 'stretch', paddingVertical: SPACING.md },
   advice: { marginTop: SPACING.xs },
 });

@@ -4,9 +4,10 @@ import Video from 'lucide-react-native/icons/video';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAppQuery } from '@/components/hooks/useAppQuery';
 import type { CameraAngle } from '@/exercises/identifiers';
 import { CAMERA_ANGLE_LABELS } from '@/exercises/labels';
-import { getProfileExercise } from '@/exercises/library/builtInExercises';
+import type { Exercise } from '@/exercises/library/exercise';
 import { getProfile } from '@/exercises/profiles/catalog';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { getFramingNotes, getOfferedAngles } from '@/exercises/visibility';
@@ -16,32 +17,41 @@ import { TripodGlyph } from '@/ui/content/TripodGlyph';
 import { Button } from '@/ui/controls/Button';
 import { SegmentedControl } from '@/ui/controls/SegmentedControl';
 import { NotFoundScreen } from '@/ui/feedback/NotFoundScreen';
+import { QueryFallback } from '@/ui/feedback/QueryFallback';
 import { ListCard } from '@/ui/layout/Card';
 import { NavigationBar } from '@/ui/layout/NavigationBar';
 import { Screen } from '@/ui/layout/Screen';
 import { Row } from '@/ui/layout/Stack';
-import { useExerciseParam } from '@/ui/routeParams';
 import { RADII, SPACING } from '@/ui/theme/tokens';
+import { getLastCameraAngle } from '@/useCases/log/getSetEntryDefaults';
+import { useExerciseDetails } from '../useExerciseQueries';
 import { AngleVisibility } from './AngleVisibility';
 import { FramingDiagram } from './FramingDiagram';
-import { useLatestSet } from './useLatestSet';
 
-function FramingGuide({ exercise }: { exercise: AnalysisProfile }): ReactNode {
+interface FramingGuideProps {
+  exercise: Exercise;
+  profile: AnalysisProfile;
+}
+
+function FramingGuide({ exercise, profile }: FramingGuideProps): ReactNode {
   const [pickedAngle, setPickedAngle] = useState<CameraAngle>();
+  const offeredAngles = getOfferedAngles(profile);
+  const lastAngleQuery = useAppQuery(['lastCameraAngle', exercise.id], (services) =>
+    getLastCameraAngle(services, { exerciseId: exercise.id }),
+  );
   // Sets from one angle are comparable, so latestAngle takes precedence over the recommended one.
-  const latestAngle = useLatestSet(exercise.id).data?.cameraAngle;
-  const cameraAngle = pickedAngle ?? latestAngle ?? exercise.recommendedAngles[0];
+  // It may belong to a profile that the exercise no longer has.
+  const latestAngle = offeredAngles.find((angle) => angle === lastAngleQuery.data);
+  const cameraAngle = pickedAngle ?? latestAngle ?? profile.recommendedAngles[0];
   const params = { exerciseId: exercise.id, cameraAngle };
-  const options = getOfferedAngles(exercise).map((value) => ({
+  const options = offeredAngles.map((value) => ({
     value,
     label: CAMERA_ANGLE_LABELS[value],
   }));
 
   return (
     <Screen
-      header={
-        <NavigationBar title="Place your phone" subtitle={getProfileExercise(exercise.id).name} />
-      }
+      header={<NavigationBar title="Place your phone" subtitle={exercise.name} />}
       footer={
         <Button
           label="Open camera"
@@ -50,7 +60,7 @@ function FramingGuide({ exercise }: { exercise: AnalysisProfile }): ReactNode {
         />
       }
     >
-      <FramingDiagram exercise={exercise} cameraAngle={cameraAngle} />
+      <FramingDiagram exercise={profile} cameraAngle={cameraAngle} />
       <SegmentedControl
         label="Camera angle"
         options={options}
@@ -58,7 +68,7 @@ function FramingGuide({ exercise }: { exercise: AnalysisProfile }): ReactNode {
         onChange={setPickedAngle}
         style={styles.angles}
       />
-      {getFramingNotes(exercise, cameraAngle).map((note) => (
+      {getFramingNotes(profile, cameraAngle).map((note) => (
         <Row key={note} gap={SPACING.sm} align="flex-start" style={styles.angles}>
           <Icon icon={Info} size={17} color="accent" />
           <Text preset="caption" color="textPrimary">
@@ -66,7 +76,7 @@ function FramingGuide({ exercise }: { exercise: AnalysisProfile }): ReactNode {
           </Text>
         </Row>
       ))}
-      <AngleVisibility exercise={exercise} cameraAngle={cameraAngle} />
+      <AngleVisibility exercise={profile} cameraAngle={cameraAngle} />
       <ListCard style={styles.tripodCard}>
         <Row gap={SPACING.md} style={styles.tripodRow}>
           <Icon icon={TripodGlyph} size={24} strokeWidth={1.8} />
@@ -81,9 +91,13 @@ function FramingGuide({ exercise }: { exercise: AnalysisProfile }): ReactNode {
 }
 
 export function FramingGuideScreen(): ReactNode {
-  const exerciseId = useExerciseParam();
-  if (!exerciseId) return <NotFoundScreen />;
-  return <FramingGuide key={exerciseId} exercise={getProfile(exerciseId)} />;
+  const query = useExerciseDetails();
+  if (query.data === undefined) return <QueryFallback query={query} header={<NavigationBar />} />;
+  const exercise = query.data?.exercise;
+  if (!exercise?.profileId) return <NotFoundScreen />;
+  return (
+    <FramingGuide key={exercise.id} exercise={exercise} profile={getProfile(exercise.profileId)} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,1 @@
+export { ExerciseEditorScreen as default } from '@/features/exercises/editor/ExerciseEditorScreen';
