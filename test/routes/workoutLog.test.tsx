@@ -30,11 +30,11 @@ describe('the Training tab', () => {
     expect(await screen.findByText('Checks')).toBeOnTheScreen();
   });
 
-  test('opens the day of a recent session in History', async () => {
+  test('opens the day of the workout that is up next in History', async () => {
     const services = createTestServices();
     await logSet(services, { date: '2026-12-30' });
     await renderApp({ services });
-    await pressControl(/^Legs/);
+    await pressControl('Back squat');
 
     expect(await findButton('Wednesday 30 December 2026, trained')).toBeSelected();
   });
