@@ -65,7 +65,7 @@ describe.each([
   test('gives the streak and the open flag', async () => {
     expect(await getTrainingSummary(services)).toMatchObject({
       streakWeekCount: 2,
-      focus: { set: { id: FILMED_SET_ID }, result: { metric: 'trunk' } },
+      focus: { set: { id: FILMED_SET_ID }, issue: { metric: 'trunk' } },
     });
   });
 

@@ -122,7 +122,10 @@ describe('a custom exercise', () => {
     await pressControl('Create');
     await findButton('Film a set');
 
-    expect((await listExercises(services)).at(-1)).toMatchObject({ name: 'Gironda', profileId: 'pull-up' });
+    expect((await listExercises(services)).at(-1)).toMatchObject({
+      name: 'Gironda',
+      profileId: 'pull-up',
+    });
   });
 
   test('is renamed, with its logging mode locked by its sets', async () => {
@@ -151,7 +154,9 @@ describe('a custom exercise', () => {
     await pressControl('Merge');
 
     expect(await screen.findByRole('heading', { name: 'Front squat' })).toBeOnTheScreen();
-    expect(await getExerciseDetails(services, { exerciseId: 'front-squat' })).toMatchObject({ setCount: 1 });
+    expect(await getExerciseDetails(services, { exerciseId: 'front-squat' })).toMatchObject({
+      setCount: 1,
+    });
   });
 
   test('has a Framing Guide when it borrows a profile', async () => {
@@ -178,7 +183,7 @@ describe('the exercise page', () => {
     await logSet(services, { weightKg: 90 });
     await openRoute('/exercises/back-squat', services);
     await pressControl('Records', 'radio');
-    await pressControl(/^Heaviest.*100.kg/);
+    await pressControl('Heaviest');
 
     expect(await findButton('Wednesday 30 December 2026, trained')).toBeSelected();
   });

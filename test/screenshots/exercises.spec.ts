@@ -1,4 +1,5 @@
-import { getButton } from '../e2e/support/locators';
+import { getButton, getField, getHeading } from '../e2e/support/locators';
+import { createDateControls } from '../e2e/support/workoutLog';
 import { expect, test } from './support/tour';
 
 test('first run, exercises and framing', async ({ page, preview, capture }) => {
@@ -9,12 +10,12 @@ test('first run, exercises and framing', async ({ page, preview, capture }) => {
 
   await getButton(page, 'Start session').click();
   await expect(getButton(page, 'Pull-up')).toBeAttached();
-  await capture('exercise-picker', { isScrolled: true });
+  await capture('library-first-use');
 
   await getButton(page, 'Back squat').click();
   await getButton(page, 'Pause demonstration').click();
   await page.getByRole('radio', { name: 'Chest dropping' }).click();
-  await capture('exercise-detail');
+  await capture('exercise-technique');
 
   await getButton(page, 'Film a set').click();
   await page.getByRole('radio', { name: 'Side' }).click();
@@ -24,4 +25,59 @@ test('first run, exercises and framing', async ({ page, preview, capture }) => {
   await preview.navigate('/framing?exerciseId=incline-dumbbell-press');
   await expect(page.getByRole('radio', { name: 'Foot end' })).toBeChecked();
   await capture('framing-guide-foot-end');
+});
+
+test('library and exercise page with a history', async ({ page, preview, capture }) => {
+  await preview.open({
+    controls: createDateControls(),
+    hasSampleHistory: true,
+    path: '/exercises',
+  });
+  await getButton(page, /^Recent: Add/)
+    .nth(1)
+    .click();
+  await getButton(page, 'Add Bulgarian split squat').first().click();
+  await getButton(page, 'Area: any').scrollIntoViewIfNeeded();
+  await capture('library');
+
+  await getField(page, 'Search exercises').fill('sqaut');
+  await getButton(page, 'Add Front squat').click();
+  await capture('library-search');
+
+  await getButton(page, 'Area: any').click();
+  await capture('library-area-filter');
+  await getButton(page, 'Any area').click();
+
+  await getButton(page, /^Back squat, /).click();
+  await getButton(page, 'Pause demonstration').click();
+  await page.getByRole('radio', { name: 'Records' }).click();
+  await capture('exercise-records', { isScrolled: true });
+  await page.getByRole('radio', { name: 'History' }).click();
+  await capture('exercise-history');
+});
+
+test('a custom exercise', async ({ page, preview, capture }) => {
+  await preview.open({ path: '/exercises' });
+  await getField(page, 'Search exercises').fill('Safety bar squat');
+  await capture('library-no-match');
+
+  await getButton(page, 'Create “Safety bar squat”').click();
+  await page.getByRole('radio', { name: 'Quads' }).click();
+  await page.getByRole('radio', { name: 'Barbell' }).click();
+  await capture('exercise-editor', { isScrolled: true });
+  await getButton(page, 'Create and add').click();
+  await expect(getButton(page, 'Finish')).toBeVisible();
+
+  await preview.navigate('/exercises');
+  await getField(page, 'Search exercises').fill('safety');
+  await getButton(page, /^Safety bar squat, Quads/).click();
+  await expect(page.getByText('No sets yet')).toBeVisible();
+  await capture('exercise-log-only');
+
+  await getButton(page, 'Exercise options').click();
+  await capture('exercise-menu');
+  await getButton(page, /^Merge into/).click();
+  await getButton(page, 'Back squat').click();
+  await expect(getHeading(page, 'Merge into Back squat?')).toBeVisible();
+  await capture('exercise-merge');
 });

@@ -5,7 +5,9 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { CompactOverlay } from '@/components/CompactOverlay';
 import { useExercise } from '@/components/hooks/useExercise';
 import type { LocalDate } from '@/domain/localDate';
+import { getMetricTitle } from '@/exercises/labels';
 import { getProfile } from '@/exercises/profiles/catalog';
+import { getSetAnswer } from '@/reportText/setAnswer';
 import { Text } from '@/ui/content/Text';
 import { Pressable } from '@/ui/controls/Pressable';
 import { StatusBadge } from '@/ui/feedback/StatusBadge';
@@ -15,7 +17,6 @@ import { Column } from '@/ui/layout/Stack';
 import { SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 import type { TrainingFocus } from '@/useCases/log/getTrainingSummary';
-import { formatFocusValues, getFocusAdvice } from './describeFocus';
 
 const OVERLAY_HEIGHT = 132;
 const MAX_OVERLAY_WIDTH = 112;
@@ -24,30 +25,33 @@ const MIN_TEXT_WIDTH = 226;
 export function FocusCard({ focus, today }: { focus: TrainingFocus; today: LocalDate }): ReactNode {
   const { isLargeText } = useTheme();
   const overlayWidth = Math.min(MAX_OVERLAY_WIDTH, useWindowDimensions().width - MIN_TEXT_WIDTH);
-  const { set, result } = focus;
+  const { set, report, issue } = focus;
   const { name } = useExercise(set.exerciseId);
-  if (set.profileId === null) return null;
-  const profile = getProfile(set.profileId);
+  const { profileId } = set;
+  if (profileId === null) return null;
+  const { cue, metric, values } = getSetAnswer(report, { profileId }, issue.metric);
+  if (metric === null) return null;
+  const title = getMetricTitle(getProfile(profileId), metric);
   return (
     <Pressable
       accessibilityHint="Opens the report"
-      onPress={() => router.push(`/report/${set.id}?metric=${result.metric}`)}
+      onPress={() => router.push(`/report/${set.id}?metric=${metric}`)}
     >
       <Card style={styles.card}>
         <Column isFlexible justify="space-between" gap={SPACING.sm} style={styles.text}>
           <Column gap={SPACING.xs}>
             <Text preset="overline">Focus for today</Text>
             <Text preset="title2" style={styles.advice}>
-              {getFocusAdvice(profile, result)}
+              {cue}
             </Text>
             <Text preset="caption">{`${name} · ${formatRelativeDate(set.localDate, today)}`}</Text>
           </Column>
-          <StatusBadge status="flagged" label={formatFocusValues(profile, result)} />
+          <StatusBadge status="flagged" label={values ? `${title} ${values}` : title} />
         </Column>
         {!isLargeText && (
           <CompactOverlay
             setId={set.id}
-            metric={result.metric}
+            metric={metric}
             width={overlayWidth}
             height={OVERLAY_HEIGHT}
           />

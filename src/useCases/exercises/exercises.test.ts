@@ -1,5 +1,9 @@
 import { createTestServices } from '@/test/support/createTestServices';
-import { addCustomExercise, addRoutine, CUSTOM_EXERCISE_FIELDS } from '@/test/support/exerciseFixtures';
+import {
+  addCustomExercise,
+  addRoutine,
+  CUSTOM_EXERCISE_FIELDS,
+} from '@/test/support/exerciseFixtures';
 import { logSet } from '@/test/support/setFixtures';
 import { getExerciseRecords } from '../progress/exerciseHistory';
 import { listRoutines } from '../routines/routines';
@@ -18,7 +22,10 @@ beforeEach(() => {
 });
 
 function changeFields(exerciseId, changes) {
-  return updateExercise(services, { exerciseId, fields: { ...CUSTOM_EXERCISE_FIELDS, ...changes } });
+  return updateExercise(services, {
+    exerciseId,
+    fields: { ...CUSTOM_EXERCISE_FIELDS, ...changes },
+  });
 }
 
 async function addLoggedExercise(fields, weightKg = 60) {
@@ -39,9 +46,12 @@ describe('createExercise', () => {
     expect(exercise.name).toBe(`'); DROP TABLE sets; 100%`);
   });
 
-  test.each(['back  SQUAT', 'Pull up'])('rejects %j, the name of a built-in exercise', async (name) => {
-    await expect(addCustomExercise(services, { name })).rejects.toThrow('another exercise');
-  });
+  test.each(['back  SQUAT', 'Pull up'])(
+    'rejects %j, the name of a built-in exercise',
+    async (name) => {
+      await expect(addCustomExercise(services, { name })).rejects.toThrow('another exercise');
+    },
+  );
 
   test.each([' ', 'x'.repeat(81)])('rejects a name of the wrong length', async (name) => {
     await expect(addCustomExercise(services, { name })).rejects.toThrow('name must be');

@@ -192,8 +192,7 @@ test('the latest open flag becomes the focus', async () => {
   await filmAnalyzedSet(services);
   expect((await getTrainingSummary(services)).focus).toMatchObject({
     set: { id },
-    result: { metric: 'trunk', state: 'flagged' },
-    issue: { okSetCount: 1 },
+    issue: { metric: 'trunk', okSetCount: 1 },
   });
 });
 

@@ -1,4 +1,4 @@
-import type { MetricResult } from '@/analysis/setReport';
+import type { SetReport } from '@/analysis/setReport';
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
 import type { Allowance } from '@/domain/allowance';
 import type { FormIssue } from '@/domain/formIssue';
@@ -19,7 +19,7 @@ const RECENT_SESSION_COUNT = 3;
 /** The focus is the latest flag that is not resolved. */
 export interface TrainingFocus {
   set: WorkoutSet;
-  result: MetricResult;
+  report: SetReport;
   issue: FormIssue;
 }
 
@@ -44,12 +44,11 @@ async function readFocus(repositories: ReadRepositories): Promise<TrainingFocus 
   const set = await repositories.sets.find(latestIssue.lastFlaggedSetId);
   if (!set) return null;
   const report = await repositories.reports.find(set.id);
+  if (!report) return null;
   const headlineIssue = openIssues.find(
-    (issue) => issue.lastFlaggedSetId === set.id && issue.metric === report?.headlineMetric,
+    (issue) => issue.lastFlaggedSetId === set.id && issue.metric === report.headlineMetric,
   );
-  const issue = headlineIssue ?? latestIssue;
-  const result = report?.metrics.find(({ metric }) => metric === issue.metric);
-  return result ? { set, result, issue } : null;
+  return { set, report, issue: headlineIssue ?? latestIssue };
 }
 
 export function getTrainingSummary({ database, clock }: Services): Promise<TrainingSummary> {

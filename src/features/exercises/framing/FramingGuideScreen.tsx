@@ -22,6 +22,7 @@ import { ListCard } from '@/ui/layout/Card';
 import { NavigationBar } from '@/ui/layout/NavigationBar';
 import { Screen } from '@/ui/layout/Screen';
 import { Row } from '@/ui/layout/Stack';
+import { useCameraAngleParam } from '@/ui/routeParams';
 import { RADII, SPACING } from '@/ui/theme/tokens';
 import { getLastCameraAngle } from '@/useCases/log/getSetEntryDefaults';
 import { useExerciseDetails } from '../useExerciseQueries';
@@ -42,7 +43,8 @@ function FramingGuide({ exercise, profile }: FramingGuideProps): ReactNode {
   // Sets from one angle are comparable, so latestAngle takes precedence over the recommended one.
   // It may belong to a profile that the exercise no longer has.
   const latestAngle = offeredAngles.find((angle) => angle === lastAngleQuery.data);
-  const cameraAngle = pickedAngle ?? latestAngle ?? profile.recommendedAngles[0];
+  const linkedAngle = useCameraAngleParam(profile.id);
+  const cameraAngle = pickedAngle ?? linkedAngle ?? latestAngle ?? profile.recommendedAngles[0];
   const params = { exerciseId: exercise.id, cameraAngle };
   const options = offeredAngles.map((value) => ({
     value,
