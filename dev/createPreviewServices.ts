@@ -7,7 +7,7 @@ import { browserFileExchange } from './fakes/browserFileExchange';
 import { createPreviewBilling } from './fakes/createPreviewBilling';
 import { createPreviewLogger } from './fakes/createPreviewLogger';
 import { FakeNotifications } from './fakes/FakeNotifications';
-import { loadBrowserPoseModel } from './model/loadBrowserPoseModel';
+import { loadYieldingPoseModel } from './model/loadBrowserPoseModel';
 import { createPreviewVideoServices } from './video/createPreviewVideoServices';
 
 const noop = (): void => undefined;
@@ -30,7 +30,7 @@ export function createPreviewServices(): Services {
     },
     fileExchange: browserFileExchange,
     haptics: { playSelection: noop, playSuccess: noop },
-    loadPoseModel: loadBrowserPoseModel,
+    loadPoseModel: loadYieldingPoseModel,
     logger,
     notifications: new FakeNotifications(),
   };

@@ -13,3 +13,14 @@ export function loadBrowserPoseModel(): Promise<PoseModel> {
   );
   return modelPromise;
 }
+
+/** Inference blocks the page, so this model first lets it draw and handle input. */
+export async function loadYieldingPoseModel(): Promise<PoseModel> {
+  const model = await loadBrowserPoseModel();
+  return {
+    async runInference(input) {
+      await new Promise((resolve) => setTimeout(resolve));
+      return model.runInference(input);
+    },
+  };
+}

@@ -6,11 +6,10 @@ import { readVideoDurationMs, readVideoFrames } from './readVideoFile';
 
 const readBlob = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
 
-async function waitWhilePaused(
-  { timesMs, signal }: DecodeRequest,
-  timestampMs: number,
-): Promise<void> {
-  const isPastMiddle = timestampMs > (timesMs[timesMs.length >> 1] ?? 0);
+/** Pauses a request that lies in the second half of the video. */
+async function waitWhilePaused({ timesMs, signal }: DecodeRequest, file: Blob): Promise<void> {
+  if (!getControls().isDecodingPaused) return;
+  const isPastMiddle = (timesMs[0] ?? 0) >= (await readVideoDurationMs(file)) / 2;
   await waitWhile(() => isPastMiddle && getControls().isDecodingPaused && !signal?.aborted);
 }
 
@@ -19,10 +18,9 @@ const videoDecoder: VideoDecoder = {
     return { durationMs: await readVideoDurationMs(await readBlob(uri)) };
   },
   async decodeFrames(request, onFrame) {
-    for await (const frame of readVideoFrames(await readBlob(request.uri), request)) {
-      // Inference blocks the page, so each frame first lets it draw and handle input.
-      await new Promise((resolve) => setTimeout(resolve));
-      await waitWhilePaused(request, frame.timestampMs);
+    const file = await readBlob(request.uri);
+    await waitWhilePaused(request, file);
+    for await (const frame of readVideoFrames(file, request)) {
       if (request.signal?.aborted) return;
       await onFrame(frame);
     }

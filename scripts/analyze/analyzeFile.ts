@@ -28,7 +28,7 @@ function loadSequence(
 ): Promise<PoseSequence> {
   return path.extname(filePath).toLowerCase() === '.json'
     ? readKeypointFile(filePath)
-    : trackVideoFile(filePath, setup, onProgress);
+    : trackVideoFile(filePath, setup, { onProgress });
 }
 
 export async function analyzeFile(

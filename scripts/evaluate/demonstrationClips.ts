@@ -56,9 +56,7 @@ async function trackRenderedSet(set: DemonstrationSet): Promise<PoseSequence> {
       setup: { profileId: set.profileId, cameraAngle: set.cameraAngle },
       model: await loadNodePoseModel(),
       durationMs: set.durationMs,
-      async decodeFrames({ timesMs }, onFrame) {
-        for (const timeMs of timesMs) await onFrame(renderer.renderFrame(timeMs));
-      },
+      decodeFrames: async ({ timesMs }) => timesMs.map((timeMs) => renderer.renderFrame(timeMs)),
     });
   } finally {
     renderer.dispose();

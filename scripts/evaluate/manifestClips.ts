@@ -3,7 +3,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { analyzeSequence } from '@/analysis/analyzeSequence';
-import { CAMERA_ANGLES, PROFILE_IDS, METRICS } from '@/exercises/identifiers';
+import { METRICS } from '@/exercises/identifiers';
 import type { PoseSequence } from '@/pose/poseSequence';
 import { readKeypointFile } from '../analyze/readKeypointFile';
 import { assertReadableFile } from '../video/assertReadableFile';
@@ -11,26 +11,8 @@ import { InputError } from '../video/inputError';
 import { trackVideoFile } from '../video/trackVideoFile';
 import type { Clip, Source } from './clip';
 import { hashSources, loadCachedKeypoints, TRACKER_DIRECTORIES } from './keypointCache';
+import { getEntrySetup, readManifest } from './readManifest';
 import { trackReencodedVideo } from './trackReencodedVideo';
-
-const entrySchema = type({
-  file: 'string',
-  /** For a keypoint file: the keypoints of its video after re-encoding. */
-  'reencodedFile?': 'string',
-  exerciseId: type.enumerated(...PROFILE_IDS, null),
-  cameraAngle: type.enumerated(...CAMERA_ANGLES, null),
-  repCount: 'number.integer >= 0',
-  repCountTolerance: 'number.integer >= 0',
-  isCameraMoving: 'boolean',
-  isUniform: 'boolean',
-  faults: type({ metric: type.enumerated(...METRICS), repNumbers: 'number[]' }).array(),
-  'referenceReps?': type({
-    bottomMs: 'number',
-    trunkLeanDeg: 'number',
-    thighAngleDeg: 'number',
-  }).array(),
-});
-const parseManifest = type('string.json.parse').to(entrySchema.array());
 
 const parsePairs = type('string.json.parse').to(
   type({
@@ -41,12 +23,7 @@ const parsePairs = type('string.json.parse').to(
 );
 
 export async function loadManifestClips(manifestPath: string, namePattern = /./): Promise<Clip[]> {
-  assertReadableFile(manifestPath);
-  const entries = parseManifest(readFileSync(manifestPath, 'utf8'));
-  if (entries instanceof type.errors) {
-    throw new InputError(`${manifestPath} is not a manifest: ${entries.summary.split('\n')[0]}`);
-  }
-
+  const entries = readManifest(manifestPath);
   const trackerHash = hashSources(TRACKER_DIRECTORIES);
   const clips: Clip[] = [];
   for (const { file, reencodedFile, exerciseId, cameraAngle, ...labels } of entries) {
@@ -55,11 +32,7 @@ export async function loadManifestClips(manifestPath: string, namePattern = /./)
     if (!namePattern.test(name)) continue;
     assertReadableFile(filePath);
     const isKeypointFile = ext === '.json';
-    // A clip without an exercise has no reps, and must have none as a squat either.
-    const setup = {
-      profileId: exerciseId ?? 'bodyweight-squat',
-      cameraAngle: cameraAngle ?? 'side',
-    };
+    const setup = getEntrySetup({ exerciseId, cameraAngle });
     const trackCached = (cacheName: string, track: typeof trackVideoFile): Promise<PoseSequence> =>
       loadCachedKeypoints(
         cacheName,

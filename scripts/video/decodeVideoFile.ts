@@ -51,12 +51,11 @@ async function readAtLeast(
   return Buffer.concat(parts);
 }
 
-/** Streams upright RGB frames at up to SAVED_VIDEO_FRAME_RATE, awaiting onFrame for each. */
-export async function decodeVideoFile(
+/** Streams upright RGB frames at up to SAVED_VIDEO_FRAME_RATE. */
+export async function* decodeVideoFile(
   video: VideoFile,
   maxSize: number,
-  onFrame: (frame: PixelFrame) => Promise<void>,
-): Promise<void> {
+): AsyncGenerator<PixelFrame, void> {
   const { child, exitCode } = await startFfmpegProcess('ffmpeg', [
     ...['-hide_banner', '-nostats', ...createInputArguments(video.filePath), '-map', '0:V:0'],
     ...['-vf', createFilterGraph(video, maxSize), '-fps_mode', 'passthrough'],
@@ -79,7 +78,7 @@ export async function decodeVideoFile(
       pending = pending.subarray(byteCount);
       hasFrame = true;
       const timestampMs = Math.round(1000 * time);
-      await onFrame({ width, height, timestampMs, channelCount: CHANNEL_COUNT, data });
+      yield { width, height, timestampMs, channelCount: CHANNEL_COUNT, data };
     }
     if ((await exitCode) !== 0 || !hasFrame) {
       throw new InputError(`ffmpeg cannot decode ${video.filePath}: ${lastLogLine}`);

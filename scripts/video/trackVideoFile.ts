@@ -1,22 +1,46 @@
 import type { AnalysisSetup } from '@/exercises/identifiers';
+import { MAX_FRAME_SIZE } from '@/pose/pixelFrame';
 import type { PoseSequence } from '@/pose/poseSequence';
 import { trackVideo } from '@/pose/trackVideo';
 import { loadNodePoseModel } from '../model/loadNodePoseModel';
+import { createFrameReader } from './createFrameReader';
 import { decodeVideoFile } from './decodeVideoFile';
 import { probeVideoFile } from './probeVideoFile';
+
+interface TrackingListener {
+  onProgress?(fraction: number): void;
+  /** Called for each request to the decoder, with its number of frames. */
+  onDecodeRequest?(frameCount: number): void;
+  onInference?(): void;
+}
 
 /** Throws InputError when filePath is not a readable video or ffmpeg is missing. */
 export async function trackVideoFile(
   filePath: string,
   setup: AnalysisSetup,
-  onProgress?: (fraction: number) => void,
+  { onProgress, onDecodeRequest, onInference }: TrackingListener = {},
 ): Promise<PoseSequence> {
   const video = await probeVideoFile(filePath);
-  return trackVideo({
-    setup,
-    model: await loadNodePoseModel(),
-    durationMs: video.durationMs,
-    decodeFrames: ({ maxSize }, onFrame) => decodeVideoFile(video, maxSize, onFrame),
-    onProgress,
-  });
+  const model = await loadNodePoseModel();
+  const stream = decodeVideoFile(video, MAX_FRAME_SIZE);
+  const readFrames = createFrameReader(stream);
+  try {
+    return await trackVideo({
+      setup,
+      model: {
+        runInference(input) {
+          onInference?.();
+          return model.runInference(input);
+        },
+      },
+      durationMs: video.durationMs,
+      decodeFrames({ timesMs }) {
+        onDecodeRequest?.(timesMs.length);
+        return readFrames(timesMs);
+      },
+      onProgress,
+    });
+  } finally {
+    await stream.return();
+  }
 }

@@ -31,6 +31,7 @@ const ORIENTATION_LOCKERS = {
 export function createDisplay(): Display {
   // 'current' takes two native calls, and must not complete after a later mode.
   const enqueueTask = createTaskQueue();
+  let keepAwakeCount = 0;
   return {
     getFontScale: () => PixelRatio.getFontScale(),
     setOrientationMode(mode) {
@@ -39,7 +40,9 @@ export function createDisplay(): Display {
       );
     },
     setKeepAwake(isKeptAwake) {
-      const update = isKeptAwake ? activateKeepAwakeAsync : deactivateKeepAwake;
+      // The camera and the analysis that follows it overlap, and the first to end must not end both.
+      keepAwakeCount = Math.max(0, keepAwakeCount + (isKeptAwake ? 1 : -1));
+      const update = keepAwakeCount > 0 ? activateKeepAwakeAsync : deactivateKeepAwake;
       update(KEEP_AWAKE_TAG).catch(
         createErrorHandler(deviceLogger, `setKeepAwake(${isKeptAwake})`),
       );

@@ -1,7 +1,8 @@
 import type { AnalysisSetup } from '@/exercises/identifiers';
-import { decodePose } from './decodePose';
+import { decodePose, type PoseEstimate } from './decodePose';
 import type { PixelFrame } from './pixelFrame';
 import { INPUT_LENGTH, type PoseModel, type PoseModelOutputs } from './poseModel';
+import { canReusePose, createReusablePose, isPoseRecent, type ReusablePose } from './poseReuse';
 import type { PoseFrame } from './poseSequence';
 import { sampleRegion } from './sampleRegion';
 import {
@@ -23,10 +24,33 @@ export interface PoseTracker {
   state: TrackerState;
   /** Allocated on the first frame, because capturing a typed array copies it. */
   input: ModelInput | null;
+  reusablePose: ReusablePose | null;
 }
 
 export function createPoseTracker(setup: AnalysisSetup): PoseTracker {
-  return { state: createTrackerState(setup), input: null };
+  return { state: createTrackerState(setup), input: null, reusablePose: null };
+}
+
+/** Begins frame, and answers the track's inference with the last pose if its joints have not moved. */
+function beginFrame(tracker: PoseTracker, frame: PixelFrame, searchBudget: number): void {
+  'worklet';
+  const { reusablePose } = tracker;
+  const state = startFrame(tracker.state, frame, searchBudget);
+  const isReused = state.isTrackUpdatePending && reusablePose && canReusePose(reusablePose, frame);
+  tracker.state = isReused ? updateTracker(state, reusablePose.estimate) : state;
+}
+
+function finishFrame(
+  tracker: PoseTracker,
+  frame: PixelFrame,
+  previousEstimate: PoseEstimate | null,
+): PoseFrame {
+  'worklet';
+  const { estimate, plan } = tracker.state;
+  if (plan.isReuseAllowed && estimate !== tracker.reusablePose?.estimate) {
+    tracker.reusablePose = createReusablePose(estimate, previousEstimate, frame);
+  }
+  return getPoseFrame(tracker.state);
 }
 
 /** Returns the input of the frame's next inference, or null when the frame needs no more. */
@@ -54,11 +78,12 @@ export function trackFrameSync(
   runInference: (input: ModelInput) => PoseModelOutputs,
 ): PoseFrame {
   'worklet';
-  tracker.state = startFrame(tracker.state, frame, LIVE_SEARCH_BUDGET);
+  const previousEstimate = tracker.state.estimate;
+  beginFrame(tracker, frame, LIVE_SEARCH_BUDGET);
   for (let input = prepareInput(tracker, frame); input; input = prepareInput(tracker, frame)) {
     applyOutputs(tracker, runInference(input));
   }
-  return getPoseFrame(tracker.state);
+  return finishFrame(tracker, frame, previousEstimate);
 }
 
 /**
@@ -71,9 +96,23 @@ export async function trackFrame(
   model: PoseModel,
   searchBudget = LIVE_SEARCH_BUDGET,
 ): Promise<PoseFrame> {
-  tracker.state = startFrame(tracker.state, frame, searchBudget);
+  const previousEstimate = tracker.state.estimate;
+  beginFrame(tracker, frame, searchBudget);
   for (let input = prepareInput(tracker, frame); input; input = prepareInput(tracker, frame)) {
     applyOutputs(tracker, await model.runInference(input));
   }
+  return finishFrame(tracker, frame, previousEstimate);
+}
+
+/**
+ * Tracks a time at which the picture is known to be that of the previous frame. Returns null when the
+ * last pose may not be reused; the caller then decodes the frame and passes it to trackFrame.
+ */
+export function trackStillFrame(tracker: PoseTracker, timestampMs: number): PoseFrame | null {
+  const { state, reusablePose } = tracker;
+  if (!state.track) return { t: timestampMs, joints: null };
+  if (!reusablePose || !isPoseRecent(reusablePose, timestampMs)) return null;
+  const startedState = startFrame(state, { ...state.frameSize, timestampMs }, 0);
+  tracker.state = updateTracker(startedState, reusablePose.estimate);
   return getPoseFrame(tracker.state);
 }

@@ -1,8 +1,15 @@
 import type { AnalysisSetup } from '@/exercises/identifiers';
+import {
+  type DecodeFrames,
+  decodeMissingFrames,
+  decodeMovingFrames,
+  type FrameWindow,
+  WINDOW_LENGTH,
+} from './frameWindow';
 import { MAX_FRAME_SIZE, type PixelFrame } from './pixelFrame';
 import type { PoseModel } from './poseModel';
-import type { PoseSequence } from './poseSequence';
-import { createPoseTracker, trackFrame } from './poseTracker';
+import type { PoseFrame, PoseSequence } from './poseSequence';
+import { createPoseTracker, trackFrame, trackStillFrame } from './poseTracker';
 
 /** At half this rate the peak trunk error grows from 2.5° to 6.4°; a higher one only costs time. */
 export const SAVED_VIDEO_FRAME_RATE = 15;
@@ -18,11 +25,11 @@ export interface TrackVideoOptions {
   setup: AnalysisSetup;
   model: PoseModel;
   durationMs: number;
-  /** Awaits onFrame with the frame at each of sampling.timesMs, in order. */
-  decodeFrames(
-    sampling: VideoSampling,
-    onFrame: (frame: PixelFrame) => Promise<void>,
-  ): Promise<void>;
+  /**
+   * Returns the frame at each of sampling.timesMs, or null where the video is damaged. It is called
+   * many times, and never for a time more than WINDOW_LENGTH samples before the latest one.
+   */
+  decodeFrames(sampling: VideoSampling): Promise<(PixelFrame | null)[]>;
   /** Receives the tracked fraction of the video, in 0..1. */
   onProgress?(fraction: number): void;
 }
@@ -37,21 +44,45 @@ export function planVideoSampling(durationMs: number): VideoSampling {
   };
 }
 
-/** Tracks a saved video. Unlike live tracking, a search runs to its end on one frame. */
+/**
+ * Tracks a saved video, and decodes no frame between two that are alike. Unlike live tracking, a
+ * search runs to its end on one frame.
+ */
 export async function trackVideo(options: TrackVideoOptions): Promise<PoseSequence> {
-  const { setup, model, durationMs, decodeFrames, onProgress } = options;
+  const { setup, model, durationMs, onProgress } = options;
+  const { timesMs, maxSize } = planVideoSampling(durationMs);
+  const decodeFrames: DecodeFrames = (batchMs) =>
+    options.decodeFrames({ timesMs: batchMs, maxSize });
   const tracker = createPoseTracker(setup);
   const sequence: PoseSequence = { width: 0, height: 0, frames: [] };
-  let previousTimestampMs = -Infinity;
+  const frames: FrameWindow = new Map();
+  const decodeWindow = tracker.state.plan.isReuseAllowed ? decodeMovingFrames : decodeMissingFrames;
 
-  await decodeFrames(planVideoSampling(durationMs), async (frame) => {
+  async function trackTime(timeMs: number): Promise<PoseFrame | null> {
+    const stillFrame = frames.has(timeMs) ? null : trackStillFrame(tracker, timeMs);
+    if (stillFrame) return stillFrame;
+    await decodeMissingFrames(frames, [timeMs], decodeFrames);
+    const frame = frames.get(timeMs);
+    frames.delete(timeMs);
     // With fewer frames than sample times, the decoder returns the same frame more than once.
-    if (frame.timestampMs <= previousTimestampMs) return;
-    previousTimestampMs = frame.timestampMs;
+    if (!frame || frame.timestampMs <= (sequence.frames.at(-1)?.t ?? -Infinity)) return null;
     sequence.width = frame.width;
     sequence.height = frame.height;
-    sequence.frames.push(await trackFrame(tracker, frame, model, Infinity));
-    onProgress?.(Math.min(1, frame.timestampMs / durationMs));
-  });
+    return trackFrame(tracker, frame, model, Infinity);
+  }
+
+  for (const [index, timeMs] of timesMs.entries()) {
+    if (index % WINDOW_LENGTH === 0) {
+      // The window ends on the first time of the next, so that its last interval has two ends.
+      const windowTimesMs = timesMs.slice(index, index + WINDOW_LENGTH + 1);
+      await decodeWindow(frames, windowTimesMs, decodeFrames);
+    }
+    // The times that were not decoded are known to be like this frame, not like an earlier one.
+    if (frames.has(timeMs) && !frames.has(timesMs[index + 1] ?? timeMs))
+      tracker.reusablePose = null;
+    const poseFrame = await trackTime(timeMs);
+    if (poseFrame) sequence.frames.push(poseFrame);
+    onProgress?.(timeMs / durationMs);
+  }
   return sequence;
 }

@@ -16,6 +16,11 @@ export interface TrackingPlan extends Orientation {
   /** True when a bench or a seat keeps the trunk stationary during the set. */
   isTrunkSupported: boolean;
   isSupine: boolean;
+  /**
+   * False for seated and lying lifts. Their arms are tracked so unsteadily that the analysis needs a
+   * reading of its own from every frame.
+   */
+  isReuseAllowed: boolean;
 }
 
 // The model's output follows its input rotation, so the seeds have only plausible rotations.
@@ -34,9 +39,11 @@ function selectOrientation(posture: Posture, cameraAngle: CameraAngle): Orientat
 
 export function getTrackingPlan({ profileId, cameraAngle }: AnalysisSetup): TrackingPlan {
   const { posture } = getProfile(profileId);
+  const isTrunkSupported = posture === 'supine' || posture === 'seated';
   return {
     ...selectOrientation(posture, cameraAngle),
-    isTrunkSupported: posture === 'supine' || posture === 'seated',
+    isTrunkSupported,
+    isReuseAllowed: !isTrunkSupported,
     isSupine: posture === 'supine',
   };
 }

@@ -1,6 +1,7 @@
 import { Skia } from '@shopify/react-native-skia';
 import { Paths } from 'expo-file-system';
 import { EventEmitter } from 'node:events';
+import { AppState } from 'react-native';
 
 import { writeMockFile } from './mockFiles';
 
@@ -9,10 +10,18 @@ export const nativeVideo = {
   finalStatus: 'readyToPlay',
   pictureDurationSec: 2,
   liveObjects: new Set(),
+  playerCount: 0,
+  /** Called at the start of each batch. */
+  onBatch: () => {},
 };
 
 export function resetNativeVideo() {
-  Object.assign(nativeVideo, { finalStatus: 'readyToPlay', pictureDurationSec: 2 });
+  Object.assign(nativeVideo, {
+    finalStatus: 'readyToPlay',
+    pictureDurationSec: 2,
+    playerCount: 0,
+    onBatch: () => {},
+  });
   nativeVideo.liveObjects.clear();
 }
 
@@ -31,6 +40,7 @@ function encodeThumbnail({ width, height, requestedTime }) {
 /** Follows VideoModule.swift and VideoModule.kt: seconds, and no frame before the item has loaded. */
 export const expoVideo = {
   createVideoPlayer() {
+    nativeVideo.playerCount += 1;
     const events = new EventEmitter();
     const player = createSharedObject({
       status: 'loading',
@@ -41,6 +51,9 @@ export const expoVideo = {
       },
       async generateThumbnailsAsync(timesSec, { maxHeight }) {
         if (player.status !== 'readyToPlay') return [];
+        nativeVideo.onBatch();
+        // iOS takes the decoder from an app in the background.
+        if (AppState.currentState === 'background') throw new Error('Operation Interrupted');
         if (timesSec.some((timeSec) => timeSec >= nativeVideo.pictureDurationSec)) {
           throw new Error('Failed to generate thumbnail');
         }

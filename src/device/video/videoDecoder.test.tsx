@@ -1,5 +1,6 @@
 import { Paths } from 'expo-file-system';
 
+import { resetAppState, setAppState } from '@/test/device/nativeAppState';
 import { nativeVideo, resetNativeVideo } from '@/test/device/nativeVideo';
 import { videoDecoder } from './videoDecoder';
 
@@ -12,8 +13,13 @@ jest.mock(
 const URI = 'file:///mock/document/videos/set.mp4';
 const TIMES_MS = Array.from({ length: 20 }, (_, index) => index * 100);
 
-beforeEach(resetNativeVideo);
-afterEach(() => jest.useRealTimers());
+beforeEach(() => {
+  jest.useFakeTimers({ advanceTimers: true });
+  resetAppState();
+  resetNativeVideo();
+});
+// This releases the idle player.
+afterEach(() => jest.runOnlyPendingTimers());
 
 async function decodeFrames(request = {}, onFrame = () => {}) {
   const frames = [];
@@ -43,11 +49,10 @@ describe('probeVideo', () => {
   });
 
   test('rejects a file that never finishes loading', async () => {
-    jest.useFakeTimers();
     nativeVideo.finalStatus = 'loading';
-    const result = videoDecoder.probeVideo(URI);
-    jest.runAllTimers();
-    await expect(result).rejects.toThrow('within 15000 ms');
+    const result = videoDecoder.probeVideo(URI).catch((error) => error.message);
+    await jest.runAllTimersAsync();
+    expect(await result).toContain('within 15000 ms');
   });
 });
 
@@ -68,6 +73,29 @@ describe('decodeFrames', () => {
     expect(await decodeFrames({ timesMs: [1800, 1999] })).toHaveLength(2);
   });
 
+  test('loads one player for consecutive requests', async () => {
+    await decodeFrames({ timesMs: [0] });
+    await decodeFrames({ timesMs: [100] });
+    expect(nativeVideo.playerCount).toBe(1);
+  });
+
+  test('loads a new player after a failure', async () => {
+    nativeVideo.onBatch = jest.fn().mockImplementationOnce(() => {
+      throw new Error('Cannot Decode');
+    });
+    await expect(decodeFrames()).rejects.toThrow('Cannot Decode');
+    await decodeFrames();
+    expect(nativeVideo.playerCount).toBe(2);
+  });
+
+  test('resumes a batch that failed while the app was in the background', async () => {
+    nativeVideo.onBatch = jest.fn().mockImplementationOnce(() => {
+      setAppState('background');
+      setTimeout(() => setAppState('active'), 50);
+    });
+    expect((await decodeFrames()).map((frame) => frame.timestampMs)).toEqual(TIMES_MS);
+  });
+
   test('stops at the frame where the signal aborts', async () => {
     const controller = new AbortController();
     const frames = await decodeFrames({ signal: controller.signal }, () => controller.abort());
@@ -76,6 +104,7 @@ describe('decodeFrames', () => {
 
   test('releases every native object and temporary file', async () => {
     await decodeFrames();
+    jest.runOnlyPendingTimers();
     expect(nativeVideo.liveObjects.size).toBe(0);
     expect(Paths.cache.list()).toEqual([]);
   });
@@ -85,6 +114,7 @@ describe('decodeFrames', () => {
       throw new Error('Inference failed.');
     };
     await expect(decodeFrames({}, failInference)).rejects.toThrow('Inference failed.');
+    jest.runOnlyPendingTimers();
     expect(nativeVideo.liveObjects.size).toBe(0);
   });
 });

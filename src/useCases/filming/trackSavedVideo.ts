@@ -5,6 +5,7 @@ import type { PoseSequence } from '@/pose/poseSequence';
 import { trackVideo } from '@/pose/trackVideo';
 import { createErrorHandler } from '@/services/logger';
 import type { Services } from '@/services/services';
+import { createResumingDecoder, DecoderError } from './createResumingDecoder';
 import { probeDurationMs } from './videoFiles';
 
 export interface TrackingOptions {
@@ -29,31 +30,25 @@ export async function trackSavedVideo(
     .loadPoseModel()
     .catch(createErrorHandler(services.logger, 'loadPoseModel'));
   if (!model) return { outcome: 'modelUnavailable' };
-  // The decoder calls the tracker, so the errors of both arrive as one rejection.
-  let isInDecoder = false;
   try {
     const sequence = await trackVideo({
       setup: getAnalysisSetup(setup),
       model,
       durationMs,
-      onProgress,
-      async decodeFrames(sampling, onFrame) {
-        isInDecoder = true;
-        await services.videoDecoder.decodeFrames({ ...sampling, uri, signal }, async (frame) => {
-          isInDecoder = false;
-          await onFrame(frame);
-          isInDecoder = true;
-        });
-        isInDecoder = false;
+      decodeFrames: createResumingDecoder(services, { uri, signal }),
+      onProgress(fraction) {
+        if (signal?.aborted) throw new Error('signal was aborted.');
+        onProgress?.(fraction);
       },
     });
-    if (signal?.aborted) return { outcome: 'cancelled' };
     return { outcome: 'tracked', sequence: decodeKeypoints(encodeKeypoints(sequence)) };
   } catch (error) {
     if (signal?.aborted) return { outcome: 'cancelled' };
-    services.logger.logError(isInDecoder ? 'decodeFrames' : 'trackVideo', error);
-    // The phone's decoder writes each frame to a temporary file.
-    if (isStorageFullError(error)) return { outcome: 'storageFull' };
-    return { outcome: isInDecoder ? 'videoUnreadable' : 'trackingError' };
+    if (error instanceof DecoderError) {
+      // The phone's decoder writes each frame to a temporary file.
+      return { outcome: isStorageFullError(error.cause) ? 'storageFull' : 'videoUnreadable' };
+    }
+    services.logger.logError('trackVideo', error);
+    return { outcome: 'trackingError' };
   }
 }
