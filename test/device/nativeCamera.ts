@@ -16,6 +16,7 @@ export const nativeCamera = {
   frameOptions: null,
   recorder: null,
   startError: null,
+  sessionConfiguration: undefined,
   emit: (eventName, ...values) => sessionEvents.emit(eventName, ...values),
 };
 
@@ -65,8 +66,12 @@ const createCameraSession = async () => ({
   addOnErrorListener: createSubscriber('error'),
   addOnInterruptionStartedListener: createSubscriber('interruptionStarted'),
   addOnInterruptionEndedListener: createSubscriber('interruptionEnded'),
-  async configure(connections) {
-    nativeCamera.connections = connections;
+  async configure(connections, sessionConfiguration) {
+    Object.assign(nativeCamera, { connections, sessionConfiguration });
+    // CameraX reads the orientation when it binds; AVFoundation follows it afterwards too.
+    for (const { output } of connections.flatMap(({ outputs }) => outputs)) {
+      output.boundOrientation = output.outputOrientation;
+    }
   },
   async start() {
     nativeCamera.isRunning = true;
@@ -78,17 +83,28 @@ const createCameraSession = async () => ({
   },
 });
 
+/** Follows HybridDeviceOrientationManager. The interface stays upright, as under a rotation lock. */
+function createOrientationManager(source) {
+  let subscription = null;
+  return {
+    startOrientationUpdates(onChanged) {
+      subscription = createSubscriber(`${source}Orientation`)(onChanged);
+    },
+    stopOrientationUpdates: () => subscription?.remove(),
+  };
+}
+
 export const visionCamera = {
   CommonResolutions: { HD_16_9: { width: 720, height: 1280 } },
   HybridFrameConverter: mockConverter,
   NativePreviewView: 'NativePreviewView',
   VisionCamera: {
     createCameraSession,
+    createOrientationManager,
     cameraPermissionStatus: 'not-determined',
     requestCameraPermission: async () => false,
   },
   getDefaultCameraDevice: async (position) => (nativeCamera.hasDevice ? { position } : undefined),
-  useOrientation: () => 'left',
   usePreviewOutput: () => useState({ name: 'preview' })[0],
   useVideoOutput: () => useState(createVideoOutput)[0],
   useFrameOutput(options) {

@@ -1,4 +1,3 @@
-import { addOrientationChangeListener } from 'expo-screen-orientation';
 import {
   type ReactElement,
   useEffect,
@@ -7,12 +6,11 @@ import {
   useMemo,
   useState,
 } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import {
   type CameraOrientation,
   type CameraOutput,
   NativePreviewView,
-  useOrientation,
   usePreviewOutput,
   useVideoOutput,
 } from 'react-native-vision-camera';
@@ -21,23 +19,40 @@ import type { CameraViewProps } from '@/services/camera';
 import { createCameraRecorder } from './createCameraRecorder';
 import { CAMERA_RESOLUTION } from './loadTrackingResources';
 import { openCameraSession } from './openCameraSession';
+import { useDeviceOrientation } from './useDeviceOrientation';
 import { useTrackingOutput } from './useTrackingOutput';
 
 /** This rate produces 30 MB per minute. */
 const VIDEO_BITS_PER_SECOND = 4_000_000;
 
+interface CameraPipelineProps extends CameraViewProps {
+  orientation: CameraOrientation;
+  onRecordingChange(isRecording: boolean): void;
+}
+
 function setOutputOrientation(outputs: CameraOutput[], orientation: CameraOrientation): void {
   for (const output of outputs) output.outputOrientation = orientation;
 }
 
-function CameraPipeline({ ref, setup, facing, isActive, ...props }: CameraViewProps): ReactElement {
+function CameraPipeline({
+  ref,
+  setup,
+  facing,
+  isActive,
+  orientation,
+  onRecordingChange,
+  ...props
+}: CameraPipelineProps): ReactElement {
   const previewOutput = usePreviewOutput();
   const videoOutput = useVideoOutput({
     targetResolution: CAMERA_RESOLUTION,
     targetBitRate: VIDEO_BITS_PER_SECOND,
     enableAudio: false,
   });
-  const cameraRecorder = useMemo(() => createCameraRecorder(videoOutput), [videoOutput]);
+  const cameraRecorder = useMemo(
+    () => createCameraRecorder(videoOutput, onRecordingChange),
+    [videoOutput, onRecordingChange],
+  );
   const trackingOutput = useTrackingOutput(
     setup,
     (frame) => props.onFrame(cameraRecorder.toLiveFrame(frame)),
@@ -45,16 +60,18 @@ function CameraPipeline({ ref, setup, facing, isActive, ...props }: CameraViewPr
   );
   useImperativeHandle(ref, () => cameraRecorder, [cameraRecorder]);
 
-  const orientation = useOrientation('interface');
   useEffect(() => {
-    if (orientation) setOutputOrientation([videoOutput, trackingOutput], orientation);
+    setOutputOrientation([videoOutput, trackingOutput], orientation);
   }, [orientation, videoOutput, trackingOutput]);
 
+  // CameraX decides whether to rotate buffers when it binds. Bound upright in landscape, it would
+  // deliver unrotated frames labeled 'up' after a turn to portrait, so a turn binds it again.
+  const boundOrientation = Platform.OS === 'android' ? orientation : null;
   const emitReady = useEffectEvent(props.onReady);
   const emitFailure = useEffectEvent(props.onFailure);
   useEffect(() => {
     if (!isActive) return undefined;
-    return openCameraSession({
+    const session = openCameraSession({
       facing,
       // Only the front preview is mirrored; a mirrored video or frame would swap left and right.
       outputs: [
@@ -65,7 +82,17 @@ function CameraPipeline({ ref, setup, facing, isActive, ...props }: CameraViewPr
       onReady: () => emitReady(),
       onFailure: (failure) => emitFailure(failure),
     });
-  }, [isActive, facing, previewOutput, videoOutput, trackingOutput]);
+    cameraRecorder.setSessionStart(session.startPromise);
+    return session.close;
+  }, [
+    isActive,
+    facing,
+    boundOrientation,
+    cameraRecorder,
+    previewOutput,
+    videoOutput,
+    trackingOutput,
+  ]);
 
   return (
     <NativePreviewView
@@ -77,13 +104,22 @@ function CameraPipeline({ ref, setup, facing, isActive, ...props }: CameraViewPr
 }
 
 export function DeviceCameraView(props: CameraViewProps): ReactElement {
-  // On iOS VisionCamera rereads the interface orientation only when the phone itself turns, so it
-  // misses the rotation that follows an unlock. A pipeline mounted after the rotation reads it again.
-  const [rotationCount, setRotationCount] = useState(0);
-  useEffect(() => {
-    if (Platform.OS !== 'ios') return undefined;
-    const subscription = addOrientationChangeListener(() => setRotationCount((count) => count + 1));
-    return () => subscription.remove();
-  }, []);
-  return <CameraPipeline key={rotationCount} {...props} />;
+  const [isRecording, setIsRecording] = useState(false);
+  const orientation = useDeviceOrientation(props.isActive && !isRecording);
+
+  // On iOS the preview rereads the interface orientation only when the phone itself turns, so it
+  // misses the rotation that follows an unlock. A new pipeline reads it, but would end a recording.
+  const { width, height } = useWindowDimensions();
+  const layoutKey = Platform.OS === 'ios' && width > height ? 'landscape' : 'default';
+  const [pipelineKey, setPipelineKey] = useState(layoutKey);
+  if (pipelineKey !== layoutKey && !isRecording) setPipelineKey(layoutKey);
+
+  return (
+    <CameraPipeline
+      key={pipelineKey}
+      {...props}
+      orientation={orientation}
+      onRecordingChange={setIsRecording}
+    />
+  );
 }

@@ -1,6 +1,7 @@
 import { act, render } from '@testing-library/react-native';
-import { addOrientationChangeListener } from 'expo-screen-orientation';
+import { Paths } from 'expo-file-system';
 import { createRef } from 'react';
+import { Dimensions } from 'react-native';
 import { loadTensorflowModel } from 'react-native-fast-tflite';
 import { VisionCamera } from 'react-native-vision-camera';
 import { createResizer } from 'react-native-vision-camera-resizer';
@@ -11,6 +12,7 @@ import { flushPromises, silenceWarnings, testOn } from '@/test/device/platformTe
 import { cameraService } from './cameraService';
 import { loadTrackingResources } from './loadTrackingResources';
 import { getScaledSize } from './readFramePixels';
+import { ORIENTATION_SETTLE_MS } from './useDeviceOrientation';
 
 jest.mock(
   'react-native-vision-camera',
@@ -25,14 +27,12 @@ jest.mock(
   () => jest.requireActual('@/test/device/nativeModel').fastTflite,
 );
 jest.mock('expo-asset', () => jest.requireActual('@/test/device/nativeModel').expoAsset);
-jest.mock('expo-screen-orientation', () => ({
-  addOrientationChangeListener: jest.fn(() => ({ remove() {} })),
-}));
 
 const PICTURE = createSolidPicture(720, 1280);
 
 beforeEach(() => {
   resetNativeCamera();
+  Paths.cache.list().forEach((entry) => entry.delete());
   silenceWarnings();
 });
 
@@ -81,7 +81,8 @@ test('the camera still records when the model does not load', async () => {
   await deliverFrame();
   expect(onFailure.mock.calls).toEqual([['modelUnavailable']]);
   expect(undisposedObjects.size).toBe(0);
-  await expect(ref.current.startRecording('set.mp4', jest.fn())).resolves.toBeUndefined();
+  await runAndSettle(() => ref.current.startRecording('set.mp4', jest.fn()));
+  expect(nativeCamera.recorder).not.toBeNull();
 });
 
 test('tracking loads without a resizer on a phone that cannot create one', async () => {
@@ -111,21 +112,83 @@ test('only the preview of the front camera is mirrored', async () => {
   });
 });
 
-test('the video and the frames follow the interface orientation', async () => {
-  await renderCamera();
-  expect(getOutputs(({ output }) => output.outputOrientation)).toEqual({
-    video: 'left',
-    frame: 'left',
+describe('orientation', () => {
+  const setWindowSize = (width, height) =>
+    runAndSettle(() => Dimensions.set({ window: { ...Dimensions.get('window'), width, height } }));
+  const getOrientations = () => getOutputs(({ output }) => output.outputOrientation);
+  const startRecording = (ref, onFinished = jest.fn()) =>
+    runAndSettle(() => ref.current.startRecording('set.mp4', onFinished));
+
+  /** The phone passes through orientations, and stays in the last. */
+  async function turnPhone(...orientations) {
+    jest.useFakeTimers();
+    orientations.forEach((orientation) => nativeCamera.emit('deviceOrientation', orientation));
+    act(() => jest.advanceTimersByTime(ORIENTATION_SETTLE_MS));
+    jest.useRealTimers();
+    await runAndSettle();
+  }
+
+  beforeEach(() => setWindowSize(390, 844));
+
+  test('the video and the frames follow the phone under a rotation lock', async () => {
+    await renderCamera();
+    await turnPhone('left');
+    expect(getOrientations()).toEqual({ video: 'left', frame: 'left' });
+  });
+
+  test('a brief tilt keeps the session', async () => {
+    await renderCamera();
+    const { connections } = nativeCamera;
+    await turnPhone('left', 'up');
+    expect(nativeCamera.connections).toBe(connections);
+  });
+
+  testOn('android', 'a turn to portrait binds the frame output again', async () => {
+    await renderCamera();
+    await turnPhone('right');
+    expect(getOutputs(({ output }) => output.boundOrientation).frame).toBe('right');
+    await turnPhone('up');
+    expect(getOutputs(({ output }) => output.boundOrientation).frame).toBe('up');
+  });
+
+  test('is frozen during a recording', async () => {
+    const { ref } = await renderCamera();
+    await turnPhone('left');
+    await startRecording(ref);
+    await turnPhone('up');
+    expect(getOrientations()).toEqual({ video: 'left', frame: 'left' });
+  });
+
+  test('is followed again after a recording', async () => {
+    const { ref } = await renderCamera();
+    await startRecording(ref);
+    await runAndSettle(() => ref.current.stopRecording());
+    await turnPhone('left');
+    expect(getOrientations()).toEqual({ video: 'left', frame: 'left' });
+  });
+
+  test('a rotation of the phone and the interface does not end a recording', async () => {
+    const { ref } = await renderCamera();
+    const onFinished = jest.fn();
+    await startRecording(ref, onFinished);
+    await turnPhone('left');
+    await setWindowSize(844, 390);
+    expect(onFinished).not.toHaveBeenCalled();
+  });
+
+  testOn('ios', 'a rotation of the interface replaces an idle session', async () => {
+    await renderCamera();
+    const [previousConnection] = nativeCamera.connections;
+    await setWindowSize(844, 390);
+    await runAndSettle();
+    expect(nativeCamera.isRunning).toBe(true);
+    expect(nativeCamera.connections[0]).not.toBe(previousConnection);
   });
 });
 
-testOn('ios', 'a rotation replaces the session', async () => {
+test('the session leaves the audio session alone', async () => {
   await renderCamera();
-  const [previousConnection] = nativeCamera.connections;
-  await runAndSettle(() => addOrientationChangeListener.mock.lastCall[0]());
-  await runAndSettle();
-  expect(nativeCamera.isRunning).toBe(true);
-  expect(nativeCamera.connections[0]).not.toBe(previousConnection);
+  expect(nativeCamera.sessionConfiguration).toBeUndefined();
 });
 
 test('a render with new callbacks keeps the session and the tracker', async () => {
@@ -144,7 +207,7 @@ test('an inactive view releases the camera', async () => {
 test('unmounting interrupts the recording', async () => {
   const { ref, unmount } = await renderCamera();
   const onFinished = jest.fn();
-  await ref.current.startRecording('set.mp4', onFinished);
+  await runAndSettle(() => ref.current.startRecording('set.mp4', onFinished));
   unmount();
   await flushPromises();
   expect(onFinished).toHaveBeenCalledWith(expect.objectContaining({ isInterrupted: true }));

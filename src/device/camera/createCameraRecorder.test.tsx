@@ -2,7 +2,8 @@ import { createVideoOutput, nativeCamera, resetNativeCamera } from '@/test/devic
 import { flushPromises, silenceWarnings } from '@/test/device/platformTests';
 import { createCameraRecorder } from './createCameraRecorder';
 
-const NOW_MS = 1_800_000_000_000;
+/** Date.now() at video time 0. */
+const START_MS = 1_800_000_000_000;
 const TIME_ZERO_MS = 500_000;
 
 let cameraRecorder;
@@ -11,21 +12,25 @@ let onFinished;
 beforeEach(() => {
   resetNativeCamera();
   silenceWarnings();
-  jest.spyOn(Date, 'now').mockReturnValue(NOW_MS);
-  cameraRecorder = createCameraRecorder(createVideoOutput());
+  cameraRecorder = createCameraRecorder(createVideoOutput(), jest.fn());
   onFinished = jest.fn();
 });
 
 const startRecording = () => cameraRecorder.startRecording('set.mp4', onFinished);
 
-/** Delivers the frame captured at videoTimeMs, delayMs later, with the encoder lagMs behind. */
-function deliverFrame(videoTimeMs, { delayMs = 0, lagMs = 0 } = {}) {
-  const recordedMs = videoTimeMs + delayMs - lagMs;
+/**
+ * The frame captured at videoTimeMs waits queueMs for the worklet and delayMs for its inference. The
+ * encoder is then lagMs behind.
+ */
+function deliverFrame(videoTimeMs, { queueMs = 0, delayMs = 0, lagMs = 0 } = {}) {
+  const receivedAtMs = START_MS + videoTimeMs + queueMs;
+  jest.spyOn(Date, 'now').mockReturnValue(receivedAtMs + delayMs);
+  const recordedMs = videoTimeMs + queueMs + delayMs - lagMs;
   if (recordedMs > 0) nativeCamera.recorder.recordedDuration = recordedMs / 1000;
   const { poseFrame, isRecorded } = cameraRecorder.toLiveFrame({
     size: { width: 360, height: 640 },
     poseFrame: { t: TIME_ZERO_MS + videoTimeMs, joints: null },
-    receivedAtMs: NOW_MS - delayMs,
+    receivedAtMs,
   });
   return { t: poseFrame.t, isRecorded };
 }
@@ -69,6 +74,17 @@ describe('recording', () => {
     expect(onFinished).toHaveBeenCalledTimes(1);
   });
 
+  test('waits for a session that is opening', async () => {
+    let finishOpening;
+    cameraRecorder.setSessionStart(new Promise((resolve) => (finishOpening = resolve)));
+    const start = startRecording();
+    await flushPromises();
+    expect(nativeCamera.recorder).toBeNull();
+    finishOpening();
+    await start;
+    expect(nativeCamera.recorder).not.toBeNull();
+  });
+
   test('rejects a second start', async () => {
     await startRecording();
     await expect(startRecording()).rejects.toThrow('while recording');
@@ -101,6 +117,13 @@ describe('toLiveFrame', () => {
   test('returns video time regardless of how long inference took', async () => {
     await startRecording();
     expect(deliverFrame(200, { delayMs: 300 })).toEqual({ t: 200, isRecorded: true });
+  });
+
+  test('is not shifted by a frame that waited long for the worklet', async () => {
+    deliverFrame(-100);
+    await startRecording();
+    deliverFrame(200, { queueMs: 100 });
+    expect(deliverFrame(400).t).toBe(400);
   });
 
   test("estimates timeZeroMs from the encoder's smallest lag", async () => {

@@ -9,8 +9,12 @@ import type { TrackedFrame } from './createFrameWorklet';
 
 /** timeZeroMs is estimated during this initial interval only, so that a later stall cannot shift it. */
 const CALIBRATION_DURATION_MS = 1000;
+/** Frames over which the shortest delivery delay is taken: two seconds, so that a new clock is followed. */
+const CLOCK_SAMPLE_COUNT = 30;
 
 interface CameraRecorder extends CameraHandle {
+  /** A recording that is requested while the session opens waits for sessionStart. */
+  setSessionStart(sessionStart: Promise<void>): void;
   /** Converts poseFrame.t to video time while a recording runs. */
   toLiveFrame(frame: TrackedFrame): LiveFrame;
 }
@@ -31,28 +35,47 @@ function updateDuration(recording: Recording): void {
 }
 
 /**
- * The recorder does not expose its first timestamp. The camera's current time minus the recorded
- * duration exceeds it by the encoder's lag, so the smallest sample is the best estimate.
+ * The recorder does not expose its first timestamp. cameraNowMs minus the recorded duration exceeds
+ * it by the encoder's lag, so the smallest sample is the best estimate.
  */
-function updateTimeZero(recording: Recording, { poseFrame, receivedAtMs }: TrackedFrame): void {
+function updateTimeZero(recording: Recording, cameraNowMs: number): void {
   const isCalibrated =
     recording.durationMs > CALIBRATION_DURATION_MS && Number.isFinite(recording.timeZeroMs);
   if (recording.durationMs === 0 || isCalibrated) return;
-  const cameraNowMs = poseFrame.t + (Date.now() - receivedAtMs);
   recording.timeZeroMs = Math.min(recording.timeZeroMs, cameraNowMs - recording.durationMs);
 }
 
-export function createCameraRecorder(videoOutput: CameraVideoOutput): CameraRecorder {
+export function createCameraRecorder(
+  videoOutput: CameraVideoOutput,
+  onRecordingChange: (isRecording: boolean) => void,
+): CameraRecorder {
   let activeRecording: Recording | null = null;
   let startPromise: Promise<void> = Promise.resolve();
   let finishPromise: Promise<void> = Promise.resolve();
+  let sessionStartPromise: Promise<void> = Promise.resolve();
   let firstTimestampMs: number | null = null;
+  /** Per recent frame, receivedAtMs minus its timestamp: the clocks' offset plus its delivery delay. */
+  let clockOffsetsMs: number[] = [];
+
+  function setActiveRecording(recording: Recording | null): void {
+    activeRecording = recording;
+    onRecordingChange(recording !== null);
+  }
+
+  /**
+   * Returns the timestamp of the newest frame that the camera can have delivered. It uses the least
+   * delayed frame, since the delay of any other is the worklet's and not the recorder's.
+   */
+  function estimateCameraNowMs(): number {
+    return Date.now() - Math.min(...clockOffsetsMs);
+  }
 
   async function startRecorder(
     recording: Recording,
     fileName: string,
     onFinished: (result: RecordingResult) => void,
   ): Promise<void> {
+    await sessionStartPromise;
     const filePath = getFilePath(getVideoFile(fileName));
     const recorder = await videoOutput.createRecorder({ filePath });
     let resolveFinished: () => void;
@@ -60,7 +83,7 @@ export function createCameraRecorder(videoOutput: CameraVideoOutput): CameraReco
 
     function finishRecording(hasFailed: boolean): void {
       updateDuration(recording);
-      activeRecording = null;
+      setActiveRecording(null);
       resolveFinished();
       // Android reports a recording that lost its camera as an ordinary stop.
       const isInterrupted = hasFailed || !recording.isStopRequested;
@@ -80,18 +103,17 @@ export function createCameraRecorder(videoOutput: CameraVideoOutput): CameraReco
   return {
     async startRecording(fileName, onFinished) {
       if (activeRecording) throw new Error(`Cannot record fileName=${fileName} while recording.`);
-      activeRecording = {
+      const recording: Recording = {
         recorder: null,
         isStopRequested: false,
         durationMs: 0,
         timeZeroMs: Infinity,
       };
-      startPromise = startRecorder(activeRecording, fileName, onFinished).catch(
-        (error: unknown) => {
-          activeRecording = null;
-          throw error;
-        },
-      );
+      setActiveRecording(recording);
+      startPromise = startRecorder(recording, fileName, onFinished).catch((error: unknown) => {
+        setActiveRecording(null);
+        throw error;
+      });
       await startPromise;
     },
 
@@ -111,13 +133,17 @@ export function createCameraRecorder(videoOutput: CameraVideoOutput): CameraReco
       await finishPromise;
     },
 
-    toLiveFrame(frame) {
-      const { size, poseFrame } = frame;
+    setSessionStart(sessionStart) {
+      sessionStartPromise = sessionStart;
+    },
+
+    toLiveFrame({ size, poseFrame, receivedAtMs }) {
+      clockOffsetsMs = [...clockOffsetsMs, receivedAtMs - poseFrame.t].slice(-CLOCK_SAMPLE_COUNT);
       firstTimestampMs ??= poseFrame.t;
       let timeZeroMs = Infinity;
       if (activeRecording && !activeRecording.isStopRequested) {
         updateDuration(activeRecording);
-        updateTimeZero(activeRecording, frame);
+        updateTimeZero(activeRecording, estimateCameraNowMs());
         timeZeroMs = activeRecording.timeZeroMs;
       }
       const isRecorded = poseFrame.t >= timeZeroMs;

@@ -23,11 +23,14 @@ interface CameraSessionOptions extends Pick<CameraViewProps, 'onReady' | 'onFail
   outputs: CameraOutputConfiguration[];
 }
 
-/**
- * Starts the camera and returns the function that releases it. VisionCamera's Camera component is
- * not used because it takes one mirrorMode for all outputs.
- */
-export function openCameraSession(options: CameraSessionOptions): () => void {
+interface OpenedSession {
+  /** Resolves when the session has started, or has reported why it cannot. */
+  startPromise: Promise<void>;
+  close(): void;
+}
+
+/** VisionCamera's Camera component is not used because it takes one mirrorMode for all outputs. */
+export function openCameraSession(options: CameraSessionOptions): OpenedSession {
   const { facing, outputs, onReady, onFailure } = options;
   let session: CameraSession | null = null;
   let subscriptions: { remove(): void }[] = [];
@@ -60,20 +63,17 @@ export function openCameraSession(options: CameraSessionOptions): () => void {
       ...CONSTRAINTS,
       ...outputs.map(({ output }) => ({ resolutionBias: output })),
     ];
-    // Without the option iOS mutes the cue's haptic while it records.
-    await session.configure([{ input: device, outputs, constraints }], {
-      allowHapticsAndSystemSoundsPlayback: true,
-    });
+    await session.configure([{ input: device, outputs, constraints }]);
     if (!isClosed) await session.start();
   }
 
-  startSession().catch(reportError);
-
-  return () => {
+  function close(): void {
     isClosed = true;
     subscriptions.forEach((subscription) => subscription.remove());
     // Both are queued now, ahead of the next session's configure, which reuses the outputs.
     session?.stop().catch(createErrorHandler(deviceLogger, 'CameraSession.stop'));
     session?.configure([]).catch(createErrorHandler(deviceLogger, 'CameraSession.configure([])'));
-  };
+  }
+
+  return { startPromise: startSession().catch(reportError), close };
 }
