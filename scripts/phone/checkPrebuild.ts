@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { type Check, PROJECT_DIRECTORY, runChecks, runExpo } from './checkSupport';
 import { collectNotificationChecks } from './notificationChecks';
+import { collectPatchChecks } from './patchChecks';
 
 const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'plugins'];
 /** The lifter grants CAMERA, POST_NOTIFICATIONS and SCHEDULE_EXACT_ALARM; Android, the others. */
@@ -13,6 +14,12 @@ const EXPECTED_PERMISSIONS = [
   'android.permission.SCHEDULE_EXACT_ALARM',
   'android.permission.VIBRATE',
   'com.android.vending.BILLING',
+];
+/** Only the camera prompts. The App Store refuses a binary that links the others without a string. */
+const EXPECTED_USAGE_KEYS = [
+  'NSCameraUsageDescription',
+  'NSMicrophoneUsageDescription',
+  'NSPhotoLibraryUsageDescription',
 ];
 /** expo-dev-launcher adds this key, with a build phase that strips it from release builds. */
 const DEBUG_USAGE_KEY = 'NSLocalNetworkUsageDescription';
@@ -92,7 +99,12 @@ function collectIosChecks(projectDirectory: string): Check[] {
     (key) => key !== DEBUG_USAGE_KEY || !xcodeProject.includes(DEBUG_KEY_BUILD_PHASE),
   );
   return [
-    checkEqual('iOS release permissions', usageKeys, ['NSCameraUsageDescription']),
+    checkEqual('iOS purpose strings', usageKeys, EXPECTED_USAGE_KEYS),
+    [
+      'iOS uses the scene life cycle',
+      info.includes('EXExpoAppSceneDelegate') &&
+        readSource('Formline/AppDelegate.swift').includes('ExpoReactNativeFactoryProvider'),
+    ],
     ['iOS has no background mode', !info.includes('UIBackgroundModes')],
     [
       'iOS excludes Documents from backup',
@@ -130,5 +142,6 @@ runChecks((projectDirectory) => {
     ...collectAndroidChecks(projectDirectory),
     ...collectIosChecks(projectDirectory),
     ...collectNotificationChecks(projectDirectory),
+    ...collectPatchChecks(),
   ];
 });

@@ -1,9 +1,11 @@
+import { Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { loadTensorflowModel } from 'react-native-fast-tflite';
 
 import { INPUT_LENGTH } from '@/pose/poseModel';
+import { resetAppState, setAppState } from '@/test/device/nativeAppState';
 import { createMockInterpreter, MODEL_URL } from '@/test/device/nativeModel';
-import { silenceWarnings } from '@/test/device/platformTests';
+import { silenceWarnings, testOn } from '@/test/device/platformTests';
 import { cacheResult } from './cacheResult';
 import { loadLiveInterpreter, loadPoseModel } from './loadModel';
 
@@ -13,7 +15,17 @@ jest.mock(
 );
 jest.mock('expo-asset', () => jest.requireActual('@/test/device/nativeModel').expoAsset);
 
-beforeEach(silenceWarnings);
+beforeEach(() => {
+  silenceWarnings();
+  resetAppState();
+  Paths.cache.list().forEach((entry) => entry.delete());
+});
+
+/** Ends the process without any event, and returns the delegates of the next launch. */
+async function relaunch() {
+  resetAppState();
+  return (await loadLiveInterpreter()).delegates;
+}
 
 test("the live interpreter uses the platform's accelerator and a file URL", async () => {
   await loadLiveInterpreter();
@@ -29,6 +41,31 @@ test.each([
 ])('the live interpreter uses the CPU when the accelerator %s', async (_, loadAccelerated) => {
   loadTensorflowModel.mockImplementationOnce(loadAccelerated);
   expect((await loadLiveInterpreter()).delegates).toEqual([]);
+});
+
+testOn('android', 'every launch after a crash in the foreground uses the CPU', async () => {
+  await loadLiveInterpreter();
+  expect(await relaunch()).toEqual([]);
+  setAppState('background');
+  expect(await relaunch()).toEqual([]);
+});
+
+testOn('android', 'a launch after an exit in the background keeps the GPU', async () => {
+  await loadLiveInterpreter();
+  setAppState('background');
+  expect(await relaunch()).toEqual(['android-gpu']);
+});
+
+testOn('android', 'a crash after a return to the foreground is noticed', async () => {
+  await loadLiveInterpreter();
+  setAppState('background');
+  setAppState('active');
+  expect(await relaunch()).toEqual([]);
+});
+
+testOn('ios', 'a launch after a crash keeps Core ML', async () => {
+  await loadLiveInterpreter();
+  expect(await relaunch()).toEqual(['core-ml']);
 });
 
 test('overlapping inferences each get the outputs of their own input', async () => {

@@ -15,6 +15,7 @@ import {
   toPoseModelOutputs,
 } from '@/pose/poseModel';
 import { deviceLogger } from './deviceLogger';
+import { hasGpuCrashed, watchForGpuCrash } from './gpuCrashMarker';
 
 const ACCELERATOR: TensorflowModelDelegate = Platform.OS === 'ios' ? 'core-ml' : 'android-gpu';
 
@@ -35,6 +36,10 @@ async function runInterpreter(
 }
 
 async function loadAcceleratedInterpreter(): Promise<TfliteModel> {
+  if (ACCELERATOR === 'android-gpu') {
+    if (hasGpuCrashed()) throw new Error(`An earlier launch crashed with delegate=${ACCELERATOR}.`);
+    watchForGpuCrash();
+  }
   const interpreter = await loadInterpreter([ACCELERATOR]);
   // A delegate can load and still fail: Android's OpenGL backend fails on every thread but the one
   // that created it, and half precision can overflow. run uses another thread, as the camera will.
