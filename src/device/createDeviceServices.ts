@@ -10,6 +10,7 @@ import { createNotifications } from './createNotifications';
 import { deviceLogger } from './deviceLogger';
 import { fileExchange } from './fileExchange';
 import { deleteTemporaryFiles } from './files';
+import { followSystemTimeZone } from './followSystemTimeZone';
 import { haptics } from './haptics';
 import { loadPoseModel } from './loadModel';
 import { logUncaughtErrors } from './logUncaughtErrors';
@@ -20,6 +21,7 @@ import { videoStorage } from './video/videoStorage';
 /** Call once per launch. */
 export function createDeviceServices(): Services {
   logUncaughtErrors(deviceLogger);
+  followSystemTimeZone();
   deleteTemporaryFiles().catch(createErrorHandler(deviceLogger, 'deleteTemporaryFiles'));
   return {
     billing: createBillingService(),

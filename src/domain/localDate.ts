@@ -1,5 +1,7 @@
 import { addDays, addMonths, lightFormat, startOfISOWeek } from 'date-fns';
 
+import { fromWallClock, toWallClock } from './timeZone';
+
 /** The format is YYYY-MM-DD, so lexical order equals chronological order. */
 export type LocalDate = string;
 /** The format is YYYY-MM. */
@@ -10,9 +12,14 @@ export const DAYS_PER_WEEK = 7;
 const LOCAL_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const NOON_HOUR = 12;
 
+/** The inverse of toDate. */
+export function fromDate(date: Date): LocalDate {
+  return lightFormat(date, 'yyyy-MM-dd');
+}
+
 /** Returns the calendar day of timeMs in the phone's current time zone. */
 export function toLocalDate(timeMs: number): LocalDate {
-  return lightFormat(timeMs, 'yyyy-MM-dd');
+  return fromDate(toWallClock(timeMs));
 }
 
 /** Returns local noon, because daylight saving skips or repeats midnight in some time zones. */
@@ -22,17 +29,22 @@ export function toDate(date: LocalDate): Date {
   return new Date(year, monthIndex, Number(date.slice(8, 10)), NOON_HOUR);
 }
 
+/** Returns the time of noon on date in the phone's current time zone. */
+export function getNoonMs(date: LocalDate): number {
+  return fromWallClock(toDate(date));
+}
+
 export function isLocalDate(text: string): boolean {
-  return LOCAL_DATE_PATTERN.test(text) && toLocalDate(toDate(text).getTime()) === text;
+  return LOCAL_DATE_PATTERN.test(text) && fromDate(toDate(text)) === text;
 }
 
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
-  return toLocalDate(addDays(toDate(date), dayCount).getTime());
+  return fromDate(addDays(toDate(date), dayCount));
 }
 
 /** Returns the Monday of the week that contains date. */
 export function getWeekStart(date: LocalDate): LocalDate {
-  return toLocalDate(startOfISOWeek(toDate(date)).getTime());
+  return fromDate(startOfISOWeek(toDate(date)));
 }
 
 /** Returns the Sunday of the week that contains date. */
@@ -49,5 +61,5 @@ export function getFirstDay(month: LocalMonth): LocalDate {
 }
 
 export function addLocalMonths(month: LocalMonth, monthCount: number): LocalMonth {
-  return getMonth(toLocalDate(addMonths(toDate(getFirstDay(month)), monthCount).getTime()));
+  return getMonth(fromDate(addMonths(toDate(getFirstDay(month)), monthCount)));
 }

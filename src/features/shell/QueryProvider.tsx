@@ -4,6 +4,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
+import { fromWallClock, toWallClock } from '@/domain/timeZone';
 import type { Logger } from '@/services/logger';
 import { useServices } from '@/services/ServicesContext';
 
@@ -37,7 +38,8 @@ export function QueryProvider({ children }: { children: ReactNode }): ReactNode 
     function scheduleMidnightRefresh(): void {
       clearTimeout(midnightTimer);
       const nowMs = clock.getNowMs();
-      midnightTimer = setTimeout(handleDateChange, startOfDay(addDays(nowMs, 1)).getTime() - nowMs);
+      const midnightMs = fromWallClock(startOfDay(addDays(toWallClock(nowMs), 1)));
+      midnightTimer = setTimeout(handleDateChange, midnightMs - nowMs);
     }
 
     function handleDateChange(): void {
