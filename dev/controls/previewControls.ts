@@ -1,3 +1,4 @@
+import type { Renewal } from '@/domain/entitlement';
 import type { PurchaseResult } from '@/services/billing';
 import type { CameraFailure, CameraPermission } from '@/services/camera';
 import type { FigureScenario } from '../camera/figureScenarios';
@@ -14,10 +15,11 @@ export interface PreviewControls {
   freeBytes: number;
   dateOffsetMs: number;
   storeOutcome: PurchaseResult['outcome'];
+  storeRenewal: Renewal;
   fontScale: number;
   isDatabaseBroken: boolean;
   databaseReadMode: 'normal' | 'waiting' | 'failing';
-  /** Holds the video decoder halfway through each request, to show its progress. */
+  /** Holds the video decoder in the second half of a video, to show its progress. */
   isDecodingPaused: boolean;
 }
 
@@ -30,6 +32,7 @@ const DEFAULT_CONTROLS: PreviewControls = {
   freeBytes: 32e9,
   dateOffsetMs: 0,
   storeOutcome: 'purchased',
+  storeRenewal: 'automatic',
   fontScale: 1,
   isDatabaseBroken: false,
   databaseReadMode: 'normal',

@@ -1,12 +1,7 @@
 import { addMonths } from 'date-fns';
 
-import type {
-  BillingService,
-  Product,
-  PurchaseResult,
-  RestoreResult,
-  StoreEntitlement,
-} from '@/services/billing';
+import type { StoreEntitlement } from '@/domain/entitlement';
+import type { BillingService, Product, PurchaseResult, RestoreResult } from '@/services/billing';
 import type { Clock } from '@/services/system';
 
 /** A store whose responses are configured through its fields. */
@@ -18,6 +13,8 @@ export class FakeBillingService implements BillingService {
   restoreOutcome: RestoreResult['outcome'] | null = null;
   /** The entitlement that the store reports. It does not renew automatically. */
   entitlement: StoreEntitlement = { isActive: false, expiresAtMs: null };
+  managementOpenCount = 0;
+  private readonly listeners = new Set<() => void>();
 
   constructor(private readonly clock: Clock) {}
 
@@ -43,6 +40,21 @@ export class FakeBillingService implements BillingService {
   async getEntitlement(): Promise<StoreEntitlement> {
     this.assertReachable();
     return { ...this.entitlement, isActive: this.isSubscribed() };
+  }
+
+  subscribe(listener: () => void): () => void {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  }
+
+  async openSubscriptionManagement(): Promise<void> {
+    this.managementOpenCount += 1;
+  }
+
+  /** Completes a deferred purchase while the app is open. */
+  approvePurchase(): void {
+    this.ensureSubscription();
+    this.listeners.forEach((listener) => listener());
   }
 
   private isSubscribed(): boolean {

@@ -1,6 +1,6 @@
 import type { BillingService } from '@/services/billing';
 import type { Clock } from '@/services/system';
-import { getControls } from '../controls/previewControls';
+import { getControls, setControls, subscribeToControls } from '../controls/previewControls';
 import { FakeBillingService } from './FakeBillingService';
 
 const STORE_RECORD_KEY = 'formline-preview-store';
@@ -13,6 +13,7 @@ export function createPreviewBilling(clock: Clock): BillingService {
     const store = new FakeBillingService(clock);
     const storedRecord = localStorage.getItem(STORE_RECORD_KEY);
     if (storedRecord) store.entitlement = JSON.parse(storedRecord);
+    store.entitlement.renewal = getControls().storeRenewal;
     store.purchaseOutcome = getControls().storeOutcome;
     store.isReachable = store.purchaseOutcome !== 'unreachable';
     const result = await request(store);
@@ -25,5 +26,19 @@ export function createPreviewBilling(clock: Clock): BillingService {
     purchase: () => callStore((store) => store.purchase()),
     restore: () => callStore((store) => store.restore()),
     getEntitlement: () => callStore((store) => store.getEntitlement()),
+    subscribe(listener) {
+      let { storeRenewal } = getControls();
+      return subscribeToControls(() => {
+        if (storeRenewal === getControls().storeRenewal) return;
+        ({ storeRenewal } = getControls());
+        listener();
+      });
+    },
+    // The preview has no store page, so this does what a lifter would do there.
+    async openSubscriptionManagement() {
+      setControls({
+        storeRenewal: getControls().storeRenewal === 'automatic' ? 'cancelled' : 'automatic',
+      });
+    },
   };
 }

@@ -1,4 +1,7 @@
+import Constants from 'expo-constants';
 import {
+  currentEntitlementIOS,
+  deepLinkToSubscriptions,
   ErrorCode,
   fetchProducts,
   finishTransaction,
@@ -10,14 +13,11 @@ import {
   requestPurchase,
   restorePurchases,
 } from 'expo-iap';
+import { Platform } from 'react-native';
 
+import type { Renewal, StoreEntitlement } from '@/domain/entitlement';
 import { getErrorProperty } from '@/domain/errorCategory';
-import type {
-  BillingService,
-  PurchaseResult,
-  RestoreResult,
-  StoreEntitlement,
-} from '@/services/billing';
+import type { BillingService, PurchaseResult, RestoreResult } from '@/services/billing';
 import { createErrorHandler } from '@/services/logger';
 import { deviceLogger } from './deviceLogger';
 
@@ -80,11 +80,15 @@ function isPaidPro(purchase: Purchase): boolean {
 }
 
 function toEntitlement(purchase: Purchase): StoreEntitlement {
+  const getRenewal = (willRenew: boolean): Renewal => (willRenew ? 'automatic' : 'cancelled');
   if (!('expirationDateIOS' in purchase) || !purchase.expirationDateIOS) {
-    return { isActive: true, expiresAtMs: null };
+    return { isActive: true, expiresAtMs: null, renewal: getRenewal(purchase.isAutoRenewing) };
   }
-  const graceEndMs = purchase.renewalInfoIOS?.gracePeriodExpirationDate ?? 0;
-  return { isActive: true, expiresAtMs: Math.max(purchase.expirationDateIOS, graceEndMs) };
+  const { expirationDateIOS: expiresAtMs, renewalInfoIOS: renewalInfo } = purchase;
+  const graceEndMs = renewalInfo?.gracePeriodExpirationDate ?? 0;
+  if (graceEndMs > expiresAtMs)
+    return { isActive: true, expiresAtMs: graceEndMs, renewal: 'paymentFailed' };
+  return { isActive: true, expiresAtMs, renewal: getRenewal(renewalInfo?.willAutoRenew ?? true) };
 }
 
 /** The stores deliver an unfinished purchase again, so a failure here is retried and loses nothing. */
@@ -96,10 +100,31 @@ function finishPurchase(purchase: Purchase): void {
   );
 }
 
+/**
+ * getAvailablePurchases drops a transaction past its expiry date, although Apple's billing grace
+ * period still entitles it. currentEntitlementIOS keeps it, but needs a connection, so it is asked
+ * only for a lifter who has subscribed before.
+ */
+async function getOverdueEntitlementIos(): Promise<StoreEntitlement> {
+  const history = await getAvailablePurchases({ onlyIncludeActiveItemsIOS: false });
+  const purchase = history.some(isPaidPro) ? await currentEntitlementIOS(PRO_PRODUCT_ID) : null;
+  if (!purchase) return { isActive: false, expiresAtMs: null };
+  const entitlement = toEntitlement(purchase);
+  // Without renewalInfoIOS the end of the grace period is unknown, but it has not come yet.
+  return { ...entitlement, expiresAtMs: Math.max(entitlement.expiresAtMs ?? 0, Date.now()) };
+}
+
 async function getEntitlement(): Promise<StoreEntitlement> {
   await connectToStore();
-  const purchase = (await getAvailablePurchases()).find(isPaidPro);
-  if (!purchase) return { isActive: false, expiresAtMs: null };
+  const purchases = await getAvailablePurchases();
+  const purchase = purchases.find(isPaidPro);
+  if (!purchase) {
+    if (Platform.OS === 'ios') return getOverdueEntitlementIos();
+    const isPending = purchases.some(
+      ({ productId, purchaseState }) => productId === PRO_PRODUCT_ID && purchaseState === 'pending',
+    );
+    return { isActive: false, expiresAtMs: null, isPending };
+  }
   // Play sends no event for a payment that cleared while the app was closed, and refunds it after
   // three days without an acknowledgement. StoreKit replays its unfinished transactions as events.
   if (purchase.store !== 'apple') finishPurchase(purchase);
@@ -182,5 +207,13 @@ export function createBillingService(): BillingService {
         return { outcome: 'unreachable' };
       }),
     getEntitlement,
+    subscribe(listener) {
+      const subscription = purchaseUpdatedListener(() => listener());
+      return () => subscription.remove();
+    },
+    async openSubscriptionManagement() {
+      const packageNameAndroid = Constants.expoConfig?.android?.package;
+      await deepLinkToSubscriptions({ skuAndroid: PRO_PRODUCT_ID, packageNameAndroid });
+    },
   };
 }

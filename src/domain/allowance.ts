@@ -1,4 +1,4 @@
-import { getProExpiryMs, type Entitlement } from './entitlement';
+import { type Entitlement, getPlanStatus, isProStatus, type PlanStatus } from './entitlement';
 import { addLocalMonths, getFirstDay, getMonth, toLocalDate, type LocalDate } from './localDate';
 
 export const FREE_ANALYSES_PER_MONTH = 6;
@@ -11,8 +11,7 @@ export interface Allowance {
   remainingCount: number;
   canAnalyze: boolean;
   resetsOn: LocalDate;
-  proExpiresAtMs: number | null;
-  isInGracePeriod: boolean;
+  planStatus: PlanStatus;
 }
 
 export function computeAllowance(
@@ -20,8 +19,8 @@ export function computeAllowance(
   entitlement: Entitlement | null,
   nowMs: number,
 ): Allowance {
-  const proExpiresAtMs = getProExpiryMs(entitlement, nowMs);
-  const isPro = proExpiresAtMs !== null;
+  const planStatus = getPlanStatus(entitlement, nowMs);
+  const isPro = isProStatus(planStatus);
   const remainingCount = Math.max(0, FREE_ANALYSES_PER_MONTH - usedCount);
   return {
     isPro,
@@ -29,7 +28,6 @@ export function computeAllowance(
     remainingCount,
     canAnalyze: isPro || remainingCount > 0,
     resetsOn: getFirstDay(addLocalMonths(getMonth(toLocalDate(nowMs)), 1)),
-    proExpiresAtMs,
-    isInGracePeriod: isPro && nowMs > proExpiresAtMs,
+    planStatus,
   };
 }

@@ -1,12 +1,8 @@
+import type { StoreEntitlement } from '@/domain/entitlement';
+
 export interface Product {
   productId: string;
   localizedPrice: string;
-}
-
-export interface StoreEntitlement {
-  isActive: boolean;
-  /** Epoch milliseconds; null when the store gives no expiry date, as Google Play does. */
-  expiresAtMs: number | null;
 }
 
 export type PurchaseResult =
@@ -24,4 +20,8 @@ export interface BillingService {
   restore(): Promise<RestoreResult>;
   /** Reads the store's record without a prompt. Offline, it rejects or returns a cached value. */
   getEntitlement(): Promise<StoreEntitlement>;
+  /** Calls listener when the store reports a purchase or a renewal. Returns the unsubscribe function. */
+  subscribe(listener: () => void): () => void;
+  /** Opens the store's page on which the subscription is changed or cancelled. */
+  openSubscriptionManagement(): Promise<void>;
 }

@@ -57,6 +57,8 @@ export const nativeStore = {
   getAvailableItems: jest.fn(),
   requestPurchase: jest.fn(),
   syncIOS: jest.fn(),
+  currentEntitlementIOS: jest.fn(),
+  deepLinkToSubscriptionsAndroid: jest.fn(),
   finishTransaction: jest.fn(),
   acknowledgePurchaseAndroid: jest.fn(),
 };
@@ -68,6 +70,17 @@ export function resetNativeStore() {
   nativeStore.syncIOS.mockResolvedValue(true);
   nativeStore.fetchProducts.mockResolvedValue([PRODUCT]);
   nativeStore.getAvailableItems.mockResolvedValue([]);
+}
+
+/**
+ * Follows OpenIapModule.swift: a transaction past its expiry date is listed only in the whole history,
+ * and currentEntitlementIOS returns it while StoreKit still entitles it.
+ */
+export function setExpiredTransaction(purchase, { isEntitled }) {
+  nativeStore.getAvailableItems.mockImplementation(async (_, isActiveOnly) =>
+    isActiveOnly ? [] : [purchase],
+  );
+  nativeStore.currentEntitlementIOS.mockResolvedValue(isEntitled ? purchase : null);
 }
 
 export const emitPurchase = (purchase) => events.emit('purchase-updated', purchase);

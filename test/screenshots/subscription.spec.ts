@@ -1,6 +1,7 @@
 import { getButton, getHeading, getTab } from '../e2e/support/locators';
 import { expect, test } from './support/tour';
 
+const DAY_MS = 86_400_000;
 const UNSUCCESSFUL_OUTCOMES = [
   ['cancelled', 'Cancelled'],
   ['refused', 'The store declined the purchase'],
@@ -40,6 +41,8 @@ test('paywall and store outcomes', async ({ page, preview, capture }) => {
     await dismissOutcome(title, `purchase-${storeOutcome}`);
   }
 
+  await capture('paywall-pending');
+
   await preview.setControls({ storeOutcome: 'purchased' });
   await clickButton(/^Subscribe/);
   await dismissOutcome('Welcome to Pro', 'purchase-purchased');
@@ -52,6 +55,30 @@ test('paywall and store outcomes', async ({ page, preview, capture }) => {
   await getTab(page, 'Training').click();
   await expect(getButton(page, 'Pro')).toBeVisible();
   await capture('training-pro');
+});
+
+test('end of a subscription', async ({ page, preview, capture }) => {
+  async function captureWithText(text: RegExp, screenshotName: string) {
+    await expect(page.getByText(text).last()).toBeVisible();
+    await capture(screenshotName);
+  }
+
+  await preview.open({ path: '/paywall' });
+  await getButton(page, /^Subscribe/).click();
+  await getButton(page, 'OK').click();
+  await getButton(page, 'Manage subscription').click();
+  await captureWithText(/^Ends on/, 'paywall-cancelled');
+  await preview.setControls({ storeRenewal: 'paymentFailed' });
+  await captureWithText(/^Payment needed/, 'paywall-payment-failed');
+
+  await preview.setControls({ storeOutcome: 'unreachable', dateOffsetMs: 31.1 * DAY_MS });
+  await page.reload();
+  await captureWithText(/^Pro (lasts until|stopped on)/, 'paywall-unconfirmed');
+  await preview.setControls({ storeOutcome: 'purchased' });
+  await page.reload();
+  await captureWithText(/^Pro ended on/, 'paywall-ended');
+  await page.goto('/settings');
+  await captureWithText(/^Pro ended on/, 'settings-pro-ended');
 });
 
 test('existing subscription', async ({ page, preview, capture }) => {

@@ -4,8 +4,10 @@ import { ActivityIndicator } from 'react-native';
 
 import { useAllowance } from '@/components/hooks/useAllowance';
 import { useStoreRequest } from '@/components/hooks/useStoreRequest';
+import { useSubscriptionManagement } from '@/components/hooks/useSubscriptionManagement';
+import { getPlanText } from '@/components/planText';
 import { StoreOutcomeSheet } from '@/components/StoreOutcomeSheet';
-import { FREE_ANALYSES_PER_MONTH } from '@/domain/allowance';
+import { type Allowance, FREE_ANALYSES_PER_MONTH } from '@/domain/allowance';
 import { Logo } from '@/ui/content/Logo';
 import { Button } from '@/ui/controls/Button';
 import { ListRow } from '@/ui/controls/ListRow';
@@ -15,12 +17,11 @@ import { restorePurchases } from '@/useCases/subscription/subscription';
 
 const openPaywall = (): void => router.navigate('/paywall');
 
-function PlanRow(): ReactNode {
-  const allowance = useAllowance().data;
+function PlanRow({ allowance }: { allowance: Allowance | undefined }): ReactNode {
   const logo = <Logo size={26} />;
   if (!allowance) return <ListRow leading={logo} title="Your plan" subtitle=" " />;
   if (allowance.isPro) {
-    const subtitle = allowance.isInGracePeriod ? 'Renewal not confirmed' : 'No limit on analyses';
+    const subtitle = getPlanText(allowance.planStatus)?.summary;
     return (
       <ListRow leading={logo} title="Formline Pro" subtitle={subtitle} onPress={openPaywall} />
     );
@@ -38,10 +39,17 @@ function PlanRow(): ReactNode {
 export function PlanCard(): ReactNode {
   const { colors } = useTheme();
   const storeRequest = useStoreRequest();
+  const manageSubscription = useSubscriptionManagement();
+  const allowance = useAllowance().data;
+  const notice = allowance && !allowance.isPro ? getPlanText(allowance.planStatus) : null;
   return (
     <>
       <ListCard>
-        <PlanRow />
+        <PlanRow allowance={allowance} />
+        {notice && <ListRow title={notice.summary} subtitle={notice.detail} />}
+        {allowance && allowance.planStatus.kind !== 'free' && (
+          <ListRow title="Manage subscription" onPress={manageSubscription} />
+        )}
         <ListRow
           title="Restore purchases"
           trailing={

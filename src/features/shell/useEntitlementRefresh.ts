@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { useServices } from '@/services/ServicesContext';
 import { refreshEntitlement } from '@/useCases/subscription/subscription';
 
-/** Queries the store at launch and on foreground, to detect a renewal or an expiry. */
+/** Queries the store at launch, on foreground and when it reports a purchase. */
 export function useEntitlementRefresh(): void {
   const services = useServices();
   useEffect(() => {
@@ -12,6 +12,10 @@ export function useEntitlementRefresh(): void {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') void refreshEntitlement(services);
     });
-    return () => subscription.remove();
+    const unsubscribe = services.billing.subscribe(() => void refreshEntitlement(services));
+    return () => {
+      subscription.remove();
+      unsubscribe();
+    };
   }, [services]);
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useAllowance } from '@/components/hooks/useAllowance';
 import { useStoreRequest } from '@/components/hooks/useStoreRequest';
+import { useSubscriptionManagement } from '@/components/hooks/useSubscriptionManagement';
 import { StoreOutcomeSheet } from '@/components/StoreOutcomeSheet';
 import { Text } from '@/ui/content/Text';
 import { Button } from '@/ui/controls/Button';
@@ -17,11 +18,13 @@ import { purchasePro, restorePurchases } from '@/useCases/subscription/subscript
 import { describePlan } from './describePlan';
 import { PaywallHero } from './PaywallHero';
 import { PlanComparison } from './PlanComparison';
+import { PlanNotice } from './PlanNotice';
 import { SubscribeButton } from './SubscribeButton';
 
 export function PaywallScreen(): ReactNode {
   const allowanceQuery = useAllowance();
   const storeRequest = useStoreRequest();
+  const manageSubscription = useSubscriptionManagement();
   const allowance = allowanceQuery.data;
   if (!allowance) {
     return <QueryFallback query={allowanceQuery} header={<NavigationBar leading="close" />} />;
@@ -39,7 +42,10 @@ export function PaywallScreen(): ReactNode {
   const footer = (
     <Column>
       {allowance.isPro ? (
-        <Button label="Done" onPress={navigateBack} />
+        <Column gap={SPACING.sm}>
+          <Button variant="tonal" label="Manage subscription" onPress={manageSubscription} />
+          <Button label="Done" onPress={navigateBack} />
+        </Column>
       ) : (
         <SubscribeButton
           isPending={storeRequest.isPending}
@@ -65,7 +71,8 @@ export function PaywallScreen(): ReactNode {
 
   return (
     <Screen header={<NavigationBar leading="close" trailing={restoreButton} />} footer={footer}>
-      <PaywallHero />
+      {/* A notice takes the picture's space, so that it is seen without scrolling. */}
+      {allowance.planStatus.kind === 'free' && <PaywallHero />}
       <Column gap={6} style={styles.summary}>
         <Text preset="overline" color="accent">
           Formline Pro
@@ -75,6 +82,7 @@ export function PaywallScreen(): ReactNode {
         </Text>
         <Text color="textSecondary">{describePlan(allowance)}</Text>
       </Column>
+      <PlanNotice status={allowance.planStatus} />
       <PlanComparison />
       <StoreOutcomeSheet {...storeRequest.sheetProps} />
     </Screen>
