@@ -27,16 +27,19 @@ export function createSignalReader(profile: AnalysisProfile): SignalReader {
 
 /** Reads along the true vertical: a rolled camera turns hips that move back into hips that sink. */
 function createHeightReader({ bodyPart, direction }: Signal): SignalReader {
-  let previousRollDeg = 0;
+  let previousSine = 0;
+  let previousCosine = 1;
   let offset = 0;
   return (pose, rollDeg = 0) => {
     const { x, y } = getMidpoint(pose, bodyPart);
-    const getHeight = (angleDeg: number): number => x * sinDeg(angleDeg) + y * cosDeg(angleDeg);
-    const height = getHeight(rollDeg);
+    const sine = sinDeg(rollDeg);
+    const cosine = cosDeg(rollDeg);
     // A new estimate of the roll is no movement.
-    offset += getHeight(previousRollDeg) - height;
-    previousRollDeg = rollDeg;
-    return direction === 'up' ? height + offset : -height - offset;
+    offset += x * (previousSine - sine) + y * (previousCosine - cosine);
+    previousSine = sine;
+    previousCosine = cosine;
+    const height = x * sine + y * cosine + offset;
+    return direction === 'up' ? height : -height;
   };
 }
 

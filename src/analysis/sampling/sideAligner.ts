@@ -1,6 +1,6 @@
 import type { BodyPart } from '@/exercises/measurements';
-import { computeDistance } from '@/math/vector';
-import type { Side, SidedPose } from './bodyPose';
+import { computeDistance, type Vector2 } from '@/math/vector';
+import type { SidedPose } from './bodyPose';
 
 /** Sides are exchanged only when that at least halves the limbs' distance from their path. */
 const SWAP_DISTANCE_RATIO = 0.5;
@@ -54,13 +54,23 @@ function isNearerExchanged(
   previous: SidedPose,
   beforePrevious: SidedPose,
 ): boolean {
-  const sumDistances = (expectedSide: Side, side: Side): number =>
-    limb.reduce((sum, bodyPart) => {
-      const [from, to] = [beforePrevious[expectedSide][bodyPart], previous[expectedSide][bodyPart]];
-      const expected = { x: 2 * to.x - from.x, y: 2 * to.y - from.y };
-      return sum + computeDistance(expected, pose[side][bodyPart]);
-    }, 0);
-  const keptDistance = sumDistances('left', 'left') + sumDistances('right', 'right');
-  const exchangedDistance = sumDistances('left', 'right') + sumDistances('right', 'left');
+  let keptDistance = 0;
+  let exchangedDistance = 0;
+  for (const bodyPart of limb) {
+    const expectedLeft = extrapolatePoint(beforePrevious.left[bodyPart], previous.left[bodyPart]);
+    const expectedRight = extrapolatePoint(
+      beforePrevious.right[bodyPart],
+      previous.right[bodyPart],
+    );
+    const left = pose.left[bodyPart];
+    const right = pose.right[bodyPart];
+    keptDistance += computeDistance(expectedLeft, left) + computeDistance(expectedRight, right);
+    exchangedDistance +=
+      computeDistance(expectedLeft, right) + computeDistance(expectedRight, left);
+  }
   return exchangedDistance < keptDistance * SWAP_DISTANCE_RATIO;
+}
+
+function extrapolatePoint(from: Vector2, to: Vector2): Vector2 {
+  return from === to ? to : { x: 2 * to.x - from.x, y: 2 * to.y - from.y };
 }

@@ -71,19 +71,23 @@ function findStretchEnd(
   return null;
 }
 
-/** Mean squared difference between the signal around the gap and that around the stretch. */
+/** Sum of squared differences between the signal around the gap and that around the stretch. */
 function measureMismatch(
   samples: readonly Sample[],
   afterIndex: number,
   fromIndex: number,
   toIndex: number,
 ): number {
-  const getSignal = (index: number): number =>
-    getItem(samples, Math.max(0, Math.min(samples.length - 1, index))).signal;
+  const first = getItem(samples, 0);
+  const last = getItem(samples, samples.length - 1);
   let sum = 0;
   for (let offset = 0; offset < CONTEXT_LENGTH; offset++) {
-    sum += (getSignal(afterIndex - 1 - offset) - getSignal(fromIndex - offset)) ** 2;
-    sum += (getSignal(afterIndex + offset) - getSignal(toIndex + offset)) ** 2;
+    const before =
+      (samples[afterIndex - 1 - offset] ?? first).signal -
+      (samples[fromIndex - offset] ?? first).signal;
+    const after =
+      (samples[afterIndex + offset] ?? last).signal - (samples[toIndex + offset] ?? last).signal;
+    sum += before * before + after * after;
   }
   return sum;
 }

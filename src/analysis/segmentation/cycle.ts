@@ -1,5 +1,5 @@
-import type { AnalysisProfile, Phase } from '@/exercises/profiles/profile';
-import { sliceSpan, type TimeSpan } from '@/math/arrays';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
+import type { TimeSpan } from '@/math/arrays';
 import type { Sample } from '../sampling/poseSampler';
 
 /** One movement from the start position to the turnaround and back, as far as it was filmed. */
@@ -52,33 +52,8 @@ export function getProgress(cycle: Cycle, sample: Sample): number {
   return (sample.signal - getBaseSample(cycle).signal) / cycle.amplitude;
 }
 
-/** The samples in which a metric with this phase is read; none where the phase was not seen. */
-export function getPhaseSamples(profile: AnalysisProfile, cycle: Cycle, phase: Phase): Sample[] {
-  return listPhaseSamples(profile, cycle, phase).filter((sample) => !sample.isBesideGap);
-}
-
-function listPhaseSamples(profile: AnalysisProfile, cycle: Cycle, phase: Phase): Sample[] {
-  switch (phase) {
-    case 'rep':
-      return cycle.samples;
-    case 'start':
-      return hasOutboundHalf(cycle) && !cycle.isStartMissing ? [cycle.start] : [];
-    case 'turnaround':
-      if (cycle.isTurnaroundMissing) return [];
-      return cycle.samples.filter((sample) => getProgress(cycle, sample) >= 1 - PLATEAU_FRACTION);
-    case 'concentric':
-      return sliceSpan(cycle.samples, getHalfSpan(profile, cycle, 'concentric'));
-    case 'earlyConcentric':
-      return listPhaseSamples(profile, cycle, 'concentric').filter(
-        (sample) => getLiftedFraction(profile, cycle, sample) <= 0.5,
-      );
-  }
-}
-
-/** 0 where the concentric phase begins and 1 where it ends. */
-export function getLiftedFraction(profile: AnalysisProfile, cycle: Cycle, sample: Sample): number {
-  const progress = getProgress(cycle, sample);
-  return profile.firstPhase === 'concentric' ? progress : 1 - progress;
+export function isAtTurnaround(cycle: Cycle, sample: Sample): boolean {
+  return getProgress(cycle, sample) >= 1 - PLATEAU_FRACTION;
 }
 
 export function getHalfSpan(

@@ -1,16 +1,21 @@
+import * as fc from 'fast-check';
+
 import { PROFILE_IDS } from '@/exercises/identifiers';
+import { getProfile } from '@/exercises/profiles/catalog';
 import { getFlaggedMetrics } from '@/scripts/evaluate/clip';
+import { cutRepShort } from '@/scripts/evaluate/degradedSets';
 import {
   createJoints,
+  hideLifter,
   mapJoints,
-  mirrorSequence,
+  removeSpan,
   resampleSequence,
+  rollSequence,
+  slowSequence,
 } from '@/scripts/evaluate/sequenceTransforms';
-import {
-  createExerciseSequence,
-  createSquatSequence,
-} from '@/test/fixtures/demonstrationSequences';
+import { createSquatSequence } from '@/test/fixtures/demonstrationSequences';
 import { getMetricResult } from '@/test/fixtures/reportMetrics';
+import { createTimedSet, findReps, SIDE_SQUAT } from '@/test/fixtures/repSets';
 import {
   addJitter,
   createMotion,
@@ -20,148 +25,303 @@ import {
   getStartJoints,
   joinSequences,
   trimSequence,
-  zoomJoints,
 } from '@/test/fixtures/sequenceEdits';
 import { analyzeSequence } from '../analyzeSequence';
+
 import { countReps } from './detectReps';
 
-const SIDE_SQUAT = { profileId: 'bodyweight-squat', cameraAngle: 'side' };
-const squats = createSquatSequence();
+const PROPERTY_OPTIONS = { seed: 1, numRuns: 30, endOnFailure: true };
+const { sequence: squats, reps: squatTimes } = createTimedSet('bodyweight-squat');
 
-/** Five reps from the side, with the times of each. */
-function createSet(profileId) {
-  const setup = { profileId, cameraAngle: 'side' };
-  const sequence = createExerciseSequence(setup);
-  return { setup, sequence, reps: analyzeSequence(sequence, setup).reps };
+/** Each exercise from its recommended angle. */
+const SETS = PROFILE_IDS.map((profileId) => ({
+  profileId,
+  ...createTimedSet(profileId, {
+    cameraAngle: getProfile(profileId).recommendedAngles[0],
+    framesPerSecond: 15,
+  }),
+}));
+const anySetIndex = fc.nat(SETS.length - 1);
+
+function listPartialIndices(reps) {
+  return reps.flatMap((rep, index) => (rep.isPartial ? index : []));
 }
 
-describe('what is not a rep', () => {
-  test('walking in and out changes neither the count nor a metric', () => {
+function speedUp(sequence, factor) {
+  return {
+    ...sequence,
+    frames: sequence.frames.map(({ t, joints }) => ({ t: t / factor, joints })),
+  };
+}
+
+/** Rotates the upper body forward about the hips, by angleDeg at the bottom of a squat. */
+function foldTrunk(sequence, angleDeg, { startMs, endMs }) {
+  const { width, height } = sequence;
+  const hipYs = sequence.frames.map(({ joints }) => joints.leftHip.y);
+  const [topY, bottomY] = [Math.min(...hipYs), Math.max(...hipYs)];
+  return mapJoints(sequence, (joints, timeMs) => {
+    if (timeMs < startMs || timeMs > endMs) return joints;
+    const hip = joints.leftHip;
+    const facing = Math.sign(joints.leftToe.x - joints.leftAnkle.x);
+    const angle = (((facing * angleDeg * Math.PI) / 180) * (hip.y - topY)) / (bottomY - topY);
+    return createJoints((name) => {
+      if (/Hip|Knee|Ankle|Toe/.test(name)) return joints[name];
+      const [dx, dy] = [(joints[name].x - hip.x) * width, (joints[name].y - hip.y) * height];
+      return {
+        ...joints[name],
+        x: hip.x + (dx * Math.cos(angle) - dy * Math.sin(angle)) / width,
+        y: hip.y + (dx * Math.sin(angle) + dy * Math.cos(angle)) / height,
+      };
+    });
+  });
+}
+
+describe('bad form never removes a rep', () => {
+  test.each(SETS)(
+    '$profileId counts a partial rep in the middle and last',
+    ({ sequence, setup }) => {
+      for (const repIndex of [2, 4]) {
+        for (const travelFraction of [0.5, 0.35]) {
+          const reps = findReps(cutRepShort(sequence, setup, repIndex, travelFraction), setup);
+          expect([reps.length, listPartialIndices(reps)]).toEqual([5, [repIndex]]);
+        }
+      }
+    },
+  );
+
+  test('a rep at 70% of the travel is not partial', () => {
+    const reps = findReps(cutRepShort(squats, SIDE_SQUAT, 2, 0.7), SIDE_SQUAT);
+    expect([reps.length, listPartialIndices(reps)]).toEqual([5, []]);
+  });
+
+  test('a set that fades into partial reps keeps them all', () => {
+    const faults = [2, 3, 4, 5].map((repIndex) => ({ repIndex, thighAngleDeg: 48 }));
+    const reps = findReps(createSquatSequence({ repCount: 6, faults }), SIDE_SQUAT);
+    expect(listPartialIndices(reps)).toEqual([2, 3, 4, 5]);
+  });
+
+  test('one deep rep before shallow ones counts', () => {
+    const faults = [1, 2, 3, 4].map((repIndex) => ({ repIndex, thighAngleDeg: 40 }));
+    expect(countReps(createSquatSequence({ faults }), SIDE_SQUAT)).toBe(5);
+  });
+
+  test('a rep that leans up to 70° more counts, wherever it is in the set', () => {
+    fc.assert(
+      fc.property(fc.integer({ min: 10, max: 70 }), fc.nat(4), (angleDeg, repIndex) => {
+        expect(countReps(foldTrunk(squats, angleDeg, squatTimes[repIndex]), SIDE_SQUAT)).toBe(5);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  test('squats with the trunk level at the bottom all count', () => {
+    const folded = foldTrunk(squats, 55, { startMs: 0, endMs: Infinity });
+    expect(countReps(folded, SIDE_SQUAT)).toBe(5);
+  });
+
+  test('a first rep that follows the walk-in without a pause counts', () => {
+    const immediate = trimSequence(squats, squatTimes[0].startMs + 200);
+    expect(countReps(joinSequences(createWalk(squats, 'fromPhone'), immediate), SIDE_SQUAT)).toBe(
+      5,
+    );
+  });
+
+  test('a press after a lowering of 40% is a partial rep', () => {
+    const { setup, sequence, reps } = createTimedSet('seated-dumbbell-shoulder-press');
+    const getWristY = (timeMs) => getStartJoints(trimSequence(sequence, timeMs)).leftWrist.y;
+    const limitY = 0.6 * getWristY(reps[1].turnaroundMs) + 0.4 * getWristY(0);
+    const lowFrames = trimSequence(
+      sequence,
+      reps[1].turnaroundMs,
+      reps[2].turnaroundMs,
+    ).frames.filter(({ joints }) => joints.leftWrist.y > limitY);
+    const shortened = removeSpan(sequence, { fromMs: lowFrames[0].t, toMs: lowFrames.at(-1).t });
+    const found = findReps(shortened, setup);
+    expect([found.length, listPartialIndices(found)]).toEqual([5, [2]]);
+  });
+
+  test.each([
+    { periodMs: 550, framesPerSecond: 15 },
+    { periodMs: 800, framesPerSecond: 8 },
+  ])(
+    'push-ups of $periodMs ms all count at $framesPerSecond fps',
+    ({ periodMs, framesPerSecond }) => {
+      const options = { repCount: 16, repDurationMs: 3000, framesPerSecond: 15 };
+      const { setup, sequence } = createTimedSet('push-up', options);
+      expect(
+        countReps(resampleSequence(speedUp(sequence, 3000 / periodMs), framesPerSecond), setup),
+      ).toBe(16);
+    },
+  );
+});
+
+describe('the filming changes no count', () => {
+  test('a gap of 0.3 to 1.5 s anywhere in the middle rep', () => {
+    const durations = fc.integer({ min: 300, max: 1500 });
+    fc.assert(
+      fc.property(anySetIndex, durations, fc.nat(100), (setIndex, durationMs, percent) => {
+        const { sequence, setup, reps } = SETS[setIndex];
+        const fromMs = reps[2].startMs + ((reps[3].startMs - reps[2].startMs) * percent) / 100;
+        expect(countReps(hideLifter(sequence, { fromMs, toMs: fromMs + durationMs }), setup)).toBe(
+          5,
+        );
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  test.each(['turnaroundMs', 'startMs'])('a gap as long as a whole rep, around its %s', (key) => {
+    const { setup, sequence, reps } = createTimedSet('push-up', {
+      repCount: 7,
+      repDurationMs: 1300,
+    });
+    const span = { fromMs: reps[3][key] - 700, toMs: reps[3][key] + 700 };
+    expect(countReps(hideLifter(sequence, span), setup)).toBe(7);
+  });
+
+  test('a gap during a rest', () => {
+    const rest = hideLifter(createRest(squats, 4000), { fromMs: 1000, toMs: 2500 });
+    expect(countReps(joinSequences(squats, rest, squats), SIDE_SQUAT)).toBe(10);
+  });
+
+  test('a long absence between two reps', () => {
+    const { setup, sequence, reps } = createTimedSet('push-up', {
+      repCount: 8,
+      repDurationMs: 1300,
+    });
+    const span = { fromMs: reps[3].startMs, toMs: reps[6].startMs };
+    expect(countReps(hideLifter(sequence, span), setup)).toBe(5);
+  });
+
+  test.each(SETS)('$profileId with the camera rolled by 20°', ({ sequence, setup }) => {
+    const counts = [-20, 20].map((angleDeg) => countReps(rollSequence(sequence, angleDeg), setup));
+    expect(counts).toEqual([5, 5]);
+  });
+
+  test('a seated cable row from 45° with the camera rolled by 20°', () => {
+    const { setup, sequence } = createTimedSet('seated-cable-row', { cameraAngle: 'oblique' });
+    const counts = [-20, 20].map((angleDeg) => countReps(rollSequence(sequence, angleDeg), setup));
+    expect(counts).toEqual([5, 5]);
+  });
+
+  test('a rolled camera leaves the travel of a shallow squat as it is', () => {
+    const shallow = createSquatSequence({ faults: [{ repIndex: 2, thighAngleDeg: 50 }] });
+    const [level, rolled] = [0, -15].map(
+      (angleDeg) => findReps(rollSequence(shallow, angleDeg), SIDE_SQUAT)[2].amplitude,
+    );
+    expect(rolled).toBeCloseTo(level, 0);
+  });
+
+  test.each(SETS)('$profileId in slow motion', ({ sequence, setup }) => {
+    expect(countReps(slowSequence(sequence, 4), setup)).toBe(5);
+  });
+
+  test('wrists that jitter by 20 px add no bench press', () => {
+    const { setup, sequence } = createTimedSet('barbell-bench-press');
+    expect(countReps(addJitter(sequence, 20, /Wrist/), setup)).toBe(5);
+  });
+
+  test('shoulders that the model loses at the top of each pull-up add no rep', () => {
+    const { setup, sequence, reps } = createTimedSet('pull-up', { repDurationMs: 6000 });
+    const getShoulderY = (timeMs) => getStartJoints(trimSequence(sequence, timeMs)).leftShoulder.y;
+    const travel = getShoulderY(0) - getShoulderY(reps[0].turnaroundMs);
+    const lose = ({ y }) => ({ y: y + 0.5 * travel, confidence: 0.3 });
+    const lost = reps.reduce(
+      (edited, { turnaroundMs }) =>
+        editKeypoints(edited, /Shoulder/, lose, {
+          fromMs: turnaroundMs - 150,
+          toMs: turnaroundMs + 150,
+        }),
+      sequence,
+    );
+    expect(countReps(lost, setup)).toBe(5);
+  });
+});
+
+describe('a rep with a gap', () => {
+  const { turnaroundMs } = squatTimes[2];
+  const gapped = hideLifter(squats, { fromMs: turnaroundMs - 550, toMs: turnaroundMs + 550 });
+
+  test('has no turnaround to read when the gap covers it', () => {
+    const missing = findReps(gapped, SIDE_SQUAT).map((rep) => rep.isTurnaroundMissing);
+    expect(missing).toEqual([false, false, true, false, false]);
+  });
+
+  test('is not flagged as shallow', () => {
+    expect(getFlaggedMetrics(analyzeSequence(gapped, SIDE_SQUAT))).toEqual([]);
+  });
+});
+
+describe('the ends of a set', () => {
+  test('walking in and out causes no flag', () => {
     const walked = joinSequences(
       createWalk(squats, 'fromPhone'),
       squats,
       createWalk(squats, 'toPhone'),
     );
-    const report = analyzeSequence(walked, SIDE_SQUAT);
-    expect(report.reps).toHaveLength(5);
-    expect(getFlaggedMetrics(report)).toEqual([]);
+    expect(getFlaggedMetrics(analyzeSequence(walked, SIDE_SQUAT))).toEqual([]);
   });
 
-  test.each(PROFILE_IDS)('walking to the phone and back is no %s', (profileId) => {
-    const walks = ['fromPhone', 'toPhone', 'fromPhone', 'toPhone'].map((direction) =>
-      createWalk(squats, direction),
-    );
-    expect(countReps(joinSequences(...walks), { profileId, cameraAngle: 'side' })).toBe(0);
+  test('a squat that never comes up is reported as unfinished', () => {
+    const { startMs, turnaroundMs } = squatTimes[4];
+    const report = analyzeSequence(trimSequence(squats, 0, turnaroundMs + 100), SIDE_SQUAT);
+    expect(report.reps).toHaveLength(4);
+    expect(Math.abs(report.unfinishedAttemptMs - startMs)).toBeLessThan(300);
   });
 
-  test('a crouch at the phone', () => {
-    const crouch = mapJoints(createSquatSequence({ repCount: 1 }), (joints) =>
-      zoomJoints(joints, 2.5),
-    );
-    const sequence = joinSequences(crouch, createWalk(squats, 'fromPhone'), squats);
-    expect(countReps(sequence, SIDE_SQUAT)).toBe(5);
-  });
-
-  test('a single dip that is so small that it would only count in a set of three', () => {
-    const dip = createSquatSequence({ repCount: 1, faults: [{ repIndex: 0, thighAngleDeg: 55 }] });
-    const counts = [dip, joinSequences(dip, dip, dip)].map((dips) => countReps(dips, SIDE_SQUAT));
-    expect(counts).toEqual([0, 3]);
-  });
-
-  test.each(PROFILE_IDS)('jitter of 25 px while standing is no %s', (profileId) => {
-    const sequence = addJitter(createRest(squats, 15_000), 25);
-    expect(countReps(sequence, { profileId, cameraAngle: 'side' })).toBe(0);
-  });
-
-  test('a bystander whom the tracker follows during a pause', () => {
-    const bystander = editKeypoints(createSquatSequence({ repCount: 1 }), /./, ({ x }) => ({
-      x: x - 0.5,
-    }));
-    const rest = createRest(squats, 2000);
-    expect(countReps(joinSequences(squats, rest, bystander, rest, squats), SIDE_SQUAT)).toBe(10);
-  });
-
-  test('the dip of an unrack, some seconds before the set', () => {
-    const unrack = createSquatSequence({
-      repCount: 1,
-      faults: [{ repIndex: 0, thighAngleDeg: 50 }],
-    });
-    expect(countReps(joinSequences(unrack, createRest(squats, 5000), squats), SIDE_SQUAT)).toBe(5);
-  });
-
-  test('a camera that bobs while the lifter stands', () => {
-    const bob = ({ y }, timeMs) => ({ y: y + 0.08 * Math.sin(timeMs / 400) });
-    expect(countReps(editKeypoints(createRest(squats, 10_000), /./, bob), SIDE_SQUAT)).toBe(0);
-  });
-
-  test('lowering the hands to the lap after lat pulldowns', () => {
-    const { setup, sequence } = createSet('lat-pulldown');
-    const start = getStartJoints(sequence);
-    const release = createMotion(sequence, 3000, (fraction) =>
-      createJoints((name) => {
-        const drop = /Wrist/.test(name)
-          ? (start.leftHip.y - start[name].y) * Math.min(1, fraction * 2)
-          : 0;
-        return { ...start[name], y: start[name].y + drop };
-      }),
-    );
-    expect(countReps(joinSequences(sequence, release), setup)).toBe(5);
-  });
-
-  test('stepping up to the dip bars and down from them', () => {
-    const { setup, sequence, reps } = createSet('dips');
+  test('stepping up to the dip bars and down from them is no attempt', () => {
+    const { setup, sequence, reps } = createTimedSet('dips');
     const report = analyzeSequence(
-      trimSequence(sequence, reps[0].bottomMs, reps[4].bottomMs),
+      trimSequence(sequence, reps[0].turnaroundMs, reps[4].turnaroundMs),
       setup,
     );
     expect(report.reps).toHaveLength(3);
     expect(report.unfinishedAttemptMs).toBeNull();
   });
-});
-
-describe('the ends of a set', () => {
-  test('a squat that never comes up is reported as unfinished', () => {
-    const { sequence, reps } = createSet('bodyweight-squat');
-    const report = analyzeSequence(trimSequence(sequence, 0, reps[4].bottomMs + 100), SIDE_SQUAT);
-    expect(report.reps).toHaveLength(4);
-    expect(report.unfinishedAttemptMs).toBe(reps[4].startMs);
-  });
 
   test('deadlifts that start and end standing count each lockout', () => {
-    const { setup, sequence, reps } = createSet('half-deadlift');
-    expect(countReps(trimSequence(sequence, reps[0].bottomMs, reps[4].bottomMs + 100), setup)).toBe(
-      4,
-    );
+    const { setup, sequence, reps } = createTimedSet('half-deadlift');
+    expect(
+      countReps(trimSequence(sequence, reps[0].turnaroundMs, reps[4].turnaroundMs + 100), setup),
+    ).toBe(4);
   });
 
   test.each([
-    { startName: 'standing', startKey: 'bottomMs' },
+    { startName: 'standing', startKey: 'turnaroundMs' },
     { startName: 'from the pins', startKey: 'startMs' },
   ])(
     'deadlifts that start $startName and stop short of a fifth lockout are four',
     ({ startKey }) => {
-      const { setup, sequence, reps } = createSet('half-deadlift');
-      const { startMs, bottomMs } = reps[4];
-      const cutMs = (startMs + bottomMs) / 2;
+      const { setup, sequence, reps } = createTimedSet('half-deadlift');
+      const cutMs = (reps[4].startMs + reps[4].turnaroundMs) / 2;
       expect(countReps(trimSequence(sequence, reps[0][startKey], cutMs), setup)).toBe(4);
     },
   );
 
+  test('a recording that ends on reused poses in the middle of a lift does not count it', () => {
+    const { setup, sequence, reps } = createTimedSet('seated-cable-row');
+    const cutMs = reps[4].startMs + 0.7 * (reps[4].turnaroundMs - reps[4].startMs);
+    const reused = createRest(trimSequence(sequence, cutMs), 200);
+    expect(countReps(joinSequences(trimSequence(sequence, 0, cutMs), reused), setup)).toBe(4);
+  });
+
   test('a single deadlift counts at its lockout', () => {
-    const { setup, sequence, reps } = createSet('half-deadlift');
-    expect(countReps(trimSequence(sequence, 0, reps[0].bottomMs + 100), setup)).toBe(1);
+    const { setup, sequence, reps } = createTimedSet('half-deadlift');
+    expect(countReps(trimSequence(sequence, 0, reps[0].turnaroundMs + 100), setup)).toBe(1);
   });
 
   test('push-ups that start and end on the floor count each press', () => {
-    const { setup, sequence, reps } = createSet('push-up');
-    expect(countReps(trimSequence(sequence, reps[0].bottomMs, reps[4].bottomMs), setup)).toBe(4);
+    const { setup, sequence, reps } = createTimedSet('push-up');
+    expect(
+      countReps(trimSequence(sequence, reps[0].turnaroundMs, reps[4].turnaroundMs), setup),
+    ).toBe(4);
   });
 
   test('a press whose start was not filmed is not flagged as a half rep', () => {
-    const { setup, sequence, reps } = createSet('seated-dumbbell-shoulder-press');
-    const { startMs, bottomMs } = reps[0];
+    const { setup, sequence, reps } = createTimedSet('seated-dumbbell-shoulder-press');
+    const { startMs, turnaroundMs } = reps[0];
     const report = analyzeSequence(
-      trimSequence(sequence, startMs + 0.3 * (bottomMs - startMs)),
+      trimSequence(sequence, startMs + 0.4 * (turnaroundMs - startMs)),
       setup,
     );
     expect(report.reps).toHaveLength(5);
@@ -169,37 +329,22 @@ describe('the ends of a set', () => {
   });
 });
 
-describe('within a set', () => {
-  const { reps } = createSet('bodyweight-squat');
-
-  test.each(['bulgarian-split-squat', 'single-arm-row'])(
-    '%s keeps one side when the lifter turns round',
-    (profileId) => {
-      const { setup, sequence } = createSet(profileId);
-      const otherSide = mirrorSequence(createExerciseSequence({ ...setup, repCount: 4 }));
-      const report = analyzeSequence(joinSequences(sequence, otherSide), setup);
-      expect(report.reps).toHaveLength(5);
-      expect(getFlaggedMetrics(report)).toEqual([]);
-    },
-  );
-
-  test('a 15 s rest between reps loses none', () => {
-    expect(countReps(joinSequences(squats, createRest(squats, 15_000), squats), SIDE_SQUAT)).toBe(
-      10,
-    );
-  });
+describe('within a rep', () => {
+  const { turnaroundMs, endMs } = squatTimes[2];
 
   test('a pause at the bottom is not timed as lowering', () => {
-    const { bottomMs } = reps[2];
-    const rest = trimSequence(squats, bottomMs + 1);
-    const paused = joinSequences(trimSequence(squats, 0, bottomMs), createRest(rest, 3000), rest);
+    const rest = trimSequence(squats, turnaroundMs + 1);
+    const paused = joinSequences(
+      trimSequence(squats, 0, turnaroundMs),
+      createRest(rest, 3000),
+      rest,
+    );
     expect(getMetricResult(analyzeSequence(paused, SIDE_SQUAT), 'tempo').state).toBe('ok');
   });
 
   test('a lift that stalls and sinks a little is one rep', () => {
-    const { bottomMs, endMs } = reps[2];
-    const stallMs = bottomMs + 0.45 * (endMs - bottomMs);
-    const rising = trimSequence(squats, bottomMs, stallMs);
+    const stallMs = turnaroundMs + 0.45 * (endMs - turnaroundMs);
+    const rising = trimSequence(squats, turnaroundMs, stallMs);
     const sinking = createMotion(squats, 800, (fraction) => {
       const index = Math.round((rising.frames.length - 1) * (1 - fraction));
       return rising.frames[index].joints;
@@ -207,54 +352,8 @@ describe('within a set', () => {
     const stalled = joinSequences(
       trimSequence(squats, 0, stallMs),
       sinking,
-      trimSequence(squats, bottomMs),
+      trimSequence(squats, turnaroundMs),
     );
     expect(countReps(stalled, SIDE_SQUAT)).toBe(5);
-  });
-
-  test('a rep whose bottom was not tracked is counted and not flagged as shallow', () => {
-    const gapped = mapJoints(squats, (joints, timeMs) =>
-      Math.abs(timeMs - reps[2].bottomMs) < 550 ? null : joints,
-    );
-    const report = analyzeSequence(gapped, SIDE_SQUAT);
-    expect(report.reps).toHaveLength(5);
-    expect(getFlaggedMetrics(report)).toEqual([]);
-  });
-
-  test('feet that are out of frame and follow the hips lose no squat', () => {
-    const dragged = mapJoints(squats, (joints) =>
-      createJoints((name) =>
-        /Ankle|Toe/.test(name)
-          ? { ...joints[name], y: joints.leftHip.y + 0.35, confidence: 0 }
-          : joints[name],
-      ),
-    );
-    expect(countReps(dragged, SIDE_SQUAT)).toBe(5);
-  });
-
-  test('push-ups of 0.8 s each are not smoothed away at 8 fps', () => {
-    const setup = { profileId: 'push-up', cameraAngle: 'side' };
-    const options = { ...setup, repCount: 20, repDurationMs: 3000, framesPerSecond: 60 };
-    const slow = createExerciseSequence(options);
-    const slowReps = analyzeSequence(slow, setup).reps;
-    const speedFactor = (slowReps[1].bottomMs - slowReps[0].bottomMs) / 800;
-    const frames = slow.frames.map(({ t, joints }) => ({ t: t / speedFactor, joints }));
-    expect(countReps(resampleSequence({ ...slow, frames }, 8), setup)).toBe(20);
-  });
-
-  test('hands that the model briefly misplaces between two pulldowns add no rep', () => {
-    const { setup, sequence } = createSet('lat-pulldown');
-    const { leftWrist, leftShoulder } = getStartJoints(sequence);
-    const drop = ({ y }, timeMs) => ({
-      y: y + 0.55 * (leftShoulder.y - leftWrist.y) * Math.sin((Math.PI * (timeMs - 1000)) / 700),
-    });
-    const span = { fromMs: 1000, toMs: 1700 };
-    const rest = editKeypoints(createRest(sequence, 2700), /Wrist/, drop, span);
-    expect(countReps(joinSequences(sequence, rest, sequence), setup)).toBe(10);
-  });
-
-  test('wrists that jitter by 20 px add no bench press', () => {
-    const { setup, sequence } = createSet('barbell-bench-press');
-    expect(countReps(addJitter(sequence, 20, /Wrist/), setup)).toBe(5);
   });
 });

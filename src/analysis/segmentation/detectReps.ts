@@ -9,14 +9,12 @@ import { hasOutboundHalf, hasReturned, MIN_FULL_FRACTION, type Cycle } from './c
 import { findCycles } from './findCycles';
 import { createSetContext, findSetPattern, type SetPattern } from './setPattern';
 import { isSetUpMovement } from './setUpRules';
-import { measureSignalNoise } from './signalNoise';
 
 export interface RepDetection {
   reps: Cycle[];
   /** A last attempt that reached the turnaround and never returned. */
   unfinishedAttempt: Cycle | null;
-  /** The signal's noise during each rep, as a percentage of the rep's amplitude. */
-  noisePercents: number[];
+
   /** Null when no movement looks like the exercise. */
   pattern: SetPattern | null;
 }
@@ -33,7 +31,7 @@ export function detectReps(
 ): RepDetection {
   const samples = bridgeGaps(trackedSamples);
   const pattern = findSetPattern(samples, profile);
-  if (!pattern) return { reps: [], unfinishedAttempt: null, noisePercents: [], pattern };
+  if (!pattern) return { reps: [], unfinishedAttempt: null, pattern };
   const cycles = removeSetUpMovements(findCycles(samples, profile, pattern), profile, pattern);
   const { reps, unfinishedAttempt } = selectReps(
     cycles,
@@ -41,8 +39,7 @@ export function detectReps(
     pattern,
     getItem(samples, samples.length - 1).timeMs,
   );
-  const noisePercents = reps.map((rep) => (100 * measureSignalNoise(rep.samples)) / rep.amplitude);
-  return { reps, unfinishedAttempt, noisePercents, pattern };
+  return { reps, unfinishedAttempt, pattern };
 }
 
 /** Works outward from the typical rep, so that each cycle is compared with the reps beside it. */

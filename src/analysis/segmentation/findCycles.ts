@@ -40,8 +40,9 @@ const MAX_END_SPEED = 0.2;
 export function findCycles(
   samples: readonly Sample[],
   profile: AnalysisProfile,
-  { minimumTravel, typicalAmplitude }: CycleSize,
+  size: CycleSize,
 ): Cycle[] {
+  const { minimumTravel, typicalAmplitude } = size;
   const points = findTurningPoints(samples, minimumTravel);
   const boundsList: CycleBounds[] = [];
   points.forEach(({ kind, sample: peak }, index) => {
@@ -56,7 +57,7 @@ export function findCycles(
     }
     boundsList.push(bounds);
   });
-  return boundsList.map((bounds) => createCycle(samples, bounds, typicalAmplitude));
+  return boundsList.map((bounds) => createCycle(samples, bounds, size));
 }
 
 /** True for a stall or a wobble: the signal does not return halfway between the two peaks. */
@@ -88,16 +89,19 @@ function isOneMovement(
 function createCycle(
   samples: readonly Sample[],
   { valleyBefore, peak, valleyAfter }: CycleBounds,
-  typicalAmplitude: number,
+  { minimumTravel, typicalAmplitude }: CycleSize,
 ): Cycle {
   const peakIndex = findTimeIndex(samples, peak.timeMs);
   const findEndIndex = (valley: Sample | null, otherValley: Sample | null): number => {
     if (!valley) return peakIndex;
     const travel = peak.signal - valley.signal;
-    const otherTravel = otherValley ? peak.signal - otherValley.signal : typicalAmplitude || travel;
+    const isOtherHalfWhole = otherValley && !isAtRecordingEnd(samples, otherValley);
+    const otherTravel = isOtherHalfWhole
+      ? peak.signal - otherValley.signal
+      : typicalAmplitude || travel;
     // The other half bounds this one, whose valley can lie in the walk-in or the walk-out.
     return findRestIndex(samples, peakIndex, findTimeIndex(samples, valley.timeMs), {
-      from: Math.min(travel, otherTravel, typicalAmplitude || travel),
+      from: Math.min(travel, otherTravel, typicalAmplitude || 2 * minimumTravel),
       to: Math.max(otherTravel, typicalAmplitude || travel),
     });
   };
@@ -112,9 +116,10 @@ function createCycle(
     hasGap(samples.slice(Math.max(0, index - 1), index + 2));
   const isStartMissing =
     isInGap(startIndex) || (startIndex <= 1 && getRelativeSpeed(outbound, 'first') > MAX_END_SPEED);
+
   const isTurnaroundMissing =
     isInGap(peakIndex) ||
-    (peakIndex >= samples.length - 2 && getRelativeSpeed(outbound, 'last') > MAX_END_SPEED);
+    (isAtRecordingEnd(samples, peak) && getRelativeSpeed(outbound, 'last') > MAX_END_SPEED);
   return {
     start,
     turnaround: peak,
@@ -127,6 +132,11 @@ function createCycle(
     isPartial:
       !isStartMissing && !isTurnaroundMissing && amplitude < typicalAmplitude * MIN_FULL_FRACTION,
   };
+}
+
+/** The last sample is unfiltered, and a reused pose does not show that the lifter has stopped. */
+function isAtRecordingEnd(samples: readonly Sample[], { timeMs }: Sample): boolean {
+  return findTimeIndex(samples, timeMs) + 1 >= samples.findLastIndex((sample) => !sample.isReused);
 }
 
 /** How fast the signal rises at one end of `samples`, as a fraction of its top speed. */

@@ -5,6 +5,7 @@ import type { Sample } from '../sampling/poseSampler';
 import { hasOutboundHalf, hasReturned, MIN_FULL_FRACTION, type Cycle } from './cycle';
 import { findCycles, type CycleSize } from './findCycles';
 import { isElsewhere, isSetUpMovement, isTurnedRound, type SetContext } from './setUpRules';
+import { isSameSize } from './stance';
 
 /** The size, position and rhythm of a set, taken from its clearest reps. */
 export interface SetPattern extends CycleSize {
@@ -20,9 +21,13 @@ export interface SetPattern extends CycleSize {
  */
 const SEARCH_TRAVELS = [0.15, 0.3, 0.6];
 
-/** Fewer reps have no rhythm to tell them from a shift of weight, and must travel further. */
+/**
+ * Fewer reps have no rhythm to tell them from a shift of weight or a tracking error, so one must
+ * travel this many trunk lengths and take this long to its turnaround.
+ */
 const MIN_PERIODIC_REP_COUNT = 3;
-const MIN_SHORT_SET_TRAVEL = 0.25;
+const MIN_CLEAR_TRAVEL = 0.25;
+const MIN_CLEAR_DURATION_MS = 400;
 
 /** The smallest reversal that begins a cycle, as a fraction of the typical amplitude. */
 const MIN_REVERSAL_FRACTION = 0.15;
@@ -67,14 +72,14 @@ function findPatternAbove(
   const group = findMaximum(groupByPosition(cycles, profile), sumTravel);
   if (!group) return null;
 
-  const typicalRep = findTypicalRep(group);
+  // A last lift that stays up may be the lifter standing up without the weight.
+  const isLastOpen = group.length > 1 && !hasReturned(getItem(group, group.length - 1));
+  const typicalRep = findTypicalRep(isLastOpen ? group.slice(0, -1) : group);
   const typicalAmplitude = typicalRep.amplitude;
   const fullReps = group.filter(
     ({ amplitude }) => amplitude >= typicalAmplitude * MIN_FULL_FRACTION,
   );
-  if (fullReps.length < MIN_PERIODIC_REP_COUNT && getTravel(typicalRep) < MIN_SHORT_SET_TRAVEL) {
-    return null;
-  }
+  if (fullReps.length < MIN_PERIODIC_REP_COUNT && !fullReps.some(isClearRep)) return null;
   const periodsMs = fullReps
     .slice(1)
     .map((rep, index) => rep.turnaround.timeMs - getItem(fullReps, index).turnaround.timeMs);
@@ -101,6 +106,7 @@ export function createSetContext(
   return {
     references: [typicalRep, nearestFullRep ?? typicalRep],
     typicalAmplitude,
+    isPeriodic: fullReps.length >= MIN_PERIODIC_REP_COUNT,
     periodsToNearestRep: Math.min(...distancesMs) / periodMs,
   };
 }
@@ -118,6 +124,15 @@ function groupByPosition(cycles: readonly Cycle[], profile: AnalysisProfile): Cy
     else groups.push([cycle]);
   }
   return groups;
+}
+
+function isClearRep(cycle: Cycle): boolean {
+  const { start, turnaround } = cycle;
+  return (
+    getTravel(cycle) >= MIN_CLEAR_TRAVEL &&
+    turnaround.timeMs - start.timeMs >= MIN_CLEAR_DURATION_MS &&
+    isSameSize(start, turnaround)
+  );
 }
 
 /** In trunk lengths. */

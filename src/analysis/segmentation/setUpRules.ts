@@ -12,6 +12,7 @@ import {
   getProgress,
   hasOutboundHalf,
   hasReturned,
+  isAtTurnaround,
   MIN_FULL_FRACTION,
   type Cycle,
 } from './cycle';
@@ -22,6 +23,8 @@ export interface SetContext {
   /** Full reps of the set: its most typical one, and the nearest to the cycle. */
   references: readonly Cycle[];
   typicalAmplitude: number;
+  /** Whether the set has enough reps to have a rhythm. */
+  isPeriodic: boolean;
   /** The time to the nearest rep, in multiples of the set's time from one rep to the next. */
   periodsToNearestRep: number;
   /** Whether the cycle is still being filmed, so that it may yet return. */
@@ -55,7 +58,7 @@ const MAX_DRIFT = 0.6;
 const MAX_ANCHOR_TRAVEL = 0.3;
 const MAX_TRAVEL_SHARE = 0.6;
 
-/** How far both hands may be from where they hold the weight: this, or a share of their travel. */
+/** Filmed lockouts put the hands up to 0.12 apart, and a bar holds them 0.2 ahead of hanging. */
 const MAX_HAND_SHIFT = 0.15;
 
 /** Minimum magnitude of measureForward that determines facing. A front view stays below it. */
@@ -86,7 +89,7 @@ export const SET_UP_RULES = {
     const isWalking =
       Math.min(...drifts) > getScale(cycle) * MAX_DRIFT ||
       !isSameSize(entry, exit) ||
-      !isSameSize(getBaseSample(cycle), cycle.turnaround);
+      !isSameSize(entry, cycle.turnaround);
     return isWalking && !isRegular(cycle, set);
   },
 
@@ -132,7 +135,6 @@ export const SET_UP_RULES = {
   emptyHanded: (cycle, _, set) =>
     set !== null &&
     !set.isInProgress &&
-    !cycle.isPartial &&
     !hasReturned(cycle) &&
     set.references.every((reference) => areHandsElsewhere(cycle, reference)),
 
@@ -190,6 +192,7 @@ function isFullSize({ amplitude }: Cycle, { typicalAmplitude }: SetContext): boo
 function isRegular(cycle: Cycle, set: SetContext | null): boolean {
   return (
     set !== null &&
+    set.isPeriodic &&
     hasOutboundHalf(cycle) &&
     hasReturned(cycle) &&
     isFullSize(cycle, set) &&
@@ -228,23 +231,27 @@ function isBending(cycle: Cycle, bodyPart: BodyPart, origin: BodyPart): boolean 
   });
 }
 
-/** Both hands, against both the shoulders and the hips: a lean or a lagging arm moves fewer. */
-function areHandsElsewhere({ turnaround }: Cycle, reference: Cycle): boolean {
-  return SIDES.every((side) => {
-    const computeHandShift = (sample: Sample, origin: BodyPart): number =>
-      computeDistance(
-        getOffset(reference.turnaround[side], 'wrist', origin),
-        getOffset(sample[side], 'wrist', origin),
-      );
+/**
+ * Whether every tracked hand is elsewhere than in `reference` from the moment that the lift arrives,
+ * since a weight may be dropped after that.
+ */
+function areHandsElsewhere(cycle: Cycle, reference: Cycle): boolean {
+  // A lift that stops short has its hands elsewhere too, and is a bad rep.
+  if (!isAtTurnaround(reference, cycle.turnaround)) return false;
+  const sides = SIDES.filter((side) => cycle.turnaround[side].wrist.confidence >= MIN_CONFIDENCE);
+  const samples = cycle.samples.filter((sample) => isAtTurnaround(cycle, sample));
+  const isHandElsewhere = (side: Side): boolean => {
+    const expected = getOffset(reference.turnaround[side], 'wrist', 'shoulder');
+    const computeHandShift = (sample: Sample): number =>
+      computeDistance(getOffset(sample[side], 'wrist', 'shoulder'), expected);
+    // Hands that travel in the exercise vary with their travel.
     const limit = Math.max(
-      turnaround.scale * MAX_HAND_SHIFT,
-      computeHandShift(reference.start, 'shoulder') * MAX_TRAVEL_SHARE,
+      cycle.turnaround.scale * MAX_HAND_SHIFT,
+      computeHandShift(reference.start) * (1 - MIN_FULL_FRACTION),
     );
-    return (
-      Math.min(computeHandShift(turnaround, 'shoulder'), computeHandShift(turnaround, 'hip')) >
-      limit
-    );
-  });
+    return samples.every((sample) => computeHandShift(sample) > limit);
+  };
+  return sides.length > 0 && sides.every(isHandElsewhere);
 }
 
 function getOffset(points: BodyPoints, bodyPart: BodyPart, origin: BodyPart): Vector2 {

@@ -12,6 +12,13 @@ export const TRUNK_DOWN: RepPosition = {
   minimumRise: -0.8,
 };
 
+/** The trunk is at least 11° from vertical. */
+export const BENT_OVER: RepPosition = {
+  upperPart: 'hip',
+  lowerPart: 'shoulder',
+  minimumRise: -0.98,
+};
+
 export const HANDS_UP: RepPosition = {
   upperPart: 'wrist',
   lowerPart: 'shoulder',

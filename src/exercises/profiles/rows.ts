@@ -1,5 +1,5 @@
 import { defineMetric, type AnalysisProfile } from './profile';
-import { SEATED, TRUNK_UP } from './repPositions';
+import { BENT_OVER, SEATED, TRUNK_UP } from './repPositions';
 
 const SHARED = {
   pattern: 'row',
@@ -14,7 +14,7 @@ export const SINGLE_ARM_ROW: AnalysisProfile = {
   ...SHARED,
   id: 'single-arm-row',
   posture: 'bentOver',
-  repPositions: [],
+  repPositions: [BENT_OVER],
   workingLimb: 'arm',
   loadKind: 'dumbbell',
   signal: { bodyPart: 'elbow', origin: 'hip', direction: 'up' },

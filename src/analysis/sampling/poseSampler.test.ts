@@ -1,0 +1,88 @@
+import { getProfile } from '@/exercises/profiles/catalog';
+import {
+  createJoints,
+  getOppositeName,
+  hideLifter,
+  mapJoints,
+} from '@/scripts/evaluate/sequenceTransforms';
+import { createSquatSequence } from '@/test/fixtures/demonstrationSequences';
+import { createRest, editKeypoints } from '@/test/fixtures/sequenceEdits';
+import { sampleSequence } from './poseSampler';
+
+const squats = createSquatSequence({ cameraAngle: 'front', repCount: 2, framesPerSecond: 15 });
+
+function sampleSquats(sequence) {
+  return sampleSequence(sequence, getProfile('bodyweight-squat'));
+}
+
+function listGapTimesMs(sequence) {
+  return sampleSquats(sequence).flatMap((sample) => (sample.isBesideGap ? sample.timeMs : []));
+}
+
+describe('gaps', () => {
+  test('the samples on both sides of 0.3 s without a person are marked', () => {
+    expect(listGapTimesMs(hideLifter(squats, { fromMs: 2010, toMs: 2310 }))).toEqual([2000, 2333]);
+  });
+
+  test('two dropped frames are no gap', () => {
+    expect(listGapTimesMs(hideLifter(squats, { fromMs: 2010, toMs: 2150 }))).toEqual([]);
+  });
+
+  test('a stream of 4 frames a second has no gap', () => {
+    const frames = squats.frames.map(({ t, joints }) => ({ t: t * 4, joints }));
+    expect(listGapTimesMs({ ...squats, frames })).toEqual([]);
+  });
+
+  test('frames whose confidence collapses briefly are skipped', () => {
+    const span = { fromMs: 2010, toMs: 2150 };
+    const collapsed = editKeypoints(squats, /./, () => ({ confidence: 0.2 }), span);
+    expect(sampleSquats(collapsed)).toHaveLength(squats.frames.length - 2);
+  });
+});
+
+describe('left and right', () => {
+  function exchangeSides(sequence, fromMs, toMs) {
+    return mapJoints(sequence, (joints, timeMs) =>
+      timeMs >= fromMs && timeMs <= toMs
+        ? createJoints((name) => joints[getOppositeName(name)])
+        : joints,
+    );
+  }
+
+  function listLeftXs(sequence, bodyPart) {
+    return sampleSquats(sequence).map((sample) => sample.unfiltered.left[bodyPart].x);
+  }
+
+  function listTrueLeftXs(sequence, name) {
+    return sequence.frames.map(({ joints }) => joints[name].x * sequence.width);
+  }
+
+  test('an exchange of a second is undone', () => {
+    expect(listLeftXs(exchangeSides(squats, 3000, 4000), 'knee')).toEqual(
+      listTrueLeftXs(squats, 'leftKnee'),
+    );
+  });
+
+  test('an exchange in the first frames does not decide the whole set', () => {
+    const xs = listLeftXs(exchangeSides(squats, 0, 200), 'knee');
+    expect(xs.slice(10)).toEqual(listTrueLeftXs(squats, 'leftKnee').slice(10));
+  });
+
+  test('a knee that suddenly caves past the midline stays on its side', () => {
+    const caved = editKeypoints(squats, /leftKnee/, ({ x }) => ({ x: 1 - x }), { fromMs: 3000 });
+    expect(listLeftXs(caved, 'knee')).toEqual(listTrueLeftXs(caved, 'leftKnee'));
+  });
+
+  test('legs that pass each other in a side view are not exchanged', () => {
+    const standing = createRest(createSquatSequence({ repCount: 1 }), 4000);
+    const stepping = mapJoints(standing, (joints, timeMs) =>
+      createJoints((name) => {
+        const stride = /Knee|Ankle|Toe/.test(name) ? 0.2 * Math.sin((timeMs + 33) / 159) : 0;
+        const keypoint = joints[name.replace('right', 'left')];
+        return { ...keypoint, x: keypoint.x + (name.startsWith('left') ? stride : -stride) };
+      }),
+    );
+    const sampled = { ...stepping, frames: stepping.frames.filter((_, index) => index % 2 === 0) };
+    expect(listLeftXs(sampled, 'ankle')).toEqual(listTrueLeftXs(sampled, 'leftAnkle'));
+  });
+});
