@@ -1,7 +1,7 @@
 import { getButton, getField } from './support/locators';
 import { expect, test } from './support/preview';
 import { openFigureSet } from './support/report';
-import { createDateControls, swipeLeft } from './support/workoutLog';
+import { createDateControls, dragTouch, swipeLeft } from './support/workoutLog';
 
 const SET_ENTRY_PATH = '/set-entry?exerciseId=back-squat';
 
@@ -82,4 +82,21 @@ test.describe('the rep scrubber', () => {
     await expect(scrubber).toHaveAttribute('aria-valuetext', 'Bottom');
     await expect(getButton(page, 'Play the rep')).toBeVisible();
   });
+});
+
+test('dragging a handle reorders a routine', async ({ page, preview }) => {
+  await preview.open({ path: '/routine' });
+  await getButton(page, 'Add exercise').click();
+  for (const name of ['Ab wheel', 'Arnold press', 'Assisted dip']) {
+    await getButton(page, `Add ${name}`).click();
+  }
+  await getButton(page, 'Add 3').click();
+
+  await dragTouch(getButton(page, 'Reorder Ab wheel'), 0, 90);
+
+  const handles = getButton(page, /^Reorder/);
+  await expect(handles.nth(0)).toHaveAccessibleName('Reorder Arnold press');
+  await expect(handles.nth(1)).toHaveAccessibleName('Reorder Ab wheel');
+  const getTop = async (index: number) => (await handles.nth(index).boundingBox())!.y;
+  await expect.poll(async () => (await getTop(1)) - (await getTop(0))).toBeCloseTo(78, 0);
 });

@@ -40,16 +40,17 @@ export function SelectableTile({
           </>
         ) : null}
       </View>
-      <Text
-        preset={width < MIN_CAPTION_PRESET_WIDTH ? 'footnote' : 'caption'}
-        color="textPrimary"
-        align="center"
-        numberOfLines={2}
-        maxFontScale={1.4}
-        style={styles.caption}
-      >
-        {caption}
-      </Text>
+      <View style={styles.caption}>
+        <Text
+          preset={width < MIN_CAPTION_PRESET_WIDTH ? 'footnote' : 'caption'}
+          color="textPrimary"
+          align="center"
+          numberOfLines={2}
+          maxFontScale={1.4}
+        >
+          {caption}
+        </Text>
+      </View>
     </Pressable>
   );
 }

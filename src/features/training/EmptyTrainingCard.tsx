@@ -15,7 +15,7 @@ const FIGURE_WIDTH = 240;
 const MAX_FIGURE_HEIGHT = 206;
 const MIN_FIGURE_HEIGHT = 96;
 /** Height of the tab's other content. The figure gets the remaining window height. */
-const RESERVED_HEIGHT = 590;
+const RESERVED_HEIGHT = 670;
 
 export function EmptyTrainingCard(): ReactNode {
   const figureHeight = Math.min(MAX_FIGURE_HEIGHT, useWindowDimensions().height - RESERVED_HEIGHT);
@@ -35,14 +35,15 @@ export function EmptyTrainingCard(): ReactNode {
       <Text color="textSecondary" align="center" style={styles.message}>
         Start one or log a set.
       </Text>
-      <Row canWrap gap={SPACING.sm} justify="center">
-        <LogSetButton variant="tonal" />
+      <Row canWrap gap={SPACING.sm} style={styles.buttons}>
+        <LogSetButton variant="tonal" style={styles.button} />
         <Button
           isSmall
           label="Plan a routine"
           icon={ListPlus}
           variant="tonal"
           onPress={() => router.push('/routine')}
+          style={styles.button}
         />
       </Row>
     </Card>
@@ -51,5 +52,7 @@ export function EmptyTrainingCard(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center' },
+  buttons: { alignSelf: 'stretch' },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.md },
   message: { marginTop: 2, marginBottom: SPACING.md },
 });

@@ -46,7 +46,6 @@ function ExerciseTiles({ exercises }: { exercises: readonly Exercise[] }): React
             align="center"
             numberOfLines={2}
             maxFontScale={MAX_CAPTION_SCALE}
-            style={styles.tileName}
           >
             {exercise.name}
           </Text>
@@ -85,12 +84,7 @@ export function UpNextCard({ option, today, onChange }: UpNextCardProps): ReactN
           <Text preset="overline" color="accent">
             Up next
           </Text>
-          <Text
-            preset={name.length > MAX_LARGE_TITLE_LENGTH ? 'title2' : 'title1'}
-            numberOfLines={2}
-          >
-            {name}
-          </Text>
+          <Text preset={name.length > MAX_LARGE_TITLE_LENGTH ? 'title2' : 'title1'}>{name}</Text>
           <Text preset="caption">{details.filter(Boolean).join(' · ')}</Text>
         </Column>
         <Pressable
@@ -126,6 +120,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.md,
     borderRadius: RADII.round,
   },
-  tileName: { marginHorizontal: -2 },
   moreTile: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.thumbnail },
 });

@@ -13,14 +13,14 @@ export async function enterSet(page: Page, { weight, reps }: { weight: string; r
   await getField(page, 'Reps').fill(reps);
 }
 
-/** Dispatches a leftward touch drag of distancePx from the center of target. */
-export async function swipeLeft(target: Locator, distancePx: number) {
+/** Dispatches a touch drag by xPx and yPx from the center of target. */
+export async function dragTouch(target: Locator, xPx: number, yPx: number) {
   // Scrolls to target, and waits until nothing covers it.
   await target.hover({ trial: true });
   const box = (await target.boundingBox())!;
   const session = await target.page().context().newCDPSession(target.page());
   const getTouchPoints = (fraction: number) => [
-    { x: box.x + box.width / 2 - fraction * distancePx, y: box.y + box.height / 2 },
+    { x: box.x + box.width / 2 + fraction * xPx, y: box.y + box.height / 2 + fraction * yPx },
   ];
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchStart',
@@ -33,3 +33,5 @@ export async function swipeLeft(target: Locator, distancePx: number) {
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }
+
+export const swipeLeft = (target: Locator, distancePx: number) => dragTouch(target, -distancePx, 0);

@@ -118,7 +118,11 @@ export function ExerciseForm(props: ExerciseFormProps): ReactNode {
         value={fields.equipment}
         onChange={changeEquipment}
       />
-      <SectionHeader title="Logged as" style={styles.header} />
+      <SectionHeader
+        title="Logged as"
+        detail={isModeLocked ? undefined : 'Fixed after the first set'}
+        style={styles.header}
+      />
       {isModeLocked ? (
         <Text preset="label">{LOGGING_MODE_LABELS[fields.loggingMode]}</Text>
       ) : (
@@ -133,7 +137,7 @@ export function ExerciseForm(props: ExerciseFormProps): ReactNode {
       <Text preset="caption" style={!isModeLocked && styles.hint}>
         {isModeLocked
           ? 'This cannot change, because you have logged sets this way.'
-          : `${LOGGING_MODE_HINTS[fields.loggingMode]} This is fixed after your first set.`}
+          : LOGGING_MODE_HINTS[fields.loggingMode]}
       </Text>
       {isLoggedInReps(fields.loggingMode) && (
         <ProfileCard fields={fields} onChange={(profileId) => changeFields({ profileId })} />

@@ -17,8 +17,8 @@ import { SelectionMark } from '../SelectionMark';
 import { AddButton, getToggleLabel, type ExerciseItemProps } from './AddButton';
 
 const RECENT_TILE_WIDTH = 78;
-const CARD_WIDTH = 124;
-const FIGURE_SIZE = 88;
+const CARD_WIDTH = 126;
+const FIGURE_SIZE = 80;
 const MAX_CAPTION_SCALE = 1.4;
 
 interface ShelfProps extends Pick<ExerciseItemProps, 'onPress' | 'onToggle'> {
@@ -105,7 +105,7 @@ export function FilmableShelf({ exercises, selectedIds, ...handlers }: ShelfProp
   if (filmable.length === 0) return null;
   return (
     <>
-      <SectionHeader title={FORM_CHECK_LABEL} detail="Film these" style={styles.header} />
+      <SectionHeader title={FORM_CHECK_LABEL} detail="Film and compare" style={styles.header} />
       <HorizontalList>
         {regions.map((region) => (
           <Column key={region} gap={6} style={styles.region}>

@@ -119,7 +119,7 @@ export function ExerciseMenu({ details }: { details: ExerciseDetails }): ReactNo
             <ListRow
               leading={<Icon icon={Merge} />}
               title="Merge into another exercise"
-              subtitle="For one exercise logged under two names"
+              subtitle="When it has two names"
               onPress={closeAndRun(pickMergeTarget)}
             />
             {!exercise.isArchived && (

@@ -75,7 +75,7 @@ export function HistoryTab(props: HistoryTabProps): ReactNode {
   const { history, loggingMode, onShowMore, onOpenDate } = props;
   const today = useToday();
   if (history.sessions.length === 0) {
-    return <NoSetsCard message="Each workout with this exercise will be listed here." />;
+    return <NoSetsCard message="Log a set to start its history." />;
   }
   return (
     <Column gap={CARD_GAP}>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '@/components/hooks/useSettings';
 import { useToday } from '@/components/hooks/useToday';
+import { StrengthCard } from '@/components/StrengthCard';
 import type { LocalDate } from '@/domain/localDate';
 import { RECORD_KINDS_BY_MODE, type ExerciseRecords, type RecordEntry } from '@/domain/records';
 import { measureEffort } from '@/domain/strength';
@@ -14,7 +15,7 @@ import { Text } from '@/ui/content/Text';
 import { Chevron } from '@/ui/controls/ListRow';
 import { Pressable } from '@/ui/controls/Pressable';
 import { formatCount } from '@/ui/format/formatCount';
-import { formatCalendarDate } from '@/ui/format/formatDate';
+import { formatShortDate } from '@/ui/format/formatDate';
 import { formatEffort, getRecordLabel } from '@/ui/format/formatRecord';
 import { formatLoad } from '@/ui/format/formatSet';
 import { ListCard } from '@/ui/layout/Card';
@@ -74,7 +75,7 @@ function RecordRow({ label, value, entry, onOpenDate }: RecordRowProps): ReactNo
         color={isNew ? 'accent' : 'textSecondary'}
         maxFontScale={1.4}
       >
-        {isToday ? 'Today' : formatCalendarDate(entry.localDate, today)}
+        {isToday ? 'Today' : formatShortDate(entry.localDate, today)}
       </Text>
     </>
   );
@@ -130,6 +131,7 @@ export function RecordsTab({ exercise, records, hasSets, onOpenDate }: RecordsTa
   }
   return (
     <Column gap={CARD_GAP}>
+      <StrengthCard exercise={exercise} />
       {renderLines(bestLines)}
       {repLines.some(({ entry }) => entry.weight?.value) && (
         <View>
