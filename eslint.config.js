@@ -22,6 +22,7 @@ const PURE_DIRECTORIES = [
   'domain',
   'exercises',
   'figure',
+  'logImport',
   'math',
   'pose',
   'reportText',
