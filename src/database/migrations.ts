@@ -41,7 +41,12 @@ const VERSION_2_STEPS = [
       modifiedAtMs: 'number',
       importId: 'string',
     },
-    [['routineId', 'startedAtMs'], ['name', 'startedAtMs'], ['modifiedAtMs']],
+    [
+      ['routineId', 'startedAtMs'],
+      ['name', 'startedAtMs'],
+      ['importId', 'startedAtMs'],
+      ['modifiedAtMs'],
+    ],
   ),
   ...listExtendSteps(
     'sets',

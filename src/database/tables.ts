@@ -44,6 +44,7 @@ export const sessionsTable: Table<Session> = {
     ['endedAtMs'],
     ['routineId', 'startedAtMs'],
     ['name', 'startedAtMs'],
+    ['importId', 'startedAtMs'],
     ['modifiedAtMs'],
   ],
 };

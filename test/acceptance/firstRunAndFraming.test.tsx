@@ -5,9 +5,9 @@ import { pressControl, renderApp } from '../support/renderApp';
 
 test('check 1: completing the notice with target 3 shows the empty state and a streak of 0', async () => {
   await renderApp({ isFirstRun: true });
-  expect(screen.getByText('A training aid, not medical advice')).toBeOnTheScreen();
+  expect(screen.getByText('A training aid, not medical advice.')).toBeOnTheScreen();
 
-  await pressControl('3 sessions a week', 'radio');
+  expect(screen.getByText('3')).toBeOnTheScreen();
   await pressControl('Continue');
 
   expect(await screen.findByText('No sessions yet')).toBeOnTheScreen();
@@ -18,8 +18,9 @@ test('check 1: completing the notice with target 3 shows the empty state and a s
 test('the first run saves the chosen target and unit', async () => {
   const { services } = await renderApp({ isFirstRun: true });
 
-  await pressControl('5 sessions a week', 'radio');
-  await pressControl('Pounds (lb)', 'radio');
+  await pressControl('Increase sessions a week');
+  await pressControl('Increase sessions a week');
+  await pressControl('lb', 'radio');
   await pressControl('Continue');
   await screen.findByText('No sessions yet');
 

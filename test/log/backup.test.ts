@@ -1,6 +1,5 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { parse } from 'papaparse';
 
 import { writeLongHistory } from '@/scripts/benchmark/writeLongHistory';
 import { analyzeSet } from '@/useCases/filming/analyzeSet';
@@ -11,11 +10,14 @@ import { prepareLaunch } from '@/useCases/prepareLaunch';
 import { completeOnboarding, getSettings, updateSettings } from '@/useCases/settings';
 import { getAllowance, purchasePro } from '@/useCases/subscription/subscription';
 import { countSets } from '@/useCases/transfer/forEachSession';
-import { inspectBackup } from '@/useCases/transfer/inspectBackup';
-import { restoreBackup } from '@/useCases/transfer/restoreBackup';
-import { shareCsv } from '@/useCases/transfer/shareCsv';
+import { inspectFile } from '@/useCases/transfer/inspectFile';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
-import { openBackup, writeBackupFile } from '../support/backupFixtures';
+import {
+  getProblem,
+  inspectFilePath,
+  restoreBackupFile,
+  writeBackupFile,
+} from '../support/backupFixtures';
 import { createTestServices } from '../support/createTestServices';
 import { readAllRows } from '../support/readAllRows';
 import { chargeAnalyses, filmAnalyzedSet, filmSet, logSet } from '../support/setFixtures';
@@ -50,11 +52,6 @@ beforeEach(() => {
   newPhone = createTestServices();
 });
 
-const restoreBackupFile = async (services, filePath = backupPath, options = {}) =>
-  restoreBackup(services, { file: await openBackup(services, filePath), ...options });
-const inspectBackupFile = async (services, filePath = backupPath) =>
-  inspectBackup(services, { file: await openBackup(services, filePath) });
-
 function writeChangedBackup(change) {
   const filePath = path.join(newPhone.directory, 'changed.jsonl');
   fs.writeFileSync(filePath, change(fs.readFileSync(backupPath, 'utf8')));
@@ -62,9 +59,12 @@ function writeChangedBackup(change) {
 }
 
 describe('a restored phone', () => {
-  beforeEach(() => restoreBackupFile(newPhone));
+  beforeEach(async () => {
+    await completeOnboarding(newPhone, { unit: 'kg', weeklyTarget: 3 });
+    await restoreBackupFile(newPhone, backupPath);
+  });
 
-  test.each(['sessions', 'keypoints', 'reports', 'weeks', 'form_issues'])(
+  test.each(['sessions', 'keypoints', 'reports', 'weeks', 'form_issues', 'records'])(
     'has the same %s',
     async (tableName) => {
       const expectedRows = (await readAllRows(oldPhone))[tableName];
@@ -93,32 +93,60 @@ describe('a restored phone', () => {
 
   test('is unchanged by restoring again', async () => {
     const expectedRows = await readAllRows(newPhone);
-    await restoreBackupFile(newPhone);
+    await restoreBackupFile(newPhone, backupPath);
     expect(await readAllRows(newPhone)).toEqual(expectedRows);
   });
 
   test('regains only a set that was deleted since', async () => {
     const expectedRows = await readAllRows(newPhone);
     await deleteSet(newPhone, { setId: pendingSet.id });
-    expect((await inspectBackupFile(newPhone)).value).toMatchObject({
-      newSetCount: 1,
-      newSessionCount: 0,
-      existingSetCount: 3,
+    expect((await inspectFilePath(newPhone, backupPath)).summary).toMatchObject({
+      counts: { sets: { added: 1, updated: 0, unchanged: 3 }, workouts: { added: 0 } },
     });
-    await restoreBackupFile(newPhone);
-    expect(await readAllRows(newPhone)).toEqual(expectedRows);
+    await restoreBackupFile(newPhone, backupPath);
+    expect((await readAllRows(newPhone)).sets).toEqual(expectedRows.sets);
+  });
+});
+
+const RESAVINGS = {
+  'CRLF line ends': (text) => text.replaceAll('\n', '\r\n'),
+  'CR line ends': (text) => text.replaceAll('\n', '\r'),
+  'a byte order mark': (text) => `\uFEFF${text}`,
+  'blank lines': (text) => `\n${text.replaceAll('\n', '\n \n\n')}`,
+  'no last newline': (text) => text.trimEnd(),
+  'spaces after colons': (text) => text.replaceAll('":', '": '),
+  'a number in another notation': (text) => text.replace('22.5', '2.25e1'),
+};
+
+describe.each([
+  [1, () => path.join(__dirname, '../fixtures/released/backup-v1.jsonl')],
+  [2, () => backupPath],
+])('a version %d backup', (_version, getPath) => {
+  const writeCopy = (change) =>
+    writeChangedBackup(() => change(fs.readFileSync(getPath(), 'utf8')));
+
+  test.each(Object.entries(RESAVINGS))('restores the same rows with %s', async (_name, change) => {
+    const otherPhone = createTestServices();
+    await restoreBackupFile(otherPhone, getPath());
+    await restoreBackupFile(newPhone, writeCopy(change));
+    expect(await readAllRows(newPhone)).toEqual(await readAllRows(otherPhone));
+  });
+
+  test('is refused with CRLF line ends and a changed value', async () => {
+    const filePath = writeCopy((text) => RESAVINGS['CRLF line ends'](text).replace('22.5', '25'));
+    expect(await getProblem(restoreBackupFile(newPhone, filePath))).toEqual({ cause: 'damaged' });
   });
 });
 
 test('a restore neither grants Pro nor resets the allowance', async () => {
   await chargeAnalyses(newPhone, 6);
-  await restoreBackupFile(newPhone);
+  await restoreBackupFile(newPhone, backupPath);
   expect(await getAllowance(newPhone)).toMatchObject({ isPro: false, remainingCount: 0 });
 });
 
 test('a phone with sets keeps them and its settings', async () => {
   await logSet(newPhone);
-  await restoreBackupFile(newPhone);
+  await restoreBackupFile(newPhone, backupPath);
   expect([await countSets(newPhone), (await getSettings(newPhone)).unit]).toEqual([5, 'kg']);
 });
 
@@ -131,44 +159,46 @@ test('a set restored into its emptied session survives finishing that session', 
   expect((await getHistoryDay(newPhone, { date: set.localDate })).sets).toMatchObject([{ set }]);
 });
 
-test('inspectBackup says what would be added and adds nothing', async () => {
-  expect((await inspectBackupFile(newPhone)).value).toMatchObject({
-    newSetCount: 4,
-    newSessionCount: 2,
-    newReportCount: 1,
-    dateRange: { first: '2027-01-05', last: '2027-01-13' },
-    isRestoringSettings: true,
+test('inspectFile says what would be added and adds nothing', async () => {
+  expect((await inspectFilePath(newPhone, backupPath)).summary).toMatchObject({
+    counts: { sets: { added: 4 }, workouts: { added: 2 }, reports: { added: 1 } },
+    isLogEmpty: true,
   });
   expect(await countSets(newPhone)).toBe(0);
 });
 
 test.each([
-  ['an empty file', 'foreign', () => ''],
-  ['another app’s file', 'foreign', () => 'Date,Exercise\r\n'.repeat(10)],
-  ['a later version', 'newer', (text) => text.replace('"version":1', '"version":2')],
+  ['an empty file', 'emptyFile', () => ''],
+  ['another app’s file', 'unknownFormat', () => 'Date,Exercise\r\n'.repeat(10)],
+  ['a later version', 'newer', (text) => text.replace('"version":2', '"version":3')],
   ['a file cut inside a record', 'damaged', (text) => text.slice(0, -500)],
   ['a file cut between records', 'damaged', (text) => text.replace(/[^\n]*\n$/, '')],
+  [
+    'a file without one of its sets',
+    'damaged',
+    (text) => text.replace(/\{"type":"set",[^\n]*\n/, ''),
+  ],
   ['a changed digit', 'damaged', (text) => text.replace('22.5', '32.5')],
-  ['a value out of range', 'damaged', (text) => text.replace('"repCount":8', '"repCount":800')],
+  ['a value out of range', 'damaged', (text) => text.replace('"repCount":8', '"repCount":8000')],
   ['two backups in one file', 'damaged', (text) => text + text],
   ['a record over 10 MB', 'recordTooLarge', (text) => text.replace('dips', 'x'.repeat(10_000_001))],
-])('inspectBackup refuses %s as %s', async (_description, cause, change) => {
-  expect((await inspectBackupFile(newPhone, writeChangedBackup(change))).problem).toEqual({
+])('inspectFile refuses %s as %s', async (_description, cause, change) => {
+  expect(await getProblem(inspectFilePath(newPhone, writeChangedBackup(change)))).toEqual({
     cause,
   });
 });
 
-test('inspectBackup refuses a backup that exceeds the free space', async () => {
+test('inspectFile refuses a backup that exceeds the free space', async () => {
   newPhone.videoStorage.freeBytes = 5e6;
-  expect((await inspectBackupFile(newPhone)).problem).toMatchObject({
+  expect(await getProblem(inspectFilePath(newPhone, backupPath))).toMatchObject({
     cause: 'noSpace',
     freeBytes: 5e6,
   });
 });
 
-test('inspectBackup reports a file that cannot be read', async () => {
+test('inspectFile reports a file that cannot be read', async () => {
   const file = { byteCount: 100, readChunk: () => Promise.reject(new Error('offline')) };
-  expect((await inspectBackup(newPhone, { file })).problem).toEqual({ cause: 'unreadable' });
+  expect(await getProblem(inspectFile(newPhone, file))).toEqual({ cause: 'unreadable' });
 });
 
 describe('a restore of several pages adds nothing', () => {
@@ -188,14 +218,14 @@ describe('a restore of several pages adds nothing', () => {
 
   test('when the file is damaged at its end', async () => {
     const filePath = writeChangedBackup(() => fs.readFileSync(longBackupPath).subarray(0, -5));
-    expect((await restoreBackupFile(newPhone, filePath)).problem).toEqual({ cause: 'damaged' });
+    expect(await getProblem(restoreBackupFile(newPhone, filePath))).toEqual({ cause: 'damaged' });
     expect(await readAllRows(newPhone)).toEqual(expectedRows);
   });
 
   test('when it is cancelled', async () => {
     const controller = new AbortController();
     const options = { signal: controller.signal, onProgress: () => controller.abort() };
-    expect((await restoreBackupFile(newPhone, longBackupPath, options)).problem).toEqual({
+    expect(await getProblem(restoreBackupFile(newPhone, longBackupPath, options))).toEqual({
       cause: 'cancelled',
     });
     expect(await readAllRows(newPhone)).toEqual(expectedRows);
@@ -211,38 +241,5 @@ describe('a restore of several pages adds nothing', () => {
     const relaunchedPhone = newPhone.relaunch();
     await prepareLaunch(relaunchedPhone);
     expect(await readAllRows(relaunchedPhone)).toEqual(expectedRows);
-  });
-});
-
-describe('the CSV', () => {
-  let text;
-  beforeAll(async () => {
-    await shareCsv(oldPhone);
-    text = fs.readFileSync(oldPhone.fileExchange.sharedFiles.at(-1).path, 'utf8');
-  });
-
-  test('starts with a byte order mark and ends its lines with CRLF', () => {
-    expect(text).toMatch(/^\uFEFFDate,[^\n]+\r\n/);
-    expect(text).not.toMatch(/[^\r]\n/);
-  });
-
-  test('has one line for each set, with the weight as entered', () => {
-    expect(parse(text, { skipEmptyLines: true }).data.slice(1)).toEqual([
-      ['2027-01-05', '1', 'Dips', '1', '22.5', 'lb', '8', 'Logged', '', ''],
-      [
-        '2027-01-13',
-        '2',
-        'Bodyweight squat',
-        '1',
-        '',
-        '',
-        '5',
-        'Analysed',
-        'Side',
-        expect.stringContaining('Depth, Trunk'),
-      ],
-      ['2027-01-13', '2', 'Bodyweight squat', '2', '60', 'kg', '5', 'Analysis failed', 'Side', ''],
-      ['2027-01-13', '2', 'Bodyweight squat', '3', '60', 'kg', '5', 'Pending analysis', '45°', ''],
-    ]);
   });
 });

@@ -5,8 +5,9 @@ import { LOG_OPERATION_DATE, LOG_OPERATIONS } from '@/scripts/benchmark/logOpera
 import { writeLongHistory } from '@/scripts/benchmark/writeLongHistory';
 import { getTrainingSummary } from '@/useCases/log/getTrainingSummary';
 import { countSets } from '@/useCases/transfer/forEachSession';
+import { openBackup } from '@/useCases/transfer/openBackup';
 import { restoreBackup } from '@/useCases/transfer/restoreBackup';
-import { openBackup, writeBackupFile } from '../support/backupFixtures';
+import { pickFile, writeBackupFile } from '../support/backupFixtures';
 import { createTestServices } from '../support/createTestServices';
 
 const createServices = () =>
@@ -49,9 +50,9 @@ test('a streak of 500 weeks is counted', async () => {
 
 test('20,000 sets are backed up and restored in bounded chunks and batches', async () => {
   const newPhone = createServices();
-  const file = await openBackup(newPhone, await writeBackupFile(largeLogServices));
+  const file = await pickFile(newPhone, await writeBackupFile(largeLogServices));
   const readChunk = jest.spyOn(file, 'readChunk');
-  expect((await restoreBackup(newPhone, { file })).problem).toBeNull();
+  await restoreBackup(newPhone, await openBackup(file));
 
   expect(await countSets(newPhone)).toBe(20_000);
   expect((await getTrainingSummary(newPhone)).streakWeekCount).toBe(500);

@@ -12,8 +12,7 @@ import { prepareLaunch } from '@/useCases/prepareLaunch';
 import { getSettings } from '@/useCases/settings';
 import { getAllowance } from '@/useCases/subscription/subscription';
 import { reportSchema } from '@/useCases/transfer/reportSchema';
-import { restoreBackup } from '@/useCases/transfer/restoreBackup';
-import { openBackup } from '../support/backupFixtures';
+import { restoreBackupFile } from '../support/backupFixtures';
 import { createTestServices } from '../support/createTestServices';
 import { logSet } from '../support/setFixtures';
 
@@ -35,8 +34,7 @@ async function openDatabaseFixture(fileName) {
 
 async function restoreBackupFixture(fileName) {
   const services = createTestServices();
-  const file = await openBackup(services, getFixturePath(fileName));
-  expect((await restoreBackup(services, { file })).problem).toBeNull();
+  await restoreBackupFile(services, getFixturePath(fileName));
   return services;
 }
 

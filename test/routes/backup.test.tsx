@@ -25,14 +25,14 @@ test('confirming a backup restores it', async () => {
 
 test('going back from the review adds no set', async () => {
   const services = await reviewBackupOfOneSet();
-  await pressControl('Back');
+  await pressControl('Close');
   await screen.findByText('Moving phones?');
   expect(await countSets(services)).toBe(0);
 });
 
 test.each([
   ['Restore 1 set', 'Backup restored'],
-  ['Back', 'Moving phones?'],
+  ['Close', 'Moving phones?'],
 ])('pressing %s on the review deletes the picker’s copy', async (name, expectedText) => {
   const services = await reviewBackupOfOneSet();
   await pressControl(name);

@@ -58,7 +58,7 @@ describe('Settings', () => {
     await pressControl('Delete all data');
     await pressControl('Delete everything');
 
-    expect(await screen.findByText('A training aid, not medical advice')).toBeOnTheScreen();
+    expect(await screen.findByText('A training aid, not medical advice.')).toBeOnTheScreen();
     await waitFor(async () => expect(await services.videoStorage.listVideos()).toEqual([]));
   });
 
@@ -187,7 +187,7 @@ describe('launch', () => {
 
     await pressControl('Try again');
 
-    expect(await screen.findByText('A training aid, not medical advice')).toBeOnTheScreen();
+    expect(await screen.findByText('A training aid, not medical advice.')).toBeOnTheScreen();
   });
 
   test('a screen that throws shows the error boundary', async () => {

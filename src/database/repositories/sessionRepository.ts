@@ -16,6 +16,10 @@ import type { Transaction } from '../transaction';
 const HAS_SETS = Q.where('lastSetAtMs', Q.notEq(null));
 const PAGE_SIZE = 50;
 
+function isLoggedAfter(sinceMs: number): Q.Clause[] {
+  return [Q.where('startedAtMs', Q.gt(sinceMs)), Q.where('importId', null), HAS_SETS];
+}
+
 export class SessionRepository {
   constructor(
     private readonly transaction: Transaction,
@@ -79,8 +83,17 @@ export class SessionRepository {
     return this.transaction.listByIds(sessionsTable, sessionIds);
   }
 
-  listByImport(importId: string): Promise<Session[]> {
-    return this.transaction.list(sessionsTable, Q.where('importId', importId));
+  /** Returns the first session after sinceMs that has a set and was not imported. */
+  findFirstLoggedAfter(sinceMs: number): Promise<Session | null> {
+    return this.transaction.findFirst(
+      sessionsTable,
+      ...isLoggedAfter(sinceMs),
+      Q.sortBy('startedAtMs'),
+    );
+  }
+
+  countLoggedAfter(sinceMs: number): Promise<number> {
+    return this.transaction.count(sessionsTable, ...isLoggedAfter(sinceMs));
   }
 
   /** Returns one page of the sessions with sets, oldest first. It is empty after the last page. */

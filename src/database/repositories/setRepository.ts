@@ -151,9 +151,10 @@ export class SetRepository {
 
   /** Deletes set with its keypoints, report and cue reference. */
   delete(set: WorkoutSet): void {
-    for (const table of [setsTable, keypointsTable, reportsTable, cueReferencesTable]) {
-      this.transaction.delete(table, [set.id]);
-    }
+    // Consecutive deletions from one table share a statement, which keeps undoing an import small.
+    const filmingTables =
+      set.status === 'logged' ? [] : [keypointsTable, reportsTable, cueReferencesTable];
+    for (const table of [setsTable, ...filmingTables]) this.transaction.delete(table, [set.id]);
     this.changes.recordSetChange(set, null);
   }
 

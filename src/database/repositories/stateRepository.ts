@@ -1,5 +1,6 @@
 import type { Entitlement } from '@/domain/entitlement';
 import { summarizeFemurSamples, type FemurRatio } from '@/domain/femurRatio';
+import type { ImportRecord } from '@/domain/importRecord';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import type { TargetChange } from '@/domain/streak';
 import type { LogChanges } from '../logChanges';
@@ -12,6 +13,10 @@ interface State {
   entitlement: Entitlement | null;
   /** Holds every set's femurTibiaRatio, so that the mean reads one row. It is derived data. */
   femurSamples: number[];
+  /** Oldest first. */
+  imports: ImportRecord[];
+  lastBackupAtMs: number | null;
+  backupPostponedAtMs: number | null;
 }
 
 const DEFAULT_STATE: State = {
@@ -19,6 +24,9 @@ const DEFAULT_STATE: State = {
   targetHistory: [],
   entitlement: null,
   femurSamples: [],
+  imports: [],
+  lastBackupAtMs: null,
+  backupPostponedAtMs: null,
 };
 
 export class StateRepository {

@@ -13,6 +13,13 @@ export class TrainingDataRepository {
     for (const table of TRAINING_TABLES) {
       this.transaction.delete(table, await this.transaction.listIds(table));
     }
-    this.state.resetToDefaults(['settings', 'targetHistory', 'femurSamples']);
+    this.state.resetToDefaults([
+      'settings',
+      'targetHistory',
+      'femurSamples',
+      'imports',
+      'lastBackupAtMs',
+      'backupPostponedAtMs',
+    ]);
   }
 }

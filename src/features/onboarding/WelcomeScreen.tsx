@@ -1,72 +1,151 @@
+import Download from 'lucide-react-native/icons/download';
 import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 
 import { useAction } from '@/components/hooks/useAction';
-import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { useSettings } from '@/components/hooks/useSettings';
+import { TransferSteps } from '@/components/transfer/TransferSteps';
+import { useTransferFlow } from '@/components/transfer/useTransferFlow';
+import { MAX_WEEKLY_TARGET, MIN_WEEKLY_TARGET } from '@/domain/settings';
+import { WEIGHT_UNITS } from '@/domain/weight';
+import { useServices } from '@/services/ServicesContext';
+import { Icon, type Glyph } from '@/ui/content/Icon';
+import { Text } from '@/ui/content/Text';
 import { Button } from '@/ui/controls/Button';
+import { ListRow } from '@/ui/controls/ListRow';
 import { SegmentedControl } from '@/ui/controls/SegmentedControl';
-import { NoticeRow } from '@/ui/feedback/NoticeRow';
+import { StepperRow } from '@/ui/controls/StepperRow';
+import { ToastOutlet } from '@/ui/feedback/Toast';
 import { ListCard } from '@/ui/layout/Card';
 import { Screen } from '@/ui/layout/Screen';
-import { SectionHeader } from '@/ui/layout/SectionHeader';
-import { SPACING } from '@/ui/theme/tokens';
-import { completeOnboarding } from '@/useCases/settings';
-import { WeeklyTargetPicker } from './WeeklyTargetPicker';
+import { Row } from '@/ui/layout/Stack';
+import { CARD_GAP, RADII, SPACING } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
+import { completeOnboarding, updateSettings } from '@/useCases/settings';
+import { FilmingSteps } from './FilmingSteps';
 import { WelcomeHero } from './WelcomeHero';
 
-const UNIT_OPTIONS = [
-  { value: 'kg', label: 'Kilograms (kg)' },
-  { value: 'lb', label: 'Pounds (lb)' },
-] as const;
+const UNIT_OPTIONS = WEIGHT_UNITS.map((unit) => ({ value: unit, label: unit }));
+const SAVE_FAILURE_MESSAGE = 'Your choices were not saved. Try again.';
+
+function Notice({
+  icon,
+  title,
+  message,
+}: {
+  icon: Glyph;
+  title: string;
+  message: string;
+}): ReactNode {
+  return (
+    <Row accessible align="flex-start" gap={CARD_GAP}>
+      <Icon icon={icon} size={17} color="textSecondary" />
+      <Text preset="caption">
+        <Text preset="captionStrong">{title}</Text> {message}
+      </Text>
+    </Row>
+  );
+}
 
 export function WelcomeScreen(): ReactNode {
-  const [weeklyTarget, setWeeklyTarget] = useState(DEFAULT_SETTINGS.weeklyTarget);
-  const [unit, setUnit] = useState(DEFAULT_SETTINGS.unit);
-  // The root stack leaves this screen once the settings are saved.
+  const services = useServices();
+  const { colors, isLargeText } = useTheme();
+  const settings = useSettings();
+  const [weeklyTarget, setWeeklyTarget] = useState(settings.weeklyTarget);
+  const [unit, setUnit] = useState(settings.unit);
+  // The root stack leaves this screen once isOnboarded is saved.
   const saveAction = useAction(
-    (services) => completeOnboarding(services, { unit, weeklyTarget }),
-    'Your choices were not saved. Try again.',
+    () => completeOnboarding(services, { unit, weeklyTarget }),
+    SAVE_FAILURE_MESSAGE,
   );
+  const finishAction = useAction(
+    () => updateSettings(services, { isOnboarded: true }),
+    SAVE_FAILURE_MESSAGE,
+  );
+  const flow = useTransferFlow({
+    // Kilograms is only the default, so a history in pounds replaces it.
+    onImported: ({ log }) =>
+      updateSettings(services, { weeklyTarget, unit: log.unit === 'lb' ? 'lb' : unit }),
+  });
+  const isFinished = flow.step.name === 'imported' || flow.step.name === 'restored';
 
   return (
-    <Screen footer={<Button label="Continue" onPress={saveAction.run} />}>
+    <Screen
+      contentStyle={styles.content}
+      footer={<Button label="Continue" onPress={saveAction.run} />}
+    >
       <WelcomeHero />
+      <FilmingSteps />
       <ListCard>
-        <NoticeRow
-          icon={Info}
-          iconColor="accent"
-          title="A training aid, not medical advice"
-          message="Formline is not a medical or diagnostic tool. All results are estimates."
-          style={styles.notice}
+        <StepperRow
+          title="Sessions a week"
+          value={weeklyTarget}
+          range={{ min: MIN_WEEKLY_TARGET, max: MAX_WEEKLY_TARGET, step: 1 }}
+          formatValue={String}
+          onChange={setWeeklyTarget}
         />
-        <NoticeRow
-          icon={Lock}
-          iconColor="accent"
-          title="Everything stays on this phone"
-          message="No account, no uploads, no face recognition."
-          style={styles.notice}
+        <ListRow
+          title="Weight unit"
+          trailing={
+            <SegmentedControl
+              label="Weight unit"
+              options={UNIT_OPTIONS}
+              value={unit}
+              onChange={setUnit}
+              style={styles.unitControl}
+            />
+          }
         />
       </ListCard>
-      <SectionHeader
-        title="Sessions a week"
-        detail="Rest days never break a streak"
-        style={styles.header}
+      <ListCard>
+        <ListRow
+          title="Bring your history"
+          subtitle="Strong, Hevy, FitNotes or a Formline backup"
+          leading={
+            !isLargeText && (
+              <View style={[styles.tile, { backgroundColor: colors.surfaceRaised }]}>
+                <Icon icon={Download} color="accent" />
+              </View>
+            )
+          }
+          onPress={flow.chooseFile}
+        />
+      </ListCard>
+      <Notice
+        icon={Info}
+        title="A training aid, not medical advice."
+        message="Not a medical or diagnostic tool. All results are estimates."
       />
-      <WeeklyTargetPicker value={weeklyTarget} onChange={setWeeklyTarget} />
-      <SectionHeader title="Weight unit" style={styles.header} />
-      <SegmentedControl
-        label="Weight unit"
-        options={UNIT_OPTIONS}
-        value={unit}
-        onChange={setUnit}
+      <Notice
+        icon={Lock}
+        title="Everything stays on this phone."
+        message="No account, no uploads, no face recognition."
       />
+      {flow.step.name !== 'idle' && (
+        // This is the stack's only screen, so only a Modal can receive Android Back.
+        <Modal
+          statusBarTranslucent
+          navigationBarTranslucent
+          onRequestClose={isFinished ? finishAction.run : flow.goBack}
+        >
+          <TransferSteps flow={flow} onDone={finishAction.run} />
+          <ToastOutlet />
+        </Modal>
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingVertical: 14 },
-  header: { marginTop: SPACING.xl },
+  content: { gap: CARD_GAP, paddingBottom: SPACING.lg },
+  unitControl: { width: 136 },
+  tile: {
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.thumbnail,
+  },
 });

@@ -24,6 +24,7 @@ import { Screen } from '@/ui/layout/Screen';
 import { Row } from '@/ui/layout/Stack';
 import { SPACING } from '@/ui/theme/tokens';
 import { getVideoUsage } from '@/useCases/filming/storage';
+import { useLastBackupText } from './backup/useLastBackupText';
 import { DeleteAllDataSheet } from './DeleteAllDataSheet';
 import { PlanCard } from './PlanCard';
 
@@ -52,6 +53,16 @@ function VideoUsageRow(): ReactNode {
           <Chevron />
         </Row>
       }
+    />
+  );
+}
+
+function BackupRow(): ReactNode {
+  return (
+    <ListRow
+      title="Backup and export"
+      subtitle={useLastBackupText()}
+      onPress={() => router.navigate('/backup')}
     />
   );
 }
@@ -112,7 +123,12 @@ export function SettingsScreen(): ReactNode {
       </SettingsGroup>
       <SettingsGroup title="Your data">
         <VideoUsageRow />
-        <ListRow title="Backup and export" onPress={() => router.navigate('/backup')} />
+        <BackupRow />
+        <ListRow
+          title="Bring your history"
+          subtitle="Strong, Hevy, FitNotes or a backup"
+          onPress={() => router.navigate('/import-history')}
+        />
         <ListRow
           title="Delete all data"
           titleColor="danger"

@@ -17,6 +17,7 @@ const PUSHED_ROUTES = [
   'exercises/[exerciseId]',
   'framing',
   'import',
+  'import-history',
   'legal/[document]',
   'report/[setId]',
   'routine',

@@ -11,7 +11,7 @@ import { StepIconButton } from './StepButton';
 
 interface StepperRowProps {
   title: string;
-  subtitle: string;
+  subtitle?: string;
   value: number;
   range: { min: number; max: number; step: number };
   formatValue(value: number): string;

@@ -1,63 +1,116 @@
 import { type } from 'arktype';
+import { str as computeCrc32 } from 'crc-32';
 
 import { isKeypointRecord } from '@/database/keypointRecord';
+import { importRecordSchema } from '@/domain/importRecord';
 import { isLocalDate } from '@/domain/localDate';
+import { exercisePlanSchema, routineContentSchema } from '@/domain/routine';
 import { DEFAULT_SETTINGS, settingsSchema, weeklyTargetSchema } from '@/domain/settings';
-import { setFieldsSchema } from '@/domain/setValues';
+import { BLANK_SET_FIELDS, nameSchema, noteSchema, setFieldsSchema } from '@/domain/setValues';
 import { MEGABYTE } from '@/domain/storage';
 import { CAMERA_ANGLES, PROFILE_IDS } from '@/exercises/identifiers';
-import { storedReportSchema } from './reportSchema';
+import { BODY_AREAS, EQUIPMENT_TYPES, LOGGING_MODES } from '@/exercises/library/exercise';
 
 /*
- * A backup is JSON Lines: a header, the settings, each session followed by its sets, and an end
- * record with the CRC-32 of all bytes before it. docs/backup.md describes the fields.
+ * A backup is JSON Lines: a header, the settings, the custom exercises, the routines, each session
+ * followed by its sets, and an end record with a checksum. docs/backup.md describes the fields.
  */
 export const BACKUP_FORMAT = 'formline-backup';
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 export const MAX_RECORD_BYTES = 10 * MEGABYTE;
+/** A backup with videos is a tar archive that holds this file. */
+export const ARCHIVE_LOG_NAME = 'formline-backup.jsonl';
 
 const idSchema = type(/^\w{1,64}$/);
 /** The bounds are those of a Date. */
 const timeSchema = type('-8640000000000000 <= number <= 8640000000000000');
 const localDateSchema = type('string').narrow(isLocalDate);
+const profileIdSchema = type.enumerated(...PROFILE_IDS).or('null');
+const rowSchema = type({ id: idSchema, modifiedAtMs: timeSchema, importId: 'string | null' });
 
 export const headerSchema = type({
   format: type.unit(BACKUP_FORMAT),
   version: 'number.integer >= 1',
 });
 
-export const settingsRecordSchema = type({
-  type: "'settings'",
-  createdAtMs: timeSchema,
-  settings: type('object').pipe((stored) => ({ ...DEFAULT_SETTINGS, ...stored }), settingsSchema),
-  targetHistory: type({ fromWeek: localDateSchema, weeklyTarget: weeklyTargetSchema }).array(),
-});
+/** The key is the type of a record, and the schema describes its other fields. */
+export const RECORD_SCHEMAS = {
+  settings: type({
+    createdAtMs: timeSchema,
+    settings: type('object').pipe(
+      (settings) => ({ ...DEFAULT_SETTINGS, ...settings }),
+      settingsSchema,
+    ),
+    targetHistory: type({ fromWeek: localDateSchema, weeklyTarget: weeklyTargetSchema }).array(),
+    imports: importRecordSchema.array(),
+  }),
+  exercise: rowSchema.merge({
+    name: nameSchema,
+    area: type.enumerated(...BODY_AREAS),
+    equipment: type.enumerated(...EQUIPMENT_TYPES),
+    loggingMode: type.enumerated(...LOGGING_MODES),
+    profileId: profileIdSchema,
+    isArchived: 'boolean',
+  }),
+  routine: rowSchema.merge(routineContentSchema),
+  session: rowSchema.merge({
+    name: nameSchema,
+    note: noteSchema,
+    routineId: 'string | null',
+    exercises: exercisePlanSchema
+      .merge({ plannedSets: setFieldsSchema.merge({ id: 'string', position: 'number' }).array() })
+      .array(),
+    localDate: localDateSchema,
+    startedAtMs: timeSchema,
+    lastSetAtMs: timeSchema,
+    endedAtMs: timeSchema,
+  }),
+  set: rowSchema.merge(setFieldsSchema.omit('type')).merge({
+    setType: setFieldsSchema.get('type'),
+    exerciseId: 'string',
+    position: 'number',
+    performedAtMs: timeSchema,
+    profileId: profileIdSchema,
+    cameraAngle: type.enumerated(...CAMERA_ANGLES).or('null'),
+    videoDurationMs: 'number | null',
+    keypoints: type('string').narrow(isKeypointRecord).or('null'),
+    report: 'object | null',
+  }),
+  end: type({ checksum: 'number' }),
+};
 
-const sessionRecordSchema = type({
-  type: "'session'",
-  id: idSchema,
-  localDate: localDateSchema,
-  startedAtMs: timeSchema,
-  lastSetAtMs: timeSchema,
-  endedAtMs: timeSchema,
-});
+export type RecordType = keyof typeof RECORD_SCHEMAS;
+export type RecordFields<Type extends RecordType> = (typeof RECORD_SCHEMAS)[Type]['infer'];
 
-const setRecordSchema = setFieldsSchema.pick('weight', 'repCount').merge({
-  type: "'set'",
-  id: idSchema,
-  exerciseId: type.enumerated(...PROFILE_IDS),
-  performedAtMs: timeSchema,
-  cameraAngle: type.enumerated(...CAMERA_ANGLES).or('null'),
-  videoDurationMs: 'number | null',
-  keypoints: type('string').narrow(isKeypointRecord).or('null'),
-  report: storedReportSchema.or('null'),
-});
+/** Gives a version 1 record the values that the database's migration gives its row. */
+export function upgradeVersionOneRecord(record: Record<string, unknown>): Record<string, unknown> {
+  switch (record.type) {
+    case 'settings':
+      return { ...record, imports: [] };
+    case 'session': {
+      const fields = { name: '', note: '', routineId: null, exercises: [], importId: null };
+      return { ...record, ...fields, modifiedAtMs: record.lastSetAtMs };
+    }
+    case 'set':
+      return {
+        ...BLANK_SET_FIELDS,
+        ...record,
+        setType: BLANK_SET_FIELDS.type,
+        position: 0,
+        profileId: record.cameraAngle ? record.exerciseId : null,
+        modifiedAtMs: record.performedAtMs,
+        importId: null,
+      };
+    default:
+      return record;
+  }
+}
 
-export const bodyRecordSchema = sessionRecordSchema
-  .or(setRecordSchema)
-  .or({ type: "'end'", checksum: 'number' });
-
-export type SettingsRecord = typeof settingsRecordSchema.infer;
-export type SessionRecord = typeof sessionRecordSchema.infer;
-export type SetRecord = typeof setRecordSchema.infer;
-export type BodyRecord = typeof bodyRecordSchema.infer;
+/**
+ * The checksum is the CRC-32 of the lines as Formline writes them. A reader formats each record
+ * again, so that line ends, spacing and escapes do not count and every value does.
+ */
+export function formatRecord(record: object, checksum: number): { line: string; checksum: number } {
+  const line = `${JSON.stringify(record)}\n`;
+  return { line, checksum: computeCrc32(line, checksum) };
+}

@@ -2,7 +2,7 @@ import type { ReadRepositories } from '@/database/repositories/createRepositorie
 import type { Session } from '@/domain/session';
 import type { WorkoutSet } from '@/domain/workoutSet';
 import type { Services } from '@/services/services';
-import { throwIfCancelled, type TransferOptions } from './backupError';
+import { throwIfCancelled, type TransferOptions } from './transferError';
 
 export function countSets({ database }: Services): Promise<number> {
   return database.read(({ sets }) => sets.countAll());

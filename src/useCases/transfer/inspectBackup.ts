@@ -1,102 +1,89 @@
-import type { ReadRepositories } from '@/database/repositories/createRepositories';
-import type { LocalDate } from '@/domain/localDate';
-import { MEGABYTE } from '@/domain/storage';
-import type { PickedFile } from '@/services/fileExchange';
+import type { Settings } from '@/domain/settings';
 import type { Services } from '@/services/services';
-import {
-  BackupError,
-  catchBackupProblem,
-  type BackupResult,
-  type TransferOptions,
-} from './backupError';
-import { readBackup, type BackupEntry } from './readBackup';
+import { assertFreeSpace } from './assertFreeSpace';
+import { mergeBackup } from './mergeBackup';
+import type { RowMerge, WorkoutMerge } from './mergeWorkouts';
+import type { BackupFile } from './openBackup';
+import type { TransferOptions } from './transferError';
 
 /** Covers the indexes, partly filled pages and the write-ahead log. */
 const STORAGE_OVERHEAD_FACTOR = 2;
-const STORAGE_RESERVE_BYTES = 20 * MEGABYTE;
 
-/** Describes what restoring a backup would add to this phone. */
+export const BACKUP_PARTS = [
+  'sets',
+  'workouts',
+  'reports',
+  'videos',
+  'routines',
+  'exercises',
+] as const;
+
+export type BackupPart = (typeof BACKUP_PARTS)[number];
+export type MergeOutcome = 'added' | 'updated' | 'unchanged';
+
+/** Describes what restoring a backup would do to this phone. */
 export interface BackupSummary {
   createdAtMs: number;
-  newSetCount: number;
-  newSessionCount: number;
-  newReportCount: number;
-  /** Counts the sets that are already stored. A restore does not change them. */
-  existingSetCount: number;
-  /** Spans the dates of the new sets. Is null when there are none. */
-  dateRange: { first: LocalDate; last: LocalDate } | null;
-  /** Is true only while this phone has no sets. */
-  isRestoringSettings: boolean;
+  counts: Record<BackupPart, Record<MergeOutcome, number>>;
+  hasOtherSettings: boolean;
+  isLogEmpty: boolean;
 }
 
-/** Returns the entries whose set is not stored yet, each once. */
-export async function selectNewEntries(
-  repositories: ReadRepositories,
-  entries: BackupEntry[],
-): Promise<BackupEntry[]> {
-  const setIds = entries.map(({ set }) => set.id);
-  const seenIds = await repositories.sets.findStoredIds(setIds);
-  return entries.filter(({ set }) => !seenIds.has(set.id) && seenIds.add(set.id));
+function getOutcome<Row>({ stored, merged }: RowMerge<Row>): MergeOutcome {
+  if (!stored) return 'added';
+  return merged === stored ? 'unchanged' : 'updated';
 }
 
-export function findStoredSessionIds(
-  repositories: ReadRepositories,
-  entries: BackupEntry[],
-): Promise<Set<string>> {
-  const sessionIds = entries.map(({ session }) => session.id);
-  return repositories.sessions.findStoredIds(sessionIds);
+export function sumOutcome({ counts }: BackupSummary, outcome: MergeOutcome): number {
+  return BACKUP_PARTS.reduce((sum, part) => sum + counts[part][outcome], 0);
 }
 
-async function summarizeBackup(
-  { database, videoStorage }: Services,
-  file: PickedFile,
-  options: TransferOptions,
-): Promise<BackupSummary> {
-  const counts = { newSetCount: 0, newSessionCount: 0, newReportCount: 0, existingSetCount: 0 };
-  const dates = new Set<LocalDate>();
-  let lastSessionId: string | undefined;
-  let newByteCount = 0;
-
-  async function countPage(entries: BackupEntry[]): Promise<void> {
-    const newEntries = await database.read((repositories) =>
-      selectNewEntries(repositories, entries),
-    );
-    const storedSessionIds = await database.read((repositories) =>
-      findStoredSessionIds(repositories, entries),
-    );
-    counts.newSetCount += newEntries.length;
-    counts.existingSetCount += entries.length - newEntries.length;
-    for (const { session, set, byteCount } of newEntries) {
-      if (session.id !== lastSessionId && !storedSessionIds.has(session.id))
-        counts.newSessionCount++;
-      if (set.report?.status === 'analysed') counts.newReportCount++;
-      lastSessionId = session.id;
-      dates.add(session.localDate);
-      newByteCount += byteCount;
-    }
-  }
-
-  const { createdAtMs } = await readBackup(file, countPage, options);
-  const freeBytes = await videoStorage.getFreeBytes();
-  const requiredBytes = newByteCount * STORAGE_OVERHEAD_FACTOR + STORAGE_RESERVE_BYTES;
-  if (newByteCount > 0 && freeBytes < requiredBytes) {
-    const message = `freeBytes is ${freeBytes}; expected at least ${requiredBytes}.`;
-    throw new BackupError({ cause: 'noSpace', requiredBytes, freeBytes }, message);
-  }
-  const sortedDates = [...dates].sort();
-  const [first, last] = [sortedDates[0], sortedDates.at(-1)];
-  return {
-    ...counts,
-    createdAtMs,
-    dateRange: first && last ? { first, last } : null,
-    isRestoringSettings: (await database.read(({ sessions }) => sessions.findEarliest())) === null,
-  };
+function formatPreferences(settings: Settings): string {
+  return JSON.stringify({ ...settings, isOnboarded: true });
 }
 
 /** Validates the whole file and changes nothing. */
-export function inspectBackup(
+export async function inspectBackup(
   services: Services,
-  { file, ...options }: TransferOptions & { file: PickedFile },
-): Promise<BackupResult<BackupSummary>> {
-  return catchBackupProblem(services.logger, summarizeBackup(services, file, options));
+  backupFile: BackupFile,
+  options: TransferOptions = {},
+): Promise<BackupSummary> {
+  const counts = Object.fromEntries(
+    BACKUP_PARTS.map((part) => [part, { added: 0, updated: 0, unchanged: 0 }]),
+  ) as BackupSummary['counts'];
+  let requiredBytes = 0;
+
+  async function onPage(merges: WorkoutMerge[]): Promise<void> {
+    for (const merge of merges) {
+      counts.workouts[getOutcome(merge)]++;
+      for (const { stored, backup, isEdited, isTakingAnalysis, video } of merge.sets) {
+        counts.sets[!stored ? 'added' : isEdited ? 'updated' : 'unchanged']++;
+        if (backup.report?.status === 'analysed')
+          counts.reports[isTakingAnalysis ? 'added' : 'unchanged']++;
+        if (video) counts.videos.added++;
+        if (isTakingAnalysis) requiredBytes += backup.byteCount * STORAGE_OVERHEAD_FACTOR;
+        requiredBytes += video?.source.byteCount ?? 0;
+      }
+    }
+  }
+
+  const summary = await services.database.read(async (repositories) => {
+    const merge = await mergeBackup(services, repositories, backupFile, { ...options, onPage });
+    for (const exercise of merge.exercises) counts.exercises[getOutcome(exercise)]++;
+    for (const routine of merge.routines) counts.routines[getOutcome(routine)]++;
+    const videoCount = [...backupFile.files.keys()].filter((name) =>
+      /^\w+\.(mp4|mov)$/.test(name),
+    ).length;
+    counts.videos.unchanged = videoCount - counts.videos.added;
+    const { createdAtMs, settings } = merge.contents;
+    const storedSettings = await repositories.state.getSettings();
+    return {
+      createdAtMs,
+      counts,
+      hasOtherSettings: formatPreferences(settings) !== formatPreferences(storedSettings),
+      isLogEmpty: (await repositories.sessions.findEarliest()) === null,
+    };
+  });
+  await assertFreeSpace(services, requiredBytes);
+  return summary;
 }

@@ -1,117 +1,135 @@
-import { buf as computeCrc32 } from 'crc-32';
-import { strFromU8 } from 'fflate';
-
+import type { SetReport } from '@/analysis/setReport';
+import type { CustomExercise } from '@/domain/customExercise';
+import type { Routine } from '@/domain/routine';
+import type { Session } from '@/domain/session';
 import { MEGABYTE } from '@/domain/storage';
-import type { PickedFile } from '@/services/fileExchange';
-import { BackupError, type TransferOptions } from './backupError';
+import { createLoggedSet, summarizeReport, type WorkoutSet } from '@/domain/workoutSet';
 import {
-  BACKUP_FORMAT,
   BACKUP_VERSION,
-  bodyRecordSchema,
+  formatRecord,
   headerSchema,
-  settingsRecordSchema,
-  type SessionRecord,
-  type SetRecord,
-  type SettingsRecord,
+  RECORD_SCHEMAS,
+  upgradeVersionOneRecord,
+  type RecordFields,
 } from './backupFormat';
-import { readChunk, readLines } from './readLines';
+import type { ByteSource } from './byteSource';
+import { readLines } from './readLines';
+import { storedReportSchema } from './reportSchema';
+import { createDamagedError, TransferError, type TransferOptions } from './transferError';
 
-const SIGNATURE = `{"format":"${BACKUP_FORMAT}"`;
-// At up to 4 rows per set, a batch stays below the size at which WatermelonDB rebuilds its indexes.
-const MAX_PAGE_SET_COUNT = 200;
-const MAX_PAGE_BYTES = 2 * MEGABYTE;
+// At up to 4 rows per set, a batch stays near the size at which WatermelonDB rebuilds its indexes.
+const PAGE_SET_COUNT = 200;
+const PAGE_BYTES = 2 * MEGABYTE;
 
-export interface BackupEntry {
-  session: SessionRecord;
-  set: SetRecord;
+export interface BackupSet {
+  set: WorkoutSet;
+  keypoints: string | null;
+  report: SetReport | null;
   byteCount: number;
 }
 
-function createDamagedError(message: string): BackupError {
-  return new BackupError({ cause: 'damaged' }, message);
+export interface BackupWorkout {
+  session: Session;
+  sets: BackupSet[];
 }
 
-function parseRecord<Value>(line: Uint8Array, schema: { assert(data: unknown): Value }): Value {
-  try {
-    return schema.assert(JSON.parse(strFromU8(line)));
-  } catch (error) {
-    throw createDamagedError(`A record is invalid: ${error}`);
+/** Everything in a backup except its workouts. */
+export interface BackupContents extends RecordFields<'settings'> {
+  exercises: CustomExercise[];
+  routines: Routine[];
+}
+
+function toBackupSet(record: RecordFields<'set'>, session: Session, byteCount: number): BackupSet {
+  const { setType, keypoints, report: storedReport, ...fields } = record;
+  const report = storedReport && storedReportSchema.assert(storedReport);
+  const set = createLoggedSet({
+    ...fields,
+    ...(fields.cameraAngle && { status: 'pending' }),
+    ...(report && summarizeReport(report)),
+    type: setType,
+    sessionId: session.id,
+    localDate: session.localDate,
+  });
+  return { set, keypoints, report, byteCount };
+}
+
+/** Checks each line, and collects whole workouts into a page. */
+class RecordCollector {
+  version: number | null = null;
+  settings: RecordFields<'settings'> | null = null;
+  readonly exercises: CustomExercise[] = [];
+  readonly routines: Routine[] = [];
+  page: BackupWorkout[] = [];
+  hasEnded = false;
+  private checksum = 0;
+
+  addLine(line: string): void {
+    if (this.hasEnded) throw new Error('A line follows the end record.');
+    const record = JSON.parse(line) as Record<string, unknown>;
+    if (this.version === null) this.version = headerSchema.assert(record).version;
+    else this.addRecord(this.version === 1 ? upgradeVersionOneRecord(record) : record, line.length);
+    this.checksum = formatRecord(record, this.checksum).checksum;
+  }
+
+  private addRecord(
+    { type: recordType, ...fields }: Record<string, unknown>,
+    byteCount: number,
+  ): void {
+    const workout = this.page.at(-1);
+    if (recordType === 'settings') this.settings = RECORD_SCHEMAS.settings.assert(fields);
+    else if (recordType === 'exercise') this.exercises.push(RECORD_SCHEMAS.exercise.assert(fields));
+    else if (recordType === 'routine') this.routines.push(RECORD_SCHEMAS.routine.assert(fields));
+    else if (recordType === 'session') {
+      const session = { ...RECORD_SCHEMAS.session.assert(fields), restTimer: null };
+      this.page.push({ session, sets: [] });
+    } else if (recordType === 'set' && workout) {
+      workout.sets.push(toBackupSet(RECORD_SCHEMAS.set.assert(fields), workout.session, byteCount));
+    } else if (recordType === 'end') {
+      const { checksum } = RECORD_SCHEMAS.end.assert(fields);
+      if (checksum !== this.checksum)
+        throw new Error(`checksum is ${this.checksum}; expected ${checksum}.`);
+      this.hasEnded = true;
+    } else
+      throw new Error(`type is "${String(recordType)}"; expected a record that can stand here.`);
   }
 }
 
-async function checkSignature(file: PickedFile): Promise<void> {
-  const hasSignatureLength = file.byteCount >= SIGNATURE.length;
-  if (
-    !hasSignatureLength ||
-    strFromU8(await readChunk(file, 0, SIGNATURE.length), true) !== SIGNATURE
-  ) {
-    throw new BackupError({ cause: 'foreign' }, `The file does not start with ${SIGNATURE}.`);
-  }
-}
-
-function checkVersion(headerLine: Uint8Array): void {
-  const { version } = parseRecord(headerLine, headerSchema);
-  if (version > BACKUP_VERSION) {
-    throw new BackupError({ cause: 'newer' }, `version is ${version}; expected ${BACKUP_VERSION}.`);
-  }
+function isPageFull(workouts: BackupWorkout[]): boolean {
+  const sets = workouts.flatMap((workout) => workout.sets);
+  const byteCount = sets.reduce((sum, set) => sum + set.byteCount, 0);
+  return workouts.length + sets.length >= PAGE_SET_COUNT || byteCount >= PAGE_BYTES;
 }
 
 /**
- * Awaits onPage for each page of sets, and resolves only when the whole file is valid. Pages come
- * before the checksum, so what onPage does must be reversible.
+ * Awaits onPage for each page of workouts, and resolves only when the whole file is valid. Pages
+ * come before the checksum, so what onPage does must be reversible.
  */
 export async function readBackup(
-  file: PickedFile,
-  onPage: (entries: BackupEntry[]) => Promise<void>,
+  source: ByteSource,
+  onPage: (workouts: BackupWorkout[]) => Promise<void>,
   options: TransferOptions,
-): Promise<SettingsRecord> {
-  let lineIndex = 0;
-  let checksum = 0;
-  let settingsRecord: SettingsRecord | undefined;
-  let session: SessionRecord | undefined;
-  let hasEnded = false;
-  let page: BackupEntry[] = [];
-  let pageByteCount = 0;
+): Promise<BackupContents> {
+  const collector = new RecordCollector();
 
-  async function flushPage(): Promise<void> {
-    await onPage(page);
-    page = [];
-    pageByteCount = 0;
-  }
-
-  async function readBodyLine(line: Uint8Array): Promise<void> {
-    if (hasEnded)
-      throw createDamagedError(`lineIndex is ${lineIndex}; expected no line after the end record.`);
-    const record = parseRecord(line, bodyRecordSchema);
-    if (record.type === 'session') {
-      session = record;
-    } else if (record.type === 'set') {
-      if (!session)
-        throw createDamagedError(
-          `lineIndex ${lineIndex} is a set record; expected a session record first.`,
-        );
-      page.push({ session, set: record, byteCount: line.length });
-      pageByteCount += line.length;
-      if (page.length >= MAX_PAGE_SET_COUNT || pageByteCount >= MAX_PAGE_BYTES) await flushPage();
-    } else if (record.checksum === checksum) {
-      hasEnded = true;
-    } else {
-      throw createDamagedError(`checksum is ${checksum}; expected ${record.checksum}.`);
+  async function readLine(line: string): Promise<void> {
+    const workoutCount = collector.page.length;
+    try {
+      collector.addLine(line);
+    } catch (error) {
+      throw createDamagedError(`A record is invalid: ${error}`);
     }
+    const { version, page } = collector;
+    if (version !== null && version > BACKUP_VERSION) {
+      const message = `version is ${version}; expected at most ${BACKUP_VERSION}.`;
+      throw new TransferError({ cause: 'newer' }, message);
+    }
+    // A new session completes the workouts before it.
+    if (page.length > workoutCount && isPageFull(page)) await onPage(page.splice(0, workoutCount));
   }
 
-  async function readLine(line: Uint8Array): Promise<void> {
-    if (lineIndex === 0) checkVersion(line);
-    else if (lineIndex === 1) settingsRecord = parseRecord(line, settingsRecordSchema);
-    else await readBodyLine(line);
-    lineIndex++;
-    checksum = computeCrc32(line, checksum);
-  }
-
-  await checkSignature(file);
-  await readLines(file, readLine, options);
-  if (!hasEnded || !settingsRecord)
-    throw createDamagedError(`The file ends at lineIndex ${lineIndex}; expected an end record.`);
-  await flushPage();
-  return settingsRecord;
+  await readLines(source, readLine, options);
+  const { hasEnded, settings, exercises, routines, page } = collector;
+  if (!hasEnded || !settings) throw createDamagedError('The file ends before its end record.');
+  await onPage(page);
+  return { ...settings, exercises, routines };
 }

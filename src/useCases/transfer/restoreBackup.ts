@@ -1,117 +1,179 @@
 import type { Repositories } from '@/database/repositories/createRepositories';
-import { createSession, getLastActivityMs } from '@/domain/session';
-import { mergeTargetHistories } from '@/domain/streak';
-import { createLoggedSet, summarizeReport, type WorkoutSet } from '@/domain/workoutSet';
-import type { PickedFile } from '@/services/fileExchange';
+import { toLocalDate } from '@/domain/localDate';
+import { MEGABYTE } from '@/domain/storage';
+import { changeWeeklyTarget, mergeTargetHistories } from '@/domain/streak';
 import type { Services } from '@/services/services';
-import {
-  catchBackupProblem,
-  throwIfCancelled,
-  type BackupResult,
-  type TransferOptions,
-} from './backupError';
-import type { SessionRecord } from './backupFormat';
-import { findStoredSessionIds, selectNewEntries } from './inspectBackup';
-import { readBackup, type BackupEntry } from './readBackup';
+import { deleteUnreferencedVideos } from '../filming/videoFiles';
+import { forEachChunk } from './byteSource';
+import { mergeBackup } from './mergeBackup';
+import type { RowMerge, SetMerge, WorkoutMerge } from './mergeWorkouts';
+import type { BackupFile } from './openBackup';
+import type { BackupContents } from './readBackup';
+import { scaleProgress, throwIfCancelled, type TransferOptions } from './transferError';
 
-interface RestoreState {
-  hasNewSession: boolean;
-  /** Holds the backup's records of the sessions that were already stored and gain a set, by id. */
-  extendedSessions: Map<string, SessionRecord>;
+const VIDEO_CHUNK_BYTES = 2 * MEGABYTE;
+/** A byte of the log takes about this many times as long as a byte of video. */
+const LOG_BYTE_COST = 50;
+
+type Video = NonNullable<SetMerge['video']>;
+
+interface RestoreOptions extends TransferOptions {
+  /** Defaults to true on a phone that has no sets. */
+  isTakingSettings?: boolean;
 }
 
-function toWorkoutSet({ session, set }: BackupEntry): WorkoutSet {
-  const { type: _type, keypoints: _keypoints, report, ...fields } = set;
-  return createLoggedSet({
-    ...fields,
-    ...(set.cameraAngle && { status: 'pending', profileId: set.exerciseId }),
-    ...(report && summarizeReport(report)),
-    sessionId: session.id,
-    localDate: session.localDate,
-  });
+interface RowWriter<Row> {
+  insert(row: Row): void;
+  update(row: Row, fields: Row): void;
 }
 
-async function stagePage(
-  repositories: Repositories,
-  entries: BackupEntry[],
-  restoreState: RestoreState,
+function writeRow<Row>(repository: RowWriter<Row>, { stored, merged }: RowMerge<Row>): void {
+  if (!stored) repository.insert(merged);
+  else if (merged !== stored) repository.update(stored, merged);
+}
+
+function insertSet({ keypoints, reports, sets }: Repositories, { merged, backup }: SetMerge): void {
+  sets.insert(merged);
+  if (backup.keypoints) keypoints.insertRecord(merged.id, backup.keypoints);
+  if (backup.report) reports.insert(merged.id, backup.report);
+}
+
+async function updateSet(repositories: Repositories, merge: SetMerge): Promise<void> {
+  const { merged, backup, isTakingAnalysis } = merge;
+  writeRow(repositories.sets, merge);
+  if (!isTakingAnalysis) return;
+  if (backup.report) await repositories.reports.save(merged.id, backup.report);
+  if (!backup.keypoints) return;
+  // A retry tracks the video again, so a report belongs to the keypoints beside it.
+  repositories.keypoints.delete(merged.id);
+  repositories.keypoints.insertRecord(merged.id, backup.keypoints);
+}
+
+async function restoreState(
+  { state }: Repositories,
+  contents: BackupContents,
+  context: {
+    firstLocalDate: string | null;
+    today: string;
+    hasNewSession: boolean;
+    isTakingSettings: boolean;
+  },
 ): Promise<void> {
-  const storedSessionIds = await findStoredSessionIds(repositories, entries);
-  const stagedSessionIds = new Set<string>();
-  for (const entry of await selectNewEntries(repositories, entries)) {
-    const { session } = entry;
-    if (storedSessionIds.has(session.id)) {
-      restoreState.extendedSessions.set(session.id, session);
-    } else if (!stagedSessionIds.has(session.id)) {
-      stagedSessionIds.add(session.id);
-      repositories.sessions.insert({
-        ...createSession(session.id, session.startedAtMs),
-        ...session,
-      });
-      restoreState.hasNewSession = true;
+  const { firstLocalDate, today, hasNewSession, isTakingSettings } = context;
+  const { isOnboarded, weeklyTarget } = await state.getSettings();
+  let targetHistory = await state.get('targetHistory');
+  if (isTakingSettings && !firstLocalDate) targetHistory = contents.targetHistory;
+  else if (hasNewSession) {
+    targetHistory = mergeTargetHistories(
+      contents.targetHistory,
+      targetHistory,
+      firstLocalDate ?? today,
+    );
+  }
+  if (isTakingSettings) {
+    await state.save('settings', { ...contents.settings, isOnboarded });
+    if (firstLocalDate && contents.settings.weeklyTarget !== weeklyTarget) {
+      targetHistory = changeWeeklyTarget(targetHistory, contents.settings.weeklyTarget, today);
     }
-    const { id, keypoints, report } = entry.set;
-    repositories.sets.insert(toWorkoutSet(entry));
-    if (keypoints) repositories.keypoints.insertRecord(id, keypoints);
-    if (report) repositories.reports.insert(id, report);
   }
+  await state.saveTargetHistory(targetHistory);
+
+  const storedImports = await state.get('imports');
+  const newImports = contents.imports.filter(
+    ({ id }) => !storedImports.some((record) => record.id === id),
+  );
+  if (newImports.length > 0) await state.save('imports', [...storedImports, ...newImports]);
+  if (!firstLocalDate) await state.save('lastBackupAtMs', contents.createdAtMs);
 }
 
-/** Moves the end of a session that was unfinished in an earlier backup past its added sets. */
-async function extendSessions(
-  repositories: Repositories,
-  records: Iterable<SessionRecord>,
-): Promise<void> {
-  for (const { id, lastSetAtMs, endedAtMs } of records) {
-    const session = await repositories.sessions.find(id);
-    if (!session || getLastActivityMs(session) >= lastSetAtMs) continue;
-    repositories.sessions.update(session, { lastSetAtMs, endedAtMs, restTimer: null });
-  }
-}
-
-async function writeBackupRows(
-  repositories: Repositories,
-  flushRows: () => Promise<void>,
-  file: PickedFile,
+/** Adds each file's name to createdFileNames as it is created. */
+async function extractVideos(
+  { videoStorage }: Services,
+  videos: Video[],
+  createdFileNames: string[],
   options: TransferOptions,
 ): Promise<void> {
-  const firstLocalSession = await repositories.sessions.findEarliest();
-  const restoreState: RestoreState = { hasNewSession: false, extendedSessions: new Map() };
-  const backup = await readBackup(
-    file,
-    async (page) => {
-      await stagePage(repositories, page, restoreState);
-      await flushRows();
-    },
-    options,
-  );
-  throwIfCancelled(options.signal);
-  await extendSessions(repositories, restoreState.extendedSessions.values());
-  let targetHistory = await repositories.state.get('targetHistory');
-  if (!firstLocalSession) {
-    targetHistory = backup.targetHistory;
-    await repositories.state.save('settings', { ...backup.settings, isOnboarded: true });
-  } else if (restoreState.hasNewSession) {
-    const { localDate } = firstLocalSession;
-    targetHistory = mergeTargetHistories(backup.targetHistory, targetHistory, localDate);
+  for (const [index, { fileName, source }] of videos.entries()) {
+    const progress = scaleProgress(options, index / videos.length, (index + 1) / videos.length);
+    await videoStorage.deleteVideo(fileName);
+    await videoStorage.createVideo(fileName, (writeChunk) =>
+      forEachChunk(source, VIDEO_CHUNK_BYTES, writeChunk, progress),
+    );
+    createdFileNames.push(fileName);
   }
-  await repositories.state.saveTargetHistory(targetHistory);
 }
 
-/** Adds the sets that this phone lacks, all or none. It never changes Pro or the allowance. */
+function getLogFraction({ log, files }: BackupFile): number {
+  const archiveBytes = [...files.values()].reduce((sum, { byteCount }) => sum + byteCount, 0);
+  const logCost = log.byteCount * LOG_BYTE_COST;
+  return logCost / (logCost + archiveBytes);
+}
+
+/**
+ * Adds what this phone lacks and applies the backup's later edits, all or none. It deletes
+ * nothing, and never changes Pro or the allowance.
+ */
 export async function restoreBackup(
-  { database, clock, logger }: Services,
-  { file, ...options }: TransferOptions & { file: PickedFile },
-): Promise<BackupResult<void>> {
-  // An empty open session is deleted when it ends, which would orphan sets restored into it.
-  await database.write(async (repositories) => {
-    const session = await repositories.sessions.findOpen();
-    if (session?.lastSetAtMs === null) repositories.sessions.end(session, clock.getNowMs());
-  });
-  return catchBackupProblem(
-    logger,
-    database.writeStaged((repositories, flushRows) =>
-      writeBackupRows(repositories, flushRows, file, options),
-    ),
-  );
+  services: Services,
+  backupFile: BackupFile,
+  { isTakingSettings, ...options }: RestoreOptions = {},
+): Promise<void> {
+  const { clock, database } = services;
+  const logFraction = getLogFraction(backupFile);
+  const createdFileNames: string[] = [];
+
+  async function writeRows(
+    repositories: Repositories,
+    flushRows: () => Promise<void>,
+  ): Promise<void> {
+    const firstLocalDate = (await repositories.sessions.findEarliest())?.localDate ?? null;
+    // A flush may hold only inserts, so updates wait for the last batch.
+    const sessionUpdates: RowMerge<WorkoutMerge['merged']>[] = [];
+    const setUpdates: SetMerge[] = [];
+    const videos: Video[] = [];
+    let hasNewSession = false;
+
+    async function onPage(merges: WorkoutMerge[]): Promise<void> {
+      for (const { stored, merged, sets } of merges) {
+        if (!stored) repositories.sessions.insert(merged);
+        else if (merged !== stored) sessionUpdates.push({ stored, merged });
+        hasNewSession ||= !stored;
+        for (const set of sets) {
+          if (!set.stored) insertSet(repositories, set);
+          else if (set.merged !== set.stored || set.isTakingAnalysis) setUpdates.push(set);
+          if (set.video) videos.push(set.video);
+        }
+      }
+      await flushRows();
+    }
+
+    const { contents, exercises, routines } = await mergeBackup(
+      services,
+      repositories,
+      backupFile,
+      {
+        ...scaleProgress(options, 0, logFraction),
+        onPage,
+      },
+    );
+    await extractVideos(services, videos, createdFileNames, scaleProgress(options, logFraction, 1));
+    throwIfCancelled(options.signal);
+    for (const merge of sessionUpdates) writeRow(repositories.sessions, merge);
+    for (const merge of setUpdates) await updateSet(repositories, merge);
+    for (const merge of exercises) writeRow(repositories.exercises, merge);
+    for (const merge of routines) writeRow(repositories.routines, merge);
+    await restoreState(repositories, contents, {
+      firstLocalDate,
+      today: toLocalDate(clock.getNowMs()),
+      hasNewSession,
+      isTakingSettings: isTakingSettings ?? firstLocalDate === null,
+    });
+  }
+
+  try {
+    await database.writeStaged(writeRows);
+  } catch (error) {
+    await deleteUnreferencedVideos(services, createdFileNames);
+    throw error;
+  }
 }

@@ -1,113 +1,118 @@
-import { buf as computeCrc32 } from 'crc-32';
-import { strToU8 } from 'fflate';
-
-import { isKeypointRecord } from '@/database/keypointRecord';
-import type { ReadRepositories } from '@/database/repositories/createRepositories';
 import { toLocalDate } from '@/domain/localDate';
-import { getLastActivityMs, type Session } from '@/domain/session';
-import type { WorkoutSet } from '@/domain/workoutSet';
+import { MEGABYTE } from '@/domain/storage';
+import type { ChunkWriter } from '@/services/fileExchange';
+import { createErrorHandler } from '@/services/logger';
 import type { Services } from '@/services/services';
-import { catchBackupProblem, type BackupResult, type TransferOptions } from './backupError';
-import {
-  BACKUP_FORMAT,
-  BACKUP_VERSION,
-  type BodyRecord,
-  type SessionRecord,
-  type SetRecord,
-  type SettingsRecord,
-} from './backupFormat';
-import { forEachSession } from './forEachSession';
-import { reportSchema } from './reportSchema';
+import type { StoredVideo } from '@/services/video';
+import { listSetVideos } from '../filming/storage';
+import { assertFreeSpace } from './assertFreeSpace';
+import { ARCHIVE_LOG_NAME } from './backupFormat';
+import { setLastBackup } from './backupStatus';
+import { forEachChunk } from './byteSource';
+import { writeTarEnd, writeTarEntry } from './tarArchive';
+import { scaleProgress, type TransferOptions } from './transferError';
+import { writeBackupLog } from './writeBackupLog';
 
-const CHUNK_LENGTH = 256 * 1024;
-const HEADER = { format: BACKUP_FORMAT, version: BACKUP_VERSION, note: 'Videos are not included.' };
+const VIDEO_CHUNK_BYTES = 2 * MEGABYTE;
+/** The part of an archive's progress that one pass over the log stands for. */
+const LOG_PASS_FRACTION = 0.1;
 
-function toSessionRecord(session: Session): SessionRecord {
-  const { id, localDate, startedAtMs, endedAtMs } = session;
-  const lastSetAtMs = getLastActivityMs(session);
-  return {
-    type: 'session',
-    id,
-    localDate,
-    startedAtMs,
-    lastSetAtMs,
-    endedAtMs: endedAtMs ?? lastSetAtMs,
-  };
+export interface SharedBackup {
+  fileName: string;
+  byteCount: number;
+  /** Pass it to setLastBackup when the lifter did not save the file. */
+  previousBackupAtMs: number | null;
 }
 
-/** Omits damaged keypoints or a damaged report, which would make a restore refuse the file. */
-async function readSetRecord(repositories: ReadRepositories, set: WorkoutSet): Promise<SetRecord> {
-  const { id, exerciseId, performedAtMs, weight, repCount, cameraAngle, videoDurationMs } = set;
-  const isFilmed = set.status !== 'logged';
-  const keypoints = isFilmed ? await repositories.keypoints.findRecord(id) : null;
-  const report = isFilmed ? await repositories.reports.find(id) : null;
-  return {
-    type: 'set',
-    id,
-    exerciseId: exerciseId as SetRecord['exerciseId'],
-    performedAtMs,
-    weight,
-    repCount: repCount ?? 0,
-    cameraAngle,
-    videoDurationMs,
-    keypoints: keypoints && isKeypointRecord(keypoints) ? keypoints : null,
-    report: report && reportSchema.allows(report) ? report : null,
-  };
-}
-
-async function writeBackup(
-  repositories: ReadRepositories,
-  writeChunk: (chunk: Uint8Array) => Promise<void>,
-  options: TransferOptions & { createdAtMs: number },
+async function writeVideos(
+  { videoStorage }: Services,
+  writeChunk: ChunkWriter,
+  {
+    videos,
+    createdAtMs,
+    ...options
+  }: TransferOptions & { videos: StoredVideo[]; createdAtMs: number },
 ): Promise<void> {
-  let pendingText = '';
-  let checksum = 0;
-
-  async function flushText(): Promise<void> {
-    const chunk = strToU8(pendingText);
-    pendingText = '';
-    checksum = computeCrc32(chunk, checksum);
-    await writeChunk(chunk);
+  for (const [index, { fileName, byteCount }] of videos.entries()) {
+    const progress = scaleProgress(options, index / videos.length, (index + 1) / videos.length);
+    const readChunk = (offset: number, chunkBytes: number): Promise<Uint8Array> =>
+      videoStorage.readVideoChunk(fileName, offset, chunkBytes);
+    const writeContent = (): Promise<void> =>
+      forEachChunk({ byteCount, readChunk }, VIDEO_CHUNK_BYTES, writeChunk, progress);
+    await writeTarEntry(
+      writeChunk,
+      { path: `videos/${fileName}`, byteCount, writeContent },
+      createdAtMs,
+    );
   }
-
-  async function writeRecord(record: typeof HEADER | SettingsRecord | BodyRecord): Promise<void> {
-    if (pendingText.length >= CHUNK_LENGTH) await flushText();
-    pendingText += `${JSON.stringify(record)}\n`;
-  }
-
-  async function writeSession(session: Session, sets: WorkoutSet[]): Promise<void> {
-    await writeRecord(toSessionRecord(session));
-    for (const set of sets) await writeRecord(await readSetRecord(repositories, set));
-  }
-
-  await writeRecord(HEADER);
-  await writeRecord({
-    type: 'settings',
-    createdAtMs: options.createdAtMs,
-    settings: await repositories.state.getSettings(),
-    targetHistory: await repositories.state.get('targetHistory'),
-  });
-  await forEachSession(repositories, writeSession, options);
-  await flushText();
-  await writeRecord({ type: 'end', checksum });
-  await flushText();
 }
 
-/** Writes the settings, log, keypoints and reports to a file and opens the share sheet. */
-export function shareBackup(
-  { clock, database, fileExchange, logger }: Services,
-  options: TransferOptions = {},
-): Promise<BackupResult<void>> {
+async function writeArchive(
+  services: Services,
+  writeChunk: ChunkWriter,
+  createdAtMs: number,
+  options: TransferOptions,
+): Promise<void> {
+  const videos = (await listSetVideos(services)).map(({ set, byteCount }) => ({
+    fileName: set.videoFileName!,
+    byteCount,
+  }));
+  await services.database.read(async (repositories) => {
+    // A tar header states the size before the content, so a first pass only measures the log.
+    let byteCount = 0;
+    const countBytes: ChunkWriter = async (chunk) => void (byteCount += chunk.length);
+    await writeBackupLog(
+      repositories,
+      countBytes,
+      createdAtMs,
+      scaleProgress(options, 0, LOG_PASS_FRACTION),
+    );
+    await assertFreeSpace(
+      services,
+      videos.reduce((sum, video) => sum + video.byteCount, byteCount),
+    );
+    const progress = scaleProgress(options, LOG_PASS_FRACTION, 2 * LOG_PASS_FRACTION);
+    const writeContent = (): Promise<void> =>
+      writeBackupLog(repositories, writeChunk, createdAtMs, progress);
+    await writeTarEntry(
+      writeChunk,
+      { path: ARCHIVE_LOG_NAME, byteCount, writeContent },
+      createdAtMs,
+    );
+  });
+  const progress = scaleProgress(options, 2 * LOG_PASS_FRACTION, 1);
+  await writeVideos(services, writeChunk, { ...progress, videos, createdAtMs });
+  await writeTarEnd(writeChunk);
+}
+
+/** Writes a backup, opens the share sheet, and stores its time as that of the last backup. */
+export async function shareBackup(
+  services: Services,
+  { hasVideos = false, ...options }: TransferOptions & { hasVideos?: boolean } = {},
+): Promise<SharedBackup> {
+  const { clock, database, fileExchange } = services;
   const createdAtMs = clock.getNowMs();
-  return catchBackupProblem(
-    logger,
-    fileExchange.shareFile({
-      fileName: `formline-backup-${toLocalDate(createdAtMs)}.jsonl`,
-      mimeType: 'application/octet-stream',
-      writeContent: (writeChunk) =>
-        database.read((repositories) =>
-          writeBackup(repositories, writeChunk, { ...options, createdAtMs }),
-        ),
-    }),
+  const fileName = `formline-backup-${toLocalDate(createdAtMs)}.${hasVideos ? 'tar' : 'jsonl'}`;
+  let byteCount = 0;
+  await fileExchange.shareFile({
+    fileName,
+    mimeType: hasVideos ? 'application/x-tar' : 'application/octet-stream',
+    writeContent(writeFileChunk) {
+      const writeChunk: ChunkWriter = (chunk) => {
+        byteCount += chunk.length;
+        return writeFileChunk(chunk);
+      };
+      return hasVideos
+        ? writeArchive(services, writeChunk, createdAtMs, options)
+        : database.read((repositories) =>
+            writeBackupLog(repositories, writeChunk, createdAtMs, options),
+          );
+    },
+  });
+  const previousBackupAtMs = await database.read(({ state }) => state.get('lastBackupAtMs'));
+  // The file exists, so a full disk here must not be reported as a failed backup.
+  await setLastBackup(services, createdAtMs).catch(
+    createErrorHandler(services.logger, 'setLastBackup'),
   );
+  return { fileName, byteCount, previousBackupAtMs };
 }

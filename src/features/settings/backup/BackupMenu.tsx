@@ -3,29 +3,33 @@ import Check from 'lucide-react-native/icons/check';
 import Share from 'lucide-react-native/icons/share';
 import Sheet from 'lucide-react-native/icons/sheet';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAppQuery } from '@/components/hooks/useAppQuery';
+import type { TransferFlow } from '@/components/transfer/useTransferFlow';
+import { formatBytes } from '@/domain/storage';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
 import { Button } from '@/ui/controls/Button';
 import { ListRow } from '@/ui/controls/ListRow';
+import { SwitchRow } from '@/ui/controls/SwitchRow';
 import { MessageView, TipList } from '@/ui/feedback/MessageView';
 import { QueryFallback } from '@/ui/feedback/QueryFallback';
 import { StillFigure } from '@/ui/figure/StillFigure';
-import { selectPlural } from '@/ui/format/formatCount';
+import { formatCount, selectPlural } from '@/ui/format/formatCount';
 import { Card, ListCard } from '@/ui/layout/Card';
 import { NavigationBar } from '@/ui/layout/NavigationBar';
 import { Screen } from '@/ui/layout/Screen';
 import { Row } from '@/ui/layout/Stack';
 import { CARD_GAP, SPACING } from '@/ui/theme/tokens';
+import { listSetVideos, sumVideoUsage } from '@/useCases/filming/storage';
+import { listRoutines } from '@/useCases/routines/routines';
 import { countSets } from '@/useCases/transfer/forEachSession';
-import type { BackupFlow } from './useBackupFlow';
+import { useLastBackupText } from './useLastBackupText';
 
 const CONTENTS = [
-  { icon: Check, text: 'Every session and set' },
+  { icon: Check, text: 'Every workout, routine and own exercise' },
   { icon: Check, text: 'Reports and tracked movement' },
   { icon: Check, text: 'Settings and weekly targets' },
 ];
@@ -39,21 +43,17 @@ const HEADER = <NavigationBar title="Backup and export" />;
 function ContentsCard({ setCount }: { setCount: number }): ReactNode {
   return (
     <Card style={styles.card}>
-      <Text preset="overline">In your backup</Text>
+      <Text preset="overline">{useLastBackupText() ?? ' '}</Text>
       <Row accessible canWrap align="baseline" gap={SPACING.sm}>
         <Text preset="numeralL">{setCount.toLocaleString('en-GB')}</Text>
         <Text color="textSecondary">{selectPlural(setCount, 'set')} on this phone</Text>
       </Row>
       <TipList tips={CONTENTS} />
-      <Row gap={CARD_GAP}>
-        <Icon icon={VideoOff} size={18} color="textSecondary" />
-        <Text color="textSecondary">Videos are not included</Text>
-      </Row>
     </Card>
   );
 }
 
-function EmptyLogView({ flow }: { flow: BackupFlow }): ReactNode {
+function EmptyLogView({ flow }: { flow: TransferFlow }): ReactNode {
   return (
     <Screen
       header={HEADER}
@@ -70,16 +70,36 @@ function EmptyLogView({ flow }: { flow: BackupFlow }): ReactNode {
   );
 }
 
-export function BackupMenu({ flow }: { flow: BackupFlow }): ReactNode {
-  const query = useAppQuery(['setCount'], countSets);
-  if (query.data === undefined) return <QueryFallback query={query} header={HEADER} />;
-  if (query.data === 0) return <EmptyLogView flow={flow} />;
+interface BackupMenuProps {
+  flow: TransferFlow;
+  hasVideos: boolean;
+  onVideosChange(hasVideos: boolean): void;
+}
+
+export function BackupMenu({ flow, hasVideos, onVideosChange }: BackupMenuProps): ReactNode {
+  const query = useAppQuery(['backupContents'], async (services) => ({
+    setCount: await countSets(services),
+    hasRoutines: (await listRoutines(services)).length > 0,
+    videos: sumVideoUsage(await listSetVideos(services)),
+  }));
+  if (!query.data) return <QueryFallback query={query} header={HEADER} />;
+  const { setCount, hasRoutines, videos } = query.data;
+  if (setCount === 0 && !hasRoutines) return <EmptyLogView flow={flow} />;
+  const isArchive = hasVideos && videos.videoCount > 0;
 
   return (
     <Screen
       header={HEADER}
       contentStyle={styles.content}
-      footer={<Button label="Back up now" icon={Share} onPress={flow.backUp} />}
+      footer={
+        <Button
+          label={
+            isArchive ? `Back up with ${formatBytes(videos.byteCount)} of video` : 'Back up now'
+          }
+          icon={Share}
+          onPress={() => flow.backUp({ hasVideos: isArchive })}
+        />
+      }
     >
       <Text preset="title1" role="heading" style={styles.title}>
         Keep your log safe
@@ -87,11 +107,19 @@ export function BackupMenu({ flow }: { flow: BackupFlow }): ReactNode {
       <Text color="textSecondary" style={styles.introduction}>
         Formline keeps nothing in the cloud. Save a backup file, and restore it on your next phone.
       </Text>
-      <ContentsCard setCount={query.data} />
+      <ContentsCard setCount={setCount} />
       <ListCard>
+        {videos.videoCount > 0 && (
+          <SwitchRow
+            title="Include videos"
+            subtitle={`${formatCount(videos.videoCount, 'video')} · ${formatBytes(videos.byteCount)}`}
+            isOn={hasVideos}
+            onChange={onVideosChange}
+          />
+        )}
         <ListRow
           title="Restore a backup"
-          subtitle="Adds the sets that this phone lacks"
+          subtitle="Brings new sets and later edits"
           leading={<Icon icon={ArchiveRestore} />}
           onPress={flow.chooseFile}
         />

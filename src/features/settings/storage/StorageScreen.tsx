@@ -5,6 +5,7 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { useAppQuery } from '@/components/hooks/useAppQuery';
 import { useToday } from '@/components/hooks/useToday';
+import { InterruptedRecordingCard } from '@/components/InterruptedRecordingCard';
 import { formatBytes } from '@/domain/storage';
 import { Text } from '@/ui/content/Text';
 import { Button } from '@/ui/controls/Button';
@@ -16,11 +17,14 @@ import { Card } from '@/ui/layout/Card';
 import { NavigationBar } from '@/ui/layout/NavigationBar';
 import { Screen } from '@/ui/layout/Screen';
 import { SectionHeader } from '@/ui/layout/SectionHeader';
+import { Column } from '@/ui/layout/Stack';
 import { navigateBack } from '@/ui/navigation';
-import { GUTTER, SPACING } from '@/ui/theme/tokens';
+import { CARD_GAP, GUTTER, SPACING } from '@/ui/theme/tokens';
 import {
   getStorageStatus,
+  getVideoUsage,
   listSetVideos,
+  type VideoUsage,
   sumVideoUsage,
   type SetVideo,
   type StorageStatus,
@@ -47,7 +51,14 @@ function NoVideosView({ status }: { status: StorageStatus }): ReactNode {
   );
 }
 
-function VideoList({ videos, status }: { videos: SetVideo[]; status: StorageStatus }): ReactNode {
+interface VideoListProps {
+  videos: SetVideo[];
+  /** Also counts the recordings that are not saved as sets, as Settings does. */
+  usage: VideoUsage;
+  status: StorageStatus;
+}
+
+function VideoList({ videos, usage, status }: VideoListProps): ReactNode {
   const today = useToday();
   const [age, setAge] = useState<VideoAge>(() => getInitialAge(videos, today));
   const [videosToDelete, setVideosToDelete] = useState<SetVideo[] | null>(null);
@@ -78,7 +89,14 @@ function VideoList({ videos, status }: { videos: SetVideo[]; status: StorageStat
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <>
-            <UsageCard usage={sumVideoUsage(videos)} status={status} />
+            <Column gap={CARD_GAP}>
+              <UsageCard
+                usage={usage}
+                unsavedCount={usage.videoCount - videos.length}
+                status={status}
+              />
+              <InterruptedRecordingCard />
+            </Column>
             <SectionHeader title="Videos older than" detail="Reports are kept" />
             <ChipSelector
               label="Videos older than"
@@ -91,8 +109,16 @@ function VideoList({ videos, status }: { videos: SetVideo[]; status: StorageStat
         }
         ListEmptyComponent={
           <Card>
-            <Text preset="label">No video is older than {age.label}</Text>
-            <Text preset="caption">Choose Any age to see them all.</Text>
+            <Text preset="label">
+              {videos.length > 0
+                ? `No video is older than ${age.label}`
+                : 'No saved set has a video'}
+            </Text>
+            <Text preset="caption">
+              {videos.length > 0
+                ? 'Choose Any age to see them all.'
+                : 'Save or discard the recording above.'}
+            </Text>
           </Card>
         }
         renderItem={({ item, index }) => (
@@ -115,12 +141,13 @@ function VideoList({ videos, status }: { videos: SetVideo[]; status: StorageStat
 export function StorageScreen(): ReactNode {
   const query = useAppQuery(['setVideos'], async (services) => ({
     videos: await listSetVideos(services),
+    usage: await getVideoUsage(services),
     status: await getStorageStatus(services),
   }));
   if (!query.data) return <QueryFallback query={query} header={HEADER} />;
-  const { videos, status } = query.data;
-  if (videos.length === 0) return <NoVideosView status={status} />;
-  return <VideoList videos={videos} status={status} />;
+  const { usage, status } = query.data;
+  if (usage.videoCount === 0) return <NoVideosView status={status} />;
+  return <VideoList {...query.data} />;
 }
 
 const styles = StyleSheet.create({

@@ -20,9 +20,11 @@ const LEVEL_WARNINGS = {
 
 export function UsageCard({
   usage,
+  unsavedCount,
   status,
 }: {
   usage: VideoUsage;
+  unsavedCount: number;
   status: StorageStatus;
 }): ReactNode {
   const [amount, unit] = formatBytes(usage.byteCount).split(' ');
@@ -44,6 +46,7 @@ export function UsageCard({
       <Row canWrap justify="space-between" gap={SPACING.sm}>
         <Text preset="captionStrong" color="accent">
           {formatCount(usage.videoCount, 'video')}
+          {unsavedCount > 0 && `, ${unsavedCount} not saved yet`}
         </Text>
         <Text preset="caption">{formatBytes(status.freeBytes)} free</Text>
       </Row>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SetSummary } from '@/components/SetSummary';
 import type { LocalDate } from '@/domain/localDate';
@@ -9,9 +9,9 @@ import { formatBytes } from '@/domain/storage';
 import { IconButton } from '@/ui/controls/Button';
 import { Pressable } from '@/ui/controls/Pressable';
 import { formatCalendarDate } from '@/ui/format/formatDate';
+import { CardSlice } from '@/ui/layout/CardSlice';
 import { Row } from '@/ui/layout/Stack';
-import { RADII, SPACING } from '@/ui/theme/tokens';
-import { useTheme } from '@/ui/theme/useTheme';
+import { SPACING } from '@/ui/theme/tokens';
 import type { SetVideo } from '@/useCases/filming/storage';
 
 export function describeVideo(
@@ -30,36 +30,21 @@ interface VideoRowProps {
   onDelete(): void;
 }
 
-/** Draws one section of a card, since a virtualized list cannot wrap its rows in a Card. */
 export function VideoRow({ video, today, isFirst, isLast, onDelete }: VideoRowProps): ReactNode {
-  const { colors } = useTheme();
   const caption = describeVideo(video, today);
   return (
-    <View
-      style={[
-        styles.slice,
-        { backgroundColor: colors.surface },
-        isFirst && styles.top,
-        isLast && styles.bottom,
-      ]}
-    >
-      <Row
-        gap={SPACING.sm}
-        style={[styles.row, !isFirst && { borderTopWidth: 1, borderTopColor: colors.divider }]}
-      >
+    <CardSlice isFirst={isFirst} isLast={isLast}>
+      <Row gap={SPACING.sm} style={styles.row}>
         <Pressable style={styles.summary} onPress={() => router.push(`/report/${video.set.id}`)}>
           <SetSummary set={video.set} caption={caption} />
         </Pressable>
         <IconButton label={`Delete video: ${caption}`} icon={Trash} onPress={onDelete} />
       </Row>
-    </View>
+    </CardSlice>
   );
 }
 
 const styles = StyleSheet.create({
-  slice: { paddingHorizontal: SPACING.lg },
-  top: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
-  bottom: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
   row: { paddingVertical: SPACING.md },
   summary: { flex: 1 },
 });

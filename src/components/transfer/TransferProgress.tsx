@@ -9,33 +9,47 @@ import { NavigationBar } from '@/ui/layout/NavigationBar';
 import { Screen } from '@/ui/layout/Screen';
 import { Row } from '@/ui/layout/Stack';
 import { GUTTER, SPACING } from '@/ui/theme/tokens';
-import type { BackupTask } from './useBackupFlow';
+import { TASK_TITLES, type TransferTask } from './transferStep';
 
 const MAX_GAUGE_WIDTH = 300;
 
-const TASK_TEXTS: Record<BackupTask, { title: string; message: string }> = {
+const TASK_TEXTS: Record<TransferTask, { title: string; message: string }> = {
   backUp: { title: 'Writing your backup', message: 'Next, choose where to keep it.' },
   exportCsv: { title: 'Writing your spreadsheet', message: 'Next, choose where to send it.' },
-  inspect: { title: 'Checking the backup', message: 'Nothing is added until you say so.' },
-  restore: { title: 'Restoring your log', message: 'If you cancel, nothing is added.' },
+  inspect: { title: 'Reading the file', message: 'Nothing is added until you say so.' },
+  restore: { title: 'Restoring your log', message: 'If you cancel, nothing changes.' },
+  import: { title: 'Importing your history', message: 'If you cancel, nothing is added.' },
 };
 
-interface BackupProgressProps {
-  task: BackupTask;
+interface TransferProgressProps {
+  task: TransferTask;
   percent: number;
+  isCancelling: boolean;
   onCancel(): void;
 }
 
-export function BackupProgress({ task, percent, onCancel }: BackupProgressProps): ReactNode {
+export function TransferProgress({
+  task,
+  percent,
+  isCancelling,
+  onCancel,
+}: TransferProgressProps): ReactNode {
   useKeepAwake();
   const width = Math.min(MAX_GAUGE_WIDTH, useWindowDimensions().width - 2 * GUTTER);
   const { title, message } = TASK_TEXTS[task];
 
   return (
     <Screen
-      header={<NavigationBar title="Backup and export" onLeadingPress={onCancel} />}
+      header={<NavigationBar title={TASK_TITLES[task]} leading="close" onLeadingPress={onCancel} />}
       contentStyle={styles.content}
-      footer={<Button label="Cancel" variant="tonal" onPress={onCancel} />}
+      footer={
+        <Button
+          label={isCancelling ? 'Cancelling' : 'Cancel'}
+          isLoading={isCancelling}
+          variant="tonal"
+          onPress={onCancel}
+        />
+      }
     >
       <View
         accessible
