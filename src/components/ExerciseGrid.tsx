@@ -1,58 +1,63 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { PROFILE_IDS, type ProfileId } from '@/exercises/identifiers';
-import { getProfileExercise } from '@/exercises/library/builtInExercises';
-import { getBodyRegion, type BodyRegion } from '@/exercises/library/exercise';
+import { BUILT_IN_EXERCISES } from '@/exercises/library/builtInExercises';
+import { getBodyRegion, isFilmable, type FilmableExercise } from '@/exercises/library/exercise';
 import { BODY_AREA_LABELS } from '@/exercises/library/labels';
 import { Text } from '@/ui/content/Text';
 import { Pressable } from '@/ui/controls/Pressable';
-import { ExerciseThumbnail } from '@/ui/figure/ExerciseThumbnail';
+import { StillFigure } from '@/ui/figure/StillFigure';
 import { formatCount } from '@/ui/format/formatCount';
 import { useMeasuredWidth } from '@/ui/hooks/useMeasuredWidth';
 import { SectionHeader } from '@/ui/layout/SectionHeader';
 import { Row } from '@/ui/layout/Stack';
 import { CARD_GAP, GUTTER, RADII, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
-
-export const FILMABLE_REGIONS: readonly BodyRegion[] = ['legs', 'chest', 'shoulders', 'back'];
+import { useExercises } from './hooks/useExercise';
 
 const MIN_TILE_WIDTH = 100;
 const FIGURE_SIZE = 98;
 
 interface ExerciseGridProps {
-  areas?: readonly BodyRegion[];
-  onSelect(exerciseId: ProfileId): void;
+  onSelect(exercise: FilmableExercise): void;
 }
 
-export function ExerciseGrid({ areas = FILMABLE_REGIONS, onSelect }: ExerciseGridProps): ReactNode {
+/** Every exercise that can be filmed, by body region, for a screen that cannot open the library. */
+export function ExerciseGrid({ onSelect }: ExerciseGridProps): ReactNode {
   const { colors, isLargeText } = useTheme();
   const [width, onLayout] = useMeasuredWidth(useWindowDimensions().width - 2 * GUTTER);
   const columnCount = isLargeText || width < 3 * MIN_TILE_WIDTH + 2 * CARD_GAP ? 2 : 3;
   const tileWidth = Math.floor((width - CARD_GAP * (columnCount - 1)) / columnCount);
 
-  return areas.map((area) => {
-    const exercises = PROFILE_IDS.filter(
-      (id) => getBodyRegion(getProfileExercise(id).area) === area,
-    ).map((id) => ({ id, name: getProfileExercise(id).name }));
+  const allExercises = useExercises().data ?? BUILT_IN_EXERCISES;
+  const filmable = allExercises.filter(isFilmable).filter(({ isArchived }) => !isArchived);
+  const regions = [...new Set(filmable.map(({ area }) => getBodyRegion(area)))];
+
+  return regions.map((region) => {
+    const exercises = filmable.filter(({ area }) => getBodyRegion(area) === region);
     return (
-      <View key={area} onLayout={onLayout}>
+      <View key={region} onLayout={onLayout}>
         <SectionHeader
-          title={BODY_AREA_LABELS[area]}
+          title={BODY_AREA_LABELS[region]}
           detail={formatCount(exercises.length, 'exercise')}
           style={styles.header}
         />
         <Row canWrap gap={CARD_GAP} align="stretch">
-          {exercises.map(({ id, name }) => (
+          {exercises.map((exercise) => (
             <Pressable
-              key={id}
-              aria-label={name}
-              onPress={() => onSelect(id)}
+              key={exercise.id}
+              aria-label={exercise.name}
+              onPress={() => onSelect(exercise)}
               style={[styles.tile, { width: tileWidth, backgroundColor: colors.surface }]}
             >
-              <ExerciseThumbnail isBare exerciseId={id} size={FIGURE_SIZE} />
+              <StillFigure
+                profileId={exercise.profileId}
+                width={FIGURE_SIZE}
+                height={FIGURE_SIZE}
+                floor="none"
+              />
               <Text preset="captionStrong" align="center" style={styles.name}>
-                {name}
+                {exercise.name}
               </Text>
             </Pressable>
           ))}

@@ -6,13 +6,13 @@ import { toLocalDate } from '@/domain/localDate';
 import { Text } from '@/ui/content/Text';
 import { Button } from '@/ui/controls/Button';
 import { DeletionActions } from '@/ui/controls/DeletionActions';
-import { ExerciseThumbnail } from '@/ui/figure/ExerciseThumbnail';
 import { formatRelativeDate } from '@/ui/format/formatDate';
 import { BottomSheet } from '@/ui/layout/BottomSheet';
 import { Card } from '@/ui/layout/Card';
 import { Column, Row } from '@/ui/layout/Stack';
 import { SPACING } from '@/ui/theme/tokens';
 import { discardDraft, listDrafts } from '@/useCases/filming/drafts';
+import { ExerciseThumbnail } from './exercises/ExerciseThumbnail';
 import { useAction } from './hooks/useAction';
 import { useAppQuery } from './hooks/useAppQuery';
 import { useExerciseLookup } from './hooks/useExercise';
@@ -33,7 +33,7 @@ export function InterruptedRecordingCard({ style }: { style?: StyleProp<ViewStyl
   return (
     <Card style={[styles.card, style]}>
       <Row gap={SPACING.md}>
-        <ExerciseThumbnail exerciseId={draft.profileId} />
+        {exercise && <ExerciseThumbnail exercise={exercise} />}
         <Column isFlexible gap={2}>
           <Text preset="overline" color="flagged" role="heading">
             {isInterrupted ? 'Interrupted recording' : 'Unsaved video'}

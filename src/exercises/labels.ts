@@ -1,6 +1,6 @@
 import type { CameraAngle, Metric } from './identifiers';
 import { getMeasurement, type BodyPart, type MeasurementId } from './measurements';
-import type { AnalysisProfile, LoadKind } from './profiles/profile';
+import type { AnalysisProfile } from './profiles/profile';
 
 export const CAMERA_ANGLE_LABELS: Record<CameraAngle, string> = {
   side: 'Side',
@@ -15,14 +15,6 @@ export const CAMERA_ANGLE_PHRASES: Record<CameraAngle, string> = {
   oblique: '45°',
   front: 'the front',
   foot: 'the foot end',
-};
-
-/** What a logged weight means, where that is not the total load. */
-export const LOAD_QUALIFIERS: Record<LoadKind, string | null> = {
-  barbell: null,
-  dumbbell: 'per dumbbell',
-  bodyweight: 'added weight',
-  machine: null,
 };
 
 export const BODY_PART_LABELS: Record<BodyPart, string> = {

@@ -1,5 +1,8 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
 import { findBuiltInExercise } from '@/exercises/library/builtInExercises';
 import type { Exercise, ExerciseId } from '@/exercises/library/exercise';
+import { listExercises } from '@/useCases/exercises/exercises';
 import { findExercise } from '@/useCases/log/getSetEntryDefaults';
 import { useAppQuery } from './useAppQuery';
 
@@ -29,4 +32,9 @@ export function useExerciseLookup(exerciseId: ExerciseId | null): Exercise | nul
 /** Returns the exercise of a stored set or draft. A custom one has no name until it has loaded. */
 export function useExercise(exerciseId: ExerciseId): Exercise {
   return useExerciseLookup(exerciseId) ?? BLANK_EXERCISE;
+}
+
+/** Reads the built-in and the custom exercises, archived ones included. */
+export function useExercises(): UseQueryResult<Exercise[]> {
+  return useAppQuery(['exercises'], listExercises);
 }

@@ -52,6 +52,12 @@ export interface Exercise {
   isArchived: boolean;
 }
 
+export type FilmableExercise = Exercise & { profileId: ProfileId };
+
+export function isFilmable(exercise: Exercise): exercise is FilmableExercise {
+  return exercise.profileId !== null;
+}
+
 /** A group of areas, as a workout's title and the list of filmable exercises name it. */
 export type BodyRegion = Exclude<BodyArea, 'quads' | 'hamstrings' | 'glutes' | 'calves'> | 'legs';
 

@@ -3,7 +3,7 @@ import type { BodyPart, PoseMeasurementId } from '../measurements';
 
 /** The trunk's orientation during the set. */
 export type Posture = 'upright' | 'seated' | 'hanging' | 'bentOver' | 'prone' | 'supine';
-export type LoadKind = 'barbell' | 'dumbbell' | 'bodyweight' | 'machine';
+type LoadKind = 'barbell' | 'dumbbell' | 'bodyweight' | 'machine';
 type Pattern =
   'squat' | 'hinge' | 'bodyweightPress' | 'lyingPress' | 'shoulderLift' | 'row' | 'verticalPull';
 export type Phase = 'start' | 'turnaround' | 'concentric' | 'earlyConcentric' | 'rep';

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import Film from 'lucide-react-native/icons/film';
 import Images from 'lucide-react-native/icons/images';
@@ -7,8 +7,8 @@ import type { ReactNode } from 'react';
 
 import { AnalysisProgress } from '@/components/AnalysisProgress';
 import { ExerciseGrid } from '@/components/ExerciseGrid';
-import type { ProfileId } from '@/exercises/identifiers';
-import { getProfileExercise } from '@/exercises/library/builtInExercises';
+import { useExerciseLookup } from '@/components/hooks/useExercise';
+import { isFilmable, type ExerciseId } from '@/exercises/library/exercise';
 import { Text } from '@/ui/content/Text';
 import { TripodGlyph } from '@/ui/content/TripodGlyph';
 import { Button } from '@/ui/controls/Button';
@@ -17,7 +17,6 @@ import { StillFigure } from '@/ui/figure/StillFigure';
 import { formatClockDuration } from '@/ui/format/formatDuration';
 import { NavigationBar } from '@/ui/layout/NavigationBar';
 import { Screen } from '@/ui/layout/Screen';
-import { useExerciseParam } from '@/ui/routeParams';
 import { SPACING } from '@/ui/theme/tokens';
 import { AngleConfirmation } from './AngleConfirmation';
 import { describeRefusal, MAX_DURATION_TEXT } from './refusals';
@@ -29,15 +28,17 @@ const TIPS = [
   { icon: Lock, text: 'No access to your other videos' },
 ];
 
-function renderHeader(exerciseId: ProfileId | null): ReactNode {
-  const subtitle = exerciseId ? getProfileExercise(exerciseId).name : undefined;
+function ImportHeader({ exerciseId }: { exerciseId?: ExerciseId }): ReactNode {
+  const subtitle = useExerciseLookup(exerciseId ?? null)?.name;
   return <NavigationBar leading="close" title="Analyse a video" subtitle={subtitle} />;
 }
 
 export function ImportScreen(): ReactNode {
-  const presetExerciseId = useExerciseParam();
+  const { exerciseId } = useLocalSearchParams();
+  const linkedExercise = useExerciseLookup(typeof exerciseId === 'string' ? exerciseId : null);
+  const presetExercise = linkedExercise && isFilmable(linkedExercise) ? linkedExercise : null;
   const { step, pickAction, confirmAction, startTracking, cancelTracking } =
-    useImportFlow(presetExerciseId);
+    useImportFlow(presetExercise);
   const pickButton = (
     <Button
       label={step.name === 'pick' ? 'Choose a video' : 'Choose another video'}
@@ -50,7 +51,7 @@ export function ImportScreen(): ReactNode {
   switch (step.name) {
     case 'pick':
       return (
-        <Screen header={renderHeader(presetExerciseId)} footer={pickButton}>
+        <Screen header={<ImportHeader exerciseId={presetExercise?.id} />} footer={pickButton}>
           <MessageView
             icon={Film}
             title="Already filmed it?"
@@ -59,7 +60,7 @@ export function ImportScreen(): ReactNode {
             renderIllustration={(size) => (
               <StillFigure
                 {...size}
-                profileId={presetExerciseId ?? 'bodyweight-squat'}
+                profileId={presetExercise?.profileId ?? 'bodyweight-squat'}
                 padding={size.height * 0.1}
               />
             )}
@@ -73,7 +74,7 @@ export function ImportScreen(): ReactNode {
       );
       return (
         <Screen
-          header={renderHeader(presetExerciseId)}
+          header={<ImportHeader exerciseId={presetExercise?.id} />}
           footer={
             <>
               {pickButton}
@@ -92,24 +93,24 @@ export function ImportScreen(): ReactNode {
     }
     case 'exercise':
       return (
-        <Screen key={step.name} header={renderHeader(null)}>
+        <Screen key={step.name} header={<ImportHeader />}>
           <Text preset="title2" role="heading" style={{ marginTop: SPACING.sm }}>
             Which exercise is it?
           </Text>
           <Text color="textSecondary">
             Your video runs {formatClockDuration(step.video.durationMs)}.
           </Text>
-          <ExerciseGrid onSelect={(exerciseId) => void startTracking(step.video, exerciseId)} />
+          <ExerciseGrid onSelect={(exercise) => void startTracking(step.video, exercise)} />
         </Screen>
       );
     case 'tracking':
       return (
         <Screen
-          header={renderHeader(step.exerciseId)}
+          header={<ImportHeader exerciseId={step.exercise.id} />}
           footer={<Button label="Cancel" variant="tonal" onPress={cancelTracking} />}
         >
           <AnalysisProgress
-            exerciseId={step.exerciseId}
+            exerciseId={step.exercise.profileId}
             percent={step.percent}
             steps={[
               { text: 'Opened your video', state: 'done' },
@@ -125,7 +126,7 @@ export function ImportScreen(): ReactNode {
     case 'angle':
       return (
         <AngleConfirmation
-          header={renderHeader(step.draft.profileId)}
+          header={<ImportHeader exerciseId={step.draft.exerciseId} />}
           draft={step.draft}
           detectedAngle={step.detectedAngle}
           isSaving={confirmAction.isPending}

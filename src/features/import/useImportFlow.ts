@@ -4,7 +4,8 @@ import { useEffect, useRef, useState } from 'react';
 import { useAction, type Action } from '@/components/hooks/useAction';
 import type { Draft } from '@/domain/draft';
 import { isStorageFullError } from '@/domain/errorCategory';
-import type { CameraAngle, ProfileId } from '@/exercises/identifiers';
+import type { CameraAngle } from '@/exercises/identifiers';
+import type { FilmableExercise } from '@/exercises/library/exercise';
 import { createErrorHandler } from '@/services/logger';
 import type { Services } from '@/services/services';
 import { useServices } from '@/services/ServicesContext';
@@ -22,14 +23,14 @@ type ImportStep =
   | { name: 'pick' }
   | { name: 'refused'; refusal: Refusal }
   | { name: 'exercise'; video: ImportableVideo }
-  | { name: 'tracking'; exerciseId: ProfileId; percent: number }
+  | { name: 'tracking'; exercise: FilmableExercise; percent: number }
   | { name: 'angle'; draft: Draft; detectedAngle: CameraAngle | null };
 
 export interface ImportFlow {
   step: ImportStep;
   pickAction: Action<[]>;
   confirmAction: Action<[Draft, CameraAngle]>;
-  startTracking(video: ImportableVideo, exerciseId: ProfileId): Promise<void>;
+  startTracking(video: ImportableVideo, exercise: FilmableExercise): Promise<void>;
   cancelTracking(): void;
 }
 
@@ -53,7 +54,7 @@ async function discardImportedDraft(services: Services, draftId: string): Promis
   );
 }
 
-export function useImportFlow(presetExerciseId: ProfileId | null): ImportFlow {
+export function useImportFlow(presetExercise: FilmableExercise | null): ImportFlow {
   const services = useServices();
   const [step, setStep] = useState<ImportStep>({ name: 'pick' });
   const resourcesRef = useRef<Resources>({});
@@ -69,7 +70,7 @@ export function useImportFlow(presetExerciseId: ProfileId | null): ImportFlow {
     };
   }, [services]);
 
-  async function startTracking(video: ImportableVideo, exerciseId: ProfileId): Promise<void> {
+  async function startTracking(video: ImportableVideo, exercise: FilmableExercise): Promise<void> {
     const resources = resourcesRef.current;
     if (resources.controller) return;
     resources.controller = new AbortController();
@@ -79,16 +80,19 @@ export function useImportFlow(presetExerciseId: ProfileId | null): ImportFlow {
       setStep((current) =>
         current.name === 'tracking' && current.percent === percent
           ? current
-          : { name: 'tracking', exerciseId, percent },
+          : { name: 'tracking', exercise, percent },
       );
     };
     onProgress(0);
-    const result = await importVideo(services, { video, exerciseId, onProgress, signal }).catch(
-      (error: unknown) => {
-        services.logger.logError('importVideo', error);
-        return { outcome: isStorageFullError(error) ? 'storageFull' : 'notSaved' } as const;
-      },
-    );
+    const result = await importVideo(services, {
+      video,
+      exerciseId: exercise.id,
+      onProgress,
+      signal,
+    }).catch((error: unknown) => {
+      services.logger.logError('importVideo', error);
+      return { outcome: isStorageFullError(error) ? 'storageFull' : 'notSaved' } as const;
+    });
     resources.controller = undefined;
 
     if (result.outcome === 'imported') {
@@ -100,7 +104,7 @@ export function useImportFlow(presetExerciseId: ProfileId | null): ImportFlow {
     } else if (resources.isReleased) {
       discardVideo(services, video);
     } else if (result.outcome === 'cancelled') {
-      setStep(presetExerciseId ? { name: 'pick' } : { name: 'exercise', video });
+      setStep(presetExercise ? { name: 'pick' } : { name: 'exercise', video });
     } else {
       setStep({ name: 'refused', refusal: { outcome: result.outcome } });
     }
@@ -118,7 +122,7 @@ export function useImportFlow(presetExerciseId: ProfileId | null): ImportFlow {
     }
     if (resources.isReleased) return discardVideo(services, result.video);
     resources.video = result.video;
-    if (presetExerciseId) void startTracking(result.video, presetExerciseId);
+    if (presetExercise) void startTracking(result.video, presetExercise);
     else setStep({ name: 'exercise', video: result.video });
   }, 'The video could not be fetched from your library. Try again.');
 

@@ -3,7 +3,6 @@ import type { ReadRepositories } from '@/database/repositories/createRepositorie
 import type { Allowance } from '@/domain/allowance';
 import type { FormIssue } from '@/domain/formIssue';
 import { getWeekEnd, getWeekStart, toLocalDate, type LocalDate } from '@/domain/localDate';
-import { getFutureCutoffMs } from '@/domain/session';
 import {
   computeStreak,
   getPreviousWeek,
@@ -13,8 +12,6 @@ import {
 import type { WorkoutSet } from '@/domain/workoutSet';
 import type { Services } from '@/services/services';
 import { summarizeSession, type SessionSummary } from './sessionSummary';
-
-const RECENT_SESSION_COUNT = 3;
 
 /** The focus is the latest flag that is not resolved. */
 export interface TrainingFocus {
@@ -31,10 +28,7 @@ export interface TrainingSummary {
   streakWeekCount: number;
   allowance: Allowance;
   focus: TrainingFocus | null;
-  /** Lists the newest first, and omits the active session. */
-  recentSessions: SessionSummary[];
   activeSession: SessionSummary | null;
-  hasSets: boolean;
 }
 
 async function readFocus(repositories: ReadRepositories): Promise<TrainingFocus | null> {
@@ -58,13 +52,6 @@ export function getTrainingSummary({ database, clock }: Services): Promise<Train
     const weekStart = getWeekStart(today);
     const weeks = await repositories.weeks.listByDateRange(getPreviousWeek(weekStart), weekStart);
     const activeSession = await repositories.sessions.findActive(nowMs);
-    const latestSessions = await repositories.sessions.listLatest(
-      RECENT_SESSION_COUNT + 1,
-      getFutureCutoffMs(nowMs),
-    );
-    const recentSessions = latestSessions
-      .filter(({ id }) => id !== activeSession?.id)
-      .slice(0, RECENT_SESSION_COUNT);
     return {
       today,
       week: getWeekProgress(weekStart, weeks, await repositories.state.get('targetHistory')),
@@ -72,11 +59,7 @@ export function getTrainingSummary({ database, clock }: Services): Promise<Train
       streakWeekCount: computeStreak(weeks, today),
       allowance: await repositories.allowance.get(nowMs),
       focus: await readFocus(repositories),
-      recentSessions: await Promise.all(
-        recentSessions.map((session) => summarizeSession(repositories, session)),
-      ),
       activeSession: activeSession && (await summarizeSession(repositories, activeSession)),
-      hasSets: latestSessions.length > 0,
     };
   });
 }

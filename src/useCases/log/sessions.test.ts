@@ -2,6 +2,7 @@ import { SESSION_TIMEOUT_MS } from '@/domain/session';
 import { createTestServices } from '@/test/support/createTestServices';
 import { readAllRows } from '@/test/support/readAllRows';
 import { filmSet, logSet } from '@/test/support/setFixtures';
+import { getUpNext } from '../routines/getUpNext';
 import { updateSettings } from '../settings';
 import { getSetEntryDefaults } from './getSetEntryDefaults';
 import { getTrainingSummary } from './getTrainingSummary';
@@ -51,8 +52,8 @@ describe('a session', () => {
     await logSet(services);
     services.clock.advance(SESSION_TIMEOUT_MS);
     await startSession(services);
-    const { recentSessions } = await getTrainingSummary(services);
-    expect(recentSessions).toMatchObject([{ setCount: 2, durationMs: 40 * MINUTE_MS }]);
+    const { pastWorkouts } = await getUpNext(services);
+    expect(pastWorkouts).toMatchObject([{ setCount: 2, durationMs: 40 * MINUTE_MS }]);
   });
 
   test('keeps its date after midnight', async () => {

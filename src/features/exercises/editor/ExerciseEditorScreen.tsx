@@ -2,13 +2,14 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { usePickRequest } from '@/components/exercises/useExercisePicker';
+import { useExercises } from '@/components/hooks/useExercise';
 import { pickExerciseFields, type ExerciseFields } from '@/domain/exerciseFields';
 import { NotFoundScreen } from '@/ui/feedback/NotFoundScreen';
 import { QueryFallback } from '@/ui/feedback/QueryFallback';
 import { NavigationBar } from '@/ui/layout/NavigationBar';
 import { navigateBack } from '@/ui/navigation';
 import { createExercise, updateExercise } from '@/useCases/exercises/exercises';
-import { useExerciseDetails, useExercises } from '../useExerciseQueries';
+import { useExerciseDetails } from '../useExerciseDetails';
 import { ExerciseForm } from './ExerciseForm';
 
 function createInitialFields(typedName: string): ExerciseFields {

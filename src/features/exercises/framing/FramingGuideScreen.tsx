@@ -25,7 +25,7 @@ import { Row } from '@/ui/layout/Stack';
 import { useCameraAngleParam } from '@/ui/routeParams';
 import { RADII, SPACING } from '@/ui/theme/tokens';
 import { getLastCameraAngle } from '@/useCases/log/getSetEntryDefaults';
-import { useExerciseDetails } from '../useExerciseQueries';
+import { useExerciseDetails } from '../useExerciseDetails';
 import { AngleVisibility } from './AngleVisibility';
 import { FramingDiagram } from './FramingDiagram';
 

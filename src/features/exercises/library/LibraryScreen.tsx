@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { usePickRequest, type PickRequest } from '@/components/exercises/useExercisePicker';
 import { useAction } from '@/components/hooks/useAction';
 import { useAppQuery } from '@/components/hooks/useAppQuery';
+import { useExercises } from '@/components/hooks/useExercise';
 import { useToday } from '@/components/hooks/useToday';
 import { isLocalDate } from '@/domain/localDate';
 import type { Exercise } from '@/exercises/library/exercise';
@@ -13,7 +14,6 @@ import { formatLongDate } from '@/ui/format/formatDate';
 import { NavigationBar } from '@/ui/layout/NavigationBar';
 import { addExercises } from '@/useCases/log/sessionExercises';
 import { listRecentExerciseIds } from '@/useCases/progress/exerciseHistory';
-import { useExercises } from '../useExerciseQueries';
 import { ExerciseLibrary } from './ExerciseLibrary';
 
 /** Returns `request` with callbacks that first close this screen. */

@@ -16,7 +16,7 @@ import { CARD_GAP } from '@/ui/theme/tokens';
 import type { ExerciseDetails } from '@/useCases/exercises/exercises';
 import { getExerciseHistory, getExerciseRecords } from '@/useCases/progress/exerciseHistory';
 import { describeExercise } from '../describeExercise';
-import { useExerciseDetails } from '../useExerciseQueries';
+import { useExerciseDetails } from '../useExerciseDetails';
 import { ExerciseActions } from './ExerciseActions';
 import { ExerciseHero } from './ExerciseHero';
 import { ExerciseMenu } from './ExerciseMenu';

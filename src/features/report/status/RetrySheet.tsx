@@ -3,14 +3,14 @@ import { useState, type ReactNode } from 'react';
 
 import { CameraAngleTiles } from '@/components/CameraAngleTiles';
 import { ExerciseGrid } from '@/components/ExerciseGrid';
+import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
 import { useExercise } from '@/components/hooks/useExercise';
 import type { FilmingSetup } from '@/domain/filmingSetup';
-import type { ProfileId } from '@/exercises/identifiers';
+import type { FilmableExercise } from '@/exercises/library/exercise';
 import { getProfile } from '@/exercises/profiles/catalog';
 import { getOfferedAngles } from '@/exercises/visibility';
 import { Button } from '@/ui/controls/Button';
 import { ListRow } from '@/ui/controls/ListRow';
-import { ExerciseThumbnail } from '@/ui/figure/ExerciseThumbnail';
 import { BottomSheet } from '@/ui/layout/BottomSheet';
 
 interface RetrySheetProps {
@@ -22,13 +22,13 @@ interface RetrySheetProps {
 export function RetrySheet({ initialSetup, onClose, onRetry }: RetrySheetProps): ReactNode {
   const [setup, setSetup] = useState(initialSetup);
   const [isChoosingExercise, setIsChoosingExercise] = useState(false);
-  const exerciseName = useExercise(setup.exerciseId).name;
+  const exercise = useExercise(setup.exerciseId);
 
-  function selectExercise(exerciseId: ProfileId): void {
-    const exercise = getProfile(exerciseId);
-    const isAngleOffered = getOfferedAngles(exercise).includes(setup.cameraAngle);
-    const cameraAngle = isAngleOffered ? setup.cameraAngle : exercise.recommendedAngles[0];
-    setSetup({ exerciseId, profileId: exerciseId, cameraAngle });
+  function selectExercise({ id: exerciseId, profileId }: FilmableExercise): void {
+    const profile = getProfile(profileId);
+    const isAngleOffered = getOfferedAngles(profile).includes(setup.cameraAngle);
+    const cameraAngle = isAngleOffered ? setup.cameraAngle : profile.recommendedAngles[0];
+    setSetup({ exerciseId, profileId, cameraAngle });
     setIsChoosingExercise(false);
   }
 
@@ -47,9 +47,9 @@ export function RetrySheet({ initialSetup, onClose, onRetry }: RetrySheetProps):
       actions={<Button label="Analyse again" icon={RotateCw} onPress={() => onRetry(setup)} />}
     >
       <ListRow
-        title={exerciseName}
+        title={exercise.name}
         subtitle="Change exercise"
-        leading={<ExerciseThumbnail exerciseId={setup.profileId} size={48} />}
+        leading={<ExerciseThumbnail exercise={exercise} size={48} />}
         onPress={() => setIsChoosingExercise(true)}
       />
       <CameraAngleTiles

@@ -2,16 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 
 import { useAppQuery } from '@/components/hooks/useAppQuery';
-import type { Exercise } from '@/exercises/library/exercise';
-import {
-  getExerciseDetails,
-  listExercises,
-  type ExerciseDetails,
-} from '@/useCases/exercises/exercises';
-
-export function useExercises(): UseQueryResult<Exercise[]> {
-  return useAppQuery(['exercises'], listExercises);
-}
+import { getExerciseDetails, type ExerciseDetails } from '@/useCases/exercises/exercises';
 
 /** Reads the exercise of the exerciseId parameter. Its data is null when there is no such one. */
 export function useExerciseDetails(): UseQueryResult<ExerciseDetails | null> {
