@@ -9,6 +9,7 @@ import { getAllowance } from '@/useCases/subscription/subscription';
 import { videoPlayers } from '../fakes/FakeExpoVideo';
 import { createExerciseSequence, createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createTestServices } from '../support/createTestServices';
+import { addCustomExercise } from '../support/exerciseFixtures';
 import { findHeading, LEANING_SEQUENCE, openSet } from '../support/openSet';
 import { pressControl, renderApp } from '../support/renderApp';
 import { chargeAnalyses, filmSet, logSet } from '../support/setFixtures';
@@ -177,6 +178,16 @@ describe('importing a video', () => {
 
     await findHeading(title);
     expect(services.videoDecoder.requests).toEqual([]);
+  });
+
+  test('offers a custom exercise that borrows a profile', async () => {
+    const services = createTestServices();
+    const { id } = await addCustomExercise(services, { profileId: 'back-squat' });
+    await pickVideo({ durationMs: 200 }, { services });
+    await pressControl('Safety bar squat');
+    await screen.findByRole('radio', { name: 'Front' });
+
+    expect(await listDrafts(services)).toMatchObject([{ exerciseId: id, profileId: 'back-squat' }]);
   });
 
   test('saves a set with the confirmed angle', async () => {

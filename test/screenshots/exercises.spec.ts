@@ -54,6 +54,12 @@ test('library and exercise page with a history', async ({ page, preview, capture
   await capture('exercise-records', { isScrolled: true });
   await page.getByRole('radio', { name: 'History' }).click();
   await capture('exercise-history');
+
+  for (const exerciseId of ['assisted-pull-up', 'plank']) {
+    await preview.navigate(`/exercises/${exerciseId}`);
+    await page.getByRole('radio', { name: 'Records' }).click();
+    await capture(`exercise-records-${exerciseId}`, { isScrolled: true });
+  }
 });
 
 test('a custom exercise', async ({ page, preview, capture }) => {
@@ -80,4 +86,10 @@ test('a custom exercise', async ({ page, preview, capture }) => {
   await getButton(page, 'Back squat').click();
   await expect(getHeading(page, 'Merge into Back squat?')).toBeVisible();
   await capture('exercise-merge');
+
+  await getButton(page, 'Keep both').click();
+  await getButton(page, 'Exercise options').click();
+  await getButton(page, /^Archive/).click();
+  await expect(getButton(page, 'Restore')).toBeVisible();
+  await capture('exercise-archived');
 });

@@ -22,6 +22,13 @@ test('training with a history', async ({ page, preview, capture }) => {
 
   await getButton(page, 'Change workout').click();
   await capture('training-change');
+
+  await getButton(page, 'Edit Pull').click();
+  await getButton(page, /^Plank/).click();
+  await getButton(page, 'Increase sets').click();
+  await capture('routine-stored', { isScrolled: true });
+  await getButton(page, 'Close').click();
+  await capture('routine-discard');
 });
 
 test('a routine', async ({ page, preview, capture }) => {

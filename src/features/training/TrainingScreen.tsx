@@ -7,6 +7,7 @@ import { useAction } from '@/components/hooks/useAction';
 import { useAppQuery } from '@/components/hooks/useAppQuery';
 import { useTrainingSummary } from '@/components/hooks/useTrainingSummary';
 import { InterruptedRecordingCard } from '@/components/InterruptedRecordingCard';
+import { BackupReminderCard } from '@/components/transfer/BackupReminderCard';
 import { WeekGauge } from '@/components/WeekGauge';
 import { Button } from '@/ui/controls/Button';
 import { QueryFallback } from '@/ui/feedback/QueryFallback';
@@ -15,7 +16,7 @@ import { Screen } from '@/ui/layout/Screen';
 import { Column } from '@/ui/layout/Stack';
 import { CARD_GAP, SPACING } from '@/ui/theme/tokens';
 import { startSession, type WorkoutSource } from '@/useCases/log/sessions';
-import { getUpNext, type WorkoutOption } from '@/useCases/routines/getUpNext';
+import { getUpNext, type UpNext, type WorkoutOption } from '@/useCases/routines/getUpNext';
 import { ActiveSessionCard } from './ActiveSessionCard';
 import { AllowanceChip } from './AllowanceChip';
 import { ChangeWorkoutSheet } from './ChangeWorkoutSheet';
@@ -29,6 +30,7 @@ import { getOptionId } from './workoutOptions';
 
 /** A longer name would wrap the main button. */
 const MAX_BUTTON_NAME_LENGTH = 20;
+const NO_OPTIONS: UpNext = { upNext: null, routines: [], pastWorkouts: [] };
 
 function getStartLabel(option: WorkoutOption | null): string {
   const hasShortName = option !== null && option.name.length <= MAX_BUTTON_NAME_LENGTH;
@@ -37,7 +39,10 @@ function getStartLabel(option: WorkoutOption | null): string {
 
 export function TrainingScreen(): ReactNode {
   const summaryQuery = useTrainingSummary();
-  const optionsQuery = useAppQuery(['upNext'], getUpNext);
+  // The tab stays mounted under the session, where reading past workouts would slow every set.
+  const optionsQuery = useAppQuery(['upNext'], getUpNext, {
+    isEnabled: !summaryQuery.data?.activeSession,
+  });
   const [chosenId, setChosenId] = useState<string | null>(null);
   const [isChanging, setIsChanging] = useState(false);
   const startAction = useAction(async (services, source?: WorkoutSource) => {
@@ -49,7 +54,7 @@ export function TrainingScreen(): ReactNode {
   }, 'The session could not be started. Try again.');
 
   const { data: summary } = summaryQuery;
-  const { data: options } = optionsQuery;
+  const options = summary?.activeSession ? NO_OPTIONS : optionsQuery.data;
   if (!summary || !options) {
     const query = summary ? optionsQuery : summaryQuery;
     return <QueryFallback isTab query={query} header={<LargeHeader title="Training" />} />;
@@ -58,7 +63,7 @@ export function TrainingScreen(): ReactNode {
   const chosen = [...options.routines, ...options.pastWorkouts].find(
     (candidate) => getOptionId(candidate) === chosenId,
   );
-  const option = activeSession ? null : (chosen ?? options.upNext);
+  const option = chosen ?? options.upNext;
   const isEmpty = !option && !activeSession;
   return (
     <Screen
@@ -83,6 +88,7 @@ export function TrainingScreen(): ReactNode {
         )}
         {isEmpty && <EmptyTrainingCard />}
         {focus && <FocusCard focus={focus} today={today} />}
+        {!activeSession && <BackupReminderCard />}
         <Shortcuts hasLogButton={!isEmpty} />
         <GearCard />
       </Column>
