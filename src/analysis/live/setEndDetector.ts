@@ -20,10 +20,7 @@ const ABSENCE_TIMEOUT_MS = 6000;
 
 /** Timeout without movement. It exceeds the pause between reps of a hard or rest-pause set. */
 const IDLE_TIMEOUT_MS = 20_000;
-const SINGLE_REP_TIMEOUT_MS = 30_000;
-
-/** Maximum time that one gap between samples adds to awayMs. */
-const MAX_STEP_MS = 250;
+const SETUP_TIMEOUT_MS = 30_000;
 
 /** Minimum signal travel that counts as activity, as a fraction of the last amplitude. */
 const ACTIVITY_FRACTION = 0.4;
@@ -36,16 +33,20 @@ const STANCE_COUNT = 8;
 
 export function createSetEndDetector(): SetEndDetector {
   let repStances: Sample[] = [];
+  let lastRep: Cycle | null = null;
   let activityTravel = 0;
   let lastActivity: Sample | null = null;
   let lastSampleMs = 0;
   let awayMs = 0;
-  let isSingleRep = true;
+  let mayBeSetup = true;
 
   return {
     addRep(rep, repCount) {
-      isSingleRep = repCount === 1;
-      if (isSingleRep) repStances = [];
+      // Two movements of different size, or two that were only found in hindsight, can be the setup.
+      const isPair = lastRep !== null && !lastRep.isPartial && !rep.isPartial;
+      mayBeSetup = repCount === 1 || (repCount === 2 && !isPair);
+      lastRep = rep;
+      if (repCount === 1) repStances = [];
       repStances = [...repStances, rep.start, rep.turnaround].slice(-STANCE_COUNT);
       activityTravel = rep.amplitude * ACTIVITY_FRACTION;
       lastActivity = rep.end;
@@ -53,7 +54,7 @@ export function createSetEndDetector(): SetEndDetector {
     },
 
     addSample(sample) {
-      const elapsedMs = sample.timeMs - lastSampleMs;
+      const elapsedMs = sample.isAfterGap ? 0 : sample.timeMs - lastSampleMs;
       lastSampleMs = sample.timeMs;
       if (!lastActivity) return;
       const isInPosition = repStances.some(
@@ -61,7 +62,7 @@ export function createSetEndDetector(): SetEndDetector {
           computeShift(stance, sample, 'shoulder') <= MAX_POSITION_SHIFT &&
           isSameSize(stance, sample),
       );
-      awayMs = isInPosition ? 0 : awayMs + Math.min(elapsedMs, MAX_STEP_MS);
+      awayMs = isInPosition ? 0 : awayMs + elapsedMs;
       if (isInPosition && Math.abs(sample.signal - lastActivity.signal) >= activityTravel) {
         lastActivity = sample;
       }
@@ -70,7 +71,7 @@ export function createSetEndDetector(): SetEndDetector {
     isFinished(timeMs) {
       if (!lastActivity) return false;
       // One movement can be the setup, such as picking up dumbbells and carrying them to the bench.
-      if (isSingleRep) return timeMs - lastActivity.timeMs >= SINGLE_REP_TIMEOUT_MS;
+      if (mayBeSetup) return timeMs - lastActivity.timeMs >= SETUP_TIMEOUT_MS;
       return (
         awayMs >= AWAY_TIMEOUT_MS ||
         timeMs - lastSampleMs >= ABSENCE_TIMEOUT_MS ||

@@ -6,7 +6,7 @@ import {
   mapJoints,
 } from '@/scripts/evaluate/sequenceTransforms';
 import { createSquatSequence } from '@/test/fixtures/demonstrationSequences';
-import { createRest, editKeypoints } from '@/test/fixtures/sequenceEdits';
+import { createRest, editKeypoints, getStartJoints } from '@/test/fixtures/sequenceEdits';
 import { sampleSequence } from './poseSampler';
 
 const squats = createSquatSequence({ cameraAngle: 'front', repCount: 2, framesPerSecond: 15 });
@@ -37,6 +37,41 @@ describe('gaps', () => {
     const span = { fromMs: 2010, toMs: 2150 };
     const collapsed = editKeypoints(squats, /./, () => ({ confidence: 0.2 }), span);
     expect(sampleSquats(collapsed)).toHaveLength(squats.frames.length - 2);
+  });
+});
+
+describe('hidden keypoints', () => {
+  test('a lasting drop in confidence is sampled', () => {
+    const dimmed = editKeypoints(squats, /./, () => ({ confidence: 0.2 }), { fromMs: 2010 });
+    expect(sampleSquats(dimmed).at(-1).timeMs).toBe(squats.frames.at(-1).t);
+  });
+
+  test('a keypoint outside the frame has no confidence', () => {
+    const [sample] = sampleSquats(editKeypoints(squats, /Toe/, () => ({ y: 1.1 })));
+    expect(sample.left.toe.confidence).toBe(0);
+  });
+
+  test('the scale comes from the shoulders when the trunk points at the camera', () => {
+    const { y } = getStartJoints(squats).leftShoulder;
+    const [foreshortened] = sampleSquats(editKeypoints(squats, /Hip/, () => ({ y })));
+    expect(foreshortened.scale).toBeGreaterThan(0.7 * sampleSquats(squats)[0].scale);
+  });
+
+  /** The share of a hidden shoulder's jump that has reached the signal of a press after afterMs. */
+  function getFollowedFraction(afterMs) {
+    const rest = createRest(squats, 1000 + afterMs);
+    const hide = ({ y }) => ({ y: y + 0.1, confidence: 0.3 });
+    const hidden = editKeypoints(rest, /Shoulder/, hide, { fromMs: 1000 });
+    const samples = sampleSequence(hidden, getProfile('barbell-bench-press'));
+    return Math.abs(samples.at(-1).signal - samples[0].signal) / (0.1 * squats.height);
+  }
+
+  test('the signal hardly follows an origin that is hidden briefly', () => {
+    expect(getFollowedFraction(400)).toBeLessThan(0.5);
+  });
+
+  test('the signal follows an origin that stays hidden', () => {
+    expect(getFollowedFraction(5000)).toBeGreaterThan(0.9);
   });
 });
 

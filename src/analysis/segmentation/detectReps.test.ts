@@ -179,6 +179,13 @@ describe('the filming changes no count', () => {
     expect(countReps(hideLifter(sequence, span), setup)).toBe(7);
   });
 
+  test('a gap over the bottom, between two moments of standing', () => {
+    const { setup, sequence, reps } = createTimedSet('bodyweight-squat', { repDurationMs: 1800 });
+    const rest = createRest(sequence, 3000);
+    const span = { fromMs: reps[2].startMs - 50, toMs: reps[2].endMs + 50 };
+    expect(countReps(joinSequences(hideLifter(sequence, span), rest), setup)).toBe(5);
+  });
+
   test('a gap during a rest', () => {
     const rest = hideLifter(createRest(squats, 4000), { fromMs: 1000, toMs: 2500 });
     expect(countReps(joinSequences(squats, rest, squats), SIDE_SQUAT)).toBe(10);
@@ -331,6 +338,34 @@ describe('the ends of a set', () => {
 
 describe('within a rep', () => {
   const { turnaroundMs, endMs } = squatTimes[2];
+
+  test('the end is where the lifter stops, and not where they later stand taller', () => {
+    const stretch = ({ y }, timeMs) => ({ y: y - (timeMs > 2000 ? 0.004 : 0) });
+    const sequence = joinSequences(
+      squats,
+      editKeypoints(createRest(squats, 4000), /Hip/, stretch),
+      squats,
+    );
+    const { start, end } = findReps(sequence, SIDE_SQUAT)[4];
+    expect(end.timeMs - start.timeMs).toBeLessThan(3000);
+  });
+
+  test('keypoints that flutter at the bottom of each rep add none', () => {
+    const { setup, sequence, reps } = createTimedSet('back-squat', {
+      repDurationMs: 9000,
+      repCount: 3,
+    });
+    const fluttering = reps.reduce((edited, rep) => {
+      const span = { fromMs: rep.turnaroundMs - 1500, toMs: rep.turnaroundMs + 1500 };
+      return editKeypoints(
+        edited,
+        /Hip/,
+        ({ y }, timeMs) => ({ y: y + 0.025 * Math.sin(timeMs / 70) }),
+        span,
+      );
+    }, sequence);
+    expect(countReps(fluttering, setup)).toBe(3);
+  });
 
   test('a pause at the bottom is not timed as lowering', () => {
     const rest = trimSequence(squats, turnaroundMs + 1);

@@ -104,6 +104,16 @@ describe('anchorMoving', () => {
     expect(countReps(swingKeypoints(oneSquat, /Ankle|Toe/, 2.5), SIDE_SQUAT)).toBe(0);
   });
 
+  test('feet that shuffle a little in a partial rep do not remove it', () => {
+    expect(
+      countReps(joinSequences(squats, swingKeypoints(dip, /Ankle|Toe/, 2.2)), SIDE_SQUAT),
+    ).toBe(6);
+  });
+
+  test('feet that the model drags along in a single deep squat do not remove it', () => {
+    expect(countReps(swingKeypoints(oneSquat, /Ankle|Toe/, 1.3), SIDE_SQUAT)).toBe(1);
+  });
+
   test('one foot may step out in each rep, as in a lunge', () => {
     expect(countReps(swingKeypoints(squats, /left(Ankle|Toe)/, 2.5), SIDE_SQUAT)).toBe(5);
   });
@@ -166,6 +176,16 @@ describe('elsewhere', () => {
 });
 
 describe('turnedRound', () => {
+  test('a turn of the head in a front view is no change of side', () => {
+    const { setup, sequence, reps } = createTimedSet('bulgarian-split-squat', {
+      cameraAngle: 'front',
+    });
+    const glance = ({ x }, timeMs) => ({
+      x: x + (timeMs < reps[3].startMs - 100 ? 0.015 : -0.015),
+    });
+    expect(countReps(editKeypoints(sequence, /nose/, glance), setup)).toBe(5);
+  });
+
   test.each(['bulgarian-split-squat', 'single-arm-row'])(
     '%s keeps the side with more reps',
     (profileId) => {
@@ -230,6 +250,18 @@ describe('emptyHanded', () => {
       expect(countDeadlifts(angle, (rep) => rep.startMs)).toBe(4);
     },
   );
+
+  test('a last half deadlift counts with its hands a little off', () => {
+    const { setup, sequence, reps } = createTimedSet('half-deadlift');
+    const lifted = trimSequence(sequence, 0, reps[4].turnaroundMs + 100);
+    const span = { fromMs: reps[4].startMs };
+    expect(
+      countReps(
+        editKeypoints(lifted, /Wrist/, ({ x }) => ({ x: x - 0.04 }), span),
+        setup,
+      ),
+    ).toBe(5);
+  });
 
   test('a last half deadlift that is dropped at the top counts', () => {
     expect(countDeadlifts('side', (rep) => rep.turnaroundMs + 300)).toBe(5);
