@@ -1,13 +1,10 @@
 import { format } from 'date-fns';
 import { router, useLocalSearchParams } from 'expo-router';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 
 import { useAppQuery } from '@/components/hooks/useAppQuery';
 import { useToday } from '@/components/hooks/useToday';
 import {
-  addLocalMonths,
   getFirstDay,
   getMonth,
   isLocalDate,
@@ -18,12 +15,10 @@ import {
 import type { Services } from '@/services/services';
 import { Text } from '@/ui/content/Text';
 import { Button } from '@/ui/controls/Button';
-import { StepIconButton } from '@/ui/controls/StepButton';
 import { QueryFallback } from '@/ui/feedback/QueryFallback';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { LargeHeader } from '@/ui/layout/NavigationBar';
 import { Screen } from '@/ui/layout/Screen';
-import { Row } from '@/ui/layout/Stack';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { SPACING } from '@/ui/theme/tokens';
 import {
@@ -32,7 +27,8 @@ import {
   type HistoryDay,
   type HistoryMonth,
 } from '@/useCases/log/history';
-import { DaySets } from './DaySets';
+import { DayWorkouts } from './DayWorkouts';
+import { MonthButtons } from './MonthButtons';
 import { MonthGrid } from './MonthGrid';
 
 /** Without a date, shows the month's latest training day, or else today or the month's first day. */
@@ -43,7 +39,7 @@ async function loadHistory(
 ): Promise<{ history: HistoryMonth; day: HistoryDay }> {
   const history = await getHistoryMonth(services, { month });
   const latestTrainedDate = history.trainedDates
-    .filter((trainedDate) => getMonth(trainedDate) === month && trainedDate <= history.today)
+    .filter((trainedDate) => getMonth(trainedDate) === month)
     .sort()
     .at(-1);
   const fallbackDate = getMonth(history.today) === month ? history.today : getFirstDay(month);
@@ -56,10 +52,9 @@ export function HistoryScreen(): ReactNode {
   const haptics = useHaptics();
   const { canFitFullTitle } = useBreakpoints();
   const params = useLocalSearchParams<{ date?: string; month?: string }>();
-  const toPastDate = (text = ''): LocalDate | null =>
-    isLocalDate(text) && text <= today ? text : null;
-  const date = toPastDate(params.date);
-  const month = getMonth(date ?? toPastDate(`${params.month}-01`) ?? today);
+  const parseDate = (text = ''): LocalDate | null => (isLocalDate(text) ? text : null);
+  const date = parseDate(params.date);
+  const month = getMonth(date ?? parseDate(`${params.month}-01`) ?? today);
   const query = useAppQuery(
     ['history', month, date],
     (services) => loadHistory(services, month, date),
@@ -77,6 +72,8 @@ export function HistoryScreen(): ReactNode {
 
   const firstDay = toDate(getFirstDay(month));
   const isCurrentMonth = month === getMonth(today);
+  // A flight west, or a wrong clock, leaves workouts after today.
+  const lastDate = query.data?.history.lastDate ?? today;
   const header = (
     <LargeHeader
       title={
@@ -87,21 +84,7 @@ export function HistoryScreen(): ReactNode {
           </Text>
         </>
       }
-      trailing={
-        <Row gap={SPACING.sm}>
-          <StepIconButton
-            label="Previous month"
-            icon={ChevronLeft}
-            onPress={() => showMonth(addLocalMonths(month, -1))}
-          />
-          <StepIconButton
-            label="Next month"
-            icon={ChevronRight}
-            isDisabled={isCurrentMonth}
-            onPress={() => showMonth(addLocalMonths(month, 1))}
-          />
-        </Row>
-      }
+      trailing={<MonthButtons month={month} lastMonth={getMonth(lastDate)} onChange={showMonth} />}
     />
   );
   if (!query.data) return <QueryFallback isTab query={query} header={header} />;
@@ -118,7 +101,7 @@ export function HistoryScreen(): ReactNode {
           style={{ alignSelf: 'center', marginTop: SPACING.xs }}
         />
       )}
-      <DaySets day={day} today={today} />
+      <DayWorkouts day={day} today={today} />
     </Screen>
   );
 }

@@ -2,75 +2,97 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
-import { useExercise } from '@/components/hooks/useExercise';
 import { useSettings } from '@/components/hooks/useSettings';
 import { openSet } from '@/components/openSet';
 import { SetLoad } from '@/components/SetLoad';
 import { getSetBadge, SetStatusBadge } from '@/components/SetStatusBadge';
-import type { NumberedSet } from '@/domain/workoutSet';
+import { isWarmUp, type SetType } from '@/domain/setValues';
+import type { NumberedSet, WorkoutSet } from '@/domain/workoutSet';
+import type { WorkoutRow } from '@/domain/workoutView';
+import type { Exercise } from '@/exercises/library/exercise';
 import { Text } from '@/ui/content/Text';
 import { Button } from '@/ui/controls/Button';
 import { Chevron } from '@/ui/controls/ListRow';
 import { Pressable } from '@/ui/controls/Pressable';
 import { getDeleteActionProps, SwipeToDelete } from '@/ui/controls/SwipeToDelete';
-import { formatSet } from '@/ui/format/formatSet';
+import { StatusBadge } from '@/ui/feedback/StatusBadge';
+import { getRecordLabel } from '@/ui/format/formatRecord';
+import { formatSetValues } from '@/ui/format/formatSet';
 import { Column, Row } from '@/ui/layout/Stack';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
-import { SPACING } from '@/ui/theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 
-export function HistorySetRow({
-  set,
-  setNumber,
-  onDelete,
-}: NumberedSet & { onDelete(): void }): ReactNode {
+const TYPE_DETAILS: Partial<Record<SetType, string>> = { drop: 'Drop set', failure: 'To failure' };
+
+export function needsAnalysis({ status }: WorkoutSet): boolean {
+  return status === 'pending' || status === 'failed';
+}
+
+interface HistorySetRowProps {
+  exercise: Exercise;
+  row: WorkoutRow;
+  set: WorkoutSet;
+  onDelete(numberedSet: NumberedSet): void;
+}
+
+export function HistorySetRow({ exercise, row, set, onDelete }: HistorySetRowProps): ReactNode {
   const { unit } = useSettings();
   const { isLargeText } = useTheme();
-  const exercise = useExercise(set.exerciseId);
-  const { name } = exercise;
-  const hasButton = set.status === 'pending' || set.status === 'failed';
-  const isBadgeStacked = useBreakpoints().isNarrow || isLargeText;
-  const badge = set.status === 'analysed' && <SetStatusBadge set={set} />;
+  const isStacked = useBreakpoints().isNarrow || isLargeText;
+  const { name, loggingMode } = exercise;
+  const { setNumber } = row;
+  const [record] = row.records;
+  const recordLabel = record && getRecordLabel(record.kind, set, loggingMode);
+  const hasButton = needsAnalysis(set);
+  const statusLabel = getSetBadge(set).label;
+  const details = [TYPE_DETAILS[set.type], set.rpe !== null && `RPE ${set.rpe}`, set.note];
+  const caption = [hasButton && statusLabel, ...details].filter(Boolean).join(' · ');
+  const labelParts = [
+    `${name}, ${isWarmUp(set) ? 'warm-up' : 'set'} ${setNumber}`,
+    formatSetValues(set, loggingMode, unit),
+    statusLabel,
+    recordLabel && `Record: ${recordLabel}`,
+    ...details,
+  ];
+  const badges = (
+    <Column align={isStacked || hasButton ? 'flex-start' : 'flex-end'}>
+      {recordLabel && <StatusBadge status="record" label={recordLabel} />}
+      {set.status === 'analysed' && <SetStatusBadge set={set} />}
+    </Column>
+  );
+  const requestDeletion = (): void => onDelete({ set, setNumber });
   return (
-    <SwipeToDelete onDelete={onDelete}>
-      <Row canWrap={isLargeText} gap={SPACING.sm} style={styles.row}>
+    <SwipeToDelete onDelete={requestDeletion}>
+      <Row canWrap={isLargeText} style={styles.row}>
         <Pressable
-          aria-label={`${name}, set ${setNumber}, ${formatSet(set, unit)}, ${getSetBadge(set).label}`}
+          aria-label={labelParts.filter(Boolean).join(', ')}
           onPress={() => openSet(set)}
           style={[styles.summary, isLargeText && styles.fullWidth]}
-          {...getDeleteActionProps(onDelete)}
+          {...getDeleteActionProps(requestDeletion)}
         >
-          <ExerciseThumbnail exercise={exercise} size={48} />
+          <Text preset="label" color="textSecondary" align="center" maxFontScale={1.5} style={styles.number}>
+            {isWarmUp(set) ? 'W' : setNumber}
+          </Text>
           <Column isFlexible>
-            <SetLoad values={set} />
-            <Text preset="caption">
-              {`${name} · ${hasButton ? set.status : `set\u00A0${setNumber}`}`}
-            </Text>
-            {isBadgeStacked && badge}
+            <SetLoad values={set} loggingMode={loggingMode} />
+            {caption !== '' && <Text preset="caption">{caption}</Text>}
+            {(isStacked || hasButton) && badges}
           </Column>
           {!hasButton && (
             <Row gap={2}>
-              {!isBadgeStacked && badge}
+              {!isStacked && badges}
               <Chevron />
             </Row>
           )}
         </Pressable>
-        {set.status === 'pending' && (
+        {hasButton && (
           <Button
             isSmall
-            label="Analyse"
-            onPress={() => router.push(`/report/${set.id}?analyze=1`)}
-            style={isLargeText && styles.fullWidth}
-          />
-        )}
-        {set.status === 'failed' && (
-          <Button
-            isSmall
-            label="Retry"
-            variant="tonal"
-            onPress={() => openSet(set)}
-            style={isLargeText && styles.fullWidth}
+            label={set.status === 'pending' ? 'Analyse' : 'Retry'}
+            variant={set.status === 'pending' ? 'primary' : 'tonal'}
+            onPress={() => router.push(`/report/${set.id}${set.status === 'pending' ? '?analyze=1' : ''}`)}
+            style={[styles.button, isLargeText && styles.fullWidth]}
           />
         )}
       </Row>
@@ -79,14 +101,18 @@ export function HistorySetRow({
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 10 },
+  row: { columnGap: SPACING.sm },
   summary: {
+    minHeight: MIN_TOUCH_SIZE,
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
+    paddingVertical: SPACING.xs,
   },
+  number: { width: MIN_TOUCH_SIZE, flexShrink: 0 },
+  button: { marginVertical: SPACING.xs },
   fullWidth: { flexBasis: '100%' },
 });

@@ -59,7 +59,7 @@ function DayCell(props: DayCellProps): ReactNode {
     <Pressable
       aria-label={labelParts.filter(Boolean).join(', ')}
       aria-selected={isSelected}
-      isDisabled={date > today}
+      isDisabled={date > today && !isTrained}
       onPress={onPress}
       style={styles.cell}
     >

@@ -9,10 +9,11 @@ import {
   type LocalDate,
   type LocalMonth,
 } from '@/domain/localDate';
-import { getSessionDurationMs } from '@/domain/session';
 import { getWeekProgress, type WeekProgress } from '@/domain/streak';
-import { numberSets, type NumberedSet } from '@/domain/workoutSet';
+import { compareSets, type NumberedSet } from '@/domain/workoutSet';
+import type { WorkoutView } from '@/domain/workoutView';
 import type { Services } from '@/services/services';
+import { readWorkoutView } from './getWorkout';
 
 export interface HistoryMonth {
   month: LocalMonth;
@@ -22,12 +23,18 @@ export interface HistoryMonth {
   weeks: WeekProgress[];
   /** Is the earliest training day of any month. */
   firstDate: LocalDate | null;
+  /** Is today, or the latest training day when that is later. */
+  lastDate: LocalDate;
 }
 
 export interface HistoryDay {
   date: LocalDate;
+  /** Holds the logged sets of each session, oldest session first. */
+  workouts: WorkoutView[];
+  /** Holds the same sets in recording order. */
   sets: NumberedSet[];
-  durationMs: number;
+  /** Is null unless the active session, of any date, has an exercise. */
+  activeSessionId: string | null;
 }
 
 export function getHistoryMonth(
@@ -43,9 +50,12 @@ export function getHistoryMonth(
     for (let week = firstDay; week < lastDay; week = addLocalDays(week, DAYS_PER_WEEK)) {
       weeks.push(getWeekProgress(week, tallies, targetHistory));
     }
+    const today = toLocalDate(clock.getNowMs());
+    const [latestSession] = await repositories.sessions.listLatest(1);
     return {
       month,
-      today: toLocalDate(clock.getNowMs()),
+      today,
+      lastDate: latestSession && latestSession.localDate > today ? latestSession.localDate : today,
       trainedDates: await repositories.sessions.listTrainedDates(firstDay, lastDay),
       weeks,
       firstDate: (await repositories.sessions.findEarliest())?.localDate ?? null,
@@ -54,16 +64,26 @@ export function getHistoryMonth(
 }
 
 export function getHistoryDay(
-  { database }: Services,
+  { clock, database }: Services,
   { date }: { date: LocalDate },
 ): Promise<HistoryDay> {
   return database.read(async (repositories) => {
     const sessions = await repositories.sessions.listByDateRange(date, date);
-    const sessionIds = sessions.map(({ id }) => id);
+    const nowMs = clock.getNowMs();
+    const workouts = await Promise.all(
+      sessions.map((session) => readWorkoutView(repositories, session, { isActive: false, nowMs })),
+    );
+    const rows = workouts.flatMap(({ exercises }) => exercises.flatMap((entry) => entry.rows));
+    const activeSession = await repositories.sessions.findActive(nowMs);
+    const isStarted =
+      activeSession && (activeSession.exercises.length > 0 || activeSession.lastSetAtMs !== null);
     return {
       date,
-      sets: numberSets(await repositories.sets.listBySessions(sessionIds)),
-      durationMs: sessions.reduce((sum, session) => sum + getSessionDurationMs(session), 0),
+      workouts,
+      sets: rows
+        .flatMap(({ set, setNumber }) => (set ? { set, setNumber } : []))
+        .sort((first, second) => compareSets(first.set, second.set)),
+      activeSessionId: isStarted ? activeSession.id : null,
     };
   });
 }
