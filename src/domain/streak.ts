@@ -27,7 +27,7 @@ export function getPreviousWeek(weekStart: LocalDate): LocalDate {
 }
 
 /** targetHistory is ascending. Weeks before its first entry use that entry. */
-function getWeeklyTarget(targetHistory: TargetChange[], weekStart: LocalDate): number {
+export function getWeeklyTarget(targetHistory: TargetChange[], weekStart: LocalDate): number {
   const change = targetHistory.findLast(({ fromWeek }) => fromWeek <= weekStart);
   return (change ?? targetHistory[0] ?? DEFAULT_SETTINGS).weeklyTarget;
 }
@@ -46,6 +46,25 @@ export function changeWeeklyTarget(
     earlierChanges.push({ ...firstChange, fromWeek: getPreviousWeek(fromWeek) });
   }
   return [...earlierChanges, { fromWeek, weeklyTarget }];
+}
+
+/**
+ * Is changeWeeklyTarget for a clock that may have been set back: each of laterWeeks, which are
+ * after the week of today and already have sessions, keeps its target.
+ */
+export function changeWeeklyTargetAround(
+  targetHistory: TargetChange[],
+  weeklyTarget: number,
+  { today, laterWeeks }: { today: LocalDate; laterWeeks: LocalDate[] },
+): TargetChange[] {
+  let changes = changeWeeklyTarget(targetHistory, weeklyTarget, today);
+  for (const weekStart of laterWeeks) {
+    const keptTarget = getWeeklyTarget(targetHistory, weekStart);
+    if (keptTarget === weeklyTarget) continue;
+    changes = changeWeeklyTarget(changes, keptTarget, weekStart);
+    changes = changeWeeklyTarget(changes, weeklyTarget, addLocalDays(weekStart, DAYS_PER_WEEK));
+  }
+  return changes;
 }
 
 /** Uses restoredHistory until localHistory's first entry or firstLocalDate, whichever is later. */

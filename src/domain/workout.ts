@@ -12,6 +12,7 @@ import {
   type SessionExercise,
 } from './session';
 import { normalizeSupersets } from './supersets';
+import { toWallClock } from './timeZone';
 import { comparePositions, compareSets, listExerciseIds, type WorkoutSet } from './workoutSet';
 
 /** A workout is a session with its logged sets, in recording order. */
@@ -97,7 +98,7 @@ function settleStart(session: Session, firstSet: WorkoutSet, previous?: WorkoutS
   const localDate = previous
     ? addLocalDays(
         session.localDate,
-        differenceInCalendarDays(performedAtMs, previous.performedAtMs),
+        differenceInCalendarDays(toWallClock(performedAtMs), toWallClock(previous.performedAtMs)),
       )
     : toLocalDate(performedAtMs);
   return {

@@ -1,6 +1,7 @@
 import { createErrorHandler } from '@/services/logger';
 import type { Services } from '@/services/services';
 import { deleteOrphanVideos } from './filming/videoFiles';
+import { repairWeeklyTarget } from './settings';
 
 /** Completes a deleteAllData that was interrupted before it compacted the file. */
 async function compactBeforeFirstRun({ database }: Services): Promise<void> {
@@ -18,6 +19,7 @@ export async function prepareLaunch(services: Services): Promise<void> {
   const cleanupSteps = [
     () => deleteOrphanVideos(services),
     () => database.discardStagedRows(),
+    () => repairWeeklyTarget(services),
     () => compactBeforeFirstRun(services),
     () => database.write(({ sessions }) => sessions.endIfTimedOut(clock.getNowMs())),
   ];

@@ -2,7 +2,6 @@ import { format } from 'date-fns';
 
 import { toDate, type LocalDate } from '@/domain/localDate';
 import { getSessionDurationMs, MAX_SESSION_DURATION_MS, type Session } from '@/domain/session';
-import { parseWholeNumber } from '@/domain/setEntry';
 import { fromWallClock, toWallClock } from '@/domain/timeZone';
 import { toMinuteCount } from '@/ui/format/formatSession';
 
@@ -33,6 +32,11 @@ export function createWorkoutForm(session: Session): WorkoutForm {
     minuteText: format(start, 'mm'),
     durationText: minuteCount > 0 ? String(minuteCount) : '',
   };
+}
+
+function parseWholeNumber(text: string): number | null {
+  const digits = text.trim();
+  return /^\d+$/.test(digits) ? Number(digits) : null;
 }
 
 type ParsedSchedule =

@@ -6,6 +6,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Minus from 'lucide-react-native/icons/minus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 
 import { Icon, type Glyph } from '../content/Icon';
@@ -20,6 +21,7 @@ const STATUS_STYLES = {
   notApplicable: { icon: Minus, label: 'Not applicable', color: 'textSecondary' },
   notCompared: { icon: Minus, label: 'Not compared', color: 'textSecondary' },
   checked: { icon: ScanLine, label: 'Checked', color: 'accent' },
+  record: { icon: Trophy, label: 'Record', color: 'accent' },
   reminder: { icon: Bookmark, label: 'Reminder', color: 'textSecondary' },
   logged: { icon: Check, label: 'Logged', color: 'textSecondary' },
   pending: { icon: Clock, label: 'Pending', color: 'textSecondary' },

@@ -9,6 +9,7 @@ import {
   wasSessionActive,
   type Session,
 } from '@/domain/session';
+import { fromWallClock } from '@/domain/timeZone';
 import { dropPlannedSets, updateSessionFields, type Workout } from '@/domain/workout';
 import { loadWorkout } from './workoutStore';
 
@@ -114,7 +115,7 @@ export async function assignSession(
   const today = toLocalDate(nowMs);
   const isPastDate = date !== undefined && date !== today;
   const isLive = !isPastDate && getOldRecordingDate(recordedAtMs, nowMs) === undefined;
-  const timeMs = recordedAtMs ?? (isPastDate ? toDate(date).getTime() : nowMs);
+  const timeMs = recordedAtMs ?? (isPastDate ? fromWallClock(toDate(date)) : nowMs);
 
   const session = await findJoinedSession(repositories, timing, context);
   if (!session) {

@@ -10,6 +10,7 @@ import {
   type StrengthSeries,
 } from '@/domain/progressSeries';
 import { getFutureCutoffMs } from '@/domain/session';
+import { fromWallClock, toWallClock } from '@/domain/timeZone';
 import type { Exercise, ExerciseId } from '@/exercises/library/exercise';
 import type { Services } from '@/services/services';
 import { readRecentExerciseIds } from './exerciseHistory';
@@ -64,7 +65,7 @@ function getPeriod(nowMs: number, monthCount: number | null): { sinceMs: number;
     sinceMs:
       monthCount === null
         ? Number.MIN_SAFE_INTEGER
-        : startOfDay(subMonths(nowMs, monthCount)).getTime(),
+        : fromWallClock(startOfDay(subMonths(toWallClock(nowMs), monthCount))),
     untilMs: getFutureCutoffMs(nowMs),
   };
 }
