@@ -93,7 +93,7 @@ export function dropPlannedSets(workout: Workout): Workout {
 
 function settleStart(session: Session, firstSet: WorkoutSet, previous?: WorkoutSet): Session {
   const { performedAtMs } = firstSet;
-  if (previous?.performedAtMs === performedAtMs) return session;
+  if (previous?.id === firstSet.id) return session;
   // The date moves by a day count, since the time zone may have changed since it was stored.
   const localDate = previous
     ? addLocalDays(

@@ -39,17 +39,18 @@ test('swiping a set in History deletes it', async ({ page, preview }) => {
   const path = '/history?date=2027-01-25';
   await preview.open({ controls: createDateControls(), hasSampleHistory: true, path });
 
+  await getButton(page, /^Back squat \d/).click();
   await swipeLeft(getButton(page, /^Back squat, set 2/), 120);
   await getButton(page, 'Delete set').click();
 
-  await expect(page.getByText(/^9 sets/)).toBeVisible();
+  await expect(page.getByText(/14 sets/)).toBeVisible();
 });
 
 test('dragging over the progress chart selects an earlier point', async ({ page, preview }) => {
   await preview.open({ controls: createDateControls(), hasSampleHistory: true, path: '/progress' });
   await getButton(page, /^Exercise:/).click();
-  await getButton(page, /^Back squat Form/).click();
-  const chart = page.getByRole('slider', { name: /^Trunk angle chart/ });
+  await getButton(page, 'Back squat').click();
+  const chart = page.getByRole('slider', { name: /^Estimated 1RM chart/ });
   const latestValueText = await chart.getAttribute('aria-valuetext');
 
   await swipeLeft(chart, 60);

@@ -8,7 +8,7 @@ import { pressControl, pressTab, renderApp } from '../support/renderApp';
 
 test.each([
   ['/history', 'Nothing logged yet'],
-  ['/progress', 'Your chart starts with one analysed set'],
+  ['/progress', 'Log a set to start your chart'],
   ['/session', 'No session is open'],
   ['/import', 'Already filmed it?'],
   ['/legal/terms', /No warranty/],

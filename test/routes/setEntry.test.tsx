@@ -149,7 +149,7 @@ describe('a new set', () => {
 
   test('for a past day returns to that day in History', async () => {
     await renderApp({ path: '/history?date=2027-01-05' });
-    await pressControl('Add a set');
+    await pressControl('Add workout');
     await pressControl('Push-up');
     await pressControl('Save set');
 

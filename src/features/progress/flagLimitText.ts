@@ -27,7 +27,7 @@ export function describeFlagLimit(
       detail: `A pattern needs ${MIN_FLAG_LIMIT_SET_COUNT} filmed sets.`,
     };
   }
-  const matchedText = `Your reps matched in all ${setText}.`;
+  const unflaggedText = `None of your ${setText} was flagged.`;
   if (isByWeight && weightValue !== null) {
     const heavierText =
       heavierCount === 1
@@ -36,16 +36,16 @@ export function describeFlagLimit(
     return {
       lead: weightValue === 0 ? 'No flags at ' : 'No flags up to ',
       emphasis: formatValue(weightValue),
-      detail: flaggedCount === 0 ? matchedText : heavierText,
+      detail: flaggedCount === 0 ? unflaggedText : heavierText,
     };
   }
   if (lightestFlagValue === null)
-    return { lead: 'No flags in ', emphasis: setText, detail: matchedText };
+    return { lead: 'No flags in ', emphasis: setText, detail: unflaggedText };
   return {
     lead: `Flagged in ${flaggedCount} of ${setText}`,
     emphasis: '',
     detail: isByWeight
-      ? `That includes your lightest, at ${formatValue(lightestFlagValue)}.`
+      ? `That includes your lightest weight, ${formatValue(lightestFlagValue)}.`
       : 'Select a flagged set to see why.',
   };
 }

@@ -5,6 +5,9 @@ import { createWorkoutRows, type WorkoutRow } from '@/domain/workoutView';
 import type { ExerciseId } from '@/exercises/library/exercise';
 import type { Services } from '@/services/services';
 
+/** This many sessions fill the exercise page when it opens. */
+export const INITIAL_SESSION_COUNT = 5;
+
 export interface ExerciseHistory {
   /** Starts with the newest. Every row is logged. */
   sessions: { session: Session; rows: WorkoutRow[] }[];

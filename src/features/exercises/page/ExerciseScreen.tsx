@@ -14,7 +14,7 @@ import { NavigationBar } from '@/ui/layout/NavigationBar';
 import { Screen } from '@/ui/layout/Screen';
 import { CARD_GAP } from '@/ui/theme/tokens';
 import type { ExerciseDetails } from '@/useCases/exercises/exercises';
-import { getExerciseHistory, getExerciseRecords } from '@/useCases/progress/exerciseHistory';
+import { getExerciseHistory, getExerciseRecords, INITIAL_SESSION_COUNT } from '@/useCases/progress/exerciseHistory';
 import { describeExercise } from '../describeExercise';
 import { useExerciseDetails } from '../useExerciseDetails';
 import { ExerciseActions } from './ExerciseActions';
@@ -45,7 +45,7 @@ function ExercisePage({ details }: { details: ExerciseDetails }): ReactNode {
   const request = usePickRequest();
   const [chosenTab, setChosenTab] = useState<Tab>('technique');
   const [faultIndex, setFaultIndex] = useState<number | null>(null);
-  const [sessionCount, setSessionCount] = useState(SESSIONS_PER_PAGE);
+  const [sessionCount, setSessionCount] = useState(INITIAL_SESSION_COUNT);
   const query = useAppQuery(
     ['exercisePage', exerciseId, sessionCount],
     async (services) => ({

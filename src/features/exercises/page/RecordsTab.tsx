@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '@/components/hooks/useSettings';
+import { StrengthCard } from '@/components/StrengthCard';
 import { useToday } from '@/components/hooks/useToday';
 import { StrengthCard } from '@/components/StrengthCard';
 import type { LocalDate } from '@/domain/localDate';
