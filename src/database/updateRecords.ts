@@ -57,6 +57,7 @@ export async function updateRecords(
   repositories: Repositories,
   changesByExercise: Map<ExerciseId, ExerciseChanges>,
 ): Promise<void> {
+  const oldEntries: RecordEntry[][] = [];
   const newEntries: RecordEntry[][] = [];
   for (const [exerciseId, changes] of changesByExercise) {
     const { storedEntries, entries } = await computeRecordChanges(
@@ -64,10 +65,10 @@ export async function updateRecords(
       exerciseId,
       changes,
     );
-    repositories.records.deleteAll(omitEqualEntries(storedEntries, entries));
+    oldEntries.push(omitEqualEntries(storedEntries, entries));
     newEntries.push(omitEqualEntries(entries, storedEntries));
     await updateUsage(repositories, exerciseId, changes);
   }
-  // All deletions come first, since a set that moves to another exercise keeps its id.
-  repositories.records.insertAll(newEntries.flat());
+  // One call covers every exercise, since a set that moves to another exercise keeps its id.
+  repositories.records.replace(oldEntries.flat(), newEntries.flat());
 }

@@ -43,10 +43,13 @@ describe('computeStrengthSeries', () => {
     expect(computeDefaultSeries(sessions)).toEqual(['weight', [10, 12]]);
   });
 
-  test.each([0, 10])('keeps the reps of a bodyweight exercise after a set with %d kg', (weightKg) => {
-    const sessions = [[{ repCount: 8 }, { repCount: 10 }], [createLift(weightKg, 6)]];
-    expect(computeDefaultSeries(sessions, 'bodyweight')).toEqual(['reps', [10, 6]]);
-  });
+  test.each([0, 10])(
+    'keeps the reps of a bodyweight exercise after a set with %d kg',
+    (weightKg) => {
+      const sessions = [[{ repCount: 8 }, { repCount: 10 }], [createLift(weightKg, 6)]];
+      expect(computeDefaultSeries(sessions, 'bodyweight')).toEqual(['reps', [10, 6]]);
+    },
+  );
 
   test('takes the least assistance', () => {
     const sessions = [[createLift(30, 8), createLift(20, 5)]];
@@ -67,7 +70,9 @@ test('computeFlagLimit names the heaviest weight with no flag at or below it', (
   const property = fc.property(fc.array(pointArbitrary, { minLength: 1 }), (points) => {
     const cleanWeights = points
       .map(({ set }) => set.weight.value)
-      .filter((value) => points.every(({ set, isFlagged }) => !isFlagged || set.weight.value > value));
+      .filter((value) =>
+        points.every(({ set, isFlagged }) => !isFlagged || set.weight.value > value),
+      );
     const expected = cleanWeights.length > 0 ? Math.max(...cleanWeights) : null;
     expect(computeFlagLimit(points, 'kg').weightValue).toBe(expected);
   });

@@ -48,7 +48,9 @@ describe('a record', () => {
   });
 
   test('is set by less assistance', () => {
-    expect(listLastKinds([[createLift(30, 8)], [createLift(25, 8)]], 'assisted')).toContain('weight');
+    expect(listLastKinds([[createLift(30, 8)], [createLift(25, 8)]], 'assisted')).toContain(
+      'weight',
+    );
   });
 
   test('is not set by more assistance', () => {
@@ -100,7 +102,9 @@ test('repBests has, for every set, an entry with at least its weight and reps', 
   const property = fc.property(setsArbitrary, (sets) => {
     const { repBests } = summarizeRecords(replayRecords(sets, 'weightReps'), 'weightReps');
     const isMatched = (set) =>
-      repBests.some((best) => best.repCount >= set.repCount && best.weight.value >= set.weight.value);
+      repBests.some(
+        (best) => best.repCount >= set.repCount && best.weight.value >= set.weight.value,
+      );
     expect(sets.every(isMatched)).toBe(true);
   });
   fc.assert(property, { seed: 3 });
@@ -120,8 +124,13 @@ test('continuing from the standing entries gives the entries of a full replay', 
 });
 
 test('findHeadlineRecord compares the last record of a session with the one before that session', () => {
-  const sets = createSessionSets([[createLift(100, 5)], [createLift(102.5, 5), createLift(105, 5)]]);
-  expect(findHeadlineRecord(replayRecords(sets, 'weightReps').slice(1), 'weightReps')).toMatchObject({
+  const sets = createSessionSets([
+    [createLift(100, 5)],
+    [createLift(102.5, 5), createLift(105, 5)],
+  ]);
+  expect(
+    findHeadlineRecord(replayRecords(sets, 'weightReps').slice(1), 'weightReps'),
+  ).toMatchObject({
     setId: 'day1set1',
     mark: { kind: 'weight', previous: { weight: toKg(100) } },
   });

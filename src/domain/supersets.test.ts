@@ -19,7 +19,9 @@ test('linkWithNext leaves the last exercise alone', () => {
 });
 
 test('unlinkSuperset leaves an adjacent superset linked', () => {
-  expect(formatGroups(unlinkSuperset(linkWithNext(linkWithNext(PLANS, 'a'), 'c'), 'b'))).toBe('a b cd e');
+  expect(formatGroups(unlinkSuperset(linkWithNext(linkWithNext(PLANS, 'a'), 'c'), 'b'))).toBe(
+    'a b cd e',
+  );
 });
 
 test('after any reorder, each supersetId belongs to one run of two or more exercises', () => {

@@ -45,7 +45,9 @@ describe('rescheduleWorkout', () => {
   test('keeps the order of the sets', () => {
     const property = fc.property(workoutArbitrary, scheduleArbitrary, (workout, schedule) => {
       const { sets } = rescheduleWorkout(workout, schedule);
-      expect(sets.toSorted(compareSets).map(({ id }) => id)).toEqual(workout.sets.map(({ id }) => id));
+      expect(sets.toSorted(compareSets).map(({ id }) => id)).toEqual(
+        workout.sets.map(({ id }) => id),
+      );
     });
     fc.assert(property, { seed: 2 });
   });

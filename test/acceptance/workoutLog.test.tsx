@@ -25,7 +25,9 @@ test('check 4: with 6 analyses used, a filmed set is saved as pending and Histor
   await pressTab('History');
 
   expect(await screen.findByRole('button', { name: 'Analyse' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^Bodyweight squat, set 1.*Pending/ })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: /^Bodyweight squat, set 1.*Pending/ }),
+  ).toBeOnTheScreen();
 });
 
 test('check 5: in the next month, Analyse on the pending set analyses it and the count is 1', async () => {

@@ -16,7 +16,10 @@ import { getSettings } from '@/useCases/settings';
 import { createTestServices } from '../support/createTestServices';
 import { readAllRows } from '../support/readAllRows';
 
-const VERSION_1_SQL = fs.readFileSync(path.join(__dirname, '../fixtures/released/database-v1.sql'), 'utf8');
+const VERSION_1_SQL = fs.readFileSync(
+  path.join(__dirname, '../fixtures/released/database-v1.sql'),
+  'utf8',
+);
 const [{ steps: SCHEMA_STEPS }] = migrations.sortedMigrations;
 /** With the fixture's two, these fill three batches. */
 const EXTRA_SET_COUNT = 900;
@@ -85,7 +88,10 @@ describe('a migrated version 1 database', () => {
   });
 
   test('charts the values of its reports', async () => {
-    const allSeries = await getFormSeries(services, { exerciseId: 'bodyweight-squat', monthCount: null });
+    const allSeries = await getFormSeries(services, {
+      exerciseId: 'bodyweight-squat',
+      monthCount: null,
+    });
     const [{ bestValue, value }] = allSeries.find(({ metric }) => metric === 'trunk').points;
     expect(value - bestValue).toBe(20);
   });
@@ -115,10 +121,14 @@ describe('an interruption', () => {
     async (index) => {
       const services = createVersion1Services();
       const expectedDescription = describeFile(services);
-      const steps = [...SCHEMA_STEPS.slice(0, index + 1), unsafeExecuteSql('delete from missing_table;')];
+      const steps = [
+        ...SCHEMA_STEPS.slice(0, index + 1),
+        unsafeExecuteSql('delete from missing_table;'),
+      ];
       const failingMigrations = schemaMigrations({ migrations: [{ toVersion: 2, steps }] });
       const database = createDatabase(
-        (options) => createSqliteAdapter(services.databasePath, { ...options, migrations: failingMigrations }),
+        (options) =>
+          createSqliteAdapter(services.databasePath, { ...options, migrations: failingMigrations }),
         console.error,
       );
       await expect(database.open()).rejects.toMatchObject({ code: 'SQLITE_ERROR' });
@@ -126,13 +136,16 @@ describe('an interruption', () => {
     },
   );
 
-  test.each([0, 1, 2, 3])('after %d row batches ends in the same rows at the next launch', async (batchCount) => {
-    const services = createVersion1Services(COPY_SETS_SQL);
-    services.databaseFaults.failWrites(batchCount);
-    await expect(services.database.open()).rejects.toHaveProperty('message');
-    services.databaseFaults.allowWrites();
-    expect(await readAllRows(services.relaunch())).toEqual(
-      await readAllRows(createVersion1Services(COPY_SETS_SQL)),
-    );
-  });
+  test.each([0, 1, 2, 3])(
+    'after %d row batches ends in the same rows at the next launch',
+    async (batchCount) => {
+      const services = createVersion1Services(COPY_SETS_SQL);
+      services.databaseFaults.failWrites(batchCount);
+      await expect(services.database.open()).rejects.toHaveProperty('message');
+      services.databaseFaults.allowWrites();
+      expect(await readAllRows(services.relaunch())).toEqual(
+        await readAllRows(createVersion1Services(COPY_SETS_SQL)),
+      );
+    },
+  );
 });

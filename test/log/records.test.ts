@@ -20,9 +20,11 @@ beforeEach(() => {
   services = createTestServices();
 });
 
-const logSquat = (weightKg: number) => logWorkout(services, { 'back-squat': [createLift(weightKg, 5)] });
+const logSquat = (weightKg: number) =>
+  logWorkout(services, { 'back-squat': [createLift(weightKg, 5)] });
 const getHeaviest = async () => (await getExerciseRecords(services, SQUAT)).bests.weight;
-const listRecords = async (sessionId: string) => (await getWorkoutSummary(services, { sessionId })).records;
+const listRecords = async (sessionId: string) =>
+  (await getWorkoutSummary(services, { sessionId })).records;
 
 test('a record is marked on its row as it is logged', async () => {
   await logSquat(100);
@@ -84,7 +86,9 @@ describe('after any additions, edits, deletions, moves and merges', () => {
 
   async function applyStep(log, { action, exerciseId, lift, index }) {
     const values = createLift(lift[0] * 10, lift[1]);
-    const sets = await log.database.read((repositories) => repositories.sets.listByExercise(exerciseId));
+    const sets = await log.database.read((repositories) =>
+      repositories.sets.listByExercise(exerciseId),
+    );
     const set = sets[index % sets.length];
     const nowMs = log.clock.getNowMs();
     if (!set || action === 'add') {
@@ -104,20 +108,26 @@ describe('after any additions, edits, deletions, moves and merges', () => {
   }
 
   test('the stored records and usage equal those computed from the sets', async () => {
-    const property = fc.asyncProperty(fc.array(stepArbitrary, { minLength: 15, maxLength: 25 }), async (steps) => {
-      const log = createTestServices();
-      for (const step of steps) await applyStep(log, step);
-      const rows = await readAllRows(log);
-      const setLists = EXERCISE_IDS.map((id) =>
-        rows.sets.filter(({ exerciseId }) => exerciseId === id).sort(compareSets),
-      ).filter((sets) => sets.length > 0);
-      expect(rows.records.sort(compareSets)).toEqual(
-        setLists.flatMap((sets) => replayRecords(sets, 'weightReps')).sort(compareSets),
-      );
-      expect(rows.exercise_usage).toEqual(
-        setLists.map((sets) => ({ id: sets[0].exerciseId, lastSetAtMs: sets.at(-1).performedAtMs })),
-      );
-    });
+    const property = fc.asyncProperty(
+      fc.array(stepArbitrary, { minLength: 15, maxLength: 25 }),
+      async (steps) => {
+        const log = createTestServices();
+        for (const step of steps) await applyStep(log, step);
+        const rows = await readAllRows(log);
+        const setLists = EXERCISE_IDS.map((id) =>
+          rows.sets.filter(({ exerciseId }) => exerciseId === id).sort(compareSets),
+        ).filter((sets) => sets.length > 0);
+        expect(rows.records.sort(compareSets)).toEqual(
+          setLists.flatMap((sets) => replayRecords(sets, 'weightReps')).sort(compareSets),
+        );
+        expect(rows.exercise_usage).toEqual(
+          setLists.map((sets) => ({
+            id: sets[0].exerciseId,
+            lastSetAtMs: sets.at(-1).performedAtMs,
+          })),
+        );
+      },
+    );
     await fc.assert(property, { seed: 1, numRuns: 25 });
   });
 });

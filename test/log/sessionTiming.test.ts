@@ -174,7 +174,10 @@ describe('a set logged with the clock a year ahead', () => {
   });
 
   test('is not charted', async () => {
-    const [{ points }] = await getStrengthSeries(services, { exerciseId: 'back-squat', monthCount: null });
+    const [{ points }] = await getStrengthSeries(services, {
+      exerciseId: 'back-squat',
+      monthCount: null,
+    });
     expect(points.map(({ value }) => value)).toEqual([80]);
   });
 

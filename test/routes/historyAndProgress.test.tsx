@@ -25,7 +25,11 @@ describe('History', () => {
   /** Shows a workout of Wednesday 13 January, on the day after. */
   async function renderLegWorkout() {
     await logWorkout(services, {
-      'back-squat': [{ ...createLift(60, 8), type: 'warmUp' }, createLift(100, 5), createLift(100, 4)],
+      'back-squat': [
+        { ...createLift(60, 8), type: 'warmUp' },
+        createLift(100, 5),
+        createLift(100, 4),
+      ],
       'leg-extension': [createLift(50, 12)],
     });
     await renderApp({ path: '/history', services });
@@ -98,7 +102,8 @@ describe('History', () => {
     await renderLegWorkout();
     await editWorkout({ 'Length, min': '55' });
 
-    for (const name of [/Change the day/, 'Tuesday 5 January', 'Save changes']) await pressControl(name);
+    for (const name of [/Change the day/, 'Tuesday 5 January', 'Save changes'])
+      await pressControl(name);
 
     expect(await findButton('Tuesday 5 January, trained')).toBeSelected();
     expect(await screen.findByText(/^55 min/)).toBeOnTheScreen();
@@ -116,7 +121,8 @@ describe('History', () => {
   test('saves a workout as a routine', async () => {
     await renderLegWorkout();
 
-    for (const name of ['More for Legs', 'Save as routine', 'Save routine']) await pressControl(name);
+    for (const name of ['More for Legs', 'Save as routine', 'Save routine'])
+      await pressControl(name);
 
     await screen.findAllByText(/^Legs is saved/);
     expect(await listRoutines(services)).toMatchObject([{ setCount: 3 }]);
@@ -125,7 +131,8 @@ describe('History', () => {
   test('deletes a workout and stays on its day', async () => {
     await renderLegWorkout();
 
-    for (const name of ['More for Legs', 'Delete this workout', 'Delete workout']) await pressControl(name);
+    for (const name of ['More for Legs', 'Delete this workout', 'Delete workout'])
+      await pressControl(name);
 
     expect(await findButton('Wednesday 13 January')).toBeSelected();
   });
@@ -206,7 +213,11 @@ describe('Progress', () => {
   });
 
   test('names the heaviest weight below the lightest flag', async () => {
-    await filmSquats([{ weightKg: 10 }, { weightKg: 15 }, { weightKg: 20, sequence: createLeaningSequence() }]);
+    await filmSquats([
+      { weightKg: 10 },
+      { weightKg: 15 },
+      { weightKg: 20, sequence: createLeaningSequence() },
+    ]);
 
     await pressControl('Trunk angle', 'radio');
 

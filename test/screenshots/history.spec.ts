@@ -9,7 +9,10 @@ test('history of past days', async ({ page, preview, capture }) => {
   await capture('history', { isScrolled: true });
 
   await getButton(page, /^Back squat \d/).click();
-  await capture('history-sets', { subject: getButton(page, /^Back squat, set 1/), isScrolled: true });
+  await capture('history-sets', {
+    subject: getButton(page, /^Back squat, set 1/),
+    isScrolled: true,
+  });
 
   await swipeLeft(getButton(page, /^Back squat, set 2/), 120);
   await expect(page.getByText('Delete this set?')).toBeVisible();

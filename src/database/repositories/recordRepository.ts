@@ -27,14 +27,14 @@ export class RecordRepository {
     return this.querySorted(Q.where('exerciseId', exerciseId), Q.where('isStanding', true));
   }
 
-  /** Inserts entries. The caller deletes the stored entries with the same ids first. */
-  insertAll(entries: RecordEntry[]): void {
-    for (const entry of entries) this.transaction.insert(recordsTable, entry);
-  }
-
-  deleteAll(entries: RecordEntry[]): void {
-    const ids = entries.map(({ id }) => id);
-    this.transaction.delete(recordsTable, ids);
+  /** An id in both lists is updated, since LokiJS runs a batch's inserts before its deletions. */
+  replace(oldEntries: RecordEntry[], newEntries: RecordEntry[]): void {
+    const unmatchedIds = new Set(oldEntries.map(({ id }) => id));
+    for (const entry of newEntries) {
+      if (unmatchedIds.delete(entry.id)) this.transaction.update(recordsTable, entry);
+      else this.transaction.insert(recordsTable, entry);
+    }
+    this.transaction.delete(recordsTable, [...unmatchedIds]);
   }
 
   private async querySorted(...clauses: Q.Clause[]): Promise<RecordEntry[]> {

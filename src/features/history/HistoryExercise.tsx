@@ -49,13 +49,19 @@ export function HistoryExercise({
   const flagCount = computeSum(rows.map(({ set }) => (set ? countFlags(set) : 0)));
   const badges = [
     rows.some(({ records }) => records.length > 0) && <StatusBadge key="record" status="record" />,
-    flagCount > 0 && <StatusBadge key="flags" status="flagged" label={formatCount(flagCount, 'flag')} />,
+    flagCount > 0 && (
+      <StatusBadge key="flags" status="flagged" label={formatCount(flagCount, 'flag')} />
+    ),
   ].filter(Boolean);
   const details = [supersetId !== null && 'Superset', note].filter(Boolean).join(' · ');
   const visibleRows = rows.filter(({ set }) => isExpanded || (set && needsAnalysis(set)));
   return (
     <View>
-      <Pressable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.summary}>
+      <Pressable
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.summary}
+      >
         <ExerciseThumbnail exercise={exercise} size={44} />
         <Column isFlexible>
           <Text preset="label">{exercise.name}</Text>
@@ -76,11 +82,21 @@ export function HistoryExercise({
       {visibleRows.map(
         (row) =>
           row.set && (
-            <HistorySetRow key={row.id} exercise={exercise} row={row} set={row.set} onDelete={onDeleteSet} />
+            <HistorySetRow
+              key={row.id}
+              exercise={exercise}
+              row={row}
+              set={row.set}
+              onDelete={onDeleteSet}
+            />
           ),
       )}
       {isExpanded && (
-        <Row canWrap justify="space-between" style={[styles.footer, { borderBottomColor: colors.divider }]}>
+        <Row
+          canWrap
+          justify="space-between"
+          style={[styles.footer, { borderBottomColor: colors.divider }]}
+        >
           <Text preset="caption">Swipe or hold a set to delete</Text>
           {addSetDate !== null && (
             <Button

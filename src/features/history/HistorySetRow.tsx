@@ -71,7 +71,13 @@ export function HistorySetRow({ exercise, row, set, onDelete }: HistorySetRowPro
           style={[styles.summary, isLargeText && styles.fullWidth]}
           {...getDeleteActionProps(requestDeletion)}
         >
-          <Text preset="label" color="textSecondary" align="center" maxFontScale={1.5} style={styles.number}>
+          <Text
+            preset="label"
+            color="textSecondary"
+            align="center"
+            maxFontScale={1.5}
+            style={styles.number}
+          >
             {isWarmUp(set) ? 'W' : setNumber}
           </Text>
           <Column isFlexible>
@@ -91,7 +97,9 @@ export function HistorySetRow({ exercise, row, set, onDelete }: HistorySetRowPro
             isSmall
             label={set.status === 'pending' ? 'Analyse' : 'Retry'}
             variant={set.status === 'pending' ? 'primary' : 'tonal'}
-            onPress={() => router.push(`/report/${set.id}${set.status === 'pending' ? '?analyze=1' : ''}`)}
+            onPress={() =>
+              router.push(`/report/${set.id}${set.status === 'pending' ? '?analyze=1' : ''}`)
+            }
             style={[styles.button, isLargeText && styles.fullWidth]}
           />
         )}

@@ -109,7 +109,12 @@ export function WorkoutCard({ workout, activeSessionId, canAddSet }: WorkoutCard
       </View>
       {isStacked && <View style={styles.stackedButton}>{mainButton}</View>}
       {openSheet === 'menu' && (
-        <WorkoutMenu workout={workout} editSheet={editSheet} canAddSet={canAddSet} onClose={closeSheet} />
+        <WorkoutMenu
+          workout={workout}
+          editSheet={editSheet}
+          canAddSet={canAddSet}
+          onClose={closeSheet}
+        />
       )}
       <BottomSheet
         isVisible={openSheet === 'busy'}

@@ -64,7 +64,12 @@ function MenuPages({
     message: describeDeletion(workout),
     onClose,
     actions: (
-      <DeletionActions label="Delete workout" isPending={deletion.isPending} onDelete={deletion.run} onKeep={onClose} />
+      <DeletionActions
+        label="Delete workout"
+        isPending={deletion.isPending}
+        onDelete={deletion.run}
+        onKeep={onClose}
+      />
     ),
   };
   const menuSheet: SheetProps = {
@@ -74,9 +79,20 @@ function MenuPages({
     children: (
       <Column>
         <DividedList>
-          <ListRow title="Edit workout" subtitle="Name, date, time and note" leading={<Icon icon={Pencil} />} onPress={() => setPage('edit')} />
-          {canAddSet && <ListRow title="Add exercise" leading={<Icon icon={Plus} />} onPress={addExercise} />}
-          <ListRow title="Save as routine" leading={<Icon icon={BookmarkPlus} />} onPress={() => setPage('routine')} />
+          <ListRow
+            title="Edit workout"
+            subtitle="Name, date, time and note"
+            leading={<Icon icon={Pencil} />}
+            onPress={() => setPage('edit')}
+          />
+          {canAddSet && (
+            <ListRow title="Add exercise" leading={<Icon icon={Plus} />} onPress={addExercise} />
+          )}
+          <ListRow
+            title="Save as routine"
+            leading={<Icon icon={BookmarkPlus} />}
+            onPress={() => setPage('routine')}
+          />
           <ListRow
             title="Delete this workout"
             titleColor="danger"

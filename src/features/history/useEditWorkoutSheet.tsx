@@ -125,6 +125,8 @@ export function useEditWorkoutSheet({
         />
       </Column>
     ),
-    actions: <Button label="Save changes" isLoading={saveAction.isPending} onPress={saveAction.run} />,
+    actions: (
+      <Button label="Save changes" isLoading={saveAction.isPending} onPress={saveAction.run} />
+    ),
   };
 }

@@ -40,8 +40,7 @@ function parseWholeNumber(text: string): number | null {
 }
 
 type ParsedSchedule =
-  | { error: string }
-  | { error: null; schedule?: { startedAtMs: number; durationMs: number } };
+  { error: string } | { error: null; schedule?: { startedAtMs: number; durationMs: number } };
 
 /** Returns no schedule when its fields are unchanged, so that a rename never moves a set. */
 export function parseSchedule(form: WorkoutForm, session: Session, nowMs: number): ParsedSchedule {

@@ -9,7 +9,11 @@ function describeSets(okWeights: number[], flaggedWeights: number[], loggingMode
   }));
   const isByWeight = points.some(({ set }) => set.weight.value > 0);
   const limit = computeFlagLimit(points, 'kg');
-  const { lead, emphasis, detail } = describeFlagLimit(limit, { loggingMode, unit: 'kg', isByWeight });
+  const { lead, emphasis, detail } = describeFlagLimit(limit, {
+    loggingMode,
+    unit: 'kg',
+    isByWeight,
+  });
   return `${lead}${emphasis}. ${detail}`;
 }
 
@@ -20,9 +24,12 @@ test.each([
   [[100, 105, 110], [], 'No flags up to 110 kg. None of your 3 sets was flagged.'],
   [[100, 105], [100], 'Flagged in 1 of 3 sets. That includes your lightest weight, 100 kg.'],
   [[0, 0, 0], [], 'No flags in 3 sets. None of your 3 sets was flagged.'],
-])('OK sets at %j kg and flagged sets at %j kg read "%s"', (okWeights, flaggedWeights, expected) => {
-  expect(describeSets(okWeights, flaggedWeights)).toBe(expected);
-});
+])(
+  'OK sets at %j kg and flagged sets at %j kg read "%s"',
+  (okWeights, flaggedWeights, expected) => {
+    expect(describeSets(okWeights, flaggedWeights)).toBe(expected);
+  },
+);
 
 test('a bodyweight exercise that is flagged only with added weight names bodyweight', () => {
   expect(describeSets([0, 0], [10], 'bodyweight')).toMatch(/^No flags at bodyweight\./);

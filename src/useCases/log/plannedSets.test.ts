@@ -71,7 +71,9 @@ describe('a planned set', () => {
   test('cannot be logged while a value is blank', async () => {
     await addExercises(services, { exerciseIds: ['deadlift'] });
     const [row] = await listRows(services, 'deadlift');
-    await expect(logPlannedSet(services, { ...row, fields: { repCount: 5 } })).rejects.toThrow('weightReps');
+    await expect(logPlannedSet(services, { ...row, fields: { repCount: 5 } })).rejects.toThrow(
+      'weightReps',
+    );
   });
 
   test('is logged once by a double tap', async () => {
@@ -148,7 +150,9 @@ describe('an edit', () => {
   test('cannot leave a logged set without a result', async () => {
     await logNextSet(services);
     const [row] = await listRows(services);
-    await expect(editSet(services, { ...row, fields: { repCount: null } })).rejects.toThrow('repCount');
+    await expect(editSet(services, { ...row, fields: { repCount: null } })).rejects.toThrow(
+      'repCount',
+    );
   });
 });
 
@@ -160,7 +164,11 @@ test('the next set follows the last logged one past a skipped warm-up', async ()
 
 describe('the rest', () => {
   test('is that of the exercise', async () => {
-    await updateSessionExercise(services, { sessionId, exerciseId: 'back-squat', restDurationSec: 180 });
+    await updateSessionExercise(services, {
+      sessionId,
+      exerciseId: 'back-squat',
+      restDurationSec: 180,
+    });
     await logNextSet(services);
     expect(await getRestSec()).toBe(180);
   });
@@ -188,7 +196,8 @@ describe('a superset', () => {
 
   test('alternates its exercises and rests after each round', async () => {
     const steps = [];
-    for (let index = 0; index < 4; index++) steps.push([await logNextSet(services), await getRestSec()]);
+    for (let index = 0; index < 4; index++)
+      steps.push([await logNextSet(services), await getRestSec()]);
     expect(steps).toEqual([
       ['leg-extension', null],
       ['lying-leg-curl', 90],
@@ -202,7 +211,9 @@ describe('a superset', () => {
     const exerciseIds = ['leg-extension', 'deadlift', 'lying-leg-curl'];
     await reorderExercises(services, { sessionId, exerciseIds });
     const { exercises } = await getActiveWorkout(services);
-    expect(exercises).toMatchObject(exerciseIds.map((exerciseId) => ({ exerciseId, supersetId: null })));
+    expect(exercises).toMatchObject(
+      exerciseIds.map((exerciseId) => ({ exerciseId, supersetId: null })),
+    );
   });
 });
 
@@ -218,7 +229,10 @@ describe('replacing an exercise', () => {
   test('leaves its logged sets with it, and moves the planned ones without their weights', async () => {
     await logNextSet(services);
     await replaceSquat();
-    expect([await listWeights(), await listWeights('leg-press')]).toEqual([[60], [null, null, null]]);
+    expect([await listWeights(), await listWeights('leg-press')]).toEqual([
+      [60],
+      [null, null, null],
+    ]);
   });
 });
 
@@ -241,7 +255,10 @@ describe('Finish', () => {
 
   test('totals the logged sets without warm-ups', async () => {
     await finishSession(services);
-    expect(await getWorkoutSummary(services, { sessionId })).toMatchObject({ setCount: 1, volume: 500 });
+    expect(await getWorkoutSummary(services, { sessionId })).toMatchObject({
+      setCount: 1,
+      volume: 500,
+    });
   });
 
   test('is undone by reopening, with the planned sets', async () => {

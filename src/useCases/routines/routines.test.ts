@@ -87,7 +87,9 @@ test('saving a session over a routine replaces its exercises', async () => {
   const { id: routineId } = await createRoutine('Monday', LEGS);
   const sessionId = await logWorkout(services, PUSH);
   await saveSessionAsRoutine(services, { sessionId, name: 'Monday', routineId });
-  expect(await listRoutines(services)).toMatchObject([{ exercises: [{ id: 'barbell-bench-press' }] }]);
+  expect(await listRoutines(services)).toMatchObject([
+    { exercises: [{ id: 'barbell-bench-press' }] },
+  ]);
 });
 
 test('a routine without a name is refused', async () => {
@@ -97,5 +99,7 @@ test('a routine without a name is refused', async () => {
 test('a name with quotes and SQL stays text in queries', async () => {
   const name = `Rob's "legs"'); drop table sets; --`;
   await createRoutine(name, LEGS);
-  expect(await listRoutines(services)).toMatchObject([{ routine: { name }, lastDate: '2027-01-13' }]);
+  expect(await listRoutines(services)).toMatchObject([
+    { routine: { name }, lastDate: '2027-01-13' },
+  ]);
 });

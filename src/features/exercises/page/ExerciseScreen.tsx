@@ -14,7 +14,11 @@ import { NavigationBar } from '@/ui/layout/NavigationBar';
 import { Screen } from '@/ui/layout/Screen';
 import { CARD_GAP } from '@/ui/theme/tokens';
 import type { ExerciseDetails } from '@/useCases/exercises/exercises';
-import { getExerciseHistory, getExerciseRecords, INITIAL_SESSION_COUNT } from '@/useCases/progress/exerciseHistory';
+import {
+  getExerciseHistory,
+  getExerciseRecords,
+  INITIAL_SESSION_COUNT,
+} from '@/useCases/progress/exerciseHistory';
 import { describeExercise } from '../describeExercise';
 import { useExerciseDetails } from '../useExerciseDetails';
 import { ExerciseActions } from './ExerciseActions';
