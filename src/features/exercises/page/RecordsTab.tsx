@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSettings } from '@/components/hooks/useSettings';
 import { StrengthCard } from '@/components/StrengthCard';
 import { useToday } from '@/components/hooks/useToday';
-import { StrengthCard } from '@/components/StrengthCard';
 import type { LocalDate } from '@/domain/localDate';
 import { RECORD_KINDS_BY_MODE, type ExerciseRecords, type RecordEntry } from '@/domain/records';
 import { measureEffort } from '@/domain/strength';
