@@ -21,8 +21,8 @@ test('report with a video', async ({ page, preview, capture }) => {
   await capture('report-pending');
   await getButton(page, 'Analyse').click();
 
-  await expectHeading(page, /trunk lean was \d+°\sfurther forward/);
-  await expect(page.getByRole('img', { name: /Worst: rep 4.*Highlighted: trunk/ })).toBeVisible();
+  await expectHeading(page, 'Chest dropped on rep 4');
+  await expect(page.getByRole('img', { name: /Rep 4.*flagged\. Highlighted: trunk/ })).toBeVisible();
   await expect.poll(() => getVideoTime(page)).toBeGreaterThan(0.5);
   await capture('report', { isScrolled: true });
 
@@ -34,8 +34,9 @@ test('report with a video', async ({ page, preview, capture }) => {
   await expect(scrubber).toHaveAttribute('aria-valuetext', 'Bottom');
   await expect(getButton(page, 'Play the rep')).toBeVisible();
 
+  await page.getByTestId('checks-ok').click();
   await page.getByTestId('metric-depth').click();
-  await expectHeading(page, /Thigh angle/);
+  await expectHeading(page, 'Depth was not flagged');
   await capture('report-ok-row');
   await page.getByTestId('metric-trunk').click();
   await expect(page.getByRole('slider', { name: 'Video position' })).toHaveAttribute(
@@ -69,13 +70,13 @@ test('reports of each kind of set', async ({ page, preview, capture }) => {
   await preview.open();
   const reports = [
     ['one-rep', { scenario: 'oneRep' }, 'One rep, nothing to compare yet'],
-    ['no-flags', { scenario: 'clean', video: 'damaged' }, 'Your reps matched'],
-    ['thirty-reps', { scenario: 'thirtyReps', cameraAngle: 'front' }, /inward knee travel/],
-    ['lying', { scenario: 'oneFault', profileId: 'barbell-bench-press' }, /hip lift/],
+    ['no-flags', { scenario: 'clean', video: 'damaged' }, /reps matched$/],
+    ['thirty-reps', { scenario: 'thirtyReps', cameraAngle: 'front' }, /^Knees .* on rep 26/],
+    ['lying', { scenario: 'oneFault', profileId: 'barbell-bench-press' }, 'Hips lifted on rep 4'],
     [
       'upper-body',
       { scenario: 'oneFault', profileId: 'lat-pulldown', cameraAngle: 'oblique' },
-      /trunk lean/,
+      'Leaned back on rep 4',
     ],
   ] as const;
 
@@ -92,7 +93,7 @@ test('reports of each kind of set', async ({ page, preview, capture }) => {
   await expectHeading(page, 'Filmed from the front?');
   await capture('report-wrong-angle');
   await getButton(page, 'Yes, from the front').click();
-  await expectHeading(page, 'Your reps matched');
+  await expectHeading(page, /reps matched$/);
   await getButton(page, 'Close').click();
 
   await openFigureSet(page, { scenario: 'twoReps' });
@@ -131,7 +132,7 @@ test('failed analyses', async ({ page, preview, capture }) => {
     profileId: 'seated-cable-row',
     cameraAngle: 'front',
   });
-  await expectHeading(page, 'Too little to measure');
+  await expectHeading(page, 'We couldn’t see this set');
   await capture('report-nothing-visible');
   await getButton(page, 'Close').click();
 
