@@ -18,7 +18,10 @@ function createProgressPrinter(): (fraction: number) => void {
 runCommand(async (args) => {
   const request = parseAnalyzeArguments(args);
   if (request === 'help') return console.log(USAGE);
-  const { filePath, setup, isJson } = request;
-  const report = await analyzeFile(resolveUserPath(filePath), setup, createProgressPrinter());
+  const { filePath, setup, referencePath, isJson } = request;
+  const report = await analyzeFile(resolveUserPath(filePath), setup, {
+    referencePath: referencePath === undefined ? undefined : resolveUserPath(referencePath),
+    createProgressListener: createProgressPrinter,
+  });
   console.log(isJson ? JSON.stringify(report, null, 2) : formatReport(report, setup));
 });

@@ -40,6 +40,34 @@ describe('the readable report', () => {
   });
 });
 
+describe('a reference file', () => {
+  async function analyzeLeaningSet(referenceOptions) {
+    const faults = [0, 1, 2].map((repIndex) => ({ repIndex, trunkLeanDeg: 14 }));
+    const writeSet = (name, options) =>
+      writeFile(name, JSON.stringify(createSquatSequence({ repCount: 3, ...options })));
+    const referencePath = writeSet('reference.json', referenceOptions);
+    return analyzeFile(writeSet('leaning.json', { faults }), SETUP, { referencePath });
+  }
+
+  test('flags a fault that every rep shares', async () => {
+    const { setComparison } = await analyzeLeaningSet({});
+    expect(setComparison.metrics.filter(({ state }) => state === 'flagged')).toMatchObject([
+      { metric: 'trunk', tolerance: 8, text: expect.stringContaining('14° further forward') },
+    ]);
+  });
+
+  test('gives the headline of the readable report', async () => {
+    expect(formatReport(await analyzeLeaningSet({}), SETUP)).toContain(
+      'Chest dropped against your best set',
+    );
+  });
+
+  test('without reps compares nothing', async () => {
+    const { setComparison } = await analyzeLeaningSet({ repCount: 0 });
+    expect(setComparison).toMatchObject({ isSamePosition: false, metrics: [] });
+  });
+});
+
 describe('an unusable file', () => {
   test.each([
     ['a missing video', () => getPath('missing.mp4'), 'missing.mp4 does not exist.'],

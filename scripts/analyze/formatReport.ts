@@ -50,6 +50,25 @@ function formatMetrics(report: FileReport, profile: AnalysisProfile): string[] {
   );
 }
 
+function formatSetComparison({ setComparison }: FileReport, profile: AnalysisProfile): string[] {
+  if (!setComparison) return [];
+  const { isSamePosition, metrics } = setComparison;
+  if (metrics.length === 0)
+    return ['No check was measured in both this set and the reference set.'];
+  return [
+    isSamePosition
+      ? 'Against the reference set'
+      : 'Against the reference set: filmed from another position, so approximate and never flagged',
+    ...formatTable(
+      metrics.map(({ metric, state, text }) => [
+        getMetricTitle(profile, metric),
+        isSamePosition ? STATE_LABELS[state] : '',
+        text,
+      ]),
+    ),
+  ];
+}
+
 function formatFacts(report: FileReport): string[] {
   if (report.status === 'failed') return [];
   const speed = summarizeLiftSpeed(report);
@@ -98,6 +117,7 @@ function formatNotes({
   angleMismatch,
   isApproximate,
   cue,
+  unconfirmedCue,
   unfinishedAttemptMs,
 }: FileReport): string[] {
   return [
@@ -107,6 +127,7 @@ function formatNotes({
     unfinishedAttemptMs !== null &&
       `An attempt at ${formatTime(unfinishedAttemptMs)} was not finished and is not counted.`,
     cue && `Live cue at ${formatTime(cue.timeMs)}: "${cue.text}"`,
+    unconfirmedCue && 'The live cue could not be confirmed: that rep is not flagged for it.',
   ].filter((note) => typeof note === 'string');
 }
 
@@ -119,6 +140,7 @@ export function formatReport(report: FileReport, setup: FilmingSetup): string {
       ...formatAnswer(report, setup),
     ],
     formatMetrics(report, profile),
+    formatSetComparison(report, profile),
     formatFacts(report),
     formatReps(report, profile),
     formatNotes(report),

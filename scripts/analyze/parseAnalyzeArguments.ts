@@ -6,11 +6,12 @@ import { getItem } from '@/math/arrays';
 import { getOnlyFilePath, parseChoice, splitArguments } from './commandArguments';
 
 export const USAGE =
-  'Usage: npm run analyze -- <video or keypoint file> --exercise <id> --angle <side|front|oblique|foot> [--json]';
+  'Usage: npm run analyze -- <video or keypoint file> --exercise <id> --angle <side|front|oblique|foot> [--reference <video or keypoint file>] [--json]';
 
 const OPTIONS = {
   exercise: { type: 'string' },
   angle: { type: 'string' },
+  reference: { type: 'string' },
   json: { type: 'boolean', default: false },
   help: { type: 'boolean', short: 'h', default: false },
 } as const;
@@ -22,6 +23,8 @@ const FILMABLE_EXERCISES = BUILT_IN_EXERCISES.flatMap(({ id, profileId }) =>
 export interface AnalyzeRequest {
   filePath: string;
   setup: FilmingSetup;
+  /** An earlier set of the same session. */
+  referencePath?: string;
   isJson: boolean;
 }
 
@@ -33,5 +36,10 @@ export function parseAnalyzeArguments(args: string[]): AnalyzeRequest | 'help' {
   const exerciseId = parseChoice('exercise', values.exercise, exerciseIds);
   const { profileId } = getItem(FILMABLE_EXERCISES, exerciseIds.indexOf(exerciseId));
   const cameraAngle = parseChoice('angle', values.angle, getOfferedAngles(getProfile(profileId)));
-  return { filePath, setup: { exerciseId, profileId, cameraAngle }, isJson: values.json };
+  return {
+    filePath,
+    setup: { exerciseId, profileId, cameraAngle },
+    referencePath: values.reference,
+    isJson: values.json,
+  };
 }

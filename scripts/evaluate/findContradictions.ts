@@ -125,7 +125,9 @@ function checkHeadline(text: string, report: SetReport): Claims {
   return {
     'no flag': allResults.every(({ state }) => state !== 'flagged'),
     'no partial rep': report.reps.every((rep) => !rep.isPartial),
-    'a measured position': results.length > 0,
+    'a measured position': results.some(
+      ({ metric }) => metric !== 'footing' && metric !== 'headNeck',
+    ),
     'spreads within tolerance': results.every(isSpreadWithinTolerance),
     'the count of reps': statedCount === undefined || statedCount === measuredReps.length,
     'every rep measured':

@@ -33,6 +33,11 @@ export function isPoseMetric(metric: Metric): boolean {
   return metric !== 'tempo' && metric !== 'consistency';
 }
 
+/** A set needs one of these to be called alike: steady feet or a steady head say too little. */
+export function isEssentialMetric(metric: Metric): boolean {
+  return isPoseMetric(metric) && metric !== 'footing' && metric !== 'headNeck';
+}
+
 export function getFaultDirection(profile: AnalysisProfile, metric: Metric): FaultDirection {
   if (metric === 'tempo' || metric === 'consistency') return 'either';
   return profile.metrics[metric]?.faultDirection ?? 'either';

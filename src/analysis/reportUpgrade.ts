@@ -2,7 +2,7 @@ import type { MetricResult, ReasonCode, Rep, SetReport } from './setReport';
 
 type VersionOneRep = Pick<Rep, 'index' | 'startMs' | 'bottomMs' | 'endMs' | 'score'>;
 
-/** Version 1 stored sentences. Only `text` holds information that the values lack. */
+/** Version 1 stored sentences. Only `text` and `note` hold information that the values lack. */
 interface VersionOneMetricResult extends Pick<
   MetricResult,
   | 'metric'
@@ -22,6 +22,7 @@ interface VersionOneMetricResult extends Pick<
   | 'repOriginTimesMs'
 > {
   text: string;
+  note: string | null;
 }
 
 export interface VersionOneReport extends Pick<
@@ -73,7 +74,7 @@ function upgradeMetricResult(result: VersionOneMetricResult): MetricResult {
     femurAllowance: 0,
     noiseAllowance: 0,
     deviation: result.deviation,
-    exemption: null,
+    exemption: result.note?.startsWith('A difference of up to') ? 'smallDifference' : null,
     repValues: result.repValues,
     repTimesMs: result.repTimesMs,
     repOriginTimesMs: result.repOriginTimesMs,

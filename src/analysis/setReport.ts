@@ -129,6 +129,7 @@ export interface SetComparison {
 export interface SetReport {
   analysisVersion: number;
   status: 'analysed' | 'failed';
+  /** Also set in an analysed report that was recomputed, and would now have failed. */
   failureReason: FailureReason | null;
   reps: Rep[];
   bestRepIndex: number | null;

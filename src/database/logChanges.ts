@@ -3,6 +3,7 @@ import type { Session } from '@/domain/session';
 import type { TargetChange } from '@/domain/streak';
 import type { WorkoutSet } from '@/domain/workoutSet';
 import type { ExerciseId, LoggingMode } from '@/exercises/library/exercise';
+import { FilmedSetChanges } from './filmedSetChanges';
 
 /** An update that changes none of these fields leaves the form issues and femur samples as they are. */
 const ANALYSIS_INPUTS: (keyof WorkoutSet)[] = [
@@ -46,6 +47,7 @@ export class LogChanges {
   readonly addedAnalyzedSets: WorkoutSet[] = [];
   readonly removedAnalyzedSets: WorkoutSet[] = [];
   readonly changesByExercise = new Map<ExerciseId, ExerciseChanges>();
+  readonly filmedSets = new FilmedSetChanges();
   /** Is null unless the write saves a target history. */
   targetHistory: TargetChange[] | null = null;
 
@@ -64,8 +66,14 @@ export class LogChanges {
       }
       if (after) this.getExerciseChanges(after.exerciseId).addedSets.set(after.id, after);
     }
+    this.filmedSets.recordSetChange(before, after);
     if (!ANALYSIS_INPUTS.some(isChanged)) return;
-    if (before?.status === 'analysed') this.removedAnalyzedSets.push(before);
+    if (before?.status === 'analysed') {
+      // A second update in one write replaces the first, which was never stored.
+      const addedIndex = this.addedAnalyzedSets.findIndex(({ id }) => id === before.id);
+      if (addedIndex >= 0) this.addedAnalyzedSets.splice(addedIndex, 1);
+      else this.removedAnalyzedSets.push(before);
+    }
     if (after?.status === 'analysed') this.addedAnalyzedSets.push(after);
   }
 

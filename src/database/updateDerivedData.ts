@@ -7,6 +7,7 @@ import type { ExerciseId } from '@/exercises/library/exercise';
 import type { LogChanges } from './logChanges';
 import type { Repositories } from './repositories/createRepositories';
 import { updateRecords } from './updateRecords';
+import { updateSetComparisons } from './updateSetComparisons';
 
 const MIN_WEEK_START: LocalDate = '1970-01-05';
 
@@ -77,6 +78,7 @@ export async function updateDerivedData(
   changes: LogChanges,
 ): Promise<void> {
   await updateWeeks(repositories, changes);
+  await updateSetComparisons(repositories, changes.filmedSets);
   const changedSets = [...changes.addedAnalyzedSets, ...changes.removedAnalyzedSets];
   for (const exerciseId of listExerciseIds(changedSets)) {
     await updateFormIssues(repositories, changes, exerciseId);

@@ -5,7 +5,7 @@ export const FREE_ANALYSES_PER_MONTH = 6;
 
 export interface Allowance {
   isPro: boolean;
-  /** Counts the analyses in the current local month, with or without Pro. */
+  /** Counts the free analyses used in the current local month. */
   usedCount: number;
   /** Counts the free analyses that remain in the current local month. */
   remainingCount: number;

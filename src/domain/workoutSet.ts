@@ -122,7 +122,7 @@ export function summarizeReport(report: SetReport): SetOutcome {
   const isAnalyzed = report.status === 'analysed';
   return {
     status: report.status,
-    failureReason: report.failureReason,
+    failureReason: isAnalyzed ? null : report.failureReason,
     metricSummaries: isAnalyzed
       ? report.metrics.map((result) => summarizeMetric(result, report))
       : [],

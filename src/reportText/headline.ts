@@ -1,4 +1,4 @@
-import { getSpread, isCompared, isPoseMetric } from '@/analysis/repValues';
+import { getSpread, isCompared, isEssentialMetric, isPoseMetric } from '@/analysis/repValues';
 import type { MetricResult, SetReport } from '@/analysis/setReport';
 import { getMetricTitle } from '@/exercises/labels';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
@@ -57,7 +57,8 @@ function formatUnflaggedHeadline(report: SetReport): RichText {
     ({ index }) => results.filter((result) => result.repValues[index] !== null).length,
   );
   const measuredCount = valueCounts.filter((valueCount) => valueCount > 0).length;
-  if (measuredCount < 2) return composeText`Too little was seen to compare`;
+  const hasEvidence = measuredCount >= 2 && results.some(({ metric }) => isEssentialMetric(metric));
+  if (!hasEvidence || report.failureReason) return composeText`Too little was seen to compare`;
 
   const matched = emphasize('matched', 'accent');
   if (findWideSpreadResult(report)) return composeText`Reps varied, with none flagged`;

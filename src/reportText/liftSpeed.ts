@@ -1,9 +1,8 @@
 import { listRepValues, listUnmeasuredRepIndices } from '@/analysis/repValues';
 import type { SetReport } from '@/analysis/setReport';
 import { findMaximum } from '@/math/arrays';
-import { computeMedian } from '@/math/statistics';
 import { formatRepList } from './formatList';
-import { formatValue, formatValuePair } from './formatValue';
+import { formatValue } from './formatValue';
 import { capitalizeText, composeText, emphasize, type RichText } from './richText';
 
 /** Smaller differences are within the error of the speeds, so no rep is named. */
@@ -20,15 +19,6 @@ export interface LiftSpeedSummary {
   detail: string;
 }
 
-/** Returns each set's median lifting time, as in "0.9 s → 1.4 s"; null unless both have one. */
-export function formatLiftingTimes(fromReport: SetReport, toReport: SetReport): string | null {
-  const [fromSeconds, toSeconds] = [fromReport, toReport].map(({ reps }) => {
-    const timesMs = reps.flatMap((rep) => (rep.isPartial ? [] : (rep.liftingTimeMs ?? [])));
-    return timesMs.length > 0 ? computeMedian(timesMs) / 1000 : undefined;
-  });
-  return fromSeconds && toSeconds ? formatValuePair(fromSeconds, toSeconds, 'second') : null;
-}
-
 /** Returns null with fewer than two measured reps. */
 export function summarizeLiftSpeed({ reps }: SetReport): LiftSpeedSummary | null {
   const percents = reps.map((rep) => rep.relativeSpeedPercent);
@@ -43,7 +33,7 @@ export function summarizeLiftSpeed({ reps }: SetReport): LiftSpeedSummary | null
   const amount = formatValue(slowdownPercent, 'percent');
   const evenText =
     slowdownPercent === 0
-      ? composeText`No measured rep was slower than another`
+      ? composeText`No slowdown`
       : composeText`Speed stayed within ${emphasize(amount)} of your fastest`;
   const formatLift = (repIndex: number): string =>
     `${formatValue((reps[repIndex]?.liftingTimeMs ?? 0) / 1000, 'second')} on rep ${repIndex + 1}`;

@@ -81,7 +81,7 @@ describe('a metric without a flag', () => {
   test('states a wide spread of lowering times with its exemption', () => {
     const override = { state: 'ok', flaggedRepIndices: [], exemption: 'smallDifference' };
     expect(formatSentence('tempo', [0.8, 0.8, 0.5], { override })).toBe(
-      'Lowering time ranged from 0.5 s to 0.8 s. Not flagged: the difference is too small to measure reliably.',
+      'Lowering time ranged from 0.5 s to 0.8 s. Not flagged: the difference is too small to matter.',
     );
   });
 });

@@ -60,7 +60,7 @@ test.each([
     { values: { trunk: [30, 31, 32] }, speedPercents: [100, 80, 40] },
   ],
   ['Cut short on rep 3', { values: { trunk: [30, 31, 32] }, partialRepIndices: [2] }],
-  ['Too little was seen to compare', { values: { tempo: [1, 1, 1] } }],
+  ['Too little was seen to compare', { values: { tempo: [1, 1, 1], footing: [0, 0, 0] } }],
   ['One rep, nothing to compare yet', { values: { trunk: [30] } }],
 ])('the headline is "%s"', (expectedHeadline, options) => {
   expect(getAnswer(options).headline).toBe(expectedHeadline);

@@ -13,8 +13,8 @@ export interface SetFinding {
 }
 
 export function toChange(comparison: SetMetricComparison): Change {
-  const { measurementId, phase, unit, referenceValue, value } = comparison;
-  return { measurementId, phase, unit, fromValue: referenceValue, toValue: value };
+  const { measurementId, phase, unit, side, referenceValue, value } = comparison;
+  return { measurementId, phase, unit, side, fromValue: referenceValue, toValue: value };
 }
 
 /** Returns the flags against the session's best set, the largest in tolerances first. */

@@ -8,7 +8,7 @@ import { getBasisSuffix, getMeasurementName } from './wording';
 
 const EXEMPTION_SENTENCES: Record<Exemption, string> = {
   nearReference: 'Not flagged: no rep was that far from both your best and your typical rep.',
-  smallDifference: 'Not flagged: the difference is too small to measure reliably.',
+  smallDifference: 'Not flagged: the difference is too small to matter.',
   withinUncertainty: 'Not flagged: tracking noise could explain the difference.',
   kneesOutsideFeet: 'Not flagged: your knees stayed outside your feet.',
 };

@@ -1,4 +1,5 @@
-import type { MetricResult, ReasonCode, SetReport } from '@/analysis/setReport';
+import { isEssentialMetric, isPoseMetric } from '@/analysis/repValues';
+import type { ReasonCode, SetReport } from '@/analysis/setReport';
 import type { AnalysisSetup, CameraAngle } from '@/exercises/identifiers';
 import { BODY_PART_LABELS, CAMERA_ANGLE_PHRASES } from '@/exercises/labels';
 import { getProfile } from '@/exercises/profiles/catalog';
@@ -20,11 +21,6 @@ export interface UnseenCause {
 
 const CONSEQUENCE = 'so your form was not checked.';
 
-/** A set needs one of these. Hidden feet or a hidden head never make it fail. */
-function isEssential({ metric }: MetricResult): boolean {
-  return metric !== 'footing' && metric !== 'headNeck';
-}
-
 /** Returns the cause that the lifter should remove first, for a noVisibleMetric report. */
 export function getUnseenCause(report: SetReport | null, setup: AnalysisSetup): UnseenCause {
   const { cameraAngle } = setup;
@@ -39,7 +35,10 @@ export function getUnseenCause(report: SetReport | null, setup: AnalysisSetup): 
     return { code: 'cameraAngle', label: 'Angle hides it', sentence, suggestedAngle };
   }
 
-  const results = (report?.metrics ?? []).filter(isEssential);
+  // Hidden feet or a hidden head never make a set fail.
+  const results = (report?.metrics ?? []).filter(
+    ({ metric }) => isEssentialMetric(metric) || !isPoseMetric(metric),
+  );
   const hasReason = (code: ReasonCode): boolean =>
     results.some(({ reasonCode }) => reasonCode === code);
   if (hasReason('hiddenBodyPart')) {

@@ -103,7 +103,7 @@ function isPull({ pattern }: AnalysisProfile): boolean {
 
 const KNEE_WORDING = { name: 'knee position', basis: 'thigh length', describe: describeKnees };
 
-const WORDINGS: Record<MeasurementId | 'sidewaysLean' | 'hipShift', MeasurementWording> = {
+const WORDINGS: Record<MeasurementId, MeasurementWording> = {
   thighAngle: { name: 'thigh angle', describe: () => [SHALLOWER, DEEPER] },
   hipAngle: {
     name: 'hip angle',

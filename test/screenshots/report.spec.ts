@@ -22,7 +22,9 @@ test('report with a video', async ({ page, preview, capture }) => {
   await getButton(page, 'Analyse').click();
 
   await expectHeading(page, 'Chest dropped on rep 4');
-  await expect(page.getByRole('img', { name: /Rep 4.*flagged\. Highlighted: trunk/ })).toBeVisible();
+  await expect(
+    page.getByRole('img', { name: /Rep 4.*flagged\. Highlighted: trunk/ }),
+  ).toBeVisible();
   await expect.poll(() => getVideoTime(page)).toBeGreaterThan(0.5);
   await capture('report', { isScrolled: true });
 

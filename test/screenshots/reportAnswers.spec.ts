@@ -24,29 +24,48 @@ test.beforeEach(({ page }) => page.emulateMedia({ reducedMotion: 'reduce' }));
 
 test('a session of answers', async ({ page, preview, capture }) => {
   await preview.open();
-  await openSquats(page, 'All 5 reps matched', { sequence: createSquats([1, 0, 1, 2, 2]), weightKg: 100 });
+  await openSquats(page, 'All 5 reps matched', {
+    sequence: createSquats([1, 0, 1, 2, 2]),
+    weightKg: 100,
+  });
   await capture('answer-clean', { isScrolled: true });
   await getButton(page, 'Close').click();
 
-  const grindingSequence = slowLifts(createSquats([1, 0, 2, 12, 15]), SETUP, [1.04, 1, 1.1, 1.35, 1.75]);
-  await openSquats(page, 'Chest dropped on reps 4 and 5', { sequence: grindingSequence, video: 'damaged' });
+  const grindingSequence = slowLifts(
+    createSquats([1, 0, 2, 12, 15]),
+    SETUP,
+    [1.04, 1, 1.1, 1.35, 1.75],
+  );
+  await openSquats(page, 'Chest dropped on reps 4 and 5', {
+    sequence: grindingSequence,
+    video: 'damaged',
+  });
   await capture('answer-flagged', { isScrolled: true });
   await getButton(page, /^Rep 3,/).click();
   await capture('answer-rep-selected');
   await page.getByTestId('checks-ok').click();
   await page.getByTestId('checks-notVisible').click();
-  await capture('answer-checks-open', { isScrolled: true, subject: page.getByTestId('checks-notVisible') });
+  await capture('answer-checks-open', {
+    isScrolled: true,
+    subject: page.getByTestId('checks-notVisible'),
+  });
   await getButton(page, 'Close').click();
 
   await openSquats(page, 'Chest dropped on rep 5', { sequence: createSquats([0, 0, 0, 1, 10]) });
   await capture('answer-cue-closer');
   await getButton(page, 'Close').click();
 
-  await openSquats(page, /^Chest dropped/, { sequence: createSquats([11, 12, 11, 12, 13]), weightKg: 115 });
+  await openSquats(page, /^Chest dropped/, {
+    sequence: createSquats([11, 12, 11, 12, 13]),
+    weightKg: 115,
+  });
   await capture('answer-against-best-set', { isScrolled: true });
   await getButton(page, 'Close').click();
 
-  await openSquats(page, 'All 5 reps matched', { sequence: createSquats([1, 0, 1, 2, 2]), weightKg: 105 });
+  await openSquats(page, 'All 5 reps matched', {
+    sequence: createSquats([1, 0, 1, 2, 2]),
+    weightKg: 105,
+  });
   await expect(page.getByText('“Chest up” worked')).toBeVisible();
   await capture('answer-cue-worked');
 });
@@ -54,17 +73,34 @@ test('a session of answers', async ({ page, preview, capture }) => {
 test('long, partial and unmeasured sets', async ({ page, preview, capture }) => {
   await preview.open();
   const hideRep = (sequence, repIndex) =>
-    editKeypoints(sequence, /Shoulder|Ear|Knee|Toe/, () => ({ confidence: 0.1 }), findRepSpan(sequence, SETUP, repIndex));
+    editKeypoints(
+      sequence,
+      /Shoulder|Ear|Knee|Toe/,
+      () => ({ confidence: 0.1 }),
+      findRepSpan(sequence, SETUP, repIndex),
+    );
   const fiveReps = createSquats([1, 0, 1, 2, 1]);
   const reports = [
-    ['slowed', 'Rep 5 slowed, positions matched', { sequence: slowLifts(fiveReps, SETUP, [1, 1, 1.2, 1.5, 2.6]) }],
+    [
+      'slowed',
+      'Rep 5 slowed, positions matched',
+      { sequence: slowLifts(fiveReps, SETUP, [1, 1, 1.2, 1.5, 2.6]) },
+    ],
     ['unmeasured', 'The 4 measured reps matched', { sequence: hideRep(fiveReps, 2) }],
     ['partial', / on rep 5$/, { sequence: hideRep(cutRepShort(fiveReps, SETUP, 4, 0.45), 2) }],
-    ['ten-reps', 'Chest dropped on reps 8 to 10', { sequence: createSquats([1, 0, 1, 2, 2, 4, 5, 12, 13, 16]), repCount: 10 }],
+    [
+      'ten-reps',
+      'Chest dropped on reps 8 to 10',
+      { sequence: createSquats([1, 0, 1, 2, 2, 4, 5, 12, 13, 16]), repCount: 10 },
+    ],
     [
       'cut-short',
       /reps matched$/,
-      { sequence: trimSequence(fiveReps, 0, findRepSpan(fiveReps, SETUP, 3).fromMs + 1600), isInterrupted: true, cue: { metric: 'trunk', timeMs: 8000, text: 'Chest up' } },
+      {
+        sequence: trimSequence(fiveReps, 0, findRepSpan(fiveReps, SETUP, 3).fromMs + 1600),
+        isInterrupted: true,
+        cue: { metric: 'trunk', timeMs: 8000, text: 'Chest up' },
+      },
     ],
   ] as const;
   for (const [name, heading, request] of reports) {
@@ -73,7 +109,13 @@ test('long, partial and unmeasured sets', async ({ page, preview, capture }) => 
     await getButton(page, 'Close').click();
   }
 
-  const sequence = editKeypoints(fiveReps, /Knee|Ankle|Toe|Shoulder|Ear/, () => ({ confidence: 0.4 }));
-  await openSquats(page, 'We couldn’t see this set', { sequence, scenario: 'twoReps', video: 'playable' });
+  const sequence = editKeypoints(fiveReps, /Knee|Ankle|Toe|Shoulder|Ear/, () => ({
+    confidence: 0.4,
+  }));
+  await openSquats(page, 'We couldn’t see this set', {
+    sequence,
+    scenario: 'twoReps',
+    video: 'playable',
+  });
   await capture('answer-not-seen', { isScrolled: true });
 });

@@ -1,11 +1,13 @@
 import type { FilmingSetup } from '@/domain/filmingSetup';
 import type { LocalDate } from '@/domain/localDate';
+import { summarizeReport } from '@/domain/workoutSet';
 import type { ProfileId } from '@/exercises/identifiers';
 import type { PoseSequence } from '@/pose/poseSequence';
 import { analyzeSet } from '@/useCases/filming/analyzeSet';
 import { createDraft, finishDraft } from '@/useCases/filming/drafts';
 import { saveSet } from '@/useCases/log/sets';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
+import { createReport, SIDE_BACK_SQUAT } from '../fixtures/reportBuilder';
 import type { TestServices } from './createTestServices';
 
 interface SetOptions {
@@ -46,6 +48,18 @@ export async function filmSet(services: TestServices, options: FilmOptions = {})
 export async function filmAnalyzedSet(services: TestServices, options: FilmOptions = {}) {
   const set = await filmSet(services, options);
   expect(await analyzeSet(services, { setId: set.id })).toEqual({ outcome: 'analysed' });
+  return set;
+}
+
+/** Returns a set whose report is from analysis version 1, and flags depth whatever `sequence` shows. */
+export async function filmOutdatedSet(services: TestServices, sequence: PoseSequence) {
+  const set = await filmSet(services, { sequence });
+  const report = createReport({ values: { depth: [0, 0, 20] }, analysisVersion: 1 });
+  await services.database.write(async ({ sets, reports, cueReferences }) => {
+    sets.update(set, { ...summarizeReport(report), analysisVersion: null });
+    await reports.save(set.id, report);
+    await cueReferences.save(set.id, { ...sequence, frames: [] }, SIDE_BACK_SQUAT);
+  });
   return set;
 }
 

@@ -16,10 +16,13 @@ export class AllowanceRepository {
     return computeAllowance(usage?.analysisCount ?? 0, entitlement, nowMs);
   }
 
-  /** Returns false, and changes nothing, when no analysis remains in the month of nowMs. */
+  /**
+   * Returns false, and changes nothing, when no analysis remains in the month of nowMs. An analysis
+   * on Pro is not counted, so that it is never taken for a free one after Pro lapses.
+   */
   async chargeAnalysis(nowMs: number): Promise<boolean> {
-    const { canAnalyze, usedCount } = await this.get(nowMs);
-    if (canAnalyze) await this.saveUsedCount(nowMs, usedCount + 1);
+    const { isPro, canAnalyze, usedCount } = await this.get(nowMs);
+    if (canAnalyze && !isPro) await this.saveUsedCount(nowMs, usedCount + 1);
     return canAnalyze;
   }
 

@@ -49,14 +49,14 @@ export function createRepositories(transaction: Transaction, changes: LogChanges
   const state = new StateRepository(transaction, changes);
   return {
     allowance: new AllowanceRepository(transaction, state),
-    cueReferences: new CueReferenceRepository(transaction),
+    cueReferences: new CueReferenceRepository(transaction, changes.filmedSets),
     drafts: new DraftRepository(transaction),
     exercises: new ExerciseRepository(transaction, changes),
     exerciseUsage: new ExerciseUsageRepository(transaction),
     formIssues: new FormIssueRepository(transaction),
     keypoints: new KeypointRepository(transaction),
     records: new RecordRepository(transaction),
-    reports: new ReportRepository(transaction),
+    reports: new ReportRepository(transaction, changes.filmedSets),
     routines: new RoutineRepository(transaction),
     sessions: new SessionRepository(transaction, changes),
     sets: new SetRepository(transaction, changes),

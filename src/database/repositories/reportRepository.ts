@@ -1,10 +1,14 @@
 import { upgradeReport } from '@/analysis/reportUpgrade';
 import type { SetReport } from '@/analysis/setReport';
+import type { FilmedSetChanges } from '../filmedSetChanges';
 import { reportsTable } from '../tables';
 import type { Transaction } from '../transaction';
 
 export class ReportRepository {
-  constructor(private readonly transaction: Transaction) {}
+  constructor(
+    private readonly transaction: Transaction,
+    private readonly changes: FilmedSetChanges,
+  ) {}
 
   /** Returns null when the report is missing or its JSON is damaged. */
   async find(setId: string): Promise<SetReport | null> {
@@ -17,7 +21,13 @@ export class ReportRepository {
   }
 
   save(setId: string, report: SetReport): Promise<void> {
+    this.changes.reports.set(setId, report);
     return this.transaction.upsert(reportsTable, { id: setId, report });
+  }
+
+  /** The report must be stored already, or saved earlier in this write. */
+  update(setId: string, report: SetReport): void {
+    this.transaction.update(reportsTable, { id: setId, report });
   }
 
   delete(setId: string): void {

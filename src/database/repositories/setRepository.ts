@@ -84,6 +84,15 @@ export class SetRepository {
     return this.transaction.findFirst(setsTable, isOfExercise, IS_ANALYZED, NEWEST_FIRST);
   }
 
+  /** Returns the latest analysed set that only a version before analysisVersion has read. */
+  findLatestOutdated(analysisVersion: number): Promise<WorkoutSet | null> {
+    const isOutdated = Q.or(
+      Q.where('analysisVersion', null),
+      Q.where('analysisVersion', Q.lt(analysisVersion)),
+    );
+    return this.transaction.findFirst(setsTable, IS_ANALYZED, isOutdated, NEWEST_FIRST);
+  }
+
   countAll(): Promise<number> {
     return this.transaction.count(setsTable);
   }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash-2';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { useState, type ReactNode } from 'react';
@@ -9,6 +10,7 @@ import { useDeleteSetSheet } from '@/components/DeleteSetSheet';
 import { useAction } from '@/components/hooks/useAction';
 import { useExercise } from '@/components/hooks/useExercise';
 import { useSettings } from '@/components/hooks/useSettings';
+import type { FilmingSetup } from '@/domain/filmingSetup';
 import { CAMERA_ANGLE_LABELS } from '@/exercises/labels';
 import { Icon } from '@/ui/content/Icon';
 import { IconButton } from '@/ui/controls/Button';
@@ -23,10 +25,18 @@ import { Column } from '@/ui/layout/Stack';
 import { navigateBack } from '@/ui/navigation';
 import { deleteSetVideo } from '@/useCases/filming/storage';
 import type { FilmedSet } from './filmedSet';
+import { RetrySheet } from './status/RetrySheet';
 
-type MenuPage = 'actions' | 'deleteVideo' | 'deleteSet';
+type MenuPage = 'actions' | 'correct' | 'deleteVideo' | 'deleteSet';
 
-function SetMenu({ filmedSet, onClose }: { filmedSet: FilmedSet; onClose(): void }): ReactNode {
+interface SetMenuProps {
+  filmedSet: FilmedSet;
+  /** Adds the correction of the exercise and angle to the menu. */
+  onCorrect?(setup: FilmingSetup): void;
+  onClose(): void;
+}
+
+function SetMenu({ filmedSet, onCorrect, onClose }: SetMenuProps): ReactNode {
   const { set, setNumber } = filmedSet;
   const [page, setPage] = useState<MenuPage>('actions');
   const showToast = useShowToast();
@@ -64,6 +74,14 @@ function SetMenu({ filmedSet, onClose }: { filmedSet: FilmedSet; onClose(): void
     );
   }
 
+  if (page === 'correct' && onCorrect) {
+    const correctSet = (setup: FilmingSetup): void => {
+      onClose();
+      onCorrect(setup);
+    };
+    return <RetrySheet initialSetup={filmedSet.setup} onClose={onClose} onRetry={correctSet} />;
+  }
+
   const editSet = (): void => {
     onClose();
     router.push({ pathname: '/set-entry', params: { setId: set.id } });
@@ -77,6 +95,14 @@ function SetMenu({ filmedSet, onClose }: { filmedSet: FilmedSet; onClose(): void
             leading={<Icon icon={Pencil} />}
             onPress={editSet}
           />
+          {onCorrect && (
+            <ListRow
+              title="Change exercise or angle"
+              subtitle="Analyses this set again, free"
+              leading={<Icon icon={RotateCw} />}
+              onPress={() => setPage('correct')}
+            />
+          )}
           {set.videoFileName !== null && (
             <ListRow
               title="Delete video only"
@@ -97,12 +123,15 @@ function SetMenu({ filmedSet, onClose }: { filmedSet: FilmedSet; onClose(): void
   );
 }
 
-interface ReportHeaderProps {
-  filmedSet: FilmedSet;
+interface ReportHeaderProps extends Omit<SetMenuProps, 'onClose'> {
   hasMenu?: boolean;
 }
 
-export function ReportHeader({ filmedSet, hasMenu = true }: ReportHeaderProps): ReactNode {
+export function ReportHeader({
+  filmedSet,
+  onCorrect,
+  hasMenu = true,
+}: ReportHeaderProps): ReactNode {
   const { set, setup, setNumber } = filmedSet;
   const { unit } = useSettings();
   const exerciseName = useExercise(setup.exerciseId).name;
@@ -117,7 +146,9 @@ export function ReportHeader({ filmedSet, hasMenu = true }: ReportHeaderProps): 
           hasMenu && <IconButton label="More" icon={Ellipsis} onPress={() => setIsMenuOpen(true)} />
         }
       />
-      {isMenuOpen && <SetMenu filmedSet={filmedSet} onClose={() => setIsMenuOpen(false)} />}
+      {isMenuOpen && (
+        <SetMenu filmedSet={filmedSet} onCorrect={onCorrect} onClose={() => setIsMenuOpen(false)} />
+      )}
     </>
   );
 }

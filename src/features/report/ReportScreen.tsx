@@ -11,8 +11,7 @@ import { QueryFallback } from '@/ui/feedback/QueryFallback';
 import { NavigationBar } from '@/ui/layout/NavigationBar';
 import { Screen } from '@/ui/layout/Screen';
 import { navigateBack } from '@/ui/navigation';
-import { AnalyzedReport } from './analyzed/AnalyzedReport';
-import { UnanalyzedReport } from './status/UnanalyzedReport';
+import { FilmedReport } from './FilmedReport';
 
 export function ReportScreen(): ReactNode {
   const params = useLocalSearchParams<{ setId: string; analyze?: string; metric?: string }>();
@@ -49,21 +48,11 @@ export function ReportScreen(): ReactNode {
   }
 
   const filmedSet = { ...details, setup: { exerciseId, profileId, cameraAngle } };
-  if (status === 'analysed' && details.report) {
-    const initialMetric = METRICS.find((metric) => metric === params.metric);
-    return (
-      <AnalyzedReport
-        key={setId}
-        filmedSet={filmedSet}
-        report={details.report}
-        initialMetric={initialMetric}
-      />
-    );
-  }
   return (
-    <UnanalyzedReport
+    <FilmedReport
       key={setId}
       filmedSet={filmedSet}
+      initialMetric={METRICS.find((metric) => metric === params.metric)}
       isStartedAtMount={params.analyze === '1'}
       refreshSet={query.refetch}
     />

@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useSettings } from '@/components/hooks/useSettings';
 import { useTheme } from '@/ui/theme/useTheme';
+import { ReportRecomputation } from './ReportRecomputation';
 import { RestEndHaptic } from './RestEndHaptic';
 import { RestEndNotification } from './RestEndNotification';
 import { useEntitlementRefresh } from './useEntitlementRefresh';
@@ -59,6 +60,7 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="welcome" options={{ animation: 'fade' }} />
         </Stack.Protected>
       </Stack>
+      <ReportRecomputation />
       <RestEndHaptic />
       <RestEndNotification />
     </>

@@ -1,12 +1,13 @@
 import { analyzeSequence } from '@/analysis/analyzeSequence';
 import { findAngleMismatch } from '@/analysis/cameraAngle';
-import type { SetReport } from '@/analysis/setReport';
+import type { FailureReason, SetReport } from '@/analysis/setReport';
 import { getAnalysisSetup, type FilmingSetup } from '@/domain/filmingSetup';
 import { isTrackingSparse } from '@/domain/trackingDensity';
 import { summarizeReport, type WorkoutSet } from '@/domain/workoutSet';
 import type { CameraAngle } from '@/exercises/identifiers';
 import type { PoseSequence } from '@/pose/poseSequence';
 import type { Services } from '@/services/services';
+import { getModificationMs } from '../log/workoutStore';
 import { readProfileId } from './drafts';
 import { trackSavedVideo, type TrackingFailure, type TrackingOptions } from './trackSavedVideo';
 import { findVideoUri } from './videoFiles';
@@ -18,6 +19,8 @@ export type AnalysisResult =
       outcome:
         'analysed' | 'failed' | 'limitReached' | 'setMissing' | 'analysisError' | KeypointFailure;
     }
+  /** The corrected setup of an analysed set gave no report, so the set is unchanged. */
+  | { outcome: 'notCorrected'; failureReason: FailureReason }
   | { outcome: 'wrongAngle'; detectedAngle: CameraAngle };
 
 interface AnalyzeSetInput extends TrackingOptions {
@@ -43,8 +46,8 @@ async function loadKeypoints(
   const isUsable =
     storedSequence !== null && !isTrackingSparse(storedSequence, set.videoDurationMs ?? 0);
   const storedKeypoints = isUsable ? { sequence: storedSequence, isNew: false } : null;
-  // The tracker's search depends on the exercise, so a corrected exerciseId requires a new decode.
-  const isRetry = set.status === 'failed' || set.exerciseId !== input.setup.exerciseId;
+  // The tracker's search depends on the profile, so a corrected profileId requires a new decode.
+  const isRetry = set.status === 'failed' || set.profileId !== input.setup.profileId;
   if (storedKeypoints && !isRetry) return storedKeypoints;
   const uri = await findVideoUri(services, set.videoFileName);
   if (uri === null) return storedKeypoints ?? 'videoMissing';
@@ -52,9 +55,14 @@ async function loadKeypoints(
   return result.outcome === 'tracked' ? { sequence: result.sequence, isNew: true } : result.outcome;
 }
 
+function hasSetup(set: WorkoutSet, setup: AnalyzeSetInput['setup']): boolean {
+  return !setup || (setup.exerciseId === set.exerciseId && setup.cameraAngle === set.cameraAngle);
+}
+
 /**
- * Analyses a pending set, or retries a failed one from its video. The report, the status and the
- * charge are one batch, and only the outcome analysed is charged.
+ * Analyses a pending set, retries a failed one from its video, or corrects the setup of an analysed
+ * one. The report, the status and the charge are one batch, and a set is charged once, when it
+ * becomes analysed.
  */
 export async function analyzeSet(
   services: Services,
@@ -70,9 +78,9 @@ export async function analyzeSet(
     }),
   );
   if (!set) return { outcome: 'setMissing' };
-  if (set.status === 'analysed') return { outcome: 'analysed' };
+  if (set.status === 'analysed' && hasSetup(set, input.setup)) return { outcome: 'analysed' };
   if (set.profileId === null || set.cameraAngle === null) return { outcome: 'videoMissing' };
-  if (!allowance.canAnalyze) return { outcome: 'limitReached' };
+  if (set.status !== 'analysed' && !allowance.canAnalyze) return { outcome: 'limitReached' };
 
   const { exerciseId = set.exerciseId, cameraAngle = set.cameraAngle } = input.setup ?? {};
   const profileId =
@@ -94,6 +102,8 @@ export async function analyzeSet(
           report: analyzeSequence(sequence, {
             ...getAnalysisSetup(setup),
             femurTibiaRatio: femurRatio.mean,
+            // A cue that was given for another exercise or angle says nothing about this report.
+            cue: hasSetup(set, setup) ? set.cue : null,
           }),
         };
   } catch (error) {
@@ -105,24 +115,36 @@ export async function analyzeSet(
     // The set may have been deleted, edited or analysed by another call in the meantime.
     const currentSet = await repositories.sets.find(set.id);
     if (!currentSet) return { outcome: 'setMissing' };
-    if (currentSet.status === 'analysed') return { outcome: 'analysed' };
+    const isCharged = currentSet.status === 'analysed';
+    const isCorrection = !hasSetup(currentSet, input.setup);
+    if (isCharged && !isCorrection) return { outcome: 'analysed' };
     if (input.signal?.aborted) return { outcome: 'cancelled' };
-    const isChargeable = 'report' in analysis && analysis.report.status === 'analysed';
-    if (isChargeable && !(await repositories.allowance.chargeAnalysis(clock.getNowMs()))) {
-      return { outcome: 'limitReached' };
+    if (isCharged) {
+      if (!('report' in analysis)) return { outcome: 'wrongAngle', ...analysis };
+      const { failureReason } = analysis.report;
+      if (failureReason) return { outcome: 'notCorrected', failureReason };
+    } else if ('report' in analysis && analysis.report.status === 'analysed') {
+      const isAllowed = await repositories.allowance.chargeAnalysis(clock.getNowMs());
+      if (!isAllowed) return { outcome: 'limitReached' };
     }
+
     if (isNew) await repositories.keypoints.save(set.id, sequence);
-    if (isNew || exerciseId !== set.exerciseId || cameraAngle !== set.cameraAngle) {
-      await repositories.cueReferences.save(set.id, sequence, setup);
-    }
+    await repositories.cueReferences.save(set.id, sequence, setup);
+    const fields = {
+      ...setup,
+      ...(isCorrection && {
+        cue: null,
+        modifiedAtMs: getModificationMs(currentSet, clock.getNowMs()),
+      }),
+    };
     if ('report' in analysis) {
-      repositories.sets.update(currentSet, { ...setup, ...summarizeReport(analysis.report) });
+      repositories.sets.update(currentSet, { ...fields, ...summarizeReport(analysis.report) });
       await repositories.reports.save(set.id, analysis.report);
       return { outcome: analysis.report.status };
     }
     // The status is reset so that the next call analyses these keypoints without a second decode.
-    repositories.sets.update(currentSet, { ...setup, status: 'pending', failureReason: null });
+    repositories.sets.update(currentSet, { ...fields, status: 'pending', failureReason: null });
     repositories.reports.delete(set.id);
-    return { outcome: 'wrongAngle', detectedAngle: analysis.detectedAngle };
+    return { outcome: 'wrongAngle', ...analysis };
   });
 }

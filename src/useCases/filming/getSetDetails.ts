@@ -1,12 +1,19 @@
-import { analyzeSequence } from '@/analysis/analyzeSequence';
-import type { SetReport } from '@/analysis/setReport';
+import { isSamePosition } from '@/analysis/comparison/compareSets';
+import { ANALYSIS_VERSION, type SetReport } from '@/analysis/setReport';
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
 import { compareSets, numberSets, type NumberedSet, type WorkoutSet } from '@/domain/workoutSet';
 import type { PoseSequence } from '@/pose/poseSequence';
 import type { Services } from '@/services/services';
+import { reanalyzeSet } from './recomputeReports';
 import { findVideoUri } from './videoFiles';
 
-interface ReportedSet extends NumberedSet {
+interface ReferenceSet extends NumberedSet {
+  /** Holds its median lifting time and then this set's; null unless both were timed. */
+  liftingTimesMs: [number, number] | null;
+}
+
+interface PreviousSet {
+  set: WorkoutSet;
   report: SetReport;
 }
 
@@ -17,32 +24,56 @@ export interface SetDetails extends NumberedSet {
   videoUri: string | null;
   isInActiveSession: boolean;
   /** Is the set of report.setComparison. */
-  referenceSet: ReportedSet | null;
+  referenceSet: ReferenceSet | null;
   /** Is the exercise's last analysed set before this one, when it has the same session and position. */
-  previousSet: ReportedSet | null;
+  previousSet: PreviousSet | null;
 }
 
-/** An analysed set cannot be analysed again, so a damaged report is recomputed here, uncharged. */
+/** A damaged report of an analysed set is recomputed here, uncharged. */
 async function readReport(
   repositories: ReadRepositories,
   set: WorkoutSet,
 ): Promise<SetReport | null> {
-  const { id, status, profileId, cameraAngle } = set;
+  const { id, status } = set;
   const storedReport = await repositories.reports.find(id);
   if (storedReport) return storedReport;
   const sequence = status === 'analysed' ? await repositories.keypoints.find(id) : null;
-  if (!sequence || !profileId || !cameraAngle) return null;
-  const { mean: femurTibiaRatio } = await repositories.state.getFemurRatio();
-  const report = analyzeSequence(sequence, { profileId, cameraAngle, femurTibiaRatio });
-  return report.status === 'analysed' ? report : null;
+  return sequence && reanalyzeSet(set, sequence, (await repositories.state.getFemurRatio()).mean);
 }
 
-async function attachReport(
-  { reports }: ReadRepositories,
-  numberedSet: NumberedSet | undefined,
-): Promise<ReportedSet | null> {
-  const report = numberedSet && (await reports.find(numberedSet.set.id));
-  return report ? { ...numberedSet, report } : null;
+async function readReferenceSet(
+  { cueReferences }: ReadRepositories,
+  set: WorkoutSet,
+  referenceSet: NumberedSet | undefined,
+): Promise<ReferenceSet | null> {
+  if (!referenceSet) return null;
+  const referenceMs = (await cueReferences.find(referenceSet.set.id))?.liftingTimeMs;
+  const currentMs = (await cueReferences.find(set.id))?.liftingTimeMs;
+  return {
+    ...referenceSet,
+    liftingTimesMs: referenceMs && currentMs ? [referenceMs, currentMs] : null,
+  };
+}
+
+async function readPreviousSet(
+  { cueReferences, reports }: ReadRepositories,
+  set: WorkoutSet,
+  sessionSets: WorkoutSet[],
+): Promise<PreviousSet | null> {
+  const previousSet = sessionSets
+    .filter(
+      (other) => other.status === 'analysed' && other.id !== set.id && compareSets(other, set) < 0,
+    )
+    .sort(compareSets)
+    .at(-1);
+  if (!previousSet) return null;
+  const summaries = await cueReferences.listBySetIds([previousSet.id, set.id]);
+  const [first, second] = summaries.filter(
+    ({ analysisVersion }) => analysisVersion === ANALYSIS_VERSION,
+  );
+  if (!first || !second || !isSamePosition(first.position, second.position)) return null;
+  const report = await reports.find(previousSet.id);
+  return report && { set: previousSet, report };
 }
 
 export async function getSetDetails(
@@ -54,28 +85,17 @@ export async function getSetDetails(
     if (!set) return null;
     const sets = await repositories.sets.listBySessionExercise(set.sessionId, set.exerciseId);
     const activeSession = await repositories.sessions.findActive(services.clock.getNowMs());
-    const numberedSets = numberSets(sets.sort(compareSets));
+    const numberedSets = numberSets(sets);
+    const findNumberedSet = (id?: string): NumberedSet | undefined =>
+      numberedSets.find((numbered) => numbered.set.id === id);
     const report = await readReport(repositories, set);
-    const previousSet = numberedSets
-      .filter(
-        (other) =>
-          other.set.status === 'analysed' &&
-          other.set.id !== setId &&
-          compareSets(other.set, set) < 0,
-      )
-      .at(-1);
+    const referenceSet = findNumberedSet(report?.setComparison?.referenceSetId);
     return {
       set,
-      referenceSet: await attachReport(
-        repositories,
-        numberedSets.find((other) => other.set.id === report?.setComparison?.referenceSetId),
-      ),
-      previousSet:
-        previousSet?.set.cameraAngle === set.cameraAngle
-          ? await attachReport(repositories, previousSet)
-          : null,
-      setNumber: numberedSets.find((numbered) => numbered.set.id === setId)?.setNumber ?? 1,
+      setNumber: findNumberedSet(setId)?.setNumber ?? 1,
       report,
+      referenceSet: await readReferenceSet(repositories, set, referenceSet),
+      previousSet: await readPreviousSet(repositories, set, sets),
       isInActiveSession: activeSession?.id === set.sessionId,
     };
   });

@@ -158,6 +158,13 @@ test('an entitlement that version 1.0 stored is still Pro', async () => {
   expect(await getIsPro()).toBe(true);
 });
 
+test('analyses made on Pro use none of the free ones', async () => {
+  await chargeAnalyses(services, 2);
+  await purchasePro(services);
+  await chargeAnalyses(services, 9);
+  expect(await getAllowance(services)).toMatchObject({ usedCount: 2, remainingCount: 4 });
+});
+
 test('deleteAllData keeps Pro and the analyses used', async () => {
   await logSet(services);
   await chargeAnalyses(services, 4);

@@ -70,7 +70,7 @@ const baseReportSchema = type({
 
 const versionOneReportSchema: Type<VersionOneReport> = baseReportSchema.merge({
   reps: baseRepSchema.array(),
-  metrics: baseMetricResultSchema.merge({ text: 'string' }).array(),
+  metrics: baseMetricResultSchema.merge({ text: 'string', note: 'string | null' }).array(),
 });
 
 const setComparisonSchema = type({

@@ -6,6 +6,7 @@ import type { SetReport } from '@/analysis/setReport';
 import { useSetKeypoints } from '@/components/hooks/useSetQueries';
 import { useSettings } from '@/components/hooks/useSettings';
 import { useToday } from '@/components/hooks/useToday';
+import type { FilmingSetup } from '@/domain/filmingSetup';
 import type { Metric } from '@/exercises/identifiers';
 import { getProfile } from '@/exercises/profiles/catalog';
 import { createRepComparison, selectResult } from '@/figure/overlay/comparison';
@@ -44,12 +45,14 @@ interface AnalyzedReportProps {
   filmedSet: FilmedSet;
   report: SetReport;
   initialMetric?: Metric;
+  onCorrect(setup: FilmingSetup): void;
 }
 
 export function AnalyzedReport({
   filmedSet,
   report,
   initialMetric,
+  onCorrect,
 }: AnalyzedReportProps): ReactNode {
   const { set, setup, previousSet, referenceSet, videoUri } = filmedSet;
   const { profileId, cameraAngle } = setup;
@@ -88,7 +91,7 @@ export function AnalyzedReport({
     if (comparison.result.repValues[repIndex] === null && videoUri !== null) scrollTo(videoOffset);
   }
 
-  const header = <ReportHeader filmedSet={filmedSet} />;
+  const header = <ReportHeader filmedSet={filmedSet} onCorrect={onCorrect} />;
   if (keypoints.isPending) return <QueryFallback query={keypoints} header={header} />;
 
   const setNames = getSetNames(filmedSet, unit);
@@ -137,7 +140,7 @@ export function AnalyzedReport({
         <BestSetCard
           profile={profile}
           report={report}
-          referenceReport={referenceSet.report}
+          liftingTimesMs={referenceSet.liftingTimesMs}
           setNames={setNames}
           isToday={set.localDate === today}
         />

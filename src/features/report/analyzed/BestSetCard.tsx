@@ -5,7 +5,6 @@ import type { SetReport } from '@/analysis/setReport';
 import { getMetricTitle } from '@/exercises/labels';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { formatValuePair } from '@/reportText/formatValue';
-import { formatLiftingTimes } from '@/reportText/liftSpeed';
 import { formatSetComparisonSentence, type SetNames } from '@/reportText/setComparisonText';
 import { listSetFlags } from '@/reportText/setFinding';
 import { ArrowText } from '@/ui/content/ArrowText';
@@ -41,7 +40,7 @@ function ValueRow({ title, values, isFlagged }: ValueRowProps): ReactNode {
 interface BestSetCardProps {
   profile: AnalysisProfile;
   report: SetReport;
-  referenceReport: SetReport;
+  liftingTimesMs: [number, number] | null;
   setNames: SetNames;
   isToday: boolean;
 }
@@ -50,12 +49,13 @@ interface BestSetCardProps {
 export function BestSetCard({
   profile,
   report,
-  referenceReport,
+  liftingTimesMs,
   setNames,
   isToday,
 }: BestSetCardProps): ReactNode {
   const flags = listSetFlags(report);
-  const liftingTimes = formatLiftingTimes(referenceReport, report);
+  const liftingTimes =
+    liftingTimesMs && formatValuePair(liftingTimesMs[0] / 1000, liftingTimesMs[1] / 1000, 'second');
   const { referenceName, weightText } = setNames;
   return (
     <Card testID="best-set" style={[cardStyles.card, styles.card]}>

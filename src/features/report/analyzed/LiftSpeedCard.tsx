@@ -12,7 +12,6 @@ import { SpeedTicks } from '../comparison/SpeedTicks';
 import { cardStyles } from './cardStyles';
 
 const BAR_HEIGHT = 52;
-const MAX_BAR_WIDTH = 64;
 const MIN_WIDE_BAR_WIDTH = 40;
 /** A longer set wraps, so that every rep keeps its value. */
 const MAX_BARS_PER_ROW = 12;
@@ -27,7 +26,7 @@ export function LiftSpeedCard({ report }: { report: SetReport }): ReactNode {
   const maxColumnCount = Math.min(MAX_BARS_PER_ROW, Math.floor(rowWidth / MIN_BAR_STRIDE));
   const columnCount = Math.ceil(reps.length / Math.ceil(reps.length / maxColumnCount));
   const gap = rowWidth / columnCount > MIN_WIDE_BAR_WIDTH + SPACING.md ? SPACING.md : SPACING.xs;
-  const width = Math.min(MAX_BAR_WIDTH, Math.floor((rowWidth + gap) / columnCount) - gap);
+  const width = Math.floor((rowWidth + gap) / columnCount) - gap;
   const isWide = width >= MIN_WIDE_BAR_WIDTH;
 
   const renderBar = ({ index, relativeSpeedPercent: percent }: Rep): ReactNode => {

@@ -134,7 +134,7 @@ const styles = StyleSheet.create({
   ruler: { height: THUMB.height + 2, justifyContent: 'center' },
   keyMark: {
     position: 'absolute',
-    top: 0,
+    top: 1,
     width: KEY_MARK_SIZE,
     height: KEY_MARK_SIZE,
     marginLeft: -KEY_MARK_SIZE / 2,

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Contrast from 'lucide-react-native/icons/contrast';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
+import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,8 +20,8 @@ import { SpeedTicks } from './SpeedTicks';
 export const MAX_TILE_TEXT_SCALE = 1.5;
 
 const BORDER_WIDTH = 1.5;
-/** Below this width at the default text size, the speed has no room for its name. */
-const MIN_SPEED_LABEL_WIDTH = 62;
+/** Below this width at the default text size, a tile has no room for the word "measured". */
+const MIN_LONG_LABEL_WIDTH = 60;
 /** The mean advance width of a value's glyphs in the display typeface. */
 const GLYPH_WIDTH_EM = 0.52;
 const MAX_VALUE_FONT_SIZES = { wide: 25, narrow: 18 };
@@ -84,7 +85,7 @@ function WideFooter({
     align: 'center',
     maxFontScale: MAX_TILE_TEXT_SCALE,
   } as const;
-  const hasRoom = width >= MIN_SPEED_LABEL_WIDTH * textScale;
+  const hasRoom = width >= MIN_LONG_LABEL_WIDTH * textScale;
   if (isPartial)
     return (
       <Text {...captionProps} color="flagged">
@@ -108,9 +109,10 @@ function WideFooter({
         percent={percent}
         color={color}
       />
-      <Text {...captionProps} color="textSecondary" style={styles.speed}>
-        {hasRoom ? `${percent}% speed` : `${percent}%`}
-      </Text>
+      <Row gap={3} style={styles.speed}>
+        <Icon icon={Gauge} size={11} color="textSecondary" />
+        <Text {...captionProps}>{percent}%</Text>
+      </Row>
     </>
   );
 }

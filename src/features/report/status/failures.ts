@@ -117,5 +117,6 @@ export function getFailureCause(
   set: WorkoutSet,
   result: AnalysisOutcome | null,
 ): FailureCause | null {
+  if (result?.outcome === 'notCorrected') return result.failureReason;
   return ATTEMPT_FAILURES.find((cause) => cause === result?.outcome) ?? set.failureReason;
 }

@@ -1,30 +1,37 @@
 import type { ReactNode } from 'react';
 
 import { AnalysisProgress } from '@/components/AnalysisProgress';
+import type { Metric } from '@/exercises/identifiers';
 import { Button } from '@/ui/controls/Button';
 import { LoadingView } from '@/ui/feedback/QueryFallback';
 import { Screen } from '@/ui/layout/Screen';
-import type { FilmedSet } from '../filmedSet';
-import { ReportHeader } from '../ReportHeader';
-import { useAnalysis } from '../useAnalysis';
-import { FailedReport } from './FailedReport';
-import { getFailureCause } from './failures';
-import { PendingReport } from './PendingReport';
-import { WrongAngleQuestion } from './WrongAngleQuestion';
+import { AnalyzedReport } from './analyzed/AnalyzedReport';
+import type { FilmedSet } from './filmedSet';
+import { ReportHeader } from './ReportHeader';
+import { CorrectionFailureSheet } from './status/CorrectionFailureSheet';
+import { FailedReport } from './status/FailedReport';
+import { getFailureCause } from './status/failures';
+import { PendingReport } from './status/PendingReport';
+import { WrongAngleQuestion } from './status/WrongAngleQuestion';
+import { useAnalysis } from './useAnalysis';
 
-interface UnanalyzedReportProps {
+interface FilmedReportProps {
   filmedSet: FilmedSet;
+  initialMetric?: Metric;
   isStartedAtMount: boolean;
   refreshSet(): Promise<unknown>;
 }
 
-/** Renders each state of a filmed set that has no report. */
-export function UnanalyzedReport({
+/** Renders each state of a filmed set. */
+export function FilmedReport({
   filmedSet,
+  initialMetric,
   isStartedAtMount,
   refreshSet,
-}: UnanalyzedReportProps): ReactNode {
-  const analysis = useAnalysis(filmedSet.set.id, isStartedAtMount, refreshSet);
+}: FilmedReportProps): ReactNode {
+  const { set, report } = filmedSet;
+  const isAnalyzed = set.status === 'analysed';
+  const analysis = useAnalysis(set.id, isStartedAtMount && !isAnalyzed, refreshSet);
   const { percent, result } = analysis;
   const setup = analysis.request?.setup ?? filmedSet.setup;
 
@@ -35,7 +42,11 @@ export function UnanalyzedReport({
         header={<ReportHeader filmedSet={{ ...filmedSet, setup }} hasMenu={false} />}
         footer={
           percent !== null && (
-            <Button label="Analyse later" variant="tonal" onPress={analysis.cancel} />
+            <Button
+              label={isAnalyzed ? 'Cancel' : 'Analyse later'}
+              variant="tonal"
+              onPress={analysis.cancel}
+            />
           )
         }
       >
@@ -68,7 +79,20 @@ export function UnanalyzedReport({
     );
   }
 
-  const cause = getFailureCause(filmedSet.set, result);
+  const cause = getFailureCause(set, result);
+  if (isAnalyzed && report) {
+    return (
+      <>
+        <AnalyzedReport
+          filmedSet={filmedSet}
+          report={report}
+          initialMetric={initialMetric}
+          onCorrect={(correctedSetup) => analysis.start({ setup: correctedSetup })}
+        />
+        {cause && <CorrectionFailureSheet cause={cause} setup={setup} onClose={analysis.cancel} />}
+      </>
+    );
+  }
   if (cause) {
     const retryAnalysis = (request = analysis.request ?? {}): void => analysis.start(request);
     return <FailedReport filmedSet={filmedSet} cause={cause} onRetry={retryAnalysis} />;
