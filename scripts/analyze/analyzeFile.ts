@@ -73,7 +73,9 @@ export async function analyzeFile(
 ): Promise<FileReport> {
   const { referencePath } = options;
   const reference =
-    referencePath === undefined ? null : summarizeSet(await loadSequence(referencePath, setup, options), setup);
+    referencePath === undefined
+      ? null
+      : summarizeSet(await loadSequence(referencePath, setup, options), setup);
   const sequence = await loadSequence(filePath, setup, options);
   const cue = replayLiveCue(sequence, { ...setup, references: reference ? [reference] : [] });
   const report = analyzeSequence(sequence, { ...setup, cue });
@@ -88,7 +90,10 @@ export async function analyzeFile(
     setComparison:
       referencePath === undefined
         ? null
-        : { referenceSetId: referencePath, ...compareWithReference(reference, summarizeSet(sequence, setup), setup) },
+        : {
+            referenceSetId: referencePath,
+            ...compareWithReference(reference, summarizeSet(sequence, setup), setup),
+          },
     cue,
     angleMismatch: findAngleMismatch(sequence, setup),
   };

@@ -65,7 +65,7 @@ function checkSpread(text: string, result: MetricResult): Claims {
   const [limit, typical] = parseNumbers(text, `more than ${NUMBER} .* typical ${NUMBER}`) ?? [];
   const isWithinLimit = (value: number): boolean =>
     Math.abs(value - (typical ?? 0)) <=
-    (limit ?? 0) * (result.unit === 'second' ? (typical ?? 0) / 100 : 1) + EPSILON;
+    (limit ?? 0) * (result.unit === 'second' && text.includes('% from') ? (typical ?? 0) / 100 : 1) + EPSILON;
   const isComplete = values.length === result.repValues.length;
   return {
     'the range': !range || (range[0] === min && range[1] === max),
@@ -113,25 +113,25 @@ function checkHeadline(text: string, report: SetReport): Claims {
         namedIndices.length > 0 && namedIndices.join() === flaggedResult.flaggedRepIndices.join(),
     };
   }
-  if (!text.includes('matched')) return {};
+  const isMatchClaimed = text.includes('matched');
+  if (!isMatchClaimed && !/no flags/i.test(text)) return {};
   const results = report.metrics.filter(
     ({ state, metric }) => state === 'ok' && metric !== 'tempo' && metric !== 'consistency',
   );
+  const formResults = results.filter(({ metric }) => metric !== 'footing' && metric !== 'headNeck');
   const [statedCount] = parseNumbers(text, '(\\d+) (?:measured )?reps') ?? [];
   const measuredReps = report.reps.filter(({ index }) =>
-    results.some(({ repValues }) => repValues[index] !== null),
+    formResults.some(({ repValues }) => repValues[index] !== null),
   );
   const allResults = [...report.metrics, ...(report.setComparison?.metrics ?? [])];
   return {
     'no flag': allResults.every(({ state }) => state !== 'flagged'),
     'no partial rep': report.reps.every((rep) => !rep.isPartial),
-    'a measured position': results.some(
-      ({ metric }) => metric !== 'footing' && metric !== 'headNeck',
-    ),
-    'spreads within tolerance': results.every(isSpreadWithinTolerance),
+    'a measured position': formResults.length > 0,
+    'spreads within tolerance': !isMatchClaimed || results.every(isSpreadWithinTolerance),
     'the count of reps': statedCount === undefined || statedCount === measuredReps.length,
     'every rep measured':
-      text.includes('measured') || results.every(({ repValues }) => !repValues.includes(null)),
+      !isMatchClaimed || text.includes('measured') || results.every(({ repValues }) => !repValues.includes(null)),
   };
 }
 

@@ -2,6 +2,7 @@ import { getSpread, isCompared, isEssentialMetric, isPoseMetric } from '@/analys
 import type { MetricResult, SetReport } from '@/analysis/setReport';
 import { getMetricTitle } from '@/exercises/labels';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
+import { findMaximum } from '@/math/arrays';
 import { getRepChange } from './changeSentence';
 import { formatRepList } from './formatList';
 import { summarizeLiftSpeed, type LiftSpeedSummary } from './liftSpeed';
@@ -30,16 +31,15 @@ export function findWideSpreadResult({ metrics }: SetReport): MetricResult | und
   );
 }
 
-/** Names every flagged rep. Reps that went opposite ways share a neutral verb. */
+/** Uses the words of the smallest change, which hold for all. Opposite changes get a neutral verb. */
 function formatFlaggedRepsHeadline(profile: AnalysisProfile, result: MetricResult): RichText {
-  const headlines = new Set(
-    result.flaggedRepIndices.flatMap((repIndex) => {
-      const change = getRepChange(result, result.bestRepIndex, repIndex);
-      return change ? getChangeWording(profile, change).headline : [];
-    }),
-  );
-  const [onlyHeadline] = headlines.size === 1 ? headlines : [];
-  const start = onlyHeadline ?? `${getMetricTitle(profile, result.metric)} changed`;
+  const changes = result.flaggedRepIndices.flatMap((repIndex) => getRepChange(result, result.bestRepIndex, repIndex) ?? []);
+  const signs = new Set(changes.map(({ fromValue, toValue }) => Math.sign(toValue - fromValue)));
+  const smallestChange = findMaximum(changes, ({ fromValue, toValue }) => -Math.abs(toValue - fromValue));
+  const start =
+    smallestChange && signs.size === 1
+      ? getChangeWording(profile, smallestChange).headline
+      : `${getMetricTitle(profile, result.metric)} changed`;
   const reps = emphasize(formatRepList(result.flaggedRepIndices), 'flagged');
   return composeText`${capitalizeText(start)} on ${reps}`;
 }
@@ -53,24 +53,25 @@ function formatUnflaggedHeadline(report: SetReport): RichText {
   const results = report.metrics.filter(
     (result) => isCompared(result) && isPoseMetric(result.metric),
   );
-  const valueCounts = reps.map(
-    ({ index }) => results.filter((result) => result.repValues[index] !== null).length,
-  );
-  const measuredCount = valueCounts.filter((valueCount) => valueCount > 0).length;
-  const hasEvidence = measuredCount >= 2 && results.some(({ metric }) => isEssentialMetric(metric));
-  if (!hasEvidence || report.failureReason) return composeText`Too little was seen to compare`;
+  const measuredCount = reps.filter(({ index }) =>
+    results.some(({ metric, repValues }) => isEssentialMetric(metric) && repValues[index] !== null),
+  ).length;
+  if (measuredCount < 2 || report.failureReason) return composeText`Too little was seen to compare`;
 
-  const matched = emphasize('matched', 'accent');
-  if (findWideSpreadResult(report)) return composeText`Reps varied, with none flagged`;
-  if (measuredCount < reps.length)
-    return composeText`The ${measuredCount} measured reps ${matched}`;
-  if (valueCounts.some((valueCount) => valueCount < results.length)) {
-    return composeText`Reps ${matched} where measured`;
-  }
   const slowestRepIndex = findNotableSlowdown(report)?.slowestRepIndex ?? null;
-  if (slowestRepIndex !== null) {
-    return composeText`Rep ${slowestRepIndex + 1} slowed, positions ${matched}`;
+  const slowdown = slowestRepIndex === null ? null : `Rep ${slowestRepIndex + 1} slowed`;
+  const isEveryRepMeasured = measuredCount === reps.length;
+  // "Matched" needs every spread within its tolerance.
+  if (findWideSpreadResult(report)) {
+    if (!isEveryRepMeasured) return composeText`No flags in the ${measuredCount} measured reps`;
+    return slowdown ? composeText`${slowdown}, with no flags` : composeText`No flags in ${reps.length} reps`;
   }
+  const matched = emphasize('matched', 'accent');
+  if (!isEveryRepMeasured) return composeText`The ${measuredCount} measured reps ${matched}`;
+  if (results.some(({ repValues }) => repValues.includes(null))) {
+    return slowdown ? composeText`${slowdown}, with no flags` : composeText`Reps ${matched} where measured`;
+  }
+  if (slowdown) return composeText`${slowdown}, positions ${matched}`;
   return composeText`${reps.length === 2 ? 'Both' : `All ${reps.length}`} reps ${matched}`;
 }
 

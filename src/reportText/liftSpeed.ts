@@ -1,6 +1,8 @@
 import { listRepValues, listUnmeasuredRepIndices } from '@/analysis/repValues';
-import type { SetReport } from '@/analysis/setReport';
+import type { Rep, SetReport } from '@/analysis/setReport';
 import { findMaximum } from '@/math/arrays';
+import { roundValue } from '@/analysis/comparison/roundValue';
+import { computeMedian } from '@/math/statistics';
 import { formatRepList } from './formatList';
 import { formatValue } from './formatValue';
 import { capitalizeText, composeText, emphasize, type RichText } from './richText';
@@ -19,6 +21,17 @@ export interface LiftSpeedSummary {
   detail: string;
 }
 
+/** A slower rep can take no longer when it is also shorter, so its time would seem to contradict. */
+function formatLiftingTimes(reps: Rep[], fastestIndex: number, slowestIndex: number | null): string {
+  const seconds = reps.map(({ liftingTimeMs }) => liftingTimeMs && roundValue(liftingTimeMs / 1000, 'second'));
+  const [fastestSeconds, slowestSeconds] = [seconds[fastestIndex], seconds[slowestIndex ?? -1]];
+  if (slowestIndex !== null && fastestSeconds && slowestSeconds && slowestSeconds > fastestSeconds) {
+    return `The lift took ${formatValue(fastestSeconds, 'second')} on rep ${fastestIndex + 1} and ${formatValue(slowestSeconds, 'second')} on rep ${slowestIndex + 1}.`;
+  }
+  const medianSeconds = computeMedian(seconds.filter((value) => value !== null));
+  return `A typical lift took ${formatValue(medianSeconds, 'second')}.`;
+}
+
 /** Returns null with fewer than two measured reps. */
 export function summarizeLiftSpeed({ reps }: SetReport): LiftSpeedSummary | null {
   const percents = reps.map((rep) => rep.relativeSpeedPercent);
@@ -35,8 +48,6 @@ export function summarizeLiftSpeed({ reps }: SetReport): LiftSpeedSummary | null
     slowdownPercent === 0
       ? composeText`No slowdown`
       : composeText`Speed stayed within ${emphasize(amount)} of your fastest`;
-  const formatLift = (repIndex: number): string =>
-    `${formatValue((reps[repIndex]?.liftingTimeMs ?? 0) / 1000, 'second')} on rep ${repIndex + 1}`;
   const unmeasuredIndices = listUnmeasuredRepIndices(percents);
   const omission = ` ${capitalizeText(formatRepList(unmeasuredIndices))} could not be timed.`;
   return {
@@ -46,6 +57,6 @@ export function summarizeLiftSpeed({ reps }: SetReport): LiftSpeedSummary | null
     text: isEven
       ? evenText
       : composeText`Rep ${slowest.repIndex + 1} was ${emphasize(`${amount} slower`)} than your fastest`,
-    detail: `The lift took ${formatLift(fastest.repIndex)} and ${formatLift(slowest.repIndex)}.${unmeasuredIndices.length > 0 ? omission : ''}`,
+    detail: `${formatLiftingTimes(reps, fastest.repIndex, isEven ? null : slowest.repIndex)}${unmeasuredIndices.length > 0 ? omission : ''}`,
   };
 }

@@ -81,7 +81,7 @@ describe('a metric without a flag', () => {
   test('states a wide spread of lowering times with its exemption', () => {
     const override = { state: 'ok', flaggedRepIndices: [], exemption: 'smallDifference' };
     expect(formatSentence('tempo', [0.8, 0.8, 0.5], { override })).toBe(
-      'Lowering time ranged from 0.5 s to 0.8 s. Not flagged: the difference is too small to matter.',
+      'Lowering time ranged from 0.5 s to 0.8 s. Not flagged: no rep was more than 0.3 s from your typical 0.8 s.',
     );
   });
 });
@@ -103,6 +103,11 @@ test.each([
 ])('a metric that is not visible gives the reason for %j', (cause, expectedText) => {
   const override = { state: 'notVisible', ...cause };
   expect(formatSentence('kneePath', [null], { override })).toBe(expectedText);
+});
+
+test('the note says what a knee’s sign means', () => {
+  const report = createReport({ values: { kneePath: [-12, -11] } });
+  expect(formatMetricNote(getMetricResult(report, 'kneePath'))).toBe('Below 0% is outside the foot. Tolerance 5%.');
 });
 
 test('the note says why a tolerance is wider, and which reps are left out', () => {

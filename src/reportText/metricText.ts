@@ -15,6 +15,7 @@ import { formatList, formatRepList } from './formatList';
 import { formatTolerance, formatValue } from './formatValue';
 import { capitalizeText, composeText, emphasize, joinSentences, type RichText } from './richText';
 import { formatExemption, formatSpreadSentence } from './spreadSentence';
+import { getScaleNote } from './wording';
 
 /** Returns why a metric is not visible; null in every other state. */
 export function formatReason(result: MetricResult, setup: AnalysisSetup): string | null {
@@ -141,10 +142,11 @@ function formatToleranceNote(result: MetricResult): string {
   return `Tolerance ${formatTolerance(tolerance, unit)}${suffix}${detail}.`;
 }
 
-/** Returns the tolerance used and the reps left out; null unless the metric compared reps. */
+/** Returns what 0 means, the tolerance used and the reps left out; null unless the metric compared reps. */
 export function formatMetricNote(result: MetricResult): string | null {
   if (!isCompared(result)) return null;
   const repIndices = listUnmeasuredRepIndices(result.repValues);
   const omission = ` ${capitalizeText(formatRepList(repIndices))} could not be measured.`;
-  return formatToleranceNote(result) + (repIndices.length > 0 ? omission : '');
+  const scaleNote = result.measurementId && getScaleNote(result.measurementId);
+  return (scaleNote ? `${scaleNote} ` : '') + formatToleranceNote(result) + (repIndices.length > 0 ? omission : '');
 }

@@ -28,6 +28,10 @@ function explainSpread(profile: AnalysisProfile, result: MetricResult): string {
     const excess = { higher: difference, lower: -difference, either: Math.abs(difference) };
     return excess[direction] <= maxExcess;
   });
+  if (!isNearReference && result.exemption === 'smallDifference') {
+    const differences = listRepValues(result.repValues).map(({ value }) => Math.abs(value - referenceValue));
+    return `Not flagged: no rep was more than ${formatValue(Math.max(...differences), unit)} from your typical ${formatValue(referenceValue, unit)}.`;
+  }
   if (!isNearReference) return formatExemption(result.exemption);
   const relation = direction === 'either' ? 'from' : 'worse than';
   return `Not flagged: no rep was more than ${formatTolerance(tolerance, unit)} ${relation} your typical ${formatValue(referenceValue, unit)}.`;
@@ -40,7 +44,7 @@ export function formatSpreadSentence(
   { lowest, highest, size, exceedsTolerance }: Spread,
 ): RichText {
   const { measurementId, unit, repValues } = result;
-  const name = capitalizeText(getMeasurementName(measurementId));
+  const name = capitalizeText(`${result.side ?? ''} ${getMeasurementName(measurementId)}`.trim());
   const basis = getBasisSuffix(measurementId);
   const measuredCount = listRepValues(repValues).length;
   const scope = measuredCount < repValues.length ? ` on the ${measuredCount} measured reps` : '';

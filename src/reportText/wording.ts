@@ -24,6 +24,8 @@ interface MeasurementWording {
   name: string;
   /** What a percentage is of. */
   basis?: string;
+  /** A sentence about the sign of a value, where it is not obvious. */
+  scaleNote?: string;
   /** Returns the wordings for a higher and for a lower value. */
   describe(profile: AnalysisProfile, change: Change): [ChangeWording, ChangeWording];
 }
@@ -101,10 +103,10 @@ function isPull({ pattern }: AnalysisProfile): boolean {
   return pattern === 'row' || pattern === 'verticalPull';
 }
 
-const KNEE_WORDING = { name: 'knee position', basis: 'thigh length', describe: describeKnees };
+const KNEE_WORDING = { name: 'knee position', basis: 'thigh length', scaleNote: 'Below 0% is outside the foot.', describe: describeKnees };
 
 const WORDINGS: Record<MeasurementId, MeasurementWording> = {
-  thighAngle: { name: 'thigh angle', describe: () => [SHALLOWER, DEEPER] },
+  thighAngle: { name: 'thigh angle', scaleNote: '0° is parallel.', describe: () => [SHALLOWER, DEEPER] },
   hipAngle: {
     name: 'hip angle',
     describe: (_profile, { phase }) =>
@@ -113,7 +115,7 @@ const WORDINGS: Record<MeasurementId, MeasurementWording> = {
         : createPair(null, 'stood', ['Stood taller', 'taller'], ['Short of lockout', 'less tall']),
   },
   armElevation: {
-    name: 'upper-arm angle',
+    name: 'upper-arm angle', scaleNote: 'At 0° the upper arm is level.',
     describe: ({ pattern }, { phase }) => {
       if (phase === 'top') {
         return createPair(
@@ -139,7 +141,7 @@ const WORDINGS: Record<MeasurementId, MeasurementWording> = {
     describe: () => createPair(null, 'swung', ['Body swung', 'more'], ['Body swung less', 'less']),
   },
   bodyLineAngle: {
-    name: 'hip line',
+    name: 'hip line', scaleNote: '0° is a straight line.',
     describe: () =>
       createPair('your hips', 'were', ['Hips dropped', 'lower'], ['Hips rose', 'higher']),
   },
@@ -245,6 +247,10 @@ export function getMeasurementName(measurementId: MeasurementId): string {
 export function getBasisSuffix(measurementId: MeasurementId): string {
   const { basis } = WORDINGS[measurementId];
   return basis ? ` of ${basis}` : '';
+}
+
+export function getScaleNote(measurementId: MeasurementId): string | null {
+  return WORDINGS[measurementId].scaleNote ?? null;
 }
 
 export function getChangeWording(profile: AnalysisProfile, change: Change): ChangeWording {

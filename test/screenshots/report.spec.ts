@@ -63,6 +63,10 @@ test('report with a video', async ({ page, preview, capture }) => {
 
   await getButton(page, 'More').click();
   await capture('report-menu');
+  await getButton(page, /^Change exercise or angle/).click();
+  await capture('report-correct');
+  await page.keyboard.press('Escape');
+  await getButton(page, 'More').click();
   await getButton(page, /^Delete video only/).click();
   await capture('report-delete-video');
 });
@@ -145,7 +149,9 @@ test('failed analyses', async ({ page, preview, capture }) => {
   await capture('report-retry');
   await getButton(page, /Change exercise/).click();
   await capture('report-retry-exercise');
-  await getButton(page, 'Back squat').click();
+  await getButton(page, /^Back squat, /)
+    .first()
+    .click();
   await preview.setControls({ isDecodingPaused: true });
   await getButton(page, 'Analyse again').click();
   const progress = page.getByRole('progressbar', { name: 'Analysing on this phone' });
