@@ -65,7 +65,9 @@ function checkSpread(text: string, result: MetricResult): Claims {
   const [limit, typical] = parseNumbers(text, `more than ${NUMBER} .* typical ${NUMBER}`) ?? [];
   const isWithinLimit = (value: number): boolean =>
     Math.abs(value - (typical ?? 0)) <=
-    (limit ?? 0) * (result.unit === 'second' && text.includes('% from') ? (typical ?? 0) / 100 : 1) + EPSILON;
+    (limit ?? 0) *
+      (result.unit === 'second' && text.includes('% from') ? (typical ?? 0) / 100 : 1) +
+      EPSILON;
   const isComplete = values.length === result.repValues.length;
   return {
     'the range': !range || (range[0] === min && range[1] === max),
@@ -131,7 +133,9 @@ function checkHeadline(text: string, report: SetReport): Claims {
     'spreads within tolerance': !isMatchClaimed || results.every(isSpreadWithinTolerance),
     'the count of reps': statedCount === undefined || statedCount === measuredReps.length,
     'every rep measured':
-      !isMatchClaimed || text.includes('measured') || results.every(({ repValues }) => !repValues.includes(null)),
+      !isMatchClaimed ||
+      text.includes('measured') ||
+      results.every(({ repValues }) => !repValues.includes(null)),
   };
 }
 

@@ -33,9 +33,14 @@ export function findWideSpreadResult({ metrics }: SetReport): MetricResult | und
 
 /** Uses the words of the smallest change, which hold for all. Opposite changes get a neutral verb. */
 function formatFlaggedRepsHeadline(profile: AnalysisProfile, result: MetricResult): RichText {
-  const changes = result.flaggedRepIndices.flatMap((repIndex) => getRepChange(result, result.bestRepIndex, repIndex) ?? []);
+  const changes = result.flaggedRepIndices.flatMap(
+    (repIndex) => getRepChange(result, result.bestRepIndex, repIndex) ?? [],
+  );
   const signs = new Set(changes.map(({ fromValue, toValue }) => Math.sign(toValue - fromValue)));
-  const smallestChange = findMaximum(changes, ({ fromValue, toValue }) => -Math.abs(toValue - fromValue));
+  const smallestChange = findMaximum(
+    changes,
+    ({ fromValue, toValue }) => -Math.abs(toValue - fromValue),
+  );
   const start =
     smallestChange && signs.size === 1
       ? getChangeWording(profile, smallestChange).headline
@@ -64,12 +69,16 @@ function formatUnflaggedHeadline(report: SetReport): RichText {
   // "Matched" needs every spread within its tolerance.
   if (findWideSpreadResult(report)) {
     if (!isEveryRepMeasured) return composeText`No flags in the ${measuredCount} measured reps`;
-    return slowdown ? composeText`${slowdown}, with no flags` : composeText`No flags in ${reps.length} reps`;
+    return slowdown
+      ? composeText`${slowdown}, with no flags`
+      : composeText`No flags in ${reps.length} reps`;
   }
   const matched = emphasize('matched', 'accent');
   if (!isEveryRepMeasured) return composeText`The ${measuredCount} measured reps ${matched}`;
   if (results.some(({ repValues }) => repValues.includes(null))) {
-    return slowdown ? composeText`${slowdown}, with no flags` : composeText`Reps ${matched} where measured`;
+    return slowdown
+      ? composeText`${slowdown}, with no flags`
+      : composeText`Reps ${matched} where measured`;
   }
   if (slowdown) return composeText`${slowdown}, positions ${matched}`;
   return composeText`${reps.length === 2 ? 'Both' : `All ${reps.length}`} reps ${matched}`;

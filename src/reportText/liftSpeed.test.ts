@@ -2,10 +2,15 @@ import { createReport } from '@/test/fixtures/reportBuilder';
 import { summarizeLiftSpeed } from './liftSpeed';
 import { toPlainText } from './richText';
 
-const createSpeedReport = (speedPercents) => createReport({ values: { trunk: speedPercents.map(() => 30) }, speedPercents });
+const createSpeedReport = (speedPercents) =>
+  createReport({ values: { trunk: speedPercents.map(() => 30) }, speedPercents });
 
 test.each([
-  [[96, 100, 58], 'Rep 3 was 42% slower than your fastest', 'The lift took 1.0 s on rep 2 and 1.7 s on rep 3.'],
+  [
+    [96, 100, 58],
+    'Rep 3 was 42% slower than your fastest',
+    'The lift took 1.0 s on rep 2 and 1.7 s on rep 3.',
+  ],
   [[96, 100, 98], 'Speed stayed within 4% of your fastest', 'A typical lift took 1.0 s.'],
   [[100, null, 100], 'No slowdown', 'A typical lift took 1.0 s. Rep 2 could not be timed.'],
 ])('speeds of %j read "%s"', (speedPercents, expectedText, expectedDetail) => {

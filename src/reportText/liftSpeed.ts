@@ -1,7 +1,7 @@
+import { roundValue } from '@/analysis/comparison/roundValue';
 import { listRepValues, listUnmeasuredRepIndices } from '@/analysis/repValues';
 import type { Rep, SetReport } from '@/analysis/setReport';
 import { findMaximum } from '@/math/arrays';
-import { roundValue } from '@/analysis/comparison/roundValue';
 import { computeMedian } from '@/math/statistics';
 import { formatRepList } from './formatList';
 import { formatValue } from './formatValue';
@@ -22,10 +22,21 @@ export interface LiftSpeedSummary {
 }
 
 /** A slower rep can take no longer when it is also shorter, so its time would seem to contradict. */
-function formatLiftingTimes(reps: Rep[], fastestIndex: number, slowestIndex: number | null): string {
-  const seconds = reps.map(({ liftingTimeMs }) => liftingTimeMs && roundValue(liftingTimeMs / 1000, 'second'));
+function formatLiftingTimes(
+  reps: Rep[],
+  fastestIndex: number,
+  slowestIndex: number | null,
+): string {
+  const seconds = reps.map(
+    ({ liftingTimeMs }) => liftingTimeMs && roundValue(liftingTimeMs / 1000, 'second'),
+  );
   const [fastestSeconds, slowestSeconds] = [seconds[fastestIndex], seconds[slowestIndex ?? -1]];
-  if (slowestIndex !== null && fastestSeconds && slowestSeconds && slowestSeconds > fastestSeconds) {
+  if (
+    slowestIndex !== null &&
+    fastestSeconds &&
+    slowestSeconds &&
+    slowestSeconds > fastestSeconds
+  ) {
     return `The lift took ${formatValue(fastestSeconds, 'second')} on rep ${fastestIndex + 1} and ${formatValue(slowestSeconds, 'second')} on rep ${slowestIndex + 1}.`;
   }
   const medianSeconds = computeMedian(seconds.filter((value) => value !== null));

@@ -107,7 +107,9 @@ test.each([
 
 test('the note says what a knee’s sign means', () => {
   const report = createReport({ values: { kneePath: [-12, -11] } });
-  expect(formatMetricNote(getMetricResult(report, 'kneePath'))).toBe('Below 0% is outside the foot. Tolerance 5%.');
+  expect(formatMetricNote(getMetricResult(report, 'kneePath'))).toBe(
+    'Below 0% is outside the foot. Tolerance 5%.',
+  );
 });
 
 test('the note says why a tolerance is wider, and which reps are left out', () => {

@@ -148,5 +148,9 @@ export function formatMetricNote(result: MetricResult): string | null {
   const repIndices = listUnmeasuredRepIndices(result.repValues);
   const omission = ` ${capitalizeText(formatRepList(repIndices))} could not be measured.`;
   const scaleNote = result.measurementId && getScaleNote(result.measurementId);
-  return (scaleNote ? `${scaleNote} ` : '') + formatToleranceNote(result) + (repIndices.length > 0 ? omission : '');
+  return (
+    (scaleNote ? `${scaleNote} ` : '') +
+    formatToleranceNote(result) +
+    (repIndices.length > 0 ? omission : '')
+  );
 }

@@ -56,7 +56,10 @@ test.each([
   ['Reps matched where measured', { values: { trunk: [30, 31, 32], depth: [0, null, 0] } }],
   ['No flags in 3 reps', { values: { trunk: [30, 30, 15] } }],
   ['No flags in the 3 measured reps', { values: { trunk: [30, 30, 15, null] } }],
-  ['Rep 3 slowed, with no flags', { values: { trunk: [30, 30, 15] }, speedPercents: [100, 80, 40] }],
+  [
+    'Rep 3 slowed, with no flags',
+    { values: { trunk: [30, 30, 15] }, speedPercents: [100, 80, 40] },
+  ],
   ['Knees moved in on reps 4 and 5', { values: { kneePath: [-12, -12, -12, -2, 9] } }],
   [
     'Rep 3 slowed, positions matched',

@@ -29,7 +29,9 @@ function explainSpread(profile: AnalysisProfile, result: MetricResult): string {
     return excess[direction] <= maxExcess;
   });
   if (!isNearReference && result.exemption === 'smallDifference') {
-    const differences = listRepValues(result.repValues).map(({ value }) => Math.abs(value - referenceValue));
+    const differences = listRepValues(result.repValues).map(({ value }) =>
+      Math.abs(value - referenceValue),
+    );
     return `Not flagged: no rep was more than ${formatValue(Math.max(...differences), unit)} from your typical ${formatValue(referenceValue, unit)}.`;
   }
   if (!isNearReference) return formatExemption(result.exemption);

@@ -4,7 +4,10 @@ import { getUnseenCause } from './unseenCause';
 const hidePart = (hiddenBodyPart) => ({ reasonCode: 'hiddenBodyPart', hiddenBodyPart });
 
 test.each([
-  [{ depth: hidePart('knee'), trunk: hidePart('hip'), footing: hidePart('toe') }, 'Your knees and hips were hidden or out of frame'],
+  [
+    { depth: hidePart('knee'), trunk: hidePart('hip'), footing: hidePart('toe') },
+    'Your knees and hips were hidden or out of frame',
+  ],
   [{ trunk: { reasonCode: 'cameraMovement' } }, 'The camera moved during the set'],
   [{ trunk: { reasonCode: 'unsteadyTracking' } }, 'Your movement could not be followed steadily'],
 ])('the cause of %j is "%s"', (overrides, expectedText) => {

@@ -103,10 +103,19 @@ function isPull({ pattern }: AnalysisProfile): boolean {
   return pattern === 'row' || pattern === 'verticalPull';
 }
 
-const KNEE_WORDING = { name: 'knee position', basis: 'thigh length', scaleNote: 'Below 0% is outside the foot.', describe: describeKnees };
+const KNEE_WORDING = {
+  name: 'knee position',
+  basis: 'thigh length',
+  scaleNote: 'Below 0% is outside the foot.',
+  describe: describeKnees,
+};
 
 const WORDINGS: Record<MeasurementId, MeasurementWording> = {
-  thighAngle: { name: 'thigh angle', scaleNote: '0° is parallel.', describe: () => [SHALLOWER, DEEPER] },
+  thighAngle: {
+    name: 'thigh angle',
+    scaleNote: '0° is parallel.',
+    describe: () => [SHALLOWER, DEEPER],
+  },
   hipAngle: {
     name: 'hip angle',
     describe: (_profile, { phase }) =>
@@ -115,7 +124,8 @@ const WORDINGS: Record<MeasurementId, MeasurementWording> = {
         : createPair(null, 'stood', ['Stood taller', 'taller'], ['Short of lockout', 'less tall']),
   },
   armElevation: {
-    name: 'upper-arm angle', scaleNote: 'At 0° the upper arm is level.',
+    name: 'upper-arm angle',
+    scaleNote: 'At 0° the upper arm is level.',
     describe: ({ pattern }, { phase }) => {
       if (phase === 'top') {
         return createPair(
@@ -141,7 +151,8 @@ const WORDINGS: Record<MeasurementId, MeasurementWording> = {
     describe: () => createPair(null, 'swung', ['Body swung', 'more'], ['Body swung less', 'less']),
   },
   bodyLineAngle: {
-    name: 'hip line', scaleNote: '0° is a straight line.',
+    name: 'hip line',
+    scaleNote: '0° is a straight line.',
     describe: () =>
       createPair('your hips', 'were', ['Hips dropped', 'lower'], ['Hips rose', 'higher']),
   },
