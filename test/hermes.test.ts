@@ -27,3 +27,8 @@ test('Hermes tracks the same keypoints as Node', () => {
   expect(nodeResults.poseFrames.at(-1).joints).not.toBeNull();
   expect(hermesResults.poseFrames).toEqual(nodeResults.poseFrames);
 });
+
+test('Hermes imports an export as Node does', () => {
+  expect(nodeResults.logImport.plans).toHaveLength(2);
+  expect(hermesResults.logImport).toEqual(nodeResults.logImport);
+});

@@ -1,5 +1,6 @@
 import { Directory, type File, FileMode, Paths } from 'expo-file-system';
 
+import { yieldToEventLoop } from '@/concurrency/yieldToEventLoop';
 import type { ContentWriter } from '@/services/fileExchange';
 
 const SHARE_DIRECTORY_NAME = 'Share';
@@ -36,7 +37,7 @@ export async function streamFileChunk(
   offset: number,
   byteCount: number,
 ): Promise<Uint8Array> {
-  await new Promise((resolve) => setTimeout(resolve));
+  await yieldToEventLoop();
   return readFileChunk(file, offset, byteCount);
 }
 

@@ -84,13 +84,15 @@ function findSkipReason(set: SourceSet, log: SourceLog, units: DefaultUnits): Sk
 }
 
 function describeSet({ startText }: SourceWorkout, set: SourceSet): string {
+  const load = set.weight === 0 ? '' : `${set.weight}${set.weightUnit ? ` ${set.weightUnit}` : ''}`;
   const values = [
-    set.weight !== 0 && `${set.weight} ${set.weightUnit ?? 'weight'}`,
-    set.repCount !== 0 && `${set.repCount} reps`,
+    load && set.repCount !== 0 ? `${load} × ${set.repCount}` : load,
+    !load && set.repCount !== 0 && `${set.repCount} reps`,
     set.durationSec !== 0 && `${set.durationSec} s`,
-    set.distance !== 0 && `${set.distance} ${set.distanceUnit ?? 'distance'}`,
+    set.distance !== 0 &&
+      (set.distanceUnit ? `${set.distance} ${set.distanceUnit}` : `distance ${set.distance}`),
   ];
-  return [startText, set.exercise.name, ...values].filter(Boolean).join(', ');
+  return [startText, set.exercise.name, ...values].filter(Boolean).join(' · ');
 }
 
 function getDurationMs(workout: SourceWorkout, start: DateTime, order: DateOrder): number | null {

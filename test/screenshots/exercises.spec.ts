@@ -5,7 +5,6 @@ import { expect, test } from './support/tour';
 test('first run, exercises and framing', async ({ page, preview, capture }) => {
   await preview.open({ isFirstRun: true });
   await expect(page.getByText('A training aid, not medical advice.')).toBeVisible();
-  await capture('first-run');
   await getButton(page, 'Continue').click();
 
   await getButton(page, 'Start session').click();

@@ -50,7 +50,7 @@ export function FilmingSteps(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  steps: { marginBottom: SPACING.md },
+  steps: { marginBottom: SPACING.xs },
   step: { flexGrow: 1, flexShrink: 1 },
   iconRow: { marginBottom: SPACING.sm },
   ruler: { flex: 1 },

@@ -9,23 +9,29 @@ import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { SPACING } from '@/ui/theme/tokens';
 
 const FIGURE_ASPECT_RATIO = 230 / 290;
+/** The height of the insets, the rest of the screen and its button. */
+const RESERVED_HEIGHT = 612;
 
 export function WelcomeHero(): ReactNode {
   const { width, height } = useWindowDimensions();
   // A compact hero keeps the controls below it in view.
   const isCompact = useBreakpoints().isCompactHeight;
-  const maxHeight = isCompact ? Math.max(104, height - 510) : height * 0.34;
+  const maxHeight = isCompact ? Math.max(104, height - 510) : height - RESERVED_HEIGHT;
   const figureHeight = Math.round(Math.min((width - 165) / FIGURE_ASPECT_RATIO, maxHeight));
   return (
-    <View
-      style={[
-        styles.hero,
-        { minHeight: figureHeight + SPACING.md },
-        isCompact && styles.compactHero,
-      ]}
-    >
-      <View style={[styles.figure, isCompact && styles.compactFigure]}>
+    <View style={[styles.hero, { minHeight: figureHeight }, isCompact && styles.compactHero]}>
+      <View aria-hidden style={styles.figure}>
         <ExampleOverlay width={figureHeight * FIGURE_ASPECT_RATIO} height={figureHeight} />
+        {!isCompact && (
+          <>
+            <Text preset="footnote" color="accent" maxFontScale={1} style={styles.bestLabel}>
+              Best rep
+            </Text>
+            <Text preset="footnote" color="flagged" maxFontScale={1} style={styles.worstLabel}>
+              Worst rep
+            </Text>
+          </>
+        )}
       </View>
       <Row gap={6}>
         <Logo size={24} />
@@ -41,8 +47,9 @@ export function WelcomeHero(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, justifyContent: 'space-between', paddingTop: 10, paddingBottom: SPACING.xl },
+  hero: { flexGrow: 1, justifyContent: 'space-between', paddingTop: 10, paddingBottom: SPACING.md },
   compactHero: { gap: SPACING.sm, paddingTop: 0, paddingBottom: SPACING.md },
-  figure: { position: 'absolute', right: -SPACING.lg, bottom: SPACING.sm },
-  compactFigure: { right: 0 },
+  figure: { position: 'absolute', right: 0, bottom: 0 },
+  bestLabel: { position: 'absolute', top: '14%', left: '4%' },
+  worstLabel: { position: 'absolute', top: '47%', right: -SPACING.sm },
 });

@@ -21,6 +21,7 @@ import { ToastOutlet } from '@/ui/feedback/Toast';
 import { ListCard } from '@/ui/layout/Card';
 import { Screen } from '@/ui/layout/Screen';
 import { Row } from '@/ui/layout/Stack';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { CARD_GAP, RADII, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 import { completeOnboarding, updateSettings } from '@/useCases/settings';
@@ -49,9 +50,26 @@ function Notice({
   );
 }
 
+/** Continue is always in view, so on a screen that scrolls these move up to be seen with it. */
+const NOTICES = (
+  <>
+    <Notice
+      icon={Info}
+      title="A training aid, not medical advice."
+      message="Not a medical or diagnostic tool. All results are estimates."
+    />
+    <Notice
+      icon={Lock}
+      title="Everything stays on this phone."
+      message="No account, no uploads, no face recognition."
+    />
+  </>
+);
+
 export function WelcomeScreen(): ReactNode {
   const services = useServices();
   const { colors, isLargeText } = useTheme();
+  const { isCompactHeight } = useBreakpoints();
   const settings = useSettings();
   const [weeklyTarget, setWeeklyTarget] = useState(settings.weeklyTarget);
   const [unit, setUnit] = useState(settings.unit);
@@ -77,7 +95,9 @@ export function WelcomeScreen(): ReactNode {
       footer={<Button label="Continue" onPress={saveAction.run} />}
     >
       <WelcomeHero />
+      {isLargeText && NOTICES}
       <FilmingSteps />
+      {isCompactHeight && !isLargeText && NOTICES}
       <ListCard>
         <StepperRow
           title="Sessions a week"
@@ -102,7 +122,7 @@ export function WelcomeScreen(): ReactNode {
       <ListCard>
         <ListRow
           title="Bring your history"
-          subtitle="Strong, Hevy, FitNotes or a Formline backup"
+          subtitle={'Strong, Hevy, FitNotes\nor a Formline backup'}
           leading={
             !isLargeText && (
               <View style={[styles.tile, { backgroundColor: colors.surfaceRaised }]}>
@@ -113,16 +133,7 @@ export function WelcomeScreen(): ReactNode {
           onPress={flow.chooseFile}
         />
       </ListCard>
-      <Notice
-        icon={Info}
-        title="A training aid, not medical advice."
-        message="Not a medical or diagnostic tool. All results are estimates."
-      />
-      <Notice
-        icon={Lock}
-        title="Everything stays on this phone."
-        message="No account, no uploads, no face recognition."
-      />
+      {!isCompactHeight && !isLargeText && NOTICES}
       {flow.step.name !== 'idle' && (
         // This is the stack's only screen, so only a Modal can receive Android Back.
         <Modal

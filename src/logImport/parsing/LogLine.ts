@@ -65,6 +65,16 @@ export class LogLine {
     return this.cells.every((cell, index) => index < columnCount || cell === '');
   }
 
+  /** Quotes the cells by which the lifter can find the line. */
+  getExcerpt(): string {
+    const filledCells = this.cells.filter((cell) => cell !== '');
+    if (!this.hasExpectedCellCount()) return filledCells.join(' · ');
+    const values = (['weight', 'reps', 'duration', 'distance'] as const)
+      .filter((field) => parseQuantity(this.getCell(field))?.value !== 0)
+      .map((field) => `${field} ${this.getCell(field)}`);
+    return [this.getCell('start'), this.getCell('exercise'), ...values].filter(Boolean).join(' · ');
+  }
+
   getCell(field: Field): string {
     const index = this.columns.indices[field];
     return index === undefined ? '' : (this.cells[index] ?? '');

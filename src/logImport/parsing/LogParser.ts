@@ -54,14 +54,14 @@ export class LogParser {
     };
   }
 
-  private addRecord({ cells, lineNumber, text }: CsvRecord, columns: Columns): void {
+  private addRecord({ cells, lineNumber }: CsvRecord, columns: Columns): void {
     const line = new LogLine(cells, columns);
     const reason = line.isBlank() ? null : this.addLine(line, lineNumber);
     if (!reason) return;
     this.skippedLines.push({
       lineNumber,
       reason,
-      excerpt: text.slice(0, MAX_EXCERPT_LENGTH).trim(),
+      excerpt: line.getExcerpt().slice(0, MAX_EXCERPT_LENGTH),
     });
   }
 

@@ -13,7 +13,6 @@ const LINE_ENDS = /\r\n|\r(?!$)/g;
 export interface CsvRecord {
   cells: string[];
   lineNumber: number;
-  text: string;
 }
 
 function countLineFeeds(text: string): number {
@@ -66,7 +65,7 @@ export class RecordReader {
         const lineCount = countLineFeeds(text);
         // After a stray quote the parser reads the following lines as part of one cell.
         if (errors.length > 0 && lineCount > 1) throw this.createQuoteError();
-        this.onRecord({ cells, lineNumber: this.lineNumber, text }, columns);
+        this.onRecord({ cells, lineNumber: this.lineNumber }, columns);
         this.lineNumber += lineCount;
         startIndex = cursor;
       },

@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '@/concurrency/yieldToEventLoop';
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
 import type { Workout as StoredWorkout } from '@/domain/workout';
 import { listSessionIds } from '@/logImport/importIds';
@@ -63,6 +64,7 @@ export async function forEachPlanPage(
   const pages = splitIntoPages(log);
   const fileSessionIds = new Set(pages.flat().map(({ sessionId }) => sessionId));
   for (const [pageIndex, page] of pages.entries()) {
+    await yieldToEventLoop();
     throwIfCancelled(signal);
     const storedWorkouts = await listStoredWorkouts(repositories, page, fileSessionIds);
     await onPage(planWorkouts(page, storedWorkouts, context));

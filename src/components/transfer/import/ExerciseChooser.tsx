@@ -1,9 +1,8 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
-import { MAX_NAME_LENGTH } from '@/domain/setValues';
+import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
 import type { Exercise } from '@/exercises/library/exercise';
-import { BODY_AREA_LABELS, EQUIPMENT_LABELS } from '@/exercises/library/labels';
 import {
   createSearchIndex,
   searchExercises,
@@ -11,12 +10,12 @@ import {
 } from '@/exercises/library/searchExercises';
 import { Text } from '@/ui/content/Text';
 import { ListRow } from '@/ui/controls/ListRow';
-import { TextField } from '@/ui/controls/TextField';
 import { CardSlice } from '@/ui/layout/CardSlice';
 import { NavigationBar } from '@/ui/layout/NavigationBar';
 import { Screen } from '@/ui/layout/Screen';
 import { GUTTER, SPACING } from '@/ui/theme/tokens';
-import { ExerciseThumbnail } from '../../exercises/ExerciseThumbnail';
+import { describeExercise } from '../../exercises/describeExercise';
+import { SearchField } from '../../exercises/SearchField';
 
 interface ExerciseChooserProps {
   /** The name in the file. */
@@ -60,17 +59,7 @@ export function ExerciseChooser({
       isScrollable={false}
       header={<NavigationBar title="Choose exercise" subtitle={label} onLeadingPress={onBack} />}
     >
-      <View style={styles.search}>
-        <TextField
-          label="Search exercises"
-          value={query}
-          onChangeText={setQuery}
-          maxLength={MAX_NAME_LENGTH}
-          autoCorrect={false}
-          autoCapitalize="none"
-          returnKeyType="search"
-        />
-      </View>
+      <SearchField query={query} exerciseCount={exercises.length} onChange={setQuery} />
       <FlatList
         data={results}
         keyExtractor={({ id }) => id}
@@ -84,7 +73,7 @@ export function ExerciseChooser({
           <CardSlice isFirst={rowIndex === 0} isLast={rowIndex === results.length - 1}>
             <ListRow
               title={exercise.name}
-              subtitle={`${BODY_AREA_LABELS[exercise.area]} · ${EQUIPMENT_LABELS[exercise.equipment]}`}
+              subtitle={describeExercise(exercise)}
               leading={<ExerciseThumbnail exercise={exercise} size={44} />}
               onPress={() => onChoose(exercise)}
             />
@@ -96,6 +85,5 @@ export function ExerciseChooser({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: GUTTER, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
-  content: { paddingHorizontal: GUTTER, paddingBottom: 2 * SPACING.xxxl },
+  content: { paddingHorizontal: GUTTER, paddingTop: SPACING.sm, paddingBottom: 2 * SPACING.xxxl },
 });

@@ -3,6 +3,9 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
+import { useAction } from '@/components/hooks/useAction';
+import { useAppQuery } from '@/components/hooks/useAppQuery';
 import { SOURCE_LABELS } from '@/logImport/labels';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
@@ -24,9 +27,6 @@ import {
   type RoutineOffer,
 } from '@/useCases/logImport/importOutcome';
 import type { ImportReview } from '@/useCases/logImport/reviewImport';
-import { ExerciseThumbnail } from '../../exercises/ExerciseThumbnail';
-import { useAction } from '../../hooks/useAction';
-import { useAppQuery } from '../../hooks/useAppQuery';
 import { HistoryChart } from './HistoryChart';
 import { formatHistoryTitle } from './historyYears';
 import { StatRow } from './StatRow';

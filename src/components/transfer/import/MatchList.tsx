@@ -3,6 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
 import { findBuiltInExercise } from '@/exercises/library/builtInExercises';
 import { LOGGING_MODE_LABELS } from '@/exercises/library/labels';
 import { Icon } from '@/ui/content/Icon';
@@ -17,7 +18,6 @@ import { Column, Row } from '@/ui/layout/Stack';
 import { GUTTER, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 import type { ExerciseMatch } from '@/useCases/logImport/resolveMatches';
-import { ExerciseThumbnail } from '../../exercises/ExerciseThumbnail';
 
 interface MatchRowProps {
   match: ExerciseMatch;
@@ -35,9 +35,12 @@ function MatchRow({ match, isOpen, onToggle, onChoose, onKeepOwn }: MatchRowProp
       <Pressable aria-expanded={isOpen} onPress={onToggle} style={styles.row}>
         {!isLargeText && <ExerciseThumbnail exercise={exercise} size={44} />}
         <Column isFlexible>
-          <Text preset="caption">{`${label} · ${formatCount(setCount, 'set')}`}</Text>
-          <Text preset="label" color={isNew ? 'accent' : 'textPrimary'}>
-            {isNew ? `New · ${LOGGING_MODE_LABELS[exercise.loggingMode]}` : exercise.name}
+          <Text preset="label">{label}</Text>
+          <Text preset="caption">
+            <Text preset="caption" color="accent">
+              {isNew ? `New · ${LOGGING_MODE_LABELS[exercise.loggingMode]}` : `→ ${exercise.name}`}
+            </Text>
+            {` · ${formatCount(setCount, 'set').replace(' ', '\u00a0')}`}
           </Text>
         </Column>
         <Icon icon={isOpen ? ChevronUp : ChevronDown} size={18} color="textSecondary" />

@@ -28,7 +28,7 @@ export function SkippedLineList({
           onLeadingPress={onBack}
         />
       }
-      footer={<Button label="Done" variant="tonal" onPress={onBack} />}
+      footer={<Button label="Done" onPress={onBack} />}
     >
       <FlatList
         data={lines}

@@ -1,6 +1,7 @@
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 
+import { useAction } from '@/components/hooks/useAction';
 import type { ImportRecord } from '@/domain/importRecord';
 import { SOURCE_LABELS } from '@/logImport/labels';
 import { Button } from '@/ui/controls/Button';
@@ -8,7 +9,6 @@ import { useShowToast } from '@/ui/feedback/Toast';
 import { formatCount } from '@/ui/format/formatCount';
 import { BottomSheet } from '@/ui/layout/BottomSheet';
 import { undoImport } from '@/useCases/logImport/undoImport';
-import { useAction } from '../../hooks/useAction';
 
 interface UndoImportSheetProps {
   record: ImportRecord;

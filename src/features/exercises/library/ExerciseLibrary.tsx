@@ -5,6 +5,7 @@ import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SearchField } from '@/components/exercises/SearchField';
 import { useExercisePicker, type PickRequest } from '@/components/exercises/useExercisePicker';
 import type { Exercise, ExerciseId } from '@/exercises/library/exercise';
 import { Button, IconButton } from '@/ui/controls/Button';
@@ -17,7 +18,6 @@ import { CARD_GAP, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 import { LibraryList } from './LibraryList';
 import { NO_FILTERS } from './libraryResults';
-import { SearchField } from './SearchField';
 
 interface ExerciseLibraryProps {
   allExercises: readonly Exercise[];

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { describeExercise } from '@/components/exercises/describeExercise';
 import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
 import { BODY_AREA_LABELS } from '@/exercises/library/labels';
 import { Text } from '@/ui/content/Text';
@@ -8,7 +9,6 @@ import { Pressable } from '@/ui/controls/Pressable';
 import { Column, Row } from '@/ui/layout/Stack';
 import { RADII, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
-import { describeExercise } from '../describeExercise';
 import { FORM_CHECK_LABEL, FormCheckBadge } from '../FormCheckBadge';
 import { AddButton, type ExerciseItemProps } from './AddButton';
 

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { describeExercise } from '@/components/exercises/describeExercise';
 import { usePickRequest } from '@/components/exercises/useExercisePicker';
 import { useAppQuery } from '@/components/hooks/useAppQuery';
 import type { LocalDate } from '@/domain/localDate';
@@ -19,7 +20,6 @@ import {
   getExerciseRecords,
   INITIAL_SESSION_COUNT,
 } from '@/useCases/progress/exerciseHistory';
-import { describeExercise } from '../describeExercise';
 import { useExerciseDetails } from '../useExerciseDetails';
 import { ExerciseActions } from './ExerciseActions';
 import { ExerciseHero } from './ExerciseHero';

@@ -29,7 +29,7 @@ export const LEGAL_DOCUMENTS: readonly LegalDocument[] = [
       },
       {
         heading: 'Your data',
-        text: 'Your videos and log are yours, and exist only on this phone. They are lost with the phone or when you remove the app, unless you have saved a backup from Settings. A backup does not include videos.',
+        text: 'Your videos and log are yours, and exist only on this phone. They are lost with the phone or when you remove the app, unless you have saved a backup from Settings. A backup includes videos only when you choose so.',
       },
       {
         heading: 'No warranty',
@@ -43,7 +43,7 @@ export const LEGAL_DOCUMENTS: readonly LegalDocument[] = [
     sections: [
       {
         heading: 'Nothing is collected',
-        text: 'Formline has no account, server, advertising or analytics. Your videos, joint positions and history stay on this phone and are left out of iCloud and Android backups.',
+        text: 'Formline has no account, server, advertising or analytics. Your videos, joint positions and history stay on this phone and are left out of iCloud and Android’s cloud backup. Android can copy your history straight to a new phone when you set it up.',
       },
       {
         heading: 'The camera',
