@@ -1,18 +1,21 @@
-import { computeReference } from '@/analysis/comparison/comparedSeries';
+import { computeReference, prepareSeries } from '@/analysis/comparison/comparedSeries';
 import { judgeValue } from '@/analysis/comparison/flagRule';
 import { createMeasuringContext } from '@/analysis/measurement/measuringContext';
 import { POSE_READERS } from '@/analysis/measurement/poseReaders';
+import { createPoseSeries } from '@/analysis/measurement/poseSeries';
+import { readPose } from '@/analysis/measurement/readPose';
 import { sampleSequence, type Sample } from '@/analysis/sampling/poseSampler';
-import { getProgress, type Cycle } from '@/analysis/segmentation/cycle';
+import { getProgress, hasReturned, type Cycle } from '@/analysis/segmentation/cycle';
 import { detectReps } from '@/analysis/segmentation/detectReps';
-import type { MetricResult } from '@/analysis/setReport';
 import type { AnalysisSetup } from '@/exercises/identifiers';
 import { getMeasurement, type PoseMeasurementId } from '@/exercises/measurements';
 import { getProfile } from '@/exercises/profiles/catalog';
 import type { AnalysisProfile, MetricDefinition } from '@/exercises/profiles/profile';
+import type { VisibleMetric } from '@/exercises/visibility';
 import { findTimeIndex, getItem } from '@/math/arrays';
 import { clamp } from '@/math/clamp';
 import type { PoseSequence } from '@/pose/poseSequence';
+import type { Clip } from './clip';
 import { POSE_EDITS } from './poseEdits';
 import { createJoints, mapJoints } from './sequenceTransforms';
 
@@ -45,30 +48,50 @@ function getFaultAmount({ measurementId, faultDirection }: MetricDefinition, siz
   return (faultDirection === 'lower' ? -1 : 1) * size * getMeasurement(measurementId).tolerance;
 }
 
-/**
- * Whether a fault of `size` tolerances, added to the unchanged set's value, gives a possible pose
- * that is beyond the reference and the best rep by more than the default tolerance.
- */
-export function isFaultByRules(
-  definition: MetricDefinition,
-  { repValues, bestValue, bestRepIndex }: MetricResult,
-  repIndex: number,
-  size: number,
-): boolean {
-  const { measurementId, faultDirection } = definition;
-  const cleanValue = repValues[repIndex] ?? null;
-  if (cleanValue === null) return false;
-  // A tilt is reported without its sign, so the added one may go against it.
-  const isUnsigned = POSE_READERS[measurementId].origin === 'typicalRep';
-  const value = (isUnsigned ? -cleanValue : cleanValue) + getFaultAmount(definition, size);
-  const [min, max] = POSSIBLE_RANGES[measurementId] ?? [-Infinity, Infinity];
-  if (value < min || value > max) return false;
+function isAddedAtStart({ firstPhase }: AnalysisProfile, { phase }: MetricDefinition): boolean {
+  return phase === 'start' || (phase === 'earlyConcentric' && firstPhase === 'concentric');
+}
 
-  const values = repValues.map((other, index) => (index === repIndex ? value : other));
-  const bases = [computeReference(values, faultDirection)];
-  if (bestValue !== null && bestRepIndex !== repIndex) bases.push(bestValue);
-  const { tolerance } = getMeasurement(measurementId);
-  return judgeValue({ measurementId, faultDirection, tolerance }, value, bases) === 'flagged';
+/**
+ * Returns whether a fault of `size` tolerances, added to the unchanged value of a rep where the
+ * fault is full, is a possible pose that is beyond the reference and the best rep by more than the
+ * default tolerance.
+ */
+export function createFaultJudge(
+  { sequence, setup, report }: Pick<Clip, 'sequence' | 'setup' | 'report'>,
+  definition: VisibleMetric,
+): (repIndex: number, size: number) => boolean {
+  const profile = getProfile(setup.profileId);
+  const { reps } = detectReps(sampleSequence(sequence, profile), profile);
+  const context = createMeasuringContext(profile, setup.cameraAngle, reps);
+  const phase = isAddedAtStart(profile, definition) ? 'start' : 'turnaround';
+  const probe = { ...definition, phase, liftedFraction: 0, side: null } as const;
+  const readings = reps.map((rep) => readPose(context, probe, rep));
+  const { values: cleanValues } = prepareSeries(
+    createPoseSeries(context, probe, readings, 'ownReps'),
+  );
+  const { measurementId, faultDirection } = definition;
+  const rule = {
+    measurementId,
+    faultDirection,
+    side: null,
+    tolerance: getMeasurement(measurementId).tolerance,
+  };
+  const [min, max] = POSSIBLE_RANGES[measurementId] ?? [-Infinity, Infinity];
+  // A tilt is read without its sign, so the added one may go against it.
+  const sign = POSE_READERS[measurementId].origin === 'typicalRep' ? -1 : 1;
+
+  return (repIndex, size) => {
+    const value = sign * (cleanValues[repIndex] ?? NaN) + getFaultAmount(definition, size);
+    const values = cleanValues.map((other, index) => (index === repIndex ? value : other));
+    const bestValue = report.bestRepIndex === repIndex ? null : values[report.bestRepIndex ?? -1];
+    const reference = computeReference(values, faultDirection);
+    return (
+      value >= min &&
+      value <= max &&
+      judgeValue(rule, value, [reference, bestValue ?? reference]) === 'flagged'
+    );
+  };
 }
 
 /** Moves real keypoints so that a metric changes by `size` tolerances in the chosen reps. */
@@ -106,16 +129,17 @@ export function createFaultAdder(sequence: PoseSequence, setup: AnalysisSetup): 
 /** Blends the fault in toward the end of the movement at which the metric is read. */
 function getFaultWeight(
   profile: AnalysisProfile,
-  { phase }: MetricDefinition,
+  definition: MetricDefinition,
   reps: readonly Cycle[],
   repIndex: number,
   sample: Sample,
 ): number {
   const rep = getItem(reps, repIndex);
-  const isReadAtStart =
-    phase === 'start' || (phase === 'earlyConcentric' && profile.firstPhase === 'concentric');
+  const isReadAtStart = isAddedAtStart(profile, definition);
   const fromMs = isReadAtStart ? (reps[repIndex - 1]?.turnaround.timeMs ?? 0) : rep.start.timeMs;
-  const toMs = (isReadAtStart ? rep.turnaround : rep.end).timeMs;
+  // A last lift that never comes down keeps its fault to the end of the recording.
+  const endMs = hasReturned(rep) || reps[repIndex + 1] ? rep.end.timeMs : Infinity;
+  const toMs = isReadAtStart ? rep.turnaround.timeMs : endMs;
   if (sample.timeMs < fromMs || sample.timeMs > toMs) return 0;
   const progress = getProgress(rep, sample);
   return clamp((isReadAtStart ? 1 - progress : progress) / (1 - FULL_FAULT_FRACTION), 0, 1);

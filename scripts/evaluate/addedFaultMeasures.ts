@@ -4,7 +4,7 @@ import type { Cue, Rep } from '@/analysis/setReport';
 import { getProfile } from '@/exercises/profiles/catalog';
 import { getVisibleMetrics, type VisibleMetric } from '@/exercises/visibility';
 import type { PoseSequence } from '@/pose/poseSequence';
-import { createFaultAdder, isFaultByRules } from './addFault';
+import { createFaultAdder, createFaultJudge } from './addFault';
 import {
   cacheByClip,
   summarizeHits,
@@ -26,8 +26,10 @@ interface FaultTarget {
 }
 
 /** Each metric of a uniform set that is measured and that a fault can be added to. */
-function listFaultTargets({ isUniform, sequence, setup, report }: Clip): FaultTarget[] {
-  if (!isUniform || report.reps.length <= FIRST_CUED_REP_INDEX) return [];
+function listFaultTargets(clip: Clip): FaultTarget[] {
+  const { isUniform, sequence, setup, report } = clip;
+  if (!isUniform || report.status === 'failed' || report.reps.length <= FIRST_CUED_REP_INDEX)
+    return [];
   const addFault = createFaultAdder(sequence, setup);
   return getVisibleMetrics(getProfile(setup.profileId), setup.cameraAngle).flatMap((definition) => {
     const result = report.metrics.find(({ metric }) => metric === definition.metric);
@@ -36,7 +38,7 @@ function listFaultTargets({ isUniform, sequence, setup, report }: Clip): FaultTa
     }
     return {
       definition,
-      isFault: (repIndex, size) => isFaultByRules(definition, result, repIndex, size),
+      isFault: createFaultJudge(clip, definition),
       addFault: (repIndices, size) => addFault(definition, repIndices, size),
     };
   });

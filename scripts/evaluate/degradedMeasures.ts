@@ -2,9 +2,6 @@ import { analyzeSequence } from '@/analysis/analyzeSequence';
 import { replayLiveCue } from '@/analysis/live/liveAnalyzer';
 import type { SetReport } from '@/analysis/setReport';
 import type { Metric } from '@/exercises/identifiers';
-import type { TimeSpan } from '@/math/arrays';
-import { clamp } from '@/math/clamp';
-import type { PoseSequence } from '@/pose/poseSequence';
 import { listCuedSets } from './addedFaultMeasures';
 import {
   cacheByClip,
@@ -16,7 +13,7 @@ import {
 } from './clip';
 import { listGapSets, listPartialRepSets } from './degradedSets';
 import { findContradictions } from './findContradictions';
-import { resampleSequence } from './sequenceTransforms';
+import { doubleDuration } from './sequenceTransforms';
 
 /** A lowering of at least this, when doubled, is longer by more than the 0.3 s that a flag needs. */
 const MIN_DOUBLED_LOWERING_SEC = 0.5;
@@ -66,15 +63,6 @@ const PARTIAL_REPS: Measure = {
       0.95,
     ),
 };
-
-/** Plays `span` at half speed. */
-export function doubleDuration(sequence: PoseSequence, { fromMs, toMs }: TimeSpan): PoseSequence {
-  const frames = sequence.frames.map(({ t, joints }) => ({
-    t: t + clamp(t, fromMs, toMs) - fromMs,
-    joints,
-  }));
-  return resampleSequence({ ...sequence, frames }, 15);
-}
 
 const SLOW_BEST_REP: Measure = {
   title: 'Lowering of the best rep doubled: tempo flagged on that rep',

@@ -1,5 +1,6 @@
 import { cosDeg, sinDeg } from '@/math/angles';
 import { findTimeIndex, type TimeSpan } from '@/math/arrays';
+import { clamp } from '@/math/clamp';
 import { lerp } from '@/math/interpolation';
 import {
   KEYPOINT_NAMES,
@@ -121,4 +122,13 @@ export function removeSpan(sequence: PoseSequence, { fromMs, toMs }: TimeSpan): 
   const offsetMs = (sequence.frames[before.length]?.t ?? 0) - (after[0]?.t ?? 0);
   const moved = after.map(({ t, joints }) => ({ t: t + offsetMs, joints }));
   return { ...sequence, frames: [...before, ...moved] };
+}
+
+/** Plays `span` at half speed. */
+export function doubleDuration(sequence: PoseSequence, { fromMs, toMs }: TimeSpan): PoseSequence {
+  const frames = sequence.frames.map(({ t, joints }) => ({
+    t: t + clamp(t, fromMs, toMs) - fromMs,
+    joints,
+  }));
+  return resampleSequence({ ...sequence, frames }, 15);
 }

@@ -1,7 +1,7 @@
 import { createDemonstrationSet } from '@/dev/figure/demonstrationSet';
 import { projectSet } from '@/dev/figure/projectSet';
 import { measureSkeleton } from '@/dev/figure/trueMeasurements';
-import { mirrorSequence } from '@/scripts/evaluate/sequenceTransforms';
+import { mirrorSequence, rollSequence } from '@/scripts/evaluate/sequenceTransforms';
 import { createSquatSequence } from '@/test/fixtures/demonstrationSequences';
 import { getMetricResult } from '@/test/fixtures/reportMetrics';
 import { addJitter } from '@/test/fixtures/sequenceEdits';
@@ -36,9 +36,9 @@ test.each([32, 45, 58])('a 45° view from %d° gives the true lean within 2°', 
   expect(Math.abs(repValues[0] - trunkLean)).toBeLessThanOrEqual(2);
 });
 
-test('toFramePosition undoes the facing and the 45° correction', () => {
+test('toFramePosition undoes the facing, the roll and the 45° correction', () => {
   const setup = { profileId: 'bodyweight-squat', cameraAngle: 'oblique' };
-  const sequence = mirrorSequence(createSquatSequence(setup));
+  const sequence = rollSequence(mirrorSequence(createSquatSequence(setup)), 15);
   const track = createBodyTrack(sequence, setup, analyzeSequence(sequence, setup).reps);
   const { x, y } = sequence.frames[0].joints.leftKnee;
   expect(toFramePosition(track, getPoseAt(track, 0).left.knee)).toEqual({

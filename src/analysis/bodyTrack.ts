@@ -7,6 +7,7 @@ import {
   computeSegmentLengths,
   createBodyView,
   resolvePose,
+  toFramePixels,
   type BodyView,
   type SegmentLengths,
 } from './measurement/bodyView';
@@ -53,5 +54,6 @@ export function getPoseAt({ poses }: BodyTrack, timeMs: number): BodyPose {
 
 /** Where a point of the track is in the video, as fractions of the frame with y down. */
 export function toFramePosition({ view, size }: BodyTrack, point: Point): { x: number; y: number } {
-  return { x: point.x / view.xScale / size.width, y: 1 - point.y / size.height };
+  const { x, y } = toFramePixels(point, view);
+  return { x: x / size.width, y: 1 - y / size.height };
 }

@@ -104,7 +104,7 @@ export function getFramingNotes(profile: AnalysisProfile, cameraAngle: CameraAng
   const notes = [
     profile.supportedAngles.includes(cameraAngle)
       ? undefined
-      : 'From here, only tempo and consistency can be measured.',
+      : 'From here, your form can’t be checked. Only tempo and consistency show.',
     profile.framingNotes[cameraAngle],
     profile.framingNotes.all,
   ];

@@ -50,11 +50,12 @@ export function createReferenceRule(
   tolerance: number,
   femurAllowance: number,
 ): FlagRule {
-  const { measurementId, faultDirection } = reference.probe;
+  const { measurementId, faultDirection, side } = reference.probe;
   const allowedTolerance = getDefaultTolerance(reference.probe) + femurAllowance;
   return {
     measurementId,
     faultDirection,
+    side,
     tolerance: Math.max(allowedTolerance, reference.tolerance, tolerance),
   };
 }

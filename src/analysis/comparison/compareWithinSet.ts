@@ -3,7 +3,8 @@ import { getMetricVisibility } from '@/exercises/visibility';
 import { getMetricAllowanceDeg } from '../measurement/femurTibia';
 import type { MeasuredSet } from '../measurement/measureSet';
 import type { MetricResult, SetReport } from '../setReport';
-import { isVisible, prepareSeries, selectMetricSeries } from './comparedSeries';
+import { isExplainedByCamera } from './cameraMovement';
+import { findFlaggedReps, isVisible, prepareSeries, selectMetricSeries } from './comparedSeries';
 import { judgeConsistency } from './consistency';
 import {
   createComparedResult,
@@ -13,11 +14,9 @@ import {
 } from './metricResults';
 import { rankReps } from './ranking';
 
-export type WithinSetComparison = Pick<
-  SetReport,
-  'reps' | 'metrics' | 'bestRepIndex' | 'worstRepIndex'
->;
+type WithinSetComparison = Pick<SetReport, 'reps' | 'metrics' | 'bestRepIndex' | 'worstRepIndex'>;
 
+/** Compares the reps of one set with each other. */
 export function compareWithinSet(
   measuredSet: MeasuredSet,
   femurTibiaRatio: number | null,
@@ -25,12 +24,10 @@ export function compareWithinSet(
   const { context, cycles, poseSeries, tempo, lifts } = measuredSet;
   const { profile, cameraAngle } = context;
   const seriesList = selectMetricSeries(
-    [...poseSeries, tempo].map((series) =>
-      prepareSeries(
-        series,
-        getMetricAllowanceDeg(profile, series.probe.measurementId, femurTibiaRatio),
-      ),
-    ),
+    [...poseSeries, tempo].map((series) => {
+      const allowance = getMetricAllowanceDeg(profile, series.probe.measurementId, femurTibiaRatio);
+      return prepareSeries(series, allowance);
+    }),
   );
   const travel = prepareSeries(measuredSet.consistency);
   // A rep whose travel was not measured may only look short.
@@ -38,15 +35,25 @@ export function compareWithinSet(
     cycle.isPartial && isVisible(travel) && travel.values[index] !== null ? index : [],
   );
   const consistency = isVisible(travel) ? judgeConsistency(travel, partialRepIndices) : null;
+  const inconsistentRepIndices = consistency?.flaggedRepIndices ?? [];
+
+  const cameraMovedSeries = [...seriesList, travel].filter((series) => {
+    if (series === travel && partialRepIndices.length > 0) return false;
+    const repIndices =
+      series === travel ? inconsistentRepIndices : findFlaggedReps(series, [series.reference]);
+    return isVisible(series) && isExplainedByCamera(context, cycles, series, repIndices);
+  });
 
   const maxSpeed = Math.max(...lifts.map((lift) => lift?.speed ?? 0));
   const relativeSpeedPercents = lifts.map(
     (lift) => lift && Math.round((100 * lift.speed) / maxSpeed),
   );
   const { scores, order, bestRepIndex, worstRepIndex } = rankReps({
-    seriesList: seriesList.filter(isVisible),
+    seriesList: seriesList.filter(
+      (series) => isVisible(series) && !cameraMovedSeries.includes(series),
+    ),
     relativeSpeedPercents,
-    inconsistentRepIndices: consistency?.flaggedRepIndices ?? [],
+    inconsistentRepIndices,
   });
 
   const createResult = (metric: Metric): MetricResult => {
@@ -59,6 +66,9 @@ export function compareWithinSet(
     const series = [...seriesList, travel].find(({ probe }) => probe.metric === metric);
     if (!series) return emptyResult;
     if (!isVisible(series)) return createUntrackedResult(profile, cameraAngle, series);
+    if (cameraMovedSeries.includes(series)) {
+      return { ...emptyResult, state: 'notVisible', reasonCode: 'cameraMovement' };
+    }
     return series === travel
       ? createConsistencyResult(profile, travel, consistency, order)
       : createComparedResult(profile, series, order);

@@ -42,6 +42,14 @@ describe('an uncertain reading', () => {
     });
   });
 
+  test('is left out although it looks steady, when the typical reading is too uncertain', () => {
+    expect(createSeries([30, 30, 30], { uncertainties: [5, 1, 5] }).values).toEqual([
+      null,
+      null,
+      null,
+    ]);
+  });
+
   test('of a quick lowering is judged against 0.3 s, and not against 25%', () => {
     const series = createSeries([0.4, 0.4, 0.4], { ...TEMPO, uncertainties: [0, 0.09, 0] });
     expect(series).toMatchObject({ values: [0.4, 0.4, 0.4], rule: { tolerance: 25 } });

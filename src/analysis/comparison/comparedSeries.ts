@@ -24,7 +24,7 @@ const UNCERTAINTY_FACTOR = 3;
 const MAX_WIDENING = 1.5;
 
 export function prepareSeries(series: Series, femurAllowance = 0): ComparedSeries {
-  const { measurementId, faultDirection } = series.probe;
+  const { measurementId, faultDirection, side } = series.probe;
   const { unit } = getMeasurement(measurementId);
   const defaultTolerance = getDefaultTolerance(series.probe);
   const typicalValue = computeMedian(series.readings.flatMap((reading) => reading?.value ?? []));
@@ -32,8 +32,15 @@ export function prepareSeries(series: Series, femurAllowance = 0): ComparedSerie
     unit === 'second' ? (typicalValue * defaultTolerance) / 100 : defaultTolerance,
     series.minDifference ?? 0,
   );
+  // A few samples can look steady by chance, so no reading is more certain than the typical one.
+  const typicalUncertainty = computeMedian(
+    series.readings.flatMap((reading) => reading?.uncertainty ?? []),
+  );
   const widenings = series.readings.map((reading) =>
-    reading ? (UNCERTAINTY_FACTOR * reading.uncertainty) / minFlaggedDifference : Infinity,
+    reading
+      ? (UNCERTAINTY_FACTOR * Math.max(reading.uncertainty, typicalUncertainty)) /
+        minFlaggedDifference
+      : Infinity,
   );
   const readings = series.readings.map((reading, index) =>
     (widenings[index] ?? Infinity) <= MAX_WIDENING ? reading : null,
@@ -48,6 +55,7 @@ export function prepareSeries(series: Series, femurAllowance = 0): ComparedSerie
     rule: {
       measurementId,
       faultDirection,
+      side,
       tolerance: Math.max(
         defaultTolerance + femurAllowance,
         Math.floor(defaultTolerance * widening),
@@ -102,7 +110,14 @@ export function selectMetricSeries(seriesList: readonly ComparedSeries[]): Compa
  * the furthest one. Without any, the one that leaves most in doubt, and then the most extreme.
  */
 function selectSeries(candidates: readonly ComparedSeries[]): ComparedSeries | undefined {
-  const visible = candidates.filter(isVisible);
+  // One point of the lift, such as its top, says too little about a measurement.
+  const isMostlyVisible = ({ probe }: ComparedSeries): boolean => {
+    const siblings = candidates.filter(
+      (other) => other.probe.measurementId === probe.measurementId,
+    );
+    return siblings.filter(isVisible).length > siblings.length / 2;
+  };
+  const visible = candidates.filter((series) => isVisible(series) && isMostlyVisible(series));
   const getKeys = (series: ComparedSeries): number[] => {
     const { probe, rule, values, reference } = series;
     const deviations = findFlaggedReps(series, [reference]).map(
@@ -116,5 +131,7 @@ function selectSeries(candidates: readonly ComparedSeries[]): ComparedSeries | u
       probe.faultDirection === 'lower' ? -reference : reference,
     ];
   };
-  return findLexicographicMaximum(visible, getKeys) ?? candidates[0];
+  return (
+    findLexicographicMaximum(visible, getKeys) ?? candidates.find((series) => !isVisible(series))
+  );
 }

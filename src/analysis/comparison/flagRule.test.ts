@@ -34,6 +34,14 @@ test.each([
   expect(judgeValue(getRule({ ...KNEES, side: 'left' }), value, [0])).toBe(expected);
 });
 
+test('one knee that moves in is not flagged until it is above its foot', () => {
+  const rule = getRule({ ...KNEES, side: 'left' });
+  expect([-1, 0].map((value) => judgeValue(rule, value, [-20]))).toEqual([
+    'kneesOutsideFeet',
+    'flagged',
+  ]);
+});
+
 test.each([
   [0.5, 0.8, 'smallDifference'],
   [0.5, 0.9, 'flagged'],

@@ -5,7 +5,7 @@ import type { Exemption } from '../setReport';
 import { roundValue } from './roundValue';
 
 /** What a difference between two values of one probe must exceed to be flagged. */
-export interface FlagRule extends Pick<Probe, 'measurementId' | 'faultDirection'> {
+export interface FlagRule extends Pick<Probe, 'measurementId' | 'faultDirection' | 'side'> {
   /** In the measurement's unit, except that a duration's tolerance is a percentage. */
   tolerance: number;
   /** In the measurement's unit. */
@@ -34,7 +34,8 @@ export function computeDeviation(rule: FlagRule, value: number, base: number): n
 export function judgeValue(rule: FlagRule, value: number, bases: readonly number[]): Verdict {
   const { unit, tolerance, isFaultOnlyNearZero } = getMeasurement(rule.measurementId);
   if (bases.some((base) => computeDeviation(rule, value, base) <= rule.tolerance)) return 'matched';
-  if (isFaultOnlyNearZero && value < -tolerance) return 'kneesOutsideFeet';
+  // Sway and the camera's yaw move one knee by about a tolerance, and cancel in the mean of both.
+  if (isFaultOnlyNearZero && value < (rule.side ? 0 : -tolerance)) return 'kneesOutsideFeet';
   const minDifference = roundValue(rule.minDifference ?? 0, unit);
   const isSmall = (base: number): boolean =>
     roundValue(Math.abs(value - base), unit) <= minDifference;

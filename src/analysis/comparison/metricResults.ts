@@ -53,7 +53,7 @@ export function createUntrackedResult(
   const isBestAngleBetter =
     hiddenBodyPart !== null &&
     cameraAngle !== bestAngle &&
-    (profile.loadKind === 'barbell' || profile.isLying) &&
+    (profile.isLying || (profile.loadKind === 'barbell' && cameraAngle === 'side')) &&
     getMetricVisibility(profile, metric, bestAngle).state === 'visible';
   return {
     ...createEmptyResult(profile, metric),

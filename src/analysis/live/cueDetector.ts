@@ -2,6 +2,7 @@ import { getMetricCue } from '@/exercises/labels';
 import { getMeasurement } from '@/exercises/measurements';
 import { getProfile } from '@/exercises/profiles/catalog';
 import { findMaximum } from '@/math/arrays';
+import { isExplainedByCamera } from '../comparison/cameraMovement';
 import { countValues, isVisible, prepareSeries } from '../comparison/comparedSeries';
 import { createReferenceRule, findBestReference } from '../comparison/compareSets';
 import { computeDeviation, judgeValue } from '../comparison/flagRule';
@@ -28,6 +29,7 @@ interface Baseline {
   context: MeasuringContext;
   /** The session's best set from this position; null compares with the opening reps. */
   referenceSet: SetSummary | null;
+  openingReps: readonly Cycle[];
   /** Each probe's readings in the opening reps. */
   openingReadings: Map<PoseProbe, (PoseReading | null)[]>;
 }
@@ -54,6 +56,7 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
     return {
       context,
       referenceSet: findBestReference(references, { position }),
+      openingReps,
       openingReadings: new Map(probes.map((probe) => [probe, readOpeningReps(probe)])),
     };
   }
@@ -72,7 +75,7 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
 
   /** In tolerances; 0 unless the attempt is flagged as the last rep of the series so far. */
   function measureDeviation(
-    { context, referenceSet, openingReadings }: Baseline,
+    { context, referenceSet, openingReps, openingReadings }: Baseline,
     probe: PoseProbe,
     cycle: Cycle,
   ): number {
@@ -97,9 +100,10 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
     // A cue cannot be taken back, and later reps still move the reference. This is the factor by
     // which a prediction from repCount values is less certain than one from many.
     const tolerance = rule.tolerance * Math.sqrt(1 + 1 / repCount);
-    return judgeValue({ ...rule, tolerance }, value, [reference]) === 'flagged'
-      ? computeDeviation(rule, value, reference) / tolerance
-      : 0;
+    const isFlagged =
+      judgeValue({ ...rule, tolerance }, value, [reference]) === 'flagged' &&
+      !isExplainedByCamera(context, [...openingReps, cycle], series, [openingReps.length]);
+    return isFlagged ? computeDeviation(rule, value, reference) / tolerance : 0;
   }
 
   return {

@@ -3,7 +3,7 @@ import type { BodyPart } from '@/exercises/measurements';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { cosDeg, sinDeg } from '@/math/angles';
 import { clamp } from '@/math/clamp';
-import { computeMean, computeMedian, computePercentile, computeSum } from '@/math/statistics';
+import { computeMedian, computePercentile, computeSum } from '@/math/statistics';
 import { computeDistance } from '@/math/vector';
 import {
   mapBodyParts,
@@ -13,11 +13,13 @@ import {
   type SidedPose,
 } from '../sampling/bodyPose';
 import { isRightLegInFront, measureForward, measureInward } from '../sampling/facing';
-import { interpolatePoint } from '../sampling/geometry';
+import { computeLeanDeg, getMidpoint, interpolatePoint } from '../sampling/geometry';
 import { computeMedianYawDeg, type Sample } from '../sampling/poseSampler';
 
 /** How frame pixels become the poses that measurements read. Decided once per set. */
 export interface BodyView {
+  /** The camera's roll that is undone first; positive when upright leans toward the frame's right. */
+  rollDeg: number;
   /** Multiplies x, so that forward is positive and, from 45°, has its true length. */
   xScale: number;
   /** Multiplies a scaled distance between left and right, which 45° shortens by another factor. */
@@ -48,7 +50,16 @@ const OBLIQUE_YAW_RANGE_DEG = { from: 30, to: 60 };
 /** A yaw this far from 45° says that the keypoints have no usable depth. */
 const MAX_OBLIQUE_YAW_ERROR_DEG = 30;
 
-/** A side's weight rises from 0 to 1 between these mean confidences. */
+/**
+ * Seen from the side, standing posture alone leans this much. A roll is undone gradually from here,
+ * and fully from twice this.
+ */
+const POSTURE_LEAN_DEG = 6;
+
+/** A side is judged by its weaker samples, since a limb is often lost at just one end of the reps. */
+const SIDE_PERCENTILE = 0.2;
+
+/** A side's weight rises from 0 to 1 between these confidences. */
 const UNUSED_CONFIDENCE = 0.3;
 const FULL_WEIGHT_CONFIDENCE = 0.55;
 
@@ -69,7 +80,6 @@ export function createBodyView(
   profile: AnalysisProfile,
   cameraAngle: CameraAngle,
   poses: readonly Sample[],
-  yawDeg = computeMedianYawDeg(poses),
 ): BodyView {
   const getRightWeight = (bodyPart: BodyPart): number => {
     const isArm = ARM_PARTS.includes(bodyPart);
@@ -84,15 +94,31 @@ export function createBodyView(
   const isSagittalView = cameraAngle === 'side' || cameraAngle === 'oblique';
   const measureFacing = isSagittalView ? measureForward : measureInward;
   const facingSign = Math.sign(computeSum(poses.map((pose) => measureFacing(profile, pose)))) || 1;
-  const obliqueYawDeg = getObliqueYawDeg(yawDeg);
+  const obliqueYawDeg = getObliqueYawDeg(computeMedianYawDeg(poses));
   const isOblique = cameraAngle === 'oblique';
   return {
+    rollDeg: estimateRollDeg(profile, poses, isSagittalView),
     xScale: isOblique ? facingSign / sinDeg(obliqueYawDeg) : facingSign,
     lateralScale: isOblique ? sinDeg(obliqueYawDeg) / cosDeg(obliqueYawDeg) : 1,
     rightWeights: mapBodyParts(getRightWeight),
     isSplitStance: profile.workingLimb === 'leg',
     isSideView: cameraAngle === 'side',
   };
+}
+
+function estimateRollDeg(
+  { workingLimb }: AnalysisProfile,
+  poses: readonly Sample[],
+  isSagittalView: boolean,
+): number {
+  // A split stance never stands straight, but from the front its trunk is upright.
+  if (workingLimb === 'leg' && !isSagittalView) {
+    return computeMedian(
+      poses.map((pose) => computeLeanDeg(getMidpoint(pose, 'hip'), getMidpoint(pose, 'shoulder'))),
+    );
+  }
+  const rollDeg = poses[poses.length - 1]?.rollDeg ?? 0;
+  return isSagittalView ? rollDeg * clamp(Math.abs(rollDeg) / POSTURE_LEAN_DEG - 1, 0, 1) : rollDeg;
 }
 
 function getObliqueYawDeg(measuredYawDeg: number): number {
@@ -103,7 +129,7 @@ function getObliqueYawDeg(measuredYawDeg: number): number {
 }
 
 function computeSideWeight(confidences: readonly number[]): number {
-  const confidence = computeMean(confidences) || 0;
+  const confidence = computePercentile(confidences, SIDE_PERCENTILE) || 0;
   const weight = (confidence - UNUSED_CONFIDENCE) / (FULL_WEIGHT_CONFIDENCE - UNUSED_CONFIDENCE);
   return clamp(weight, 0, 1) + MIN_LIMB_WEIGHT * (confidence + MIN_LIMB_WEIGHT);
 }
@@ -119,8 +145,8 @@ function isRightArmWorking(poses: readonly SidedPose[]): boolean {
 }
 
 export function resolvePose(pose: SidedPose, view: BodyView): BodyPose {
-  const left = scalePoints(pose.left, view.xScale);
-  const right = scalePoints(pose.right, view.xScale);
+  const left = toViewPoints(pose.left, view);
+  const right = toViewPoints(pose.right, view);
   const weights = view.rightWeights;
   const frontLegWeight = view.isSplitStance ? Number(isRightLegInFront(pose)) : null;
 
@@ -165,12 +191,22 @@ export function resolvePose(pose: SidedPose, view: BodyView): BodyPose {
   return { timeMs: pose.timeMs, left, right, center, lateralScale: view.lateralScale };
 }
 
-function scalePoints(points: BodyPoints, xScale: number): BodyPoints {
-  if (xScale === 1) return points;
+function toViewPoints(points: BodyPoints, { rollDeg, xScale }: BodyView): BodyPoints {
+  if (rollDeg === 0 && xScale === 1) return points;
+  const [sine, cosine] = [sinDeg(rollDeg), cosDeg(rollDeg)];
   return mapBodyParts((bodyPart) => {
     const { x, y, confidence } = points[bodyPart];
-    return { x: x * xScale, y, confidence };
+    return { x: (x * cosine - y * sine) * xScale, y: x * sine + y * cosine, confidence };
   });
+}
+
+/** The inverse of what resolvePose does to a point. */
+export function toFramePixels(
+  { x, y }: Point,
+  { rollDeg, xScale }: BodyView,
+): { x: number; y: number } {
+  const [sine, cosine] = [sinDeg(rollDeg), cosDeg(rollDeg)];
+  return { x: (x / xScale) * cosine + y * sine, y: y * cosine - (x / xScale) * sine };
 }
 
 /** `poses` are in frame pixels: the 45° correction would stretch a limb that points at neither axis. */
@@ -187,7 +223,10 @@ export function computeSegmentLengths(poses: readonly SidedPose[], view: BodyVie
     );
   };
   const upperArm = getLength('shoulder', 'elbow');
-  const ankleGaps = poses.map(({ left, right }) => Math.abs(left.ankle.x - right.ankle.x));
+  const [sine, cosine] = [sinDeg(view.rollDeg), cosDeg(view.rollDeg)];
+  const ankleGaps = poses.map(({ left: { ankle: left }, right: { ankle: right } }) =>
+    Math.abs((left.x - right.x) * cosine - (left.y - right.y) * sine),
+  );
   return {
     trunk: getLength('hip', 'shoulder'),
     thigh: getLength('hip', 'knee'),

@@ -37,7 +37,7 @@ const OUTSIDE_WEIGHT = 0.01;
  * fault, such as knees that cave only at the bottom.
  */
 const LIFTED_FRACTIONS: Partial<Record<Phase, readonly number[]>> = {
-  earlyConcentric: [0, 0.3],
+  earlyConcentric: [0, 0.2],
   concentric: [0, 0.3, 0.6, 0.9],
 };
 
@@ -52,8 +52,8 @@ export function selectWindow(
   { phase, liftedFraction }: Checkpoint,
 ): SampleWindow | null {
   const { samples, start, turnaround, amplitude } = cycle;
-  const isLiftOutbound = profile.firstPhase === 'concentric';
-  const isFromStart = phase === 'start' || (phase !== 'turnaround' && isLiftOutbound);
+  const isFromStart =
+    phase === 'start' || (phase !== 'turnaround' && profile.firstPhase === 'concentric');
   if (isFromStart && (cycle.isStartMissing || !hasOutboundHalf(cycle))) return null;
   if (cycle.isTurnaroundMissing && !(isFromStart && liftedFraction === 0)) return null;
 

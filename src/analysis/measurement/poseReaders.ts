@@ -56,9 +56,8 @@ function computeKneeInset(
   { stanceWidth }: SegmentLengths,
   side?: Side | null,
 ): number {
-  const ankleGap = computeGap(pose, 'ankle');
-  // Neither a narrower nor a wider stance than usual makes the knees count as inward.
-  const meanInset = (Math.min(ankleGap, stanceWidth) - computeGap(pose, 'knee')) / 2;
+  // The ratio of knee gap to ankle gap holds when the stance changes, and the distance does not.
+  const meanInset = ((1 - computeGap(pose, 'knee') / computeGap(pose, 'ankle')) * stanceWidth) / 2;
   if (!side) return meanInset;
   // A lifter who faces the camera has the left side at +x.
   const leftwardShift = getMidpoint(pose, 'knee').x - getMidpoint(pose, 'ankle').x;

@@ -30,6 +30,11 @@ export interface PoseReading extends Reading {
 /** Samples on each side of one, over which the extreme of a whole rep is averaged. */
 const EXTREME_RADIUS = 2;
 
+/** Engines differ in the last bits of trigonometry, which must not decide between equal values. */
+function removeFloatError(value: number): number {
+  return Math.round(value * 1e6) / 1e6;
+}
+
 /** Null when the probe's part of the rep was not filmed without a gap. */
 export function readPose(
   context: MeasuringContext,
@@ -38,7 +43,8 @@ export function readPose(
 ): PoseReading | null {
   const { read } = POSE_READERS[probe.measurementId];
   const start = context.getPose(cycle.start);
-  const readValue = (pose: BodyPose): number => read(pose, context.lengths, start, probe.side);
+  const readValue = (pose: BodyPose): number =>
+    removeFloatError(read(pose, context.lengths, start, probe.side));
   if (probe.phase === 'rep') return readExtent(context, probe, cycle, readValue);
   const window = selectWindow(context.profile, cycle, probe);
   return window && readWindow(context, probe, window.samples, readValue);
@@ -60,7 +66,7 @@ function readWindow(
   if (!Number.isFinite(fit.value)) return null;
 
   const values = points.map((point) => point.value);
-  const value = clamp(fit.value, Math.min(...values), Math.max(...values));
+  const value = clamp(removeFloatError(fit.value), Math.min(...values), Math.max(...values));
   const average = (getTerm: (pose: BodyPose) => number): number =>
     computeWeightedMean(points, ({ pose }) => getTerm(pose));
   const { bodyParts } = getMeasurement(measurementId);
@@ -105,7 +111,7 @@ function findCrossingMs(
     const fraction = value === point.value ? 0 : (value - point.value) / (next.value - point.value);
     if (fraction < 0 || fraction > 1) return [];
     return {
-      distance: Math.abs(lerp(point.offset, next.offset, fraction)),
+      distance: removeFloatError(Math.abs(lerp(point.offset, next.offset, fraction))),
       timeMs: lerp(point.pose.timeMs, next.pose.timeMs, fraction),
     };
   });

@@ -1,12 +1,13 @@
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { getItem, sliceSpan, type TimeSpan } from '@/math/arrays';
+import { clamp } from '@/math/clamp';
 import { lerp } from '@/math/interpolation';
-import { computeMedian } from '@/math/statistics';
+import { computeMean, computeMedian } from '@/math/statistics';
 import { hasGap, type Sample } from '../sampling/poseSampler';
 import { getHalfSpan, hasOutboundHalf, type Cycle } from '../segmentation/cycle';
-import { selectWindow, type SampleWindow } from './checkpoints';
+import { selectWindow } from './checkpoints';
 import { findHiddenReps } from './poseSeries';
-import { computeWeightedMean, type Reading } from './reading';
+import type { Reading } from './reading';
 import type { Probe, Series } from './series';
 
 export interface Lift {
@@ -49,8 +50,14 @@ const MIN_HALF_FRACTION = 0.75;
 /** A smaller difference between lowering times is a few frames of a quick rep. */
 const MIN_TEMPO_DIFFERENCE_SEC = 0.3;
 
-/** Most sets have a lift this quick. One without may be slow motion, which multiplies differences. */
-const QUICK_LIFT_MS = 600;
+/**
+ * Nine real sets in ten have a lift this quick. One without may be slow motion, which stretches
+ * every difference, so the time beyond this is added to MIN_TEMPO_DIFFERENCE_SEC.
+ */
+const QUICK_LIFT_MS = 700;
+
+/** The ends of a half are known to this fraction of its travel at best. */
+const MIN_END_UNCERTAINTY = 0.02;
 
 /** A smaller standard deviation of travel, in trunk lengths, is a few pixels of a short range. */
 const MIN_TRAVEL_DEVIATION = 0.1;
@@ -72,33 +79,36 @@ export function measureSignalSeries(
   profile: AnalysisProfile,
   reps: readonly Cycle[],
 ): SignalSeries {
-  const isHidden = findRepsWithHiddenSignal(profile, reps);
+  const isHidden = findRepsWithHiddenSignal(profile, reps, (rep) => listEnds(profile, rep));
   const hiddenBodyPart = isHidden.includes(true) ? profile.signal.bodyPart : null;
-  const halves = reps.map((rep, index) => {
-    const select = (half: AnalysisProfile['firstPhase']): Half | null =>
-      isHidden[index] ? null : selectHalf(profile, rep, half);
-    return { lifting: select('concentric'), lowering: select('eccentric') };
+  // A speed is stated and never flagged, so a keypoint that is weak only at an end is enough for it.
+  const isMostlyHidden = findRepsWithHiddenSignal(profile, reps, (rep) => [rep.samples]);
+  const lifts = reps.map((rep, index) => {
+    const lifting = isMostlyHidden[index] ? null : selectHalf(profile, rep, 'concentric');
+    return lifting && measureLift(lifting);
   });
-
-  const lifts = halves.map(({ lifting }) => lifting && measureLift(lifting));
+  const loweringTimes = reps.map((rep, index) => {
+    const lowering = isHidden[index] ? null : selectHalf(profile, rep, 'eccentric');
+    return lowering && readLoweringTime(lowering);
+  });
   const shortestLiftMs = Math.min(
     ...lifts.flatMap((lift, index) => (reps[index]?.isPartial ? [] : (lift?.durationMs ?? []))),
   );
-  const slowdown = Number.isFinite(shortestLiftMs)
-    ? Math.max(1, shortestLiftMs / QUICK_LIFT_MS)
-    : 1;
+  const extraLiftMs = Number.isFinite(shortestLiftMs)
+    ? Math.max(0, shortestLiftMs - QUICK_LIFT_MS)
+    : 0;
   const travels = reps.map((rep, index) => (isHidden[index] ? null : readTravel(profile, rep)));
   const typicalTravel = computeMedian(travels.flatMap((travel) => travel?.value ?? []));
   const toPercent = (pixels: number): number => (100 * pixels) / typicalTravel;
   const scale = computeMedian(reps.map((rep) => rep.turnaround.scale));
   return {
     lifts,
-    isMovementTracked: isHidden.filter(Boolean).length < reps.length / 2,
+    isMovementTracked: isMostlyHidden.filter(Boolean).length < reps.length / 2,
     tempo: {
       probe: TEMPO_PROBE,
-      readings: halves.map(({ lowering }) => lowering && readLoweringTime(lowering)),
+      readings: loweringTimes,
       hiddenBodyPart,
-      minDifference: MIN_TEMPO_DIFFERENCE_SEC * slowdown,
+      minDifference: MIN_TEMPO_DIFFERENCE_SEC + extraLiftMs / 1000,
     },
     consistency: {
       probe: RANGE_PROBE,
@@ -116,19 +126,30 @@ export function measureSignalSeries(
   };
 }
 
-/** The signal blends both sides, so it jumps when a side that the other reps track is lost. */
-function findRepsWithHiddenSignal(profile: AnalysisProfile, reps: readonly Cycle[]): boolean[] {
-  const { bodyPart } = profile.signal;
-  const endsByRep = reps.map((rep) =>
-    (['start', 'turnaround'] as const).flatMap(
-      (phase) => selectWindow(profile, rep, { phase, liftedFraction: 0 }) ?? [],
-    ),
-  );
+function listEnds(profile: AnalysisProfile, cycle: Cycle): Sample[][] {
+  return (['start', 'turnaround'] as const).flatMap((phase) => {
+    const window = selectWindow(profile, cycle, { phase, liftedFraction: 0 });
+    return window ? [window.samples.map(({ sample }) => sample)] : [];
+  });
+}
+
+/**
+ * Judges each rep by the weakest of its parts. The signal blends both sides, so it jumps when a side
+ * that the other reps track is lost.
+ */
+function findRepsWithHiddenSignal(
+  { signal }: AnalysisProfile,
+  reps: readonly Cycle[],
+  listParts: (rep: Cycle) => Sample[][],
+): boolean[] {
+  const partsByRep = reps.map(listParts);
   const trackedSides = (['left', 'right'] as const)
     .map((side) => {
-      const measureConfidence = ({ samples }: SampleWindow): number =>
-        computeWeightedMean(samples, ({ sample }) => sample[side][bodyPart].confidence);
-      return findHiddenReps(endsByRep.map((ends) => Math.min(1, ...ends.map(measureConfidence))));
+      const measureConfidence = (samples: Sample[]): number =>
+        computeMean(samples.map((sample) => sample[side][signal.bodyPart].confidence));
+      return findHiddenReps(
+        partsByRep.map((parts) => Math.min(1, ...parts.map(measureConfidence))),
+      );
     })
     .filter((isHidden) => isHidden.includes(false));
   return reps.map(
@@ -144,11 +165,15 @@ function selectHalf(
 ): Half | null {
   const isOuterEndMissing = half === profile.firstPhase ? cycle.isStartMissing : cycle.isEndMissing;
   if (isOuterEndMissing || cycle.isTurnaroundMissing) return null;
-  const samples = sliceSpan(cycle.samples, getHalfSpan(profile, cycle, half));
+  const allSamples = sliceSpan(cycle.samples, getHalfSpan(profile, cycle, half));
+  // A reused pose is older than its time, so crossings are interpolated between the others.
+  const samples = allSamples.filter(
+    (sample, index) => !sample.isReused || index === 0 || index === allSamples.length - 1,
+  );
   const firstSignal = getItem(samples, 0).signal;
   const change = getItem(samples, samples.length - 1).signal - firstSignal;
   const travel = Math.abs(change);
-  if (hasGap(samples) || !(travel > cycle.amplitude * MIN_HALF_FRACTION)) return null;
+  if (hasGap(allSamples) || !(travel > cycle.amplitude * MIN_HALF_FRACTION)) return null;
 
   // A half moves one way, so its largest reversal shows how far the signal can be off.
   const fractions = samples.map((sample) => (sample.signal - firstSignal) / change);
@@ -157,7 +182,7 @@ function selectHalf(
     furthest = Math.max(furthest, fraction);
     reversal = Math.max(reversal, furthest - fraction);
   }
-  return { samples, fractions, travel, uncertainty: reversal / 2 };
+  return { samples, fractions, travel, uncertainty: Math.max(MIN_END_UNCERTAINTY, reversal / 2) };
 }
 
 /**
@@ -187,13 +212,18 @@ function measureLift(lifting: Half): Lift {
 }
 
 function readLoweringTime(lowering: Half): Reading {
-  const { fromMs, toMs } = findCrossingSpan(lowering, UNTIMED_MARGIN);
-  const maxDurationMs = measureDurationMs(lowering, 0.25) * MAX_MIDDLE_HALF_RATIO;
-  const durationMs = Math.min(toMs - fromMs, maxDurationMs);
-  const shiftedMargin = Math.min(UNTIMED_MARGIN + lowering.uncertainty, 0.5);
+  const measureWithout = (extraMargin: number): number => {
+    const [outerMs = 0, middleMs = 0] = [UNTIMED_MARGIN, 0.25].map((margin) =>
+      measureDurationMs(lowering, clamp(margin + extraMargin, Number.EPSILON, 0.5)),
+    );
+    return Math.min(outerMs, middleMs * MAX_MIDDLE_HALF_RATIO);
+  };
+  const durationMs = measureWithout(0);
+  const { toMs } = findCrossingSpan(lowering, UNTIMED_MARGIN);
   return {
     value: durationMs / 1000,
-    uncertainty: Math.max(0, durationMs - measureDurationMs(lowering, shiftedMargin)) / 1000,
+    uncertainty:
+      (measureWithout(-lowering.uncertainty) - measureWithout(lowering.uncertainty)) / 2 / 1000,
     timeMs: Math.round(toMs),
     originTimeMs: Math.round(toMs - durationMs),
   };

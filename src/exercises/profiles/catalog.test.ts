@@ -64,7 +64,7 @@ test('getMetricVisibility returns notVisible for tempo from an angle that is blo
 
 test('getFramingNotes warns about an angle that shows no pose metric', () => {
   expect(getFramingNotes(getProfile('half-deadlift'), 'front')[0]).toBe(
-    'From here, only tempo and consistency can be measured.',
+    'From here, your form can’t be checked. Only tempo and consistency show.',
   );
 });
 

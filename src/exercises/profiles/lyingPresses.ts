@@ -3,6 +3,9 @@ import { HANDS_UP } from './repPositions';
 
 const FOOT_END_NOTE = 'Put the lens about 1.2 m high, so that it sees over your knees.';
 
+/** On real footage of a flat bench, the model loses an arm at the bottom from the foot end. */
+const FLAT_FOOT_END_NOTE = `On a flat bench your body often hides your arms from here. ${FOOT_END_NOTE}`;
+
 const SHARED = {
   pattern: 'lyingPress',
   posture: 'supine',
@@ -28,8 +31,8 @@ export const DUMBBELL_BENCH_PRESS: AnalysisProfile = {
   ...SHARED,
   id: 'dumbbell-bench-press',
   loadKind: 'dumbbell',
-  recommendedAngles: ['foot'],
-  framingNotes: { foot: FOOT_END_NOTE },
+  recommendedAngles: ['side'],
+  framingNotes: { foot: FLAT_FOOT_END_NOTE },
   focusPoints: [
     { text: 'Same depth every rep', metric: 'depth' },
     { text: 'Both arms rise together', metric: 'symmetry' },
@@ -66,10 +69,10 @@ export const BARBELL_BENCH_PRESS: AnalysisProfile = {
   ...SHARED,
   id: 'barbell-bench-press',
   loadKind: 'barbell',
-  recommendedAngles: ['foot', 'oblique'],
+  recommendedAngles: ['oblique'],
   framingNotes: {
-    foot: FOOT_END_NOTE,
-    side: 'Plates hide your arm from the side. With plates on, film from the foot end.',
+    foot: FLAT_FOOT_END_NOTE,
+    side: 'Plates hide your arm from the side. With plates on, film from 45°.',
   },
   focusPoints: [
     { text: 'Same depth every rep', metric: 'depth' },

@@ -1,0 +1,169 @@
+import { getFlaggedMetrics } from '@/scripts/evaluate/clip';
+import { cutRepShort } from '@/scripts/evaluate/degradedSets';
+import { doubleDuration, hideLifter, rollSequence } from '@/scripts/evaluate/sequenceTransforms';
+import {
+  createExerciseSequence,
+  createSquatSequence,
+} from '@/test/fixtures/demonstrationSequences';
+import { findRepSpans, shiftInSquat } from '@/test/fixtures/repEdits';
+import { getMetricResult } from '@/test/fixtures/reportMetrics';
+import { editKeypoints } from '@/test/fixtures/sequenceEdits';
+import { analyzeSequence } from './analyzeSequence';
+import { replayLiveCue } from './live/liveAnalyzer';
+
+const SIDE_SQUAT = { profileId: 'bodyweight-squat', cameraAngle: 'side' };
+const FRONT_SQUAT = { ...SIDE_SQUAT, cameraAngle: 'front' };
+const sideSquats = createSquatSequence();
+const frontSquats = createSquatSequence(FRONT_SQUAT);
+const thirdRep = findRepSpans(frontSquats, FRONT_SQUAT, 2);
+
+function analyzeMetric(sequence, setup, metric) {
+  return getMetricResult(analyzeSequence(sequence, setup), metric);
+}
+
+test('every rep whose knees cave is named', () => {
+  const faults = [3, 4, 9].map((repIndex) => ({ repIndex, kneeNarrowingPercent: 15 }));
+  const sequence = createSquatSequence({ ...FRONT_SQUAT, repCount: 10, faults });
+  expect(analyzeMetric(sequence, FRONT_SQUAT, 'kneePath').flaggedRepIndices).toEqual([3, 4, 9]);
+});
+
+test.each([16, 24, 32, 48])('a lean of %d° more is flagged', (trunkLeanDeg) => {
+  const sequence = createSquatSequence({ faults: [{ repIndex: 4, trunkLeanDeg }] });
+  expect(analyzeMetric(sequence, SIDE_SQUAT, 'trunk').flaggedRepIndices).toEqual([4]);
+});
+
+test('a knee that caves while both shift sideways is flagged, with its side', () => {
+  const shifted = shiftInSquat(frontSquats, thirdRep.whole, /Knee/, 0.2);
+  expect(analyzeMetric(shifted, FRONT_SQUAT, 'kneePath')).toMatchObject({
+    flaggedRepIndices: [2],
+    side: 'right',
+  });
+});
+
+test('knees that end inside the feet of a wider stance are flagged', () => {
+  const widen = ({ x }) => ({ x: 0.5 + (x - 0.5) * 1.5 });
+  const widened = editKeypoints(frontSquats, /Ankle|Toe/, widen, thirdRep.whole);
+  expect(analyzeMetric(widened, FRONT_SQUAT, 'kneePath').flaggedRepIndices).toEqual([2]);
+});
+
+describe.each([
+  ['sidewaysLean', /nose|Ear|Shoulder|Elbow|Wrist/],
+  ['hipShift', /nose|Ear|Shoulder|Elbow|Wrist|Hip/],
+])('%s with level shoulders', (measurementId, pattern) => {
+  const shifted = shiftInSquat(frontSquats, thirdRep.whole, pattern, 0.25);
+
+  test('flags symmetry', () => {
+    expect(analyzeMetric(shifted, FRONT_SQUAT, 'symmetry')).toMatchObject({
+      measurementId,
+      flaggedRepIndices: [2],
+    });
+  });
+
+  test('has its own cue', () => {
+    expect(replayLiveCue(shifted, FRONT_SQUAT).text).toBe('Stay centred');
+  });
+});
+
+describe('a partial rep', () => {
+  test.each([0.5, 0.35])('at %d of its travel is flagged in depth', (fraction) => {
+    const report = analyzeSequence(cutRepShort(sideSquats, SIDE_SQUAT, 2, fraction), SIDE_SQUAT);
+    expect(report.reps.map((rep) => rep.isPartial)).toEqual([false, false, true, false, false]);
+    expect(getMetricResult(report, 'depth').flaggedRepIndices).toEqual([2]);
+  });
+
+  test('flags consistency in a set so long that its variation is within the tolerance', () => {
+    const squats = createSquatSequence({ ...FRONT_SQUAT, repCount: 15, framesPerSecond: 15 });
+    const result = analyzeMetric(
+      cutRepShort(squats, FRONT_SQUAT, 14, 0.5),
+      FRONT_SQUAT,
+      'consistency',
+    );
+    expect(result.worstValue).toBeLessThan(result.tolerance);
+    expect(result.flaggedRepIndices).toEqual([14]);
+  });
+
+  test('flags consistency in a set of two', () => {
+    const squats = createSquatSequence({ ...FRONT_SQUAT, repCount: 2 });
+    const cut = cutRepShort(squats, FRONT_SQUAT, 1, 0.4);
+    expect(analyzeMetric(cut, FRONT_SQUAT, 'consistency').flaggedRepIndices).toEqual([1]);
+  });
+});
+
+test('tempo is flagged on the rep that would otherwise be the best', () => {
+  const { bestRepIndex } = analyzeSequence(sideSquats, SIDE_SQUAT);
+  const { outbound } = findRepSpans(sideSquats, SIDE_SQUAT, bestRepIndex);
+  const report = analyzeSequence(doubleDuration(sideSquats, outbound), SIDE_SQUAT);
+  expect(getMetricResult(report, 'tempo').flaggedRepIndices).toEqual([bestRepIndex]);
+  expect(report.bestRepIndex).not.toBe(bestRepIndex);
+});
+
+describe('a rep that is lifted at half speed', () => {
+  const { bestRepIndex } = analyzeSequence(sideSquats, SIDE_SQUAT);
+  const { back } = findRepSpans(sideSquats, SIDE_SQUAT, bestRepIndex);
+  const report = analyzeSequence(doubleDuration(sideSquats, back), SIDE_SQUAT);
+
+  test('has a relative speed of 50%', () => {
+    expect(Math.abs(report.reps[bestRepIndex].relativeSpeedPercent - 50)).toBeLessThanOrEqual(3);
+  });
+
+  test('is not the best', () => {
+    expect(report.bestRepIndex).not.toBe(bestRepIndex);
+  });
+
+  test('is not flagged', () => {
+    expect(getFlaggedMetrics(report)).toEqual([]);
+  });
+});
+
+test('a rep whose bottom lies in a gap has no value, and the others keep theirs', () => {
+  const { bottomMs } = findRepSpans(sideSquats, SIDE_SQUAT, 2);
+  const hidden = hideLifter(sideSquats, { fromMs: bottomMs - 300, toMs: bottomMs + 300 });
+  const { repValues } = analyzeMetric(hidden, SIDE_SQUAT, 'trunk');
+  expect(repValues.map((value) => value === null)).toEqual([false, false, true, false, false]);
+});
+
+test('a press is measured on the near arm when the far one is lost at the bottom', () => {
+  const setup = { profileId: 'barbell-bench-press', cameraAngle: 'oblique' };
+  const presses = createExerciseSequence({
+    ...setup,
+    faults: [{ repIndex: 2, deviation: { depth: 25 } }],
+  });
+  const lost = analyzeSequence(presses, setup).reps.reduce(
+    (sequence, { bottomMs }) =>
+      editKeypoints(sequence, /left(Elbow|Wrist)/, () => ({ confidence: 0.1 }), {
+        fromMs: bottomMs - 400,
+        toMs: bottomMs + 400,
+      }),
+    presses,
+  );
+  expect(analyzeMetric(lost, setup, 'depth').flaggedRepIndices).toEqual([2]);
+});
+
+test('a lean is measured from 45° while the body hides the far shoulder and hip', () => {
+  const setup = { ...SIDE_SQUAT, cameraAngle: 'oblique' };
+  const squats = createSquatSequence({ ...setup, faults: [{ repIndex: 2, trunkLeanDeg: 20 }] });
+  const hidden = editKeypoints(squats, /(left|right)(Shoulder|Hip)/, () => ({ confidence: 0.6 }));
+  const farHidden = editKeypoints(hidden, /left(Shoulder|Hip)/, () => ({ confidence: 0.3 }));
+  expect(analyzeMetric(farHidden, setup, 'trunk').flaggedRepIndices).toEqual([2]);
+});
+
+test('a standing lifter who steps aside between reps keeps a flag', () => {
+  const setup = { ...SIDE_SQUAT, cameraAngle: 'oblique' };
+  const squats = createSquatSequence({ ...setup, faults: [{ repIndex: 3, trunkLeanDeg: 14 }] });
+  const { fromMs } = findRepSpans(squats, setup, 3).whole;
+  const stepped = editKeypoints(squats, /./, ({ x }) => ({ x: x + 0.08 }), {
+    fromMs: fromMs - 200,
+  });
+  expect(analyzeMetric(stepped, setup, 'trunk').flaggedRepIndices).toEqual([3]);
+});
+
+test.each([-15, 15])(
+  'a split squat’s front knee is flagged with the camera rolled by %d°',
+  (angleDeg) => {
+    const setup = { profileId: 'bulgarian-split-squat', cameraAngle: 'front' };
+    const sequence = createExerciseSequence({ ...setup, faults: [{ repIndex: 2, faultIndex: 1 }] });
+    expect(
+      analyzeMetric(rollSequence(sequence, angleDeg), setup, 'kneePath').flaggedRepIndices,
+    ).toEqual([2]);
+  },
+);
