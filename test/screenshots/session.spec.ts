@@ -1,122 +1,104 @@
-import {
-  FILMING_TIMEOUT_MS,
-  filmSet,
-  startRecording,
-  waitForSetEntry,
-} from '../e2e/support/filming';
+import type { Page } from '@playwright/test';
+
 import { getButton, getField, getHeading } from '../e2e/support/locators';
-import { createDateControls, enterSet, swipeLeft } from '../e2e/support/workoutLog';
+import type { Preview } from '../e2e/support/preview';
+import { createDateControls, logNextSet, swipeLeft, typeOnPad } from '../e2e/support/workoutLog';
 import { expect, test } from './support/tour';
+
+async function startRoutine(page: Page, preview: Preview, name: string) {
+  await preview.open({ controls: createDateControls(), hasSampleHistory: true });
+  await getButton(page, 'Change workout').click();
+  await page.getByRole('radio', { name }).first().click();
+  await getButton(page, `Start ${name}`).click();
+  await getButton(page, /^Log /).waitFor();
+}
 
 test('first session', async ({ page, preview, capture }) => {
   await preview.open({ controls: createDateControls() });
-  await getButton(page, 'Start session').click();
+  await getButton(page, /^Start /).click();
   await getButton(page, 'Close').click();
   await expect(page.getByText('Ready when you are')).toBeVisible();
   await capture('session-empty');
 
   await getButton(page, 'Add exercise').click();
-  await getButton(page, 'Dumbbell bench press').click();
-  await getButton(page, 'Log without camera').click();
-  await capture('set-entry-first');
-  await enterSet(page, { weight: '1200', reps: '0' });
-  await expect(getButton(page, 'Save set')).toBeDisabled();
-  await capture('set-entry-invalid');
-
-  await enterSet(page, { weight: '22,5', reps: '8' });
-  await page.evaluate(() => window.formlinePreview.navigateBack());
-  await expect(page.getByText('Discard this set?')).toBeVisible();
-  await capture('set-entry-discard');
+  for (const name of ['Incline dumbbell press', 'Plank', 'Running']) {
+    await getField(page, 'Search exercises').fill(name);
+    await getButton(page, `Add ${name}`).click();
+  }
+  await getButton(page, 'Add 3').click();
+  await capture('session-first', { isScrolled: true });
+  await getButton(page, 'Enter set 1').click();
+  await typeOnPad(page, '22.5');
+  await getButton(page, 'Next').click();
+  await typeOnPad(page, '101');
+  await capture('session-pad-refused');
+  await getButton(page, /^Time of Plank, set 1/).click();
+  await typeOnPad(page, '130');
+  await capture('session-pad-time');
+  await getButton(page, 'Finish').click();
+  await expect(page.getByText('Discard this workout?')).toBeVisible();
+  await capture('session-discard');
 });
 
-test('session of two exercises', async ({ page, preview, capture }) => {
-  await preview.open({ controls: createDateControls(), hasSampleHistory: true });
-  await getButton(page, 'Log a set').click();
-  await getButton(page, 'Bulgarian split squat').click();
-  await getButton(page, 'Save set').click();
-  await getButton(page, /^Repeat/).click();
-  await expect(getButton(page, /^Set 2,/)).toBeVisible();
-
-  await expect(page.getByText('Also last time')).toBeVisible();
-  await getButton(page, 'Back squat').click();
-  await getField(page, 'Weight').fill('100');
-  await getButton(page, 'Increase weight').click();
-  await expect(getField(page, 'Weight')).toHaveValue('102.5');
-  await capture('set-entry');
-  await swipeLeft(page.getByTestId('ruler').last(), 80);
-  await expect(getField(page, 'Reps')).not.toHaveValue('5');
-  await getButton(page, 'Save set').click();
-  await getButton(page, /^Repeat 102.5/).click();
-  await expect(getButton(page, 'Film set 3')).toBeVisible();
-  await capture('session');
-
-  await getButton(page, 'More for Back squat').click();
-  await capture('session-exercise-menu');
-  await getButton(page, 'Dismiss').click({ position: { x: 20, y: 20 } });
-  await getButton(page, 'Skip rest').click();
-  await getButton(page, /^Set 2, 102.5/).click();
-  await capture('set-entry-edit');
-  await getButton(page, 'Close').click();
-  await swipeLeft(getButton(page, /^Set 2, 102.5/), 120);
-  await getButton(page, 'Delete set').click();
-  await expect(getButton(page, 'Film set 2')).toBeVisible();
+test('session from a routine', async ({ page, preview, capture }) => {
+  await startRoutine(page, preview, 'Legs');
+  await logNextSet(page);
+  await logNextSet(page);
+  await getButton(page, /^Weight of Back squat, set 1/).click();
+  await getButton(page, 'Plus 2.5').click();
+  await page.getByRole('radio', { name: 'RPE 8', exact: true }).click();
+  await capture('session-pad');
+  await getButton(page, /per side/).click();
+  await capture('session-plates');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Next').click();
+  await logNextSet(page, 'Log');
+  const setId = await page.evaluate(() =>
+    window.formlinePreview.addFigureSet({
+      profileId: 'back-squat', cameraAngle: 'side', scenario: 'oneFault', video: 'none', weightKg: 105 }),
+  );
+  await preview.navigate(`/report/${setId}?analyze=1`);
+  await getHeading(page, 'Checks').waitFor();
+  await page.evaluate(() => window.formlinePreview.navigateBack());
+  await getButton(page, /, from set 2$/).waitFor();
+  await capture('session', { isScrolled: true });
 
   await getButton(page, 'Finish').click();
-  await expect(page.getByText('Session complete')).toBeVisible();
-  await capture('session-finished');
+  await capture('session-unticked');
+  await getButton(page, 'Finish anyway').click();
+  await expect(page.getByText('Legs complete')).toBeVisible();
+  await capture('session-finished', { isScrolled: true });
+  await getButton(page, 'Save as routine').click();
+  await capture('session-update-routine');
+  await getButton(page, 'Make another').click();
+  await getField(page, 'Routine name').fill('Legs B');
+  await capture('session-new-routine');
+  await getButton(page, 'Save routine').click();
   await getButton(page, 'Done').click();
-  await expect(page.getByText(/^Today · 3 sets/)).toBeVisible();
 
   await preview.navigate('/session');
   await expect(page.getByText('No session is open')).toBeVisible();
   await capture('session-ended');
 });
 
-test('filmed sets up to the allowance', async ({ page, preview, capture }) => {
-  await preview.open({
-    controls: { ...createDateControls(), cameraPermission: 'granted', figureScenario: 'twoReps' },
-    hasSampleHistory: true,
-    path: '/camera?exerciseId=back-squat&cameraAngle=side',
-  });
-  await filmSet(page);
-  await expect(getField(page, 'Reps')).toHaveValue('2');
-  await capture('set-entry-filmed');
-  await getButton(page, 'Retake').click();
-  await capture('set-entry-discard-recording');
-  await getButton(page, 'Keep editing').click();
-  await getButton(page, 'Save and analyse').click();
-  await getHeading(page, 'Checks').waitFor();
-  await page.evaluate(() => window.formlinePreview.navigateBack());
+test('exercise options', async ({ page, preview, capture }) => {
+  await startRoutine(page, preview, 'Legs');
+  await logNextSet(page);
+  await getButton(page, /of rest left$/).click();
+  await page.getByRole('switch', { name: 'Notify when rest ends' }).click();
+  await capture('session-rest');
+  await getButton(page, 'Done').click();
 
-  await preview.setControls({ figureScenario: 'oneRep' });
-  await getButton(page, 'Film set 2').click();
-  await filmSet(page);
-  await expect(page.getByText('Uses your last free analysis this month')).toBeVisible();
-  await getButton(page, 'Save and analyse').click();
-  await getHeading(page, 'Checks').waitFor();
-  await page.evaluate(() => window.formlinePreview.navigateBack());
-
-  await preview.setControls({ figureScenario: 'interrupted' });
-  await getButton(page, 'Film set 3').click();
-  await startRecording(page);
-  await waitForSetEntry(page);
-  await expect(page.getByText('Recording cut short')).toBeVisible();
-  await expect(getButton(page, 'See Pro')).toBeVisible();
-  await capture('set-entry-limit-reached');
-  await getButton(page, 'Save for later').click();
-  await expect(getButton(page, /^Set 3,.*Pending$/)).toBeVisible();
-  await capture('session-filmed');
-});
-
-test('recording without its video', async ({ page, preview, capture }) => {
-  await preview.open({
-    controls: { cameraPermission: 'granted', figureScenario: 'thirtyReps' },
-    path: '/camera?exerciseId=back-squat&cameraAngle=side',
-  });
-  await startRecording(page);
-  await page.getByText('0:02').waitFor({ timeout: FILMING_TIMEOUT_MS });
-  await page.goto('/');
-  await getButton(page, 'Review').click();
-  await expect(page.getByText(/^The video was lost/)).toBeVisible();
-  await capture('set-entry-video-lost');
+  await getButton(page, 'More for Back squat').click();
+  await capture('session-exercise-menu');
+  await getButton(page, 'Reorder exercises').click();
+  await capture('session-reorder');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'More for Back squat').click();
+  await getButton(page, 'Edit note').click();
+  await capture('session-note');
+  await getButton(page, 'Save note').click();
+  await swipeLeft(getButton(page, /^Reps of Back squat, warm-up 1/), 120);
+  await getButton(page, 'Delete set').waitFor();
+  await capture('session-delete-set');
 });

@@ -1,6 +1,6 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
-import { getField } from './locators';
+import { getButton, getField } from './locators';
 
 const THURSDAY_EVENING_MS = new Date(2027, 0, 28, 18).getTime();
 
@@ -35,3 +35,19 @@ export async function dragTouch(target: Locator, xPx: number, yPx: number) {
 }
 
 export const swipeLeft = (target: Locator, distancePx: number) => dragTouch(target, -distancePx, 0);
+
+/** Presses the keys of the session's number pad. */
+export async function typeOnPad(page: Page, characters: string) {
+  for (const character of characters) {
+    await getButton(page, character === '.' ? 'Decimal point' : character).click();
+  }
+}
+
+/** Presses a button that logs a set, and waits until the table shows the set as logged. */
+export async function logNextSet(page: Page, name: string | RegExp = /^Log /) {
+  const loggedTicks = page.getByRole('checkbox', { checked: true });
+  const loggedCount = await loggedTicks.count();
+  await getButton(page, name).click();
+  await expect(loggedTicks).toHaveCount(loggedCount + 1);
+  await expect(getButton(page, 'Close number pad')).toBeHidden();
+}

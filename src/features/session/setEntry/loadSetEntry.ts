@@ -1,6 +1,6 @@
 import type { Allowance } from '@/domain/allowance';
 import { getOldRecordingDate, getRecordedAtMs } from '@/domain/draft';
-import { isLocalDate, toLocalDate, type LocalDate } from '@/domain/localDate';
+import { getMonth, isLocalDate, toLocalDate, type LocalDate } from '@/domain/localDate';
 import type { WorkoutSet } from '@/domain/workoutSet';
 import type { Exercise } from '@/exercises/library/exercise';
 import type { Services } from '@/services/services';
@@ -55,7 +55,7 @@ async function loadDraftEntry(services: Services, draftId: string): Promise<Draf
 async function canLogOnDate(services: Services, date: string): Promise<boolean> {
   if (!isLocalDate(date)) return false;
   if (date <= toLocalDate(services.clock.getNowMs())) return true;
-  const { trainedDates } = await getHistoryMonth(services, { month: date.slice(0, 7) });
+  const { trainedDates } = await getHistoryMonth(services, { month: getMonth(date) });
   return trainedDates.includes(date);
 }
 
