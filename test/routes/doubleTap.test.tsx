@@ -144,10 +144,10 @@ describe('a deliberate tap is accepted', () => {
   test('on adjacent keys of the number pad at any rate', async () => {
     await renderAfterLogTap();
     await tapButton(/^Set 2,/);
-    await tapButton('5');
-    await tapButton('8', { ...SECOND_TAP, offsetY: 20 });
+    await tapButton('6');
+    await tapButton('9', { ...SECOND_TAP, offsetY: 20 });
 
-    expect(await findButton('Weight of Back squat, set 2: 58')).toBeOnTheScreen();
+    expect(await findButton('Weight of Back squat, set 2: 69')).toBeOnTheScreen();
   });
 
   test('immediately after a failed action', async () => {

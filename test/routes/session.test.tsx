@@ -60,8 +60,7 @@ async function logNextSet(name: string | RegExp = /^Log /) {
 async function typeKeys(characters: string) {
   const pad = within(await screen.findByLabelText('Number pad'));
   for (const character of characters) {
-    const key =
-      character === '.' ? pad.getByLabelText('Decimal point') : pad.getAllByText(character).at(-1);
+    const key = pad.getByRole('button', { name: character === '.' ? 'Decimal point' : character });
     await act(async () => fireEvent.press(key));
   }
 }
