@@ -11,6 +11,7 @@ import { testOn } from '../device/platformTests';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createCameraServices } from '../support/createCameraServices';
 import { createTestServices, type TestServices } from '../support/createTestServices';
+import { pickExercise } from '../support/exercisePicker';
 import { advanceTimers, installFakeTimers } from '../support/fakeTimers';
 import { filmThroughCamera } from '../support/filming';
 import { pressControl, renderApp } from '../support/renderApp';
@@ -81,6 +82,20 @@ const listRows = async (services: TestServices) =>
   (await getActiveWorkout(services)).exercises.flatMap(({ rows }) => rows);
 
 describe('the table', () => {
+  test('repeats an 11-set workout in 13 taps, start and finish included', async () => {
+    const services = createTestServices();
+    await logLastTime(services, ['back-squat', 'leg-press', 'deadlift']);
+    await logLastTime(services, ['barbell-row'], 2);
+    await renderApp({ services });
+
+    await pressControl('Start Full body');
+    for (let tapCount = 0; tapCount < 11; tapCount++) await logNextSet();
+    await pressControl('Finish workout');
+
+    await screen.findByText(/ complete$/);
+    expect(screen.getByText('4,400')).toBeOnTheScreen();
+  });
+
   test('renders only the logged row and the next one when a set is logged', async () => {
     await renderPlannedSession(['back-squat', 'leg-press']);
     await logNextSet();
@@ -286,6 +301,15 @@ describe('an exercise', () => {
     await logNextSet();
 
     expect(screen.getByRole('checkbox', { name: 'Leg press, set 1' })).toBeChecked();
+  });
+
+  test('is replaced by one that is picked from the library', async () => {
+    await renderPlannedSession();
+    await chooseFromMenu('Back squat', 'Replace exercise');
+    await pickExercise('Front squat');
+
+    expect(await screen.findByRole('checkbox', { name: 'Front squat, set 3' })).toBeOnTheScreen();
+    expect(screen.queryByRole('checkbox', { name: /^Back squat/ })).toBeNull();
   });
 
   test('moves down the table', async () => {

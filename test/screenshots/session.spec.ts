@@ -55,7 +55,12 @@ test('session from a routine', async ({ page, preview, capture }) => {
   await logNextSet(page, 'Log');
   const setId = await page.evaluate(() =>
     window.formlinePreview.addFigureSet({
-      profileId: 'back-squat', cameraAngle: 'side', scenario: 'oneFault', video: 'none', weightKg: 105 }),
+      profileId: 'back-squat',
+      cameraAngle: 'side',
+      scenario: 'oneFault',
+      video: 'none',
+      weightKg: 105,
+    }),
   );
   await preview.navigate(`/report/${setId}?analyze=1`);
   await getHeading(page, 'Checks').waitFor();

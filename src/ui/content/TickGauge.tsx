@@ -3,19 +3,21 @@ import { View } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import { toRadians } from '@/math/angles';
+import { toDegrees, toRadians } from '@/math/angles';
 import { formatRadialTick } from '@/math/polarPoint';
 import { useTheme } from '../theme/useTheme';
 
 const FILL_DURATION_MS = 500;
 const TICK_LENGTH = 18;
 const TICK_SPACING = 6.5;
+/** Keeps the sectors of a small gauge apart. */
+const MIN_SECTOR_GAP = 2 * TICK_SPACING;
 const MARGIN = 2;
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 function listTickAngles(radius: number, sectorCount: number): number[] {
-  const gapDeg = sectorCount > 4 ? 7 : 9;
+  const gapDeg = Math.max(sectorCount > 4 ? 7 : 9, toDegrees(MIN_SECTOR_GAP / radius));
   const spanDeg = (180 - gapDeg * (sectorCount - 1)) / sectorCount;
   const intervalCount = Math.round((toRadians(spanDeg) * radius) / TICK_SPACING);
   return Array.from({ length: sectorCount * (intervalCount + 1) }, (_, index) => {

@@ -78,18 +78,18 @@ function CueCard({
   const hasOverlay = !useBreakpoints().isCompactWidth && !isLargeText;
   return (
     <Card style={styles.card}>
-      <Row align="flex-start">
+      <Row>
         <Column isFlexible>
           <Text preset="overline">{`Next time · ${exerciseName}`}</Text>
           <Text preset="title2" style={styles.cue}>
             {finding?.cue}
           </Text>
-          <SetList filmedSets={filmedSets} />
         </Column>
         {hasOverlay && finding && (
-          <CompactOverlay setId={set.id} metric={finding.metric} width={104} height={156} />
+          <CompactOverlay setId={set.id} metric={finding.metric} width={124} height={124} />
         )}
       </Row>
+      <SetList filmedSets={filmedSets} />
     </Card>
   );
 }

@@ -3,14 +3,22 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { openSet } from '@/components/openSet';
+import { getSetBadge } from '@/components/SetStatusBadge';
+import { countFlags, type WorkoutSet } from '@/domain/workoutSet';
 import type { WorkoutRow } from '@/domain/workoutView';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
+import { Pressable } from '@/ui/controls/Pressable';
 import { Pill } from '@/ui/feedback/Pill';
+import { StatusBadge } from '@/ui/feedback/StatusBadge';
+import { formatCount } from '@/ui/format/formatCount';
 import { Row } from '@/ui/layout/Stack';
+import { MIN_TOUCH_SIZE } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 import { useColumns } from './useColumns';
 
+const LINK_LINE_HEIGHT = 32;
 const TYPE_LETTERS = { warmUp: 'W', working: null, drop: 'D', failure: 'F' };
 
 /** Shows a working set's number, and the letter of any other type. */
@@ -70,7 +78,7 @@ export function TickMark({
 
 export function RecordBadge({ label }: { label: string }): ReactNode {
   return (
-    <Row gap={4}>
+    <Row aria-hidden gap={4}>
       <Icon icon={Trophy} size={13} strokeWidth={2.25} color="accent" />
       <Text preset="captionStrong" color="accent" maxFontScale={useColumns().valueScale}>
         {label}
@@ -79,7 +87,31 @@ export function RecordBadge({ label }: { label: string }): ReactNode {
   );
 }
 
+interface ReportLinkProps {
+  set: WorkoutSet;
+  setName: string;
+  /** Is false on a line of its own, under the values. */
+  isInline: boolean;
+}
+
+export function ReportLink({ set, setName, isInline }: ReportLinkProps): ReactNode {
+  const { status, label } = getSetBadge(set);
+  const shortLabel = status === 'flagged' ? formatCount(countFlags(set), 'flag') : label;
+  return (
+    <Pressable
+      aria-label={`Report of ${setName}: ${label}`}
+      hitSlop={isInline ? 0 : (MIN_TOUCH_SIZE - LINK_LINE_HEIGHT) / 2}
+      onPress={() => openSet(set)}
+      style={isInline ? styles.inlineLink : styles.link}
+    >
+      <StatusBadge status={status} label={shortLabel} />
+    </Pressable>
+  );
+}
+
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
+  inlineLink: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  link: { minHeight: LINK_LINE_HEIGHT, justifyContent: 'center', alignSelf: 'flex-start' },
   tick: { width: 34, height: 34 },
 });

@@ -2,8 +2,7 @@ import { memo, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '@/components/hooks/useSettings';
-import { openSet } from '@/components/openSet';
-import { getSetBadge, SetStatusBadge } from '@/components/SetStatusBadge';
+import { getSetBadge } from '@/components/SetStatusBadge';
 import {
   formatValueText,
   VALUE_NAMES_BY_MODE,
@@ -14,7 +13,6 @@ import { isLoggable, isWarmUp, type SetValues } from '@/domain/setValues';
 import type { WorkoutRow } from '@/domain/workoutView';
 import type { Exercise } from '@/exercises/library/exercise';
 import { Text } from '@/ui/content/Text';
-import { Chevron } from '@/ui/controls/ListRow';
 import { Pressable } from '@/ui/controls/Pressable';
 import { getDeleteActionProps, SwipeToDelete } from '@/ui/controls/SwipeToDelete';
 import { getRecordLabel } from '@/ui/format/formatRecord';
@@ -24,7 +22,7 @@ import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 import type { PadState } from '../pad/padState';
 import { formatSetName, getPlaceholder, getValueLabel, SET_TYPE_LABELS } from '../valueLabels';
-import { RecordBadge, SetNumber, TickMark } from './SetMarks';
+import { RecordBadge, ReportLink, SetNumber, TickMark } from './SetMarks';
 import { MAX_CELL_SCALE, useColumns } from './useColumns';
 import { ValueCell } from './ValueCell';
 
@@ -90,7 +88,11 @@ export const SetRow = memo(function SetRow({
 
   const [record] = row.records;
   const filmedSet = set && set.status !== 'logged' ? set : null;
-  const isRecordInline = record !== undefined && hasBadgeColumn && valueNames[0] !== 'distanceM';
+  const hasInlineBadge = hasBadgeColumn && loggingMode !== 'distance';
+  const isRecordInline = record !== undefined && hasInlineBadge && !filmedSet;
+  const reportLink = filmedSet && (
+    <ReportLink set={filmedSet} setName={setName} isInline={hasInlineBadge} />
+  );
   const captions = [
     lastTimeWidth === 0 && lastTime && `Last ${formatLastTime(lastTime, context)}`,
     row.note,
@@ -141,7 +143,8 @@ export const SetRow = memo(function SetRow({
                 />
               );
             })}
-            <View aria-hidden style={styles.badge}>
+            <View style={styles.badge}>
+              {hasInlineBadge && reportLink}
               {isRecordInline && <RecordBadge label="Record" />}
             </View>
             <Pressable
@@ -165,17 +168,7 @@ export const SetRow = memo(function SetRow({
                 {captions.join(' · ')}
               </Text>
             )}
-            {filmedSet && (
-              <Pressable
-                aria-label={`Report of ${setName}: ${getSetBadge(filmedSet).label}`}
-                hitSlop={6}
-                onPress={() => openSet(filmedSet)}
-                style={styles.report}
-              >
-                <SetStatusBadge set={filmedSet} />
-                <Chevron />
-              </Pressable>
-            )}
+            {!hasInlineBadge && reportLink}
           </View>
         </View>
       </SwipeToDelete>
@@ -194,5 +187,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   detail: { paddingRight: SPACING.sm, paddingBottom: 6 },
-  report: { minHeight: 32, flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-start' },
 });

@@ -9,9 +9,11 @@ import type { WorkoutExercise, WorkoutView } from '@/domain/workoutView';
 import { Button } from '@/ui/controls/Button';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { CARD_GAP, GUTTER, SPACING } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
 import type { PadState } from '../pad/padState';
 import { ExerciseCard } from './ExerciseCard';
 import { SetRow, type RowEvent } from './SetRow';
+import { useRevealedSetId } from './useRevealedSetId';
 import { useRowInView } from './useRowInView';
 
 interface WorkoutTableProps {
@@ -33,9 +35,16 @@ export function WorkoutTable({
   const { exercises, nextSetId, session } = workout;
   const paddingHorizontal = useBreakpoints().isNarrow ? SPACING.md : GUTTER;
   const currentSetId = pad?.setId ?? nextSetId;
-  const { scrollRef, scrollProps, contentRef, rowRef } = useRowInView(currentSetId);
+  const revealedSetId = useRevealedSetId(workout, pad?.setId ?? null);
+  const { scrollRef, scrollProps, isScrolled, contentRef, rowRef } = useRowInView(revealedSetId);
+  const { colors } = useTheme();
   return (
-    <ScrollView ref={scrollRef} {...scrollProps} showsVerticalScrollIndicator={false}>
+    <ScrollView
+      ref={scrollRef}
+      {...scrollProps}
+      showsVerticalScrollIndicator={false}
+      style={{ borderTopWidth: 1, borderTopColor: isScrolled ? colors.divider : 'transparent' }}
+    >
       <View ref={contentRef} collapsable={false} style={[styles.content, { paddingHorizontal }]}>
         <InterruptedRecordingCard />
         {groupSupersets(exercises).flatMap((group) =>
@@ -51,7 +60,7 @@ export function WorkoutTable({
               {entry.rows.map((row) => (
                 <SetRow
                   key={row.id}
-                  ref={row.id === currentSetId ? rowRef : undefined}
+                  ref={row.id === revealedSetId ? rowRef : undefined}
                   exercise={entry.exercise}
                   row={row}
                   isCurrent={row.id === currentSetId}

@@ -19,17 +19,17 @@ interface Columns {
 }
 
 const REGULAR_COLUMNS: Columns = {
-  numberWidth: 32,
-  lastTimeWidth: 66,
-  minValueWidths: { weight: 64, repCount: 52, durationSec: 60, distanceM: 56 },
+  numberWidth: 34,
+  lastTimeWidth: 64,
+  minValueWidths: { weight: 64, repCount: 44, durationSec: 60, distanceM: 56 },
   valueScale: 1,
   hasBadgeColumn: true,
 };
 const COMPACT_COLUMNS: Columns = {
-  numberWidth: 28,
+  numberWidth: 34,
   lastTimeWidth: 62,
   minValueWidths: { weight: 62, repCount: 44, durationSec: 56, distanceM: 54 },
-  valueScale: 1,
+  valueScale: MAX_CELL_SCALE,
   hasBadgeColumn: false,
 };
 const LARGE_TEXT_COLUMNS: Columns = {
@@ -42,6 +42,7 @@ const LARGE_TEXT_COLUMNS: Columns = {
 
 export function useColumns(): Columns {
   const { isCompactWidth } = useBreakpoints();
-  if (useTheme().isLargeText) return LARGE_TEXT_COLUMNS;
-  return isCompactWidth ? COMPACT_COLUMNS : REGULAR_COLUMNS;
+  const { isLargeText, fontScale } = useTheme();
+  if (isLargeText) return LARGE_TEXT_COLUMNS;
+  return isCompactWidth || fontScale > 1 ? COMPACT_COLUMNS : REGULAR_COLUMNS;
 }

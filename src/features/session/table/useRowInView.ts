@@ -1,4 +1,4 @@
-import { useEffect, useRef, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -11,6 +11,7 @@ const BOTTOM_MARGIN = 56;
 interface RowInView {
   scrollRef: RefObject<ScrollView | null>;
   scrollProps: Pick<ScrollViewProps, 'onLayout' | 'onScroll' | 'scrollEventThrottle'>;
+  isScrolled: boolean;
   /** Attach it to a View that wraps all of the ScrollView's content. */
   contentRef: RefObject<View | null>;
   /** Attach it to the row setId. */
@@ -23,6 +24,7 @@ export function useRowInView(setId: string | null): RowInView {
   const contentRef = useRef<View>(null);
   const rowRef = useRef<View>(null);
   const viewport = useRef({ offsetY: 0, height: 0 });
+  const [isScrolled, setIsScrolled] = useState(false);
   const isMotionReduced = useReducedMotion();
 
   const revealRow = useStableCallback(() => {
@@ -42,11 +44,15 @@ export function useRowInView(setId: string | null): RowInView {
 
   return {
     scrollRef,
+    isScrolled,
     contentRef,
     rowRef,
     scrollProps: {
       scrollEventThrottle: 32,
-      onScroll: ({ nativeEvent }) => (viewport.current.offsetY = nativeEvent.contentOffset.y),
+      onScroll({ nativeEvent: { contentOffset } }) {
+        viewport.current.offsetY = contentOffset.y;
+        setIsScrolled(contentOffset.y > 0);
+      },
       onLayout({ nativeEvent: { layout } }) {
         const previousHeight = viewport.current.height;
         viewport.current.height = layout.height;
