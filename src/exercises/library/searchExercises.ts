@@ -16,6 +16,7 @@ interface Posting {
 }
 
 export interface SearchIndex {
+  exercises: readonly Exercise[];
   words: readonly { word: string; postings: readonly Posting[] }[];
   /** By the canonical words of a whole name or alias, joined by spaces. */
   exercisesByPhrase: ReadonlyMap<string, Exercise>;
@@ -51,7 +52,7 @@ export function createSearchIndex(exercises: readonly Exercise[]): SearchIndex {
     }
   }
   const words = [...postingsByWord].map(([word, postings]) => ({ word, postings }));
-  return { words, exercisesByPhrase };
+  return { exercises, words, exercisesByPhrase };
 }
 
 /** Whether `word` starts with `term` after one wrong, extra, missing or transposed letter. */
@@ -86,7 +87,7 @@ function scoreTerm({ words }: SearchIndex, term: string): Map<Exercise, number> 
 
 /**
  * The exercises that have a word starting with each word of `query`, best first: an exact name or
- * alias, matches in the name, then recent, filmable and shorter names.
+ * alias, matches in the name, then recent and filmable ones. Ties keep the order of the library.
  */
 export function searchExercises(
   index: SearchIndex,
@@ -95,17 +96,20 @@ export function searchExercises(
 ): Exercise[] {
   const terms = getCanonicalWords(normalizeName(query));
   const exactMatch = index.exercisesByPhrase.get(terms.join(' '));
-  const [firstScores, ...otherScores] = terms.map((term) => scoreTerm(index, term));
-  const results: { exercise: Exercise; score: number }[] = [];
-  firstScores?.forEach((firstScore, exercise) => {
-    if (!otherScores.every((scores) => scores.has(exercise))) return;
-    const score =
-      otherScores.reduce((sum, scores) => sum + scores.get(exercise)!, firstScore) +
-      (recentIds.includes(exercise.id) ? WEIGHTS.recent : 0) +
-      (exercise.profileId === null ? 0 : WEIGHTS.filmable);
-    results.push({ exercise, score: exercise === exactMatch ? Number.MAX_SAFE_INTEGER : score });
-  });
-  return results
-    .sort((a, b) => b.score - a.score || a.exercise.name.length - b.exercise.name.length)
+  const scoresByTerm = terms.map((term) => scoreTerm(index, term));
+  return index.exercises
+    .filter((exercise) => scoresByTerm.every((scores) => scores.has(exercise)))
+    .map((exercise, position) => {
+      const score =
+        scoresByTerm.reduce((sum, scores) => sum + scores.get(exercise)!, 0) +
+        (recentIds.includes(exercise.id) ? WEIGHTS.recent : 0) +
+        (exercise.profileId === null ? 0 : WEIGHTS.filmable);
+      return {
+        exercise,
+        position,
+        score: exercise === exactMatch ? Number.MAX_SAFE_INTEGER : score,
+      };
+    })
+    .sort((a, b) => b.score - a.score || a.position - b.position)
     .map(({ exercise }) => exercise);
 }

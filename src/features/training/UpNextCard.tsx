@@ -79,25 +79,27 @@ export function UpNextCard({ option, today, onChange }: UpNextCardProps): ReactN
       : router.push({ pathname: '/routine', params: { routineId } });
   return (
     <Card style={styles.card}>
-      <Row gap={SPACING.sm} align="flex-start">
-        <Column accessible isFlexible>
-          <Text preset="overline" color="accent">
-            Up next
-          </Text>
-          <Text preset={name.length > MAX_LARGE_TITLE_LENGTH ? 'title2' : 'title1'}>{name}</Text>
-          <Text preset="caption">{details.filter(Boolean).join(' · ')}</Text>
-        </Column>
-        <Pressable
-          aria-label="Change workout"
-          onPress={onChange}
-          style={[styles.changeButton, { backgroundColor: colors.surfaceRaised }]}
-        >
-          <Text preset="labelStrong" maxFontScale={1.3}>
-            Change
-          </Text>
-          <Icon icon={ChevronDown} size={17} />
-        </Pressable>
-      </Row>
+      <Column>
+        <Row gap={SPACING.sm} align="flex-start">
+          <Column accessible isFlexible>
+            <Text preset="overline" color="accent">
+              Up next
+            </Text>
+            <Text preset={name.length > MAX_LARGE_TITLE_LENGTH ? 'title2' : 'title1'}>{name}</Text>
+          </Column>
+          <Pressable
+            aria-label="Change workout"
+            onPress={onChange}
+            style={[styles.changeButton, { backgroundColor: colors.surfaceRaised }]}
+          >
+            <Text preset="labelStrong" maxFontScale={1.3}>
+              Change
+            </Text>
+            <Icon icon={ChevronDown} size={17} />
+          </Pressable>
+        </Row>
+        <Text preset="caption">{details.filter(Boolean).join(' · ')}</Text>
+      </Column>
       <Pressable
         aria-label={exercises.map((exercise) => exercise.name).join(', ')}
         accessibilityHint={routineId === null ? 'Opens this workout' : 'Edits the routine'}

@@ -12,5 +12,8 @@ export interface ExerciseDefinition {
   aliases?: readonly string[];
 }
 
-/** The exercises of one body area. An id is stored with every set, so it never changes. */
+/**
+ * The exercises of one body area. Search breaks ties by this order, so a common lift precedes its
+ * variations. An id is stored with every set, so it never changes.
+ */
 export type ExerciseTable = Record<ExerciseId, ExerciseDefinition>;

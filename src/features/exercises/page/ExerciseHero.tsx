@@ -58,7 +58,7 @@ export function ExerciseHero({ exercise, faultIndex, summary }: ExerciseHeroProp
   const { profileId, area } = exercise;
   const isBeside = Boolean(summary) && !isLargeText;
   const width = window.width - (isBeside ? GUTTER + SUMMARY_WIDTH - SUMMARY_OVERLAP : 0);
-  const heightFraction = profileId === null ? 0.22 : isBeside ? 0.28 : 0.34;
+  const heightFraction = profileId === null || isLargeText ? 0.22 : isBeside ? 0.28 : 0.34;
   const height = Math.round(
     clamp(window.height * heightFraction, MIN_FIGURE_HEIGHT, MAX_FIGURE_HEIGHT),
   );

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '@/components/hooks/useSettings';
-import { StrengthCard } from '@/components/StrengthCard';
 import { useToday } from '@/components/hooks/useToday';
+import { StrengthCard } from '@/components/StrengthCard';
 import type { LocalDate } from '@/domain/localDate';
 import { RECORD_KINDS_BY_MODE, type ExerciseRecords, type RecordEntry } from '@/domain/records';
 import { measureEffort } from '@/domain/strength';
@@ -21,6 +21,7 @@ import { formatLoad } from '@/ui/format/formatSet';
 import { ListCard } from '@/ui/layout/Card';
 import { SectionHeader } from '@/ui/layout/SectionHeader';
 import { Column, Row } from '@/ui/layout/Stack';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { CARD_GAP, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 import { NoSetsCard } from './NoSetsCard';
@@ -44,7 +45,7 @@ function listBestLines(
     const entry = bests[kind];
     if (!entry || kind === 'repWeight') return [];
     const value =
-      kind === 'weight'
+      kind === 'weight' && mode === 'bodyweight'
         ? formatEntryLoad(entry, mode, unit)
         : formatEffort(kind, measureEffort(kind, entry, mode, unit) ?? 0, unit);
     return { label: getRecordLabel(kind, entry, mode), value, entry };
@@ -57,14 +58,15 @@ interface RecordRowProps extends RecordLine {
 
 function RecordRow({ label, value, entry, onOpenDate }: RecordRowProps): ReactNode {
   const { isLargeText } = useTheme();
+  const isStacked = useBreakpoints().isNarrow || isLargeText;
   const today = useToday();
   const isToday = entry.localDate === today;
   // A first attempt beat nothing, so it gets no trophy.
   const isNew = isToday && entry.marks.length > 0;
   const content = (
     <>
-      <Row isFlexible style={isLargeText && styles.stacked}>
-        <Text color="textSecondary" style={!isLargeText && styles.label}>
+      <Row isFlexible style={isStacked && styles.stacked}>
+        <Text color="textSecondary" style={!isStacked && styles.label}>
           {label}
         </Text>
         <Text preset="numeralS">{value}</Text>
@@ -152,6 +154,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   stacked: { flexDirection: 'column', alignItems: 'flex-start' },
-  label: { width: '54%', paddingRight: SPACING.xs },
+  label: { width: 124, paddingRight: SPACING.xs },
   header: { marginTop: SPACING.sm },
 });
