@@ -88,7 +88,7 @@ describe('the table', () => {
     await logLastTime(services, ['barbell-row'], 2);
     await renderApp({ services });
 
-    await pressControl('Start Full body');
+    await pressControl('Start Legs and back');
     for (let tapCount = 0; tapCount < 11; tapCount++) await logNextSet();
     await pressControl('Finish workout');
 
