@@ -4,13 +4,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from '@/ui/layout/Stack';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
-import { GUTTER, RADII, SPACING } from '@/ui/theme/tokens';
+import { RADII } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
+import { useSessionGutter } from './useSessionGutter';
 
 /** The surface at the bottom of the session, for Screen's panel prop. */
 export function Panel(props: Omit<ComponentProps<typeof Column>, 'style'>): ReactNode {
   const { colors } = useTheme();
-  const { isShort, isNarrow } = useBreakpoints();
+  const { isShort } = useBreakpoints();
+  const paddingHorizontal = useSessionGutter();
   const paddingTop = isShort ? 10 : 14;
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, paddingTop);
   return (
@@ -18,7 +20,7 @@ export function Panel(props: Omit<ComponentProps<typeof Column>, 'style'>): Reac
       {...props}
       style={[
         styles.panel,
-        { paddingTop, paddingBottom, paddingHorizontal: isNarrow ? SPACING.md : GUTTER },
+        { paddingTop, paddingBottom, paddingHorizontal },
         { backgroundColor: colors.surface, borderColor: colors.divider },
       ]}
     />

@@ -24,21 +24,24 @@ function RecordRow({ exercise, set, mark }: WorkoutRecord): ReactNode {
   const { colors, isLargeText } = useTheme();
   const { unit } = useSettings();
   const gain = (
-    <Row gap={5} style={[styles.gain, { backgroundColor: colors.accentSurface }]}>
-      <Icon icon={Trophy} size={14} strokeWidth={2.25} color="accent" />
-      <Text preset="captionStrong" color="accent" maxFontScale={1.5}>
-        {formatRecordGain(set, mark, unit)}
+    <Column align={isLargeText ? 'flex-start' : 'flex-end'} gap={2}>
+      <Row gap={5} style={[styles.gain, { backgroundColor: colors.accentSurface }]}>
+        <Icon icon={Trophy} size={14} strokeWidth={2.25} color="accent" />
+        <Text preset="captionStrong" color="accent" maxFontScale={1.5}>
+          {formatRecordGain(set, mark, unit)}
+        </Text>
+      </Row>
+      <Text preset="footnote" color="textSecondary">
+        {getRecordLabel(mark.kind, set, exercise.loggingMode)}
       </Text>
-    </Row>
+    </Column>
   );
   return (
     <Row accessible gap={SPACING.md} style={styles.record}>
       <ExerciseThumbnail exercise={exercise} size={44} />
       <Column isFlexible align="flex-start" gap={isLargeText ? SPACING.xs : 0}>
         <SetLoad values={set} loggingMode={exercise.loggingMode} />
-        <Text preset="caption">
-          {`${exercise.name} · ${getRecordLabel(mark.kind, set, exercise.loggingMode)}`}
-        </Text>
+        <Text preset="caption">{exercise.name}</Text>
         {isLargeText && gain}
       </Column>
       {!isLargeText && gain}
@@ -83,5 +86,5 @@ export function ExerciseList({ exercises }: { exercises: WorkoutExercise[] }): R
 
 const styles = StyleSheet.create({
   record: { paddingVertical: 11 },
-  gain: { paddingHorizontal: 10, paddingVertical: 6, borderRadius: RADII.round },
+  gain: { paddingHorizontal: 10, paddingVertical: 4, borderRadius: RADII.round },
 });

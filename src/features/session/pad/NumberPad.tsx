@@ -50,7 +50,6 @@ function ValueHeading({ editedSet: { exercise, row, pad } }: { editedSet: Edited
 }
 
 function PadError({ message }: { message: string }): ReactNode {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   return (
     <Column isFlexible>
       <Text role="alert" preset="captionStrong" color="danger" maxFontScale={1.15}>
@@ -85,6 +84,15 @@ export function NumberPad({
         isDisabled: row.set !== null && !isLoggable(values, exercise.loggingMode),
         onPress: row.set ? editor.close : () => editor.log(row.id),
       };
+
+  const valueText =
+    pad.texts[pad.valueName] ?? formatValueText(pad.valueName, row, { exercise, unit });
+  // A screen reader's focus is on the keys, away from the cell that changes.
+  const announcement =
+    pad.error ?? `${getValueLabel(pad.valueName, exercise.loggingMode)} ${valueText || 'blank'}`;
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
 
   function renderHeading(): ReactNode {
     if (pad.error !== null) return <PadError message={pad.error} />;

@@ -26,6 +26,9 @@ import { RecordBadge, ReportLink, SetNumber, TickMark } from './SetMarks';
 import { MAX_CELL_SCALE, useColumns } from './useColumns';
 import { ValueCell } from './ValueCell';
 
+/** With more characters of reps and RPE than this, a badge no longer fits beside them. */
+const MAX_INLINE_DIGIT_COUNT = 4;
+
 export type RowEvent = { setId: string } & (
   { kind: 'edit'; valueName: ValueName } | { kind: 'toggle' | 'delete' }
 );
@@ -88,7 +91,10 @@ export const SetRow = memo(function SetRow({
 
   const [record] = row.records;
   const filmedSet = set && set.status !== 'logged' ? set : null;
-  const hasInlineBadge = hasBadgeColumn && loggingMode !== 'distance';
+  const hasInlineBadge =
+    hasBadgeColumn &&
+    loggingMode !== 'distance' &&
+    `${row.repCount ?? ''}${row.rpe ?? ''}`.length <= MAX_INLINE_DIGIT_COUNT;
   const isRecordInline = record !== undefined && hasInlineBadge && !filmedSet;
   const reportLink = filmedSet && (
     <ReportLink set={filmedSet} setName={setName} isInline={hasInlineBadge} />
@@ -139,7 +145,6 @@ export const SetRow = memo(function SetRow({
                   isEmphasized={isCurrent || (set !== null && !isWarmUp(row))}
                   editState={pad?.valueName === name ? editState : null}
                   onPress={() => editValue(name)}
-                  onLongPress={deleteRow}
                 />
               );
             })}

@@ -7,10 +7,10 @@ import { InterruptedRecordingCard } from '@/components/InterruptedRecordingCard'
 import { groupSupersets } from '@/domain/supersets';
 import type { WorkoutExercise, WorkoutView } from '@/domain/workoutView';
 import { Button } from '@/ui/controls/Button';
-import { useBreakpoints } from '@/ui/theme/breakpoints';
-import { CARD_GAP, GUTTER, SPACING } from '@/ui/theme/tokens';
+import { CARD_GAP, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 import type { PadState } from '../pad/padState';
+import { useSessionGutter } from '../useSessionGutter';
 import { ExerciseCard } from './ExerciseCard';
 import { SetRow, type RowEvent } from './SetRow';
 import { useRevealedSetId } from './useRevealedSetId';
@@ -33,7 +33,7 @@ export function WorkoutTable({
   onOpenMenu,
 }: WorkoutTableProps): ReactNode {
   const { exercises, nextSetId, session } = workout;
-  const paddingHorizontal = useBreakpoints().isNarrow ? SPACING.md : GUTTER;
+  const paddingHorizontal = useSessionGutter();
   const currentSetId = pad?.setId ?? nextSetId;
   const revealedSetId = useRevealedSetId(workout, pad?.setId ?? null);
   const { scrollRef, scrollProps, isScrolled, contentRef, rowRef } = useRowInView(revealedSetId);
