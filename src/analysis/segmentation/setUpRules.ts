@@ -141,7 +141,9 @@ export const SET_UP_RULES = {
   /** A shift of weight or a new grip: the lifter hardly leaves the start position. */
   wobble: (cycle, profile, set) => {
     if (!set) return false;
-    const isTracked = getSignalConfidence(profile, cycle.turnaround) >= MIN_CONFIDENCE;
+    const isTracked =
+      !(cycle.isStartMissing && cycle.isTurnaroundMissing) &&
+      getSignalConfidence(profile, cycle.turnaround) >= MIN_CONFIDENCE;
     const startSignal = Math.min(...set.references.map(({ start }) => start.signal));
     const travel = Math.min(cycle.amplitude, cycle.turnaround.signal - startSignal);
     return (
