@@ -68,7 +68,7 @@ const MIN_CLEAR_FACING = 0.15;
  * The reasons for which a cycle of the signal is no rep. They test position, stance and rhythm.
  * None tests how good the posture is, so a larger fault never makes a rep harder to find.
  */
-export const SET_UP_RULES = {
+const SET_UP_RULES = {
   /** Standing up from a push-up, or moving the dumbbells about before a press. */
   neverInPosition: (cycle, { repPositions }) =>
     !repPositions.every(({ upperPart, lowerPart, minimumRise }) =>
