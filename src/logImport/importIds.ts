@@ -1,6 +1,7 @@
 import { str as computeCrc32 } from 'crc-32';
 import { lightFormat } from 'date-fns';
 
+import { toWallClock } from '@/domain/timeZone';
 import type { Workout } from './resolveLog';
 import type { LogSource, SourceExercise } from './sourceLog';
 
@@ -15,8 +16,8 @@ const hashText = (text: string): string => (computeCrc32(text) >>> 0).toString(3
 export function listSessionIds(source: LogSource, workouts: Workout[]): string[] {
   const counts = new Map<string, number>();
   return workouts.map(({ startedAtMs, hasTime }) => {
-    const time = hasTime ? lightFormat(startedAtMs, 'HHmm') : source;
-    const start = `${lightFormat(startedAtMs, 'yyyyMMdd')}_${time}`;
+    const time = hasTime ? lightFormat(toWallClock(startedAtMs), 'HHmm') : source;
+    const start = `${lightFormat(toWallClock(startedAtMs), 'yyyyMMdd')}_${time}`;
     const ordinal = counts.get(start) ?? 0;
     counts.set(start, ordinal + 1);
     return `i${start}_${ordinal}`;

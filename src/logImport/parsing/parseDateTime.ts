@@ -1,5 +1,6 @@
 import { isExists } from 'date-fns';
 
+import { fromWallClock } from '@/domain/timeZone';
 import type { DateOrder } from '../sourceLog';
 import { parseMonthName } from './monthNames';
 
@@ -53,7 +54,7 @@ function isValidDate({ year, month, day }: CalendarDate): boolean {
 }
 
 function toLocalTimeMs({ year, month, day }: CalendarDate, secondOfDay: number): number {
-  return new Date(year, month - 1, day, 0, 0, secondOfDay).getTime();
+  return fromWallClock(new Date(year, month - 1, day, 0, 0, secondOfDay));
 }
 
 function parseSerial([, dayText, fractionText]: RegExpExecArray): DateTime | null {

@@ -7,6 +7,7 @@ import { toLocalDate } from '@/domain/localDate';
 import { getSessionDurationMs, type ExercisePlan, type Session } from '@/domain/session';
 import type { SetType } from '@/domain/setValues';
 import { groupSupersets } from '@/domain/supersets';
+import { toWallClock } from '@/domain/timeZone';
 import { listSessionExercises } from '@/domain/workout';
 import { comparePositions, numberSets, type SetStatus, type WorkoutSet } from '@/domain/workoutSet';
 import { CAMERA_ANGLE_LABELS, getMetricTitle } from '@/exercises/labels';
@@ -77,7 +78,7 @@ const COLUMNS: Record<string, (line: CsvLine) => Cell> = {
   'Distance (m)': ({ set }) => set.distanceM,
   'Set note': ({ set }) => set.note,
   Workout: ({ session }) => session.name,
-  'Start time': ({ session }) => lightFormat(session.startedAtMs, 'HH:mm:ss'),
+  'Start time': ({ session }) => lightFormat(toWallClock(session.startedAtMs), 'HH:mm:ss'),
   'Workout duration (s)': ({ session }) => Math.round(getSessionDurationMs(session) / 1000),
   'Workout note': ({ session }) => session.note,
   Superset: ({ supersetNumber }) => supersetNumber,

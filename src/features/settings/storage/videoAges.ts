@@ -1,6 +1,6 @@
 import { subMonths, subWeeks } from 'date-fns';
 
-import { toDate, toLocalDate, type LocalDate } from '@/domain/localDate';
+import { toDate, fromDate, type LocalDate } from '@/domain/localDate';
 import type { SetVideo } from '@/useCases/filming/storage';
 
 export interface VideoAge {
@@ -22,7 +22,7 @@ export const VIDEO_AGES: VideoAge[] = [
 
 export function selectOlderVideos(videos: SetVideo[], age: VideoAge, today: LocalDate): SetVideo[] {
   if (!age.getCutoff) return videos;
-  const cutoff = toLocalDate(age.getCutoff(toDate(today)).getTime());
+  const cutoff = fromDate(age.getCutoff(toDate(today)));
   return videos.filter(({ set }) => set.localDate < cutoff);
 }
 
