@@ -45,7 +45,10 @@ export function findSetPattern(
   samples: readonly Sample[],
   profile: AnalysisProfile,
 ): SetPattern | null {
-  const noises = samples.filter((sample) => !sample.isReused).map((sample) => sample.signalNoise);
+  // The median filter returns a pose that the next sample repeats, so its signalNoise is always 0.
+  const noises = samples
+    .filter((sample, index) => !sample.isReused && !samples[index + 1]?.isReused)
+    .map((sample) => sample.signalNoise);
   const noiseTravel = (computeMedian(noises) || 0) * TRAVEL_PER_NOISE;
   const scale = computeMedian(samples.map((sample) => sample.scale));
   const patterns = SEARCH_TRAVELS.flatMap(
