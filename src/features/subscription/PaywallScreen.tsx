@@ -13,7 +13,9 @@ import { NavigationBar } from '@/ui/layout/NavigationBar';
 import { Screen } from '@/ui/layout/Screen';
 import { Column, Row } from '@/ui/layout/Stack';
 import { navigateBack } from '@/ui/navigation';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { SPACING } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
 import { purchasePro, restorePurchases } from '@/useCases/subscription/subscription';
 import { describePlan } from './describePlan';
 import { PaywallHero } from './PaywallHero';
@@ -25,11 +27,16 @@ export function PaywallScreen(): ReactNode {
   const allowanceQuery = useAllowance();
   const storeRequest = useStoreRequest();
   const manageSubscription = useSubscriptionManagement();
+  const { isCompactHeight } = useBreakpoints();
+  const { isLargeText } = useTheme();
   const allowance = allowanceQuery.data;
   if (!allowance) {
     return <QueryFallback query={allowanceQuery} header={<NavigationBar leading="close" />} />;
   }
 
+  // A notice takes the picture's space where both do not fit, so that it is seen without scrolling.
+  const hasSpace = allowance.isPro && !isCompactHeight && !isLargeText;
+  const isHeroVisible = allowance.planStatus.kind === 'free' || hasSpace;
   const restoreButton = (
     <Button
       isSmall
@@ -71,8 +78,7 @@ export function PaywallScreen(): ReactNode {
 
   return (
     <Screen header={<NavigationBar leading="close" trailing={restoreButton} />} footer={footer}>
-      {/* A notice takes the picture's space, so that it is seen without scrolling. */}
-      {allowance.planStatus.kind === 'free' && <PaywallHero />}
+      {isHeroVisible && <PaywallHero />}
       <Column gap={6} style={styles.summary}>
         <Text preset="overline" color="accent">
           Formline Pro
@@ -83,7 +89,7 @@ export function PaywallScreen(): ReactNode {
         <Text color="textSecondary">{describePlan(allowance)}</Text>
       </Column>
       <PlanNotice status={allowance.planStatus} />
-      <PlanComparison />
+      {!allowance.isPro && <PlanComparison />}
       <StoreOutcomeSheet {...storeRequest.sheetProps} />
     </Screen>
   );

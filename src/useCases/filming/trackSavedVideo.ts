@@ -30,6 +30,8 @@ export async function trackSavedVideo(
     .loadPoseModel()
     .catch(createErrorHandler(services.logger, 'loadPoseModel'));
   if (!model) return { outcome: 'modelUnavailable' };
+  // The first window is decoded before any of it is tracked, which can take seconds.
+  onProgress?.(0);
   try {
     const sequence = await trackVideo({
       setup: getAnalysisSetup(setup),
