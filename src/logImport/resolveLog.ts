@@ -86,7 +86,7 @@ function findSkipReason(set: SourceSet, log: SourceLog, units: DefaultUnits): Sk
 function describeSet({ startText }: SourceWorkout, set: SourceSet): string {
   const load = set.weight === 0 ? '' : `${set.weight}${set.weightUnit ? ` ${set.weightUnit}` : ''}`;
   const values = [
-    load && set.repCount !== 0 ? `${load} × ${set.repCount}` : load,
+    load && set.repCount !== 0 ? `${load}\u00a0×\u00a0${set.repCount}` : load,
     !load && set.repCount !== 0 && `${set.repCount} reps`,
     set.durationSec !== 0 && `${set.durationSec} s`,
     set.distance !== 0 &&

@@ -7,7 +7,7 @@ import { getHistoryMonth } from '@/useCases/log/history';
 import { finishSession, updateSession } from '@/useCases/log/sessions';
 import { saveSet, updateSet } from '@/useCases/log/sets';
 import { importLog } from '@/useCases/logImport/importLog';
-import { getImportOutcome, keepRoutines } from '@/useCases/logImport/importOutcome';
+import { completeImport } from '@/useCases/logImport/importOutcome';
 import { listImports, undoImport } from '@/useCases/logImport/undoImport';
 import { prepareLaunch } from '@/useCases/prepareLaunch';
 import { getExerciseRecords } from '@/useCases/progress/exerciseHistory';
@@ -53,13 +53,7 @@ const listWeights = async () => (await listSets()).map(({ weight }) => weight.va
 
 async function importWithRoutines(text) {
   const result = await importText(phone, text);
-  const dates = { firstDate: '2026-01-01', lastDate: '2027-01-10' };
-  const { routineOffers } = await getImportOutcome(phone, { ...result, ...dates });
-  await keepRoutines(
-    phone,
-    routineOffers.map(({ routine }) => routine),
-  );
-  return { ...result, routineOffers };
+  return { ...result, ...(await completeImport(phone, result)) };
 }
 
 test('a review saves nothing', async () => {

@@ -175,6 +175,16 @@ describe('an export', () => {
     expect(await listRoutines(services)).toMatchObject([{ routine: { name: 'Legs' } }]);
   });
 
+  test('keeps no routine that the lifter unticked', async () => {
+    const services = await pickExport(createHevyCsv({}, { start_time: '6 Jan 2027, 18:00' }));
+
+    await pressControl('Import 2 workouts');
+    await pressControl(/^Legs/, 'checkbox');
+
+    await screen.findByRole('checkbox', { checked: false });
+    expect(await listRoutines(services)).toEqual([]);
+  });
+
   test('lists a skipped line with its number and reason', async () => {
     await pickExport(TWO_WORKOUTS);
 

@@ -29,7 +29,7 @@ export function TransferSteps({ flow, onDone }: TransferStepsProps): ReactNode {
     case 'importReview':
       return <ImportReviewView step={step} flow={flow} />;
     case 'imported':
-      return <ImportedView {...step} onUndone={flow.close} onDone={finish} />;
+      return <ImportedView step={step} onUndone={flow.close} onDone={finish} />;
     case 'restoreReview':
       return <RestoreReview step={step} flow={flow} />;
     case 'restored':

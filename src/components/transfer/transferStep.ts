@@ -1,4 +1,5 @@
 import type { ImportResult } from '@/useCases/logImport/importLog';
+import type { ImportOutcome } from '@/useCases/logImport/importOutcome';
 import type { ExerciseMatch } from '@/useCases/logImport/resolveMatches';
 import type { ImportReview } from '@/useCases/logImport/reviewImport';
 import type { BackupSummary } from '@/useCases/transfer/inspectBackup';
@@ -34,6 +35,15 @@ export interface RestoreReviewStep {
   summary: BackupSummary;
 }
 
+export interface ImportedStep {
+  name: 'imported';
+  result: ImportResult;
+  /** Is null when it could not be read. The import is saved all the same. */
+  outcome: ImportOutcome | null;
+  /** Is false when some of the file's workouts were in the log before. */
+  isWholeFileNew: boolean;
+}
+
 export interface StoppedStep {
   name: 'stopped';
   task: TransferTask;
@@ -49,6 +59,6 @@ export type TransferStep =
   | ImportReviewStep
   | RestoreReviewStep
   | StoppedStep
-  | { name: 'imported'; review: ImportReview; result: ImportResult }
+  | ImportedStep
   | { name: 'restored'; summary: BackupSummary }
   | { name: 'backedUp'; backup: SharedBackup };

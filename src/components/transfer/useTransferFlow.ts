@@ -5,6 +5,7 @@ import { createErrorHandler } from '@/services/logger';
 import { useServices } from '@/services/ServicesContext';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { importLog } from '@/useCases/logImport/importLog';
+import { completeImport } from '@/useCases/logImport/importOutcome';
 import {
   reviewImport,
   type ImportRequest,
@@ -146,9 +147,13 @@ export function useTransferFlow({ onImported }: FlowOptions = {}): TransferFlow 
     async function writeImport(options: TransferOptions): Promise<TransferStep> {
       const result = await importLog(services, review, options);
       await onImported?.(review).catch(createErrorHandler(services.logger, 'onImported'));
+      const outcome = await completeImport(services, result).catch(
+        createErrorHandler(services.logger, 'completeImport'),
+      );
       replaceFile(null);
       haptics.playSuccess();
-      return { name: 'imported', review, result };
+      const isWholeFileNew = result.record.workoutCount === review.log.workouts.length;
+      return { name: 'imported', result, outcome, isWholeFileNew };
     }
     return runTask('import', writeImport, reviewStep);
   }

@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
   compactHero: { gap: SPACING.sm, paddingTop: 0, paddingBottom: SPACING.md },
   figure: { position: 'absolute', right: 0, bottom: 0 },
   bestLabel: { position: 'absolute', top: '14%', left: '4%' },
-  worstLabel: { position: 'absolute', top: '47%', right: -SPACING.sm },
+  worstLabel: { position: 'absolute', top: '47%', right: SPACING.sm },
 });

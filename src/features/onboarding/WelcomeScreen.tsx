@@ -50,7 +50,6 @@ function Notice({
   );
 }
 
-/** Continue is always in view, so on a screen that scrolls these move up to be seen with it. */
 const NOTICES = (
   <>
     <Notice
@@ -69,7 +68,8 @@ const NOTICES = (
 export function WelcomeScreen(): ReactNode {
   const services = useServices();
   const { colors, isLargeText } = useTheme();
-  const { isCompactHeight } = useBreakpoints();
+  // Continue is always in view, so what must not be missed moves up on a screen that scrolls.
+  const isScrolling = useBreakpoints().isCompactHeight || isLargeText;
   const settings = useSettings();
   const [weeklyTarget, setWeeklyTarget] = useState(settings.weeklyTarget);
   const [unit, setUnit] = useState(settings.unit);
@@ -88,6 +88,22 @@ export function WelcomeScreen(): ReactNode {
       updateSettings(services, { weeklyTarget, unit: log.unit === 'lb' ? 'lb' : unit }),
   });
   const isFinished = flow.step.name === 'imported' || flow.step.name === 'restored';
+  const historyCard = (
+    <ListCard>
+      <ListRow
+        title="Bring your history"
+        subtitle={'Strong, Hevy, FitNotes\nor a Formline backup'}
+        leading={
+          !isLargeText && (
+            <View style={[styles.tile, { backgroundColor: colors.surfaceRaised }]}>
+              <Icon icon={Download} color="accent" />
+            </View>
+          )
+        }
+        onPress={flow.chooseFile}
+      />
+    </ListCard>
+  );
 
   return (
     <Screen
@@ -97,7 +113,8 @@ export function WelcomeScreen(): ReactNode {
       <WelcomeHero />
       {isLargeText && NOTICES}
       <FilmingSteps />
-      {isCompactHeight && !isLargeText && NOTICES}
+      {isScrolling && !isLargeText && NOTICES}
+      {isScrolling && historyCard}
       <ListCard>
         <StepperRow
           title="Sessions a week"
@@ -119,21 +136,8 @@ export function WelcomeScreen(): ReactNode {
           }
         />
       </ListCard>
-      <ListCard>
-        <ListRow
-          title="Bring your history"
-          subtitle={'Strong, Hevy, FitNotes\nor a Formline backup'}
-          leading={
-            !isLargeText && (
-              <View style={[styles.tile, { backgroundColor: colors.surfaceRaised }]}>
-                <Icon icon={Download} color="accent" />
-              </View>
-            )
-          }
-          onPress={flow.chooseFile}
-        />
-      </ListCard>
-      {!isCompactHeight && !isLargeText && NOTICES}
+      {!isScrolling && historyCard}
+      {!isScrolling && NOTICES}
       {flow.step.name !== 'idle' && (
         // This is the stack's only screen, so only a Modal can receive Android Back.
         <Modal

@@ -1,5 +1,6 @@
 import type { Repositories } from '@/database/repositories/createRepositories';
 import type { ImportRecord } from '@/domain/importRecord';
+import type { LocalDate } from '@/domain/localDate';
 import type { Session } from '@/domain/session';
 import { listSessionExercises } from '@/domain/workout';
 import type { ExerciseId } from '@/exercises/library/exercise';
@@ -20,6 +21,9 @@ const WRITE_FRACTION = 0.9;
 
 export interface ImportResult {
   record: ImportRecord;
+  /** The dates of the file's first and last workouts. */
+  firstDate: LocalDate;
+  lastDate: LocalDate;
   /** The latest session of each repeated name. */
   repeatedWorkouts: { sessionId: string; workoutCount: number }[];
 }
@@ -87,7 +91,12 @@ async function writeImport(
   const repeatedWorkouts = findRepeatedWorkouts(review.log.workouts).map(
     ({ workoutIndex, workoutCount }) => ({ sessionId: sessionIds[workoutIndex]!, workoutCount }),
   );
-  return { record: finalRecord, repeatedWorkouts };
+  const { workouts } = review.log;
+  const dates = {
+    firstDate: workouts[0]?.localDate ?? '',
+    lastDate: workouts.at(-1)?.localDate ?? '',
+  };
+  return { record: finalRecord, ...dates, repeatedWorkouts };
 }
 
 /** Adds the reviewed workouts and sets that the log lacks, all or none. It changes no stored set. */

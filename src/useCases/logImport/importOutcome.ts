@@ -9,6 +9,7 @@ import type { ImportResult } from './importLog';
 
 /** A routine that was not done this close to the file's last workout is offered unticked. */
 const CURRENT_ROUTINE_DAY_COUNT = 90;
+const MIN_WEEK_START: LocalDate = '1969-12-29';
 
 export interface RoutineOffer {
   routine: Routine;
@@ -18,21 +19,16 @@ export interface RoutineOffer {
 }
 
 export interface ImportOutcome {
-  /** The log's weeks from that of firstDate to that of lastDate. A week without a session is absent. */
+  /** The log's weeks over the file's dates. A week without a session is absent. */
   weeks: WeekTally[];
   streakWeekCount: number;
   bestStreakWeekCount: number;
   routineOffers: RoutineOffer[];
 }
 
-interface OutcomeRequest extends ImportResult {
-  firstDate: LocalDate;
-  lastDate: LocalDate;
-}
-
 async function listRoutineOffers(
   repositories: ReadRepositories,
-  { record, repeatedWorkouts, lastDate }: OutcomeRequest,
+  { record, repeatedWorkouts, lastDate }: ImportResult,
 ): Promise<RoutineOffer[]> {
   const routines = await repositories.routines.listAll();
   const offers: RoutineOffer[] = [];
@@ -66,30 +62,36 @@ async function listRoutineOffers(
   );
 }
 
-export function getImportOutcome(
-  { clock, database }: Services,
-  request: OutcomeRequest,
-): Promise<ImportOutcome> {
-  return database.read(async (repositories) => {
-    const today = toLocalDate(clock.getNowMs());
-    const allWeeks = await repositories.weeks.listByDateRange('1970-01-01');
-    const firstWeek = getWeekStart(request.firstDate);
-    return {
-      weeks: allWeeks.filter(
-        ({ weekStart }) => weekStart >= firstWeek && weekStart <= request.lastDate,
-      ),
-      streakWeekCount: computeStreak(allWeeks, today),
-      bestStreakWeekCount: allWeeks.reduce((best, { runLength }) => Math.max(best, runLength), 0),
-      routineOffers: await listRoutineOffers(repositories, request),
-    };
+/** Does nothing when the routine is already as isKept says. */
+export function setRoutineKept(
+  { database }: Services,
+  routine: Routine,
+  isKept: boolean,
+): Promise<void> {
+  return database.write(async ({ routines }) => {
+    if (!isKept) routines.delete(routine.id);
+    else if (!(await routines.find(routine.id))) routines.insert(routine);
   });
 }
 
-/** Does nothing for a routine that is stored. */
-export function keepRoutines({ database }: Services, routines: Routine[]): Promise<void> {
+/** Keeps the current routines at once, so that they stay however the lifter leaves the screen. */
+export function completeImport(
+  { clock, database }: Services,
+  result: ImportResult,
+): Promise<ImportOutcome> {
   return database.write(async (repositories) => {
-    for (const routine of routines) {
-      if (!(await repositories.routines.find(routine.id))) repositories.routines.insert(routine);
-    }
+    const routineOffers = await listRoutineOffers(repositories, result);
+    for (const { routine, isCurrent } of routineOffers)
+      if (isCurrent) repositories.routines.insert(routine);
+    const allWeeks = await repositories.weeks.listByDateRange(MIN_WEEK_START);
+    const firstWeek = getWeekStart(result.firstDate);
+    return {
+      weeks: allWeeks.filter(
+        ({ weekStart }) => weekStart >= firstWeek && weekStart <= result.lastDate,
+      ),
+      streakWeekCount: computeStreak(allWeeks, toLocalDate(clock.getNowMs())),
+      bestStreakWeekCount: allWeeks.reduce((best, { runLength }) => Math.max(best, runLength), 0),
+      routineOffers,
+    };
   });
 }

@@ -27,7 +27,6 @@ function YearRow({ year, maxCount }: { year: HistoryYear; maxCount: number }): R
   let metPath = '';
   let lightPath = '';
   year.weeks.forEach((week, index) => {
-    if (index < year.firstIndex) return;
     const x = MARGIN + (index * (width - 2 * MARGIN)) / (WEEKS_PER_ROW - 1);
     const length =
       Math.min(1, (week?.sessionCount ?? 0) / maxCount) * (ROW_HEIGHT - 2 * MARGIN) || 0.5;
@@ -36,7 +35,7 @@ function YearRow({ year, maxCount }: { year: HistoryYear; maxCount: number }): R
     else lightPath += tick;
   });
   return (
-    <Column accessible gap={SPACING.xs}>
+    <Column accessible style={styles.year}>
       <Row canWrap justify="space-between" style={styles.labels}>
         <Text preset="captionStrong">{year.label}</Text>
         <Text preset="caption">{formatCount(year.workoutCount, 'workout')}</Text>
@@ -93,7 +92,8 @@ export function HistoryChart({ weeks }: { weeks: WeekTally[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm },
+  card: { gap: 6 },
+  year: { marginBottom: SPACING.xs },
   labels: { columnGap: SPACING.lg },
   ticks: { height: ROW_HEIGHT },
   metKey: { width: 2.5, height: 14, borderRadius: 2 },

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
 import { useAction } from '@/components/hooks/useAction';
-import { useAppQuery } from '@/components/hooks/useAppQuery';
 import { SOURCE_LABELS } from '@/logImport/labels';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
@@ -20,40 +19,28 @@ import { SectionHeader } from '@/ui/layout/SectionHeader';
 import { Column, Row } from '@/ui/layout/Stack';
 import { CARD_GAP, RADII, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
-import type { ImportResult } from '@/useCases/logImport/importLog';
-import {
-  getImportOutcome,
-  keepRoutines,
-  type RoutineOffer,
-} from '@/useCases/logImport/importOutcome';
-import type { ImportReview } from '@/useCases/logImport/reviewImport';
+import { setRoutineKept, type RoutineOffer } from '@/useCases/logImport/importOutcome';
+import type { ImportedStep } from '../transferStep';
 import { HistoryChart } from './HistoryChart';
 import { formatHistoryTitle } from './historyYears';
 import { StatRow } from './StatRow';
 import { UndoImportSheet } from './UndoImportSheet';
 
-interface OfferRowProps {
-  offer: RoutineOffer;
-  isKept: boolean;
-  onToggle(): void;
-}
-
-function OfferRow({ offer, isKept, onToggle }: OfferRowProps): ReactNode {
+function OfferRow({ offer }: { offer: RoutineOffer }): ReactNode {
   const { colors, isLargeText } = useTheme();
   const haptics = useHaptics();
   const { routine, firstExercise, workoutCount } = offer;
+  const [isKept, setIsKept] = useState(offer.isCurrent);
+  const toggle = useAction(async (services) => {
+    haptics.playSelection();
+    await setRoutineKept(services, routine, !isKept);
+    setIsKept(!isKept);
+  }, 'The routine was not changed. Try again.');
   const tickStyle = isKept
     ? { backgroundColor: colors.accent, borderColor: colors.accent }
     : { borderColor: colors.outline };
   return (
-    <Pressable
-      role="checkbox"
-      aria-checked={isKept}
-      onPress={() => {
-        haptics.playSelection();
-        onToggle();
-      }}
-    >
+    <Pressable role="checkbox" aria-checked={isKept} onPress={toggle.run}>
       <ListRow
         title={routine.name}
         subtitle={`${formatCount(routine.exercises.length, 'exercise')} · done ${formatCount(workoutCount, 'time')}`}
@@ -69,35 +56,17 @@ function OfferRow({ offer, isKept, onToggle }: OfferRowProps): ReactNode {
 }
 
 interface ImportedViewProps {
-  review: ImportReview;
-  result: ImportResult;
+  step: ImportedStep;
   onUndone(): void;
   onDone(): void;
 }
 
-export function ImportedView({ review, result, onUndone, onDone }: ImportedViewProps): ReactNode {
+export function ImportedView({ step, onUndone, onDone }: ImportedViewProps): ReactNode {
   const { isLargeText } = useTheme();
-  const { record } = result;
-  const { workouts } = review.log;
-  const dates = { firstDate: workouts[0]!.localDate, lastDate: workouts.at(-1)!.localDate };
-  const outcome = useAppQuery(
-    ['importOutcome', record.id],
-    (services) => getImportOutcome(services, { ...result, ...dates }),
-    { isStatic: true },
-  ).data;
-  const [choices, setChoices] = useState<Record<string, boolean>>({});
   const [isUndoSheetOpen, setIsUndoSheetOpen] = useState(false);
+  const { outcome, isWholeFileNew } = step;
+  const { record, firstDate, lastDate } = step.result;
   const offers = outcome?.routineOffers ?? [];
-  const isKept = ({ routine, isCurrent }: RoutineOffer): boolean =>
-    choices[routine.id] ?? isCurrent;
-  const finish = useAction(async (services) => {
-    await keepRoutines(
-      services,
-      offers.filter(isKept).map(({ routine }) => routine),
-    );
-    onDone();
-  }, 'The routines were not saved. Try again.');
-  const isFirstImport = record.workoutCount === workouts.length;
 
   return (
     <Screen
@@ -110,7 +79,7 @@ export function ImportedView({ review, result, onUndone, onDone }: ImportedViewP
             variant="tonal"
             onPress={() => setIsUndoSheetOpen(true)}
           />
-          <Button label="Done" style={styles.done} onPress={finish.run} />
+          <Button label="Done" style={styles.done} onPress={onDone} />
         </Row>
       }
     >
@@ -122,8 +91,8 @@ export function ImportedView({ review, result, onUndone, onDone }: ImportedViewP
           </Text>
         </Row>
         <Text preset="title1" role="heading">
-          {isFirstImport
-            ? formatHistoryTitle(dates.firstDate, dates.lastDate)
+          {isWholeFileNew
+            ? formatHistoryTitle(firstDate, lastDate)
             : `${formatCount(record.setCount, 'set')} added`}
         </Text>
       </Column>
@@ -134,7 +103,10 @@ export function ImportedView({ review, result, onUndone, onDone }: ImportedViewP
             stats={[
               {
                 value: record.workoutCount,
-                label: selectPlural(record.workoutCount, isFirstImport ? 'workout' : 'new workout'),
+                label: selectPlural(
+                  record.workoutCount,
+                  isWholeFileNew ? 'workout' : 'new workout',
+                ),
               },
               { value: outcome.streakWeekCount, label: 'week streak' },
               { value: outcome.bestStreakWeekCount, label: 'best streak' },
@@ -151,12 +123,7 @@ export function ImportedView({ review, result, onUndone, onDone }: ImportedViewP
           />
           <ListCard>
             {offers.map((offer) => (
-              <OfferRow
-                key={offer.routine.id}
-                offer={offer}
-                isKept={isKept(offer)}
-                onToggle={() => setChoices({ ...choices, [offer.routine.id]: !isKept(offer) })}
-              />
+              <OfferRow key={offer.routine.id} offer={offer} />
             ))}
           </ListCard>
         </>

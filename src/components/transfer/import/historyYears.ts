@@ -25,8 +25,6 @@ export interface HistoryYear {
   workoutCount: number;
   /** Holds WEEKS_PER_ROW items. Null is a week outside the history or without a session. */
   weeks: (WeekTally | null)[];
-  /** The index of the history's first week, which is 0 in all rows but the first. */
-  firstIndex: number;
 }
 
 function countDays(firstDate: LocalDate, lastDate: LocalDate): number {
@@ -45,7 +43,7 @@ export function listHistoryYears(weeks: WeekTally[]): HistoryYear[] {
     row[WEEKS_PER_ROW - 1 - (age % WEEKS_PER_ROW)] = week;
     rows.set(rowAge, row);
   }
-  return [...rows.values()].map((row, rowIndex) => {
+  return [...rows.values()].map((row) => {
     const rowWeeks = row.filter((week) => week !== null);
     // A week belongs to the year of its Thursday.
     const [first, last] = [rowWeeks[0]!, rowWeeks.at(-1)!].map(({ weekStart }) =>
@@ -55,18 +53,17 @@ export function listHistoryYears(weeks: WeekTally[]): HistoryYear[] {
       label: first === last ? first! : `${first}–${last!.slice(2)}`,
       workoutCount: rowWeeks.reduce((sum, { sessionCount }) => sum + sessionCount, 0),
       weeks: row,
-      firstIndex: rowIndex === 0 ? row.findIndex((week) => week !== null) : 0,
     };
   });
 }
 
-/** Rounds to whole months, and then down to whole years. */
+/** Rounds to whole months, and then down to whole years unless only one month is missing. */
 export function formatHistoryTitle(firstDate: LocalDate, lastDate: LocalDate): string {
   const monthCount = Math.round(countDays(firstDate, lastDate) / DAYS_PER_MONTH);
-  const yearCount = Math.floor(monthCount / 12);
+  const yearCount = Math.floor((monthCount + 1) / 12);
   if (monthCount < 2) return 'Your history is here';
   if (yearCount === 0) return `${NUMBER_WORDS[monthCount - 2]} months, all here`;
   if (yearCount === 1)
-    return monthCount === 12 ? 'A year, all here' : `${monthCount} months, all here`;
+    return monthCount <= 12 ? 'A year, all here' : `${monthCount} months, all here`;
   return `${NUMBER_WORDS[yearCount - 2] ?? yearCount} years, all here`;
 }

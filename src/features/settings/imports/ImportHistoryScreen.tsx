@@ -76,7 +76,7 @@ export function ImportHistoryScreen(): ReactNode {
       footer={<Button label="Choose a file" icon={Download} onPress={flow.chooseFile} />}
     >
       <Text preset="title1" role="heading" style={styles.title}>
-        Start where you left off
+        Keep every workout
       </Text>
       <Text color="textSecondary">
         Choose another app’s export or a Formline backup. You see what it adds before anything is
