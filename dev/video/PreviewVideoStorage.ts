@@ -36,7 +36,8 @@ export class PreviewVideoStorage implements VideoStorage {
     const videos: StoredVideo[] = [];
     for await (const handle of (await openDirectory()).values()) {
       if (!(handle instanceof FileSystemFileHandle)) continue;
-      videos.push({ fileName: handle.name, byteCount: (await handle.getFile()).size });
+      const file = await handle.getFile().catch(ignoreMissingFile);
+      if (file) videos.push({ fileName: handle.name, byteCount: file.size });
     }
     return videos;
   }

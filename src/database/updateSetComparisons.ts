@@ -45,7 +45,7 @@ function computeSetComparison(
   storedComparison: SetReport['setComparison'],
   femurTibiaRatio: number | null,
 ): SetReport['setComparison'] {
-  // A backup holds reports and no summaries, so a restored comparison lasts as long as its reference.
+  // Without a current summary, as during a restore, a comparison lasts as long as its reference.
   if (summary?.analysisVersion !== ANALYSIS_VERSION) {
     const hasReference = earlierSets.some(({ set }) => set.id === storedComparison?.referenceSetId);
     return hasReference ? storedComparison : null;

@@ -44,6 +44,10 @@ beforeAll(async () => {
   const failedSet = await filmSet(oldPhone, { sequence: createSquatSequence({ repCount: 0 }) });
   await analyzeSet(oldPhone, { setId: failedSet.id });
   pendingSet = await filmSet(oldPhone, { cameraAngle: 'oblique' });
+  const cue = { metric: 'trunk', timeMs: 4000, text: 'Chest up' };
+  await oldPhone.database.write(async ({ sets }) =>
+    sets.update(pendingSet, { cue, isRecordingCutShort: true }),
+  );
   await finishSession(oldPhone);
   backupPath = await writeBackupFile(oldPhone);
 });
@@ -64,14 +68,19 @@ describe('a restored phone', () => {
     await restoreBackupFile(newPhone, backupPath);
   });
 
-  test.each(['sessions', 'keypoints', 'reports', 'weeks', 'form_issues', 'records'])(
-    'has the same %s',
-    async (tableName) => {
-      const expectedRows = (await readAllRows(oldPhone))[tableName];
-      expect(expectedRows).not.toEqual([]);
-      expect((await readAllRows(newPhone))[tableName]).toEqual(expectedRows);
-    },
-  );
+  test.each([
+    'sessions',
+    'keypoints',
+    'reports',
+    'weeks',
+    'form_issues',
+    'records',
+    'cue_references',
+  ])('has the same %s', async (tableName) => {
+    const expectedRows = (await readAllRows(oldPhone))[tableName];
+    expect(expectedRows).not.toEqual([]);
+    expect((await readAllRows(newPhone))[tableName]).toEqual(expectedRows);
+  });
 
   test('has the same sets, without videos', async () => {
     const { sets } = await readAllRows(oldPhone);

@@ -1,6 +1,7 @@
 import { analyzeSet } from '@/useCases/filming/analyzeSet';
 import { getSetDetails } from '@/useCases/filming/getSetDetails';
 import { getTrainingSummary } from '@/useCases/log/getTrainingSummary';
+import { getWorkoutSummary } from '@/useCases/log/getWorkoutSummary';
 import { getHistoryDay } from '@/useCases/log/history';
 import { finishSession, updateSession } from '@/useCases/log/sessions';
 import { updateSet } from '@/useCases/log/sets';
@@ -50,12 +51,12 @@ test('a phone with sets keeps its own target for the current week', async () => 
 });
 
 test('a later backup extends a session that was restored unfinished', async () => {
-  const { localDate: date } = await logSet(oldPhone);
+  const { sessionId } = await logSet(oldPhone);
   await transferBackup();
   oldPhone.clock.advance(1_800_000);
   await logSet(oldPhone);
   await transferBackup();
-  expect((await getHistoryDay(newPhone, { date })).durationMs).toBe(1_800_000);
+  expect((await getWorkoutSummary(newPhone, { sessionId })).durationMs).toBe(1_800_000);
 });
 
 test('a set dated before 1970 is restored', async () => {

@@ -11,6 +11,7 @@ import { completeImport } from '@/useCases/logImport/importOutcome';
 import { listImports, undoImport } from '@/useCases/logImport/undoImport';
 import { prepareLaunch } from '@/useCases/prepareLaunch';
 import { getExerciseRecords } from '@/useCases/progress/exerciseHistory';
+import { getStrengthSeries } from '@/useCases/progress/progress';
 import { completeOnboarding } from '@/useCases/settings';
 import { countSets } from '@/useCases/transfer/forEachSession';
 import { shareCsv } from '@/useCases/transfer/shareCsv';
@@ -95,6 +96,17 @@ describe('after an import and a restart', () => {
 
   test('the streak counts the weeks on target', async () => {
     expect((await getTrainingSummary(phone)).streakWeekCount).toBe(2);
+  });
+
+  test('the chart has the top working weight of each day', async () => {
+    const seriesList = await getStrengthSeries(phone, {
+      exerciseId: 'back-squat',
+      monthCount: null,
+    });
+    const { points } = seriesList.find(({ kind }) => kind === 'weight');
+    expect(points.map(({ set }) => [set.localDate, set.weight.value])).toEqual(
+      dates.map((date, index) => [date, 200 + 5 * index]),
+    );
   });
 
   test('the records hold neither a warm-up nor a mistyped set', async () => {

@@ -39,8 +39,9 @@ test('the size of the videos is shown before a backup includes them', async () =
   services.videoStorage.writeVideo(videoFileName, { durationMs: 1000, byteCount: 3e6 });
   await renderApp({ path: '/backup', services });
 
+  await screen.findByText('1 video · 3 MB');
   await pressControl('Include videos', 'switch');
-  await pressControl('Back up with 3 MB of video');
+  await pressControl('Back up with videos');
 
   expect(await screen.findByText(/formline-backup-2027-01-13\.tar \(3 MB\)/)).toBeOnTheScreen();
 });

@@ -21,6 +21,11 @@ export class CueReferenceRepository {
     return rows.map((row) => row.reference);
   }
 
+  /** Stores a backup's reference. The comparison in the report that came with it stays as it is. */
+  restore(setId: string, reference: SetSummary): Promise<void> {
+    return this.transaction.upsert(cueReferencesTable, { id: setId, reference });
+  }
+
   /** Deletes the stored reference when sequence yields none. */
   async save(
     setId: string,

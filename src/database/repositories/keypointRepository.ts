@@ -49,7 +49,10 @@ export class KeypointRepository {
   }
 
   save(ownerId: string, sequence: PoseSequence): Promise<void> {
-    const record = encodeKeypoints(sequence);
+    return this.saveRecord(ownerId, encodeKeypoints(sequence));
+  }
+
+  saveRecord(ownerId: string, record: string): Promise<void> {
     return this.transaction.upsert(keypointsTable, { id: ownerId, record });
   }
 

@@ -8,7 +8,7 @@ import { exercisePlanSchema, routineContentSchema } from '@/domain/routine';
 import { DEFAULT_SETTINGS, settingsSchema, weeklyTargetSchema } from '@/domain/settings';
 import { BLANK_SET_FIELDS, nameSchema, noteSchema, setFieldsSchema } from '@/domain/setValues';
 import { MEGABYTE } from '@/domain/storage';
-import { CAMERA_ANGLES, PROFILE_IDS } from '@/exercises/identifiers';
+import { CAMERA_ANGLES, METRICS, PROFILE_IDS } from '@/exercises/identifiers';
 import { BODY_AREAS, EQUIPMENT_TYPES, LOGGING_MODES } from '@/exercises/library/exercise';
 
 /*
@@ -73,8 +73,12 @@ export const RECORD_SCHEMAS = {
     profileId: profileIdSchema,
     cameraAngle: type.enumerated(...CAMERA_ANGLES).or('null'),
     videoDurationMs: 'number | null',
+    isRecordingCutShort: 'boolean',
+    cue: type({ metric: type.enumerated(...METRICS), timeMs: 'number', text: 'string' }).or('null'),
     keypoints: type('string').narrow(isKeypointRecord).or('null'),
     report: 'object | null',
+    /** A SetSummary. Its readers ignore one of another analysisVersion, so its shape may change. */
+    summary: type({ analysisVersion: 'number' }).or('null'),
   }),
   end: type({ checksum: 'number' }),
 };
@@ -97,6 +101,9 @@ export function upgradeVersionOneRecord(record: Record<string, unknown>): Record
         ...record,
         setType: BLANK_SET_FIELDS.type,
         position: 0,
+        isRecordingCutShort: false,
+        cue: null,
+        summary: null,
         profileId: record.cameraAngle ? record.exerciseId : null,
         modifiedAtMs: record.performedAtMs,
         importId: null,

@@ -74,12 +74,20 @@ function mergeSet(stored: WorkoutSet | null, backup: BackupSet, context: SetCont
     context.hasStoredReport ? Infinity : STATUS_RANKS.pending,
   );
   const isTakingAnalysis = !stored || STATUS_RANKS[set.status] > storedRank;
-  const { exerciseId, position, modifiedAtMs, profileId, cameraAngle, videoDurationMs } = set;
+  const { exerciseId, position, modifiedAtMs } = set;
+  const { status, profileId, cameraAngle, videoDurationMs, isRecordingCutShort, cue } = set;
   const row = applyFields(stored ?? set, {
     localDate: context.localDate,
     ...(context.isSessionEdited && { performedAtMs: set.performedAtMs }),
     ...(isEdited && { ...pickSetFields(set), exerciseId, position, modifiedAtMs }),
-    ...(isTakingAnalysis && { status: set.status, profileId, cameraAngle, videoDurationMs }),
+    ...(isTakingAnalysis && {
+      status,
+      profileId,
+      cameraAngle,
+      videoDurationMs,
+      isRecordingCutShort,
+      cue,
+    }),
     ...(isTakingAnalysis && report && summarizeReport(report)),
   });
   const video = findVideo(row, context.videos);
@@ -137,7 +145,7 @@ export async function mergeWorkouts(
       );
     }
     for (const set of localSets.values()) {
-      const backup = { set, keypoints: null, report: null, byteCount: 0 };
+      const backup = { set, keypoints: null, report: null, summary: null, byteCount: 0 };
       const merged = applyFields(set, { localDate: session.localDate });
       if (merged === set) continue;
       sets.push({

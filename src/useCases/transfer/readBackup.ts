@@ -1,9 +1,10 @@
+import type { SetSummary } from '@/analysis/comparison/setSummary';
 import type { SetReport } from '@/analysis/setReport';
 import type { CustomExercise } from '@/domain/customExercise';
 import type { Routine } from '@/domain/routine';
 import type { Session } from '@/domain/session';
 import { MEGABYTE } from '@/domain/storage';
-import { createLoggedSet, summarizeReport, type WorkoutSet } from '@/domain/workoutSet';
+import { summarizeReport, type WorkoutSet } from '@/domain/workoutSet';
 import {
   BACKUP_VERSION,
   formatRecord,
@@ -25,6 +26,7 @@ export interface BackupSet {
   set: WorkoutSet;
   keypoints: string | null;
   report: SetReport | null;
+  summary: SetSummary | null;
   byteCount: number;
 }
 
@@ -40,17 +42,23 @@ export interface BackupContents extends RecordFields<'settings'> {
 }
 
 function toBackupSet(record: RecordFields<'set'>, session: Session, byteCount: number): BackupSet {
-  const { setType, keypoints, report: storedReport, ...fields } = record;
+  const { setType, keypoints, report: storedReport, summary, ...fields } = record;
   const report = storedReport && storedReportSchema.assert(storedReport);
-  const set = createLoggedSet({
+  // No defaults are spread in, so a new field of WorkoutSet is a type error until a backup has it.
+  const set: WorkoutSet = {
     ...fields,
-    ...(fields.cameraAngle && { status: 'pending' }),
-    ...(report && summarizeReport(report)),
     type: setType,
     sessionId: session.id,
     localDate: session.localDate,
-  });
-  return { set, keypoints, report, byteCount };
+    videoFileName: null,
+    status: fields.cameraAngle ? 'pending' : 'logged',
+    failureReason: null,
+    metricSummaries: [],
+    femurTibiaRatio: null,
+    analysisVersion: null,
+    ...(report && summarizeReport(report)),
+  };
+  return { set, keypoints, report, summary: summary as SetSummary | null, byteCount };
 }
 
 /** Checks each line, and collects whole workouts into a page. */

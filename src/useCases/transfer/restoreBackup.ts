@@ -1,3 +1,4 @@
+import type { SetSummary } from '@/analysis/comparison/setSummary';
 import type { Repositories } from '@/database/repositories/createRepositories';
 import { toLocalDate } from '@/domain/localDate';
 import { MEGABYTE } from '@/domain/storage';
@@ -43,10 +44,8 @@ async function updateSet(repositories: Repositories, merge: SetMerge): Promise<v
   writeRow(repositories.sets, merge);
   if (!isTakingAnalysis) return;
   if (backup.report) await repositories.reports.save(merged.id, backup.report);
-  if (!backup.keypoints) return;
   // A retry tracks the video again, so a report belongs to the keypoints beside it.
-  repositories.keypoints.delete(merged.id);
-  repositories.keypoints.insertRecord(merged.id, backup.keypoints);
+  if (backup.keypoints) await repositories.keypoints.saveRecord(merged.id, backup.keypoints);
 }
 
 async function restoreState(
@@ -127,9 +126,10 @@ export async function restoreBackup(
     flushRows: () => Promise<void>,
   ): Promise<void> {
     const firstLocalDate = (await repositories.sessions.findEarliest())?.localDate ?? null;
-    // A flush may hold only inserts, so updates wait for the last batch.
+    // A flush may hold only inserts to staged tables, so the rest waits for the last batch.
     const sessionUpdates: RowMerge<WorkoutMerge['merged']>[] = [];
     const setUpdates: SetMerge[] = [];
+    const summaries = new Map<string, SetSummary>();
     const videos: Video[] = [];
     let hasNewSession = false;
 
@@ -141,6 +141,8 @@ export async function restoreBackup(
         for (const set of sets) {
           if (!set.stored) insertSet(repositories, set);
           else if (set.merged !== set.stored || set.isTakingAnalysis) setUpdates.push(set);
+          if (set.isTakingAnalysis && set.backup.summary)
+            summaries.set(set.merged.id, set.backup.summary);
           if (set.video) videos.push(set.video);
         }
       }
@@ -160,6 +162,8 @@ export async function restoreBackup(
     throwIfCancelled(options.signal);
     for (const merge of sessionUpdates) writeRow(repositories.sessions, merge);
     for (const merge of setUpdates) await updateSet(repositories, merge);
+    for (const [setId, summary] of summaries)
+      await repositories.cueReferences.restore(setId, summary);
     for (const merge of exercises) writeRow(repositories.exercises, merge);
     for (const merge of routines) writeRow(repositories.routines, merge);
     await restoreState(repositories, contents, {

@@ -3,7 +3,6 @@ import { strToU8 } from 'fflate';
 import { isKeypointRecord } from '@/database/keypointRecord';
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
 import { getLastActivityMs, type Session } from '@/domain/session';
-import { pickSetValues } from '@/domain/setValues';
 import type { WorkoutSet } from '@/domain/workoutSet';
 import type { ChunkWriter } from '@/services/fileExchange';
 import {
@@ -34,20 +33,23 @@ async function readSetFields(
   const isFilmed = set.status !== 'logged';
   const keypoints = isFilmed ? await repositories.keypoints.findRecord(set.id) : null;
   const report = isFilmed ? await repositories.reports.find(set.id) : null;
+  // The omitted fields follow from the session, the archive and the report.
+  const {
+    type,
+    sessionId,
+    localDate,
+    videoFileName,
+    status,
+    failureReason,
+    metricSummaries,
+    femurTibiaRatio,
+    analysisVersion,
+    ...fields
+  } = set;
   return {
-    id: set.id,
-    exerciseId: set.exerciseId,
-    position: set.position,
-    performedAtMs: set.performedAtMs,
-    modifiedAtMs: set.modifiedAtMs,
-    importId: set.importId,
-    setType: set.type,
-    ...pickSetValues(set),
-    rpe: set.rpe,
-    note: set.note,
-    profileId: set.profileId,
-    cameraAngle: set.cameraAngle,
-    videoDurationMs: set.videoDurationMs,
+    ...fields,
+    setType: type,
+    summary: isFilmed ? await repositories.cueReferences.find(set.id) : null,
     keypoints: keypoints && isKeypointRecord(keypoints) ? keypoints : null,
     report: report && reportSchema.allows(report) ? report : null,
   };

@@ -29,7 +29,7 @@ import { countSets } from '@/useCases/transfer/forEachSession';
 import { useLastBackupText } from './useLastBackupText';
 
 const CONTENTS = [
-  { icon: Check, text: 'Every workout, routine and own exercise' },
+  { icon: Check, text: 'Workouts, routines, exercises' },
   { icon: Check, text: 'Reports and tracked movement' },
   { icon: Check, text: 'Settings and weekly targets' },
 ];
@@ -40,7 +40,13 @@ const TRANSFER_STEPS = [
 ];
 const HEADER = <NavigationBar title="Backup and export" />;
 
-function ContentsCard({ setCount }: { setCount: number }): ReactNode {
+function ContentsCard({
+  setCount,
+  children,
+}: {
+  setCount: number;
+  children: ReactNode;
+}): ReactNode {
   return (
     <Card style={styles.card}>
       <Text preset="overline">{useLastBackupText() ?? ' '}</Text>
@@ -49,6 +55,7 @@ function ContentsCard({ setCount }: { setCount: number }): ReactNode {
         <Text color="textSecondary">{selectPlural(setCount, 'set')} on this phone</Text>
       </Row>
       <TipList tips={CONTENTS} />
+      {children}
     </Card>
   );
 }
@@ -93,9 +100,7 @@ export function BackupMenu({ flow, hasVideos, onVideosChange }: BackupMenuProps)
       contentStyle={styles.content}
       footer={
         <Button
-          label={
-            isArchive ? `Back up with ${formatBytes(videos.byteCount)} of video` : 'Back up now'
-          }
+          label={isArchive ? 'Back up with videos' : 'Back up now'}
           icon={Share}
           onPress={() => flow.backUp({ hasVideos: isArchive })}
         />
@@ -107,8 +112,7 @@ export function BackupMenu({ flow, hasVideos, onVideosChange }: BackupMenuProps)
       <Text color="textSecondary" style={styles.introduction}>
         Formline keeps nothing in the cloud. Save a backup file, and restore it on your next phone.
       </Text>
-      <ContentsCard setCount={setCount} />
-      <ListCard>
+      <ContentsCard setCount={setCount}>
         {videos.videoCount > 0 && (
           <SwitchRow
             title="Include videos"
@@ -117,6 +121,8 @@ export function BackupMenu({ flow, hasVideos, onVideosChange }: BackupMenuProps)
             onChange={onVideosChange}
           />
         )}
+      </ContentsCard>
+      <ListCard>
         <ListRow
           title="Restore a backup"
           subtitle="Brings new sets and later edits"
