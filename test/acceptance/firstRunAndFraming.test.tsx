@@ -61,10 +61,11 @@ test('Exercise Detail tags each of the four focus points', async () => {
 test('the Exercise Picker filters by body area', async () => {
   await renderApp({ path: '/exercises' });
 
+  await pressControl('Area: any');
   await pressControl('Shoulders', 'radio');
 
-  expect(screen.getByRole('button', { name: 'Lateral raise' })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Back squat' })).toBeNull();
+  expect(screen.getByRole('button', { name: /^Arnold press, Shoulders/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Back squat/ })).toBeNull();
 });
 
 test.each(['/nowhere', '/exercises/bicep-curl', '/framing', '/legal/other'])(

@@ -59,14 +59,9 @@ function ExercisePage({ details }: { details: ExerciseDetails }): ReactNode {
     { isPreviousDataKept: true },
   );
 
-  const header = (
-    <NavigationBar
-      title={exercise.name}
-      subtitle={describeExercise(exercise)}
-      trailing={!request && <ExerciseMenu details={details} />}
-    />
-  );
-  if (!query.data) return <QueryFallback query={query} header={header} />;
+  const titles = { title: exercise.name, subtitle: describeExercise(exercise) };
+  // The menu waits for the page, because a sheet that it had opened would close with this fallback.
+  if (!query.data) return <QueryFallback query={query} header={<NavigationBar {...titles} />} />;
 
   const { history, records } = query.data;
   const [latestWorkout] = history.sessions;
@@ -84,7 +79,12 @@ function ExercisePage({ details }: { details: ExerciseDetails }): ReactNode {
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen
+      header={
+        <NavigationBar {...titles} trailing={!request && <ExerciseMenu details={details} />} />
+      }
+      footer={footer}
+    >
       <ExerciseHero
         exercise={exercise}
         faultIndex={tab === 'technique' ? faultIndex : null}
