@@ -58,8 +58,13 @@ describe('a reference file', () => {
 
   test('gives the headline of the readable report', async () => {
     expect(formatReport(await analyzeLeaningSet({}), SETUP)).toContain(
-      'Chest dropped against your best set',
+      'Chest dropped vs your best set',
     );
+  });
+
+  test('confirms the live cue that it caused', async () => {
+    const text = formatReport(await analyzeLeaningSet({}), SETUP);
+    expect(text).toMatch(/Live cue at .*"$/);
   });
 
   test('without reps compares nothing', async () => {

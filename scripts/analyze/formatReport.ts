@@ -11,6 +11,7 @@ import { formatValue } from '@/reportText/formatValue';
 import { summarizeLiftSpeed } from '@/reportText/liftSpeed';
 import { toPlainText } from '@/reportText/richText';
 import { getSetAnswer } from '@/reportText/setAnswer';
+import { findUnconfirmedCue } from '@/reportText/setFinding';
 import { getUnseenCause } from '@/reportText/unseenCause';
 import type { FileReport } from './analyzeFile';
 import { formatTable } from './formatTable';
@@ -113,13 +114,8 @@ function formatReps(report: FileReport, profile: AnalysisProfile): string[] {
   ]);
 }
 
-function formatNotes({
-  angleMismatch,
-  isApproximate,
-  cue,
-  unconfirmedCue,
-  unfinishedAttemptMs,
-}: FileReport): string[] {
+function formatNotes(report: FileReport): string[] {
+  const { angleMismatch, isApproximate, cue, unfinishedAttemptMs } = report;
   return [
     angleMismatch &&
       `This looks filmed from ${CAMERA_ANGLE_PHRASES[angleMismatch]}. Try --angle ${angleMismatch}.`,
@@ -127,7 +123,8 @@ function formatNotes({
     unfinishedAttemptMs !== null &&
       `An attempt at ${formatTime(unfinishedAttemptMs)} was not finished and is not counted.`,
     cue && `Live cue at ${formatTime(cue.timeMs)}: "${cue.text}"`,
-    unconfirmedCue && 'The live cue could not be confirmed: that rep is not flagged for it.',
+    findUnconfirmedCue(report) &&
+      'The live cue could not be confirmed: that rep is not flagged for it.',
   ].filter((note) => typeof note === 'string');
 }
 

@@ -33,6 +33,19 @@ test('values that were read at another point of the lift are not compared', () =
   expect(getOutcome(options)).toMatchObject({ state: 'stillFlagged', measurement: null });
 });
 
+test.each([
+  ['worked', { metrics: [{ metric: 'trunk', state: 'ok' }] }],
+  ['notChecked', null],
+])(
+  'a cleared flag at another point of the lift is %s with the setComparison %j',
+  (state, setComparison) => {
+    const overrides = { trunk: { phase: 'ascent' } };
+    expect(getOutcome({ values: { trunk: [20, 20, 20] }, overrides, setComparison }).state).toBe(
+      state,
+    );
+  },
+);
+
 test('a previous set without a flag gives no outcome', () => {
   const options = { values: { trunk: [35, 35, 35] } };
   expect(getOutcome(options, createReport(options))).toBeNull();

@@ -52,7 +52,7 @@ function measureProgress(
   const setMetric = report.setComparison?.metrics.find((candidate) => candidate.metric === metric);
   const reading = scope === 'set' ? setMetric : result;
   if (!change || reading?.phase !== change.phase) return null;
-  if (reading.measurementId !== change.measurementId) return null;
+  if (reading.measurementId !== change.measurementId || reading.side !== change.side) return null;
 
   const isTwoSided = getFaultDirection(profile, metric) === 'either';
   const getExcess = (value: number): number =>
@@ -83,16 +83,17 @@ export function getCueOutcome(
 ): CueOutcome | null {
   const finding = findSetFinding(previousReport);
   if (!finding) return null;
-  const { metric, change, scope } = finding;
+  const { metric, change } = finding;
   const result = report.metrics.find((candidate) => candidate.metric === metric);
   const isFlagged = findSetFinding(report, metric) !== null;
   const progress =
     result && isCompared(result) ? measureProgress(profile, finding, report, result) : null;
-  // Without a flag, only a set that was measured in every rep can show that the fault is gone.
+  // Only a set that was measured in every rep, and against another set, shows that the fault is gone.
+  const isComparedWithSet = report.setComparison?.metrics.some((other) => other.metric === metric);
   const hasEvidence =
     result?.state === 'ok' &&
     !result.repValues.includes(null) &&
-    (scope === 'reps' || progress !== null);
+    (progress !== null || isComparedWithSet);
   const measuredState = getCueState(isFlagged, progress);
   const state = measuredState === 'worked' && !hasEvidence ? 'notChecked' : measuredState;
   const name =

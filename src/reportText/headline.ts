@@ -92,7 +92,7 @@ export function formatHeadline(
 ): RichText {
   if (finding?.scope === 'set' && finding.change) {
     const start = capitalizeText(getChangeWording(profile, finding.change).headline);
-    return composeText`${start} ${emphasize('against your best set', 'flagged')}`;
+    return composeText`${start} ${emphasize('vs your best set', 'flagged')}`;
   }
   const result = report.metrics.find(({ metric }) => metric === finding?.metric);
   return result ? formatFlaggedRepsHeadline(profile, result) : formatUnflaggedHeadline(report);

@@ -31,7 +31,7 @@ test('a flag against the best set gives a headline and a cue', () => {
     },
   ];
   expect(getAnswer({ values: { trunk: [41, 41, 42] }, setComparison: { metrics } })).toMatchObject({
-    headline: 'Chest dropped against your best set',
+    headline: 'Chest dropped vs your best set',
     cue: 'Chest up at the bottom',
     values: '30° → 41°',
   });

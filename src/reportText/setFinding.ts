@@ -39,3 +39,9 @@ export function findSetFinding(report: SetReport, metric?: Metric): SetFinding |
   const setFlag = listSetFlags(report).find((flag) => !metric || flag.metric === metric);
   return setFlag ? { metric: setFlag.metric, scope: 'set', change: toChange(setFlag) } : null;
 }
+
+/** A flag against the session's best set confirms a cue too, since the cue may have come from it. */
+export function findUnconfirmedCue(report: SetReport): SetReport['unconfirmedCue'] {
+  const { unconfirmedCue: cue } = report;
+  return listSetFlags(report).some(({ metric }) => metric === cue?.metric) ? null : cue;
+}

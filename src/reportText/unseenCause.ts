@@ -52,7 +52,9 @@ export function getUnseenCause(report: SetReport | null, setup: AnalysisSetup): 
       code: 'hiddenBodyPart',
       label: `${capitalizeText(parts[0] ?? 'body')} not seen`,
       sentence: `${subject} hidden or out of frame, ${CONSEQUENCE}`,
-      suggestedAngle,
+      suggestedAngle:
+        results.find((result) => result.hiddenBodyPart && result.suggestedAngle)?.suggestedAngle ??
+        suggestedAngle,
     };
   }
   if (hasReason('cameraMovement')) {

@@ -226,7 +226,7 @@ describe('the report of a later set', () => {
   test('leads with a fault that every rep shares, and names both weights', async () => {
     await openSecondReport([0, 0, 0], [14, 14, 14]);
 
-    expect(await findHeading('Chest dropped against your best set')).toBeOnTheScreen();
+    expect(await findHeading('Chest dropped vs your best set')).toBeOnTheScreen();
     expect(getLeadSentence()).toHaveTextContent(
       /at 60 kg leaned 14° further forward than set 1 at 50 kg/,
     );

@@ -41,6 +41,7 @@ test('a session of answers', async ({ page, preview, capture }) => {
     video: 'damaged',
   });
   await capture('answer-flagged', { isScrolled: true });
+  await capture('answer-speed', { subject: getHeading(page, 'Lift speed') });
   await getButton(page, /^Rep 3,/).click();
   await capture('answer-rep-selected');
   await page.getByTestId('checks-ok').click();
@@ -59,7 +60,8 @@ test('a session of answers', async ({ page, preview, capture }) => {
     sequence: createSquats([11, 12, 11, 12, 13]),
     weightKg: 115,
   });
-  await capture('answer-against-best-set', { isScrolled: true });
+  await capture('answer-against-best-set');
+  await capture('answer-best-set-card', { subject: page.getByTestId('best-set') });
   await getButton(page, 'Close').click();
 
   await openSquats(page, 'All 5 reps matched', {

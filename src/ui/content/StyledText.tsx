@@ -10,9 +10,11 @@ interface StyledTextProps extends Omit<ComponentProps<typeof Text>, 'children'> 
   text: RichText;
 }
 
-/** Keeps a pair of values such as "(41° → 55°)" on one line. */
+/** A span up to this long, such as "reps 4 and 5" or "(41° → 55°)", fits any line unbroken. */
+const MAX_UNBROKEN_LENGTH = 16;
+
 function preventBreaks(text: string): string {
-  return text.startsWith('(') ? text.replaceAll(' ', '\u00A0') : text;
+  return text.length <= MAX_UNBROKEN_LENGTH ? text.replaceAll(' ', '\u00A0') : text;
 }
 
 /** Sets each span of `text` by its tone. */

@@ -96,7 +96,11 @@ export function AnalyzedReport({
 
   const setNames = getSetNames(filmedSet, unit);
   const answer = getSetAnswer(report, setup);
-  const outcome = previousSet && getCueOutcome(profile, previousSet.report, report);
+  // A fault tends to come in the last reps, which a recording that was cut short can lack.
+  const outcome =
+    previousSet && !set.isRecordingCutShort
+      ? getCueOutcome(profile, previousSet.report, report)
+      : null;
   const outcomeCard = previousSet && outcome && (
     <CueOutcomeCard
       outcome={outcome}
@@ -125,13 +129,13 @@ export function AnalyzedReport({
           />
         )}
         {newCue === null ? outcomeCard : <NextCueCard cue={newCue} />}
+        <RecordingNotices
+          profile={profile}
+          report={report}
+          isRecordingCutShort={set.isRecordingCutShort}
+        />
       </View>
       {newCue !== null && outcomeCard}
-      <RecordingNotices
-        profile={profile}
-        report={report}
-        isRecordingCutShort={set.isRecordingCutShort}
-      />
       <LiftSpeedCard report={report} />
       {listFacts(report).map((fact) => (
         <FactCard key={fact.result.metric} fact={fact} />

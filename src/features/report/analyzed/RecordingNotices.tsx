@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import type { SetReport } from '@/analysis/setReport';
 import { getMetricTitle } from '@/exercises/labels';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
+import { findUnconfirmedCue } from '@/reportText/setFinding';
 import { NoticeRow } from '@/ui/feedback/NoticeRow';
 import { formatClockDuration } from '@/ui/format/formatDuration';
 import { Card } from '@/ui/layout/Card';
@@ -22,7 +23,7 @@ export function RecordingNotices({
   report,
   isRecordingCutShort,
 }: RecordingNoticesProps): ReactNode {
-  const { unconfirmedCue: cue } = report;
+  const cue = findUnconfirmedCue(report);
   return (
     <>
       {isRecordingCutShort && (

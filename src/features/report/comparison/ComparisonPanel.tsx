@@ -50,15 +50,15 @@ export function ComparisonPanel({ source, comparison, videoUri }: ComparisonPane
   const [isVideoSelected, setIsVideoSelected] = useState(false);
   const isVideoShown = isVideoSelected && videoUri !== null;
 
-  const isLying = profile.isLying || profile.posture === 'prone';
+  // Any other figure needs the whole width.
+  const isFigureNarrow = profile.posture === 'upright' && source.cameraAngle !== 'front';
   const isWide = width >= MIN_WIDE_WINDOW_WIDTH && !isLargeText;
   const hasLegend = comparison.result.repValues.length > 1;
   const hasCornerLegend = hasLegend && !isLargeText;
-  // A lying figure needs the whole width.
   const hasCheckLegend =
     hasCornerLegend &&
     isWide &&
-    !isLying &&
+    isFigureNarrow &&
     !findSetFinding(report) &&
     comparison.result.state === 'ok' &&
     height >= CHECK_LEGEND_SIZE.height + SPACING.md;

@@ -12,6 +12,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CAMERA_ANGLE_PHRASES } from '@/exercises/labels';
+import { getProfile } from '@/exercises/profiles/catalog';
 import { composeText, emphasize } from '@/reportText/richText';
 import { getUnseenCause, type UnseenCode } from '@/reportText/unseenCause';
 import { Icon, type Glyph } from '@/ui/content/Icon';
@@ -98,6 +99,8 @@ export function UnseenReport({
     icon: MoveHorizontal,
     text: `Film from ${CAMERA_ANGLE_PHRASES[suggestedAngle]}, 3 m away`,
   };
+  const framingNote = getProfile(setup.profileId).framingNotes[suggestedAngle];
+  const noteTips = framingNote ? [{ icon: Info, text: framingNote }] : [];
   const width = (useWindowDimensions().width - 2 * GUTTER - CARD_GAP) / 2;
   const height = Math.round(width * PICTURE_ASPECT_RATIO);
   const params = { exerciseId: set.exerciseId, cameraAngle: suggestedAngle };
@@ -150,7 +153,7 @@ export function UnseenReport({
       </Row>
       <SectionHeader title="Film it like this" />
       <ListCard>
-        {[angleTip, ...tips].map(({ icon, text }) => (
+        {[angleTip, ...noteTips, ...tips].map(({ icon, text }) => (
           <Row key={text} gap={14} style={styles.tip}>
             <Icon icon={icon} color="textSecondary" />
             <Text preset="label">{text}</Text>
