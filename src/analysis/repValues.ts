@@ -2,7 +2,7 @@ import type { Metric } from '@/exercises/identifiers';
 import type { AnalysisProfile, FaultDirection } from '@/exercises/profiles/profile';
 import { findMaximum } from '@/math/arrays';
 import { roundValue } from './comparison/roundValue';
-import type { MetricResult } from './setReport';
+import type { MetricResult, SetReport } from './setReport';
 
 export interface RepValue {
   repIndex: number;
@@ -27,6 +27,10 @@ export function listUnmeasuredRepIndices(values: readonly (number | null)[]): nu
 
 export function isCompared({ state }: MetricResult): boolean {
   return state === 'ok' || state === 'flagged';
+}
+
+export function listComparedPoseResults({ metrics }: SetReport): MetricResult[] {
+  return metrics.filter((result) => isCompared(result) && isPoseMetric(result.metric));
 }
 
 export function isPoseMetric(metric: Metric): boolean {

@@ -9,6 +9,10 @@ import { capitalizeText } from './richText';
 export interface Fact {
   result: MetricResult;
   title: string;
+  /** The most common position, such as "below parallel", and the number of reps that had it. */
+  position: string;
+  repCount: number;
+  measuredRepCount: number;
   /** "Below parallel on 4 of 5" */
   text: string;
   /** "Above parallel on rep 1." Null when every measured rep had the same position. */
@@ -93,6 +97,9 @@ function createFact(result: MetricResult): Fact | null {
   return {
     result,
     title: definition.title,
+    position: `${subject}${largestGroup.position}`,
+    repCount: largestGroup.repIndices.length,
+    measuredRepCount: measured.length,
     text: capitalizeText(`${subject}${largestGroup.position}${count}`),
     detail: details.join(' ') || null,
     margin,

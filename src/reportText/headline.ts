@@ -1,4 +1,9 @@
-import { getSpread, isCompared, isEssentialMetric, isPoseMetric } from '@/analysis/repValues';
+import {
+  getSpread,
+  isEssentialMetric,
+  isPoseMetric,
+  listComparedPoseResults,
+} from '@/analysis/repValues';
 import type { MetricResult, SetReport } from '@/analysis/setReport';
 import { getMetricTitle } from '@/exercises/labels';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
@@ -49,15 +54,24 @@ function formatFlaggedRepsHeadline(profile: AnalysisProfile, result: MetricResul
   return composeText`${capitalizeText(start)} on ${reps}`;
 }
 
+/** True when every compared pose metric measured every rep, within its tolerance and with no flag. */
+export function haveAllRepsMatched(report: SetReport): boolean {
+  const results = listComparedPoseResults(report);
+  return (
+    results.some(({ metric }) => isEssentialMetric(metric)) &&
+    results.every(({ state, repValues }) => state === 'ok' && !repValues.includes(null)) &&
+    !report.reps.some((rep) => rep.isPartial) &&
+    !findWideSpreadResult(report)
+  );
+}
+
 function formatUnflaggedHeadline(report: SetReport): RichText {
   const { reps } = report;
   if (reps.length === 1) return composeText`One rep, nothing to compare yet`;
   const partialIndices = reps.filter((rep) => rep.isPartial).map((rep) => rep.index);
   if (partialIndices.length > 0) return composeText`Cut short on ${formatRepList(partialIndices)}`;
 
-  const results = report.metrics.filter(
-    (result) => isCompared(result) && isPoseMetric(result.metric),
-  );
+  const results = listComparedPoseResults(report);
   const measuredCount = reps.filter(({ index }) =>
     results.some(({ metric, repValues }) => isEssentialMetric(metric) && repValues[index] !== null),
   ).length;
@@ -75,7 +89,7 @@ function formatUnflaggedHeadline(report: SetReport): RichText {
   }
   const matched = emphasize('matched', 'accent');
   if (!isEveryRepMeasured) return composeText`The ${measuredCount} measured reps ${matched}`;
-  if (results.some(({ repValues }) => repValues.includes(null))) {
+  if (!haveAllRepsMatched(report)) {
     return slowdown
       ? composeText`${slowdown}, with no flags`
       : composeText`Reps ${matched} where measured`;

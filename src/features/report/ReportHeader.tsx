@@ -21,7 +21,7 @@ import { formatSet } from '@/ui/format/formatSet';
 import { BottomSheet } from '@/ui/layout/BottomSheet';
 import { DividedList } from '@/ui/layout/Card';
 import { NavigationBar } from '@/ui/layout/NavigationBar';
-import { Column } from '@/ui/layout/Stack';
+import { Column, Row } from '@/ui/layout/Stack';
 import { navigateBack } from '@/ui/navigation';
 import { deleteSetVideo } from '@/useCases/filming/storage';
 import type { FilmedSet } from './filmedSet';
@@ -125,11 +125,13 @@ function SetMenu({ filmedSet, onCorrect, onClose }: SetMenuProps): ReactNode {
 
 interface ReportHeaderProps extends Omit<SetMenuProps, 'onClose'> {
   hasMenu?: boolean;
+  shareButton?: ReactNode;
 }
 
 export function ReportHeader({
   filmedSet,
   onCorrect,
+  shareButton,
   hasMenu = true,
 }: ReportHeaderProps): ReactNode {
   const { set, setup, setNumber } = filmedSet;
@@ -143,7 +145,12 @@ export function ReportHeader({
         title={exerciseName}
         subtitle={`Set ${setNumber} · ${formatSet(set, unit)} · ${CAMERA_ANGLE_LABELS[setup.cameraAngle]}`}
         trailing={
-          hasMenu && <IconButton label="More" icon={Ellipsis} onPress={() => setIsMenuOpen(true)} />
+          <Row gap={6}>
+            {shareButton}
+            {hasMenu && (
+              <IconButton label="More" icon={Ellipsis} onPress={() => setIsMenuOpen(true)} />
+            )}
+          </Row>
         }
       />
       {isMenuOpen && (

@@ -1,24 +1,18 @@
 import type { ReactNode } from 'react';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
-import { formatRadialTick, getPolarPoint } from '@/math/polarPoint';
 import { useTheme } from '../theme/useTheme';
-import { LOGO_GEOMETRY } from './logoGeometry';
+import { LOGO_GEOMETRY, LOGO_PATHS } from './logoGeometry';
 
-const { gridSize, pivot, ticks, needle, hub } = LOGO_GEOMETRY;
-const TICKS_PATH = ticks.anglesDeg
-  .map((angleDeg) => formatRadialTick(pivot, ticks.innerRadius, ticks.outerRadius, angleDeg))
-  .join('');
-const NEEDLE_PATH = formatRadialTick(pivot, 0, needle.length, needle.angleDeg);
-const HUB_CENTER = getPolarPoint(pivot, hub.offset, needle.angleDeg);
+const { gridSize, ticks, needle, hub } = LOGO_GEOMETRY;
 
 export function Logo({ size }: { size: number }): ReactNode {
   const { colors } = useTheme();
   return (
     <Svg width={size} height={size} viewBox={`0 0 ${gridSize} ${gridSize}`} strokeLinecap="round">
-      <Path d={TICKS_PATH} stroke={colors.accent} strokeWidth={ticks.strokeWidth} />
-      <Path d={NEEDLE_PATH} stroke={colors.textPrimary} strokeWidth={needle.strokeWidth} />
-      <Circle cx={HUB_CENTER.x} cy={HUB_CENTER.y} r={hub.radius} fill={colors.textPrimary} />
+      <Path d={LOGO_PATHS.ticks} stroke={colors.accent} strokeWidth={ticks.strokeWidth} />
+      <Path d={LOGO_PATHS.needle} stroke={colors.textPrimary} strokeWidth={needle.strokeWidth} />
+      <Path d={LOGO_PATHS.hub} stroke={colors.textPrimary} strokeWidth={2 * hub.radius} />
     </Svg>
   );
 }

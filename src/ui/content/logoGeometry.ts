@@ -1,3 +1,5 @@
+import { formatRadialTick } from '@/math/polarPoint';
+
 /**
  * The logo: a gauge on a square grid of gridSize units. Radii are measured from pivot, and angles
  * clockwise from straight up. The Logo component and the generated app icons both draw it.
@@ -11,4 +13,15 @@ export const LOGO_GEOMETRY = {
   needle: { angleDeg: 54, length: 25, strokeWidth: 3 },
   /** The circle at the needle's base, offset from pivot along the needle. */
   hub: { offset: 0.64, radius: 3.2 },
+};
+
+const { pivot, ticks, needle, hub } = LOGO_GEOMETRY;
+
+/** SVG path data, to be stroked with round caps. The hub is a dot: a stroke as wide as its diameter. */
+export const LOGO_PATHS = {
+  ticks: ticks.anglesDeg
+    .map((angleDeg) => formatRadialTick(pivot, ticks.innerRadius, ticks.outerRadius, angleDeg))
+    .join(''),
+  needle: formatRadialTick(pivot, 0, needle.length, needle.angleDeg),
+  hub: formatRadialTick(pivot, hub.offset, hub.offset + 0.02, needle.angleDeg),
 };

@@ -24,6 +24,7 @@ export function SegmentedControl<Value>({
           key={option.label}
           isSegment
           label={option.label}
+          icon={option.value === value ? option.icon : undefined}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
           style={styles.segment}

@@ -23,6 +23,7 @@ export function rasterizeDrawing(
   size: Size,
   pixelRatio: number,
   draw: (canvas: SkCanvas) => void,
+  isAlwaysSupersampled = false,
 ): SkImage {
   const width = Math.max(1, Math.round(size.width * pixelRatio));
   const height = Math.max(1, Math.round(size.height * pixelRatio));
@@ -31,7 +32,7 @@ export function rasterizeDrawing(
       canvas.scale(pixelRatio * factor, pixelRatio * factor);
       draw(canvas);
     });
-  if (width * height > MAX_SUPERSAMPLED_PIXEL_COUNT) return drawScaled(1);
+  if (!isAlwaysSupersampled && width * height > MAX_SUPERSAMPLED_PIXEL_COUNT) return drawScaled(1);
 
   // drawVertices has no antialiasing, so the picture is drawn at twice the size and averaged down.
   const supersampled = drawScaled(2);

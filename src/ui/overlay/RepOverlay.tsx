@@ -17,7 +17,6 @@ import type { OverlayScene } from '@/figure/overlay/overlayScene';
 import { clamp } from '@/math/clamp';
 import { smoothstep } from '@/math/interpolation';
 import type { Size } from '@/math/size';
-import { formatValue } from '@/reportText/formatValue';
 import { Text } from '../content/Text';
 import { getFigureRenderer } from '../figure/getFigureRenderer';
 import { recordPicture } from '../figure/recordPicture';
@@ -25,7 +24,7 @@ import { useFigurePalette } from '../figure/useFigurePalette';
 import { getTextStyle, type TextPresetName } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 import { drawOverlay } from './drawOverlay';
-import { createAnnotationStyle, getSubjectColor } from './overlayStyle';
+import { createAnnotationStyle, formatLabel, getLabelColor, getSubjectColor } from './overlayStyle';
 
 const SEPARATION_DURATION_MS = 600;
 const SWEEP_DURATION_MS = 350;
@@ -39,11 +38,6 @@ const LABEL_PADDING = 3;
 const LABEL_BOX_MARGIN = 12;
 
 type LabelRole = AnnotationLabel['role'];
-
-function formatLabel({ result, subject, reference }: RepComparison, role: LabelRole): string {
-  const value = { zero: 0, subject: subject.value, reference: reference?.value }[role];
-  return formatValue(value ?? 0, result.unit);
-}
 
 function getLabelPreset(role: LabelRole, width: number): TextPresetName {
   if (role === 'zero') return 'footnote';
@@ -115,11 +109,6 @@ export function RepOverlay({
     opacity: sweep.get() * smoothstep(0.8, 1, focus.get()),
   }));
 
-  const labelColors = {
-    zero: 'textSecondary',
-    reference: 'accent',
-    subject: subjectColor,
-  } as const;
   return (
     <View aria-hidden style={{ width, height, pointerEvents: 'none' }}>
       <Canvas style={{ width, height }}>
@@ -134,7 +123,11 @@ export function RepOverlay({
               { top, left: left - LABEL_BOX_MARGIN, width: labelWidth + 2 * LABEL_BOX_MARGIN },
             ]}
           >
-            <Text preset={getLabelPreset(role, width)} color={labelColors[role]} maxFontScale={1}>
+            <Text
+              preset={getLabelPreset(role, width)}
+              color={getLabelColor(comparison, role)}
+              maxFontScale={1}
+            >
               {formatLabel(comparison, role)}
             </Text>
           </View>

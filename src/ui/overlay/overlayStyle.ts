@@ -1,4 +1,6 @@
+import type { AnnotationLabel } from '@/figure/overlay/annotation';
 import type { RepComparison } from '@/figure/overlay/comparison';
+import { formatValue } from '@/reportText/formatValue';
 import { parseColor } from '../figure/figurePalette';
 import { DARK_COLORS, type ColorName, type ThemeColors } from '../theme/colors';
 import type { AnnotationStyle } from './drawAnnotation';
@@ -7,6 +9,20 @@ import type { AnnotationStyle } from './drawAnnotation';
 export function getSubjectColor({ isFlagged, reference }: RepComparison): ColorName {
   if (isFlagged) return 'flagged';
   return reference ? 'textPrimary' : 'accent';
+}
+
+export function formatLabel(
+  { result, subject, reference }: RepComparison,
+  role: AnnotationLabel['role'],
+): string {
+  const value = { zero: 0, subject: subject.value, reference: reference?.value }[role];
+  return formatValue(value ?? 0, result.unit);
+}
+
+export function getLabelColor(comparison: RepComparison, role: AnnotationLabel['role']): ColorName {
+  return (
+    { zero: 'textSecondary', reference: 'accent', subject: getSubjectColor(comparison) } as const
+  )[role];
 }
 
 export function createAnnotationStyle(

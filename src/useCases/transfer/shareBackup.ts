@@ -1,5 +1,4 @@
 import { toLocalDate } from '@/domain/localDate';
-import { MEGABYTE } from '@/domain/storage';
 import type { ChunkWriter } from '@/services/fileExchange';
 import { createErrorHandler } from '@/services/logger';
 import type { Services } from '@/services/services';
@@ -8,12 +7,11 @@ import { listSetVideos } from '../filming/storage';
 import { assertFreeSpace } from './assertFreeSpace';
 import { ARCHIVE_LOG_NAME } from './backupFormat';
 import { setLastBackup } from './backupStatus';
-import { forEachChunk } from './byteSource';
+import { copyVideo } from './copyVideo';
 import { writeTarEnd, writeTarEntry } from './tarArchive';
 import { scaleProgress, type TransferOptions } from './transferError';
 import { writeBackupLog } from './writeBackupLog';
 
-const VIDEO_CHUNK_BYTES = 2 * MEGABYTE;
 /** The part of an archive's progress that one pass over the log stands for. */
 const LOG_PASS_FRACTION = 0.1;
 
@@ -35,10 +33,8 @@ async function writeVideos(
 ): Promise<void> {
   for (const [index, { fileName, byteCount }] of videos.entries()) {
     const progress = scaleProgress(options, index / videos.length, (index + 1) / videos.length);
-    const readChunk = (offset: number, chunkBytes: number): Promise<Uint8Array> =>
-      videoStorage.readVideoChunk(fileName, offset, chunkBytes);
     const writeContent = (): Promise<void> =>
-      forEachChunk({ byteCount, readChunk }, VIDEO_CHUNK_BYTES, writeChunk, progress);
+      copyVideo(videoStorage, { fileName, byteCount }, writeChunk, progress);
     await writeTarEntry(
       writeChunk,
       { path: `videos/${fileName}`, byteCount, writeContent },

@@ -25,6 +25,7 @@ import { RepStrip } from '../comparison/RepStrip';
 import type { FilmedSet } from '../filmedSet';
 import { LeaveButton } from '../LeaveButton';
 import { ReportHeader } from '../ReportHeader';
+import { ShareButton } from '../share/ShareButton';
 import { VideoSection } from '../video/VideoSection';
 import { BestSetCard } from './BestSetCard';
 import { Checks } from './Checks';
@@ -91,7 +92,13 @@ export function AnalyzedReport({
     if (comparison.result.repValues[repIndex] === null && videoUri !== null) scrollTo(videoOffset);
   }
 
-  const header = <ReportHeader filmedSet={filmedSet} onCorrect={onCorrect} />;
+  // An open sheet would be lost when the fallback is replaced.
+  const shareButton = !keypoints.isPending && (
+    <ShareButton filmedSet={filmedSet} report={report} source={source} />
+  );
+  const header = (
+    <ReportHeader filmedSet={filmedSet} onCorrect={onCorrect} shareButton={shareButton} />
+  );
   if (keypoints.isPending) return <QueryFallback query={keypoints} header={header} />;
 
   const setNames = getSetNames(filmedSet, unit);

@@ -91,7 +91,7 @@ export function listFrameSamples(
 /** Returns the frame's bounds on stage at the largest scale that keeps samples visible. */
 export function computeFrameBounds(
   { track }: OverlaySource,
-  samples: readonly FrameSample[],
+  samples: readonly Pick<FrameSample, 'timeMs'>[],
   stage: Size,
 ): Rectangle {
   // A trunk seen from the foot end is foreshortened.

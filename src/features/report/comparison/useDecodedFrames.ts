@@ -1,12 +1,11 @@
-import { AlphaType, ColorType, Skia, type SkImage } from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
 import { useEffect, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
-import { MAX_FRAME_SIZE, type PixelFrame } from '@/pose/pixelFrame';
+import { MAX_FRAME_SIZE } from '@/pose/pixelFrame';
 import { useServices } from '@/services/ServicesContext';
-
-const RGBA_CHANNEL_COUNT = 4;
+import { createFrameImage } from './createFrameImage';
 
 /** Decoded images, keyed by timestamp in milliseconds. */
 export type FrameImages = Record<number, SkImage>;
@@ -22,26 +21,6 @@ export interface DecodedFrames {
   /** Fraction of the frames that are decoded, from 0 to 1. */
   progress: number;
   hasFailed: boolean;
-}
-
-function toRgba({ data, channelCount, width, height }: PixelFrame): Uint8Array {
-  if (channelCount === RGBA_CHANNEL_COUNT) return data;
-  const rgba = new Uint8Array(width * height * RGBA_CHANNEL_COUNT).fill(255);
-  for (let index = 0; index < data.length; index++) {
-    rgba[index + Math.floor(index / channelCount)] = data[index] ?? 0;
-  }
-  return rgba;
-}
-
-function createImage(frame: PixelFrame): SkImage {
-  const { width, height } = frame;
-  const info = { width, height, alphaType: AlphaType.Opaque, colorType: ColorType.RGBA_8888 };
-  const data = Skia.Data.fromBytes(toRgba(frame));
-  const image = Skia.Image.MakeImage(info, data, width * RGBA_CHANNEL_COUNT);
-  data.dispose();
-  if (!image)
-    throw new Error(`Skia.Image.MakeImage returned null for width ${width} and height ${height}`);
-  return image;
 }
 
 /** Holds one request's frames at a time: for two reps, 42 images of at most 640 px, about 40 MB. */
@@ -69,7 +48,7 @@ export function useDecodedFrames(request: FrameRequest): DecodedFrames {
         const timeMs = pendingMs.shift();
         if (signal.aborted || timeMs === undefined) return;
         reportProgress(Object.keys(decoded).length);
-        decoded[timeMs] = createImage(frame);
+        decoded[timeMs] = createFrameImage(frame);
       });
     }
 

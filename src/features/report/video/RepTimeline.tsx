@@ -20,33 +20,36 @@ const DRAG_THRESHOLD = 6;
 const DENSE_SEGMENT_COUNT = 12;
 const ACCESSIBILITY_STEP_MS = 2000;
 
-interface RepTimelineProps {
-  playback: Playback;
+interface TimelineProps {
   reps: readonly Rep[];
   flaggedRepIndices: readonly number[];
   durationMs: number;
 }
 
-/** Shows playback progress as one segment per rep, with the current rep and time. */
-export function RepTimeline({
-  playback,
+interface TimelineSliderProps extends TimelineProps {
+  timeMs: number;
+  /** The change of timeMs for one step of a screen reader. */
+  stepMs: number;
+  onSeek(timeMs: number): void;
+}
+
+/** Shows a video's position as one segment per rep, with the current rep and time. */
+export function TimelineSlider({
+  timeMs,
+  stepMs,
+  onSeek,
   reps,
   flaggedRepIndices,
   durationMs,
-}: RepTimelineProps): ReactNode {
+}: TimelineSliderProps): ReactNode {
   const { colors } = useTheme();
   const [width, onLayout] = useMeasuredWidth();
-  const timeMs = useSyncExternalStore(
-    playback.subscribeToTime,
-    () => Math.round(playback.getTimeMs() / RESOLUTION_MS) * RESOLUTION_MS,
-  );
   const segments = listSegments(reps, durationMs);
   const position = toTimelineFraction(segments, timeMs) * segments.length;
   const rep = findRepAt(reps, timeMs);
   const positionText = `${rep ? `Rep ${rep.index + 1} · ` : ''}${formatClockDuration(timeMs)}`;
 
-  const seekToPosition = ({ x }: { x: number }): void =>
-    playback.seek(toTimeMs(segments, x / width));
+  const seekToPosition = ({ x }: { x: number }): void => onSeek(toTimeMs(segments, x / width));
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
@@ -55,7 +58,7 @@ export function RepTimeline({
   const tap = Gesture.Tap().runOnJS(true).onStart(seekToPosition);
 
   function stepTime(direction: number): void {
-    playback.seek(clamp(timeMs + direction * ACCESSIBILITY_STEP_MS, 0, durationMs));
+    onSeek(clamp(timeMs + direction * stepMs, 0, durationMs));
   }
 
   return (
@@ -102,6 +105,24 @@ export function RepTimeline({
         {positionText}
       </Text>
     </Row>
+  );
+}
+
+export function RepTimeline({
+  playback,
+  ...props
+}: TimelineProps & { playback: Playback }): ReactNode {
+  const timeMs = useSyncExternalStore(
+    playback.subscribeToTime,
+    () => Math.round(playback.getTimeMs() / RESOLUTION_MS) * RESOLUTION_MS,
+  );
+  return (
+    <TimelineSlider
+      {...props}
+      timeMs={timeMs}
+      stepMs={ACCESSIBILITY_STEP_MS}
+      onSeek={playback.seek}
+    />
   );
 }
 
