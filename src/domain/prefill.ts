@@ -1,3 +1,4 @@
+import type { LoggingMode } from '@/exercises/library/exercise';
 import type { RoutineSet } from './routine';
 import {
   BLANK_SET_FIELDS,
@@ -44,9 +45,14 @@ export function toPlannedFields(set: TypedValues): SetFields {
 }
 
 /** Plans an exercise as it was last time, or with blank sets the first time. */
-export function prefillFromLastTime(lastSets: readonly TypedValues[]): SetFields[] {
+export function prefillFromLastTime(
+  lastSets: readonly TypedValues[],
+  loggingMode: LoggingMode,
+): SetFields[] {
   if (lastSets.length > 0) return lastSets.map(toPlannedFields);
-  return Array.from({ length: DEFAULT_SET_COUNT }, () => BLANK_SET_FIELDS);
+  // A run or a row is usually one set.
+  const setCount = loggingMode === 'distance' ? 1 : DEFAULT_SET_COUNT;
+  return Array.from({ length: setCount }, () => BLANK_SET_FIELDS);
 }
 
 /**

@@ -154,6 +154,12 @@ describe('the table', () => {
     await waitForRemoval(/^Set 3,/);
   });
 
+  test('plans one set for a first run', async () => {
+    await renderFirstSession('running');
+
+    expect(screen.getAllByRole('checkbox')).toHaveLength(1);
+  });
+
   test('adds a set with the values of the one above', async () => {
     await renderPlannedSession();
     await pressControl('Add set to Back squat');

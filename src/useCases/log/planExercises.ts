@@ -36,7 +36,7 @@ export async function planExercise(
   return {
     ...createExercisePlan(exerciseId),
     restDurationSec: lastPlan?.restDurationSec ?? null,
-    sets: prefillFromLastTime(lastSets),
+    sets: prefillFromLastTime(lastSets, (await repositories.exercises.get(exerciseId)).loggingMode),
   };
 }
 

@@ -54,6 +54,10 @@ export const LEGAL_DOCUMENTS: readonly LegalDocument[] = [
         text: 'When you analyse a video from your library, Formline receives only the one that you pick, and keeps a copy with the set.',
       },
       {
+        heading: 'Notifications',
+        text: 'If you switch it on, this phone itself tells you when a rest ends, and can show your next set on the lock screen. No server is involved.',
+      },
+      {
         heading: 'Purchases',
         text: 'The App Store or Google Play handles payment under its own privacy policy. Formline keeps only whether Pro is active and until when.',
       },
