@@ -196,6 +196,8 @@ describe('importing a video', () => {
 
     await pressControl('Front', 'radio');
     await pressControl('Continue');
+    await pressControl('Increase weight');
+    await pressControl('Increase reps');
     await pressControl('Save for later');
 
     await waitFor(async () => expect(await listDrafts(services)).toEqual([]));

@@ -115,13 +115,13 @@ describe('an import', () => {
     await pressControl('Choose a video');
   }
 
-  test('is labelled as imported in Set Entry', async () => {
+  test('of an empty room says so in Set Entry', async () => {
     await pickVideo(createTestServices());
     await pressControl('Front', 'radio');
 
     await pressControl('Continue');
 
-    expect(await screen.findByText('Video imported')).toBeOnTheScreen();
+    expect(await screen.findByText('Nobody was seen')).toBeOnTheScreen();
   });
 
   test('is refused when 84 MB is free', async () => {

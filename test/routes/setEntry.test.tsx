@@ -188,6 +188,17 @@ describe('a filmed set', () => {
     expect(screen.getByText('Counted from video')).toBeOnTheScreen();
   });
 
+  test('from the library is labelled as imported', async () => {
+    const services = createCameraServices();
+    const draft = await recordDraft(services);
+    await services.database.write(async ({ drafts }) =>
+      drafts.update(await drafts.find(draft.id), { source: 'library' }),
+    );
+    await renderApp({ path: `/set-entry?draftId=${draft.id}`, services });
+
+    expect(await screen.findByText('Video imported')).toBeOnTheScreen();
+  });
+
   test('of an empty room says so, and is prefilled with no reps', async () => {
     const services = createCameraServices();
     await logSet(services, { exerciseId: 'bodyweight-squat', repCount: 10 });
