@@ -12,7 +12,7 @@ import type { WorkoutSet } from './workoutSet';
 /** Fewer filmed sets than this say nothing about a weight. */
 export const MIN_FLAG_LIMIT_SET_COUNT = 3;
 
-export interface StrengthPoint {
+interface StrengthPoint {
   set: WorkoutSet;
   value: number;
   isRecord: boolean;

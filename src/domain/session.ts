@@ -6,7 +6,7 @@ const MS_PER_MINUTE = 60 * 1000;
 
 export const SESSION_TIMEOUT_MS = 180 * MS_PER_MINUTE;
 /** A set within this time of a session's last set continues that session. */
-export const CONTINUATION_WINDOW_MS = 60 * MS_PER_MINUTE;
+const CONTINUATION_WINDOW_MS = 60 * MS_PER_MINUTE;
 /** A longer time before the first set or after the last is not part of the session. */
 export const MAX_IDLE_MARGIN_MS = 30 * MS_PER_MINUTE;
 export const MAX_SESSION_DURATION_MS = 12 * 60 * MS_PER_MINUTE;

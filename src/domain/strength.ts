@@ -3,7 +3,7 @@ import type { SetValues } from './setValues';
 import { compareWeights, convertWeight, convertWeightExactly, type WeightUnit } from './weight';
 
 /** Epley's formula overestimates from more reps than this. */
-export const MAX_ESTIMATE_REP_COUNT = 12;
+const MAX_ESTIMATE_REP_COUNT = 12;
 const EPLEY_DIVISOR = 30;
 
 /** volume is the weight times the reps of one set. */

@@ -9,7 +9,7 @@ export const SET_STATUSES = ['logged', 'pending', 'analysed', 'failed'] as const
 export type SetStatus = (typeof SET_STATUSES)[number];
 
 /** Holds the fields of a MetricResult that lists and charts need. */
-export type MetricSummary = Pick<
+type MetricSummary = Pick<
   MetricResult,
   | 'metric'
   | 'measurementId'
@@ -56,7 +56,7 @@ export interface WorkoutSet extends SetFields, SetOutcome {
   cue: Cue | null;
 }
 
-export const UNFILMED_SET_FIELDS = {
+const UNFILMED_SET_FIELDS = {
   status: 'logged',
   profileId: null,
   cameraAngle: null,

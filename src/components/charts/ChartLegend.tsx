@@ -12,7 +12,7 @@ const KEY_SIZE = 14;
 const KEY_MARKER = { x: KEY_SIZE / 2, y: KEY_SIZE / 2, radius: 4.75 };
 const KEY_LABELS = { ok: 'OK', flagged: 'Flagged', record: 'Record', tolerance: 'Your tolerance' };
 
-export type LegendKey = keyof typeof KEY_LABELS;
+type LegendKey = keyof typeof KEY_LABELS;
 
 interface ChartLegendProps {
   keys: readonly LegendKey[];

@@ -34,7 +34,7 @@ export interface ChartOptions {
   minStep: number;
 }
 
-export interface AxisLabel {
+interface AxisLabel {
   x: number;
   text: string;
 }

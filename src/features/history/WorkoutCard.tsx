@@ -26,6 +26,9 @@ import { HistoryExercise } from './HistoryExercise';
 import { useEditWorkoutSheet } from './useEditWorkoutSheet';
 import { WorkoutMenu } from './WorkoutMenu';
 
+/** A longer name would wrap beside the main button. */
+const MAX_INLINE_NAME_LENGTH = 20;
+
 interface WorkoutCardProps {
   workout: WorkoutView;
   /** Is null unless the active session has an exercise. */
@@ -37,7 +40,7 @@ export function WorkoutCard({ workout, activeSessionId, canAddSet }: WorkoutCard
   const { session, name, exercises } = workout;
   const { unit } = useSettings();
   const { colors, isLargeText } = useTheme();
-  const isStacked = useBreakpoints().isNarrow || isLargeText;
+  const isStacked = useBreakpoints().isNarrow || isLargeText || name.length > MAX_INLINE_NAME_LENGTH;
   const [openSheet, setOpenSheet] = useState<'menu' | 'busy' | null>(null);
   const [setToDelete, setSetToDelete] = useState<NumberedSet | null>(null);
   const repeatAction = useAction(async (services) => {

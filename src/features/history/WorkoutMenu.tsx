@@ -25,9 +25,9 @@ type SheetProps = ComponentProps<typeof BottomSheet>;
 
 function describeDeletion({ exercises }: WorkoutView): string {
   const rows = exercises.flatMap((entry) => entry.rows);
-  const filmedCount = rows.filter(({ set }) => set?.status !== 'logged').length;
-  const filmedText = `, with the video and report of ${filmedCount === 1 ? 'one' : filmedCount} that you filmed`;
-  return `This removes everything logged in it${filmedCount > 0 ? filmedText : ''}. It cannot be undone.`;
+  const isFilmed = rows.some(({ set }) => set?.status !== 'logged');
+  const filmedText = isFilmed ? ', with their videos and reports' : '';
+  return `Its sets are removed from this phone${filmedText}. This cannot be undone.`;
 }
 
 interface WorkoutMenuProps {

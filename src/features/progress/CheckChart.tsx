@@ -133,7 +133,7 @@ export function CheckChart({ exercise, series, period }: CheckChartProps): React
   return (
     <>
       <Card style={styles.card}>
-        <Row justify="space-between" gap={SPACING.sm}>
+        <Row justify="space-between" gap={SPACING.sm} style={styles.heading}>
           <Text preset="overline" maxFontScale={1.6}>
             {getHeading(series, view)}
           </Text>
@@ -189,6 +189,7 @@ export function CheckChart({ exercise, series, period }: CheckChartProps): React
 }
 
 const styles = StyleSheet.create({
+  heading: { marginBottom: SPACING.xs },
   card: { marginBottom: CARD_GAP, paddingVertical: SPACING.md },
   views: { marginTop: SPACING.md, marginHorizontal: -SPACING.xs },
   issue: { marginTop: SPACING.md, paddingTop: SPACING.md, borderTopWidth: 1 },

@@ -16,7 +16,7 @@ import { Text } from '@/ui/content/Text';
 import { Chevron } from '@/ui/controls/ListRow';
 import { Pressable } from '@/ui/controls/Pressable';
 import { StatusBadge } from '@/ui/feedback/StatusBadge';
-import { formatRelativeDate } from '@/ui/format/formatDate';
+import { formatShortDate } from '@/ui/format/formatDate';
 import { Card } from '@/ui/layout/Card';
 import { Column, Row } from '@/ui/layout/Stack';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
@@ -50,11 +50,11 @@ export function SelectedSetCard({ exercise, series, point }: SelectedSetCardProp
     >
       <Card style={styles.card}>
         {!isNarrow && !isLargeText && <ExerciseThumbnail exercise={exercise} size={48} />}
-        <Row isFlexible canWrap justify="space-between" style={styles.content}>
-          <Column>
+        <Row isFlexible canWrap={isLargeText} style={styles.content}>
+          <Column style={isLargeText ? styles.fullWidth : styles.set}>
             <SetLoad values={set} loggingMode={exercise.loggingMode} />
             <Text preset="caption">
-              {formatRelativeDate(set.localDate, today)}
+              {formatShortDate(set.localDate, today)}
               {details && ` · set ${details.setNumber}`}
             </Text>
           </Column>
@@ -92,5 +92,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.md,
   },
   content: { columnGap: SPACING.sm, rowGap: SPACING.xs, marginRight: -SPACING.xs },
+  set: { flex: 1 },
+  fullWidth: { flexBasis: '100%' },
   values: { flexShrink: 1 },
 });

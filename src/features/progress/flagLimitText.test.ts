@@ -14,7 +14,7 @@ function describeSets(okWeights: number[], flaggedWeights: number[], loggingMode
     unit: 'kg',
     isByWeight,
   });
-  return `${lead}${emphasis}. ${detail}`;
+  return `${lead}${emphasis}. ${detail}`.replaceAll('\u00A0', ' ');
 }
 
 test.each([

@@ -18,7 +18,7 @@ export function describeFlagLimit(
 ): FlagLimitText {
   const { loggingMode, unit, isByWeight } = context;
   const formatValue = (value: number): string =>
-    formatLoad({ value, unit }, loggingMode, unit) ?? 'bodyweight';
+    formatLoad({ value, unit }, loggingMode, unit)?.replace(' ', '\u00A0') ?? 'bodyweight';
   const setText = formatCount(setCount, 'set');
   if (setCount < MIN_FLAG_LIMIT_SET_COUNT) {
     return {
