@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getActiveWorkout } from '@/useCases/log/getWorkout';
 import { addExercises } from '@/useCases/log/sessionExercises';
@@ -57,7 +57,7 @@ describe('History', () => {
   test('lists an exercise’s sets when it is pressed', async () => {
     await renderLegWorkout();
 
-    await pressControl(/^Back squat 100 kg × 5, 4/);
+    await pressControl(/100 kg × 5, 4/);
 
     expect(await findButton(/^Back squat, warm-up 1, 60 kg × 8/)).toBeOnTheScreen();
   });
@@ -102,8 +102,13 @@ describe('History', () => {
     await renderLegWorkout();
     await editWorkout({ 'Length, min': '55' });
 
-    for (const name of [/Change the day/, 'Tuesday 5 January', 'Save changes'])
-      await pressControl(name);
+    await pressControl(/Change the day/);
+    // The screen's own calendar, behind the sheet, has the same day.
+    const listDays = () => screen.getAllByRole('button', { name: 'Tuesday 5 January' });
+    await waitFor(() => expect(listDays()).toHaveLength(2));
+
+    fireEvent.press(listDays()[1]);
+    await pressControl('Save changes');
 
     expect(await findButton('Tuesday 5 January, trained')).toBeSelected();
     expect(await screen.findByText(/^55 min/)).toBeOnTheScreen();
