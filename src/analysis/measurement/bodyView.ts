@@ -7,6 +7,7 @@ import { computeMedian, computePercentile, computeSum } from '@/math/statistics'
 import { computeDistance } from '@/math/vector';
 import {
   mapBodyParts,
+  MIN_CONFIDENCE,
   type BodyPoints,
   type BodyPose,
   type Point,
@@ -24,7 +25,7 @@ export interface BodyView {
   xScale: number;
   /** Multiplies a scaled distance between left and right, which 45° shortens by another factor. */
   lateralScale: number;
-  /** Weight of the right side in each center point; the left side has 1 minus this weight. */
+  /** Weight of the right side in each center point: 0.5 for both sides, else 0 or 1. */
   rightWeights: Record<BodyPart, number>;
   /** In a split stance the front leg is found in each pose, since the model exchanges the legs. */
   isSplitStance: boolean;
@@ -59,16 +60,6 @@ const POSTURE_LEAN_DEG = 6;
 /** A side is judged by its weaker samples, since a limb is often lost at just one end of the reps. */
 const SIDE_PERCENTILE = 0.2;
 
-/** A side's weight rises from 0 to 1 between these confidences. */
-const UNUSED_CONFIDENCE = 0.3;
-const FULL_WEIGHT_CONFIDENCE = 0.55;
-
-/** When both sides are hidden, this small weight still prefers the more confident one. */
-const MIN_LIMB_WEIGHT = 0.01;
-
-/** An arm with less weight than this hardly moves the mean of both. */
-const MIN_SIGNIFICANT_WEIGHT = 0.25;
-
 /** Percentile used as a segment length: above foreshortened values and below tracking glitches. */
 const LENGTH_PERCENTILE = 0.95;
 
@@ -86,9 +77,10 @@ export function createBodyView(
     if (isArm && profile.workingLimb === 'arm') return isRightArmWorking(poses) ? 1 : 0;
     // Except from the side, one hip, shoulder or leg is far from the midline.
     if (cameraAngle !== 'side' && !isArm && bodyPart !== 'ear') return 0.5;
-    const leftWeight = computeSideWeight(poses.map((pose) => pose.left[bodyPart].confidence));
-    const rightWeight = computeSideWeight(poses.map((pose) => pose.right[bodyPart].confidence));
-    return rightWeight / (leftWeight + rightWeight);
+    const [left = 0, right = 0] = (['left', 'right'] as const).map((side) =>
+      computePercentile(poses.map((pose) => pose[side][bodyPart].confidence), SIDE_PERCENTILE),
+    );
+    return Math.min(left, right) >= MIN_CONFIDENCE || left === right ? 0.5 : Number(right > left);
   };
   // From the front, a split stance takes the inward direction for forward.
   const isSagittalView = cameraAngle === 'side' || cameraAngle === 'oblique';
@@ -128,12 +120,6 @@ function getObliqueYawDeg(measuredYawDeg: number): number {
     : 45;
 }
 
-function computeSideWeight(confidences: readonly number[]): number {
-  const confidence = computePercentile(confidences, SIDE_PERCENTILE) || 0;
-  const weight = (confidence - UNUSED_CONFIDENCE) / (FULL_WEIGHT_CONFIDENCE - UNUSED_CONFIDENCE);
-  return clamp(weight, 0, 1) + MIN_LIMB_WEIGHT * (confidence + MIN_LIMB_WEIGHT);
-}
-
 /** The working elbow rises above the supporting one. */
 function isRightArmWorking(poses: readonly SidedPose[]): boolean {
   const getPeakHeight = (side: 'left' | 'right'): number =>
@@ -152,16 +138,14 @@ export function resolvePose(pose: SidedPose, view: BodyView): BodyPose {
 
   const interpolateSides = (bodyPart: BodyPart, weight: number): Point => {
     const point = interpolatePoint(left[bodyPart], right[bodyPart], weight);
-    // The body hides a far shoulder or hip, and from the side every far keypoint, so the point uses
-    // the higher confidence.
-    if ((view.isSideView || TRUNK_PARTS.includes(bodyPart)) && weight > 0 && weight < 1) {
-      point.confidence = Math.max(left[bodyPart].confidence, right[bodyPart].confidence);
-    }
-    // From other angles a lost arm is far misplaced, so the point uses the lower confidence.
-    const isTwoArmed =
-      ARM_PARTS.includes(bodyPart) && Math.min(weight, 1 - weight) > MIN_SIGNIFICANT_WEIGHT;
-    if (!view.isSideView && isTwoArmed) {
-      point.confidence = Math.min(left[bodyPart].confidence, right[bodyPart].confidence);
+    if (weight !== 0.5) return point;
+    const [leftConfidence, rightConfidence] = [left[bodyPart].confidence, right[bodyPart].confidence];
+    if (view.isSideView || TRUNK_PARTS.includes(bodyPart)) {
+      // The body hides a far shoulder or hip, and from the side every far keypoint.
+      point.confidence = Math.max(leftConfidence, rightConfidence);
+    } else if (ARM_PARTS.includes(bodyPart)) {
+      // The model misplaces a lost arm by far.
+      point.confidence = Math.min(leftConfidence, rightConfidence);
     }
     return point;
   };
