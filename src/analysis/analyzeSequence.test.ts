@@ -6,7 +6,8 @@ import {
   createSquatSequence,
 } from '@/test/fixtures/demonstrationSequences';
 import { getMetricResult } from '@/test/fixtures/reportMetrics';
-import { createRest, editKeypoints } from '@/test/fixtures/sequenceEdits';
+import { createTimedSet } from '@/test/fixtures/repSets';
+import { createRest, editKeypoints, trimSequence } from '@/test/fixtures/sequenceEdits';
 import { analyzeSequence } from './analyzeSequence';
 
 const SIDE_SQUAT = { profileId: 'bodyweight-squat', cameraAngle: 'side' };
@@ -154,6 +155,18 @@ describe('a set of one rep', () => {
   });
 });
 
+test('consistency is not compared in two reps', () => {
+  expect(getMetricResult(analyzeSquats({ repCount: 2 }), 'consistency').state).toBe('notCompared');
+});
+
+test('tempo says that no lowering was filmed when the only lift never comes down', () => {
+  const { setup, sequence, reps } = createTimedSet('half-deadlift', { repCount: 1 });
+  const lift = trimSequence(sequence, 0, reps[0].turnaroundMs + 100);
+  expect(getMetricResult(analyzeSequence(lift, setup), 'tempo').reasonCode).toBe(
+    'noCompleteLowering',
+  );
+});
+
 describe('a live cue', () => {
   const faults = [{ repIndex: 3, trunkLeanDeg: 20 }];
   const { reps } = analyzeSquats({ faults });
@@ -177,6 +190,11 @@ describe('failures', () => {
       SIDE_SQUAT,
     );
     expect(report).toMatchObject({ status: 'failed', failureReason: 'noPerson' });
+  });
+
+  test('a person who is reported for a third of a second gives noPerson', () => {
+    const glimpse = mapJoints(squats, (joints, timeMs) => (timeMs < 330 ? joints : null));
+    expect(analyzeSequence(glimpse, SIDE_SQUAT).failureReason).toBe('noPerson');
   });
 
   test('a sequence without frames gives noPerson', () => {

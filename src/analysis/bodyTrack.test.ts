@@ -4,7 +4,7 @@ import { measureSkeleton } from '@/dev/figure/trueMeasurements';
 import { mirrorSequence, rollSequence } from '@/scripts/evaluate/sequenceTransforms';
 import { createSquatSequence } from '@/test/fixtures/demonstrationSequences';
 import { getMetricResult } from '@/test/fixtures/reportMetrics';
-import { addJitter } from '@/test/fixtures/sequenceEdits';
+import { addJitter, editKeypoints } from '@/test/fixtures/sequenceEdits';
 import { analyzeSequence } from './analyzeSequence';
 import { createBodyTrack, getPoseAt, toFramePosition } from './bodyTrack';
 import { computeLeanDeg } from './sampling/geometry';
@@ -34,6 +34,31 @@ test.each([32, 45, 58])('a 45° view from %d° gives the true lean within 2°', 
   const { repValues, repTimesMs } = getMetricResult(analyzeSequence(sequence, setup), 'trunk');
   const { trunkLean } = measureSkeleton(set.getPose(repTimesMs[0]).joints);
   expect(Math.abs(repValues[0] - trunkLean)).toBeLessThanOrEqual(2);
+});
+
+test.each([
+  ['no depth', 45, 0],
+  ['a yaw of 20°', 30, Math.tan(Math.PI / 9)],
+])('keypoints with %s are corrected as from %d°', (_, expectedYawDeg, depthPerWidth) => {
+  const setup = { profileId: 'bodyweight-squat', cameraAngle: 'oblique' };
+  const sequence = editKeypoints(createSquatSequence(setup), /./, ({ x }) => ({
+    z: x * depthPerWidth,
+  }));
+  const { view } = createBodyTrack(sequence, setup, []);
+  expect(Math.abs(view.xScale)).toBeCloseTo(1 / Math.sin((expectedYawDeg * Math.PI) / 180));
+});
+
+test('a knee that is misplaced for 200 ms does not change the thigh’s length', () => {
+  const setup = { profileId: 'bodyweight-squat', cameraAngle: 'side' };
+  const squats = createSquatSequence();
+  const misplaced = editKeypoints(squats, /Knee/, ({ y }) => ({ y: y + 0.1 }), {
+    fromMs: 500,
+    toMs: 700,
+  });
+  const [expected, actual] = [squats, misplaced].map(
+    (sequence) => createBodyTrack(sequence, setup, []).lengths.thigh,
+  );
+  expect(actual).toBeCloseTo(expected, 0);
 });
 
 test('toFramePosition undoes the facing, the roll and the 45° correction', () => {

@@ -56,11 +56,16 @@ describe('an uncertain reading', () => {
   });
 });
 
-test.each([
-  [[30, null, 30, null], true],
-  [[30, null, 30, null, null], false],
-])('a series of %j is visible: %p', (values, expected) => {
-  expect(isVisible(createSeries(values))).toBe(expected);
+describe('a series with half of its reps', () => {
+  test('is visible when the others were not filmed', () => {
+    expect(isVisible(createSeries([30, null, 30, null]))).toBe(true);
+  });
+
+  test('is not visible when another was tracked badly', () => {
+    expect(isVisible(createSeries([30, null, 30, 30], { uncertainties: [0, 0, 0, 9] }))).toBe(
+      false,
+    );
+  });
 });
 
 describe('selectMetricSeries selects', () => {

@@ -50,6 +50,9 @@ export function prepareSeries(series: Series, femurAllowance = 0): ComparedSerie
   return {
     ...series,
     readings,
+    hasRejectedReading:
+      series.hasRejectedReading ||
+      series.readings.some((reading, index) => reading !== readings[index]),
     values,
     reference: roundValue(computeReference(values, faultDirection), unit),
     rule: {
@@ -86,9 +89,9 @@ export function countValues({ values }: Pick<ComparedSeries, 'values'>): number 
   return values.filter((value) => value !== null).length;
 }
 
-/** A series shows nothing unless at least half of the reps were measured. */
+/** Where tracking was bad in some reps, it is trusted in the others only when those are most. */
 export function isVisible(series: ComparedSeries): boolean {
-  return countValues(series) >= series.values.length / 2;
+  return countValues(series) > (series.hasRejectedReading ? series.values.length / 2 : 0);
 }
 
 /** The reps that are flagged against every one of `bases`. */

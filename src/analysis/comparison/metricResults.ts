@@ -46,8 +46,12 @@ export function createEmptyResult(profile: AnalysisProfile, metric: Metric): Met
 export function createUntrackedResult(
   profile: AnalysisProfile,
   cameraAngle: CameraAngle,
-  { probe: { metric }, hiddenBodyPart }: ComparedSeries,
+  { probe: { metric }, hiddenBodyPart, hasRejectedReading }: ComparedSeries,
 ): MetricResult {
+  if (!hasRejectedReading && (metric === 'tempo' || metric === 'consistency')) {
+    const reasonCode = metric === 'tempo' ? 'noCompleteLowering' : 'tooFewReps';
+    return { ...createEmptyResult(profile, metric), state: 'notCompared', reasonCode };
+  }
   const [bestAngle] = profile.recommendedAngles;
   // An angle is recommended because plates, knees or the bench hide less from it.
   const isBestAngleBetter =

@@ -48,6 +48,28 @@ describe('the cue of a session’s first set', () => {
     );
   });
 
+  test('is given for a lean that grows too slowly to stand out from the last few reps', () => {
+    const faults = Array.from({ length: 12 }, (_, repIndex) => ({
+      repIndex,
+      trunkLeanDeg: repIndex * 1.5,
+    }));
+    const sequence = createSquatSequence({
+      ...SIDE_SQUAT,
+      repCount: 12,
+      framesPerSecond: 15,
+      faults,
+    });
+    expect(replayLiveCue(sequence, SIDE_SQUAT)?.metric).toBe('trunk');
+  });
+
+  test('is not given when frames come too slowly for it to be within 500 ms', () => {
+    const sequence = createLeaningSquats([2]);
+    // Each sample waits for the next frame, which here comes after 533 ms.
+    const frames = sequence.frames.filter((_, index) => index % 2 === 0);
+    const slow = { ...sequence, frames: frames.map(({ t, joints }) => ({ t: t * 8, joints })) };
+    expect(replayLiveCue(slow, SIDE_SQUAT)).toBeNull();
+  });
+
   test('is not given for reps that all lean alike', () => {
     expect(findCuedRepIndex(createLeaningSquats([0, 1, 2, 3, 4]))).toBeNull();
   });

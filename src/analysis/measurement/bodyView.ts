@@ -78,7 +78,10 @@ export function createBodyView(
     // Except from the side, one hip, shoulder or leg is far from the midline.
     if (cameraAngle !== 'side' && !isArm && bodyPart !== 'ear') return 0.5;
     const [left = 0, right = 0] = (['left', 'right'] as const).map((side) =>
-      computePercentile(poses.map((pose) => pose[side][bodyPart].confidence), SIDE_PERCENTILE),
+      computePercentile(
+        poses.map((pose) => pose[side][bodyPart].confidence),
+        SIDE_PERCENTILE,
+      ),
     );
     return Math.min(left, right) >= MIN_CONFIDENCE || left === right ? 0.5 : Number(right > left);
   };
@@ -139,7 +142,10 @@ export function resolvePose(pose: SidedPose, view: BodyView): BodyPose {
   const interpolateSides = (bodyPart: BodyPart, weight: number): Point => {
     const point = interpolatePoint(left[bodyPart], right[bodyPart], weight);
     if (weight !== 0.5) return point;
-    const [leftConfidence, rightConfidence] = [left[bodyPart].confidence, right[bodyPart].confidence];
+    const [leftConfidence, rightConfidence] = [
+      left[bodyPart].confidence,
+      right[bodyPart].confidence,
+    ];
     if (view.isSideView || TRUNK_PARTS.includes(bodyPart)) {
       // The body hides a far shoulder or hip, and from the side every far keypoint.
       point.confidence = Math.max(leftConfidence, rightConfidence);

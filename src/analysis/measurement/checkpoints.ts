@@ -29,9 +29,6 @@ export interface SampleWindow {
  */
 const WINDOW_RADIUS = 0.3;
 
-/** Weight of the sample beyond each end of a window, without which a fast lift has no line. */
-const OUTSIDE_WEIGHT = 0.01;
-
 /**
  * Reps are compared at equal fractions of the lift, because the extreme of a whole phase can hide a
  * fault, such as knees that cave only at the bottom.
@@ -75,6 +72,7 @@ export function selectWindow(
   while (firstIndex > minIndex && isInside(firstIndex)) firstIndex--;
   while (lastIndex < maxIndex && isInside(lastIndex)) lastIndex++;
 
+  // It includes the sample beyond each end, with no weight, so that a gap next to it counts.
   const windowSamples = samples.slice(firstIndex, lastIndex + 1);
   if (hasGap(windowSamples)) return null;
   const exit = samples
@@ -86,7 +84,7 @@ export function selectWindow(
       return {
         sample,
         offset,
-        weight: Math.max(OUTSIDE_WEIGHT, 1 - Math.abs(offset) / WINDOW_RADIUS),
+        weight: Math.max(0, 1 - Math.abs(offset) / WINDOW_RADIUS),
       };
     }),
     exitTimeMs: exit?.timeMs ?? null,

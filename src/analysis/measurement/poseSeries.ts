@@ -95,6 +95,7 @@ export function createPoseSeries(
   return {
     probe,
     readings: subtractOrigin(context, probe, readings, counterpart),
+    hasRejectedReading: tracked.length < filmed.length,
     hiddenBodyPart: bodyParts[hiddenConfidences.indexOf(Math.min(...hiddenConfidences))] ?? null,
   };
 }

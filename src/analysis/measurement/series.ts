@@ -18,6 +18,8 @@ export interface Series {
   probe: Probe;
   /** Null where a rep has no reading. */
   readings: (Reading | null)[];
+  /** Whether bad tracking left out a reading, as opposed to a part of a rep that was not filmed. */
+  hasRejectedReading: boolean;
   /** The keypoint whose low confidence left out some reading; null when none did. */
   hiddenBodyPart: BodyPart | null;
   /** A difference of up to this, in the unit of the readings, is never flagged. */

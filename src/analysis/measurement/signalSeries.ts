@@ -56,9 +56,6 @@ const MIN_TEMPO_DIFFERENCE_SEC = 0.3;
  */
 const QUICK_LIFT_MS = 700;
 
-/** The ends of a half are known to this fraction of its travel at best. */
-const MIN_END_UNCERTAINTY = 0.02;
-
 /** A smaller standard deviation of travel, in trunk lengths, is a few pixels of a short range. */
 const MIN_TRAVEL_DEVIATION = 0.1;
 
@@ -80,7 +77,8 @@ export function measureSignalSeries(
   reps: readonly Cycle[],
 ): SignalSeries {
   const isHidden = findRepsWithHiddenSignal(profile, reps, (rep) => listEnds(profile, rep));
-  const hiddenBodyPart = isHidden.includes(true) ? profile.signal.bodyPart : null;
+  const hasRejectedReading = isHidden.includes(true);
+  const hiddenBodyPart = hasRejectedReading ? profile.signal.bodyPart : null;
   // A speed is stated and never flagged, so a keypoint that is weak only at an end is enough for it.
   const isMostlyHidden = findRepsWithHiddenSignal(profile, reps, (rep) => [rep.samples]);
   const lifts = reps.map((rep, index) => {
@@ -107,6 +105,7 @@ export function measureSignalSeries(
     tempo: {
       probe: TEMPO_PROBE,
       readings: loweringTimes,
+      hasRejectedReading,
       hiddenBodyPart,
       minDifference: MIN_TEMPO_DIFFERENCE_SEC + extraLiftMs / 1000,
     },
@@ -120,6 +119,7 @@ export function measureSignalSeries(
             uncertainty: toPercent(travel.uncertainty),
           },
       ),
+      hasRejectedReading,
       hiddenBodyPart,
       minDifference: toPercent(scale * MIN_TRAVEL_DEVIATION),
     },
@@ -182,7 +182,7 @@ function selectHalf(
     furthest = Math.max(furthest, fraction);
     reversal = Math.max(reversal, furthest - fraction);
   }
-  return { samples, fractions, travel, uncertainty: Math.max(MIN_END_UNCERTAINTY, reversal / 2) };
+  return { samples, fractions, travel, uncertainty: reversal / 2 };
 }
 
 /**

@@ -112,6 +112,14 @@ describe('no metric is flagged for', () => {
     expectNoFlag(addJitter(squats, 2));
   });
 
+  test('a foot that jumps for two samples during a bench press', () => {
+    const setup = { profileId: 'barbell-bench-press', cameraAngle: 'side' };
+    const presses = createExerciseSequence(setup);
+    const fromMs = analyzeSequence(presses, setup).reps[2].bottomMs;
+    const edit = ({ x }) => ({ x: x + 0.03 });
+    expectNoFlag(editKeypoints(presses, /Ankle/, edit, { fromMs, toMs: fromMs + 100 }), setup);
+  });
+
   test('a shoulder that jumps for one sample', () => {
     expectNoFlag(
       editKeypoints(squats, /Shoulder/, ({ x }) => ({ x: x + 0.2 }), getBottomSpan(2, 60)),
