@@ -30,10 +30,10 @@ test('check 11: first run, filming, the report, History, Progress and Settings w
   await pressControl('Close');
   await pressControl('Minimise');
   await pressTab('History');
-  expect(await screen.findByText(/Bodyweight squat · set 1/)).toBeOnTheScreen();
+  expect(await screen.findByText('1 flagged')).toBeOnTheScreen();
 
   await pressTab('Progress');
-  expect(await screen.findByText('Worst rep against best')).toBeOnTheScreen();
+  expect(await screen.findByRole('radio', { name: 'Strength' })).toBeOnTheScreen();
 
   await pressTab('Settings');
   expect(await screen.findByText('5 of 6 analyses left')).toBeOnTheScreen();

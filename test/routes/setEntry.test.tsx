@@ -282,3 +282,12 @@ describe('a filmed set', () => {
     ).toBeOnTheScreen();
   });
 });
+
+test('Increase weight adds 2.5 kg', async () => {
+  await renderApp({ path: '/set-entry?exerciseId=back-squat' });
+  fireEvent.changeText(await screen.findByLabelText('Weight'), '100');
+
+  await pressControl('Increase weight');
+
+  expect(screen.getByLabelText('Weight')).toHaveDisplayValue('102.5');
+});
