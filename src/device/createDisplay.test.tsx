@@ -51,3 +51,10 @@ test('setKeepAwake releases the tag that it activated', () => {
   expect(activateKeepAwakeAsync.mock.calls).toEqual([['filming']]);
   expect(deactivateKeepAwake.mock.calls).toEqual([['filming']]);
 });
+
+test('the screen stays awake until the last of two users ends', () => {
+  deactivateKeepAwake.mockClear();
+  const display = createDisplay();
+  [true, true, false].forEach((isKeptAwake) => display.setKeepAwake(isKeptAwake));
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+});
