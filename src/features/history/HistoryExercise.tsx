@@ -119,6 +119,12 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 6 },
   stackedBadges: { columnGap: SPACING.md },
   details: { marginVertical: SPACING.xs },
-  footer: { minHeight: 44, marginTop: SPACING.xs, columnGap: SPACING.sm, marginBottom: 6, borderBottomWidth: 1 },
+  footer: {
+    minHeight: 44,
+    marginTop: SPACING.xs,
+    columnGap: SPACING.sm,
+    marginBottom: 6,
+    borderBottomWidth: 1,
+  },
   addButton: { paddingHorizontal: 0 },
 });

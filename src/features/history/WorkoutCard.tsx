@@ -40,7 +40,8 @@ export function WorkoutCard({ workout, activeSessionId, canAddSet }: WorkoutCard
   const { session, name, exercises } = workout;
   const { unit } = useSettings();
   const { colors, isLargeText } = useTheme();
-  const isStacked = useBreakpoints().isNarrow || isLargeText || name.length > MAX_INLINE_NAME_LENGTH;
+  const isStacked =
+    useBreakpoints().isNarrow || isLargeText || name.length > MAX_INLINE_NAME_LENGTH;
   const [openSheet, setOpenSheet] = useState<'menu' | 'busy' | null>(null);
   const [setToDelete, setSetToDelete] = useState<NumberedSet | null>(null);
   const repeatAction = useAction(async (services) => {
