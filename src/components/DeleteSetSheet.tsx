@@ -3,6 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import type { WorkoutSet } from '@/domain/workoutSet';
 import { DeletionActions } from '@/ui/controls/DeletionActions';
 import { formatDayAndMonth } from '@/ui/format/formatDate';
+import { formatSetName } from '@/ui/format/formatSet';
 import { BottomSheet } from '@/ui/layout/BottomSheet';
 import { deleteSet } from '@/useCases/log/sets';
 import { useAction } from './hooks/useAction';
@@ -45,7 +46,7 @@ export function useDeleteSetSheet({
     children: (
       <SetSummary
         set={set}
-        caption={`${exerciseName} · set ${setNumber} · ${formatDayAndMonth(set.localDate)}`}
+        caption={`${exerciseName} · ${formatSetName({ type: set.type, setNumber }).toLowerCase()} · ${formatDayAndMonth(set.localDate)}`}
       />
     ),
     actions: (

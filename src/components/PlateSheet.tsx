@@ -11,7 +11,7 @@ import { SPACING } from '@/ui/theme/tokens';
 import { useChangeSettings } from './hooks/useChangeSettings';
 import { useSettings } from './hooks/useSettings';
 
-const CHIP_STYLE = { minWidth: 56 };
+const CHIP_STYLE = { minWidth: 52, paddingHorizontal: SPACING.sm };
 
 function ChipGroup({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (

@@ -13,7 +13,7 @@ test('a first run with the default stand-in ends in a report that flags rep 4', 
   preview,
 }) => {
   await preview.open({ isFirstRun: true });
-  for (const name of ['Continue', 'Start session', 'Bodyweight squat', 'Film a set']) {
+  for (const name of ['Continue', 'Start session', /^Bodyweight squat, /, 'Film a set']) {
     await getButton(page, name).click();
   }
   await getButton(page, 'Open camera').click();

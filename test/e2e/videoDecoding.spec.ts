@@ -12,6 +12,7 @@ test('an imported video yields a report of its fault', async ({ page, preview })
   await getHeading(page, 'Filmed from the side?').waitFor(FILMING_WAIT_OPTIONS);
 
   await getButton(page, 'Continue').click();
+  await getButton(page, 'Increase weight').click();
   await getButton(page, 'Save and analyse').click();
 
   await expect(getHeading(page, /^Chest dropped on rep/)).toBeVisible();

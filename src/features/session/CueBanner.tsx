@@ -9,10 +9,10 @@ import type { WorkoutExercise } from '@/domain/workoutView';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
 import { Pressable } from '@/ui/controls/Pressable';
+import { formatSetName } from '@/ui/format/formatSet';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 import { useLeadingFinding } from './useLeadingFinding';
-import { formatSetName } from './valueLabels';
 
 const MAX_TEXT_SCALE = 1.3;
 

@@ -8,7 +8,7 @@ import { useSettings } from '@/components/hooks/useSettings';
 import { isLoggable } from '@/domain/setValues';
 import { findWorkoutRow, type WorkoutView } from '@/domain/workoutView';
 import { Button, IconButton, type ButtonProps } from '@/ui/controls/Button';
-import { formatSetValues } from '@/ui/format/formatSet';
+import { formatSetName, formatSetValues } from '@/ui/format/formatSet';
 import { Row } from '@/ui/layout/Stack';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { CARD_GAP, SPACING } from '@/ui/theme/tokens';
@@ -16,7 +16,6 @@ import { CueBanner } from './CueBanner';
 import { filmExercise } from './filmExercise';
 import { Panel } from './Panel';
 import { RestTimer } from './RestTimer';
-import { formatSetName } from './valueLabels';
 
 interface SessionPanelProps {
   workout: WorkoutView;

@@ -14,11 +14,6 @@ export const SET_TYPE_OPTIONS = SET_TYPES.map((value) => ({
   label: SET_TYPE_LABELS[value],
 }));
 
-/** Returns "Set 2" or "Warm-up 1". */
-export function formatSetName({ type, setNumber }: { type: SetType; setNumber: number }): string {
-  return `${type === 'warmUp' ? SET_TYPE_LABELS.warmUp : 'Set'} ${setNumber}`;
-}
-
 export function getValueLabel(name: ValueName, loggingMode: LoggingMode): string {
   const weightLabel = loggingMode === 'assisted' ? 'Assistance' : 'Weight';
   return { weight: weightLabel, repCount: 'Reps', durationSec: 'Time', distanceM: 'Distance' }[

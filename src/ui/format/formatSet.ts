@@ -1,4 +1,4 @@
-import type { SetValues } from '@/domain/setValues';
+import type { SetType, SetValues } from '@/domain/setValues';
 import { formatWeight, type Weight, type WeightUnit } from '@/domain/weight';
 import type { LoggingMode } from '@/exercises/library/exercise';
 import { formatCount } from './formatCount';
@@ -78,4 +78,9 @@ export function formatSetValues(
   unit: WeightUnit,
 ): string {
   return formatSetList([values], loggingMode, unit);
+}
+
+/** Returns "Set 2" or "Warm-up 1". */
+export function formatSetName({ type, setNumber }: { type: SetType; setNumber: number }): string {
+  return `${type === 'warmUp' ? 'Warm-up' : 'Set'} ${setNumber}`;
 }

@@ -11,6 +11,7 @@ import { Chevron } from '@/ui/controls/ListRow';
 import { Pressable } from '@/ui/controls/Pressable';
 import { StatusBadge } from '@/ui/feedback/StatusBadge';
 import { formatCount } from '@/ui/format/formatCount';
+import { formatSetName } from '@/ui/format/formatSet';
 import { Card, DividedList } from '@/ui/layout/Card';
 import { SectionHeader } from '@/ui/layout/SectionHeader';
 import { Column, Row } from '@/ui/layout/Stack';
@@ -18,7 +19,6 @@ import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { CARD_GAP, MIN_TOUCH_SIZE, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 import { useLeadingFinding } from '../useLeadingFinding';
-import { formatSetName } from '../valueLabels';
 
 interface FilmedSet {
   set: WorkoutSet;

@@ -13,7 +13,7 @@ const MAX_LENGTH = 8;
 const DIGIT_WIDTH_EM = 0.53;
 /** A native input clips and scrolls a line that is taller than itself. */
 const INPUT_HEIGHT_EM = 1.25;
-const UNIT_WIDTH = 24;
+const UNIT_WIDTH = 30;
 
 interface NumeralInputProps extends Omit<TextInputProps, 'style'> {
   value: string;

@@ -2,8 +2,9 @@ import { useToday } from '@/components/hooks/useToday';
 import type { LocalDate } from '@/domain/localDate';
 import { isWarmUp, type SetType } from '@/domain/setValues';
 import { formatRelativeDate } from '@/ui/format/formatDate';
+import { formatSetName } from '@/ui/format/formatSet';
 import type { SetEntryDefaults } from '@/useCases/log/getSetEntryDefaults';
-import { formatSetName, SET_TYPE_LABELS } from '../valueLabels';
+import { SET_TYPE_LABELS } from '../valueLabels';
 
 /** Returns "Set 2", or "Set 2 · Yesterday" for a set that has a date of its own. */
 export function useSetSubtitle(
