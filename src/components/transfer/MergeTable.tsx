@@ -52,7 +52,7 @@ export function MergeTable({ counts }: Pick<BackupSummary, 'counts'>): ReactNode
             key={outcome}
             preset="caption"
             align="right"
-            maxFontScale={MAX_FONT_SCALE}
+            maxFontScale={1}
             style={styles.cell}
           >
             {OUTCOME_TITLES[outcome]}

@@ -106,7 +106,7 @@ export function RestoreReview({
 
 function describeOutcome({ counts }: BackupSummary, outcome: 'added' | 'updated'): string {
   const texts = BACKUP_PARTS.filter((part) => counts[part][outcome] > 0).map((part) =>
-    formatCount(counts[part][outcome], PART_NOUNS[part]),
+    formatCount(counts[part][outcome], PART_NOUNS[part]).replace(' ', '\u00a0'),
   );
   const list = texts.length > 1 ? `${texts.slice(0, -1).join(', ')} and ${texts.at(-1)}` : texts[0];
   return list ? `${outcome === 'added' ? 'Added' : 'Updated'} ${list}.` : '';

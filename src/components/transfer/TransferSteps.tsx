@@ -18,7 +18,8 @@ interface TransferStepsProps {
 /** Renders the flow's step as a whole screen, and nothing while it is idle. */
 export function TransferSteps({ flow, onDone }: TransferStepsProps): ReactNode {
   const { step } = flow;
-  const finish = onDone ?? (() => router.dismissTo('/history'));
+  const params = step.name === 'imported' ? { date: step.result.lastDate } : {};
+  const finish = onDone ?? (() => router.dismissTo({ pathname: '/history', params }));
   switch (step.name) {
     case 'idle':
       return null;

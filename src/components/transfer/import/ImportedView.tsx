@@ -43,7 +43,7 @@ function OfferRow({ offer }: { offer: RoutineOffer }): ReactNode {
     <Pressable role="checkbox" aria-checked={isKept} onPress={toggle.run}>
       <ListRow
         title={routine.name}
-        subtitle={`${formatCount(routine.exercises.length, 'exercise')} · done ${formatCount(workoutCount, 'time')}`}
+        subtitle={`${formatCount(routine.exercises.length, 'exercise')} · done ${workoutCount === 2 ? 'twice' : formatCount(workoutCount, 'time')}`}
         leading={!isLargeText && <ExerciseThumbnail exercise={firstExercise} size={44} />}
         trailing={
           <View style={[styles.tick, tickStyle]}>
