@@ -12,7 +12,7 @@ import { toSetFields } from './toSetFields';
 const WEIGHT_TOLERANCE_KG = 0.15;
 const START_TOLERANCE_MS = 60_000;
 
-export interface FileSet {
+interface FileSet {
   source: SourceExercise;
   exerciseId: ExerciseId;
   fields: SetFields;

@@ -31,7 +31,7 @@ export interface Answers {
 }
 
 /** A question is null when the file settles it. It stays when it has been answered. */
-export interface Questions {
+interface Questions {
   /** The heaviest set that has no unit. */
   weightUnit: SourceSet | null;
   /** The longest distance that has no unit. */

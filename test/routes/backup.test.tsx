@@ -47,6 +47,17 @@ test('a restore that cannot be written says that the log has not changed', async
   expect(await screen.findByText(/could not save the sets.*has not changed/)).toBeOnTheScreen();
 });
 
+test('a cancelled restore says so, and adds no set', async () => {
+  const services = await reviewBackupOfOneSet();
+  let resumeDatabase;
+  void services.database.read(() => new Promise((resolve) => (resumeDatabase = resolve)));
+  await pressControl('Restore 1 set');
+  await pressControl('Cancel');
+  resumeDatabase();
+  await screen.findByText('Restore cancelled');
+  expect(await countSets(services)).toBe(0);
+});
+
 test('a backup that cannot be shared shows an error', async () => {
   const services = createTestServices();
   await logSet(services);

@@ -202,7 +202,7 @@ describe('an export', () => {
     await pressControl(/^Big lift/);
     await pressControl('Choose exercise');
     fireEvent.changeText(await screen.findByLabelText('Search exercises'), 'leg press');
-    await pressControl(/^Leg press\W*Quads/);
+    await pressControl('Leg press');
     await pressControl('Done');
     await pressControl('Import 1 workout');
 

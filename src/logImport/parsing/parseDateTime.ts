@@ -35,7 +35,14 @@ function createDate(year = '', month: string | number | null = '', day = ''): Ca
   return { year: Number(year.padStart(4, '20')), month: Number(month), day: Number(day) };
 }
 
+function parseSerialDate(dayText = ''): CalendarDate {
+  const date = new Date((Number(dayText) - UNIX_EPOCH_SERIAL) * DAY_SEC * 1000);
+  return { year: date.getUTCFullYear(), month: date.getUTCMonth() + 1, day: date.getUTCDate() };
+}
+
 function parseCalendarDate(text: string, order: DateOrder): CalendarDate | null {
+  const serial = SERIAL.exec(text);
+  if (serial) return parseSerialDate(serial[1]);
   const yearFirst = YEAR_FIRST.exec(text);
   if (yearFirst) return createDate(yearFirst[1], yearFirst[2], yearFirst[3]);
   const yearLast = YEAR_LAST.exec(text);
@@ -57,18 +64,6 @@ function toLocalTimeMs({ year, month, day }: CalendarDate, secondOfDay: number):
   return fromWallClock(new Date(year, month - 1, day, 0, 0, secondOfDay));
 }
 
-function parseSerial([, dayText, fractionText]: RegExpExecArray): DateTime | null {
-  const utcDate = new Date((Number(dayText) - UNIX_EPOCH_SERIAL) * DAY_SEC * 1000);
-  const date = {
-    year: utcDate.getUTCFullYear(),
-    month: utcDate.getUTCMonth() + 1,
-    day: utcDate.getUTCDate(),
-  };
-  if (!isValidDate(date)) return null;
-  const secondOfDay = Math.round(Number(`0.${fractionText ?? 0}`) * DAY_SEC);
-  return { timeMs: toLocalTimeMs(date, secondOfDay || NOON_SEC), hasTime: secondOfDay > 0 };
-}
-
 function parseSecondOfDay([, hourText, minute, second, period]: RegExpExecArray): number | null {
   const clockHour = Number(hourText);
   if (clockHour > (period ? 12 : 23) || Number(minute) > 59 || Number(second) > 59) return null;
@@ -85,12 +80,14 @@ function parseOffsetSec(zone: string): number {
 /** A time without a zone is in the phone's zone. order applies only to a date like 01/02/2024. */
 export function parseDateTime(sourceText: string, order: DateOrder): DateTime | null {
   const text = sourceText.normalize('NFKC').replace(/\s+/g, ' ').trim();
-  const serial = SERIAL.exec(text);
-  if (serial) return parseSerial(serial);
   const time = TIME_SUFFIX.exec(text);
   const date = parseCalendarDate(text.slice(0, time?.index), order);
   if (!date || !isValidDate(date)) return null;
-  if (!time) return { timeMs: toLocalTimeMs(date, NOON_SEC), hasTime: false };
+  if (!time) {
+    // The fraction of a serial number is its time of day.
+    const serialSec = Math.round(Number(`0.${SERIAL.exec(text)?.[2] ?? 0}`) * DAY_SEC);
+    return { timeMs: toLocalTimeMs(date, serialSec || NOON_SEC), hasTime: serialSec > 0 };
+  }
   const secondOfDay = parseSecondOfDay(time);
   if (secondOfDay === null) return null;
   const zone = time[5];

@@ -29,10 +29,17 @@ const ZERO: Quantity = { value: 0, unitText: '', decimalMark: null, isAmbiguous:
 const QUANTITY = /^([-+]?(?:\d+|(?=[.,]\d))([.,])?\d*(?:e[-+]?\d+)?)\s*([a-z]*)\.?$/i;
 const THOUSANDS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
+const GROUPED = /^[1-9]\d{0,2}([ ,.'])\d{3}(?:\1\d{3})*(?!\1|\d)/;
+
+/** Reads 1 250, 1,250.5 and 1.250,5. A lone 1,250 never comes here, since it is a decimal too. */
+function removeGrouping(text: string): string {
+  return text.replace(GROUPED, (digits) => digits.replace(/\D/g, ''));
+}
+
 /** Returns null when text is not a number. An empty text is 0. */
 export function parseQuantity(text: string): Quantity | null {
   if (text === '' || text === '0') return ZERO;
-  const match = QUANTITY.exec(text) ?? QUANTITY.exec(text.normalize('NFKC'));
+  const match = QUANTITY.exec(text) ?? QUANTITY.exec(removeGrouping(text.normalize('NFKC')));
   if (!match) return null;
   const [, numberText = '', mark, unitText = ''] = match;
   return {
@@ -57,7 +64,8 @@ export const parseTimeUnit = createKeywordLookup<keyof typeof SECONDS_PER_UNIT>(
 /** Reads "90", "1:30", "0:01:30" and "1m 30s" as seconds. Returns null for any other text. */
 export function parseDurationSec(text: string): number | null {
   const quantity = parseQuantity(text);
-  if (quantity?.unitText === '') return quantity.value;
+  // No export times a set to the millisecond, so the mark in 1,800 separates thousands.
+  if (quantity?.unitText === '') return quantity.isAmbiguous ? Math.round(quantity.value * 1000) : quantity.value;
   const clock = CLOCK_DURATION.exec(text);
   if (clock) return Number(clock[1] ?? 0) * 3600 + Number(clock[2]) * 60 + Number(clock[3]);
   let durationSec = 0;

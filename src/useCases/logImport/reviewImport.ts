@@ -14,7 +14,7 @@ export interface ImportRequest {
   changedMatches: ChangedMatches;
 }
 
-export interface ImportCounts {
+interface ImportCounts {
   newWorkoutCount: number;
   /** Includes the sets that are added to stored workouts. */
   newSetCount: number;
