@@ -159,16 +159,20 @@ test.each([
   expect(listSets(log.workouts)).toHaveLength(1);
 });
 
-test.each(['1,025.5', '1.025,5', '1 025,5', '1\u00a0025.5'])('a weight of %s is 1025.5', (Weight) => {
-  expect(readSets(createStrongCsv({ Weight }))[0].weight).toBe(1025.5);
-});
+test.each(['1,025.5', '1.025,5', '1 025,5', '1\u00a0025.5'])(
+  'a weight of %s is 1025.5',
+  (Weight) => {
+    expect(readSets(createStrongCsv({ Weight }))[0].weight).toBe(1025.5);
+  },
+);
 
 test.each(['1,800', '1.800', '1 800', '30:00'])('a time of %s is 1800 seconds', (Seconds) => {
   expect(readSets(createStrongCsv({ Seconds }))[0].durationSec).toBe(1800);
 });
 
 test('a serial date takes the time of its own column', () => {
-  const text = 'Date,Session,Exercise,Set,Weight,Unit,Reps,Start time\n46391,1,Squat,1,60,kg,5,18:00:00';
+  const text =
+    'Date,Session,Exercise,Set,Weight,Unit,Reps,Start time\n46391,1,Squat,1,60,kg,5,18:00:00';
   expect(readText(text).workouts[0].startedAtMs).toBe(new Date(2027, 0, 4, 18).getTime());
 });
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { countSets } from '@/useCases/transfer/forEachSession';
 import { writeBackupFile } from '../support/backupFixtures';
@@ -51,7 +51,8 @@ test('a cancelled restore says so, and adds no set', async () => {
   const services = await reviewBackupOfOneSet();
   let resumeDatabase;
   void services.database.read(() => new Promise((resolve) => (resumeDatabase = resolve)));
-  await pressControl('Restore 1 set');
+  // pressControl would wait for the restore to end.
+  fireEvent.press(screen.getByRole('button', { name: 'Restore 1 set' }));
   await pressControl('Cancel');
   resumeDatabase();
   await screen.findByText('Restore cancelled');

@@ -48,13 +48,7 @@ export function MergeTable({ counts }: Pick<BackupSummary, 'counts'>): ReactNode
       <Row aria-hidden style={styles.row}>
         <Text style={styles.title} />
         {OUTCOMES.map((outcome) => (
-          <Text
-            key={outcome}
-            preset="caption"
-            align="right"
-            maxFontScale={1}
-            style={styles.cell}
-          >
+          <Text key={outcome} preset="caption" align="right" maxFontScale={1} style={styles.cell}>
             {OUTCOME_TITLES[outcome]}
           </Text>
         ))}

@@ -65,7 +65,8 @@ export const parseTimeUnit = createKeywordLookup<keyof typeof SECONDS_PER_UNIT>(
 export function parseDurationSec(text: string): number | null {
   const quantity = parseQuantity(text);
   // No export times a set to the millisecond, so the mark in 1,800 separates thousands.
-  if (quantity?.unitText === '') return quantity.isAmbiguous ? Math.round(quantity.value * 1000) : quantity.value;
+  if (quantity?.unitText === '')
+    return quantity.isAmbiguous ? Math.round(quantity.value * 1000) : quantity.value;
   const clock = CLOCK_DURATION.exec(text);
   if (clock) return Number(clock[1] ?? 0) * 3600 + Number(clock[2]) * 60 + Number(clock[3]);
   let durationSec = 0;
