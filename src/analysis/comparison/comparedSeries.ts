@@ -110,7 +110,8 @@ export function selectMetricSeries(seriesList: readonly ComparedSeries[]): Compa
 
 /**
  * Of one metric's series, the one that the report shows: that with the most outlying reps, and then
- * the furthest one. Without any, the one that leaves most in doubt, and then the most extreme.
+ * the furthest one. Without any, of those that measured most reps, one of the metric's own
+ * measurement that missed the most, and then the most extreme.
  */
 function selectSeries(candidates: readonly ComparedSeries[]): ComparedSeries | undefined {
   // One point of the lift, such as its top, says too little about a measurement.
@@ -129,6 +130,7 @@ function selectSeries(candidates: readonly ComparedSeries[]): ComparedSeries | u
     return [
       deviations.length,
       Math.max(0, ...deviations),
+      Number(countValues(series) > values.length / 2),
       Number(probe.measurementId === visible[0]?.probe.measurementId),
       -countValues(series),
       probe.faultDirection === 'lower' ? -reference : reference,

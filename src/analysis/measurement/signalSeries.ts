@@ -221,7 +221,8 @@ function readLoweringTime(lowering: Half): Reading {
   const durationMs = measureWithout(0);
   const { toMs } = findCrossingSpan(lowering, UNTIMED_MARGIN);
   return {
-    value: durationMs / 1000,
+    // Times are shown in tenths of a second, and a percentage of 0 has no meaning.
+    value: Math.max(0.1, durationMs / 1000),
     uncertainty:
       (measureWithout(-lowering.uncertainty) - measureWithout(lowering.uncertainty)) / 2 / 1000,
     timeMs: Math.round(toMs),
