@@ -91,6 +91,13 @@ describe('compareReps', () => {
     expect(compareReps(createSeries([33, 27, 33, 40]), [1, 0, 2, 3]).flaggedRepIndices).toEqual([]);
   });
 
+  test('flags a lowering beyond the median although the first rep of the order is slow too', () => {
+    expect(compareReps(createSeries([1.2, 0.9, 0.7, 0.7], TEMPO), [1, 2, 3, 0])).toMatchObject({
+      bestRepIndex: 2,
+      flaggedRepIndices: [0],
+    });
+  });
+
   test('flags the first rep of the order when that is the odd one', () => {
     expect(compareReps(createSeries([1.2, 0.7, 0.7, 0.6], TEMPO), [0, 1, 2, 3])).toMatchObject({
       bestRepIndex: 1,

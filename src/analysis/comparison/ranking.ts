@@ -1,7 +1,7 @@
 import { findMaximum } from '@/math/arrays';
 import { computeSum } from '@/math/statistics';
 import { computeReference, findFlaggedReps, type ComparedSeries } from './comparedSeries';
-import { computeDeviation, judgeValue } from './flagRule';
+import { computeDeviation } from './flagRule';
 
 export interface Ranking {
   scores: number[];
@@ -104,8 +104,13 @@ export function compareReps(
     const value = values[index] ?? null;
     return value === null ? [] : { index, value };
   });
-  const best =
-    measured.find(({ value }) => judgeValue(rule, value, [reference]) !== 'flagged') ?? measured[0];
+  const outlierIndices = findFlaggedReps(series, [reference]);
+  const typicalReps = measured.filter(({ index }) => !outlierIndices.includes(index));
+  // The order ignores tempo, so the first rep's own time must not excuse an outlying one.
+  const showsOutliers = ({ value }: { value: number }): boolean =>
+    series.probe.metric !== 'tempo' ||
+    findFlaggedReps(series, [value, reference]).length === outlierIndices.length;
+  const best = typicalReps.find(showsOutliers) ?? typicalReps[0] ?? measured[0];
   if (!best) return null;
 
   const flaggedRepIndices = findFlaggedReps(series, [best.value, reference]);
