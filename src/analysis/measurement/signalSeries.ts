@@ -10,7 +10,7 @@ import { findHiddenReps } from './poseSeries';
 import type { Reading } from './reading';
 import type { Probe, Series } from './series';
 
-export interface Lift {
+interface Lift {
   durationMs: number;
   /** In pixels per millisecond, so only ratios within one set have a meaning. */
   speed: number;
