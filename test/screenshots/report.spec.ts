@@ -63,10 +63,6 @@ test('report with a video', async ({ page, preview, capture }) => {
 
   await getButton(page, 'More').click();
   await capture('report-menu');
-  await getButton(page, /^Change exercise or angle/).click();
-  await capture('report-correct');
-  await page.keyboard.press('Escape');
-  await getButton(page, 'More').click();
   await getButton(page, /^Delete video only/).click();
   await capture('report-delete-video');
 });
@@ -105,6 +101,21 @@ test('reports of each kind of set', async ({ page, preview, capture }) => {
   await openFigureSet(page, { scenario: 'twoReps' });
   await expectHeading(page, 'Saved for later');
   await capture('report-limit');
+});
+
+test('a correction that gives no report', async ({ page, preview, capture }) => {
+  await preview.open();
+  await openFigureSet(page, { scenario: 'twoReps' });
+  await expectHeading(page, 'Checks');
+
+  await getButton(page, 'More').click();
+  await getButton(page, /^Change exercise or angle/).click();
+  await capture('report-correct');
+  await getButton(page, /Change exercise/).click();
+  await getButton(page, 'Lateral raise').click();
+  await getButton(page, 'Analyse again').click();
+  await expect(getButton(page, 'Back to the report')).toBeVisible();
+  await capture('report-not-corrected');
 });
 
 test('missing video', async ({ page, preview, capture }) => {
@@ -149,9 +160,7 @@ test('failed analyses', async ({ page, preview, capture }) => {
   await capture('report-retry');
   await getButton(page, /Change exercise/).click();
   await capture('report-retry-exercise');
-  await getButton(page, /^Back squat, /)
-    .first()
-    .click();
+  await getButton(page, 'Back squat').click();
   await preview.setControls({ isDecodingPaused: true });
   await getButton(page, 'Analyse again').click();
   const progress = page.getByRole('progressbar', { name: 'Analysing on this phone' });

@@ -45,11 +45,7 @@ export function selectResult(report: SetReport, metric?: Metric): MeasuredResult
   return getItem([...preferredResults, ...results], 0);
 }
 
-export function getComparedRep(
-  report: SetReport,
-  result: MetricResult,
-  repIndex: number,
-): ComparedRep {
+function getComparedRep(report: SetReport, result: MetricResult, repIndex: number): ComparedRep {
   const rep = getItem(report.reps, repIndex);
   // A lowering time spans the movement, so its reps are shown at the turnaround.
   const readTimeMs = result.unit === 'second' ? null : result.repTimesMs[repIndex];

@@ -70,7 +70,7 @@ export function LiftSpeedCard({ report }: { report: SetReport }): ReactNode {
         </Text>
         <Text preset="caption">% of fastest rep</Text>
       </Row>
-      <StyledText preset="headline" text={summary.text} />
+      <StyledText preset="labelStrong" text={summary.text} />
       <Row canWrap style={[styles.bars, { columnGap: gap }]}>
         {reps.map(renderBar)}
       </Row>
