@@ -32,7 +32,13 @@ const videoPicker: VideoPicker = {
     const file = await pickBrowserFile('video/*');
     if (!file) return null;
     const uri = URL.createObjectURL(file);
-    return { uri, byteCount: file.size, discard: async () => URL.revokeObjectURL(uri) };
+    return {
+      uri,
+      byteCount: file.size,
+      readChunk: async (offset, byteCount) =>
+        new Uint8Array(await file.slice(offset, offset + byteCount).arrayBuffer()),
+      discard: async () => URL.revokeObjectURL(uri),
+    };
   },
 };
 

@@ -19,9 +19,9 @@ export interface Draft extends FilmingSetup {
   cue: Cue | null;
 }
 
-/** Returns when the recording ended, or undefined for an imported video. */
-export function getRecordedAtMs(draft: Draft, durationMs: number): number | undefined {
-  return draft.source === 'camera' ? draft.startedAtMs + durationMs : undefined;
+/** Returns when the recording ended. */
+export function getRecordedAtMs(draft: Draft, durationMs: number): number {
+  return draft.startedAtMs + durationMs;
 }
 
 /** Returns the date of a recording that is at least SESSION_TIMEOUT_MS old, or else undefined. */

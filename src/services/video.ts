@@ -48,6 +48,8 @@ export interface VideoDecoder {
 export interface PickedVideo {
   uri: string;
   byteCount: number;
+  /** Returns at most byteCount bytes from offset. */
+  readChunk(offset: number, byteCount: number): Promise<Uint8Array>;
   /** Deletes the picker's temporary copy, unless importVideo moved it. */
   discard(): Promise<void>;
 }

@@ -11,9 +11,10 @@ import type {
   VideoPicker,
   VideoStorage,
 } from '@/services/video';
+import { createMovieBox } from '../fixtures/movieBoxes';
 
 /** Content of a fake video file. Null is a file that cannot be played. */
-type FakeVideoContent = { durationMs: number; byteCount?: number } | null;
+type FakeVideoContent = { durationMs: number; byteCount?: number; createdAtMs?: number } | null;
 
 const BLANK_FRAME_SIZE = 16;
 
@@ -112,11 +113,15 @@ export class FakeVideoPicker implements VideoPicker {
 
   async pickVideo(): Promise<PickedVideo | null> {
     if (!this.selection) return null;
-    writeVideoFile(this.temporaryPath, this.selection.content);
+    const { content } = this.selection;
+    writeVideoFile(this.temporaryPath, content);
     this.selection = null;
+    // The file holds JSON for FakeVideoDecoder, so the container's header is kept beside it.
+    const header = content?.createdAtMs ? createMovieBox(content.createdAtMs) : Buffer.alloc(0);
     return {
       uri: pathToFileURL(this.temporaryPath).href,
       byteCount: fs.statSync(this.temporaryPath).size,
+      readChunk: async (offset, byteCount) => header.subarray(offset, offset + byteCount),
       discard: async () => fs.rmSync(this.temporaryPath, { force: true }),
     };
   }

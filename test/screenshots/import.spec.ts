@@ -37,11 +37,18 @@ test('video import', async ({ page, preview, capture }) => {
   await pickVideo(page, video);
   await expect(getHeading(page, 'Which exercise is it?')).toBeVisible();
   await capture('import-exercise');
+  await getButton(page, 'Lat pulldown').click();
+  await expect(getHeading(page, 'No reps found')).toBeVisible({ timeout: FILMING_TIMEOUT_MS });
+  await capture('import-no-reps');
+  await getButton(page, 'Change exercise').click();
   await getButton(page, 'Back squat').click();
   await expect(getHeading(page, 'Filmed from the side?')).toBeVisible({
     timeout: FILMING_TIMEOUT_MS,
   });
   await capture('import-angle');
+  await getButton(page, /Tap to change/).click();
+  await capture('import-date');
+  await page.keyboard.press('Escape');
   await getButton(page, 'Continue').click();
 
   await expect(page.getByText('Video imported')).toBeVisible();

@@ -87,3 +87,9 @@ test('existing subscription', async ({ page, preview, capture }) => {
   await expect(getHeading(page, 'You already have Pro')).toBeVisible();
   await capture('purchase-already-owned');
 });
+
+test('paywall with the latest report', async ({ page, preview, capture }) => {
+  await preview.open({ hasSampleHistory: true, path: '/paywall' });
+  await expect(page.getByText(/^Your latest report/)).toBeVisible();
+  await capture('paywall-latest-report');
+});

@@ -79,9 +79,10 @@ export class SetRepository {
     return this.querySorted(Q.where('importId', importId));
   }
 
-  findLatestAnalyzed(exerciseId: ExerciseId): Promise<WorkoutSet | null> {
-    const isOfExercise = Q.where('exerciseId', exerciseId);
-    return this.transaction.findFirst(setsTable, isOfExercise, IS_ANALYZED, NEWEST_FIRST);
+  /** Without exerciseId, it returns the latest of all exercises. */
+  findLatestAnalyzed(exerciseId?: ExerciseId): Promise<WorkoutSet | null> {
+    const exerciseClauses = exerciseId === undefined ? [] : [Q.where('exerciseId', exerciseId)];
+    return this.transaction.findFirst(setsTable, ...exerciseClauses, IS_ANALYZED, NEWEST_FIRST);
   }
 
   /** Returns the latest analysed set that only a version before analysisVersion has read. */

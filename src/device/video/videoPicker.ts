@@ -5,7 +5,7 @@ import {
 } from 'expo-image-picker';
 
 import type { VideoPicker } from '@/services/video';
-import { deleteIfExists } from '../files';
+import { deleteIfExists, streamFileChunk } from '../files';
 
 export const videoPicker: VideoPicker = {
   async pickVideo() {
@@ -19,6 +19,11 @@ export const videoPicker: VideoPicker = {
     if (uri === undefined) return null;
     const copy = new File(uri);
     // The asset's own fileSize is optional on Android.
-    return { uri, byteCount: copy.size, discard: async () => deleteIfExists(copy) };
+    return {
+      uri,
+      byteCount: copy.size,
+      readChunk: (offset, byteCount) => streamFileChunk(copy, offset, byteCount),
+      discard: async () => deleteIfExists(copy),
+    };
   },
 };

@@ -2,6 +2,8 @@ import { format } from 'date-fns';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { MonthButtons } from '@/components/calendar/MonthButtons';
+import { MonthGrid } from '@/components/calendar/MonthGrid';
 import { useAppQuery } from '@/components/hooks/useAppQuery';
 import { useToday } from '@/components/hooks/useToday';
 import {
@@ -28,8 +30,6 @@ import {
   type HistoryMonth,
 } from '@/useCases/log/history';
 import { DayWorkouts } from './DayWorkouts';
-import { MonthButtons } from './MonthButtons';
-import { MonthGrid } from './MonthGrid';
 
 /** Without a date, shows the month's latest training day, or else today or the month's first day. */
 async function loadHistory(

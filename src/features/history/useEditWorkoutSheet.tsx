@@ -3,6 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ComponentProps } from 'react';
 import { View } from 'react-native';
 
+import { DatePicker } from '@/components/calendar/DatePicker';
 import { useAction } from '@/components/hooks/useAction';
 import { useToday } from '@/components/hooks/useToday';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/domain/setValues';
@@ -18,7 +19,6 @@ import { Column, Row } from '@/ui/layout/Stack';
 import { SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 import { updateSession } from '@/useCases/log/sessions';
-import { DatePicker } from './DatePicker';
 import { createWorkoutForm, parseSchedule, type WorkoutForm } from './workoutForm';
 
 const TIME_FIELDS = [

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CameraAngleTiles } from '@/components/CameraAngleTiles';
-import { useAppQuery } from '@/components/hooks/useAppQuery';
-import type { Draft } from '@/domain/draft';
+import { useToday } from '@/components/hooks/useToday';
+import { toLocalDate, type LocalDate } from '@/domain/localDate';
 import type { CameraAngle } from '@/exercises/identifiers';
 import { CAMERA_ANGLE_PHRASES } from '@/exercises/labels';
 
@@ -14,37 +14,41 @@ import { Card } from '@/ui/layout/Card';
 import { Screen } from '@/ui/layout/Screen';
 
 import { SPACING } from '@/ui/theme/tokens';
+import type { TrackedVideo } from '@/useCases/filming/importVideo';
+import { VideoDateRow } from './VideoDateRow';
 
 interface AngleConfirmationProps {
   header: ReactNode;
-  draft: Draft;
-  detectedAngle: CameraAngle | null;
+  trackedVideo: TrackedVideo;
   isSaving: boolean;
-  onConfirm(cameraAngle: CameraAngle): void;
+  onConfirm(choices: { cameraAngle: CameraAngle; date: LocalDate }): void;
 }
 
 export function AngleConfirmation({
   header,
-  draft: { profileId, cameraAngle: initialAngle, videoFileName, durationMs },
-  detectedAngle,
+  trackedVideo: { video, setup, detectedAngle },
   isSaving,
   onConfirm,
 }: AngleConfirmationProps): ReactNode {
-  const uri = useAppQuery(['videoUri', videoFileName], ({ videoStorage }) =>
-    videoStorage.getUri(videoFileName),
-  ).data;
-  const [cameraAngle, setCameraAngle] = useState(initialAngle);
+  const today = useToday();
+  const fileDate = video.createdAtMs === null ? null : toLocalDate(video.createdAtMs);
+  const [cameraAngle, setCameraAngle] = useState(setup.cameraAngle);
+  const [date, setDate] = useState(fileDate ?? today);
 
   return (
     <Screen
       header={header}
       footer={
-        <Button label="Continue" isLoading={isSaving} onPress={() => onConfirm(cameraAngle)} />
+        <Button
+          label="Continue"
+          isLoading={isSaving}
+          onPress={() => onConfirm({ cameraAngle, date })}
+        />
       }
     >
       <Card accessible role="img" aria-label="A frame from your video" style={styles.picture}>
         <View style={StyleSheet.absoluteFill}>
-          {uri && <VideoThumbnail uri={uri} timeMs={(durationMs ?? 0) / 2} contentFit="contain" />}
+          <VideoThumbnail uri={video.uri} timeMs={video.durationMs / 2} contentFit="contain" />
         </View>
       </Card>
       <Text preset="title2" role="heading">
@@ -57,7 +61,12 @@ export function AngleConfirmation({
           ? 'That is how it looks to us. The angle decides what can be measured.'
           : 'We could not tell from the video. Pick the closest view.'}
       </Text>
-      <CameraAngleTiles profileId={profileId} cameraAngle={cameraAngle} onChange={setCameraAngle} />
+      <CameraAngleTiles
+        profileId={setup.profileId}
+        cameraAngle={cameraAngle}
+        onChange={setCameraAngle}
+      />
+      <VideoDateRow date={date} fileDate={fileDate} onChange={setDate} />
     </Screen>
   );
 }

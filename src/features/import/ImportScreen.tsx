@@ -15,6 +15,7 @@ import { Button } from '@/ui/controls/Button';
 import { MessageView } from '@/ui/feedback/MessageView';
 import { StillFigure } from '@/ui/figure/StillFigure';
 import { formatClockDuration } from '@/ui/format/formatDuration';
+import { useAndroidBack } from '@/ui/hooks/useAndroidBack';
 import { NavigationBar } from '@/ui/layout/NavigationBar';
 import { Screen } from '@/ui/layout/Screen';
 import { SPACING } from '@/ui/theme/tokens';
@@ -28,16 +29,30 @@ const TIPS = [
   { icon: Lock, text: 'No access to your other videos' },
 ];
 
-function ImportHeader({ exerciseId }: { exerciseId?: ExerciseId }): ReactNode {
+function ImportHeader({
+  exerciseId,
+  onBack,
+}: {
+  exerciseId?: ExerciseId;
+  onBack?(): void;
+}): ReactNode {
   const subtitle = useExerciseLookup(exerciseId ?? null)?.name;
-  return <NavigationBar leading="close" title="Analyse a video" subtitle={subtitle} />;
+  useAndroidBack(onBack ?? null);
+  return (
+    <NavigationBar
+      leading={onBack ? 'back' : 'close'}
+      onLeadingPress={onBack}
+      title="Analyse a video"
+      subtitle={subtitle}
+    />
+  );
 }
 
 export function ImportScreen(): ReactNode {
   const { exerciseId } = useLocalSearchParams();
   const linkedExercise = useExerciseLookup(typeof exerciseId === 'string' ? exerciseId : null);
   const presetExercise = linkedExercise && isFilmable(linkedExercise) ? linkedExercise : null;
-  const { step, pickAction, confirmAction, startTracking, cancelTracking } =
+  const { step, pickAction, confirmAction, startTracking, cancelTracking, showExerciseStep } =
     useImportFlow(presetExercise);
   const pickButton = (
     <Button
@@ -68,19 +83,40 @@ export function ImportScreen(): ReactNode {
         </Screen>
       );
     case 'refused': {
-      const { icon, title, reason } = describeRefusal(step.refusal);
-      const storageButton = step.refusal.outcome === 'noSpace' && (
-        <Button label="Free up space" variant="tonal" onPress={() => router.push('/storage')} />
+      const { refusal, request } = step;
+      const { icon, title, reason } = describeRefusal(refusal);
+      const isAboutSpace = refusal.outcome === 'noSpace' || refusal.outcome === 'storageFull';
+      const isAboutContent = ['tooLong', 'noPerson', 'noReps'].includes(refusal.outcome);
+      const footer = (
+        <>
+          {isAboutContent ? (
+            pickButton
+          ) : (
+            <Button
+              label="Try again"
+              isLoading={pickAction.isPending}
+              onPress={request ? () => void startTracking(request) : pickAction.run}
+            />
+          )}
+          {isAboutSpace && (
+            <Button label="Free up space" variant="tonal" onPress={() => router.push('/storage')} />
+          )}
+          {request && isAboutContent && (
+            <Button
+              label="Change exercise"
+              variant="tonal"
+              onPress={() => showExerciseStep(request.video)}
+            />
+          )}
+          {request && !isAboutContent && !isAboutSpace && (
+            <Button label="Choose another video" variant="tonal" onPress={pickAction.run} />
+          )}
+        </>
       );
       return (
         <Screen
-          header={<ImportHeader exerciseId={presetExercise?.id} />}
-          footer={
-            <>
-              {pickButton}
-              {storageButton}
-            </>
-          }
+          header={<ImportHeader exerciseId={(request?.exercise ?? presetExercise)?.id} />}
+          footer={footer}
         >
           <MessageView
             icon={icon}
@@ -100,7 +136,9 @@ export function ImportScreen(): ReactNode {
           <Text color="textSecondary">
             Your video runs {formatClockDuration(step.video.durationMs)}.
           </Text>
-          <ExerciseGrid onSelect={(exercise) => void startTracking(step.video, exercise)} />
+          <ExerciseGrid
+            onSelect={(exercise) => void startTracking({ video: step.video, exercise })}
+          />
         </Screen>
       );
     case 'tracking':
@@ -126,11 +164,15 @@ export function ImportScreen(): ReactNode {
     case 'angle':
       return (
         <AngleConfirmation
-          header={<ImportHeader exerciseId={step.draft.exerciseId} />}
-          draft={step.draft}
-          detectedAngle={step.detectedAngle}
+          header={
+            <ImportHeader
+              exerciseId={step.trackedVideo.setup.exerciseId}
+              onBack={() => showExerciseStep(step.trackedVideo.video)}
+            />
+          }
+          trackedVideo={step.trackedVideo}
           isSaving={confirmAction.isPending}
-          onConfirm={(cameraAngle) => void confirmAction.run(step.draft, cameraAngle)}
+          onConfirm={(choices) => void confirmAction.run(step.trackedVideo, choices)}
         />
       );
   }

@@ -2,6 +2,8 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Cpu from 'lucide-react-native/icons/cpu';
 import FileWarning from 'lucide-react-native/icons/file-exclamation-point';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import SearchX from 'lucide-react-native/icons/search-x';
+import UserX from 'lucide-react-native/icons/user-x';
 
 import { ERROR_LOG_ADVICE } from '@/components/errorLogAdvice';
 import { MAX_VIDEO_DURATION_MS } from '@/domain/draft';
@@ -18,6 +20,8 @@ export type Refusal =
         | 'trackingError'
         | 'analysisError'
         | 'storageFull'
+        | 'noPerson'
+        | 'noReps'
         | 'notSaved';
     }
   | { outcome: 'tooLong'; durationMs: number }
@@ -32,6 +36,19 @@ export function describeRefusal(refusal: Refusal): { icon: Glyph; title: string;
         icon: FileWarning,
         title: 'That file will not open',
         reason: 'It is damaged, or not a video that this phone can play.',
+      };
+    case 'noPerson':
+      return {
+        icon: UserX,
+        title: 'Nobody in this video',
+        reason: 'We could not find a person in it. Choose one that shows your whole body.',
+      };
+    case 'noReps':
+      return {
+        icon: SearchX,
+        title: 'No reps found',
+        reason:
+          'We saw someone, but no rep of this exercise. Check the exercise, or choose another video.',
       };
     case 'tooLong':
       return {

@@ -2,56 +2,56 @@ import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 
 import { useAction, type Action } from '@/components/hooks/useAction';
-import type { Draft } from '@/domain/draft';
 import { isStorageFullError } from '@/domain/errorCategory';
+import type { LocalDate } from '@/domain/localDate';
 import type { CameraAngle } from '@/exercises/identifiers';
 import type { FilmableExercise } from '@/exercises/library/exercise';
 import { createErrorHandler } from '@/services/logger';
 import type { Services } from '@/services/services';
 import { useServices } from '@/services/ServicesContext';
-import { discardDraft, updateDraftSetup } from '@/useCases/filming/drafts';
 import {
-  importVideo,
   pickVideoForImport,
+  saveTrackedVideo,
+  trackPickedVideo,
   type ImportableVideo,
+  type TrackedVideo,
 } from '@/useCases/filming/importVideo';
 import type { Refusal } from './refusals';
 
 const UNREADABLE = { outcome: 'unreadable' } as const;
 
+export interface TrackingRequest {
+  video: ImportableVideo;
+  exercise: FilmableExercise;
+}
+
 type ImportStep =
   | { name: 'pick' }
-  | { name: 'refused'; refusal: Refusal }
+  /** request is null when the video is no longer available. */
+  | { name: 'refused'; refusal: Refusal; request: TrackingRequest | null }
   | { name: 'exercise'; video: ImportableVideo }
   | { name: 'tracking'; exercise: FilmableExercise; percent: number }
-  | { name: 'angle'; draft: Draft; detectedAngle: CameraAngle | null };
+  | { name: 'angle'; trackedVideo: TrackedVideo };
 
 export interface ImportFlow {
   step: ImportStep;
   pickAction: Action<[]>;
-  confirmAction: Action<[Draft, CameraAngle]>;
-  startTracking(video: ImportableVideo, exercise: FilmableExercise): Promise<void>;
+  confirmAction: Action<[TrackedVideo, { cameraAngle: CameraAngle; date: LocalDate }]>;
+  startTracking(request: TrackingRequest): Promise<void>;
   cancelTracking(): void;
+  showExerciseStep(video: ImportableVideo): void;
 }
 
 /** Resources to release when the screen unmounts before Set Entry. */
 interface Resources {
   video?: ImportableVideo;
   controller?: AbortController;
-  draftId?: string;
   isReleased?: boolean;
 }
 
 /** A failure is only logged, because the next launch deletes the picker's copy. */
 function discardVideo({ logger }: Services, video?: ImportableVideo): void {
   video?.discard().catch(createErrorHandler(logger, 'discardPickedVideo'));
-}
-
-/** A failure is only logged, because the remaining draft is offered again. */
-async function discardImportedDraft(services: Services, draftId: string): Promise<void> {
-  await discardDraft(services, { draftId }).catch(
-    createErrorHandler(services.logger, 'discardDraft'),
-  );
 }
 
 export function useImportFlow(presetExercise: FilmableExercise | null): ImportFlow {
@@ -66,11 +66,16 @@ export function useImportFlow(presetExercise: FilmableExercise | null): ImportFl
       resources.controller?.abort();
       // During tracking, startTracking discards the video after the decoder has closed it.
       if (!resources.controller) discardVideo(services, resources.video);
-      if (resources.draftId) void discardImportedDraft(services, resources.draftId);
     };
   }, [services]);
 
-  async function startTracking(video: ImportableVideo, exercise: FilmableExercise): Promise<void> {
+  function getSaveRefusal(error: unknown): Refusal {
+    services.logger.logError('importVideo', error);
+    return { outcome: isStorageFullError(error) ? 'storageFull' : 'notSaved' };
+  }
+
+  async function startTracking(request: TrackingRequest): Promise<void> {
+    const { video, exercise } = request;
     const resources = resourcesRef.current;
     if (resources.controller) return;
     resources.controller = new AbortController();
@@ -84,30 +89,23 @@ export function useImportFlow(presetExercise: FilmableExercise | null): ImportFl
       );
     };
     onProgress(0);
-    const result = await importVideo(services, {
+    const result = await trackPickedVideo(services, {
       video,
       exerciseId: exercise.id,
       onProgress,
       signal,
     }).catch((error: unknown) => {
-      services.logger.logError('importVideo', error);
-      return { outcome: isStorageFullError(error) ? 'storageFull' : 'notSaved' } as const;
+      services.logger.logError('trackPickedVideo', error);
+      return { outcome: 'analysisError' } as const;
     });
     resources.controller = undefined;
 
-    if (result.outcome === 'imported') {
-      const { draft, detectedAngle } = result;
-      resources.video = undefined;
-      resources.draftId = draft.id;
-      if (resources.isReleased) await discardImportedDraft(services, draft.id);
-      setStep({ name: 'angle', draft, detectedAngle });
-    } else if (resources.isReleased) {
-      discardVideo(services, video);
-    } else if (result.outcome === 'cancelled') {
+    if (resources.isReleased) discardVideo(services, video);
+    else if (result.outcome === 'tracked')
+      setStep({ name: 'angle', trackedVideo: result.trackedVideo });
+    else if (result.outcome === 'cancelled')
       setStep(presetExercise ? { name: 'pick' } : { name: 'exercise', video });
-    } else {
-      setStep({ name: 'refused', refusal: { outcome: result.outcome } });
-    }
+    else setStep({ name: 'refused', refusal: { outcome: result.outcome }, request });
   }
 
   const pickAction = useAction(async () => {
@@ -118,20 +116,25 @@ export function useImportFlow(presetExercise: FilmableExercise | null): ImportFl
     resources.video = undefined;
     if (result.outcome !== 'picked') {
       const refusal = 'durationMs' in result || 'freeBytes' in result ? result : UNREADABLE;
-      return setStep({ name: 'refused', refusal });
+      return setStep({ name: 'refused', refusal, request: null });
     }
-    if (resources.isReleased) return discardVideo(services, result.video);
-    resources.video = result.video;
-    if (presetExercise) void startTracking(result.video, presetExercise);
-    else setStep({ name: 'exercise', video: result.video });
+    const { video } = result;
+    if (resources.isReleased) return discardVideo(services, video);
+    resources.video = video;
+    if (presetExercise) void startTracking({ video, exercise: presetExercise });
+    else setStep({ name: 'exercise', video });
   }, 'The video could not be fetched from your library. Try again.');
 
-  const confirmAction = useAction(async (_, draft: Draft, cameraAngle: CameraAngle) => {
-    const draftId = draft.id;
-    await updateDraftSetup(services, { draftId, cameraAngle });
-    resourcesRef.current.draftId = undefined;
-    router.replace({ pathname: '/set-entry', params: { draftId } });
-  }, 'The angle could not be saved. Try again.');
+  const confirmAction: ImportFlow['confirmAction'] = useAction(async (_, trackedVideo, choices) => {
+    try {
+      const { id: draftId } = await saveTrackedVideo(services, trackedVideo, choices);
+      if (!resourcesRef.current.isReleased)
+        router.replace({ pathname: '/set-entry', params: { draftId } });
+    } catch (error) {
+      // Saving moves the picker's copy, so the video has to be picked again.
+      setStep({ name: 'refused', refusal: getSaveRefusal(error), request: null });
+    }
+  }, 'The set could not be opened. It is waiting on Training.');
 
   return {
     step,
@@ -139,5 +142,6 @@ export function useImportFlow(presetExercise: FilmableExercise | null): ImportFl
     confirmAction,
     startTracking,
     cancelTracking: () => resourcesRef.current.controller?.abort(),
+    showExerciseStep: (video) => setStep({ name: 'exercise', video }),
   };
 }

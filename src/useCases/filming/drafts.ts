@@ -4,7 +4,7 @@ import type { ReadRepositories } from '@/database/repositories/createRepositorie
 import type { Draft } from '@/domain/draft';
 import { getAnalysisSetup, type FilmingSetup } from '@/domain/filmingSetup';
 import { isTrackingSparse } from '@/domain/trackingDensity';
-import type { CameraAngle, ProfileId } from '@/exercises/identifiers';
+import type { ProfileId } from '@/exercises/identifiers';
 import type { ExerciseId } from '@/exercises/library/exercise';
 import type { PoseSequence } from '@/pose/poseSequence';
 import type { Services } from '@/services/services';
@@ -98,16 +98,6 @@ export function finishDraft(
     repositories.drafts.update(draft, { durationMs, isInterrupted, cue });
     await repositories.keypoints.save(draftId, sequence);
     await repositories.keypoints.deleteDraftChunks(draftId);
-  });
-}
-
-export function updateDraftSetup(
-  { database }: Services,
-  { draftId, cameraAngle }: { draftId: string; cameraAngle: CameraAngle },
-): Promise<void> {
-  return database.write(async (repositories) => {
-    const draft = await repositories.drafts.find(draftId);
-    if (draft) repositories.drafts.update(draft, { cameraAngle });
   });
 }
 

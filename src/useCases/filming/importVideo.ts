@@ -1,12 +1,18 @@
+import { analyzeSequence } from '@/analysis/analyzeSequence';
 import { detectCameraAngle } from '@/analysis/cameraAngle';
 import { MAX_VIDEO_DURATION_MS, type Draft } from '@/domain/draft';
+import type { FilmingSetup } from '@/domain/filmingSetup';
+import { getNoonMs, toLocalDate, type LocalDate } from '@/domain/localDate';
 import { MIN_RECORDING_BYTES } from '@/domain/storage';
 import type { CameraAngle } from '@/exercises/identifiers';
 import type { ExerciseId } from '@/exercises/library/exercise';
 import { getProfile } from '@/exercises/profiles/catalog';
+import type { PoseSequence } from '@/pose/poseSequence';
+import { createErrorHandler } from '@/services/logger';
 import type { Services } from '@/services/services';
 import type { PickedVideo } from '@/services/video';
 import { readProfileId } from './drafts';
+import { readCreationTimeMs } from './readCreationTime';
 import { trackSavedVideo, type TrackingFailure, type TrackingOptions } from './trackSavedVideo';
 import { deleteUnreferencedVideos, getVideoFileName, probeDurationMs } from './videoFiles';
 
@@ -15,6 +21,17 @@ const DURATION_TOLERANCE_MS = 1000;
 
 export interface ImportableVideo extends PickedVideo {
   durationMs: number;
+  /** Null when the file has no date, or one in the future. */
+  createdAtMs: number | null;
+}
+
+/** A picked video in which at least one rep was found. Nothing of it is stored yet. */
+export interface TrackedVideo {
+  video: ImportableVideo;
+  setup: FilmingSetup;
+  sequence: PoseSequence;
+  /** Null when the angle of setup is only the recommended one. */
+  detectedAngle: CameraAngle | null;
 }
 
 export type PickVideoResult =
@@ -23,9 +40,16 @@ export type PickVideoResult =
   | { outcome: 'tooLong'; durationMs: number }
   | { outcome: 'noSpace'; requiredBytes: number; freeBytes: number };
 
-export type ImportVideoResult =
-  | { outcome: 'imported'; draft: Draft; detectedAngle: CameraAngle | null }
-  | { outcome: Exclude<TrackingFailure, 'videoUnreadable'> | 'unreadable' | 'analysisError' };
+export type TrackVideoResult =
+  | { outcome: 'tracked'; trackedVideo: TrackedVideo }
+  | {
+      outcome:
+        | Exclude<TrackingFailure, 'videoUnreadable'>
+        | 'unreadable'
+        | 'analysisError'
+        | 'noPerson'
+        | 'noReps';
+    };
 
 async function checkVideo(services: Services, video: PickedVideo): Promise<PickVideoResult> {
   const durationMs = await probeDurationMs(services, video.uri);
@@ -36,11 +60,11 @@ async function checkVideo(services: Services, video: PickedVideo): Promise<PickV
   const freeBytes = await services.videoStorage.getFreeBytes();
   const requiredBytes = video.byteCount + MIN_RECORDING_BYTES;
   if (freeBytes < requiredBytes) return { outcome: 'noSpace', requiredBytes, freeBytes };
-  const { uri, byteCount } = video;
-  return {
-    outcome: 'picked',
-    video: { uri, byteCount, durationMs, discard: () => video.discard() },
-  };
+  const fileTimeMs = await readCreationTimeMs(video).catch(
+    createErrorHandler(services.logger, 'readCreationTimeMs'),
+  );
+  const createdAtMs = fileTimeMs && fileTimeMs <= services.clock.getNowMs() ? fileTimeMs : null;
+  return { outcome: 'picked', video: { ...video, durationMs, createdAtMs } };
 }
 
 /** Opens the system picker, and refuses an unusable video before any frame is decoded. */
@@ -52,38 +76,67 @@ export async function pickVideoForImport(services: Services): Promise<PickVideoR
   return result;
 }
 
-/** Tracks a picked video and stores it as a finished draft. Nothing is stored before that ends. */
-export async function importVideo(
+/** Tracks a picked video, and refuses one without a rep of the exercise. */
+export async function trackPickedVideo(
   services: Services,
   {
     video,
     exerciseId,
     ...options
   }: TrackingOptions & { video: ImportableVideo; exerciseId: ExerciseId },
-): Promise<ImportVideoResult> {
-  const { database, clock, videoStorage } = services;
-  const profileId = await database.read((repositories) => readProfileId(repositories, exerciseId));
+): Promise<TrackVideoResult> {
+  const profileId = await services.database.read((repositories) =>
+    readProfileId(repositories, exerciseId),
+  );
   const [recommendedAngle = 'side'] = getProfile(profileId).recommendedAngles;
   const setup = { exerciseId, profileId, cameraAngle: recommendedAngle };
   const tracking = await trackSavedVideo(services, { ...options, uri: video.uri, setup });
   if (tracking.outcome !== 'tracked') {
     return { outcome: tracking.outcome === 'videoUnreadable' ? 'unreadable' : tracking.outcome };
   }
-  let detectedAngle: CameraAngle | null;
+  const { sequence } = tracking;
   try {
-    detectedAngle = detectCameraAngle(tracking.sequence, profileId);
+    const detectedAngle = detectCameraAngle(sequence, profileId);
+    const detectedSetup = { ...setup, cameraAngle: detectedAngle ?? recommendedAngle };
+    // A metric that is not visible may become so at the angle that the lifter confirms.
+    const { failureReason } = analyzeSequence(sequence, detectedSetup);
+    if (failureReason === 'noPerson' || failureReason === 'noReps')
+      return { outcome: failureReason };
+    return {
+      outcome: 'tracked',
+      trackedVideo: { video, setup: detectedSetup, sequence, detectedAngle },
+    };
   } catch (error) {
-    services.logger.logError('detectCameraAngle', error);
+    services.logger.logError('analyzePickedVideo', error);
     return { outcome: 'analysisError' };
   }
+}
+
+/** Returns the video's own time, or noon on another date. The video never ends in the future. */
+function getStartTimeMs(
+  { createdAtMs, durationMs }: ImportableVideo,
+  date: LocalDate,
+  nowMs: number,
+): number {
+  const timeMs = createdAtMs ?? nowMs;
+  const startTimeMs = toLocalDate(timeMs) === date ? timeMs : getNoonMs(date);
+  return Math.min(startTimeMs, nowMs - durationMs);
+}
+
+/** Stores a tracked video as a finished draft that was filmed on `date`. */
+export async function saveTrackedVideo(
+  services: Services,
+  { video, setup, sequence }: TrackedVideo,
+  { cameraAngle, date }: { cameraAngle: CameraAngle; date: LocalDate },
+): Promise<Draft> {
+  const { database, clock, videoStorage } = services;
   const id = database.createId();
   const draft: Draft = {
+    ...setup,
     id,
-    exerciseId,
-    profileId,
-    cameraAngle: detectedAngle ?? recommendedAngle,
+    cameraAngle,
     source: 'library',
-    startedAtMs: clock.getNowMs(),
+    startedAtMs: getStartTimeMs(video, date, clock.getNowMs()),
     // iOS chooses its demuxer by the extension.
     videoFileName: getVideoFileName(id, /\.mov$/i.test(video.uri) ? 'mov' : 'mp4'),
     durationMs: video.durationMs,
@@ -94,11 +147,11 @@ export async function importVideo(
     await videoStorage.importVideo(video.uri, draft.videoFileName);
     await database.write(async (repositories) => {
       repositories.drafts.insert(draft);
-      await repositories.keypoints.save(id, tracking.sequence);
+      await repositories.keypoints.save(id, sequence);
     });
   } catch (error) {
     await deleteUnreferencedVideos(services, [draft.videoFileName]);
     throw error;
   }
-  return { outcome: 'imported', draft, detectedAngle };
+  return draft;
 }

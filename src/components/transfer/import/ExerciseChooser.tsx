@@ -1,7 +1,9 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { describeExercise } from '@/components/exercises/describeExercise';
 import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
+import { SearchField } from '@/components/exercises/SearchField';
 import type { Exercise } from '@/exercises/library/exercise';
 import {
   createSearchIndex,
@@ -14,8 +16,6 @@ import { CardSlice } from '@/ui/layout/CardSlice';
 import { NavigationBar } from '@/ui/layout/NavigationBar';
 import { Screen } from '@/ui/layout/Screen';
 import { GUTTER, SPACING } from '@/ui/theme/tokens';
-import { describeExercise } from '../../exercises/describeExercise';
-import { SearchField } from '../../exercises/SearchField';
 
 interface ExerciseChooserProps {
   /** The name in the file. */

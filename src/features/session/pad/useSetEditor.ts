@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { AppState, BackHandler, Platform } from 'react-native';
+import { AppState } from 'react-native';
 
 import { useSettings } from '@/components/hooks/useSettings';
 import { findMissingValue, parseSetEntry, type ValueName } from '@/domain/setEntry';
@@ -8,6 +8,7 @@ import { isLoggable, type SetFields, type SetValues } from '@/domain/setValues';
 import { findWorkoutRow, type ExerciseRow, type WorkoutView } from '@/domain/workoutView';
 import type { Services } from '@/services/services';
 import { useShowToast } from '@/ui/feedback/Toast';
+import { useAndroidBack } from '@/ui/hooks/useAndroidBack';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { useStableCallback } from '@/ui/hooks/useStableCallback';
 import { editSet, logPlannedSet } from '@/useCases/log/plannedSets';
@@ -110,16 +111,7 @@ export function useSetEditor(workout: WorkoutView): SetEditor {
     }, [storePendingValues]),
   );
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isOpen || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        close();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isOpen, close]),
-  );
+  useAndroidBack(isOpen ? close : null);
 
   return {
     editedSet,

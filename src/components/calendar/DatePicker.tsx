@@ -1,13 +1,13 @@
 import { format } from 'date-fns';
 import { useState, type ReactNode } from 'react';
 
-import { useAppQuery } from '@/components/hooks/useAppQuery';
-import { useToday } from '@/components/hooks/useToday';
 import { getFirstDay, getMonth, toDate, type LocalDate } from '@/domain/localDate';
 import { Text } from '@/ui/content/Text';
 import { Column, Row } from '@/ui/layout/Stack';
 import { SPACING } from '@/ui/theme/tokens';
 import { getHistoryMonth } from '@/useCases/log/history';
+import { useAppQuery } from '../hooks/useAppQuery';
+import { useToday } from '../hooks/useToday';
 import { MonthButtons } from './MonthButtons';
 import { MonthGrid } from './MonthGrid';
 
