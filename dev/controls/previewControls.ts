@@ -12,6 +12,7 @@ export interface PreviewControls {
   figureScenario: FigureScenario;
   cameraPermission: CameraPermission;
   cameraFailure: CameraFailure | null;
+  isPhoneShaking: boolean;
   freeBytes: number;
   dateOffsetMs: number;
   storeOutcome: PurchaseResult['outcome'];
@@ -29,6 +30,7 @@ const DEFAULT_CONTROLS: PreviewControls = {
   figureScenario: 'oneFault',
   cameraPermission: 'undetermined',
   cameraFailure: null,
+  isPhoneShaking: false,
   freeBytes: 32e9,
   dateOffsetMs: 0,
   storeOutcome: 'purchased',

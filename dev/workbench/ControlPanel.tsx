@@ -60,6 +60,7 @@ export function ControlPanel({ api }: { api: PreviewApi }): ReactNode {
             onChange={({ target }) => setDate(target.value)}
           />
         </label>
+        {renderSelect('isPhoneShaking', 'Phone')}
         {renderSelect('freeBytes', 'Free space')}
         {renderSelect('fontScale', 'Text size')}
         {renderSelect('storeOutcome', 'Store')}

@@ -42,6 +42,10 @@ export const CONTROL_OPTIONS = {
     ['alreadyOwned', 'Already owned'],
     ['unreachable', 'Unreachable'],
   ],
+  isPhoneShaking: [
+    [false, 'Rests'],
+    [true, 'Shakes'],
+  ],
   isDecodingPaused: [
     [false, 'Runs'],
     [true, 'Waits halfway'],

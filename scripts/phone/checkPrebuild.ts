@@ -19,6 +19,7 @@ const EXPECTED_PERMISSIONS = [
 const EXPECTED_USAGE_KEYS = [
   'NSCameraUsageDescription',
   'NSMicrophoneUsageDescription',
+  'NSMotionUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 /** expo-dev-launcher adds this key, with a build phase that strips it from release builds. */

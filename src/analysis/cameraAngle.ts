@@ -24,6 +24,11 @@ const ACCEPTED_YAW_RANGES_DEG: Record<CameraAngle, { from: number; to: number }>
   side: { from: 50, to: 90 },
 };
 
+export function isYawAccepted(yawDeg: number, cameraAngle: CameraAngle): boolean {
+  const { from, to } = ACCEPTED_YAW_RANGES_DEG[cameraAngle];
+  return yawDeg >= from && yawDeg <= to;
+}
+
 /** The angle that the set was most likely filmed from; null when nobody is in it. */
 export function detectCameraAngle(
   sequence: PoseSequence,
@@ -38,8 +43,9 @@ export function findAngleMismatch(
   setup: AnalysisSetup,
 ): CameraAngle | null {
   const estimate = estimateView(sequence, setup.profileId);
-  const { from, to } = ACCEPTED_YAW_RANGES_DEG[setup.cameraAngle];
-  return estimate && (estimate.yawDeg < from || estimate.yawDeg > to) ? estimate.cameraAngle : null;
+  return estimate && !isYawAccepted(estimate.yawDeg, setup.cameraAngle)
+    ? estimate.cameraAngle
+    : null;
 }
 
 function estimateView(sequence: PoseSequence, profileId: ProfileId): ViewEstimate | null {

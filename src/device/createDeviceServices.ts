@@ -14,6 +14,7 @@ import { followSystemTimeZone } from './followSystemTimeZone';
 import { haptics } from './haptics';
 import { loadPoseModel } from './loadModel';
 import { logUncaughtErrors } from './logUncaughtErrors';
+import { motionSensor } from './motionSensor';
 import { videoDecoder } from './video/videoDecoder';
 import { videoPicker } from './video/videoPicker';
 import { videoStorage } from './video/videoStorage';
@@ -34,6 +35,7 @@ export function createDeviceServices(): Services {
     haptics,
     loadPoseModel: cacheResult(loadPoseModel),
     logger: deviceLogger,
+    motionSensor,
     notifications: createNotifications(),
     videoDecoder,
     videoPicker,

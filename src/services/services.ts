@@ -6,7 +6,7 @@ import type { CueOutput, Haptics } from './feedback';
 import type { FileExchange } from './fileExchange';
 import type { Logger } from './logger';
 import type { Notifications } from './notifications';
-import type { Clock, Display } from './system';
+import type { Clock, Display, MotionSensor } from './system';
 import type { VideoDecoder, VideoPicker, VideoStorage } from './video';
 
 /** Everything that needs hardware or a store. An entry point builds it and passes it to App. */
@@ -22,6 +22,7 @@ export interface Services {
   /** Loads the model on the first call and returns the same instance afterwards. */
   loadPoseModel(): Promise<PoseModel>;
   logger: Logger;
+  motionSensor: MotionSensor;
   notifications: Notifications;
   videoDecoder: VideoDecoder;
   videoPicker: VideoPicker;

@@ -1,3 +1,5 @@
+import type { Vector3 } from '@/math/vector';
+
 export interface Clock {
   getNowMs(): number;
 }
@@ -9,4 +11,9 @@ export interface Display {
   setKeepAwake(isKeptAwake: boolean): void;
   /** Returns the system font scale, where 1 is the default. */
   getFontScale(): number;
+}
+
+export interface MotionSensor {
+  /** Calls listener with each reading, in radians a second. Returns a function that unsubscribes. */
+  subscribeToRotationRate(listener: (rate: Vector3) => void): () => void;
 }

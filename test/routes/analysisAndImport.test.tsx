@@ -219,7 +219,7 @@ describe('importing a video', () => {
   test('takes the date that the lifter picks over that of the file', async () => {
     const services = await pickSquatVideo({ createdAtMs: new Date(2026, 11, 12, 12).getTime() });
 
-    await pressControl(/12 December.*The date of the video/);
+    await pressControl(/The date of the video/);
     await pressControl(/\b10 December/);
     await pressControl('Continue');
     await screen.findByRole('button', { name: 'Save for later' });

@@ -74,6 +74,25 @@ describe('before recording', () => {
     expect(screen.getByText('Your feet are out of frame')).toBeOnTheScreen();
   });
 
+  test('asks a lifter who faces the camera to turn for a side view', async () => {
+    const { camera } = await openReadyCamera();
+
+    await act(async () =>
+      camera.play(createSquatSequence({ repCount: 0, leadInMs: 2000, cameraAngle: 'front' })),
+    );
+
+    expect(screen.getByText('Turn 90°')).toBeOnTheScreen();
+  });
+
+  test('warns of a phone that shakes', async () => {
+    const { camera, motionSensor } = await openReadyCamera();
+    await act(async () => camera.play(createStandingSequence()));
+
+    await act(async () => motionSensor.emitTremor(0.05));
+
+    expect(screen.getByText('Unsteady')).toBeOnTheScreen();
+  });
+
   test('hides the text for 4 seconds after a tap', async () => {
     installFakeTimers();
     const { camera } = await openReadyCamera();
@@ -127,6 +146,15 @@ describe('before recording', () => {
 });
 
 describe('while recording', () => {
+  test('shows the number of reps so far', async () => {
+    const { camera } = await openReadyCamera();
+    await startRecording();
+
+    await act(async () => camera.play(createSquatSequence({ repCount: 3 })));
+
+    expect(screen.getByLabelText('3 reps')).toBeOnTheScreen();
+  });
+
   test('locks the orientation', async () => {
     const { display } = await openCamera();
     await startRecording();

@@ -29,7 +29,14 @@ test('ready camera and cue', async ({ page, preview, capture }) => {
   await expect(page.getByText('Body fully in frame')).toBeVisible();
   await capture('camera-ready');
 
+  await preview.setControls({ isPhoneShaking: true });
+  await expect(page.getByText('Unsteady')).toBeVisible();
+  await capture('camera-unsteady');
+  await preview.setControls({ isPhoneShaking: false });
+
   await startRecording(page);
+  await page.getByLabel('1 rep', { exact: true }).waitFor(FILMING_WAIT_OPTIONS);
+  await runWithFrozenClock(page, () => capture('camera-recording'));
   await page.getByText(/changed on this rep/).waitFor(FILMING_WAIT_OPTIONS);
   await runWithFrozenClock(page, () => capture('camera-cue'));
 });
@@ -134,4 +141,13 @@ test('leave guard and crash recovery', async ({ page, preview, capture }) => {
   await page.goto('/');
   await expect(page.getByText('Interrupted recording')).toBeVisible();
   await capture('training-interrupted-recording');
+});
+
+test('wrong angle before Record', async ({ page, preview, capture }) => {
+  await preview.open({
+    path: '/camera?exerciseId=bodyweight-squat&cameraAngle=side',
+    controls: { figureScenario: 'wrongAngle' },
+  });
+  await page.getByText('Turn 90°').waitFor(FILMING_WAIT_OPTIONS);
+  await capture('camera-wrong-angle');
 });

@@ -8,6 +8,7 @@ import { createDatabase } from '@/database/createDatabase';
 import { createSqliteAdapter } from '@/database/createSqliteAdapter';
 import { FakeBillingService } from '@/dev/fakes/FakeBillingService';
 import { FakeClock } from '@/dev/fakes/FakeClock';
+import { FakeMotionSensor } from '@/dev/fakes/FakeMotionSensor';
 import { FakeNotifications } from '@/dev/fakes/FakeNotifications';
 import { loadNodePoseModel } from '@/scripts/model/loadNodePoseModel';
 import type { CameraService } from '@/services/camera';
@@ -54,6 +55,7 @@ function createFakes(nowMs: number) {
     haptics: new FakeHaptics(),
     loadPoseModel: loadNodePoseModel,
     logger: createLogger({ storage: new FakeLogStorage(), clock, environment: 'test' }),
+    motionSensor: new FakeMotionSensor(),
     notifications: new FakeNotifications(),
     videoDecoder: new FakeVideoDecoder(),
     videoPicker: new FakeVideoPicker(path.join(directory, 'picked.mp4')),

@@ -51,7 +51,7 @@ export function createFramePose(timeMs: number, joints: Joints, size: Size): Fra
 }
 
 /** The angle between the picture plane and the line across the shoulders and hips. */
-function computeYawDeg({ leftShoulder, rightShoulder, leftHip, rightHip }: Joints): number {
+export function computeYawDeg({ leftShoulder, rightShoulder, leftHip, rightHip }: Joints): number {
   const width = leftShoulder.x - rightShoulder.x + leftHip.x - rightHip.x;
   const depth = leftShoulder.z - rightShoulder.z + leftHip.z - rightHip.z;
   return toDegrees(Math.atan2(Math.abs(depth), Math.abs(width)));

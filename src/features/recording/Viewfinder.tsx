@@ -19,6 +19,7 @@ import { RecordingExit } from './RecordingExit';
 import { StorageSheet } from './StorageSheet';
 import { useCameraConnection } from './useCameraConnection';
 import { useFilmingDisplay } from './useFilmingDisplay';
+import { useIsUnsteady } from './useIsUnsteady';
 
 /** The Camera screen once the permission is granted. */
 export function Viewfinder({ setup }: { setup: FilmingSetup }): ReactNode {
@@ -34,6 +35,8 @@ export function Viewfinder({ setup }: { setup: FilmingSetup }): ReactNode {
   const isIdle = state.phase === 'idle';
   const problem = isIdle ? connection.failure : null;
   useFilmingDisplay(isFocused && !problem, isIdle);
+
+  const isUnsteady = useIsUnsteady(connection.isActive && !state.hasRep);
 
   const storageQuery = useAppQuery(['storageStatus'], getStorageStatus);
   const storage = storageQuery.data;
@@ -80,6 +83,7 @@ export function Viewfinder({ setup }: { setup: FilmingSetup }): ReactNode {
             setup={setup}
             state={state}
             canTrack={canTrack}
+            isUnsteady={isUnsteady}
             isReady={connection.isReady}
             onRecord={() => void recordAction.run()}
             onStop={() => controller.stop('lifter')}

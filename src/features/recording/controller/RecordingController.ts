@@ -1,4 +1,5 @@
 import { checkFraming } from '@/analysis/framing';
+import { createAngleWatcher } from '@/analysis/live/angleWatcher';
 import { createLiveAnalyzer, type LiveAnalyzer } from '@/analysis/live/liveAnalyzer';
 import type { Cue } from '@/analysis/setReport';
 import { MAX_VIDEO_DURATION_MS } from '@/domain/draft';
@@ -51,13 +52,16 @@ export class RecordingController {
   private state = INITIAL_RECORDING_STATE;
   private readonly listeners = new Set<() => void>();
   private filterFraming = createFramingFilter();
+  private readonly watchAngle: ReturnType<typeof createAngleWatcher>;
   private recording: ActiveRecording | null = null;
   private tickTimer: ReturnType<typeof setInterval> | undefined;
 
   constructor(
     private readonly services: Services,
     private readonly setup: FilmingSetup,
-  ) {}
+  ) {
+    this.watchAngle = createAngleWatcher(getAnalysisSetup(setup));
+  }
 
   readonly getState = (): RecordingState => this.state;
 
@@ -120,6 +124,10 @@ export class RecordingController {
         timeMs,
       );
       this.dispatch({ type: 'framingChanged', framing });
+      this.dispatch({
+        type: 'angleChanged',
+        requiredTurnDeg: this.watchAngle(frame.poseFrame, frame.size),
+      });
     }
     if (!recording || recording.result || !frame.isRecorded) return;
     recording.writer.addFrame(frame);

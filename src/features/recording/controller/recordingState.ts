@@ -18,11 +18,14 @@ export interface RecordingState {
   isHandsFree: boolean;
   /** The debounced framing, or null until the framing filter has a result. */
   framing: Framing | null;
+  /** The turn that the lifter needs to be seen from the selected angle; null unless it is clearly wrong. */
+  requiredTurnDeg: number | null;
   elapsedSec: number;
   /** Both are null outside the countdown. */
   countdownEndsAtMs: number | null;
   countdownSec: number | null;
   hasRep: boolean;
+  repCount: number;
   cue: Cue | null;
   /** Null unless the cue is on screen. */
   cueEndsAtMs: number | null;
@@ -36,6 +39,7 @@ export type RecordingEvent =
   | { type: 'startRequested'; isHandsFree: boolean }
   | { type: 'started'; draftId: string }
   | { type: 'framingChanged'; framing: Framing | null }
+  | { type: 'angleChanged'; requiredTurnDeg: number | null }
   | { type: 'trackingFailed' }
   | { type: 'timeAdvanced'; elapsedMs: number }
   | { type: 'repsCounted'; repCount: number }
@@ -48,10 +52,12 @@ export const INITIAL_RECORDING_STATE: RecordingState = {
   phase: 'idle',
   isHandsFree: false,
   framing: null,
+  requiredTurnDeg: null,
   elapsedSec: 0,
   countdownEndsAtMs: null,
   countdownSec: null,
   hasRep: false,
+  repCount: 0,
   cue: null,
   cueEndsAtMs: null,
   stopReason: null,
@@ -86,6 +92,8 @@ function getChanges(state: RecordingState, event: RecordingEvent): Partial<Recor
         : { draftId: event.draftId };
     case 'framingChanged':
       return { framing: event.framing };
+    case 'angleChanged':
+      return { requiredTurnDeg: event.requiredTurnDeg };
     case 'trackingFailed':
       return {
         isHandsFree: false,
@@ -104,7 +112,9 @@ function getChanges(state: RecordingState, event: RecordingEvent): Partial<Recor
     case 'repsCounted': {
       const minRepCount = state.phase === 'lifting' ? 1 : COUNTDOWN_SKIP_REP_COUNT;
       const hasSetStarted = isRecording(state) && event.repCount >= minRepCount;
-      return hasSetStarted ? { phase: 'lifting', hasRep: true, ...NO_COUNTDOWN } : {};
+      return hasSetStarted
+        ? { phase: 'lifting', hasRep: true, repCount: event.repCount, ...NO_COUNTDOWN }
+        : {};
     }
     case 'cueEmitted':
       return state.phase === 'lifting' && !state.cue

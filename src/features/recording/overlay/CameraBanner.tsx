@@ -2,7 +2,9 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Check from 'lucide-react-native/icons/check';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Vibrate from 'lucide-react-native/icons/vibrate';
 import Video from 'lucide-react-native/icons/video';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
@@ -28,6 +30,8 @@ const BANNER_STYLES: Record<BannerKind, { icon: Glyph; fill: ColorName }> = {
   inFrame: { icon: Check, fill: 'accent' },
   go: { icon: ArrowUp, fill: 'accent' },
   cue: { icon: AudioLines, fill: 'primary' },
+  wrongAngle: { icon: RotateCw, fill: 'flagged' },
+  unsteady: { icon: Vibrate, fill: 'flagged' },
   noTracking: { icon: Video, fill: 'flagged' },
 };
 

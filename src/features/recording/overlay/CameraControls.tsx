@@ -73,9 +73,14 @@ export function CameraControls({
   isReady,
   isLandscape,
   isTextHidden,
+  hasTime,
   onRecord,
   onStop,
-}: CameraControlsProps & { isLandscape: boolean; isTextHidden: boolean }): ReactNode {
+}: CameraControlsProps & {
+  isLandscape: boolean;
+  isTextHidden: boolean;
+  hasTime: boolean;
+}): ReactNode {
   const hasStarted = state.phase !== 'idle' && state.phase !== 'starting';
   const canRecord = state.phase === 'idle' && isReady;
   const canStop = isRecording(state);
@@ -84,7 +89,7 @@ export function CameraControls({
       <View style={styles.side}>
         {hasStarted ? (
           <FadeView isVisible={!isTextHidden}>
-            <ElapsedTime elapsedSec={state.elapsedSec} />
+            {hasTime && <ElapsedTime elapsedSec={state.elapsedSec} />}
           </FadeView>
         ) : (
           <IconButton label="Close" icon={X} size={SIDE_BUTTON_SIZE} onPress={navigateBack} />

@@ -8,8 +8,10 @@ import type { FilmingSetup } from '@/domain/filmingSetup';
 import { clamp } from '@/math/clamp';
 import { Text } from '@/ui/content/Text';
 import { Pressable } from '@/ui/controls/Pressable';
+import type { ColorName } from '@/ui/theme/colors';
 import { GUTTER, MIN_TOUCH_SIZE, RADII, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
+import { isRecording } from '../controller/recordingState';
 import { getBannerContent } from './bannerContent';
 import { CameraBanner, FULL_BANNER_HEIGHT } from './CameraBanner';
 import { CameraControls, type CameraControlsProps } from './CameraControls';
@@ -18,11 +20,14 @@ import { ControlScrim } from './ControlScrim';
 import { FadeView } from './FadeView';
 import { GuideArea, isGuideNeeded } from './GuideArea';
 import { ModeSelector } from './ModeSelector';
+import { RecordingPanel } from './RecordingPanel';
 import { useTextHiding } from './useTextHiding';
 
 const MIN_BANNER_HEIGHT = 76;
 const BANNER_HEIGHT_RATIO = 0.17;
 const MAX_BANNER_WIDTH = 420;
+/** The panel overflows the banner's box, so that the guide figure keeps its size. */
+const PANEL_HEIGHT_RATIO = 1.25;
 const CONTROL_COLUMN_WIDTH = 116;
 const ROUNDED_SCREEN_RADIUS = 46;
 /** Dims the camera preview, so that the guide figure has contrast against a white background. */
@@ -31,9 +36,10 @@ const GUIDE_BACKDROP_COLOR = '#00000059';
 interface CameraOverlayProps extends CameraControlsProps {
   setup: FilmingSetup;
   canTrack: boolean;
+  isUnsteady: boolean;
 }
 
-function InFrameBorder({ isVisible }: { isVisible: boolean }): ReactNode {
+function ScreenBorder({ isVisible, color }: { isVisible: boolean; color: ColorName }): ReactNode {
   const { colors } = useTheme();
   // Phones with a home bar have deeply rounded corners.
   const borderRadius = useSafeAreaInsets().bottom > 0 ? ROUNDED_SCREEN_RADIUS : RADII.tile;
@@ -42,14 +48,19 @@ function InFrameBorder({ isVisible }: { isVisible: boolean }): ReactNode {
       isVisible={isVisible}
       style={[
         StyleSheet.absoluteFill,
-        { zIndex: 2, borderRadius, borderWidth: 7, borderColor: colors.accent },
+        { zIndex: 2, borderRadius, borderWidth: 7, borderColor: colors[color] },
       ]}
     />
   );
 }
 
 /** Draws the banner, guide figure, caption and controls over the camera preview. */
-export function CameraOverlay({ setup, canTrack, ...controls }: CameraOverlayProps): ReactNode {
+export function CameraOverlay({
+  setup,
+  canTrack,
+  isUnsteady,
+  ...controls
+}: CameraOverlayProps): ReactNode {
   const { state } = controls;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -63,7 +74,9 @@ export function CameraOverlay({ setup, canTrack, ...controls }: CameraOverlayPro
   const bannerHeight = clamp(height * BANNER_HEIGHT_RATIO, MIN_BANNER_HEIGHT, FULL_BANNER_HEIGHT);
   const bottomPadding = Math.max(insets.bottom, SPACING.md);
   const exerciseName = useExercise(setup.exerciseId).name;
-  const banner = getBannerContent(state, { profileId: setup.profileId, canTrack });
+  const banner = getBannerContent(state, { setup, canTrack, isUnsteady });
+  const bannerWidth = Math.min(stageWidth, MAX_BANNER_WIDTH);
+  const isPanelVisible = banner === null && state.phase === 'lifting';
 
   const isGuideVisible = isGuideNeeded(state);
   const canSelectMode = state.phase === 'idle' && canTrack;
@@ -94,14 +107,18 @@ export function CameraOverlay({ setup, canTrack, ...controls }: CameraOverlayPro
         ]}
       >
         <FadeView
-          isVisible={banner !== null && (!isTextHidden || banner.kind === 'cue')}
+          isVisible={
+            banner?.kind === 'cue' || (!isTextHidden && (banner !== null || isPanelVisible))
+          }
           style={{ height: bannerHeight }}
         >
-          {banner && (
-            <CameraBanner
-              content={banner}
-              width={Math.min(stageWidth, MAX_BANNER_WIDTH)}
-              height={bannerHeight}
+          {banner && <CameraBanner content={banner} width={bannerWidth} height={bannerHeight} />}
+          {isPanelVisible && (
+            <RecordingPanel
+              repCount={state.framing === null ? null : state.repCount}
+              elapsedSec={state.elapsedSec}
+              width={bannerWidth}
+              height={bannerHeight * PANEL_HEIGHT_RATIO}
             />
           )}
         </FadeView>
@@ -144,9 +161,15 @@ export function CameraOverlay({ setup, canTrack, ...controls }: CameraOverlayPro
             {caption}
           </FadeView>
         )}
-        <CameraControls {...controls} isLandscape={isLandscape} isTextHidden={isTextHidden} />
+        <CameraControls
+          {...controls}
+          isLandscape={isLandscape}
+          isTextHidden={isTextHidden}
+          hasTime={!isPanelVisible}
+        />
       </View>
-      <InFrameBorder isVisible={banner?.kind === 'inFrame' || banner?.kind === 'go'} />
+      <ScreenBorder color="accent" isVisible={banner?.kind === 'inFrame' && !isRecording(state)} />
+      <ScreenBorder color="danger" isVisible={isRecording(state)} />
     </View>
   );
 }
