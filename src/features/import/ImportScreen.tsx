@@ -86,7 +86,10 @@ export function ImportScreen(): ReactNode {
       const { refusal, request } = step;
       const { icon, title, reason } = describeRefusal(refusal);
       const isAboutSpace = refusal.outcome === 'noSpace' || refusal.outcome === 'storageFull';
-      const isAboutContent = ['tooLong', 'noPerson', 'noReps'].includes(refusal.outcome);
+      // A decoder that fails halfway, unlike a file that will not open, may succeed the next time.
+      const isAboutContent =
+        ['tooLong', 'noPerson', 'noReps'].includes(refusal.outcome) ||
+        (refusal.outcome === 'unreadable' && !request);
       const footer = (
         <>
           {isAboutContent ? (

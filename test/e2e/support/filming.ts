@@ -39,6 +39,6 @@ export async function renderFigureVideo(page: Page, options: FigureVideoOptions)
 /** Selects file through the picker of the Import screen. */
 export async function pickVideo(page: Page, file: Parameters<FileChooser['setFiles']>[0]) {
   const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, /^Choose (a|another) video/).click();
+  await getButton(page, /^Choose (a|another) video|^Try again/).click();
   await (await fileChooser).setFiles(file);
 }
