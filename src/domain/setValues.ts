@@ -12,7 +12,7 @@ const MAX_STORED_WEIGHT = 2205;
 const MAX_STORED_REP_COUNT = 1000;
 export const MAX_DURATION_SEC = 24 * 60 * 60;
 export const MAX_DISTANCE_M = 1_000_000;
-export const MAX_RPE = 10;
+const MAX_RPE = 10;
 export const MAX_NAME_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 2000;
 
