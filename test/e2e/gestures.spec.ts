@@ -1,3 +1,4 @@
+import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { getButton, getField } from './support/locators';
 import { expect, test } from './support/preview';
 import { openFigureSet } from './support/report';
@@ -100,4 +101,21 @@ test('dragging a handle reorders a routine', async ({ page, preview }) => {
   await expect(handles.nth(1)).toHaveAccessibleName('Reorder Ab wheel');
   const getTop = async (index: number) => (await handles.nth(index).boundingBox())!.y;
   await expect.poll(async () => (await getTop(1)) - (await getTop(0))).toBeCloseTo(78, 0);
+});
+
+test('a drag along the narrow rep tiles selects the rep under it', async ({ page, preview }) => {
+  await preview.open();
+  const sequence = createSquatSequence({
+    profileId: 'back-squat',
+    repCount: 10,
+    framesPerSecond: 15,
+  });
+  await openFigureSet(page, { scenario: 'clean', sequence });
+  const firstTile = getButton(page, /^Rep 2,/);
+  const fromBox = (await firstTile.boundingBox())!;
+  const toBox = (await getButton(page, /^Rep 7,/).boundingBox())!;
+
+  await dragTouch(firstTile, toBox.x - fromBox.x, 0);
+
+  await expect(page.getByTestId('lead-sentence')).toContainText('rep 7 ');
 });
