@@ -69,12 +69,14 @@ export function createPad(from: Vector3, to: Vector3, supports: Rod[]): Pad {
   return { type: 'pad', from, to, width: 0.28, thickness: 0.06, supports };
 }
 
-export function createBench(backZ: number, frontZ: number, centerX: number): Pad {
+export function createBench(backZ: number, frontZ: number, centerX: number, topY?: number): Pad {
+  // A worklet's default parameter cannot read a captured value.
+  const height = topY ?? BENCH_HEIGHT;
   return createPad(
-    createVector(centerX, BENCH_HEIGHT, backZ),
-    createVector(centerX, BENCH_HEIGHT, frontZ),
+    createVector(centerX, height, backZ),
+    createVector(centerX, height, frontZ),
     [backZ + 0.09, frontZ - 0.09].flatMap((z) =>
-      createPost(createVector(centerX, BENCH_HEIGHT - 0.05, z)),
+      createPost(createVector(centerX, height - 0.05, z)),
     ),
   );
 }

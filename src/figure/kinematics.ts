@@ -26,7 +26,7 @@ import {
   type Skeleton,
 } from './skeleton';
 
-interface TorsoOptions {
+export interface TorsoOptions {
   pelvis: Vector3;
   /** Trunk angle from vertical; positive is forward. */
   leanDeg: number;

@@ -46,4 +46,6 @@ export const BONE_LENGTHS = {
   foot: Math.hypot(TOE_OFFSET.forward, TOE_OFFSET.down),
 };
 
+export const ARM_LENGTH = BONE_LENGTHS.upperArm + BONE_LENGTHS.forearm;
+
 export const HALF_WIDTHS = { hip: 0.088, shoulder: 0.188, head: 0.075 };

@@ -4,69 +4,104 @@ import { lerp, smoothstep } from '@/math/interpolation';
 import { addScaledVector, createVector, X_AXIS, Y_AXIS, type Vector3 } from '@/math/vector';
 import type { Deviation } from '../deviation';
 import { createBarbell, createPad, createPost, PLATE, type Pad } from '../equipment';
+import { assembleSkeleton, createTorso, getRemainingSpan, mapSides, solveArm } from '../kinematics';
 import {
-  assembleSkeleton,
-  createTorso,
-  extendBone,
-  getRemainingSpan,
-  mapSides,
-  createGroundedFoot,
-  solveArm,
-  type Leg,
-  type Torso,
-} from '../kinematics';
-import {
-  BONE_LENGTHS,
+  ARM_LENGTH,
   GRIP_DISTANCE,
   HALF_WIDTHS,
   SIDE_SIGNS,
   SIDES,
   type FigurePose,
-  type Pair,
 } from '../skeleton';
-import { getLiftWeight, type RepMoment } from './motion';
+import { getLiftWeight, solveMonotonic, type RepMoment } from './motion';
+import { NARROW_STANCE, solveStance, type LegAngles, type Stance } from './stance';
 
-interface HingeAngles {
-  shinLeanDeg: number;
-  thighLeanDeg: number;
-  leanDeg: number;
-  neckDeg: number;
-  heelLiftDeg: number;
+interface HingeStyle extends Stance {
+  gripX: number;
 }
 
-const START: HingeAngles = {
+interface HingeAngles extends LegAngles {
+  leanDeg: number;
+  neckDeg: number;
+}
+
+interface HingePose extends FigurePose {
+  barCenter: Vector3;
+}
+
+const CONVENTIONAL_STYLE: HingeStyle = { ...NARROW_STANCE, gripX: 0.25 };
+const SUMO_STYLE: HingeStyle = {
+  ...NARROW_STANCE,
+  ankleX: 0.4,
+  kneeX: 0.36,
+  toeOutDeg: 35,
+  gripX: 0.19,
+};
+/** kneeX of a sumo stance with straight legs. */
+const SUMO_LOCKOUT_KNEE_X = 0.25;
+
+const LOCKOUT = { shinLeanDeg: 2, thighLeanDeg: 0, leanDeg: -1 };
+const ROMANIAN_BOTTOM = { shinLeanDeg: -2, thighLeanDeg: -30, leanDeg: 72, neckDeg: -14 };
+/** Fraction of a depth deviation that is applied to the trunk; the thighs get the remainder. */
+const TRUNK_FLEXION_FRACTION = 0.75;
+const BAR_Z = NARROW_STANCE.ankleZ + 0.125;
+const ARM_REACH = ARM_LENGTH - 0.001;
+
+function solveHinge(style: HingeStyle, angles: HingeAngles): HingePose {
+  const { legs, pelvis } = solveStance(style, angles);
+  const torso = createTorso({ ...angles, pelvis });
+  // The bar moves forward when the shoulders are in front of BAR_Z.
+  const barZ = BAR_Z + 0.3 * Math.max(0, torso.chest.z - BAR_Z);
+  const horizontalSpan = Math.hypot(style.gripX - HALF_WIDTHS.shoulder, barZ - torso.chest.z);
+  const barY = torso.chest.y - getRemainingSpan(ARM_REACH, horizontalSpan) - GRIP_DISTANCE;
+  const barCenter = createVector(0, barY, barZ);
+  const palms = mapSides((_, sign) => addScaledVector(barCenter, X_AXIS, sign * style.gripX));
+  const arms = mapSides((side, sign) =>
+    solveArm(
+      torso.shoulders[side],
+      addScaledVector(palms[side], Y_AXIS, GRIP_DISTANCE),
+      createVector(sign * 0.5, 0, -1),
+    ),
+  );
+  return {
+    joints: assembleSkeleton(torso, legs, arms),
+    equipment: [createBarbell(barCenter, X_AXIS)],
+    palms,
+    barCenter,
+  };
+}
+
+/** Returns the start with the trunk lean at which the plates rest on the floor. */
+function solveFloorStart(
+  style: HingeStyle,
+  shinLeanDeg: number,
+  thighLeanDeg: number,
+): HingeAngles {
+  const getAngles = (leanDeg: number): HingeAngles => ({
+    shinLeanDeg,
+    thighLeanDeg,
+    leanDeg,
+    neckDeg: -16,
+    heelLiftDeg: 0,
+  });
+  const getBarHeight = (leanDeg: number): number =>
+    solveHinge(style, getAngles(leanDeg)).barCenter.y;
+  return getAngles(solveMonotonic(getBarHeight, PLATE.radius, 30, 90));
+}
+
+const KNEE_HEIGHT_START: HingeAngles = {
   shinLeanDeg: 4,
   thighLeanDeg: -47,
   leanDeg: 42,
   neckDeg: -8,
   heelLiftDeg: 0,
 };
-const LOCKOUT = { shinLeanDeg: 2, thighLeanDeg: 0, leanDeg: -1 };
-/** Fraction of a depth deviation that is applied to the trunk; the thighs get the remainder. */
-const TRUNK_FLEXION_FRACTION = 0.75;
-const ANKLE_Z = -0.04;
-const BAR_Z = ANKLE_Z + 0.125;
-const GRIP_X = 0.25;
-const ARM_REACH = BONE_LENGTHS.upperArm + BONE_LENGTHS.forearm - 0.001;
-
-function solveHinge(angles: HingeAngles): { torso: Torso; legs: Pair<Leg>; barCenter: Vector3 } {
-  const legs = mapSides((_, sign) => {
-    const foot = createGroundedFoot(sign * 0.13, ANKLE_Z, 10, angles.heelLiftDeg);
-    const knee = extendBone(foot.ankle, BONE_LENGTHS.shin, sign * 0.12, angles.shinLeanDeg);
-    return { knee, ...foot };
-  });
-  const hip = extendBone(legs.left.knee, BONE_LENGTHS.thigh, HALF_WIDTHS.hip, angles.thighLeanDeg);
-  const torso = createTorso({ ...angles, pelvis: createVector(0, hip.y, hip.z) });
-  // The bar moves forward when the shoulders are in front of BAR_Z.
-  const barZ = BAR_Z + 0.3 * Math.max(0, torso.chest.z - BAR_Z);
-  const horizontalSpan = Math.hypot(GRIP_X - HALF_WIDTHS.shoulder, barZ - torso.chest.z);
-  const barY = torso.chest.y - getRemainingSpan(ARM_REACH, horizontalSpan) - GRIP_DISTANCE;
-  return { torso, legs, barCenter: createVector(0, barY, barZ) };
-}
+const CONVENTIONAL_START = solveFloorStart(CONVENTIONAL_STYLE, 16, -76);
+const SUMO_START = solveFloorStart(SUMO_STYLE, 10, -80);
 
 /** Returns narrow stands for the plates; solid blocks would occlude the shins in a side view. */
 function createStands(): Pad[] {
-  const { y, z } = solveHinge(START).barCenter;
+  const { y, z } = solveHinge(CONVENTIONAL_STYLE, KNEE_HEIGHT_START).barCenter;
   const height = y - PLATE.radius;
   return SIDES.map((side) => {
     const x = (SIDE_SIGNS[side] * (PLATE.inner + PLATE.outer)) / 2;
@@ -82,7 +117,12 @@ function createStands(): Pad[] {
 
 const STANDS = createStands();
 
-export function getHalfDeadliftPose(moment: RepMoment, deviation: Required<Deviation>): FigurePose {
+/** The angles of a pull from start to LOCKOUT. */
+function getPullAngles(
+  start: HingeAngles,
+  moment: RepMoment,
+  deviation: Required<Deviation>,
+): HingeAngles {
   const { progress, isLifting } = moment;
   const topLeanDeg = LOCKOUT.leanDeg - TRUNK_FLEXION_FRACTION * deviation.depth;
   const topThighDeg = LOCKOUT.thighLeanDeg + (1 - TRUNK_FLEXION_FRACTION) * deviation.depth;
@@ -92,29 +132,54 @@ export function getHalfDeadliftPose(moment: RepMoment, deviation: Required<Devia
     isLifting && deviation.trunk !== 0
       ? smoothstep(0, 0.3, progress) * (1 - smoothstep(0.35, 1, progress))
       : 0;
-  const { torso, legs, barCenter } = solveHinge({
-    shinLeanDeg: lerp(lerp(START.shinLeanDeg, LOCKOUT.shinLeanDeg, progress), -8, hipRise),
-    thighLeanDeg: lerp(lerp(START.thighLeanDeg, topThighDeg, progress), -7, hipRise),
+  // The shins are upright before the bar passes the knees.
+  const shinLeanDeg = lerp(start.shinLeanDeg, LOCKOUT.shinLeanDeg, smoothstep(0, 0.4, progress));
+  return {
+    shinLeanDeg: lerp(shinLeanDeg, -8, hipRise),
+    thighLeanDeg: lerp(
+      lerp(start.thighLeanDeg, topThighDeg, progress),
+      start.thighLeanDeg + 40,
+      hipRise,
+    ),
     leanDeg: lerp(
-      lerp(START.leanDeg, topLeanDeg, progress),
-      START.leanDeg + deviation.trunk,
+      lerp(start.leanDeg, topLeanDeg, progress),
+      start.leanDeg + deviation.trunk,
       hipRise,
     ),
     neckDeg:
-      lerp(START.neckDeg, 0, progress) + deviation.headNeck * (1 - smoothstep(0.1, 1, progress)),
+      lerp(start.neckDeg, 0, progress) + deviation.headNeck * (1 - smoothstep(0.1, 1, progress)),
     heelLiftDeg: deviation.footing * getLiftWeight(moment),
-  });
-  const palms = mapSides((_, sign) => addScaledVector(barCenter, X_AXIS, sign * GRIP_X));
-  const arms = mapSides((side, sign) =>
-    solveArm(
-      torso.shoulders[side],
-      addScaledVector(palms[side], Y_AXIS, GRIP_DISTANCE),
-      createVector(sign * 0.5, 0, -1),
-    ),
-  );
-  return {
-    joints: assembleSkeleton(torso, legs, arms),
-    equipment: [...STANDS, createBarbell(barCenter, X_AXIS)],
-    palms,
   };
+}
+
+export function getHalfDeadliftPose(moment: RepMoment, deviation: Required<Deviation>): FigurePose {
+  const pose = solveHinge(CONVENTIONAL_STYLE, getPullAngles(KNEE_HEIGHT_START, moment, deviation));
+  return { ...pose, equipment: [...STANDS, ...pose.equipment] };
+}
+
+export function getDeadliftPose(moment: RepMoment, deviation: Required<Deviation>): FigurePose {
+  return solveHinge(CONVENTIONAL_STYLE, getPullAngles(CONVENTIONAL_START, moment, deviation));
+}
+
+export function getSumoDeadliftPose(moment: RepMoment, deviation: Required<Deviation>): FigurePose {
+  const kneeX = lerp(SUMO_STYLE.kneeX, SUMO_LOCKOUT_KNEE_X, moment.progress);
+  return solveHinge({ ...SUMO_STYLE, kneeX }, getPullAngles(SUMO_START, moment, deviation));
+}
+
+export function getRomanianDeadliftPose(
+  { progress }: RepMoment,
+  deviation: Required<Deviation>,
+): FigurePose {
+  // A knee bend is split between shin and thigh, and the trunk follows the thigh, so that the hip
+  // angle does not change. Less depth straightens hip and knee together, and keeps the knee's bend.
+  const halfBendDeg = deviation.kneePath / 2;
+  const { shinLeanDeg, thighLeanDeg, leanDeg, neckDeg } = ROMANIAN_BOTTOM;
+  const legRiseDeg = 0.2 * deviation.depth;
+  return solveHinge(CONVENTIONAL_STYLE, {
+    shinLeanDeg: lerp(LOCKOUT.shinLeanDeg, shinLeanDeg + halfBendDeg + legRiseDeg, progress),
+    thighLeanDeg: lerp(LOCKOUT.thighLeanDeg, thighLeanDeg - halfBendDeg + legRiseDeg, progress),
+    leanDeg: lerp(LOCKOUT.leanDeg, leanDeg - halfBendDeg - deviation.depth + legRiseDeg, progress),
+    neckDeg: (neckDeg + deviation.headNeck) * progress,
+    heelLiftDeg: deviation.footing * smoothstep(0.3, 0.95, progress),
+  });
 }

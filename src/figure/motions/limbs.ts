@@ -1,8 +1,8 @@
 'worklet';
 
 import { cosDeg, sinDeg, toDegrees } from '@/math/angles';
-import { addVectors, addScaledVector, createVector, type Vector3 } from '@/math/vector';
-import { createDumbbell, type Dumbbell } from '../equipment';
+import { addVectors, addScaledVector, createVector, Y_AXIS, type Vector3 } from '@/math/vector';
+import { createDumbbell, type Bar, type Dumbbell } from '../equipment';
 import {
   createFoot,
   extendBone,
@@ -10,16 +10,30 @@ import {
   getRemainingSpan,
   mapSides,
   createGroundedFoot,
+  createTorso,
+  solveArm,
   solveLeg,
   type Arm,
   type Leg,
   type Torso,
+  type TorsoOptions,
 } from '../kinematics';
-import { BONE_LENGTHS, SIDE_SIGNS, SIDES, type Pair, type Side } from '../skeleton';
-import { solveMonotonic } from './motion';
+import { BONE_LENGTHS, GRIP_DISTANCE, SIDE_SIGNS, SIDES, type Pair, type Side } from '../skeleton';
+import { getSwingWeight, solveMonotonic } from './motion';
 
 /** A foot displacement whose side and front projections both have length 1. */
 const FOOT_STEP = createVector(-0.6, 0.8, 0.6);
+
+/** A standing torso whose lean swings through swingDeg as the weight rises. */
+export function createSwingingTorso(
+  progress: number,
+  swingDeg: number,
+  head: Pick<TorsoOptions, 'neckDeg' | 'shrug'>,
+): Torso {
+  const leanDeg = 3 + swingDeg * getSwingWeight(progress);
+  // The hips counter the swing to keep the weight over the feet.
+  return createTorso({ ...head, pelvis: createVector(0, 0.941, 0.02 - 0.005 * leanDeg), leanDeg });
+}
 
 export function createStandingLegs(torso: Torso): Pair<Leg> {
   return mapSides((side, sign) =>
@@ -119,6 +133,23 @@ export function createTrailingArms(
   const rightProgress =
     tiltDeg === 0 ? progress : solveMonotonic(getTiltDeg, tiltDeg, progress, trailingLimit);
   return { left, right: getArm('right', rightProgress) };
+}
+
+/** Both arms under a bar. elbowPole is the direction in which the left elbow bends. */
+export function solveBarGrip(
+  torso: Torso,
+  { center, axis }: Pick<Bar, 'center' | 'axis'>,
+  gripX: number,
+  elbowPole: Vector3,
+): { arms: Pair<Arm>; palms: Pair<Vector3> } {
+  const palms = mapSides((_, sign) => addScaledVector(center, axis, sign * gripX));
+  const arms = mapSides((side, sign) =>
+    solveArm(torso.shoulders[side], addScaledVector(palms[side], Y_AXIS, -GRIP_DISTANCE), {
+      ...elbowPole,
+      x: sign * elbowPole.x,
+    }),
+  );
+  return { arms, palms };
 }
 
 export function createDumbbells(arms: Pair<Arm>, axis: Vector3): Dumbbell[] {

@@ -45,6 +45,8 @@ interface PressStyle {
   elevationDeg: [number, number];
   /** The wrist's x with the upper arm vertical and with it level. */
   wristX: [number, number];
+  /** The upper arm's angle from straight out toward the hips, at the bottom. */
+  tuckDeg: number;
 }
 
 /** Distance from the spine to the surface of the back, in meters. */
@@ -52,9 +54,29 @@ const BACK_DEPTH = 0.115;
 const PELVIS = createVector(0, BENCH_HEIGHT + BACK_DEPTH, 0.14);
 const ANKLE_Z = 0.52;
 
-const DUMBBELL_STYLE: PressStyle = { leanDeg: -90, elevationDeg: [82, -16], wristX: [0.17, 0.42] };
+const DUMBBELL_STYLE: PressStyle = {
+  leanDeg: -90,
+  elevationDeg: [82, -16],
+  wristX: [0.17, 0.42],
+  tuckDeg: 34,
+};
 const INCLINE_STYLE: PressStyle = { ...DUMBBELL_STYLE, leanDeg: -55, elevationDeg: [82, -24] };
-const BARBELL_STYLE: PressStyle = { leanDeg: -90, elevationDeg: [68, -30], wristX: [0.38, 0.38] };
+const BARBELL_STYLE: PressStyle = {
+  ...DUMBBELL_STYLE,
+  elevationDeg: [68, -30],
+  wristX: [0.38, 0.38],
+};
+const INCLINE_BARBELL_STYLE: PressStyle = {
+  ...BARBELL_STYLE,
+  leanDeg: INCLINE_STYLE.leanDeg,
+  elevationDeg: [68, -38],
+};
+const CLOSE_GRIP_STYLE: PressStyle = {
+  ...BARBELL_STYLE,
+  elevationDeg: [84, -26],
+  wristX: [0.22, 0.22],
+  tuckDeg: 66,
+};
 
 function createInclineBench(): Pad[] {
   const { leanDeg } = INCLINE_STYLE;
@@ -93,7 +115,7 @@ function solveLyingPress(
     const elevationDeg = lerp(topDeg, bottomDeg + deviation.depth, armProgress);
     return createPressingArm(torso.shoulders[side], side, {
       elevationDeg,
-      tuckDeg: lerp(8, 34, armProgress),
+      tuckDeg: lerp(8, style.tuckDeg, armProgress),
       wristX: lerp(style.wristX[0], style.wristX[1], cosDeg(elevationDeg)),
     });
   };
@@ -115,15 +137,38 @@ export function getInclinePressPose(moment: RepMoment, deviation: Required<Devia
   return { joints, equipment: [...INCLINE_BENCH, ...createDumbbells(arms, X_AXIS)] };
 }
 
-export function getBarbellBenchPressPose(
+function solveBarbellPress(
+  style: PressStyle,
+  bench: Pad[],
   moment: RepMoment,
   deviation: Required<Deviation>,
 ): FigurePose {
-  const { joints, arms } = solveLyingPress(BARBELL_STYLE, moment, deviation);
+  const { joints, arms } = solveLyingPress(style, moment, deviation);
   const palms = mapSides((side) => addScaledVector(arms[side].wrist, Y_AXIS, GRIP_DISTANCE));
   const barbell = createBarbell(
     getMidpoint(palms.left, palms.right),
     getDirection(palms.right, palms.left),
   );
-  return { joints, equipment: [FLAT_BENCH, barbell], palms };
+  return { joints, equipment: [...bench, barbell], palms };
+}
+
+export function getBarbellBenchPressPose(
+  moment: RepMoment,
+  deviation: Required<Deviation>,
+): FigurePose {
+  return solveBarbellPress(BARBELL_STYLE, [FLAT_BENCH], moment, deviation);
+}
+
+export function getInclineBenchPressPose(
+  moment: RepMoment,
+  deviation: Required<Deviation>,
+): FigurePose {
+  return solveBarbellPress(INCLINE_BARBELL_STYLE, INCLINE_BENCH, moment, deviation);
+}
+
+export function getCloseGripBenchPressPose(
+  moment: RepMoment,
+  deviation: Required<Deviation>,
+): FigurePose {
+  return solveBarbellPress(CLOSE_GRIP_STYLE, [FLAT_BENCH], moment, deviation);
 }

@@ -12,9 +12,10 @@ import {
   createPressingArm,
   createSeatedLegs,
   createStandingLegs,
+  createSwingingTorso,
   createTrailingArms,
 } from './limbs';
-import { getLiftWeight, getSwingWeight, type RepMoment } from './motion';
+import { getLiftWeight, type RepMoment } from './motion';
 
 const RAISE_ELEVATION_DEG = { bottom: -78, top: -2 };
 const PRESS_ELEVATION_DEG = { bottom: -24, top: 76 };
@@ -36,11 +37,7 @@ export function getLateralRaisePose(
   { progress }: RepMoment,
   deviation: Required<Deviation>,
 ): FigurePose {
-  const leanDeg = 3 + deviation.trunk * getSwingWeight(progress);
-  const torso = createTorso({
-    // The hips counter the swing to keep the weight over the feet.
-    pelvis: createVector(0, 0.941, 0.02 - 0.005 * leanDeg),
-    leanDeg,
+  const torso = createSwingingTorso(progress, deviation.trunk, {
     neckDeg: -2,
     shrug: (-deviation.headNeck / 100) * BONE_LENGTHS.trunk * smoothstep(0.2, 1, progress),
   });

@@ -2,9 +2,9 @@
 
 import { sinDeg } from '@/math/angles';
 import { lerp, smoothstep } from '@/math/interpolation';
-import { addScaledVector, createVector, Z_AXIS } from '@/math/vector';
+import { addScaledVector, addVectors, createVector, scaleVector, Z_AXIS } from '@/math/vector';
 import type { Deviation } from '../deviation';
-import { BENCH_HEIGHT, createBarbell, createBench } from '../equipment';
+import { BENCH_HEIGHT, createBarbell, createBench, createDumbbell } from '../equipment';
 import {
   assembleSkeleton,
   createFoot,
@@ -47,6 +47,11 @@ const BARBELL_STYLE: SquatStyle = {
   kneeX: [0.143, 0.2],
   trunkLeanDeg: [6, 33],
 };
+const FRONT_LOADED_STYLE: SquatStyle = {
+  ...BARBELL_STYLE,
+  shinLeanDeg: [3, 36],
+  trunkLeanDeg: [0, 22],
+};
 const SPLIT_STYLE: SquatStyle = {
   ankleX: 0.11,
   ankleZ: 0.44,
@@ -58,6 +63,9 @@ const SPLIT_STYLE: SquatStyle = {
 };
 
 const BAR_GRIP_X = 0.41;
+const FRONT_RACK_GRIP_X = 0.27;
+/** The box's top is under the hips at the bottom of a clean rep. */
+const BOX = createBench(-0.52, -0.2, 0, 0.36);
 
 /** Builds the body upward from the left foot. */
 function solveSquat(
@@ -126,6 +134,47 @@ export function getBackSquatPose(moment: RepMoment, deviation: Required<Deviatio
     joints: assembleSkeleton(torso, { left: leftLeg, right: mirrorLeg(leftLeg) }, arms),
     equipment: [createBarbell(barCenter, shoulderAxis)],
     palms,
+  };
+}
+
+export function getBoxSquatPose(moment: RepMoment, deviation: Required<Deviation>): FigurePose {
+  const pose = getBackSquatPose(moment, deviation);
+  return { ...pose, equipment: [BOX, ...pose.equipment] };
+}
+
+export function getFrontSquatPose(moment: RepMoment, deviation: Required<Deviation>): FigurePose {
+  const { torso, leftLeg } = solveSquat(FRONT_LOADED_STYLE, moment, deviation);
+  const { chest, up, forward, shoulderAxis } = torso;
+  const barCenter = addScaledVector(addScaledVector(chest, up, 0.06), forward, 0.075);
+  const palms = mapSides((_, sign) =>
+    addScaledVector(barCenter, shoulderAxis, sign * FRONT_RACK_GRIP_X),
+  );
+  const wristOffset = addScaledVector(scaleVector(up, 0.035), forward, 0.04);
+  const elbowPole = addScaledVector(forward, up, -0.8);
+  const arms = mapSides((side) =>
+    solveArm(torso.shoulders[side], addVectors(palms[side], wristOffset), elbowPole),
+  );
+  return {
+    joints: assembleSkeleton(torso, { left: leftLeg, right: mirrorLeg(leftLeg) }, arms),
+    equipment: [createBarbell(barCenter, shoulderAxis)],
+    palms,
+  };
+}
+
+export function getGobletSquatPose(moment: RepMoment, deviation: Required<Deviation>): FigurePose {
+  const { torso, leftLeg } = solveSquat(FRONT_LOADED_STYLE, moment, deviation);
+  const { chest, up, forward, shoulderAxis } = torso;
+  const center = addScaledVector(addScaledVector(chest, up, -0.1), forward, 0.2);
+  const arms = mapSides((side, sign) =>
+    solveArm(
+      torso.shoulders[side],
+      addScaledVector(center, shoulderAxis, sign * 0.075),
+      addScaledVector(scaleVector(up, -1), shoulderAxis, sign * 0.15),
+    ),
+  );
+  return {
+    joints: assembleSkeleton(torso, { left: leftLeg, right: mirrorLeg(leftLeg) }, arms),
+    equipment: [createDumbbell(center, up)],
   };
 }
 

@@ -20,28 +20,18 @@ import {
   createFrameRod,
   type Equipment,
 } from '../equipment';
-import {
-  assembleSkeleton,
-  createTorso,
-  getPelvisBelow,
-  mapSides,
-  solveArm,
-  type Arm,
-  type Torso,
-} from '../kinematics';
-import {
-  BONE_LENGTHS,
-  GRIP_DISTANCE,
-  SIDE_SIGNS,
-  SIDES,
-  type FigurePose,
-  type Pair,
-} from '../skeleton';
-import { createHangingLegs, createSeatedLegs } from './limbs';
+import { assembleSkeleton, createTorso, getPelvisBelow } from '../kinematics';
+import { ARM_LENGTH, GRIP_DISTANCE, SIDE_SIGNS, SIDES, type FigurePose } from '../skeleton';
+import { createHangingLegs, createSeatedLegs, solveBarGrip } from './limbs';
 import { getSwingWeight, type RepMoment } from './motion';
 
-const ARM_LENGTH = BONE_LENGTHS.upperArm + BONE_LENGTHS.forearm;
-const GRIP_X = 0.37;
+interface Grip {
+  x: number;
+  elbowPole: Vector3;
+}
+
+const WIDE_GRIP: Grip = { x: 0.37, elbowPole: createVector(0.7, -1, 0.3) };
+const UNDERHAND_GRIP: Grip = { x: 0.2, elbowPole: createVector(0.15, -1, 0.6) };
 /** The wrists' height above the shoulders with the arms straight and at the end of the pull. */
 const WRIST_RISE = { start: 0.522, end: 0.02 };
 
@@ -68,22 +58,6 @@ function getBarOffset(progress: number, depthDeviationPercent: number): Vector3 
   return createVector(0, rise + GRIP_DISTANCE, lerp(0.04, 0.17, sinDeg(90 * travel)));
 }
 
-function solveBarGrip(
-  torso: Torso,
-  center: Vector3,
-  axis: Vector3,
-): { arms: Pair<Arm>; palms: Pair<Vector3> } {
-  const palms = mapSides((_, sign) => addScaledVector(center, axis, sign * GRIP_X));
-  const arms = mapSides((side, sign) =>
-    solveArm(
-      torso.shoulders[side],
-      addScaledVector(palms[side], Y_AXIS, -GRIP_DISTANCE),
-      createVector(sign * 0.7, -1, 0.3),
-    ),
-  );
-  return { arms, palms };
-}
-
 export function getLatPulldownPose(
   { progress }: RepMoment,
   deviation: Required<Deviation>,
@@ -96,7 +70,7 @@ export function getLatPulldownPose(
   const tiltDeg = deviation.symmetry * progress;
   const axis = createVector(cosDeg(tiltDeg), sinDeg(tiltDeg), 0);
   const center = addVectors(torso.chest, getBarOffset(progress, deviation.depth));
-  const { arms, palms } = solveBarGrip(torso, center, axis);
+  const { arms, palms } = solveBarGrip(torso, { center, axis }, WIDE_GRIP.x, WIDE_GRIP.elbowPole);
   const pulley = createFrameRod(
     addScaledVector(PULLEY, X_AXIS, -0.05),
     addScaledVector(PULLEY, X_AXIS, 0.05),
@@ -108,7 +82,11 @@ export function getLatPulldownPose(
   };
 }
 
-export function getPullUpPose({ progress }: RepMoment, deviation: Required<Deviation>): FigurePose {
+function solvePullUp(
+  grip: Grip,
+  { progress }: RepMoment,
+  deviation: Required<Deviation>,
+): FigurePose {
   const leanDeg = -8 + deviation.trunk * getSwingWeight(progress);
   const chest = subtractVectors(PULL_UP_BAR, getBarOffset(progress, deviation.depth));
   const torso = createTorso({
@@ -117,7 +95,20 @@ export function getPullUpPose({ progress }: RepMoment, deviation: Required<Devia
     neckDeg: (-6 + deviation.headNeck) * progress,
     tiltDeg: deviation.symmetry * progress,
   });
-  const { arms, palms } = solveBarGrip(torso, PULL_UP_BAR, X_AXIS);
+  const { arms, palms } = solveBarGrip(
+    torso,
+    { center: PULL_UP_BAR, axis: X_AXIS },
+    grip.x,
+    grip.elbowPole,
+  );
   const legs = createHangingLegs(torso, -1 - 1.2 * leanDeg, 42);
   return { joints: assembleSkeleton(torso, legs, arms), equipment: PULL_UP_RIG, palms };
+}
+
+export function getPullUpPose(moment: RepMoment, deviation: Required<Deviation>): FigurePose {
+  return solvePullUp(WIDE_GRIP, moment, deviation);
+}
+
+export function getChinUpPose(moment: RepMoment, deviation: Required<Deviation>): FigurePose {
+  return solvePullUp(UNDERHAND_GRIP, moment, deviation);
 }

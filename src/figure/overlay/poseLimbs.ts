@@ -8,7 +8,7 @@ import {
   subtractVectors,
   type Vector3,
 } from '@/math/vector';
-import { BONE_LENGTHS, SIDE_SIGNS, SIDES, type Side, type Skeleton } from '../skeleton';
+import { ARM_LENGTH, BONE_LENGTHS, SIDE_SIGNS, SIDES, type Side, type Skeleton } from '../skeleton';
 import type { ChannelValues } from './channels';
 import {
   setBoneLean,
@@ -22,8 +22,6 @@ import {
   solveLimb,
   rotateJoints,
 } from './rig';
-
-const ARM_LENGTH = BONE_LENGTHS.upperArm + BONE_LENGTHS.forearm;
 
 /** Sets the x of a joint and translates its children. Bone lengths are not preserved. */
 function setJointX(rig: Skeleton, side: Side, part: 'knee' | 'ankle', x: number): void {
