@@ -1,4 +1,4 @@
-import { PROFILES } from '@/exercises/profiles/catalog';
+import { BASE_PROFILES } from '@/exercises/profiles/catalog';
 import { getOfferedAngles } from '@/exercises/visibility';
 import { createDemonstrationSet } from './demonstrationSet';
 import { projectFrame, projectSet } from './projectSet';
@@ -47,7 +47,7 @@ describe('createDemonstrationSet', () => {
 });
 
 describe('projectSet', () => {
-  test.each(PROFILES)('keeps every keypoint of every fault of $id in frame', (profile) => {
+  test.each(BASE_PROFILES)('keeps every keypoint of every fault of $id in frame', (profile) => {
     const faults = profile.faults.map((_, index) => ({ repIndex: index, faultIndex: index }));
 
     const coordinates = getOfferedAngles(profile)

@@ -33,12 +33,16 @@ export function measureSkeleton(joints: Skeleton, start: Skeleton = joints): Tru
   const ankleGap = joints.leftAnkle.x - ankle.x;
   const kneeGap = joints.leftKnee.x - knee.x;
   const step = Math.hypot(ankle.y - start.rightAnkle.y, ankle.z - start.rightAnkle.z);
+  const handHeight = (100 * (wrist.y - shoulder.y)) / (upperArm + forearm);
   return {
     thighAngle: getElevationDeg(knee, hip),
     hipAngle: 180 - (trunkLean - getLeanDeg(knee, hip)),
     armElevation: toDegrees(Math.asin((elbow.y - joints.rightShoulder.y) / upperArm)),
     shoulderExtension: getLeanDeg(elbow, joints.rightShoulder) - trunkLean,
-    pullDistance: (100 * (wrist.y - shoulder.y)) / (upperArm + forearm),
+    pullDistance: handHeight,
+    pressHeight: handHeight,
+    curlHeight: handHeight,
+    kneeBend: getLeanDeg(ankle, knee) - getLeanDeg(knee, hip),
     trunkLean,
     bodyLineAngle: getLeanDeg(ankle, hip) - trunkLean,
     hipElevation: getElevationDeg(shoulder, hip),

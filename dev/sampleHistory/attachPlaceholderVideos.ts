@@ -1,4 +1,4 @@
-import { PROFILE_IDS } from '@/exercises/identifiers';
+import { PROFILE_IDS } from '@/exercises/profiles/catalog';
 import type { Services } from '@/services/services';
 import { getVideoFileName } from '@/useCases/filming/videoFiles';
 

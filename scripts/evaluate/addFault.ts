@@ -23,7 +23,7 @@ import { createJoints, mapJoints } from './sequenceTransforms';
 const POSSIBLE_RANGES: Partial<Record<PoseMeasurementId, readonly [number, number]>> = {
   thighAngle: [-60, 65],
   trunkLean: [-70, 100],
-  hipAngle: [135, 200],
+  hipAngle: [40, 200],
   armElevation: [-70, 45],
   shoulderExtension: [-30, 70],
   pullDistance: [-50, 70],

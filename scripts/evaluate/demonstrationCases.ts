@@ -1,6 +1,6 @@
 import type { DemonstrationSetOptions } from '@/dev/figure/demonstrationSet';
 import type { CameraAngle, Metric } from '@/exercises/identifiers';
-import { PROFILES } from '@/exercises/profiles/catalog';
+import { BASE_PROFILES } from '@/exercises/profiles/catalog';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { getMetricVisibility } from '@/exercises/visibility';
 
@@ -34,7 +34,7 @@ export function createCleanCase(
   return { name: `${profile.id} ${cameraAngle} clean`, options, faultMetric: null };
 }
 
-export const FAULT_CASES: readonly DemonstrationCase[] = PROFILES.flatMap((profile) =>
+export const FAULT_CASES: readonly DemonstrationCase[] = BASE_PROFILES.flatMap((profile) =>
   profile.faults.map(({ label, metric }, faultIndex) => {
     const cameraAngle = getVisibleAngle(profile, metric);
     const { options } = createCleanCase(profile, cameraAngle);
@@ -47,7 +47,7 @@ export const FAULT_CASES: readonly DemonstrationCase[] = PROFILES.flatMap((profi
 );
 
 /** Each exercise from its recommended angles, and each squat from both angles that show its depth. */
-export const CLEAN_CASES: readonly DemonstrationCase[] = PROFILES.flatMap((profile) => {
+export const CLEAN_CASES: readonly DemonstrationCase[] = BASE_PROFILES.flatMap((profile) => {
   const squatAngles = profile.pattern === 'squat' ? profile.metrics.depth?.visibleAngles : [];
   const angles = new Set([profile.recommendedAngles[0], ...(squatAngles ?? [])]);
   return [...angles].map((cameraAngle) => createCleanCase(profile, cameraAngle));

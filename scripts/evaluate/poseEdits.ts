@@ -50,6 +50,9 @@ const leanTrunk: PoseEdit = (points, angleDeg) =>
     angleDeg,
   );
 
+const raiseHands: PoseEdit = (points, percent, { lengths: { arm } }) =>
+  shiftPoints(selectPoints(points, /Elbow|Wrist/), 0, (arm * percent) / 100);
+
 function createTiltEdit(bodyPart: 'Shoulder' | 'Wrist'): PoseEdit {
   return (points, angleDeg) => {
     const pair = [points[`left${bodyPart}`], points[`right${bodyPart}`]] as const;
@@ -85,8 +88,15 @@ export const POSE_EDITS: Partial<Record<PoseMeasurementId, PoseEdit>> = {
       rotatePoints(arm, points[`${side}Shoulder`], angleDeg);
     }
   },
-  pullDistance: (points, percent, { lengths: { arm } }) =>
-    shiftPoints(selectPoints(points, /Elbow|Wrist/), 0, (arm * percent) / 100),
+  pullDistance: raiseHands,
+  pressHeight: raiseHands,
+  curlHeight: (points, percent, { lengths: { arm } }) =>
+    shiftPoints(selectPoints(points, /Wrist/), 0, (arm * percent) / 100),
+  kneeBend: (points, angleDeg) => {
+    for (const side of SIDES) {
+      rotatePoints([points[`${side}Ankle`], points[`${side}Toe`]], points[`${side}Knee`], angleDeg);
+    }
+  },
   kneeNarrowing: ({ leftKnee, rightKnee }, percent, { lengths, view }) => {
     const travel = (lengths.thigh * percent) / 100 / view.lateralScale;
     const dx = Math.sign(rightKnee.x - leftKnee.x) * travel;

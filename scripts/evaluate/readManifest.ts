@@ -1,7 +1,8 @@
 import { type } from 'arktype';
 import { readFileSync } from 'node:fs';
 
-import { type AnalysisSetup, CAMERA_ANGLES, METRICS, PROFILE_IDS } from '@/exercises/identifiers';
+import { type AnalysisSetup, CAMERA_ANGLES, METRICS } from '@/exercises/identifiers';
+import { PROFILE_IDS } from '@/exercises/profiles/catalog';
 import { assertReadableFile } from '../video/assertReadableFile';
 import { InputError } from '../video/inputError';
 

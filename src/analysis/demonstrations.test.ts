@@ -1,5 +1,10 @@
 import { getMetricCue } from '@/exercises/labels';
-import { PROFILES, getProfile } from '@/exercises/profiles/catalog';
+import {
+  BASE_PROFILE_IDS,
+  BASE_PROFILES,
+  getProfile,
+  PROFILE_IDS,
+} from '@/exercises/profiles/catalog';
 import { getFlaggedMetrics } from '@/scripts/evaluate/clip';
 import {
   createCleanCase,
@@ -13,7 +18,7 @@ import { findAngleMismatch } from './cameraAngle';
 import { replayLiveCue } from './live/liveAnalyzer';
 
 const REP_COUNT = 4;
-const CLEAN_CASES = PROFILES.flatMap((profile) =>
+const CLEAN_CASES = BASE_PROFILES.flatMap((profile) =>
   profile.supportedAngles.map((cameraAngle) => createCleanCase(profile, cameraAngle)),
 );
 
@@ -64,3 +69,16 @@ describe.each(CLEAN_CASES)('$name', ({ options }) => {
     expect(findAngleMismatch(sequence, options)).toBeNull();
   });
 });
+
+test.each(PROFILE_IDS.filter((profileId) => !BASE_PROFILE_IDS.includes(profileId)))(
+  'the variation %s has every rep and no flag',
+  (profileId) => {
+    const options = { profileId, cameraAngle: getProfile(profileId).recommendedAngles[0] };
+    const report = analyzeSequence(createSequence(options), options);
+    expect([report.status, report.reps.length, getFlaggedMetrics(report)]).toEqual([
+      'analysed',
+      REP_COUNT,
+      [],
+    ]);
+  },
+);

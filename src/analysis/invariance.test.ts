@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { PROFILE_IDS } from '@/exercises/identifiers';
+import { BASE_PROFILE_IDS } from '@/exercises/profiles/catalog';
 import { getFlaggedMetrics } from '@/scripts/evaluate/clip';
 import { FAULT_CASES, FAULT_REP_INDEX } from '@/scripts/evaluate/demonstrationCases';
 import {
@@ -111,7 +111,7 @@ test('arbitrary keypoints give a report that is equal after a JSON round trip', 
   });
   const frameList = fc.array(frame, { maxLength: 120, size: 'max' });
   const setups = fc.record({
-    profileId: fc.constantFrom(...PROFILE_IDS),
+    profileId: fc.constantFrom(...BASE_PROFILE_IDS),
     cameraAngle: fc.constantFrom('side', 'oblique', 'front'),
   });
   fc.assert(

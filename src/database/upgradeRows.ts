@@ -2,7 +2,8 @@ import { Q } from '@nozbe/watermelondb';
 
 import { createSession } from '@/domain/session';
 import { createLoggedSet, type WorkoutSet } from '@/domain/workoutSet';
-import { PROFILE_IDS, type ProfileId } from '@/exercises/identifiers';
+import type { ProfileId } from '@/exercises/identifiers';
+import { PROFILE_IDS } from '@/exercises/profiles/catalog';
 import type { Reader } from './reader';
 import type { Repositories } from './repositories/createRepositories';
 import { draftsTable, reportsTable, sessionsTable, setsTable, type Table } from './tables';

@@ -1,6 +1,5 @@
 import { type } from 'arktype';
 
-import { PROFILE_IDS } from '@/exercises/identifiers';
 import {
   BODY_AREAS,
   EQUIPMENT_TYPES,
@@ -9,6 +8,7 @@ import {
   type LoggingMode,
 } from '@/exercises/library/exercise';
 import { normalizeName } from '@/exercises/library/nameWords';
+import { PROFILE_IDS } from '@/exercises/profiles/catalog';
 import { nameSchema } from './setValues';
 
 /** What the lifter chooses for a custom exercise. */

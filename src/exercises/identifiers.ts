@@ -1,20 +1,4 @@
-export const PROFILE_IDS = [
-  'bodyweight-squat',
-  'bulgarian-split-squat',
-  'back-squat',
-  'push-up',
-  'dips',
-  'dumbbell-bench-press',
-  'incline-dumbbell-press',
-  'barbell-bench-press',
-  'lateral-raise',
-  'seated-dumbbell-shoulder-press',
-  'half-deadlift',
-  'single-arm-row',
-  'seated-cable-row',
-  'lat-pulldown',
-  'pull-up',
-] as const;
+import type { ProfileId } from './profiles/catalog';
 
 export const CAMERA_ANGLES = ['side', 'oblique', 'front', 'foot'] as const;
 
@@ -30,7 +14,7 @@ export const METRICS = [
   'consistency',
 ] as const;
 
-export type ProfileId = (typeof PROFILE_IDS)[number];
+export type { ProfileId };
 export type CameraAngle = (typeof CAMERA_ANGLES)[number];
 export type Metric = (typeof METRICS)[number];
 

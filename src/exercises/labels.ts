@@ -41,6 +41,7 @@ const METRIC_TITLES: Record<Metric, string> = {
 };
 
 export function getMetricTitle(profile: AnalysisProfile | null, metric: Metric): string {
+  if (profile && getMetricMeasurementId(profile, metric) === 'kneeBend') return 'Knee bend';
   return metric === 'depth' && profile?.pattern === 'squat' ? 'Depth' : METRIC_TITLES[metric];
 }
 

@@ -47,6 +47,13 @@ const KNEE_TRAVEL = {
   isFaultOnlyNearZero: true,
   wording: MORE_OR_LESS,
 } as const;
+const HAND_HEIGHT = {
+  name: 'hand height',
+  unit: 'percent',
+  plane: 'vertical',
+  bodyParts: ['shoulder', 'elbow', 'wrist'],
+  wording: HIGHER_OR_LOWER,
+} as const;
 const SAGITTAL_ANGLE = { unit: 'degree', plane: 'sagittal' } as const;
 const TILT = { unit: 'degree', plane: 'frontal', tolerance: 6, wording: MORE_OR_LESS } as const;
 
@@ -91,6 +98,17 @@ const MEASUREMENTS = {
     tolerance: 10,
     bodyParts: ['shoulder', 'elbow', 'wrist'],
     cue: 'Finish the pull',
+    wording: MORE_OR_LESS,
+  },
+  pressHeight: { ...HAND_HEIGHT, tolerance: 10, cue: 'Lock it out' },
+  // The top of a curl has no lockout, and moves with the elbow.
+  curlHeight: { ...HAND_HEIGHT, tolerance: 20, cue: 'All the way up' },
+  kneeBend: {
+    ...SAGITTAL_ANGLE,
+    name: 'knee bend',
+    tolerance: 12,
+    bodyParts: ['hip', 'knee', 'ankle'],
+    cue: 'Knees steady',
     wording: MORE_OR_LESS,
   },
   trunkLean: {

@@ -11,17 +11,19 @@ export interface VisibleMetric extends MetricDefinition {
   metric: PoseMetric;
 }
 
+const BEND_ALONG_SIGHT_LINE = 'The bend points toward the camera.';
 const ALONG_SIGHT_LINE = 'Forward and backward movement is along the camera’s line of sight.';
 
 const HIDDEN_REASONS: Record<PoseMetric, { other: string } & Partial<Record<CameraAngle, string>>> =
   {
-    depth: { other: 'The bend points toward the camera.' },
+    depth: { other: BEND_ALONG_SIGHT_LINE },
     trunk: {
       side: 'Your near arm covers your trunk.',
       oblique: 'Hip lift only shows from the side.',
       other: ALONG_SIGHT_LINE,
     },
     kneePath: {
+      front: BEND_ALONG_SIGHT_LINE,
       oblique: 'From here, forward and inward knee travel look the same.',
       other: 'Inward knee travel is perpendicular to the camera.',
     },

@@ -9,13 +9,14 @@ import {
   getPoseVolumes,
   type FigureBox,
 } from './fitCamera';
+import type { Motion } from './motions/motion';
 import type { FigureCamera } from './projection';
 import { DEMONSTRATION_REP_MS, getLiftingTimeMs, getRepTiming, type RepTiming } from './repTiming';
 import { getThumbnailView } from './views';
 
 /** The frame-independent data of a looping demonstration. */
 export interface DemonstrationScene extends RepVariant {
-  profileId: ProfileId;
+  motion: Motion;
   timing: RepTiming;
   /** The time in the loop at which the variant is most visible. */
   peakTimeMs: number;
@@ -33,7 +34,7 @@ export function createDemonstrationScene(
   faultIndex: number | null,
   box: FigureBox,
 ): DemonstrationScene {
-  const { firstPhase } = getProfile(profileId);
+  const { firstPhase, motion } = getProfile(profileId);
   const poses = sampleVariantPoses(profileId);
   const floorRadius = getFloorRadius(poses);
   const camera = fitCameraToVolumes(
@@ -47,5 +48,5 @@ export function createDemonstrationScene(
   const variant = getRepVariant(profileId, faultIndex);
   const timing = getRepTiming(firstPhase, DEMONSTRATION_REP_MS, variant.deviation.tempo ?? 0);
   const peakTimeMs = getLiftingTimeMs(timing, variant.peakProgress);
-  return { ...variant, profileId, timing, peakTimeMs, camera, floorRadius };
+  return { ...variant, motion, timing, peakTimeMs, camera, floorRadius };
 }

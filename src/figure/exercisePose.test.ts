@@ -1,5 +1,5 @@
 import { measureSkeleton } from '@/dev/figure/trueMeasurements';
-import { PROFILES } from '@/exercises/profiles/catalog';
+import { getProfile, PROFILE_IDS } from '@/exercises/profiles/catalog';
 import { computeCrossProduct, getLength, getMidpoint, subtractVectors } from '@/math/vector';
 import { BENCH_HEIGHT } from './equipment';
 import { getExercisePose } from './exercisePose';
@@ -10,6 +10,7 @@ import { BONE_LENGTHS, SIDES, TOE_OFFSET, ANKLE_HEIGHT } from './skeleton';
 const FRAME_MS = 50;
 const MILLIMETER = 0.001;
 
+const PROFILES = PROFILE_IDS.map(getProfile);
 const VARIANTS = PROFILES.flatMap((profile) => [
   { profile, name: `${profile.id} without a fault`, deviation: {} },
   ...profile.faults.map((fault, faultIndex) => ({
@@ -69,7 +70,9 @@ describe('getExercisePose', () => {
   test.each(
     VARIANTS.filter(
       ({ profile, fault }) =>
-        !['dips', 'pull-up'].includes(profile.id) && fault?.label !== 'Feet moving',
+        profile.posture !== 'hanging' &&
+        profile.alternatingLimb !== 'leg' &&
+        fault?.label !== 'Feet moving',
     ),
   )('keeps both toes in position: $name', ({ profile, deviation }) => {
     const poses = sampleRep(profile, deviation);
@@ -78,14 +81,22 @@ describe('getExercisePose', () => {
     expect(getMaxTravel(poses, 'rightToe')).toBeLessThan(MILLIMETER);
   });
 
-  test.each(PROFILES.filter(({ id }) => !['dips', 'pull-up', 'seated-cable-row'].includes(id)))(
-    'positions the right toe on the floor: $id',
-    ({ id }) => {
-      const { joints } = getExercisePose(id, { progress: 0.5, isLifting: true });
+  test.each(
+    PROFILES.filter(
+      ({ id }) => !['dips', 'pull-up', 'chin-up', 'seated-cable-row', 'lunge'].includes(id),
+    ),
+  )('positions the right toe on the floor: $id', ({ id }) => {
+    const { joints } = getExercisePose(id, { progress: 0.5, isLifting: true });
 
-      expect(joints.rightToe.y).toBeCloseTo(ANKLE_HEIGHT - TOE_OFFSET.down, 3);
-    },
-  );
+    expect(joints.rightToe.y).toBeCloseTo(ANKLE_HEIGHT - TOE_OFFSET.down, 3);
+  });
+
+  test.each([
+    ['lunge', 'leftToe'],
+    ['reverse-lunge', 'rightToe'],
+  ])('keeps the foot that does not step in position: %s', (profileId, toeName) => {
+    expect(getMaxTravel(sampleRep(getProfile(profileId), {}), toeName)).toBeLessThan(MILLIMETER);
+  });
 
   test.each(selectVariants('push-up', 'dips', 'pull-up', 'single-arm-row'))(
     'keeps the supporting hand in position: $name',
@@ -98,6 +109,9 @@ describe('getExercisePose', () => {
     selectVariants(
       'back-squat',
       'half-deadlift',
+      'deadlift',
+      'romanian-deadlift',
+      'overhead-press',
       'barbell-bench-press',
       'seated-cable-row',
       'lat-pulldown',

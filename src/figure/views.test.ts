@@ -1,4 +1,4 @@
-import { PROFILES } from '@/exercises/profiles/catalog';
+import { BASE_PROFILES } from '@/exercises/profiles/catalog';
 import { getExercisePose } from './exercisePose';
 import { createViewTransform } from './projection';
 import { getCameraView } from './views';
@@ -21,7 +21,7 @@ test('the dumbbell of the single-arm row is on the side nearest a side camera', 
   expect(toView(dumbbell.center).z).toBeGreaterThan(toView(joints.nose).z);
 });
 
-test.each(PROFILES.filter(({ isLying }) => isLying))(
+test.each(BASE_PROFILES.filter(({ isLying }) => isLying))(
   'the foot end has the feet nearer than the head: $id',
   ({ id }) => {
     const { joints } = getExercisePose(id, TURNAROUND);

@@ -2,25 +2,6 @@ import type { CameraAngle, ProfileId } from '@/exercises/identifiers';
 import { getProfile } from '@/exercises/profiles/catalog';
 import type { FigureView } from './projection';
 
-/** The yaw and the rep progress that show an exercise best in one picture. */
-const THUMBNAIL_VIEWS: Record<ProfileId, { yawDeg: number; progress: number }> = {
-  'bodyweight-squat': { yawDeg: 55, progress: 1 },
-  'bulgarian-split-squat': { yawDeg: 68, progress: 0.85 },
-  'back-squat': { yawDeg: 38, progress: 1 },
-  'push-up': { yawDeg: 52, progress: 0.1 },
-  dips: { yawDeg: 58, progress: 0.7 },
-  'dumbbell-bench-press': { yawDeg: 55, progress: 0.3 },
-  'incline-dumbbell-press': { yawDeg: 55, progress: 0.3 },
-  'barbell-bench-press': { yawDeg: 50, progress: 0 },
-  'lateral-raise': { yawDeg: 18, progress: 0.95 },
-  'seated-dumbbell-shoulder-press': { yawDeg: 24, progress: 0.4 },
-  'half-deadlift': { yawDeg: 36, progress: 0 },
-  'single-arm-row': { yawDeg: 72, progress: 0.9 },
-  'seated-cable-row': { yawDeg: 68, progress: 0.85 },
-  'lat-pulldown': { yawDeg: 148, progress: 0.55 },
-  'pull-up': { yawDeg: 158, progress: 0.55 },
-};
-
 const THUMBNAIL_PITCH_DEG = 11;
 /** A phone on a tripod is nearly level with the lifter. */
 const LEVEL_PITCH_DEG = 3;
@@ -30,11 +11,11 @@ const FOOT_END_PITCH_DEG = 20;
 export const STANDING_VIEW: FigureView = { yawDeg: 24, pitchDeg: THUMBNAIL_PITCH_DEG };
 
 export function getThumbnailView(profileId: ProfileId): FigureView {
-  return { yawDeg: THUMBNAIL_VIEWS[profileId].yawDeg, pitchDeg: THUMBNAIL_PITCH_DEG };
+  return { yawDeg: getProfile(profileId).thumbnail.yawDeg, pitchDeg: THUMBNAIL_PITCH_DEG };
 }
 
 export function getThumbnailProgress(profileId: ProfileId): number {
-  return THUMBNAIL_VIEWS[profileId].progress;
+  return getProfile(profileId).thumbnail.progress;
 }
 
 /**

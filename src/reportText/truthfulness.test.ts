@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 
 import { analyzeSequence } from '@/analysis/analyzeSequence';
-import { PROFILES } from '@/exercises/profiles/catalog';
+import { BASE_PROFILES } from '@/exercises/profiles/catalog';
 import { getVisibleMetrics } from '@/exercises/visibility';
 import { findContradictions } from '@/scripts/evaluate/findContradictions';
 import { createExerciseSequence } from '@/test/fixtures/demonstrationSequences';
 import { createReport, SIDE_BACK_SQUAT } from '@/test/fixtures/reportBuilder';
 
-const SETUPS = PROFILES.flatMap(({ id, supportedAngles }) =>
+const SETUPS = BASE_PROFILES.flatMap(({ id, supportedAngles }) =>
   supportedAngles.map((cameraAngle) => ({ profileId: id, cameraAngle })),
 );
 
@@ -33,7 +33,7 @@ function scaleToFastest(speeds) {
 const reportOptionsArbitrary = fc
   .tuple(fc.constantFrom(...SETUPS), fc.integer({ min: 1, max: 12 }), fc.constantFrom(0, 2, 6, 20))
   .chain(([setup, repCount, maxOffset]) => {
-    const profile = PROFILES.find(({ id }) => id === setup.profileId);
+    const profile = BASE_PROFILES.find(({ id }) => id === setup.profileId);
     const poseValues = getVisibleMetrics(profile, setup.cameraAngle).map(({ metric }) => [
       metric,
       createPoseValuesArbitrary(repCount, maxOffset),
@@ -63,12 +63,15 @@ test('no sentence is contradicted by the values, for any values', () => {
   );
 });
 
-test.each(PROFILES)('no sentence is contradicted in the analysis of a faulty $id', (profile) => {
-  const setup = { profileId: profile.id, cameraAngle: profile.recommendedAngles[0] };
-  const faults = [0, 1, 2].map((faultIndex) => ({ repIndex: faultIndex + 2, faultIndex }));
-  const sequence = createExerciseSequence({ ...setup, repCount: 5, faults, framesPerSecond: 15 });
-  expect(findContradictions(analyzeSequence(sequence, setup), setup)).toEqual([]);
-});
+test.each(BASE_PROFILES)(
+  'no sentence is contradicted in the analysis of a faulty $id',
+  (profile) => {
+    const setup = { profileId: profile.id, cameraAngle: profile.recommendedAngles[0] };
+    const faults = [0, 1, 2].map((faultIndex) => ({ repIndex: faultIndex + 2, faultIndex }));
+    const sequence = createExerciseSequence({ ...setup, repCount: 5, faults, framesPerSecond: 15 });
+    expect(findContradictions(analyzeSequence(sequence, setup), setup)).toEqual([]);
+  },
+);
 
 test('findContradictions reports "outside your feet" beside a knee that is inside', () => {
   const report = createReport({

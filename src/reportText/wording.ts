@@ -110,6 +110,12 @@ const KNEE_WORDING = {
   describe: describeKnees,
 };
 
+const HAND_HEIGHT_WORDING = {
+  name: 'hand height',
+  basis: 'arm length',
+  scaleNote: '0% is level with your shoulders.',
+};
+
 const WORDINGS: Record<MeasurementId, MeasurementWording> = {
   thighAngle: {
     name: 'thigh angle',
@@ -144,6 +150,22 @@ const WORDINGS: Record<MeasurementId, MeasurementWording> = {
     name: 'distance left to pull',
     basis: 'arm length',
     describe: () => [SHORTER_PULL, LONGER_PULL],
+  },
+  pressHeight: {
+    ...HAND_HEIGHT_WORDING,
+    describe: () =>
+      createPair(null, 'finished', ['Pressed higher', 'higher'], ['Short of lockout', 'lower']),
+  },
+  curlHeight: {
+    ...HAND_HEIGHT_WORDING,
+    describe: () =>
+      createPair(null, 'finished', ['Curled higher', 'higher'], ['Curl stopped short', 'lower']),
+  },
+  kneeBend: {
+    name: 'knee bend',
+    scaleNote: '0° is a straight leg.',
+    describe: () =>
+      createPair('your knees', 'bent', ['Knees bent more', 'more'], ['Knees bent less', 'less']),
   },
   trunkLean: { name: 'trunk lean', describe: describeTrunkLean },
   trunkRange: {

@@ -10,7 +10,7 @@ import { measureFilmingPosition, type SetSummary } from '../comparison/setSummar
 import { selectWindow } from '../measurement/checkpoints';
 import { getMetricAllowanceDeg } from '../measurement/femurTibia';
 import { createMeasuringContext, type MeasuringContext } from '../measurement/measuringContext';
-import { createPoseSeries, listPoseProbes } from '../measurement/poseSeries';
+import { createPoseSeries, isApplicable, listPoseProbes } from '../measurement/poseSeries';
 import { readPose, type PoseProbe, type PoseReading } from '../measurement/readPose';
 import { isSameProbe } from '../measurement/series';
 import type { Cycle } from '../segmentation/cycle';
@@ -79,6 +79,7 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
     probe: PoseProbe,
     cycle: Cycle,
   ): number {
+    if (!isApplicable(context, probe)) return 0;
     const referenceSeries = referenceSet?.series.find((other) => isSameProbe(other.probe, probe));
     const readings = [...(openingReadings.get(probe) ?? []), readPose(context, probe, cycle)];
     const allowance = getMetricAllowanceDeg(profile, probe.measurementId, femurTibiaRatio);

@@ -104,7 +104,11 @@ export function createLiveRepTracker(profile: AnalysisProfile): LiveRepTracker {
       isInProgress: true,
     };
     if (isSetUpMovement(cycle, profile, set)) return null;
-    if (!hasTurned) cycle.amplitude = Math.max(cycle.amplitude, amplitude);
+    if (!hasTurned) {
+      // The set's amplitude stands in for the turnaround, so that a lift is judged on its way up.
+      cycle.amplitude = Math.max(cycle.amplitude, amplitude);
+      cycle.isTurnaroundMissing = turnaround.isBesideGap;
+    }
     return { cycle, hasTurned };
   }
 

@@ -15,6 +15,7 @@ import {
 } from '../sampling/bodyPose';
 import { isRightLegInFront, measureForward, measureInward } from '../sampling/facing';
 import { computeLeanDeg, getMidpoint, interpolatePoint } from '../sampling/geometry';
+import { shiftToLiftingArm } from '../sampling/liftingArm';
 import { computeMedianYawDeg, type Sample } from '../sampling/poseSampler';
 
 /** How frame pixels become the poses that measurements read. Decided once per set. */
@@ -29,6 +30,7 @@ export interface BodyView {
   rightWeights: Record<BodyPart, number>;
   /** In a split stance the front leg is found in each pose, since the model exchanges the legs. */
   isSplitStance: boolean;
+  alternatingLimb: AnalysisProfile['alternatingLimb'];
   isSideView: boolean;
 }
 
@@ -97,6 +99,7 @@ export function createBodyView(
     lateralScale: isOblique ? sinDeg(obliqueYawDeg) / cosDeg(obliqueYawDeg) : 1,
     rightWeights: mapBodyParts(getRightWeight),
     isSplitStance: profile.workingLimb === 'leg',
+    alternatingLimb: profile.alternatingLimb,
     isSideView: cameraAngle === 'side',
   };
 }
@@ -136,7 +139,8 @@ function isRightArmWorking(poses: readonly SidedPose[]): boolean {
 export function resolvePose(pose: SidedPose, view: BodyView): BodyPose {
   const left = toViewPoints(pose.left, view);
   const right = toViewPoints(pose.right, view);
-  const weights = view.rightWeights;
+  const weights =
+    view.alternatingLimb === 'arm' ? preferLiftingArm(pose, view.rightWeights) : view.rightWeights;
   const frontLegWeight = view.isSplitStance ? Number(isRightLegInFront(pose)) : null;
 
   const interpolateSides = (bodyPart: BodyPart, weight: number): Point => {
@@ -178,7 +182,20 @@ export function resolvePose(pose: SidedPose, view: BodyView): BodyPose {
     ankle,
     toe: attachLimbPoint(ankle, 'ankle', 'toe', frontLegWeight ?? weights.toe),
   };
-  return { timeMs: pose.timeMs, left, right, center, lateralScale: view.lateralScale };
+  const frontHip = (frontLegWeight ? right : left).hip;
+  const inwardSign = view.alternatingLimb === 'leg' && hip.x < frontHip.x ? -1 : 1;
+  return { timeMs: pose.timeMs, left, right, center, lateralScale: view.lateralScale, inwardSign };
+}
+
+function preferLiftingArm(
+  pose: SidedPose,
+  weights: BodyView['rightWeights'],
+): BodyView['rightWeights'] {
+  return {
+    ...weights,
+    elbow: shiftToLiftingArm(pose, weights.elbow),
+    wrist: shiftToLiftingArm(pose, weights.wrist),
+  };
 }
 
 function toViewPoints(points: BodyPoints, { rollDeg, xScale }: BodyView): BodyPoints {

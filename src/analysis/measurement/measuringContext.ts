@@ -1,6 +1,7 @@
 import type { CameraAngle } from '@/exercises/identifiers';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import type { BodyPose } from '../sampling/bodyPose';
+import { isOneArmLifted } from '../sampling/liftingArm';
 import type { Sample } from '../sampling/poseSampler';
 import type { Cycle } from '../segmentation/cycle';
 import {
@@ -19,6 +20,8 @@ export interface MeasuringContext {
   lengths: SegmentLengths;
   /** The start of each rep that the context was made from. */
   starts: Sample[];
+  /** Whether most reps were lifted by one arm while the other waited. */
+  areArmsAlternating: boolean;
   getPose(sample: Sample): BodyPose;
 }
 
@@ -36,6 +39,9 @@ export function createMeasuringContext(
     view,
     lengths: computeSegmentLengths(samples, view),
     starts: cycles.map((cycle) => cycle.start),
+    areArmsAlternating:
+      profile.alternatingLimb === 'arm' &&
+      cycles.filter((cycle) => isOneArmLifted(cycle.turnaround)).length > cycles.length / 2,
     getPose(sample) {
       const cachedPose = resolvedPoses.get(sample);
       if (cachedPose) return cachedPose;

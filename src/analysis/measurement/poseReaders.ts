@@ -34,6 +34,10 @@ function readTrunkLean({ center }: BodyPose): number {
   return computeLeanDeg(center.hip, center.shoulder);
 }
 
+function readHandHeight({ center }: BodyPose, lengths: SegmentLengths): number {
+  return (100 * (center.wrist.y - center.shoulder.y)) / lengths.arm;
+}
+
 function createTiltReader(bodyPart: BodyPart): PoseReader {
   return {
     read: ({ left, right }) => {
@@ -90,9 +94,10 @@ export const POSE_READERS: Record<PoseMeasurementId, PoseReader> = {
         computeLeanDeg(center.elbow, center.shoulder) - computeLeanDeg(center.hip, center.shoulder),
       ),
   },
-  pullDistance: {
-    read: ({ center }, lengths) => (100 * (center.wrist.y - center.shoulder.y)) / lengths.arm,
-  },
+  pullDistance: { read: readHandHeight },
+  pressHeight: { read: readHandHeight },
+  curlHeight: { read: readHandHeight },
+  kneeBend: { read: ({ center }) => -computeBendDeg(center.ankle, center.knee, center.hip) },
   trunkLean: { read: readTrunkLean },
   trunkRange: { read: readTrunkLean, origin: 'minimum' },
   bodyLineAngle: {
@@ -103,7 +108,8 @@ export const POSE_READERS: Record<PoseMeasurementId, PoseReader> = {
     read: (pose, lengths, _, side) => (100 * computeKneeInset(pose, lengths, side)) / lengths.thigh,
   },
   kneeOffset: {
-    read: ({ center }, lengths) => (100 * (center.knee.x - center.ankle.x)) / lengths.thigh,
+    read: ({ center, inwardSign }, lengths) =>
+      (100 * inwardSign * (center.knee.x - center.ankle.x)) / lengths.thigh,
   },
   heelLift: {
     read: ({ center }) => computeElevationDeg(center.toe, center.ankle),
@@ -126,8 +132,8 @@ export const POSE_READERS: Record<PoseMeasurementId, PoseReader> = {
   wristTilt: createTiltReader('wrist'),
   // Against the trunk's full length, since a forward lean shortens it in the picture.
   sidewaysLean: {
-    read: ({ center }, lengths) =>
-      computeArcsineDeg(center.shoulder.x - center.hip.x, lengths.trunk),
+    read: ({ center, inwardSign }, lengths) =>
+      inwardSign * computeArcsineDeg(center.shoulder.x - center.hip.x, lengths.trunk),
     origin: 'typicalRep',
   },
   hipShift: {

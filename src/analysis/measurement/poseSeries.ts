@@ -34,6 +34,11 @@ export function listPoseProbes({ profileId, cameraAngle }: AnalysisSetup): PoseP
   });
 }
 
+/** Arms that take turns are not meant to be level. */
+export function isApplicable(context: MeasuringContext, { metric }: PoseProbe): boolean {
+  return !(context.areArmsAlternating && metric === 'symmetry');
+}
+
 /** What a series is compared with. Another set's reps share no typical rep with this one's. */
 type Counterpart = 'ownReps' | 'otherSets';
 
@@ -43,14 +48,16 @@ export function measurePoseSeries(
   counterpart: Counterpart,
 ): Series[] {
   const { profile, cameraAngle } = context;
-  return listPoseProbes({ profileId: profile.id, cameraAngle }).map((probe) =>
-    createPoseSeries(
-      context,
-      probe,
-      reps.map((rep) => readPose(context, probe, rep)),
-      counterpart,
-    ),
-  );
+  return listPoseProbes({ profileId: profile.id, cameraAngle })
+    .filter((probe) => isApplicable(context, probe))
+    .map((probe) =>
+      createPoseSeries(
+        context,
+        probe,
+        reps.map((rep) => readPose(context, probe, rep)),
+        counterpart,
+      ),
+    );
 }
 
 /** Takes each rep's confidence, and returns whether the rep is hidden. */

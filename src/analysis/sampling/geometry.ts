@@ -52,5 +52,6 @@ export function interpolatePose(previous: BodyPose, next: BodyPose, timeMs: numb
     right: interpolatePoints(previous.right, next.right),
     center: interpolatePoints(previous.center, next.center),
     lateralScale: next.lateralScale,
+    inwardSign: next.inwardSign,
   };
 }

@@ -2,9 +2,11 @@ import type { BodyPart } from '@/exercises/measurements';
 import type { AnalysisProfile, Signal } from '@/exercises/profiles/profile';
 import { cosDeg, sinDeg } from '@/math/angles';
 import { clamp } from '@/math/clamp';
+import { lerp } from '@/math/interpolation';
 import { computeDistance } from '@/math/vector';
 import type { Point, Side, SidedPose } from './bodyPose';
 import { getMidpoint, interpolatePoint } from './geometry';
+import { shiftToLiftingArm } from './liftingArm';
 
 /** Trunk length over the distance between the shoulder keypoints, in a typical adult. */
 const TRUNK_PER_SHOULDER_WIDTH = 1.35;
@@ -44,7 +46,7 @@ function createHeightReader({ bodyPart, direction }: Signal): SignalReader {
 }
 
 function createRelativeReader(
-  { signal, workingLimb }: AnalysisProfile,
+  { signal, workingLimb, alternatingLimb }: AnalysisProfile,
   originPart: BodyPart,
 ): SignalReader {
   const origins: Partial<Record<Side, Point>> = {};
@@ -71,7 +73,13 @@ function createRelativeReader(
     // The model extrapolates a hidden arm, so each side is weighted by its confidence.
     const leftWeight = pose.left[signal.bodyPart].confidence ** 2 + 0.01;
     const rightWeight = pose.right[signal.bodyPart].confidence ** 2 + 0.01;
-    return (leftValue * leftWeight + rightValue * rightWeight) / (leftWeight + rightWeight);
+    const rightShare = rightWeight / (leftWeight + rightWeight);
+    // The mean of two arms stays level while one rises as the other falls.
+    return lerp(
+      leftValue,
+      rightValue,
+      alternatingLimb === 'arm' ? shiftToLiftingArm(pose, rightShare) : rightShare,
+    );
   };
 }
 

@@ -9,6 +9,7 @@ import { hasOutboundHalf, hasReturned, MIN_FULL_FRACTION, type Cycle } from './c
 import { findCycles } from './findCycles';
 import { createSetContext, findSetPattern, type SetPattern } from './setPattern';
 import { isSetUpMovement } from './setUpRules';
+import { removeUnloadedMovements } from './unloadedMovements';
 
 export interface RepDetection {
   reps: Cycle[];
@@ -32,7 +33,8 @@ export function detectReps(
   const samples = bridgeGaps(trackedSamples);
   const pattern = findSetPattern(samples, profile);
   if (!pattern) return { reps: [], unfinishedAttempt: null, pattern };
-  const cycles = removeSetUpMovements(findCycles(samples, profile, pattern), profile, pattern);
+  const candidates = removeUnloadedMovements(findCycles(samples, profile, pattern), profile);
+  const cycles = removeSetUpMovements(candidates, profile, pattern);
   const { reps, unfinishedAttempt } = selectReps(
     cycles,
     profile,

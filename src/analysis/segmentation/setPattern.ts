@@ -6,6 +6,7 @@ import { hasOutboundHalf, hasReturned, MIN_FULL_FRACTION, type Cycle } from './c
 import { findCycles, type CycleSize } from './findCycles';
 import { isElsewhere, isSetUpMovement, isTurnedRound, type SetContext } from './setUpRules';
 import { isSameSize } from './stance';
+import { removeUnloadedMovements } from './unloadedMovements';
 
 /** The size, position and rhythm of a set, taken from its clearest reps. */
 export interface SetPattern extends CycleSize {
@@ -72,7 +73,10 @@ function findPatternAbove(
   const cycles = findCycles(samples, profile, { minimumTravel, typicalAmplitude: 0 }).filter(
     (cycle) => hasOutboundHalf(cycle) && !isSetUpMovement(cycle, profile, null),
   );
-  const group = findMaximum(groupByPosition(cycles, profile), sumTravel);
+  const group = findMaximum(
+    groupByPosition(removeUnloadedMovements(cycles, profile), profile),
+    sumTravel,
+  );
   if (!group) return null;
 
   // A last lift that stays up may be the lifter standing up without the weight.

@@ -1,4 +1,4 @@
-import { PROFILE_IDS } from '@/exercises/identifiers';
+import { BASE_PROFILE_IDS } from '@/exercises/profiles/catalog';
 import { createJoints, mapJoints, mirrorSequence } from '@/scripts/evaluate/sequenceTransforms';
 import { createSquatSequence } from '@/test/fixtures/demonstrationSequences';
 import { createTimedSet, findReps, SIDE_SQUAT } from '@/test/fixtures/repSets';
@@ -77,7 +77,7 @@ describe('walking', () => {
     expect(countReps(sequence, SIDE_SQUAT)).toBe(5);
   });
 
-  test.each(PROFILE_IDS)('walking to the phone and back is no %s', (profileId) => {
+  test.each(BASE_PROFILE_IDS)('walking to the phone and back is no %s', (profileId) => {
     const walks = ['fromPhone', 'toPhone', 'fromPhone', 'toPhone'].map((direction) =>
       createWalk(squats, direction),
     );
@@ -322,7 +322,7 @@ describe('a recording without a set', () => {
     ).toBe(0);
   });
 
-  test.each(PROFILE_IDS)('jitter of 25 px while standing is no %s', (profileId) => {
+  test.each(BASE_PROFILE_IDS)('jitter of 25 px while standing is no %s', (profileId) => {
     const sequence = addJitter(createRest(squats, 15_000), 25);
     expect(countReps(sequence, { profileId, cameraAngle: 'side' })).toBe(0);
   });

@@ -1,4 +1,5 @@
-import { PROFILE_IDS, type ProfileId } from '../identifiers';
+import type { ProfileId } from '../identifiers';
+import { PROFILE_IDS } from '../profiles/catalog';
 import { ARMS_EXERCISES } from './builtIn/arms';
 import { BACK_EXERCISES } from './builtIn/back';
 import { CALVES_EXERCISES } from './builtIn/calves';

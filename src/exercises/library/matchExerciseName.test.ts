@@ -1,4 +1,4 @@
-import { PROFILE_IDS } from '../identifiers';
+import { PROFILE_IDS } from '../profiles/catalog';
 import { TRANSLATED_NAMES } from './builtIn/translatedNames';
 import { BUILT_IN_EXERCISES, findBuiltInExercise } from './builtInExercises';
 import { listMatchKeys, matchExerciseName } from './matchExerciseName';

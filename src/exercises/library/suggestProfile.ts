@@ -1,4 +1,5 @@
-import { PROFILE_IDS, type ProfileId } from '../identifiers';
+import type { ProfileId } from '../identifiers';
+import { BASE_PROFILE_IDS } from '../profiles/catalog';
 import { getProfileExercise } from './builtInExercises';
 import type { Exercise } from './exercise';
 import { getCanonicalWords, normalizeName } from './nameWords';
@@ -19,7 +20,7 @@ export function suggestProfile({
   equipment,
 }: Pick<Exercise, 'name' | 'area' | 'equipment'>): ProfileId | null {
   const words = getWords(name);
-  const candidates = PROFILE_IDS.flatMap((profileId) => {
+  const candidates = BASE_PROFILE_IDS.flatMap((profileId) => {
     const exercise = getProfileExercise(profileId);
     const profileWords = getWords(exercise.name);
     const sharedWords = profileWords.filter((word) => words.includes(word));

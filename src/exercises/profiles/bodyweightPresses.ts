@@ -1,4 +1,5 @@
-import { defineMetric, type AnalysisProfile } from './profile';
+import { getDipsPose, getPushUpPose } from '@/figure/motions/bodyweightPress';
+import { defineMetric, type ProfileDefinition } from './profile';
 import { TRUNK_DOWN, TRUNK_UP } from './repPositions';
 
 const SHARED = {
@@ -13,11 +14,12 @@ const SHARED = {
   turnaroundWording: 'at the bottom',
   supportedAngles: ['side', 'front', 'oblique'],
   recommendedAngles: ['side'],
-} as const satisfies Partial<AnalysisProfile>;
+} as const satisfies Partial<ProfileDefinition>;
 
-export const PUSH_UP: AnalysisProfile = {
+export const PUSH_UP: ProfileDefinition = {
   ...SHARED,
-  id: 'push-up',
+  motion: getPushUpPose,
+  thumbnail: { yawDeg: 52, progress: 0.1 },
   posture: 'prone',
   repPositions: [TRUNK_DOWN],
   framingNotes: { all: 'Film in landscape, from about knee height.' },
@@ -40,9 +42,10 @@ export const PUSH_UP: AnalysisProfile = {
   ],
 };
 
-export const DIPS: AnalysisProfile = {
+export const DIPS: ProfileDefinition = {
   ...SHARED,
-  id: 'dips',
+  motion: getDipsPose,
+  thumbnail: { yawDeg: 58, progress: 0.7 },
   posture: 'hanging',
   repPositions: [TRUNK_UP],
   framingNotes: { all: 'Leave room above your head for the top of each rep.' },

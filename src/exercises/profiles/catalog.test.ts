@@ -1,4 +1,3 @@
-import { PROFILE_IDS } from '../identifiers';
 import { getMetricCue, getMetricMeasurementId, getMetricTitle } from '../labels';
 import { getMeasurement } from '../measurements';
 import {
@@ -8,15 +7,15 @@ import {
   getMetricVisibility,
   getVisibleMetrics,
 } from '../visibility';
-import { PROFILES, getProfile } from './catalog';
+import { BASE_PROFILES, getProfile, PROFILE_IDS } from './catalog';
 
 const squat = getProfile('bodyweight-squat');
 
 test('getExercise returns the exercise with the given id', () => {
-  expect(PROFILES.map((profile) => profile.id)).toEqual(PROFILE_IDS);
+  expect(PROFILE_IDS.map((profileId) => getProfile(profileId).id)).toEqual(PROFILE_IDS);
 });
 
-describe.each(PROFILES)('$id', (profile) => {
+describe.each(PROFILE_IDS.map(getProfile))('$id', (profile) => {
   test('supportedAngles are the offered angles that show a pose metric', () => {
     const angles = getOfferedAngles(profile).filter(
       (angle) => getVisibleMetrics(profile, angle).length > 0,
@@ -38,7 +37,7 @@ describe.each(PROFILES)('$id', (profile) => {
 });
 
 test('getOfferedAngles offers the foot end for lying exercises only', () => {
-  const ids = PROFILES.filter((profile) => getOfferedAngles(profile).includes('foot')).map(
+  const ids = BASE_PROFILES.filter((profile) => getOfferedAngles(profile).includes('foot')).map(
     (profile) => profile.id,
   );
   expect(ids).toEqual(['dumbbell-bench-press', 'incline-dumbbell-press', 'barbell-bench-press']);

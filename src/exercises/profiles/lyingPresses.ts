@@ -1,4 +1,11 @@
-import { defineMetric, type AnalysisProfile } from './profile';
+import {
+  getBarbellBenchPressPose,
+  getCloseGripBenchPressPose,
+  getDumbbellBenchPressPose,
+  getInclineBenchPressPose,
+  getInclinePressPose,
+} from '@/figure/motions/lyingPress';
+import { defineMetric, type ProfileDefinition } from './profile';
 import { HANDS_UP } from './repPositions';
 
 const FOOT_END_NOTE = 'Put the lens about 1.2 m high, so that it sees over your knees.';
@@ -25,11 +32,12 @@ const SHARED = {
     headNeck: defineMetric('neckAngle', 'turnaround', 'higher', 'side'),
     symmetry: defineMetric('wristTilt', 'concentric', 'higher', 'foot'),
   },
-} as const satisfies Partial<AnalysisProfile>;
+} as const satisfies Partial<ProfileDefinition>;
 
-export const DUMBBELL_BENCH_PRESS: AnalysisProfile = {
+export const DUMBBELL_BENCH_PRESS: ProfileDefinition = {
   ...SHARED,
-  id: 'dumbbell-bench-press',
+  motion: getDumbbellBenchPressPose,
+  thumbnail: { yawDeg: 55, progress: 0.3 },
   loadKind: 'dumbbell',
   recommendedAngles: ['side'],
   framingNotes: { foot: FLAT_FOOT_END_NOTE },
@@ -46,9 +54,10 @@ export const DUMBBELL_BENCH_PRESS: AnalysisProfile = {
   ],
 };
 
-export const INCLINE_DUMBBELL_PRESS: AnalysisProfile = {
+export const INCLINE_DUMBBELL_PRESS: ProfileDefinition = {
   ...SHARED,
-  id: 'incline-dumbbell-press',
+  motion: getInclinePressPose,
+  thumbnail: { yawDeg: 55, progress: 0.3 },
   loadKind: 'dumbbell',
   recommendedAngles: ['foot'],
   framingNotes: { foot: FOOT_END_NOTE },
@@ -65,9 +74,10 @@ export const INCLINE_DUMBBELL_PRESS: AnalysisProfile = {
   ],
 };
 
-export const BARBELL_BENCH_PRESS: AnalysisProfile = {
+export const BARBELL_BENCH_PRESS: ProfileDefinition = {
   ...SHARED,
-  id: 'barbell-bench-press',
+  motion: getBarbellBenchPressPose,
+  thumbnail: { yawDeg: 50, progress: 0 },
   loadKind: 'barbell',
   recommendedAngles: ['oblique'],
   framingNotes: {
@@ -85,4 +95,15 @@ export const BARBELL_BENCH_PRESS: AnalysisProfile = {
     { label: 'Hips off the bench', metric: 'trunk', change: 15, cue: 'Hips down' },
     { label: 'Dropping the bar fast', metric: 'tempo', change: -50, cue: 'Control it down' },
   ],
+};
+
+export const INCLINE_BARBELL_BENCH_PRESS: ProfileDefinition = {
+  ...BARBELL_BENCH_PRESS,
+  motion: getInclineBenchPressPose,
+  framingNotes: { ...BARBELL_BENCH_PRESS.framingNotes, foot: FOOT_END_NOTE },
+};
+
+export const CLOSE_GRIP_BENCH_PRESS: ProfileDefinition = {
+  ...BARBELL_BENCH_PRESS,
+  motion: getCloseGripBenchPressPose,
 };

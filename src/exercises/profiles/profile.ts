@@ -1,3 +1,4 @@
+import type { Motion } from '@/figure/motions/motion';
 import type { CameraAngle, ProfileId, Metric } from '../identifiers';
 import type { BodyPart, PoseMeasurementId } from '../measurements';
 
@@ -5,7 +6,14 @@ import type { BodyPart, PoseMeasurementId } from '../measurements';
 export type Posture = 'upright' | 'seated' | 'hanging' | 'bentOver' | 'prone' | 'supine';
 type LoadKind = 'barbell' | 'dumbbell' | 'bodyweight' | 'machine';
 type Pattern =
-  'squat' | 'hinge' | 'bodyweightPress' | 'lyingPress' | 'shoulderLift' | 'row' | 'verticalPull';
+  | 'squat'
+  | 'hinge'
+  | 'bodyweightPress'
+  | 'lyingPress'
+  | 'shoulderLift'
+  | 'row'
+  | 'verticalPull'
+  | 'curl';
 export type Phase = 'start' | 'turnaround' | 'concentric' | 'earlyConcentric' | 'rep';
 export type FaultDirection = 'higher' | 'lower' | 'either';
 
@@ -51,13 +59,20 @@ export interface Fault {
   cue: string;
 }
 
-export interface AnalysisProfile {
-  id: ProfileId;
+export interface ProfileDefinition {
+  /** The figure's movement, which the analysis never reads. */
+  motion: Motion;
+  /** The yaw and the rep progress that show the exercise best in one picture. */
+  thumbnail: { yawDeg: number; progress: number };
   pattern: Pattern;
   posture: Posture;
   isLying: boolean;
   /** The limb that works alone in a one-sided exercise. */
   workingLimb: 'leg' | 'arm' | null;
+  /** The limbs that may take turns within a set. The one that works is found in each pose. */
+  alternatingLimb?: 'leg' | 'arm';
+  /** Whether the lifter also bends down and stands up without the weight, which lies on the floor. */
+  isWeightOnFloor?: boolean;
   loadKind: LoadKind;
   signal: Signal;
   /** The keypoint that stays in position during a rep. */
@@ -78,6 +93,10 @@ export interface AnalysisProfile {
   metrics: Partial<Record<PoseMetric, MetricDefinition>>;
   focusPoints: readonly [FocusPoint, FocusPoint, FocusPoint, FocusPoint];
   faults: readonly [Fault, Fault, Fault];
+}
+
+export interface AnalysisProfile extends ProfileDefinition {
+  id: ProfileId;
 }
 
 export function defineMetric(

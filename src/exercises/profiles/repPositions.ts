@@ -27,3 +27,6 @@ export const HANDS_UP: RepPosition = {
 
 /** The knees of a standing lifter are about 0.85 trunk lengths below the hips. */
 export const SEATED: RepPosition = { upperPart: 'knee', lowerPart: 'hip', minimumRise: -0.6 };
+
+/** The hands are at the knees or lower, which a knee that a plate hides must not prevent. */
+export const HANDS_LOW: RepPosition = { upperPart: 'knee', lowerPart: 'wrist', minimumRise: -0.15 };

@@ -1,4 +1,5 @@
-import { defineMetric, type AnalysisProfile } from './profile';
+import { getCableRowPose, getSingleArmRowPose } from '@/figure/motions/row';
+import { defineMetric, type ProfileDefinition } from './profile';
 import { BENT_OVER, SEATED, TRUNK_UP } from './repPositions';
 
 const SHARED = {
@@ -8,11 +9,12 @@ const SHARED = {
   firstPhase: 'concentric',
   supportedAngles: ['side', 'oblique'],
   recommendedAngles: ['side'],
-} as const satisfies Partial<AnalysisProfile>;
+} as const satisfies Partial<ProfileDefinition>;
 
-export const SINGLE_ARM_ROW: AnalysisProfile = {
+export const SINGLE_ARM_ROW: ProfileDefinition = {
   ...SHARED,
-  id: 'single-arm-row',
+  motion: getSingleArmRowPose,
+  thumbnail: { yawDeg: 72, progress: 0.9 },
   posture: 'bentOver',
   repPositions: [BENT_OVER],
   workingLimb: 'arm',
@@ -39,9 +41,10 @@ export const SINGLE_ARM_ROW: AnalysisProfile = {
   ],
 };
 
-export const SEATED_CABLE_ROW: AnalysisProfile = {
+export const SEATED_CABLE_ROW: ProfileDefinition = {
   ...SHARED,
-  id: 'seated-cable-row',
+  motion: getCableRowPose,
+  thumbnail: { yawDeg: 68, progress: 0.85 },
   posture: 'seated',
   repPositions: [TRUNK_UP, SEATED],
   workingLimb: null,

@@ -1,4 +1,6 @@
-import { defineMetric, type AnalysisProfile } from './profile';
+import { getOverheadPressPose } from '@/figure/motions/overheadPress';
+import { getLateralRaisePose, getShoulderPressPose } from '@/figure/motions/shoulderLift';
+import { defineMetric, type ProfileDefinition } from './profile';
 import { HANDS_UP, TRUNK_UP } from './repPositions';
 
 const SHARED = {
@@ -11,11 +13,12 @@ const SHARED = {
   startWording: 'at the bottom',
   turnaroundWording: 'at the top',
   recommendedAngles: ['front'],
-} as const satisfies Partial<AnalysisProfile>;
+} as const satisfies Partial<ProfileDefinition>;
 
-export const LATERAL_RAISE: AnalysisProfile = {
+export const LATERAL_RAISE: ProfileDefinition = {
   ...SHARED,
-  id: 'lateral-raise',
+  motion: getLateralRaisePose,
+  thumbnail: { yawDeg: 18, progress: 0.95 },
   posture: 'upright',
   repPositions: [TRUNK_UP],
   signal: { bodyPart: 'elbow', origin: 'shoulder', direction: 'up' },
@@ -40,9 +43,10 @@ export const LATERAL_RAISE: AnalysisProfile = {
   ],
 };
 
-export const SEATED_DUMBBELL_SHOULDER_PRESS: AnalysisProfile = {
+export const SEATED_DUMBBELL_SHOULDER_PRESS: ProfileDefinition = {
   ...SHARED,
-  id: 'seated-dumbbell-shoulder-press',
+  motion: getShoulderPressPose,
+  thumbnail: { yawDeg: 24, progress: 0.4 },
   posture: 'seated',
   repPositions: [TRUNK_UP, HANDS_UP],
   signal: { bodyPart: 'wrist', origin: 'shoulder', direction: 'up' },
@@ -65,5 +69,39 @@ export const SEATED_DUMBBELL_SHOULDER_PRESS: AnalysisProfile = {
     { label: 'Leaning back', metric: 'trunk', change: -15, cue: 'Ribs down' },
     { label: 'Half reps', metric: 'depth', change: 30, cue: 'Lower all the way' },
     { label: 'One arm lagging', metric: 'symmetry', change: 12, cue: 'Press together' },
+  ],
+};
+
+export const OVERHEAD_PRESS: ProfileDefinition = {
+  ...SHARED,
+  motion: getOverheadPressPose,
+  thumbnail: { yawDeg: 30, progress: 0.75 },
+  posture: 'upright',
+  loadKind: 'barbell',
+  anchor: 'ankle',
+  repPositions: [TRUNK_UP, HANDS_UP],
+  signal: { bodyPart: 'wrist', origin: 'shoulder', direction: 'up' },
+  supportedAngles: ['side', 'front', 'oblique'],
+  recommendedAngles: ['oblique'],
+  framingNotes: {
+    all: 'Leave room for your hands at the top, or your lockout can’t be checked.',
+    side: 'Plates can hide your shoulder from the side. With plates on, film from 45°.',
+  },
+  metrics: {
+    depth: defineMetric('pressHeight', 'turnaround', 'lower', 'side', 'front', 'oblique'),
+    trunk: defineMetric('trunkLean', 'concentric', 'lower', 'side', 'oblique'),
+    kneePath: defineMetric('kneeBend', 'earlyConcentric', 'higher', 'side', 'oblique'),
+    symmetry: defineMetric('wristTilt', 'concentric', 'higher', 'front'),
+  },
+  focusPoints: [
+    { text: 'Lock out every rep', metric: 'depth' },
+    { text: 'No extra lean back', metric: 'trunk' },
+    { text: 'No help from your legs', metric: 'kneePath' },
+    { text: 'Squeeze your glutes and brace', metric: null },
+  ],
+  faults: [
+    { label: 'Leaning back', metric: 'trunk', change: -15, cue: 'Ribs down' },
+    { label: 'Short of lockout', metric: 'depth', change: -25, cue: 'Lock it out' },
+    { label: 'Dipping the knees', metric: 'kneePath', change: 30, cue: 'Legs straight' },
   ],
 };

@@ -1,4 +1,13 @@
-import { defineMetric, type AnalysisProfile } from './profile';
+import { getLungePose, getReverseLungePose } from '@/figure/motions/lunge';
+import {
+  getBackSquatPose,
+  getBodyweightSquatPose,
+  getBoxSquatPose,
+  getFrontSquatPose,
+  getGobletSquatPose,
+  getSplitSquatPose,
+} from '@/figure/motions/squat';
+import { defineMetric, type ProfileDefinition } from './profile';
 import { TRUNK_UP } from './repPositions';
 
 const SHARED = {
@@ -12,7 +21,7 @@ const SHARED = {
   startWording: 'at the top',
   turnaroundWording: 'at the bottom',
   supportedAngles: ['side', 'front', 'oblique'],
-} as const satisfies Partial<AnalysisProfile>;
+} as const satisfies Partial<ProfileDefinition>;
 
 const SHARED_ROWS = {
   depth: defineMetric('thighAngle', 'turnaround', 'higher', 'side', 'oblique'),
@@ -26,9 +35,10 @@ const SIDEWAYS_MEASUREMENTS = [
   { measurementId: 'hipShift', phase: 'earlyConcentric' },
 ] as const;
 
-export const BODYWEIGHT_SQUAT: AnalysisProfile = {
+export const BODYWEIGHT_SQUAT: ProfileDefinition = {
   ...SHARED,
-  id: 'bodyweight-squat',
+  motion: getBodyweightSquatPose,
+  thumbnail: { yawDeg: 55, progress: 1 },
   workingLimb: null,
   loadKind: 'bodyweight',
   recommendedAngles: ['side'],
@@ -54,9 +64,10 @@ export const BODYWEIGHT_SQUAT: AnalysisProfile = {
   ],
 };
 
-export const BULGARIAN_SPLIT_SQUAT: AnalysisProfile = {
+export const BULGARIAN_SPLIT_SQUAT: ProfileDefinition = {
   ...SHARED,
-  id: 'bulgarian-split-squat',
+  motion: getSplitSquatPose,
+  thumbnail: { yawDeg: 68, progress: 0.85 },
   workingLimb: 'leg',
   loadKind: 'dumbbell',
   recommendedAngles: ['side'],
@@ -78,9 +89,10 @@ export const BULGARIAN_SPLIT_SQUAT: AnalysisProfile = {
   ],
 };
 
-export const BACK_SQUAT: AnalysisProfile = {
+export const BACK_SQUAT: ProfileDefinition = {
   ...SHARED,
-  id: 'back-squat',
+  motion: getBackSquatPose,
+  thumbnail: { yawDeg: 38, progress: 1 },
   workingLimb: null,
   loadKind: 'barbell',
   recommendedAngles: ['oblique', 'side'],
@@ -107,3 +119,48 @@ export const BACK_SQUAT: AnalysisProfile = {
     { label: 'Stopping high', metric: 'depth', change: 25, cue: 'Deeper next rep' },
   ],
 };
+
+export const BOX_SQUAT: ProfileDefinition = { ...BACK_SQUAT, motion: getBoxSquatPose };
+
+// Hands that are close together show no tilt, so these two read the shoulders.
+export const FRONT_SQUAT: ProfileDefinition = {
+  ...BACK_SQUAT,
+  motion: getFrontSquatPose,
+  metrics: BODYWEIGHT_SQUAT.metrics,
+};
+
+export const GOBLET_SQUAT: ProfileDefinition = {
+  ...BODYWEIGHT_SQUAT,
+  motion: getGobletSquatPose,
+  loadKind: 'dumbbell',
+};
+
+export const LUNGE: ProfileDefinition = {
+  ...BULGARIAN_SPLIT_SQUAT,
+  motion: getLungePose,
+  thumbnail: { yawDeg: 68, progress: 1 },
+  alternatingLimb: 'leg',
+  framingNotes: {
+    all: 'Leave room for your step, and come back to the same spot. If your legs take turns, each lunge counts as a rep.',
+  },
+  metrics: {
+    depth: SHARED_ROWS.depth,
+    trunk: defineMetric('trunkLean', 'turnaround', 'higher', 'side', 'oblique'),
+    kneePath: defineMetric('kneeOffset', 'turnaround', 'higher', 'front'),
+    footing: SHARED_ROWS.footing,
+    symmetry: defineMetric('sidewaysLean', 'turnaround', 'higher', 'front'),
+  },
+  focusPoints: [
+    { text: 'Same depth every rep', metric: 'depth' },
+    { text: 'Stay tall', metric: 'trunk' },
+    { text: 'Front knee over your foot', metric: 'kneePath' },
+    { text: 'Keep your feet hip-width apart', metric: null },
+  ],
+  faults: [
+    { label: 'Folding forward', metric: 'trunk', change: 24, cue: 'Chest up' },
+    { label: 'Front knee drifting in', metric: 'kneePath', change: 18, cue: 'Knee over your foot' },
+    { label: 'Stopping high', metric: 'depth', change: 25, cue: 'Deeper next rep' },
+  ],
+};
+
+export const REVERSE_LUNGE: ProfileDefinition = { ...LUNGE, motion: getReverseLungePose };

@@ -1,4 +1,5 @@
-import { defineMetric, type AnalysisProfile } from './profile';
+import { getChinUpPose, getLatPulldownPose, getPullUpPose } from '@/figure/motions/verticalPull';
+import { defineMetric, type ProfileDefinition } from './profile';
 import { HANDS_UP, TRUNK_UP } from './repPositions';
 
 const SHARED = {
@@ -9,11 +10,12 @@ const SHARED = {
   repPositions: [TRUNK_UP, HANDS_UP],
   supportedAngles: ['side', 'front', 'oblique'],
   recommendedAngles: ['oblique'],
-} as const satisfies Partial<AnalysisProfile>;
+} as const satisfies Partial<ProfileDefinition>;
 
-export const LAT_PULLDOWN: AnalysisProfile = {
+export const LAT_PULLDOWN: ProfileDefinition = {
   ...SHARED,
-  id: 'lat-pulldown',
+  motion: getLatPulldownPose,
+  thumbnail: { yawDeg: 148, progress: 0.55 },
   posture: 'seated',
   loadKind: 'machine',
   signal: { bodyPart: 'wrist', origin: 'shoulder', direction: 'down' },
@@ -43,9 +45,10 @@ export const LAT_PULLDOWN: AnalysisProfile = {
   ],
 };
 
-export const PULL_UP: AnalysisProfile = {
+export const PULL_UP: ProfileDefinition = {
   ...SHARED,
-  id: 'pull-up',
+  motion: getPullUpPose,
+  thumbnail: { yawDeg: 158, progress: 0.55 },
   posture: 'hanging',
   loadKind: 'bodyweight',
   signal: { bodyPart: 'shoulder', origin: 'wrist', direction: 'up' },
@@ -73,4 +76,10 @@ export const PULL_UP: AnalysisProfile = {
     { label: 'Swinging', metric: 'trunk', change: 20, cue: 'Body still' },
     { label: 'Dropping fast', metric: 'tempo', change: -50, cue: 'Control it down' },
   ],
+};
+
+export const CHIN_UP: ProfileDefinition = {
+  ...PULL_UP,
+  motion: getChinUpPose,
+  thumbnail: { yawDeg: 50, progress: 0.7 },
 };

@@ -117,9 +117,21 @@ function createStands(): Pad[] {
 
 const STANDS = createStands();
 
+/** How the hips rise first: the thighs turn by thighDeg while the bar stays where it is. */
+interface EarlyRise {
+  thighDeg: number;
+  peakProgress: number;
+  fadeProgress: number;
+}
+
+const KNEE_HEIGHT_RISE: EarlyRise = { thighDeg: 40, peakProgress: 0.3, fadeProgress: 0.35 };
+const FLOOR_RISE: EarlyRise = { thighDeg: 19, peakProgress: 0.08, fadeProgress: 0.08 };
+const SUMO_RISE: EarlyRise = { ...FLOOR_RISE, thighDeg: 21 };
+
 /** The angles of a pull from start to LOCKOUT. */
 function getPullAngles(
   start: HingeAngles,
+  earlyRise: EarlyRise,
   moment: RepMoment,
   deviation: Required<Deviation>,
 ): HingeAngles {
@@ -130,7 +142,8 @@ function getPullAngles(
   // The knees straighten first, which tips the trunk past its starting lean.
   const hipRise =
     isLifting && deviation.trunk !== 0
-      ? smoothstep(0, 0.3, progress) * (1 - smoothstep(0.35, 1, progress))
+      ? smoothstep(0, earlyRise.peakProgress, progress) *
+        (1 - smoothstep(earlyRise.fadeProgress, 1, progress))
       : 0;
   // The shins are upright before the bar passes the knees.
   const shinLeanDeg = lerp(start.shinLeanDeg, LOCKOUT.shinLeanDeg, smoothstep(0, 0.4, progress));
@@ -138,7 +151,7 @@ function getPullAngles(
     shinLeanDeg: lerp(shinLeanDeg, -8, hipRise),
     thighLeanDeg: lerp(
       lerp(start.thighLeanDeg, topThighDeg, progress),
-      start.thighLeanDeg + 40,
+      start.thighLeanDeg + earlyRise.thighDeg,
       hipRise,
     ),
     leanDeg: lerp(
@@ -153,17 +166,26 @@ function getPullAngles(
 }
 
 export function getHalfDeadliftPose(moment: RepMoment, deviation: Required<Deviation>): FigurePose {
-  const pose = solveHinge(CONVENTIONAL_STYLE, getPullAngles(KNEE_HEIGHT_START, moment, deviation));
+  const pose = solveHinge(
+    CONVENTIONAL_STYLE,
+    getPullAngles(KNEE_HEIGHT_START, KNEE_HEIGHT_RISE, moment, deviation),
+  );
   return { ...pose, equipment: [...STANDS, ...pose.equipment] };
 }
 
 export function getDeadliftPose(moment: RepMoment, deviation: Required<Deviation>): FigurePose {
-  return solveHinge(CONVENTIONAL_STYLE, getPullAngles(CONVENTIONAL_START, moment, deviation));
+  return solveHinge(
+    CONVENTIONAL_STYLE,
+    getPullAngles(CONVENTIONAL_START, FLOOR_RISE, moment, deviation),
+  );
 }
 
 export function getSumoDeadliftPose(moment: RepMoment, deviation: Required<Deviation>): FigurePose {
   const kneeX = lerp(SUMO_STYLE.kneeX, SUMO_LOCKOUT_KNEE_X, moment.progress);
-  return solveHinge({ ...SUMO_STYLE, kneeX }, getPullAngles(SUMO_START, moment, deviation));
+  return solveHinge(
+    { ...SUMO_STYLE, kneeX },
+    getPullAngles(SUMO_START, SUMO_RISE, moment, deviation),
+  );
 }
 
 export function getRomanianDeadliftPose(

@@ -23,7 +23,7 @@ import {
 } from '../kinematics';
 import { BONE_LENGTHS, HALF_WIDTHS, type FigurePose } from '../skeleton';
 import { createDumbbells, createRelaxedArm } from './limbs';
-import { getLiftWeight, type RepMoment } from './motion';
+import type { RepMoment } from './motion';
 
 const ANKLE_X = 0.11;
 const STRIDE = 0.86;
@@ -74,7 +74,7 @@ function solveLunge(
     pelvis: createVector(0, lerp(STANDING_PELVIS_Y, bottomHip.y, descent), pelvisZ),
     leanDeg: BOTTOM.trunkLeanDeg * progress + deviation.trunk * smoothstep(0.1, 1, progress),
     neckDeg: -4 * progress,
-    tiltDeg: deviation.symmetry * getLiftWeight(moment),
+    tiltDeg: deviation.symmetry * smoothstep(0.1, 1, progress),
   });
   const frontPole = lerpVector(createVector(0, 0, 0.05), bottomPole, progress);
   const legs = {

@@ -19,6 +19,22 @@ export type Motion = (moment: RepMoment, deviation: Required<Deviation>) => Figu
 
 const BISECTION_STEP_COUNT = 16;
 
+export function getMotionPose(
+  motion: Motion,
+  moment: RepMoment,
+  deviation?: Deviation,
+): FigurePose {
+  return motion(moment, {
+    depth: deviation?.depth ?? 0,
+    trunk: deviation?.trunk ?? 0,
+    kneePath: deviation?.kneePath ?? 0,
+    footing: deviation?.footing ?? 0,
+    headNeck: deviation?.headNeck ?? 0,
+    symmetry: deviation?.symmetry ?? 0,
+    tempo: deviation?.tempo ?? 0,
+  });
+}
+
 /** Returns 1 in the middle of the concentric phase and 0 outside that phase. */
 export function getLiftWeight({ progress, isLifting }: RepMoment): number {
   return isLifting ? smoothstep(0, 0.4, progress) * (1 - smoothstep(0.6, 1, progress)) : 0;

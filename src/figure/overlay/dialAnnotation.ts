@@ -41,6 +41,7 @@ const DIALS: Partial<Record<MeasurementId, Dial>> = {
   thighAngle: { pivot: 'knee', tip: 'hip', zero: 'level', radius: 0.72 },
   armElevation: { pivot: 'shoulder', tip: 'elbow', zero: 'level', radius: 0.5 },
   shoulderExtension: { pivot: 'shoulder', tip: 'elbow', zero: ['shoulder', 'hip'], radius: 0.55 },
+  kneeBend: { pivot: 'knee', tip: 'hip', zero: ['ankle', 'knee'], sign: -1, radius: 0.72 },
   neckAngle: { pivot: 'shoulder', tip: 'ear', zero: ['hip', 'shoulder'], radius: 0.48 },
   heelLift: { pivot: 'toe', tip: 'ankle', zero: 'origin', sign: 1, radius: 0.4 },
   shoulderTilt: { pivot: 'shoulder', tip: 'shoulder', zero: 'origin', radius: 0.6 },

@@ -1,6 +1,6 @@
 import { analyzeSequence } from '@/analysis/analyzeSequence';
 import { getMeasurement } from '@/exercises/measurements';
-import { PROFILES } from '@/exercises/profiles/catalog';
+import { BASE_PROFILES } from '@/exercises/profiles/catalog';
 import { getVisibleMetrics } from '@/exercises/visibility';
 import { getLength, subtractVectors } from '@/math/vector';
 import { createExerciseSequence } from '@/test/fixtures/demonstrationSequences';
@@ -46,6 +46,8 @@ const DRAWN_SEGMENTS = {
   hipAngle: ['hip', 'shoulder'],
   armElevation: ['shoulder', 'elbow', 'visible'],
   shoulderExtension: ['shoulder', 'elbow', 'right'],
+  kneeBend: ['knee', 'hip'],
+  sidewaysLean: ['hip', 'shoulder'],
   trunkLean: ['hip', 'shoulder'],
   trunkRange: ['hip', 'shoulder'],
   bodyLineAngle: ['hip', 'shoulder'],
@@ -68,7 +70,7 @@ function getSegmentLeanDeg(rig, measurementId, view, isOneLegged = false) {
   return getLeanDeg(getJoint(rig, from, jointSide), getJoint(rig, to, jointSide));
 }
 
-const METRIC_CASES = PROFILES.flatMap((profile) =>
+const METRIC_CASES = BASE_PROFILES.flatMap((profile) =>
   profile.supportedAngles.flatMap((cameraAngle) =>
     getVisibleMetrics(profile, cameraAngle).map((definition) => ({
       ...definition,
@@ -153,7 +155,7 @@ test('the knee marks are apart by the reported difference', () => {
 });
 
 describe.each(
-  PROFILES.flatMap(({ id, faults, metrics, recommendedAngles }) =>
+  BASE_PROFILES.flatMap(({ id, faults, metrics, recommendedAngles }) =>
     faults.map((fault) => ({
       ...fault,
       id,

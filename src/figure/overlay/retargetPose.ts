@@ -131,7 +131,7 @@ export function retargetPose(
       shift,
     );
   }
-  const girdleTilt = isBarOnBack(profile) ? wristTilt : shoulderTilt;
+  const girdleTilt = shoulderTilt ?? (isBarOnBack(profile) ? wristTilt : undefined);
   if (girdleTilt !== undefined) {
     rotateUpperBody(rig, profile, getJoint(rig, 'shoulder'), -girdleTilt);
   } else if (wristTilt !== undefined) {

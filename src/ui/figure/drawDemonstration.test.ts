@@ -1,5 +1,5 @@
 import { loadNodeSkia } from '@/dev/figure/loadNodeSkia';
-import { PROFILES } from '@/exercises/profiles/catalog';
+import { BASE_PROFILES } from '@/exercises/profiles/catalog';
 import { createDemonstrationScene } from '@/figure/demonstrationScene';
 import { getStandingPose } from '@/figure/exercisePose';
 import { fitCamera } from '@/figure/fitCamera';
@@ -16,7 +16,7 @@ const SIZE = 128;
 const BOX = { width: SIZE, height: SIZE, padding: 3 };
 const PALETTE = getFigurePalette(true);
 const ROTATIONS_DEG = [0, 90, 180, 270];
-const FAULTS = PROFILES.flatMap(({ id, faults }) =>
+const FAULTS = BASE_PROFILES.flatMap(({ id, faults }) =>
   faults.map(({ label }, faultIndex) => ({ id, label, faultIndex })),
 );
 
@@ -52,7 +52,7 @@ describe('drawDemonstration', () => {
     expect(countOrangePixels(drawPeak(scene, 0))).toBe(0);
   });
 
-  test.each(PROFILES)('keeps $id inside its box as it rotates', ({ id }) => {
+  test.each(BASE_PROFILES)('keeps $id inside its box as it rotates', ({ id }) => {
     const scene = createDemonstrationScene(id, 0, BOX);
 
     const edgeAlphas = ROTATIONS_DEG.flatMap((rotationDeg) => {
@@ -89,7 +89,7 @@ test('drawFigureContour is opaque at its edge and translucent inside', () => {
 });
 
 describe('in an isolated worklet context', () => {
-  test.each(PROFILES)(
+  test.each(BASE_PROFILES)(
     'drawDemonstration paints the same pixels for each fault of $id',
     ({ id, faults }) => {
       const isolatedDraw = isolateWorklet(drawDemonstration);

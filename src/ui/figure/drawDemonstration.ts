@@ -3,7 +3,7 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import type { DemonstrationScene } from '@/figure/demonstrationScene';
-import { getExercisePose } from '@/figure/exercisePose';
+import { getMotionPose } from '@/figure/motions/motion';
 import { getRepMoment } from '@/figure/repTiming';
 import { drawFigure } from './drawFigure';
 import { drawFloorRing, drawFloorShadow } from './drawFloor';
@@ -18,8 +18,8 @@ export function drawDemonstration(
   palette: FigurePalette,
   { elapsedMs, rotationDeg }: { elapsedMs: number; rotationDeg: number },
 ): void {
-  const { profileId, timing, deviation, highlightedParts } = scene;
-  const pose = getExercisePose(profileId, getRepMoment(timing, elapsedMs), deviation);
+  const { motion, timing, deviation, highlightedParts } = scene;
+  const pose = getMotionPose(motion, getRepMoment(timing, elapsedMs), deviation);
   const camera = { ...scene.camera, yawDeg: scene.camera.yawDeg + rotationDeg };
   drawFloorRing(canvas, renderer, camera, palette, scene.floorRadius);
   drawFloorShadow(canvas, renderer, pose, camera, palette);

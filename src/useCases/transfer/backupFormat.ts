@@ -8,8 +8,9 @@ import { exercisePlanSchema, routineContentSchema } from '@/domain/routine';
 import { DEFAULT_SETTINGS, settingsSchema, weeklyTargetSchema } from '@/domain/settings';
 import { BLANK_SET_FIELDS, nameSchema, noteSchema, setFieldsSchema } from '@/domain/setValues';
 import { MEGABYTE } from '@/domain/storage';
-import { CAMERA_ANGLES, METRICS, PROFILE_IDS } from '@/exercises/identifiers';
+import { CAMERA_ANGLES, METRICS } from '@/exercises/identifiers';
 import { BODY_AREAS, EQUIPMENT_TYPES, LOGGING_MODES } from '@/exercises/library/exercise';
+import { PROFILE_IDS } from '@/exercises/profiles/catalog';
 
 /*
  * A backup is JSON Lines: a header, the settings, the custom exercises, the routines, each session

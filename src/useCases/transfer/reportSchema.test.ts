@@ -1,5 +1,5 @@
 import { analyzeSequence } from '@/analysis/analyzeSequence';
-import { PROFILES } from '@/exercises/profiles/catalog';
+import { BASE_PROFILES } from '@/exercises/profiles/catalog';
 import {
   createExerciseSequence,
   createSquatSequence,
@@ -12,7 +12,7 @@ const SQUAT_SETUP = { profileId: 'bodyweight-squat', cameraAngle: 'side' };
 const toStoredReport = (sequence, setup) =>
   JSON.parse(JSON.stringify(analyzeSequence(sequence, setup)));
 
-test.each(PROFILES)('accepts a flagged report of $id', ({ id, recommendedAngles }) => {
+test.each(BASE_PROFILES)('accepts a flagged report of $id', ({ id, recommendedAngles }) => {
   const setup = { profileId: id, cameraAngle: recommendedAngles[0] };
   const faults = [{ repIndex: 2, faultIndex: 0 }];
   const sequence = createExerciseSequence({ ...setup, repCount: 3, faults, framesPerSecond: 15 });

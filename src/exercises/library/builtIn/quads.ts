@@ -8,7 +8,12 @@ export const QUADS_EXERCISES: ExerciseTable = {
   },
   'bodyweight-squat': { name: 'Bodyweight squat', equipment: 'bodyweight', aliases: ['Air squat'] },
   'front-squat': { name: 'Front squat', equipment: 'barbell' },
-  'paused-squat': { name: 'Paused squat', equipment: 'barbell', aliases: ['Pause squat'] },
+  'paused-squat': {
+    name: 'Paused squat',
+    equipment: 'barbell',
+    profileId: 'back-squat',
+    aliases: ['Pause squat'],
+  },
   'box-squat': { name: 'Box squat', equipment: 'barbell' },
   'zercher-squat': { name: 'Zercher squat', equipment: 'barbell' },
   'goblet-squat': {

@@ -7,6 +7,7 @@ import type { ExerciseFields } from '@/domain/exerciseFields';
 import type { ProfileId } from '@/exercises/identifiers';
 import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { suggestProfile } from '@/exercises/library/suggestProfile';
+import { BASE_PROFILE_IDS } from '@/exercises/profiles/catalog';
 import { ListRow } from '@/ui/controls/ListRow';
 import { SwitchRow } from '@/ui/controls/SwitchRow';
 import { ListCard } from '@/ui/layout/Card';
@@ -28,7 +29,7 @@ export function ProfileCard({ fields, onChange }: ProfileCardProps): ReactNode {
   const chooseProfile = (): void =>
     pickExercises({
       title: 'Analyse as',
-      isOffered: (exercise) => exercise.id === exercise.profileId,
+      isOffered: (exercise) => BASE_PROFILE_IDS.some((id) => id === exercise.id),
       onPick: (exercise) => onChange(exercise.profileId),
     });
 

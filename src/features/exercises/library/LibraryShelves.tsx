@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { PROFILE_IDS } from '@/exercises/identifiers';
 import { getBodyRegion, type Exercise, type ExerciseId } from '@/exercises/library/exercise';
 import { BODY_AREA_LABELS } from '@/exercises/library/labels';
+import { BASE_PROFILE_IDS } from '@/exercises/profiles/catalog';
 import { Text } from '@/ui/content/Text';
 import { Pressable } from '@/ui/controls/Pressable';
 import { StillFigure } from '@/ui/figure/StillFigure';
@@ -98,9 +98,9 @@ function FilmableCard({ onPress, ...props }: ExerciseItemProps): ReactNode {
   );
 }
 
-/** The exercises that have a demonstration of their own, grouped by body region. */
+/** The exercises that have an analysis of their own, grouped by body region. */
 export function FilmableShelf({ exercises, selectedIds, ...handlers }: ShelfProps): ReactNode {
-  const filmable = PROFILE_IDS.flatMap((id) => exercises.find((item) => item.id === id) ?? []);
+  const filmable = BASE_PROFILE_IDS.flatMap((id) => exercises.find((item) => item.id === id) ?? []);
   const regions = [...new Set(filmable.map(({ area }) => getBodyRegion(area)))];
   if (filmable.length === 0) return null;
   return (
