@@ -12,8 +12,9 @@ import { prepareLaunch } from '@/useCases/prepareLaunch';
 import { getSettings } from '@/useCases/settings';
 import { getAllowance } from '@/useCases/subscription/subscription';
 import { reportSchema } from '@/useCases/transfer/reportSchema';
-import { restoreBackupFile } from '../support/backupFixtures';
+import { restoreBackupFile, writeBackupFile } from '../support/backupFixtures';
 import { createTestServices } from '../support/createTestServices';
+import { readAllRows } from '../support/readAllRows';
 import { logSet } from '../support/setFixtures';
 
 /*
@@ -38,10 +39,17 @@ async function restoreBackupFixture(fileName) {
   return services;
 }
 
+async function moveToEmptyPhone(fileName) {
+  const services = createTestServices();
+  await restoreBackupFile(services, await writeBackupFile(await openDatabaseFixture(fileName)));
+  return services;
+}
+
 describe.each([
-  ['database-v1.sql', openDatabaseFixture],
-  ['backup-v1.jsonl', restoreBackupFixture],
-])('%s', (fileName, loadFixture) => {
+  ['database-v1.sql', 'opened', openDatabaseFixture],
+  ['database-v1.sql', 'backed up and restored', moveToEmptyPhone],
+  ['backup-v1.jsonl', 'restored', restoreBackupFixture],
+])('%s, %s,', (fileName, _, loadFixture) => {
   let services;
   beforeEach(async () => {
     services = await loadFixture(fileName);
@@ -84,6 +92,14 @@ describe.each([
     await logSet(services, { date: '2027-01-05' });
     expect((await getHistoryDay(services, { date: '2027-01-05' })).sets).toHaveLength(2);
   });
+});
+
+test('backup-v1.jsonl gives its sets the positions that the migration gives them', async () => {
+  const listPositions = async (services) =>
+    (await readAllRows(services)).sets.map(({ id, position }) => [id, position]);
+  expect(await listPositions(await restoreBackupFixture('backup-v1.jsonl'))).toEqual(
+    await listPositions(await openDatabaseFixture('database-v1.sql')),
+  );
 });
 
 test('database-v1.sql gives Pro and the analyses used', async () => {

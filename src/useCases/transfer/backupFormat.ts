@@ -29,6 +29,9 @@ const localDateSchema = type('string').narrow(isLocalDate);
 const profileIdSchema = type.enumerated(...PROFILE_IDS).or('null');
 const rowSchema = type({ id: idSchema, modifiedAtMs: timeSchema, importId: 'string | null' });
 
+/** A SetSummary. Its readers ignore one of another analysisVersion, so its shape may change. */
+export const summarySchema = type({ analysisVersion: 'number' });
+
 export const headerSchema = type({
   format: type.unit(BACKUP_FORMAT),
   version: 'number.integer >= 1',
@@ -78,8 +81,7 @@ export const RECORD_SCHEMAS = {
     cue: type({ metric: type.enumerated(...METRICS), timeMs: 'number', text: 'string' }).or('null'),
     keypoints: type('string').narrow(isKeypointRecord).or('null'),
     report: 'object | null',
-    /** A SetSummary. Its readers ignore one of another analysisVersion, so its shape may change. */
-    summary: type({ analysisVersion: 'number' }).or('null'),
+    summary: summarySchema.or('null'),
   }),
   end: type({ checksum: 'number' }),
 };
@@ -101,7 +103,7 @@ export function upgradeVersionOneRecord(record: Record<string, unknown>): Record
         ...BLANK_SET_FIELDS,
         ...record,
         setType: BLANK_SET_FIELDS.type,
-        position: 0,
+        position: record.performedAtMs,
         isRecordingCutShort: false,
         cue: null,
         summary: null,

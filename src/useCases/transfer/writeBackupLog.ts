@@ -9,6 +9,7 @@ import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
   formatRecord,
+  summarySchema,
   type RecordFields,
   type RecordType,
 } from './backupFormat';
@@ -25,7 +26,10 @@ function toSessionFields(session: Session): RecordFields<'session'> {
   return { ...fields, lastSetAtMs, endedAtMs: session.endedAtMs ?? lastSetAtMs };
 }
 
-/** Omits damaged keypoints or a damaged report, which would make a restore refuse the file. */
+/**
+ * Omits what would make a restore refuse the file: damaged keypoints, a damaged report, and the
+ * cue reference of database version 1, which is no SetSummary.
+ */
 async function readSetFields(
   repositories: ReadRepositories,
   set: WorkoutSet,
@@ -33,6 +37,7 @@ async function readSetFields(
   const isFilmed = set.status !== 'logged';
   const keypoints = isFilmed ? await repositories.keypoints.findRecord(set.id) : null;
   const report = isFilmed ? await repositories.reports.find(set.id) : null;
+  const summary = isFilmed ? await repositories.cueReferences.find(set.id) : null;
   // The omitted fields follow from the session, the archive and the report.
   const {
     type,
@@ -49,7 +54,7 @@ async function readSetFields(
   return {
     ...fields,
     setType: type,
-    summary: isFilmed ? await repositories.cueReferences.find(set.id) : null,
+    summary: summarySchema.allows(summary) ? summary : null,
     keypoints: keypoints && isKeypointRecord(keypoints) ? keypoints : null,
     report: report && reportSchema.allows(report) ? report : null,
   };
