@@ -1,10 +1,11 @@
 import { analyzeSet } from '@/useCases/filming/analyzeSet';
 import { getSetDetails } from '@/useCases/filming/getSetDetails';
+import { deleteSetVideo } from '@/useCases/filming/storage';
 import { getTrainingSummary } from '@/useCases/log/getTrainingSummary';
 import { getWorkoutSummary } from '@/useCases/log/getWorkoutSummary';
 import { getHistoryDay } from '@/useCases/log/history';
 import { finishSession, updateSession } from '@/useCases/log/sessions';
-import { updateSet } from '@/useCases/log/sets';
+import { deleteSet, updateSet } from '@/useCases/log/sets';
 import { getExerciseRecords } from '@/useCases/progress/exerciseHistory';
 import { getRoutine, saveRoutine } from '@/useCases/routines/routines';
 import { completeOnboarding, getSettings, updateSettings } from '@/useCases/settings';
@@ -12,7 +13,7 @@ import { getAllowance } from '@/useCases/subscription/subscription';
 import { inspectFilePath, restoreBackupFile, writeBackupFile } from '../support/backupFixtures';
 import { createTestServices } from '../support/createTestServices';
 import { readAllRows } from '../support/readAllRows';
-import { filmSet, logSet } from '../support/setFixtures';
+import { filmAnalyzedSet, filmSet, logSet } from '../support/setFixtures';
 
 let oldPhone;
 let newPhone;
@@ -63,6 +64,47 @@ test('a set dated before 1970 is restored', async () => {
   const set = await logSet(oldPhone, { date: '1969-07-20' });
   await transferBackup();
   expect((await getHistoryDay(newPhone, { date: set.localDate })).sets).toMatchObject([{ set }]);
+});
+
+async function moveWorkout(services, { sessionId }) {
+  services.clock.advance(120_000);
+  const schedule = { startedAtMs: new Date(2027, 0, 5, 9).getTime(), durationMs: 3_600_000 };
+  await updateSession(services, { sessionId, schedule });
+}
+
+describe('the corrected exercise of an analysed set', () => {
+  let set;
+
+  beforeEach(async () => {
+    set = await filmAnalyzedSet(oldPhone);
+    await deleteSetVideo(oldPhone, { setId: set.id });
+    await finishSession(oldPhone);
+    await transferBackup();
+  });
+
+  function correctExercise(services) {
+    services.clock.advance(60_000);
+    const setup = { exerciseId: 'back-squat', cameraAngle: 'side' };
+    return analyzeSet(services, { setId: set.id, setup });
+  }
+
+  test('arrives with its report', async () => {
+    await correctExercise(oldPhone);
+    await transferBackup();
+    expect(await getSet(newPhone, set)).toMatchObject({
+      exerciseId: 'back-squat',
+      profileId: 'back-squat',
+    });
+    expect((await readAllRows(newPhone)).reports).toEqual((await readAllRows(oldPhone)).reports);
+  });
+
+  test('is never combined with the other report when the other phone edits the weight later', async () => {
+    await correctExercise(newPhone);
+    await changeWeight(oldPhone, set, 20, 120_000);
+    await transferBackup();
+    const { exerciseId, profileId } = await getSet(newPhone, set);
+    expect(profileId).toBe(exerciseId);
+  });
 });
 
 describe('after a first restore', () => {
@@ -132,13 +174,7 @@ describe('after a first restore', () => {
     const { sessionId } = mistypedSet;
     oldPhone.clock.advance(60_000);
     await updateSession(oldPhone, { sessionId, name: 'Legs' });
-    await updateSession(oldPhone, {
-      sessionId,
-      schedule: {
-        startedAtMs: new Date(2027, 0, 5, 9).getTime(),
-        durationMs: 3_600_000,
-      },
-    });
+    await moveWorkout(oldPhone, mistypedSet);
     await transferBackup();
     const [expectedRows, rows] = [await readAllRows(oldPhone), await readAllRows(newPhone)];
     expect([rows.sessions, rows.weeks, rows.records]).toEqual([
@@ -146,6 +182,27 @@ describe('after a first restore', () => {
       expectedRows.weeks,
       expectedRows.records,
     ]);
+  });
+
+  test('moving a workout does not revert a weight that was corrected on this phone', async () => {
+    await changeWeight(newPhone, mistypedSet, 60);
+    await moveWorkout(oldPhone, mistypedSet);
+    await transferBackup();
+    expect(await getSet(newPhone, mistypedSet)).toMatchObject({
+      weight: { value: 60 },
+      localDate: '2027-01-05',
+    });
+  });
+
+  test.each([
+    ['the other phone', () => oldPhone],
+    ['this phone', () => newPhone],
+  ])('a workout that %s moved takes along a set that it had deleted', async (_, getPhone) => {
+    await deleteSet(getPhone(), { setId: pendingSet.id });
+    await moveWorkout(getPhone(), mistypedSet);
+    await transferBackup();
+    const { durationMs } = await getWorkoutSummary(newPhone, { sessionId: mistypedSet.sessionId });
+    expect(durationMs).toBe(3_600_000);
   });
 
   test('an edited routine arrives', async () => {

@@ -1,5 +1,6 @@
 import type { ReadRepositories, Repositories } from '@/database/repositories/createRepositories';
 import { getFutureCutoffMs, type Session } from '@/domain/session';
+import { pickSetFields } from '@/domain/setValues';
 import { settleWorkout, type Workout } from '@/domain/workout';
 import type { WorkoutSet } from '@/domain/workoutSet';
 import type { ExerciseId } from '@/exercises/library/exercise';
@@ -28,6 +29,13 @@ export function getModificationMs(row: { modifiedAtMs: number }, nowMs: number):
   return Math.max(nowMs, row.modifiedAtMs + 1);
 }
 
+/** A restore takes a set's date and time from its session, so a change of those is no edit of the set. */
+function isSetEdited(before: WorkoutSet, after: WorkoutSet): boolean {
+  const serialize = (set: WorkoutSet): string =>
+    JSON.stringify([pickSetFields(set), set.exerciseId, set.position]);
+  return serialize(before) !== serialize(after);
+}
+
 /**
  * Writes the rows that differ between before, which is null for a new session, and changed.
  * Deletes an ended session that has no set. Returns the workout with its times settled.
@@ -45,7 +53,10 @@ export function saveWorkout(
     storedSets.delete(set.id);
     if (!storedSet) sets.insert(set);
     else if (storedSet !== set) {
-      sets.update(storedSet, { ...set, modifiedAtMs: getModificationMs(storedSet, nowMs) });
+      const modifiedAtMs = isSetEdited(storedSet, set)
+        ? getModificationMs(storedSet, nowMs)
+        : storedSet.modifiedAtMs;
+      sets.update(storedSet, { ...set, modifiedAtMs });
     }
   }
   for (const set of storedSets.values()) sets.delete(set);

@@ -1,5 +1,5 @@
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
-import type { Session } from '@/domain/session';
+import { isInContinuationWindow, type Session } from '@/domain/session';
 import { pickSetFields } from '@/domain/setValues';
 import { summarizeReport, type WorkoutSet } from '@/domain/workoutSet';
 import { getVideoFileName } from '../filming/videoFiles';
@@ -58,8 +58,25 @@ function findVideo(set: WorkoutSet, videos: VideoSources): SetMerge['video'] {
   return null;
 }
 
-interface SetContext {
-  localDate: string;
+interface SessionVersions {
+  /** Is the version that the restore keeps. */
+  session: Session;
+  /** Is the other phone's version, or session itself when only the backup has one. */
+  discardedSession: Session;
+}
+
+/** Returns the date and time of a set that only discardedSession has, after a move of the workout. */
+function getMovedTiming(
+  { performedAtMs }: WorkoutSet,
+  { session, discardedSession }: SessionVersions,
+): Pick<WorkoutSet, 'localDate' | 'performedAtMs'> {
+  const offsetMs = isInContinuationWindow(session, performedAtMs)
+    ? 0
+    : session.startedAtMs - discardedSession.startedAtMs;
+  return { localDate: session.localDate, performedAtMs: performedAtMs + offsetMs };
+}
+
+interface SetContext extends SessionVersions {
   /** A session's times and those of its sets come from the same phone. */
   isSessionEdited: boolean;
   hasStoredReport: boolean;
@@ -73,13 +90,23 @@ function mergeSet(stored: WorkoutSet | null, backup: BackupSet, context: SetCont
     STATUS_RANKS[stored?.status ?? 'logged'],
     context.hasStoredReport ? Infinity : STATUS_RANKS.pending,
   );
-  const isTakingAnalysis = !stored || STATUS_RANKS[set.status] > storedRank;
   const { exerciseId, position, modifiedAtMs } = set;
   const { status, profileId, cameraAngle, videoDurationMs, isRecordingCutShort, cue } = set;
+  const isSetupCorrected =
+    Boolean(stored?.profileId && profileId) &&
+    (stored?.profileId !== profileId || stored.cameraAngle !== cameraAngle);
+  const rankDifference = STATUS_RANKS[status] - storedRank;
+  const isTakingAnalysis =
+    !stored || rankDifference > 0 || (rankDifference === 0 && isSetupCorrected && isEdited);
+  // A report describes one exercise, so after a correction both come from the same phone.
+  const isTakingExercise = isSetupCorrected ? isTakingAnalysis : isEdited;
   const row = applyFields(stored ?? set, {
-    localDate: context.localDate,
-    ...(context.isSessionEdited && { performedAtMs: set.performedAtMs }),
-    ...(isEdited && { ...pickSetFields(set), exerciseId, position, modifiedAtMs }),
+    localDate: context.session.localDate,
+    ...(context.isSessionEdited
+      ? { performedAtMs: set.performedAtMs }
+      : !stored && getMovedTiming(set, context)),
+    ...(isEdited && { ...pickSetFields(set), modifiedAtMs }),
+    ...(isTakingExercise && { exerciseId, position }),
     ...(isTakingAnalysis && {
       status,
       profileId,
@@ -125,6 +152,9 @@ export async function mergeWorkouts(
   for (const { session: backupSession, sets: backupSets } of workouts) {
     const stored = storedSessions.find(({ id }) => id === backupSession.id);
     const session = mergeSession(stored, backupSession);
+    const isSessionEdited = session !== stored;
+    const discardedSession = isSessionEdited ? (stored ?? session) : backupSession;
+    const context = { session, discardedSession, isSessionEdited, videos };
     const localSets = new Map(
       storedSets.filter(({ sessionId }) => sessionId === session.id).map((set) => [set.id, set]),
     );
@@ -138,16 +168,13 @@ export async function mergeWorkouts(
         storedSet !== null && STATUS_RANKS[storedSet.status] > STATUS_RANKS.pending;
       const hasStoredReport =
         isAnalyzed && (await repositories.reports.find(storedSet.id)) !== null;
-      const isSessionEdited = session !== stored;
-      const { localDate } = session;
-      sets.push(
-        mergeSet(storedSet, backup, { localDate, isSessionEdited, hasStoredReport, videos }),
-      );
+      sets.push(mergeSet(storedSet, backup, { ...context, hasStoredReport }));
     }
     for (const set of localSets.values()) {
       const backup = { set, keypoints: null, report: null, summary: null, byteCount: 0 };
-      const merged = applyFields(set, { localDate: session.localDate });
+      const merged = isSessionEdited ? applyFields(set, getMovedTiming(set, context)) : set;
       if (merged === set) continue;
+      localSets.set(set.id, merged);
       sets.push({
         stored: set,
         merged,
