@@ -7,7 +7,10 @@ export const importRecordSchema = type({
   /** Count what the import added. */
   workoutCount: 'number',
   setCount: 'number',
-  /** Holds the matches that the lifter changed, by the name's key. Null is a custom exercise. */
+  /**
+   * Holds the matches that the lifter changed and those to a custom exercise, by the name's key.
+   * Null asks for a new custom exercise.
+   */
   changedMatches: { '[string]': 'string | null' },
 });
 

@@ -45,17 +45,42 @@ export function insertPlannedSet(
   return updatePlannedSets(workout, exerciseId, (plannedSets) => [...plannedSets, plannedSet]);
 }
 
+/** Returns the position that follows the exercise's sets that were performed up to performedAtMs. */
+export function getPositionByTime(
+  workout: Workout,
+  { exerciseId, performedAtMs }: Pick<WorkoutSet, 'exerciseId' | 'performedAtMs'>,
+): number {
+  const entries = listSetEntries(workout, exerciseId);
+  const previousIndex = entries.findLastIndex(
+    (entry) => isLogged(entry) && entry.performedAtMs <= performedAtMs,
+  );
+  return getInsertionPosition(entries, previousIndex + 1);
+}
+
+/**
+ * Returns the offset that moves the positions of fromId's sets before or after those of toId, so
+ * that in one table the exercise that was performed first comes first.
+ */
+export function getMergePositionOffset(
+  workout: Workout,
+  { fromId, toId }: { fromId: ExerciseId; toId: ExerciseId },
+): number {
+  const source = listSetEntries(workout, fromId).map(({ position }) => position);
+  const target = listSetEntries(workout, toId).map(({ position }) => position);
+  if (source.length === 0 || target.length === 0) return 0;
+  const firstSet = workout.sets.find(({ exerciseId }) => [fromId, toId].includes(exerciseId));
+  return firstSet?.exerciseId === fromId
+    ? Math.min(...target) - Math.max(...source) - 1
+    : Math.max(...target) - Math.min(...source) + 1;
+}
+
 /** Adds set in place of plannedSet or, without one, after the sets that were performed before it. */
 export function insertLoggedSet(
   workout: Workout,
   set: WorkoutSet,
   plannedSet: PlannedSet | null,
 ): Workout {
-  const entries = listSetEntries(workout, set.exerciseId);
-  const previousIndex = entries.findLastIndex(
-    (entry) => isLogged(entry) && entry.performedAtMs <= set.performedAtMs,
-  );
-  const position = plannedSet?.position ?? getInsertionPosition(entries, previousIndex + 1);
+  const position = plannedSet?.position ?? getPositionByTime(workout, set);
   const { session } = updatePlannedSets(workout, set.exerciseId, (plannedSets) =>
     plannedSets.filter(({ id }) => id !== plannedSet?.id),
   );

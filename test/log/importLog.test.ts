@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import { parse } from 'papaparse';
 
 import { createStrongExport } from '@/scripts/benchmark/createStrongExport';
+import { mergeExercise } from '@/useCases/exercises/exercises';
 import { getTrainingSummary } from '@/useCases/log/getTrainingSummary';
 import { getHistoryMonth } from '@/useCases/log/history';
 import { finishSession, updateSession } from '@/useCases/log/sessions';
@@ -152,6 +153,16 @@ describe('matching', () => {
     });
     await importText(phone, createStrongCsv({}, { Date: '2027-01-06 18:00:00' }));
     expect(await listExerciseIds()).toEqual(['leg-press', 'leg-press']);
+  });
+
+  test('a merged exercise is not created again by a later export', async () => {
+    const csv = createHevyCsv({ exercise_title: 'Zercher Hop' });
+    await importText(phone, csv);
+    const [{ exerciseId: fromId }] = await listSets();
+    await mergeExercise(phone, { fromId, toId: 'back-squat' });
+    expect((await reviewText(phone, csv)).matches).toMatchObject([
+      { exercise: { id: 'back-squat' }, isNew: false },
+    ]);
   });
 
   test('two names of one exercise become one exercise of the workout', async () => {

@@ -1,3 +1,5 @@
+import { MAX_NOTE_LENGTH } from '@/domain/setValues';
+import { restoreBackupFile, writeBackupFile } from '@/test/support/backupFixtures';
 import { createTestServices } from '@/test/support/createTestServices';
 import {
   addCustomExercise,
@@ -5,6 +7,9 @@ import {
   CUSTOM_EXERCISE_FIELDS,
 } from '@/test/support/exerciseFixtures';
 import { logSet } from '@/test/support/setFixtures';
+import { listRows } from '@/test/support/workoutFixtures';
+import { addPlannedSet } from '../log/plannedSets';
+import { updateSessionExercise } from '../log/sessionExercises';
 import { getExerciseRecords } from '../progress/exerciseHistory';
 import { listRoutines } from '../routines/routines';
 import {
@@ -106,6 +111,40 @@ describe('mergeExercise', () => {
     await mergeExercise(services, { fromId, toId: 'back-squat' });
     const { bests } = await getExerciseRecords(services, { exerciseId: 'back-squat' });
     expect(bests.weight.weight.value).toBe(100);
+  });
+
+  test.each([
+    ['source', (fromId) => [fromId, fromId, 'back-squat', 'back-squat']],
+    ['target', (fromId) => ['back-squat', 'back-squat', fromId, fromId]],
+  ])('keeps the set order of a workout that starts with the %s', async (_, listExerciseIds) => {
+    const { id: fromId } = await addCustomExercise(services);
+    for (const [index, exerciseId] of listExerciseIds(fromId).entries()) {
+      await logSet(services, { exerciseId, repCount: index + 1 });
+    }
+    await mergeExercise(services, { fromId, toId: 'back-squat' });
+    expect((await listRows(services)).map(({ repCount }) => repCount)).toEqual([1, 2, 3, 4]);
+  });
+
+  test('keeps a planned set after the logged sets of its exercise', async () => {
+    await logSet(services, { repCount: 1 });
+    await logSet(services, { repCount: 2 });
+    const { id: fromId } = await addCustomExercise(services);
+    const { sessionId } = await logSet(services, { exerciseId: fromId, repCount: 3 });
+    await addPlannedSet(services, { sessionId, exerciseId: fromId });
+    await mergeExercise(services, { fromId, toId: 'back-squat' });
+    expect((await listRows(services)).findIndex(({ set }) => !set)).toBe(3);
+  });
+
+  test('joins two notes of the maximum length into one that a backup can restore', async () => {
+    const fromId = await addLoggedExercise();
+    const { sessionId } = await logSet(services);
+    const note = 'x'.repeat(MAX_NOTE_LENGTH);
+    for (const exerciseId of [fromId, 'back-squat']) {
+      await updateSessionExercise(services, { sessionId, exerciseId, note });
+    }
+    await mergeExercise(services, { fromId, toId: 'back-squat' });
+    const filePath = await writeBackupFile(services);
+    await expect(restoreBackupFile(createTestServices(), filePath)).resolves.toBeUndefined();
   });
 
   test('deletes the source', async () => {

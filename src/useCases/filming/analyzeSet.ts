@@ -1,13 +1,16 @@
 import { analyzeSequence } from '@/analysis/analyzeSequence';
 import { findAngleMismatch } from '@/analysis/cameraAngle';
 import type { FailureReason, SetReport } from '@/analysis/setReport';
+import type { ReadRepositories } from '@/database/repositories/createRepositories';
 import { getAnalysisSetup, type FilmingSetup } from '@/domain/filmingSetup';
+import { getPositionByTime } from '@/domain/setEdits';
 import { isTrackingSparse } from '@/domain/trackingDensity';
 import { summarizeReport, type WorkoutSet } from '@/domain/workoutSet';
 import type { CameraAngle } from '@/exercises/identifiers';
+import type { ExerciseId } from '@/exercises/library/exercise';
 import type { PoseSequence } from '@/pose/poseSequence';
 import type { Services } from '@/services/services';
-import { getModificationMs } from '../log/workoutStore';
+import { getModificationMs, loadWorkout } from '../log/workoutStore';
 import { readProfileId } from './drafts';
 import { trackSavedVideo, type TrackingFailure, type TrackingOptions } from './trackSavedVideo';
 import { findVideoUri } from './videoFiles';
@@ -57,6 +60,18 @@ async function loadKeypoints(
 
 function hasSetup(set: WorkoutSet, setup: AnalyzeSetInput['setup']): boolean {
   return !setup || (setup.exerciseId === set.exerciseId && setup.cameraAngle === set.cameraAngle);
+}
+
+/** Returns the position of set in the table of exerciseId. */
+async function readPosition(
+  repositories: ReadRepositories,
+  set: WorkoutSet,
+  exerciseId: ExerciseId,
+): Promise<number> {
+  const session =
+    exerciseId !== set.exerciseId && (await repositories.sessions.find(set.sessionId));
+  if (!session) return set.position;
+  return getPositionByTime(await loadWorkout(repositories, session), { ...set, exerciseId });
 }
 
 /**
@@ -134,6 +149,7 @@ export async function analyzeSet(
       ...setup,
       ...(isCorrection && {
         cue: null,
+        position: await readPosition(repositories, currentSet, exerciseId),
         modifiedAtMs: getModificationMs(currentSet, clock.getNowMs()),
       }),
     };

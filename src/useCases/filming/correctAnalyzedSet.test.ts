@@ -1,6 +1,7 @@
 import { createSquatSequence } from '@/test/fixtures/demonstrationSequences';
 import { createTestServices } from '@/test/support/createTestServices';
-import { chargeAnalyses, filmAnalyzedSet } from '@/test/support/setFixtures';
+import { chargeAnalyses, filmAnalyzedSet, logSet } from '@/test/support/setFixtures';
+import { listRows, MINUTE_MS } from '@/test/support/workoutFixtures';
 import { getAllowance } from '../subscription/subscription';
 import { analyzeSet } from './analyzeSet';
 import { getSetDetails } from './getSetDetails';
@@ -29,6 +30,18 @@ test('moves the set and its form issue to the corrected exercise', async () => {
   expect(await services.database.read(({ formIssues }) => formIssues.listOpen())).toMatchObject([
     { exerciseId: 'back-squat' },
   ]);
+});
+
+test('numbers the set after the earlier sets of the corrected exercise', async () => {
+  services.clock.advance(MINUTE_MS);
+  await logSet(services);
+  await logSet(services);
+  await logSet(services);
+  services.clock.advance(MINUTE_MS);
+  setId = (await filmAnalyzedSet(services, { sequence: SEQUENCE })).id;
+  await deleteSetVideo(services, { setId });
+  await correctSet('back-squat');
+  expect((await listRows(services)).findIndex(({ id }) => id === setId)).toBe(3);
 });
 
 test('uses no analysis', async () => {

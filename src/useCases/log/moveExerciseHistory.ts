@@ -1,6 +1,9 @@
 import type { Repositories } from '@/database/repositories/createRepositories';
 import type { ExercisePlan } from '@/domain/session';
+import { getMergePositionOffset } from '@/domain/setEdits';
+import { MAX_NOTE_LENGTH } from '@/domain/setValues';
 import { normalizeSupersets } from '@/domain/supersets';
+import { compareSets, type WorkoutSet } from '@/domain/workoutSet';
 import type { ExerciseId } from '@/exercises/library/exercise';
 import { getModificationMs } from './workoutStore';
 
@@ -24,32 +27,73 @@ function movePlan<Plan extends ExercisePlan>(
       if (plan === source) return target ? [] : [{ ...plan, exerciseId: toId }];
       if (plan !== target) return [plan];
       const note = [target.note, source.note].filter((text) => text !== '').join('\n');
-      return [{ ...joinPlans(target, source), note }];
+      return [{ ...joinPlans(target, source), note: note.slice(0, MAX_NOTE_LENGTH) }];
     }),
   );
 }
 
-/** Gives toId every set, planned set, draft and routine entry of fromId. Records follow. */
-export async function moveExerciseHistory(
-  { drafts, routines, sessions, sets }: Repositories,
-  move: ExerciseMove,
-): Promise<void> {
+async function moveSets({ sessions, sets }: Repositories, move: ExerciseMove): Promise<void> {
   const { fromId, toId, nowMs } = move;
   const movedSets = await sets.listByExercise(fromId);
+  const setsBySession = new Map<string, WorkoutSet[]>(
+    movedSets.map(({ sessionId }) => [sessionId, []]),
+  );
   const openSession = await sessions.findOpen();
-  const sessionIds = new Set(movedSets.map(({ sessionId }) => sessionId));
-  if (openSession) sessionIds.add(openSession.id);
-  for (const set of movedSets) {
-    sets.update(set, { exerciseId: toId, modifiedAtMs: getModificationMs(set, nowMs) });
+  if (openSession) setsBySession.set(openSession.id, []);
+  for (const set of [...movedSets, ...(await sets.listByExercise(toId))].sort(compareSets)) {
+    setsBySession.get(set.sessionId)?.push(set);
   }
-  for (const session of await sessions.listByIds([...sessionIds])) {
+  const offsets = new Map<string, number>();
+  for (const session of await sessions.listByIds([...setsBySession.keys()])) {
+    const workout = { session, sets: setsBySession.get(session.id) ?? [] };
+    const offset = getMergePositionOffset(workout, move);
+    offsets.set(session.id, offset);
     const exercises = movePlan(session.exercises, move, (target, source) => ({
       ...target,
-      plannedSets: [...target.plannedSets, ...source.plannedSets],
+      plannedSets: [
+        ...target.plannedSets,
+        ...source.plannedSets.map((set) => ({ ...set, position: set.position + offset })),
+      ],
     }));
     if (exercises === session.exercises) continue;
     sessions.update(session, { exercises, modifiedAtMs: getModificationMs(session, nowMs) });
   }
+  for (const set of movedSets) {
+    sets.update(set, {
+      exerciseId: toId,
+      position: set.position + (offsets.get(set.sessionId) ?? 0),
+      modifiedAtMs: getModificationMs(set, nowMs),
+    });
+  }
+}
+
+/** A later export of the same history then adds its sets to toId. */
+async function moveImportMatches(
+  { state }: Repositories,
+  { fromId, toId }: ExerciseMove,
+): Promise<void> {
+  const imports = (await state.get('imports')).map((record) => {
+    const matches = Object.entries(record.changedMatches).map(([key, exerciseId]) => [
+      key,
+      exerciseId === fromId ? toId : exerciseId,
+    ]);
+    return { ...record, changedMatches: Object.fromEntries(matches) };
+  });
+  if (imports.length > 0) await state.save('imports', imports);
+}
+
+/**
+ * Gives toId every set, planned set, draft, routine entry and import match of fromId. Records
+ * follow.
+ */
+export async function moveExerciseHistory(
+  repositories: Repositories,
+  move: ExerciseMove,
+): Promise<void> {
+  const { drafts, routines } = repositories;
+  const { fromId, toId, nowMs } = move;
+  await moveSets(repositories, move);
+  await moveImportMatches(repositories, move);
   for (const routine of await routines.listAll()) {
     const exercises = movePlan(routine.exercises, move, (target, source) => ({
       ...target,

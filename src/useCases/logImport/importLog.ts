@@ -3,6 +3,7 @@ import type { ImportRecord } from '@/domain/importRecord';
 import type { LocalDate } from '@/domain/localDate';
 import type { Session } from '@/domain/session';
 import { listSessionExercises } from '@/domain/workout';
+import { findBuiltInExercise } from '@/exercises/library/builtInExercises';
 import type { ExerciseId } from '@/exercises/library/exercise';
 import { buildNewSets, buildSession, buildSessionExercises } from '@/logImport/buildRows';
 import { findRepeatedWorkouts } from '@/logImport/findRepeatedWorkouts';
@@ -76,12 +77,18 @@ async function writeImport(
 
   await forEachPlanPage(repositories, review, writePage, scaleProgress(options, 0, WRITE_FRACTION));
   for (const [session, fields] of sessionUpdates) repositories.sessions.update(session, fields);
+  const changedMatches = { ...record.changedMatches };
+  for (const { source, exercise, isNew } of review.matches) {
+    // A match to a custom exercise is stored, so that a merge of that exercise can redirect it.
+    const isStored = !isNew || usedExerciseIds.has(exercise.id);
+    if (isStored && !findBuiltInExercise(exercise.id)) changedMatches[source.key] = exercise.id;
+  }
   for (const { exercise, isNew } of review.matches) {
     if (!isNew || !usedExerciseIds.delete(exercise.id)) continue;
     // Time 0 lets an edit on any phone win a restore.
     repositories.exercises.insert({ ...exercise, modifiedAtMs: 0, importId });
   }
-  const finalRecord = { ...record, ...counts };
+  const finalRecord = { ...record, ...counts, changedMatches };
   if (counts.setCount > 0) {
     await repositories.state.save('imports', [
       ...(await repositories.state.get('imports')),
