@@ -13,6 +13,8 @@ export interface Fact {
   position: string;
   repCount: number;
   measuredRepCount: number;
+  /** The number of reps in each position that occurred, keyed like `position`. */
+  repCountByPosition: Record<string, number>;
   /** "Below parallel on 4 of 5" */
   text: string;
   /** "Above parallel on rep 1." Null when every measured rep had the same position. */
@@ -100,6 +102,9 @@ function createFact(result: MetricResult): Fact | null {
     position: `${subject}${largestGroup.position}`,
     repCount: largestGroup.repIndices.length,
     measuredRepCount: measured.length,
+    repCountByPosition: Object.fromEntries(
+      groups.map(({ position, repIndices }) => [`${subject}${position}`, repIndices.length]),
+    ),
     text: capitalizeText(`${subject}${largestGroup.position}${count}`),
     detail: details.join(' ') || null,
     margin,

@@ -3,7 +3,7 @@ import { getMeasurement } from '@/exercises/measurements';
 import { getProfile } from '@/exercises/profiles/catalog';
 import { findLexicographicMaximum, findMaximum } from '@/math/arrays';
 import { getMetricAllowanceDeg } from '../measurement/femurTibia';
-import { getDefaultTolerance, isSameProbe } from '../measurement/series';
+import { getDefaultTolerance, isSameProbe, type Probe } from '../measurement/series';
 import { ANALYSIS_VERSION, type SetComparison, type SetMetricComparison } from '../setReport';
 import { computeDeviation, judgeValue, type FlagRule } from './flagRule';
 import { getReportedPhase } from './reportedPhase';
@@ -60,15 +60,17 @@ export function createReferenceRule(
   };
 }
 
-/**
- * Compares the medians of two sets at each point of the lift, which finds a fault that every rep
- * shares. Sets from different positions are compared too, but never flagged.
- */
-export function compareSets(
+export interface ProbeComparison {
+  probe: Probe;
+  comparison: SetMetricComparison;
+}
+
+/** Returns, for each metric that both sets measured, the probe at which they differ most. */
+export function compareProbes(
   reference: SetSummary,
   current: SetSummary,
-  femurTibiaRatio: number | null = null,
-): SetComparison {
+  femurTibiaRatio: number | null,
+): ProbeComparison[] {
   const profile = getProfile(current.position.profileId);
   const isFlaggable = isSamePosition(reference.position, current.position);
   const candidates = current.series.flatMap(({ probe, median, tolerance }) => {
@@ -93,11 +95,25 @@ export function compareSets(
       exemption: verdict === 'kneesOutsideFeet' ? verdict : null,
     };
     const size = Math.abs(computeDeviation(rule, value, referenceValue)) / rule.tolerance;
-    return { comparison, keys: [Number(comparison.state === 'flagged'), size] };
+    return { probe, comparison, keys: [Number(comparison.state === 'flagged'), size] };
   });
-  const metrics = METRICS.flatMap((metric) => {
+  return METRICS.flatMap((metric) => {
     const ofMetric = candidates.filter(({ comparison }) => comparison.metric === metric);
-    return findLexicographicMaximum(ofMetric, ({ keys }) => keys)?.comparison ?? [];
+    return findLexicographicMaximum(ofMetric, ({ keys }) => keys) ?? [];
   });
-  return { isSamePosition: isFlaggable, metrics };
+}
+
+/**
+ * Compares the medians of two sets at each point of the lift, which finds a fault that every rep
+ * shares. Sets from different positions are compared too, but never flagged.
+ */
+export function compareSets(
+  reference: SetSummary,
+  current: SetSummary,
+  femurTibiaRatio: number | null = null,
+): SetComparison {
+  return {
+    isSamePosition: isSamePosition(reference.position, current.position),
+    metrics: compareProbes(reference, current, femurTibiaRatio).map(({ comparison }) => comparison),
+  };
 }

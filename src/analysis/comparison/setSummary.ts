@@ -12,7 +12,12 @@ import { computeMedianYawDeg, sampleSequence } from '../sampling/poseSampler';
 import type { Cycle } from '../segmentation/cycle';
 import { detectReps } from '../segmentation/detectReps';
 import { ANALYSIS_VERSION } from '../setReport';
-import { isVisible, prepareSeries, selectMetricSeries } from './comparedSeries';
+import {
+  isVisible,
+  prepareSeries,
+  selectMetricSeries,
+  type ComparedSeries,
+} from './comparedSeries';
 import { computeScores } from './ranking';
 
 /** Where a set was filmed from. Distances are in frame heights. */
@@ -48,8 +53,17 @@ export interface SetSummary {
   series: SeriesSummary[];
 }
 
-/** Null when the set has no rep, or no visible pose metric. */
-export function summarizeSet(sequence: PoseSequence, setup: AnalysisSetup): SetSummary | null {
+export interface ComparableSeries {
+  reps: Cycle[];
+  context: MeasuringContext;
+  seriesList: ComparedSeries[];
+}
+
+/** Returns the readings that a SetSummary holds the medians of; null when the set has no rep. */
+export function measureComparableSeries(
+  sequence: PoseSequence,
+  setup: AnalysisSetup,
+): ComparableSeries | null {
   const profile = getProfile(setup.profileId);
   const { reps } = detectReps(sampleSequence(sequence, profile), profile);
   if (reps.length === 0) return null;
@@ -58,8 +72,15 @@ export function summarizeSet(sequence: PoseSequence, setup: AnalysisSetup): SetS
   const seriesList = measurePoseSeries(context, reps, 'otherSets')
     .map((series) => prepareSeries(series))
     .filter(isVisible);
-  if (seriesList.length === 0) return null;
-  const { lifts } = measureSignalSeries(profile, reps);
+  return { reps, context, seriesList };
+}
+
+/** Null when the set has no rep, or no visible pose metric. */
+export function summarizeSet(sequence: PoseSequence, setup: AnalysisSetup): SetSummary | null {
+  const measured = measureComparableSeries(sequence, setup);
+  if (!measured || measured.seriesList.length === 0) return null;
+  const { reps, context, seriesList } = measured;
+  const { lifts } = measureSignalSeries(context.profile, reps);
   return {
     analysisVersion: ANALYSIS_VERSION,
     position: measureFilmingPosition(context, reps, sequence),

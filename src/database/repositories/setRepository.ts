@@ -85,6 +85,19 @@ export class SetRepository {
     return this.transaction.findFirst(setsTable, ...exerciseClauses, IS_ANALYZED, NEWEST_FIRST);
   }
 
+  /** Returns up to maxCount analysed sets of set's exercise and profile in other sessions, newest first. */
+  listAnalyzedInOtherSessions(set: WorkoutSet, maxCount: number): Promise<WorkoutSet[]> {
+    return this.transaction.list(
+      setsTable,
+      Q.where('exerciseId', set.exerciseId),
+      IS_ANALYZED,
+      Q.where('profileId', set.profileId),
+      Q.where('sessionId', Q.notEq(set.sessionId)),
+      NEWEST_FIRST,
+      Q.take(maxCount),
+    );
+  }
+
   /** Returns the latest analysed set that only a version before analysisVersion has read. */
   findLatestOutdated(analysisVersion: number): Promise<WorkoutSet | null> {
     const isOutdated = Q.or(

@@ -13,6 +13,8 @@ const PUSHED_ROUTES = [
   'backup',
   'error-log',
   'camera',
+  'compare/[setId]/index',
+  'compare/[setId]/[referenceSetId]',
   'exercise-editor',
   'exercises/index',
   'exercises/[exerciseId]',

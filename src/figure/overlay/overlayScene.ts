@@ -45,11 +45,15 @@ function createAnnotation(input: AnnotationInput): Annotation {
   return createDialAnnotation(input) ?? createRulerAnnotation(input);
 }
 
-/** With isStill, the scene holds the measured moment only. */
+/**
+ * With isStill, the scene holds the measured moment only. referenceSource is the set of the
+ * reference rep, which is drawn facing the same way as the subject.
+ */
 export function createOverlayScene(
   source: OverlaySource,
   { result, subject, reference, isFlagged }: RepComparison,
   isStill = false,
+  referenceSource = source,
 ): OverlayScene {
   const { profile } = source;
   const { measurementId, metric } = result;
@@ -58,7 +62,9 @@ export function createOverlayScene(
   const steps = isStill ? [keyStep] : listIntegers(0, PHASE_STEP_COUNT);
   const keyIndex = steps.indexOf(keyStep);
   const subjectPoses = poser.listPoses(subject, steps, keyStep);
-  const referencePoses = reference && poser.listPoses(reference, steps, keyStep);
+  const referencePoses =
+    reference &&
+    createRepPoser(referenceSource, measurementId).listPoses(reference, steps, keyStep);
 
   const toView = createViewTransform(poser.view);
   const toRig = (pose: FigurePose): Skeleton => transformSkeleton(pose.joints, toView);

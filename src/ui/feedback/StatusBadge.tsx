@@ -5,6 +5,8 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
 import Minus from 'lucide-react-native/icons/minus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import Star from 'lucide-react-native/icons/star';
+import Timer from 'lucide-react-native/icons/timer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
@@ -22,6 +24,8 @@ const STATUS_STYLES = {
   notCompared: { icon: Minus, label: 'Not compared', color: 'textSecondary' },
   checked: { icon: ScanLine, label: 'Checked', color: 'accent' },
   record: { icon: Trophy, label: 'Record', color: 'accent' },
+  best: { icon: Star, label: 'Best', color: 'accent' },
+  timing: { icon: Timer, label: 'Timing only', color: 'textSecondary' },
   reminder: { icon: Bookmark, label: 'Reminder', color: 'textSecondary' },
   logged: { icon: Check, label: 'Logged', color: 'textSecondary' },
   pending: { icon: Clock, label: 'Pending', color: 'textSecondary' },

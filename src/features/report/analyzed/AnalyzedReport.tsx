@@ -19,11 +19,11 @@ import { QueryFallback } from '@/ui/feedback/QueryFallback';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { Screen } from '@/ui/layout/Screen';
 import { SPACING } from '@/ui/theme/tokens';
+import { openComparison } from '../compare/navigation';
 import { ComparisonPanel } from '../comparison/ComparisonPanel';
 import { describeComparison } from '../comparison/describeComparison';
 import { RepStrip } from '../comparison/RepStrip';
 import type { FilmedSet } from '../filmedSet';
-import { LeaveButton } from '../LeaveButton';
 import { ReportHeader } from '../ReportHeader';
 import { ShareButton } from '../share/ShareButton';
 import { VideoSection } from '../video/VideoSection';
@@ -34,6 +34,7 @@ import { FactCard } from './FactCard';
 import { Headline } from './Headline';
 import { LiftSpeedCard } from './LiftSpeedCard';
 import { RecordingNotices } from './RecordingNotices';
+import { ReportActions } from './ReportActions';
 import { ReportNotes } from './ReportNotes';
 import { formatWeightChange, getSetNames } from './setNames';
 import { useReportSelection } from './useReportSelection';
@@ -122,7 +123,7 @@ export function AnalyzedReport({
       scrollRef={scrollRef}
       onViewportResize={setViewportHeight}
       header={header}
-      footer={<LeaveButton filmedSet={filmedSet} />}
+      footer={<ReportActions filmedSet={filmedSet} />}
     >
       <View style={source && { minHeight: Math.max(0, answerHeight) }}>
         <Headline {...formatLead(report, setup, selection.subject, setNames)} />
@@ -154,6 +155,7 @@ export function AnalyzedReport({
           liftingTimesMs={referenceSet.liftingTimesMs}
           setNames={setNames}
           isToday={set.localDate === today}
+          onOpen={() => openComparison(set.id, referenceSet.set.id)}
         />
       )}
       <Checks

@@ -10,6 +10,7 @@ import { listSetFlags } from '@/reportText/setFinding';
 import { ArrowText } from '@/ui/content/ArrowText';
 import { StyledText } from '@/ui/content/StyledText';
 import { Text } from '@/ui/content/Text';
+import { ListRow } from '@/ui/controls/ListRow';
 import { StatusBadge } from '@/ui/feedback/StatusBadge';
 import { Card, DividedList } from '@/ui/layout/Card';
 import { Column, Row } from '@/ui/layout/Stack';
@@ -43,6 +44,7 @@ interface BestSetCardProps {
   liftingTimesMs: [number, number] | null;
   setNames: SetNames;
   isToday: boolean;
+  onOpen(): void;
 }
 
 /** Finds the fault that every rep shares, which no comparison within the set can. */
@@ -52,6 +54,7 @@ export function BestSetCard({
   liftingTimesMs,
   setNames,
   isToday,
+  onOpen,
 }: BestSetCardProps): ReactNode {
   const flags = listSetFlags(report);
   const liftingTimes =
@@ -89,6 +92,7 @@ export function BestSetCard({
             />
           ))}
           {liftingTimes !== null && <ValueRow title="Lifting time" values={liftingTimes} />}
+          <ListRow title="See both sets together" onPress={onOpen} />
         </DividedList>
       </Column>
     </Card>
@@ -96,6 +100,6 @@ export function BestSetCard({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: SPACING.sm, gap: 6 },
+  card: { paddingBottom: SPACING.xs, gap: 6 },
   row: { paddingVertical: SPACING.sm },
 });

@@ -3,7 +3,7 @@ import type { WorkoutSet } from '@/domain/workoutSet';
 import type { SetNames } from '@/reportText/setComparisonText';
 import type { FilmedSet } from '../filmedSet';
 
-function formatLoad({ weight }: WorkoutSet, unit: WeightUnit): string {
+export function formatLoad({ weight }: WorkoutSet, unit: WeightUnit): string {
   return weight && weight.value > 0 ? formatWeight(weight, unit) : 'bodyweight';
 }
 

@@ -1,7 +1,3 @@
-import Pause from 'lucide-react-native/icons/pause';
-import PersonStanding from 'lucide-react-native/icons/person-standing';
-import Play from 'lucide-react-native/icons/play';
-import Video from 'lucide-react-native/icons/video';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -9,23 +5,19 @@ import type { RepComparison } from '@/figure/overlay/comparison';
 import { createOverlayScene } from '@/figure/overlay/overlayScene';
 import type { OverlaySource } from '@/figure/overlay/overlaySource';
 import { findSetFinding } from '@/reportText/setFinding';
-import { Button, IconButton } from '@/ui/controls/Button';
-import { Row } from '@/ui/layout/Stack';
 import { RepOverlay } from '@/ui/overlay/RepOverlay';
 import { ThemeProvider } from '@/ui/theme/ThemeProvider';
 import { GUTTER, SPACING } from '@/ui/theme/tokens';
-import { useTheme } from '@/ui/theme/useTheme';
 import { CHECK_LEGEND_SIZE, CheckLegend } from './CheckLegend';
 import { describeComparison } from './describeComparison';
 import { FrameBlend } from './FrameBlend';
 import { Legend } from './Legend';
-import { PhaseScrubber } from './PhaseScrubber';
+import { PlaybackControls } from './PlaybackControls';
 import { usePhaseControl } from './usePhaseControl';
+import { useStageLayout } from './useStageLayout';
 
 /** The stage takes the height that the rest of the answer leaves, but at least this. */
 const MIN_STAGE_HEIGHT = 220;
-const MIN_WIDE_WINDOW_WIDTH = 360;
-const MAX_CORNER_LEGEND_FONT_SCALE = 1.1;
 const LEGEND_SIZE = { width: GUTTER + 60, height: 116 };
 const CHECK_LEGEND_AREA = {
   width: GUTTER + CHECK_LEGEND_SIZE.width,
@@ -40,19 +32,18 @@ interface ComparisonPanelProps {
 
 /** Shows the two reps as figures or as video frames, controlled by one scrubber. */
 export function ComparisonPanel({ source, comparison, videoUri }: ComparisonPanelProps): ReactNode {
-  const isLargeText = useTheme().fontScale > MAX_CORNER_LEGEND_FONT_SCALE;
+  const { isLargeText, isWide } = useStageLayout();
   const { width } = useWindowDimensions();
   const [height, setHeight] = useState(MIN_STAGE_HEIGHT);
   const { profile, report } = source;
   const scene = useMemo(() => createOverlayScene(source, comparison), [source, comparison]);
   const control = usePhaseControl(comparison, scene.keyIndex);
-  const { phase, focus, isPlaying } = control;
+  const { phase, focus } = control;
   const [isVideoSelected, setIsVideoSelected] = useState(false);
   const isVideoShown = isVideoSelected && videoUri !== null;
 
   // Any other figure needs the whole width.
   const isFigureNarrow = profile.posture === 'upright' && source.cameraAngle !== 'front';
-  const isWide = width >= MIN_WIDE_WINDOW_WIDTH && !isLargeText;
   const hasLegend = comparison.result.repValues.length > 1;
   const hasCornerLegend = hasLegend && !isLargeText;
   const hasCheckLegend =
@@ -63,11 +54,6 @@ export function ComparisonPanel({ source, comparison, videoUri }: ComparisonPane
     comparison.result.state === 'ok' &&
     height >= CHECK_LEGEND_SIZE.height + SPACING.md;
   const legendSize = hasCheckLegend ? CHECK_LEGEND_AREA : LEGEND_SIZE;
-  const switchProps = {
-    icon: isVideoShown ? PersonStanding : Video,
-    onPress: () => setIsVideoSelected(!isVideoShown),
-  };
-  const switchLabel = isVideoShown ? 'Show the figure' : 'Show both reps on video';
 
   return (
     <>
@@ -113,27 +99,12 @@ export function ComparisonPanel({ source, comparison, videoUri }: ComparisonPane
           )}
         </View>
       </View>
-      <Row gap={14}>
-        <IconButton
-          label={isPlaying ? 'Pause the rep' : 'Play the rep'}
-          icon={isPlaying ? Pause : Play}
-          onPress={isPlaying ? control.pause : control.play}
-        />
-        <PhaseScrubber profile={profile} control={control} />
-        {videoUri !== null &&
-          (isWide ? (
-            <Button
-              {...switchProps}
-              isSmall
-              variant="tonal"
-              label={isVideoShown ? 'Figure' : 'Video'}
-              aria-label={switchLabel}
-              style={styles.switch}
-            />
-          ) : (
-            <IconButton {...switchProps} label={switchLabel} />
-          ))}
-      </Row>
+      <PlaybackControls
+        profile={profile}
+        control={control}
+        isVideoShown={isVideoShown}
+        onSwitch={videoUri === null ? undefined : () => setIsVideoSelected(!isVideoShown)}
+      />
     </>
   );
 }
@@ -144,5 +115,4 @@ const styles = StyleSheet.create({
   stageContent: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   inlineLegend: { marginTop: SPACING.sm },
   cornerLegend: { position: 'absolute', left: GUTTER, top: SPACING.md },
-  switch: { minWidth: 104 },
 });

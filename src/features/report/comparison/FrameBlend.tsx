@@ -15,6 +15,7 @@ import { getFigureRenderer } from '@/ui/figure/getFigureRenderer';
 import { recordPicture } from '@/ui/figure/recordPicture';
 import { Column, Row } from '@/ui/layout/Stack';
 import { getSubjectColor } from '@/ui/overlay/overlayStyle';
+import type { ColorName } from '@/ui/theme/colors';
 import { RADII, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 import { describeComparison } from './describeComparison';
@@ -32,6 +33,9 @@ interface FrameBlendProps extends Size {
   phase: SharedValue<number>;
   focus: SharedValue<number>;
   hasLegend: boolean;
+  subjectColor?: ColorName;
+  /** The text alternative, without the mention of video. */
+  description?: string;
 }
 
 /** Blends the video frames of both reps at the same phase, and draws the measured segments. */
@@ -42,6 +46,8 @@ export function FrameBlend({
   phase,
   focus,
   hasLegend,
+  subjectColor = getSubjectColor(comparison),
+  description = describeComparison(source.profile, comparison),
   width,
   height: totalHeight,
 }: FrameBlendProps): ReactNode {
@@ -54,13 +60,13 @@ export function FrameBlend({
     const { subject, reference } = comparison;
     const subjectLayer: BlendLayer = {
       samples: listFrameSamples(source, comparison, subject),
-      color: colors[getSubjectColor(comparison)],
+      color: colors[subjectColor],
       isDashed: false,
     };
     if (!reference) return [subjectLayer];
     const samples = listFrameSamples(source, comparison, reference);
     return [{ samples, color: colors.accent, isDashed: true }, subjectLayer];
-  }, [source, comparison, colors]);
+  }, [source, comparison, colors, subjectColor]);
   const request = useMemo(() => {
     const timesMs = layers.map(({ samples }) => samples.map(({ timeMs }) => timeMs));
     const keyTimesMs = timesMs.flatMap((repTimesMs) => repTimesMs.slice(keyStep, keyStep + 1));
@@ -101,12 +107,7 @@ export function FrameBlend({
   }
   return (
     <View style={cardStyle}>
-      <View
-        accessible
-        role="img"
-        aria-label={`On video. ${describeComparison(source.profile, comparison)}`}
-        aria-busy={progress < 1}
-      >
+      <View accessible role="img" aria-label={`On video. ${description}`} aria-busy={progress < 1}>
         <Canvas style={{ width, height }}>
           <Picture picture={picture} />
         </Canvas>
@@ -124,12 +125,13 @@ export function FrameBlend({
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADII.card, overflow: 'hidden' },
-  message: { paddingHorizontal: SPACING.xxl },
+  message: { paddingHorizontal: SPACING.md },
   legend: { height: LEGEND_HEIGHT, alignContent: 'center', justifyContent: 'center' },
   progress: {
     position: 'absolute',
     top: SPACING.md,
     alignSelf: 'center',
+    maxWidth: '90%',
     paddingHorizontal: SPACING.md,
     paddingVertical: 6,
     borderRadius: RADII.round,

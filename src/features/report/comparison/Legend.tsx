@@ -11,6 +11,30 @@ import { SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 import { getRankLabel } from './describeComparison';
 
+export function LegendLine({
+  color,
+  isDashed,
+}: {
+  color: ColorName;
+  isDashed?: boolean;
+}): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Svg width={22} height={8}>
+      <Line
+        x1={1}
+        y1={4}
+        x2={21}
+        y2={4}
+        stroke={colors[color]}
+        strokeWidth={2}
+        strokeLinecap="round"
+        strokeDasharray={isDashed ? [4, 4] : undefined}
+      />
+    </Svg>
+  );
+}
+
 interface LegendEntryProps {
   label: string | null;
   comparedRep: ComparedRep;
@@ -26,22 +50,10 @@ function LegendEntry({
   isDashed,
   isInline,
 }: LegendEntryProps): ReactNode {
-  const { colors } = useTheme();
   const Stack = isInline ? Row : Column;
   return (
     <Stack gap={isInline ? 6 : 0}>
-      <Svg width={22} height={8}>
-        <Line
-          x1={1}
-          y1={4}
-          x2={21}
-          y2={4}
-          stroke={colors[color]}
-          strokeWidth={2}
-          strokeLinecap="round"
-          strokeDasharray={isDashed ? [4, 4] : undefined}
-        />
-      </Svg>
+      <LegendLine color={color} isDashed={isDashed} />
       <Text preset="captionStrong" color={color}>
         Rep {comparedRep.rep.index + 1}
       </Text>

@@ -1,0 +1,1 @@
+export { SetPairScreen as default } from '@/features/report/compare/SetPairScreen';

@@ -1,0 +1,1 @@
+export { CompareListScreen as default } from '@/features/report/compare/CompareListScreen';
