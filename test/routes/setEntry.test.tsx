@@ -9,6 +9,7 @@ import { getAllowance } from '@/useCases/subscription/subscription';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createCameraServices } from '../support/createCameraServices';
 import { createTestServices, type TestServices } from '../support/createTestServices';
+import { pickExercise } from '../support/exercisePicker';
 import { pressControl, renderApp } from '../support/renderApp';
 import { chargeAnalyses, logSet, recordDraft } from '../support/setFixtures';
 
@@ -137,7 +138,7 @@ describe('a new set', () => {
   test('leaves only the tabs under the session once saved', async () => {
     await renderApp();
     await pressControl('Log a set');
-    await pressControl('Back squat');
+    await pickExercise('Back squat');
     await enterText('Weight', '80');
     await pressControl('Save set');
     await screen.findByRole('button', { name: 'Finish' });
