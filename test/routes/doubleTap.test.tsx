@@ -71,14 +71,14 @@ describe('the second tap of a double tap', () => {
     expect(await screen.findByText('Backup restored')).toBeOnTheScreen();
   });
 
-  test('does not start a second backup', async () => {
+  test('does not answer the question that follows a backup', async () => {
     const { fileExchange } = await renderWithOneSet('/backup');
     await tapButton('Back up now');
     await waitFor(() => expect(fileExchange.sharedFiles).toHaveLength(1));
-    await tapButton('Back up now', SECOND_TAP);
-    await findButton('Back up now');
+    await tapButton('I didn’t save it', SECOND_TAP);
+    await pressControl('Done');
 
-    expect(fileExchange.sharedFiles).toHaveLength(1);
+    expect(await screen.findByText('Last backup: Today')).toBeOnTheScreen();
   });
 
   test('does not open the number pad on a row that has moved under it', async () => {
