@@ -40,7 +40,7 @@ function rankByLabel(index: SearchIndex, exercises: Exercise[], label: string): 
   );
 }
 
-/** The library's own picker is a route that can create exercises, which a review must not do. */
+/** useExercisePicker opens a route that is closed until onboarding ends, and Welcome imports too. */
 export function ExerciseChooser({
   label,
   exercises,
