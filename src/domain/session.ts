@@ -125,10 +125,14 @@ export function getSessionEndMs(lastSetAtMs: number, finishedAtMs: number): numb
   return idleMs >= 0 && idleMs <= MAX_IDLE_MARGIN_MS ? finishedAtMs : lastSetAtMs;
 }
 
-/** Returns startedAtMs when it is within MAX_IDLE_MARGIN_MS before firstSetAtMs, or else firstSetAtMs. */
+/**
+ * Returns startedAtMs when it is within MAX_IDLE_MARGIN_MS before firstSetAtMs and on its date, or
+ * else firstSetAtMs. The CSV and the edit form combine the start's time with the session's date.
+ */
 export function getSessionStartMs(firstSetAtMs: number, startedAtMs: number): number {
   const idleMs = firstSetAtMs - startedAtMs;
-  return idleMs >= 0 && idleMs <= MAX_IDLE_MARGIN_MS ? startedAtMs : firstSetAtMs;
+  const isSameDate = toLocalDate(startedAtMs) === toLocalDate(firstSetAtMs);
+  return isSameDate && idleMs >= 0 && idleMs <= MAX_IDLE_MARGIN_MS ? startedAtMs : firstSetAtMs;
 }
 
 export function getSessionDurationMs(session: Session): number {

@@ -1,3 +1,4 @@
+import { toLocalDate } from '@/domain/localDate';
 import { getSetDetails } from '@/useCases/filming/getSetDetails';
 import { getSetEntryDefaults } from '@/useCases/log/getSetEntryDefaults';
 import { getTrainingSummary } from '@/useCases/log/getTrainingSummary';
@@ -82,6 +83,15 @@ describe('a session', () => {
     setClock(11, 0, 30);
     await logSet(services);
     expect((await getTrainingSummary(services)).trainedDates).toEqual(['2027-01-11']);
+  });
+
+  test('started before midnight with its first set after it starts on its own date', async () => {
+    setClock(10, 23, 50);
+    await startSession(services);
+    setClock(11, 0, 5);
+    const { sessionId, localDate } = await logSet(services);
+    const { workout } = await getWorkoutSummary(services, { sessionId });
+    expect(toLocalDate(workout.session.startedAtMs)).toBe(localDate);
   });
 
   test('ends at its last remaining set after a late one is deleted', async () => {
