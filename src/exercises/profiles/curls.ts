@@ -4,7 +4,7 @@ import { TRUNK_UP } from './repPositions';
 
 export const BICEPS_CURL: ProfileDefinition = {
   motion: getBicepsCurlPose,
-  thumbnail: { yawDeg: 52, progress: 0.75 },
+  thumbnail: { yawDeg: 52, progress: 0.9 },
   pattern: 'curl',
   posture: 'upright',
   isLying: false,

@@ -58,6 +58,11 @@ export const DEADLIFT: ProfileDefinition = {
     all: 'Leave room to stand tall. You can reset or stand up between reps.',
     side: PLATES_NOTE,
   },
+  faults: [
+    HALF_DEADLIFT.faults[0],
+    { ...HALF_DEADLIFT.faults[1], change: -30 },
+    HALF_DEADLIFT.faults[2],
+  ],
 };
 
 export const SUMO_DEADLIFT: ProfileDefinition = {

@@ -44,7 +44,7 @@ function solveLunge(
   deviation: Required<Deviation>,
 ): FigurePose {
   const { progress } = moment;
-  const stepFraction = smoothstep(0, LANDING_PROGRESS, progress);
+  const stepFraction = moment.isStanceFixed ? 1 : smoothstep(0, LANDING_PROGRESS, progress);
   const isFrontStepping = steppingLeg === 'front';
   const frontZ = STRIDE / 2 - (isFrontStepping ? STRIDE * (1 - stepFraction) : 0);
   const rearZ = frontZ - STRIDE * stepFraction;

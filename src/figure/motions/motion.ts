@@ -9,6 +9,8 @@ export interface RepMoment {
   progress: number;
   /** True in the concentric phase. */
   isLifting: boolean;
+  /** Keeps feet that would step where they land. The overlay needs that, as it measures no stride. */
+  isStanceFixed?: boolean;
 }
 
 /**

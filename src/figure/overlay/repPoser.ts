@@ -56,7 +56,9 @@ function selectPlane(source: OverlaySource, measurementId: MeasurementId): Overl
   if (cameraAngle !== 'oblique') return cameraAngle === 'side' ? 'sagittal' : 'frontal';
   const { plane } = getMeasurement(measurementId);
   if (plane === 'sagittal' || plane === 'frontal') return plane;
-  const isRangeFrontal = profile.metrics.depth?.visibleAngles.includes('front');
+  const isRangeFrontal =
+    profile.recommendedAngles[0] !== 'side' &&
+    profile.metrics.depth?.visibleAngles.includes('front');
   return isRangeFrontal && plane !== 'image' ? 'frontal' : 'sagittal';
 }
 
@@ -106,6 +108,7 @@ export function createRepPoser(source: OverlaySource, measurementId: Measurement
     const template = getExercisePose(profile.id, {
       progress: getProgress(source, getPoseAt(track, timeMs)),
       isLifting: timeMs >= rep.bottomMs === (profile.firstPhase === 'eccentric'),
+      isStanceFixed: true,
     });
     const templateRig = transformSkeleton(template.joints, toView);
     const rig = retargetPose(templateRig, channelValues, profile, getArmHeading);
