@@ -23,13 +23,20 @@ import { createJoints, mapJoints } from './sequenceTransforms';
 const POSSIBLE_RANGES: Partial<Record<PoseMeasurementId, readonly [number, number]>> = {
   thighAngle: [-60, 65],
   trunkLean: [-70, 100],
-  hipAngle: [40, 200],
+  hipAngle: [135, 200],
+  kneeBend: [-10, 80],
   armElevation: [-70, 45],
   shoulderExtension: [-30, 70],
   pullDistance: [-50, 70],
+  // The hands stay clear of where the lift starts.
+  pressHeight: [35, 110],
+  curlHeight: [-75, 60],
   // The knees touch.
   kneeNarrowing: [-60, 30],
 };
+
+/** The hip angle at the bottom of a hinge, where POSSIBLE_RANGES has that at lockout. */
+const BOTTOM_HIP_ANGLE_RANGE = [40, 135] as const;
 
 /**
  * Fraction of the travel, next to the end at which the metric is read, over which the fault has its
@@ -77,7 +84,8 @@ export function createFaultJudge(
     side: null,
     tolerance: getMeasurement(measurementId).tolerance,
   };
-  const [min, max] = POSSIBLE_RANGES[measurementId] ?? [-Infinity, Infinity];
+  const isBottomOfHinge = measurementId === 'hipAngle' && faultDirection === 'higher';
+  const [min, max] = isBottomOfHinge ? BOTTOM_HIP_ANGLE_RANGE : (POSSIBLE_RANGES[measurementId] ?? [-Infinity, Infinity]);
   // A tilt is read without its sign, so the added one may go against it.
   const sign = POSE_READERS[measurementId].origin === 'typicalRep' ? -1 : 1;
 

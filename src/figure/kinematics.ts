@@ -9,6 +9,7 @@ import {
   getDirection,
   getLength,
   orthonormalizeVector,
+  scaleVector,
   subtractVectors,
   X_AXIS,
   type Vector3,
@@ -36,6 +37,8 @@ export interface TorsoOptions {
   nodDeg?: number;
   /** Angle of the shoulder line; positive raises the left shoulder. */
   tiltDeg?: number;
+  /** Positive leans toward the figure's left. */
+  sidewaysLeanDeg?: number;
   /**
    * Reduction of the shoulder-to-ear distance in meters, split between the shoulders and the head.
    */
@@ -122,9 +125,10 @@ export function createTorso({
   neckDeg,
   nodDeg,
   tiltDeg,
+  sidewaysLeanDeg,
   shrug,
 }: TorsoOptions): Torso {
-  const up = getLeanDirection(leanDeg);
+  const up = addScaledVector(scaleVector(getLeanDirection(leanDeg), cosDeg(sidewaysLeanDeg ?? 0)), X_AXIS, sinDeg(sidewaysLeanDeg ?? 0));
   const halfShrug = (shrug ?? 0) / 2;
   const chest = addScaledVector(pelvis, up, BONE_LENGTHS.trunk + halfShrug);
   const neckBase = addScaledVector(pelvis, up, BONE_LENGTHS.trunk - halfShrug);

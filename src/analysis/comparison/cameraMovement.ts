@@ -21,6 +21,7 @@ export function isExplainedByCamera(
 
   // From 45° and from the foot end, the values depend on the viewpoint. A standing lifter who steps
   // looks like a moving camera too, and must keep every flag.
+  if (profile.alternatingLimb === 'leg') return false;
   if (!cycles.some((cycle) => cycle.end.rollDeg !== null)) {
     return (cameraAngle === 'oblique' || cameraAngle === 'foot') && hasCameraMoved(profile, cycles);
   }

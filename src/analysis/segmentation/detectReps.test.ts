@@ -281,3 +281,10 @@ describe('within a rep', () => {
     expect(countReps(stalled, SIDE_SQUAT)).toBe(5);
   });
 });
+
+test('a squat counts when the recording begins near its bottom', () => {
+  const { setup, sequence, reps } = createTimedSet('bodyweight-squat');
+  const { startMs, turnaroundMs } = reps[0];
+  const lateSequence = trimSequence(sequence, startMs + 0.65 * (turnaroundMs - startMs));
+  expect(countReps(lateSequence, setup)).toBe(5);
+});

@@ -145,7 +145,10 @@ const SET_UP_RULES = {
       !(cycle.isStartMissing && cycle.isTurnaroundMissing) &&
       getSignalConfidence(profile, cycle.turnaround) >= MIN_CONFIDENCE;
     const startSignal = Math.min(...set.references.map(({ start }) => start.signal));
-    const travel = Math.min(cycle.amplitude, cycle.turnaround.signal - startSignal);
+    // A rep is counted by its lift, which is whole when the recording began late in the lowering.
+    const isLiftReturn = cycle.isStartMissing && profile.firstPhase === 'eccentric';
+    const ownTravel = Math.max(cycle.amplitude, isLiftReturn ? cycle.turnaround.signal - cycle.end.signal : 0);
+    const travel = Math.min(ownTravel, cycle.turnaround.signal - startSignal);
     return (
       travel <
       set.typicalAmplitude * (isTracked ? MIN_TRAVEL_FRACTION : MIN_UNTRACKED_TRAVEL_FRACTION)

@@ -70,11 +70,13 @@ function solveLunge(
   const pelvisZ = lerp(rearZ + 0.02, rearZ + STRIDE + bottomHip.z, stepFraction);
   // The hips sink with the square of the stride, so that both feet stay within reach.
   const descent = 0.35 * stepFraction ** 2 + 0.65 * progress ** 2;
+  const sidewaysLeanDeg = deviation.symmetry * smoothstep(0.1, 1, progress);
   const torso = createTorso({
     pelvis: createVector(0, lerp(STANDING_PELVIS_Y, bottomHip.y, descent), pelvisZ),
     leanDeg: BOTTOM.trunkLeanDeg * progress + deviation.trunk * smoothstep(0.1, 1, progress),
     neckDeg: -4 * progress,
-    tiltDeg: deviation.symmetry * smoothstep(0.1, 1, progress),
+    sidewaysLeanDeg,
+    tiltDeg: -sidewaysLeanDeg,
   });
   const frontPole = lerpVector(createVector(0, 0, 0.05), bottomPole, progress);
   const legs = {
