@@ -85,7 +85,9 @@ export function createFaultJudge(
     tolerance: getMeasurement(measurementId).tolerance,
   };
   const isBottomOfHinge = measurementId === 'hipAngle' && faultDirection === 'higher';
-  const [min, max] = isBottomOfHinge ? BOTTOM_HIP_ANGLE_RANGE : (POSSIBLE_RANGES[measurementId] ?? [-Infinity, Infinity]);
+  const [min, max] = isBottomOfHinge
+    ? BOTTOM_HIP_ANGLE_RANGE
+    : (POSSIBLE_RANGES[measurementId] ?? [-Infinity, Infinity]);
   // A tilt is read without its sign, so the added one may go against it.
   const sign = POSE_READERS[measurementId].origin === 'typicalRep' ? -1 : 1;
 

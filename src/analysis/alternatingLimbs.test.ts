@@ -97,8 +97,14 @@ test('a lunge that lands elsewhere each time keeps its flag from 45°', () => {
   const faults = [{ repIndex: 3, deviation: { trunk: 24 } }];
   const driftForward = (set, timeMs) =>
     Object.fromEntries(
-      Object.entries(set.getPose(timeMs).joints).map(([name, joint]) => [name, { ...joint, z: joint.z + (0.3 * timeMs) / set.durationMs }]),
+      Object.entries(set.getPose(timeMs).joints).map(([name, joint]) => [
+        name,
+        { ...joint, z: joint.z + (0.3 * timeMs) / set.durationMs },
+      ]),
     );
-  const { report } = analyzeEditedSet({ profileId: 'lunge', cameraAngle: 'oblique', faults }, driftForward);
+  const { report } = analyzeEditedSet(
+    { profileId: 'lunge', cameraAngle: 'oblique', faults },
+    driftForward,
+  );
   expect(getMetricResult(report, 'trunk').flaggedRepIndices).toEqual([3]);
 });

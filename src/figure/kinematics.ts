@@ -128,7 +128,11 @@ export function createTorso({
   sidewaysLeanDeg,
   shrug,
 }: TorsoOptions): Torso {
-  const up = addScaledVector(scaleVector(getLeanDirection(leanDeg), cosDeg(sidewaysLeanDeg ?? 0)), X_AXIS, sinDeg(sidewaysLeanDeg ?? 0));
+  const up = addScaledVector(
+    scaleVector(getLeanDirection(leanDeg), cosDeg(sidewaysLeanDeg ?? 0)),
+    X_AXIS,
+    sinDeg(sidewaysLeanDeg ?? 0),
+  );
   const halfShrug = (shrug ?? 0) / 2;
   const chest = addScaledVector(pelvis, up, BONE_LENGTHS.trunk + halfShrug);
   const neckBase = addScaledVector(pelvis, up, BONE_LENGTHS.trunk - halfShrug);

@@ -147,7 +147,10 @@ const SET_UP_RULES = {
     const startSignal = Math.min(...set.references.map(({ start }) => start.signal));
     // A rep is counted by its lift, which is whole when the recording began late in the lowering.
     const isLiftReturn = cycle.isStartMissing && profile.firstPhase === 'eccentric';
-    const ownTravel = Math.max(cycle.amplitude, isLiftReturn ? cycle.turnaround.signal - cycle.end.signal : 0);
+    const ownTravel = Math.max(
+      cycle.amplitude,
+      isLiftReturn ? cycle.turnaround.signal - cycle.end.signal : 0,
+    );
     const travel = Math.min(ownTravel, cycle.turnaround.signal - startSignal);
     return (
       travel <
