@@ -1,10 +1,10 @@
 import type { ProfileId, Metric } from '@/exercises/identifiers';
-import type { PoseMeasurementId } from '@/exercises/measurements';
+import type { MeasurementId, PoseMeasurementId } from '@/exercises/measurements';
 import { getProfile } from '@/exercises/profiles/catalog';
 import type { AnalysisProfile, Fault, Phase, MetricDefinition } from '@/exercises/profiles/profile';
 import type { Deviation } from './deviation';
 import { sampleRepPoses } from './exercisePose';
-import type { BodySegment, FigurePose } from './skeleton';
+import type { BodySegment, FigurePose, Side } from './skeleton';
 import { getThumbnailProgress } from './views';
 
 /** The drawing parameters of a clean rep or of one fault of an exercise. */
@@ -66,11 +66,22 @@ function getMetricDefinition(
 }
 
 /** The parts that the metric measures. Tempo and consistency color the limbs that set the range. */
-export function getHighlightedParts(profileId: ProfileId, metric: Metric): BodySegment[] {
+export function getHighlightedParts(
+  profileId: ProfileId,
+  metric: Metric,
+  result?: { measurementId: MeasurementId; side: Side | null },
+): BodySegment[] {
   const profile = getProfile(profileId);
   const definition = getMetricDefinition(profile, metric) ?? profile.metrics.depth;
-  const parts = definition ? MEASURED_PARTS[definition.measurementId] : [];
-  return profile.workingLimb ? parts.filter((part) => !part.startsWith('left')) : parts;
+  if (!definition) return [];
+  const otherMeasurement = definition.otherMeasurements?.find(
+    ({ measurementId }) => measurementId === result?.measurementId,
+  );
+  const parts = MEASURED_PARTS[(otherMeasurement ?? definition).measurementId];
+  const side = profile.workingLimb ? 'right' : result?.side;
+  return side
+    ? parts.filter((part) => !part.startsWith(side === 'left' ? 'right' : 'left'))
+    : parts;
 }
 
 function getFault(profileId: ProfileId, faultIndex: number): Fault {

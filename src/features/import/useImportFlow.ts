@@ -20,7 +20,7 @@ import type { Refusal } from './refusals';
 
 const UNREADABLE = { outcome: 'unreadable' } as const;
 
-export interface TrackingRequest {
+interface TrackingRequest {
   video: ImportableVideo;
   exercise: FilmableExercise;
 }

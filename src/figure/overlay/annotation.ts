@@ -2,7 +2,7 @@ import type { MeasurementId } from '@/exercises/measurements';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { cosDeg, sinDeg } from '@/math/angles';
 import { addScaledVector, createVector, type Vector3 } from '@/math/vector';
-import type { Skeleton } from '../skeleton';
+import type { Side, Skeleton } from '../skeleton';
 
 export type Line = readonly [Vector3, Vector3];
 
@@ -41,6 +41,8 @@ export interface AnnotatedRep {
 export interface AnnotationInput {
   profile: AnalysisProfile;
   measurementId: MeasurementId;
+  /** The side that the values describe; null for both. */
+  side: Side | null;
   isSideView: boolean;
   subject: AnnotatedRep;
   /** The subject's pose at originTimeMs. */

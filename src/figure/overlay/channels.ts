@@ -6,7 +6,7 @@ import type { BodyPart, MeasurementId, PoseMeasurementId } from '@/exercises/mea
 import { toDegrees } from '@/math/angles';
 import { computeMean, computeMedian } from '@/math/statistics';
 import { computeDistance } from '@/math/vector';
-import { isMeasured } from './comparison';
+import { isMeasured, type MeasuredResult } from './comparison';
 import type { OverlaySource } from './overlaySource';
 
 /** The plane that the overlay is drawn in. */
@@ -54,6 +54,12 @@ function readFootShift({ source, pose, origin }: ChannelInput, axis: 'x' | 'y'):
   return (100 * (pose[side].ankle[axis] - origin[side].ankle[axis])) / source.track.lengths.shin;
 }
 
+/** How far both knees are to the lifter's left of the ankles. With their mean inset, it places each. */
+function readKneeShift({ source: { track }, pose, origin }: ChannelInput): number {
+  const { read } = POSE_READERS.kneeNarrowing;
+  return read(pose, track.lengths, origin, 'right') - read(pose, track.lengths, origin, null);
+}
+
 function readFrontalForearmLean({ pose }: ChannelInput): number {
   const outward = getHalfGap(pose, 'wrist') - getHalfGap(pose, 'elbow');
   return toDegrees(Math.atan2(outward, pose.center.wrist.y - pose.center.elbow.y));
@@ -78,6 +84,7 @@ const CHANNEL_READERS = {
   pullDistance: createValueReader('pullDistance'),
   earClearance: createValueReader('earClearance'),
   kneeNarrowing: createValueReader('kneeNarrowing'),
+  kneeShift: readKneeShift,
   kneeOffset: createValueReader('kneeOffset'),
   heelLift: createValueReader('heelLift'),
   shoulderTilt: createValueReader('shoulderTilt'),
@@ -136,17 +143,23 @@ const SHARED_CHANNELS: Record<OverlayPlane, readonly Channel[]> = {
   frontal: ['armElevation', 'pullDistance', 'halfStance', 'kneeNarrowing', 'kneeOffset'],
 };
 
+/** The channels that determine the values of result, which can be those of one knee. */
+export function listResultChannels({ measurementId, side }: MeasuredResult): readonly Channel[] {
+  const channels = MEASUREMENT_CHANNELS[measurementId];
+  return side !== null && measurementId === 'kneeNarrowing' ? [...channels, 'kneeShift'] : channels;
+}
+
 /** The channels to draw from keypoints. A limb without one is posed as in the demonstration. */
 export function selectChannels(
   source: OverlaySource,
-  measurementId: MeasurementId,
+  drawnResult: MeasuredResult,
   plane: OverlayPlane,
 ): Channel[] {
   const sharedChannels = source.report.metrics
     .filter(isMeasured)
     .flatMap((result) => MEASUREMENT_CHANNELS[result.measurementId])
     .filter((channel) => SHARED_CHANNELS[plane].includes(channel));
-  const channels = new Set([...sharedChannels, ...MEASUREMENT_CHANNELS[measurementId]]);
+  const channels = new Set([...sharedChannels, ...listResultChannels(drawnResult)]);
 
   const isTracked = (bodyPart: BodyPart): boolean =>
     computeMean(source.turnarounds.map(({ center }) => center[bodyPart].confidence)) >=

@@ -32,6 +32,7 @@ export function createExampleScene(): OverlayScene {
   const annotation = createDialAnnotation({
     profile: EXERCISE,
     measurementId: 'trunkLean',
+    side: null,
     isSideView: true,
     subject,
     originRig: subject.rig,

@@ -76,3 +76,31 @@ test.each(['dumbbell-bench-press', 'incline-dumbbell-press', 'barbell-bench-pres
     expect(coveringLabels).toEqual([]);
   },
 );
+
+describe('the overlay of a flag that only the left knee has', () => {
+  /** The left knee of the third rep moves inward, and the right one outward by a little less. */
+  function shiftKnees(sequence) {
+    const frames = sequence.frames.map(({ t, joints }) => {
+      const offset = t > 7000 ? 0.35 * (joints.leftHip.y - sequence.frames[0].joints.leftHip.y) : 0;
+      const { leftKnee, rightKnee } = joints;
+      const knees = {
+        leftKnee: { ...leftKnee, x: leftKnee.x - offset },
+        rightKnee: { ...rightKnee, x: rightKnee.x - 0.9 * offset },
+      };
+      return { t, joints: { ...joints, ...knees } };
+    });
+    return { ...sequence, frames };
+  }
+  const layOutLeftKnee = () =>
+    layOutFault('bodyweight-squat', 'front', { kneePath: 0 }, shiftKnees);
+
+  test('highlights the left leg alone', () => {
+    expect(layOutLeftKnee().scene.highlightedParts).toEqual(['leftThigh', 'leftShin']);
+  });
+
+  test('draws that knee inside its ankle', () => {
+    const { leftKnee, leftAnkle } = layOutLeftKnee().pose.joints;
+
+    expect(leftAnkle.x - leftKnee.x).toBeGreaterThan(0.03);
+  });
+});

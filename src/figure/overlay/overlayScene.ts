@@ -57,14 +57,13 @@ export function createOverlayScene(
 ): OverlayScene {
   const { profile } = source;
   const { measurementId, metric } = result;
-  const poser = createRepPoser(source, measurementId);
+  const poser = createRepPoser(source, result);
   const keyStep = getKeyStep(source, subject);
   const steps = isStill ? [keyStep] : listIntegers(0, PHASE_STEP_COUNT);
   const keyIndex = steps.indexOf(keyStep);
   const subjectPoses = poser.listPoses(subject, steps, keyStep);
   const referencePoses =
-    reference &&
-    createRepPoser(referenceSource, measurementId).listPoses(reference, steps, keyStep);
+    reference && createRepPoser(referenceSource, result).listPoses(reference, steps, keyStep);
 
   const toView = createViewTransform(poser.view);
   const toRig = (pose: FigurePose): Skeleton => transformSkeleton(pose.joints, toView);
@@ -77,6 +76,7 @@ export function createOverlayScene(
     ? createAnnotation({
         profile,
         measurementId,
+        side: result.side,
         isSideView: poser.view === SIDE_VIEW,
         subject: annotatedSubject,
         originRig: toRig(poser.getPoseAtTime(subject, subject.originTimeMs)),
@@ -92,7 +92,7 @@ export function createOverlayScene(
     subjectPoses,
     referencePoses,
     keyIndex,
-    highlightedParts: isFlagged ? getHighlightedParts(profile.id, metric) : [],
+    highlightedParts: isFlagged ? getHighlightedParts(profile.id, metric, result) : [],
     hasReferenceArms: profile.pattern !== 'squat' && profile.pattern !== 'hinge' && !isTrunkMetric,
     annotation,
   };

@@ -46,7 +46,8 @@ export function poseLeg(rig: Skeleton, side: Side, channelValues: ChannelValues)
     setJointX(rig, side, 'ankle', halfStance * outwardPercent);
   }
   if (kneeInset !== undefined) {
-    setJointX(rig, side, 'knee', rig[ankle].x - kneeInset * outwardPercent);
+    const shift = ((channelValues.kneeShift ?? 0) * BONE_LENGTHS.thigh) / 100;
+    setJointX(rig, side, 'knee', rig[ankle].x - kneeInset * outwardPercent + shift);
   }
 }
 

@@ -16,13 +16,13 @@ import { createViewTransform, type FigureView, type ViewTransform } from '../pro
 import type { FigurePose, Side, Skeleton } from '../skeleton';
 import { attachEquipment } from './attachEquipment';
 import {
-  MEASUREMENT_CHANNELS,
+  listResultChannels,
   readChannels,
   selectChannels,
   type OverlayPlane,
   type ChannelValues,
 } from './channels';
-import type { ComparedRep } from './comparison';
+import type { ComparedRep, MeasuredResult } from './comparison';
 import { getProgress, type OverlaySource } from './overlaySource';
 import { listStepTimesMs } from './phaseMap';
 import { claspHands } from './poseLimbs';
@@ -78,14 +78,15 @@ function invertRotation(rotateVector: ViewTransform): ViewTransform {
     );
 }
 
-export function createRepPoser(source: OverlaySource, measurementId: MeasurementId): RepPoser {
+export function createRepPoser(source: OverlaySource, result: MeasuredResult): RepPoser {
+  const { measurementId } = result;
   const { profile, track } = source;
   const plane = selectPlane(source, measurementId);
   const frontalView = profile.isLying ? FOOT_END_VIEW : FRONT_VIEW;
   const view = plane === 'sagittal' ? SIDE_VIEW : frontalView;
   const toView = createViewTransform(view);
   const toWorld = invertRotation(toView);
-  const channels = selectChannels(source, measurementId, plane);
+  const channels = selectChannels(source, result, plane);
 
   const hasFreeArms = profile.anchor !== 'wrist' && profile.loadKind === 'bodyweight';
 
@@ -127,7 +128,7 @@ export function createRepPoser(source: OverlaySource, measurementId: Measurement
       const timeMs = getItem(timesMs, step);
       const channelValues = readChannelsAt(rep, timeMs);
       const weight = Math.max(0, 1 - Math.abs(step - keyStep) / EASING_STEP_COUNT);
-      for (const channel of MEASUREMENT_CHANNELS[measurementId]) {
+      for (const channel of listResultChannels(result)) {
         channelValues[channel]! += weight * (reportedValues[channel]! - keyStepValues[channel]!);
       }
       return createPose(rep, timeMs, channelValues);

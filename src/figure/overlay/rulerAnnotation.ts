@@ -39,11 +39,11 @@ interface Ruler {
   axis: 'x' | 'y';
 }
 
-function selectRuler({ measurementId, profile, subject, originRig }: AnnotationInput): Ruler {
+function selectRuler({ measurementId, side, profile, subject, originRig }: AnnotationInput): Ruler {
   const middle = [undefined];
   switch (measurementId) {
     case 'kneeNarrowing':
-      return { part: 'knee', sides: SIDES, axis: 'x' };
+      return { part: 'knee', sides: side ? [side] : SIDES, axis: 'x' };
     case 'kneeOffset':
       return { part: 'knee', sides: [WORKING_SIDE], axis: 'x' };
     case 'hipShift':
@@ -83,7 +83,7 @@ export function createRulerAnnotation(input: AnnotationInput): Annotation {
   const isBesideJoint = part === 'knee';
   const outerX = Math.max(
     ...[...subjectJoints, ...referenceJoints].map(({ x }) => x),
-    subject.rig.leftHip.x,
+    subject.rig.leftKnee.x,
   );
   function createLabel(role: AnnotationLabel['role'], joint?: Vector3): AnnotationLabel[] {
     if (!joint) return [];

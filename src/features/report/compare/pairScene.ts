@@ -100,8 +100,7 @@ export function createPairScene(
     isFlagged,
   };
   const hasSameView =
-    createRepPoser(reference, result.measurementId).view ===
-    createRepPoser(current, result.measurementId).view;
+    createRepPoser(reference, result).view === createRepPoser(current, result).view;
   return {
     comparison,
     overlay: hasSameView ? createOverlayScene(current, comparison, false, reference) : null,
