@@ -1,4 +1,4 @@
-import type { SetFields } from '@/domain/setValues';
+import type { SetFields } from '@/domain/log/setValues';
 import type { CameraAngle } from '@/exercises/identifiers';
 import type { ExerciseId } from '@/exercises/library/exercise';
 import type { Deviation } from '@/figure/deviation';

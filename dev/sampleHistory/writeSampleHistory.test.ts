@@ -1,4 +1,4 @@
-import { SET_STATUSES } from '@/domain/workoutSet';
+import { SET_STATUSES } from '@/domain/log/workoutSet';
 import { createTestServices } from '@/test/support/createTestServices';
 import { readAllRows } from '@/test/support/readAllRows';
 import { getTrainingSummary } from '@/useCases/log/getTrainingSummary';

@@ -1,7 +1,7 @@
-import { toRoutineExercises } from '@/domain/routine';
-import { createExercisePlan, createSession, type Session } from '@/domain/session';
-import { BLANK_SET_FIELDS, type SetFields } from '@/domain/setValues';
-import { createLoggedSet } from '@/domain/workoutSet';
+import { toRoutineExercises } from '@/domain/log/routine';
+import { createExercisePlan, createSession, type Session } from '@/domain/log/session';
+import { BLANK_SET_FIELDS, type SetFields } from '@/domain/log/setValues';
+import { createLoggedSet } from '@/domain/log/workoutSet';
 import type { Services } from '@/services/services';
 import { analyzeSet } from '@/useCases/filming/analyzeSet';
 import { createDraft, finishDraft } from '@/useCases/filming/drafts';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { SetReport } from '@/analysis/setReport';
-import type { WorkoutSet } from '@/domain/workoutSet';
+import type { WorkoutSet } from '@/domain/log/workoutSet';
 import type { Metric } from '@/exercises/identifiers';
 import { createRepComparison, selectResult } from '@/figure/overlay/comparison';
 import { createOverlayScene } from '@/figure/overlay/overlayScene';

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 
-import type { WorkoutSet } from '@/domain/workoutSet';
+import type { WorkoutSet } from '@/domain/log/workoutSet';
 import { DeletionActions } from '@/ui/controls/DeletionActions';
 import { formatDayAndMonth } from '@/ui/format/formatDate';
 import { formatSetName } from '@/ui/format/formatSet';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { BAR_OPTIONS, getBarbell, PLATE_OPTIONS } from '@/domain/plates';
+import { BAR_OPTIONS, getBarbell, PLATE_OPTIONS } from '@/domain/log/plates';
 import type { Exercise } from '@/exercises/library/exercise';
 import { Text } from '@/ui/content/Text';
 import { Button } from '@/ui/controls/Button';

@@ -1,8 +1,8 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 
-import type { Routine } from '@/domain/routine';
-import { MAX_NAME_LENGTH } from '@/domain/setValues';
-import type { WorkoutView } from '@/domain/workoutView';
+import type { Routine } from '@/domain/log/routine';
+import { MAX_NAME_LENGTH } from '@/domain/log/setValues';
+import type { WorkoutView } from '@/domain/log/workoutView';
 import { Button } from '@/ui/controls/Button';
 import { TextField } from '@/ui/controls/TextField';
 import { useShowToast } from '@/ui/feedback/Toast';

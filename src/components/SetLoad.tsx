@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { BLANK_SET_VALUES, type SetValues } from '@/domain/setValues';
+import { BLANK_SET_VALUES, type SetValues } from '@/domain/log/setValues';
 import type { LoggingMode } from '@/exercises/library/exercise';
 import { Text } from '@/ui/content/Text';
 import { formatSetValues } from '@/ui/format/formatSet';

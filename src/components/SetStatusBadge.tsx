@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { countFlags, type WorkoutSet } from '@/domain/workoutSet';
+import { countFlags, type WorkoutSet } from '@/domain/log/workoutSet';
 import { StatusBadge, type StatusBadgeProps } from '@/ui/feedback/StatusBadge';
 
 export function getSetBadge(set: WorkoutSet): Required<StatusBadgeProps> {

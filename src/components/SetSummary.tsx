@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { WorkoutSet } from '@/domain/workoutSet';
+import type { WorkoutSet } from '@/domain/log/workoutSet';
 import { Text } from '@/ui/content/Text';
 import { Column, Row } from '@/ui/layout/Stack';
 import { SPACING } from '@/ui/theme/tokens';

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { EffortKind } from '@/domain/strength';
+import type { EffortKind } from '@/domain/progress/strength';
 import type { Exercise } from '@/exercises/library/exercise';
 import { Text } from '@/ui/content/Text';
 import { Button } from '@/ui/controls/Button';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { WeekProgress } from '@/domain/streak';
+import type { WeekProgress } from '@/domain/progress/streak';
 import { clamp } from '@/math/clamp';
 import { Text } from '@/ui/content/Text';
 import { TickGauge } from '@/ui/content/TickGauge';

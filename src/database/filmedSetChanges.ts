@@ -1,6 +1,6 @@
 import type { SetSummary } from '@/analysis/comparison/setSummary';
 import type { SetReport } from '@/analysis/setReport';
-import type { WorkoutSet } from '@/domain/workoutSet';
+import type { WorkoutSet } from '@/domain/log/workoutSet';
 
 export type SessionExerciseKey = Pick<WorkoutSet, 'sessionId' | 'exerciseId'>;
 

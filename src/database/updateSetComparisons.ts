@@ -4,7 +4,7 @@ import {
 } from '@/analysis/comparison/compareSets';
 import type { SetSummary } from '@/analysis/comparison/setSummary';
 import { ANALYSIS_VERSION, type SetReport } from '@/analysis/setReport';
-import { compareSets, summarizeReport, type WorkoutSet } from '@/domain/workoutSet';
+import { compareSets, summarizeReport, type WorkoutSet } from '@/domain/log/workoutSet';
 import type { FilmedSetChanges, SessionExerciseKey } from './filmedSetChanges';
 import type { Repositories } from './repositories/createRepositories';
 

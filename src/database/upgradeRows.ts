@@ -1,7 +1,7 @@
 import { Q } from '@nozbe/watermelondb';
 
-import { createSession } from '@/domain/session';
-import { createLoggedSet, type WorkoutSet } from '@/domain/workoutSet';
+import { createSession } from '@/domain/log/session';
+import { createLoggedSet, type WorkoutSet } from '@/domain/log/workoutSet';
 import type { ProfileId } from '@/exercises/identifiers';
 import { PROFILE_IDS } from '@/exercises/profiles/catalog';
 import type { Reader } from './reader';

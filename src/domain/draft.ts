@@ -1,7 +1,7 @@
 import type { Cue } from '@/analysis/setReport';
 import type { FilmingSetup } from './filmingSetup';
 import { toLocalDate, type LocalDate } from './localDate';
-import { SESSION_TIMEOUT_MS } from './session';
+import { SESSION_TIMEOUT_MS } from './log/session';
 
 export const MAX_VIDEO_DURATION_MS = 5 * 60 * 1000;
 

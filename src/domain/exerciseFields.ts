@@ -9,7 +9,7 @@ import {
 } from '@/exercises/library/exercise';
 import { normalizeName } from '@/exercises/library/nameWords';
 import { PROFILE_IDS } from '@/exercises/profiles/catalog';
-import { nameSchema } from './setValues';
+import { nameSchema } from './log/setValues';
 
 /** What the lifter chooses for a custom exercise. */
 export type ExerciseFields = Omit<Exercise, 'id' | 'isArchived'>;

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 
-import { BAR_OPTIONS, DEFAULT_PLATE_WEIGHTS, PLATE_OPTIONS } from './plates';
+import { BAR_OPTIONS, DEFAULT_PLATE_WEIGHTS, PLATE_OPTIONS } from './log/plates';
 import { WEIGHT_UNITS } from './weight';
 
 export const MIN_WEEKLY_TARGET = 1;

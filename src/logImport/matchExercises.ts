@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH } from '@/domain/setValues';
+import { MAX_NAME_LENGTH } from '@/domain/log/setValues';
 import {
   EQUIPMENT_TYPES,
   LOGGING_MODES,

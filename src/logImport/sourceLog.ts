@@ -1,4 +1,4 @@
-import type { SetType } from '@/domain/setValues';
+import type { SetType } from '@/domain/log/setValues';
 import type { WeightUnit } from '@/domain/weight';
 
 export type LogSource = 'strong' | 'hevy' | 'fitnotes' | 'formline';

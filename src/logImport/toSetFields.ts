@@ -1,4 +1,4 @@
-import { MAX_NOTE_LENGTH, type SetFields } from '@/domain/setValues';
+import { MAX_NOTE_LENGTH, type SetFields } from '@/domain/log/setValues';
 import type { LoggingMode } from '@/exercises/library/exercise';
 import type { DefaultUnits } from './resolveLog';
 import { METERS_PER_UNIT, type SourceSet } from './sourceLog';

@@ -21,7 +21,7 @@ test('a first run with the default stand-in ends in a report that flags rep 4', 
 
   await getButton(page, 'Save and analyse').click();
 
-  await expect(page.getByRole('img', { name: /Worst: rep 4/ })).toBeVisible();
+  await expect(page.getByRole('img', { name: /Rep 4, \d+°, flagged/ })).toBeVisible();
 });
 
 test('live tracking shows a cue during a set with a fault', async ({ page, preview }) => {

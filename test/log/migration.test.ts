@@ -8,7 +8,7 @@ import { createDatabase } from '@/database/createDatabase';
 import { createSqliteAdapter } from '@/database/createSqliteAdapter';
 import { migrations } from '@/database/migrations';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
-import { setFieldsSchema } from '@/domain/setValues';
+import { setFieldsSchema } from '@/domain/log/setValues';
 import { getActiveWorkout } from '@/useCases/log/getWorkout';
 import { getExerciseRecords } from '@/useCases/progress/exerciseHistory';
 import { getFormSeries } from '@/useCases/progress/progress';

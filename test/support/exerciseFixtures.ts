@@ -1,5 +1,5 @@
 import type { ExerciseFields } from '@/domain/exerciseFields';
-import { appendExercises } from '@/domain/routineEdits';
+import { appendExercises } from '@/domain/log/routineEdits';
 import { createExercise } from '@/useCases/exercises/exercises';
 import { saveRoutine } from '@/useCases/routines/routines';
 import type { TestServices } from './createTestServices';

@@ -1,6 +1,6 @@
 import type { FilmingSetup } from '@/domain/filmingSetup';
 import type { LocalDate } from '@/domain/localDate';
-import { summarizeReport } from '@/domain/workoutSet';
+import { summarizeReport } from '@/domain/log/workoutSet';
 import type { ProfileId } from '@/exercises/identifiers';
 import type { PoseSequence } from '@/pose/poseSequence';
 import { analyzeSet } from '@/useCases/filming/analyzeSet';

@@ -1,4 +1,4 @@
-import type { SetFields } from '@/domain/setValues';
+import type { SetFields } from '@/domain/log/setValues';
 import { getActiveWorkout } from '@/useCases/log/getWorkout';
 import { logPlannedSet } from '@/useCases/log/plannedSets';
 import { finishSession } from '@/useCases/log/sessions';

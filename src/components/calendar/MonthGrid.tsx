@@ -10,7 +10,7 @@ import {
   toDate,
   type LocalDate,
 } from '@/domain/localDate';
-import type { WeekProgress } from '@/domain/streak';
+import type { WeekProgress } from '@/domain/progress/streak';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
 import { Pressable } from '@/ui/controls/Pressable';

@@ -3,7 +3,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { StrengthSeries } from '@/domain/progressSeries';
+import type { StrengthSeries } from '@/domain/progress/progressSeries';
 import type { Exercise } from '@/exercises/library/exercise';
 import { getWeightQualifier } from '@/exercises/library/labels';
 import { getItem } from '@/math/arrays';

@@ -1,8 +1,8 @@
 import { format } from 'date-fns';
 
 import { addLocalMonths, getMonth, toDate, type LocalDate } from '@/domain/localDate';
-import type { StrengthSeries } from '@/domain/progressSeries';
-import type { EffortKind } from '@/domain/strength';
+import type { StrengthSeries } from '@/domain/progress/progressSeries';
+import type { EffortKind } from '@/domain/progress/strength';
 import type { WeightUnit } from '@/domain/weight';
 import type { LoggingMode } from '@/exercises/library/exercise';
 import { formatCalendarDate } from '@/ui/format/formatDate';

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MAX_NAME_LENGTH } from '@/domain/setValues';
+import { MAX_NAME_LENGTH } from '@/domain/log/setValues';
 import { Icon } from '@/ui/content/Icon';
 import { IconButton } from '@/ui/controls/Button';
 import { ThemedTextInput } from '@/ui/controls/ThemedTextInput';

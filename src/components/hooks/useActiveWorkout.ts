@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import type { WorkoutView } from '@/domain/workoutView';
+import type { WorkoutView } from '@/domain/log/workoutView';
 import { getActiveWorkout } from '@/useCases/log/getWorkout';
 import { useAppQuery } from './useAppQuery';
 

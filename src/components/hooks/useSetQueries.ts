@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import type { WorkoutSet } from '@/domain/workoutSet';
+import type { WorkoutSet } from '@/domain/log/workoutSet';
 import type { PoseSequence } from '@/pose/poseSequence';
 import { getSetDetails, getSetKeypoints, type SetDetails } from '@/useCases/filming/getSetDetails';
 import { useAppQuery } from './useAppQuery';

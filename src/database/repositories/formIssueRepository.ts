@@ -1,6 +1,6 @@
 import { Q } from '@nozbe/watermelondb';
 
-import type { FormIssue } from '@/domain/formIssue';
+import type { FormIssue } from '@/domain/progress/formIssue';
 import type { ExerciseId } from '@/exercises/library/exercise';
 import { formIssuesTable } from '../tables';
 import type { Transaction } from '../transaction';

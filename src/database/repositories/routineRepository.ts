@@ -1,4 +1,4 @@
-import type { Routine } from '@/domain/routine';
+import type { Routine } from '@/domain/log/routine';
 import { routinesTable } from '../tables';
 import type { Transaction } from '../transaction';
 

@@ -1,14 +1,14 @@
 import { Q } from '@nozbe/watermelondb';
 
 import type { LocalDate } from '@/domain/localDate';
-import type { Routine } from '@/domain/routine';
+import type { Routine } from '@/domain/log/routine';
 import {
   dropFutureRestTimer,
   getLastActivityMs,
   getSessionEndMs,
   isSessionActive,
   type Session,
-} from '@/domain/session';
+} from '@/domain/log/session';
 import type { LogChanges } from '../logChanges';
 import { sessionsTable } from '../tables';
 import type { Transaction } from '../transaction';

@@ -5,7 +5,7 @@ import {
   compareSets,
   type SetStatus,
   type WorkoutSet,
-} from '@/domain/workoutSet';
+} from '@/domain/log/workoutSet';
 import type { ExerciseId } from '@/exercises/library/exercise';
 import type { LogChanges } from '../logChanges';
 import { cueReferencesTable, keypointsTable, reportsTable, setsTable } from '../tables';

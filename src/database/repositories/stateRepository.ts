@@ -1,8 +1,8 @@
 import type { Entitlement } from '@/domain/entitlement';
-import { summarizeFemurSamples, type FemurRatio } from '@/domain/femurRatio';
+import { summarizeFemurSamples, type FemurRatio } from '@/domain/progress/femurRatio';
 import type { ImportRecord } from '@/domain/importRecord';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
-import type { TargetChange } from '@/domain/streak';
+import type { TargetChange } from '@/domain/progress/streak';
 import type { LogChanges } from '../logChanges';
 import { stateTable } from '../tables';
 import type { Transaction } from '../transaction';

@@ -1,7 +1,7 @@
 import { Q } from '@nozbe/watermelondb';
 
 import type { LocalDate } from '@/domain/localDate';
-import type { WeekTally } from '@/domain/streak';
+import type { WeekTally } from '@/domain/progress/streak';
 import { weeksTable } from '../tables';
 import type { Transaction } from '../transaction';
 

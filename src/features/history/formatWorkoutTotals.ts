@@ -1,6 +1,6 @@
-import { getSessionDurationMs } from '@/domain/session';
+import { getSessionDurationMs } from '@/domain/log/session';
 import type { WeightUnit } from '@/domain/weight';
-import { sumWorkoutTotals, type WorkoutView } from '@/domain/workoutView';
+import { sumWorkoutTotals, type WorkoutView } from '@/domain/log/workoutView';
 import { formatCount } from '@/ui/format/formatCount';
 import { toMinuteCount } from '@/ui/format/formatSession';
 

@@ -1,7 +1,7 @@
 import { format } from 'date-fns';
 
 import { toDate, type LocalDate } from '@/domain/localDate';
-import { getSessionDurationMs, MAX_SESSION_DURATION_MS, type Session } from '@/domain/session';
+import { getSessionDurationMs, MAX_SESSION_DURATION_MS, type Session } from '@/domain/log/session';
 import { fromWallClock, toWallClock } from '@/domain/timeZone';
 import { toMinuteCount } from '@/ui/format/formatSession';
 

@@ -18,7 +18,7 @@ import {
   MIN_FLAG_LIMIT_SET_COUNT,
   type FlagLimit,
   type MetricPoint,
-} from '@/domain/progressSeries';
+} from '@/domain/progress/progressSeries';
 import type { WeightUnit } from '@/domain/weight';
 import type { Exercise } from '@/exercises/library/exercise';
 import { getItem } from '@/math/arrays';

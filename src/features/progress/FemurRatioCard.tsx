@@ -5,7 +5,7 @@ import {
   computeFemurAllowanceDeg,
   MIN_FEMUR_SAMPLE_COUNT,
 } from '@/analysis/measurement/femurTibia';
-import type { FemurRatio } from '@/domain/femurRatio';
+import type { FemurRatio } from '@/domain/progress/femurRatio';
 import { Text } from '@/ui/content/Text';
 import { formatCount } from '@/ui/format/formatCount';
 import { Card } from '@/ui/layout/Card';

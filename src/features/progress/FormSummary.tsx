@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '@/components/hooks/useSettings';
-import { computeFlagLimit } from '@/domain/progressSeries';
+import { computeFlagLimit } from '@/domain/progress/progressSeries';
 import type { Metric } from '@/exercises/identifiers';
 import type { Exercise } from '@/exercises/library/exercise';
 import { Chevron, ListRow } from '@/ui/controls/ListRow';

@@ -6,7 +6,7 @@ import { StyleSheet, type ScrollView } from 'react-native';
 import { DEFAULT_MONTH_COUNT } from '@/components/charts/OptionButton';
 import { useAppQuery } from '@/components/hooks/useAppQuery';
 import { StrengthCard } from '@/components/StrengthCard';
-import type { ExerciseRecords } from '@/domain/records';
+import type { ExerciseRecords } from '@/domain/progress/records';
 import type { Metric } from '@/exercises/identifiers';
 import type { Exercise, ExerciseId } from '@/exercises/library/exercise';
 import type { Services } from '@/services/services';

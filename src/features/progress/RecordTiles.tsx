@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { useSettings } from '@/components/hooks/useSettings';
 import { useToday } from '@/components/hooks/useToday';
-import type { ExerciseRecords, RecordEntry, RecordKind } from '@/domain/records';
-import { measureEffort } from '@/domain/strength';
+import type { ExerciseRecords, RecordEntry, RecordKind } from '@/domain/progress/records';
+import { measureEffort } from '@/domain/progress/strength';
 import type { WeightUnit } from '@/domain/weight';
 import type { LoggingMode } from '@/exercises/library/exercise';
 import { Icon } from '@/ui/content/Icon';

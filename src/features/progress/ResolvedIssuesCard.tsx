@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useToday } from '@/components/hooks/useToday';
-import { RESOLVING_SET_COUNT, type FormIssue } from '@/domain/formIssue';
+import { RESOLVING_SET_COUNT, type FormIssue } from '@/domain/progress/formIssue';
 import type { Exercise } from '@/exercises/library/exercise';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';

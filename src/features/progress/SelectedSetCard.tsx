@@ -6,7 +6,7 @@ import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
 import { useSetDetails } from '@/components/hooks/useSetQueries';
 import { useToday } from '@/components/hooks/useToday';
 import { SetLoad } from '@/components/SetLoad';
-import type { MetricPoint } from '@/domain/progressSeries';
+import type { MetricPoint } from '@/domain/progress/progressSeries';
 import type { Exercise } from '@/exercises/library/exercise';
 import { formatRepList } from '@/reportText/formatList';
 import { formatValue } from '@/reportText/formatValue';

@@ -1,4 +1,4 @@
-import { computeFlagLimit } from '@/domain/progressSeries';
+import { computeFlagLimit } from '@/domain/progress/progressSeries';
 import { createLift } from '@/test/fixtures/loggedSets';
 import { describeFlagLimit } from './flagLimitText';
 

@@ -1,4 +1,4 @@
-import { MIN_FLAG_LIMIT_SET_COUNT, type FlagLimit } from '@/domain/progressSeries';
+import { MIN_FLAG_LIMIT_SET_COUNT, type FlagLimit } from '@/domain/progress/progressSeries';
 import type { WeightUnit } from '@/domain/weight';
 import type { LoggingMode } from '@/exercises/library/exercise';
 import { formatCount, selectPlural } from '@/ui/format/formatCount';

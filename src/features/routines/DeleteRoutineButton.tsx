@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 
 import { useAction } from '@/components/hooks/useAction';
-import type { Routine } from '@/domain/routine';
+import type { Routine } from '@/domain/log/routine';
 import { IconButton } from '@/ui/controls/Button';
 import { DeletionActions } from '@/ui/controls/DeletionActions';
 import { BottomSheet } from '@/ui/layout/BottomSheet';

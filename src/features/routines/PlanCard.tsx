@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
 import { useSettings } from '@/components/hooks/useSettings';
-import type { RoutineExercise } from '@/domain/routine';
+import type { RoutineExercise } from '@/domain/log/routine';
 import type { Exercise } from '@/exercises/library/exercise';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';

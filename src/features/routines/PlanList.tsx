@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
 import { useExercisePicker } from '@/components/exercises/useExercisePicker';
-import type { RoutineExercise } from '@/domain/routine';
-import { clearTargets, moveExercise } from '@/domain/routineEdits';
-import { linkWithNext, normalizeSupersets, unlinkSuperset } from '@/domain/supersets';
+import type { RoutineExercise } from '@/domain/log/routine';
+import { clearTargets, moveExercise } from '@/domain/log/routineEdits';
+import { linkWithNext, normalizeSupersets, unlinkSuperset } from '@/domain/log/supersets';
 import type { Exercise, ExerciseId } from '@/exercises/library/exercise';
 import { ReorderableList } from '@/ui/controls/ReorderableList';
 import { PlanCard } from './PlanCard';

@@ -2,7 +2,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
-import { MAX_NOTE_LENGTH } from '@/domain/setValues';
+import { MAX_NOTE_LENGTH } from '@/domain/log/setValues';
 import { Icon } from '@/ui/content/Icon';
 import { Button } from '@/ui/controls/Button';
 import { ListRow } from '@/ui/controls/ListRow';

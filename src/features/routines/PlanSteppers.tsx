@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useSettings } from '@/components/hooks/useSettings';
-import type { RoutineExercise } from '@/domain/routine';
+import type { RoutineExercise } from '@/domain/log/routine';
 import {
   getTargetRange,
   setWarmUpCount,
   setWorkingSetCount,
   shiftTargets,
-} from '@/domain/routineEdits';
+} from '@/domain/log/routineEdits';
 import { MAX_REST_DURATION_SEC } from '@/domain/settings';
-import { isWarmUp, omitWarmUps } from '@/domain/setValues';
+import { isWarmUp, omitWarmUps } from '@/domain/log/setValues';
 import type { LoggingMode } from '@/exercises/library/exercise';
 import { clamp } from '@/math/clamp';
 import { Row } from '@/ui/layout/Stack';

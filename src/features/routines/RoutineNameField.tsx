@@ -2,7 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_NAME_LENGTH } from '@/domain/setValues';
+import { MAX_NAME_LENGTH } from '@/domain/log/setValues';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
 import { ThemedTextInput } from '@/ui/controls/ThemedTextInput';

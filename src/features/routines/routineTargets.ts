@@ -1,12 +1,12 @@
-import type { RoutineSet } from '@/domain/routine';
-import { getTargetRange, type TargetField, type TargetRange } from '@/domain/routineEdits';
+import type { RoutineSet } from '@/domain/log/routine';
+import { getTargetRange, type TargetField, type TargetRange } from '@/domain/log/routineEdits';
 import {
   isWarmUp,
   MAX_DISTANCE_M,
   MAX_DURATION_SEC,
   MAX_REP_COUNT,
   omitWarmUps,
-} from '@/domain/setValues';
+} from '@/domain/log/setValues';
 import type { WeightUnit } from '@/domain/weight';
 import type { LoggingMode } from '@/exercises/library/exercise';
 import { formatCount } from '@/ui/format/formatCount';

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { openSet } from '@/components/openSet';
-import type { WorkoutSet } from '@/domain/workoutSet';
-import type { WorkoutExercise } from '@/domain/workoutView';
+import type { WorkoutSet } from '@/domain/log/workoutSet';
+import type { WorkoutExercise } from '@/domain/log/workoutView';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
 import { Pressable } from '@/ui/controls/Pressable';

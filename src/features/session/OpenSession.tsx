@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 
 import { useAction } from '@/components/hooks/useAction';
 import { InterruptedRecordingCard } from '@/components/InterruptedRecordingCard';
-import { findWorkoutRow, type WorkoutView } from '@/domain/workoutView';
+import { findWorkoutRow, type WorkoutView } from '@/domain/log/workoutView';
 import { Button } from '@/ui/controls/Button';
 import { MessageView } from '@/ui/feedback/MessageView';
 import { StillFigure } from '@/ui/figure/StillFigure';

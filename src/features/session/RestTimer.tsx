@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useAction } from '@/components/hooks/useAction';
 import { useNotificationPermission } from '@/components/hooks/useNotificationPermission';
 import { useSettings } from '@/components/hooks/useSettings';
-import type { RestTimer as StoredRestTimer } from '@/domain/session';
+import type { RestTimer as StoredRestTimer } from '@/domain/log/session';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
 import { TickRuler } from '@/ui/content/TickRuler';

@@ -1,8 +1,8 @@
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 
-import type { RestTimer } from '@/domain/session';
-import type { WorkoutView } from '@/domain/workoutView';
+import type { RestTimer } from '@/domain/log/session';
+import type { WorkoutView } from '@/domain/log/workoutView';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
 import { Button } from '@/ui/controls/Button';

@@ -5,8 +5,8 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 
 import { useSettings } from '@/components/hooks/useSettings';
-import { isLoggable } from '@/domain/setValues';
-import { findWorkoutRow, type WorkoutView } from '@/domain/workoutView';
+import { isLoggable } from '@/domain/log/setValues';
+import { findWorkoutRow, type WorkoutView } from '@/domain/log/workoutView';
 import { Button, IconButton, type ButtonProps } from '@/ui/controls/Button';
 import { formatSetName, formatSetValues } from '@/ui/format/formatSet';
 import { Row } from '@/ui/layout/Stack';

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 
 import { useAction } from '@/components/hooks/useAction';
 import { useActiveWorkout } from '@/components/hooks/useActiveWorkout';
-import type { WorkoutView } from '@/domain/workoutView';
+import type { WorkoutView } from '@/domain/log/workoutView';
 import { Button } from '@/ui/controls/Button';
 import { MessageView } from '@/ui/feedback/MessageView';
 import { QueryFallback } from '@/ui/feedback/QueryFallback';

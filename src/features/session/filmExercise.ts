@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import type { WorkoutExercise } from '@/domain/workoutView';
+import type { WorkoutExercise } from '@/domain/log/workoutView';
 import type { CameraAngle } from '@/exercises/identifiers';
 
 /** Returns the angle of the exercise's latest filmed set in this session. */

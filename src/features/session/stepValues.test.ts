@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { parseSetEntry, VALUE_NAMES_BY_MODE } from '@/domain/setEntry';
-import { BLANK_SET_VALUES } from '@/domain/setValues';
+import { parseSetEntry, VALUE_NAMES_BY_MODE } from '@/domain/log/setEntry';
+import { BLANK_SET_VALUES } from '@/domain/log/setValues';
 import { EQUIPMENT_TYPES, LOGGING_MODES } from '@/exercises/library/exercise';
 import { stepValueText } from './stepValues';
 

@@ -1,18 +1,18 @@
-import { getDefaultBarWeight } from '@/domain/plates';
+import { getDefaultBarWeight } from '@/domain/log/plates';
 import {
   formatValueText,
   getDistanceUnit,
   getMaxDistance,
   type EntryContext,
   type ValueName,
-} from '@/domain/setEntry';
+} from '@/domain/log/setEntry';
 import {
   MAX_DURATION_SEC,
   MAX_REP_COUNT,
   MAX_WEIGHT,
   MIN_REP_COUNT,
   type SetValues,
-} from '@/domain/setValues';
+} from '@/domain/log/setValues';
 import { clamp } from '@/math/clamp';
 
 /** Weight increments: the smallest pair of plates, and the gaps in a rack. */

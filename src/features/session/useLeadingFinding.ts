@@ -1,5 +1,5 @@
 import { useSetDetails } from '@/components/hooks/useSetQueries';
-import type { WorkoutSet } from '@/domain/workoutSet';
+import type { WorkoutSet } from '@/domain/log/workoutSet';
 import type { Metric } from '@/exercises/identifiers';
 import { getMetricTitle } from '@/exercises/labels';
 import { getProfile } from '@/exercises/profiles/catalog';

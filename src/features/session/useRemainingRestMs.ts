@@ -1,4 +1,4 @@
-import type { RestTimer } from '@/domain/session';
+import type { RestTimer } from '@/domain/log/session';
 import { useNowMs } from '@/ui/hooks/useNowMs';
 
 const REFRESH_INTERVAL_MS = 250;

@@ -1,5 +1,5 @@
-import { getDistanceUnit, type EntryContext, type ValueName } from '@/domain/setEntry';
-import { SET_TYPES, type SetType } from '@/domain/setValues';
+import { getDistanceUnit, type EntryContext, type ValueName } from '@/domain/log/setEntry';
+import { SET_TYPES, type SetType } from '@/domain/log/setValues';
 import type { LoggingMode } from '@/exercises/library/exercise';
 
 export const SET_TYPE_LABELS: Record<SetType, string> = {

@@ -3,9 +3,9 @@ import { useEffect } from 'react';
 import { useActiveWorkout } from '@/components/hooks/useActiveWorkout';
 import { useNotificationPermission } from '@/components/hooks/useNotificationPermission';
 import { useSettings } from '@/components/hooks/useSettings';
-import { isLoggable } from '@/domain/setValues';
+import { isLoggable } from '@/domain/log/setValues';
 import type { WeightUnit } from '@/domain/weight';
-import { findWorkoutRow, type WorkoutView } from '@/domain/workoutView';
+import { findWorkoutRow, type WorkoutView } from '@/domain/log/workoutView';
 import { useServices } from '@/services/ServicesContext';
 import { formatSetValues } from '@/ui/format/formatSet';
 

@@ -1,4 +1,4 @@
-import type { SetType } from '@/domain/setValues';
+import type { SetType } from '@/domain/log/setValues';
 import type { WeightUnit } from '@/domain/weight';
 import { unescapeFormula } from '../formulaEscape';
 import type { SkipReason, SourceSet } from '../sourceLog';

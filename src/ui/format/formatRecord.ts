@@ -1,6 +1,6 @@
-import type { RecordKind, RecordMark } from '@/domain/records';
-import type { SetValues } from '@/domain/setValues';
-import { measureEffort, type EffortKind } from '@/domain/strength';
+import type { RecordKind, RecordMark } from '@/domain/progress/records';
+import type { SetValues } from '@/domain/log/setValues';
+import { measureEffort, type EffortKind } from '@/domain/progress/strength';
 import type { WeightUnit } from '@/domain/weight';
 import type { LoggingMode } from '@/exercises/library/exercise';
 import { formatCount } from './formatCount';

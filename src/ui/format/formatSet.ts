@@ -1,4 +1,4 @@
-import type { SetType, SetValues } from '@/domain/setValues';
+import type { SetType, SetValues } from '@/domain/log/setValues';
 import { formatWeight, type Weight, type WeightUnit } from '@/domain/weight';
 import type { LoggingMode } from '@/exercises/library/exercise';
 import { formatCount } from './formatCount';

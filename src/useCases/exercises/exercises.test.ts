@@ -1,4 +1,4 @@
-import { MAX_NOTE_LENGTH } from '@/domain/setValues';
+import { MAX_NOTE_LENGTH } from '@/domain/log/setValues';
 import { restoreBackupFile, writeBackupFile } from '@/test/support/backupFixtures';
 import { createTestServices } from '@/test/support/createTestServices';
 import {

@@ -1,5 +1,5 @@
 import type { SetReport } from '@/analysis/setReport';
-import type { WorkoutSet } from '@/domain/workoutSet';
+import type { WorkoutSet } from '@/domain/log/workoutSet';
 import type { AnalysisSetup } from '@/exercises/identifiers';
 import type { PoseSequence } from '@/pose/poseSequence';
 import type { Services } from '@/services/services';

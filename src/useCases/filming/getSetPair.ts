@@ -1,7 +1,7 @@
 import { compareProbes, type ProbeComparison } from '@/analysis/comparison/compareSets';
 import { summarizeSet } from '@/analysis/comparison/setSummary';
 import type { SetReport } from '@/analysis/setReport';
-import type { NumberedSet } from '@/domain/workoutSet';
+import type { NumberedSet } from '@/domain/log/workoutSet';
 import type { AnalysisSetup } from '@/exercises/identifiers';
 import type { Services } from '@/services/services';
 import { getSetDetails, getSetKeypoints } from './getSetDetails';

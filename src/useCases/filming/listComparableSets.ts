@@ -2,7 +2,7 @@ import { compareSets, findBestReference, isSamePosition } from '@/analysis/compa
 import type { SetSummary } from '@/analysis/comparison/setSummary';
 import { ANALYSIS_VERSION } from '@/analysis/setReport';
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
-import { numberSets, type NumberedSet, type WorkoutSet } from '@/domain/workoutSet';
+import { numberSets, type NumberedSet, type WorkoutSet } from '@/domain/log/workoutSet';
 import type { Services } from '@/services/services';
 
 export interface ComparableSet extends NumberedSet {

@@ -1,5 +1,5 @@
 import { ANALYSIS_VERSION } from '@/analysis/setReport';
-import { summarizeReport } from '@/domain/workoutSet';
+import { summarizeReport } from '@/domain/log/workoutSet';
 import { getSetAnswer } from '@/reportText/setAnswer';
 import { createSquatSequence } from '@/test/fixtures/demonstrationSequences';
 import { editKeypoints } from '@/test/fixtures/sequenceEdits';

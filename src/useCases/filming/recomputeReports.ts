@@ -1,6 +1,6 @@
 import { analyzeSequence } from '@/analysis/analyzeSequence';
 import { ANALYSIS_VERSION, type SetReport } from '@/analysis/setReport';
-import { summarizeReport, type WorkoutSet } from '@/domain/workoutSet';
+import { summarizeReport, type WorkoutSet } from '@/domain/log/workoutSet';
 import type { PoseSequence } from '@/pose/poseSequence';
 import type { Services } from '@/services/services';
 

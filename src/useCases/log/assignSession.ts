@@ -8,9 +8,9 @@ import {
   isInContinuationWindow,
   wasSessionActive,
   type Session,
-} from '@/domain/session';
+} from '@/domain/log/session';
 import { fromWallClock } from '@/domain/timeZone';
-import { dropPlannedSets, updateSessionFields, type Workout } from '@/domain/workout';
+import { dropPlannedSets, updateSessionFields, type Workout } from '@/domain/log/workout';
 import { loadWorkout } from './workoutStore';
 
 export interface SetTiming {

@@ -1,10 +1,10 @@
 import { toLocalDate } from '@/domain/localDate';
-import { filterSameGroup } from '@/domain/prefill';
-import { getFutureCutoffMs, type PlannedSet } from '@/domain/session';
-import { findNextPlannedSet } from '@/domain/setOrder';
-import { BLANK_SET_FIELDS } from '@/domain/setValues';
-import { isLogged, listSetEntries } from '@/domain/workout';
-import { compareSets, type WorkoutSet } from '@/domain/workoutSet';
+import { filterSameGroup } from '@/domain/log/prefill';
+import { getFutureCutoffMs, type PlannedSet } from '@/domain/log/session';
+import { findNextPlannedSet } from '@/domain/log/setOrder';
+import { BLANK_SET_FIELDS } from '@/domain/log/setValues';
+import { isLogged, listSetEntries } from '@/domain/log/workout';
+import { compareSets, type WorkoutSet } from '@/domain/log/workoutSet';
 import type { CameraAngle } from '@/exercises/identifiers';
 import type { Exercise, ExerciseId } from '@/exercises/library/exercise';
 import type { Services } from '@/services/services';

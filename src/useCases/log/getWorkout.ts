@@ -1,9 +1,9 @@
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
-import { pickExercisePlan, type Session } from '@/domain/session';
-import { findNextSetId } from '@/domain/setOrder';
-import { omitWarmUps } from '@/domain/setValues';
-import { dropPlannedSets, listSessionExercises, listSetEntries } from '@/domain/workout';
-import { createWorkoutRows, getWorkoutName, type WorkoutView } from '@/domain/workoutView';
+import { pickExercisePlan, type Session } from '@/domain/log/session';
+import { findNextSetId } from '@/domain/log/setOrder';
+import { omitWarmUps } from '@/domain/log/setValues';
+import { dropPlannedSets, listSessionExercises, listSetEntries } from '@/domain/log/workout';
+import { createWorkoutRows, getWorkoutName, type WorkoutView } from '@/domain/log/workoutView';
 import type { Services } from '@/services/services';
 import { listLastSets, loadWorkout } from './workoutStore';
 

@@ -1,9 +1,9 @@
 import type { Repositories } from '@/database/repositories/createRepositories';
-import type { ExercisePlan } from '@/domain/session';
-import { getMergePositionOffset } from '@/domain/setEdits';
-import { MAX_NOTE_LENGTH } from '@/domain/setValues';
-import { normalizeSupersets } from '@/domain/supersets';
-import { compareSets, type WorkoutSet } from '@/domain/workoutSet';
+import type { ExercisePlan } from '@/domain/log/session';
+import { getMergePositionOffset } from '@/domain/log/setEdits';
+import { MAX_NOTE_LENGTH } from '@/domain/log/setValues';
+import { normalizeSupersets } from '@/domain/log/supersets';
+import { compareSets, type WorkoutSet } from '@/domain/log/workoutSet';
 import type { ExerciseId } from '@/exercises/library/exercise';
 import { getModificationMs } from './workoutStore';
 

@@ -1,16 +1,16 @@
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
-import { prefillFromLastTime, prefillTargets, toPlannedFields } from '@/domain/prefill';
-import type { Routine } from '@/domain/routine';
-import { createExercisePlan, pickExercisePlan, type ExercisePlan } from '@/domain/session';
-import { insertPlannedSet } from '@/domain/setEdits';
-import type { SetFields } from '@/domain/setValues';
+import { prefillFromLastTime, prefillTargets, toPlannedFields } from '@/domain/log/prefill';
+import type { Routine } from '@/domain/log/routine';
+import { createExercisePlan, pickExercisePlan, type ExercisePlan } from '@/domain/log/session';
+import { insertPlannedSet } from '@/domain/log/setEdits';
+import type { SetFields } from '@/domain/log/setValues';
 import {
   dropPlannedSets,
   listSessionExercises,
   listSetEntries,
   setExercises,
   type Workout,
-} from '@/domain/workout';
+} from '@/domain/log/workout';
 import type { ExerciseId } from '@/exercises/library/exercise';
 import { listLastSets } from './workoutStore';
 

@@ -1,21 +1,21 @@
-import { filterSameGroup, findSameSet, toPlannedFields } from '@/domain/prefill';
-import { isSessionActive } from '@/domain/session';
+import { filterSameGroup, findSameSet, toPlannedFields } from '@/domain/log/prefill';
+import { isSessionActive } from '@/domain/log/session';
 import {
   editSetEntry,
   insertLoggedSet,
   insertPlannedSet,
   removeSetEntry,
   revertToPlannedSet,
-} from '@/domain/setEdits';
+} from '@/domain/log/setEdits';
 import {
   BLANK_SET_FIELDS,
   isLoggable,
   mergeSetFields,
   type SetFields,
   type SetType,
-} from '@/domain/setValues';
-import { findSetEntry, isLogged, listSetEntries } from '@/domain/workout';
-import { createLoggedSet } from '@/domain/workoutSet';
+} from '@/domain/log/setValues';
+import { findSetEntry, isLogged, listSetEntries } from '@/domain/log/workout';
+import { createLoggedSet } from '@/domain/log/workoutSet';
 import type { ExerciseId } from '@/exercises/library/exercise';
 import type { Services } from '@/services/services';
 import { startRestTimer } from './restTimer';

@@ -1,7 +1,7 @@
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
-import { getRestDurationSec } from '@/domain/setOrder';
-import { updateSessionFields, type Workout } from '@/domain/workout';
-import type { WorkoutSet } from '@/domain/workoutSet';
+import { getRestDurationSec } from '@/domain/log/setOrder';
+import { updateSessionFields, type Workout } from '@/domain/log/workout';
+import type { WorkoutSet } from '@/domain/log/workoutSet';
 
 /** Starts the rest that follows set, which workout already holds. A set saved late starts none. */
 export async function startRestTimer(

@@ -1,8 +1,8 @@
-import { prefillTargets } from '@/domain/prefill';
-import { exercisePlanSchema } from '@/domain/routine';
-import { createExercisePlan, pickExercisePlan, type SessionExercise } from '@/domain/session';
-import { BLANK_SET_VALUES } from '@/domain/setValues';
-import * as supersets from '@/domain/supersets';
+import { prefillTargets } from '@/domain/log/prefill';
+import { exercisePlanSchema } from '@/domain/log/routine';
+import { createExercisePlan, pickExercisePlan, type SessionExercise } from '@/domain/log/session';
+import { BLANK_SET_VALUES } from '@/domain/log/setValues';
+import * as supersets from '@/domain/log/supersets';
 import {
   isLogged,
   listSessionExercises,
@@ -10,7 +10,7 @@ import {
   setExercises,
   updateExercise,
   type Workout,
-} from '@/domain/workout';
+} from '@/domain/log/workout';
 import type { ExerciseId } from '@/exercises/library/exercise';
 import type { Services } from '@/services/services';
 import { appendExercises, planExercise } from './planExercises';

@@ -1,8 +1,8 @@
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
-import { getSessionDurationMs, type Session } from '@/domain/session';
-import { omitWarmUps } from '@/domain/setValues';
-import { dropPlannedSets } from '@/domain/workout';
-import { getWorkoutName } from '@/domain/workoutView';
+import { getSessionDurationMs, type Session } from '@/domain/log/session';
+import { omitWarmUps } from '@/domain/log/setValues';
+import { dropPlannedSets } from '@/domain/log/workout';
+import { getWorkoutName } from '@/domain/log/workoutView';
 import type { Exercise } from '@/exercises/library/exercise';
 import { loadWorkout } from './workoutStore';
 

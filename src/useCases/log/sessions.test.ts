@@ -1,4 +1,4 @@
-import { SESSION_TIMEOUT_MS } from '@/domain/session';
+import { SESSION_TIMEOUT_MS } from '@/domain/log/session';
 import { createTestServices } from '@/test/support/createTestServices';
 import { readAllRows } from '@/test/support/readAllRows';
 import { filmSet, logSet } from '@/test/support/setFixtures';

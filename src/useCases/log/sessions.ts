@@ -6,9 +6,9 @@ import {
   MAX_SESSION_DURATION_MS,
   type RestTimer,
   type Session,
-} from '@/domain/session';
-import { nameSchema, noteSchema } from '@/domain/setValues';
-import { rescheduleWorkout, updateSessionFields, type Workout } from '@/domain/workout';
+} from '@/domain/log/session';
+import { nameSchema, noteSchema } from '@/domain/log/setValues';
+import { rescheduleWorkout, updateSessionFields, type Workout } from '@/domain/log/workout';
 import type { Services } from '@/services/services';
 import { continueWorkout, findContinuedSession } from './assignSession';
 import { appendExercises, planRepeat, planRoutine, type PrefilledExercise } from './planExercises';

@@ -1,16 +1,16 @@
 import type { Repositories } from '@/database/repositories/createRepositories';
 import { getRecordedAtMs } from '@/domain/draft';
 import type { LocalDate } from '@/domain/localDate';
-import { insertLoggedSet, removeSetEntry } from '@/domain/setEdits';
-import { findNextPlannedSet } from '@/domain/setOrder';
+import { insertLoggedSet, removeSetEntry } from '@/domain/log/setEdits';
+import { findNextPlannedSet } from '@/domain/log/setOrder';
 import {
   BLANK_SET_FIELDS,
   BLANK_SET_VALUES,
   hasResult,
   mergeSetFields,
   type SetFields,
-} from '@/domain/setValues';
-import { createLoggedSet, type WorkoutSet } from '@/domain/workoutSet';
+} from '@/domain/log/setValues';
+import { createLoggedSet, type WorkoutSet } from '@/domain/log/workoutSet';
 import type { ExerciseId } from '@/exercises/library/exercise';
 import type { Services } from '@/services/services';
 import { loadDraftContent } from '../filming/drafts';

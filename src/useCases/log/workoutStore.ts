@@ -1,8 +1,8 @@
 import type { ReadRepositories, Repositories } from '@/database/repositories/createRepositories';
-import { getFutureCutoffMs, type Session } from '@/domain/session';
-import { pickSetFields } from '@/domain/setValues';
-import { settleWorkout, type Workout } from '@/domain/workout';
-import type { WorkoutSet } from '@/domain/workoutSet';
+import { getFutureCutoffMs, type Session } from '@/domain/log/session';
+import { pickSetFields } from '@/domain/log/setValues';
+import { settleWorkout, type Workout } from '@/domain/log/workout';
+import type { WorkoutSet } from '@/domain/log/workoutSet';
 import type { ExerciseId } from '@/exercises/library/exercise';
 import type { Services } from '@/services/services';
 import { deleteUnreferencedVideos } from '../filming/videoFiles';

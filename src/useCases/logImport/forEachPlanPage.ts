@@ -1,6 +1,6 @@
 import { yieldToEventLoop } from '@/concurrency/yieldToEventLoop';
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
-import type { Workout as StoredWorkout } from '@/domain/workout';
+import type { Workout as StoredWorkout } from '@/domain/log/workout';
 import { listSessionIds } from '@/logImport/importIds';
 import { planWorkouts, type PlanContext, type WorkoutPlan } from '@/logImport/planWorkouts';
 import type { ResolvedLog, Workout } from '@/logImport/resolveLog';

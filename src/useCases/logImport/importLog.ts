@@ -1,8 +1,8 @@
 import type { Repositories } from '@/database/repositories/createRepositories';
 import type { ImportRecord } from '@/domain/importRecord';
 import type { LocalDate } from '@/domain/localDate';
-import type { Session } from '@/domain/session';
-import { listSessionExercises } from '@/domain/workout';
+import type { Session } from '@/domain/log/session';
+import { listSessionExercises } from '@/domain/log/workout';
 import { findBuiltInExercise } from '@/exercises/library/builtInExercises';
 import type { ExerciseId } from '@/exercises/library/exercise';
 import { buildNewSets, buildSession, buildSessionExercises } from '@/logImport/buildRows';

@@ -1,7 +1,7 @@
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
 import { addLocalDays, getWeekStart, toLocalDate, type LocalDate } from '@/domain/localDate';
-import { toRoutineExercises, type Routine } from '@/domain/routine';
-import { computeStreak, type WeekTally } from '@/domain/streak';
+import { toRoutineExercises, type Routine } from '@/domain/log/routine';
+import { computeStreak, type WeekTally } from '@/domain/progress/streak';
 import type { Exercise } from '@/exercises/library/exercise';
 import { normalizeText } from '@/logImport/parsing/normalizeText';
 import type { Services } from '@/services/services';

@@ -1,8 +1,8 @@
 import type { Repositories } from '@/database/repositories/createRepositories';
 import type { ImportRecord } from '@/domain/importRecord';
-import type { Session } from '@/domain/session';
-import { dropPlannedSets, settleWorkout } from '@/domain/workout';
-import type { WorkoutSet } from '@/domain/workoutSet';
+import type { Session } from '@/domain/log/session';
+import { dropPlannedSets, settleWorkout } from '@/domain/log/workout';
+import type { WorkoutSet } from '@/domain/log/workoutSet';
 import type { ExerciseId } from '@/exercises/library/exercise';
 import type { Services } from '@/services/services';
 

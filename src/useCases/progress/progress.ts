@@ -1,15 +1,15 @@
 import { startOfDay, subMonths } from 'date-fns';
 
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
-import type { FemurRatio } from '@/domain/femurRatio';
-import type { FormIssue } from '@/domain/formIssue';
+import type { FemurRatio } from '@/domain/progress/femurRatio';
+import type { FormIssue } from '@/domain/progress/formIssue';
 import {
   computeMetricSeries,
   computeStrengthSeries,
   type MetricSeries,
   type StrengthSeries,
-} from '@/domain/progressSeries';
-import { getFutureCutoffMs } from '@/domain/session';
+} from '@/domain/progress/progressSeries';
+import { getFutureCutoffMs } from '@/domain/log/session';
 import { fromWallClock, toWallClock } from '@/domain/timeZone';
 import type { Exercise, ExerciseId } from '@/exercises/library/exercise';
 import type { Services } from '@/services/services';

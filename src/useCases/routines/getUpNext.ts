@@ -1,6 +1,6 @@
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
 import type { LocalDate } from '@/domain/localDate';
-import { getFutureCutoffMs } from '@/domain/session';
+import { getFutureCutoffMs } from '@/domain/log/session';
 import type { Exercise } from '@/exercises/library/exercise';
 import type { Services } from '@/services/services';
 import type { WorkoutSource } from '../log/sessions';

@@ -5,10 +5,10 @@ import {
   routineContentSchema,
   toRoutineExercises,
   type Routine,
-} from '@/domain/routine';
-import { getFutureCutoffMs, getSessionDurationMs, pickExercisePlan } from '@/domain/session';
-import { omitWarmUps } from '@/domain/setValues';
-import { normalizeSupersets } from '@/domain/supersets';
+} from '@/domain/log/routine';
+import { getFutureCutoffMs, getSessionDurationMs, pickExercisePlan } from '@/domain/log/session';
+import { omitWarmUps } from '@/domain/log/setValues';
+import { normalizeSupersets } from '@/domain/log/supersets';
 import type { Exercise } from '@/exercises/library/exercise';
 import type { Services } from '@/services/services';
 import { getModificationMs } from '../log/workoutStore';

@@ -1,6 +1,6 @@
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
-import type { Session } from '@/domain/session';
-import type { WorkoutSet } from '@/domain/workoutSet';
+import type { Session } from '@/domain/log/session';
+import type { WorkoutSet } from '@/domain/log/workoutSet';
 import type { Services } from '@/services/services';
 import { throwIfCancelled, type TransferOptions } from './transferError';
 

@@ -1,6 +1,6 @@
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
 import type { CustomExercise } from '@/domain/customExercise';
-import type { Routine } from '@/domain/routine';
+import type { Routine } from '@/domain/log/routine';
 import type { Services } from '@/services/services';
 import { mergeRow, mergeWorkouts, type RowMerge, type WorkoutMerge } from './mergeWorkouts';
 import type { BackupFile } from './openBackup';

@@ -1,7 +1,7 @@
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
-import { isInContinuationWindow, type Session } from '@/domain/session';
-import { pickSetFields } from '@/domain/setValues';
-import { summarizeReport, type WorkoutSet } from '@/domain/workoutSet';
+import { isInContinuationWindow, type Session } from '@/domain/log/session';
+import { pickSetFields } from '@/domain/log/setValues';
+import { summarizeReport, type WorkoutSet } from '@/domain/log/workoutSet';
 import { getVideoFileName } from '../filming/videoFiles';
 import type { ByteSource } from './byteSource';
 import type { BackupSet, BackupWorkout } from './readBackup';

@@ -1,10 +1,10 @@
 import type { SetSummary } from '@/analysis/comparison/setSummary';
 import type { SetReport } from '@/analysis/setReport';
 import type { CustomExercise } from '@/domain/customExercise';
-import type { Routine } from '@/domain/routine';
-import type { Session } from '@/domain/session';
+import type { Routine } from '@/domain/log/routine';
+import type { Session } from '@/domain/log/session';
 import { MEGABYTE } from '@/domain/storage';
-import { summarizeReport, type WorkoutSet } from '@/domain/workoutSet';
+import { summarizeReport, type WorkoutSet } from '@/domain/log/workoutSet';
 import {
   BACKUP_VERSION,
   formatRecord,

@@ -4,12 +4,12 @@ import { unparse } from 'papaparse';
 
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
 import { toLocalDate } from '@/domain/localDate';
-import { getSessionDurationMs, type ExercisePlan, type Session } from '@/domain/session';
-import type { SetType } from '@/domain/setValues';
-import { groupSupersets } from '@/domain/supersets';
+import { getSessionDurationMs, type ExercisePlan, type Session } from '@/domain/log/session';
+import type { SetType } from '@/domain/log/setValues';
+import { groupSupersets } from '@/domain/log/supersets';
 import { toWallClock } from '@/domain/timeZone';
-import { listSessionExercises } from '@/domain/workout';
-import { comparePositions, numberSets, type SetStatus, type WorkoutSet } from '@/domain/workoutSet';
+import { listSessionExercises } from '@/domain/log/workout';
+import { comparePositions, numberSets, type SetStatus, type WorkoutSet } from '@/domain/log/workoutSet';
 import { CAMERA_ANGLE_LABELS, getMetricTitle } from '@/exercises/labels';
 import { findBuiltInExercise } from '@/exercises/library/builtInExercises';
 import type { Exercise } from '@/exercises/library/exercise';

@@ -2,8 +2,8 @@ import { strToU8 } from 'fflate';
 
 import { isKeypointRecord } from '@/database/keypointRecord';
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
-import { getLastActivityMs, type Session } from '@/domain/session';
-import type { WorkoutSet } from '@/domain/workoutSet';
+import { getLastActivityMs, type Session } from '@/domain/log/session';
+import type { WorkoutSet } from '@/domain/log/workoutSet';
 import type { ChunkWriter } from '@/services/fileExchange';
 import {
   BACKUP_FORMAT,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { addLocalDays, DAYS_PER_WEEK, toDate } from '@/domain/localDate';
-import type { WeekTally } from '@/domain/streak';
+import type { WeekTally } from '@/domain/progress/streak';
 import { Text } from '@/ui/content/Text';
 import { formatCount } from '@/ui/format/formatCount';
 import { useMeasuredWidth } from '@/ui/hooks/useMeasuredWidth';

@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns';
 
 import { addLocalDays, DAYS_PER_WEEK, toDate, type LocalDate } from '@/domain/localDate';
-import type { WeekTally } from '@/domain/streak';
+import type { WeekTally } from '@/domain/progress/streak';
 
 export const WEEKS_PER_ROW = 52;
 

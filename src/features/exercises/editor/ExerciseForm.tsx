@@ -5,7 +5,7 @@ import { useAction } from '@/components/hooks/useAction';
 import { DiscardSheet } from '@/components/leaveGuard/DiscardSheet';
 import { useLeaveGuard } from '@/components/leaveGuard/useLeaveGuard';
 import { findNameConflict, isLoggedInReps, type ExerciseFields } from '@/domain/exerciseFields';
-import { MAX_NAME_LENGTH } from '@/domain/setValues';
+import { MAX_NAME_LENGTH } from '@/domain/log/setValues';
 import {
   EQUIPMENT_TYPES,
   LOGGING_MODES,

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { useSettings } from '@/components/hooks/useSettings';
 import { useToday } from '@/components/hooks/useToday';
-import { omitWarmUps } from '@/domain/setValues';
-import { compareEffort, compareLoads } from '@/domain/strength';
+import { omitWarmUps } from '@/domain/log/setValues';
+import { compareEffort, compareLoads } from '@/domain/progress/strength';
 import type { Exercise } from '@/exercises/library/exercise';
 import { Text } from '@/ui/content/Text';
 import { formatRelativeDate } from '@/ui/format/formatDate';

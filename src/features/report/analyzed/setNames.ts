@@ -1,5 +1,5 @@
 import { formatWeight, type WeightUnit } from '@/domain/weight';
-import type { WorkoutSet } from '@/domain/workoutSet';
+import type { WorkoutSet } from '@/domain/log/workoutSet';
 import type { SetNames } from '@/reportText/setComparisonText';
 import type { FilmedSet } from '../filmedSet';
 

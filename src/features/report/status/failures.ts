@@ -14,7 +14,7 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 
 import type { FailureReason } from '@/analysis/setReport';
 import { ERROR_LOG_ADVICE } from '@/components/errorLogAdvice';
-import type { WorkoutSet } from '@/domain/workoutSet';
+import type { WorkoutSet } from '@/domain/log/workoutSet';
 import type { Glyph } from '@/ui/content/Icon';
 import { TripodGlyph } from '@/ui/content/TripodGlyph';
 import type { Tip } from '@/ui/feedback/MessageView';

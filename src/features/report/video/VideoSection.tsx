@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useSetKeypoints } from '@/components/hooks/useSetQueries';
-import type { WorkoutSet } from '@/domain/workoutSet';
+import type { WorkoutSet } from '@/domain/log/workoutSet';
 import { Card } from '@/ui/layout/Card';
 import { SectionHeader } from '@/ui/layout/SectionHeader';
 import { ThemeProvider } from '@/ui/theme/ThemeProvider';

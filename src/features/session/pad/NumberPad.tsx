@@ -4,9 +4,9 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { useSettings } from '@/components/hooks/useSettings';
-import { hasPlatesPerSide } from '@/domain/plates';
-import { formatValueText, VALUE_NAMES_BY_MODE, type EntryContext } from '@/domain/setEntry';
-import { BLANK_SET_VALUES, isLoggable } from '@/domain/setValues';
+import { hasPlatesPerSide } from '@/domain/log/plates';
+import { formatValueText, VALUE_NAMES_BY_MODE, type EntryContext } from '@/domain/log/setEntry';
+import { BLANK_SET_VALUES, isLoggable } from '@/domain/log/setValues';
 import { getWeightQualifier } from '@/exercises/library/labels';
 import { Text } from '@/ui/content/Text';
 import { IconButton } from '@/ui/controls/Button';

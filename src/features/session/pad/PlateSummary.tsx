@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '@/components/hooks/useSettings';
-import { computePlateLoad, getBarbell, getDefaultBarWeight } from '@/domain/plates';
+import { computePlateLoad, getBarbell, getDefaultBarWeight } from '@/domain/log/plates';
 import { convertWeight, type Weight } from '@/domain/weight';
 import { Text } from '@/ui/content/Text';
 import { Pressable } from '@/ui/controls/Pressable';

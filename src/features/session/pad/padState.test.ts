@@ -1,4 +1,4 @@
-import { BLANK_SET_VALUES } from '@/domain/setValues';
+import { BLANK_SET_VALUES } from '@/domain/log/setValues';
 import { applyPadKey, createPadState } from './padState';
 
 const STORED_VALUES = { ...BLANK_SET_VALUES, weight: { value: 80, unit: 'kg' }, repCount: 5 };

@@ -5,8 +5,8 @@ import {
   type EntryContext,
   type ValueName,
   type ValueTexts,
-} from '@/domain/setEntry';
-import type { SetValues } from '@/domain/setValues';
+} from '@/domain/log/setEntry';
+import type { SetValues } from '@/domain/log/setValues';
 import { stepValueText } from '../stepValues';
 
 export interface PadState {

@@ -3,9 +3,9 @@ import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useSettings } from '@/components/hooks/useSettings';
-import { findMissingValue, parseSetEntry, type ValueName } from '@/domain/setEntry';
-import { isLoggable, type SetFields, type SetValues } from '@/domain/setValues';
-import { findWorkoutRow, type ExerciseRow, type WorkoutView } from '@/domain/workoutView';
+import { findMissingValue, parseSetEntry, type ValueName } from '@/domain/log/setEntry';
+import { isLoggable, type SetFields, type SetValues } from '@/domain/log/setValues';
+import { findWorkoutRow, type ExerciseRow, type WorkoutView } from '@/domain/log/workoutView';
 import type { Services } from '@/services/services';
 import { useShowToast } from '@/ui/feedback/Toast';
 import { useAndroidBack } from '@/ui/hooks/useAndroidBack';

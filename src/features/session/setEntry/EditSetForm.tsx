@@ -7,7 +7,7 @@ import { useAction } from '@/components/hooks/useAction';
 import { useToday } from '@/components/hooks/useToday';
 import { DiscardSheet } from '@/components/leaveGuard/DiscardSheet';
 import { useLeaveGuard } from '@/components/leaveGuard/useLeaveGuard';
-import type { SetFields } from '@/domain/setValues';
+import type { SetFields } from '@/domain/log/setValues';
 import { Button, IconButton } from '@/ui/controls/Button';
 import { formatRelativeDate } from '@/ui/format/formatDate';
 import { formatSetName } from '@/ui/format/formatSet';

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useSettings } from '@/components/hooks/useSettings';
-import { formatValueText, type ValueName } from '@/domain/setEntry';
-import { MAX_NOTE_LENGTH, type SetValues } from '@/domain/setValues';
+import { formatValueText, type ValueName } from '@/domain/log/setEntry';
+import { MAX_NOTE_LENGTH, type SetValues } from '@/domain/log/setValues';
 import type { Exercise } from '@/exercises/library/exercise';
 import { getWeightQualifier } from '@/exercises/library/labels';
 import { Chip } from '@/ui/controls/Chip';

@@ -1,4 +1,4 @@
-import { VALUE_NAMES_BY_MODE } from '@/domain/setEntry';
+import { VALUE_NAMES_BY_MODE } from '@/domain/log/setEntry';
 import {
   BLANK_SET_FIELDS,
   hasResult,
@@ -6,7 +6,7 @@ import {
   pickSetFields,
   pickSetValues,
   type SetFields,
-} from '@/domain/setValues';
+} from '@/domain/log/setValues';
 import type { Exercise } from '@/exercises/library/exercise';
 import type { DraftDetails } from '@/useCases/filming/drafts';
 import type { SetEntryDefaults } from '@/useCases/log/getSetEntryDefaults';

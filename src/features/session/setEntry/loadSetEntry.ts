@@ -1,7 +1,7 @@
 import type { Allowance } from '@/domain/allowance';
 import { getOldRecordingDate, getRecordedAtMs } from '@/domain/draft';
 import { getMonth, isLocalDate, toLocalDate, type LocalDate } from '@/domain/localDate';
-import type { WorkoutSet } from '@/domain/workoutSet';
+import type { WorkoutSet } from '@/domain/log/workoutSet';
 import type { Exercise } from '@/exercises/library/exercise';
 import type { Services } from '@/services/services';
 import { getDraftDetails, type DraftDetails } from '@/useCases/filming/drafts';

@@ -2,7 +2,7 @@ import { router, useNavigation } from 'expo-router';
 
 import { useAction, type Action } from '@/components/hooks/useAction';
 import type { LeaveGuard } from '@/components/leaveGuard/useLeaveGuard';
-import type { WorkoutSet } from '@/domain/workoutSet';
+import type { WorkoutSet } from '@/domain/log/workoutSet';
 import { createErrorHandler } from '@/services/logger';
 import { useHaptics } from '@/ui/hooks/useHaptics';
 import { getActiveWorkout } from '@/useCases/log/getWorkout';

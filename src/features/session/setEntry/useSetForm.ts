@@ -9,7 +9,7 @@ import {
   VALUE_NAMES_BY_MODE,
   type ValueName,
   type ValueTexts,
-} from '@/domain/setEntry';
+} from '@/domain/log/setEntry';
 import {
   hasResult,
   isLoggable,
@@ -17,7 +17,7 @@ import {
   pickSetValues,
   type SetFields,
   type SetValues,
-} from '@/domain/setValues';
+} from '@/domain/log/setValues';
 import type { Exercise } from '@/exercises/library/exercise';
 import { stepValueText } from '../stepValues';
 

@@ -1,6 +1,6 @@
 import { useToday } from '@/components/hooks/useToday';
 import type { LocalDate } from '@/domain/localDate';
-import { isWarmUp, type SetType } from '@/domain/setValues';
+import { isWarmUp, type SetType } from '@/domain/log/setValues';
 import { formatRelativeDate } from '@/ui/format/formatDate';
 import { formatSetName } from '@/ui/format/formatSet';
 import type { SetEntryDefaults } from '@/useCases/log/getSetEntryDefaults';

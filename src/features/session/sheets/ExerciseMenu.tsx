@@ -14,8 +14,8 @@ import { View } from 'react-native';
 
 import { useExercisePicker } from '@/components/exercises/useExercisePicker';
 import { useAction } from '@/components/hooks/useAction';
-import { groupSupersets } from '@/domain/supersets';
-import type { WorkoutExercise, WorkoutView } from '@/domain/workoutView';
+import { groupSupersets } from '@/domain/log/supersets';
+import type { WorkoutExercise, WorkoutView } from '@/domain/log/workoutView';
 import type { Services } from '@/services/services';
 import { Icon, type Glyph } from '@/ui/content/Icon';
 import { ListRow } from '@/ui/controls/ListRow';

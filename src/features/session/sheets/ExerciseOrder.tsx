@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
 import { useAction } from '@/components/hooks/useAction';
-import { groupSupersets } from '@/domain/supersets';
-import type { WorkoutExercise, WorkoutView } from '@/domain/workoutView';
+import { groupSupersets } from '@/domain/log/supersets';
+import type { WorkoutExercise, WorkoutView } from '@/domain/log/workoutView';
 import { ListRow } from '@/ui/controls/ListRow';
 import { ReorderableList } from '@/ui/controls/ReorderableList';
 import { reorderExercises } from '@/useCases/log/sessionExercises';

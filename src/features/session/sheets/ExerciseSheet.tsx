@@ -5,7 +5,7 @@ import { useAction } from '@/components/hooks/useAction';
 import { useSettings } from '@/components/hooks/useSettings';
 import { RestDurationRow } from '@/components/RestDurationRow';
 import { RestNotificationSetting } from '@/components/RestNotificationSetting';
-import type { WorkoutExercise, WorkoutView } from '@/domain/workoutView';
+import type { WorkoutExercise, WorkoutView } from '@/domain/log/workoutView';
 import { Button } from '@/ui/controls/Button';
 import { DeletionActions } from '@/ui/controls/DeletionActions';
 import { formatCount } from '@/ui/format/formatCount';

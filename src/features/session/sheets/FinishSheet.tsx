@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { WorkoutView } from '@/domain/workoutView';
+import type { WorkoutView } from '@/domain/log/workoutView';
 import { Button } from '@/ui/controls/Button';
 import { formatCount } from '@/ui/format/formatCount';
 import { BottomSheet } from '@/ui/layout/BottomSheet';

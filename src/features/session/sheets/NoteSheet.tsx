@@ -1,7 +1,7 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 
 import { useAction } from '@/components/hooks/useAction';
-import { MAX_NOTE_LENGTH } from '@/domain/setValues';
+import { MAX_NOTE_LENGTH } from '@/domain/log/setValues';
 import type { Services } from '@/services/services';
 import { Button } from '@/ui/controls/Button';
 import { TextField } from '@/ui/controls/TextField';

@@ -10,7 +10,7 @@ import { StyleSheet } from 'react-native';
 import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
 import { useAction } from '@/components/hooks/useAction';
 import { useSettings } from '@/components/hooks/useSettings';
-import type { WorkoutExercise } from '@/domain/workoutView';
+import type { WorkoutExercise } from '@/domain/log/workoutView';
 import { getWeightQualifier } from '@/exercises/library/labels';
 import { Icon, type Glyph } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { openSet } from '@/components/openSet';
 import { getSetBadge } from '@/components/SetStatusBadge';
-import { countFlags, type WorkoutSet } from '@/domain/workoutSet';
-import type { WorkoutRow } from '@/domain/workoutView';
+import { countFlags, type WorkoutSet } from '@/domain/log/workoutSet';
+import type { WorkoutRow } from '@/domain/log/workoutView';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
 import { Pressable } from '@/ui/controls/Pressable';

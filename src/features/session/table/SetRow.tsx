@@ -8,9 +8,9 @@ import {
   VALUE_NAMES_BY_MODE,
   type EntryContext,
   type ValueName,
-} from '@/domain/setEntry';
-import { isLoggable, isWarmUp, type SetValues } from '@/domain/setValues';
-import type { WorkoutRow } from '@/domain/workoutView';
+} from '@/domain/log/setEntry';
+import { isLoggable, isWarmUp, type SetValues } from '@/domain/log/setValues';
+import type { WorkoutRow } from '@/domain/log/workoutView';
 import type { Exercise } from '@/exercises/library/exercise';
 import { Text } from '@/ui/content/Text';
 import { Pressable } from '@/ui/controls/Pressable';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useSettings } from '@/components/hooks/useSettings';
-import { VALUE_NAMES_BY_MODE } from '@/domain/setEntry';
+import { VALUE_NAMES_BY_MODE } from '@/domain/log/setEntry';
 import type { Exercise, LoggingMode } from '@/exercises/library/exercise';
 import { Text } from '@/ui/content/Text';
 import { Row } from '@/ui/layout/Stack';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ValueName } from '@/domain/setEntry';
+import type { ValueName } from '@/domain/log/setEntry';
 import { Text } from '@/ui/content/Text';
 import { Pressable, type PressableProps } from '@/ui/controls/Pressable';
 import { Row } from '@/ui/layout/Stack';

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { InterruptedRecordingCard } from '@/components/InterruptedRecordingCard';
-import { groupSupersets } from '@/domain/supersets';
-import type { WorkoutExercise, WorkoutView } from '@/domain/workoutView';
+import { groupSupersets } from '@/domain/log/supersets';
+import type { WorkoutExercise, WorkoutView } from '@/domain/log/workoutView';
 import { Button } from '@/ui/controls/Button';
 import { CARD_GAP, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';

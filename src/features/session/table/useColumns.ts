@@ -1,4 +1,4 @@
-import type { ValueName } from '@/domain/setEntry';
+import type { ValueName } from '@/domain/log/setEntry';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { useTheme } from '@/ui/theme/useTheme';
 

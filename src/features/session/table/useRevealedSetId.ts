@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { WorkoutView } from '@/domain/workoutView';
+import type { WorkoutView } from '@/domain/log/workoutView';
 
 /**
  * Returns the row to keep in view: the edited one, the first of an added exercise, or the next set

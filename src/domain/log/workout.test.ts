@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { createSessionSets } from '@/test/fixtures/loggedSets';
-import { toLocalDate } from './localDate';
+import { toLocalDate } from '../localDate';
 import { createSession, getSessionDurationMs } from './session';
 import { rescheduleWorkout, settleWorkout } from './workout';
 import { compareSets } from './workoutSet';

@@ -1,7 +1,7 @@
 import type { Cue, FailureReason, MetricResult, SetReport } from '@/analysis/setReport';
 import type { CameraAngle, ProfileId } from '@/exercises/identifiers';
 import type { ExerciseId } from '@/exercises/library/exercise';
-import type { LocalDate } from './localDate';
+import type { LocalDate } from '../localDate';
 import { BLANK_SET_FIELDS, isWarmUp, type SetFields } from './setValues';
 
 export const SET_STATUSES = ['logged', 'pending', 'analysed', 'failed'] as const;

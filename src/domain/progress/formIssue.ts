@@ -1,6 +1,6 @@
 import type { Metric } from '@/exercises/identifiers';
 import type { ExerciseId } from '@/exercises/library/exercise';
-import type { WorkoutSet } from './workoutSet';
+import type { WorkoutSet } from '../log/workoutSet';
 
 export const RESOLVING_SET_COUNT = 3;
 

@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 
 import type { LoggingMode } from '@/exercises/library/exercise';
-import { WEIGHT_UNITS, type Weight } from './weight';
+import { WEIGHT_UNITS, type Weight } from '../weight';
 
 /** These limit what the lifter types. */
 export const MAX_WEIGHT = 1000;

@@ -1,6 +1,6 @@
 import type { Exercise } from '@/exercises/library/exercise';
-import type { Settings } from './settings';
-import type { WeightUnit } from './weight';
+import type { Settings } from '../settings';
+import type { WeightUnit } from '../weight';
 
 /** Plate weights that a lifter can switch on, heaviest first. */
 export const PLATE_OPTIONS: Record<WeightUnit, number[]> = {

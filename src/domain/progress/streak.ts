@@ -1,5 +1,5 @@
-import { addLocalDays, DAYS_PER_WEEK, getWeekStart, type LocalDate } from './localDate';
-import { DEFAULT_SETTINGS } from './settings';
+import { addLocalDays, DAYS_PER_WEEK, getWeekStart, type LocalDate } from '../localDate';
+import { DEFAULT_SETTINGS } from '../settings';
 
 export interface TargetChange {
   fromWeek: LocalDate;

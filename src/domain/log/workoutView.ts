@@ -1,7 +1,7 @@
 import { getBodyRegion, type Exercise } from '@/exercises/library/exercise';
 import { BODY_AREA_LABELS } from '@/exercises/library/labels';
 import { findSameSet, getSetNumber } from './prefill';
-import type { RecordEntry, RecordMark } from './records';
+import type { RecordEntry, RecordMark } from '../progress/records';
 import type { ExercisePlan, Session } from './session';
 import {
   omitWarmUps,
@@ -10,8 +10,8 @@ import {
   type SetFields,
   type SetValues,
 } from './setValues';
-import { computeVolume } from './strength';
-import type { WeightUnit } from './weight';
+import { computeVolume } from '../progress/strength';
+import type { WeightUnit } from '../weight';
 import { isLogged, type SetEntry } from './workout';
 import type { WorkoutSet } from './workoutSet';
 

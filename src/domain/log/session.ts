@@ -1,5 +1,5 @@
 import type { ExerciseId } from '@/exercises/library/exercise';
-import { toLocalDate, type LocalDate } from './localDate';
+import { toLocalDate, type LocalDate } from '../localDate';
 import type { SetFields } from './setValues';
 
 const MS_PER_MINUTE = 60 * 1000;

@@ -13,7 +13,7 @@ import {
   weightValueSchema,
   type SetValues,
 } from './setValues';
-import { formatWeightValue, type WeightUnit } from './weight';
+import { formatWeightValue, type WeightUnit } from '../weight';
 
 export type ValueName = keyof SetValues;
 

@@ -1,6 +1,6 @@
 import type { LoggingMode } from '@/exercises/library/exercise';
-import type { SetValues } from './setValues';
-import { compareWeights, convertWeight, convertWeightExactly, type WeightUnit } from './weight';
+import type { SetValues } from '../log/setValues';
+import { compareWeights, convertWeight, convertWeightExactly, type WeightUnit } from '../weight';
 
 /** Epley's formula overestimates from more reps than this. */
 const MAX_ESTIMATE_REP_COUNT = 12;
