@@ -15,9 +15,7 @@ test('the pose model finds each keypoint of the rendered figure within 8 cm, on 
     setup,
     model: await loadNodePoseModel(),
     durationMs: 200,
-    async decodeFrames({ timesMs }, onFrame) {
-      for (const timeMs of timesMs) await onFrame(scene.renderFrame(timeMs));
-    },
+    decodeFrames: async ({ timesMs }) => timesMs.map((timeMs) => scene.renderFrame(timeMs)),
   });
 
   const tracked = frames.at(-1).joints;
