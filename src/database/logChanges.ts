@@ -1,7 +1,7 @@
 import { getWeekStart, type LocalDate } from '@/domain/localDate';
 import type { Session } from '@/domain/log/session';
-import type { TargetChange } from '@/domain/progress/streak';
 import type { WorkoutSet } from '@/domain/log/workoutSet';
+import type { TargetChange } from '@/domain/progress/streak';
 import type { ExerciseId, LoggingMode } from '@/exercises/library/exercise';
 import { FilmedSetChanges } from './filmedSetChanges';
 

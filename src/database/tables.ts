@@ -2,12 +2,12 @@ import type { SetSummary } from '@/analysis/comparison/setSummary';
 import type { StoredReport } from '@/analysis/reportUpgrade';
 import type { CustomExercise } from '@/domain/customExercise';
 import type { Draft } from '@/domain/draft';
-import type { FormIssue } from '@/domain/progress/formIssue';
-import type { RecordEntry } from '@/domain/progress/records';
 import type { Routine } from '@/domain/log/routine';
 import type { Session } from '@/domain/log/session';
-import type { WeekTally } from '@/domain/progress/streak';
 import type { WorkoutSet } from '@/domain/log/workoutSet';
+import type { FormIssue } from '@/domain/progress/formIssue';
+import type { RecordEntry } from '@/domain/progress/records';
+import type { WeekTally } from '@/domain/progress/streak';
 
 export interface Entity {
   id: string;

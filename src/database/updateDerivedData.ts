@@ -1,8 +1,8 @@
+import type { LocalDate } from '@/domain/localDate';
+import { compareSets, listExerciseIds, type WorkoutSet } from '@/domain/log/workoutSet';
 import { removeFemurSample } from '@/domain/progress/femurRatio';
 import { replayFormIssues } from '@/domain/progress/formIssue';
-import type { LocalDate } from '@/domain/localDate';
 import { getPreviousWeek, tallyWeeks } from '@/domain/progress/streak';
-import { compareSets, listExerciseIds, type WorkoutSet } from '@/domain/log/workoutSet';
 import type { ExerciseId } from '@/exercises/library/exercise';
 import type { LogChanges } from './logChanges';
 import type { Repositories } from './repositories/createRepositories';

@@ -1,5 +1,5 @@
-import { replayRecords, type RecordEntry } from '@/domain/progress/records';
 import { compareSets } from '@/domain/log/workoutSet';
+import { replayRecords, type RecordEntry } from '@/domain/progress/records';
 import type { ExerciseId } from '@/exercises/library/exercise';
 import type { ExerciseChanges } from './logChanges';
 import type { Repositories } from './repositories/createRepositories';

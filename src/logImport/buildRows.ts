@@ -1,9 +1,9 @@
 import { toLocalDate } from '@/domain/localDate';
 import { createSession, type Session, type SessionExercise } from '@/domain/log/session';
-import { MAX_REST_DURATION_SEC } from '@/domain/settings';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/domain/log/setValues';
 import { normalizeSupersets } from '@/domain/log/supersets';
 import { createLoggedSet, type WorkoutSet } from '@/domain/log/workoutSet';
+import { MAX_REST_DURATION_SEC } from '@/domain/settings';
 import type { ExerciseId } from '@/exercises/library/exercise';
 import { getSetIdPrefix } from './importIds';
 import type { WorkoutPlan } from './planWorkouts';

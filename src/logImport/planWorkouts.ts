@@ -1,7 +1,7 @@
 import type { SetFields, SetValues } from '@/domain/log/setValues';
-import { convertWeightExactly } from '@/domain/weight';
 import type { Workout as StoredWorkout } from '@/domain/log/workout';
 import type { WorkoutSet } from '@/domain/log/workoutSet';
+import { convertWeightExactly } from '@/domain/weight';
 import type { Exercise, ExerciseId } from '@/exercises/library/exercise';
 import { getSetIdPrefix } from './importIds';
 import type { DefaultUnits, Workout } from './resolveLog';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createHevyCsv, createStrongCsv } from '@/test/fixtures/logExports';
 import { MAX_LOG_FILE_BYTES } from './limits';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { analyzeSequence } from '@/analysis/analyzeSequence';
 import { BASE_PROFILES } from '@/exercises/profiles/catalog';

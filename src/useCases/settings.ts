@@ -1,7 +1,7 @@
 import type { Repositories } from '@/database/repositories/createRepositories';
 import { addLocalDays, getWeekEnd, toLocalDate, type LocalDate } from '@/domain/localDate';
-import { settingsSchema, type Settings } from '@/domain/settings';
 import { changeWeeklyTargetAround, getWeeklyTarget } from '@/domain/progress/streak';
+import { settingsSchema, type Settings } from '@/domain/settings';
 import type { Services } from '@/services/services';
 
 export function getSettings({ database }: Services): Promise<Settings> {

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { replayRecords } from '@/domain/progress/records';
 import { compareSets } from '@/domain/log/workoutSet';
+import { replayRecords } from '@/domain/progress/records';
 import { getWorkoutSummary } from '@/useCases/log/getWorkoutSummary';
 import { moveExerciseHistory } from '@/useCases/log/moveExerciseHistory';
 import { addExercises } from '@/useCases/log/sessionExercises';

@@ -1,7 +1,7 @@
 import { Q } from '@nozbe/watermelondb';
 
-import type { RecordEntry } from '@/domain/progress/records';
 import { compareSets } from '@/domain/log/workoutSet';
+import type { RecordEntry } from '@/domain/progress/records';
 import type { ExerciseId } from '@/exercises/library/exercise';
 import { recordsTable } from '../tables';
 import type { Transaction } from '../transaction';

@@ -1,8 +1,8 @@
 import type { Entitlement } from '@/domain/entitlement';
-import { summarizeFemurSamples, type FemurRatio } from '@/domain/progress/femurRatio';
 import type { ImportRecord } from '@/domain/importRecord';
-import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import { summarizeFemurSamples, type FemurRatio } from '@/domain/progress/femurRatio';
 import type { TargetChange } from '@/domain/progress/streak';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import type { LogChanges } from '../logChanges';
 import { stateTable } from '../tables';
 import type { Transaction } from '../transaction';

@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 
-import { pickExercisePlan, type ExercisePlan, type Session } from './session';
 import { MAX_REST_DURATION_SEC } from '../settings';
+import { pickExercisePlan, type ExercisePlan, type Session } from './session';
 import { nameSchema, noteSchema, setFieldsSchema, type SetFields } from './setValues';
 import { dropPlannedSets, listSetEntries } from './workout';
 import type { WorkoutSet } from './workoutSet';

@@ -1,7 +1,7 @@
 import type { ExerciseId } from '@/exercises/library/exercise';
+import { isSameWeight } from '../weight';
 import type { PlannedSet } from './session';
 import { isWarmUp, pickSetFields, type SetFields, type SetValues } from './setValues';
-import { isSameWeight } from '../weight';
 import {
   findSetEntry,
   isLogged,

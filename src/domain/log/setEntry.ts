@@ -1,6 +1,7 @@
 import { type } from 'arktype';
 
 import type { Exercise, LoggingMode } from '@/exercises/library/exercise';
+import { formatWeightValue, type WeightUnit } from '../weight';
 import {
   isLoggable,
   MAX_DISTANCE_M,
@@ -13,7 +14,6 @@ import {
   weightValueSchema,
   type SetValues,
 } from './setValues';
-import { formatWeightValue, type WeightUnit } from '../weight';
 
 export type ValueName = keyof SetValues;
 

@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns';
 
 import type { ExerciseId } from '@/exercises/library/exercise';
 import { addLocalDays, toLocalDate } from '../localDate';
+import { toWallClock } from '../timeZone';
 import {
   createExercisePlan,
   getSessionEndMs,
@@ -12,7 +13,6 @@ import {
   type SessionExercise,
 } from './session';
 import { normalizeSupersets } from './supersets';
-import { toWallClock } from '../timeZone';
 import { comparePositions, compareSets, listExerciseIds, type WorkoutSet } from './workoutSet';
 
 /** A workout is a session with its logged sets, in recording order. */

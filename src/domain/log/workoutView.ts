@@ -1,7 +1,9 @@
 import { getBodyRegion, type Exercise } from '@/exercises/library/exercise';
 import { BODY_AREA_LABELS } from '@/exercises/library/labels';
-import { findSameSet, getSetNumber } from './prefill';
 import type { RecordEntry, RecordMark } from '../progress/records';
+import { computeVolume } from '../progress/strength';
+import type { WeightUnit } from '../weight';
+import { findSameSet, getSetNumber } from './prefill';
 import type { ExercisePlan, Session } from './session';
 import {
   omitWarmUps,
@@ -10,8 +12,6 @@ import {
   type SetFields,
   type SetValues,
 } from './setValues';
-import { computeVolume } from '../progress/strength';
-import type { WeightUnit } from '../weight';
 import { isLogged, type SetEntry } from './workout';
 import type { WorkoutSet } from './workoutSet';
 

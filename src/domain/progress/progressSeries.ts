@@ -3,11 +3,11 @@ import { METRICS, type Metric } from '@/exercises/identifiers';
 import type { LoggingMode } from '@/exercises/library/exercise';
 import type { MeasurementId } from '@/exercises/measurements';
 import type { LocalDate } from '../localDate';
-import { RECORD_KINDS_BY_MODE, type RecordEntry } from './records';
 import { omitWarmUps } from '../log/setValues';
-import { measureEffort, type EffortKind } from './strength';
-import { convertWeight, type WeightUnit } from '../weight';
 import type { WorkoutSet } from '../log/workoutSet';
+import { convertWeight, type WeightUnit } from '../weight';
+import { RECORD_KINDS_BY_MODE, type RecordEntry } from './records';
+import { measureEffort, type EffortKind } from './strength';
 
 /** Fewer filmed sets than this say nothing about a weight. */
 export const MIN_FLAG_LIMIT_SET_COUNT = 3;

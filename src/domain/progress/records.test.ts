@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
 import { createLift, createSessionSets, toKg, toLb } from '@/test/fixtures/loggedSets';
+import { convertWeight } from '../weight';
 import { findHeadlineRecord, replayRecords, summarizeRecords } from './records';
 import { computeVolume, measureEffort } from './strength';
-import { convertWeight } from '../weight';
 
 /** Returns the kinds of record that the last set of sessions beats. */
 function listLastKinds(sessions, loggingMode = 'weightReps') {

@@ -1,8 +1,8 @@
 import type { ExerciseId, LoggingMode } from '@/exercises/library/exercise';
 import type { LocalDate } from '../localDate';
 import { omitWarmUps, pickSetValues, type SetValues } from '../log/setValues';
-import { compareLoads, measureEffort, type EffortKind } from './strength';
 import type { WorkoutSet } from '../log/workoutSet';
+import { compareLoads, measureEffort, type EffortKind } from './strength';
 
 /** repWeight is the best weight for a rep count. */
 export type RecordKind = EffortKind | 'repWeight';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { BUILT_IN_EXERCISES, findBuiltInExercise } from './builtInExercises';
 import { createSearchIndex, searchExercises } from './searchExercises';

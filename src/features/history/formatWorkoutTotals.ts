@@ -1,6 +1,6 @@
 import { getSessionDurationMs } from '@/domain/log/session';
-import type { WeightUnit } from '@/domain/weight';
 import { sumWorkoutTotals, type WorkoutView } from '@/domain/log/workoutView';
+import type { WeightUnit } from '@/domain/weight';
 import { formatCount } from '@/ui/format/formatCount';
 import { toMinuteCount } from '@/ui/format/formatSession';
 

@@ -2,8 +2,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type { ReactNode } from 'react';
 
-import { RESOLVING_SET_COUNT, type FormIssue } from '@/domain/progress/formIssue';
 import { toLocalDate, type LocalDate } from '@/domain/localDate';
+import { RESOLVING_SET_COUNT, type FormIssue } from '@/domain/progress/formIssue';
 import { Icon } from '@/ui/content/Icon';
 import { formatCalendarDate } from '@/ui/format/formatDate';
 import { Row } from '@/ui/layout/Stack';

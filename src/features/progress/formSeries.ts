@@ -1,5 +1,5 @@
-import type { MetricPoint } from '@/domain/progress/progressSeries';
 import { compareSets, type WorkoutSet } from '@/domain/log/workoutSet';
+import type { MetricPoint } from '@/domain/progress/progressSeries';
 import type { Metric } from '@/exercises/identifiers';
 import { getMetricTitle } from '@/exercises/labels';
 import type { Exercise } from '@/exercises/library/exercise';

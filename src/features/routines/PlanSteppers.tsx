@@ -9,8 +9,8 @@ import {
   setWorkingSetCount,
   shiftTargets,
 } from '@/domain/log/routineEdits';
-import { MAX_REST_DURATION_SEC } from '@/domain/settings';
 import { isWarmUp, omitWarmUps } from '@/domain/log/setValues';
+import { MAX_REST_DURATION_SEC } from '@/domain/settings';
 import type { LoggingMode } from '@/exercises/library/exercise';
 import { clamp } from '@/math/clamp';
 import { Row } from '@/ui/layout/Stack';

@@ -4,8 +4,8 @@ import { useActiveWorkout } from '@/components/hooks/useActiveWorkout';
 import { useNotificationPermission } from '@/components/hooks/useNotificationPermission';
 import { useSettings } from '@/components/hooks/useSettings';
 import { isLoggable } from '@/domain/log/setValues';
-import type { WeightUnit } from '@/domain/weight';
 import { findWorkoutRow, type WorkoutView } from '@/domain/log/workoutView';
+import type { WeightUnit } from '@/domain/weight';
 import { useServices } from '@/services/ServicesContext';
 import { formatSetValues } from '@/ui/format/formatSet';
 

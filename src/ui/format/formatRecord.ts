@@ -1,5 +1,5 @@
-import type { RecordKind, RecordMark } from '@/domain/progress/records';
 import type { SetValues } from '@/domain/log/setValues';
+import type { RecordKind, RecordMark } from '@/domain/progress/records';
 import { measureEffort, type EffortKind } from '@/domain/progress/strength';
 import type { WeightUnit } from '@/domain/weight';
 import type { LoggingMode } from '@/exercises/library/exercise';

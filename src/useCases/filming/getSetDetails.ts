@@ -1,7 +1,12 @@
 import { isSamePosition } from '@/analysis/comparison/compareSets';
 import { ANALYSIS_VERSION, type SetReport } from '@/analysis/setReport';
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
-import { compareSets, numberSets, type NumberedSet, type WorkoutSet } from '@/domain/log/workoutSet';
+import {
+  compareSets,
+  numberSets,
+  type NumberedSet,
+  type WorkoutSet,
+} from '@/domain/log/workoutSet';
 import type { PoseSequence } from '@/pose/poseSequence';
 import type { Services } from '@/services/services';
 import { reanalyzeSet } from './recomputeReports';

@@ -1,5 +1,5 @@
-import { RECORD_KINDS_BY_MODE, type RecordKind } from '@/domain/progress/records';
 import type { WorkoutSet } from '@/domain/log/workoutSet';
+import { RECORD_KINDS_BY_MODE, type RecordKind } from '@/domain/progress/records';
 import type { Services } from '@/services/services';
 import { copyVideo } from '../transfer/copyVideo';
 

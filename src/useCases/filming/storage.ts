@@ -1,5 +1,5 @@
-import { getStorageLevel, type StorageLevel } from '@/domain/storage';
 import { listExerciseIds, type WorkoutSet } from '@/domain/log/workoutSet';
+import { getStorageLevel, type StorageLevel } from '@/domain/storage';
 import type { Services } from '@/services/services';
 import { classifyVideos } from './videoFiles';
 

@@ -9,8 +9,8 @@ import {
   wasSessionActive,
   type Session,
 } from '@/domain/log/session';
-import { fromWallClock } from '@/domain/timeZone';
 import { dropPlannedSets, updateSessionFields, type Workout } from '@/domain/log/workout';
+import { fromWallClock } from '@/domain/timeZone';
 import { loadWorkout } from './workoutStore';
 
 export interface SetTiming {

@@ -1,15 +1,15 @@
 import type { SetReport } from '@/analysis/setReport';
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
 import type { Allowance } from '@/domain/allowance';
-import type { FormIssue } from '@/domain/progress/formIssue';
 import { getWeekEnd, getWeekStart, toLocalDate, type LocalDate } from '@/domain/localDate';
+import type { WorkoutSet } from '@/domain/log/workoutSet';
+import type { FormIssue } from '@/domain/progress/formIssue';
 import {
   computeStreak,
   getPreviousWeek,
   getWeekProgress,
   type WeekProgress,
 } from '@/domain/progress/streak';
-import type { WorkoutSet } from '@/domain/log/workoutSet';
 import type { Services } from '@/services/services';
 import { summarizeSession, type SessionSummary } from './sessionSummary';
 

@@ -1,16 +1,16 @@
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
 import { getWeekStart } from '@/domain/localDate';
-import { findHeadlineRecord, type RecordMark } from '@/domain/progress/records';
 import type { Routine } from '@/domain/log/routine';
 import { getSessionDurationMs, hasTimedOut } from '@/domain/log/session';
+import type { WorkoutSet } from '@/domain/log/workoutSet';
+import { sumWorkoutTotals, type WorkoutTotals, type WorkoutView } from '@/domain/log/workoutView';
+import { findHeadlineRecord, type RecordMark } from '@/domain/progress/records';
 import {
   computeStreak,
   getPreviousWeek,
   getWeekProgress,
   type WeekProgress,
 } from '@/domain/progress/streak';
-import type { WorkoutSet } from '@/domain/log/workoutSet';
-import { sumWorkoutTotals, type WorkoutTotals, type WorkoutView } from '@/domain/log/workoutView';
 import type { Exercise } from '@/exercises/library/exercise';
 import type { Services } from '@/services/services';
 import { readWorkoutView } from './getWorkout';

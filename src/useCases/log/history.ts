@@ -9,9 +9,9 @@ import {
   type LocalDate,
   type LocalMonth,
 } from '@/domain/localDate';
-import { getWeekProgress, type WeekProgress } from '@/domain/progress/streak';
 import { compareSets, type NumberedSet } from '@/domain/log/workoutSet';
 import type { WorkoutView } from '@/domain/log/workoutView';
+import { getWeekProgress, type WeekProgress } from '@/domain/progress/streak';
 import type { Services } from '@/services/services';
 import { readWorkoutView } from './getWorkout';
 

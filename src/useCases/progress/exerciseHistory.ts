@@ -1,7 +1,7 @@
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
-import { summarizeRecords, type ExerciseRecords } from '@/domain/progress/records';
 import { getFutureCutoffMs, type Session } from '@/domain/log/session';
 import { createWorkoutRows, type WorkoutRow } from '@/domain/log/workoutView';
+import { summarizeRecords, type ExerciseRecords } from '@/domain/progress/records';
 import type { ExerciseId } from '@/exercises/library/exercise';
 import type { Services } from '@/services/services';
 

@@ -1,6 +1,7 @@
 import { startOfDay, subMonths } from 'date-fns';
 
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
+import { getFutureCutoffMs } from '@/domain/log/session';
 import type { FemurRatio } from '@/domain/progress/femurRatio';
 import type { FormIssue } from '@/domain/progress/formIssue';
 import {
@@ -9,7 +10,6 @@ import {
   type MetricSeries,
   type StrengthSeries,
 } from '@/domain/progress/progressSeries';
-import { getFutureCutoffMs } from '@/domain/log/session';
 import { fromWallClock, toWallClock } from '@/domain/timeZone';
 import type { Exercise, ExerciseId } from '@/exercises/library/exercise';
 import type { Services } from '@/services/services';

@@ -3,8 +3,8 @@ import type { SetReport } from '@/analysis/setReport';
 import type { CustomExercise } from '@/domain/customExercise';
 import type { Routine } from '@/domain/log/routine';
 import type { Session } from '@/domain/log/session';
-import { MEGABYTE } from '@/domain/storage';
 import { summarizeReport, type WorkoutSet } from '@/domain/log/workoutSet';
+import { MEGABYTE } from '@/domain/storage';
 import {
   BACKUP_VERSION,
   formatRecord,

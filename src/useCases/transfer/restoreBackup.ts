@@ -1,8 +1,8 @@
 import type { SetSummary } from '@/analysis/comparison/setSummary';
 import type { Repositories } from '@/database/repositories/createRepositories';
 import { toLocalDate } from '@/domain/localDate';
-import { MEGABYTE } from '@/domain/storage';
 import { changeWeeklyTarget, mergeTargetHistories } from '@/domain/progress/streak';
+import { MEGABYTE } from '@/domain/storage';
 import type { Services } from '@/services/services';
 import { deleteUnreferencedVideos } from '../filming/videoFiles';
 import { forEachChunk } from './byteSource';

@@ -7,9 +7,14 @@ import { toLocalDate } from '@/domain/localDate';
 import { getSessionDurationMs, type ExercisePlan, type Session } from '@/domain/log/session';
 import type { SetType } from '@/domain/log/setValues';
 import { groupSupersets } from '@/domain/log/supersets';
-import { toWallClock } from '@/domain/timeZone';
 import { listSessionExercises } from '@/domain/log/workout';
-import { comparePositions, numberSets, type SetStatus, type WorkoutSet } from '@/domain/log/workoutSet';
+import {
+  comparePositions,
+  numberSets,
+  type SetStatus,
+  type WorkoutSet,
+} from '@/domain/log/workoutSet';
+import { toWallClock } from '@/domain/timeZone';
 import { CAMERA_ANGLE_LABELS, getMetricTitle } from '@/exercises/labels';
 import { findBuiltInExercise } from '@/exercises/library/builtInExercises';
 import type { Exercise } from '@/exercises/library/exercise';

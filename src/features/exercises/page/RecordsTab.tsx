@@ -6,7 +6,11 @@ import { useSettings } from '@/components/hooks/useSettings';
 import { useToday } from '@/components/hooks/useToday';
 import { StrengthCard } from '@/components/StrengthCard';
 import type { LocalDate } from '@/domain/localDate';
-import { RECORD_KINDS_BY_MODE, type ExerciseRecords, type RecordEntry } from '@/domain/progress/records';
+import {
+  RECORD_KINDS_BY_MODE,
+  type ExerciseRecords,
+  type RecordEntry,
+} from '@/domain/progress/records';
 import { measureEffort } from '@/domain/progress/strength';
 import type { WeightUnit } from '@/domain/weight';
 import type { Exercise, LoggingMode } from '@/exercises/library/exercise';

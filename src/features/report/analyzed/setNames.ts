@@ -1,5 +1,5 @@
-import { formatWeight, type WeightUnit } from '@/domain/weight';
 import type { WorkoutSet } from '@/domain/log/workoutSet';
+import { formatWeight, type WeightUnit } from '@/domain/weight';
 import type { SetNames } from '@/reportText/setComparisonText';
 import type { FilmedSet } from '../filmedSet';
 

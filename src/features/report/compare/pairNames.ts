@@ -1,7 +1,7 @@
 import type { LocalDate } from '@/domain/localDate';
 import { isWarmUp } from '@/domain/log/setValues';
-import type { WeightUnit } from '@/domain/weight';
 import type { NumberedSet } from '@/domain/log/workoutSet';
+import type { WeightUnit } from '@/domain/weight';
 import { CAMERA_ANGLE_PHRASES } from '@/exercises/labels';
 import { formatCalendarDate, formatShortDate } from '@/ui/format/formatDate';
 import { formatSet } from '@/ui/format/formatSet';

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { useAction } from '@/components/hooks/useAction';
+import { useToday } from '@/components/hooks/useToday';
 import { SetSummary } from '@/components/SetSummary';
 import { formatBytes } from '@/domain/storage';
 import { DeletionActions } from '@/ui/controls/DeletionActions';
 import { useShowToast } from '@/ui/feedback/Toast';
 import { formatCount } from '@/ui/format/formatCount';
-import { useToday } from '@/components/hooks/useToday';
 import { BottomSheet } from '@/ui/layout/BottomSheet';
 import { deleteSetVideos, sumVideoUsage, type SetVideo } from '@/useCases/filming/storage';
 import { describeVideo } from './VideoRow';
