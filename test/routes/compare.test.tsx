@@ -33,7 +33,7 @@ describe('Compare with', () => {
     await pressControl('Compare');
     await pressControl('+100 kg × 5, Set 1 · Side, Best today');
 
-    expect(await findHeading(/^Leaned 1\d°\sfurther\sforward at 110 kg$/)).toBeOnTheScreen();
+    expect(await findHeading(/^Leaned 1\d°\sfurther\sforward at\s110\skg$/)).toBeOnTheScreen();
   });
 
   test('measures a pressed line on the figure', async () => {

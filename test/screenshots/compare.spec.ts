@@ -35,7 +35,6 @@ test('compare with sets of today and other days', async ({ page, preview, captur
   const chooseAnotherSet = () => getButton(page, 'Choose another set').click();
   await preview.open({ hasSampleHistory: true });
   await addSet(page, { sequence: createSquats([1, 0, 1, 2, 2]), weightKg: 101, video: 'damaged' });
-  await addSet(page, { cameraAngle: 'front', weightKg: 106 });
   await openReport(page, { sequence: createSquats([13, 14, 13, 14, 15]), weightKg: 110 });
   await capture('compare-report-actions');
 
@@ -46,21 +45,18 @@ test('compare with sets of today and other days', async ({ page, preview, captur
   await openPair(/^101 kg/);
   await capture('compare-flagged', { isScrolled: true });
   await page.getByRole('radio', { name: /^Lifting time/ }).click();
+  await expect(getHeading(page, /^Leaned/)).toBeInViewport({ ratio: 1 });
   await capture('compare-lifting-time');
   await getButton(page, 'Show both reps on video').click();
   await expect(page.getByText(/could not be read/)).toBeVisible();
   await capture('compare-video-unavailable');
   await chooseAnotherSet();
 
-  await openPair(/^106 kg/);
-  await capture('compare-timing-only');
-  await chooseAnotherSet();
-
-  await openPair(/ · Set \d · Side/);
+  await openPair(/\d \w+ · Set \d · Side/);
   await capture('compare-approximate');
 });
 
-test('compare a first set, and two videos', async ({ page, preview, capture }) => {
+test('compare a first set, two videos and two angles', async ({ page, preview, capture }) => {
   await preview.open();
   await openReport(page, { video: 'playable', weightKg: 100 });
   await getButton(page, 'Compare').click();
@@ -75,4 +71,15 @@ test('compare a first set, and two videos', async ({ page, preview, capture }) =
   await expect(page.getByRole('img', { name: /^On video/ })).toHaveCount(2);
   await expect(page.getByText(/^Reading frames/)).toHaveCount(0, { timeout: 60_000 });
   await capture('compare-video');
+  await getButton(page, 'Choose another set').click();
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Close').click();
+
+  await openReport(page, { cameraAngle: 'front', weightKg: 105 });
+  await getButton(page, 'Compare').click();
+  await capture('compare-list-other-angle');
+  await getButton(page, /^100 kg/).click();
+  await expect(getHeading(page, 'Only timing can be compared')).toBeVisible();
+  await expect(page.getByText(/^Reading frames/)).toHaveCount(0, { timeout: 60_000 });
+  await capture('compare-timing-only');
 });

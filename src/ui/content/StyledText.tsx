@@ -13,7 +13,7 @@ interface StyledTextProps extends Omit<ComponentProps<typeof Text>, 'children'> 
 /** A span up to this long, such as "reps 4 and 5" or "(41° → 55°)", fits any line unbroken. */
 const MAX_UNBROKEN_LENGTH = 16;
 
-function preventBreaks(text: string): string {
+export function preventBreaks(text: string): string {
   return text.length <= MAX_UNBROKEN_LENGTH ? text.replaceAll(' ', '\u00A0') : text;
 }
 

@@ -44,7 +44,7 @@ export function DifferenceTable({
 }: DifferenceTableProps): ReactNode {
   const { colors } = useTheme();
   const { isLargeText, isWide } = useStageLayout();
-  const cellStyle = isLargeText ? styles.stackedCell : { width: isWide ? 60 : 50 };
+  const cellStyle = isLargeText ? styles.stackedCell : { width: isWide ? 63 : 52 };
   const titleStyle = isLargeText ? styles.stackedTitle : styles.title;
   const cellProps = { align: 'right', maxFontScale: MAX_VALUE_SCALE, style: cellStyle } as const;
   const headingProps = { ...cellProps, preset: isWide ? 'overline' : 'footnote' } as const;

@@ -25,8 +25,9 @@ import type { PairNames } from './pairNames';
 import { createPairScene, type PairSource } from './pairScene';
 import { StageNotice } from './StageNotice';
 
-const STAGE_HEIGHT = { windowFraction: 0.33, min: 220, max: 340 };
+const STAGE_HEIGHT = { windowFraction: 0.35, min: 220, max: 340 };
 const LEGEND_SIZE = { width: GUTTER + 96, height: 116 };
+const VIDEO_CAPTION_HEIGHT = 56;
 const ROLES = ['reference', 'current'] as const;
 
 type Role = (typeof ROLES)[number];
@@ -72,7 +73,10 @@ export function PairStage({ pair, sources, names, row }: PairStageProps): ReactN
   const height = Math.round(
     clamp(window.height * STAGE_HEIGHT.windowFraction, STAGE_HEIGHT.min, STAGE_HEIGHT.max),
   );
-  const paneSize = { width: (window.width - 2 * GUTTER - SPACING.sm) / 2, height: height - 56 };
+  const paneSize = {
+    width: (window.width - 2 * GUTTER - SPACING.sm) / 2,
+    height: height - VIDEO_CAPTION_HEIGHT,
+  };
   const isVideoShown = !overlay || (isVideoSelected && hasVideo);
   const reps: Record<Role, ComparedRep> = {
     reference: comparison.reference,
@@ -118,6 +122,7 @@ export function PairStage({ pair, sources, names, row }: PairStageProps): ReactN
               comparison={videoComparisons[role]}
               subjectColor={colors[role]}
               description={describeRep(role)}
+              failureMessage="This video could not be read."
               phase={phase}
               focus={focus}
               hasLegend={false}

@@ -10,7 +10,7 @@ import { useExercise } from '@/components/hooks/useExercise';
 import { useSetKeypoints } from '@/components/hooks/useSetQueries';
 import { useSettings } from '@/components/hooks/useSettings';
 import { useToday } from '@/components/hooks/useToday';
-import { StyledText } from '@/ui/content/StyledText';
+import { preventBreaks, StyledText } from '@/ui/content/StyledText';
 import { Text } from '@/ui/content/Text';
 import { Button } from '@/ui/controls/Button';
 import { LoadingView, QueryFallback } from '@/ui/feedback/QueryFallback';
@@ -57,7 +57,12 @@ function SetPairView({ pair }: { pair: SetPair }): ReactNode {
     [reference, current],
   );
 
-  const header = <NavigationBar title={exerciseName} subtitle="Best rep of each set" />;
+  const headline = formatPairHeadline(pair, preventBreaks(names.qualifier));
+  const row = rows.find(({ id }) => id === (selectedRowId ?? headline.rowId));
+  // On a small screen the selected row is out of view, so the header says what the figure measures.
+  const measuredRow = rows.find(({ measure }) => measure === row?.measure);
+  const subtitle = measuredRow ? `${measuredRow.title} · best reps` : 'Best rep of each set';
+  const header = <NavigationBar title={exerciseName} subtitle={subtitle} />;
   if (sources === undefined)
     return (
       <Screen header={header}>
@@ -65,8 +70,6 @@ function SetPairView({ pair }: { pair: SetPair }): ReactNode {
       </Screen>
     );
 
-  const headline = formatPairHeadline(pair, names.qualifier);
-  const row = rows.find(({ id }) => id === (selectedRowId ?? headline.rowId));
   function selectRow(rowId: string): void {
     haptics.playSelection();
     setSelectedRowId(rowId);
@@ -75,7 +78,7 @@ function SetPairView({ pair }: { pair: SetPair }): ReactNode {
   const notes = [
     sources &&
       rows.length > 0 &&
-      'Tap a line to measure it on the best reps. Their values can differ from the table’s, which are the middle values of each set.',
+      'Tap a line to measure it on the best reps, which can differ from the typical ones.',
     pair.differences.length === 0
       ? 'To compare positions, film both sets from the same angle with your whole body in view.'
       : 'Checks that were not seen in both sets are left out.',

@@ -109,7 +109,7 @@ function createFactRow({ reference, current }: SetPair, probe: Probe): Differenc
   return {
     id: `${probe.metric}-fact`,
     title: capitalizeText(fact.position),
-    detail: null,
+    detail: 'Number of reps',
     referenceText: `${referenceCount}/${referenceFact.measuredRepCount}`,
     currentText: `${fact.repCount}/${fact.measuredRepCount}`,
     changeText: hasSameTotal ? formatSign(change) + Math.abs(change) : null,

@@ -36,6 +36,7 @@ interface FrameBlendProps extends Size {
   subjectColor?: ColorName;
   /** The text alternative, without the mention of video. */
   description?: string;
+  failureMessage?: string;
 }
 
 /** Blends the video frames of both reps at the same phase, and draws the measured segments. */
@@ -48,6 +49,7 @@ export function FrameBlend({
   hasLegend,
   subjectColor = getSubjectColor(comparison),
   description = describeComparison(source.profile, comparison),
+  failureMessage = 'These frames could not be read from the video. The figure shows the same reps.',
   width,
   height: totalHeight,
 }: FrameBlendProps): ReactNode {
@@ -100,7 +102,7 @@ export function FrameBlend({
       <Column role="alert" align="center" justify="center" gap={SPACING.sm} style={cardStyle}>
         <Icon icon={VideoOff} size={28} color="textSecondary" />
         <Text color="textSecondary" align="center" style={styles.message}>
-          These frames could not be read from the video. The figure shows the same reps.
+          {failureMessage}
         </Text>
       </Column>
     );
