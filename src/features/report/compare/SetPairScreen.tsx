@@ -65,7 +65,7 @@ function SetPairView({ pair }: { pair: SetPair }): ReactNode {
   const header = <NavigationBar title={exerciseName} subtitle={subtitle} />;
   if (sources === undefined)
     return (
-      <Screen header={header}>
+      <Screen scrollRef={scrollRef} header={header}>
         <LoadingView />
       </Screen>
     );

@@ -8,7 +8,7 @@ import { formatSet } from '@/ui/format/formatSet';
 import type { SetPair } from '@/useCases/filming/getSetPair';
 import { formatLoad } from '../analyzed/setNames';
 
-export interface SetName {
+interface SetName {
   /** "110 kg × 5" */
   load: string;
   /** "11 Dec" or "Set 3", whichever tells the two sets apart. */
