@@ -8,7 +8,7 @@ test('a control beside the phone frame denies the camera permission', async ({ p
 
   await page.getByLabel('Permission').selectOption('Denied');
   for (const name of ['Continue', 'Start session', 'Push-up', 'Film a set', 'Open camera']) {
-    await app.getByRole('button', { name }).click();
+    await app.getByRole('button', { name, exact: true }).click();
   }
 
   await expect(app.getByText('Camera access is off')).toBeVisible();
