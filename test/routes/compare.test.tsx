@@ -5,7 +5,7 @@ import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createTestServices } from '../support/createTestServices';
 import { findHeading } from '../support/openSet';
 import { pressControl, renderApp } from '../support/renderApp';
-import { filmAnalyzedSet } from '../support/setFixtures';
+import { filmAnalyzedSet, filmSet } from '../support/setFixtures';
 
 /** Spreads the sets over months, so that the free allowance covers them. */
 const SET_INTERVAL_MS = 20 * 86_400_000;
@@ -60,6 +60,27 @@ describe('Compare with', () => {
       await screen.findByRole('img', { name: /^On video\. Set 2/, busy: false }),
     ).toBeOnTheScreen();
     expect(screen.getByText('This set’s video is not on this phone.')).toBeOnTheScreen();
+  });
+
+  test('keeps the table when the keypoints of one set are missing', async () => {
+    const { services, reference, pairPath } = await filmPair();
+    await services.database.write(async ({ keypoints }) => keypoints.delete(reference.id));
+    await renderApp({ path: pairPath, services });
+
+    expect(await screen.findByText(/the reps cannot be drawn/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Trunk angle.*Flagged$/)).toBeOnTheScreen();
+  });
+
+  test('opens from a report whose best set is still pending', async () => {
+    const services = createTestServices();
+    await filmSet(services, { sequence: UPRIGHT });
+    services.clock.advance(60_000);
+    const set = await filmAnalyzedSet(services, { sequence: createSquats(15) });
+    await renderApp({ path: `/report/${set.id}`, services });
+
+    await pressControl('See both sets together');
+
+    expect(await screen.findByRole('img', { name: /best reps overlaid/ })).toBeOnTheScreen();
   });
 
   test('lists older sets on request', async () => {
