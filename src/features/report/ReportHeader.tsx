@@ -23,6 +23,7 @@ import { DividedList } from '@/ui/layout/Card';
 import { NavigationBar } from '@/ui/layout/NavigationBar';
 import { Column, Row } from '@/ui/layout/Stack';
 import { navigateBack } from '@/ui/navigation';
+import { MIN_TOUCH_SIZE, SPACING } from '@/ui/theme/tokens';
 import { deleteSetVideo } from '@/useCases/filming/storage';
 import type { FilmedSet } from './filmedSet';
 import { RetrySheet } from './status/RetrySheet';
@@ -144,8 +145,9 @@ export function ReportHeader({
         leading="close"
         title={exerciseName}
         subtitle={`Set ${setNumber} · ${formatSet(set, unit)} · ${CAMERA_ANGLE_LABELS[setup.cameraAngle]}`}
+        trailingWidth={shareButton ? 2 * MIN_TOUCH_SIZE + SPACING.xs : undefined}
         trailing={
-          <Row gap={6}>
+          <Row gap={SPACING.xs}>
             {shareButton}
             {hasMenu && (
               <IconButton label="More" icon={Ellipsis} onPress={() => setIsMenuOpen(true)} />

@@ -25,6 +25,8 @@ interface NavigationBarProps {
   leading?: keyof typeof LEADING_BUTTONS;
   onLeadingPress?(): void;
   trailing?: ReactNode;
+  /** The width that the titles leave free for trailing. */
+  trailingWidth?: number;
 }
 
 export function NavigationBar({
@@ -33,6 +35,7 @@ export function NavigationBar({
   leading = 'back',
   onLeadingPress = navigateBack,
   trailing,
+  trailingWidth = MIN_TOUCH_SIZE,
 }: NavigationBarProps): ReactNode {
   return (
     <Row gap={SPACING.sm} style={styles.bar}>
@@ -53,7 +56,7 @@ export function NavigationBar({
           subtitle
         )}
       </View>
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View style={[styles.side, styles.trailing, { minWidth: trailingWidth }]}>{trailing}</View>
     </Row>
   );
 }

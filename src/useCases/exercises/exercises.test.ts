@@ -8,10 +8,11 @@ import {
 } from '@/test/support/exerciseFixtures';
 import { logSet } from '@/test/support/setFixtures';
 import { listRows } from '@/test/support/workoutFixtures';
-import { addPlannedSet } from '../log/plannedSets';
-import { updateSessionExercise } from '../log/sessionExercises';
+import { getActiveWorkout } from '../log/getWorkout';
+import { addPlannedSet, editSet } from '../log/plannedSets';
+import { addExercises, updateSessionExercise } from '../log/sessionExercises';
 import { getExerciseRecords } from '../progress/exerciseHistory';
-import { listRoutines } from '../routines/routines';
+import { listRoutines, saveRoutine } from '../routines/routines';
 import {
   getExerciseDetails,
   listExercises,
@@ -83,6 +84,28 @@ describe('updateExercise', () => {
     await changeFields(exerciseId, { loggingMode: 'time' });
     const { exercise } = await getExerciseDetails(services, { exerciseId });
     expect(exercise.loggingMode).toBe('time');
+  });
+
+  test('clears the planned values of the open session with the logging mode', async () => {
+    const { id: exerciseId } = await addCustomExercise(services);
+    await addExercises(services, { exerciseIds: [exerciseId] });
+    const { session, nextSetId } = await getActiveWorkout(services);
+    await editSet(services, { sessionId: session.id, setId: nextSetId, fields: { repCount: 8 } });
+
+    await changeFields(exerciseId, { loggingMode: 'time' });
+
+    expect((await listRows(services, exerciseId))[0].repCount).toBeNull();
+  });
+
+  test('clears the targets of a routine with the logging mode', async () => {
+    const { id: exerciseId } = await addCustomExercise(services);
+    const routine = await addRoutine(services, 'Legs', [exerciseId]);
+    const sets = [{ ...routine.exercises[0].sets[0], repCount: 8 }];
+    await saveRoutine(services, { ...routine, exercises: [{ ...routine.exercises[0], sets }] });
+
+    await changeFields(exerciseId, { loggingMode: 'time' });
+
+    expect((await listRoutines(services))[0].routine.exercises[0].sets[0].repCount).toBeNull();
   });
 
   test('rejects another logging mode after the first set', async () => {

@@ -1,4 +1,4 @@
-import type { ReadRepositories } from '@/database/repositories/createRepositories';
+import type { ReadRepositories, Repositories } from '@/database/repositories/createRepositories';
 import type { CustomExercise } from '@/domain/customExercise';
 import {
   canMerge,
@@ -6,6 +6,8 @@ import {
   parseExerciseFields,
   type ExerciseFields,
 } from '@/domain/exerciseFields';
+import type { ExercisePlan } from '@/domain/log/session';
+import { BLANK_SET_VALUES } from '@/domain/log/setValues';
 import { BUILT_IN_EXERCISES, findBuiltInExercise } from '@/exercises/library/builtInExercises';
 import type { Exercise, ExerciseId } from '@/exercises/library/exercise';
 import type { Services } from '@/services/services';
@@ -82,6 +84,41 @@ export function createExercise(
   });
 }
 
+/** Values that were planned for another logging mode would be logged although no column shows them. */
+async function clearPlannedValues(
+  { sessions, routines }: Repositories,
+  exerciseId: ExerciseId,
+  nowMs: number,
+): Promise<void> {
+  const isAffected = (plan: ExercisePlan): boolean => plan.exerciseId === exerciseId;
+  const session = await sessions.findOpen();
+  if (session?.exercises.some(isAffected)) {
+    const exercises = session.exercises.map((plan) =>
+      isAffected(plan)
+        ? { ...plan, plannedSets: plan.plannedSets.map((set) => ({ ...set, ...BLANK_SET_VALUES })) }
+        : plan,
+    );
+    sessions.update(session, { exercises, modifiedAtMs: getModificationMs(session, nowMs) });
+  }
+  for (const routine of await routines.listAll()) {
+    if (!routine.exercises.some(isAffected)) continue;
+    const exercises = routine.exercises.map((plan) =>
+      isAffected(plan)
+        ? {
+            ...plan,
+            sets: plan.sets.map(({ type }) => ({
+              type,
+              repCount: null,
+              durationSec: null,
+              distanceM: null,
+            })),
+          }
+        : plan,
+    );
+    routines.update(routine, { exercises, modifiedAtMs: getModificationMs(routine, nowMs) });
+  }
+}
+
 /** Rejects a change of loggingMode once the exercise has a set, whose values it would misread. */
 export function updateExercise(
   { database, clock }: Services,
@@ -95,6 +132,7 @@ export function updateExercise(
     if (isModeChanged && (await repositories.sets.countByExercise(exercise.id)) > 0) {
       throw new Error('fields.loggingMode cannot change, because the exercise has sets.');
     }
+    if (isModeChanged) await clearPlannedValues(repositories, exercise.id, clock.getNowMs());
     repositories.exercises.update(exercise, {
       ...fields,
       modifiedAtMs: getModificationMs(exercise, clock.getNowMs()),
