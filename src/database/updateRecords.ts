@@ -29,10 +29,10 @@ async function computeRecordChanges(
     return { storedEntries: standingEntries, entries };
   }
   const storedSets = await sets.listByExercise(exerciseId);
-  const keptSets = storedSets.filter(({ id }) => !changes.removedSetIds.has(id));
+  const remainingSets = storedSets.filter(({ id }) => !changes.removedSetIds.has(id));
   return {
     storedEntries: await records.listByExercise(exerciseId),
-    entries: replayRecords([...keptSets, ...addedSets].sort(compareSets), loggingMode),
+    entries: replayRecords([...remainingSets, ...addedSets].sort(compareSets), loggingMode),
   };
 }
 

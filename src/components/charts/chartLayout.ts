@@ -108,11 +108,12 @@ function listDateLabels(
 }
 
 function thinLabels(labels: AxisLabel[]): AxisLabel[] {
-  const kept: AxisLabel[] = [];
+  const spacedLabels: AxisLabel[] = [];
   for (const label of labels) {
-    if (label.x - (kept.at(-1)?.x ?? -Infinity) >= MIN_LABEL_SPACING) kept.push(label);
+    if (label.x - (spacedLabels.at(-1)?.x ?? -Infinity) >= MIN_LABEL_SPACING)
+      spacedLabels.push(label);
   }
-  return kept;
+  return spacedLabels;
 }
 
 /** points has a measured point and, unless axis is weight, is in date order. */

@@ -45,9 +45,9 @@ export function groupPoints<Point extends ChartPoint>(
   points: readonly Point[],
   getRank: (point: Point) => number | null = ({ value }) => value,
 ): { points: readonly Point[]; interval: Interval | null } {
-  const isPreferred = (candidate: Point, kept: Point): boolean =>
-    (candidate.marker === 'flagged') === (kept.marker === 'flagged')
-      ? (getRank(candidate) ?? -Infinity) > (getRank(kept) ?? -Infinity)
+  const isPreferred = (candidate: Point, selected: Point): boolean =>
+    (candidate.marker === 'flagged') === (selected.marker === 'flagged')
+      ? (getRank(candidate) ?? -Infinity) > (getRank(selected) ?? -Infinity)
       : candidate.marker === 'flagged';
   const endPoints = [points.find(isMeasured), points.findLast(isMeasured)];
   let result: { points: readonly Point[]; interval: Interval | null } = { points, interval: null };
@@ -56,11 +56,11 @@ export function groupPoints<Point extends ChartPoint>(
     const groups = new Map<string, Point>();
     for (const point of points) {
       const key = getKey(point.localDate);
-      const kept = groups.get(key);
-      if (!kept || isPreferred(point, kept)) groups.set(key, point);
+      const selected = groups.get(key);
+      if (!selected || isPreferred(point, selected)) groups.set(key, point);
     }
-    const keptPoints = new Set([...groups.values(), ...endPoints]);
-    result = { points: points.filter((point) => keptPoints.has(point)), interval };
+    const selectedPoints = new Set([...groups.values(), ...endPoints]);
+    result = { points: points.filter((point) => selectedPoints.has(point)), interval };
   }
   return result;
 }

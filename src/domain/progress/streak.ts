@@ -59,9 +59,9 @@ export function changeWeeklyTargetAround(
 ): TargetChange[] {
   let changes = changeWeeklyTarget(targetHistory, weeklyTarget, today);
   for (const weekStart of laterWeeks) {
-    const keptTarget = getWeeklyTarget(targetHistory, weekStart);
-    if (keptTarget === weeklyTarget) continue;
-    changes = changeWeeklyTarget(changes, keptTarget, weekStart);
+    const storedTarget = getWeeklyTarget(targetHistory, weekStart);
+    if (storedTarget === weeklyTarget) continue;
+    changes = changeWeeklyTarget(changes, storedTarget, weekStart);
     changes = changeWeeklyTarget(changes, weeklyTarget, addLocalDays(weekStart, DAYS_PER_WEEK));
   }
   return changes;

@@ -57,7 +57,7 @@ function FlaggedRow({
 }: ChecksProps & { result: MetricResult }): ReactNode {
   const { metric, flaggedRepIndices } = result;
   const { scope, change } = findSetFinding(report, metric) ?? {};
-  const place =
+  const scopeText =
     scope === 'set' ? `against ${referenceName}` : `on ${formatRepList(flaggedRepIndices)}`;
   return (
     <CheckRow
@@ -65,7 +65,7 @@ function FlaggedRow({
       icon={{ glyph: Flag, color: 'flagged' }}
       title={getMetricTitle(getProfile(setup.profileId), metric)}
       values={change && formatValuePair(change.fromValue, change.toValue, change.unit)}
-      caption={toPlainText(joinSentences(`Flagged ${place}.`, formatMetricNote(result)))}
+      caption={toPlainText(joinSentences(`Flagged ${scopeText}.`, formatMetricNote(result)))}
       accessibilityHint={SELECTION_HINT}
       onPress={isMeasured(result) ? () => onSelect(metric) : undefined}
     />
