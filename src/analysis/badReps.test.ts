@@ -27,6 +27,19 @@ test('every rep whose knees cave is named', () => {
   expect(analyzeMetric(sequence, FRONT_SQUAT, 'kneePath').flaggedRepIndices).toEqual([3, 4, 9]);
 });
 
+test('a tilt at the bottom of one rep and a tilt late in the lift of another are both named', () => {
+  const tiltShoulders = (sequence, span) =>
+    editKeypoints(sequence, /leftShoulder/, ({ y }) => ({ y: y + 0.03 }), span);
+  const { back } = findRepSpans(frontSquats, FRONT_SQUAT, 4);
+  const bottomSpan = { fromMs: thirdRep.bottomMs - 350, toMs: thirdRep.bottomMs + 350 };
+  const lateSpan = { fromMs: (back.fromMs + back.toMs) / 2, toMs: back.toMs };
+  const tilted = tiltShoulders(tiltShoulders(frontSquats, bottomSpan), lateSpan);
+  expect(analyzeMetric(tilted, FRONT_SQUAT, 'symmetry')).toMatchObject({
+    phase: 'ascent',
+    flaggedRepIndices: [2, 4],
+  });
+});
+
 test.each([16, 24, 32, 48])('a lean of %d° more is flagged', (trunkLeanDeg) => {
   const sequence = createSquatSequence({ faults: [{ repIndex: 4, trunkLeanDeg }] });
   expect(analyzeMetric(sequence, SIDE_SQUAT, 'trunk').flaggedRepIndices).toEqual([4]);

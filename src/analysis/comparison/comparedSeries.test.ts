@@ -102,3 +102,36 @@ describe('selectMetricSeries selects', () => {
     expect(selectMetricSeries(seriesList)).toEqual([seriesList[0]]);
   });
 });
+
+describe('reps that are outliers at different checkpoints', () => {
+  const selectSeries = (bottomValues, laterValues, laterProbe = {}) =>
+    selectMetricSeries([
+      createSeries(bottomValues),
+      createSeries(laterValues, { liftedFraction: 0.2, ...laterProbe }),
+    ])[0];
+
+  test('are each read at their worst checkpoint', () => {
+    expect(selectSeries([30, 31, 45, 30, 30], [29, 29, 33, 31, 42])).toMatchObject({
+      values: [30, 31, 45, 31, 42],
+      probe: { liftedFraction: 0.2 },
+    });
+  });
+
+  test('keep one checkpoint when the values of the other would hide an outlier', () => {
+    expect(selectSeries([50, 50, 62, 50, 50], [30, 30, 30, 30, 45]).values).toEqual([
+      30, 30, 30, 30, 45,
+    ]);
+  });
+
+  test('keep one checkpoint when an outlier was not measured at the other', () => {
+    expect(selectSeries([30, 30, 45, 30, 30], [30, 30, null, 30, 42]).values).toEqual([
+      30, 30, 45, 30, 30,
+    ]);
+  });
+
+  test('keep one checkpoint when the other is of another side', () => {
+    expect(
+      selectSeries([30, 30, 45, 30, 30], [30, 30, 30, 30, 42], { side: 'left' }).values,
+    ).toEqual([30, 30, 45, 30, 30]);
+  });
+});

@@ -1,7 +1,7 @@
 import { METRICS } from '@/exercises/identifiers';
 import { getMeasurement } from '@/exercises/measurements';
 import type { FaultDirection } from '@/exercises/profiles/profile';
-import { findLexicographicMaximum } from '@/math/arrays';
+import { findLexicographicMaximum, findMaximum } from '@/math/arrays';
 import { computeMedian } from '@/math/statistics';
 import { getDefaultTolerance, type Series } from '../measurement/series';
 import { computeDeviation, computeExcess, judgeValue, type FlagRule } from './flagRule';
@@ -136,7 +136,44 @@ function selectSeries(candidates: readonly ComparedSeries[]): ComparedSeries | u
       probe.faultDirection === 'lower' ? -reference : reference,
     ];
   };
-  return (
-    findLexicographicMaximum(visible, getKeys) ?? candidates.find((series) => !isVisible(series))
-  );
+  const selected = findLexicographicMaximum(visible, getKeys);
+  if (!selected) return candidates.find((series) => !isVisible(series));
+  return mergeCheckpoints(selected, visible) ?? selected;
+}
+
+/**
+ * Reads each rep at its worst of the checkpoints that have an outlier, so that reps which go wrong
+ * at different points of the lift are all named. Null unless that names the outliers of `selected`
+ * and more, each of which is an outlier at a single checkpoint too.
+ */
+function mergeCheckpoints(
+  selected: ComparedSeries,
+  candidates: readonly ComparedSeries[],
+): ComparedSeries | null {
+  const findOutliers = (series: ComparedSeries): number[] =>
+    findFlaggedReps(series, [series.reference]);
+  const { measurementId, side, faultDirection } = selected.probe;
+  const sources = candidates
+    .filter(({ probe }) => probe.measurementId === measurementId && probe.side === side)
+    .filter((series) => findOutliers(series).length > 0);
+  // The latest checkpoint is past the bottom, so the report says "on the way up".
+  const latest = findMaximum(sources, ({ probe }) => probe.liftedFraction);
+  if (!latest) return null;
+
+  const readings = selected.readings.map((_, index) => {
+    const repReadings = sources.flatMap((series) => series.readings[index] ?? []);
+    if (repReadings.length < sources.length) return null;
+    const worstReading = findMaximum(repReadings, ({ value }) =>
+      computeExcess(value, selected.reference, faultDirection),
+    );
+    return worstReading ?? null;
+  });
+  const merged = prepareSeries({ ...latest, readings }, selected.femurAllowance);
+  const [selectedOutliers, mergedOutliers] = [findOutliers(selected), findOutliers(merged)];
+  const sourceOutliers = sources.flatMap(findOutliers);
+  const namesMoreReps =
+    mergedOutliers.length > selectedOutliers.length &&
+    selectedOutliers.every((index) => mergedOutliers.includes(index)) &&
+    mergedOutliers.every((index) => sourceOutliers.includes(index));
+  return namesMoreReps && isVisible(merged) ? merged : null;
 }
