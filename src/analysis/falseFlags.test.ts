@@ -90,6 +90,12 @@ test.each([2, 4])('slow motion by a factor of %d adds no tempo flag', (factor) =
   );
 });
 
+test('half speed adds no tempo flag to a lowering that was under 0.3 s longer', () => {
+  const faults = [{ repIndex: 2, loweringTimePercent: 45 }];
+  const sequence = createSquatSequence({ repDurationMs: 2200, faults });
+  expect(getFlaggedMetrics(analyzeSequence(slowSequence(sequence, 2), SIDE_SQUAT))).toEqual([]);
+});
+
 describe.each([
   {
     name: 'a phone that slips by 12° after rep 3',

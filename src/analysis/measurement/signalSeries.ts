@@ -51,10 +51,10 @@ const MIN_HALF_FRACTION = 0.75;
 const MIN_TEMPO_DIFFERENCE_SEC = 0.3;
 
 /**
- * Nine real sets in ten have a lift this quick. One without may be slow motion, which stretches
+ * Four real sets in five have a lift this quick. One without may be slow motion, which stretches
  * every difference, so the time beyond this is added to MIN_TEMPO_DIFFERENCE_SEC.
  */
-const QUICK_LIFT_MS = 700;
+const QUICK_LIFT_MS = 600;
 
 /** A smaller standard deviation of travel, in trunk lengths, is a few pixels of a short range. */
 const MIN_TRAVEL_DEVIATION = 0.1;
