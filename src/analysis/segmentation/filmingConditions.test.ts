@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { clamp } from '@/math/clamp';
 import { getFlaggedMetrics } from '@/scripts/evaluate/clip';
 import { hideLifter, rollSequence, slowSequence } from '@/scripts/evaluate/sequenceTransforms';
 import { createSquatSequence } from '@/test/fixtures/demonstrationSequences';
@@ -142,4 +143,14 @@ describe('a rep with a gap', () => {
   test('is not flagged as shallow', () => {
     expect(getFlaggedMetrics(analyzeSequence(gapped, SIDE_SQUAT))).toEqual([]);
   });
+});
+
+test('a camera that tilts during lunges does not change their travel', () => {
+  const { setup, sequence, reps } = createTimedSet('lunge');
+  const { startMs, turnaroundMs } = reps[2];
+  const tilt = ({ y }, timeMs) => ({
+    y: y - 0.08 * clamp((timeMs - startMs) / (turnaroundMs - startMs), 0, 1),
+  });
+  const [first, , third] = findReps(editKeypoints(sequence, /./, tilt), setup);
+  expect(third.amplitude / first.amplitude).toBeCloseTo(1, 1);
 });

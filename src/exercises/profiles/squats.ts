@@ -140,6 +140,8 @@ export const LUNGE: ProfileDefinition = {
   motion: getLungePose,
   thumbnail: { yawDeg: 68, progress: 1 },
   alternatingLimb: 'leg',
+  // A camera that follows the step changes the height of the hips in the frame.
+  signal: { bodyPart: 'hip', origin: 'ankle', direction: 'down' },
   framingNotes: {
     all: 'Leave room for your step, and come back to the same spot. If your legs take turns, each lunge counts as a rep.',
   },
