@@ -1,6 +1,7 @@
 import { createDemonstrationSet } from '@/dev/figure/demonstrationSet';
 import { projectSet } from '@/dev/figure/projectSet';
-import { findReps } from '@/test/fixtures/repSets';
+import { cutRepShort } from '@/scripts/evaluate/degradedSets';
+import { createTimedSet, findReps } from '@/test/fixtures/repSets';
 
 const REP_COUNT = 7;
 
@@ -49,6 +50,15 @@ describe.each(['side', 'oblique'])('from %s', (cameraAngle) => {
     const faults = [{ repIndex: 3, deviation: { depth } }];
     expect(findCountedReps({ ...deadlift, faults }, () => null)).toHaveLength(REP_COUNT);
   });
+});
+
+test('a deadlift with a poor lockout counts beside one that stops halfway', () => {
+  const { setup, sequence } = createTimedSet('deadlift', {
+    cameraAngle: 'oblique',
+    repCount: 3,
+    faults: [{ repIndex: 2, deviation: { depth: -25 } }],
+  });
+  expect(findReps(cutRepShort(sequence, setup, 1, 0.5), setup)).toHaveLength(3);
 });
 
 test('picking up and putting down the bar are no Romanian deadlifts from the side', () => {

@@ -4,7 +4,13 @@ import { MIN_CONFIDENCE } from '../sampling/bodyPose';
 import { measureForward } from '../sampling/facing';
 import { getMidpoint } from '../sampling/geometry';
 import type { Sample } from '../sampling/poseSampler';
-import { getBaseSample, hasOutboundHalf, hasReturned, type Cycle } from './cycle';
+import {
+  getBaseSample,
+  hasOutboundHalf,
+  hasReturned,
+  MIN_FULL_FRACTION,
+  type Cycle,
+} from './cycle';
 
 /** In trunk lengths. A bar on the thighs holds the hands about 0.2 ahead of where they hang. */
 const MIN_BAR_OFFSET = 0.1;
@@ -41,8 +47,11 @@ export function removeUnloadedMovements(
 
   function isEmptyHanded(cycle: Cycle, sample: Sample): boolean {
     if (!areHandsTracked(sample)) return false;
+    // A lift that stops short never stands, so it holds the bar further forward than a lockout.
+    const minimumAmplitude = isLiftFirst ? cycle.amplitude * MIN_FULL_FRACTION : 0;
     const others = cycles
       .filter((other) => other !== cycle && hasOutboundHalf(other))
+      .filter((other) => other.amplitude >= minimumAmplitude)
       .map(getStandingSample)
       .filter(areHandsTracked);
     const loadedCount = others.filter((other) => areHandsBehind(sample, other, facingSign)).length;
