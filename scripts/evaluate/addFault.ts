@@ -7,6 +7,8 @@ import { readPose } from '@/analysis/measurement/readPose';
 import { sampleSequence, type Sample } from '@/analysis/sampling/poseSampler';
 import { getProgress, hasReturned, type Cycle } from '@/analysis/segmentation/cycle';
 import { detectReps } from '@/analysis/segmentation/detectReps';
+import { getCycleSize } from '@/analysis/segmentation/setPattern';
+import type { Rep } from '@/analysis/setReport';
 import type { AnalysisSetup } from '@/exercises/identifiers';
 import { getMeasurement, type PoseMeasurementId } from '@/exercises/measurements';
 import { getProfile } from '@/exercises/profiles/catalog';
@@ -104,6 +106,25 @@ export function createFaultJudge(
   };
 }
 
+/**
+ * Whether the moving keypoint of `sequence` travels between the times of the rep's start and its
+ * turnaround by as much as a set's typical rep must: 0.15 trunk lengths, about 7 cm.
+ */
+export function hasVisibleMovement(
+  sequence: PoseSequence,
+  setup: AnalysisSetup,
+  { startMs, bottomMs }: Rep,
+): boolean {
+  const samples = sampleSequence(sequence, getProfile(setup.profileId));
+  const start = findSample(samples, startMs);
+  const travel = findSample(samples, bottomMs).signal - start.signal;
+  return travel >= getCycleSize(start.scale).minimumTravel;
+}
+
+function findSample(samples: readonly Sample[], timeMs: number): Sample {
+  return getItem(samples, Math.min(findTimeIndex(samples, timeMs), samples.length - 1));
+}
+
 /** Moves real keypoints so that a metric changes by `size` tolerances in the chosen reps. */
 export function createFaultAdder(sequence: PoseSequence, setup: AnalysisSetup): FaultAdder {
   const profile = getProfile(setup.profileId);
@@ -115,7 +136,7 @@ export function createFaultAdder(sequence: PoseSequence, setup: AnalysisSetup): 
   return (definition, repIndices, size) => {
     const fullAmount = getFaultAmount(definition, size);
     return mapJoints(sequence, (joints, timeMs) => {
-      const sample = getItem(samples, Math.min(findTimeIndex(samples, timeMs), samples.length - 1));
+      const sample = findSample(samples, timeMs);
       const weight = Math.max(
         ...repIndices.map((repIndex) =>
           getFaultWeight(profile, definition, reps, repIndex, sample),

@@ -6,7 +6,7 @@ import { analyzeSequence } from '@/analysis/analyzeSequence';
 import { getProfile } from '@/exercises/profiles/catalog';
 import { createSquatSequence } from '@/test/fixtures/demonstrationSequences';
 import { getMetricResult } from '@/test/fixtures/reportMetrics';
-import { createFaultAdder } from './addFault';
+import { createFaultAdder, hasVisibleMovement } from './addFault';
 import { formatEvaluation } from './formatEvaluation';
 import { loadManifestClips } from './manifestClips';
 
@@ -65,4 +65,14 @@ test.each([
   );
   const [cleanDeg, faultyDeg] = getMetricResult(report, metric).repValues;
   expect(Math.abs(faultyDeg - cleanDeg - expectedDeg)).toBeLessThanOrEqual(1);
+});
+
+test.each([
+  [true, 2],
+  [false, 8],
+])('hasVisibleMovement is %s for a squat that is %d tolerances shallower', (expected, size) => {
+  const { depth } = getProfile(SIDE_SQUAT.profileId).metrics;
+  const sequence = createFaultAdder(squats, SIDE_SQUAT)(depth, [1], size);
+  const rep = analyzeSequence(squats, SIDE_SQUAT).reps[1];
+  expect(hasVisibleMovement(sequence, SIDE_SQUAT, rep)).toBe(expected);
 });

@@ -53,6 +53,13 @@ const leanTrunk: PoseEdit = (points, angleDeg) =>
 const raiseHands: PoseEdit = (points, percent, { lengths: { arm } }) =>
   shiftPoints(selectPoints(points, /Elbow|Wrist/), 0, (arm * percent) / 100);
 
+/** The hands of a hanging lifter stay on the bar, so the rest of the body is lowered instead. */
+const shortenPull: PoseEdit = (points, percent, context) => {
+  raiseHands(points, percent, context);
+  if (context.profile.posture !== 'hanging') return;
+  shiftPoints(Object.values(points), 0, (-context.lengths.arm * percent) / 100);
+};
+
 function createTiltEdit(bodyPart: 'Shoulder' | 'Wrist'): PoseEdit {
   return (points, angleDeg) => {
     const pair = [points[`left${bodyPart}`], points[`right${bodyPart}`]] as const;
@@ -88,7 +95,7 @@ export const POSE_EDITS: Partial<Record<PoseMeasurementId, PoseEdit>> = {
       rotatePoints(arm, points[`${side}Shoulder`], angleDeg);
     }
   },
-  pullDistance: raiseHands,
+  pullDistance: shortenPull,
   pressHeight: raiseHands,
   curlHeight: (points, percent, { lengths: { arm } }) =>
     shiftPoints(selectPoints(points, /Wrist/), 0, (arm * percent) / 100),
