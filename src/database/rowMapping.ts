@@ -20,7 +20,10 @@ export function decodeRow<Row extends Entity>(
 ): Row | null {
   const row: DirtyRaw = { id: raw.id };
   try {
-    for (const [name, type] of Object.entries(table.columns)) {
+    // Object.entries would allocate an array per column of every row that a screen reads.
+    const columns: Record<string, string> = table.columns;
+    for (const name in columns) {
+      const type = columns[name];
       const value = raw[name] ?? null;
       if (type === 'boolean') row[name] = Boolean(value);
       else row[name] = type === 'json' && value !== null ? JSON.parse(value) : value;

@@ -9,6 +9,7 @@ import { getSetDetails, getSetKeypoints } from '@/useCases/filming/getSetDetails
 import { getTrainingSummary } from '@/useCases/log/getTrainingSummary';
 import { getHistoryDay } from '@/useCases/log/history';
 import { prepareLaunch } from '@/useCases/prepareLaunch';
+import { listRoutines } from '@/useCases/routines/routines';
 import { getSettings } from '@/useCases/settings';
 import { getAllowance } from '@/useCases/subscription/subscription';
 import { reportSchema } from '@/useCases/transfer/reportSchema';
@@ -20,6 +21,7 @@ import { logSet } from '../support/setFixtures';
 /*
  * Lifters hold data in these formats, so a fixture never changes: add one for each new version.
  * The database and the backup hold one logged set, and three squats of the app's own figure.
+ * Version 2 adds a custom exercise, a routine, and two sets with its new fields.
  */
 const FILMED_SET_ID = 'id3';
 
@@ -45,10 +47,17 @@ async function moveToEmptyPhone(fileName) {
   return services;
 }
 
+const VERSION_2_FIXTURES = [
+  ['database-v2.sql', 'opened', openDatabaseFixture],
+  ['database-v2.sql', 'backed up and restored', moveToEmptyPhone],
+  ['backup-v2.jsonl', 'restored', restoreBackupFixture],
+] as const;
+
 describe.each([
   ['database-v1.sql', 'opened', openDatabaseFixture],
   ['database-v1.sql', 'backed up and restored', moveToEmptyPhone],
   ['backup-v1.jsonl', 'restored', restoreBackupFixture],
+  ...VERSION_2_FIXTURES,
 ])('%s, %s,', (fileName, _, loadFixture) => {
   let services;
   beforeEach(async () => {
@@ -122,5 +131,21 @@ test('keypoints-v1.txt decodes to the recorded values', () => {
         },
       },
     ],
+  });
+});
+
+describe.each(VERSION_2_FIXTURES)('%s, %s,', (fileName, _, loadFixture) => {
+  test('gives the type, RPE, note and duration of its sets', async () => {
+    const services = await loadFixture(fileName);
+    expect((await getHistoryDay(services, { date: '2027-01-06' })).sets).toMatchObject([
+      { set: { type: 'failure', rpe: 9.5, note: 'Belt on' } },
+      { set: { exerciseId: 'plank', durationSec: 45 } },
+    ]);
+  });
+
+  test('gives the routine with its custom exercise', async () => {
+    expect(await listRoutines(await loadFixture(fileName))).toMatchObject([
+      { routine: { name: 'Legs' }, exercises: [{ name: 'Safety bar squat' }, { id: 'plank' }] },
+    ]);
   });
 });
