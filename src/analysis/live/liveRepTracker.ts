@@ -64,10 +64,10 @@ export function createLiveRepTracker(profile: AnalysisProfile): LiveRepTracker {
 
   /** Keeps the recent reps, and what may be part of the next one. */
   function dropOldSamples(pendingMs: number): void {
-    const keptMs = pendingMs - MAX_PENDING_MS;
+    const oldestRetainedMs = pendingMs - MAX_PENDING_MS;
     const repsEndMs = recentReps[recentReps.length - 1]?.end.timeMs ?? -Infinity;
     const fromIndex = findTimeIndex(samples, repsEndMs + 1);
-    samples.splice(fromIndex, Math.max(0, findTimeIndex(samples, keptMs) - fromIndex));
+    samples.splice(fromIndex, Math.max(0, findTimeIndex(samples, oldestRetainedMs) - fromIndex));
   }
 
   function updateReps(completedMs: number): Cycle | null {

@@ -140,7 +140,7 @@ export function resolvePose(pose: SidedPose, view: BodyView): BodyPose {
   const left = toViewPoints(pose.left, view);
   const right = toViewPoints(pose.right, view);
   const weights =
-    view.alternatingLimb === 'arm' ? preferLiftingArm(pose, view.rightWeights) : view.rightWeights;
+    view.alternatingLimb === 'arm' ? selectLiftingArm(pose, view.rightWeights) : view.rightWeights;
   const frontLegWeight = view.isSplitStance ? Number(isRightLegInFront(pose)) : null;
 
   const interpolateSides = (bodyPart: BodyPart, weight: number): Point => {
@@ -187,7 +187,7 @@ export function resolvePose(pose: SidedPose, view: BodyView): BodyPose {
   return { timeMs: pose.timeMs, left, right, center, lateralScale: view.lateralScale, inwardSign };
 }
 
-function preferLiftingArm(
+function selectLiftingArm(
   pose: SidedPose,
   weights: BodyView['rightWeights'],
 ): BodyView['rightWeights'] {

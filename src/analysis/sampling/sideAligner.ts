@@ -54,7 +54,7 @@ function isNearerExchanged(
   previous: SidedPose,
   beforePrevious: SidedPose,
 ): boolean {
-  let keptDistance = 0;
+  let unswappedDistance = 0;
   let exchangedDistance = 0;
   for (const bodyPart of limb) {
     const expectedLeft = extrapolatePoint(beforePrevious.left[bodyPart], previous.left[bodyPart]);
@@ -64,11 +64,12 @@ function isNearerExchanged(
     );
     const left = pose.left[bodyPart];
     const right = pose.right[bodyPart];
-    keptDistance += computeDistance(expectedLeft, left) + computeDistance(expectedRight, right);
+    unswappedDistance +=
+      computeDistance(expectedLeft, left) + computeDistance(expectedRight, right);
     exchangedDistance +=
       computeDistance(expectedLeft, right) + computeDistance(expectedRight, left);
   }
-  return exchangedDistance < keptDistance * SWAP_DISTANCE_RATIO;
+  return exchangedDistance < unswappedDistance * SWAP_DISTANCE_RATIO;
 }
 
 function extrapolatePoint(from: Vector2, to: Vector2): Vector2 {

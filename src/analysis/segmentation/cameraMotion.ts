@@ -14,10 +14,10 @@ const MAX_STILL_DISPLACEMENT = 0.12;
  * tell a camera that moves from a lifter who steps, but either changes the view.
  */
 export function hasCameraMoved(profile: AnalysisProfile, reps: readonly Cycle[]): boolean {
-  const seenReps = reps.filter((rep) => !rep.isStartMissing && !rep.isTurnaroundMissing);
+  const trackedReps = reps.filter((rep) => !rep.isStartMissing && !rep.isTurnaroundMissing);
   // A fault displaces the body at one end of a rep, and a camera at both.
-  return seenReps.some((first, index) =>
-    seenReps
+  return trackedReps.some((first, index) =>
+    trackedReps
       .slice(index + 1)
       .some((second) =>
         (['start', 'turnaround'] as const).every(

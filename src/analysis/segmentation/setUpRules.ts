@@ -54,9 +54,9 @@ const MIN_UNTRACKED_TRAVEL_FRACTION = 0.45;
 /** How far the trunk may end from where it began. A step is longer. */
 const MAX_DRIFT = 0.6;
 
-/** How far the anchor may move: this, or MAX_TRAVEL_SHARE of the amplitude if more. */
+/** How far the anchor may move: this, or MAX_ANCHOR_TRAVEL_FRACTION of the amplitude if more. */
 const MAX_ANCHOR_TRAVEL = 0.3;
-const MAX_TRAVEL_SHARE = 0.6;
+const MAX_ANCHOR_TRAVEL_FRACTION = 0.6;
 
 /** Filmed lockouts put the hands up to 0.12 apart, and a bar holds them 0.2 ahead of hanging. */
 const MAX_HAND_SHIFT = 0.15;
@@ -95,7 +95,10 @@ const SET_UP_RULES = {
 
   /** Sitting down, or mounting the equipment: the part that stays put in a rep moves. */
   anchorMoving: (cycle, { anchor }, set) => {
-    const limit = Math.max(getScale(cycle) * MAX_ANCHOR_TRAVEL, cycle.amplitude * MAX_TRAVEL_SHARE);
+    const limit = Math.max(
+      getScale(cycle) * MAX_ANCHOR_TRAVEL,
+      cycle.amplitude * MAX_ANCHOR_TRAVEL_FRACTION,
+    );
     const isMoving = getCoreEnds(cycle).some(
       (sample) => computeLeastTravel(sample, cycle.turnaround, anchor) > limit,
     );
