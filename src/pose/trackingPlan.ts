@@ -18,7 +18,8 @@ export interface TrackingPlan extends Orientation {
   isSupine: boolean;
   /**
    * False for seated and lying lifts. Their arms are tracked so unsteadily that the analysis needs a
-   * reading of its own from every frame.
+   * reading of its own from every frame. Also false for a hinge that turns in the picture: one
+   * inference corrects only part of the region's rotation, so fewer inferences under-read the lean.
    */
   isReuseAllowed: boolean;
 }
@@ -38,12 +39,13 @@ function selectOrientation(posture: Posture, cameraAngle: CameraAngle): Orientat
 }
 
 export function getTrackingPlan({ profileId, cameraAngle }: AnalysisSetup): TrackingPlan {
-  const { posture } = getProfile(profileId);
+  const { pattern, posture } = getProfile(profileId);
   const isTrunkSupported = posture === 'supine' || posture === 'seated';
+  const isTrunkTurning = pattern === 'hinge' && cameraAngle !== 'front';
   return {
     ...selectOrientation(posture, cameraAngle),
     isTrunkSupported,
-    isReuseAllowed: !isTrunkSupported,
+    isReuseAllowed: !isTrunkSupported && !isTrunkTurning,
     isSupine: posture === 'supine',
   };
 }
