@@ -9,7 +9,7 @@ import {
 } from '@/test/fixtures/demonstrationSequences';
 import { blendSequences, findRepSpans } from '@/test/fixtures/repEdits';
 import { getMetricResult } from '@/test/fixtures/reportMetrics';
-import { editKeypoints, zoomJoints } from '@/test/fixtures/sequenceEdits';
+import { editKeypoints, slowLifts, zoomJoints } from '@/test/fixtures/sequenceEdits';
 import { analyzeSequence } from './analyzeSequence';
 import { replayLiveCue } from './live/liveAnalyzer';
 
@@ -89,6 +89,18 @@ test.each([2, 4])('slow motion by a factor of %d adds no tempo flag', (factor) =
     [],
   );
 });
+
+test.each([2, 4, 8])(
+  'slow motion by a factor of %d adds no tempo flag to a set with one quick lift',
+  (factor) => {
+    const faults = [{ repIndex: 2, loweringTimePercent: 35 }];
+    const squats = createSquatSequence({ repDurationMs: 2600, faults });
+    const sequence = slowLifts(squats, SIDE_SQUAT, [0.45, 1, 1, 1, 1]);
+    expect(getFlaggedMetrics(analyzeSequence(slowSequence(sequence, factor), SIDE_SQUAT))).toEqual(
+      [],
+    );
+  },
+);
 
 test('half speed adds no tempo flag to a lowering that was under 0.3 s longer', () => {
   const faults = [{ repIndex: 2, loweringTimePercent: 45 }];

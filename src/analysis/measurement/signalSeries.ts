@@ -51,10 +51,10 @@ const MIN_HALF_FRACTION = 0.75;
 const MIN_TEMPO_DIFFERENCE_SEC = 0.3;
 
 /**
- * Four real sets in five have a lift this quick. One without may be slow motion, which stretches
- * every difference, so the time beyond this is added to MIN_TEMPO_DIFFERENCE_SEC.
+ * Slow motion stretches every difference, and cannot be told from a slow set. So a difference must
+ * also exceed this fraction of the time that a typical rep moves for, which stretches with it.
  */
-const QUICK_LIFT_MS = 600;
+const MIN_TEMPO_DIFFERENCE_FRACTION = 0.25;
 
 /** A smaller standard deviation of travel, in trunk lengths, is a few pixels of a short range. */
 const MIN_TRAVEL_DEVIATION = 0.1;
@@ -89,12 +89,6 @@ export function measureSignalSeries(
     const lowering = isHidden[index] ? null : selectHalf(profile, rep, 'eccentric');
     return lowering && readLoweringTime(lowering);
   });
-  const shortestLiftMs = Math.min(
-    ...lifts.flatMap((lift, index) => (reps[index]?.isPartial ? [] : (lift?.durationMs ?? []))),
-  );
-  const extraLiftMs = Number.isFinite(shortestLiftMs)
-    ? Math.max(0, shortestLiftMs - QUICK_LIFT_MS)
-    : 0;
   const travels = reps.map((rep, index) => (isHidden[index] ? null : readTravel(profile, rep)));
   const typicalTravel = computeMedian(travels.flatMap((travel) => travel?.value ?? []));
   const toPercent = (pixels: number): number => (100 * pixels) / typicalTravel;
@@ -107,7 +101,7 @@ export function measureSignalSeries(
       readings: loweringTimes,
       hasRejectedReading,
       hiddenBodyPart,
-      minDifference: MIN_TEMPO_DIFFERENCE_SEC + extraLiftMs / 1000,
+      minDifference: computeMinTempoDifferenceSec(loweringTimes, lifts),
     },
     consistency: {
       probe: RANGE_PROBE,
@@ -124,6 +118,16 @@ export function measureSignalSeries(
       minDifference: toPercent(scale * MIN_TRAVEL_DEVIATION),
     },
   };
+}
+
+function computeMinTempoDifferenceSec(
+  loweringTimes: readonly (Reading | null)[],
+  lifts: readonly (Lift | null)[],
+): number {
+  const loweringSec = computeMedian(loweringTimes.flatMap((reading) => reading?.value ?? []));
+  const liftingSec = computeMedian(lifts.flatMap((lift) => lift?.durationMs ?? [])) / 1000;
+  const movingSec = (loweringSec || 0) + (liftingSec || 0);
+  return Math.max(MIN_TEMPO_DIFFERENCE_SEC, movingSec * MIN_TEMPO_DIFFERENCE_FRACTION);
 }
 
 function listEnds(profile: AnalysisProfile, cycle: Cycle): Sample[][] {
