@@ -3,9 +3,14 @@ import { getMeasurement } from '@/exercises/measurements';
 import { getProfile } from '@/exercises/profiles/catalog';
 import { findMaximum } from '@/math/arrays';
 import { isExplainedByCamera } from '../comparison/cameraMovement';
-import { countValues, isVisible, prepareSeries } from '../comparison/comparedSeries';
+import {
+  countValues,
+  isVisible,
+  prepareSeries,
+  type ComparedSeries,
+} from '../comparison/comparedSeries';
 import { createReferenceRule, findBestReference } from '../comparison/compareSets';
-import { computeDeviation, judgeValue } from '../comparison/flagRule';
+import { computeDeviation, computeExcess, judgeValue } from '../comparison/flagRule';
 import { measureFilmingPosition, type SetSummary } from '../comparison/setSummary';
 import { selectWindow } from '../measurement/checkpoints';
 import { getMetricAllowanceDeg } from '../measurement/femurTibia';
@@ -100,7 +105,8 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
         : { ...series, repCount: countValues(series) - 1 };
     // A cue cannot be taken back, and later reps still move the reference. This is the factor by
     // which a prediction from repCount values is less certain than one from many.
-    const tolerance = rule.tolerance * Math.sqrt(1 + 1 / repCount);
+    const isSettled = !referenceSeries && isReferenceSettled(series);
+    const tolerance = rule.tolerance * (isSettled ? 1 : Math.sqrt(1 + 1 / repCount));
     const isFlagged =
       judgeValue({ ...rule, tolerance }, value, [reference]) === 'flagged' &&
       !isExplainedByCamera(context, [...openingReps, cycle], series, [openingReps.length]);
@@ -136,4 +142,13 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
       return text ? { metric, timeMs, text } : null;
     },
   };
+}
+
+/** No later rep can make the reference worse than both opening reps; see computeReference. */
+function isReferenceSettled({ values, reference, rule }: ComparedSeries): boolean {
+  const measured = values.filter((value) => value !== null);
+  return (
+    measured.length > 2 &&
+    measured.slice(0, 2).every((value) => computeExcess(value, reference, rule.faultDirection) <= 0)
+  );
 }

@@ -40,6 +40,14 @@ describe('the cue of a session’s first set', () => {
     expect(findCuedRepIndex(createLeaningSquats([1]))).toBe(1);
   });
 
+  test('comes in rep 3 for a lean that is only just beyond the tolerance', () => {
+    expect(findCuedRepIndex(createLeaningSquats([2], 9.4))).toBe(2);
+  });
+
+  test('does not come in rep 2 for such a lean, since rep 1 may be unusually good', () => {
+    expect(findCuedRepIndex(createLeaningSquats([1, 2, 3, 4], 9.4))).toBeNull();
+  });
+
   test('comes within 500 ms of the lift’s first third', () => {
     const sequence = createLeaningSquats([2]);
     const { bottomMs, endMs } = analyzeSequence(sequence, SIDE_SQUAT).reps[2];
