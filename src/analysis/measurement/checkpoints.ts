@@ -62,22 +62,26 @@ export function selectWindow(
   const minIndex = liftedFraction === 0 ? 0 : originIndex;
   const maxIndex = isFromStart ? turnaroundIndex : samples.length - 1;
 
-  let firstIndex = originIndex;
-  while (firstIndex <= maxIndex && getOffset(getItem(samples, firstIndex)) < 0) firstIndex++;
-  if (firstIndex > maxIndex) return null;
-  let lastIndex = firstIndex;
-  const isInside = (index: number): boolean =>
-    Math.abs(getOffset(getItem(samples, index))) < WINDOW_RADIUS;
-  if (firstIndex > minIndex) firstIndex--;
-  while (firstIndex > minIndex && isInside(firstIndex)) firstIndex--;
-  while (lastIndex < maxIndex && isInside(lastIndex)) lastIndex++;
+  let checkpointIndex = originIndex;
+  const getOffsetAt = (index: number): number => getOffset(getItem(samples, index));
+  while (checkpointIndex <= maxIndex && getOffsetAt(checkpointIndex) < 0) checkpointIndex++;
+  if (checkpointIndex > maxIndex) return null;
 
-  // It includes the sample beyond each end, with no weight, so that a gap next to it counts.
-  const windowSamples = samples.slice(firstIndex, lastIndex + 1);
-  if (hasGap(windowSamples)) return null;
-  const exit = samples
-    .slice(Math.max(firstIndex, originIndex), lastIndex + 1)
-    .find((sample) => getOffset(sample) >= WINDOW_RADIUS / 2);
+  // It includes the sample beyond each end, so that a gap next to it counts.
+  const sliceWithin = (radius: number): Sample[] => {
+    const isInside = (index: number): boolean => Math.abs(getOffsetAt(index)) < radius;
+    let [firstIndex, lastIndex] = [Math.max(minIndex, checkpointIndex - 1), checkpointIndex];
+    while (firstIndex > minIndex && isInside(firstIndex)) firstIndex--;
+    while (lastIndex < maxIndex && isInside(lastIndex)) lastIndex++;
+    return samples.slice(firstIndex, lastIndex + 1);
+  };
+  // A gap in the outer half costs little weight, and must not leave a bad rep unmeasured.
+  if (hasGap(sliceWithin(WINDOW_RADIUS / 2))) return null;
+  const windowSamples = sliceWithin(WINDOW_RADIUS).filter((sample) => !sample.isBesideGap);
+  const originMs = getItem(samples, originIndex).timeMs;
+  const exit = windowSamples.find(
+    (sample) => sample.timeMs >= originMs && getOffset(sample) >= WINDOW_RADIUS / 2,
+  );
   return {
     samples: windowSamples.map((sample) => {
       const offset = getOffset(sample);

@@ -124,7 +124,7 @@ function subtractOrigin(
   const start = findMiddleOrigin(starts, 0);
   const origin =
     originKind === 'typicalRep' && counterpart === 'ownReps'
-      ? findTypicalRep(readings, start)
+      ? findTypicalRep(readings, start, getMeasurement(measurementId).tolerance)
       : start;
   if (!origin) return readings;
   return readings.map((reading) => {
@@ -141,15 +141,22 @@ function findMiddleOrigin(origins: readonly Origin[], preferredValue: number): O
   return findMaximum(middles, (origin) => -Math.abs(origin.value - preferredValue));
 }
 
-/** The median rep, or that of the opening three when the set drifted away from the start's value. */
+/**
+ * The median of the opening three reps, so that a set which drifts is judged by how it began. It is
+ * the median of all reps when that is about the same, or clearly nearer to the start's value.
+ */
 function findTypicalRep(
   readings: readonly (Reading | null)[],
   start: Origin | undefined,
+  tolerance: number,
 ): Origin | undefined {
   const measured = readings.filter((reading) => reading !== null);
   if (!start || measured.length < 2) return start;
-  const candidates = [measured, measured.slice(0, 3)].flatMap(
-    (reps) => findMiddleOrigin(reps, start.value) ?? [],
+  const [median = start, opening = start] = [measured, measured.slice(0, 3)].map((reps) =>
+    findMiddleOrigin(reps, start.value),
   );
-  return findMaximum(candidates, (origin) => -Math.abs(origin.value - start.value));
+  const measureDistance = (origin: Origin): number => Math.abs(origin.value - start.value);
+  const hasDrifted = Math.abs(median.value - opening.value) > tolerance;
+  const margin = hasDrifted ? tolerance : 0;
+  return measureDistance(median) + margin <= measureDistance(opening) ? median : opening;
 }
