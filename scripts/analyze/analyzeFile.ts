@@ -5,6 +5,7 @@ import { findAngleMismatch } from '@/analysis/cameraAngle';
 import { compareSets } from '@/analysis/comparison/compareSets';
 import { summarizeSet, type SetSummary } from '@/analysis/comparison/setSummary';
 import { replayLiveCue } from '@/analysis/live/liveAnalyzer';
+import { listFlaggedRepIndices, listMetricResults } from '@/analysis/repValues';
 import type { Cue, MetricResult, SetMetricComparison, SetReport } from '@/analysis/setReport';
 import { decodeKeypoints, encodeKeypoints } from '@/database/keypointRecord';
 import type { CameraAngle, AnalysisSetup } from '@/exercises/identifiers';
@@ -28,6 +29,7 @@ interface FileSetComparison extends NonNullable<SetReport['setComparison']> {
 }
 
 export interface FileReport extends SetReport {
+  /** flaggedRepIndices and `text` also cover the metric's furtherResults. */
   metrics: (MetricResult & { reason: string | null; text: string; note: string | null })[];
   /** Its referenceSetId is referencePath. Null without one. */
   setComparison: FileSetComparison | null;
@@ -83,8 +85,11 @@ export async function analyzeFile(
     ...report,
     metrics: report.metrics.map((result) => ({
       ...result,
+      flaggedRepIndices: listFlaggedRepIndices(report, result.metric),
       reason: formatReason(result, setup),
-      text: toPlainText(formatMetricSentence(report, result, setup)),
+      text: listMetricResults(report, result.metric)
+        .map((metricResult) => toPlainText(formatMetricSentence(report, metricResult, setup)))
+        .join(' '),
       note: formatMetricNote(result),
     })),
     setComparison:

@@ -1,3 +1,4 @@
+import { listResults } from '@/analysis/repValues';
 import type { MetricResult, SetReport } from '@/analysis/setReport';
 import type { AnalysisSetup } from '@/exercises/identifiers';
 import { getProfile } from '@/exercises/profiles/catalog';
@@ -107,12 +108,16 @@ function checkNote(text: string, { repValues }: MetricResult): Claims {
 }
 
 function checkHeadline(text: string, report: SetReport): Claims {
-  const flaggedResult = report.metrics.find(({ metric }) => metric === report.headlineMetric);
-  if (flaggedResult) {
+  if (report.headlineMetric) {
+    const flaggedResults = listResults(report).filter(
+      ({ metric }) => metric === report.headlineMetric,
+    );
+    const flaggedIndices = report.reps
+      .map(({ index }) => index)
+      .filter((index) => flaggedResults.some((result) => result.flaggedRepIndices.includes(index)));
     const namedIndices = parseRepIndices(text);
     return {
-      'the flagged reps':
-        namedIndices.length > 0 && namedIndices.join() === flaggedResult.flaggedRepIndices.join(),
+      'the flagged reps': namedIndices.length > 0 && namedIndices.join() === flaggedIndices.join(),
     };
   }
   const isMatchClaimed = text.includes('matched');
@@ -181,7 +186,7 @@ export function findContradictions(report: SetReport, setup: AnalysisSetup): str
   };
 
   checkText(getSetAnswer(report, setup).headline, (text) => checkHeadline(text, report));
-  for (const result of report.metrics) {
+  for (const result of listResults(report)) {
     const sentence = toPlainText(formatMetricSentence(report, result, setup));
     checkText(sentence, (text) => checkMetricSentence(text, report, result));
     const note = formatMetricNote(result);

@@ -46,7 +46,7 @@ export function analyzeSequence(sequence: PoseSequence, options: AnalysisOptions
   }
 
   const measuredSet = measureSet(profile, cameraAngle, cycles);
-  const { reps, metrics, bestRepIndex, worstRepIndex } = compareWithinSet(
+  const { reps, metrics, furtherResults, bestRepIndex, worstRepIndex } = compareWithinSet(
     measuredSet,
     femurTibiaRatio,
   );
@@ -61,10 +61,11 @@ export function analyzeSequence(sequence: PoseSequence, options: AnalysisOptions
     bestRepIndex,
     worstRepIndex,
     metrics,
+    furtherResults,
     headlineMetric: selectHeadlineMetric(metrics, worstRepIndex),
     unfinishedAttemptMs,
     unconfirmedCue:
-      cue && !isCueConfirmed(cue, reps, metrics)
+      cue && !isCueConfirmed(cue, reps, [...metrics, ...furtherResults])
         ? { metric: cue.metric, timeMs: cue.timeMs }
         : null,
     setComparison: null,
@@ -99,6 +100,7 @@ function createFailedReport(failureReason: FailureReason): SetReport {
     bestRepIndex: null,
     worstRepIndex: null,
     metrics: [],
+    furtherResults: [],
     headlineMetric: null,
     unfinishedAttemptMs: null,
     unconfirmedCue: null,

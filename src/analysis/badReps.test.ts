@@ -5,11 +5,12 @@ import {
   createExerciseSequence,
   createSquatSequence,
 } from '@/test/fixtures/demonstrationSequences';
-import { findRepSpans, shiftInSquat } from '@/test/fixtures/repEdits';
+import { createOppositeKneeSquats, findRepSpans, shiftInSquat } from '@/test/fixtures/repEdits';
 import { getMetricResult } from '@/test/fixtures/reportMetrics';
 import { editKeypoints } from '@/test/fixtures/sequenceEdits';
 import { analyzeSequence } from './analyzeSequence';
 import { replayLiveCue } from './live/liveAnalyzer';
+import { listFlaggedRepIndices, listMetricResults } from './repValues';
 
 const SIDE_SQUAT = { profileId: 'bodyweight-squat', cameraAngle: 'side' };
 const FRONT_SQUAT = { ...SIDE_SQUAT, cameraAngle: 'front' };
@@ -51,6 +52,52 @@ test('a knee that caves while both shift sideways is flagged, with its side', ()
     flaggedRepIndices: [2],
     side: 'right',
   });
+});
+
+describe('with another knee caving in each of two reps', () => {
+  const sequence = createOppositeKneeSquats();
+
+  test('each rep is flagged with its own knee, the worse one first', () => {
+    expect(listMetricResults(analyzeSequence(sequence, FRONT_SQUAT), 'kneePath')).toMatchObject([
+      { side: 'left', flaggedRepIndices: [4] },
+      { side: 'right', flaggedRepIndices: [2] },
+    ]);
+  });
+
+  test('the cue for the lesser one is confirmed', () => {
+    const cue = replayLiveCue(sequence, FRONT_SQUAT);
+    expect(cue?.timeMs).toBeLessThan(thirdRep.whole.toMs);
+    expect(analyzeSequence(sequence, { ...FRONT_SQUAT, cue }).unconfirmedCue).toBeNull();
+  });
+});
+
+test('a tilt in one rep and a hip shift in another are both flagged', () => {
+  const faults = [{ repIndex: 4, shoulderTiltDeg: 12 }];
+  const tilted = createSquatSequence({ ...FRONT_SQUAT, faults });
+  const shifted = shiftInSquat(tilted, thirdRep.whole, /nose|Ear|Shoulder|Elbow|Wrist|Hip/, 0.25);
+  expect(listFlaggedRepIndices(analyzeSequence(shifted, FRONT_SQUAT), 'symmetry')).toEqual([2, 4]);
+});
+
+test('a rep that both knees and their mean flag has one result', () => {
+  const faults = [{ repIndex: 3, kneeNarrowingPercent: 15 }];
+  const sequence = createSquatSequence({ ...FRONT_SQUAT, faults });
+  expect(analyzeSequence(sequence, FRONT_SQUAT).furtherResults).toEqual([]);
+});
+
+test('reps that tilt away from a habitual tilt to the other side are flagged, not the opening ones', () => {
+  const faults = [-6, -6, 5, 5, 5].map((shoulderTiltDeg, repIndex) => ({
+    repIndex,
+    shoulderTiltDeg,
+  }));
+  const sequence = createSquatSequence({ ...FRONT_SQUAT, faults });
+  expect(analyzeMetric(sequence, FRONT_SQUAT, 'symmetry').flaggedRepIndices).toEqual([2, 3, 4]);
+});
+
+test('the bottom of a rep is measured when the lifter was briefly hidden on the way down', () => {
+  const { fromMs, toMs } = findRepSpans(sideSquats, SIDE_SQUAT, 2).outbound;
+  const endMs = fromMs + (toMs - fromMs) * 0.62;
+  const hidden = hideLifter(sideSquats, { fromMs: endMs - 300, toMs: endMs });
+  expect(analyzeMetric(hidden, SIDE_SQUAT, 'depth').repValues).not.toContain(null);
 });
 
 test('knees that end inside the feet of a wider stance are flagged', () => {

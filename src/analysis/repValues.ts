@@ -25,6 +25,24 @@ export function listUnmeasuredRepIndices(values: readonly (number | null)[]): nu
   return values.flatMap((value, repIndex) => (value === null ? repIndex : []));
 }
 
+/** Every result of the report, so a metric can have several. */
+export function listResults({ metrics, furtherResults }: SetReport): MetricResult[] {
+  return [...metrics, ...furtherResults];
+}
+
+/** The metric's entry in report.metrics, and then its further results. */
+export function listMetricResults(report: SetReport, metric: Metric): MetricResult[] {
+  return listResults(report).filter((result) => result.metric === metric);
+}
+
+/** The reps that any result of `metric` flags, in ascending order. */
+export function listFlaggedRepIndices(report: SetReport, metric: Metric): number[] {
+  const repIndices = listMetricResults(report, metric).flatMap(
+    (result) => result.flaggedRepIndices,
+  );
+  return [...new Set(repIndices)].sort((first, second) => first - second);
+}
+
 export function isCompared({ state }: MetricResult): boolean {
   return state === 'ok' || state === 'flagged';
 }

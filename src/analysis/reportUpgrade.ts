@@ -40,7 +40,9 @@ export interface VersionOneReport extends Pick<
   metrics: VersionOneMetricResult[];
 }
 
-export type StoredReport = SetReport | VersionOneReport;
+type VersionTwoReport = Omit<SetReport, 'furtherResults'>;
+
+export type StoredReport = SetReport | VersionTwoReport | VersionOneReport;
 
 /** The start of each sentence that version 1 wrote for a metric without a comparison. */
 const REASON_CODES_BY_PREFIX: [string, ReasonCode][] = [
@@ -86,7 +88,7 @@ function upgradeMetricResult(result: VersionOneMetricResult): MetricResult {
  * It is what the lifter sees until the set is recomputed, and for good when it cannot be.
  */
 export function upgradeReport(report: StoredReport): SetReport {
-  if ('analysisVersion' in report) return report;
+  if ('analysisVersion' in report) return { furtherResults: [], ...report };
   return {
     ...report,
     analysisVersion: 1,
@@ -97,6 +99,7 @@ export function upgradeReport(report: StoredReport): SetReport {
       relativeSpeedPercent: null,
     })),
     metrics: report.metrics.map(upgradeMetricResult),
+    furtherResults: [],
     unconfirmedCue: null,
     setComparison: null,
   };

@@ -2,7 +2,7 @@ import type { CameraAngle, Metric } from '@/exercises/identifiers';
 import type { BodyPart, MeasurementId, MeasurementUnit } from '@/exercises/measurements';
 
 /** Increase it when a release changes any result: older reports are then recomputed. */
-export const ANALYSIS_VERSION = 2;
+export const ANALYSIS_VERSION = 3;
 
 export type MetricState = 'ok' | 'flagged' | 'notVisible' | 'notApplicable' | 'notCompared';
 export type MetricUnit = MeasurementUnit;
@@ -137,6 +137,11 @@ export interface SetReport {
   worstRepIndex: number | null;
   /** All eight metrics in display order; empty after noPerson or noReps. */
   metrics: MetricResult[];
+  /**
+   * Flagged results of another side, measurement or point of the lift, such as the other knee. Each
+   * flags a rep that its metric's entry in `metrics` does not.
+   */
+  furtherResults: MetricResult[];
   /** The flagged metric that opens the report; null when no metric is flagged. */
   headlineMetric: Metric | null;
   /** Start of an attempt that never returned. It is not in `reps`. */

@@ -3,8 +3,11 @@ import {
   isEssentialMetric,
   isPoseMetric,
   listComparedPoseResults,
+  listFlaggedRepIndices,
+  listMetricResults,
 } from '@/analysis/repValues';
 import type { MetricResult, SetReport } from '@/analysis/setReport';
+import type { Metric } from '@/exercises/identifiers';
 import { getMetricTitle } from '@/exercises/labels';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { findMaximum } from '@/math/arrays';
@@ -13,7 +16,7 @@ import { formatRepList } from './formatList';
 import { summarizeLiftSpeed, type LiftSpeedSummary } from './liftSpeed';
 import { capitalizeText, composeText, emphasize, type RichText } from './richText';
 import type { SetFinding } from './setFinding';
-import { getChangeWording } from './wording';
+import { getChangeWording, type Change } from './wording';
 
 /** A rep under 70% of the fastest speed was ground out, which a report without a flag must say. */
 const MIN_NOTABLE_SLOWDOWN_PERCENT = 30;
@@ -36,21 +39,34 @@ export function findWideSpreadResult({ metrics }: SetReport): MetricResult | und
   );
 }
 
-/** Uses the words of the smallest change, which hold for all. Opposite changes get a neutral verb. */
-function formatFlaggedRepsHeadline(profile: AnalysisProfile, result: MetricResult): RichText {
-  const changes = result.flaggedRepIndices.flatMap(
-    (repIndex) => getRepChange(result, result.bestRepIndex, repIndex) ?? [],
+/**
+ * Uses the words of the smallest change, which hold for all. Opposite changes, and those of different
+ * measurements, get a neutral verb.
+ */
+function formatFlaggedRepsHeadline(
+  profile: AnalysisProfile,
+  report: SetReport,
+  metric: Metric,
+): RichText {
+  const changes = listMetricResults(report, metric).flatMap((result) =>
+    result.flaggedRepIndices.flatMap(
+      (repIndex) => getRepChange(result, result.bestRepIndex, repIndex) ?? [],
+    ),
   );
-  const signs = new Set(changes.map(({ fromValue, toValue }) => Math.sign(toValue - fromValue)));
+  const isShared = (getKey: (change: Change) => unknown): boolean =>
+    new Set(changes.map(getKey)).size === 1;
   const smallestChange = findMaximum(
     changes,
     ({ fromValue, toValue }) => -Math.abs(toValue - fromValue),
   );
+  const side = isShared((change) => change.side) ? smallestChange?.side : null;
   const start =
-    smallestChange && signs.size === 1
-      ? getChangeWording(profile, smallestChange).headline
-      : `${getMetricTitle(profile, result.metric)} changed`;
-  const reps = emphasize(formatRepList(result.flaggedRepIndices), 'flagged');
+    smallestChange &&
+    isShared(({ measurementId }) => measurementId) &&
+    isShared(({ fromValue, toValue }) => Math.sign(toValue - fromValue))
+      ? getChangeWording(profile, { ...smallestChange, side }).headline
+      : `${getMetricTitle(profile, metric)} changed`;
+  const reps = emphasize(formatRepList(listFlaggedRepIndices(report, metric)), 'flagged');
   return composeText`${capitalizeText(start)} on ${reps}`;
 }
 
@@ -108,6 +124,7 @@ export function formatHeadline(
     const start = capitalizeText(getChangeWording(profile, finding.change).headline);
     return composeText`${start} ${emphasize('vs your best set', 'flagged')}`;
   }
-  const result = report.metrics.find(({ metric }) => metric === finding?.metric);
-  return result ? formatFlaggedRepsHeadline(profile, result) : formatUnflaggedHeadline(report);
+  return finding
+    ? formatFlaggedRepsHeadline(profile, report, finding.metric)
+    : formatUnflaggedHeadline(report);
 }

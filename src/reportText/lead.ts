@@ -1,6 +1,6 @@
-import { isCompared } from '@/analysis/repValues';
+import { isCompared, listFlaggedRepIndices } from '@/analysis/repValues';
 import type { MetricResult, SetReport } from '@/analysis/setReport';
-import type { AnalysisSetup } from '@/exercises/identifiers';
+import { METRICS, type AnalysisSetup, type Metric } from '@/exercises/identifiers';
 import { getMetricTitle } from '@/exercises/labels';
 import { getProfile } from '@/exercises/profiles/catalog';
 import { formatRepSentence } from './changeSentence';
@@ -26,15 +26,15 @@ export interface Lead {
   sentence: RichText;
 }
 
-/** Returns the other metrics in which a rep is flagged. */
+/** Returns the metrics in which a rep is flagged, except for a flag that `result` shows. */
 export function listOtherFlags(
   report: SetReport,
   result: MetricResult,
   repIndex: number,
-): MetricResult[] {
-  return report.metrics.filter(
-    ({ metric, flaggedRepIndices }) =>
-      metric !== result.metric && flaggedRepIndices.includes(repIndex),
+): Metric[] {
+  const shownMetric = result.flaggedRepIndices.includes(repIndex) ? result.metric : null;
+  return METRICS.filter(
+    (metric) => metric !== shownMetric && listFlaggedRepIndices(report, metric).includes(repIndex),
   );
 }
 
@@ -55,7 +55,7 @@ function formatSentence(
 ): RichText {
   const profile = getProfile(setup.profileId);
   if (reps) {
-    const titles = listOtherFlags(report, result, reps.repIndex).map(({ metric }) =>
+    const titles = listOtherFlags(report, result, reps.repIndex).map((metric) =>
       getMetricTitle(profile, metric).toLowerCase(),
     );
     const remark = titles.length > 0 ? `It is flagged in ${formatList(titles)}.` : null;

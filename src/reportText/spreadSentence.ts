@@ -4,7 +4,7 @@ import type { MeasurementId } from '@/exercises/measurements';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { formatTolerance, formatValue } from './formatValue';
 import { capitalizeText, composeText, emphasize, joinSentences, type RichText } from './richText';
-import { getBasisSuffix, getMeasurementName } from './wording';
+import { getBasisSuffix, formatSidedName } from './wording';
 
 const EXEMPTION_SENTENCES: Record<Exemption, string> = {
   nearReference: 'Not flagged: no rep was that far from both your best and your typical rep.',
@@ -46,7 +46,7 @@ export function formatSpreadSentence(
   { lowest, highest, size, exceedsTolerance }: Spread,
 ): RichText {
   const { measurementId, unit, repValues } = result;
-  const name = capitalizeText(`${result.side ?? ''} ${getMeasurementName(measurementId)}`.trim());
+  const name = capitalizeText(formatSidedName(measurementId, result.side));
   const basis = getBasisSuffix(measurementId);
   const measuredCount = listRepValues(repValues).length;
   const scope = measuredCount < repValues.length ? ` on the ${measuredCount} measured reps` : '';

@@ -276,6 +276,11 @@ export function getMeasurementName(measurementId: MeasurementId): string {
   return WORDINGS[measurementId].name;
 }
 
+/** Returns "left knee position", or the measurement's name alone without a side. */
+export function formatSidedName(measurementId: MeasurementId, side: MetricResult['side']): string {
+  return `${side ?? ''} ${getMeasurementName(measurementId)}`.trim();
+}
+
 /** Returns " of thigh length" for a percentage, and an empty string for another unit. */
 export function getBasisSuffix(measurementId: MeasurementId): string {
   const { basis } = WORDINGS[measurementId];

@@ -9,6 +9,7 @@ import { finishSession } from '@/useCases/log/sessions';
 import { saveSet } from '@/useCases/log/sets';
 import { videoPlayers } from '../fakes/FakeExpoVideo';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
+import { createOppositeKneeSquats } from '../fixtures/repEdits';
 import { editKeypoints, findRepSpan, slowLifts, trimSequence } from '../fixtures/sequenceEdits';
 import { createTestServices } from '../support/createTestServices';
 import { findHeading, openSet } from '../support/openSet';
@@ -369,5 +370,32 @@ describe('the video of a report', () => {
     act(() => videoPlayers[0].setStatus('error'));
 
     expect(screen.getByText('This video will not play')).toBeOnTheScreen();
+  });
+});
+
+describe('a report in which another knee caves in each of two reps', () => {
+  const openKneeReport = () =>
+    openReport({ sequence: createOppositeKneeSquats(), cameraAngle: 'front' });
+
+  test('names both reps in its headline', async () => {
+    await openKneeReport();
+
+    expect(screen.getByRole('heading', { name: 'Knees caved on reps 3 and 5' })).toBeOnTheScreen();
+  });
+
+  test('shows the knee that a pressed rep is flagged for', async () => {
+    await openKneeReport();
+
+    await pressControl(/^Rep 3,/);
+
+    expect(screen.getByText(/your right knee was .* further in on rep 3/)).toBeOnTheScreen();
+  });
+
+  test('has a row for each knee, which shows that knee', async () => {
+    await openKneeReport();
+
+    await pressControl(/Right knee position was flagged on rep 3/);
+
+    expect(screen.getByRole('img', { name: /Rep 3, .*flagged/ })).toBeOnTheScreen();
   });
 });

@@ -4,6 +4,7 @@ import { cutRepShort } from '@/scripts/evaluate/degradedSets';
 import { getButton, getHeading } from '../e2e/support/locators';
 import { openFigureSet } from '../e2e/support/report';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
+import { createOppositeKneeSquats } from '../fixtures/repEdits';
 import { editKeypoints, findRepSpan, slowLifts, trimSequence } from '../fixtures/sequenceEdits';
 import { expect, test } from './support/tour';
 
@@ -120,4 +121,16 @@ test('long, partial and unmeasured sets', async ({ page, preview, capture }) => 
     video: 'playable',
   });
   await capture('answer-not-seen', { isScrolled: true });
+});
+
+test('another knee in each of two reps', async ({ page, preview, capture }) => {
+  await preview.open();
+  await openSquats(page, 'Knees caved on reps 3 and 5', {
+    sequence: createOppositeKneeSquats(),
+    cameraAngle: 'front',
+  });
+  await capture('answer-both-knees');
+  await getButton(page, /^Rep 3,/).click();
+  await capture('answer-other-knee');
+  await capture('answer-knee-checks', { subject: page.getByTestId('checks-ok') });
 });

@@ -16,11 +16,12 @@ export const findHeading = (name: string | RegExp) => screen.findByRole('heading
 /** Films a set and opens its report route, whose default query starts the analysis. */
 export async function openSet({
   sequence = LEANING_SEQUENCE,
+  cameraAngle = 'side',
   services = createTestServices(),
   query = '?analyze=1',
   prepareSet = async (_set) => undefined as unknown,
 } = {}) {
-  const set = await filmSet(services, { sequence });
+  const set = await filmSet(services, { sequence, cameraAngle });
   await prepareSet(set);
   await renderApp({ path: `/report/${set.id}${query}`, services });
   return { services, getDetails: () => getSetDetails(services, { setId: set.id }) };

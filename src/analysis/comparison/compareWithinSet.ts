@@ -4,7 +4,7 @@ import { getMetricAllowanceDeg } from '../measurement/femurTibia';
 import type { MeasuredSet } from '../measurement/measureSet';
 import type { MetricResult, SetReport } from '../setReport';
 import { isExplainedByCamera } from './cameraMovement';
-import { findFlaggedReps, isVisible, prepareSeries, selectMetricSeries } from './comparedSeries';
+import { findOutliers, isVisible, prepareSeries } from './comparedSeries';
 import { judgeConsistency } from './consistency';
 import {
   createComparedResult,
@@ -13,8 +13,12 @@ import {
   createUntrackedResult,
 } from './metricResults';
 import { rankReps } from './ranking';
+import { selectMetricSeries } from './selectSeries';
 
-type WithinSetComparison = Pick<SetReport, 'reps' | 'metrics' | 'bestRepIndex' | 'worstRepIndex'>;
+type WithinSetComparison = Pick<
+  SetReport,
+  'reps' | 'metrics' | 'furtherResults' | 'bestRepIndex' | 'worstRepIndex'
+>;
 
 /** Compares the reps of one set with each other. */
 export function compareWithinSet(
@@ -23,12 +27,13 @@ export function compareWithinSet(
 ): WithinSetComparison {
   const { context, cycles, poseSeries, tempo, lifts } = measuredSet;
   const { profile, cameraAngle } = context;
-  const seriesList = selectMetricSeries(
+  const metricSeries = selectMetricSeries(
     [...poseSeries, tempo].map((series) => {
       const allowance = getMetricAllowanceDeg(profile, series.probe.measurementId, femurTibiaRatio);
       return prepareSeries(series, allowance);
     }),
   );
+  const seriesList = metricSeries.map(([series]) => series);
   const travel = prepareSeries(measuredSet.consistency);
   // A rep whose travel was not measured may only look short.
   const partialRepIndices = cycles.flatMap((cycle, index) =>
@@ -39,10 +44,13 @@ export function compareWithinSet(
 
   const cameraMovedSeries = [...seriesList, travel].filter((series) => {
     if (series === travel && partialRepIndices.length > 0) return false;
-    const repIndices =
-      series === travel ? inconsistentRepIndices : findFlaggedReps(series, [series.reference]);
+    const repIndices = series === travel ? inconsistentRepIndices : findOutliers(series);
     return isVisible(series) && isExplainedByCamera(context, cycles, series, repIndices);
   });
+
+  const furtherSeries = metricSeries
+    .flatMap(([series, ...further]) => (cameraMovedSeries.includes(series) ? [] : further))
+    .filter((series) => !isExplainedByCamera(context, cycles, series, findOutliers(series)));
 
   const maxSpeed = Math.max(...lifts.map((lift) => lift?.speed ?? 0));
   const relativeSpeedPercents = lifts.map(
@@ -52,6 +60,7 @@ export function compareWithinSet(
     seriesList: seriesList.filter(
       (series) => isVisible(series) && !cameraMovedSeries.includes(series),
     ),
+    furtherSeries,
     relativeSpeedPercents,
     inconsistentRepIndices,
   });
@@ -86,5 +95,31 @@ export function compareWithinSet(
       relativeSpeedPercent: relativeSpeedPercents[index] ?? null,
     };
   });
-  return { reps, metrics: METRICS.map(createResult), bestRepIndex, worstRepIndex };
+  const results = METRICS.map((metric) =>
+    selectResults(
+      createResult(metric),
+      furtherSeries
+        .filter(({ probe }) => probe.metric === metric)
+        .map((series) => createComparedResult(profile, series, order)),
+    ),
+  );
+  return {
+    reps,
+    metrics: results.map(([result]) => result),
+    furtherResults: results.flatMap(([, ...further]) => further),
+    bestRepIndex,
+    worstRepIndex,
+  };
+}
+
+/** Of one metric's results, each that flags a rep which no earlier one does; else `result` alone. */
+function selectResults(
+  result: MetricResult,
+  alternatives: readonly MetricResult[],
+): [MetricResult, ...MetricResult[]] {
+  const [first = result, ...further] = [result, ...alternatives].filter((candidate, index, all) => {
+    const namedIndices = all.slice(0, index).flatMap((earlier) => earlier.flaggedRepIndices);
+    return candidate.flaggedRepIndices.some((repIndex) => !namedIndices.includes(repIndex));
+  });
+  return [first, ...further];
 }

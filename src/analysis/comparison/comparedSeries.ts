@@ -1,10 +1,8 @@
-import { METRICS } from '@/exercises/identifiers';
 import { getMeasurement } from '@/exercises/measurements';
 import type { FaultDirection } from '@/exercises/profiles/profile';
-import { findLexicographicMaximum, findMaximum } from '@/math/arrays';
 import { computeMedian } from '@/math/statistics';
 import { getDefaultTolerance, type Series } from '../measurement/series';
-import { computeDeviation, computeExcess, judgeValue, type FlagRule } from './flagRule';
+import { computeExcess, judgeValue, type FlagRule } from './flagRule';
 import { roundValue } from './roundValue';
 
 /** A series as the report shows it, with the rule that its reps are compared by. */
@@ -101,79 +99,7 @@ export function findFlaggedReps({ rule, values }: ComparedSeries, bases: number[
   );
 }
 
-/** The series that each metric is reported by, for the metrics that have any. */
-export function selectMetricSeries(seriesList: readonly ComparedSeries[]): ComparedSeries[] {
-  return METRICS.flatMap(
-    (metric) => selectSeries(seriesList.filter(({ probe }) => probe.metric === metric)) ?? [],
-  );
-}
-
-/**
- * Of one metric's series, the one that the report shows: that with the most outlying reps, and then
- * the furthest one. Without any, of those that measured most reps, one of the metric's own
- * measurement that missed the most, and then the most extreme.
- */
-function selectSeries(candidates: readonly ComparedSeries[]): ComparedSeries | undefined {
-  // One point of the lift, such as its top, says too little about a measurement.
-  const isMostlyVisible = ({ probe }: ComparedSeries): boolean => {
-    const siblings = candidates.filter(
-      (other) => other.probe.measurementId === probe.measurementId,
-    );
-    return siblings.filter(isVisible).length > siblings.length / 2;
-  };
-  const visible = candidates.filter((series) => isVisible(series) && isMostlyVisible(series));
-  const getKeys = (series: ComparedSeries): number[] => {
-    const { probe, rule, values, reference } = series;
-    const deviations = findFlaggedReps(series, [reference]).map(
-      (index) => computeDeviation(rule, values[index] ?? NaN, reference) / rule.tolerance,
-    );
-    return [
-      deviations.length,
-      Math.max(0, ...deviations),
-      Number(countValues(series) > values.length / 2),
-      Number(probe.measurementId === visible[0]?.probe.measurementId),
-      -countValues(series),
-      probe.faultDirection === 'lower' ? -reference : reference,
-    ];
-  };
-  const selected = findLexicographicMaximum(visible, getKeys);
-  if (!selected) return candidates.find((series) => !isVisible(series));
-  return mergeCheckpoints(selected, visible) ?? selected;
-}
-
-/**
- * Reads each rep at its worst of the checkpoints that have an outlier, so that reps which go wrong
- * at different points of the lift are all named. Null unless that names the outliers of `selected`
- * and more, each of which is an outlier at a single checkpoint too.
- */
-function mergeCheckpoints(
-  selected: ComparedSeries,
-  candidates: readonly ComparedSeries[],
-): ComparedSeries | null {
-  const findOutliers = (series: ComparedSeries): number[] =>
-    findFlaggedReps(series, [series.reference]);
-  const { measurementId, side, faultDirection } = selected.probe;
-  const sources = candidates
-    .filter(({ probe }) => probe.measurementId === measurementId && probe.side === side)
-    .filter((series) => findOutliers(series).length > 0);
-  // The latest checkpoint is past the bottom, so the report says "on the way up".
-  const latest = findMaximum(sources, ({ probe }) => probe.liftedFraction);
-  if (!latest) return null;
-
-  const readings = selected.readings.map((_, index) => {
-    const repReadings = sources.flatMap((series) => series.readings[index] ?? []);
-    if (repReadings.length < sources.length) return null;
-    const worstReading = findMaximum(repReadings, ({ value }) =>
-      computeExcess(value, selected.reference, faultDirection),
-    );
-    return worstReading ?? null;
-  });
-  const merged = prepareSeries({ ...latest, readings }, selected.femurAllowance);
-  const [selectedOutliers, mergedOutliers] = [findOutliers(selected), findOutliers(merged)];
-  const sourceOutliers = sources.flatMap(findOutliers);
-  const namesMoreReps =
-    mergedOutliers.length > selectedOutliers.length &&
-    selectedOutliers.every((index) => mergedOutliers.includes(index)) &&
-    mergedOutliers.every((index) => sourceOutliers.includes(index));
-  return namesMoreReps && isVisible(merged) ? merged : null;
+/** The reps that are flagged against the reference alone, before a best rep is known. */
+export function findOutliers(series: ComparedSeries): number[] {
+  return findFlaggedReps(series, [series.reference]);
 }

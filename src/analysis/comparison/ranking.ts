@@ -1,6 +1,11 @@
 import { findMaximum } from '@/math/arrays';
 import { computeSum } from '@/math/statistics';
-import { computeReference, findFlaggedReps, type ComparedSeries } from './comparedSeries';
+import {
+  computeReference,
+  findFlaggedReps,
+  findOutliers,
+  type ComparedSeries,
+} from './comparedSeries';
 import { computeDeviation } from './flagRule';
 
 export interface Ranking {
@@ -14,6 +19,8 @@ export interface Ranking {
 export interface RankingInput {
   /** The visible series of each pose metric, and of tempo. */
   seriesList: readonly ComparedSeries[];
+  /** The other series of those metrics that have an outlier. They can flag a rep, but do not score. */
+  furtherSeries?: readonly ComparedSeries[];
   /** One per rep; null where the lift was not timed. */
   relativeSpeedPercents: readonly (number | null)[];
   /** The reps that consistency flags, which do not depend on the best rep. */
@@ -60,7 +67,7 @@ export function computeScores(
 }
 
 export function rankReps(input: RankingInput): Ranking {
-  const { seriesList, relativeSpeedPercents, inconsistentRepIndices } = input;
+  const { seriesList, furtherSeries = [], relativeSpeedPercents, inconsistentRepIndices } = input;
   const repCount = relativeSpeedPercents.length;
   const scores = computeScores(seriesList, repCount);
   const isGrind = (index: number): boolean =>
@@ -80,7 +87,7 @@ export function rankReps(input: RankingInput): Ranking {
   ];
   const isFlaggedAsBest = (index: number): boolean =>
     inconsistentRepIndices.includes(index) ||
-    seriesList.some((series) =>
+    [...seriesList, ...furtherSeries].some((series) =>
       compareReps(series, moveToFront(index))?.flaggedRepIndices.includes(index),
     );
   const bestRepIndex = candidates.find((index) => !isFlaggedAsBest(index)) ?? candidates[0] ?? 0;
@@ -104,7 +111,7 @@ export function compareReps(
     const value = values[index] ?? null;
     return value === null ? [] : { index, value };
   });
-  const outlierIndices = findFlaggedReps(series, [reference]);
+  const outlierIndices = findOutliers(series);
   const typicalReps = measured.filter(({ index }) => !outlierIndices.includes(index));
   // The order ignores tempo, so the first rep's own time must not excuse an outlying one.
   const showsOutliers = ({ value }: { value: number }): boolean =>

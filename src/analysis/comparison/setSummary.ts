@@ -12,13 +12,9 @@ import { computeMedianYawDeg, sampleSequence } from '../sampling/poseSampler';
 import type { Cycle } from '../segmentation/cycle';
 import { detectReps } from '../segmentation/detectReps';
 import { ANALYSIS_VERSION } from '../setReport';
-import {
-  isVisible,
-  prepareSeries,
-  selectMetricSeries,
-  type ComparedSeries,
-} from './comparedSeries';
+import { isVisible, prepareSeries, type ComparedSeries } from './comparedSeries';
 import { computeScores } from './ranking';
+import { selectMetricSeries } from './selectSeries';
 
 /** Where a set was filmed from. Distances are in frame heights. */
 export interface FilmingPosition extends AnalysisSetup {
@@ -81,11 +77,12 @@ export function summarizeSet(sequence: PoseSequence, setup: AnalysisSetup): SetS
   if (!measured || measured.seriesList.length === 0) return null;
   const { reps, context, seriesList } = measured;
   const { lifts } = measureSignalSeries(context.profile, reps);
+  const scoredSeries = selectMetricSeries(seriesList).map(([series]) => series);
   return {
     analysisVersion: ANALYSIS_VERSION,
     position: measureFilmingPosition(context, reps, sequence),
     repCount: reps.length,
-    meanScore: computeMean(computeScores(selectMetricSeries(seriesList), reps.length)),
+    meanScore: computeMean(computeScores(scoredSeries, reps.length)),
     amplitude: computeMedian(reps.map((rep) => rep.amplitude)) / sequence.height,
     liftingTimeMs:
       Math.round(computeMedian(lifts.flatMap((lift) => lift?.durationMs ?? []))) || null,

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { listFlaggedRepIndices } from '@/analysis/repValues';
 import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
 import { useSetDetails } from '@/components/hooks/useSetQueries';
 import { useToday } from '@/components/hooks/useToday';
@@ -37,8 +38,7 @@ export function SelectedSetCard({ exercise, series, point }: SelectedSetCardProp
   const { isNarrow } = useBreakpoints();
   const { set, bestValue, value, deviation, isFlagged } = point;
   const details = useSetDetails(set.id).data;
-  const result = details?.report?.metrics.find(({ metric }) => metric === series.metric);
-  const repIndices = result?.flaggedRepIndices ?? [];
+  const repIndices = details?.report ? listFlaggedRepIndices(details.report, series.metric) : [];
   const valueTexts = [bestValue, value].flatMap((part) =>
     part === null || value === null ? [] : formatValue(part, series.unit),
   );

@@ -1,6 +1,7 @@
 import { type, type Type } from 'arktype';
 
 import { upgradeReport, type VersionOneReport } from '@/analysis/reportUpgrade';
+import { listResults } from '@/analysis/repValues';
 import { EXEMPTIONS, REASON_CODES, REPORTED_PHASES, type SetReport } from '@/analysis/setReport';
 import { CAMERA_ANGLES, METRICS } from '@/exercises/identifiers';
 import { BODY_PARTS, MEASUREMENT_IDS } from '@/exercises/measurements';
@@ -42,14 +43,15 @@ const baseRepSchema = type({
 /** The report screen opens on a measured metric, and indexes reps by each rep index. */
 function canDisplayReport(report: SetReport): boolean {
   if (report.status === 'failed') return true;
-  const measuredMetrics = report.metrics.filter((result) =>
+  const results = listResults(report);
+  const measuredMetrics = results.filter((result) =>
     result.repValues.some((value) => value !== null),
   );
-  const repIndices = [report, ...report.metrics].flatMap((ranking) => [
+  const repIndices = [report, ...results].flatMap((ranking) => [
     ranking.bestRepIndex ?? 0,
     ranking.worstRepIndex ?? 0,
   ]);
-  repIndices.push(...report.metrics.flatMap((result) => result.flaggedRepIndices));
+  repIndices.push(...results.flatMap((result) => result.flaggedRepIndices));
   return (
     measuredMetrics.length > 0 &&
     measuredMetrics.every((result) => result.measurementId !== null) &&
@@ -90,6 +92,17 @@ const setComparisonSchema = type({
   }).array(),
 });
 
+const metricResultSchema = baseMetricResultSchema.merge({
+  reasonCode: type.enumerated(...REASON_CODES, null),
+  hiddenBodyPart: type.enumerated(...BODY_PARTS, null),
+  side: "'left' | 'right' | null",
+  referenceValue: 'number | null',
+  flaggedRepIndices: type('number.integer >= 0').array(),
+  femurAllowance: 'number',
+  noiseAllowance: 'number',
+  exemption: type.enumerated(...EXEMPTIONS, null),
+});
+
 /** The annotation makes the compiler refuse a field of SetReport that is not validated here. */
 const currentReportSchema: Type<SetReport> = baseReportSchema.merge({
   analysisVersion: 'number.integer >= 1',
@@ -100,18 +113,8 @@ const currentReportSchema: Type<SetReport> = baseReportSchema.merge({
       relativeSpeedPercent: 'number | null',
     })
     .array(),
-  metrics: baseMetricResultSchema
-    .merge({
-      reasonCode: type.enumerated(...REASON_CODES, null),
-      hiddenBodyPart: type.enumerated(...BODY_PARTS, null),
-      side: "'left' | 'right' | null",
-      referenceValue: 'number | null',
-      flaggedRepIndices: type('number.integer >= 0').array(),
-      femurAllowance: 'number',
-      noiseAllowance: 'number',
-      exemption: type.enumerated(...EXEMPTIONS, null),
-    })
-    .array(),
+  metrics: metricResultSchema.array(),
+  furtherResults: metricResultSchema.array(),
   unconfirmedCue: type({ metric: metricSchema, timeMs: 'number' }).or('null'),
   setComparison: setComparisonSchema.or('null'),
 });
@@ -123,6 +126,6 @@ export const storedReportSchema = type('object').pipe(
   (report) =>
     !('analysisVersion' in report) && versionOneReportSchema.allows(report)
       ? upgradeReport(report)
-      : report,
+      : { furtherResults: [], ...report },
   reportSchema,
 );

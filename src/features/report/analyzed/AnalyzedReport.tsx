@@ -2,6 +2,7 @@ import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { listFlaggedRepIndices } from '@/analysis/repValues';
 import type { SetReport } from '@/analysis/setReport';
 import { useSetKeypoints } from '@/components/hooks/useSetQueries';
 import { useSettings } from '@/components/hooks/useSettings';
@@ -9,7 +10,7 @@ import { useToday } from '@/components/hooks/useToday';
 import type { FilmingSetup } from '@/domain/filmingSetup';
 import type { Metric } from '@/exercises/identifiers';
 import { getProfile } from '@/exercises/profiles/catalog';
-import { createRepComparison, selectResult } from '@/figure/overlay/comparison';
+import { createRepComparison, type MeasuredResult } from '@/figure/overlay/comparison';
 import { createOverlaySource } from '@/figure/overlay/overlaySource';
 import { getCueOutcome } from '@/reportText/cueOutcome';
 import { listFacts } from '@/reportText/facts';
@@ -79,11 +80,11 @@ export function AnalyzedReport({
   const scrollTo = (y: number): void =>
     scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
 
-  function selectMetric(metric: Metric): void {
+  function selectResult(result: MeasuredResult): void {
     haptics.playSelection();
-    selection.selectMetric(metric);
+    selection.selectResult(result);
     scrollTo(0);
-    const nextComparison = createRepComparison(report, selectResult(report, metric));
+    const nextComparison = createRepComparison(report, result);
     AccessibilityInfo.announceForAccessibility(describeComparison(profile, nextComparison));
   }
 
@@ -162,12 +163,12 @@ export function AnalyzedReport({
         report={report}
         setup={setup}
         referenceName={setNames.referenceName}
-        onSelect={selectMetric}
+        onSelect={selectResult}
       />
       <View onLayout={({ nativeEvent }) => setVideoOffset(nativeEvent.layout.y)}>
         <VideoSection
           filmedSet={filmedSet}
-          flaggedRepIndices={comparison.result.flaggedRepIndices}
+          flaggedRepIndices={listFlaggedRepIndices(report, comparison.result.metric)}
           seekRequest={selection.seekRequest}
         />
       </View>

@@ -8,11 +8,13 @@ import Video from 'lucide-react-native/icons/video';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { listMetricResults } from '@/analysis/repValues';
 import type { MetricResult, MetricState, SetReport } from '@/analysis/setReport';
-import type { AnalysisSetup, Metric } from '@/exercises/identifiers';
+import type { AnalysisSetup } from '@/exercises/identifiers';
 import { getMetricTitle } from '@/exercises/labels';
 import { getProfile } from '@/exercises/profiles/catalog';
-import { isMeasured } from '@/figure/overlay/comparison';
+import { isMeasured, type MeasuredResult } from '@/figure/overlay/comparison';
+import { getRepChange } from '@/reportText/changeSentence';
 import { formatRepList } from '@/reportText/formatList';
 import { formatValuePair } from '@/reportText/formatValue';
 import {
@@ -24,6 +26,7 @@ import {
 } from '@/reportText/metricText';
 import { capitalizeText, joinSentences, toPlainText } from '@/reportText/richText';
 import { findSetFinding } from '@/reportText/setFinding';
+import { formatSidedName } from '@/reportText/wording';
 import { Icon } from '@/ui/content/Icon';
 import { Text } from '@/ui/content/Text';
 import { DividedList, ListCard } from '@/ui/layout/Card';
@@ -45,7 +48,7 @@ interface ChecksProps {
   setup: AnalysisSetup;
   /** "set 1 at 100 kg" */
   referenceName: string;
-  onSelect(metric: Metric): void;
+  onSelect(result: MeasuredResult): void;
 }
 
 function FlaggedRow({
@@ -55,19 +58,28 @@ function FlaggedRow({
   onSelect,
   result,
 }: ChecksProps & { result: MetricResult }): ReactNode {
-  const { metric, flaggedRepIndices } = result;
-  const { scope, change } = findSetFinding(report, metric) ?? {};
-  const scopeText =
-    scope === 'set' ? `against ${referenceName}` : `on ${formatRepList(flaggedRepIndices)}`;
+  const { metric, measurementId, side, state, flaggedRepIndices } = result;
+  const [change, scopeText] =
+    state === 'flagged'
+      ? [
+          getRepChange(result, result.bestRepIndex, result.worstRepIndex),
+          `on ${formatRepList(flaggedRepIndices)}`,
+        ]
+      : [findSetFinding(report, metric)?.change, `against ${referenceName}`];
+  // The rows of one check have the same title, so each says what it measured.
+  const subject =
+    measurementId && listMetricResults(report, metric).length > 1
+      ? `${capitalizeText(formatSidedName(measurementId, side))} was flagged`
+      : 'Flagged';
   return (
     <CheckRow
       testID={`metric-${metric}`}
       icon={{ glyph: Flag, color: 'flagged' }}
       title={getMetricTitle(getProfile(setup.profileId), metric)}
       values={change && formatValuePair(change.fromValue, change.toValue, change.unit)}
-      caption={toPlainText(joinSentences(`Flagged ${scopeText}.`, formatMetricNote(result)))}
+      caption={toPlainText(joinSentences(`${subject} ${scopeText}.`, formatMetricNote(result)))}
       accessibilityHint={SELECTION_HINT}
-      onPress={isMeasured(result) ? () => onSelect(metric) : undefined}
+      onPress={isMeasured(result) ? () => onSelect(result) : undefined}
     />
   );
 }
@@ -94,7 +106,7 @@ function FoldedGroup({ report, setup, onSelect, group, results }: FoldedGroupPro
         )
       }
       accessibilityHint={isMeasured(result) ? SELECTION_HINT : undefined}
-      onPress={isMeasured(result) ? () => onSelect(result.metric) : undefined}
+      onPress={isMeasured(result) ? () => onSelect(result) : undefined}
     />
   );
   return (
@@ -148,9 +160,11 @@ export function Checks(props: ChecksProps): ReactNode {
     <>
       <SectionHeader title="Checks" detail={counts.join(' · ')} />
       <ListCard>
-        {flaggedResults.map((result) => (
-          <FlaggedRow key={result.metric} {...props} result={result} />
-        ))}
+        {flaggedResults.flatMap(({ metric }) =>
+          listMetricResults(report, metric).map((result, index) => (
+            <FlaggedRow key={`${metric}-${index}`} {...props} result={result} />
+          )),
+        )}
         {groups.map((group) => (
           <FoldedGroup key={group.group.state} {...props} {...group} />
         ))}

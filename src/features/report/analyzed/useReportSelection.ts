@@ -1,8 +1,15 @@
 import { useMemo, useState } from 'react';
 
-import type { SetReport } from '@/analysis/setReport';
+import { listMetricResults } from '@/analysis/repValues';
+import type { MetricResult, SetReport } from '@/analysis/setReport';
 import type { Metric } from '@/exercises/identifiers';
-import { createRepComparison, selectResult, type RepComparison } from '@/figure/overlay/comparison';
+import {
+  createRepComparison,
+  isMeasured,
+  selectResult,
+  type MeasuredResult,
+  type RepComparison,
+} from '@/figure/overlay/comparison';
 import { getItem } from '@/math/arrays';
 import { findWideSpreadResult } from '@/reportText/headline';
 import type { LeadSubject } from '@/reportText/lead';
@@ -11,6 +18,8 @@ import type { SeekRequest } from '../video/usePlayback';
 
 interface Selection {
   metric?: Metric;
+  /** Index in the metric's results. */
+  resultIndex?: number;
   repIndex?: number;
 }
 
@@ -20,7 +29,7 @@ interface ReportSelection {
   subject: LeadSubject;
   /** Is undefined until the lifter selects a metric or a rep. */
   seekRequest?: SeekRequest;
-  selectMetric(metric: Metric): void;
+  selectResult(result: MeasuredResult): void;
   selectRep(repIndex: number): void;
 }
 
@@ -28,14 +37,12 @@ interface ReportSelection {
 export function useReportSelection(report: SetReport, initialMetric?: Metric): ReportSelection {
   const [selection, setSelection] = useState<Selection | null>(null);
   const metric = selection?.metric ?? initialMetric;
-  const result = useMemo(
-    () =>
-      selectResult(
-        report,
-        metric ?? (findSetFinding(report) ?? findWideSpreadResult(report))?.metric,
-      ),
-    [report, metric],
+  const leadingResult = selectResult(
+    report,
+    metric ?? (findSetFinding(report) ?? findWideSpreadResult(report))?.metric,
   );
+  const results = listMetricResults(report, leadingResult.metric).filter(isMeasured);
+  const result = results[selection?.resultIndex ?? 0] ?? leadingResult;
 
   // A recomputed report can have fewer reps than the one in which the rep was selected.
   const repIndex = report.reps[selection?.repIndex ?? -1]?.index;
@@ -62,7 +69,16 @@ export function useReportSelection(report: SetReport, initialMetric?: Metric): R
       reps: repIndex === undefined ? null : { repIndex, referenceRepIndex },
     },
     seekRequest,
-    selectMetric: (selectedMetric) => setSelection({ metric: selectedMetric }),
-    selectRep: (selectedRepIndex) => setSelection({ metric, repIndex: selectedRepIndex }),
+    selectResult(selected) {
+      const resultIndex = listMetricResults(report, selected.metric).indexOf(selected);
+      setSelection({ metric: selected.metric, resultIndex });
+    },
+    selectRep(selectedIndex) {
+      // A rep that only another result flags, such as the other knee's, is shown in that result.
+      const hasFlag = ({ flaggedRepIndices }: MetricResult): boolean =>
+        flaggedRepIndices.includes(selectedIndex);
+      const resultIndex = results.indexOf([result, ...results].find(hasFlag) ?? result);
+      setSelection({ metric, resultIndex, repIndex: selectedIndex });
+    },
   };
 }

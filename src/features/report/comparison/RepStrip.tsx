@@ -33,7 +33,7 @@ function describeRep({ profile, report, comparison }: RepStripProps, rep: Rep): 
     rep,
     valueText: value === null ? null : formatValue(value, result.unit),
     rank: result.flaggedRepIndices.includes(rep.index) ? 'flagged' : unflaggedRank,
-    otherFlagTitles: listOtherFlags(report, result, rep.index).map(({ metric }) =>
+    otherFlagTitles: listOtherFlags(report, result, rep.index).map((metric) =>
       getMetricTitle(profile, metric),
     ),
     role: rep.index === subject.rep.index ? 'subject' : otherRole,

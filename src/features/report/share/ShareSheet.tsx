@@ -7,6 +7,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { listFlaggedRepIndices } from '@/analysis/repValues';
 import type { SetReport } from '@/analysis/setReport';
 import { useAction } from '@/components/hooks/useAction';
 import { useAppQuery } from '@/components/hooks/useAppQuery';
@@ -180,7 +181,11 @@ export function ShareSheet({
               onSeek={setSelectedTimeMs}
               stepMs={FRAME_STEP_MS}
               reps={report.reps}
-              flaggedRepIndices={findingCard?.comparison.result.flaggedRepIndices ?? []}
+              flaggedRepIndices={
+                findingCard
+                  ? listFlaggedRepIndices(report, findingCard.comparison.result.metric)
+                  : []
+              }
               durationMs={set.videoDurationMs ?? report.reps.at(-1)?.endMs ?? 0}
             />
           </Row>

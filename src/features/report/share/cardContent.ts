@@ -1,4 +1,4 @@
-import { listComparedPoseResults } from '@/analysis/repValues';
+import { listComparedPoseResults, listResults } from '@/analysis/repValues';
 import type { SetReport } from '@/analysis/setReport';
 import { listFacts } from '@/reportText/facts';
 import { formatValue } from '@/reportText/formatValue';
@@ -17,10 +17,9 @@ export interface CardStatistic {
 const MAX_STATISTIC_COUNT = 3;
 
 export function listRepStates(report: SetReport): RepState[] {
-  const { reps, metrics } = report;
   const poseResults = listComparedPoseResults(report);
-  return reps.map(({ index }) => {
-    if (metrics.some(({ flaggedRepIndices }) => flaggedRepIndices.includes(index)))
+  return report.reps.map(({ index }) => {
+    if (listResults(report).some(({ flaggedRepIndices }) => flaggedRepIndices.includes(index)))
       return 'flagged';
     return poseResults.some(({ repValues }) => repValues[index] !== null) ? 'ok' : 'unmeasured';
   });
