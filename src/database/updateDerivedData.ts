@@ -1,5 +1,5 @@
 import type { LocalDate } from '@/domain/localDate';
-import { compareSets, listExerciseIds, type WorkoutSet } from '@/domain/log/workoutSet';
+import { compareSetTimes, listExerciseIds, type WorkoutSet } from '@/domain/log/workoutSet';
 import { removeFemurSample } from '@/domain/progress/femurRatio';
 import { replayFormIssues } from '@/domain/progress/formIssue';
 import { getPreviousWeek, tallyWeeks } from '@/domain/progress/streak';
@@ -40,7 +40,7 @@ async function updateFormIssues(
   exerciseId: ExerciseId,
 ): Promise<void> {
   const isOfExercise = (set: WorkoutSet): boolean => set.exerciseId === exerciseId;
-  const addedSets = changes.addedAnalyzedSets.filter(isOfExercise).sort(compareSets);
+  const addedSets = changes.addedAnalyzedSets.filter(isOfExercise).sort(compareSetTimes);
   const removedSets = changes.removedAnalyzedSets.filter(isOfExercise);
   const storedIssues = await formIssues.listByExercise(exerciseId);
   const latestSetMs = (await sets.findLatestAnalyzed(exerciseId))?.performedAtMs;
@@ -57,7 +57,7 @@ async function updateFormIssues(
   const changedIds = new Set([...addedSets, ...removedSets].map((set) => set.id));
   const storedSets = await sets.listAnalyzed(exerciseId);
   const analyzedSets = [...storedSets.filter((set) => !changedIds.has(set.id)), ...addedSets];
-  formIssues.replace(storedIssues, replayFormIssues(analyzedSets.sort(compareSets)));
+  formIssues.replace(storedIssues, replayFormIssues(analyzedSets.sort(compareSetTimes)));
 }
 
 function listFemurSamples(sets: WorkoutSet[]): number[] {

@@ -1,4 +1,4 @@
-import { compareSets } from '@/domain/log/workoutSet';
+import { compareSetTimes } from '@/domain/log/workoutSet';
 import { replayRecords, type RecordEntry } from '@/domain/progress/records';
 import type { ExerciseId } from '@/exercises/library/exercise';
 import type { ExerciseChanges } from './logChanges';
@@ -15,7 +15,7 @@ async function computeRecordChanges(
   changes: ExerciseChanges,
 ): Promise<RecordChanges> {
   const loggingMode = changes.loggingMode ?? (await exercises.get(exerciseId)).loggingMode;
-  const addedSets = [...changes.addedSets.values()].sort(compareSets);
+  const addedSets = [...changes.addedSets.values()].sort(compareSetTimes);
   const removedIds = [...changes.removedSetIds];
   const standingEntries = await records.listStanding(exerciseId);
   const latestEntryMs = standingEntries.at(-1)?.performedAtMs ?? -Infinity;
@@ -32,7 +32,7 @@ async function computeRecordChanges(
   const remainingSets = storedSets.filter(({ id }) => !changes.removedSetIds.has(id));
   return {
     storedEntries: await records.listByExercise(exerciseId),
-    entries: replayRecords([...remainingSets, ...addedSets].sort(compareSets), loggingMode),
+    entries: replayRecords([...remainingSets, ...addedSets].sort(compareSetTimes), loggingMode),
   };
 }
 
@@ -48,7 +48,7 @@ async function updateUsage(
   { addedSets, removedSetIds }: ExerciseChanges,
 ): Promise<void> {
   const storedSet = await sets.findLatest(exerciseId, { excludedIds: [...removedSetIds] });
-  const latestSet = [...addedSets.values(), ...(storedSet ? [storedSet] : [])].sort(compareSets);
+  const latestSet = [...addedSets.values(), ...(storedSet ? [storedSet] : [])].sort(compareSetTimes);
   await exerciseUsage.save(exerciseId, latestSet.at(-1)?.performedAtMs ?? null);
 }
 

@@ -1,10 +1,10 @@
 import {
-  compareSets as compareSummaries,
+  compareSets,
   findBestReference,
 } from '@/analysis/comparison/compareSets';
 import type { SetSummary } from '@/analysis/comparison/setSummary';
 import { ANALYSIS_VERSION, type SetReport } from '@/analysis/setReport';
-import { compareSets, summarizeReport, type WorkoutSet } from '@/domain/log/workoutSet';
+import { compareSetTimes, summarizeReport, type WorkoutSet } from '@/domain/log/workoutSet';
 import type { FilmedSetChanges, SessionExerciseKey } from './filmedSetChanges';
 import type { Repositories } from './repositories/createRepositories';
 
@@ -27,7 +27,7 @@ async function listSummarizedSets(
     .filter((set) => set !== null)
     .filter((set) => set.sessionId === sessionId && set.exerciseId === exerciseId)
     .filter(({ status }) => status === 'pending' || status === 'analysed')
-    .sort(compareSets);
+    .sort(compareSetTimes);
   return Promise.all(
     filmedSets.map(async (set) => {
       const savedSummary = changes.summaries.get(set.id);
@@ -54,7 +54,7 @@ function computeSetComparison(
   const reference = findBestReference(references, summary);
   const referenceSet = earlierSets.find((earlierSet) => earlierSet.summary === reference)?.set;
   if (!reference || !referenceSet) return null;
-  const comparison = compareSummaries(reference, summary, femurTibiaRatio);
+  const comparison = compareSets(reference, summary, femurTibiaRatio);
   return comparison.metrics.length > 0 ? { ...comparison, referenceSetId: referenceSet.id } : null;
 }
 

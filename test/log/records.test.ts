@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { compareSets } from '@/domain/log/workoutSet';
+import { compareSetTimes } from '@/domain/log/workoutSet';
 import { replayRecords } from '@/domain/progress/records';
 import { getWorkoutSummary } from '@/useCases/log/getWorkoutSummary';
 import { moveExerciseHistory } from '@/useCases/log/moveExerciseHistory';
@@ -115,10 +115,10 @@ describe('after any additions, edits, deletions, moves and merges', () => {
         for (const step of steps) await applyStep(log, step);
         const rows = await readAllRows(log);
         const setLists = EXERCISE_IDS.map((id) =>
-          rows.sets.filter(({ exerciseId }) => exerciseId === id).sort(compareSets),
+          rows.sets.filter(({ exerciseId }) => exerciseId === id).sort(compareSetTimes),
         ).filter((sets) => sets.length > 0);
-        expect(rows.records.sort(compareSets)).toEqual(
-          setLists.flatMap((sets) => replayRecords(sets, 'weightReps')).sort(compareSets),
+        expect(rows.records.sort(compareSetTimes)).toEqual(
+          setLists.flatMap((sets) => replayRecords(sets, 'weightReps')).sort(compareSetTimes),
         );
         expect(rows.exercise_usage).toEqual(
           setLists.map((sets) => ({

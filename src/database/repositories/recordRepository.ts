@@ -1,6 +1,6 @@
 import { Q } from '@nozbe/watermelondb';
 
-import { compareSets } from '@/domain/log/workoutSet';
+import { compareSetTimes } from '@/domain/log/workoutSet';
 import type { RecordEntry } from '@/domain/progress/records';
 import type { ExerciseId } from '@/exercises/library/exercise';
 import { recordsTable } from '../tables';
@@ -39,6 +39,6 @@ export class RecordRepository {
 
   private async querySorted(...clauses: Q.Clause[]): Promise<RecordEntry[]> {
     const entries = await this.transaction.list(recordsTable, ...clauses);
-    return entries.sort(compareSets);
+    return entries.sort(compareSetTimes);
   }
 }

@@ -2,7 +2,7 @@ import { Q } from '@nozbe/watermelondb';
 
 import {
   comparePositions,
-  compareSets,
+  compareSetTimes,
   type SetStatus,
   type WorkoutSet,
 } from '@/domain/log/workoutSet';
@@ -183,6 +183,6 @@ export class SetRepository {
 
   private async querySorted(...clauses: Q.Clause[]): Promise<WorkoutSet[]> {
     const sets = await this.transaction.list(setsTable, ...clauses);
-    return sets.sort(compareSets);
+    return sets.sort(compareSetTimes);
   }
 }

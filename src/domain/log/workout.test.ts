@@ -4,7 +4,7 @@ import { createSessionSets } from '@/test/fixtures/loggedSets';
 import { toLocalDate } from '../localDate';
 import { createSession, getSessionDurationMs } from './session';
 import { rescheduleWorkout, settleWorkout } from './workout';
-import { compareSets } from './workoutSet';
+import { compareSetTimes } from './workoutSet';
 
 const START_MS = new Date(2027, 0, 10, 22).getTime();
 const MINUTE_MS = 60_000;
@@ -45,7 +45,7 @@ describe('rescheduleWorkout', () => {
   test('keeps the order of the sets', () => {
     const property = fc.property(workoutArbitrary, scheduleArbitrary, (workout, schedule) => {
       const { sets } = rescheduleWorkout(workout, schedule);
-      expect(sets.toSorted(compareSets).map(({ id }) => id)).toEqual(
+      expect(sets.toSorted(compareSetTimes).map(({ id }) => id)).toEqual(
         workout.sets.map(({ id }) => id),
       );
     });

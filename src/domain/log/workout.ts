@@ -13,7 +13,7 @@ import {
   type SessionExercise,
 } from './session';
 import { normalizeSupersets } from './supersets';
-import { comparePositions, compareSets, listExerciseIds, type WorkoutSet } from './workoutSet';
+import { comparePositions, compareSetTimes, listExerciseIds, type WorkoutSet } from './workoutSet';
 
 /** A workout is a session with its logged sets, in recording order. */
 export interface Workout {
@@ -125,7 +125,7 @@ function settleEnd(session: Session, lastSetAtMs: number): Session {
 
 /** Updates the date, start, end and rest timer of a workout whose sets were previousSets. */
 export function settleWorkout(workout: Workout, previousSets: WorkoutSet[]): Workout {
-  const sets = [...workout.sets].sort(compareSets);
+  const sets = [...workout.sets].sort(compareSetTimes);
   const [firstSet] = sets;
   const lastSet = sets.at(-1);
   let { session } = workout;

@@ -135,7 +135,7 @@ type TimedSet = Pick<WorkoutSet, 'id' | 'performedAtMs'>;
 type PositionedSet = Pick<WorkoutSet, 'id' | 'position'> & { performedAtMs?: number };
 
 /** Orders sets by recording time. The id makes the order total. */
-export function compareSets(first: TimedSet, second: TimedSet): number {
+export function compareSetTimes(first: TimedSet, second: TimedSet): number {
   return first.performedAtMs - second.performedAtMs || (first.id < second.id ? -1 : 1);
 }
 

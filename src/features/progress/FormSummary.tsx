@@ -17,12 +17,12 @@ import { CARD_GAP, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 import type { FormSeries } from '@/useCases/progress/progress';
 import { describeFlagLimit } from './flagLimitText';
-import { countFlaggedSets, getSeriesName, hasLoads, listFilmedSets } from './formSeries';
+import { countFlaggedSets, getSeriesName, hasLoads, listComparedSets } from './formSeries';
 
 const MAX_TICK_COUNT = 16;
 
 /** Draws one tick for each of the latest sets, taller where it is flagged. */
-function FlagTicks({ sets }: { sets: ReturnType<typeof listFilmedSets> }): ReactNode {
+function FlagTicks({ sets }: { sets: ReturnType<typeof listComparedSets> }): ReactNode {
   const { colors } = useTheme();
   return (
     <Row aria-hidden align="flex-end" gap={3}>
@@ -70,7 +70,7 @@ export function FormSummary({ exercise, allSeries, onSelect }: FormSummaryProps)
       </>
     );
   }
-  const sets = listFilmedSets(allSeries);
+  const sets = listComparedSets(allSeries);
   const { loggingMode } = exercise;
   const context = { loggingMode, unit, isByWeight: hasLoads(exercise, sets) };
   const { lead, emphasis } = describeFlagLimit(computeFlagLimit(sets, unit), context);

@@ -1,4 +1,4 @@
-import { compareSets, type WorkoutSet } from '@/domain/log/workoutSet';
+import { compareSetTimes, type WorkoutSet } from '@/domain/log/workoutSet';
 import type { MetricPoint } from '@/domain/progress/progressSeries';
 import type { Metric } from '@/exercises/identifiers';
 import { getMetricTitle } from '@/exercises/labels';
@@ -33,14 +33,14 @@ export function sortFormSeries(allSeries: readonly FormSeries[]): FormSeries[] {
 }
 
 /** Returns each set that any series compared, oldest first. It is flagged when any series flags it. */
-export function listFilmedSets(
+export function listComparedSets(
   allSeries: readonly FormSeries[],
 ): { set: WorkoutSet; isFlagged: boolean }[] {
   const setsById = new Map<string, { set: WorkoutSet; isFlagged: boolean }>();
   for (const { set, isFlagged } of allSeries.flatMap(listComparedPoints)) {
     setsById.set(set.id, { set, isFlagged: isFlagged || !!setsById.get(set.id)?.isFlagged });
   }
-  return [...setsById.values()].sort((first, second) => compareSets(first.set, second.set));
+  return [...setsById.values()].sort((first, second) => compareSetTimes(first.set, second.set));
 }
 
 /** Assistance is not a load, so an assisted exercise is never charted by weight. */

@@ -2,7 +2,7 @@ import { isSamePosition } from '@/analysis/comparison/compareSets';
 import { ANALYSIS_VERSION, type SetReport } from '@/analysis/setReport';
 import type { ReadRepositories } from '@/database/repositories/createRepositories';
 import {
-  compareSets,
+  compareSetTimes,
   numberSets,
   type NumberedSet,
   type WorkoutSet,
@@ -67,9 +67,9 @@ async function readPreviousSet(
 ): Promise<PreviousSet | null> {
   const previousSet = sessionSets
     .filter(
-      (other) => other.status === 'analysed' && other.id !== set.id && compareSets(other, set) < 0,
+      (other) => other.status === 'analysed' && other.id !== set.id && compareSetTimes(other, set) < 0,
     )
-    .sort(compareSets)
+    .sort(compareSetTimes)
     .at(-1);
   if (!previousSet) return null;
   const summaries = await cueReferences.listBySetIds([previousSet.id, set.id]);

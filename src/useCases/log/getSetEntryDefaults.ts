@@ -4,7 +4,7 @@ import { getFutureCutoffMs, type PlannedSet } from '@/domain/log/session';
 import { findNextPlannedSet } from '@/domain/log/setOrder';
 import { BLANK_SET_FIELDS } from '@/domain/log/setValues';
 import { isLogged, listSetEntries } from '@/domain/log/workout';
-import { compareSets, type WorkoutSet } from '@/domain/log/workoutSet';
+import { compareSetTimes, type WorkoutSet } from '@/domain/log/workoutSet';
 import type { CameraAngle } from '@/exercises/identifiers';
 import type { Exercise, ExerciseId } from '@/exercises/library/exercise';
 import type { Services } from '@/services/services';
@@ -81,7 +81,7 @@ export function getLastCameraAngle(
     const latestSets = await Promise.all(
       FILMED_STATUSES.map((status) => sets.findLatestByStatus(exerciseId, status, untilMs)),
     );
-    const filmedSets = latestSets.filter((set) => set !== null).sort(compareSets);
+    const filmedSets = latestSets.filter((set) => set !== null).sort(compareSetTimes);
     return filmedSets.at(-1)?.cameraAngle ?? null;
   });
 }

@@ -9,7 +9,7 @@ import {
   type LocalDate,
   type LocalMonth,
 } from '@/domain/localDate';
-import { compareSets, type NumberedSet } from '@/domain/log/workoutSet';
+import { compareSetTimes, type NumberedSet } from '@/domain/log/workoutSet';
 import type { WorkoutView } from '@/domain/log/workoutView';
 import { getWeekProgress, type WeekProgress } from '@/domain/progress/streak';
 import type { Services } from '@/services/services';
@@ -82,7 +82,7 @@ export function getHistoryDay(
       workouts,
       sets: rows
         .flatMap(({ set, setNumber }) => (set ? { set, setNumber } : []))
-        .sort((first, second) => compareSets(first.set, second.set)),
+        .sort((first, second) => compareSetTimes(first.set, second.set)),
       activeSessionId: isStarted ? activeSession.id : null,
     };
   });

@@ -3,7 +3,7 @@ import type { ExercisePlan } from '@/domain/log/session';
 import { getMergePositionOffset } from '@/domain/log/setEdits';
 import { MAX_NOTE_LENGTH } from '@/domain/log/setValues';
 import { normalizeSupersets } from '@/domain/log/supersets';
-import { compareSets, type WorkoutSet } from '@/domain/log/workoutSet';
+import { compareSetTimes, type WorkoutSet } from '@/domain/log/workoutSet';
 import type { ExerciseId } from '@/exercises/library/exercise';
 import { getModificationMs } from './workoutStore';
 
@@ -40,7 +40,7 @@ async function moveSets({ sessions, sets }: Repositories, move: ExerciseMove): P
   );
   const openSession = await sessions.findOpen();
   if (openSession) setsBySession.set(openSession.id, []);
-  for (const set of [...movedSets, ...(await sets.listByExercise(toId))].sort(compareSets)) {
+  for (const set of [...movedSets, ...(await sets.listByExercise(toId))].sort(compareSetTimes)) {
     setsBySession.get(set.sessionId)?.push(set);
   }
   const offsets = new Map<string, number>();
