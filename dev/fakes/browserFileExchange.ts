@@ -1,5 +1,6 @@
 import type { FileExchange } from '@/services/fileExchange';
 import { pickBrowserFile } from './pickBrowserFile';
+import { readBlobChunk } from './readBlobChunk';
 
 /** Replaces the share sheet with a download, and the document picker with a file input. */
 export const browserFileExchange: FileExchange = {
@@ -18,8 +19,7 @@ export const browserFileExchange: FileExchange = {
     return {
       fileName: file.name,
       byteCount: file.size,
-      readChunk: async (offset, byteCount) =>
-        new Uint8Array(await file.slice(offset, offset + byteCount).arrayBuffer()),
+      readChunk: (offset, byteCount) => readBlobChunk(file, offset, byteCount),
       discard: async () => undefined,
     };
   },

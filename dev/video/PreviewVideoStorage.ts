@@ -1,6 +1,7 @@
 import type { ContentWriter } from '@/services/fileExchange';
 import type { StoredVideo, VideoStorage } from '@/services/video';
 import { getControls } from '../controls/previewControls';
+import { readBlobChunk } from '../fakes/readBlobChunk';
 
 async function openDirectory(): Promise<FileSystemDirectoryHandle> {
   const root = await navigator.storage.getDirectory();
@@ -48,7 +49,7 @@ export class PreviewVideoStorage implements VideoStorage {
 
   async readVideoChunk(fileName: string, offset: number, byteCount: number): Promise<Uint8Array> {
     const file = await (await (await openDirectory()).getFileHandle(fileName)).getFile();
-    return new Uint8Array(await file.slice(offset, offset + byteCount).arrayBuffer());
+    return readBlobChunk(file, offset, byteCount);
   }
 
   async createVideo(fileName: string, writeContent: ContentWriter): Promise<void> {

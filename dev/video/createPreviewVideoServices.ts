@@ -1,6 +1,7 @@
 import type { DecodeRequest, VideoDecoder, VideoPicker } from '@/services/video';
 import { getControls, waitWhile } from '../controls/previewControls';
 import { pickBrowserFile } from '../fakes/pickBrowserFile';
+import { readBlobChunk } from '../fakes/readBlobChunk';
 import { PreviewVideoStorage } from './PreviewVideoStorage';
 import { readVideoDurationMs, readVideoFrames } from './readVideoFile';
 
@@ -35,8 +36,7 @@ const videoPicker: VideoPicker = {
     return {
       uri,
       byteCount: file.size,
-      readChunk: async (offset, byteCount) =>
-        new Uint8Array(await file.slice(offset, offset + byteCount).arrayBuffer()),
+      readChunk: (offset, byteCount) => readBlobChunk(file, offset, byteCount),
       discard: async () => URL.revokeObjectURL(uri),
     };
   },
