@@ -6,7 +6,7 @@ import { getProfile } from '@/exercises/profiles/catalog';
 import { formatRepSentence } from './changeSentence';
 import { listFacts } from './facts';
 import { formatList } from './formatList';
-import { findNotableSlowdown, formatHeadline } from './headline';
+import { findNotableSlowdown, findWideSpreadResult, formatHeadline } from './headline';
 import { formatMetricSentence } from './metricText';
 import { composeText, joinSentences, type RichText } from './richText';
 import { formatSetComparisonSentence, type SetNames } from './setComparisonText';
@@ -24,6 +24,11 @@ export interface LeadSubject {
 export interface Lead {
   headline: RichText;
   sentence: RichText;
+}
+
+/** Returns the metric to show first: that of the leading flag, or else one with a wide spread. */
+export function findLeadingMetric(report: SetReport): Metric | undefined {
+  return (findSetFinding(report) ?? findWideSpreadResult(report))?.metric;
 }
 
 /** Returns the metrics in which a rep is flagged, except for a flag that `result` shows. */

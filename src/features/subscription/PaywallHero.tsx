@@ -10,6 +10,7 @@ import { createOverlayScene } from '@/figure/overlay/overlayScene';
 import { createOverlaySource } from '@/figure/overlay/overlaySource';
 import type { Size } from '@/math/size';
 import { formatHeadline } from '@/reportText/headline';
+import { findLeadingMetric } from '@/reportText/lead';
 import { composeText, emphasize } from '@/reportText/richText';
 import { findSetFinding } from '@/reportText/setFinding';
 import { StyledText } from '@/ui/content/StyledText';
@@ -31,7 +32,7 @@ function LatestOverlay({ latest, ...size }: Size & { latest: LatestReport }): Re
     const { sequence, setup, report } = latest;
     const comparison = createRepComparison(
       report,
-      selectResult(report, findSetFinding(report)?.metric),
+      selectResult(report, findLeadingMetric(report)),
     );
     const source = createOverlaySource(sequence, setup, report);
     return { comparison, scene: createOverlayScene(source, comparison, true) };

@@ -11,9 +11,7 @@ import {
   type RepComparison,
 } from '@/figure/overlay/comparison';
 import { getItem } from '@/math/arrays';
-import { findWideSpreadResult } from '@/reportText/headline';
-import type { LeadSubject } from '@/reportText/lead';
-import { findSetFinding } from '@/reportText/setFinding';
+import { findLeadingMetric, type LeadSubject } from '@/reportText/lead';
 import type { SeekRequest } from '../video/usePlayback';
 
 interface Selection {
@@ -37,10 +35,7 @@ interface ReportSelection {
 export function useReportSelection(report: SetReport, initialMetric?: Metric): ReportSelection {
   const [selection, setSelection] = useState<Selection | null>(null);
   const metric = selection?.metric ?? initialMetric;
-  const leadingResult = selectResult(
-    report,
-    metric ?? (findSetFinding(report) ?? findWideSpreadResult(report))?.metric,
-  );
+  const leadingResult = selectResult(report, metric ?? findLeadingMetric(report));
   const results = listMetricResults(report, leadingResult.metric).filter(isMeasured);
   const result = results[selection?.resultIndex ?? 0] ?? leadingResult;
 

@@ -7,7 +7,7 @@ import { useSettings } from '@/components/hooks/useSettings';
 import { createRepComparison, selectResult } from '@/figure/overlay/comparison';
 import { createOverlayScene } from '@/figure/overlay/overlayScene';
 import type { OverlaySource } from '@/figure/overlay/overlaySource';
-import { formatLead } from '@/reportText/lead';
+import { findLeadingMetric, formatLead } from '@/reportText/lead';
 import { findSetFinding } from '@/reportText/setFinding';
 import { getRecordLabel } from '@/ui/format/formatRecord';
 import { formatSetValues } from '@/ui/format/formatSet';
@@ -47,9 +47,8 @@ export function useCards(
       repStates: listRepStates(report),
       statistics: listCardStatistics(report),
     };
-    const finding = findSetFinding(report);
-    if (!finding || !source) return { setCard, findingCard: null };
-    const result = selectResult(report, finding.metric);
+    if (!findSetFinding(report) || !source) return { setCard, findingCard: null };
+    const result = selectResult(report, findLeadingMetric(report));
     const comparison = createRepComparison(report, result);
     const subject = { result, isMetricSelected: false, reps: null };
     const findingCard = {
