@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { deleteSetVideo } from '@/useCases/filming/storage';
+import { deleteSet } from '@/useCases/log/sets';
 import { createSquatSequence } from '../fixtures/demonstrationSequences';
 import { createTestServices } from '../support/createTestServices';
 import { findHeading } from '../support/openSet';
@@ -22,6 +23,14 @@ async function filmPair() {
   const reference = await filmAnalyzedSet(services, { sequence: UPRIGHT, weightKg: 100 });
   services.clock.advance(60_000);
   const current = await filmAnalyzedSet(services, { sequence: createSquats(15), weightKg: 110 });
+  return { services, reference, current, pairPath: `/compare/${current.id}/${reference.id}` };
+}
+
+async function filmSideAndFront() {
+  const services = createTestServices();
+  const reference = await filmAnalyzedSet(services, { cameraAngle: 'front' });
+  services.clock.advance(60_000);
+  const current = await filmAnalyzedSet(services, { sequence: UPRIGHT });
   return { services, reference, current, pairPath: `/compare/${current.id}/${reference.id}` };
 }
 
@@ -69,6 +78,32 @@ describe('Compare with', () => {
 
     expect(await screen.findByText(/the reps cannot be drawn/)).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Trunk angle.*Flagged$/)).toBeOnTheScreen();
+  });
+
+  test('says that there is nothing to compare when the other set was deleted', async () => {
+    const { services, reference, pairPath } = await filmPair();
+    await deleteSet(services, { setId: reference.id });
+    await renderApp({ path: pairPath, services });
+
+    expect(await screen.findByText('Nothing to compare')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Go back' })).toBeOnTheScreen();
+  });
+
+  test('explains why two angles without video show no reps', async () => {
+    const { services, reference, current, pairPath } = await filmSideAndFront();
+    await deleteSetVideo(services, { setId: reference.id });
+    await deleteSetVideo(services, { setId: current.id });
+    await renderApp({ path: pairPath, services });
+
+    expect(await screen.findByText(/different angles cannot be overlaid/)).toBeOnTheScreen();
+  });
+
+  test('compares only timing when the sets have no check in common', async () => {
+    const { services, pairPath } = await filmSideAndFront();
+    await renderApp({ path: pairPath, services });
+
+    expect(await findHeading('Only timing can be compared')).toBeOnTheScreen();
+    expect(screen.getByText(/film both sets from the same angle/)).toBeOnTheScreen();
   });
 
   test('opens from a report whose best set is still pending', async () => {
