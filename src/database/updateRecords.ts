@@ -48,7 +48,9 @@ async function updateUsage(
   { addedSets, removedSetIds }: ExerciseChanges,
 ): Promise<void> {
   const storedSet = await sets.findLatest(exerciseId, { excludedIds: [...removedSetIds] });
-  const latestSet = [...addedSets.values(), ...(storedSet ? [storedSet] : [])].sort(compareSetTimes);
+  const latestSet = [...addedSets.values(), ...(storedSet ? [storedSet] : [])].sort(
+    compareSetTimes,
+  );
   await exerciseUsage.save(exerciseId, latestSet.at(-1)?.performedAtMs ?? null);
 }
 

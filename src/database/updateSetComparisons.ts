@@ -1,7 +1,4 @@
-import {
-  compareSets,
-  findBestReference,
-} from '@/analysis/comparison/compareSets';
+import { compareSets, findBestReference } from '@/analysis/comparison/compareSets';
 import type { SetSummary } from '@/analysis/comparison/setSummary';
 import { ANALYSIS_VERSION, type SetReport } from '@/analysis/setReport';
 import { compareSetTimes, summarizeReport, type WorkoutSet } from '@/domain/log/workoutSet';

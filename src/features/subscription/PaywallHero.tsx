@@ -30,10 +30,7 @@ function LatestOverlay({ latest, ...size }: Size & { latest: LatestReport }): Re
   const focus = useSharedValue(1);
   const overlay = useMemo(() => {
     const { sequence, setup, report } = latest;
-    const comparison = createRepComparison(
-      report,
-      selectResult(report, findLeadingMetric(report)),
-    );
+    const comparison = createRepComparison(report, selectResult(report, findLeadingMetric(report)));
     const source = createOverlaySource(sequence, setup, report);
     return { comparison, scene: createOverlayScene(source, comparison, true) };
   }, [latest]);

@@ -67,7 +67,8 @@ async function readPreviousSet(
 ): Promise<PreviousSet | null> {
   const previousSet = sessionSets
     .filter(
-      (other) => other.status === 'analysed' && other.id !== set.id && compareSetTimes(other, set) < 0,
+      (other) =>
+        other.status === 'analysed' && other.id !== set.id && compareSetTimes(other, set) < 0,
     )
     .sort(compareSetTimes)
     .at(-1);
