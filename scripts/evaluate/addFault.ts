@@ -19,7 +19,7 @@ import { clamp } from '@/math/clamp';
 import type { PoseSequence } from '@/pose/poseSequence';
 import type { Clip } from './clip';
 import { POSE_EDITS } from './poseEdits';
-import { createJoints, mapJoints } from './sequenceTransforms';
+import { createJoints, editTrackedFrames } from './sequenceTransforms';
 
 /** The values at which a body can still be doing the exercise. Others have no limit. */
 const POSSIBLE_RANGES: Partial<Record<PoseMeasurementId, readonly [number, number]>> = {
@@ -135,24 +135,26 @@ export function createFaultAdder(sequence: PoseSequence, setup: AnalysisSetup): 
 
   return (definition, repIndices, size) => {
     const fullAmount = getFaultAmount(definition, size);
-    return mapJoints(sequence, (joints, timeMs) => {
-      const sample = findSample(samples, timeMs);
+    return editTrackedFrames(sequence, (frame) => {
+      const { t, joints } = frame;
+      const sample = findSample(samples, t);
       const weight = Math.max(
         ...repIndices.map((repIndex) =>
           getFaultWeight(profile, definition, reps, repIndex, sample),
         ),
       );
-      if (weight === 0) return joints;
+      if (!joints || weight === 0) return frame;
 
       const points = createJoints((name) => {
         const keypoint = joints[name];
         return { ...keypoint, x: keypoint.x * xFactor, y: -keypoint.y * sequence.height };
       });
       POSE_EDITS[definition.measurementId]?.(points, fullAmount * weight, context);
-      return createJoints((name) => {
+      const editedJoints = createJoints((name) => {
         const point = points[name];
         return { ...point, x: point.x / xFactor, y: -point.y / sequence.height };
       });
+      return { t, joints: editedJoints };
     });
   };
 }

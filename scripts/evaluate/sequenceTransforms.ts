@@ -1,8 +1,10 @@
 import { cosDeg, sinDeg } from '@/math/angles';
-import { findTimeIndex, type TimeSpan } from '@/math/arrays';
+import { findTimeIndex, getItem, type TimeSpan } from '@/math/arrays';
 import { clamp } from '@/math/clamp';
 import { lerp } from '@/math/interpolation';
+import { MAX_REUSE_DURATION_MS } from '@/pose/poseReuse';
 import {
+  isPoseReused,
   KEYPOINT_NAMES,
   type Joints,
   type Keypoint,
@@ -46,32 +48,81 @@ export function resizeSequence(sequence: PoseSequence, factor: number): PoseSequ
   return { ...sequence, width: sequence.width * factor, height: sequence.height * factor };
 }
 
-/** Interpolates linearly between the frames on either side of each new timestamp. */
-export function resampleSequence(sequence: PoseSequence, framesPerSecond: number): PoseSequence {
-  const timedFrames = sequence.frames.map(({ t, joints }) => ({ timeMs: t, joints }));
-  const durationMs = timedFrames.at(-1)?.timeMs ?? 0;
+/** t lies between the times of `before` and `after`. */
+function interpolateFrame(before: PoseFrame, after: PoseFrame, t: number): PoseFrame {
+  const [from, to] = [before.joints, after.joints];
+  if (!from || !to) return { t, joints: null };
+  const fraction = (t - before.t) / (after.t - before.t);
+  const joints = createJoints((name) => {
+    const interpolateField = (key: keyof Keypoint): number =>
+      lerp(from[name][key], to[name][key], fraction);
+    return {
+      x: interpolateField('x'),
+      y: interpolateField('y'),
+      z: interpolateField('z'),
+      confidence: interpolateField('confidence'),
+    };
+  });
+  return { t, joints };
+}
+
+/** A reused frame holds an older pose, so an edit of the times first gives it the pose of its own. */
+function interpolateReusedFrames({ frames }: PoseSequence): PoseFrame[] {
+  const result = [...frames];
+  let originIndex = 0;
+  frames.forEach((frame, index) => {
+    if (isPoseReused(frames[index - 1], frame)) return;
+    const origin = getItem(frames, originIndex);
+    // A longer run is a rest of exact keypoints.
+    const isTrackerRun = (frames[index - 1]?.t ?? 0) - origin.t <= MAX_REUSE_DURATION_MS;
+    for (let step = originIndex + 1; step < index && isTrackerRun && frame.joints; step++) {
+      result[step] = interpolateFrame(origin, frame, getItem(frames, step).t);
+    }
+    originIndex = index;
+  });
+  return result;
+}
+
+/**
+ * Applies editFrame, which returns null to remove a frame. As in a tracked video, a reused frame
+ * repeats the edited frame before it, and has the pose of its own time when that was removed.
+ */
+export function editTrackedFrames(
+  sequence: PoseSequence,
+  editFrame: (frame: PoseFrame, index: number) => PoseFrame | null,
+): PoseSequence {
+  let originJoints: Joints | null = null;
+  const frames = interpolateReusedFrames(sequence).flatMap((frame, index) => {
+    if (!isPoseReused(sequence.frames[index - 1], getItem(sequence.frames, index))) {
+      originJoints = null;
+    }
+    const editedFrame = editFrame(frame, index);
+    if (!editedFrame) return [];
+    originJoints ??= editedFrame.joints;
+    return { t: editedFrame.t, joints: originJoints };
+  });
+  return { ...sequence, frames };
+}
+
+/** Moves each frame to mapTimeMs of its time, and interpolates linearly at the new frame rate. */
+export function resampleSequence(
+  sequence: PoseSequence,
+  framesPerSecond: number,
+  mapTimeMs = (timeMs: number): number => timeMs,
+): PoseSequence {
+  const timedFrames = interpolateReusedFrames(sequence).map(({ t, joints }) => {
+    const timeMs = mapTimeMs(t);
+    return { timeMs, t: timeMs, joints };
+  });
+  const durationMs = timedFrames.at(-1)?.t ?? 0;
   const length = Math.round((durationMs * framesPerSecond) / 1000) + 1;
   const frames = Array.from({ length }, (_, frameIndex): PoseFrame => {
     const t = Math.min(durationMs, Math.round((frameIndex * 1000) / framesPerSecond));
     const index = findTimeIndex(timedFrames, t);
     const before = timedFrames[index - 1];
     const after = timedFrames[index];
-    if (after?.timeMs === t) return { t, joints: after.joints };
-    if (!before?.joints || !after?.joints) return { t, joints: null };
-
-    const fraction = (t - before.timeMs) / (after.timeMs - before.timeMs);
-    const [from, to] = [before.joints, after.joints];
-    const joints = createJoints((name) => {
-      const interpolateField = (key: keyof Keypoint): number =>
-        lerp(from[name][key], to[name][key], fraction);
-      return {
-        x: interpolateField('x'),
-        y: interpolateField('y'),
-        z: interpolateField('z'),
-        confidence: interpolateField('confidence'),
-      };
-    });
-    return { t, joints };
+    if (after?.t === t) return { t, joints: after.joints };
+    return before && after ? interpolateFrame(before, after, t) : { t, joints: null };
   });
   return { ...sequence, frames };
 }
@@ -79,10 +130,9 @@ export function resampleSequence(sequence: PoseSequence, framesPerSecond: number
 /** Drops `fraction` of the frames at irregular but repeatable positions. */
 export function dropFrames(sequence: PoseSequence, fraction: number): PoseSequence {
   const goldenRatio = (1 + Math.sqrt(5)) / 2;
-  const frames = sequence.frames.filter(
-    (_, index) => (index * index * goldenRatio) % 1 >= fraction,
+  return editTrackedFrames(sequence, (frame, index) =>
+    (index * index * goldenRatio) % 1 >= fraction ? frame : null,
   );
-  return { ...sequence, frames };
 }
 
 /** Rotates the keypoints about the frame's center, clockwise for a positive angleDeg. */
@@ -111,24 +161,20 @@ export function hideLifter(sequence: PoseSequence, { fromMs, toMs }: TimeSpan): 
 
 /** Plays the sequence `factor` times as slowly, at the 15 fps at which a video is tracked. */
 export function slowSequence(sequence: PoseSequence, factor: number): PoseSequence {
-  const frames = sequence.frames.map(({ t, joints }) => ({ t: t * factor, joints }));
-  return resampleSequence({ ...sequence, frames }, 15);
+  return resampleSequence(sequence, 15, (timeMs) => timeMs * factor);
 }
 
 /** Removes the frames inside the span, and moves the later ones up to one frame after its start. */
 export function removeSpan(sequence: PoseSequence, { fromMs, toMs }: TimeSpan): PoseSequence {
-  const before = sequence.frames.filter(({ t }) => t <= fromMs);
-  const after = sequence.frames.filter(({ t }) => t >= toMs);
-  const offsetMs = (sequence.frames[before.length]?.t ?? 0) - (after[0]?.t ?? 0);
-  const moved = after.map(({ t, joints }) => ({ t: t + offsetMs, joints }));
-  return { ...sequence, frames: [...before, ...moved] };
+  const firstRemovedMs = sequence.frames.find(({ t }) => t > fromMs)?.t ?? 0;
+  const offsetMs = firstRemovedMs - (sequence.frames.find(({ t }) => t >= toMs)?.t ?? 0);
+  return editTrackedFrames(sequence, (frame) => {
+    if (frame.t <= fromMs) return frame;
+    return frame.t >= toMs ? { ...frame, t: frame.t + offsetMs } : null;
+  });
 }
 
 /** Plays `span` at half speed. */
 export function doubleDuration(sequence: PoseSequence, { fromMs, toMs }: TimeSpan): PoseSequence {
-  const frames = sequence.frames.map(({ t, joints }) => ({
-    t: t + clamp(t, fromMs, toMs) - fromMs,
-    joints,
-  }));
-  return resampleSequence({ ...sequence, frames }, 15);
+  return resampleSequence(sequence, 15, (timeMs) => timeMs + clamp(timeMs, fromMs, toMs) - fromMs);
 }

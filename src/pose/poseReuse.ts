@@ -5,7 +5,7 @@ import { measurePatchShift, type PixelPatch, samplePatch } from './pixelPatch';
 import { KEYPOINT_NAMES } from './poseSequence';
 
 /** Three frames at 15 fps, with a margin for jitter. It also bounds the delay of a live cue. */
-const MAX_REUSE_DURATION_MS = 220;
+export const MAX_REUSE_DURATION_MS = 220;
 /** Distance between a patch's samples, in body sizes. A patch then spans a limb and its outline. */
 const PATCH_SPACING = 0.022;
 /**

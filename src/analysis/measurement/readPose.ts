@@ -59,7 +59,7 @@ function readWindow(
 ): PoseReading | null {
   const points = window.map(({ sample, offset, weight }) => {
     const pose = context.getPose(sample);
-    return { pose, offset, weight, value: readValue(pose) };
+    return { pose, offset, weight, value: readValue(pose), isReused: sample.isReused };
   });
   const fit = fitLine(points);
   // A value is not finite when the segment that it is divided by has no length.
@@ -72,8 +72,11 @@ function readWindow(
   const { bodyParts } = getMeasurement(measurementId);
   return {
     value,
-    // A reused pose counts as steady, since the tracker reuses only one that agreed with the last.
-    uncertainty: estimateNoise(points, fit.slope),
+    // A reused pose is interpolated, so it would make the tracking look steadier than it was.
+    uncertainty: estimateNoise(
+      points.filter(({ isReused }) => !isReused),
+      fit.slope,
+    ),
     timeMs: findCrossingMs(points, value),
     originTimeMs: null,
     confidences: bodyParts.map((bodyPart) =>

@@ -169,15 +169,11 @@ function selectHalf(
 ): Half | null {
   const isOuterEndMissing = half === profile.firstPhase ? cycle.isStartMissing : cycle.isEndMissing;
   if (isOuterEndMissing || cycle.isTurnaroundMissing) return null;
-  const allSamples = sliceSpan(cycle.samples, getHalfSpan(profile, cycle, half));
-  // A reused pose is older than its time, so crossings are interpolated between the others.
-  const samples = allSamples.filter(
-    (sample, index) => !sample.isReused || index === 0 || index === allSamples.length - 1,
-  );
+  const samples = sliceSpan(cycle.samples, getHalfSpan(profile, cycle, half));
   const firstSignal = getItem(samples, 0).signal;
   const change = getItem(samples, samples.length - 1).signal - firstSignal;
   const travel = Math.abs(change);
-  if (hasGap(allSamples) || !(travel > cycle.amplitude * MIN_HALF_FRACTION)) return null;
+  if (hasGap(samples) || !(travel > cycle.amplitude * MIN_HALF_FRACTION)) return null;
 
   // A half moves one way, so its largest reversal shows how far the signal can be off.
   const fractions = samples.map((sample) => (sample.signal - firstSignal) / change);

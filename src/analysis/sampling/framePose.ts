@@ -1,8 +1,10 @@
 import { toDegrees } from '@/math/angles';
+import { lerp } from '@/math/interpolation';
 import type { Size } from '@/math/size';
 
 import type { Joints, Keypoint } from '@/pose/poseSequence';
-import type { Point, SidedPose } from './bodyPose';
+import { type BodyPoints, mapBodyParts, type Point, type Side, type SidedPose } from './bodyPose';
+import { interpolatePoint } from './geometry';
 
 export interface FramePose extends SidedPose {
   /** 0° when the lifter faces the camera or away from it, and 90° from the side. */
@@ -47,6 +49,18 @@ export function createFramePose(timeMs: number, joints: Joints, size: Size): Fra
       ankle: toPoint(joints.rightAnkle),
       toe: toPoint(joints.rightToe),
     },
+  };
+}
+
+export function interpolateFramePose(start: FramePose, end: FramePose, timeMs: number): FramePose {
+  const fraction = (timeMs - start.timeMs) / (end.timeMs - start.timeMs);
+  const interpolateSide = (side: Side): BodyPoints =>
+    mapBodyParts((part) => interpolatePoint(start[side][part], end[side][part], fraction));
+  return {
+    timeMs,
+    yawDeg: lerp(start.yawDeg, end.yawDeg, fraction),
+    left: interpolateSide('left'),
+    right: interpolateSide('right'),
   };
 }
 

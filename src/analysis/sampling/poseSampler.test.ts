@@ -4,6 +4,7 @@ import {
   getOppositeName,
   hideLifter,
   mapJoints,
+  resampleSequence,
 } from '@/scripts/evaluate/sequenceTransforms';
 import { createSquatSequence } from '@/test/fixtures/demonstrationSequences';
 import { createRest, editKeypoints, getStartJoints } from '@/test/fixtures/sequenceEdits';
@@ -37,6 +38,49 @@ describe('gaps', () => {
     const span = { fromMs: 2010, toMs: 2150 };
     const collapsed = editKeypoints(squats, /./, () => ({ confidence: 0.2 }), span);
     expect(sampleSquats(collapsed)).toHaveLength(squats.frames.length - 2);
+  });
+});
+
+describe('reused poses', () => {
+  const REUSED_INDICES = [31, 32, 33];
+  const rest = resampleSequence(createRest(squats, 4000), 15);
+  const drifting = mapJoints(rest, (joints, timeMs) =>
+    createJoints((name) => ({ ...joints[name], x: joints[name].x + timeMs / 40_000 })),
+  );
+  const reused = {
+    ...drifting,
+    frames: drifting.frames.map(({ t, joints }, index) => ({
+      t,
+      joints: REUSED_INDICES.includes(index) ? drifting.frames[30].joints : joints,
+    })),
+  };
+  const listHipXs = (sequence) => sampleSquats(sequence).map(({ left }) => left.hip.x);
+
+  test('a steady movement is sampled as if every pose had been inferred', () => {
+    expect(listHipXs(reused)).toEqual(listHipXs(drifting).map((x) => expect.closeTo(x)));
+  });
+
+  test('only their samples are marked', () => {
+    const indices = sampleSquats(reused).flatMap(({ isReused }, index) => (isReused ? index : []));
+    expect(indices).toEqual(REUSED_INDICES);
+  });
+
+  test('they are not interpolated toward a pose after a gap', () => {
+    const hidden = hideLifter(reused, { fromMs: reused.frames[34].t, toMs: 3000 });
+    expect(listHipXs(hidden)[33]).toBe(listHipXs(drifting)[30]);
+  });
+
+  test('those at the end of a recording are sampled', () => {
+    expect(sampleSquats({ ...reused, frames: reused.frames.slice(0, 34) })).toHaveLength(34);
+  });
+
+  test('they are not interpolated toward exchanged sides', () => {
+    const exchanged = mapJoints(reused, (joints, timeMs) =>
+      timeMs === reused.frames[34].t
+        ? createJoints((name) => joints[getOppositeName(name)])
+        : joints,
+    );
+    expect(listHipXs(exchanged)).toEqual(listHipXs(reused));
   });
 });
 

@@ -1,10 +1,11 @@
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import type { Size } from '@/math/size';
 import { computeMedian, computeMedianOfThree } from '@/math/statistics';
+import { MAX_REUSE_DURATION_MS } from '@/pose/poseReuse';
 import { isPoseReused, type PoseFrame, type PoseSequence } from '@/pose/poseSequence';
 import { mapBodyParts, type BodyPoints, type SidedPose } from './bodyPose';
 import { createRollEstimator } from './cameraRoll';
-import { createFramePose, type FramePose } from './framePose';
+import { createFramePose, type FramePose, interpolateFramePose } from './framePose';
 import { createGlitchDetector } from './glitchDetector';
 import { computeBodyScale, createSignalReader } from './repSignal';
 import { createSideAligner } from './sideAligner';
@@ -20,7 +21,7 @@ export interface Sample extends SidedPose {
   signalNoise: number;
   /** The camera's roll as estimated up to this sample; null until the lifter has stood in view. */
   rollDeg: number | null;
-  /** Whether the tracker repeated the pose of a still lifter. It says nothing about noise. */
+  /** Whether the tracker ran no inference, so that the pose is interpolated and has no noise. */
   isReused: boolean;
   /** Whether tracking was lost between the previous sample and this one. */
   isAfterGap: boolean;
@@ -29,9 +30,12 @@ export interface Sample extends SidedPose {
 }
 
 export interface PoseSampler {
-  /** Calls onSample about 15 times per second of video, one sample behind the frames. */
+  /**
+   * Calls onSample about 15 times per second of video, one sample behind the last inferred frame.
+   * A reused frame is interpolated between the inferred ones on either side of it.
+   */
   addFrame(frame: PoseFrame): void;
-  /** Emits the last sample. */
+  /** Emits the remaining samples. */
   flush(): void;
 }
 
@@ -68,7 +72,10 @@ export function createPoseSampler(
   const isGlitch = createGlitchDetector(profile);
   let previous: SampledFrame | null = null;
   let current: SampledFrame | null = null;
-  let lastFrame: PoseFrame | null = null;
+  /** Times of the reused frames since `current`, which wait for the next inferred pose. */
+  let reusedTimesMs: number[] = [];
+  let lastSampledFrame: PoseFrame | undefined;
+  let lastFrameMs = -Infinity;
   let frameIntervalMs = Infinity;
   let dueMs = -Infinity;
 
@@ -97,30 +104,56 @@ export function createPoseSampler(
     });
   }
 
-  function addFrame(frame: PoseFrame): void {
-    const { t, joints } = frame;
-    const previousFrame = lastFrame;
-    lastFrame = frame;
-    if (previousFrame) frameIntervalMs = Math.min(frameIntervalMs, t - previousFrame.t);
-    if (!joints || t < dueMs - EARLY_MARGIN_MS || isGlitch(t, joints)) return;
-    // Keeping to the schedule gives 15 samples a second from 20 or 24 frames too.
-    const isOnSchedule = t > dueMs && t - dueMs < SAMPLE_INTERVAL_MS * 0.6;
-    dueMs = (isOnSchedule ? dueMs : t) + SAMPLE_INTERVAL_MS;
-
-    const pose = createFramePose(t, joints, size);
-    alignSides(pose);
-    const maxIntervalMs = Math.max(MAX_INTERVAL_MS, frameIntervalMs * GAP_FRAME_COUNT);
-    const next = {
-      pose,
-      isReused: previousFrame !== null && isPoseReused(previousFrame, frame),
-      isAfterGap: current !== null && t - current.pose.timeMs > maxIntervalMs,
-    };
+  function advanceSample(next: SampledFrame): void {
     emitSample(next);
     previous = current;
     current = next;
   }
 
-  return { addFrame, flush: () => emitSample(null) };
+  /** Samples reusedTimesMs on the line from `current` to nextPose; null holds `current`. */
+  function resolveReusedFrames(nextPose: FramePose | null): void {
+    if (!current) return;
+    const origin = current.pose;
+    for (const timeMs of reusedTimesMs) {
+      const pose = nextPose
+        ? interpolateFramePose(origin, nextPose, timeMs)
+        : { ...origin, timeMs };
+      advanceSample({ pose, isReused: true, isAfterGap: false });
+    }
+    reusedTimesMs = [];
+  }
+
+  function addFrame(frame: PoseFrame): void {
+    const { t, joints } = frame;
+    frameIntervalMs = Math.min(frameIntervalMs, t - lastFrameMs);
+    lastFrameMs = t;
+    if (!joints || t < dueMs - EARLY_MARGIN_MS || isGlitch(t, joints)) return;
+    // Keeping to the schedule gives 15 samples a second from 20 or 24 frames too.
+    const isOnSchedule = t > dueMs && t - dueMs < SAMPLE_INTERVAL_MS * 0.6;
+    dueMs = (isOnSchedule ? dueMs : t) + SAMPLE_INTERVAL_MS;
+
+    const maxIntervalMs = Math.max(MAX_INTERVAL_MS, frameIntervalMs * GAP_FRAME_COUNT);
+    const isAfterGap = lastSampledFrame !== undefined && t - lastSampledFrame.t > maxIntervalMs;
+    const isReused = isPoseReused(lastSampledFrame, frame);
+    lastSampledFrame = frame;
+    // A longer run is a rest of exact keypoints, which are sampled as they are.
+    const inferredMs = current && !current.isReused ? current.pose.timeMs : -Infinity;
+    if (isReused && t - inferredMs <= MAX_REUSE_DURATION_MS) {
+      reusedTimesMs.push(t);
+      return;
+    }
+    const pose = createFramePose(t, joints, size);
+    alignSides(pose);
+    resolveReusedFrames(isAfterGap ? null : pose);
+    advanceSample({ pose, isReused, isAfterGap });
+  }
+
+  function flush(): void {
+    resolveReusedFrames(null);
+    emitSample(null);
+  }
+
+  return { addFrame, flush };
 }
 
 /** Whether a gap lies among the samples or borders on them. */
