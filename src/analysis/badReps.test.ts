@@ -227,3 +227,18 @@ test.each([-15, 15])(
     ).toEqual([2]);
   },
 );
+
+describe('from 45° with the far knee hidden', () => {
+  const setup = { ...SIDE_SQUAT, cameraAngle: 'oblique' };
+  const squats = createSquatSequence({ ...setup, faults: [{ repIndex: 2, thighAngleDeg: 20 }] });
+  const dimmed = editKeypoints(squats, /leftKnee/, () => ({ confidence: 0.7 }));
+  const sequence = editKeypoints(dimmed, /rightKnee/, () => ({ confidence: 0.1 }));
+
+  test('a shallow rep is flagged on the near thigh', () => {
+    expect(analyzeMetric(sequence, setup, 'depth').flaggedRepIndices).toEqual([2]);
+  });
+
+  test('knee path is not visible', () => {
+    expect(analyzeMetric(sequence, setup, 'kneePath').state).toBe('notVisible');
+  });
+});

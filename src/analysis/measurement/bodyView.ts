@@ -77,14 +77,17 @@ export function createBodyView(
   const getRightWeight = (bodyPart: BodyPart): number => {
     const isArm = ARM_PARTS.includes(bodyPart);
     if (isArm && profile.workingLimb === 'arm') return isRightArmWorking(poses) ? 1 : 0;
-    // Except from the side, one hip, shoulder or leg is far from the midline.
-    if (cameraAngle !== 'side' && !isArm && bodyPart !== 'ear') return 0.5;
     const [left = 0, right = 0] = (['left', 'right'] as const).map((side) =>
       computePercentile(
         poses.map((pose) => pose[side][bodyPart].confidence),
         SIDE_PERCENTILE,
       ),
     );
+    // Except from the side, one hip, shoulder or leg is far from the midline. From 45° the near
+    // knee can hide the far one, and then its thigh is read alone.
+    const isKneeHidden =
+      cameraAngle === 'oblique' && bodyPart === 'knee' && (left + right) / 2 < MIN_CONFIDENCE;
+    if (cameraAngle !== 'side' && !isArm && bodyPart !== 'ear' && !isKneeHidden) return 0.5;
     return Math.min(left, right) >= MIN_CONFIDENCE || left === right ? 0.5 : Number(right > left);
   };
   // From the front, a split stance takes the inward direction for forward.

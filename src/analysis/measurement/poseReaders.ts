@@ -106,6 +106,7 @@ export const POSE_READERS: Record<PoseMeasurementId, PoseReader> = {
   hipElevation: { read: ({ center }) => computeElevationDeg(center.shoulder, center.hip) },
   kneeNarrowing: {
     read: (pose, lengths, _, side) => (100 * computeKneeInset(pose, lengths, side)) / lengths.thigh,
+    isTwoSided: true,
   },
   kneeOffset: {
     read: ({ center, inwardSign }, lengths) =>
