@@ -2,7 +2,12 @@ import { createDemonstrationSet } from '@/dev/figure/demonstrationSet';
 import { projectSet } from '@/dev/figure/projectSet';
 import { getFlaggedMetrics } from '@/scripts/evaluate/clip';
 import { listGapSets } from '@/scripts/evaluate/degradedSets';
-import { mapJoints, rollSequence, slowSequence } from '@/scripts/evaluate/sequenceTransforms';
+import {
+  createJoints,
+  mapJoints,
+  rollSequence,
+  slowSequence,
+} from '@/scripts/evaluate/sequenceTransforms';
 import {
   createExerciseSequence,
   createSquatSequence,
@@ -149,6 +154,20 @@ describe.each([
   test('causes no cue on that metric', () => {
     const withoutFeet = editKeypoints(sequence, /Toe|Ankle/, () => ({ confidence: 0.3 }));
     expect(replayLiveCue(metric === 'depth' ? withoutFeet : sequence, setup)).toBeNull();
+  });
+});
+
+test('a camera that follows the lifter down in one rep makes consistency not visible', () => {
+  const squats = createSquatSequence({ repCount: 3, framesPerSecond: 15 });
+  const { whole } = findRepSpans(squats, SIDE_SQUAT, 2);
+  const standingY = squats.frames[0].joints.leftHip.y;
+  const followed = mapJoints(squats, (joints, timeMs) => {
+    const shift = timeMs < whole.fromMs ? 0 : (joints.leftHip.y - standingY) * 0.35;
+    return createJoints((name) => ({ ...joints[name], y: joints[name].y - shift }));
+  });
+  expect(getMetricResult(analyzeSequence(followed, SIDE_SQUAT), 'consistency')).toMatchObject({
+    state: 'notVisible',
+    reasonCode: 'cameraMovement',
   });
 });
 

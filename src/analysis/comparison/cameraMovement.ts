@@ -1,9 +1,10 @@
 import { getMeasurement, type BodyPart } from '@/exercises/measurements';
+import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { toDegrees } from '@/math/angles';
 import { clamp } from '@/math/clamp';
-import { computeMedian } from '@/math/statistics';
+import { computeMean, computeMedian } from '@/math/statistics';
 import type { MeasuringContext } from '../measurement/measuringContext';
-import type { SidedPose } from '../sampling/bodyPose';
+import { MIN_CONFIDENCE, type SidedPose } from '../sampling/bodyPose';
 import { computeLeanDeg, getMidpoint } from '../sampling/geometry';
 import { hasCameraMoved } from '../segmentation/cameraMotion';
 import type { Cycle } from '../segmentation/cycle';
@@ -19,6 +20,15 @@ export function isExplainedByCamera(
 ): boolean {
   if (repIndices.length === 0 || probe.metric === 'tempo') return false;
 
+  const isMostlyExplained = (effects: readonly number[]): boolean =>
+    repIndices.every(
+      (index) =>
+        Math.abs(effects[index] ?? 0) > computeDeviation(rule, values[index] ?? NaN, reference) / 2,
+    );
+  if (probe.metric === 'consistency' && isMostlyExplained(measureAnchorTravels(profile, cycles))) {
+    return true;
+  }
+
   // From 45° and from the foot end, the values depend on the viewpoint. A standing lifter who steps
   // looks like a moving camera too, and must keep every flag.
   if (profile.alternatingLimb === 'leg') return false;
@@ -32,10 +42,31 @@ export function isExplainedByCamera(
   );
   const unitsPerDeg =
     getMeasurement(probe.measurementId).unit === 'degree' ? 1 : 100 / toDegrees(1);
-  return repIndices.every((index) => {
-    const rollEffect = Math.abs(rollsDeg[index] ?? 0) * unitsPerDeg;
-    return rollEffect > computeDeviation(rule, values[index] ?? NaN, reference) / 2;
+  return isMostlyExplained(rollsDeg.map((rollDeg) => rollDeg * unitsPerDeg));
+}
+
+/**
+ * How much further than in the typical rep the anchor rose or sank, as a percentage of the typical
+ * travel. Planted feet or hands do so only when the camera follows the lifter, which changes the
+ * travel of a signal without an origin.
+ */
+function measureAnchorTravels(
+  { signal, anchor }: AnalysisProfile,
+  cycles: readonly Cycle[],
+): number[] {
+  if (signal.origin) return [];
+  const travels = cycles.map(({ start, turnaround }) => {
+    const sideTravels = (['left', 'right'] as const).flatMap((side) => {
+      const [from, to] = [start[side][anchor], turnaround[side][anchor]];
+      return Math.min(from.confidence, to.confidence) < MIN_CONFIDENCE ? [] : to.y - from.y;
+    });
+    return sideTravels.length > 0 ? computeMean(sideTravels) : null;
   });
+  const typicalTravel = computeMedian(travels.filter((travel) => travel !== null));
+  const amplitude = computeMedian(cycles.map((cycle) => cycle.amplitude));
+  return travels.map((travel) =>
+    travel === null ? 0 : (100 * (travel - typicalTravel)) / amplitude,
+  );
 }
 
 /** The rotation, against the reps outside repIndices, that legs and trunk share. Posture bends them apart. */
