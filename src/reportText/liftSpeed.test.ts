@@ -24,6 +24,12 @@ test('a slower rep that took no longer is not given with its time', () => {
   expect(summarizeLiftSpeed(report).detail).toBe('A typical lift took 1.0 s.');
 });
 
+test('a slightly slower rep that took twice as long is not given with its time', () => {
+  const report = createSpeedReport([100, 74, 100]);
+  report.reps[1].liftingTimeMs = 2000;
+  expect(summarizeLiftSpeed(report).detail).toBe('A typical lift took 1.0 s.');
+});
+
 test('one timed rep gives no summary', () => {
   expect(summarizeLiftSpeed(createSpeedReport([100, null]))).toBeNull();
 });

@@ -10,6 +10,9 @@ import { capitalizeText, composeText, emphasize, type RichText } from './richTex
 /** Smaller differences are within the error of the speeds, so no rep is named. */
 const MAX_EVEN_SLOWDOWN_PERCENT = 10;
 
+/** Rounding two short lifts to tenths of a second moves their ratio by up to about this. */
+const MAX_TIME_MISMATCH_PERCENT = 15;
+
 export interface LiftSpeedSummary {
   fastestRepIndex: number;
   /** Null when the speeds were even. */
@@ -21,11 +24,12 @@ export interface LiftSpeedSummary {
   detail: string;
 }
 
-/** A slower rep can take no longer when it is also shorter, so its time would seem to contradict. */
+/** The slower rep may also be shorter or longer. Its time is left out where it would seem to contradict. */
 function formatLiftingTimes(
   reps: Rep[],
   fastestIndex: number,
   slowestIndex: number | null,
+  slowdownPercent: number,
 ): string {
   const seconds = reps.map(
     ({ liftingTimeMs }) => liftingTimeMs && roundValue(liftingTimeMs / 1000, 'second'),
@@ -35,7 +39,9 @@ function formatLiftingTimes(
     slowestIndex !== null &&
     fastestSeconds &&
     slowestSeconds &&
-    slowestSeconds > fastestSeconds
+    slowestSeconds > fastestSeconds &&
+    Math.abs(100 * (1 - fastestSeconds / slowestSeconds) - slowdownPercent) <=
+      MAX_TIME_MISMATCH_PERCENT
   ) {
     return `The lift took ${formatValue(fastestSeconds, 'second')} on rep ${fastestIndex + 1} and ${formatValue(slowestSeconds, 'second')} on rep ${slowestIndex + 1}.`;
   }
@@ -68,6 +74,6 @@ export function summarizeLiftSpeed({ reps }: SetReport): LiftSpeedSummary | null
     text: isEven
       ? evenText
       : composeText`Rep ${slowest.repIndex + 1} was ${emphasize(`${amount} slower`)} than your fastest`,
-    detail: `${formatLiftingTimes(reps, fastest.repIndex, isEven ? null : slowest.repIndex)}${unmeasuredIndices.length > 0 ? omission : ''}`,
+    detail: `${formatLiftingTimes(reps, fastest.repIndex, isEven ? null : slowest.repIndex, slowdownPercent)}${unmeasuredIndices.length > 0 ? omission : ''}`,
   };
 }
