@@ -82,6 +82,8 @@ export interface MetricResult {
   tolerance: number;
   femurAllowance: number;
   noiseAllowance: number;
+  /** Tempo only: a difference of up to this many seconds is within the tolerance too. */
+  minDifference?: number;
   /** Distance of worstValue from bestValue in the unit of tolerance, for meters and charts. */
   deviation: number | null;
   /** Null unless state is ok. */

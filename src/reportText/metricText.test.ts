@@ -118,6 +118,16 @@ test('the note says why a tolerance is wider, and which reps are left out', () =
     overrides: { trunk: { tolerance: 14, femurAllowance: 5, noiseAllowance: 1 } },
   });
   expect(formatMetricNote(getMetricResult(report, 'trunk'))).toBe(
-    'Tolerance 14°, with 5° for your longer femur and 1° for unsteady tracking. Rep 2 could not be measured.',
+    'Tolerance 14°, with 5° for your longer femur and 1° for tracking noise. Rep 2 could not be measured.',
+  );
+});
+
+test('the note of tempo gives its tolerance in seconds too', () => {
+  const { metrics } = createReport({
+    values: { tempo: [1.5, 1.9, 1.5] },
+    overrides: { tempo: { minDifference: 0.5 } },
+  });
+  expect(formatMetricNote(metrics.find(({ metric }) => metric === 'tempo'))).toBe(
+    'Tolerance 25% of the lowering time, and at least 0.5 s.',
   );
 });

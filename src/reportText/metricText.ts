@@ -130,16 +130,17 @@ export function formatMetricValues(result: MetricResult): string | null {
 
 /** Returns "Tolerance 13°, with 5° for your longer femur." */
 function formatToleranceNote(result: MetricResult): string {
-  const { tolerance, femurAllowance, noiseAllowance, unit } = result;
+  const { tolerance, femurAllowance, noiseAllowance, minDifference, unit } = result;
   const allowances = [
     femurAllowance > 0 && `${formatTolerance(femurAllowance, unit)} for your longer femur`,
-    noiseAllowance > 0 && `${formatTolerance(noiseAllowance, unit)} for unsteady tracking`,
+    noiseAllowance > 0 && `${formatTolerance(noiseAllowance, unit)} for tracking noise`,
   ].filter((allowance) => allowance !== false);
   const basis = { tempo: ' of the lowering time', consistency: ' of variation' } as const;
   const suffix =
     result.metric === 'tempo' || result.metric === 'consistency' ? basis[result.metric] : '';
   const detail = allowances.length > 0 ? `, with ${allowances.join(' and ')}` : '';
-  return `Tolerance ${formatTolerance(tolerance, unit)}${suffix}${detail}.`;
+  const minimum = minDifference ? `, and at least ${formatValue(minDifference, unit)}` : '';
+  return `Tolerance ${formatTolerance(tolerance, unit)}${suffix}${detail}${minimum}.`;
 }
 
 /** Returns what 0 means, the tolerance used and the reps left out; null unless the metric compared reps. */

@@ -1,5 +1,5 @@
 import { createSeries, TEMPO } from '@/test/fixtures/series';
-import { computeReference, isVisible } from './comparedSeries';
+import { computeReference, findOutliers, isVisible } from './comparedSeries';
 
 describe('computeReference', () => {
   test('is the median', () => {
@@ -25,10 +25,20 @@ describe('computeReference', () => {
 
 describe('an uncertain reading', () => {
   const createUncertainSeries = (uncertainty) =>
-    createSeries([30, 30, 30], { uncertainties: [0, uncertainty, 0] });
+    createSeries([30, 40, 30], { uncertainties: [0, uncertainty, 0] });
 
-  test('leaves the tolerance alone while three times its uncertainty is within it', () => {
-    expect(createUncertainSeries(2.6).rule.tolerance).toBe(8);
+  test('leaves the tolerance alone when its uncertainty rounds to 0', () => {
+    expect(createUncertainSeries(0.4).rule.tolerance).toBe(8);
+  });
+
+  test('must be beyond the default tolerance by more than its uncertainty', () => {
+    expect(createUncertainSeries(2).rule.tolerance).toBe(10);
+  });
+
+  test('near the reference does not excuse a steady reading of a bad rep', () => {
+    expect(findOutliers(createSeries([30, 31, 30, 40], { uncertainties: [0, 4, 0, 0] }))).toEqual([
+      3,
+    ]);
   });
 
   test('widens the tolerance to three times its uncertainty', () => {

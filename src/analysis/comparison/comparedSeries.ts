@@ -1,5 +1,6 @@
 import { getMeasurement } from '@/exercises/measurements';
 import type { FaultDirection } from '@/exercises/profiles/profile';
+import { getItem } from '@/math/arrays';
 import { computeMedian } from '@/math/statistics';
 import { getDefaultTolerance, type Series } from '../measurement/series';
 import { computeExcess, judgeValue, type FlagRule } from './flagRule';
@@ -25,26 +26,33 @@ export function prepareSeries(series: Series, femurAllowance = 0): ComparedSerie
   const { measurementId, faultDirection, side } = series.probe;
   const { unit } = getMeasurement(measurementId);
   const defaultTolerance = getDefaultTolerance(series.probe);
-  const typicalValue = computeMedian(series.readings.flatMap((reading) => reading?.value ?? []));
-  const minFlaggedDifference = Math.max(
-    unit === 'second' ? (typicalValue * defaultTolerance) / 100 : defaultTolerance,
-    series.minDifference ?? 0,
-  );
-  // A few samples can look steady by chance, so no reading is more certain than the typical one.
-  const typicalUncertainty = computeMedian(
-    series.readings.flatMap((reading) => reading?.uncertainty ?? []),
-  );
-  const widenings = series.readings.map((reading) =>
-    reading
-      ? (UNCERTAINTY_FACTOR * Math.max(reading.uncertainty, typicalUncertainty)) /
-        minFlaggedDifference
-      : Infinity,
-  );
+  const { typicalNoise, noises } = measureRelativeNoise(series);
   const readings = series.readings.map((reading, index) =>
-    (widenings[index] ?? Infinity) <= MAX_WIDENING ? reading : null,
+    UNCERTAINTY_FACTOR * getItem(noises, index) <= MAX_WIDENING ? reading : null,
   );
-  const widening = Math.max(1, ...widenings.filter((_, index) => readings[index]));
   const values = readings.map((reading) => reading && roundValue(reading.value, unit));
+  const reference = roundValue(computeReference(values, faultDirection), unit);
+  const rule = {
+    measurementId,
+    faultDirection,
+    side,
+    tolerance: defaultTolerance + femurAllowance,
+  };
+
+  // Noise in a rep that is near the reference anyway must not excuse a steadily tracked bad rep.
+  const noise = Math.max(
+    readings.some(Boolean) ? typicalNoise : 0,
+    ...findFlaggedReps({ rule, values }, [reference]).map((index) => getItem(noises, index)),
+  );
+  const widening = Math.max(1, UNCERTAINTY_FACTOR * noise);
+  // The second term keeps a difference that is beyond the default by less than its noise unflagged.
+  const widenedTolerance = Math.max(
+    Math.floor(defaultTolerance * widening),
+    Math.min(
+      Math.round(defaultTolerance * (1 + noise)),
+      Math.floor(defaultTolerance * MAX_WIDENING),
+    ),
+  );
   return {
     ...series,
     readings,
@@ -52,19 +60,35 @@ export function prepareSeries(series: Series, femurAllowance = 0): ComparedSerie
       series.hasRejectedReading ||
       series.readings.some((reading, index) => reading !== readings[index]),
     values,
-    reference: roundValue(computeReference(values, faultDirection), unit),
+    reference,
     rule: {
-      measurementId,
-      faultDirection,
-      side,
-      tolerance: Math.max(
-        defaultTolerance + femurAllowance,
-        Math.floor(defaultTolerance * widening),
-      ),
+      ...rule,
+      tolerance: Math.max(rule.tolerance, widenedTolerance),
       minDifference: (series.minDifference ?? 0) * widening,
     },
     femurAllowance,
   };
+}
+
+/** Uncertainties as fractions of the smallest difference that can be flagged. */
+function measureRelativeNoise({ probe, readings, minDifference = 0 }: Series): {
+  typicalNoise: number;
+  noises: number[];
+} {
+  const measured = readings.filter((reading) => reading !== null);
+  const tolerance = getDefaultTolerance(probe);
+  const isDuration = getMeasurement(probe.measurementId).unit === 'second';
+  const minFlaggedDifference = Math.max(
+    isDuration ? (computeMedian(measured.map(({ value }) => value)) * tolerance) / 100 : tolerance,
+    minDifference,
+  );
+  const typicalNoise =
+    computeMedian(measured.map(({ uncertainty }) => uncertainty)) / minFlaggedDifference;
+  // A few samples can look steady by chance, so no reading is more certain than the typical one.
+  const noises = readings.map((reading) =>
+    Math.max(typicalNoise, (reading?.uncertainty ?? 0) / minFlaggedDifference),
+  );
+  return { typicalNoise, noises };
 }
 
 /** The median, unless the two opening reps were both better: then the set drifted away from them. */
@@ -93,7 +117,10 @@ export function isVisible(series: ComparedSeries): boolean {
 }
 
 /** The reps that are flagged against every one of `bases`. */
-export function findFlaggedReps({ rule, values }: ComparedSeries, bases: number[]): number[] {
+export function findFlaggedReps(
+  { rule, values }: Pick<ComparedSeries, 'rule' | 'values'>,
+  bases: number[],
+): number[] {
   return values.flatMap((value, index) =>
     value !== null && judgeValue(rule, value, bases) === 'flagged' ? index : [],
   );

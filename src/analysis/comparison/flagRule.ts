@@ -36,8 +36,7 @@ export function judgeValue(rule: FlagRule, value: number, bases: readonly number
   if (bases.some((base) => computeDeviation(rule, value, base) <= rule.tolerance)) return 'matched';
   // Sway and the camera's yaw move one knee by about a tolerance, and cancel in the mean of both.
   if (isFaultOnlyNearZero && value < (rule.side ? 0 : -tolerance)) return 'kneesOutsideFeet';
-  const minDifference = roundValue(rule.minDifference ?? 0, unit);
   const isSmall = (base: number): boolean =>
-    roundValue(Math.abs(value - base), unit) <= minDifference;
+    roundValue(Math.abs(value - base), unit) <= (rule.minDifference ?? 0);
   return bases.some(isSmall) ? 'smallDifference' : 'flagged';
 }

@@ -82,6 +82,9 @@ function createMeasuredResult(profile: AnalysisProfile, series: ComparedSeries):
     tolerance: rule.tolerance,
     femurAllowance,
     noiseAllowance: rule.tolerance - getDefaultTolerance(probe) - femurAllowance,
+    ...(probe.metric === 'tempo' && {
+      minDifference: Math.floor((rule.minDifference ?? 0) * 10) / 10,
+    }),
     repValues: series.values,
     repTimesMs: readings.map((reading) => reading?.timeMs ?? null),
     repOriginTimesMs: readings.map((reading) => reading?.originTimeMs ?? null),

@@ -50,11 +50,8 @@ const MIN_HALF_FRACTION = 0.75;
 /** A smaller difference between lowering times is a few frames of a quick rep. */
 const MIN_TEMPO_DIFFERENCE_SEC = 0.3;
 
-/**
- * Slow motion stretches every difference, and cannot be told from a slow set. So a difference must
- * also exceed this fraction of the time that a typical rep moves for, which stretches with it.
- */
-const MIN_TEMPO_DIFFERENCE_FRACTION = 0.25;
+/** A lowering in under this fraction of the typical time is a dropped weight, at any pace. */
+const MAX_DROP_FRACTION = 0.6;
 
 /** A smaller standard deviation of travel, in trunk lengths, is a few pixels of a short range. */
 const MIN_TRAVEL_DEVIATION = 0.1;
@@ -101,7 +98,10 @@ export function measureSignalSeries(
       readings: loweringTimes,
       hasRejectedReading,
       hiddenBodyPart,
-      minDifference: computeMinTempoDifferenceSec(loweringTimes, lifts),
+      minDifference: computeMinTempoDifferenceSec(
+        loweringTimes,
+        lifts.filter((_, index) => !reps[index]?.isPartial),
+      ),
     },
     consistency: {
       probe: RANGE_PROBE,
@@ -120,14 +120,20 @@ export function measureSignalSeries(
   };
 }
 
+/**
+ * Slow motion stretches every difference, and cannot be told from a slow set. So the minimum holds
+ * per second of a rep's movement, which stretches with it. The quickest lift leaves out grinding.
+ */
 function computeMinTempoDifferenceSec(
   loweringTimes: readonly (Reading | null)[],
-  lifts: readonly (Lift | null)[],
+  fullLifts: readonly (Lift | null)[],
 ): number {
-  const loweringSec = computeMedian(loweringTimes.flatMap((reading) => reading?.value ?? []));
-  const liftingSec = computeMedian(lifts.flatMap((lift) => lift?.durationMs ?? [])) / 1000;
-  const movingSec = (loweringSec || 0) + (liftingSec || 0);
-  return Math.max(MIN_TEMPO_DIFFERENCE_SEC, movingSec * MIN_TEMPO_DIFFERENCE_FRACTION);
+  const loweringsSec = loweringTimes.flatMap((reading) => reading?.value ?? []);
+  const liftsSec = fullLifts.flatMap((lift) => (lift ? lift.durationMs / 1000 : []));
+  const typicalSec = computeMedian(loweringsSec) || 0;
+  const isDropped = Math.min(...loweringsSec) < typicalSec * MAX_DROP_FRACTION;
+  const movingSec = typicalSec + (liftsSec.length > 0 ? Math.min(...liftsSec) : 0);
+  return MIN_TEMPO_DIFFERENCE_SEC * (isDropped ? 1 : Math.max(1, movingSec));
 }
 
 function listEnds(profile: AnalysisProfile, cycle: Cycle): Sample[][] {

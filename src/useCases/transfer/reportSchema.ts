@@ -100,6 +100,7 @@ const metricResultSchema = baseMetricResultSchema.merge({
   flaggedRepIndices: type('number.integer >= 0').array(),
   femurAllowance: 'number',
   noiseAllowance: 'number',
+  'minDifference?': 'number',
   exemption: type.enumerated(...EXEMPTIONS, null),
 });
 
