@@ -37,6 +37,13 @@ describe('selectMetricSeries selects', () => {
     expect(selectFirstSeries(seriesList)).toEqual(seriesList[1]);
   });
 
+  test('a series that is not visible, when only half of the checkpoints are', () => {
+    const hidden = createSeries([30, 30, 30], { uncertainties: [9, 9, 9] });
+    expect(selectFirstSeries([createSeries([30, 30, 30], { liftedFraction: 0.2 }), hidden])).toBe(
+      hidden,
+    );
+  });
+
   test('without a flag, the metric’s own measurement', () => {
     const seriesList = [
       createSeries([0, 1, 1], { metric: 'symmetry', measurementId: 'wristTilt' }),

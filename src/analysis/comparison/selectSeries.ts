@@ -32,7 +32,7 @@ function listVisibleSeries(candidates: readonly ComparedSeries[]): ComparedSerie
     const siblings = candidates.filter(
       (other) => other.probe.measurementId === probe.measurementId,
     );
-    return siblings.filter(isVisible).length >= siblings.length / 2;
+    return siblings.filter(isVisible).length > siblings.length / 2;
   });
 }
 
