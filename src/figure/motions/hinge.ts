@@ -4,7 +4,14 @@ import { lerp, smoothstep } from '@/math/interpolation';
 import { addScaledVector, createVector, X_AXIS, Y_AXIS, type Vector3 } from '@/math/vector';
 import type { Deviation } from '../deviation';
 import { createBarbell, createPad, createPost, PLATE, type Pad } from '../equipment';
-import { assembleSkeleton, createTorso, getRemainingSpan, mapSides, solveArm } from '../kinematics';
+import {
+  assembleSkeleton,
+  createTorso,
+  getRemainingSpan,
+  mapSides,
+  solveArm,
+  type Leg,
+} from '../kinematics';
 import {
   ARM_LENGTH,
   GRIP_DISTANCE,
@@ -41,17 +48,28 @@ const SUMO_STYLE: HingeStyle = {
 const SUMO_LOCKOUT_KNEE_X = 0.25;
 
 const LOCKOUT = { shinLeanDeg: 2, thighLeanDeg: 0, leanDeg: -1 };
-const ROMANIAN_BOTTOM = { shinLeanDeg: -2, thighLeanDeg: -30, leanDeg: 72, neckDeg: -14 };
+const ROMANIAN_BOTTOM = { shinLeanDeg: 0, thighLeanDeg: -35, leanDeg: 70, neckDeg: -14 };
 /** Fraction of a depth deviation that is applied to the trunk; the thighs get the remainder. */
 const TRUNK_FLEXION_FRACTION = 0.75;
-const BAR_Z = NARROW_STANCE.ankleZ + 0.125;
+/** Distance from the axis of the leg to that of a bar which touches it, in meters. */
+const BAR_CLEARANCES = { shin: 0.075, thigh: 0.118 };
+/** Fraction of the shoulders' lead over the legs by which the bar hangs away from them. */
+const BAR_DRIFT_FRACTION = 0.15;
 const ARM_REACH = ARM_LENGTH - 0.001;
+
+/** The z of a bar that touches the front of `leg` at height barY. */
+function getContactZ({ ankle, knee }: Leg, pelvis: Vector3, barY: number): number {
+  const end = barY > knee.y ? pelvis : ankle;
+  const legZ = lerp(knee.z, end.z, Math.min(1, (barY - knee.y) / (end.y - knee.y)));
+  const { shin, thigh } = BAR_CLEARANCES;
+  return legZ + lerp(shin, thigh, smoothstep(knee.y, knee.y + 0.2, barY));
+}
 
 function solveHinge(style: HingeStyle, angles: HingeAngles): HingePose {
   const { legs, pelvis } = solveStance(style, angles);
   const torso = createTorso({ ...angles, pelvis });
-  // The bar moves forward when the shoulders are in front of BAR_Z.
-  const barZ = BAR_Z + 0.3 * Math.max(0, torso.chest.z - BAR_Z);
+  const contactZ = getContactZ(legs.left, pelvis, torso.chest.y - ARM_REACH - GRIP_DISTANCE);
+  const barZ = contactZ + BAR_DRIFT_FRACTION * Math.max(0, torso.chest.z - contactZ);
   const horizontalSpan = Math.hypot(style.gripX - HALF_WIDTHS.shoulder, barZ - torso.chest.z);
   const barY = torso.chest.y - getRemainingSpan(ARM_REACH, horizontalSpan) - GRIP_DISTANCE;
   const barCenter = createVector(0, barY, barZ);
@@ -117,21 +135,26 @@ function createStands(): Pad[] {
 
 const STANDS = createStands();
 
-/** How the hips rise first: the thighs turn by thighDeg while the bar stays where it is. */
-interface EarlyRise {
-  thighDeg: number;
-  peakProgress: number;
-  fadeProgress: number;
+interface PullPath {
+  /** Above 1, the trunk keeps its lean at first while the knees straighten. */
+  leanExponent: number;
+  /** When the hips rise first, the thighs are thighDeg ahead of those of a clean rep. */
+  earlyRise: { thighDeg: number; peakProgress: number; fadeProgress: number };
 }
 
-const KNEE_HEIGHT_RISE: EarlyRise = { thighDeg: 40, peakProgress: 0.3, fadeProgress: 0.35 };
-const FLOOR_RISE: EarlyRise = { thighDeg: 19, peakProgress: 0.08, fadeProgress: 0.08 };
-const SUMO_RISE: EarlyRise = { ...FLOOR_RISE, thighDeg: 21 };
+const KNEE_HEIGHT_PATH: PullPath = {
+  leanExponent: 1,
+  earlyRise: { thighDeg: 25, peakProgress: 0.3, fadeProgress: 0.35 },
+};
+const FLOOR_PATH: PullPath = {
+  leanExponent: 1.6,
+  earlyRise: { thighDeg: 16, peakProgress: 0.2, fadeProgress: 0.25 },
+};
 
 /** The angles of a pull from start to LOCKOUT. */
 function getPullAngles(
   start: HingeAngles,
-  earlyRise: EarlyRise,
+  { leanExponent, earlyRise }: PullPath,
   moment: RepMoment,
   deviation: Required<Deviation>,
 ): HingeAngles {
@@ -145,17 +168,13 @@ function getPullAngles(
       ? smoothstep(0, earlyRise.peakProgress, progress) *
         (1 - smoothstep(earlyRise.fadeProgress, 1, progress))
       : 0;
-  // The shins are upright before the bar passes the knees.
-  const shinLeanDeg = lerp(start.shinLeanDeg, LOCKOUT.shinLeanDeg, smoothstep(0, 0.4, progress));
+  // The knees move back as the bar rises to them.
+  const shinLeanDeg = lerp(start.shinLeanDeg, LOCKOUT.shinLeanDeg, smoothstep(0, 0.6, progress));
   return {
     shinLeanDeg: lerp(shinLeanDeg, -8, hipRise),
-    thighLeanDeg: lerp(
-      lerp(start.thighLeanDeg, topThighDeg, progress),
-      start.thighLeanDeg + earlyRise.thighDeg,
-      hipRise,
-    ),
+    thighLeanDeg: lerp(start.thighLeanDeg, topThighDeg, progress) + earlyRise.thighDeg * hipRise,
     leanDeg: lerp(
-      lerp(start.leanDeg, topLeanDeg, progress),
+      lerp(start.leanDeg, topLeanDeg, progress ** leanExponent),
       start.leanDeg + deviation.trunk,
       hipRise,
     ),
@@ -168,7 +187,7 @@ function getPullAngles(
 export function getHalfDeadliftPose(moment: RepMoment, deviation: Required<Deviation>): FigurePose {
   const pose = solveHinge(
     CONVENTIONAL_STYLE,
-    getPullAngles(KNEE_HEIGHT_START, KNEE_HEIGHT_RISE, moment, deviation),
+    getPullAngles(KNEE_HEIGHT_START, KNEE_HEIGHT_PATH, moment, deviation),
   );
   return { ...pose, equipment: [...STANDS, ...pose.equipment] };
 }
@@ -176,7 +195,7 @@ export function getHalfDeadliftPose(moment: RepMoment, deviation: Required<Devia
 export function getDeadliftPose(moment: RepMoment, deviation: Required<Deviation>): FigurePose {
   return solveHinge(
     CONVENTIONAL_STYLE,
-    getPullAngles(CONVENTIONAL_START, FLOOR_RISE, moment, deviation),
+    getPullAngles(CONVENTIONAL_START, FLOOR_PATH, moment, deviation),
   );
 }
 
@@ -184,7 +203,7 @@ export function getSumoDeadliftPose(moment: RepMoment, deviation: Required<Devia
   const kneeX = lerp(SUMO_STYLE.kneeX, SUMO_LOCKOUT_KNEE_X, moment.progress);
   return solveHinge(
     { ...SUMO_STYLE, kneeX },
-    getPullAngles(SUMO_START, SUMO_RISE, moment, deviation),
+    getPullAngles(SUMO_START, FLOOR_PATH, moment, deviation),
   );
 }
 

@@ -4,7 +4,14 @@ import { sinDeg } from '@/math/angles';
 import { lerp, smoothstep } from '@/math/interpolation';
 import { addScaledVector, addVectors, createVector, scaleVector, Z_AXIS } from '@/math/vector';
 import type { Deviation } from '../deviation';
-import { BENCH_HEIGHT, createBarbell, createBench, createDumbbell } from '../equipment';
+import {
+  BENCH_HEIGHT,
+  createBarbell,
+  createBench,
+  createDumbbell,
+  createPad,
+  type Pad,
+} from '../equipment';
 import {
   assembleSkeleton,
   createFoot,
@@ -65,7 +72,12 @@ const SPLIT_STYLE: SquatStyle = {
 const BAR_GRIP_X = 0.41;
 const FRONT_RACK_GRIP_X = 0.27;
 /** The box's top is under the hips at the bottom of a clean rep. */
-const BOX = createBench(-0.52, -0.2, 0, 0.36);
+const BOX_HEIGHT = 0.36;
+const BOX: Pad = {
+  ...createPad(createVector(0, BOX_HEIGHT, -0.52), createVector(0, BOX_HEIGHT, -0.17), []),
+  width: 0.4,
+  thickness: BOX_HEIGHT,
+};
 
 /** Builds the body upward from the left foot. */
 function solveSquat(
@@ -149,10 +161,9 @@ export function getFrontSquatPose(moment: RepMoment, deviation: Required<Deviati
   const palms = mapSides((_, sign) =>
     addScaledVector(barCenter, shoulderAxis, sign * FRONT_RACK_GRIP_X),
   );
-  const wristOffset = addScaledVector(scaleVector(up, 0.035), forward, 0.04);
-  const elbowPole = addScaledVector(forward, up, -0.8);
+  const wristOffset = addScaledVector(scaleVector(up, 0.055), forward, 0.01);
   const arms = mapSides((side) =>
-    solveArm(torso.shoulders[side], addVectors(palms[side], wristOffset), elbowPole),
+    solveArm(torso.shoulders[side], addVectors(palms[side], wristOffset), forward),
   );
   return {
     joints: assembleSkeleton(torso, { left: leftLeg, right: mirrorLeg(leftLeg) }, arms),
@@ -164,17 +175,18 @@ export function getFrontSquatPose(moment: RepMoment, deviation: Required<Deviati
 export function getGobletSquatPose(moment: RepMoment, deviation: Required<Deviation>): FigurePose {
   const { torso, leftLeg } = solveSquat(FRONT_LOADED_STYLE, moment, deviation);
   const { chest, up, forward, shoulderAxis } = torso;
-  const center = addScaledVector(addScaledVector(chest, up, -0.1), forward, 0.2);
+  // The hands cup the upper head of the dumbbell.
+  const cup = addScaledVector(addScaledVector(chest, up, -0.1), forward, 0.2);
   const arms = mapSides((side, sign) =>
     solveArm(
       torso.shoulders[side],
-      addScaledVector(center, shoulderAxis, sign * 0.075),
+      addScaledVector(cup, shoulderAxis, sign * 0.075),
       addScaledVector(scaleVector(up, -1), shoulderAxis, sign * 0.15),
     ),
   );
   return {
     joints: assembleSkeleton(torso, { left: leftLeg, right: mirrorLeg(leftLeg) }, arms),
-    equipment: [createDumbbell(center, up)],
+    equipment: [createDumbbell(addScaledVector(cup, up, -0.05), up)],
   };
 }
 
