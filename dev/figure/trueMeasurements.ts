@@ -41,7 +41,7 @@ export function measureSkeleton(joints: Skeleton, start: Skeleton = joints): Tru
     shoulderExtension: getLeanDeg(elbow, joints.rightShoulder) - trunkLean,
     pullDistance: handHeight,
     pressHeight: handHeight,
-    curlHeight: handHeight,
+    curlAngle: getLeanDeg(elbow, joints.rightWrist) - getLeanDeg(elbow, joints.rightShoulder),
     kneeBend: getLeanDeg(ankle, knee) - getLeanDeg(knee, hip),
     trunkLean,
     bodyLineAngle: getLeanDeg(ankle, hip) - trunkLean,

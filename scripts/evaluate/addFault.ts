@@ -32,7 +32,7 @@ const POSSIBLE_RANGES: Partial<Record<PoseMeasurementId, readonly [number, numbe
   pullDistance: [-50, 70],
   // The hands stay clear of where the lift starts.
   pressHeight: [35, 110],
-  curlHeight: [-75, 60],
+  curlAngle: [20, 135],
   // The knees touch.
   kneeNarrowing: [-60, 30],
 };
@@ -58,7 +58,8 @@ function getFaultAmount({ measurementId, faultDirection }: MetricDefinition, siz
 }
 
 function isAddedAtStart({ firstPhase }: AnalysisProfile, { phase }: MetricDefinition): boolean {
-  return phase === 'start' || (phase === 'earlyConcentric' && firstPhase === 'concentric');
+  const isEarlyLift = phase === 'earlyConcentric' && firstPhase === 'concentric';
+  return phase === 'leadIn' || phase === 'start' || isEarlyLift;
 }
 
 /**

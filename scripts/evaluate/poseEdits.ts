@@ -97,8 +97,11 @@ export const POSE_EDITS: Partial<Record<PoseMeasurementId, PoseEdit>> = {
   },
   pullDistance: shortenPull,
   pressHeight: raiseHands,
-  curlHeight: (points, percent, { lengths: { arm } }) =>
-    shiftPoints(selectPoints(points, /Wrist/), 0, (arm * percent) / 100),
+  curlAngle: (points, angleDeg) => {
+    for (const side of SIDES) {
+      rotatePoints([points[`${side}Wrist`]], points[`${side}Elbow`], angleDeg);
+    }
+  },
   kneeBend: (points, angleDeg) => {
     for (const side of SIDES) {
       rotatePoints([points[`${side}Ankle`], points[`${side}Toe`]], points[`${side}Knee`], angleDeg);

@@ -70,7 +70,7 @@ describe.each([
 });
 
 test.each([2, 3])('a short curl is flagged on either arm (rep index %i)', (repIndex) => {
-  const faults = [{ repIndex, deviation: { depth: -35 } }];
+  const faults = [{ repIndex, deviation: { depth: 45 } }];
   const options = { profileId: 'biceps-curl', cameraAngle: 'oblique', faults };
   const { report } = analyzeEditedSet(options, alternateArms);
   expect(getMetricResult(report, 'depth').flaggedRepIndices).toEqual([repIndex]);

@@ -59,5 +59,7 @@ export function getMetricMeasurementId(
 export function getMetricCue(profile: AnalysisProfile, metric: Metric): string | null {
   const fault = profile.faults.find((candidate) => candidate.metric === metric);
   const measurementId = getMetricMeasurementId(profile, metric);
-  return fault?.cue ?? (measurementId && getMeasurement(measurementId).cue);
+  const definition =
+    metric === 'tempo' || metric === 'consistency' ? null : profile.metrics[metric];
+  return fault?.cue ?? definition?.cue ?? (measurementId && getMeasurement(measurementId).cue);
 }

@@ -47,13 +47,6 @@ const KNEE_TRAVEL = {
   isFaultOnlyNearZero: true,
   wording: MORE_OR_LESS,
 } as const;
-const HAND_HEIGHT = {
-  name: 'hand height',
-  unit: 'percent',
-  plane: 'vertical',
-  bodyParts: ['shoulder', 'elbow', 'wrist'],
-  wording: HIGHER_OR_LOWER,
-} as const;
 const SAGITTAL_ANGLE = { unit: 'degree', plane: 'sagittal' } as const;
 const TILT = { unit: 'degree', plane: 'frontal', tolerance: 6, wording: MORE_OR_LESS } as const;
 
@@ -100,9 +93,25 @@ const MEASUREMENTS = {
     cue: 'Finish the pull',
     wording: MORE_OR_LESS,
   },
-  pressHeight: { ...HAND_HEIGHT, tolerance: 10, cue: 'Lock it out' },
-  // The top of a curl has no lockout, and moves with the elbow.
-  curlHeight: { ...HAND_HEIGHT, tolerance: 20, cue: 'All the way up' },
+  // The model reads locked-out elbows as anything from 135° to 165°, so a press uses the hands.
+  pressHeight: {
+    name: 'hand height',
+    unit: 'percent',
+    plane: 'vertical',
+    tolerance: 10,
+    bodyParts: ['shoulder', 'elbow', 'wrist'],
+    cue: 'Lock it out',
+    wording: HIGHER_OR_LOWER,
+  },
+  curlAngle: {
+    name: 'curl angle',
+    unit: 'degree',
+    plane: 'vertical',
+    tolerance: 10,
+    bodyParts: ['shoulder', 'elbow', 'wrist'],
+    cue: 'All the way up',
+    wording: { higher: 'more open', lower: 'less open' },
+  },
   kneeBend: {
     ...SAGITTAL_ANGLE,
     name: 'knee bend',

@@ -1,9 +1,10 @@
 import { measureSkeleton } from '@/dev/figure/trueMeasurements';
 import { getProfile, PROFILE_IDS } from '@/exercises/profiles/catalog';
+import { lerp } from '@/math/interpolation';
 import { computeCrossProduct, getLength, getMidpoint, subtractVectors } from '@/math/vector';
 import { BENCH_HEIGHT } from './equipment';
 import { getExercisePose } from './exercisePose';
-import { getFaultDeviation } from './faults';
+import { getFaultDeviation, getRepVariant } from './faults';
 import { DEMONSTRATION_REP_MS, getRepMoment, getRepTiming } from './repTiming';
 import { BONE_LENGTHS, SIDES, TOE_OFFSET, ANKLE_HEIGHT } from './skeleton';
 
@@ -91,12 +92,29 @@ describe('getExercisePose', () => {
     expect(joints.rightToe.y).toBeCloseTo(ANKLE_HEIGHT - TOE_OFFSET.down, 3);
   });
 
-  test.each([
-    ['lunge', 'leftToe'],
-    ['reverse-lunge', 'rightToe'],
-  ])('keeps the foot that does not step in position: %s', (profileId, toeName) => {
-    expect(getMaxTravel(sampleRep(getProfile(profileId), {}), toeName)).toBeLessThan(MILLIMETER);
-  });
+  test.each(selectVariants('lunge', 'reverse-lunge'))(
+    'keeps the foot that does not step in position: $name',
+    ({ profile, deviation }) => {
+      const toeName = profile.id === 'lunge' ? 'leftToe' : 'rightToe';
+
+      expect(getMaxTravel(sampleRep(profile, deviation), toeName)).toBeLessThan(MILLIMETER);
+    },
+  );
+
+  test.each(['deadlift', 'sumo-deadlift', 'romanian-deadlift', 'half-deadlift'])(
+    'keeps the bar 7 to 15 cm in front of the axis of the legs: %s',
+    (profileId) => {
+      const distances = sampleRep(getProfile(profileId), {}).map(({ joints, equipment }) => {
+        const { y, z } = equipment.find(({ type }) => type === 'bar').center;
+        const knee = joints.leftKnee;
+        const end = y > knee.y ? joints.leftHip : joints.leftAnkle;
+        return z - lerp(knee.z, end.z, (y - knee.y) / (end.y - knee.y));
+      });
+
+      expect(Math.min(...distances)).toBeGreaterThan(0.07);
+      expect(Math.max(...distances)).toBeLessThan(0.15);
+    },
+  );
 
   test.each(selectVariants('push-up', 'dips', 'pull-up', 'single-arm-row'))(
     'keeps the supporting hand in position: $name',
@@ -146,6 +164,7 @@ function readMetricValue(profile, { measurementId, phase, faultDirection }, devi
   const getLiftedFraction = ({ progress }) =>
     profile.firstPhase === 'concentric' ? progress : 1 - progress;
   const isInPhase = {
+    leadIn: (pose) => pose.isLifting && pose.progress <= 0.5,
     start: (pose) => pose.progress === 0,
     turnaround: (pose) => pose.progress === 1,
     concentric: (pose) => pose.isLifting || pose.progress === 1,
@@ -169,5 +188,14 @@ test.each(VARIANTS.filter(({ fault }) => fault && fault.metric !== 'tempo'))(
       readMetricValue(profile, definition, deviation) - readMetricValue(profile, definition, {});
 
     expect(change).toBeCloseTo(fault.change, 0);
+  },
+);
+
+test.each(VARIANTS.filter(({ fault }) => fault?.metric === 'depth'))(
+  'a clean rep pauses at the same progress as its range fault: $name',
+  ({ profile, fault }) => {
+    const { peakProgress } = getRepVariant(profile.id, profile.faults.indexOf(fault));
+
+    expect(getRepVariant(profile.id, null).peakProgress).toBe(peakProgress);
   },
 );

@@ -28,7 +28,7 @@ const MEASURED_PARTS: Record<PoseMeasurementId, BodySegment[]> = {
   shoulderExtension: ARMS,
   pullDistance: ARMS,
   pressHeight: ARMS,
-  curlHeight: ARMS,
+  curlAngle: ARMS,
   kneeBend: LEGS,
   trunkLean: ['trunk'],
   trunkRange: ['trunk'],
@@ -47,6 +47,7 @@ const MEASURED_PARTS: Record<PoseMeasurementId, BodySegment[]> = {
 };
 
 const PEAK_PROGRESS: Record<Phase, number> = {
+  leadIn: 0.22,
   start: 0,
   turnaround: 1,
   concentric: 0.55,
@@ -56,7 +57,7 @@ const PEAK_PROGRESS: Record<Phase, number> = {
 /**
  * peakProgress of an earlyConcentric fault when the rep starts with the lift: at 0 it is invisible.
  */
-const EARLY_LIFT_PROGRESS = 0.35;
+const EARLY_LIFT_PROGRESS = 0.3;
 
 function getMetricDefinition(
   profile: AnalysisProfile,
@@ -108,10 +109,14 @@ export function sampleVariantPoses(profileId: ProfileId): FigurePose[] {
 /** faultIndex null is the clean rep. */
 export function getRepVariant(profileId: ProfileId, faultIndex: number | null): RepVariant {
   const thumbnailProgress = getThumbnailProgress(profileId);
-  if (faultIndex === null) {
-    return { deviation: {}, highlightedParts: [], peakProgress: thumbnailProgress };
-  }
   const profile = getProfile(profileId);
+  if (faultIndex === null) {
+    // Paused short of its full range, a clean rep would look like the fault of stopping short.
+    const hasRangeFault = profile.faults.some(({ metric }) => metric === 'depth');
+    const rangePhase = hasRangeFault ? profile.metrics.depth?.phase : undefined;
+    const peakProgress = rangePhase ? PEAK_PROGRESS[rangePhase] : thumbnailProgress;
+    return { deviation: {}, highlightedParts: [], peakProgress };
+  }
   const { metric } = getFault(profileId, faultIndex);
   const phase = getMetricDefinition(profile, metric)?.phase;
   const isEarlyLift = phase === 'earlyConcentric' && profile.firstPhase === 'concentric';

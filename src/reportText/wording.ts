@@ -95,6 +95,16 @@ function describeKnees(
   );
 }
 
+function describeHeels({ workingLimb }: AnalysisProfile): [ChangeWording, ChangeWording] {
+  const [noun, verb] = workingLimb === 'leg' ? ['front heel', 'was'] : ['heels', 'were'];
+  return createPair(
+    `your ${noun}`,
+    verb,
+    [`${noun} lifted`, 'higher'],
+    [`${noun} lifted less`, 'lower'],
+  );
+}
+
 function describeTilt(subject: string, noun: string): [ChangeWording, ChangeWording] {
   return createPair(subject, 'tilted', [`${noun} tilted`, 'more'], [`${noun} tilted less`, 'less']);
 }
@@ -108,12 +118,6 @@ const KNEE_WORDING = {
   basis: 'thigh length',
   scaleNote: 'Below 0% is outside the foot.',
   describe: describeKnees,
-};
-
-const HAND_HEIGHT_WORDING = {
-  name: 'hand height',
-  basis: 'arm length',
-  scaleNote: '0% is level with your shoulders.',
 };
 
 const WORDINGS: Record<MeasurementId, MeasurementWording> = {
@@ -152,14 +156,17 @@ const WORDINGS: Record<MeasurementId, MeasurementWording> = {
     describe: () => [SHORTER_PULL, LONGER_PULL],
   },
   pressHeight: {
-    ...HAND_HEIGHT_WORDING,
+    name: 'hand height',
+    basis: 'arm length',
+    scaleNote: '0% is level with your shoulders.',
     describe: () =>
       createPair(null, 'finished', ['Pressed higher', 'higher'], ['Short of lockout', 'lower']),
   },
-  curlHeight: {
-    ...HAND_HEIGHT_WORDING,
+  curlAngle: {
+    name: 'curl angle',
+    scaleNote: '180° is a straight arm.',
     describe: () =>
-      createPair(null, 'finished', ['Curled higher', 'higher'], ['Curl stopped short', 'lower']),
+      createPair(null, 'curled', ['Curl stopped short', 'less far'], ['Curled further', 'further']),
   },
   kneeBend: {
     name: 'knee bend',
@@ -187,8 +194,7 @@ const WORDINGS: Record<MeasurementId, MeasurementWording> = {
   kneeOffset: KNEE_WORDING,
   heelLift: {
     name: 'heel lift',
-    describe: () =>
-      createPair('your heels', 'were', ['Heels lifted', 'higher'], ['Heels lifted less', 'lower']),
+    describe: describeHeels,
   },
   footDisplacement: {
     name: 'foot movement',

@@ -14,6 +14,7 @@ export function getReportedPhase(
       const wording = phase === 'start' ? profile.startWording : profile.turnaroundWording;
       return (['bottom', 'top'] as const).find((name) => wording.endsWith(name)) ?? 'end';
     }
+    case 'leadIn':
     case 'concentric':
     case 'earlyConcentric':
       return liftedFraction === 0 ? 'bottom' : 'ascent';

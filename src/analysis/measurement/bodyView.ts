@@ -187,7 +187,8 @@ export function resolvePose(pose: SidedPose, view: BodyView): BodyPose {
   };
   const frontHip = (frontLegWeight ? right : left).hip;
   const inwardSign = view.alternatingLimb === 'leg' && hip.x < frontHip.x ? -1 : 1;
-  return { timeMs: pose.timeMs, left, right, center, lateralScale: view.lateralScale, inwardSign };
+  const { lateralScale, isSideView } = view;
+  return { timeMs: pose.timeMs, left, right, center, lateralScale, isSideView, inwardSign };
 }
 
 function selectLiftingArm(

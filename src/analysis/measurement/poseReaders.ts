@@ -1,5 +1,5 @@
 import type { BodyPart, PoseMeasurementId } from '@/exercises/measurements';
-import { toDegrees } from '@/math/angles';
+import { cosDeg, toDegrees } from '@/math/angles';
 import { clamp } from '@/math/clamp';
 import { computeDistance } from '@/math/vector';
 import { MIN_CONFIDENCE, type BodyPose, type Side } from '../sampling/bodyPose';
@@ -36,6 +36,18 @@ function readTrunkLean({ center }: BodyPose): number {
 
 function readHandHeight({ center }: BodyPose, lengths: SegmentLengths): number {
   return (100 * (center.wrist.y - center.shoulder.y)) / lengths.arm;
+}
+
+/**
+ * The forearm's angle from straight up, which its rise gives from any view. Only a side view shows
+ * an elbow that swings forward, and there the angle counts from the upper arm instead.
+ */
+function readCurlAngle({ center, isSideView }: BodyPose, lengths: SegmentLengths): number {
+  const { shoulder, elbow, wrist } = center;
+  const rise = wrist.y - elbow.y;
+  const reach = computeDistance(elbow, wrist) * -cosDeg(computeBendDeg(shoulder, elbow, wrist));
+  const forearmLength = lengths.arm - lengths.upperArm;
+  return 90 - computeArcsineDeg(isSideView ? Math.min(rise, reach) : rise, forearmLength);
 }
 
 function createTiltReader(bodyPart: BodyPart): PoseReader {
@@ -96,7 +108,7 @@ export const POSE_READERS: Record<PoseMeasurementId, PoseReader> = {
   },
   pullDistance: { read: readHandHeight },
   pressHeight: { read: readHandHeight },
-  curlHeight: { read: readHandHeight },
+  curlAngle: { read: readCurlAngle },
   kneeBend: { read: ({ center }) => -computeBendDeg(center.ankle, center.knee, center.hip) },
   trunkLean: { read: readTrunkLean },
   trunkRange: { read: readTrunkLean, origin: 'minimum' },

@@ -6,12 +6,18 @@ import { lerp } from '@/math/interpolation';
 import { computeMean } from '@/math/statistics';
 import { computeDistance } from '@/math/vector';
 import type { BodyPose } from '../sampling/bodyPose';
-import { hasGap } from '../sampling/poseSampler';
+import { hasGap, type Sample } from '../sampling/poseSampler';
 import type { Cycle } from '../segmentation/cycle';
 import { selectWindow, type WindowSample } from './checkpoints';
 import type { MeasuringContext } from './measuringContext';
 import { POSE_READERS } from './poseReaders';
-import { computeWeightedMean, estimateNoise, fitLine, type Reading } from './reading';
+import {
+  computeLargestReversal,
+  computeWeightedMean,
+  estimateNoise,
+  fitLine,
+  type Reading,
+} from './reading';
 import type { Probe } from './series';
 
 export interface PoseProbe extends Probe {
@@ -47,7 +53,32 @@ export function readPose(
     removeFloatError(read(pose, context.lengths, start, probe.side));
   if (probe.phase === 'rep') return readExtent(context, probe, cycle, readValue);
   const window = selectWindow(context.profile, cycle, probe);
-  return window && readWindow(context, probe, window.samples, readValue);
+  if (!window) return null;
+  if (probe.phase !== 'leadIn') return readWindow(context, probe, window.samples, readValue);
+  const samples = [...cycle.leadInSamples, ...window.samples.map(({ sample }) => sample)];
+  return readPeak(context, probe, samples, readValue);
+}
+
+/** The highest value of a quick movement out and back, such as the dip before a press. */
+function readPeak(
+  context: MeasuringContext,
+  probe: PoseProbe,
+  samples: readonly Sample[],
+  readValue: (pose: BodyPose) => number,
+): PoseReading | null {
+  if (hasGap(samples)) return null;
+  const values = samples.map((sample) => readValue(context.getPose(sample)));
+  const peakIndex = values.indexOf(Math.max(...values));
+  const window = samples
+    .slice(Math.max(0, peakIndex - 1), peakIndex + 2)
+    .map((sample) => ({ sample, offset: 0, weight: 1 }));
+  const reading = readWindow(context, probe, window, readValue);
+  // Successive differences would take the movement's speed for noise, and hide a deep dip.
+  const reversal = Math.max(
+    computeLargestReversal(values.slice(0, peakIndex + 1)),
+    computeLargestReversal(values.slice(peakIndex).reverse()),
+  );
+  return reading && { ...reading, uncertainty: reversal / 2 };
 }
 
 /** Fits a line through the window's values. Their noise about it is the uncertainty. */

@@ -53,3 +53,13 @@ export function estimateNoise(points: readonly WeightedValue[], slope: number): 
   });
   return Math.sqrt(computeWeightedMean(steps, ({ residual }) => residual ** 2) / 2) || 0;
 }
+
+/** The largest fall in `values`, which are expected to rise throughout. */
+export function computeLargestReversal(values: readonly number[]): number {
+  let [highest, reversal] = [-Infinity, 0];
+  for (const value of values) {
+    highest = Math.max(highest, value);
+    reversal = Math.max(reversal, highest - value);
+  }
+  return reversal;
+}

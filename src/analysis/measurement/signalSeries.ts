@@ -7,7 +7,7 @@ import { hasGap, type Sample } from '../sampling/poseSampler';
 import { getHalfSpan, hasOutboundHalf, type Cycle } from '../segmentation/cycle';
 import { selectWindow } from './checkpoints';
 import { findHiddenReps } from './poseSeries';
-import type { Reading } from './reading';
+import { computeLargestReversal, type Reading } from './reading';
 import type { Probe, Series } from './series';
 
 interface Lift {
@@ -183,12 +183,7 @@ function selectHalf(
 
   // A half moves one way, so its largest reversal shows how far the signal can be off.
   const fractions = samples.map((sample) => (sample.signal - firstSignal) / change);
-  let [furthest, reversal] = [0, 0];
-  for (const fraction of fractions) {
-    furthest = Math.max(furthest, fraction);
-    reversal = Math.max(reversal, furthest - fraction);
-  }
-  return { samples, fractions, travel, uncertainty: reversal / 2 };
+  return { samples, fractions, travel, uncertainty: computeLargestReversal(fractions) / 2 };
 }
 
 /**

@@ -23,6 +23,7 @@ export interface BodyPose extends SidedPose {
   center: BodyPoints;
   /** Multiplies a horizontal distance between left and right to give its true length. */
   lateralScale: number;
+  isSideView: boolean;
   /** From the front, -1 while the legs have changed places, so that the front one has inward at -x. */
   inwardSign: number;
 }

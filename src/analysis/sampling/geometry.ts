@@ -52,6 +52,7 @@ export function interpolatePose(previous: BodyPose, next: BodyPose, timeMs: numb
     right: interpolatePoints(previous.right, next.right),
     center: interpolatePoints(previous.center, next.center),
     lateralScale: next.lateralScale,
+    isSideView: next.isSideView,
     inwardSign: next.inwardSign,
   };
 }

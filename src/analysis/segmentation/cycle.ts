@@ -9,6 +9,8 @@ export interface Cycle {
   end: Sample;
   /** The samples from start to end, inclusive. */
   samples: Sample[];
+  /** The samples just before start, in which the signal is still. */
+  leadInSamples: Sample[];
   /**
    * Travel of the signal between the start position and the turnaround, in pixels. It is an
    * estimate when either is missing.

@@ -36,6 +36,9 @@ const REST_FRACTION = 0.02;
 /** Maximum speed at an end of the movement, as a fraction of the peak speed. */
 const MAX_END_SPEED = 0.2;
 
+/** A push press is at the bottom of its dip less than this long before the bar leaves the shoulders. */
+const LEAD_IN_MS = 500;
+
 /** Every cycle of the signal, whether it is a rep or a set-up movement. */
 export function findCycles(
   samples: readonly Sample[],
@@ -125,6 +128,7 @@ function createCycle(
     turnaround: peak,
     end,
     samples: samples.slice(startIndex, endIndex + 1),
+    leadInSamples: samples.slice(findTimeIndex(samples, start.timeMs - LEAD_IN_MS), startIndex),
     amplitude,
     isStartMissing,
     isTurnaroundMissing,

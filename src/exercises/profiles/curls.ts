@@ -23,7 +23,7 @@ export const BICEPS_CURL: ProfileDefinition = {
     all: 'If your arms take turns, each curl counts as a rep. Film those from 45° or the front.',
   },
   metrics: {
-    depth: defineMetric('curlHeight', 'turnaround', 'lower', 'side', 'front', 'oblique'),
+    depth: defineMetric('curlAngle', 'turnaround', 'higher', 'side', 'front', 'oblique'),
     trunk: defineMetric('trunkRange', 'rep', 'higher', 'side', 'oblique'),
     headNeck: defineMetric('neckAngle', 'turnaround', 'higher', 'side'),
     symmetry: defineMetric('wristTilt', 'turnaround', 'higher', 'front'),
@@ -35,8 +35,8 @@ export const BICEPS_CURL: ProfileDefinition = {
     { text: 'Elbows stay by your sides', metric: null },
   ],
   faults: [
-    { label: 'Swinging', metric: 'trunk', change: 18, cue: 'Body still' },
-    { label: 'Stopping short', metric: 'depth', change: -35, cue: 'All the way up' },
+    { label: 'Swinging', metric: 'trunk', change: 26, cue: 'Body still' },
+    { label: 'Stopping short', metric: 'depth', change: 45, cue: 'All the way up' },
     { label: 'One arm lagging', metric: 'symmetry', change: 12, cue: 'Curl together' },
   ],
 };

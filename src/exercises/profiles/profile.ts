@@ -14,7 +14,8 @@ type Pattern =
   | 'row'
   | 'verticalPull'
   | 'curl';
-export type Phase = 'start' | 'turnaround' | 'concentric' | 'earlyConcentric' | 'rep';
+/** `leadIn` is the moment before the signal moves and the start of the lift, such as a press's dip. */
+export type Phase = 'leadIn' | 'start' | 'turnaround' | 'concentric' | 'earlyConcentric' | 'rep';
 export type FaultDirection = 'higher' | 'lower' | 'either';
 
 /** The metrics that are read from poses. Tempo and consistency apply to every exercise. */
@@ -27,6 +28,8 @@ export interface MetricDefinition {
   phase: Phase;
   faultDirection: FaultDirection;
   visibleAngles: readonly CameraAngle[];
+  /** Replaces the measurement's cue where no fault has one. */
+  cue?: string;
 }
 
 /** The path that reps are segmented on. It increases from the start to the turnaround. */

@@ -90,7 +90,7 @@ export const OVERHEAD_PRESS: ProfileDefinition = {
   metrics: {
     depth: defineMetric('pressHeight', 'turnaround', 'lower', 'side', 'front', 'oblique'),
     trunk: defineMetric('trunkLean', 'concentric', 'lower', 'side', 'oblique'),
-    kneePath: defineMetric('kneeBend', 'earlyConcentric', 'higher', 'side', 'oblique'),
+    kneePath: defineMetric('kneeBend', 'leadIn', 'higher', 'side', 'oblique'),
     symmetry: defineMetric('wristTilt', 'concentric', 'higher', 'front'),
   },
   focusPoints: [
@@ -102,6 +102,6 @@ export const OVERHEAD_PRESS: ProfileDefinition = {
   faults: [
     { label: 'Leaning back', metric: 'trunk', change: -15, cue: 'Ribs down' },
     { label: 'Short of lockout', metric: 'depth', change: -25, cue: 'Lock it out' },
-    { label: 'Dipping the knees', metric: 'kneePath', change: 30, cue: 'Legs straight' },
+    { label: 'Dipping the knees', metric: 'kneePath', change: 45, cue: 'Legs straight' },
   ],
 };

@@ -149,6 +149,7 @@ export const LUNGE: ProfileDefinition = {
     depth: SHARED_ROWS.depth,
     trunk: defineMetric('trunkLean', 'turnaround', 'higher', 'side', 'oblique'),
     kneePath: defineMetric('kneeOffset', 'turnaround', 'higher', 'front'),
+    footing: { ...SHARED_ROWS.footing, cue: 'Front heel down' },
     symmetry: defineMetric('sidewaysLean', 'turnaround', 'higher', 'front'),
   },
   focusPoints: [

@@ -26,8 +26,9 @@ import { createDumbbells, createRelaxedArm } from './limbs';
 import type { RepMoment } from './motion';
 
 const ANKLE_X = 0.11;
-const STRIDE = 0.86;
-const STEP_HEIGHT = 0.06;
+/** With a shorter one, the pose model cannot decide from the side which leg is in front, and loses both. */
+const STRIDE = 1.03;
+const STEP_HEIGHT = 0.09;
 const STANDING_PELVIS_Y = 0.944;
 const BOTTOM = { thighAngleDeg: 3, shinLeanDeg: 10, trunkLeanDeg: 8, rearHeelLiftDeg: 50 };
 /** The progress at which the stepping foot lands. */
@@ -37,6 +38,11 @@ function translateFoot({ ankle, toe }: Foot, offset: Vector3): Foot {
   return { ankle: addVectors(ankle, offset), toe: addVectors(toe, offset) };
 }
 
+/** Half of the step is linear, which lowers the foot's top speed. */
+function getStepFraction(progress: number): number {
+  return (Math.min(1, progress / LANDING_PROGRESS) + smoothstep(0, LANDING_PROGRESS, progress)) / 2;
+}
+
 /** The right leg is the front one. Both lunges are one movement, seen from the foot that stays. */
 function solveLunge(
   steppingLeg: 'front' | 'rear',
@@ -44,7 +50,7 @@ function solveLunge(
   deviation: Required<Deviation>,
 ): FigurePose {
   const { progress } = moment;
-  const stepFraction = moment.isStanceFixed ? 1 : smoothstep(0, LANDING_PROGRESS, progress);
+  const stepFraction = moment.isStanceFixed ? 1 : getStepFraction(progress);
   const isFrontStepping = steppingLeg === 'front';
   const frontZ = STRIDE / 2 - (isFrontStepping ? STRIDE * (1 - stepFraction) : 0);
   const rearZ = frontZ - STRIDE * stepFraction;
@@ -69,7 +75,7 @@ function solveLunge(
 
   const pelvisZ = lerp(rearZ + 0.02, rearZ + STRIDE + bottomHip.z, stepFraction);
   // The hips sink with the square of the stride, so that both feet stay within reach.
-  const descent = 0.35 * stepFraction ** 2 + 0.65 * progress ** 2;
+  const descent = 0.35 * stepFraction ** 2 + 0.65 * progress ** 2.5;
   const sidewaysLeanDeg = deviation.symmetry * smoothstep(0.1, 1, progress);
   const torso = createTorso({
     pelvis: createVector(0, lerp(STANDING_PELVIS_Y, bottomHip.y, descent), pelvisZ),

@@ -13,18 +13,21 @@ import { NARROW_STANCE, solveStance } from './stance';
 
 const GRIP_X = 0.28;
 /** The wrists' height above the shoulders, in meters. */
-const WRIST_RISE = { start: 0.02, lockout: 0.548 };
+const WRIST_RISE = { start: 0.02, lockout: 0.551 };
 /** Distance of the bar in front of the shoulders until it has passed the face, in meters. */
-const FACE_CLEARANCE = 0.17;
+const FACE_CLEARANCE = 0.14;
+/** The progress at which a dip is deepest. The bar stays on the shoulders until then. */
+const DIP_PROGRESS = 0.2;
 
 export function getOverheadPressPose(
   moment: RepMoment,
   deviation: Required<Deviation>,
 ): FigurePose {
-  const { progress, isLifting } = moment;
-  const dipWeight = isLifting
-    ? smoothstep(0, 0.25, progress) * (1 - smoothstep(0.4, 0.9, progress))
+  const hasDip = moment.isLifting && deviation.kneePath !== 0;
+  const dipWeight = hasDip
+    ? smoothstep(0, DIP_PROGRESS, moment.progress) * (1 - smoothstep(0.25, 0.6, moment.progress))
     : 0;
+  const progress = hasDip ? smoothstep(DIP_PROGRESS, 1, moment.progress) : moment.progress;
   const halfBendDeg = (deviation.kneePath * dipWeight) / 2;
   const extraLeanDeg = deviation.trunk * smoothstep(0, 0.6, progress);
   // The hips move forward under a trunk that leans back.
@@ -42,7 +45,7 @@ export function getOverheadPressPose(
   const center = addVectors(torso.chest, createVector(0, rise + GRIP_DISTANCE, forward));
   const tiltDeg = deviation.symmetry * getLiftWeight(moment);
   const axis = createVector(cosDeg(tiltDeg), sinDeg(tiltDeg), 0);
-  const elbowPole = createVector(lerp(0.3, 1, progress), -1, 0.6);
+  const elbowPole = createVector(lerp(0.45, 1.2, progress), -1, 0.5);
   const { arms, palms } = solveBarGrip(torso, { center, axis }, GRIP_X, elbowPole);
   return {
     joints: assembleSkeleton(torso, legs, arms),

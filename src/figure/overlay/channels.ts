@@ -82,6 +82,7 @@ const CHANNEL_READERS = {
   footShiftY: (input) => readFootShift(input, 'y'),
   armElevation: createValueReader('armElevation'),
   pullDistance: createValueReader('pullDistance'),
+  curlAngle: createValueReader('curlAngle'),
   earClearance: createValueReader('earClearance'),
   kneeNarrowing: createValueReader('kneeNarrowing'),
   kneeShift: readKneeShift,
@@ -106,7 +107,7 @@ export const MEASUREMENT_CHANNELS: Record<MeasurementId, readonly Channel[]> = {
   shoulderExtension: ['trunkLean', 'upperArmLean'],
   pullDistance: ['pullDistance'],
   pressHeight: ['pullDistance'],
-  curlHeight: ['pullDistance'],
+  curlAngle: ['curlAngle'],
   kneeBend: ['thighLean', 'shinLean'],
   trunkLean: ['trunkLean'],
   trunkRange: ['trunkLean'],
@@ -139,6 +140,7 @@ const SHARED_CHANNELS: Record<OverlayPlane, readonly Channel[]> = {
     'upperArmLean',
     'armElevation',
     'pullDistance',
+    'curlAngle',
   ],
   frontal: ['armElevation', 'pullDistance', 'halfStance', 'kneeNarrowing', 'kneeOffset'],
 };
@@ -170,6 +172,7 @@ export function selectChannels(
   if (hasUpperArm && isTracked('wrist') && source.cameraAngle !== 'oblique') {
     channels.add(plane === 'sagittal' ? 'forearmLean' : 'frontalForearmLean');
   }
+  if (channels.has('curlAngle') && source.cameraAngle === 'side') channels.add('upperArmLean');
   return [...channels];
 }
 

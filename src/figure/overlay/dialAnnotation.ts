@@ -41,6 +41,7 @@ const DIALS: Partial<Record<MeasurementId, Dial>> = {
   thighAngle: { pivot: 'knee', tip: 'hip', zero: 'level', radius: 0.72 },
   armElevation: { pivot: 'shoulder', tip: 'elbow', zero: 'level', radius: 0.5 },
   shoulderExtension: { pivot: 'shoulder', tip: 'elbow', zero: ['shoulder', 'hip'], radius: 0.55 },
+  curlAngle: { pivot: 'elbow', tip: 'wrist', zero: ['elbow', 'shoulder'], radius: 0.55 },
   kneeBend: { pivot: 'knee', tip: 'hip', zero: ['ankle', 'knee'], sign: -1, radius: 0.72 },
   neckAngle: { pivot: 'shoulder', tip: 'ear', zero: ['hip', 'shoulder'], radius: 0.48 },
   heelLift: { pivot: 'toe', tip: 'ankle', zero: 'origin', sign: 1, radius: 0.4 },
@@ -60,7 +61,8 @@ const ARC_STEP_COUNT = 12;
 function getMeasuredLine(rig: Skeleton, { pivot, tip }: Dial, input: AnnotationInput): Line {
   if (pivot === tip) return [getJoint(rig, pivot), getJoint(rig, tip, 'left')];
   const isOnLeg = pivot === 'knee' || pivot === 'toe';
-  const isOneSided = tip === 'elbow' || (isOnLeg && input.profile.workingLimb === 'leg');
+  const isOneSided =
+    tip === 'elbow' || pivot === 'elbow' || (isOnLeg && input.profile.workingLimb === 'leg');
   // From the front, the figure's left is away from the legend.
   const visibleSide = input.isSideView ? WORKING_SIDE : 'left';
   const side = isOneSided ? visibleSide : undefined;
@@ -138,6 +140,6 @@ export function createDialAnnotation(input: AnnotationInput): Annotation | null 
       ...(reference ? [createLabel('reference', reference.value)] : []),
       createLabel('subject', subject.value),
     ],
-    isInFront: dial.tip === 'elbow' || dial.pivot === dial.tip,
+    isInFront: dial.tip === 'elbow' || dial.pivot === 'elbow' || dial.pivot === dial.tip,
   };
 }

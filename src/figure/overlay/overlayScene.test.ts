@@ -46,6 +46,7 @@ const DRAWN_SEGMENTS = {
   hipAngle: ['hip', 'shoulder'],
   armElevation: ['shoulder', 'elbow', 'visible'],
   shoulderExtension: ['shoulder', 'elbow', 'right'],
+  curlAngle: ['elbow', 'wrist', 'right'],
   kneeBend: ['knee', 'hip'],
   sidewaysLean: ['hip', 'shoulder'],
   trunkLean: ['hip', 'shoulder'],

@@ -15,6 +15,7 @@ import {
   ARM,
   getJoint,
   getJointName,
+  getLeanDeg,
   LEG,
   listJoints,
   translateJoints,
@@ -78,6 +79,12 @@ export function poseArm(
     ]);
   }
   if (forearmLean !== undefined) setBoneLean(rig, rig[elbow], wrist, forearmLean, []);
+  if (channelValues.curlAngle !== undefined) {
+    // The angle is read with an elbow that is never behind the shoulder.
+    const zeroDeg = Math.min(0, getLeanDeg(rig[elbow], shoulder));
+    setBoneLean(rig, shoulder, elbow, zeroDeg + 180, [wrist]);
+    setBoneLean(rig, rig[elbow], wrist, zeroDeg + channelValues.curlAngle, []);
+  }
   if (frontalForearmLean !== undefined) {
     setBoneLean(rig, rig[elbow], wrist, frontalForearmLean * SIDE_SIGNS[side], []);
   }

@@ -53,6 +53,8 @@ export interface RepPoser {
 /** From 45°, a metric is drawn in the plane that it is measured in, so that its angle is true. */
 function selectPlane(source: OverlaySource, measurementId: MeasurementId): OverlayPlane {
   const { cameraAngle, profile } = source;
+  // From the front, the forearm points at the camera.
+  if (measurementId === 'curlAngle') return 'sagittal';
   if (cameraAngle !== 'oblique') return cameraAngle === 'side' ? 'sagittal' : 'frontal';
   const { plane } = getMeasurement(measurementId);
   if (plane === 'sagittal' || plane === 'frontal') return plane;
