@@ -7,7 +7,6 @@ import { readPose } from '@/analysis/measurement/readPose';
 import { sampleSequence, type Sample } from '@/analysis/sampling/poseSampler';
 import { getProgress, hasReturned, type Cycle } from '@/analysis/segmentation/cycle';
 import { detectReps } from '@/analysis/segmentation/detectReps';
-import { getCycleSize } from '@/analysis/segmentation/setPattern';
 import type { Rep } from '@/analysis/setReport';
 import type { AnalysisSetup } from '@/exercises/identifiers';
 import { getMeasurement, type PoseMeasurementId } from '@/exercises/measurements';
@@ -45,6 +44,9 @@ const BOTTOM_HIP_ANGLE_RANGE = [40, 135] as const;
  * full weight.
  */
 const FULL_FAULT_FRACTION = 0.1;
+
+/** A tenth of a rep's travel is about 4 cm, by which a lifter who stands still also sways. */
+const MIN_REMAINING_TRAVEL_FRACTION = 0.1;
 
 export type FaultAdder = (
   definition: MetricDefinition,
@@ -108,18 +110,19 @@ export function createFaultJudge(
 }
 
 /**
- * Whether the moving keypoint of `sequence` travels between the times of the rep's start and its
- * turnaround by as much as a set's typical rep must: 0.15 trunk lengths, about 7 cm.
+ * Whether the rep still moves in `edited`. A large depth fault can hold the moving keypoint at its
+ * start or take it beyond, such as hips that are higher at the bottom of a lunge than standing.
  */
-export function hasVisibleMovement(
-  sequence: PoseSequence,
-  setup: AnalysisSetup,
+export function hasMovement(
+  { sequence, setup }: Pick<Clip, 'sequence' | 'setup'>,
+  edited: PoseSequence,
   { startMs, bottomMs }: Rep,
 ): boolean {
-  const samples = sampleSequence(sequence, getProfile(setup.profileId));
-  const start = findSample(samples, startMs);
-  const travel = findSample(samples, bottomMs).signal - start.signal;
-  return travel >= getCycleSize(start.scale).minimumTravel;
+  const measureTravel = (poses: PoseSequence): number => {
+    const samples = sampleSequence(poses, getProfile(setup.profileId));
+    return findSample(samples, bottomMs).signal - findSample(samples, startMs).signal;
+  };
+  return measureTravel(edited) >= measureTravel(sequence) * MIN_REMAINING_TRAVEL_FRACTION;
 }
 
 function findSample(samples: readonly Sample[], timeMs: number): Sample {

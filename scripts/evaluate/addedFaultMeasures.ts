@@ -4,7 +4,7 @@ import type { Cue, Rep } from '@/analysis/setReport';
 import { getProfile } from '@/exercises/profiles/catalog';
 import { getVisibleMetrics, type VisibleMetric } from '@/exercises/visibility';
 import type { PoseSequence } from '@/pose/poseSequence';
-import { createFaultAdder, createFaultJudge, hasVisibleMovement } from './addFault';
+import { createFaultAdder, createFaultJudge, hasMovement } from './addFault';
 import {
   cacheByClip,
   summarizeHits,
@@ -44,14 +44,14 @@ function listFaultTargets(clip: Clip): FaultTarget[] {
   });
 }
 
-/** For each metric and rep, the outcome at each size that is a fault in a visible movement, from the smallest. */
+/** For each metric and rep, the outcome at each size that is a fault in a rep that still moves, from the smallest. */
 const listOutcomesBySize = cacheByClip((clip) =>
   listFaultTargets(clip).flatMap(({ definition: { metric }, isFault, addFault }) =>
     clip.report.reps.map((rep) =>
       FAULT_SIZES.filter((size) => isFault(rep.index, size)).flatMap((size) => {
         const { index } = rep;
         const sequence = addFault([index], size);
-        if (!hasVisibleMovement(sequence, clip.setup, rep)) return [];
+        if (!hasMovement(clip, sequence, rep)) return [];
         const { metrics, reps } = analyzeSequence(sequence, clip.setup);
         const result = metrics.find((candidate) => candidate.metric === metric);
         return {

@@ -1,9 +1,16 @@
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { findTimeIndex } from '@/math/arrays';
 import type { Sample } from '../sampling/poseSampler';
-import { getProgress, hasOutboundHalf, hasReturned, type Cycle } from '../segmentation/cycle';
+import type { CycleSize } from '../segmentation/createCycle';
+import {
+  END_FRACTION,
+  getProgress,
+  hasOutboundHalf,
+  hasReturned,
+  type Cycle,
+} from '../segmentation/cycle';
 import { detectReps } from '../segmentation/detectReps';
-import { findCycles, type CycleSize } from '../segmentation/findCycles';
+import { findCycles } from '../segmentation/findCycles';
 import { createSetContext, getCycleSize, type SetPattern } from '../segmentation/setPattern';
 import { isSetUpMovement } from '../segmentation/setUpRules';
 
@@ -32,9 +39,8 @@ const RECENT_REP_COUNT = 5;
 /** No rep lasts this long, so the older samples of a rest or a set-up are dropped. */
 const MAX_PENDING_MS = 20_000;
 
-// The next two thresholds are fractions of the amplitude.
+/** An attempt has turned once it is back by this fraction of the amplitude. */
 const TURN_FRACTION = 0.08;
-const COMPLETION_PROGRESS = 0.1;
 
 /** Runs the report's detector on the last few reps, each time that a cycle of the signal ends. */
 export function createLiveRepTracker(profile: AnalysisProfile): LiveRepTracker {
@@ -124,5 +130,5 @@ export function createLiveRepTracker(profile: AnalysisProfile): LiveRepTracker {
 function isBackAtStart(cycle: Cycle, { typicalAmplitude }: CycleSize): boolean {
   const returnTravel = (1 - getProgress(cycle, cycle.end)) * cycle.amplitude;
   const travel = Math.min(cycle.amplitude, typicalAmplitude || cycle.amplitude);
-  return hasReturned(cycle) && returnTravel >= travel * (1 - COMPLETION_PROGRESS);
+  return hasReturned(cycle) && returnTravel >= travel * (1 - END_FRACTION);
 }

@@ -29,8 +29,14 @@ export interface Cycle {
 /** A full rep travels at least this fraction of the set's typical amplitude. */
 export const MIN_FULL_FRACTION = 0.6;
 
+/** The smallest reversal that begins a cycle, as a fraction of the typical amplitude. */
+export const MIN_TRAVEL_FRACTION = 0.15;
+
 /** A rep returns at least this fraction of its travel. */
 export const MIN_RETURN_FRACTION = 0.5;
+
+/** Within this fraction of a cycle's travel or duration, the lifter is at one of its ends. */
+export const END_FRACTION = 0.1;
 
 /** Samples within this fraction of the amplitude of the turnaround count as being at it. */
 const PLATEAU_FRACTION = 0.04;

@@ -52,7 +52,7 @@ function removeSetUpMovements(
 ): Cycle[] {
   const typicalMs = pattern.typicalRep.turnaround.timeMs;
   const seed = findMaximum(
-    candidates,
+    candidates.filter((cycle) => !isSetUpMovement(cycle, profile, null)),
     ({ turnaround }) => -Math.abs(turnaround.timeMs - typicalMs),
   );
   if (!seed) return [];

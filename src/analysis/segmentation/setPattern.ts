@@ -2,9 +2,18 @@ import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { findMaximum, getItem } from '@/math/arrays';
 import { computeMedian, computeSum } from '@/math/statistics';
 import type { Sample } from '../sampling/poseSampler';
-import { hasOutboundHalf, hasReturned, MIN_FULL_FRACTION, type Cycle } from './cycle';
-import { findCycles, type CycleSize } from './findCycles';
-import { isElsewhere, isSetUpMovement, isTurnedRound, type SetContext } from './setUpRules';
+import type { CycleSize } from './createCycle';
+import {
+  hasOutboundHalf,
+  hasReturned,
+  MIN_FULL_FRACTION,
+  MIN_TRAVEL_FRACTION,
+  type Cycle,
+} from './cycle';
+import { findCycles } from './findCycles';
+import { isSameMovement } from './movementSimilarity';
+import type { SetContext } from './setContext';
+import { isElsewhere, isSetUpMovement, isTurnedRound } from './setUpRules';
 import { isSameSize } from './stance';
 import { removeUnloadedMovements } from './unloadedMovements';
 
@@ -29,9 +38,6 @@ const SEARCH_TRAVELS = [0.15, 0.3, 0.6];
 const MIN_PERIODIC_REP_COUNT = 3;
 const MIN_CLEAR_TRAVEL = 0.25;
 const MIN_CLEAR_DURATION_MS = 400;
-
-/** The smallest reversal that begins a cycle, as a fraction of the typical amplitude. */
-const MIN_REVERSAL_FRACTION = 0.15;
 
 /** Jitter alone reverses the signal by up to this many times its median signalNoise. */
 const TRAVEL_PER_NOISE = 12;
@@ -81,7 +87,7 @@ function findPatternAbove(
 
   // A last lift that stays up may be the lifter standing up without the weight.
   const isLastOpen = group.length > 1 && !hasReturned(getItem(group, group.length - 1));
-  const typicalRep = findTypicalRep(isLastOpen ? group.slice(0, -1) : group);
+  const typicalRep = findMedianCycle(isLastOpen ? group.slice(0, -1) : group);
   const typicalAmplitude = typicalRep.amplitude;
   const fullReps = group.filter(
     ({ amplitude }) => amplitude >= typicalAmplitude * MIN_FULL_FRACTION,
@@ -94,7 +100,7 @@ function findPatternAbove(
     typicalRep,
     fullReps,
     typicalAmplitude,
-    minimumTravel: typicalAmplitude * MIN_REVERSAL_FRACTION,
+    minimumTravel: typicalAmplitude * MIN_TRAVEL_FRACTION,
     periodMs: computeMedian(periodsMs) || typicalRep.end.timeMs - typicalRep.start.timeMs,
   };
 }
@@ -106,15 +112,18 @@ export function createSetContext(
   members: readonly Cycle[],
 ): SetContext {
   const nearestFullRep = members.findLast((member) => !member.isPartial && hasReturned(member));
-  const distancesMs = [...members.slice(-1), ...fullReps]
+  const offsetsMs = [...members.slice(-1), ...fullReps]
     .map(({ turnaround: { timeMs } }) => timeMs)
     .filter((timeMs) => timeMs < cycle.start.timeMs || timeMs > cycle.end.timeMs)
-    .map((timeMs) => Math.abs(timeMs - cycle.turnaround.timeMs));
+    .map((timeMs) => timeMs - cycle.turnaround.timeMs);
   return {
     references: [typicalRep, nearestFullRep ?? typicalRep],
     typicalAmplitude,
+    nearestRep: members[members.length - 1] ?? typicalRep,
+    isBetweenReps:
+      offsetsMs.some((offsetMs) => offsetMs < 0) && offsetsMs.some((offsetMs) => offsetMs > 0),
     isPeriodic: fullReps.length >= MIN_PERIODIC_REP_COUNT,
-    periodsToNearestRep: Math.min(...distancesMs) / periodMs,
+    periodsToNearestRep: Math.min(...offsetsMs.map(Math.abs)) / periodMs,
   };
 }
 
@@ -133,12 +142,15 @@ function groupByPosition(cycles: readonly Cycle[], profile: AnalysisProfile): Cy
   return groups;
 }
 
+/** Unlike most handling of the equipment, a rep goes back the way that it came. */
 function isClearRep(cycle: Cycle): boolean {
-  const { start, turnaround } = cycle;
+  const { start, turnaround, end } = cycle;
   return (
     getTravel(cycle) >= MIN_CLEAR_TRAVEL &&
     turnaround.timeMs - start.timeMs >= MIN_CLEAR_DURATION_MS &&
-    isSameSize(start, turnaround)
+    !turnaround.isBesideGap &&
+    isSameSize(start, turnaround) &&
+    (!hasReturned(cycle) || isSameMovement([start, turnaround], [end, turnaround]))
   );
 }
 
@@ -152,7 +164,7 @@ function sumTravel(cycles: readonly Cycle[]): number {
 }
 
 /** The median is weighted by travel, so that neither wobbles nor partial reps dominate it. */
-function findTypicalRep(cycles: readonly Cycle[]): Cycle {
+function findMedianCycle(cycles: readonly Cycle[]): Cycle {
   const sorted = [...cycles].sort((first, second) => first.amplitude - second.amplitude);
   let remainingTravel = sumTravel(cycles) / 2;
   return sorted.find((cycle) => (remainingTravel -= getTravel(cycle)) <= 0) ?? getItem(sorted, 0);

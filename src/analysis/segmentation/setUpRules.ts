@@ -6,7 +6,6 @@ import { MIN_CONFIDENCE, type BodyPoints, type Side } from '../sampling/bodyPose
 import { measureForward } from '../sampling/facing';
 import { getMidpoint } from '../sampling/geometry';
 import type { Sample } from '../sampling/poseSampler';
-import { getSignalConfidence } from '../sampling/repSignal';
 import {
   getBaseSample,
   getProgress,
@@ -16,20 +15,10 @@ import {
   MIN_FULL_FRACTION,
   type Cycle,
 } from './cycle';
-import { computeZoom, isSamePosition, isSameSize } from './stance';
-
-/** What a cycle is compared with. */
-export interface SetContext {
-  /** Full reps of the set: its most typical one, and the nearest to the cycle. */
-  references: readonly Cycle[];
-  typicalAmplitude: number;
-  /** Whether the set has enough reps to have a rhythm. */
-  isPeriodic: boolean;
-  /** The time to the nearest rep, in multiples of the set's time from one rep to the next. */
-  periodsToNearestRep: number;
-  /** Whether the cycle is still being filmed, so that it may yet return. */
-  isInProgress?: boolean;
-}
+import { isMovingLikeRep } from './movementSimilarity';
+import type { SetContext } from './setContext';
+import { computeZoom, isSameSize, isSameStance, MAX_ANCHOR_TRAVEL } from './stance';
+import { isWobble } from './wobble';
 
 /** `set` is null while the set's reps are not known. */
 type SetUpRule = (cycle: Cycle, profile: AnalysisProfile, set: SetContext | null) => boolean;
@@ -45,18 +34,13 @@ const MAX_RHYTHM_PERIODS = 2;
 /** Minimum fraction of the signal's travel that bends a joint. */
 const MIN_JOINT_FRACTION = 0.35;
 
-/** The shortest partial rep, as a fraction of the typical amplitude; more where it is hidden. */
-const MIN_TRAVEL_FRACTION = 0.22;
-const MIN_UNTRACKED_TRAVEL_FRACTION = 0.45;
+/** The anchor may move by this fraction of the amplitude, where that exceeds MAX_ANCHOR_TRAVEL. */
+const MAX_ANCHOR_TRAVEL_FRACTION = 0.6;
 
 // Distances below are in trunk lengths.
 
 /** How far the trunk may end from where it began. A step is longer. */
 const MAX_DRIFT = 0.6;
-
-/** How far the anchor may move: this, or MAX_ANCHOR_TRAVEL_FRACTION of the amplitude if more. */
-const MAX_ANCHOR_TRAVEL = 0.3;
-const MAX_ANCHOR_TRAVEL_FRACTION = 0.6;
 
 /** Filmed lockouts put the hands up to 0.12 apart, and a bar holds them 0.2 ahead of hanging. */
 const MAX_HAND_SHIFT = 0.15;
@@ -121,7 +105,8 @@ const SET_UP_RULES = {
     !isBending(cycle, 'elbow', 'shoulder'),
 
   /** A crouch at the phone, or a bystander whom the tracker follows. */
-  elsewhere: (cycle, profile, set) => set !== null && isElsewhere(cycle, profile, set.references),
+  elsewhere: (cycle, profile, set) =>
+    set !== null && isElsewhere(cycle, profile, [...set.references, set.nearestRep]),
 
   /** The other side of a one-sided exercise, which is another set. */
   turnedRound: (cycle, profile, set) =>
@@ -142,24 +127,7 @@ const SET_UP_RULES = {
     set.references.every((reference) => areHandsElsewhere(cycle, reference)),
 
   /** A shift of weight or a new grip: the lifter hardly leaves the start position. */
-  wobble: (cycle, profile, set) => {
-    if (!set) return false;
-    const isTracked =
-      !(cycle.isStartMissing && cycle.isTurnaroundMissing) &&
-      getSignalConfidence(profile, cycle.turnaround) >= MIN_CONFIDENCE;
-    const startSignal = Math.min(...set.references.map(({ start }) => start.signal));
-    // A rep is counted by its lift, which is whole when the recording began late in the lowering.
-    const isLiftReturn = cycle.isStartMissing && profile.firstPhase === 'eccentric';
-    const ownTravel = Math.max(
-      cycle.amplitude,
-      isLiftReturn ? cycle.turnaround.signal - cycle.end.signal : 0,
-    );
-    const travel = Math.min(ownTravel, cycle.turnaround.signal - startSignal);
-    return (
-      travel <
-      set.typicalAmplitude * (isTracked ? MIN_TRAVEL_FRACTION : MIN_UNTRACKED_TRAVEL_FRACTION)
-    );
-  },
+  wobble: (cycle, profile, set) => set !== null && isWobble(cycle, profile, set),
 } satisfies Record<string, SetUpRule>;
 
 export function isSetUpMovement(
@@ -175,9 +143,7 @@ export function isElsewhere(
   profile: AnalysisProfile,
   references: readonly Cycle[],
 ): boolean {
-  return !references.some(({ turnaround }) =>
-    isSamePosition(profile, turnaround, cycle.turnaround),
-  );
+  return !references.some(({ turnaround }) => isSameStance(profile, turnaround, cycle.turnaround));
 }
 
 export function isTurnedRound(
@@ -199,15 +165,20 @@ function isFullSize({ amplitude }: Cycle, { typicalAmplitude }: SetContext): boo
   return Math.min(amplitude / typicalAmplitude, typicalAmplitude / amplitude) >= MIN_FULL_FRACTION;
 }
 
-/** A cycle of the set's size and rhythm is a rep, also when the model misplaces a limb in it. */
+/**
+ * A cycle in the set's rhythm is a rep, also when the model misplaces a limb in it or the camera
+ * follows it, if it has the size of the reps or is their movement between two of them.
+ */
 function isRegular(cycle: Cycle, set: SetContext | null): boolean {
   return (
     set !== null &&
     set.isPeriodic &&
     hasOutboundHalf(cycle) &&
     hasReturned(cycle) &&
-    isFullSize(cycle, set) &&
-    set.periodsToNearestRep <= MAX_RHYTHM_PERIODS
+    set.periodsToNearestRep <= MAX_RHYTHM_PERIODS &&
+    (isFullSize(cycle, set) ||
+      (set.isBetweenReps &&
+        set.references.some((rep) => isMovingLikeRep([cycle.start, cycle.turnaround], rep))))
   );
 }
 

@@ -8,6 +8,9 @@ import type { Sample } from '../sampling/poseSampler';
 /** Maximum distance between two reps of one set, in trunk lengths. */
 export const MAX_POSITION_SHIFT = 1;
 
+/** Maximum travel of a body part that stays put, in trunk lengths. */
+export const MAX_ANCHOR_TRAVEL = 0.3;
+
 /** Two steps toward a camera that is 3 m away change the body's size by more than this ratio. */
 const MAX_SIZE_RATIO = 1.3;
 
@@ -35,7 +38,7 @@ export function isSameSize(from: Sample, to: Sample): boolean {
 }
 
 /** The anchor decides, or the shoulders where the model misplaces a hidden anchor. */
-export function isSamePosition({ anchor }: AnalysisProfile, from: Sample, to: Sample): boolean {
+export function isSameStance({ anchor }: AnalysisProfile, from: Sample, to: Sample): boolean {
   const shift = Math.min(computeShift(from, to, anchor), computeShift(from, to, 'shoulder'));
   return shift <= MAX_POSITION_SHIFT && isSameSize(from, to);
 }
