@@ -1,9 +1,10 @@
 import type { AnalysisSetup } from '@/exercises/identifiers';
-import { decodePose, type PoseEstimate } from './decodePose';
+import { decodePose } from './decodePose';
 import type { PixelFrame } from './pixelFrame';
 import { INPUT_LENGTH, type PoseModel, type PoseModelOutputs } from './poseModel';
 import { canReusePose, createReusablePose, isPoseRecent, type ReusablePose } from './poseReuse';
 import type { PoseFrame } from './poseSequence';
+import type { InferredPose } from './poseSteadiness';
 import { sampleRegion } from './sampleRegion';
 import {
   createTrackerState,
@@ -24,14 +25,16 @@ export interface PoseTracker {
   state: TrackerState;
   /** Allocated on the first frame, because capturing a typed array copies it. */
   input: ModelInput | null;
+  /** The last three inferred poses, or as many as there are since the lifter was found. */
+  recentPoses: InferredPose[];
   reusablePose: ReusablePose | null;
 }
 
 export function createPoseTracker(setup: AnalysisSetup): PoseTracker {
-  return { state: createTrackerState(setup), input: null, reusablePose: null };
+  return { state: createTrackerState(setup), input: null, recentPoses: [], reusablePose: null };
 }
 
-/** Begins frame, and answers the track's inference with the last pose if its joints have not moved. */
+/** Begins frame, and answers the track's inference with the last pose where that may be reused. */
 function beginFrame(tracker: PoseTracker, frame: PixelFrame, searchBudget: number): void {
   'worklet';
   const { reusablePose } = tracker;
@@ -40,15 +43,14 @@ function beginFrame(tracker: PoseTracker, frame: PixelFrame, searchBudget: numbe
   tracker.state = isReused ? updateTracker(state, reusablePose.estimate) : state;
 }
 
-function finishFrame(
-  tracker: PoseTracker,
-  frame: PixelFrame,
-  previousEstimate: PoseEstimate | null,
-): PoseFrame {
+function finishFrame(tracker: PoseTracker, frame: PixelFrame): PoseFrame {
   'worklet';
-  const { estimate, plan } = tracker.state;
-  if (plan.isReuseAllowed && estimate !== tracker.reusablePose?.estimate) {
-    tracker.reusablePose = createReusablePose(estimate, previousEstimate, frame);
+  const { estimate, timestampMs } = tracker.state;
+  if (estimate !== tracker.reusablePose?.estimate) {
+    tracker.recentPoses = estimate
+      ? [...tracker.recentPoses.slice(-2), { estimate, timestampMs }]
+      : [];
+    tracker.reusablePose = createReusablePose(tracker.recentPoses, frame);
   }
   return getPoseFrame(tracker.state);
 }
@@ -78,12 +80,11 @@ export function trackFrameSync(
   runInference: (input: ModelInput) => PoseModelOutputs,
 ): PoseFrame {
   'worklet';
-  const previousEstimate = tracker.state.estimate;
   beginFrame(tracker, frame, LIVE_SEARCH_BUDGET);
   for (let input = prepareInput(tracker, frame); input; input = prepareInput(tracker, frame)) {
     applyOutputs(tracker, runInference(input));
   }
-  return finishFrame(tracker, frame, previousEstimate);
+  return finishFrame(tracker, frame);
 }
 
 /**
@@ -96,12 +97,11 @@ export async function trackFrame(
   model: PoseModel,
   searchBudget = LIVE_SEARCH_BUDGET,
 ): Promise<PoseFrame> {
-  const previousEstimate = tracker.state.estimate;
   beginFrame(tracker, frame, searchBudget);
   for (let input = prepareInput(tracker, frame); input; input = prepareInput(tracker, frame)) {
     applyOutputs(tracker, await model.runInference(input));
   }
-  return finishFrame(tracker, frame, previousEstimate);
+  return finishFrame(tracker, frame);
 }
 
 /**

@@ -56,7 +56,6 @@ export async function trackVideo(options: TrackVideoOptions): Promise<PoseSequen
   const tracker = createPoseTracker(setup);
   const sequence: PoseSequence = { width: 0, height: 0, frames: [] };
   const frames: FrameWindow = new Map();
-  const decodeWindow = tracker.state.plan.isReuseAllowed ? decodeMovingFrames : decodeMissingFrames;
 
   async function trackTime(timeMs: number): Promise<PoseFrame | null> {
     const stillFrame = frames.has(timeMs) ? null : trackStillFrame(tracker, timeMs);
@@ -75,7 +74,7 @@ export async function trackVideo(options: TrackVideoOptions): Promise<PoseSequen
     if (index % WINDOW_LENGTH === 0) {
       // The window ends on the first time of the next, so that its last interval has two ends.
       const windowTimesMs = timesMs.slice(index, index + WINDOW_LENGTH + 1);
-      await decodeWindow(frames, windowTimesMs, decodeFrames);
+      await decodeMovingFrames(frames, windowTimesMs, decodeFrames);
     }
     // The times that were not decoded are known to be like this frame, not like an earlier one.
     if (frames.has(timeMs) && !frames.has(timesMs[index + 1] ?? timeMs))

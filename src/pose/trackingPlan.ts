@@ -16,12 +16,6 @@ export interface TrackingPlan extends Orientation {
   /** True when a bench or a seat keeps the trunk stationary during the set. */
   isTrunkSupported: boolean;
   isSupine: boolean;
-  /**
-   * False for seated and lying lifts. Their arms are tracked so unsteadily that the analysis needs a
-   * reading of its own from every frame. Also false for a hinge that turns in the picture: one
-   * inference corrects only part of the region's rotation, so fewer inferences under-read the lean.
-   */
-  isReuseAllowed: boolean;
 }
 
 // The model's output follows its input rotation, so the seeds have only plausible rotations.
@@ -39,13 +33,10 @@ function selectOrientation(posture: Posture, cameraAngle: CameraAngle): Orientat
 }
 
 export function getTrackingPlan({ profileId, cameraAngle }: AnalysisSetup): TrackingPlan {
-  const { pattern, posture } = getProfile(profileId);
-  const isTrunkSupported = posture === 'supine' || posture === 'seated';
-  const isTrunkTurning = pattern === 'hinge' && cameraAngle !== 'front';
+  const { posture } = getProfile(profileId);
   return {
     ...selectOrientation(posture, cameraAngle),
-    isTrunkSupported,
-    isReuseAllowed: !isTrunkSupported && !isTrunkTurning,
+    isTrunkSupported: posture === 'supine' || posture === 'seated',
     isSupine: posture === 'supine',
   };
 }
