@@ -3,16 +3,22 @@ import { projectSet } from '@/dev/figure/projectSet';
 import { KEYPOINT_NAMES } from '@/pose/poseSequence';
 import { getFlaggedMetrics } from '@/scripts/evaluate/clip';
 import { getMetricResult } from '@/test/fixtures/reportMetrics';
+import { addJitter } from '@/test/fixtures/sequenceEdits';
 import { analyzeSequence } from './analyzeSequence';
 import { replayLiveCue } from './live/liveAnalyzer';
+import { countReps } from './segmentation/detectReps';
 
 const REP_COUNT = 6;
 
-/** Returns the report and the cue of a demonstration whose joints editJoints replaces. */
-function analyzeEditedSet(options, editJoints) {
+/** A demonstration whose joints editJoints replaces. */
+function createEditedSet(options, editJoints) {
   const set = createDemonstrationSet({ ...options, repCount: REP_COUNT, framesPerSecond: 15 });
   const getPose = (timeMs) => ({ ...set.getPose(timeMs), joints: editJoints(set, timeMs) });
-  const sequence = projectSet({ ...set, getPose });
+  return projectSet({ ...set, getPose });
+}
+
+function analyzeEditedSet(options, editJoints) {
+  const sequence = createEditedSet(options, editJoints);
   return { report: analyzeSequence(sequence, options), cue: replayLiveCue(sequence, options) };
 }
 
@@ -65,6 +71,14 @@ describe.each([
     (cameraAngle) => {
       const { report, cue } = analyzeEditedSet({ profileId, cameraAngle }, editJoints);
       expect([report.reps.length, getFlaggedMetrics(report), cue]).toEqual([REP_COUNT, [], null]);
+    },
+  );
+
+  test.each(['side', 'oblique', 'front'])(
+    'have every rep with noisy keypoints (%s)',
+    (cameraAngle) => {
+      const setup = { profileId, cameraAngle };
+      expect(countReps(addJitter(createEditedSet(setup, editJoints), 6), setup)).toBe(REP_COUNT);
     },
   );
 });

@@ -28,7 +28,7 @@ const REST_FRACTION = 0.02;
 const MAX_END_SPEED = 0.2;
 
 /** A push press is at the bottom of its dip less than this long before the bar leaves the shoulders. */
-const LEAD_IN_MS = 500;
+export const LEAD_IN_MS = 500;
 
 /** Finds where the movement around a peak starts and ends, and what of it was not filmed. */
 export function createCycle(

@@ -33,7 +33,11 @@ export function detectReps(
   const samples = bridgeGaps(trackedSamples);
   const pattern = findSetPattern(samples, profile);
   if (!pattern) return { reps: [], unfinishedAttempt: null, pattern };
-  const candidates = removeUnloadedMovements(findCycles(samples, profile, pattern), profile);
+  const candidates = removeUnloadedMovements(
+    findCycles(samples, profile, pattern),
+    samples,
+    profile,
+  );
   const cycles = removeSetUpMovements(candidates, profile, pattern);
   const { reps, unfinishedAttempt } = selectReps(
     cycles,

@@ -114,6 +114,21 @@ describe('the filming changes no count', () => {
     expect(countReps(addJitter(sequence, 20, /Wrist/), setup)).toBe(5);
   });
 
+  test('a few slips in a set that is otherwise tracked on every second frame', () => {
+    const { setup, sequence } = createTimedSet('biceps-curl', { framesPerSecond: 15 });
+    // The tracker runs the model on consecutive frames only where a pose is unsteady.
+    const frames = sequence.frames.map((frame, index) =>
+      index % 2 === 1 && index % 50 !== 1
+        ? { ...frame, joints: sequence.frames[index - 1].joints }
+        : frame,
+    );
+    const slip = ({ y }, timeMs) => {
+      const index = frames.findIndex(({ t }) => t === timeMs) % 50;
+      return { y: y + (index === 0 ? 0.06 : index === 1 ? -0.06 : 0) };
+    };
+    expect(countReps(editKeypoints({ ...sequence, frames }, /Wrist/, slip), setup)).toBe(5);
+  });
+
   test('shoulders that the model loses at the top of each pull-up add no rep', () => {
     const { setup, sequence, reps } = createTimedSet('pull-up', { repDurationMs: 6000 });
     const getShoulderY = (timeMs) => getStartJoints(trimSequence(sequence, timeMs)).leftShoulder.y;

@@ -52,10 +52,7 @@ export function findSetPattern(
   samples: readonly Sample[],
   profile: AnalysisProfile,
 ): SetPattern | null {
-  // The median filter returns a pose that the next sample repeats, so its signalNoise is always 0.
-  const noises = samples
-    .filter((sample, index) => !sample.isReused && !samples[index + 1]?.isReused)
-    .map((sample) => sample.signalNoise);
+  const noises = samples.flatMap((sample) => (sample.isReused ? [] : sample.signalNoise));
   const noiseTravel = (computeMedian(noises) || 0) * TRAVEL_PER_NOISE;
   const scale = computeMedian(samples.map((sample) => sample.scale));
   const patterns = SEARCH_TRAVELS.flatMap(
@@ -80,7 +77,7 @@ function findPatternAbove(
     (cycle) => hasOutboundHalf(cycle) && !isSetUpMovement(cycle, profile, null),
   );
   const group = findMaximum(
-    groupByPosition(removeUnloadedMovements(cycles, profile), profile),
+    groupByPosition(removeUnloadedMovements(cycles, samples, profile), profile),
     sumTravel,
   );
   if (!group) return null;
@@ -116,14 +113,20 @@ export function createSetContext(
     .map(({ turnaround: { timeMs } }) => timeMs)
     .filter((timeMs) => timeMs < cycle.start.timeMs || timeMs > cycle.end.timeMs)
     .map((timeMs) => timeMs - cycle.turnaround.timeMs);
+  const isBetweenReps =
+    offsetsMs.some((offsetMs) => offsetMs < 0) && offsetsMs.some((offsetMs) => offsetMs > 0);
+  const [nearestMs = Infinity, nextMs = 0] = [...new Set(offsetsMs.map(Math.abs))].sort(
+    (first, second) => first - second,
+  );
+  // The pauses can be longer at an end of the set, as the lifter settles in or tires.
+  const localPeriodMs = isBetweenReps ? periodMs : Math.max(periodMs, nextMs - nearestMs);
   return {
     references: [typicalRep, nearestFullRep ?? typicalRep],
     typicalAmplitude,
     nearestRep: members[members.length - 1] ?? typicalRep,
-    isBetweenReps:
-      offsetsMs.some((offsetMs) => offsetMs < 0) && offsetsMs.some((offsetMs) => offsetMs > 0),
+    isBetweenReps,
     isPeriodic: fullReps.length >= MIN_PERIODIC_REP_COUNT,
-    periodsToNearestRep: Math.min(...offsetsMs.map(Math.abs)) / periodMs,
+    periodsToNearestRep: nearestMs / localPeriodMs,
   };
 }
 

@@ -228,6 +228,11 @@ describe('outOfRhythm', () => {
     expect(reps.map((rep) => rep.isPartial)).toEqual([true, false, false, false, false, false]);
   });
 
+  test('a partial rep counts after a pause as long as the one before the last rep', () => {
+    const rest = createRest(squats, 4000);
+    expect(countReps(joinSequences(squats, rest, oneSquat, rest, dip), SIDE_SQUAT)).toBe(7);
+  });
+
   test('a full rep after a rest of 15 s counts', () => {
     expect(countReps(joinSequences(squats, createRest(squats, 15_000), oneSquat), SIDE_SQUAT)).toBe(
       6,

@@ -1,12 +1,17 @@
 import { createDemonstrationSet } from '@/dev/figure/demonstrationSet';
 import { projectSet } from '@/dev/figure/projectSet';
 import { cutRepShort } from '@/scripts/evaluate/degradedSets';
+import { rollSequence } from '@/scripts/evaluate/sequenceTransforms';
 import { createTimedSet, findReps } from '@/test/fixtures/repSets';
+import { addJitter, editKeypoints } from '@/test/fixtures/sequenceEdits';
 
 const REP_COUNT = 7;
 
+/** About 0.015 trunk lengths, as on real footage. */
+const addNoise = (sequence) => addJitter(sequence, 3);
+
 /** Returns the indices of the demonstration's reps that count, with getWrist placing each hand. */
-function findCountedReps(options, getWrist) {
+function findCountedReps(options, getWrist, editSequence = addNoise) {
   const set = createDemonstrationSet({ ...options, repCount: REP_COUNT, framesPerSecond: 15 });
   const findRepIndex = (timeMs) => set.reps.findLastIndex((rep) => rep.startMs <= timeMs);
   const getPose = (timeMs) => {
@@ -20,7 +25,7 @@ function findCountedReps(options, getWrist) {
     }
     return { ...pose, joints };
   };
-  return findReps(projectSet({ ...set, getPose }), options).map((rep) =>
+  return findReps(editSequence(projectSet({ ...set, getPose })), options).map((rep) =>
     findRepIndex(rep.turnaround.timeMs),
   );
 }
@@ -38,6 +43,22 @@ describe.each(['side', 'oblique'])('from %s', (cameraAngle) => {
     expect(
       findCountedReps(deadlift, (arm) => (arm.repIndex % 2 === 1 ? getWrist(arm) : null)),
     ).toEqual([0, 2, 4, 6]);
+  });
+
+  test('a rolled camera loses no deadlift beside standing up with the hands at the belt', () => {
+    const getWrist = (arm) => (arm.repIndex % 2 === 1 ? raiseHandToBelt(arm) : null);
+    expect(findCountedReps(deadlift, getWrist, (sequence) => rollSequence(sequence, 15))).toEqual([
+      0, 2, 4, 6,
+    ]);
+  });
+
+  test.each([
+    ['hanging hands', hangHand],
+    ['hands at the belt', raiseHandToBelt],
+  ])('a last deadlift counts when the bar is dropped and leaves %s', (_, getWrist) => {
+    const dropBar = (arm) =>
+      arm.timeMs > arm.set.reps.at(-1).turnaroundMs - 50 ? getWrist(arm) : null;
+    expect(findCountedReps(deadlift, dropBar)).toHaveLength(REP_COUNT);
   });
 
   test('a reset with the hands on the bar is no rep', () => {
@@ -61,17 +82,31 @@ test('a deadlift with a poor lockout counts beside one that stops halfway', () =
   expect(findReps(cutRepShort(sequence, setup, 1, 0.5), setup)).toHaveLength(3);
 });
 
-test('picking up and putting down the bar are no Romanian deadlifts from the side', () => {
-  const getWrist = (arm) => {
-    const {
-      timeMs,
-      set: { reps },
-    } = arm;
-    return timeMs < reps[0].turnaroundMs || timeMs > reps.at(-1).turnaroundMs
-      ? hangHand(arm)
-      : null;
-  };
+test('standing up between deadlifts is no rep with the far hand hidden', () => {
+  const getWrist = (arm) => (arm.repIndex % 2 === 1 ? hangHand(arm) : null);
+  const hideFarHand = (sequence) =>
+    editKeypoints(sequence, /Wrist/, ({ confidence }) => ({
+      confidence: confidence > 0.8 ? 0.7 : 0.1,
+    }));
   expect(
-    findCountedReps({ profileId: 'romanian-deadlift', cameraAngle: 'side' }, getWrist),
-  ).toEqual([1, 2, 3, 4, 5]);
+    findCountedReps({ profileId: 'deadlift', cameraAngle: 'side' }, getWrist, hideFarHand),
+  ).toEqual([0, 2, 4, 6]);
 });
+
+test.each(['side', 'oblique'])(
+  'picking up and putting down the bar are no Romanian deadlifts from %s',
+  (cameraAngle) => {
+    const getWrist = (arm) => {
+      const {
+        timeMs,
+        set: { reps },
+      } = arm;
+      return timeMs < reps[0].turnaroundMs || timeMs > reps.at(-1).turnaroundMs
+        ? hangHand(arm)
+        : null;
+    };
+    expect(findCountedReps({ profileId: 'romanian-deadlift', cameraAngle }, getWrist)).toEqual([
+      1, 2, 3, 4, 5,
+    ]);
+  },
+);
