@@ -1,4 +1,4 @@
-import { WINDOW_LENGTH } from '@/pose/frameWindow';
+import { MAX_LOOKBACK } from '@/pose/frameWindow';
 import type { PixelFrame } from '@/pose/pixelFrame';
 import { SAVED_VIDEO_FRAME_RATE } from '@/pose/trackVideo';
 
@@ -22,7 +22,7 @@ export function createFrameReader(
       const { done, value } = await stream.next();
       if (done) break;
       frames.push(value);
-      if (frames.length > WINDOW_LENGTH + 2) frames.shift();
+      if (frames.length > MAX_LOOKBACK + 2) frames.shift();
     }
     return frames.findLast((frame) => getSampleIndex(frame.timestampMs) <= sampleIndex) ?? null;
   }

@@ -5,16 +5,15 @@ import { measurePatchShift, PATCH_SIDE, type PatchLayout, samplePatch } from './
 const MAX_STRIDE = 4;
 /** Sample times per window. It bounds the frames in memory, at about 0.6 MB each. */
 export const WINDOW_LENGTH = 12 * MAX_STRIDE;
+/**
+ * How many sample times a request can lie before the latest one. The pose at the end of a window is
+ * judged with the next window, and can then need the times of the two strides before it.
+ */
+export const MAX_LOOKBACK = WINDOW_LENGTH + 2 * MAX_STRIDE;
 /** Patches along the frame's longer side. */
 const GRID_SIDE = 8;
-/**
- * Each level decodes the midpoints of the intervals of 2 × step samples in which any one patch
- * shifts by maxShift sample spacings or more. A longer interval must be stiller to be skipped.
- */
-const REFINEMENT_LEVELS = [
-  { step: 2, maxShift: 0.7 },
-  { step: 1, maxShift: 1.1 },
-];
+/** Two frames are alike while no patch shifts by this many sample spacings. */
+const MAX_STILL_SHIFT = 0.7;
 
 /** Returns one entry per time, in order: the frame, or null where the video is damaged. */
 export type DecodeFrames = (timesMs: number[]) => Promise<(PixelFrame | null)[]>;
@@ -35,10 +34,10 @@ function listGridPatches({ width, height }: PixelFrame): PatchLayout[] {
 }
 
 /** The whole frame is compared, because the joints of a frame are not known before it is tracked. */
-function isStill(first: PixelFrame | null, last: PixelFrame | null, maxShift: number): boolean {
+function isStill(first?: PixelFrame | null, last?: PixelFrame | null): boolean {
   if (!first || !last || first.width !== last.width || first.height !== last.height) return false;
   return listGridPatches(first).every(
-    (layout) => measurePatchShift(samplePatch(first, layout), last) < maxShift,
+    (layout) => measurePatchShift(samplePatch(first, layout), last) < MAX_STILL_SHIFT,
   );
 }
 
@@ -55,8 +54,8 @@ export async function decodeMissingFrames(
 }
 
 /**
- * Decodes every fourth of timesMs and the last, and then halves each interval whose ends differ,
- * because a phone pays a seek and a file for every frame. Each level is one request.
+ * Decodes every fourth of timesMs and the last, and in a second request the midpoint of each
+ * interval whose ends differ.
  */
 export async function decodeMovingFrames(
   frames: FrameWindow,
@@ -69,13 +68,10 @@ export async function decodeMovingFrames(
   const gridTimesMs = timesMs.filter((_, index) => index % MAX_STRIDE === 0 || index === lastIndex);
   await decodeMissingFrames(frames, gridTimesMs, decodeFrames);
 
-  for (const { step, maxShift } of REFINEMENT_LEVELS) {
-    const midpointTimesMs = timesMs.filter((_, index) => {
-      if (index % (2 * step) !== step) return false;
-      const [first, last] = [getFrame(index - step), getFrame(index + step)];
-      // An end that was not decoded lies in a longer interval that was found still.
-      return first !== undefined && last !== undefined && !isStill(first, last, maxShift);
-    });
-    await decodeMissingFrames(frames, midpointTimesMs, decodeFrames);
-  }
+  const step = MAX_STRIDE / 2;
+  const midpointTimesMs = timesMs.filter(
+    (_, index) =>
+      index % MAX_STRIDE === step && !isStill(getFrame(index - step), getFrame(index + step)),
+  );
+  await decodeMissingFrames(frames, midpointTimesMs, decodeFrames);
 }

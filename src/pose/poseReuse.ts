@@ -48,7 +48,7 @@ export function createReusablePose(
   return { ...last, patches };
 }
 
-export function isPoseRecent(pose: ReusablePose, timestampMs: number): boolean {
+function isPoseRecent(pose: ReusablePose, timestampMs: number): boolean {
   'worklet';
   return timestampMs - pose.timestampMs <= MAX_REUSE_DURATION_MS;
 }

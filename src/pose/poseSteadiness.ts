@@ -2,7 +2,7 @@ import { toDegrees, wrapRadians } from '@/math/angles';
 import { lerp } from '@/math/interpolation';
 import type { Size } from '@/math/size';
 import type { PoseEstimate } from './decodePose';
-import { KEYPOINT_NAMES } from './poseSequence';
+import { KEYPOINT_NAMES, type KeypointName } from './poseSequence';
 
 /**
  * Upper bound of the body size, as a fraction of the frame's longer side. In a close-up the region
@@ -14,7 +14,7 @@ const MAX_BODY_SIZE = 0.7;
  * 5 cm. An outlier exceeds it, as do unsteady tracking and a sharp turnaround.
  */
 const MAX_INTERPOLATION_ERROR = 0.022;
-const MIN_VISIBLE_CONFIDENCE = 0.5;
+export const MIN_VISIBLE_CONFIDENCE = 0.5;
 /**
  * A visible joint's confidence may fall to this fraction of its last value. The analysis bridges one
  * frame with less, but reads a run of them as a gap.
@@ -40,6 +40,24 @@ export function computeBodySize({ region }: PoseEstimate, { width, height }: Siz
   return Math.min(region.size, MAX_BODY_SIZE * Math.max(width, height));
 }
 
+/** Returns how far a joint of the middle pose lies from its interpolated position, in pixels. */
+export function computeLineDistance(
+  [first, middle, last]: [InferredPose, InferredPose, InferredPose],
+  name: KeypointName,
+  { width, height }: Size,
+): number {
+  'worklet';
+  const fraction =
+    (middle.timestampMs - first.timestampMs) / (last.timestampMs - first.timestampMs);
+  const start = first.estimate.joints[name];
+  const end = last.estimate.joints[name];
+  const { x, y } = middle.estimate.joints[name];
+  return Math.hypot(
+    (lerp(start.x, end.x, fraction) - x) * width,
+    (lerp(start.y, end.y, fraction) - y) * height,
+  );
+}
+
 /**
  * Returns whether three consecutive inferences agree on one smooth movement, or on a rest, so that
  * interpolation can replace an inference beside them.
@@ -55,18 +73,14 @@ export function isMovementSteady(
   const rotation = wrapRadians(last.estimate.region.rotation - first.estimate.region.rotation);
   if (Math.abs(toDegrees(rotation)) >= (MAX_ROTATION_DEG_PER_SEC * durationMs) / 1000) return false;
 
-  const fraction = (middle.timestampMs - first.timestampMs) / durationMs;
   const maxError = MAX_INTERPOLATION_ERROR * computeBodySize(last.estimate, frameSize);
   return MONITORED_KEYPOINT_NAMES.every((name) => {
-    const start = first.estimate.joints[name];
-    const { x, y, confidence } = middle.estimate.joints[name];
+    const { confidence } = middle.estimate.joints[name];
     const end = last.estimate.joints[name];
     if (end.confidence < MIN_VISIBLE_CONFIDENCE) {
       const wasVisible = confidence >= MIN_VISIBLE_CONFIDENCE;
       return !wasVisible || end.confidence >= confidence * MIN_CONFIDENCE_RATIO;
     }
-    const errorX = (lerp(start.x, end.x, fraction) - x) * frameSize.width;
-    const errorY = (lerp(start.y, end.y, fraction) - y) * frameSize.height;
-    return Math.hypot(errorX, errorY) <= maxError;
+    return computeLineDistance([first, middle, last], name, frameSize) <= maxError;
   });
 }

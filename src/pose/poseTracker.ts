@@ -2,7 +2,7 @@ import type { AnalysisSetup } from '@/exercises/identifiers';
 import { decodePose } from './decodePose';
 import type { PixelFrame } from './pixelFrame';
 import { INPUT_LENGTH, type PoseModel, type PoseModelOutputs } from './poseModel';
-import { canReusePose, createReusablePose, isPoseRecent, type ReusablePose } from './poseReuse';
+import { canReusePose, createReusablePose, type ReusablePose } from './poseReuse';
 import type { PoseFrame } from './poseSequence';
 import type { InferredPose } from './poseSteadiness';
 import { sampleRegion } from './sampleRegion';
@@ -102,17 +102,4 @@ export async function trackFrame(
     applyOutputs(tracker, await model.runInference(input));
   }
   return finishFrame(tracker, frame);
-}
-
-/**
- * Tracks a time at which the picture is known to be that of the previous frame. Returns null when the
- * last pose may not be reused; the caller then decodes the frame and passes it to trackFrame.
- */
-export function trackStillFrame(tracker: PoseTracker, timestampMs: number): PoseFrame | null {
-  const { state, reusablePose } = tracker;
-  if (!state.track) return { t: timestampMs, joints: null };
-  if (!reusablePose || !isPoseRecent(reusablePose, timestampMs)) return null;
-  const startedState = startFrame(state, { ...state.frameSize, timestampMs }, 0);
-  tracker.state = updateTracker(startedState, reusablePose.estimate);
-  return getPoseFrame(tracker.state);
 }

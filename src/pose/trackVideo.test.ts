@@ -2,11 +2,13 @@ import * as fc from 'fast-check';
 
 import { loadNodePoseModel } from '@/scripts/model/loadNodePoseModel';
 import { renderFrames } from '@/test/fixtures/renderedFrames';
+import { MAX_LOOKBACK } from './frameWindow';
 import { planVideoSampling, trackVideo } from './trackVideo';
 
 const SQUAT = { profileId: 'bodyweight-squat', cameraAngle: 'side' };
 const BENCH_PRESS = { profileId: 'dumbbell-bench-press', cameraAngle: 'side' };
 const PUSH_UP = { profileId: 'push-up', cameraAngle: 'side' };
+const HINGE = { profileId: 'romanian-deadlift', cameraAngle: 'side' };
 
 const DURATION_MS = 2000;
 const TIMES_MS = planVideoSampling(DURATION_MS).timesMs;
@@ -79,4 +81,43 @@ test('trackVideo decodes nearly every frame of very fast reps, and none twice', 
   const { decodedTimesMs } = await trackFigure(SQUAT, (timeMs) => 4 * timeMs);
   expect(decodedTimesMs.length).toBeGreaterThan(0.8 * TIMES_MS.length);
   expect(new Set(decodedTimesMs).size).toBe(decodedTimesMs.length);
+});
+
+test('trackVideo decodes about half of the frames of a slow rep', async () => {
+  const { decodedTimesMs } = await trackFigure(SQUAT, (timeMs) => timeMs / 2);
+  expect(decodedTimesMs.length).toBeLessThan(0.6 * TIMES_MS.length);
+});
+
+test('trackVideo decodes every frame of a lying press', async () => {
+  const { decodedTimesMs } = await trackStillFigure(BENCH_PRESS, { durationMs: 400 });
+  expect(decodedTimesMs).toEqual(planVideoSampling(400).timesMs);
+});
+
+test('trackVideo infers the frames of a turning trunk twice', async () => {
+  const model = await loadNodePoseModel();
+  async function countFurtherInferences(getFigureTimeMs) {
+    const runInference = jest.fn((input) => model.runInference(input));
+    const { decodedTimesMs } = await trackFigure(HINGE, getFigureTimeMs, {
+      model: { runInference },
+    });
+    return runInference.mock.calls.length - decodedTimesMs.length;
+  }
+  const searchInferenceCount = await countFurtherInferences(() => 0);
+  expect(await countFurtherInferences((timeMs) => timeMs)).toBeGreaterThan(
+    searchInferenceCount + 4,
+  );
+});
+
+test('trackVideo requests no time more than MAX_LOOKBACK samples before the latest', async () => {
+  const [frame] = await renderFrames(SQUAT, [0]);
+  const { timesMs: allTimesMs } = planVideoSampling(7000);
+  const indices = [];
+  // A damaged frame at the start of the second window makes the end of the first unsteady.
+  const decodeFrames = async ({ timesMs }) => {
+    indices.push(...timesMs.map((timeMs) => allTimesMs.indexOf(timeMs)));
+    return timesMs.map((timestampMs) => (timestampMs === 3200 ? null : { ...frame, timestampMs }));
+  };
+  await trackStillFigure(SQUAT, { durationMs: 7000, decodeFrames });
+  const lookbacks = indices.map((index, count) => Math.max(...indices.slice(0, count)) - index);
+  expect(Math.max(...lookbacks)).toBeLessThanOrEqual(MAX_LOOKBACK);
 });

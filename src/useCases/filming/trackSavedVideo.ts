@@ -43,6 +43,8 @@ export async function trackSavedVideo(
         onProgress?.(fraction);
       },
     });
+    // The last request can be aborted after the last onProgress, and then lacks frames.
+    if (signal?.aborted) return { outcome: 'cancelled' };
     return { outcome: 'tracked', sequence: decodeKeypoints(encodeKeypoints(sequence)) };
   } catch (error) {
     if (signal?.aborted) return { outcome: 'cancelled' };
