@@ -200,6 +200,20 @@ describe('the ends of a set', () => {
     expect(countReps(joinSequences(trimSequence(sequence, 0, cutMs), reused), setup)).toBe(4);
   });
 
+  test('a last rep counts when the model loses the lifter as the recording ends', () => {
+    const lastLift = trimSequence(squats, squatTimes[4].turnaroundMs);
+    const topY = getStartJoints(squats).leftHip.y;
+    const quarterTravel = (getStartJoints(lastLift).leftHip.y - topY) / 4;
+    const lostMs = lastLift.frames.find(({ joints }) => joints.leftHip.y < topY + quarterTravel).t;
+    const rising = joinSequences(
+      trimSequence(squats, 0, lostMs),
+      createRest(trimSequence(squats, lostMs), 200),
+    );
+    const slip = ({ y }) => ({ y: y + quarterTravel * 0.8, confidence: 0.4 });
+    const lost = editKeypoints(createRest(trimSequence(squats, lostMs), 300), /Hip/, slip);
+    expect(countReps(joinSequences(rising, lost), SIDE_SQUAT)).toBe(5);
+  });
+
   test('a single deadlift counts at its lockout', () => {
     const { setup, sequence, reps } = createTimedSet('half-deadlift');
     expect(countReps(trimSequence(sequence, 0, reps[0].turnaroundMs + 100), setup)).toBe(1);

@@ -60,18 +60,20 @@ function isOneMovement(
     Math.min(merged.peak.signal - (outerValley ?? valley).signal, size.typicalAmplitude),
   );
   const [shorter, longer] = [Math.min(...travels), Math.max(...travels)];
-  const isReturnedBy = (fraction: number): boolean => {
-    // The deeper outer valley can lie in the walk-in, and the other one in a further stall.
-    const travel = shorter >= longer * Math.max(fraction, MIN_RETURN_FRACTION) ? shorter : longer;
-    return lowerPeak - valley.signal >= (travel - shortfall) * fraction;
-  };
+  // A small movement that the recording cuts off would take the start or the return of a whole rep.
+  const lowerOuterValley = merged.peak === first.peak ? second.valleyAfter : first.valleyBefore;
+  if (!lowerOuterValley && shortfall > longer * MIN_RETURN_FRACTION) return false;
+  const isReturnedBy = (fraction: number, travel: number): boolean =>
+    lowerPeak - valley.signal >= (travel - shortfall) * fraction;
 
   const isTracked = sliceSpan(samples, { fromMs: first.peak.timeMs, toMs: second.peak.timeMs })
     .filter((sample) => sample.signal <= lowerPeak)
     .every((sample) => getSignalConfidence(profile, sample) >= MIN_CONFIDENCE);
-  if (!isTracked) return !isReturnedBy(MIN_UNTRACKED_RETURN_FRACTION);
-  if (profile.firstPhase === 'eccentric') return !isReturnedBy(MIN_RETURN_FRACTION);
-  if (isReturnedBy(MIN_LOWERING_FRACTION)) return false;
+  if (!isTracked) return !isReturnedBy(MIN_UNTRACKED_RETURN_FRACTION, longer);
+  // The deeper outer valley can lie in the walk-in, and the other one in a further stall.
+  const travel = shorter >= longer * MIN_RETURN_FRACTION ? shorter : longer;
+  if (profile.firstPhase === 'eccentric') return !isReturnedBy(MIN_RETURN_FRACTION, travel);
+  if (isReturnedBy(MIN_LOWERING_FRACTION, travel)) return false;
   // A stall lies short of the top. A lift that repeats the end of the last one is a rep of its own.
   const isRepeated =
     shortfall < size.minimumTravel &&
