@@ -3,7 +3,8 @@ import { projectSet } from '@/dev/figure/projectSet';
 import { KEYPOINT_NAMES } from '@/pose/poseSequence';
 import { getFlaggedMetrics } from '@/scripts/evaluate/clip';
 import { getMetricResult } from '@/test/fixtures/reportMetrics';
-import { addJitter } from '@/test/fixtures/sequenceEdits';
+import { findReps } from '@/test/fixtures/repSets';
+import { addJitter, editKeypoints } from '@/test/fixtures/sequenceEdits';
 import { analyzeSequence } from './analyzeSequence';
 import { replayLiveCue } from './live/liveAnalyzer';
 import { countReps } from './segmentation/detectReps';
@@ -97,6 +98,15 @@ test.each([2, 3])('a knee that drifts in is flagged on either leg (rep index %i)
     alternateLegs,
   );
   expect(getMetricResult(report, 'kneePath').flaggedRepIndices).toEqual([repIndex]);
+});
+
+test('curls of the far arm count although the body half hides it', () => {
+  const setup = { profileId: 'biceps-curl', cameraAngle: 'side' };
+  const hide = (_, timeMs) => ({ confidence: 0.3 + 0.15 * Math.sin(timeMs / 130) });
+  const sequence = editKeypoints(createEditedSet(setup, alternateArms), /leftWrist/, hide);
+  expect(findReps(sequence, setup).map((rep) => rep.isPartial)).toEqual(
+    Array(REP_COUNT).fill(false),
+  );
 });
 
 test('symmetry does not apply to alternating arms', () => {

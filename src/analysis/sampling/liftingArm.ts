@@ -6,9 +6,6 @@ import { getMidpoint } from './geometry';
 /** How far one hand leads the other, in trunk lengths, as it comes to count alone. */
 const LEAD_RANGE = { from: 0.1, to: 0.4 };
 
-/** The model extrapolates a hidden hand, so a lead counts only as the confidence rises through this. */
-const CONFIDENCE_RANGE = { from: 0.3, to: 0.5 };
-
 /** An arm that lags is within this many trunk lengths of the other; one that waits is further. */
 const MIN_ALONE_LEAD = 0.6;
 
@@ -23,12 +20,12 @@ export function isOneArmLifted(pose: SidedPose): boolean {
   return Math.abs(measureRightLead(pose)) > MIN_ALONE_LEAD;
 }
 
-/** Moves rightWeight toward 1 while the right arm lifts alone, and toward 0 for the left. */
+/**
+ * Moves rightWeight toward 1 while the right arm lifts alone, and toward 0 for the left. A low
+ * confidence does not matter: the model puts a hand that it only guesses beside the other one.
+ */
 export function shiftToLiftingArm(pose: SidedPose, rightWeight: number): number {
   const lead = measureRightLead(pose);
-  const { confidence } = (lead > 0 ? pose.right : pose.left).wrist;
-  const fraction =
-    smoothstep(LEAD_RANGE.from, LEAD_RANGE.to, Math.abs(lead)) *
-    smoothstep(CONFIDENCE_RANGE.from, CONFIDENCE_RANGE.to, confidence);
+  const fraction = smoothstep(LEAD_RANGE.from, LEAD_RANGE.to, Math.abs(lead));
   return lerp(rightWeight, Number(lead > 0), fraction);
 }
