@@ -74,6 +74,20 @@ describe('reused poses', () => {
     expect(sampleSquats({ ...reused, frames: reused.frames.slice(0, 34) })).toHaveLength(34);
   });
 
+  test('the copy of a frame that came too early to be sampled has the time of that frame', () => {
+    const [first, second] = drifting.frames;
+    const frames = [first, { ...second, t: 40 }, { ...second, t: 80 }];
+    expect(sampleSquats({ ...drifting, frames }).map(({ timeMs }) => timeMs)).toEqual([0, 40]);
+  });
+
+  test('they do not spread an outlier past the median filter', () => {
+    const outlierMs = reused.frames[34].t;
+    const span = { fromMs: outlierMs, toMs: outlierMs };
+    const xs = listHipXs(editKeypoints(reused, /leftHip/, ({ x }) => ({ x: x + 0.2 }), span));
+    const errorsPx = listHipXs(drifting).map((x, index) => Math.abs(xs[index] - x));
+    expect(Math.max(...errorsPx)).toBeLessThan(1);
+  });
+
   test('they are not interpolated toward exchanged sides', () => {
     const exchanged = mapJoints(reused, (joints, timeMs) =>
       timeMs === reused.frames[34].t

@@ -1,13 +1,15 @@
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import type { Size } from '@/math/size';
-import { computeMedian, computeMedianOfThree } from '@/math/statistics';
+import { computeMedian } from '@/math/statistics';
 import { MAX_REUSE_DURATION_MS } from '@/pose/poseReuse';
 import { isPoseReused, type PoseFrame, type PoseSequence } from '@/pose/poseSequence';
-import { mapBodyParts, type BodyPoints, type SidedPose } from './bodyPose';
+import type { SidedPose } from './bodyPose';
 import { createRollEstimator } from './cameraRoll';
-import { createFramePose, type FramePose, interpolateFramePose } from './framePose';
+import { createFramePose, type FramePose } from './framePose';
 import { createGlitchDetector } from './glitchDetector';
+import { filterPose } from './medianFilter';
 import { computeBodyScale, createSignalReader } from './repSignal';
+import { createReuseInterpolator, type SampledFrame } from './reuseInterpolator';
 import { createSideAligner } from './sideAligner';
 
 /** A median-filtered pose in frame pixels, with what segmentation reads from it. */
@@ -31,8 +33,8 @@ export interface Sample extends SidedPose {
 
 export interface PoseSampler {
   /**
-   * Calls onSample about 15 times per second of video, one sample behind the last inferred frame.
-   * A reused frame is interpolated between the inferred ones on either side of it.
+   * Calls onSample about 15 times per second of video, one sample behind the frames. Reused
+   * frames add their number and one more to that delay, since they are interpolated.
    */
   addFrame(frame: PoseFrame): void;
   /** Emits the remaining samples. */
@@ -55,11 +57,6 @@ const EARLY_MARGIN_MS = 8;
 const MAX_INTERVAL_MS = 220;
 const GAP_FRAME_COUNT = 2.5;
 
-/** A frame that was taken as a sample, before filtering. */
-interface SampledFrame extends Pick<Sample, 'isReused' | 'isAfterGap'> {
-  pose: FramePose;
-}
-
 export function createPoseSampler(
   profile: AnalysisProfile,
   size: Size,
@@ -72,10 +69,9 @@ export function createPoseSampler(
   const isGlitch = createGlitchDetector(profile);
   let previous: SampledFrame | null = null;
   let current: SampledFrame | null = null;
-  /** Times of the reused frames since `current`, which wait for the next inferred pose. */
-  let reusedTimesMs: number[] = [];
+  let lastInferredMs = -Infinity;
   let lastSampledFrame: PoseFrame | undefined;
-  let lastFrameMs = -Infinity;
+  let lastFrame: PoseFrame | undefined;
   let frameIntervalMs = Infinity;
   let dueMs = -Infinity;
 
@@ -104,29 +100,17 @@ export function createPoseSampler(
     });
   }
 
-  function advanceSample(next: SampledFrame): void {
+  const interpolator = createReuseInterpolator((next) => {
     emitSample(next);
     previous = current;
     current = next;
-  }
-
-  /** Samples reusedTimesMs on the line from `current` to nextPose; null holds `current`. */
-  function resolveReusedFrames(nextPose: FramePose | null): void {
-    if (!current) return;
-    const origin = current.pose;
-    for (const timeMs of reusedTimesMs) {
-      const pose = nextPose
-        ? interpolateFramePose(origin, nextPose, timeMs)
-        : { ...origin, timeMs };
-      advanceSample({ pose, isReused: true, isAfterGap: false });
-    }
-    reusedTimesMs = [];
-  }
+  });
 
   function addFrame(frame: PoseFrame): void {
     const { t, joints } = frame;
-    frameIntervalMs = Math.min(frameIntervalMs, t - lastFrameMs);
-    lastFrameMs = t;
+    if (lastFrame) frameIntervalMs = Math.min(frameIntervalMs, t - lastFrame.t);
+    if (!isPoseReused(lastFrame, frame)) lastInferredMs = t;
+    lastFrame = frame;
     if (!joints || t < dueMs - EARLY_MARGIN_MS || isGlitch(t, joints)) return;
     // Keeping to the schedule gives 15 samples a second from 20 or 24 frames too.
     const isOnSchedule = t > dueMs && t - dueMs < SAMPLE_INTERVAL_MS * 0.6;
@@ -137,19 +121,18 @@ export function createPoseSampler(
     const isReused = isPoseReused(lastSampledFrame, frame);
     lastSampledFrame = frame;
     // A longer run is a rest of exact keypoints, which are sampled as they are.
-    const inferredMs = current && !current.isReused ? current.pose.timeMs : -Infinity;
-    if (isReused && t - inferredMs <= MAX_REUSE_DURATION_MS) {
-      reusedTimesMs.push(t);
+    if (isReused && !isAfterGap && t - lastInferredMs <= MAX_REUSE_DURATION_MS) {
+      interpolator.addReusedTime(t);
       return;
     }
-    const pose = createFramePose(t, joints, size);
+    // The schedule can pass over an inferred frame and take its copy, which is not of this time.
+    const pose = createFramePose(isReused ? t : lastInferredMs, joints, size);
     alignSides(pose);
-    resolveReusedFrames(isAfterGap ? null : pose);
-    advanceSample({ pose, isReused, isAfterGap });
+    interpolator.addFrame({ pose, isReused, isAfterGap });
   }
 
   function flush(): void {
-    resolveReusedFrames(null);
+    interpolator.flush();
     emitSample(null);
   }
 
@@ -171,25 +154,4 @@ export function sampleSequence(sequence: PoseSequence, profile: AnalysisProfile)
 
 export function computeMedianYawDeg(samples: readonly Sample[]): number {
   return computeMedian(samples.map((sample) => sample.unfiltered.yawDeg));
-}
-
-function filterPose(previous: SidedPose, current: SidedPose, next: SidedPose): SidedPose {
-  return {
-    timeMs: current.timeMs,
-    left: filterPoints(previous.left, current.left, next.left),
-    right: filterPoints(previous.right, current.right, next.right),
-  };
-}
-
-function filterPoints(previous: BodyPoints, current: BodyPoints, next: BodyPoints): BodyPoints {
-  return mapBodyParts((bodyPart) => {
-    const first = previous[bodyPart];
-    const second = current[bodyPart];
-    const third = next[bodyPart];
-    return {
-      x: computeMedianOfThree(first.x, second.x, third.x),
-      y: computeMedianOfThree(first.y, second.y, third.y),
-      confidence: (first.confidence + second.confidence + third.confidence) / 3,
-    };
-  });
 }
