@@ -1,5 +1,7 @@
 import { createDemonstrationSet } from '@/dev/figure/demonstrationSet';
 import { projectSet } from '@/dev/figure/projectSet';
+import { getProfile } from '@/exercises/profiles/catalog';
+import { createFaultAdder } from '@/scripts/evaluate/addFault';
 import { cutRepShort } from '@/scripts/evaluate/degradedSets';
 import { rollSequence } from '@/scripts/evaluate/sequenceTransforms';
 import { createTimedSet, findReps } from '@/test/fixtures/repSets';
@@ -80,6 +82,12 @@ test('a deadlift with a poor lockout counts beside one that stops halfway', () =
     faults: [{ repIndex: 2, deviation: { depth: -25 } }],
   });
   expect(findReps(cutRepShort(sequence, setup, 1, 0.5), setup)).toHaveLength(3);
+});
+
+test('a deadlift that stops 40° short counts, wherever its hands are', () => {
+  const { setup, sequence } = createTimedSet('deadlift', { cameraAngle: 'oblique', repCount: 3 });
+  const { depth } = getProfile(setup.profileId).metrics;
+  expect(findReps(createFaultAdder(sequence, setup)(depth, [1], 4), setup)).toHaveLength(3);
 });
 
 test('standing up between deadlifts is no rep with the far hand hidden', () => {

@@ -7,10 +7,11 @@ import { measureForward } from '../sampling/facing';
 import type { Sample } from '../sampling/poseSampler';
 import { LEAD_IN_MS } from './createCycle';
 import {
+  END_FRACTION,
+  getProgress,
   hasOutboundHalf,
   hasReturned,
   isAtTurnaround,
-  MIN_FULL_FRACTION,
   type Cycle,
 } from './cycle';
 
@@ -68,11 +69,9 @@ export function removeUnloadedMovements(
 
   function isEmptyHanded(cycle: Cycle, hands: Hands | null | undefined): boolean {
     if (!hands) return false;
-    // A lift that stops short never stands, so it holds the bar further forward than a lockout.
-    const minimumAmplitude = isLiftFirst ? cycle.amplitude * MIN_FULL_FRACTION : 0;
     const others = cycles.flatMap((other, index) => {
       const otherHands = standingHands[index];
-      const isCompared = other !== cycle && other.amplitude >= minimumAmplitude;
+      const isCompared = other !== cycle && (!isLiftFirst || isSameHeight(cycle, other));
       return isCompared && otherHands && !otherHands.areArmsBent ? otherHands : [];
     });
     const loadedCount = others.filter((other) => areHandsBehind(hands, other)).length;
@@ -91,6 +90,11 @@ export function removeUnloadedMovements(
       isEmptyHanded(cycle, measureHandsAfter(cycle));
     return !isPickUp && !isPutDown;
   });
+}
+
+/** A lift that stops short never stands, so it has its hands elsewhere than a lockout. */
+function isSameHeight(cycle: Cycle, other: Cycle): boolean {
+  return Math.abs(getProgress(other, cycle.turnaround) - 1) <= END_FRACTION;
 }
 
 function createHandView(cycles: readonly Cycle[], profile: AnalysisProfile): HandView {
