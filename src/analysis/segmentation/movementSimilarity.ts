@@ -13,7 +13,7 @@ const BODY_PARTS = ['shoulder', 'elbow', 'wrist', 'hip', 'knee', 'ankle'] as con
 const MIN_CORRELATION = 0.7;
 
 /**
- * Whether the whole body moves as it does in that part of `rep`. It does in a short rep, and not
+ * Whether the whole body moves as it does in the same part of `rep`. It does in a short rep, and not
  * when a keypoint slips or the lifter shifts their weight.
  */
 export function isMovingLikeRep(movement: Movement, rep: Cycle): boolean {

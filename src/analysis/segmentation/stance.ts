@@ -37,10 +37,13 @@ export function isSameSize(from: Sample, to: Sample): boolean {
   return Math.max(zoom, 1 / zoom) <= MAX_SIZE_RATIO;
 }
 
-/** The anchor decides, or the shoulders where the model misplaces a hidden anchor. */
-export function isSameStance({ anchor }: AnalysisProfile, from: Sample, to: Sample): boolean {
-  const shift = Math.min(computeShift(from, to, anchor), computeShift(from, to, 'shoulder'));
-  return shift <= MAX_POSITION_SHIFT && isSameSize(from, to);
+/** The anchor's shift, or that of the shoulders where the model misplaces a hidden anchor. */
+export function computeStanceShift({ anchor }: AnalysisProfile, from: Sample, to: Sample): number {
+  return Math.min(computeShift(from, to, anchor), computeShift(from, to, 'shoulder'));
+}
+
+export function isSameStance(profile: AnalysisProfile, from: Sample, to: Sample): boolean {
+  return computeStanceShift(profile, from, to) <= MAX_POSITION_SHIFT && isSameSize(from, to);
 }
 
 function getShinLength({ left, right }: Sample): number {

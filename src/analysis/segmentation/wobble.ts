@@ -1,11 +1,10 @@
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { MIN_CONFIDENCE } from '../sampling/bodyPose';
-import type { Sample } from '../sampling/poseSampler';
 import { getSignalConfidence } from '../sampling/repSignal';
 import { getBaseSample, MIN_TRAVEL_FRACTION, type Cycle } from './cycle';
 import { isMovingLikeRep } from './movementSimilarity';
 import type { SetContext } from './setContext';
-import { computeShift, MAX_ANCHOR_TRAVEL } from './stance';
+import { computeStanceShift, MAX_ANCHOR_TRAVEL } from './stance';
 
 /** Each missing piece of evidence multiplies the minimum travel by this. */
 const MISSING_EVIDENCE_FACTOR = 1.5;
@@ -34,7 +33,8 @@ export function isWobble(cycle: Cycle, profile: AnalysisProfile, set: SetContext
     // Where the reps are hidden, their travel is the model's guess too.
     [cycle, ...references].every((member) => isTracked(member, profile)),
     references.some((rep) => isMovingLikeRep([base, cycle.turnaround], rep)),
-    set.isBetweenReps || references.some((rep) => isOnSameSpot(rep.start, base, profile)),
+    set.isBetweenReps ||
+      references.some((rep) => computeStanceShift(profile, rep.start, base) <= MAX_ANCHOR_TRAVEL),
     // A briefer cycle is a jump of the keypoints, which slow motion carries past the median filter.
     references.some((rep) => getDurationMs(cycle) >= getDurationMs(rep) * MIN_TRAVEL_FRACTION),
   ];
@@ -46,13 +46,6 @@ function isTracked(cycle: Cycle, profile: AnalysisProfile): boolean {
   return (
     !(cycle.isStartMissing && cycle.isTurnaroundMissing) &&
     getSignalConfidence(profile, cycle.turnaround) >= MIN_CONFIDENCE
-  );
-}
-
-function isOnSameSpot(from: Sample, to: Sample, { anchor }: AnalysisProfile): boolean {
-  return (
-    Math.min(computeShift(from, to, anchor), computeShift(from, to, 'shoulder')) <=
-    MAX_ANCHOR_TRAVEL
   );
 }
 
