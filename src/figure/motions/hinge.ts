@@ -1,5 +1,6 @@
 'worklet';
 
+import { clamp } from '@/math/clamp';
 import { lerp, smoothstep } from '@/math/interpolation';
 import { addScaledVector, createVector, X_AXIS, Y_AXIS, type Vector3 } from '@/math/vector';
 import type { Deviation } from '../deviation';
@@ -57,22 +58,27 @@ const BAR_CLEARANCES = { shin: 0.075, thigh: 0.118 };
 const BAR_DRIFT_FRACTION = 0.15;
 const ARM_REACH = ARM_LENGTH - 0.001;
 
-/** The z of a bar that touches the front of `leg` at height barY. */
-function getContactZ({ ankle, knee }: Leg, pelvis: Vector3, barY: number): number {
-  const end = barY > knee.y ? pelvis : ankle;
-  const legZ = lerp(knee.z, end.z, Math.min(1, (barY - knee.y) / (end.y - knee.y)));
+/** The center of a bar that hangs from straight arms, gripX to each side, in front of `leg`. */
+export function getHangingBarCenter(
+  { ankle, knee }: Pick<Leg, 'ankle' | 'knee'>,
+  pelvis: Vector3,
+  chest: Vector3,
+  gripX: number,
+): Vector3 {
+  const lowestY = chest.y - ARM_REACH - GRIP_DISTANCE;
+  const end = lowestY > knee.y ? pelvis : ankle;
+  const legZ = lerp(knee.z, end.z, clamp((lowestY - knee.y) / (end.y - knee.y), 0, 1));
   const { shin, thigh } = BAR_CLEARANCES;
-  return legZ + lerp(shin, thigh, smoothstep(knee.y, knee.y + 0.2, barY));
+  const contactZ = legZ + lerp(shin, thigh, smoothstep(knee.y, knee.y + 0.2, lowestY));
+  const z = contactZ + BAR_DRIFT_FRACTION * Math.max(0, chest.z - contactZ);
+  const horizontalSpan = Math.hypot(gripX - HALF_WIDTHS.shoulder, z - chest.z);
+  return createVector(0, chest.y - getRemainingSpan(ARM_REACH, horizontalSpan) - GRIP_DISTANCE, z);
 }
 
 function solveHinge(style: HingeStyle, angles: HingeAngles): HingePose {
   const { legs, pelvis } = solveStance(style, angles);
   const torso = createTorso({ ...angles, pelvis });
-  const contactZ = getContactZ(legs.left, pelvis, torso.chest.y - ARM_REACH - GRIP_DISTANCE);
-  const barZ = contactZ + BAR_DRIFT_FRACTION * Math.max(0, torso.chest.z - contactZ);
-  const horizontalSpan = Math.hypot(style.gripX - HALF_WIDTHS.shoulder, barZ - torso.chest.z);
-  const barY = torso.chest.y - getRemainingSpan(ARM_REACH, horizontalSpan) - GRIP_DISTANCE;
-  const barCenter = createVector(0, barY, barZ);
+  const barCenter = getHangingBarCenter(legs.left, pelvis, torso.chest, style.gripX);
   const palms = mapSides((_, sign) => addScaledVector(barCenter, X_AXIS, sign * style.gripX));
   const arms = mapSides((side, sign) =>
     solveArm(

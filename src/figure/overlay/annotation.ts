@@ -48,6 +48,8 @@ export interface AnnotationInput {
   /** The subject's pose at originTimeMs. */
   originRig: Skeleton;
   reference: AnnotatedRep | null;
+  /** The x beyond which a scale is clear of the subject's barbell. */
+  barbellEdgeX?: number;
 }
 
 export const EMPTY_ANNOTATION: Annotation = {

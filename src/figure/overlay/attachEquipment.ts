@@ -2,6 +2,7 @@ import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import {
   addScaledVector,
   addVectors,
+  createVector,
   getDirection,
   getLength,
   getMidpoint,
@@ -9,10 +10,22 @@ import {
   type Vector3,
 } from '@/math/vector';
 import type { Equipment } from '../equipment';
-import type { FigurePose, Side, Skeleton } from '../skeleton';
+import { getHangingBarCenter } from '../motions/hinge';
+import { GRIP_DISTANCE, SIDES, type FigurePose, type Side, type Skeleton } from '../skeleton';
+import { ARM, getJoint, solveLimb } from './rig';
 
 /** Maximum drawn length of a cable in meters. The machine at its other end is omitted. */
 const MAX_CABLE_LENGTH = 0.5;
+
+/** Moves the hands of `joints` to a bar in front of the legs, which the template's bar may cross. */
+export function hangBar(joints: Skeleton): void {
+  const leg = { knee: getJoint(joints, 'knee'), ankle: getJoint(joints, 'ankle') };
+  const [pelvis, chest] = [getJoint(joints, 'hip'), getJoint(joints, 'shoulder')];
+  const { y, z } = getHangingBarCenter(leg, pelvis, chest, joints.leftWrist.x);
+  for (const side of SIDES) {
+    solveLimb(joints, ARM, side, createVector(joints[`${side}Wrist`].x, y + GRIP_DISTANCE, z));
+  }
+}
 
 /**
  * Returns `joints` with the template's equipment, translated with the hands. A machine's frame is

@@ -4,8 +4,10 @@ import { MIN_CONFIDENCE, type BodyPose } from '@/analysis/sampling/bodyPose';
 import { computeLeanDeg } from '@/analysis/sampling/geometry';
 import type { BodyPart, MeasurementId, PoseMeasurementId } from '@/exercises/measurements';
 import { toDegrees } from '@/math/angles';
+import { clamp } from '@/math/clamp';
 import { computeMean, computeMedian } from '@/math/statistics';
 import { computeDistance } from '@/math/vector';
+import { getRemainingSpan } from '../kinematics';
 import { isMeasured, type MeasuredResult } from './comparison';
 import type { OverlaySource } from './overlaySource';
 
@@ -44,6 +46,17 @@ function readHalfStance({ source: { turnarounds, track } }: ChannelInput): numbe
   return (100 * halfGap) / track.lengths.thigh;
 }
 
+/** How far the hands are outside the shoulders, up to what the arms reach in the highest rep. */
+function readGripOffset({ source: { turnarounds, track } }: ChannelInput): number {
+  const { lengths } = track;
+  const offsets = turnarounds.map(
+    (pose) => (getHalfGap(pose, 'wrist') - getHalfGap(pose, 'shoulder')) * pose.lateralScale,
+  );
+  const heights = turnarounds.map((pose) => POSE_READERS.pressHeight.read(pose, lengths, pose));
+  const maxOffset = getRemainingSpan(100, Math.max(...heights));
+  return clamp((100 * computeMedian(offsets)) / lengths.arm, 0, maxOffset);
+}
+
 function readFootShift({ source, pose, origin }: ChannelInput, axis: 'x' | 'y'): number {
   const getTravel = (side: 'left' | 'right'): number =>
     Math.min(origin[side].ankle.confidence, pose[side].ankle.confidence) < MIN_CONFIDENCE
@@ -78,6 +91,7 @@ const CHANNEL_READERS = {
   /** The forearm's lean in the frontal plane; positive is outward. */
   frontalForearmLean: readFrontalForearmLean,
   halfStance: readHalfStance,
+  gripOffset: readGripOffset,
   footShiftX: (input) => readFootShift(input, 'x'),
   footShiftY: (input) => readFootShift(input, 'y'),
   armElevation: createValueReader('armElevation'),
@@ -173,6 +187,9 @@ export function selectChannels(
     channels.add(plane === 'sagittal' ? 'forearmLean' : 'frontalForearmLean');
   }
   if (channels.has('curlAngle') && source.cameraAngle === 'side') channels.add('upperArmLean');
+  // Locked-out arms with a wide grip would look bent with the demonstration's grip.
+  const isPress = source.profile.metrics.depth?.measurementId === 'pressHeight';
+  if (isPress && plane === 'frontal' && channels.has('pullDistance')) channels.add('gripOffset');
   return [...channels];
 }
 

@@ -192,3 +192,16 @@ describe.each(
     });
   });
 });
+
+test('the rear knee of a lunge below parallel stays above the floor', () => {
+  const { scene } = createScene('lunge', 'side', 'depth', { depth: -15 }, 2);
+
+  expect(scene.subjectPoses[scene.keyIndex].joints.leftKnee.y).toBeGreaterThan(0);
+});
+
+test('the bar of a hinge with bent knees stays in front of the shins', () => {
+  const { scene } = createScene('romanian-deadlift', 'side', 'kneePath', { kneePath: 40 });
+
+  const { joints, equipment } = scene.subjectPoses[scene.keyIndex];
+  expect(equipment[0].center.z).toBeGreaterThan(joints.leftKnee.z);
+});

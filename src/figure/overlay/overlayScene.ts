@@ -1,6 +1,7 @@
 import { getItem, listIntegers } from '@/math/arrays';
+import { PLATE, type Bar } from '../equipment';
 import { getHighlightedParts } from '../faults';
-import { createViewTransform, type FigureView } from '../projection';
+import { createViewTransform, type FigureView, type ViewTransform } from '../projection';
 import type { BodySegment, FigurePose, Skeleton } from '../skeleton';
 import {
   EMPTY_ANNOTATION,
@@ -36,6 +37,15 @@ export interface OverlayScene {
 
 const SECOND_GRADUATION = { major: 1, tickCount: 10 };
 const PERCENT_GRADUATION = { major: 25, tickCount: 5 };
+
+const BARBELL_CLEARANCE = 0.04;
+
+function getBarbellEdgeX({ equipment }: FigurePose, toView: ViewTransform): number | undefined {
+  const bar = equipment.find((item): item is Bar => item.type === 'bar' && item.hasPlates);
+  if (!bar) return undefined;
+  const reach = Math.max(PLATE.radius, Math.abs(toView(bar.axis).x) * bar.halfLength);
+  return toView(bar.center).x + reach + BARBELL_CLEARANCE;
+}
 
 function createAnnotation(input: AnnotationInput): Annotation {
   if (input.measurementId === 'eccentricDuration')
@@ -81,6 +91,7 @@ export function createOverlayScene(
         subject: annotatedSubject,
         originRig: toRig(poser.getPoseAtTime(subject, subject.originTimeMs)),
         reference: annotateRep(reference, referencePoses),
+        barbellEdgeX: getBarbellEdgeX(getItem(subjectPoses, keyIndex), toView),
       })
     : EMPTY_ANNOTATION;
 

@@ -89,8 +89,10 @@ export function poseArm(
     setBoneLean(rig, rig[elbow], wrist, frontalForearmLean * SIDE_SIGNS[side], []);
   }
   if (pullDistance !== undefined) {
+    const { gripOffset } = channelValues;
     solveLimb(rig, ARM, side, {
       ...rig[wrist],
+      ...(gripOffset && { x: shoulder.x + (SIDE_SIGNS[side] * gripOffset * ARM_LENGTH) / 100 }),
       y: shoulder.y + (pullDistance * ARM_LENGTH) / 100,
     });
   }

@@ -14,7 +14,7 @@ import { KEYPOINT_NAMES } from '@/pose/poseSequence';
 import { getExercisePose } from '../exercisePose';
 import { createViewTransform, type FigureView, type ViewTransform } from '../projection';
 import type { FigurePose, Side, Skeleton } from '../skeleton';
-import { attachEquipment } from './attachEquipment';
+import { attachEquipment, hangBar } from './attachEquipment';
 import {
   listResultChannels,
   readChannels,
@@ -116,7 +116,9 @@ export function createRepPoser(source: OverlaySource, result: MeasuredResult): R
     const templateRig = transformSkeleton(template.joints, toView);
     const rig = retargetPose(templateRig, channelValues, profile, getArmHeading);
     if (hasFreeArms && plane === 'frontal') claspHands(rig);
-    return attachEquipment(template, transformSkeleton(rig, toWorld), profile);
+    const joints = transformSkeleton(rig, toWorld);
+    if (profile.pattern === 'hinge') hangBar(joints);
+    return attachEquipment(template, joints, profile);
   }
 
   const readChannelsAt = (rep: ComparedRep, timeMs: number): ChannelValues =>

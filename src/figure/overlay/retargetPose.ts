@@ -22,6 +22,11 @@ import {
 export const WORKING_SIDE: Side = 'right';
 const SUPPORTING_SIDE: Side = 'left';
 
+/** In meters. */
+const MAX_FOOT_SLIDE = 0.4;
+const FOOT_SLIDE_STEP = 0.01;
+const MIN_KNEE_HEIGHT = 0.03;
+
 const HEAD_JOINTS = ['nose', 'leftEar', 'rightEar'] as const;
 const UPPER_BODY_JOINTS = [...HEAD_JOINTS, ...listJoints(SIDES, ['shoulder'])];
 const LOWER_BODY_JOINTS = listJoints(SIDES, [...LEG, 'toe']);
@@ -104,6 +109,17 @@ function restoreContacts(rig: Skeleton, template: Skeleton, profile: AnalysisPro
   for (const side of supportingLegs) solveLimb(rig, LEG, side, getJoint(template, 'ankle', side));
 }
 
+/** A lunge's stride is not measured, so the rear foot moves back until its leg has room. */
+function slideRearFoot(rig: Skeleton, template: Skeleton): void {
+  const ankle = getJoint(template, 'ankle', SUPPORTING_SIDE);
+  const floorY = getJoint(template, 'toe', SUPPORTING_SIDE).y;
+  const hipShift = Math.min(0, getJoint(rig, 'hip').x - getJoint(template, 'hip').x);
+  for (let slide = 0; slide <= MAX_FOOT_SLIDE; slide += FOOT_SLIDE_STEP) {
+    solveLimb(rig, LEG, SUPPORTING_SIDE, { ...ankle, x: ankle.x + hipShift - slide });
+    if (getJoint(rig, 'knee', SUPPORTING_SIDE).y >= floorY + MIN_KNEE_HEIGHT) return;
+  }
+}
+
 /**
  * Sets the measured angles of `channelValues` on the figure's bones. `template`, the demonstration at the
  * same point of the movement, supplies the depth that one camera cannot see, and unmeasured limbs.
@@ -146,6 +162,9 @@ export function retargetPose(
     lowerFeetToFloor(rig, template);
   }
   restoreContacts(rig, template, profile);
+  if (profile.alternatingLimb === 'leg' && channelValues.thighLean !== undefined) {
+    slideRearFoot(rig, template);
+  }
   shiftFoot(rig, WORKING_SIDE, channelValues);
   return rig;
 }

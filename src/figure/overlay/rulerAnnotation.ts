@@ -70,7 +70,10 @@ export function createRulerAnnotation(input: AnnotationInput): Annotation {
   const bodyEdge = Math.max(
     ...KEYPOINT_NAMES.map((name) => computeDotProduct(subject.rig[name], outward)),
   );
-  const rulerOffset = bodyEdge + BODY_CLEARANCE * (axis === 'x' ? 0.4 : 1);
+  const rulerOffset =
+    axis === 'x'
+      ? bodyEdge + BODY_CLEARANCE * 0.4
+      : Math.max(bodyEdge + BODY_CLEARANCE, input.barbellEdgeX ?? -Infinity);
   const getPoint = (position: number, distance = 0): Vector3 =>
     addScaledVector(scaleVector(along, position), outward, rulerOffset + distance);
 

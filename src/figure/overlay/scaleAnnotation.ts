@@ -40,7 +40,7 @@ interface ScaleLayout {
 }
 
 /** Positions the scale under a body that is wider than it is tall, and otherwise beside it. */
-function layOutScale({ subject }: AnnotationInput): ScaleLayout {
+function layOutScale({ subject, barbellEdgeX }: AnnotationInput): ScaleLayout {
   const xs = KEYPOINT_NAMES.map((name) => subject.rig[name].x);
   const [left, right] = [Math.min(...xs), Math.max(...xs)];
   const top = Math.max(...KEYPOINT_NAMES.map((name) => subject.rig[name].y));
@@ -49,7 +49,7 @@ function layOutScale({ subject }: AnnotationInput): ScaleLayout {
     return { start, span: scaleVector(X_AXIS, right - left), outward: scaleVector(Y_AXIS, -1) };
   }
   const start = createVector(
-    right + BODY_CLEARANCE + MARK_LENGTH,
+    Math.max(right + BODY_CLEARANCE, barbellEdgeX ?? -Infinity) + MARK_LENGTH,
     Math.max(top, UPRIGHT_LENGTH),
     0,
   );
