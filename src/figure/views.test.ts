@@ -1,7 +1,7 @@
 import { BASE_PROFILES } from '@/exercises/profiles/catalog';
 import { getExercisePose } from './exercisePose';
 import { createViewTransform } from './projection';
-import { getCameraView } from './views';
+import { getCameraView, getRevealingYawDeg } from './views';
 
 const TURNAROUND = { progress: 1, isLifting: true };
 
@@ -30,3 +30,15 @@ test.each(BASE_PROFILES.filter(({ isLying }) => isLying))(
     expect(toView(joints.leftToe).z).toBeGreaterThan(toView(joints.nose).z);
   },
 );
+
+test.each([
+  ['kneePath', 68, 20],
+  ['kneePath', -120, -160],
+  ['kneePath', 370, 370],
+  ['trunk', 0, 55],
+  ['trunk', 170, 125],
+  ['trunk', 90, 90],
+  ['tempo', 30, 30],
+])("a lunge's %s fault turns a yaw of %i° to %i°", (metric, yawDeg, expectedDeg) => {
+  expect(getRevealingYawDeg('lunge', metric, yawDeg)).toBe(expectedDeg);
+});

@@ -1,5 +1,8 @@
-import type { CameraAngle, ProfileId } from '@/exercises/identifiers';
+import type { CameraAngle, Metric, ProfileId } from '@/exercises/identifiers';
+import { getMetricMeasurementId } from '@/exercises/labels';
+import { getMeasurement } from '@/exercises/measurements';
 import { getProfile } from '@/exercises/profiles/catalog';
+import { clamp } from '@/math/clamp';
 import type { FigureView } from './projection';
 
 const THUMBNAIL_PITCH_DEG = 11;
@@ -35,4 +38,21 @@ export function getCameraView(profileId: ProfileId, cameraAngle: CameraAngle): F
         ? { yawDeg: 180, pitchDeg: FOOT_END_PITCH_DEG }
         : { yawDeg: 0, pitchDeg: LEVEL_PITCH_DEG };
   }
+}
+
+/** The yaw, from the front or the back, up to which or from which a plane's movement shows. */
+const MAX_FRONTAL_YAW_DEG = 20;
+const MIN_SAGITTAL_YAW_DEG = 55;
+
+/** Returns the yaw nearest to yawDeg that shows a fault in `metric`. */
+export function getRevealingYawDeg(profileId: ProfileId, metric: Metric, yawDeg: number): number {
+  const measurementId = getMetricMeasurementId(getProfile(profileId), metric);
+  const plane = measurementId && getMeasurement(measurementId).plane;
+  const axisDeg = 180 * Math.round(yawDeg / 180);
+  const offsetDeg = yawDeg - axisDeg;
+  if (plane === 'frontal') {
+    return axisDeg + clamp(offsetDeg, -MAX_FRONTAL_YAW_DEG, MAX_FRONTAL_YAW_DEG);
+  }
+  const isHidden = plane === 'sagittal' && Math.abs(offsetDeg) < MIN_SAGITTAL_YAW_DEG;
+  return isHidden ? axisDeg + (Math.sign(offsetDeg) || 1) * MIN_SAGITTAL_YAW_DEG : yawDeg;
 }

@@ -1,5 +1,13 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { Icon, type Glyph } from '../content/Icon';
 import { Text } from '../content/Text';
@@ -82,8 +90,14 @@ export function ChipSelector<Value>({
   onChange,
   style,
 }: SelectorProps<Value>): ReactNode {
+  const scrollView = useRef<ScrollView>(null);
+  const { width } = useWindowDimensions();
+  // Selection widens a chip, so the selected one always gets a layout event.
+  const centerChip = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
+    scrollView.current?.scrollTo({ x: Math.max(0, layout.x + (layout.width - width) / 2) });
   return (
     <ScrollView
+      ref={scrollView}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -92,13 +106,14 @@ export function ChipSelector<Value>({
       contentContainerStyle={styles.scrollContent}
     >
       {options.map((option) => (
-        <Chip
-          key={option.label}
-          label={option.label}
-          icon={option.value === value ? option.icon : undefined}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
+        <View key={option.label} onLayout={(event) => option.value === value && centerChip(event)}>
+          <Chip
+            label={option.label}
+            icon={option.value === value ? option.icon : undefined}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
       ))}
     </ScrollView>
   );

@@ -20,6 +20,7 @@ import { getProfileExercise } from '@/exercises/library/builtInExercises';
 import { getProfile } from '@/exercises/profiles/catalog';
 import { createDemonstrationScene } from '@/figure/demonstrationScene';
 import { DEMONSTRATION_REP_MS } from '@/figure/repTiming';
+import { getRevealingYawDeg, getThumbnailView } from '@/figure/views';
 import type { Size } from '@/math/size';
 import { drawDemonstration } from './drawDemonstration';
 import { getFigureRenderer } from './getFigureRenderer';
@@ -66,6 +67,19 @@ function useLoopClock(isPlaying: boolean, startMs: number, resetKey: string): Sh
   return clockMs;
 }
 
+/** The turn from the initial yaw. Choosing a fault turns the figure as far as it needs to be seen. */
+function useRotationDeg(profileId: ProfileId, faultIndex: number | null): SharedValue<number> {
+  const rotationDeg = useSharedValue(0);
+  useEffect(() => {
+    const fault = faultIndex === null ? undefined : getProfile(profileId).faults[faultIndex];
+    if (!fault) return;
+    const initialYawDeg = getThumbnailView(profileId).yawDeg;
+    const yawDeg = getRevealingYawDeg(profileId, fault.metric, initialYawDeg + rotationDeg.get());
+    rotationDeg.set(withTiming(yawDeg - initialYawDeg));
+  }, [faultIndex, profileId, rotationDeg]);
+  return rotationDeg;
+}
+
 function describeDemonstration(profileId: ProfileId, faultIndex: number | null): string {
   const { name } = getProfileExercise(profileId);
   const { faults } = getProfile(profileId);
@@ -99,7 +113,7 @@ export function Demonstration({
     scene.peakTimeMs,
     `${profileId}:${faultIndex}`,
   );
-  const rotationDeg = useSharedValue(0);
+  const rotationDeg = useRotationDeg(profileId, faultIndex);
 
   const picture = useDerivedValue(() => {
     const frame = {
