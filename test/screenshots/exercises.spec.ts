@@ -26,6 +26,50 @@ test('first run, exercises and framing', async ({ page, preview, capture }) => {
   await capture('framing-guide-foot-end');
 });
 
+test('barbell, alternating and stepping exercises', async ({ page, preview, capture }) => {
+  await preview.open();
+  const cases = [
+    ['deadlift', 'Hips rising first'],
+    ['overhead-press', 'Dipping the knees'],
+    ['biceps-curl', 'Stopping short'],
+    ['lunge', 'Front knee drifting in'],
+  ];
+
+  for (const [exerciseId, faultLabel] of cases) {
+    await preview.navigate(`/exercises/${exerciseId}`);
+    await getButton(page, 'Pause demonstration').click();
+    await page.getByRole('radio', { name: faultLabel }).click();
+    await capture(`exercise-technique-${exerciseId}`);
+
+    await getButton(page, 'Film a set').click();
+    await expect(page.getByRole('group', { name: 'This angle can see' })).toBeVisible();
+    await capture(`framing-guide-${exerciseId}`, { isScrolled: true });
+  }
+});
+
+test('a custom exercise that borrows a profile', async ({ page, preview, capture }) => {
+  await preview.open({ path: '/exercises' });
+  await getField(page, 'Search exercises').fill('Jefferson deadlift');
+  await getButton(page, 'Create “Jefferson deadlift”').click();
+  await page.getByRole('radio', { name: 'Back', exact: true }).click();
+  const profileSwitch = page.getByRole('switch', { name: /^Analyse as/ });
+  await profileSwitch.click();
+  await capture('exercise-editor-analyse-as', { subject: profileSwitch });
+
+  await getButton(page, 'Choose another exercise').click();
+  await expect(getHeading(page, 'Analyse as')).toBeVisible();
+  await capture('exercise-editor-profiles');
+  await getButton(page, 'Deadlift').click();
+  await getButton(page, 'Create and add').click();
+  await expect(getButton(page, 'Finish')).toBeVisible();
+
+  await preview.navigate('/exercises');
+  await getField(page, 'Search exercises').fill('jefferson');
+  await getButton(page, /^Jefferson deadlift, Back/).click();
+  await getButton(page, 'Pause demonstration').click();
+  await capture('exercise-borrowed-profile');
+});
+
 test('library and exercise page with a history', async ({ page, preview, capture }) => {
   await preview.open({
     controls: createDateControls(),

@@ -103,6 +103,24 @@ test('reports of each kind of set', async ({ page, preview, capture }) => {
   await capture('report-limit');
 });
 
+test('reports of a hinge, a press, a curl and a lunge', async ({ page, preview, capture }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await preview.open();
+  const reports = [
+    ['romanian-deadlift', 'side', 'Shallower on rep 4'],
+    ['overhead-press', 'front', 'Short of lockout on rep 4'],
+    ['biceps-curl', 'front', 'Curl stopped short on rep 4'],
+    ['lunge', 'front', 'Front knee caved on rep 4'],
+  ] as const;
+
+  for (const [profileId, cameraAngle, heading] of reports) {
+    await openFigureSet(page, { scenario: 'oneFault', profileId, cameraAngle });
+    await expectHeading(page, heading);
+    await capture(`report-${profileId}`);
+    await getButton(page, 'Close').click();
+  }
+});
+
 test('a correction that gives no report', async ({ page, preview, capture }) => {
   await preview.open();
   await openFigureSet(page, { scenario: 'twoReps' });
