@@ -12,7 +12,7 @@ import { SpeedTicks } from '../comparison/SpeedTicks';
 import { cardStyles } from './cardStyles';
 
 const BAR_HEIGHT = 52;
-const MIN_WIDE_BAR_WIDTH = 40;
+const MIN_WIDE_BAR_WIDTH = 44;
 /** A longer set wraps, so that every rep keeps its value. */
 const MAX_BARS_PER_ROW = 12;
 const MIN_BAR_STRIDE = 24;
