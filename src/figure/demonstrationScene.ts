@@ -34,7 +34,7 @@ export function createDemonstrationScene(
   faultIndex: number | null,
   box: FigureBox,
 ): DemonstrationScene {
-  const { firstPhase, motion } = getProfile(profileId);
+  const { firstPhase, motion, faults } = getProfile(profileId);
   const poses = sampleVariantPoses(profileId);
   const floorRadius = getFloorRadius(poses);
   const camera = fitCameraToVolumes(
@@ -47,6 +47,12 @@ export function createDemonstrationScene(
   );
   const variant = getRepVariant(profileId, faultIndex);
   const timing = getRepTiming(firstPhase, DEMONSTRATION_REP_MS, variant.deviation.tempo ?? 0);
-  const peakTimeMs = getLiftingTimeMs(timing, variant.peakProgress);
+  // Paused short of its full range, a clean rep would look like the fault of stopping short.
+  const rangeFaultIndex = faults.findIndex(({ metric }) => metric === 'depth');
+  const { peakProgress } =
+    faultIndex === null && rangeFaultIndex >= 0
+      ? getRepVariant(profileId, rangeFaultIndex)
+      : variant;
+  const peakTimeMs = getLiftingTimeMs(timing, peakProgress);
   return { ...variant, motion, timing, peakTimeMs, camera, floorRadius };
 }

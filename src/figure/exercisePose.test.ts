@@ -2,9 +2,10 @@ import { measureSkeleton } from '@/dev/figure/trueMeasurements';
 import { getProfile, PROFILE_IDS } from '@/exercises/profiles/catalog';
 import { lerp } from '@/math/interpolation';
 import { computeCrossProduct, getLength, getMidpoint, subtractVectors } from '@/math/vector';
+import { createDemonstrationScene } from './demonstrationScene';
 import { BENCH_HEIGHT } from './equipment';
 import { getExercisePose } from './exercisePose';
-import { getFaultDeviation, getRepVariant } from './faults';
+import { getFaultDeviation } from './faults';
 import { DEMONSTRATION_REP_MS, getRepMoment, getRepTiming } from './repTiming';
 import { BONE_LENGTHS, SIDES, TOE_OFFSET, ANKLE_HEIGHT } from './skeleton';
 
@@ -192,10 +193,12 @@ test.each(VARIANTS.filter(({ fault }) => fault && fault.metric !== 'tempo'))(
 );
 
 test.each(VARIANTS.filter(({ fault }) => fault?.metric === 'depth'))(
-  'a clean rep pauses at the same progress as its range fault: $name',
+  'a clean rep pauses at the same time as its range fault: $name',
   ({ profile, fault }) => {
-    const { peakProgress } = getRepVariant(profile.id, profile.faults.indexOf(fault));
+    const getPeakTimeMs = (faultIndex) =>
+      createDemonstrationScene(profile.id, faultIndex, { width: 300, height: 300, padding: 0 })
+        .peakTimeMs;
 
-    expect(getRepVariant(profile.id, null).peakProgress).toBe(peakProgress);
+    expect(getPeakTimeMs(null)).toBe(getPeakTimeMs(profile.faults.indexOf(fault)));
   },
 );

@@ -109,14 +109,10 @@ export function sampleVariantPoses(profileId: ProfileId): FigurePose[] {
 /** faultIndex null is the clean rep. */
 export function getRepVariant(profileId: ProfileId, faultIndex: number | null): RepVariant {
   const thumbnailProgress = getThumbnailProgress(profileId);
-  const profile = getProfile(profileId);
   if (faultIndex === null) {
-    // Paused short of its full range, a clean rep would look like the fault of stopping short.
-    const hasRangeFault = profile.faults.some(({ metric }) => metric === 'depth');
-    const rangePhase = hasRangeFault ? profile.metrics.depth?.phase : undefined;
-    const peakProgress = rangePhase ? PEAK_PROGRESS[rangePhase] : thumbnailProgress;
-    return { deviation: {}, highlightedParts: [], peakProgress };
+    return { deviation: {}, highlightedParts: [], peakProgress: thumbnailProgress };
   }
+  const profile = getProfile(profileId);
   const { metric } = getFault(profileId, faultIndex);
   const phase = getMetricDefinition(profile, metric)?.phase;
   const isEarlyLift = phase === 'earlyConcentric' && profile.firstPhase === 'concentric';

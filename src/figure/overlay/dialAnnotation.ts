@@ -3,6 +3,7 @@ import { sinDeg, toDegrees } from '@/math/angles';
 import { listIntegers } from '@/math/arrays';
 import { lerp } from '@/math/interpolation';
 import { addScaledVector, type Vector3 } from '@/math/vector';
+import { PLATE } from '../equipment';
 import type { Skeleton } from '../skeleton';
 import {
   createTick,
@@ -83,17 +84,27 @@ function getOrientation(dial: Dial, input: AnnotationInput): { zeroDeg: number; 
   return { zeroDeg: getLeanDeg(getJoint(rig, zero[0]), getJoint(rig, zero[1])), sign: sign ?? 1 };
 }
 
+/** The radius at which the arc passes outside the hands, or 0 where they are not in its way. */
+function getHandClearingRadius(input: AnnotationInput, dial: Dial, pivot: Vector3): number {
+  const { subject, profile, isSideView } = input;
+  const { leftWrist, leftEar } = subject.rig;
+  if (!isSideView) {
+    return profile.pattern === 'squat' ? 0 : Math.abs(leftWrist.x - pivot.x) + HAND_CLEARANCE;
+  }
+  const isOverhead =
+    profile.posture === 'upright' && dial.pivot === 'hip' && leftWrist.y > leftEar.y;
+  return isOverhead ? leftWrist.y - pivot.y + HAND_CLEARANCE + PLATE.radius / 2 : 0;
+}
+
 /** An arc with ticks, and a ray at each reported angle. Null unless the measurement is an angle. */
 export function createDialAnnotation(input: AnnotationInput): Annotation | null {
-  const { subject, reference, measurementId, isSideView, profile } = input;
+  const { subject, reference, measurementId } = input;
   const dial = DIALS[measurementId];
   if (!dial) return null;
 
   const [pivot] = getMeasuredLine(subject.rig, dial, input);
   const { zeroDeg, sign } = getOrientation(dial, input);
-  const handReach = Math.abs(subject.rig.leftWrist.x - pivot.x) + HAND_CLEARANCE;
-  const radius =
-    !isSideView && profile.pattern !== 'squat' ? Math.max(dial.radius, handReach) : dial.radius;
+  const radius = Math.max(dial.radius, getHandClearingRadius(input, dial, pivot));
   const getDirection = (value: number): Vector3 => getUnitVector(zeroDeg + sign * value);
   const getPoint = (value: number, distance = radius): Vector3 =>
     addScaledVector(pivot, getDirection(value), distance);
