@@ -31,6 +31,8 @@ const STRIDE = 1.03;
 const STEP_HEIGHT = 0.09;
 const STANDING_PELVIS_Y = 0.944;
 const BOTTOM = { thighAngleDeg: 3, shinLeanDeg: 10, trunkLeanDeg: 8, rearHeelLiftDeg: 50 };
+/** In a shallow lunge the front knee does not travel forward. */
+const SHIN_LEAN_PER_DEPTH = 0.5;
 /** The progress at which the stepping foot lands. */
 const LANDING_PROGRESS = 0.7;
 
@@ -68,7 +70,8 @@ function solveLunge(
   // The front leg at the bottom, relative to a front ankle at z = 0.
   const bottomAnkle = createGroundedFoot(-ANKLE_X, 0, 4, deviation.footing).ankle;
   const bottomKneeX = -ANKLE_X + (deviation.kneePath / 100) * BONE_LENGTHS.thigh;
-  const bottomKnee = extendBone(bottomAnkle, BONE_LENGTHS.shin, bottomKneeX, BOTTOM.shinLeanDeg);
+  const shinLeanDeg = BOTTOM.shinLeanDeg - SHIN_LEAN_PER_DEPTH * deviation.depth;
+  const bottomKnee = extendBone(bottomAnkle, BONE_LENGTHS.shin, bottomKneeX, shinLeanDeg);
   const thighLeanDeg = BOTTOM.thighAngleDeg + deviation.depth - 90;
   const bottomHip = extendBone(bottomKnee, BONE_LENGTHS.thigh, -HALF_WIDTHS.hip, thighLeanDeg);
   const bottomPole = subtractVectors(bottomKnee, getMidpoint(bottomHip, bottomAnkle));
