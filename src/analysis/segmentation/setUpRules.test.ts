@@ -290,6 +290,14 @@ describe('emptyHanded', () => {
     ).toBe(5);
   });
 
+  test('a last half deadlift counts when it leans at the top with the bar on the thighs', () => {
+    const { setup, sequence, reps } = createTimedSet('half-deadlift');
+    const lifted = trimSequence(sequence, 0, reps[4].turnaroundMs + 100);
+    const lean = ({ x }) => ({ x: x + 0.06 });
+    const leaning = editKeypoints(lifted, /Shoulder/, lean, { fromMs: reps[4].startMs });
+    expect(countReps(leaning, setup)).toBe(5);
+  });
+
   test('a last half deadlift that is dropped at the top counts', () => {
     expect(countDeadlifts('side', (rep) => rep.turnaroundMs + 300)).toBe(5);
   });

@@ -222,18 +222,22 @@ function areHandsElsewhere(cycle: Cycle, reference: Cycle): boolean {
   if (!isAtTurnaround(reference, cycle.turnaround)) return false;
   const sides = SIDES.filter((side) => cycle.turnaround[side].wrist.confidence >= MIN_CONFIDENCE);
   const samples = cycle.samples.filter((sample) => isAtTurnaround(cycle, sample));
-  const isHandElsewhere = (side: Side): boolean => {
-    const expected = getOffset(reference.turnaround[side], 'wrist', 'shoulder');
-    const computeHandShift = (sample: Sample): number =>
-      computeDistance(getOffset(sample[side], 'wrist', 'shoulder'), expected);
+  const isHandElsewhere = (sample: Sample, side: Side, origin: BodyPart): boolean => {
+    const expected = getOffset(reference.turnaround[side], 'wrist', origin);
+    const computeHandShift = (pose: Sample): number =>
+      computeDistance(getOffset(pose[side], 'wrist', origin), expected);
     // Hands that travel in the exercise vary with their travel.
     const limit = Math.max(
       cycle.turnaround.scale * MAX_HAND_SHIFT,
       computeHandShift(reference.start) * (1 - MIN_FULL_FRACTION),
     );
-    return samples.every((sample) => computeHandShift(sample) > limit);
+    return computeHandShift(sample) > limit;
   };
-  return sides.length > 0 && sides.every(isHandElsewhere);
+  // A lockout that leans moves the hands against the shoulders too, but leaves them at the hips.
+  const isEmpty = (side: Side): boolean =>
+    samples.every((sample) => isHandElsewhere(sample, side, 'shoulder')) &&
+    isHandElsewhere(cycle.turnaround, side, 'hip');
+  return sides.length > 0 && sides.every(isEmpty);
 }
 
 function getOffset(points: BodyPoints, bodyPart: BodyPart, origin: BodyPart): Vector2 {

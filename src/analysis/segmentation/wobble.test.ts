@@ -78,3 +78,25 @@ test('coming back up from the dip after a heaved row is no rep', () => {
   });
   expect(countReps(rollSequence(sequence, -15), setup)).toBe(3);
 });
+
+test('a shallow lunge from standing counts after reps in a split stance', () => {
+  const { setup, sequence } = createTimedSet('lunge', { repCount: 1 });
+  const step = cutRepShort(sequence, setup, 0, 0.42);
+  const deepestY = Math.max(...step.frames.map(({ joints }) => joints.leftHip.y));
+  const frames = sequence.frames.filter(({ joints }) => joints.leftHip.y >= deepestY);
+  const splitRep = { ...sequence, frames };
+  const stepInMs = frames[0].t;
+  const stance = createRest(splitRep, 700);
+  const set = joinSequences(
+    trimSequence(sequence, 0, stepInMs),
+    stance,
+    splitRep,
+    stance,
+    splitRep,
+    stance,
+    splitRep,
+    stance,
+    trimSequence(sequence, frames.at(-1).t),
+  );
+  expect(countReps(joinSequences(set, trimSequence(step, 800)), setup)).toBe(4);
+});

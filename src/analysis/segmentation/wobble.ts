@@ -27,7 +27,10 @@ export function isWobble(cycle: Cycle, profile: AnalysisProfile, set: SetContext
       Math.max(start.signal, turnaround.signal - typicalAmplitude),
     ),
   );
-  const travel = cycle.turnaround.signal - Math.max(base.signal, startSignal);
+  // A lunge may step out from standing in a set whose other reps keep a split stance.
+  const fromSignal =
+    profile.alternatingLimb === 'leg' ? base.signal : Math.max(base.signal, startSignal);
+  const travel = cycle.turnaround.signal - fromSignal;
   const evidence = [
     isTracked(cycle, profile),
     // Where the reps are hidden, their travel is the model's guess too.
