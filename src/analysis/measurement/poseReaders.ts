@@ -38,16 +38,23 @@ function readHandHeight({ center }: BodyPose, lengths: SegmentLengths): number {
   return (100 * (center.wrist.y - center.shoulder.y)) / lengths.arm;
 }
 
+/** An upper arm further forward than this makes a raise, which is no fault of a curl's range. */
+const MAX_CURL_SWING_DEG = 45;
+
 /**
- * The forearm's angle from straight up, which its rise gives from any view. Only a side view shows
- * an elbow that swings forward, and there the angle counts from the upper arm instead.
+ * The lean from which a curl's angle counts: the upper arm's, from elbow to shoulder. An elbow that
+ * is drawn back closes without lifting the weight, so it counts as being under the shoulder.
  */
+export function getCurlZeroDeg(upperArmLeanDeg: number): number {
+  return clamp(upperArmLeanDeg, -MAX_CURL_SWING_DEG, 0);
+}
+
+/** Uses the forearm's reach along 0°, which any view shows. Only a side view shows the upper arm's lean. */
 function readCurlAngle({ center, isSideView }: BodyPose, lengths: SegmentLengths): number {
   const { shoulder, elbow, wrist } = center;
-  const rise = wrist.y - elbow.y;
-  const reach = computeDistance(elbow, wrist) * -cosDeg(computeBendDeg(shoulder, elbow, wrist));
-  const forearmLength = lengths.arm - lengths.upperArm;
-  return 90 - computeArcsineDeg(isSideView ? Math.min(rise, reach) : rise, forearmLength);
+  const zeroDeg = isSideView ? getCurlZeroDeg(computeLeanDeg(elbow, shoulder)) : 0;
+  const reach = computeDistance(elbow, wrist) * cosDeg(computeLeanDeg(elbow, wrist) - zeroDeg);
+  return 90 - computeArcsineDeg(reach, lengths.arm - lengths.upperArm);
 }
 
 function createTiltReader(bodyPart: BodyPart): PoseReader {

@@ -1,3 +1,4 @@
+import { getCurlZeroDeg } from '@/analysis/measurement/poseReaders';
 import { cosDeg, sinDeg } from '@/math/angles';
 import {
   addVectors,
@@ -80,8 +81,7 @@ export function poseArm(
   }
   if (forearmLean !== undefined) setBoneLean(rig, rig[elbow], wrist, forearmLean, []);
   if (channelValues.curlAngle !== undefined) {
-    // The angle is read with an elbow that is never behind the shoulder.
-    const zeroDeg = Math.min(0, getLeanDeg(rig[elbow], shoulder));
+    const zeroDeg = getCurlZeroDeg(getLeanDeg(rig[elbow], shoulder));
     setBoneLean(rig, shoulder, elbow, zeroDeg + 180, [wrist]);
     setBoneLean(rig, rig[elbow], wrist, zeroDeg + channelValues.curlAngle, []);
   }
