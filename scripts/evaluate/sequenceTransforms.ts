@@ -85,17 +85,18 @@ function interpolateReusedFrames({ frames }: PoseSequence): PoseFrame[] {
 
 /**
  * Applies editFrame, which returns null to remove a frame. As in a tracked video, a reused frame
- * repeats the edited frame before it, and has the pose of its own time when that was removed.
+ * repeats the edited frame before it, and has the pose of its own time when that was removed or
+ * when isInferred holds for its time.
  */
 export function editTrackedFrames(
   sequence: PoseSequence,
   editFrame: (frame: PoseFrame, index: number) => PoseFrame | null,
+  isInferred = (_timeMs: number): boolean => false,
 ): PoseSequence {
   let originJoints: Joints | null = null;
   const frames = interpolateReusedFrames(sequence).flatMap((frame, index) => {
-    if (!isPoseReused(sequence.frames[index - 1], getItem(sequence.frames, index))) {
-      originJoints = null;
-    }
+    const isReused = isPoseReused(sequence.frames[index - 1], getItem(sequence.frames, index));
+    if (!isReused || isInferred(frame.t)) originJoints = null;
     const editedFrame = editFrame(frame, index);
     if (!editedFrame) return [];
     originJoints ??= editedFrame.joints;
@@ -168,10 +169,14 @@ export function slowSequence(sequence: PoseSequence, factor: number): PoseSequen
 export function removeSpan(sequence: PoseSequence, { fromMs, toMs }: TimeSpan): PoseSequence {
   const firstRemovedMs = sequence.frames.find(({ t }) => t > fromMs)?.t ?? 0;
   const offsetMs = firstRemovedMs - (sequence.frames.find(({ t }) => t >= toMs)?.t ?? 0);
-  return editTrackedFrames(sequence, (frame) => {
+  const moveFrame = (frame: PoseFrame): PoseFrame | null => {
     if (frame.t <= fromMs) return frame;
     return frame.t >= toMs ? { ...frame, t: frame.t + offsetMs } : null;
-  });
+  };
+  // The join is a sharp turnaround, on either side of which trackVideo infers every frame.
+  const isBesideJoin = (timeMs: number): boolean =>
+    timeMs >= fromMs - MAX_REUSE_DURATION_MS && timeMs <= toMs + MAX_REUSE_DURATION_MS;
+  return editTrackedFrames(sequence, moveFrame, isBesideJoin);
 }
 
 /** Plays `span` at half speed. */
