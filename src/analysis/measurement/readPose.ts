@@ -15,6 +15,7 @@ import {
   computeLargestReversal,
   computeWeightedMean,
   estimateNoise,
+  estimateSparseNoise,
   fitLine,
   type Reading,
 } from './reading';
@@ -101,13 +102,13 @@ function readWindow(
   const average = (getTerm: (pose: BodyPose) => number): number =>
     computeWeightedMean(points, ({ pose }) => getTerm(pose));
   const { bodyParts } = getMeasurement(measurementId);
+  // A reused pose is interpolated, so it would make the tracking look steadier than it was.
+  const inferredPoints = points.filter(({ isReused }) => !isReused);
+  const estimateUncertainty =
+    inferredPoints.length < points.length ? estimateSparseNoise : estimateNoise;
   return {
     value,
-    // A reused pose is interpolated, so it would make the tracking look steadier than it was.
-    uncertainty: estimateNoise(
-      points.filter(({ isReused }) => !isReused),
-      fit.slope,
-    ),
+    uncertainty: estimateUncertainty(inferredPoints, fit.slope),
     timeMs: findCrossingMs(points, value),
     originTimeMs: null,
     confidences: bodyParts.map((bodyPart) =>

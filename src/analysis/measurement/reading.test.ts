@@ -1,4 +1,4 @@
-import { estimateNoise, fitLine } from './reading';
+import { estimateNoise, estimateSparseNoise, fitLine } from './reading';
 
 function createPoints(getValue) {
   return Array.from({ length: 11 }, (_, index) => {
@@ -31,4 +31,14 @@ test('estimateNoise is smaller for a curve of 10 than for jitter of 2', () => {
   const curve = createPoints((offset) => 10 * offset ** 2);
   const jitter = createPoints((_, index) => 2 * (index % 2));
   expect(estimateNoise(curve, 10)).toBeLessThan(estimateNoise(jitter, 0) / 2);
+});
+
+test('estimateSparseNoise takes less of a sharp curve for noise', () => {
+  const curve = createPoints((offset) => 100 * offset ** 2);
+  expect(estimateSparseNoise(curve, 100)).toBeLessThan(estimateNoise(curve, 100) / 3);
+});
+
+test('estimateSparseNoise keeps all of an outlier', () => {
+  const points = createPoints((_, index) => (index === 5 ? 10 : 0));
+  expect(estimateSparseNoise(points, 0)).toBe(estimateNoise(points, 0));
 });

@@ -44,14 +44,35 @@ export function fitLine(points: readonly WeightedValue[]): { value: number; slop
  * estimator). Unlike their distance from the line, it does not grow with a curved or larger movement.
  */
 export function estimateNoise(points: readonly WeightedValue[], slope: number): number {
-  const steps = points.slice(1).map((point, index) => {
-    const previous = points[index] ?? point;
-    return {
-      residual: point.value - previous.value - slope * (point.offset - previous.offset),
-      weight: Math.min(point.weight, previous.weight),
-    };
+  return computeRootMeanSquare(listSteps(listResiduals(points, slope))) / Math.SQRT2 || 0;
+}
+
+/**
+ * For points that are far apart in time, between which a curved movement leaves the line too. Second
+ * differences remove that, and half of their size is no less than estimateNoise of noise alone.
+ */
+export function estimateSparseNoise(points: readonly WeightedValue[], slope: number): number {
+  const noise = estimateNoise(points, slope);
+  // It is NaN without three points of some weight.
+  const bound = computeRootMeanSquare(listSteps(listSteps(listResiduals(points, slope)))) / 2;
+  return bound < noise ? bound : noise;
+}
+
+type WeightedTerm = Pick<WeightedValue, 'value' | 'weight'>;
+
+function listResiduals(points: readonly WeightedValue[], slope: number): WeightedTerm[] {
+  return points.map(({ value, offset, weight }) => ({ value: value - slope * offset, weight }));
+}
+
+function listSteps(terms: readonly WeightedTerm[]): WeightedTerm[] {
+  return terms.slice(1).map((term, index) => {
+    const previous = terms[index] ?? term;
+    return { value: term.value - previous.value, weight: Math.min(term.weight, previous.weight) };
   });
-  return Math.sqrt(computeWeightedMean(steps, ({ residual }) => residual ** 2) / 2) || 0;
+}
+
+function computeRootMeanSquare(terms: readonly WeightedTerm[]): number {
+  return Math.sqrt(computeWeightedMean(terms, ({ value }) => value ** 2));
 }
 
 /** The largest fall in `values`, which are expected to rise throughout. */
