@@ -4,6 +4,7 @@ import { getFlaggedMetrics } from '@/scripts/evaluate/clip';
 import { listGapSets } from '@/scripts/evaluate/degradedSets';
 import {
   createJoints,
+  hideLifter,
   mapJoints,
   rollSequence,
   slowSequence,
@@ -37,6 +38,16 @@ describe.each([SIDE_SQUAT, { profileId: 'lat-pulldown', cameraAngle: 'oblique' }
     test.each(gapSets)('$name', (gapSet) => expectNoFlagOrCue(gapSet.sequence, setup));
   },
 );
+
+test('a gap that hides the middle one of three ever quicker lowerings adds no tempo flag', () => {
+  const faults = [28, 0, -28].map((loweringTimePercent, repIndex) => ({
+    repIndex,
+    loweringTimePercent,
+  }));
+  const squats = createSquatSequence({ repCount: 3, faults });
+  const hidden = hideLifter(squats, findRepSpans(squats, SIDE_SQUAT, 1).outbound);
+  expect(getFlaggedMetrics(analyzeSequence(hidden, SIDE_SQUAT))).toEqual([]);
+});
 
 test('knees that move in but stay wide have not caved', () => {
   const faults = [-20, -20, -10, -20, -20].map((kneeNarrowingPercent, repIndex) => ({

@@ -86,6 +86,12 @@ export function measureSignalSeries(
     const lowering = isHidden[index] ? null : selectHalf(profile, rep, 'eccentric');
     return lowering && readLoweringTime(lowering);
   });
+  const fullLifts = lifts.filter((_, index) => !reps[index]?.isPartial);
+  // A lowering that a gap hid could have moved the median toward either side.
+  const isLoweringLost = reps.some((rep, index) => !loweringTimes[index] && hasGap(rep.samples));
+  const minTempoDifference =
+    computeMinTempoDifferenceSec(loweringTimes, fullLifts) +
+    (isLoweringLost ? computeMedianRange(loweringTimes) : 0);
   const travels = reps.map((rep, index) => (isHidden[index] ? null : readTravel(profile, rep)));
   const typicalTravel = computeMedian(travels.flatMap((travel) => travel?.value ?? []));
   const toPercent = (pixels: number): number => (100 * pixels) / typicalTravel;
@@ -98,10 +104,7 @@ export function measureSignalSeries(
       readings: loweringTimes,
       hasRejectedReading,
       hiddenBodyPart,
-      minDifference: computeMinTempoDifferenceSec(
-        loweringTimes,
-        lifts.filter((_, index) => !reps[index]?.isPartial),
-      ),
+      minDifference: minTempoDifference,
     },
     consistency: {
       probe: RANGE_PROBE,
@@ -134,6 +137,14 @@ function computeMinTempoDifferenceSec(
   const isDropped = Math.min(...loweringsSec) < typicalSec * MAX_DROP_FRACTION;
   const movingSec = typicalSec + (liftsSec.length > 0 ? Math.min(...liftsSec) : 0);
   return MIN_TEMPO_DIFFERENCE_SEC * (isDropped ? 1 : Math.max(1, movingSec));
+}
+
+/** How far apart the medians are that one more value, of any size, could give. */
+function computeMedianRange(readings: readonly (Reading | null)[]): number {
+  const values = readings.flatMap((reading) => reading?.value ?? []);
+  if (values.length === 0) return 0;
+  const [shortest, longest] = [Math.min(...values), Math.max(...values)];
+  return computeMedian([...values, longest]) - computeMedian([...values, shortest]);
 }
 
 function listEnds(profile: AnalysisProfile, cycle: Cycle): Sample[][] {
