@@ -1,8 +1,17 @@
 import { findAngleMismatch } from '@/analysis/cameraAngle';
+import { listFlaggedRepIndices } from '@/analysis/repValues';
+import type { MetricResult, MetricState } from '@/analysis/setReport';
 import { METRICS } from '@/exercises/identifiers';
 import { getProfile } from '@/exercises/profiles/catalog';
 import { getMetricVisibility } from '@/exercises/visibility';
-import { getFlaggedMetrics, summarizeHits, summarizeMisses, type Clip, type Measure } from './clip';
+import {
+  getFlaggedMetrics,
+  summarizeHits,
+  summarizeMisses,
+  type Clip,
+  type Measure,
+  type Outcome,
+} from './clip';
 
 function hasReps(clip: Clip): boolean {
   return clip.repCount > 0;
@@ -87,20 +96,40 @@ export const MEASURED_METRICS: Measure = {
     ),
 };
 
+/** One case per labeled fault, which is a miss unless listRepIndices gives one of its reps. */
+function listFaultCases(
+  clips: readonly Clip[],
+  listRepIndices: (clip: Clip, result: MetricResult) => (number | null)[],
+): (Outcome & { state: MetricState | undefined })[] {
+  return clips.flatMap((clip) =>
+    clip.faults.map(({ metric, repNumbers }) => {
+      const result = clip.report.metrics.find((candidate) => candidate.metric === metric);
+      const repIndices = result?.state === 'flagged' ? listRepIndices(clip, result) : [];
+      return {
+        state: result?.state,
+        isMiss: !repNumbers.some((repNumber) => repIndices.includes(repNumber - 1)),
+        description: `${clip.name}: ${metric} is ${result?.state ?? clip.report.failureReason} [${result?.repValues ?? ''}]`,
+      };
+    }),
+  );
+}
+
+export const LABELED_WORST_REPS: Measure = {
+  title: 'The same, with a labelled rep as the worst one',
+  target: '90% or more',
+  evaluate: (clips) =>
+    summarizeHits(
+      listFaultCases(clips, (_, { worstRepIndex }) => [worstRepIndex]),
+      0.9,
+    ),
+};
+
 export const LABELED_FAULTS: Measure = {
   title: 'Labelled and demonstration faults flagged on a labelled rep',
   target: '95% or more; rendered: 90% or more, and the rest not visible',
   evaluate(clips) {
-    const cases = clips.flatMap(({ name, faults, report }) =>
-      faults.map(({ metric, repNumbers }) => {
-        const metricResult = report.metrics.find((candidate) => candidate.metric === metric);
-        const repNumber = (metricResult?.worstRepIndex ?? NaN) + 1;
-        return {
-          state: metricResult?.state,
-          isMiss: metricResult?.state !== 'flagged' || !repNumbers.includes(repNumber),
-          description: `${name}: ${metric} is ${metricResult?.state ?? report.failureReason} [${metricResult?.repValues ?? ''}]`,
-        };
-      }),
+    const cases = listFaultCases(clips, ({ report }, { metric }) =>
+      listFlaggedRepIndices(report, metric),
     );
     if (clips[0]?.source !== 'rendered video') return summarizeHits(cases, 0.95);
     const result = summarizeHits(cases, 0.9);
