@@ -128,6 +128,6 @@ test('the note of tempo gives its tolerance in seconds too', () => {
     overrides: { tempo: { minDifference: 0.5 } },
   });
   expect(formatMetricNote(metrics.find(({ metric }) => metric === 'tempo'))).toBe(
-    'Tolerance 25% of the lowering time, and at least 0.5 s.',
+    'Tolerance 25% of the lowering time, and at least 0.5\u00A0s.',
   );
 });

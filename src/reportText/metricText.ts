@@ -139,7 +139,9 @@ function formatToleranceNote(result: MetricResult): string {
   const suffix =
     result.metric === 'tempo' || result.metric === 'consistency' ? basis[result.metric] : '';
   const detail = allowances.length > 0 ? `, with ${allowances.join(' and ')}` : '';
-  const minimum = minDifference ? `, and at least ${formatValue(minDifference, unit)}` : '';
+  const minimum = minDifference
+    ? `, and at least ${formatValue(minDifference, unit).replace(' ', '\u00A0')}`
+    : '';
   return `Tolerance ${formatTolerance(tolerance, unit)}${suffix}${detail}${minimum}.`;
 }
 

@@ -27,12 +27,12 @@ describe('an uncertain reading', () => {
   const createUncertainSeries = (uncertainty) =>
     createSeries([30, 40, 30], { uncertainties: [0, uncertainty, 0] });
 
-  test('leaves the tolerance alone when its uncertainty rounds to 0', () => {
-    expect(createUncertainSeries(0.4).rule.tolerance).toBe(8);
+  test('leaves the tolerance alone while three times its uncertainty is within it', () => {
+    expect(createUncertainSeries(2.6).rule.tolerance).toBe(8);
   });
 
-  test('must be beyond the default tolerance by more than its uncertainty', () => {
-    expect(createUncertainSeries(2).rule.tolerance).toBe(10);
+  test('must be beyond the default tolerance by more than the typical uncertainty', () => {
+    expect(createSeries([30, 40, 30], { uncertainties: [2, 2, 2] }).rule.tolerance).toBe(10);
   });
 
   test('near the reference does not excuse a steady reading of a bad rep', () => {

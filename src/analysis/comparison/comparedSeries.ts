@@ -40,16 +40,16 @@ export function prepareSeries(series: Series, femurAllowance = 0): ComparedSerie
   };
 
   // Noise in a rep that is near the reference anyway must not excuse a steadily tracked bad rep.
-  const noise = Math.max(
-    readings.some(Boolean) ? typicalNoise : 0,
-    ...findFlaggedReps({ rule, values }, [reference]).map((index) => getItem(noises, index)),
+  const baseNoise = readings.some(Boolean) ? typicalNoise : 0;
+  const outlierNoises = findFlaggedReps({ rule, values }, [reference]).map((index) =>
+    getItem(noises, index),
   );
-  const widening = Math.max(1, UNCERTAINTY_FACTOR * noise);
-  // The second term keeps a difference that is beyond the default by less than its noise unflagged.
+  const widening = Math.max(1, UNCERTAINTY_FACTOR * Math.max(baseNoise, ...outlierNoises));
+  // The second term keeps a difference that is beyond the default by less than the noise unflagged.
   const widenedTolerance = Math.max(
     Math.floor(defaultTolerance * widening),
     Math.min(
-      Math.round(defaultTolerance * (1 + noise)),
+      Math.round(defaultTolerance * (1 + baseNoise)),
       Math.floor(defaultTolerance * MAX_WIDENING),
     ),
   );
