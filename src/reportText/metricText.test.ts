@@ -131,3 +131,14 @@ test('the note of tempo gives its tolerance in seconds too', () => {
     'Tolerance 25% of the lowering time, and at least 0.5\u00A0s.',
   );
 });
+
+test('lowering times within the minimum of tempo are explained in seconds', () => {
+  const report = createReport({
+    values: { tempo: [1.7, 1.5, 1] },
+    overrides: { tempo: { state: 'ok', flaggedRepIndices: [], minDifference: 0.5 } },
+  });
+  const tempo = report.metrics.find(({ metric }) => metric === 'tempo');
+  expect(toPlainText(formatMetricSentence(report, tempo, SIDE_BACK_SQUAT))).toContain(
+    'Not flagged: no rep was more than 0.5 s from your typical 1.5 s.',
+  );
+});

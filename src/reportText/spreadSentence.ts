@@ -1,3 +1,4 @@
+import { roundValue } from '@/analysis/comparison/roundValue';
 import { getFaultDirection, listRepValues, type Spread } from '@/analysis/repValues';
 import type { Exemption, MetricResult } from '@/analysis/setReport';
 import type { MeasurementId } from '@/exercises/measurements';
@@ -29,11 +30,15 @@ function explainSpread(profile: AnalysisProfile, result: MetricResult): string {
     const excess = { higher: difference, lower: -difference, either: Math.abs(difference) };
     return excess[direction] <= maxExcess;
   });
-  if (!isNearReference && result.exemption === 'smallDifference') {
-    const differences = listRepValues(result.repValues).map(({ value }) =>
-      Math.abs(value - referenceValue),
-    );
-    return `Not flagged: no rep was more than ${formatValue(Math.max(...differences), unit)} from your typical ${formatValue(referenceValue, unit)}.`;
+  const maxDifference = roundValue(
+    Math.max(
+      ...listRepValues(result.repValues).map(({ value }) => Math.abs(value - referenceValue)),
+    ),
+    unit,
+  );
+  const isSmall = !isNearReference && result.exemption === 'smallDifference';
+  if (isSmall || maxDifference <= (result.minDifference ?? -1)) {
+    return `Not flagged: no rep was more than ${formatValue(maxDifference, unit)} from your typical ${formatValue(referenceValue, unit)}.`;
   }
   if (!isNearReference) return formatExemption(result.exemption);
   const relation = direction === 'either' ? 'from' : 'worse than';
