@@ -55,12 +55,21 @@ export function readPose(
   if (probe.phase === 'rep') return readExtent(context, probe, cycle, readValue);
   const window = selectWindow(context.profile, cycle, probe);
   if (!window) return null;
-  if (probe.phase !== 'leadIn') return readWindow(context, probe, window.samples, readValue);
-  const samples = [...cycle.leadInSamples, ...window.samples.map(({ sample }) => sample)];
-  return readPeak(context, probe, samples, readValue);
+  const samples = window.samples.map(({ sample }) => sample);
+  if (probe.phase === 'leadIn') {
+    return readPeak(context, probe, [...cycle.leadInSamples, ...samples], readValue);
+  }
+  return isHipLockout(probe)
+    ? readPeak(context, probe, samples, readValue)
+    : readWindow(context, probe, window.samples, readValue);
 }
 
-/** The highest value of a quick movement out and back, such as the dip before a press. */
+/** The hips open their last 20° while the shoulders hardly rise, so no line in travel fits them. */
+function isHipLockout({ measurementId, faultDirection }: PoseProbe): boolean {
+  return measurementId === 'hipAngle' && faultDirection === 'lower';
+}
+
+/** The highest value of a movement out and back, such as the dip before a press. */
 function readPeak(
   context: MeasuringContext,
   probe: PoseProbe,
