@@ -73,3 +73,7 @@ test("a deadlift's lockout is read within 1° of the figure's 181°", () => {
 
   expect(Math.abs(bestValue - 181)).toBeLessThanOrEqual(1);
 });
+
+test.each([15, 20, 25])('hips that rise first in a deadlift by %i° are flagged', (leanDeg) => {
+  expect(measureFault('deadlift', 'side', 'trunk', leanDeg).flaggedRepIndices).toEqual([2]);
+});

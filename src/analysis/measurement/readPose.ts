@@ -12,14 +12,14 @@ import { selectWindow, type WindowSample } from './checkpoints';
 import type { MeasuringContext } from './measuringContext';
 import { POSE_READERS } from './poseReaders';
 import {
-  computeLargestReversal,
   computeWeightedMean,
   estimateNoise,
+  estimatePeakNoise,
   estimateSparseNoise,
   fitLine,
   type Reading,
 } from './reading';
-import type { Probe } from './series';
+import { getDefaultTolerance, type Probe } from './series';
 
 export interface PoseProbe extends Probe {
   metric: PoseMetric;
@@ -59,9 +59,27 @@ export function readPose(
   if (probe.phase === 'leadIn') {
     return readPeak(context, probe, [...cycle.leadInSamples, ...samples], readValue);
   }
-  return isHipLockout(probe)
-    ? readPeak(context, probe, samples, readValue)
-    : readWindow(context, probe, window.samples, readValue);
+  if (isHipLockout(probe)) return readPeak(context, probe, samples, readValue);
+  const isLiftOff =
+    probe.phase === 'earlyConcentric' && context.profile.firstPhase === 'concentric';
+  return (isLiftOff ? readLiftOff : readWindow)(context, probe, window.samples, readValue);
+}
+
+/**
+ * Hips that rise before the bar tip the trunk forward and back while the signal hardly moves. That
+ * leaves the window's line, and must not be taken for noise.
+ */
+function readLiftOff(
+  context: MeasuringContext,
+  probe: PoseProbe,
+  window: readonly WindowSample[],
+  readValue: (pose: BodyPose) => number,
+): PoseReading | null {
+  const reading = readWindow(context, probe, window, readValue);
+  const values = window.map(({ sample }) => readValue(context.getPose(sample)));
+  const hasPeak = Math.max(...values) - getItem(values, 0) > getDefaultTolerance(probe);
+  if (!reading || !hasPeak) return reading;
+  return { ...reading, uncertainty: Math.min(reading.uncertainty, estimatePeakNoise(values)) };
 }
 
 /** The hips open their last 20° while the shoulders hardly rise, so no line in travel fits them. */
@@ -83,12 +101,7 @@ function readPeak(
     .slice(Math.max(0, peakIndex - 1), peakIndex + 2)
     .map((sample) => ({ sample, offset: 0, weight: 1 }));
   const reading = readWindow(context, probe, window, readValue);
-  // Successive differences would take the movement's speed for noise, and hide a deep dip.
-  const reversal = Math.max(
-    computeLargestReversal(values.slice(0, peakIndex + 1)),
-    computeLargestReversal(values.slice(peakIndex).reverse()),
-  );
-  return reading && { ...reading, uncertainty: reversal / 2 };
+  return reading && { ...reading, uncertainty: estimatePeakNoise(values) };
 }
 
 /** Fits a line through the window's values. Their noise about it is the uncertainty. */

@@ -1,4 +1,4 @@
-import { estimateNoise, estimateSparseNoise, fitLine } from './reading';
+import { estimateNoise, estimatePeakNoise, estimateSparseNoise, fitLine } from './reading';
 
 function createPoints(getValue) {
   return Array.from({ length: 11 }, (_, index) => {
@@ -41,4 +41,8 @@ test('estimateSparseNoise takes less of a sharp curve for noise', () => {
 test('estimateSparseNoise keeps all of an outlier', () => {
   const points = createPoints((_, index) => (index === 5 ? 10 : 0));
   expect(estimateSparseNoise(points, 0)).toBe(estimateNoise(points, 0));
+});
+
+test('estimatePeakNoise is half of the largest reversal on either side of the peak', () => {
+  expect(estimatePeakNoise([0, 15, 30, 10, 14, 0])).toBe(2);
 });

@@ -58,6 +58,13 @@ export function estimateSparseNoise(points: readonly WeightedValue[], slope: num
   return bound < noise ? bound : noise;
 }
 
+/** For values that rise and fall quickly, whose speed successive differences would take for noise. */
+export function estimatePeakNoise(values: readonly number[]): number {
+  const peakIndex = values.indexOf(Math.max(...values));
+  const flanks = [values.slice(0, peakIndex + 1), values.slice(peakIndex).reverse()];
+  return Math.max(...flanks.map(computeLargestReversal)) / 2;
+}
+
 type WeightedTerm = Pick<WeightedValue, 'value' | 'weight'>;
 
 function listResiduals(points: readonly WeightedValue[], slope: number): WeightedTerm[] {
