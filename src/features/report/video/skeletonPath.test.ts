@@ -29,6 +29,16 @@ test('joints are interpolated between tracked frames', () => {
   expect(joints).toMatch(/^M30\.0 100\.0/);
 });
 
+test('a reused frame is drawn between the inferred frames on either side', () => {
+  const frames = [0.2, 0.2, 0.2, 0.2, 0.6].map((x, index) => createFrame(index * 67, x));
+  expect(createPathBuilder(frames)(67).joints).toMatch(/^M30\.0 100\.0/);
+});
+
+test('joints that repeat for longer than MAX_REUSE_DURATION_MS are drawn throughout', () => {
+  const frames = Array.from({ length: 30 }, (_, index) => createFrame(index * 67, 0.2));
+  expect(createPathBuilder(frames)(1000).joints).toMatch(/^M20\.0 100\.0/);
+});
+
 test('bones is empty when no tracked frame is within MAX_FRAME_DISTANCE_MS', () => {
   expect(createPathBuilder([createFrame(0, 0.2), createFrame(2000, 0.4)])(1000).bones).toBe('');
 });

@@ -2,10 +2,16 @@ import { MIN_CONFIDENCE } from '@/analysis/sampling/bodyPose';
 import { findTimeIndex } from '@/math/arrays';
 import { lerp } from '@/math/interpolation';
 import type { Size } from '@/math/size';
-import type { Joints, KeypointName, PoseSequence } from '@/pose/poseSequence';
+import { MAX_REUSE_DURATION_MS } from '@/pose/poseReuse';
+import {
+  isPoseReused,
+  type Joints,
+  type KeypointName,
+  type PoseSequence,
+} from '@/pose/poseSequence';
 
-/** Maximum time from a tracked frame at which the skeleton is drawn. */
-const MAX_FRAME_DISTANCE_MS = 200;
+/** Maximum time from an inferred frame at which the skeleton is drawn. It spans a run of reuse. */
+const MAX_FRAME_DISTANCE_MS = 300;
 
 const BONES: readonly (readonly [KeypointName, KeypointName])[] = [
   ['leftShoulder', 'rightShoulder'],
@@ -38,12 +44,23 @@ export function computeContainedSize(picture: Size, box: Size): Size {
   return { width: picture.width * scale, height: picture.height * scale };
 }
 
+/** A reused frame holds an older pose, which would trail the video. A longer run is an exact rest. */
+function listInferredFrames({ frames }: PoseSequence): { timeMs: number; joints: Joints }[] {
+  let inferredMs = -Infinity;
+  return frames.flatMap((frame, index) => {
+    const { t: timeMs, joints } = frame;
+    if (!isPoseReused(frames[index - 1], frame)) inferredMs = timeMs;
+    else if (timeMs - inferredMs <= MAX_REUSE_DURATION_MS) return [];
+    return joints ? { timeMs, joints } : [];
+  });
+}
+
 /** Returns a function from a time to SVG path data, for a picture that is shown at `size`. */
 export function createSkeletonPathBuilder(
   sequence: PoseSequence,
   size: Size,
 ): (timeMs: number) => SkeletonPaths {
-  const frames = sequence.frames.flatMap(({ t, joints }) => (joints ? { timeMs: t, joints } : []));
+  const frames = listInferredFrames(sequence);
   return (timeMs) => {
     const index = findTimeIndex(frames, timeMs);
     const [first, second = first] = frames
