@@ -144,7 +144,10 @@ export function createCueDetector(options: LiveOptions, repTracker: LiveRepTrack
   };
 }
 
-/** No later rep can make the reference worse than both opening reps; see computeReference. */
+/**
+ * No later rep can make a one-sided reference worse than both opening reps; see computeReference. A
+ * two-sided one counts as settled when both of them equal it.
+ */
 function isReferenceSettled({ values, reference, rule }: ComparedSeries): boolean {
   const measured = values.filter((value) => value !== null);
   return (

@@ -9,7 +9,7 @@ export interface Cycle {
   end: Sample;
   /** The samples from start to end, inclusive. */
   samples: Sample[];
-  /** The samples just before start, in which the signal is still. */
+  /** The samples of the LEAD_IN_MS before start. */
   leadInSamples: Sample[];
   /**
    * Travel of the signal between the start position and the turnaround, in pixels. It is an
