@@ -228,6 +228,22 @@ test.each([-15, 15])(
   },
 );
 
+test('from 45°, a lockout is read on the knee that a plate hides only at the bottom', () => {
+  const setup = { profileId: 'deadlift', cameraAngle: 'oblique' };
+  const faults = [{ repIndex: 2, faultIndex: 1 }];
+  const lifts = createExerciseSequence({ ...setup, repCount: 3, faults });
+  const frames = lifts.frames.map(({ t, joints }) => {
+    const isCovered = joints.leftWrist.y > joints.leftKnee.y;
+    const leftKnee = { ...joints.leftKnee, confidence: isCovered ? 0.2 : 0.8 };
+    return {
+      t,
+      joints: { ...joints, leftKnee, rightKnee: { ...joints.rightKnee, confidence: 0.3 } },
+    };
+  });
+
+  expect(analyzeMetric({ ...lifts, frames }, setup, 'depth').flaggedRepIndices).toEqual([2]);
+});
+
 describe('from 45° with the far knee hidden', () => {
   const setup = { ...SIDE_SQUAT, cameraAngle: 'oblique' };
   const squats = createSquatSequence({ ...setup, faults: [{ repIndex: 2, thighAngleDeg: 20 }] });

@@ -87,7 +87,13 @@ export function createBodyView(
     // knee can hide the far one, and then its thigh is read alone.
     const isKneeHidden =
       cameraAngle === 'oblique' && bodyPart === 'knee' && (left + right) / 2 < MIN_CONFIDENCE;
-    if (cameraAngle !== 'side' && !isArm && bodyPart !== 'ear' && !isKneeHidden) return 0.5;
+    // A plate can hide both knees for part of a rep, so their weakest samples do not rank them.
+    if (isKneeHidden) {
+      const getRightLead = (pose: Sample): number =>
+        pose.right.knee.confidence - pose.left.knee.confidence;
+      return Number(computeSum(poses.map(getRightLead)) > 0);
+    }
+    if (cameraAngle !== 'side' && !isArm && bodyPart !== 'ear') return 0.5;
     return Math.min(left, right) >= MIN_CONFIDENCE || left === right ? 0.5 : Number(right > left);
   };
   // From the front, a split stance takes the inward direction for forward.
