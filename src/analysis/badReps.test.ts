@@ -258,3 +258,12 @@ describe('from 45° with the far knee hidden', () => {
     expect(analyzeMetric(sequence, setup, 'kneePath').state).toBe('notVisible');
   });
 });
+
+test('a short rep with lifted heels is flagged for its range, and not put down to the camera', () => {
+  const faults = [{ repIndex: 2, thighAngleDeg: 20 }];
+  const squats = createSquatSequence({ ...FRONT_SQUAT, repCount: 3, faults });
+  const { bottomMs } = findRepSpans(squats, FRONT_SQUAT, 2);
+  const span = { fromMs: bottomMs - 400, toMs: bottomMs + 400 };
+  const sequence = editKeypoints(squats, /Ankle/, ({ y }) => ({ y: y - 0.04 }), span);
+  expect(analyzeMetric(sequence, FRONT_SQUAT, 'consistency').flaggedRepIndices).toEqual([2]);
+});

@@ -1,6 +1,7 @@
 import { getMeasurement, type BodyPart } from '@/exercises/measurements';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { toDegrees } from '@/math/angles';
+import { findMaximum } from '@/math/arrays';
 import { clamp } from '@/math/clamp';
 import { computeMean, computeMedian } from '@/math/statistics';
 import type { MeasuringContext } from '../measurement/measuringContext';
@@ -25,8 +26,11 @@ export function isExplainedByCamera(
       (index) =>
         Math.abs(effects[index] ?? 0) > computeDeviation(rule, values[index] ?? NaN, reference) / 2,
     );
-  if (probe.metric === 'consistency' && isMostlyExplained(measureAnchorTravels(profile, cycles))) {
-    return true;
+  if (probe.metric === 'consistency') {
+    const effects = measureFollowingEffects(profile, cycles).map((effect, index) =>
+      Math.sign(effect) === Math.sign((values[index] ?? NaN) - reference) ? effect : 0,
+    );
+    if (isMostlyExplained(effects)) return true;
   }
 
   // From 45° and from the foot end, the values depend on the viewpoint. A standing lifter who steps
@@ -46,27 +50,32 @@ export function isExplainedByCamera(
 }
 
 /**
- * How much further than in the typical rep the anchor rose or sank, as a percentage of the typical
- * travel. Planted feet or hands do so only when the camera follows the lifter, which changes the
- * travel of a signal without an origin.
+ * How much travel a camera that follows the lifter added to each rep, against the typical rep and as
+ * a percentage of its travel. It shows in the anchor, and changes only a signal without an origin.
  */
-function measureAnchorTravels(
+function measureFollowingEffects(
   { signal, anchor }: AnalysisProfile,
   cycles: readonly Cycle[],
 ): number[] {
   if (signal.origin) return [];
-  const travels = cycles.map(({ start, turnaround }) => {
-    const sideTravels = (['left', 'right'] as const).flatMap((side) => {
-      const [from, to] = [start[side][anchor], turnaround[side][anchor]];
+  const rises = cycles.map((cycle) => measureAnchorRise(anchor, cycle));
+  const typicalRise = computeMedian(rises.filter((rise) => rise !== null));
+  const amplitude = computeMedian(cycles.map((cycle) => cycle.amplitude));
+  const percentPerPixel = (signal.direction === 'up' ? 100 : -100) / amplitude;
+  return rises.map((rise) => (rise === null ? 0 : (rise - typicalRise) * percentPerPixel));
+}
+
+/** In pixels; null when the anchor is hidden. A heel that lifts leaves its toe where it was. */
+function measureAnchorRise(anchor: BodyPart, { start, turnaround }: Cycle): number | null {
+  const bodyParts: BodyPart[] = anchor === 'ankle' ? ['ankle', 'toe'] : [anchor];
+  const sideRises = (['left', 'right'] as const).flatMap((side) => {
+    const rises = bodyParts.flatMap((bodyPart) => {
+      const [from, to] = [start[side][bodyPart], turnaround[side][bodyPart]];
       return Math.min(from.confidence, to.confidence) < MIN_CONFIDENCE ? [] : to.y - from.y;
     });
-    return sideTravels.length > 0 ? computeMean(sideTravels) : null;
+    return findMaximum(rises, (rise) => -Math.abs(rise)) ?? [];
   });
-  const typicalTravel = computeMedian(travels.filter((travel) => travel !== null));
-  const amplitude = computeMedian(cycles.map((cycle) => cycle.amplitude));
-  return travels.map((travel) =>
-    travel === null ? 0 : (100 * (travel - typicalTravel)) / amplitude,
-  );
+  return sideRises.length > 0 ? computeMean(sideRises) : null;
 }
 
 /** The rotation, against the reps outside repIndices, that legs and trunk share. Posture bends them apart. */
