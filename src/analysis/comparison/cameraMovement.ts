@@ -1,7 +1,7 @@
 import { getMeasurement, type BodyPart } from '@/exercises/measurements';
 import type { AnalysisProfile } from '@/exercises/profiles/profile';
 import { toDegrees } from '@/math/angles';
-import { findMaximum } from '@/math/arrays';
+import { findMaximum, getItem } from '@/math/arrays';
 import { clamp } from '@/math/clamp';
 import { computeMean, computeMedian } from '@/math/statistics';
 import type { MeasuringContext } from '../measurement/measuringContext';
@@ -27,7 +27,7 @@ export function isExplainedByCamera(
         Math.abs(effects[index] ?? 0) > computeDeviation(rule, values[index] ?? NaN, reference) / 2,
     );
   if (probe.metric === 'consistency') {
-    const effects = measureFollowingEffects(profile, cycles).map((effect, index) =>
+    const effects = measureFollowingEffects(profile, cycles, repIndices).map((effect, index) =>
       Math.sign(effect) === Math.sign((values[index] ?? NaN) - reference) ? effect : 0,
     );
     if (isMostlyExplained(effects)) return true;
@@ -50,30 +50,39 @@ export function isExplainedByCamera(
 }
 
 /**
- * How much travel a camera that follows the lifter added to each rep, against the typical rep and as
- * a percentage of its travel. It shows in the anchor, and changes only a signal without an origin.
+ * How much travel a camera that follows the lifter added to each rep, against the reps outside
+ * repIndices and as a percentage of the typical travel. It changes only a signal without an origin,
+ * and shows in the anchor. A heel that lifts leaves its toe where it was, so the lesser of both counts.
  */
 function measureFollowingEffects(
   { signal, anchor }: AnalysisProfile,
   cycles: readonly Cycle[],
+  repIndices: readonly number[],
 ): number[] {
   if (signal.origin) return [];
-  const rises = cycles.map((cycle) => measureAnchorRise(anchor, cycle));
-  const typicalRise = computeMedian(rises.filter((rise) => rise !== null));
+  const bodyParts: BodyPart[] = anchor === 'ankle' ? ['ankle', 'toe'] : [anchor];
+  const changesByPart = bodyParts.map((bodyPart) => {
+    const rises = cycles.map((cycle) => measureRise(bodyPart, cycle));
+    const typicalRise = computeMedian(
+      rises.flatMap((rise, index) => (rise === null || repIndices.includes(index) ? [] : rise)),
+    );
+    return rises.map((rise) => (rise ?? NaN) - typicalRise);
+  });
   const amplitude = computeMedian(cycles.map((cycle) => cycle.amplitude));
   const percentPerPixel = (signal.direction === 'up' ? 100 : -100) / amplitude;
-  return rises.map((rise) => (rise === null ? 0 : (rise - typicalRise) * percentPerPixel));
+  return cycles.map((_, index) => {
+    const changes = changesByPart
+      .map((partChanges) => getItem(partChanges, index))
+      .filter(Number.isFinite);
+    return (findMaximum(changes, (change) => -Math.abs(change)) ?? 0) * percentPerPixel;
+  });
 }
 
-/** In pixels; null when the anchor is hidden. A heel that lifts leaves its toe where it was. */
-function measureAnchorRise(anchor: BodyPart, { start, turnaround }: Cycle): number | null {
-  const bodyParts: BodyPart[] = anchor === 'ankle' ? ['ankle', 'toe'] : [anchor];
+/** From the start to the turnaround, in pixels; null when both sides are hidden. */
+function measureRise(bodyPart: BodyPart, { start, turnaround }: Cycle): number | null {
   const sideRises = (['left', 'right'] as const).flatMap((side) => {
-    const rises = bodyParts.flatMap((bodyPart) => {
-      const [from, to] = [start[side][bodyPart], turnaround[side][bodyPart]];
-      return Math.min(from.confidence, to.confidence) < MIN_CONFIDENCE ? [] : to.y - from.y;
-    });
-    return findMaximum(rises, (rise) => -Math.abs(rise)) ?? [];
+    const [from, to] = [start[side][bodyPart], turnaround[side][bodyPart]];
+    return Math.min(from.confidence, to.confidence) < MIN_CONFIDENCE ? [] : to.y - from.y;
   });
   return sideRises.length > 0 ? computeMean(sideRises) : null;
 }
