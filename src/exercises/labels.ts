@@ -59,7 +59,5 @@ export function getMetricMeasurementId(
 export function getMetricCue(profile: AnalysisProfile, metric: Metric): string | null {
   const fault = profile.faults.find((candidate) => candidate.metric === metric);
   const measurementId = getMetricMeasurementId(profile, metric);
-  const definition =
-    metric === 'tempo' || metric === 'consistency' ? null : profile.metrics[metric];
-  return fault?.cue ?? definition?.cue ?? (measurementId && getMeasurement(measurementId).cue);
+  return fault?.cue ?? (measurementId && getMeasurement(measurementId).cue);
 }

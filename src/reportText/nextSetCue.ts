@@ -29,9 +29,9 @@ function getPhrase(profile: AnalysisProfile, { metric, change }: SetFinding): st
   if (fault) return fault.cue;
   if (metric === 'depth' && profile.metrics.depth?.faultDirection === 'either')
     return 'Match your depth';
-  const definition = metric === 'tempo' ? undefined : profile.metrics[metric];
-  const cue = definition?.cue ?? getMeasurement(change.measurementId).cue;
-  return cue ?? DEFAULT_PHRASES[metric] ?? 'Match your best rep';
+  return (
+    getMeasurement(change.measurementId).cue ?? DEFAULT_PHRASES[metric] ?? 'Match your best rep'
+  );
 }
 
 export function getNextSetCue(profile: AnalysisProfile, finding: SetFinding): NextSetCue {

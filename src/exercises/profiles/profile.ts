@@ -28,8 +28,6 @@ export interface MetricDefinition {
   phase: Phase;
   faultDirection: FaultDirection;
   visibleAngles: readonly CameraAngle[];
-  /** Replaces the measurement's cue where no fault has one. */
-  cue?: string;
 }
 
 /** The path that reps are segmented on. It increases from the start to the turnaround. */

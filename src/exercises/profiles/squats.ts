@@ -149,7 +149,6 @@ export const LUNGE: ProfileDefinition = {
     depth: SHARED_ROWS.depth,
     trunk: defineMetric('trunkLean', 'turnaround', 'higher', 'side', 'oblique'),
     kneePath: defineMetric('kneeOffset', 'turnaround', 'higher', 'front'),
-    footing: { ...SHARED_ROWS.footing, cue: 'Front heel down' },
     symmetry: defineMetric('sidewaysLean', 'turnaround', 'higher', 'front'),
   },
   focusPoints: [
