@@ -9,7 +9,12 @@ const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const CACHE_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache/keypoints');
 
 export const TRACKER_DIRECTORIES = ['src/pose', 'scripts/video', 'assets/models'];
-export const RENDERER_DIRECTORIES = ['src/figure', 'src/ui/figure', 'dev/figure'];
+export const RENDERER_DIRECTORIES = [
+  'src/figure',
+  'src/ui/figure',
+  'dev/figure',
+  'src/exercises/profiles',
+];
 
 /** Tests, components and the report's overlay have no effect on a tracked frame. */
 const UNRELATED_FILES = /\.test\.|\.tsx$|overlay/i;
