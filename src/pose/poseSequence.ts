@@ -47,7 +47,7 @@ export interface PoseSequence extends Size {
 
 /**
  * Returns whether the tracker repeated the joints of `previous` in `frame` instead of running the
- * model. Such a frame shows that the lifter was still, and says nothing about tracking noise.
+ * model. The analysis interpolates such a frame, and takes no tracking noise from it.
  */
 export function isPoseReused(previous: PoseFrame | undefined, { joints }: PoseFrame): boolean {
   const previousJoints = previous?.joints;

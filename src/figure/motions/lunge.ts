@@ -57,9 +57,8 @@ function solveLunge(
   const frontZ = STRIDE / 2 - (isFrontStepping ? STRIDE * (1 - stepFraction) : 0);
   const rearZ = frontZ - STRIDE * stepFraction;
   const stepLift = STEP_HEIGHT * sinDeg(180 * stepFraction);
-  const heelLiftDeg = deviation.footing * smoothstep(LANDING_PROGRESS, 1, progress);
   const frontFoot = translateFoot(
-    createGroundedFoot(-ANKLE_X, frontZ, 4, heelLiftDeg),
+    createGroundedFoot(-ANKLE_X, frontZ, 4, 0),
     createVector(0, isFrontStepping ? stepLift : 0, 0),
   );
   const rearFoot = translateFoot(
