@@ -2,6 +2,7 @@ import Sqlite from 'better-sqlite3';
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { listFlaggedRepIndices } from '@/analysis/repValues';
 import { countReps } from '@/analysis/segmentation/detectReps';
 import { decodeKeypoints } from '@/database/keypointRecord';
 import { settingsSchema } from '@/domain/settings';
@@ -12,7 +13,7 @@ import { prepareLaunch } from '@/useCases/prepareLaunch';
 import { listRoutines } from '@/useCases/routines/routines';
 import { getSettings } from '@/useCases/settings';
 import { getAllowance } from '@/useCases/subscription/subscription';
-import { reportSchema } from '@/useCases/transfer/reportSchema';
+import { reportSchema, storedReportSchema } from '@/useCases/transfer/reportSchema';
 import { restoreBackupFile, writeBackupFile } from '../support/backupFixtures';
 import { createTestServices } from '../support/createTestServices';
 import { readAllRows } from '../support/readAllRows';
@@ -148,4 +149,9 @@ describe.each(VERSION_2_FIXTURES)('%s, %s,', (fileName, _, loadFixture) => {
       { routine: { name: 'Legs' }, exercises: [{ name: 'Safety bar squat' }, { id: 'plank' }] },
     ]);
   });
+});
+
+test('a report of analysis version 3 keeps the flags of both knees', () => {
+  const report = storedReportSchema.assert(JSON.parse(readFixture('report-v3.txt')));
+  expect(listFlaggedRepIndices(report, 'kneePath')).toEqual([2, 4]);
 });
