@@ -77,23 +77,18 @@ export function createBodyView(
   const getRightWeight = (bodyPart: BodyPart): number => {
     const isArm = ARM_PARTS.includes(bodyPart);
     if (isArm && profile.workingLimb === 'arm') return isRightArmWorking(poses) ? 1 : 0;
+    // Except from the side, one hip, shoulder or leg is far from the midline. From 45° the near
+    // knee can hide the far one, and then its thigh is read alone.
+    const isObliqueKnee = cameraAngle === 'oblique' && bodyPart === 'knee';
+    if (cameraAngle !== 'side' && !isArm && bodyPart !== 'ear' && !isObliqueKnee) return 0.5;
     const [left = 0, right = 0] = (['left', 'right'] as const).map((side) =>
       computePercentile(
         poses.map((pose) => pose[side][bodyPart].confidence),
         SIDE_PERCENTILE,
       ),
     );
-    // Except from the side, one hip, shoulder or leg is far from the midline. From 45° the near
-    // knee can hide the far one, and then its thigh is read alone.
-    const isKneeHidden =
-      cameraAngle === 'oblique' && bodyPart === 'knee' && (left + right) / 2 < MIN_CONFIDENCE;
-    // A plate can hide both knees for part of a rep, so their weakest samples do not rank them.
-    if (isKneeHidden) {
-      const getRightLead = (pose: Sample): number =>
-        pose.right.knee.confidence - pose.left.knee.confidence;
-      return Number(computeSum(poses.map(getRightLead)) > 0);
-    }
-    if (cameraAngle !== 'side' && !isArm && bodyPart !== 'ear') return 0.5;
+    if (isObliqueKnee)
+      return (left + right) / 2 < MIN_CONFIDENCE ? Number(isRightKneeClearer(poses)) : 0.5;
     return Math.min(left, right) >= MIN_CONFIDENCE || left === right ? 0.5 : Number(right > left);
   };
   // From the front, a split stance takes the inward direction for forward.
@@ -133,6 +128,13 @@ function getObliqueYawDeg(measuredYawDeg: number): number {
   return isUsable
     ? clamp(measuredYawDeg, OBLIQUE_YAW_RANGE_DEG.from, OBLIQUE_YAW_RANGE_DEG.to)
     : 45;
+}
+
+/** A plate can hide both knees for part of a rep, so their weakest samples do not rank them. */
+function isRightKneeClearer(poses: readonly SidedPose[]): boolean {
+  return (
+    computeSum(poses.map(({ left, right }) => right.knee.confidence - left.knee.confidence)) > 0
+  );
 }
 
 /** The working elbow rises above the supporting one. */
