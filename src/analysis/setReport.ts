@@ -27,8 +27,6 @@ export const EXEMPTIONS = [
   'nearReference',
   /** The difference is under the metric's absolute minimum, such as 0.3 s. */
   'smallDifference',
-  /** The uncertainty of the readings can explain the difference. */
-  'withinUncertainty',
   'kneesOutsideFeet',
 ] as const;
 

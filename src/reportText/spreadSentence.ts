@@ -11,7 +11,6 @@ const EXEMPTION_SENTENCES: Record<Exemption, string> = {
   nearReference:
     'Not flagged: no rep was outside the tolerance of both your best and your typical rep.',
   smallDifference: 'Not flagged: the difference is too small to matter.',
-  withinUncertainty: 'Not flagged: tracking noise could explain the difference.',
   kneesOutsideFeet: 'Not flagged: your knees stayed outside your feet.',
 };
 
