@@ -31,7 +31,7 @@ const ORIENTATION_LOCKERS = {
 export function createDisplay(): Display {
   // 'current' takes two native calls, and must not complete after a later mode.
   const enqueueTask = createTaskQueue();
-  let keepAwakeCount = 0;
+  let wakeLockCount = 0;
   return {
     getFontScale: () => PixelRatio.getFontScale(),
     setOrientationMode(mode) {
@@ -41,8 +41,8 @@ export function createDisplay(): Display {
     },
     setKeepAwake(isKeptAwake) {
       // The camera and the analysis that follows it overlap, and the first to end must not end both.
-      keepAwakeCount = Math.max(0, keepAwakeCount + (isKeptAwake ? 1 : -1));
-      const update = keepAwakeCount > 0 ? activateKeepAwakeAsync : deactivateKeepAwake;
+      wakeLockCount = Math.max(0, wakeLockCount + (isKeptAwake ? 1 : -1));
+      const update = wakeLockCount > 0 ? activateKeepAwakeAsync : deactivateKeepAwake;
       update(KEEP_AWAKE_TAG).catch(
         createErrorHandler(deviceLogger, `setKeepAwake(${isKeptAwake})`),
       );
