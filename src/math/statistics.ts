@@ -34,3 +34,11 @@ export function computeMedianOfThree(first: number, second: number, third: numbe
   if (first < second) return second < third ? second : first < third ? third : first;
   return first < third ? first : second < third ? third : second;
 }
+
+export function computeWeightedMean<Point extends { weight: number }>(
+  points: readonly Point[],
+  getTerm: (point: Point) => number,
+): number {
+  const totalWeight = computeSum(points.map((point) => point.weight));
+  return points.reduce((sum, point) => sum + point.weight * getTerm(point), 0) / totalWeight;
+}

@@ -3,7 +3,7 @@ import type { PoseMetric } from '@/exercises/profiles/profile';
 import { findMaximum, getItem } from '@/math/arrays';
 import { clamp } from '@/math/clamp';
 import { lerp } from '@/math/interpolation';
-import { computeMean } from '@/math/statistics';
+import { computeMean, computeWeightedMean } from '@/math/statistics';
 import { computeDistance } from '@/math/vector';
 import type { BodyPose } from '../sampling/bodyPose';
 import { hasGap, type Sample } from '../sampling/poseSampler';
@@ -12,7 +12,6 @@ import { selectWindow, type WindowSample } from './checkpoints';
 import type { MeasuringContext } from './measuringContext';
 import { POSE_READERS } from './poseReaders';
 import {
-  computeWeightedMean,
   estimateNoise,
   estimatePeakNoise,
   estimateSparseNoise,

@@ -1,4 +1,4 @@
-import { computeSum } from '@/math/statistics';
+import { computeWeightedMean } from '@/math/statistics';
 
 /** One rep's value of one measurement. */
 export interface Reading {
@@ -16,14 +16,6 @@ export interface WeightedValue {
   offset: number;
   value: number;
   weight: number;
-}
-
-export function computeWeightedMean<Point extends { weight: number }>(
-  points: readonly Point[],
-  getTerm: (point: Point) => number,
-): number {
-  const totalWeight = computeSum(points.map((point) => point.weight));
-  return points.reduce((sum, point) => sum + point.weight * getTerm(point), 0) / totalWeight;
 }
 
 /** Weighted least squares. Returns the line's slope and its value at offset 0. */

@@ -3,8 +3,8 @@ import { lerp } from '@/math/interpolation';
 import type { Size } from '@/math/size';
 
 import type { Joints, Keypoint } from '@/pose/poseSequence';
-import { type BodyPoints, mapBodyParts, type Point, type Side, type SidedPose } from './bodyPose';
-import { interpolatePoint } from './geometry';
+import type { Point, SidedPose } from './bodyPose';
+import { interpolatePoints } from './geometry';
 
 export interface FramePose extends SidedPose {
   /** 0° when the lifter faces the camera or away from it, and 90° from the side. */
@@ -54,13 +54,11 @@ export function createFramePose(timeMs: number, joints: Joints, size: Size): Fra
 
 export function interpolateFramePose(start: FramePose, end: FramePose, timeMs: number): FramePose {
   const fraction = (timeMs - start.timeMs) / (end.timeMs - start.timeMs);
-  const interpolateSide = (side: Side): BodyPoints =>
-    mapBodyParts((part) => interpolatePoint(start[side][part], end[side][part], fraction));
   return {
     timeMs,
     yawDeg: lerp(start.yawDeg, end.yawDeg, fraction),
-    left: interpolateSide('left'),
-    right: interpolateSide('right'),
+    left: interpolatePoints(start.left, end.left, fraction),
+    right: interpolatePoints(start.right, end.right, fraction),
   };
 }
 

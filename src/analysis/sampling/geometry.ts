@@ -42,15 +42,17 @@ export function getMidpoint(pose: SidedPose, bodyPart: BodyPart): Point {
   return interpolatePoint(pose.left[bodyPart], pose.right[bodyPart], 0.5);
 }
 
+export function interpolatePoints(from: BodyPoints, to: BodyPoints, fraction: number): BodyPoints {
+  return mapBodyParts((bodyPart) => interpolatePoint(from[bodyPart], to[bodyPart], fraction));
+}
+
 export function interpolatePose(previous: BodyPose, next: BodyPose, timeMs: number): BodyPose {
   const fraction = (timeMs - previous.timeMs) / (next.timeMs - previous.timeMs);
-  const interpolatePoints = (from: BodyPoints, to: BodyPoints): BodyPoints =>
-    mapBodyParts((bodyPart) => interpolatePoint(from[bodyPart], to[bodyPart], fraction));
   return {
     timeMs,
-    left: interpolatePoints(previous.left, next.left),
-    right: interpolatePoints(previous.right, next.right),
-    center: interpolatePoints(previous.center, next.center),
+    left: interpolatePoints(previous.left, next.left, fraction),
+    right: interpolatePoints(previous.right, next.right, fraction),
+    center: interpolatePoints(previous.center, next.center, fraction),
     lateralScale: next.lateralScale,
     isSideView: next.isSideView,
     inwardSign: next.inwardSign,

@@ -1,6 +1,6 @@
 import { getItem } from '@/math/arrays';
 import { clamp } from '@/math/clamp';
-import { computeSum } from '@/math/statistics';
+import { computeSum, computeWeightedMean } from '@/math/statistics';
 import { getMidpoint } from '../sampling/geometry';
 import type { Sample } from '../sampling/poseSampler';
 import { getProgress, type Cycle } from './cycle';
@@ -45,12 +45,11 @@ export function isSameMovement(first: Movement, second: Movement): boolean {
 /** Each body part's weighted x and y, without their mean, which a moving camera changes. */
 function listDisplacements([from, to]: Movement, weights: readonly number[]): number[] {
   return (['x', 'y'] as const).flatMap((axis) => {
-    const shifts = BODY_PARTS.map(
-      (bodyPart) => getMidpoint(to, bodyPart)[axis] - getMidpoint(from, bodyPart)[axis],
-    );
-    const mean =
-      computeSum(shifts.map((shift, index) => shift * getItem(weights, index))) /
-      computeSum(weights);
-    return shifts.map((shift, index) => (shift - mean) * Math.sqrt(getItem(weights, index)));
+    const shifts = BODY_PARTS.map((bodyPart, index) => ({
+      shift: getMidpoint(to, bodyPart)[axis] - getMidpoint(from, bodyPart)[axis],
+      weight: getItem(weights, index),
+    }));
+    const mean = computeWeightedMean(shifts, ({ shift }) => shift);
+    return shifts.map(({ shift, weight }) => (shift - mean) * Math.sqrt(weight));
   });
 }
